@@ -1,0 +1,72 @@
+import {existsSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {parseDocument} from 'yaml';
+import {refuse} from './ContentError.mjs';
+
+/** Editors and keyboards differ in ways that must not reach the phrases. */
+const tidy = text =>
+  text
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/[’‘]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const tidyAll = value => {
+  if (typeof value === 'string') {
+    return tidy(value);
+  }
+  return value instanceof Map
+    ? new Map([...value].map(([key, each]) => [tidyAll(key), tidyAll(each)]))
+    : value;
+};
+
+const entryAtLine = (text, line) =>
+  text
+    .split('\n', line)
+    .findLast(each => /^[^\s#]/.test(each))
+    ?.split(':')[0] ?? 'top';
+
+/** A YAML file as a Map of named entries, with every value left as text. */
+export const readSource = (root, file) => {
+  const location = path.join(root, file);
+  if (!existsSync(location)) {
+    refuse('the file is missing');
+  }
+  const text = readFileSync(location, 'utf8');
+  if (/[\ufffd\0]/.test(text)) {
+    refuse('the file is not UTF-8; save it as UTF-8');
+  }
+  const document = parseDocument(text, {schema: 'failsafe'});
+  const [error] = document.errors;
+  if (error) {
+    const cause =
+      error.code === 'DUPLICATE_KEY'
+        ? 'this id or field is repeated'
+        : `not valid YAML (${error.message.split(' at line')[0]}); a value that holds ": " or starts with a quote must be quoted whole`;
+    const {line} = error.linePos[0];
+    refuse(`${entryAtLine(text, line)}: line ${line}: ${cause}`);
+  }
+  const entries = tidyAll(document.toJS({mapAsMap: true}));
+  if (!(entries instanceof Map)) {
+    refuse('the file holds no named entries');
+  }
+  return entries;
+};
+
+/** An entry's fields as an object, refusing any that is unknown or not text. */
+export const textFields = (entry, known) => {
+  if (!(entry instanceof Map)) {
+    refuse('expected indented "field: text" lines');
+  }
+  for (const [name, value] of entry) {
+    if (!known.includes(name)) {
+      refuse(`unknown field "${name}"`);
+    }
+    if (typeof value !== 'string') {
+      refuse(`${name}: expected one line of text`);
+    }
+  }
+  return Object.fromEntries(entry);
+};

@@ -1,0 +1,105 @@
+import {
+  CARD_MARGIN,
+  CHIP_COLUMN,
+  MAX_BAND_EM,
+  MAX_CARD_WIDTH,
+  MAX_PHONE_TYPE,
+  MAX_TABLET_TYPE,
+  MIN_BAND,
+  MIN_TYPE,
+  MIN_TYPE_FOR_HEIGHT,
+  PADDING,
+} from '../config/stageMetrics.js';
+import {clamp} from '../utils/clamp.js';
+import {sum} from '../utils/sum.js';
+import {placeGaps} from './gapSlots.js';
+import {placeRow, rowHeight} from './placeRow.js';
+import {tightWidth} from './rowSpacing.js';
+import {visibleConcepts} from './spots.js';
+import {routeThreads} from './threads.js';
+import {typeScale} from './typeScale.js';
+import {underlinesOf} from './underlines.js';
+
+const SIZE_STEP = 0.5;
+const POINTS_OF_WIDTH_PER_TYPE_POINT = 18;
+const SIDES = PADDING.left + PADDING.right;
+const ENDS = PADDING.top + PADDING.bottom;
+
+/** The width that a screen leaves for words and threads. */
+export const pictureWidth = screenWidth =>
+  Math.min(screenWidth - 2 * CARD_MARGIN, MAX_CARD_WIDTH) - CHIP_COLUMN;
+
+const widthNeeded = (itemRows, type) =>
+  SIDES + Math.max(...itemRows.map(items => tightWidth(items, type)));
+
+const heightNeeded = (rows, type, band) =>
+  ENDS + sum(rows.map(row => rowHeight(row, type))) + (rows.length - 1) * band;
+
+const largestType = (rows, itemRows, frame) => {
+  const {width, height, fontScale, showGlosses} = frame;
+  const fits = type =>
+    widthNeeded(itemRows, type) <= width &&
+    (type.size <= MIN_TYPE_FOR_HEIGHT * fontScale ||
+      heightNeeded(rows, type, MIN_BAND * fontScale) <= height);
+  const smallest = MIN_TYPE * fontScale;
+  let size =
+    fontScale *
+    clamp(
+      Math.floor(width / POINTS_OF_WIDTH_PER_TYPE_POINT),
+      MAX_PHONE_TYPE,
+      MAX_TABLET_TYPE,
+    );
+  while (size > smallest && !fits(typeScale(size, showGlosses))) {
+    size = Math.max(smallest, size - SIZE_STEP);
+  }
+  return typeScale(size, showGlosses);
+};
+
+/**
+ * Places every word, circle, underline and thread of the rows in a frame. The
+ * picture comes out larger than the frame only when it has to scroll or pan.
+ */
+export const layOutStage = (
+  rows,
+  {width, height, fontScale = 1, showGlosses = false},
+) => {
+  // Small system text never takes the words below their readable size.
+  const scale = Math.max(1, fontScale);
+  const frame = {width, height, fontScale: scale, showGlosses};
+  const conceptIds = visibleConcepts(rows);
+  const draftType = typeScale(MIN_TYPE_FOR_HEIGHT * scale, showGlosses);
+  const itemRows = placeGaps(rows, conceptIds, draftType, width - SIDES);
+  const type = largestType(rows, itemRows, frame);
+
+  const spare = height - heightNeeded(rows, type, 0);
+  const band = clamp(
+    Math.floor(spare / Math.max(1, rows.length - 1)),
+    MIN_BAND * scale,
+    MAX_BAND_EM * type.size,
+  );
+  const used = heightNeeded(rows, type, band);
+  const picture = {
+    width: Math.max(width, widthNeeded(itemRows, type)),
+    height: Math.max(height, used),
+  };
+
+  let top = PADDING.top + Math.floor((picture.height - used) / 2);
+  const placedRows = rows.map((row, index) => {
+    const placed = placeRow(row, itemRows[index], {
+      type,
+      top,
+      width: picture.width,
+    });
+    top = placed.foot + band;
+    return placed;
+  });
+
+  return {
+    ...picture,
+    type,
+    conceptIds,
+    rows: placedRows,
+    underlines: placedRows.flatMap(row => underlinesOf(row, type)),
+    ...routeThreads(placedRows, conceptIds, type),
+  };
+};

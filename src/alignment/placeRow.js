@@ -1,0 +1,59 @@
+import {PADDING, TOUCH_TARGET} from '../config/stageMetrics.js';
+import {reachOf, spreadRow} from './rowSpacing.js';
+
+const UNDERLINE_ROOM = 2;
+const FOOT_CLEARANCE = 3;
+
+const smallLineCount = (row, type) =>
+  Number(row.tokens.some(token => token.romanization)) +
+  Number(type.showGlosses);
+
+/** From the top of the words to where threads leave them. */
+export const rowHeight = (row, type) =>
+  type.lineHeight +
+  UNDERLINE_ROOM +
+  smallLineCount(row, type) * type.smallLineHeight +
+  FOOT_CLEARANCE;
+
+/** Gives each of a row's words and circles its place and its touch target. */
+export const placeRow = (row, items, {type, top, width}) => {
+  const room = width - PADDING.left - PADDING.right;
+  const spans = spreadRow(items, type, room).map((centre, index) => {
+    const x = PADDING.left + centre;
+    const reach = reachOf(items[index], type);
+    return {x, left: x - reach.left, right: x + reach.right};
+  });
+  const height = rowHeight(row, type);
+  const targetHeight = Math.max(TOUCH_TARGET, height);
+
+  const targetOf = ({x, left, right}, index) => {
+    const before = spans[index - 1];
+    const after = spans[index + 1];
+    const start = before
+      ? (before.right + left) / 2
+      : Math.max(0, Math.min(left - type.size / 2, x - TOUCH_TARGET / 2));
+    const end = after
+      ? (right + after.left) / 2
+      : Math.min(width, Math.max(right + type.size / 2, x + TOUCH_TARGET / 2));
+    return {
+      left: start,
+      top: top - (targetHeight - height) / 2,
+      width: end - start,
+      height: targetHeight,
+    };
+  };
+
+  return {
+    ...row,
+    top,
+    middle: top + type.lineHeight / 2,
+    underline: top + type.lineHeight - 1,
+    smallTop: top + type.lineHeight + UNDERLINE_ROOM,
+    foot: top + height,
+    items: spans.map((span, index) => ({
+      ...items[index],
+      ...span,
+      target: targetOf(span, index),
+    })),
+  };
+};

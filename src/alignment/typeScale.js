@@ -1,0 +1,15 @@
+import {LINE_HEIGHT_EM} from '../config/stageMetrics.js';
+
+/** Every length that follows from the words' type size. */
+export const typeScale = (size, showGlosses) => {
+  const smallSize = Math.max(10, 3.7 + size * 0.45);
+  return {
+    size,
+    showGlosses,
+    lineHeight: Math.round(size * LINE_HEIGHT_EM),
+    smallSize,
+    smallLineHeight: Math.round(smallSize * 1.3),
+    circleRadius: 2.7 + size * 0.2,
+    stroke: 1.3 + size * 0.055,
+  };
+};

@@ -1,0 +1,38 @@
+const fusedUnderlines = (conceptIds, left, width) =>
+  conceptIds.map((conceptId, level) => ({conceptId, left, width, level}));
+
+const pieceUnderlines = (pieces, wordLeft, size) => {
+  let left = wordLeft;
+  return pieces
+    .map(({conceptId, width}) => {
+      const piece = {conceptId, left, width: width * size, level: 0};
+      left += piece.width;
+      return piece;
+    })
+    .filter(piece => piece.conceptId);
+};
+
+/**
+ * The stretch of a word that each concept owns. Pieces sit side by side; a
+ * fused word stacks its concepts under the whole word, one on each level.
+ */
+export const underlinesOf = (row, type) =>
+  row.items
+    .filter(item => item.token)
+    .flatMap(({token, x}) => {
+      const width = token.width * type.size;
+      const left = x - width / 2;
+      const levels = token.pieces ? 1 : token.conceptIds.length;
+      const stretches = token.pieces
+        ? pieceUnderlines(token.pieces, left, type.size)
+        : fusedUnderlines(token.conceptIds, left, width);
+      // A stack grows no deeper than two lines, to stay clear of the glosses.
+      const height = type.stroke * Math.min(1, 2 / levels);
+      return stretches.map(({level, ...stretch}) => ({
+        ...stretch,
+        lang: row.lang,
+        wordTop: row.top,
+        top: row.underline - (levels * height) / 2 + level * height,
+        height,
+      }));
+    });
