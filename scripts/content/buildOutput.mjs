@@ -12,10 +12,15 @@ const jsonLines = records =>
   `[\n${records.map(record => JSON.stringify(record)).join(',\n')}\n]\n`;
 
 const searchableText = (lang, {fullText}) => {
+  if (lang === 'ja') {
+    return foldText(fullText).replaceAll(' ', '');
+  }
   const spellings = [fullText];
   if (lang === 'de') {
     spellings.push(
-      fullText.toLowerCase().replace(/[äöü]/g, each => UMLAUTS_SPELLED_OUT[each]),
+      fullText
+        .toLowerCase()
+        .replace(/[äöü]/g, each => UMLAUTS_SPELLED_OUT[each]),
     );
   }
   return [...new Set(spellings.map(foldText))].join(' | ');

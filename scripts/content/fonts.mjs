@@ -24,7 +24,8 @@ const charactersBetween = (first, last) =>
   );
 
 // Whole alphabets too, for what users type and what a store puts in a price.
-const LATIN = charactersBetween(0x20, 0x17f) + charactersBetween(0x20a0, 0x20bf);
+const LATIN =
+  charactersBetween(0x20, 0x17f) + charactersBetween(0x20a0, 0x20bf);
 const KANA = charactersBetween(0x3041, 0x30fc);
 
 const faceFor = (run, latin) => (run.isJapanese ? japanese : latin).face;

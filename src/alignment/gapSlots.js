@@ -69,7 +69,9 @@ export const placeGaps = (rows, conceptIds, type, room) => {
       const best = slotChoices(row.lang, items, conceptId)
         .map(choice => {
           const own = positionsIn(row, choice);
-          const costs = neighbours.map(each => detourCost(conceptId, own, each));
+          const costs = neighbours.map(each =>
+            detourCost(conceptId, own, each),
+          );
           return {choice, own, cost: sum(costs)};
         })
         .reduce((first, second) => (second.cost < first.cost ? second : first));

@@ -19,6 +19,7 @@ export const isolateSpot = (spots, spotIndex) => {
     conceptIds: spot.conceptIds,
     markedLangs: spot.lang ? [spot.lang] : [spot.upperLang, spot.lowerLang],
     spot,
+    spots,
     spotIndex,
   };
 };

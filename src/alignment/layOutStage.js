@@ -25,9 +25,11 @@ const POINTS_OF_WIDTH_PER_TYPE_POINT = 18;
 const SIDES = PADDING.left + PADDING.right;
 const ENDS = PADDING.top + PADDING.bottom;
 
+export const cardWidth = screenWidth =>
+  Math.min(screenWidth - 2 * CARD_MARGIN, MAX_CARD_WIDTH);
+
 /** The width that a screen leaves for words and threads. */
-export const pictureWidth = screenWidth =>
-  Math.min(screenWidth - 2 * CARD_MARGIN, MAX_CARD_WIDTH) - CHIP_COLUMN;
+export const pictureWidth = screenWidth => cardWidth(screenWidth) - CHIP_COLUMN;
 
 const widthNeeded = (itemRows, type) =>
   SIDES + Math.max(...itemRows.map(items => tightWidth(items, type)));

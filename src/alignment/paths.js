@@ -1,6 +1,7 @@
 // SVG path data for the shapes that the layout places.
 
 const MAX_TIE_RISE = 15;
+const MARK_RADIUS = 4;
 
 const rounded = number => Math.round(number * 10) / 10;
 const point = (x, y) => `${rounded(x)} ${rounded(y)}`;
@@ -23,12 +24,17 @@ export const tiePath = ({fromX, toX, y}) => {
   return `M${point(fromX, y)}C${point(fromX + lean, crest)} ${point(toX - lean, crest)} ${point(toX, y)}`;
 };
 
-const boxPath = (left, top, width, height) =>
+export const underlinePath = ({left, top, width, height}) =>
   `M${point(left, top)}h${rounded(width)}v${rounded(height)}h${-rounded(width)}z`;
 
-export const underlinePath = ({left, top, width, height}) =>
-  boxPath(left, top, width, height);
+/** A tab with round shoulders, standing on an underline. */
+export const markPath = ({left, wordTop, width, top}) => {
+  const r = rounded(Math.min(MARK_RADIUS, width / 2));
+  const right = left + width;
+  return `M${point(left, top)}V${rounded(wordTop + 1 + r)}q0 ${-r} ${r} ${-r}H${rounded(right - r)}q${r} 0 ${r} ${r}V${rounded(top)}z`;
+};
 
-/** The highlighter behind the letters that an underline belongs to. */
-export const markPath = ({left, wordTop, width, top}) =>
-  boxPath(left, wordTop + 2, width, top - wordTop - 2);
+export const discPath = (x, y, radius) => {
+  const r = rounded(radius);
+  return `M${point(x - r, y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+};

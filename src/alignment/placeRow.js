@@ -1,4 +1,5 @@
-import {PADDING, TOUCH_TARGET} from '../config/stageMetrics.js';
+import {TOUCH_TARGET} from '../config/look.js';
+import {PADDING} from '../config/stageMetrics.js';
 import {reachOf, spreadRow} from './rowSpacing.js';
 
 const UNDERLINE_ROOM = 2;

@@ -16,7 +16,10 @@ const landingX = (item, arrivals, conceptId) => {
     .filter(arrival => arrival.item === item)
     .sort((a, b) => a.fromX - b.fromX || a.rank - b.rank);
   const place = order.findIndex(arrival => arrival.conceptId === conceptId);
-  const space = Math.min(LANDING_SPACE, (item.right - item.left) / order.length);
+  const space = Math.min(
+    LANDING_SPACE,
+    (item.right - item.left) / order.length,
+  );
   return item.x + (place - (order.length - 1) / 2) * space;
 };
 

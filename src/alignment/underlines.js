@@ -19,7 +19,7 @@ const pieceUnderlines = (pieces, wordLeft, size) => {
 export const underlinesOf = (row, type) =>
   row.items
     .filter(item => item.token)
-    .flatMap(({token, x}) => {
+    .flatMap(({token, tokenIndex, x}) => {
       const width = token.width * type.size;
       const left = x - width / 2;
       const levels = token.pieces ? 1 : token.conceptIds.length;
@@ -31,6 +31,7 @@ export const underlinesOf = (row, type) =>
       return stretches.map(({level, ...stretch}) => ({
         ...stretch,
         lang: row.lang,
+        tokenIndex,
         wordTop: row.top,
         top: row.underline - (levels * height) / 2 + level * height,
         height,

@@ -12,3 +12,8 @@ export const LANGUAGES = [
 export const LANGUAGE_CODES = LANGUAGES.map(language => language.code);
 
 export const FALLBACK_LANGUAGE = 'en';
+
+export const isLanguage = code => LANGUAGE_CODES.includes(code);
+
+export const nativeName = code =>
+  LANGUAGES.find(language => language.code === code).nativeName;

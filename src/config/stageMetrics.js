@@ -3,7 +3,6 @@ export const CARD_MARGIN = 8;
 export const MAX_CARD_WIDTH = 760;
 export const CHIP_COLUMN = 44;
 export const NARROWEST_SCREEN = 360;
-export const TOUCH_TARGET = 44;
 
 export const MIN_TYPE = 14;
 // Rather than shrink words below this to save height, the card scrolls.

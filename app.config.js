@@ -1,0 +1,75 @@
+const {version} = require('./package.json');
+
+const LANGUAGES = ['tr', 'en', 'es', 'de', 'fr', 'it', 'pt', 'ja'];
+const IDENTIFIER = 'app.sentencemap';
+const PAGE = {light: '#DBF6FF', dark: '#081C27'};
+
+const photoReason = lang =>
+  require(`./src/data/strings/${lang}.json`)['share.permission'];
+
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+];
+
+// Only a development build, which loads its code from Metro, gets the network.
+const needsNetwork = process.env.APP_VARIANT === 'development';
+
+module.exports = {
+  name: 'Sentence Map',
+  slug: 'sentence-map',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: {enabled: false},
+  locales: Object.fromEntries(
+    LANGUAGES.map(lang => [
+      lang,
+      {ios: {NSPhotoLibraryAddUsageDescription: photoReason(lang)}},
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    infoPlist: {CFBundleAllowMixedLocalizations: true},
+  },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      backgroundColor: PAGE.light,
+    },
+    blockedPermissions: [
+      ...UNUSED_PERMISSIONS,
+      ...(needsNetwork ? [] : ['INTERNET']),
+    ].map(name => `android.permission.${name}`),
+  },
+  web: {favicon: './assets/icon.png'},
+  plugins: [
+    'expo-localization',
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: photoReason('en'),
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 240,
+        backgroundColor: PAGE.light,
+        dark: {image: './assets/mark-dark.png', backgroundColor: PAGE.dark},
+      },
+    ],
+  ],
+};

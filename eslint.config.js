@@ -1,0 +1,82 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+// Each folder may import only from the folders after it.
+const LAYERS = [
+  ['features'],
+  ['components'],
+  ['store'],
+  ['services', 'alignment'],
+  ['data'],
+  ['config', 'utils'],
+];
+
+const oneWayImports = LAYERS.flatMap((folders, depth) =>
+  folders.map(folder => {
+    const above = LAYERS.slice(0, depth).flat();
+    const patterns = [
+      folder === 'features'
+        ? {regex: '^\\.\\./[^.]', message: 'Features do not share files.'}
+        : {
+            regex: `/(${above.join('|')})(/|$)`,
+            message: 'Imports run one way.',
+          },
+    ];
+    if (folder === 'alignment') {
+      patterns.push({regex: '^[^.]', message: 'The rules need no library.'});
+    }
+    return {
+      files: [`src/${folder}/**`],
+      rules: {'no-restricted-imports': ['error', {patterns}]},
+    };
+  }),
+);
+
+const MISSING_ON_PHONES = [
+  {property: 'toSorted'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Intl', property: 'Segmenter'},
+  {object: 'Intl', property: 'PluralRules'},
+  {object: 'Intl', property: 'ListFormat'},
+].map(member => ({...member, message: 'Hermes lacks this.'}));
+
+module.exports = [
+  {ignores: ['dist/', 'dist-phones/', 'android/', 'ios/', '.expo/']},
+  ...reactNative,
+  {
+    rules: {
+      'react/react-in-jsx-scope': 'off',
+      'no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
+      ],
+    },
+  },
+  ...oneWayImports,
+  {
+    files: ['App.js', 'src/**'],
+    rules: {'no-restricted-properties': ['error', ...MISSING_ON_PHONES]},
+  },
+  {
+    files: ['App.js', 'src/**'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'document',
+        'window',
+        'navigator',
+        'fetch',
+      ],
+    },
+  },
+  {
+    files: ['**/*.mjs', '*.config.js', 'tests/**'],
+    languageOptions: {ecmaVersion: 'latest', globals: globals.node},
+  },
+  {
+    files: ['**/*.web.js', 'tests/browser/**', 'scripts/**'],
+    languageOptions: {globals: globals.browser},
+  },
+];

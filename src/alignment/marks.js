@@ -1,0 +1,22 @@
+import {discPath, markPath} from './paths.js';
+
+const HALO = 4;
+
+/** Path data for the highlighter over one concept of an isolation. */
+export const marksFor = (layout, {markedLangs, spot}, conceptId) => {
+  const isMarked = lang => !markedLangs || markedLangs.includes(lang);
+  const pieces = layout.underlines.filter(
+    piece =>
+      piece.conceptId === conceptId &&
+      isMarked(piece.lang) &&
+      (spot?.kind !== 'merge' || spot.tokenIndex === piece.tokenIndex),
+  );
+  const halos = layout.rows
+    .filter(row => isMarked(row.lang))
+    .flatMap(row =>
+      row.items
+        .filter(item => item.conceptId === conceptId)
+        .map(({x}) => discPath(x, row.middle, layout.type.circleRadius + HALO)),
+    );
+  return [...pieces.map(markPath), ...halos].join('');
+};

@@ -1,0 +1,54 @@
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '../store/usePalette';
+import Card from './Card';
+import TitleBar from './TitleBar';
+
+const MARGIN = 16;
+
+const Dialog = ({title, onClose, children}) => {
+  const palette = usePalette();
+  const {top, bottom} = useSafeAreaInsets();
+  const ground = {
+    backgroundColor: palette.scrim,
+    paddingVertical: Math.max(top, bottom) + MARGIN,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}>
+      <View style={[styles.ground, ground]}>
+        <Card flush style={styles.card}>
+          <TitleBar title={title} onClose={onClose} />
+          <ScrollView contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </Card>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  ground: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN,
+  },
+  // The card comes first for the keyboard, and lies over the backdrop.
+  card: {zIndex: 1, width: '100%', maxWidth: 400, flexShrink: 1, paddingTop: 8},
+  content: {gap: 10, padding: 18, paddingTop: 6},
+});
+
+export default Dialog;

@@ -1,0 +1,22 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet} from 'react-native';
+
+// FlashList holds the first visible row in place by default, which would hide
+// a new favourite or a better search result above it.
+const FOLLOW_THE_DATA = {disabled: true};
+
+const PhraseList = props => (
+  <FlashList
+    contentContainerStyle={styles.content}
+    maintainVisibleContentPosition={FOLLOW_THE_DATA}
+    keyboardShouldPersistTaps="handled"
+    automaticallyAdjustKeyboardInsets
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: {paddingVertical: 8},
+});
+
+export default PhraseList;

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {loadPhrase} from '../data/catalogue';
+import {useIsPro} from '../store/entitlementStore';
+import {isLocked} from '../store/phraseAccess';
+import {useSettings} from '../store/settingsStore';
+import {openPhrase} from '../store/stageStore';
+import {useTranslator} from '../store/useTranslator';
+import AppText from './AppText';
+import Icon from './Icon';
+import LanguageTag from './LanguageTag';
+import Touchable from './Touchable';
+
+/** A phrase in a list. It opens the Stage, or the Pro screen if it is locked. */
+const PhraseRow = ({phraseId, matchedLang, style}) => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const baseLang = useSettings(state => state.baseLang);
+  const locked = isLocked(phraseId, useIsPro());
+  const {renderings} = loadPhrase(phraseId);
+  const text = renderings[baseLang].fullText;
+  const match =
+    matchedLang && matchedLang !== baseLang && renderings[matchedLang].fullText;
+  const spoken = [
+    text,
+    matchedLang && t.languageTitle(matchedLang),
+    match,
+    locked && t('common.locked'),
+  ];
+
+  const open = () => {
+    if (locked) {
+      navigation.navigate('Pro', {phraseId});
+    } else {
+      openPhrase(phraseId);
+      navigation.navigate('Stage');
+    }
+  };
+
+  return (
+    <Touchable
+      testID={`phrase-${phraseId}`}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+      onPress={open}>
+      {matchedLang && <LanguageTag lang={matchedLang} isBase={!match} />}
+      <View style={styles.text}>
+        <AppText lang={baseLang}>{text}</AppText>
+        {match && (
+          <AppText size={14} tone="quiet" lang={matchedLang}>
+            {match}
+          </AppText>
+        )}
+      </View>
+      {locked && <Icon name="lock" size={18} tone="quiet" />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {minHeight: 52, gap: 12, paddingHorizontal: 18, paddingVertical: 8},
+  text: {flex: 1},
+});
+
+export default memo(PhraseRow);

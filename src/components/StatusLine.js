@@ -1,0 +1,14 @@
+import AppText from './AppText';
+import {useAnnouncement} from './useAnnouncement';
+
+/** The outcome of an action, which a screen reader speaks as it appears. */
+const StatusLine = ({children, ...props}) => {
+  useAnnouncement(children);
+  return (
+    <AppText role="status" aria-live="polite" centred {...props}>
+      {children}
+    </AppText>
+  );
+};
+
+export default StatusLine;

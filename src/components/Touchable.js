@@ -1,0 +1,36 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {TOUCH_TARGET} from '../config/look';
+import {usePalette} from '../store/usePalette';
+
+/** A thumb-sized control that shows its press. `fill` names a palette colour. */
+const Touchable = ({fill, style, disabled, ...props}) => {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({pressed}) => [
+        styles.target,
+        fill && {backgroundColor: palette[fill]},
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.45},
+});
+
+export default Touchable;

@@ -1,0 +1,29 @@
+import {FREE_PHRASES_PER_THEME} from '../config/limits';
+import {THEME_LOADERS} from './themeLoaders';
+import THEMES from './themes.json';
+
+export {THEMES};
+
+/** Where each phrase stands, in reading order, without its text. */
+export const LISTINGS = THEMES.flatMap(theme =>
+  theme.phraseIds.map((id, orderInTheme) => ({
+    id,
+    theme,
+    orderInTheme,
+    freeTier: orderInTheme < FREE_PHRASES_PER_THEME,
+  })),
+);
+
+const LISTINGS_BY_ID = new Map(LISTINGS.map(listing => [listing.id, listing]));
+
+export const FIRST_PHRASE_ID = LISTINGS[0].id;
+
+export const listingOf = phraseId => LISTINGS_BY_ID.get(phraseId);
+
+export const loadPhrase = phraseId => {
+  const {theme, orderInTheme} = listingOf(phraseId);
+  return THEME_LOADERS[theme.id]()[orderInTheme];
+};
+
+export const rowsOf = (phrase, langs) =>
+  langs.map(lang => ({lang, ...phrase.renderings[lang]}));

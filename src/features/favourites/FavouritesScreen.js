@@ -1,0 +1,40 @@
+import {useMemo} from 'react';
+import EmptyState from '../../components/EmptyState';
+import ListCard from '../../components/ListCard';
+import Page from '../../components/Page';
+import PhraseList from '../../components/PhraseList';
+import TitleBar from '../../components/TitleBar';
+import {listingOf} from '../../data/catalogue';
+import {useFavourites} from '../../store/favouritesStore';
+import {useTranslator} from '../../store/useTranslator';
+import FavouriteRow from './FavouriteRow';
+
+const renderFavourite = ({item}) => <FavouriteRow phraseId={item} />;
+
+const FavouritesScreen = () => {
+  const t = useTranslator();
+  const favourites = useFavourites(state => state.favourites);
+  // A favourite whose phrase is gone stays stored, in case it comes back.
+  const phraseIds = useMemo(
+    () => [...new Set(favourites.map(each => each.phraseId))].filter(listingOf),
+    [favourites],
+  );
+  return (
+    <Page aboveTabs>
+      <TitleBar title={t('tab.favourites')} />
+      <ListCard>
+        {phraseIds.length ? (
+          <PhraseList
+            data={phraseIds}
+            keyExtractor={String}
+            renderItem={renderFavourite}
+          />
+        ) : (
+          <EmptyState icon="star" message={t('favourites.empty')} />
+        )}
+      </ListCard>
+    </Page>
+  );
+};
+
+export default FavouritesScreen;

@@ -1,0 +1,34 @@
+import {useState} from 'react';
+import ListCard from '../../components/ListCard';
+import Page from '../../components/Page';
+import TitleBar from '../../components/TitleBar';
+import {useTranslator} from '../../store/useTranslator';
+import SearchField from './SearchField';
+import SearchResults from './SearchResults';
+import ThemeList from './ThemeList';
+
+const LibraryScreen = () => {
+  const t = useTranslator();
+  const [query, setQuery] = useState('');
+  const [openThemeIds, setOpenThemeIds] = useState([]);
+  const toggleTheme = id =>
+    setOpenThemeIds(open =>
+      open.includes(id) ? open.filter(each => each !== id) : [...open, id],
+    );
+
+  return (
+    <Page aboveTabs>
+      <TitleBar title={t('tab.library')} />
+      <SearchField query={query} onChange={setQuery} />
+      <ListCard>
+        {query.trim() ? (
+          <SearchResults query={query} onClear={() => setQuery('')} />
+        ) : (
+          <ThemeList openThemeIds={openThemeIds} onToggle={toggleTheme} />
+        )}
+      </ListCard>
+    </Page>
+  );
+};
+
+export default LibraryScreen;

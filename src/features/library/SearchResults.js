@@ -1,0 +1,45 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {Keyboard} from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import PhraseList from '../../components/PhraseList';
+import PhraseRow from '../../components/PhraseRow';
+import {useSettings} from '../../store/settingsStore';
+import {useTranslator} from '../../store/useTranslator';
+import {searchPhrases} from './searchPhrases';
+
+const renderResult = ({item}) => <PhraseRow {...item} />;
+const keyOf = result => result.phraseId;
+
+const SearchResults = ({query, onClear}) => {
+  const t = useTranslator();
+  const baseLang = useSettings(state => state.baseLang);
+  const results = useMemo(
+    () => searchPhrases(query, baseLang),
+    [query, baseLang],
+  );
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [results]);
+
+  return results.length ? (
+    <PhraseList
+      ref={listRef}
+      data={results}
+      keyExtractor={keyOf}
+      renderItem={renderResult}
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  ) : (
+    <EmptyState icon="search" message={t('library.noMatch')}>
+      <Button
+        testID="clear-search"
+        label={t('library.clear')}
+        onPress={onClear}
+      />
+    </EmptyState>
+  );
+};
+
+export default SearchResults;

@@ -1,0 +1,94 @@
+import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import Sentence from '../../components/Sentence';
+import StatusLine from '../../components/StatusLine';
+import {useTranslator} from '../../store/useTranslator';
+import EmptySlot from './EmptySlot';
+import {useBoard} from './useBoard';
+import WordChip from './WordChip';
+
+const TONES = {correct: 'right', wrong: 'wrong'};
+
+const Board = ({phraseId, row, onLeave}) => {
+  const t = useTranslator();
+  const board = useBoard(phraseId, row);
+  const {phase, slots, isOver} = board;
+  const chip = tokenIndex => ({token: row.tokens[tokenIndex], lang: row.lang});
+
+  return (
+    <Card>
+      <View style={styles.words}>
+        {slots.map((placed, slot) =>
+          placed === null ? (
+            <EmptySlot key={slot} slot={slot} row={row} />
+          ) : (
+            <WordChip
+              key={slot}
+              testID={`slot-${slot}`}
+              {...chip(placed)}
+              mark={board.marks[slot]}
+              onPress={isOver ? undefined : () => board.takeBack(placed)}
+            />
+          ),
+        )}
+      </View>
+      <StatusLine size={14} tone={TONES[phase] ?? 'quiet'}>
+        {t(`practice.${phase === 'building' ? 'instruction' : phase}`)}
+      </StatusLine>
+      {isOver ? (
+        <Sentence row={row} />
+      ) : (
+        <View style={styles.words}>
+          {board.bank.map(tokenIndex => (
+            <WordChip
+              key={tokenIndex}
+              testID={`bank-${tokenIndex}`}
+              {...chip(tokenIndex)}
+              isTaken={slots.includes(tokenIndex)}
+              onPress={() => board.place(tokenIndex)}
+            />
+          ))}
+        </View>
+      )}
+      {isOver ? (
+        <ButtonRow key="over">
+          <Button
+            fill="tile"
+            label={t('common.retry')}
+            onPress={board.restart}
+          />
+          <Button label={t('common.backToStage')} onPress={onLeave} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button
+            testID="reveal"
+            fill="tile"
+            label={t('practice.reveal')}
+            onPress={board.reveal}
+          />
+          <Button
+            testID="check"
+            label={t('practice.check')}
+            disabled={!board.canCheck}
+            onPress={board.check}
+          />
+        </ButtonRow>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 6,
+  },
+});
+
+export default Board;

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ScrollPage from '../../components/ScrollPage';
+import Sentence from '../../components/Sentence';
+import {useScene} from '../../store/useScene';
+import {useTranslator} from '../../store/useTranslator';
+import Board from './Board';
+import {canRebuild} from './practiceRules';
+import TargetChoice from './TargetChoice';
+
+const PracticeScreen = ({navigation}) => {
+  const t = useTranslator();
+  const {phrase, rows} = useScene();
+  const [base, ...layers] = rows;
+  const [chosenLang, setChosenLang] = useState(null);
+  const target = layers.find(row => row.lang === chosenLang) ?? layers[0];
+
+  return (
+    <ScrollPage title={t('stage.practice')} onClose={navigation.goBack}>
+      <Card>
+        <Sentence isBase row={base} />
+        {target && (
+          <TargetChoice
+            langs={layers.map(row => row.lang)}
+            chosen={target.lang}
+            onPick={setChosenLang}
+          />
+        )}
+      </Card>
+      {target && canRebuild(target.tokens) ? (
+        <Board
+          key={`${phrase.id}-${target.lang}`}
+          phraseId={phrase.id}
+          row={target}
+          onLeave={navigation.goBack}
+        />
+      ) : (
+        <Card>
+          {target && <Sentence row={target} />}
+          <AppText centred>
+            {t(target ? 'practice.nothing' : 'practice.noLayers')}
+          </AppText>
+          <Button label={t('common.backToStage')} onPress={navigation.goBack} />
+        </Card>
+      )}
+    </ScrollPage>
+  );
+};
+
+export default PracticeScreen;

@@ -1,0 +1,66 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {StatusBar} from 'expo-status-bar';
+import {setBackgroundColorAsync} from 'expo-system-ui';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {APP_NAME} from '../../config/app';
+import {PaletteContext, useChosenPalette} from '../../store/usePalette';
+import {useTranslator} from '../../store/useTranslator';
+import Setback from './Setback';
+import StorageNotice from './StorageNotice';
+import {useLaunch} from './useLaunch';
+
+const DOCUMENT_TITLE = {formatter: () => APP_NAME};
+
+/** Holds the routes back until fonts and stored data are in, then hosts them. */
+const AppShell = ({children}) => {
+  const t = useTranslator();
+  const palette = useChosenPalette();
+  const {status, retry} = useLaunch();
+  useEffect(() => {
+    setBackgroundColorAsync(palette.page);
+  }, [palette]);
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: palette.isDark,
+    colors: {...DefaultTheme.colors, background: palette.page},
+  };
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaletteContext value={palette}>
+          <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+          <View lang={t.lang} style={styles.app}>
+            {status === 'unreadable' && (
+              <Setback
+                message={t('storage.unreadable')}
+                action={t('common.retry')}
+                onPress={retry}
+              />
+            )}
+            {status === 'ready' && (
+              <NavigationContainer
+                theme={navigationTheme}
+                documentTitle={DOCUMENT_TITLE}>
+                {children}
+                <StorageNotice />
+              </NavigationContainer>
+            )}
+          </View>
+        </PaletteContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  app: {flex: 1},
+});
+
+export default AppShell;

@@ -1,0 +1,78 @@
+import {useMemo, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {layOutStage} from '../../alignment';
+import Card from '../../components/Card';
+import {LANGUAGE_CODES} from '../../config/languages';
+import {CARD_MARGIN, CHIP_COLUMN} from '../../config/stageMetrics';
+import {rowsOf} from '../../data/catalogue';
+import {useSettings} from '../../store/settingsStore';
+import CardFooter from './CardFooter';
+import ChipColumn from './ChipColumn';
+import {CARD_FOOTER_HEIGHT} from './chrome';
+import LayerDialog from './LayerDialog';
+import LiftedBand from './LiftedBand';
+import Picture from './Picture';
+import {useCardSize} from './useCardSize';
+import {useRowDrag} from './useRowDrag';
+import {useScrollToSpot} from './useScrollToSpot';
+
+const StageCard = ({scene}) => {
+  const {phrase, langs} = scene;
+  const [dialog, setDialog] = useState(null);
+  const {width, height, fontScale, onLayout} = useCardSize();
+  const showGlosses = useSettings(state => state.showGlosses);
+  const drag = useRowDrag(langs);
+  const canAddLayer = langs.length < LANGUAGE_CODES.length;
+
+  const layout = useMemo(
+    () =>
+      layOutStage(rowsOf(phrase, drag.previewLangs), {
+        width: width - CHIP_COLUMN,
+        height: height - (canAddLayer ? CARD_FOOTER_HEIGHT : 0),
+        fontScale,
+        showGlosses,
+      }),
+    [
+      phrase,
+      drag.previewLangs,
+      width,
+      height,
+      canAddLayer,
+      fontScale,
+      showGlosses,
+    ],
+  );
+  const scrollRef = useScrollToSpot(layout, height);
+  const liftedRow = layout.rows.find(row => row.lang === drag.liftedLang);
+
+  return (
+    <Card flush testID="stage" style={styles.card} onLayout={onLayout}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.rows}>
+        {liftedRow && <LiftedBand row={liftedRow} />}
+        <ChipColumn
+          langs={langs}
+          layout={layout}
+          drag={drag}
+          onOpen={setDialog}
+        />
+        <Picture scene={scene} layout={layout} />
+      </ScrollView>
+      {canAddLayer && (
+        <CardFooter
+          hasLayers={langs.length > 1}
+          onAdd={() => setDialog({kind: 'add'})}
+        />
+      )}
+      {dialog && (
+        <LayerDialog dialog={dialog} langs={langs} onChange={setDialog} />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {flex: 1, marginHorizontal: CARD_MARGIN, overflow: 'hidden'},
+  rows: {flexDirection: 'row'},
+});
+
+export default StageCard;

@@ -1,0 +1,43 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Page from '../../components/Page';
+import {CARD_MARGIN, MAX_CARD_WIDTH} from '../../config/stageMetrics';
+import {useStage} from '../../store/stageStore';
+import {useScene} from '../../store/useScene';
+import ActionBar from './ActionBar';
+import Caption from './Caption';
+import {SIDE_PANEL_WIDTH, wantsSidePanel} from './chrome';
+import ProTile from './ProTile';
+import StageCard from './StageCard';
+import StageHeader from './StageHeader';
+import {useDailyVisit} from './useDailyVisit';
+
+const StageScreen = () => {
+  const scene = useScene();
+  const proTile = useStage(state => state.proTile);
+  const sideways = wantsSidePanel(useWindowDimensions());
+  useDailyVisit(scene.phrase.id);
+
+  const header = <StageHeader phraseId={scene.phrase.id} proTile={proTile} />;
+  const panelWidth = sideways ? SIDE_PANEL_WIDTH : 0;
+  return (
+    <Page aboveTabs maxWidth={MAX_CARD_WIDTH + 2 * CARD_MARGIN + panelWidth}>
+      {!sideways && header}
+      <View style={[styles.body, sideways && styles.sideways]}>
+        {proTile ? <ProTile tile={proTile} /> : <StageCard scene={scene} />}
+        <View style={sideways && styles.sidePanel}>
+          {sideways && header}
+          <Caption scene={scene} hidden={Boolean(proTile)} tall={sideways} />
+          <ActionBar />
+        </View>
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {flex: 1},
+  sideways: {flexDirection: 'row', paddingVertical: CARD_MARGIN},
+  sidePanel: {width: SIDE_PANEL_WIDTH},
+});
+
+export default StageScreen;

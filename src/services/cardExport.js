@@ -1,0 +1,33 @@
+import {File, Paths} from 'expo-file-system';
+import {Asset, requestPermissionsAsync} from 'expo-media-library';
+import {shareAsync} from 'expo-sharing';
+import {captureRef} from 'react-native-view-shot';
+
+const WRITE_ONLY = true;
+
+const writeCard = async (cardRef, fileName) => {
+  const image = await captureRef(cardRef, {format: 'png', result: 'base64'});
+  const file = new File(Paths.cache, fileName);
+  file.create({overwrite: true});
+  file.write(image, {encoding: 'base64'});
+  return file.uri;
+};
+
+export const canShareCard = () => true;
+
+/** Resolves to `saved`, or to `denied` without the photo permission. */
+export const saveCard = async (cardRef, fileName) => {
+  const {granted} = await requestPermissionsAsync(WRITE_ONLY, []);
+  if (!granted) {
+    return 'denied';
+  }
+  await Asset.create(await writeCard(cardRef, fileName));
+  return 'saved';
+};
+
+export const shareCard = async (cardRef, fileName) => {
+  await shareAsync(await writeCard(cardRef, fileName), {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+  });
+};

@@ -1,0 +1,3 @@
+import {isoTimestamp, pipe, string} from 'valibot';
+
+export const timestamp = pipe(string(), isoTimestamp());
