@@ -1,6 +1,6 @@
 import {slotChoices, wordItems} from '../../src/alignment/gapSlots.js';
 import {pictureWidth} from '../../src/alignment/index.js';
-import {tightWidth} from '../../src/alignment/rowSpacing.js';
+import {rowWidth} from '../../src/alignment/rowSpacing.js';
 import {typeScale} from '../../src/alignment/typeScale.js';
 import {
   MIN_TYPE,
@@ -21,7 +21,7 @@ export const checkFit = (row, gapIds) => {
   for (const showGlosses of [false, true]) {
     const type = typeScale(MIN_TYPE, showGlosses);
     const widest = arrangements.reduce(
-      (most, items) => Math.max(most, tightWidth(items, type)),
+      (most, items) => Math.max(most, rowWidth(items, type)),
       0,
     );
     if (widest > ROOM) {

@@ -1,20 +1,19 @@
 import {
   CARD_MARGIN,
   CHIP_COLUMN,
-  MAX_BAND_EM,
+  COMFORTABLE_TYPE,
+  COMFORTABLE_WORD_SPACE_EM,
   MAX_CARD_WIDTH,
   MAX_PHONE_TYPE,
   MAX_TABLET_TYPE,
-  MIN_BAND,
   MIN_TYPE,
-  MIN_TYPE_FOR_HEIGHT,
   PADDING,
 } from '../config/stageMetrics.js';
 import {clamp} from '../utils/clamp.js';
 import {sum} from '../utils/sum.js';
 import {placeGaps} from './gapSlots.js';
 import {placeRow, rowHeight} from './placeRow.js';
-import {tightWidth} from './rowSpacing.js';
+import {rowWidth} from './rowSpacing.js';
 import {visibleConcepts} from './spots.js';
 import {routeThreads} from './threads.js';
 import {typeScale} from './typeScale.js';
@@ -31,8 +30,8 @@ export const cardWidth = screenWidth =>
 /** The width that a screen leaves for words and threads. */
 export const pictureWidth = screenWidth => cardWidth(screenWidth) - CHIP_COLUMN;
 
-const widthNeeded = (itemRows, type) =>
-  SIDES + Math.max(...itemRows.map(items => tightWidth(items, type)));
+const widthNeeded = (itemRows, type, spaceEm) =>
+  SIDES + Math.max(...itemRows.map(items => rowWidth(items, type, spaceEm)));
 
 const heightNeeded = (rows, type, band) =>
   ENDS + sum(rows.map(row => rowHeight(row, type))) + (rows.length - 1) * band;
@@ -40,9 +39,10 @@ const heightNeeded = (rows, type, band) =>
 const largestType = (rows, itemRows, frame) => {
   const {width, height, fontScale, showGlosses} = frame;
   const fits = type =>
-    widthNeeded(itemRows, type) <= width &&
-    (type.size <= MIN_TYPE_FOR_HEIGHT * fontScale ||
-      heightNeeded(rows, type, MIN_BAND * fontScale) <= height);
+    type.size <= COMFORTABLE_TYPE * fontScale
+      ? widthNeeded(itemRows, type) <= width
+      : widthNeeded(itemRows, type, COMFORTABLE_WORD_SPACE_EM) <= width &&
+        heightNeeded(rows, type, type.minBand) <= height;
   const smallest = MIN_TYPE * fontScale;
   let size =
     fontScale *
@@ -69,15 +69,15 @@ export const layOutStage = (
   const scale = Math.max(1, fontScale);
   const frame = {width, height, fontScale: scale, showGlosses};
   const conceptIds = visibleConcepts(rows);
-  const draftType = typeScale(MIN_TYPE_FOR_HEIGHT * scale, showGlosses);
+  const draftType = typeScale(COMFORTABLE_TYPE * scale, showGlosses);
   const itemRows = placeGaps(rows, conceptIds, draftType, width - SIDES);
   const type = largestType(rows, itemRows, frame);
 
   const spare = height - heightNeeded(rows, type, 0);
   const band = clamp(
     Math.floor(spare / Math.max(1, rows.length - 1)),
-    MIN_BAND * scale,
-    MAX_BAND_EM * type.size,
+    type.minBand,
+    type.maxBand,
   );
   const used = heightNeeded(rows, type, band);
   const picture = {

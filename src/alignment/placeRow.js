@@ -3,7 +3,7 @@ import {PADDING} from '../config/stageMetrics.js';
 import {reachOf, spreadRow} from './rowSpacing.js';
 
 const UNDERLINE_ROOM = 2;
-const FOOT_CLEARANCE = 3;
+const FOOT_CLEARANCE = 4;
 
 const smallLineCount = (row, type) =>
   Number(row.tokens.some(token => token.romanization)) +

@@ -44,8 +44,8 @@ const pack = (items, type, spaceEm) => {
   return {centres, width: centre + Math.max(previous.right, previous.below)};
 };
 
-export const tightWidth = (items, type) =>
-  pack(items, type, MIN_WORD_SPACE_EM).width;
+export const rowWidth = (items, type, spaceEm = MIN_WORD_SPACE_EM) =>
+  pack(items, type, spaceEm).width;
 
 /** The items' centres when the row is centred, as airy as the room allows. */
 export const spreadRow = (items, type, room) => {

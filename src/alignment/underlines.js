@@ -1,3 +1,6 @@
+// Stacked lines are thinner, so that a hair of the card shows between them.
+const STACKED_WEIGHT = 0.72;
+
 const fusedUnderlines = (conceptIds, left, width) =>
   conceptIds.map((conceptId, level) => ({conceptId, left, width, level}));
 
@@ -27,13 +30,13 @@ export const underlinesOf = (row, type) =>
         ? pieceUnderlines(token.pieces, left, type.size)
         : fusedUnderlines(token.conceptIds, left, width);
       // A stack grows no deeper than two lines, to stay clear of the glosses.
-      const height = type.stroke * Math.min(1, 2 / levels);
+      const pitch = type.stroke * Math.min(1, 2.2 / levels);
       return stretches.map(({level, ...stretch}) => ({
         ...stretch,
         lang: row.lang,
         tokenIndex,
         wordTop: row.top,
-        top: row.underline - (levels * height) / 2 + level * height,
-        height,
+        top: row.underline - type.stroke / 2 + level * pitch,
+        height: levels > 1 ? pitch * STACKED_WEIGHT : pitch,
       }));
     });

@@ -130,7 +130,7 @@ const wordCaption = (scene, {lang, tokenIndex}, t) => {
   const meaning = conceptIds.map(meaningOf).join(' + ');
   const explainsItself = meaning.toLowerCase() === text.toLowerCase();
   return {
-    title: explainsItself ? text : `${text} = ${meaning}`,
+    title: explainsItself ? quoted(text, t) : `${text} = ${meaning}`,
     body: fateOf(scene, conceptIds, t),
   };
 };
@@ -149,7 +149,7 @@ export const captionFor = (scene, isolation, t) => {
     };
   }
   return {
-    title: conceptName(scene, conceptIds[0], t),
+    title: quotedName(scene, conceptIds[0], t),
     body: fateOf(scene, conceptIds, t),
   };
 };

@@ -5,13 +5,15 @@ export const CHIP_COLUMN = 44;
 export const NARROWEST_SCREEN = 360;
 
 export const MIN_TYPE = 14;
-// Rather than shrink words below this to save height, the card scrolls.
-export const MIN_TYPE_FOR_HEIGHT = 17;
+// Down to this size, words shrink to keep air between them and room for their
+// threads. Below it they shrink only to fit the width, and the card may scroll.
+export const COMFORTABLE_TYPE = 17;
 export const MAX_PHONE_TYPE = 22;
 export const MAX_TABLET_TYPE = 32;
 
 export const LINE_HEIGHT_EM = 1.4;
 export const MIN_WORD_SPACE_EM = 0.4;
+export const COMFORTABLE_WORD_SPACE_EM = 0.65;
 export const MAX_WORD_SPACE_EM = 1.5;
 export const GLUED_SPACE_EM = 0.1;
 
@@ -19,5 +21,6 @@ export const PADDING = {left: 2, right: 8, top: 18, bottom: 12};
 
 // The band is the open height between two rows, where threads run.
 export const MIN_BAND = 32;
+export const MIN_BAND_EM = 1.75;
 export const MAX_BAND_EM = 4.6;
 export const LANDING_SPACE = 6;

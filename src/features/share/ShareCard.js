@@ -35,6 +35,7 @@ const ShareCard = ({ref, phrase}) => {
           <Sentence
             key={row.lang}
             row={row}
+            size={16}
             isBase={row.lang === baseLang}
             allowFontScaling={false}
           />

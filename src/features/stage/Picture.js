@@ -1,27 +1,24 @@
 import {memo} from 'react';
 import {ScrollView} from 'react-native';
 import {spokenWord, spotCause} from '../../alignment/wording';
-import {usePalette} from '../../store/usePalette';
 import {useTranslator} from '../../store/useTranslator';
 import Blank from './Blank';
 import GapCircle from './GapCircle';
 import Threads from './Threads';
+import {useThreadColours} from './useThreadColours';
 import Word from './Word';
 
 /** Words, circles and threads from one layout, which pan together if wide. */
 const Picture = ({scene, layout}) => {
   const t = useTranslator();
-  const palette = usePalette();
+  const colours = useThreadColours(scene.phrase);
   const {rows, type, width, height} = layout;
-  const colours = Object.fromEntries(
-    scene.phrase.concepts.map(({id, order}) => [id, palette.threads[order]]),
-  );
 
   const gapLabel = ({lang}, {conceptId}) =>
     spotCause(scene, {kind: 'gap', lang, conceptIds: [conceptId]}, t);
 
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false}>
+    <ScrollView horizontal persistentScrollbar alwaysBounceHorizontal={false}>
       <Blank testID="picture" style={{width, height}}>
         <Threads layout={layout} colours={colours} />
         {rows.flatMap((row, rowIndex) =>

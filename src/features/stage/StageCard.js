@@ -47,7 +47,11 @@ const StageCard = ({scene}) => {
 
   return (
     <Card flush testID="stage" style={styles.card} onLayout={onLayout}>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.rows}>
+      <ScrollView
+        ref={scrollRef}
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.rows}>
         {liftedRow && <LiftedBand row={liftedRow} />}
         <ChipColumn
           langs={langs}
