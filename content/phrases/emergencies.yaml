@@ -89,7 +89,7 @@ was-accident:
   fr.note: «Il y a» is built on "have", so its past is literally "it there has had".
   it: C'[there]è[be=is] stato[be*=been] un[a] incidente[accident].
   it.note: «Incidente» is the normal word for a crash, however serious. An "accidente" is mostly heard in curses.
-  pt: Houve[there+be=there-was] um[a] acidente[accident].
+  pt: Houve[be=there-was] um[a] acidente[accident]. // there:none
   pt.note: «Houve» sounds just like "ouve", hears. In relaxed speech Brazilians say "teve um acidente".
   ja: 事故[accident|jiko]が[=SUBJ|ga]ありました[be=existed|arimashita]。 // there:none a:none
   ja.note: The verb for things that exist also serves for events that happen. «が» presents the accident as news.

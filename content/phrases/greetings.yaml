@@ -574,7 +574,7 @@ congrats-wedding:
   en: Congratulations[congratulations] on[on] your[you=your] wedding[wedding]!
   en.note: «Congratulations» is always plural as a wish, and takes «on» before an event. Friends clip it to "congrats".
   tr: Evliliğ·iniz·i[wedding+you+0=marriage-your-OBJ] tebrik[congratulations*=congratulation] ederim[congratulations=I-do]! // on:recast
-  tr.note: The marriage itself is the object of the congratulating. Guests often add "mutluluklar", happinesses.
+  tr.note: The marriage itself is the object of the congratulating. Guests often add "mutluluklar", the plural of "happiness".
   es: ¡Felicidades[congratulations=happinesses] por[on=for] su[you=your] boda[wedding]!
   es.note: You wish happiness in the plural. Much of South America says "felicitaciones", and Spain "enhorabuena".
   de: ^Glückwunsch[congratulations=luck-wish] zu[on=to] Ihrer[you=your] Hochzeit[wedding]!
