@@ -75,6 +75,7 @@ module.exports = [
     files: ['**/*.mjs', '*.config.js', 'tests/**'],
     languageOptions: {ecmaVersion: 'latest', globals: globals.node},
   },
+  {files: ['tests/phone/**'], languageOptions: {globals: globals.jest}},
   {
     files: ['**/*.web.js', 'tests/browser/**', 'scripts/**'],
     languageOptions: {globals: globals.browser},

@@ -1,9 +1,10 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../config/look';
 import {usePalette} from '../store/usePalette';
+import {isDragRelease} from './dragRelease';
 
 /** A thumb-sized control that shows its press. `fill` names a palette colour. */
-const Touchable = ({fill, style, disabled, ...props}) => {
+const Touchable = ({fill, style, disabled, onPress, ...props}) => {
   const palette = usePalette();
   return (
     <Pressable
@@ -16,6 +17,7 @@ const Touchable = ({fill, style, disabled, ...props}) => {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={() => isDragRelease() || onPress?.()}
       {...props}
     />
   );

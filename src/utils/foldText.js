@@ -21,6 +21,6 @@ export const foldText = text =>
 export const foldRomanization = text =>
   foldText(text)
     .replace(/ /g, '')
-    .replace(/o[ou]+/g, 'o')
-    .replace(/([aeiu])\1+/g, '$1')
+    .replace(/o[ou]{1,3}/g, 'o')
+    .replace(/([aeiu])\1{1,2}/g, '$1')
     .replace(/m(?=[bp])/g, 'n');

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
+import {noteDragRelease} from '../../components/dragRelease';
 import {usePalette} from '../../store/usePalette';
 import {useTranslator} from '../../store/useTranslator';
 
@@ -23,6 +24,7 @@ const SwipeAway = ({id, onSwiped, children}) => {
     .onStart(() => setSwiping(true))
     .onUpdate(event => shift.setValue(Math.min(0, event.translationX)))
     .onEnd((event, wasReleased) => {
+      noteDragRelease();
       // The list reuses this row for another phrase, so it always goes back.
       shift.setValue(0);
       setSwiping(false);
@@ -34,8 +36,6 @@ const SwipeAway = ({id, onSwiped, children}) => {
   const sliding = {
     backgroundColor: palette.card,
     transform: [{translateX: shift}],
-    // Keeps the release that ends a swipe from also opening the phrase.
-    pointerEvents: isSwiping ? 'none' : 'auto',
   };
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

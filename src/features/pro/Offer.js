@@ -18,7 +18,11 @@ const Offer = () => {
       <>
         <StatusLine bold>{t(`store.${refusal ?? 'loading'}`)}</StatusLine>
         {refusal && refusal !== 'unavailable' && (
-          <Button label={t('common.retry')} onPress={reload} />
+          <Button
+            testID="reload-plans"
+            label={t('common.retry')}
+            onPress={reload}
+          />
         )}
       </>
     );

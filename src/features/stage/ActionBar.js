@@ -39,7 +39,10 @@ const ActionBar = () => {
           fill="card"
           disabled={showsTile}
           style={styles.action}
-          onPress={() => navigation.navigate(route)}>
+          onPress={() => {
+            useStage.getState().clearIsolation();
+            navigation.navigate(route);
+          }}>
           <AppText
             bold
             size={15}

@@ -3,17 +3,13 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import LanguageTag from '../../components/LanguageTag';
 import Touchable from '../../components/Touchable';
 import {TOUCH_TARGET} from '../../config/look';
-import {useStage} from '../../store/stageStore';
 import {useTranslator} from '../../store/useTranslator';
 import {useChipGesture} from './useChipGesture';
 
 const LayerChip = ({lang, rowIndex, rows, isLifted, onHold, onOpen}) => {
   const t = useTranslator();
   const isBase = rowIndex === 0;
-  const openMenu = () => {
-    useStage.getState().clearIsolation();
-    onOpen({kind: isBase ? 'base' : 'menu', lang});
-  };
+  const openMenu = () => onOpen({kind: isBase ? 'base' : 'menu', lang});
   const {gesture, lift} = useChipGesture({
     lang,
     rowIndex,
@@ -35,9 +31,7 @@ const LayerChip = ({lang, rowIndex, rows, isLifted, onHold, onOpen}) => {
             language: t.languageTitle(lang),
           })}
           style={styles.target}
-          onPressIn={() => (lift.happened = false)}
-          // A browser ends a drag with a click, which is not a tap.
-          onPress={() => lift.happened || openMenu()}>
+          onPress={openMenu}>
           <LanguageTag
             lang={lang}
             isBase={isBase}

@@ -6,6 +6,7 @@ import {LANGUAGE_CODES} from '../../config/languages';
 import {CARD_MARGIN, CHIP_COLUMN} from '../../config/stageMetrics';
 import {rowsOf} from '../../data/catalogue';
 import {useSettings} from '../../store/settingsStore';
+import {useStage} from '../../store/stageStore';
 import CardFooter from './CardFooter';
 import ChipColumn from './ChipColumn';
 import {CARD_FOOTER_HEIGHT} from './chrome';
@@ -43,6 +44,10 @@ const StageCard = ({scene}) => {
     ],
   );
   const scrollRef = useScrollToSpot(layout, height);
+  const openDialog = next => {
+    useStage.getState().clearIsolation();
+    setDialog(next);
+  };
   const liftedRow = layout.rows.find(row => row.lang === drag.liftedLang);
 
   return (
@@ -57,14 +62,14 @@ const StageCard = ({scene}) => {
           langs={langs}
           layout={layout}
           drag={drag}
-          onOpen={setDialog}
+          onOpen={openDialog}
         />
         <Picture scene={scene} layout={layout} />
       </ScrollView>
       {canAddLayer && (
         <CardFooter
           hasLayers={langs.length > 1}
-          onAdd={() => setDialog({kind: 'add'})}
+          onAdd={() => openDialog({kind: 'add'})}
         />
       )}
       {dialog && (

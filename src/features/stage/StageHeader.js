@@ -21,7 +21,7 @@ const StageHeader = ({phraseId, proTile}) => {
         </Heading>
         {!proTile && (
           <AppText
-            testID="phrase-index"
+            testID="place-in-theme"
             size={14}
             tone="quiet"
             maxFontSizeMultiplier={MAX_CONTROL_SCALE}>

@@ -1,6 +1,7 @@
 import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {Animated} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
+import {noteDragRelease} from '../../components/dragRelease';
 import {useSettings} from '../../store/settingsStore';
 import {useStage} from '../../store/stageStore';
 import {clamp} from '../../utils/clamp';
@@ -22,7 +23,7 @@ export const useChipGesture = props => {
   useLayoutEffect(() => {
     latest.current = props;
   });
-  const [lift] = useState(() => ({y: new Animated.Value(0), happened: false}));
+  const [lift] = useState(() => ({y: new Animated.Value(0)}));
   const {lang} = props;
 
   const gesture = useMemo(() => {
@@ -48,7 +49,6 @@ export const useChipGesture = props => {
       .onStart(() => {
         const {rows, rowIndex} = latest.current;
         Object.assign(lift, {
-          happened: true,
           startY: rows[rowIndex].middle,
           places: rows.slice(1).map(row => row.middle),
           layerIndex: null,
@@ -59,6 +59,7 @@ export const useChipGesture = props => {
       })
       .onUpdate(event => follow(event.translationY))
       .onEnd((_event, wasReleased) => {
+        noteDragRelease();
         latest.current.onHold(null);
         if (wasReleased && lift.travel < IN_PLACE) {
           latest.current.openMenu();

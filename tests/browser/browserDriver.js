@@ -1,0 +1,113 @@
+import {expect} from '@playwright/test';
+import {keyOf} from '../support/storedData';
+import {prepareDevice} from './prepareDevice';
+
+// Screens and tabs that lie under the open one stay in the page.
+const ON_SHOW = ':not([aria-hidden="true"] [data-testid]:not(svg *))';
+
+const toHex = colour =>
+  `#${colour
+    .match(/\d+/g)
+    .slice(0, 3)
+    .map(channel => Number(channel).toString(16).padStart(2, '0'))
+    .join('')}`.toUpperCase();
+
+/** Drives the web build in Chromium, with the same calls as the phone driver. */
+export const createBrowserDriver = (page, appUrl) => {
+  const shown = selector =>
+    page.locator(selector + ON_SHOW).filter({visible: true});
+  const byId = id => shown(`[data-testid="${id}"]`).last();
+
+  const centreOf = async id => {
+    const {x, y, width, height} = await byId(id).boundingBox();
+    return [x + width / 2, y + height / 2];
+  };
+
+  const drag = async (from, to, onceHeld) => {
+    await page.mouse.move(...from);
+    await page.mouse.down();
+    await onceHeld?.();
+    await page.mouse.move(...to, {steps: 8});
+    await page.mouse.up();
+  };
+
+  return {
+    page,
+    byId,
+    start: async ({now, colorScheme, ...device}) => {
+      await page.emulateMedia({colorScheme});
+      await page.clock.setSystemTime(new Date(now));
+      await page.addInitScript(prepareDevice, device);
+      await page.goto(appUrl);
+    },
+    relaunch: () => page.reload(),
+    eventually: check =>
+      expect(check).toPass({timeout: 15000, intervals: [25]}),
+    tap: id => byId(id).click(),
+    tapInOneGo: ids =>
+      page.evaluate(async all => {
+        const targetOf = id => document.querySelector(`[data-testid="${id}"]`);
+        for (const id of all) {
+          targetOf(id)?.click();
+          await null;
+        }
+      }, ids),
+    tapBlank: () => byId('picture').click({position: {x: 150, y: 3}}),
+    type: (id, text) => byId(id).fill(text),
+    dragChip: async (lang, ontoLang) =>
+      drag(
+        await centreOf(`chip-${lang}`),
+        await centreOf(`chip-${ontoLang}`),
+        () => byId('lifted-row').waitFor(),
+      ),
+    swipe: async (phraseId, distance) => {
+      const [x, y] = await centreOf(`phrase-${phraseId}`);
+      await drag([x + 80, y], [x + 80 - distance, y]);
+    },
+    // In the order of the page, or of the screen where a list reuses its rows.
+    ids: prefix =>
+      page
+        .locator(`[data-testid^="${prefix}"]${ON_SHOW}`)
+        .evaluateAll(elements => {
+          const place = element =>
+            element.dataset.testid.startsWith('phrase-')
+              ? element.getBoundingClientRect().top
+              : 0;
+          return elements
+            .filter(element => element.checkVisibility())
+            .sort((a, b) => place(a) - place(b))
+            .map(element => element.dataset.testid);
+        }),
+    text: id =>
+      id ? byId(id).textContent() : page.locator('body').innerText(),
+    label: id => byId(id).getAttribute('aria-label'),
+    isDisabled: id => byId(id).isDisabled(),
+    opacity: id =>
+      page.getByTestId(id).evaluate(function opacityOf(element) {
+        return element
+          ? getComputedStyle(element).opacity * opacityOf(element.parentElement)
+          : 1;
+      }),
+    colour: async (id, property) =>
+      toHex(
+        await byId(id).evaluate(
+          (element, name) => getComputedStyle(element)[name],
+          property,
+        ),
+      ),
+    disk: () => page.evaluate(() => ({...localStorage})),
+    setFaults: faults => page.evaluate(next => (window.faults = next), faults),
+    setStoreMode: mode =>
+      page.evaluate(
+        entry => localStorage.setItem(...entry),
+        [keyOf('test-store-mode'), mode],
+      ),
+    returnAt: async moment => {
+      await page.clock.setSystemTime(new Date(moment));
+      await page.evaluate(() =>
+        document.dispatchEvent(new Event('visibilitychange')),
+      );
+    },
+    sharedFiles: () => page.evaluate(() => window.sharedFiles),
+  };
+};

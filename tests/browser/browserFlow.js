@@ -1,0 +1,28 @@
+import {expect} from '@playwright/test';
+import {withChecks} from '../support/withChecks';
+import {createBrowserDriver} from './browserDriver';
+import {test} from './serveBuild';
+
+/**
+ * Declares one flow as a browser test. Every other origin is blocked, and a
+ * console error or a request beyond the app's own files fails the test.
+ */
+export const browserFlow = (name, run) =>
+  test(name, async ({page, appUrl}) => {
+    const troubles = [];
+    page.on('pageerror', error => troubles.push(error.stack));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        troubles.push(message.text());
+      }
+    });
+    await page.context().route(
+      url => !url.href.startsWith(appUrl),
+      route => {
+        troubles.push(`request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await run(withChecks(createBrowserDriver(page, appUrl), expect));
+    expect(troubles).toEqual([]);
+  });

@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import {sample} from '../support/seeded';
+import {
+  daysOn,
+  favouritesOf,
+  NOW,
+  subscriptionUntil,
+} from '../support/storedData';
+import {browserFlow as flow} from './browserFlow';
+import {test} from './serveBuild';
+
+const ACTIONS = Number(process.env.STRESS_ACTIONS ?? 150);
+const DAY = 24 * 60 * 60 * 1000;
+const SIZES = [
+  [360, 640],
+  [390, 844],
+  [844, 390],
+  [820, 1180],
+];
+const QUERIES = ['', 'a', 'cafe', 'は', '(', 'wo ist'];
+
+const move = fc.record({
+  kind: fc.oneof(
+    {weight: 40, arbitrary: fc.constant('tap')},
+    {
+      weight: 10,
+      arbitrary: fc.constantFrom(
+        'next',
+        'next',
+        'next',
+        'stage',
+        'stage',
+        'type',
+        'resize',
+        'date',
+        'reload',
+      ),
+    },
+  ),
+  pick: fc.noBias(fc.nat()),
+});
+
+/** Runs in the page: taps one of the controls on top, and returns its id. */
+const tapSomething = pick => {
+  const top = document.querySelector('[aria-modal="true"]') ?? document;
+  const controls = [
+    ...top.querySelectorAll(
+      'button:enabled, [role="tab"], [role="radio"], [role="switch"]',
+    ),
+  ].filter(
+    control =>
+      control.checkVisibility() &&
+      !control.closest('[aria-hidden="true"]') &&
+      control.dataset.testid !== 'confirm-reset',
+  );
+  const control = controls[pick % controls.length];
+  control.click();
+  return control.dataset.testid ?? '';
+};
+
+const idsOf = {
+  streak: ({days}) => days.map(day => day.date),
+  attempts: ({attempts}) => attempts.map(attempt => attempt.id),
+  favourites: ({favourites}) => favourites.map(favourite => favourite.phraseId),
+};
+
+flow(`${ACTIONS} random actions raise no error and lose no data`, async app => {
+  test.setTimeout(ACTIONS * 1000);
+  const {page} = app;
+  await app.launch({
+    entitlement: subscriptionUntil(
+      new Date(Date.parse(NOW) + 20 * DAY).toISOString(),
+    ),
+    favourites: favouritesOf('thanks', 'hungry'),
+    streak: daysOn('2026-06-14'),
+    attempts: {attempts: []},
+  });
+  await app.shows('stage');
+  let now = Date.parse(NOW);
+
+  const tapIfShown = async id => {
+    if ((await app.ids(id)).includes(id) && !(await app.ids('close')).length) {
+      await app.tap(id);
+    }
+  };
+  const moves = {
+    tap: pick => page.evaluate(tapSomething, pick),
+    next: () => tapIfShown('next'),
+    stage: async () => {
+      await app.tapInOneGo(['close']);
+      await tapIfShown('tab-stage');
+    },
+    type: async pick => {
+      if ((await app.ids('search-field')).length) {
+        await app.type('search-field', QUERIES[pick % QUERIES.length]);
+      }
+    },
+    resize: pick => {
+      const [width, height] = SIZES[pick % SIZES.length];
+      return page.setViewportSize({width, height});
+    },
+    date: pick => app.returnAt((now += [-1, 1, 40][pick % 3] * DAY)),
+    reload: async () => {
+      const settings = await app.stored('settings');
+      await app.relaunch();
+      await app.shows(`chip-${settings.baseLang}`);
+      app.expect(await app.stored('settings')).toEqual(settings);
+    },
+  };
+
+  const kept = {};
+  let onStage = 0;
+  for (const {kind, pick} of sample(move, ACTIONS)) {
+    onStage += (await app.ids('stage')).length;
+    const tapped = await moves[kind](pick);
+    await app.lacks('recover');
+    await app.lacks('dismiss-notice');
+    for (const [name, idsIn] of Object.entries(idsOf)) {
+      const ids = idsIn(await app.stored(name));
+      const lost = (kept[name] ?? []).filter(id => !ids.includes(id));
+      const mayLose = name === 'favourites' && /^(un)?star/.test(tapped);
+      app.expect(lost.length).toBeLessThanOrEqual(Number(mayLose));
+      kept[name] = ids;
+    }
+  }
+  app.expect(onStage).toBeGreaterThan(ACTIONS / 2);
+});

@@ -1,0 +1,108 @@
+import {ALL_LAYERS, LIFETIME, subscriptionUntil} from '../support/storedData';
+
+export default flow => {
+  flow(
+    'Onboarding suggests the device language, and the base can differ',
+    async app => {
+      await app.launch({settings: null}, {language: 'tr'});
+      await app.tap('base-lang-ja', 'onboarding-continue');
+      await app.lists('chip-', ['ja', 'en', 'es']);
+      await app.relaunch();
+      await app.says('Yemek');
+      await app.lacks('onboarding-continue');
+    },
+  );
+
+  flow('a chip’s menu replaces, swaps, moves and removes', async app => {
+    await app.launch();
+    for (const [taps, langs] of [
+      [
+        ['chip-es', 'layer-replace', 'pick-tr'],
+        ['en', 'tr', 'ja'],
+      ],
+      [
+        ['chip-tr', 'layer-moveDown'],
+        ['en', 'ja', 'tr'],
+      ],
+      [
+        ['chip-tr', 'layer-moveUp'],
+        ['en', 'tr', 'ja'],
+      ],
+      [
+        ['chip-ja', 'layer-swap'],
+        ['ja', 'tr', 'en'],
+      ],
+      [
+        ['chip-tr', 'layer-remove'],
+        ['ja', 'en'],
+      ],
+    ]) {
+      await app.tap(...taps);
+      await app.lists('chip-', langs);
+    }
+    await app.lists('thread-coffee-', ['ja-en']);
+  });
+
+  flow(
+    'a layer that becomes the base leaves the list, and an empty Stage invites one',
+    async app => {
+      await app.launch();
+      await app.tap('chip-en', 'pick-es');
+      await app.lists('chip-', ['es', 'ja']);
+      await app.tap('chip-es', 'pick-ja');
+      await app.lists('chip-', ['ja']);
+      await app.says('Add a language to see the threads.');
+    },
+  );
+
+  flow(
+    'a long press drags a row, or opens its menu if released in place',
+    async app => {
+      await app.launch({settings: {layers: ALL_LAYERS}, entitlement: LIFETIME});
+      await app.shows('chip-fr');
+      await app.dragChip('fr', 'it');
+      await app.lists('chip-', [
+        'en',
+        'de',
+        'pt',
+        'es',
+        'it',
+        'fr',
+        'tr',
+        'ja',
+      ]);
+      await app.lacks('layer-remove');
+      await app.dragChip('ja', 'en');
+      await app.lists('chip-', [
+        'en',
+        'ja',
+        'de',
+        'pt',
+        'es',
+        'it',
+        'fr',
+        'tr',
+      ]);
+      await app.dragChip('es', 'es');
+      await app.tap('layer-remove');
+      await app.lacks('chip-es');
+    },
+  );
+
+  flow(
+    'expiry hides the extra layers, and renewal brings them back',
+    async app => {
+      await app.launch({
+        settings: {layers: ['de', 'fr', 'it', 'tr']},
+        entitlement: subscriptionUntil('2026-06-16T00:00:00.000Z'),
+      });
+      await app.shows('chip-tr');
+      await app.returnAt('2026-06-17T10:00:00Z');
+      await app.lists('chip-', ['en', 'de', 'fr']);
+      await app.tap('chip-fr', 'layer-replace', 'pick-tr');
+      await app.lists('chip-', ['en', 'de', 'tr']);
+      await app.tap('add-layer', 'open-pro', 'buy-subscription', 'pro-done');
+      await app.lists('chip-', ['en', 'de', 'tr', 'it', 'fr']);
+    },
+  );
+};

@@ -1,0 +1,4 @@
+import flows from '../flows/acceptance';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

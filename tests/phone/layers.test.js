@@ -1,0 +1,4 @@
+import flows from '../flows/layers';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/lists';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/practice';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/pro';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/settings';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/stage';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/storage';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);
