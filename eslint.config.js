@@ -77,7 +77,7 @@ module.exports = [
   },
   {files: ['tests/phone/**'], languageOptions: {globals: globals.jest}},
   {
-    files: ['**/*.web.js', 'tests/browser/**', 'scripts/**'],
+    files: ['**/*.web.js', 'tests/browser/**', 'bench/**'],
     languageOptions: {globals: globals.browser},
   },
 ];

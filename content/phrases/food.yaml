@@ -536,7 +536,7 @@ rice-cold:
   en: My[I=my] rice[rice] is[be=is] cold[cold].
   en.note: «Rice» is treated as a mass, so the verb is singular. One word serves for it raw or cooked.
   tr: Pilav·ım[rice+I=rice-my] soğuk[cold]. // be:none
-  tr.note: Cooked rice is «pilav-», and the raw grain is "pirinç". The ending «-ım» makes it yours.
+  tr.note: Cooked rice is «pilav-», and the raw grain is "pirinç". The ending «-ım» means "my".
   es: Mi[I=my] arroz[rice] está[be=is] frío[cold].
   es.note: «Está» describes the state the rice is in. "Es frío" would suggest a dish that is meant to be cold.
   de: Mein[I=my] Reis[rice] ist[be=is] kalt[cold].

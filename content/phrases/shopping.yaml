@@ -184,7 +184,7 @@ give-receipt:
   fr.note: Putting «je» after the verb makes a very polite question. The slip from a register is also called "le ticket".
   it: Potr·ei[can+I=could-I] avere[have] lo[the] scontrino[receipt]?
   it.note: «Potrei», "could I", is softer than "posso". «Lo» is the masculine article before s plus a consonant.
-  pt: Poderia[can=could-you] me[I=to-me] dar[have=give] o[the] recibo[receipt]?
+  pt: Você[=you] poderia[can=could] me[I=to-me] dar[have=give] o[the] recibo[receipt]?
   pt.note: You ask the other person to give it, with «me» before «dar». The official tax receipt in Brazil is the "nota fiscal".
   ja: レシート[receipt|reshīto]を[=OBJ|o]いただ·けます[have+can=receive-can|itadakemasu]か[=Q|ka]。 // I:context the:none
   ja.note: «いただけます» is a humble "can receive". «レシート» is the register slip, and one made out for expenses is a "ryōshūsho".
@@ -337,7 +337,7 @@ cash-only:
   it: Accett·iamo[accept+we=we-accept] solo[only] contanti[cash].
   it.note: «Contanti» is plural and comes from "contare", to count. «Solo» stands right before the word it limits.
   pt: Só[only] aceit·amos[accept+we=we-accept] dinheiro[cash=money].
-  pt.note: «Dinheiro» is simply "money", but at a register it means notes and coins.
+  pt.note: «Dinheiro» is simply "money", but at a register it means bills and coins.
   ja: お支払い[=HON-payment|oshiharai]は[=TOPIC|wa]現金[cash|genkin]のみ[only|nomi]です[=is|desu]。 // we:recast accept:recast
   ja.note: The shop states a fact, "payment is cash only". «のみ» is the formal twin of the everyday "dake".
 wrap-it:

@@ -26,15 +26,18 @@ const searchableText = (lang, {fullText}) => {
   return [...new Set(spellings.map(foldText))].join(' | ');
 };
 
-const searchEntry = ({id, renderings}) => ({
-  id,
-  ...Object.fromEntries(
-    LANGUAGE_CODES.map(lang => [lang, searchableText(lang, renderings[lang])]),
+const inEachLanguage = ({renderings}, textOf) =>
+  LANGUAGE_CODES.map(lang => textOf(lang, renderings[lang]));
+
+const sentencesOf = phrase =>
+  inEachLanguage(phrase, (_lang, row) => row.fullText);
+
+const searchEntry = phrase => [
+  ...inEachLanguage(phrase, searchableText),
+  foldRomanization(
+    phrase.renderings.ja.tokens.map(token => token.romanization).join(''),
   ),
-  romanization: foldRomanization(
-    renderings.ja.tokens.map(token => token.romanization).join(''),
-  ),
-});
+];
 
 const interfaceText = (root, problems) =>
   LANGUAGE_CODES.flatMap(lang => {
@@ -55,6 +58,8 @@ export const buildOutput = async (root, {themes, phrases, problems}) => {
         phraseIds: own.map(phrase => phrase.id),
       })),
     ),
+    // Both follow the order of the phrases, and within one of the languages.
+    'src/data/sentences.json': jsonLines(phrases.map(sentencesOf)),
     'src/data/searchIndex.json': jsonLines(phrases.map(searchEntry)),
     ...Object.fromEntries(
       themes.map(theme => [

@@ -21,8 +21,13 @@ export const placeRow = (row, items, {type, top, width}) => {
   const room = width - PADDING.left - PADDING.right;
   const spans = spreadRow(items, type, room).map((centre, index) => {
     const x = PADDING.left + centre;
-    const reach = reachOf(items[index], type);
-    return {x, left: x - reach.left, right: x + reach.right};
+    const {left, right, below} = reachOf(items[index], type);
+    return {
+      x,
+      left: x - left,
+      right: x + right,
+      reach: Math.max(left, right, below),
+    };
   });
   const height = rowHeight(row, type);
   const targetHeight = Math.max(TOUCH_TARGET, height);
@@ -36,12 +41,7 @@ export const placeRow = (row, items, {type, top, width}) => {
     const end = after
       ? (right + after.left) / 2
       : Math.min(width, Math.max(right + type.size / 2, x + TOUCH_TARGET / 2));
-    return {
-      left: start,
-      top: top - (targetHeight - height) / 2,
-      width: end - start,
-      height: targetHeight,
-    };
+    return {left: start, width: end - start};
   };
 
   return {
@@ -51,6 +51,7 @@ export const placeRow = (row, items, {type, top, width}) => {
     underline: top + type.lineHeight - 1,
     smallTop: top + type.lineHeight + UNDERLINE_ROOM,
     foot: top + height,
+    target: {top: top - (targetHeight - height) / 2, height: targetHeight},
     items: spans.map((span, index) => ({
       ...items[index],
       ...span,

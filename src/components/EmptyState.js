@@ -5,6 +5,7 @@ import Icon from './Icon';
 /** Says why there is nothing here. Its children are what to do next. */
 const EmptyState = ({icon, message, children}) => (
   <ScrollView
+    testID="empty-state"
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}>
     {icon && <Icon name={icon} size={44} tone="quiet" />}

@@ -5,10 +5,14 @@ import {StyleSheet} from 'react-native';
 // a new favourite or a better search result above it.
 const FOLLOW_THE_DATA = {disabled: true};
 
+// Rows are cheap to draw, and a keystroke redraws all that are mounted.
+const DRAWN_AHEAD = 100;
+
 const PhraseList = props => (
   <FlashList
     contentContainerStyle={styles.content}
     maintainVisibleContentPosition={FOLLOW_THE_DATA}
+    drawDistance={DRAWN_AHEAD}
     keyboardShouldPersistTaps="handled"
     automaticallyAdjustKeyboardInsets
     {...props}

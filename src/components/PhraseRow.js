@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {loadPhrase} from '../data/catalogue';
+import {sentenceOf} from '../data/catalogue';
 import {useIsPro} from '../store/entitlementStore';
 import {isLocked} from '../store/phraseAccess';
 import {useSettings} from '../store/settingsStore';
@@ -18,10 +18,11 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
   const navigation = useNavigation();
   const baseLang = useSettings(state => state.baseLang);
   const locked = isLocked(phraseId, useIsPro());
-  const {renderings} = loadPhrase(phraseId);
-  const text = renderings[baseLang].fullText;
+  const text = sentenceOf(phraseId, baseLang);
   const match =
-    matchedLang && matchedLang !== baseLang && renderings[matchedLang].fullText;
+    matchedLang &&
+    matchedLang !== baseLang &&
+    sentenceOf(phraseId, matchedLang);
   const spoken = [
     text,
     matchedLang && t.languageTitle(matchedLang),

@@ -1,3 +1,4 @@
+import {LANGUAGE_CODES} from '../config/languages';
 import {FREE_PHRASES_PER_THEME} from '../config/limits';
 import {THEME_LOADERS} from './themeLoaders';
 import THEMES from './themes.json';
@@ -12,7 +13,7 @@ export const LISTINGS = THEMES.flatMap(theme =>
     orderInTheme,
     freeTier: orderInTheme < FREE_PHRASES_PER_THEME,
   })),
-);
+).map((listing, position) => ({...listing, position}));
 
 const LISTINGS_BY_ID = new Map(LISTINGS.map(listing => [listing.id, listing]));
 
@@ -24,6 +25,12 @@ export const loadPhrase = phraseId => {
   const {theme, orderInTheme} = listingOf(phraseId);
   return THEME_LOADERS[theme.id]()[orderInTheme];
 };
+
+/** A sentence for a list, which should not cost the reading of its theme. */
+export const sentenceOf = (phraseId, lang) =>
+  require('./sentences.json')[listingOf(phraseId).position][
+    LANGUAGE_CODES.indexOf(lang)
+  ];
 
 export const rowsOf = (phrase, langs) =>
   langs.map(lang => ({lang, ...phrase.renderings[lang]}));

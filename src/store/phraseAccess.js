@@ -14,7 +14,7 @@ export const openablePhraseId = (phraseId, isPro) => {
 
 /** The next open phrase in a direction (1 or -1), and the locked ones passed. */
 export const stepFrom = (phraseId, direction, isPro) => {
-  const start = LISTINGS.indexOf(listingOf(phraseId));
+  const start = listingOf(phraseId).position;
   const idAt = steps =>
     LISTINGS[(start + steps * direction + LISTINGS.length) % LISTINGS.length]
       .id;

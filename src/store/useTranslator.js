@@ -1,8 +1,10 @@
-import {useMemo} from 'react';
+import {LANGUAGE_CODES} from '../config/languages';
 import {createTranslator} from '../data/translator';
 import {useSettings} from './settingsStore';
 
-export const useTranslator = () => {
-  const uiLang = useSettings(state => state.uiLang);
-  return useMemo(() => createTranslator(uiLang), [uiLang]);
-};
+const TRANSLATORS = Object.fromEntries(
+  LANGUAGE_CODES.map(lang => [lang, createTranslator(lang)]),
+);
+
+export const useTranslator = () =>
+  useSettings(state => TRANSLATORS[state.uiLang]);

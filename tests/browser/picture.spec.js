@@ -118,7 +118,7 @@ flow(
     await app.page.keyboard.press('Enter');
     await app.reads('caption', 'like = want');
     await app
-      .expect(app.byId('token-es-1').locator('..'))
+      .expect(app.page.getByTestId('thread-a-en-es').locator('..'))
       .toHaveCSS('transition-duration', '0s');
     await app.expect(app.byId('token-es-1')).toHaveAttribute('lang', 'es');
   },

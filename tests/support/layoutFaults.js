@@ -30,7 +30,7 @@ const rowFaults = (row, {type, width, height}, fault) => {
   fault(row.top < 0 || row.foot > height, 'a row leaves the card');
   row.items.forEach(({token, target, left, right}, index) => {
     const before = row.items[index - 1];
-    fault(target.height < 44, 'a target is too short');
+    fault(row.target.height < 44, 'a target is too short');
     fault(
       target.left > left + SLACK || target.left + target.width < right - SLACK,
       'a target misses its item',

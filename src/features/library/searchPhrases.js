@@ -1,6 +1,11 @@
 import {LANGUAGE_CODES} from '../../config/languages';
+import {LISTINGS} from '../../data/catalogue';
 import SEARCH_INDEX from '../../data/searchIndex.json';
 import {foldRomanization, foldText} from '../../utils/foldText';
+
+// An entry holds the folded text of each language, then the romanization.
+const textIn = (entry, lang) => entry[LANGUAGE_CODES.indexOf(lang)];
+const romanizationIn = entry => entry[LANGUAGE_CODES.length];
 
 const LATIN_ONLY = /^[a-z0-9 ]+$/;
 
@@ -20,20 +25,21 @@ export const searchPhrases = (query, baseLang) => {
 
   const holds = (entry, lang) =>
     lang === 'ja'
-      ? entry.ja.includes(unspaced) ||
-        (romaji && entry.romanization.includes(romaji))
-      : entry[lang].includes(text);
+      ? textIn(entry, lang).includes(unspaced) ||
+        (romaji && romanizationIn(entry).includes(romaji))
+      : textIn(entry, lang).includes(text);
   const startsWord = (entry, lang) =>
-    entry[lang].startsWith(text) || entry[lang].includes(` ${text}`);
+    textIn(entry, lang).startsWith(text) ||
+    textIn(entry, lang).includes(` ${text}`);
 
   const ranks = [[], [], []];
-  for (const entry of SEARCH_INDEX) {
+  SEARCH_INDEX.forEach((entry, position) => {
     const atStart = langs.find(lang => startsWord(entry, lang));
     const matchedLang = atStart ?? langs.find(lang => holds(entry, lang));
     if (matchedLang) {
       const rank = atStart ? Number(atStart !== baseLang) : 2;
-      ranks[rank].push({phraseId: entry.id, matchedLang});
+      ranks[rank].push({phraseId: LISTINGS[position].id, matchedLang});
     }
-  }
+  });
   return ranks.flat();
 };

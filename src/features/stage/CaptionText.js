@@ -1,45 +1,46 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {captionFor} from '../../alignment/wording';
 import AppText from '../../components/AppText';
 import {useAnnouncement} from '../../components/useAnnouncement';
+import {useStage} from '../../store/stageStore';
 import {useTranslator} from '../../store/useTranslator';
-import Blank from './Blank';
 import SpotStepper from './SpotStepper';
 import {useThreadColours} from './useThreadColours';
 
-const CaptionText = ({scene, isolation}) => {
+const CaptionText = ({scene}) => {
   const t = useTranslator();
   const colours = useThreadColours(scene.phrase);
-  const {title, body} = captionFor(scene, isolation, t);
-  useAnnouncement(`${title}. ${body}`);
+  const isolation = useStage(state => state.isolation);
+  const caption = isolation && captionFor(scene, isolation, t);
+  useAnnouncement(caption && `${caption.title}. ${caption.body}`);
+  if (!caption) {
+    return null;
+  }
 
-  const Frame = isolation.spot ? SpotStepper : Blank;
+  const Frame = isolation.spot ? SpotStepper : View;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Frame style={styles.frame}>
-        <View testID="caption" style={styles.text}>
-          <View style={styles.titleLine}>
-            {isolation.conceptIds.map((id, index) => (
-              <View
-                key={index}
-                style={[styles.dot, {backgroundColor: colours[id]}]}
-              />
-            ))}
-            <AppText bold size={15} style={styles.title}>
-              {title}
-            </AppText>
-          </View>
-          <AppText size={13} style={styles.body}>
-            {body}
+    <Frame style={styles.frame}>
+      <View testID="caption" style={styles.text}>
+        <View style={styles.titleLine}>
+          {isolation.conceptIds.map((id, index) => (
+            <View
+              key={index}
+              style={[styles.dot, {backgroundColor: colours[id]}]}
+            />
+          ))}
+          <AppText bold size={15} style={styles.title}>
+            {caption.title}
           </AppText>
         </View>
-      </Frame>
-    </ScrollView>
+        <AppText size={13} style={styles.body}>
+          {caption.body}
+        </AppText>
+      </View>
+    </Frame>
   );
 };
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1},
   frame: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,28 +1,42 @@
-import {StyleSheet} from 'react-native';
+import {useLayoutEffect, useRef, useState} from 'react';
+import {Animated, StyleSheet} from 'react-native';
+import {TOUCH_TARGET} from '../../config/look';
 import {CHIP_COLUMN} from '../../config/stageMetrics';
 import Blank from './Blank';
 import LayerChip from './LayerChip';
 
 // Chips keep the stored order while rows preview a drag: moving the held one
 // in the tree would end its gesture.
-const ChipColumn = ({langs, layout, drag, onOpen}) => (
-  <Blank style={[styles.column, {height: layout.height}]}>
-    {langs.map((lang, rowIndex) => (
-      <LayerChip
-        key={lang}
-        lang={lang}
-        rowIndex={rowIndex}
-        rows={layout.rows}
-        isLifted={drag.liftedLang === lang}
-        onHold={drag.hold}
-        onOpen={onOpen}
-      />
-    ))}
-  </Blank>
-);
+const ChipColumn = ({langs, layout, drag, onOpen}) => {
+  const [fingerY] = useState(() => new Animated.Value(0));
+  // Chips read the layout through a ref, so a new phrase does not render them.
+  const column = useRef(null);
+  useLayoutEffect(() => {
+    column.current = {rows: layout.rows, fingerY, onHold: drag.hold, onOpen};
+  });
+
+  return (
+    <Blank style={[styles.column, {height: layout.height}]}>
+      {langs.map((lang, rowIndex) => {
+        const isLifted = drag.liftedLang === lang;
+        const {middle} = layout.rows.find(row => row.lang === lang);
+        const place = {top: isLifted ? fingerY : middle};
+        return (
+          <Animated.View
+            key={lang}
+            style={[styles.chip, isLifted && styles.lifted, place]}>
+            <LayerChip isBase={rowIndex === 0} {...{lang, isLifted, column}} />
+          </Animated.View>
+        );
+      })}
+    </Blank>
+  );
+};
 
 const styles = StyleSheet.create({
   column: {width: CHIP_COLUMN},
+  chip: {position: 'absolute', left: 0, marginTop: -TOUCH_TARGET / 2},
+  lifted: {zIndex: 1, transform: [{scale: 1.15}]},
 });
 
 export default ChipColumn;

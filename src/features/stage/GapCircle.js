@@ -12,7 +12,7 @@ const GapCircle = ({
   const radius = type.circleRadius;
   const circle = {
     left: x - radius - target.left,
-    top: row.middle - radius - target.top,
+    top: row.middle - radius - row.target.top,
     width: 2 * radius,
     height: 2 * radius,
     borderRadius: radius,
@@ -22,7 +22,7 @@ const GapCircle = ({
   return (
     <Target
       aria-label={label}
-      box={target}
+      target={target}
       subject={{conceptIds: [conceptId]}}
       isolation={isolateGap(row.lang, conceptId)}>
       <View

@@ -1,51 +1,29 @@
 import {memo} from 'react';
-import {ScrollView} from 'react-native';
-import {spokenWord, spotCause} from '../../alignment/wording';
-import {useTranslator} from '../../store/useTranslator';
+import {ScrollView, StyleSheet} from 'react-native';
 import Blank from './Blank';
-import GapCircle from './GapCircle';
 import Threads from './Threads';
 import {useThreadColours} from './useThreadColours';
-import Word from './Word';
+import WordRow from './WordRow';
 
 /** Words, circles and threads from one layout, which pan together if wide. */
 const Picture = ({scene, layout}) => {
-  const t = useTranslator();
   const colours = useThreadColours(scene.phrase);
-  const {rows, type, width, height} = layout;
-
-  const gapLabel = ({lang}, {conceptId}) =>
-    spotCause(scene, {kind: 'gap', lang, conceptIds: [conceptId]}, t);
-
+  const {rows, width, height} = layout;
   return (
     <ScrollView horizontal persistentScrollbar alwaysBounceHorizontal={false}>
-      <Blank testID="picture" style={{width, height}}>
+      <Blank testID="picture" style={[styles.picture, {width, height}]}>
         <Threads layout={layout} colours={colours} />
-        {rows.flatMap((row, rowIndex) =>
-          row.items.map(item =>
-            item.token ? (
-              <Word
-                key={`${row.lang}-${item.tokenIndex}`}
-                row={row}
-                item={item}
-                type={type}
-                label={spokenWord(rows, rowIndex, item.token, t)}
-              />
-            ) : (
-              <GapCircle
-                key={`${row.lang}-gap-${item.conceptId}`}
-                row={row}
-                item={item}
-                type={type}
-                colour={colours[item.conceptId]}
-                label={gapLabel(row, item)}
-              />
-            ),
-          ),
-        )}
+        {rows.map(({lang}, rowIndex) => (
+          <WordRow key={lang} {...{scene, layout, rowIndex, colours}} />
+        ))}
       </Blank>
     </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({
+  // The slack round the outer words must not add to what can be panned.
+  picture: {overflow: 'hidden'},
+});
 
 export default memo(Picture);

@@ -1,20 +1,23 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
-import Blank from './Blank';
+import {StyleSheet, View} from 'react-native';
+import {useStage} from '../../store/stageStore';
 import SpotCount from './SpotCount';
 
 /** The legend. It stays mounted under a caption, to come back without delay. */
-const SpotCounts = ({spots, covered}) => (
-  <Blank style={[styles.counts, covered && styles.covered]}>
-    <SpotCount icon="crossing" name="crossings" spots={spots.crossings} />
-    <SpotCount icon="merge" name="merges" spots={spots.merges} />
-    <SpotCount icon="gap" name="gaps" spots={spots.gaps} />
-  </Blank>
-);
+const SpotCounts = ({spots}) => {
+  const isCovered = useStage(state => state.isolation !== null);
+  return (
+    <View style={[styles.counts, isCovered && styles.covered]}>
+      <SpotCount icon="crossing" name="crossings" spots={spots.crossings} />
+      <SpotCount icon="merge" name="merges" spots={spots.merges} />
+      <SpotCount icon="gap" name="gaps" spots={spots.gaps} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   counts: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,6 +1,10 @@
+import {memo} from 'react';
 import {Path} from 'react-native-svg';
 import {linkPath, tiePath, underlinePath} from '../../alignment/paths';
 import {FadingGroup} from './fading';
+
+// A moved row leaves most links as they were.
+const Link = memo(Path);
 
 /** All that is drawn in one concept's colour: links, ties and underlines. */
 const Strand = ({layout, conceptId, colour}) => {
@@ -11,12 +15,12 @@ const Strand = ({layout, conceptId, colour}) => {
   return (
     <FadingGroup subject={{conceptIds: [conceptId]}}>
       {own(layout.links).map((link, band) => (
-        <Path
+        <Link
           key={band}
           testID={`thread-${conceptId}-${link.upperLang}-${link.lowerLang}`}
           d={linkPath(link)}
           strokeWidth={stroke}
-          strokeDasharray={link.dotted ? [0.1, stroke * 2.1] : undefined}
+          strokeDasharray={link.dotted ? `0.1 ${stroke * 2.1}` : undefined}
           {...line}
         />
       ))}

@@ -1,29 +1,27 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useStage} from '../../store/stageStore';
 import {usePalette} from '../../store/usePalette';
-import {FadingView} from './fading';
+import {FadingButton} from './fading';
 
 /** The button of a word or circle: it dims with its subject, and isolates it. */
-const Target = ({box, subject, isolation, ...props}) => {
+const Target = ({target, isolation, ...props}) => {
   const palette = usePalette();
   return (
-    <FadingView subject={subject} style={[styles.box, box]}>
-      <Pressable
-        role="button"
-        style={({pressed}) => [
-          styles.button,
-          pressed && {backgroundColor: palette.tile},
-        ]}
-        onPress={() => useStage.getState().toggleIsolation(isolation)}
-        {...props}
-      />
-    </FadingView>
+    <FadingButton
+      role="button"
+      box={[styles.box, target]}
+      style={({pressed}) =>
+        pressed && [styles.pressed, {backgroundColor: palette.tile}]
+      }
+      onPress={() => useStage.getState().toggleIsolation(isolation)}
+      {...props}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  box: {position: 'absolute'},
-  button: {flex: 1, borderRadius: 10},
+  box: {position: 'absolute', top: 0, bottom: 0},
+  pressed: {borderRadius: 10},
 });
 
 export default Target;

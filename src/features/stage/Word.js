@@ -1,21 +1,22 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {shallow} from 'zustand/shallow';
 import {isolateWord} from '../../alignment';
 import AppText from '../../components/AppText';
 import Target from './Target';
 
 // A phone may set a word a little wider than it was measured, so each line is
-// centred in a box far wider than it needs.
-const BOX_EM = 24;
+// centred in a box that is wider than it needs.
+const SLACK = 1.4;
 
 const Word = ({row, item, type, label}) => {
   const {lang} = row;
-  const {token, tokenIndex, target, x, left, right} = item;
+  const {token, tokenIndex, target, x, left, right, reach} = item;
   const {before = '', text, after = '', conceptIds} = token;
-  const width = BOX_EM * type.size;
   const box = {
-    width,
-    left: x - width / 2 - target.left,
-    top: row.top - target.top,
+    width: 2 * SLACK * reach,
+    left: x - SLACK * reach - target.left,
+    top: row.top - row.target.top,
   };
   // Punctuation hangs outside, so the word itself is centred on its thread.
   const wordLine = {
@@ -38,7 +39,7 @@ const Word = ({row, item, type, label}) => {
       aria-label={label}
       lang={lang}
       accessibilityLanguage={lang}
-      box={target}
+      target={target}
       subject={{conceptIds, lang, tokenIndex}}
       isolation={isolateWord(row, tokenIndex)}>
       <View style={[styles.lines, box]}>
@@ -66,4 +67,12 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Word;
+// Moving a row changes nothing within it, so most words need no new render.
+const looksTheSame = (before, after) =>
+  before.label === after.label &&
+  shallow(before.type, after.type) &&
+  shallow(before.item.target, after.item.target) &&
+  before.item.token === after.item.token &&
+  before.item.x === after.item.x;
+
+export default memo(Word, looksTheSame);

@@ -1,34 +1,28 @@
-import {useEffect, useRef, useState} from 'react';
-import {Animated} from 'react-native';
+import {Animated, Pressable, StyleSheet, useAnimatedValue} from 'react-native';
 import {G} from 'react-native-svg';
-import {FADE_MS} from '../../config/look';
-import {prefersReducedMotion} from '../../services/reducedMotion';
-import {useOpacity} from './useOpacity';
+import {useDimming} from './useDimming';
 
 const AnimatedG = Animated.createAnimatedComponent(G);
 
 const useFade = (subject, useNativeDriver) => {
-  const toValue = useOpacity(subject);
-  const [opacity] = useState(() => new Animated.Value(toValue));
-  const shown = useRef(toValue);
-  useEffect(() => {
-    if (shown.current !== toValue) {
-      shown.current = toValue;
-      const duration = prefersReducedMotion() ? 0 : FADE_MS;
-      Animated.timing(opacity, {toValue, duration, useNativeDriver}).start();
-    }
-  }, [opacity, toValue, useNativeDriver]);
+  const opacity = useAnimatedValue(1);
+  useDimming(subject, (toValue, duration) =>
+    Animated.timing(opacity, {toValue, duration, useNativeDriver}).start(),
+  );
   return opacity;
 };
 
-/** A view that dims when its `subject` is outside the isolation. */
-export const FadingView = ({subject, style, children}) => (
-  <Animated.View style={[style, {opacity: useFade(subject, true)}]}>
-    {children}
+/** A button at `box` that dims when its `subject` is outside the isolation. */
+export const FadingButton = ({subject, box, style, ...props}) => (
+  <Animated.View style={[box, {opacity: useFade(subject, true)}]}>
+    <Pressable
+      style={state => [StyleSheet.absoluteFill, style(state)]}
+      {...props}
+    />
   </Animated.View>
 );
 
-/** The same inside an Svg, where the native driver does not reach. */
+/** A group that dims inside an Svg, where the native driver does not reach. */
 export const FadingGroup = ({subject, children}) => (
   <AnimatedG opacity={useFade(subject, false)}>{children}</AnimatedG>
 );

@@ -1,23 +1,27 @@
-import {StyleSheet, View} from 'react-native';
-import {G} from 'react-native-svg';
-import {FADE_MS} from '../../config/look';
-import {prefersReducedMotion} from '../../services/reducedMotion';
-import {useOpacity} from './useOpacity';
+import {useRef} from 'react';
+import {Pressable} from 'react-native';
+import {useDimming} from './useDimming';
 
 // Animated has no native driver in a browser; a CSS transition does that job.
-const useFade = subject => [
-  !prefersReducedMotion() && styles.fade,
-  {opacity: useOpacity(subject)},
-];
+const useFade = (subject, isGradual) => {
+  const ref = useRef(null);
+  useDimming(subject, (opacity, ms) => {
+    const transition = `opacity ${isGradual ? ms : 0}ms`;
+    Object.assign(ref.current.style, {opacity, transition});
+  });
+  return ref;
+};
 
-export const FadingView = ({subject, style, children}) => (
-  <View style={[style, useFade(subject)]}>{children}</View>
+// Words switch at once: fifty transitions would each need a compositor layer,
+// which delays the first frame.
+export const FadingButton = ({subject, box, style, ...props}) => (
+  <Pressable
+    ref={useFade(subject, false)}
+    style={state => [box, style(state)]}
+    {...props}
+  />
 );
 
 export const FadingGroup = ({subject, children}) => (
-  <G style={StyleSheet.flatten(useFade(subject))}>{children}</G>
+  <g ref={useFade(subject, true)}>{children}</g>
 );
-
-const styles = StyleSheet.create({
-  fade: {transitionProperty: 'opacity', transitionDuration: `${FADE_MS}ms`},
-});
