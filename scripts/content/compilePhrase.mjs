@@ -43,12 +43,12 @@ export const compilePhrase = (id, entry, place, problems) => {
     refuse('an id is lower-case words joined by hyphens');
   }
   const fields = textFields(entry, FIELDS);
-  if (!REGISTERS.includes(fields.register)) {
+  const register = fields.register?.toLowerCase();
+  if (!REGISTERS.includes(register)) {
     refuse(`the register must be ${REGISTERS.join(' or ')}`);
   }
   const concepts = parseConcepts(fields.concepts);
   const conceptIds = concepts.map(concept => concept.id);
-  const {register} = fields;
   const phrase = {id, register, concepts, renderings: {}, notes: {}};
 
   for (const lang of LANGUAGE_CODES) {

@@ -22,6 +22,12 @@ const tidyAll = value => {
     : value;
 };
 
+const CAUSES = {
+  DUPLICATE_KEY: 'this id or field is repeated',
+  BLOCK_AS_IMPLICIT_KEY:
+    'not valid YAML; a value that holds ": " must be quoted whole',
+};
+
 const entryAtLine = (text, line) =>
   text
     .split('\n', line)
@@ -34,7 +40,9 @@ export const readSource = (root, file) => {
   if (!existsSync(location)) {
     refuse('the file is missing');
   }
-  const text = readFileSync(location, 'utf8');
+  const text = readFileSync(location, 'utf8')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ');
   if (/[\ufffd\0]/.test(text)) {
     refuse('the file is not UTF-8; save it as UTF-8');
   }
@@ -42,9 +50,8 @@ export const readSource = (root, file) => {
   const [error] = document.errors;
   if (error) {
     const cause =
-      error.code === 'DUPLICATE_KEY'
-        ? 'this id or field is repeated'
-        : `not valid YAML (${error.message.split(' at line')[0]}); a value that holds ": " or starts with a quote must be quoted whole`;
+      CAUSES[error.code] ??
+      `not valid YAML (${error.message.split(' at line')[0]})`;
     const {line} = error.linePos[0];
     refuse(`${entryAtLine(text, line)}: line ${line}: ${cause}`);
   }

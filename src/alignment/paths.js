@@ -28,10 +28,10 @@ export const underlinePath = ({left, top, width, height}) =>
   `M${point(left, top)}h${rounded(width)}v${rounded(height)}h${-rounded(width)}z`;
 
 /** A tab with round shoulders, standing on an underline. */
-export const markPath = ({left, wordTop, width, top}) => {
-  const r = rounded(Math.min(MARK_RADIUS, width / 2));
-  const right = left + width;
-  return `M${point(left, top)}V${rounded(wordTop + 1 + r)}q0 ${-r} ${r} ${-r}H${rounded(right - r)}q${r} 0 ${r} ${r}V${rounded(top)}z`;
+export const markPath = ({left, width, markTop, markHeight, isTopMark}) => {
+  const r = isTopMark ? rounded(Math.min(MARK_RADIUS, width / 2)) : 0;
+  const foot = markTop + markHeight;
+  return `M${point(left, foot)}V${rounded(markTop + r)}q0 ${-r} ${r} ${-r}H${rounded(left + width - r)}q${r} 0 ${r} ${r}V${rounded(foot)}z`;
 };
 
 export const discPath = (x, y, radius) => {

@@ -31,11 +31,15 @@ export const underlinesOf = (row, type) =>
         : fusedUnderlines(token.conceptIds, left, width);
       // A stack grows no deeper than two lines, to stay clear of the glosses.
       const pitch = type.stroke * Math.min(1, 2.2 / levels);
+      const markHeight = (row.underline - row.top - 1) / levels;
       return stretches.map(({level, ...stretch}) => ({
         ...stretch,
         lang: row.lang,
         tokenIndex,
-        wordTop: row.top,
+        // The highlighter stacks too, since overlaid colours would turn grey.
+        markTop: row.top + 1 + level * markHeight,
+        markHeight,
+        isTopMark: level === 0,
         top: row.underline - type.stroke / 2 + level * pitch,
         height: levels > 1 ? pitch * STACKED_WEIGHT : pitch,
       }));

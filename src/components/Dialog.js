@@ -22,7 +22,7 @@ const Dialog = ({title, onClose, children}) => {
       aria-label={title}
       onRequestClose={onClose}>
       <View style={[styles.ground, ground]}>
-        <Card flush style={styles.card}>
+        <Card flush style={[styles.card, {borderColor: palette.tile}]}>
           <TitleBar title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content}>
             {children}
@@ -47,7 +47,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: MARGIN,
   },
   // The card comes first for the keyboard, and lies over the backdrop.
-  card: {zIndex: 1, width: '100%', maxWidth: 400, flexShrink: 1, paddingTop: 8},
+  card: {
+    zIndex: 1,
+    borderWidth: 1,
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    paddingTop: 8,
+  },
   content: {gap: 10, padding: 18, paddingTop: 6},
 });
 

@@ -125,7 +125,10 @@ for (const [habit, retype] of Object.entries({
     `\ufeff${text.replaceAll('\n', '\r\n')}`,
   'decomposed accents': text => text.normalize('NFD'),
   'curly apostrophes': text => text.replaceAll("'", '’'),
-  'doubled and non-breaking spaces': text => text.replaceAll('] ', ']\u00a0 '),
+  'doubled and non-breaking spaces': text =>
+    text.replaceAll('] ', ']\u00a0 ').replaceAll(': ', ':\u00a0'),
+  'old Mac line ends and a capitalised register': text =>
+    text.replaceAll('\n', '\r').replace('polite', 'Polite'),
 })) {
   test(`a source with ${habit} compiles the same`, context => {
     assert.deepEqual(

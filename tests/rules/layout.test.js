@@ -8,7 +8,7 @@ import {holds, sample} from '../support/seeded';
 
 const SMALL_PHONE = {width: pictureWidth(360), height: 410};
 // What the card has on a 390×844 phone, between its notch and its home bar.
-const PHONE = {width: pictureWidth(390), height: 535};
+const PHONE = {width: pictureWidth(390), height: 529};
 
 const PAIRS = LANGUAGE_CODES.flatMap(upper =>
   LANGUAGE_CODES.filter(lower => lower !== upper).map(lower => [upper, lower]),

@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingLeft: 18,
     paddingRight: 10,
-    paddingVertical: 4,
   },
   text: {flex: 1},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: 3},

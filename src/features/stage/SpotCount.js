@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {isolateSpot} from '../../alignment';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -10,23 +10,28 @@ import {MAX_CONTROL_SCALE} from './chrome';
 
 const SpotCount = ({icon, name, spots}) => {
   const t = useTranslator();
-  return (
-    <Touchable
-      testID={`count-${name}`}
-      fill="card"
-      disabled={!spots.length}
-      style={styles.pill}
-      onPress={() =>
-        useStage.getState().toggleIsolation(isolateSpot(spots, 0))
-      }>
-      <Icon name={icon} size={16} />
+  const tone = spots.length ? 'text' : 'quiet';
+  const shared = {testID: `count-${name}`, style: styles.pill};
+  const label = (
+    <>
+      <Icon name={icon} size={16} tone={tone} />
       <AppText
         size={13}
+        tone={tone}
         maxFontSizeMultiplier={MAX_CONTROL_SCALE}
         style={styles.label}>
         {t(`count.${name}`, {count: spots.length})}
       </AppText>
+    </>
+  );
+  const showFirst = () =>
+    useStage.getState().toggleIsolation(isolateSpot(spots, 0));
+  return spots.length ? (
+    <Touchable fill="card" onPress={showFirst} {...shared}>
+      {label}
     </Touchable>
+  ) : (
+    <View {...shared}>{label}</View>
   );
 };
 
@@ -34,6 +39,9 @@ const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
     flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 6,
     borderRadius: 22,

@@ -10,6 +10,7 @@ import {useStage} from '../../store/stageStore';
 import CardFooter from './CardFooter';
 import ChipColumn from './ChipColumn';
 import {CARD_FOOTER_HEIGHT} from './chrome';
+import FirstHint from './FirstHint';
 import LayerDialog from './LayerDialog';
 import LiftedBand from './LiftedBand';
 import Picture from './Picture';
@@ -66,6 +67,7 @@ const StageCard = ({scene}) => {
         />
         <Picture scene={scene} layout={layout} />
       </ScrollView>
+      <FirstHint phraseId={phrase.id} layout={layout} />
       {canAddLayer && (
         <CardFooter
           hasLayers={langs.length > 1}

@@ -1,6 +1,6 @@
 // The room that the Stage's controls take from its card.
 export const HEADER_HEIGHT = 52;
-export const CAPTION_HEIGHT = 68;
+export const CAPTION_HEIGHT = 74;
 export const ACTION_BAR_HEIGHT = 54;
 export const CARD_FOOTER_HEIGHT = 58;
 export const SIDE_PANEL_WIDTH = 340;
