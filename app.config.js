@@ -1,6 +1,6 @@
 const {version} = require('./package.json');
 
-const LANGUAGES = ['tr', 'en', 'es', 'de', 'fr', 'it', 'pt', 'ja'];
+const LANGUAGES = Object.keys(require('./src/data/themes.json')[0].names);
 const IDENTIFIER = 'app.sentencemap';
 const PAGE = {light: '#DBF6FF', dark: '#081C27'};
 
@@ -53,7 +53,8 @@ module.exports = {
   },
   web: {favicon: './assets/icon.png'},
   plugins: [
-    'expo-localization',
+    // A right-to-left phone would mirror the words but not their threads.
+    ['expo-localization', {supportsRTL: false}],
     [
       'expo-media-library',
       {

@@ -383,8 +383,8 @@ here-is-id:
   concepts: here be:v I ID
   en: Here[here] is[be=is] my[I=my] ID[ID].
   en.note: «Here is» goes with handing something over, and the subject follows the verb. «ID» is said as two letters.
-  tr: İşte[here=here-is] kimliğ·im[ID+I=identity-my]. // be:none
-  tr.note: «İşte» presents something with no verb. "Kimlik" is "who-ness", from «kim-», who, and its k softens before «-im».
+  tr: İşte[here+be=here-is] kimliğ·im[ID+I=identity-my].
+  tr.note: «İşte» presents something with no verb, and to an official you often say "buyurun" instead. The last k of "kimlik" softens before «-im».
   es: Aquí[here] está[be=is] mi[I=my] identificación[ID].
   es.note: «Identificación» is understood everywhere. The national card has local names, such as "cédula" and "DNI".
   de: Hier[here] ist[be=is] mein[I=my] Ausweis[ID].
@@ -430,7 +430,7 @@ do-not-disturb:
   fr: Prière[please=prayer] de[=of] ne[not] pas[not*] déranger[disturb].
   fr.note: «Prière de» is the "please" of notices. Before an infinitive, «ne» and «pas» stand together.
   it: Si[please=one] prega[please*=begs] di[=of] non[not] disturbare[disturb].
-  it.note: «Si prega di», "one is begged to", is how a sign says "please". It shares its verb with "prego".
+  it.note: «Si prega di», "one begs to", is how a sign says "please". It shares its verb with "prego".
   pt: Por_favor[please=by-favor], não[not] perturbe[disturb].
   pt.note: Brazilian door signs use a real command, «não perturbe». In Portugal they usually read "não incomodar".
   ja: 起こさ·ないで[disturb+not=wake-not|okosanaide]ください[please|kudasai]。

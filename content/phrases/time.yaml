@@ -238,7 +238,7 @@ nine-to-five:
   de: Ich[I] arbeite[work] von[from] neun[nine] bis[to=until] fünf[five].
   de.note: A span of time runs «von» one hour «bis» another. A written schedule would say "9 bis 17 Uhr".
   fr: Je[I] travaille[work] de[from] neuf[nine] à[to] cinq[five] heures[=hours].
-  fr.note: One «heures» can serve both numbers. The 24-hour clock is common even in speech, making five "dix-sept heures".
+  fr.note: One «heures» can serve both numbers, though many repeat it. The 24-hour clock is common even in speech, as in "de neuf heures à dix-sept heures".
   it: Lavor·o[work+I=I-work] dalle[from=from-the] nove[nine] alle[to=to-the] cinque[five].
   it.note: Each hour keeps its article, which fuses with "da" to give «dalle» and with "a" to give «alle».
   pt: Eu[I] trabalho[work] das[from=from-the] nove[nine] às[to=to-the] cinco[five].

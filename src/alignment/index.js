@@ -1,4 +1,4 @@
-export {findSpots, headIndex} from './spots.js';
+export {findSpots} from './spots.js';
 export {isLit, isolateGap, isolateSpot, isolateWord} from './isolation.js';
 export {cardWidth, layOutStage, pictureWidth} from './layOutStage.js';
-export {marksFor} from './marks.js';
+export {marksFor, spotCentre} from './marks.js';

@@ -1,3 +1,4 @@
+import {threadItemIndex} from './gapSlots.js';
 import {discPath, markPath} from './paths.js';
 
 const HALO = 4;
@@ -19,4 +20,18 @@ export const marksFor = (layout, {markedLangs, spot}, conceptId) => {
         .map(({x}) => discPath(x, row.middle, layout.type.circleRadius + HALO)),
     );
   return [...pieces.map(markPath), ...halos].join('');
+};
+
+const midway = values => (Math.min(...values) + Math.max(...values)) / 2;
+
+/** The point in the picture that an isolated spot lies round. */
+export const spotCentre = (layout, {markedLangs, conceptIds}) => {
+  const rows = layout.rows.filter(row => markedLangs.includes(row.lang));
+  const items = rows.flatMap(row =>
+    conceptIds.map(id => row.items[threadItemIndex(row, row.items, id)]),
+  );
+  return {
+    x: midway(items.map(item => item.x)),
+    y: midway(rows.map(row => row.middle)),
+  };
 };

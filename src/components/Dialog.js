@@ -21,7 +21,10 @@ const Dialog = ({title, onClose, children}) => {
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}>
-      <View style={[styles.ground, ground]}>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.ground, ground]}>
         <Card flush style={[styles.card, {borderColor: palette.tile}]}>
           <TitleBar title={title} onClose={onClose} />
           <ScrollView contentContainerStyle={styles.content}>

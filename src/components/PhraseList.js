@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet} from 'react-native';
+import ListCell from './ListCell';
 
 // FlashList holds the first visible row in place by default, which would hide
 // a new favourite or a better search result above it.
@@ -12,9 +13,9 @@ const PhraseList = props => (
   <FlashList
     contentContainerStyle={styles.content}
     maintainVisibleContentPosition={FOLLOW_THE_DATA}
+    CellRendererComponent={ListCell}
     drawDistance={DRAWN_AHEAD}
     keyboardShouldPersistTaps="handled"
-    automaticallyAdjustKeyboardInsets
     {...props}
   />
 );

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, Platform} from 'react-native';
 
-/** iOS has no live regions, so there a change has to be spoken on request. */
+/** A browser has live regions; on a phone a change is spoken on request. */
 export const useAnnouncement = message =>
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

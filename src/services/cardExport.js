@@ -1,9 +1,16 @@
 import {File, Paths} from 'expo-file-system';
 import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {shareAsync} from 'expo-sharing';
+import {Platform} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 
 const WRITE_ONLY = true;
+const ANDROID_11 = 30;
+
+// From Android 11 on, adding a photo needs no permission.
+const mayAddPhotos = async () =>
+  (Platform.OS === 'android' && Platform.Version >= ANDROID_11) ||
+  (await requestPermissionsAsync(WRITE_ONLY, [])).granted;
 
 const writeCard = async (cardRef, fileName) => {
   const image = await captureRef(cardRef, {format: 'png', result: 'base64'});
@@ -17,8 +24,7 @@ export const canShareCard = () => true;
 
 /** Resolves to `saved`, or to `denied` without the photo permission. */
 export const saveCard = async (cardRef, fileName) => {
-  const {granted} = await requestPermissionsAsync(WRITE_ONLY, []);
-  if (!granted) {
+  if (!(await mayAddPhotos())) {
     return 'denied';
   }
   await Asset.create(await writeCard(cardRef, fileName));

@@ -160,3 +160,18 @@ flow('a screen that throws shows a way back', async (app, errors) => {
   await app.shows('token-en-0');
   errors.mockClear();
 });
+
+flow('a dotted path is never reused for a solid thread', async app => {
+  await app.launch({settings: {layers: ['ja']}});
+  const dotted = app.drawn('thread-I-en-ja');
+  await app.tap('chip-ja', 'layer-replace', 'pick-de');
+  expect(app.drawn('thread-I-en-de') === dotted).toBe(false);
+});
+
+flow('a screen reader hears the caption', async app => {
+  await app.launch();
+  await app.tap('token-es-2');
+  expect(
+    require('react-native').AccessibilityInfo.announceForAccessibility,
+  ).toHaveBeenLastCalledWith(expect.stringContaining('café = coffee'));
+});

@@ -141,7 +141,7 @@ export const createPhoneDriver = () => {
     opacity: async id =>
       hostsFrom(drawn(id)).reduce(
         (total, host) =>
-          total * (styleOf(host).opacity ?? host.props.opacity ?? 1),
+          total * (styleOf(host).opacity ?? host.props.strokeOpacity ?? 1),
         1,
       ),
     colour: async (id, property) => styleOf(drawn(id))[property],

@@ -43,6 +43,14 @@ describe('a release', () => {
     );
   });
 
+  test('is never mirrored, which would part words from their threads', () => {
+    const strings =
+      config._internal.modResults.android.strings.resources.string;
+    expect(
+      strings.find(({$}) => $.name === 'ExpoLocalization_supportsRTL')._,
+    ).toBe('false');
+  });
+
   test('asks iOS only to add photos, and says why in all eight languages', () => {
     const asked = Object.keys(config._internal.modResults.ios.infoPlist).filter(
       key => key.endsWith('UsageDescription'),

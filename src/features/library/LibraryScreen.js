@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
 import TitleBar from '../../components/TitleBar';
@@ -17,18 +18,24 @@ const LibraryScreen = () => {
     );
 
   return (
-    <Page aboveTabs>
-      <TitleBar title={t('tab.library')} />
-      <SearchField query={query} onChange={setQuery} />
-      <ListCard>
-        {query.trim() ? (
-          <SearchResults query={query} onClear={() => setQuery('')} />
-        ) : (
-          <ThemeList openThemeIds={openThemeIds} onToggle={toggleTheme} />
-        )}
-      </ListCard>
-    </Page>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Page aboveTabs>
+        <TitleBar title={t('tab.library')} />
+        <SearchField query={query} onChange={setQuery} />
+        <ListCard>
+          {query.trim() ? (
+            <SearchResults query={query} onClear={() => setQuery('')} />
+          ) : (
+            <ThemeList openThemeIds={openThemeIds} onToggle={toggleTheme} />
+          )}
+        </ListCard>
+      </Page>
+    </KeyboardAvoidingView>
   );
 };
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+});
 
 export default LibraryScreen;

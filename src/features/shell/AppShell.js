@@ -1,6 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
-import {setBackgroundColorAsync} from 'expo-system-ui';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -9,6 +8,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {APP_NAME} from '../../config/app';
+import {themeSystemUi} from '../../services/systemUi';
+import {useSettings} from '../../store/settingsStore';
 import {PaletteContext, useChosenPalette} from '../../store/usePalette';
 import {useTranslator} from '../../store/useTranslator';
 import Setback from './Setback';
@@ -21,10 +22,11 @@ const DOCUMENT_TITLE = {formatter: () => APP_NAME};
 const AppShell = ({children}) => {
   const t = useTranslator();
   const palette = useChosenPalette();
+  const themeMode = useSettings(state => state.themeMode);
   const {status, retry} = useLaunch();
   useEffect(() => {
-    setBackgroundColorAsync(palette.page);
-  }, [palette]);
+    themeSystemUi(themeMode, palette.page);
+  }, [themeMode, palette]);
 
   const navigationTheme = {
     ...DefaultTheme,

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -7,6 +7,9 @@ import {usePalette} from '../../store/usePalette';
 import {useTranslator} from '../../store/useTranslator';
 
 const ICONS = {favourites: 'star'};
+
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // The stock bar sets labels in one font, and Japanese needs another.
 const TabBar = ({state, navigation, insets}) => {
@@ -24,7 +27,7 @@ const TabBar = ({state, navigation, insets}) => {
             <Touchable
               key={route.key}
               testID={`tab-${name}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isCurrent}
               style={styles.tab}
               onPress={() => navigation.navigate(route.name)}>

@@ -1,5 +1,5 @@
 import {useLayoutEffect, useRef, useState} from 'react';
-import {Animated, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET} from '../../config/look';
 import {CHIP_COLUMN} from '../../config/stageMetrics';
 import Blank from './Blank';
@@ -8,12 +8,12 @@ import LayerChip from './LayerChip';
 // Chips keep the stored order while rows preview a drag: moving the held one
 // in the tree would end its gesture.
 const ChipColumn = ({langs, layout, drag, onOpen}) => {
-  const [fingerY] = useState(() => new Animated.Value(0));
+  const [fingerY, setFingerY] = useState(0);
   // Chips read the layout through a ref, so a new phrase does not render them.
   const column = useRef(null);
   useLayoutEffect(() => {
-    column.current = {rows: layout.rows, fingerY, onHold: drag.hold, onOpen};
-  });
+    column.current = {rows: layout.rows, setFingerY, onHold: drag.hold, onOpen};
+  }, [layout.rows, drag.hold, onOpen]);
 
   return (
     <Blank style={[styles.column, {height: layout.height}]}>
@@ -22,11 +22,11 @@ const ChipColumn = ({langs, layout, drag, onOpen}) => {
         const {middle} = layout.rows.find(row => row.lang === lang);
         const place = {top: isLifted ? fingerY : middle};
         return (
-          <Animated.View
+          <View
             key={lang}
             style={[styles.chip, isLifted && styles.lifted, place]}>
             <LayerChip isBase={rowIndex === 0} {...{lang, isLifted, column}} />
-          </Animated.View>
+          </View>
         );
       })}
     </Blank>

@@ -2,15 +2,21 @@ import {memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Blank from './Blank';
 import Threads from './Threads';
+import {useSpotInView} from './useSpotInView';
 import {useThreadColours} from './useThreadColours';
 import WordRow from './WordRow';
 
 /** Words, circles and threads from one layout, which pan together if wide. */
-const Picture = ({scene, layout}) => {
+const Picture = ({scene, layout, viewWidth}) => {
+  const scrollRef = useSpotInView(layout, 'x', viewWidth);
   const colours = useThreadColours(scene.phrase);
   const {rows, width, height} = layout;
   return (
-    <ScrollView horizontal persistentScrollbar alwaysBounceHorizontal={false}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      persistentScrollbar
+      alwaysBounceHorizontal={false}>
       <Blank testID="picture" style={[styles.picture, {width, height}]}>
         <Threads layout={layout} colours={colours} />
         {rows.map(({lang}, rowIndex) => (

@@ -16,7 +16,7 @@ import LiftedBand from './LiftedBand';
 import Picture from './Picture';
 import {useCardSize} from './useCardSize';
 import {useRowDrag} from './useRowDrag';
-import {useScrollToSpot} from './useScrollToSpot';
+import {useSpotInView} from './useSpotInView';
 
 const StageCard = ({scene}) => {
   const {phrase, langs} = scene;
@@ -44,7 +44,7 @@ const StageCard = ({scene}) => {
       showGlosses,
     ],
   );
-  const scrollRef = useScrollToSpot(layout, height);
+  const scrollRef = useSpotInView(layout, 'y', height);
   const openDialog = next => {
     useStage.getState().clearIsolation();
     setDialog(next);
@@ -65,7 +65,11 @@ const StageCard = ({scene}) => {
           drag={drag}
           onOpen={openDialog}
         />
-        <Picture scene={scene} layout={layout} />
+        <Picture
+          scene={scene}
+          layout={layout}
+          viewWidth={width - CHIP_COLUMN}
+        />
       </ScrollView>
       <FirstHint phraseId={phrase.id} layout={layout} />
       {canAddLayer && (

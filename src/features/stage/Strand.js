@@ -16,7 +16,8 @@ const Strand = ({layout, conceptId, colour}) => {
     <FadingGroup subject={{conceptIds: [conceptId]}}>
       {own(layout.links).map((link, band) => (
         <Link
-          key={band}
+          // iOS never clears a path's dashes, so a solid link is a new path.
+          key={`${band}-${link.dotted}`}
           testID={`thread-${conceptId}-${link.upperLang}-${link.lowerLang}`}
           d={linkPath(link)}
           strokeWidth={stroke}

@@ -21,7 +21,7 @@ export const createChipDrag = (lang, column) => {
 
   const follow = translation => {
     const y = clamp(startY + translation, places[0], places[places.length - 1]);
-    column.current.fingerY.setValue(y);
+    column.current.setFingerY(y);
     travel = Math.max(travel, Math.abs(translation));
     if (nearestIndex(places, y) !== layerIndex) {
       layerIndex = nearestIndex(places, y);

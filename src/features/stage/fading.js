@@ -22,7 +22,15 @@ export const FadingButton = ({subject, box, style, ...props}) => (
   </Animated.View>
 );
 
-/** A group that dims inside an Svg, where the native driver does not reach. */
-export const FadingGroup = ({subject, children}) => (
-  <AnimatedG opacity={useFade(subject, false)}>{children}</AnimatedG>
-);
+/**
+ * A group that dims inside an Svg, where the native driver does not reach. Its
+ * own `opacity` would cost Android a picture-sized bitmap on every frame.
+ */
+export const FadingGroup = ({subject, children}) => {
+  const opacity = useFade(subject, false);
+  return (
+    <AnimatedG strokeOpacity={opacity} fillOpacity={opacity}>
+      {children}
+    </AnimatedG>
+  );
+};
