@@ -2,13 +2,16 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {clamp} from '../../utils/clamp';
 import Blank from './Blank';
 import CaptionText from './CaptionText';
-import {CAPTION_HEIGHT, MAX_CONTROL_SCALE} from './chrome';
+import {CAPTION_HEIGHT} from './chrome';
 import SpotCounts from './SpotCounts';
+
+// Past this, a caption in large text scrolls rather than crowd out the picture.
+const MAX_GROWTH = 1.75;
 
 /** A strip of fixed height, so that what it says never moves the rows. */
 const Caption = ({scene, hidden, tall}) => {
   const {fontScale} = useWindowDimensions();
-  const height = CAPTION_HEIGHT * clamp(fontScale, 1, MAX_CONTROL_SCALE);
+  const height = CAPTION_HEIGHT * clamp(fontScale, 1, MAX_GROWTH);
   return (
     <View aria-live="polite" style={tall ? styles.tall : {height}}>
       {!hidden && (

@@ -14,12 +14,12 @@ const LockedPicker = ({langs, onLeave}) => {
   return (
     <>
       <AppText>{t('layers.locked')}</AppText>
-      <LanguageGrid locked testIDPrefix="pick" langs={langs} onPick={openPro} />
       <Button
         testID="open-pro"
         label={t('pro.open')}
         onPress={() => openPro()}
       />
+      <LanguageGrid locked testIDPrefix="pick" langs={langs} onPick={openPro} />
       <AppText centred size={14} tone="quiet">
         {t('layers.replaceHint')}
       </AppText>
