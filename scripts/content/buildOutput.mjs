@@ -33,7 +33,7 @@ const sentencesOf = phrase =>
   inEachLanguage(phrase, (_lang, row) => row.fullText);
 
 const searchEntry = phrase => [
-  ...inEachLanguage(phrase, searchableText),
+  ...inEachLanguage(phrase, searchableText).map(text => ` ${text} `),
   foldRomanization(
     phrase.renderings.ja.tokens.map(token => token.romanization).join(''),
   ),

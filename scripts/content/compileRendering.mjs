@@ -1,10 +1,10 @@
+import {GLOSS_LABELS} from '../../src/config/glossLabels.js';
 import {checkFit} from './checkFit.mjs';
 import {refuse} from './ContentError.mjs';
 import {checkGlyphs, smallWidth, wordWidth} from './fonts.mjs';
 import {parseRow} from './parseRow.mjs';
 
 const GAP_CAUSES = ['context', 'none', 'recast'];
-const GLOSS_LABELS = ['SUBJ', 'OBJ', 'TOPIC', 'Q', 'POLITE', 'HON'];
 const ROMANIZATION = /^[a-zāīūēō]+([ '-][a-zāīūēō]+)*$/;
 
 const checkWord = (lang, {text, gloss, romanization}) => {

@@ -11,6 +11,7 @@ import {
 } from '../config/stageMetrics.js';
 import {clamp} from '../utils/clamp.js';
 import {sum} from '../utils/sum.js';
+import {bandHeights} from './bands.js';
 import {placeGaps} from './gapSlots.js';
 import {placeRow, rowHeight} from './placeRow.js';
 import {rowWidth} from './rowSpacing.js';
@@ -33,8 +34,15 @@ export const pictureWidth = screenWidth => cardWidth(screenWidth) - CHIP_COLUMN;
 const widthNeeded = (itemRows, type, spaceEm) =>
   SIDES + Math.max(...itemRows.map(items => rowWidth(items, type, spaceEm)));
 
-const heightNeeded = (rows, type, band) =>
-  ENDS + sum(rows.map(row => rowHeight(row, type))) + (rows.length - 1) * band;
+const heightWith = (rows, type, bands) =>
+  ENDS + sum(rows.map(row => rowHeight(row, type))) + sum(bands);
+
+const heightNeeded = (rows, type) =>
+  heightWith(
+    rows,
+    type,
+    rows.slice(1).map(() => type.minBand),
+  );
 
 const largestType = (rows, itemRows, frame) => {
   const {width, height, fontScale, showGlosses} = frame;
@@ -42,7 +50,7 @@ const largestType = (rows, itemRows, frame) => {
     type.size <= COMFORTABLE_TYPE * fontScale
       ? widthNeeded(itemRows, type) <= width
       : widthNeeded(itemRows, type, COMFORTABLE_WORD_SPACE_EM) <= width &&
-        heightNeeded(rows, type, type.minBand) <= height;
+        heightNeeded(rows, type) <= height;
   const smallest = MIN_TYPE * fontScale;
   let size =
     fontScale *
@@ -73,13 +81,8 @@ export const layOutStage = (
   const itemRows = placeGaps(rows, conceptIds, draftType, width - SIDES);
   const type = largestType(rows, itemRows, frame);
 
-  const spare = height - heightNeeded(rows, type, 0);
-  const band = clamp(
-    Math.floor(spare / Math.max(1, rows.length - 1)),
-    type.minBand,
-    type.maxBand,
-  );
-  const used = heightNeeded(rows, type, band);
+  const bands = bandHeights(rows, type, height - heightNeeded(rows, type));
+  const used = heightWith(rows, type, bands);
   const picture = {
     width: Math.max(width, widthNeeded(itemRows, type)),
     height: Math.max(height, used),
@@ -92,7 +95,7 @@ export const layOutStage = (
       top,
       width: picture.width,
     });
-    top = placed.foot + band;
+    top = placed.foot + bands[index];
     return placed;
   });
 

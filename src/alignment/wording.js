@@ -1,3 +1,5 @@
+import {GLOSS_LABELS} from '../config/glossLabels.js';
+
 // Says in words what the threads show. A scene is `{phrase, rows, spots}`, and
 // `t` is the interface's translator.
 
@@ -8,10 +10,14 @@ const conceptOf = ({phrase}, conceptId) =>
 
 const rowIn = ({rows}, lang) => rows.find(row => row.lang === lang);
 
-/** The base row's word, if that one word says this concept and no other. */
+const saysOneThing = ({conceptIds, gloss}) =>
+  conceptIds.length === 1 &&
+  !gloss.split('-').some(part => GLOSS_LABELS.includes(part));
+
+/** The base row's word, if that one word says this concept and nothing else. */
 const baseWord = ({rows: [base]}, conceptId) => {
   const words = base.tokens.filter(each => each.conceptIds.includes(conceptId));
-  return words.length === 1 && words[0].conceptIds.length === 1
+  return words.length === 1 && saysOneThing(words[0])
     ? (words[0].lowered ?? words[0].text)
     : undefined;
 };
@@ -120,7 +126,13 @@ const fateOf = (scene, conceptIds, t) => {
 const wordCaption = (scene, {lang, tokenIndex}, t) => {
   const {text, conceptIds, gloss} = rowIn(scene, lang).tokens[tokenIndex];
   if (!conceptIds.length) {
-    return {title: `${text} = ${gloss}`, body: t('caption.unlinked')};
+    const sentences = GLOSS_LABELS.includes(gloss)
+      ? [t(`gloss.${gloss}`), t('caption.noThread')]
+      : [t('caption.unlinked')];
+    return {
+      title: `${text} = ${gloss}`,
+      body: sentences.join(t('sentence.separator')),
+    };
   }
   // A base word would only explain itself, so it takes the label.
   const meaningOf = id =>

@@ -18,6 +18,10 @@ const Touchable = ({fill, style, disabled, onPress, ...props}) => {
         disabled && styles.disabled,
       ]}
       onPress={() => isDragRelease() || onPress?.()}
+      // A browser gives the space bar to buttons, but not to switches or radios.
+      onKeyDown={event =>
+        event.key === ' ' && (props.role ?? 'button') !== 'button' && onPress()
+      }
       {...props}
     />
   );

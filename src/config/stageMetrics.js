@@ -19,7 +19,8 @@ export const GLUED_SPACE_EM = 0.1;
 
 export const PADDING = {left: 2, right: 8, top: 18, bottom: 12};
 
-// The band is the open height between two rows, where threads run.
+// The band is the open height between two rows, where threads run. Its minimum
+// holds for the average band.
 export const MIN_BAND = 32;
 export const MIN_BAND_EM = 1.75;
 export const MAX_BAND_EM = 4.6;

@@ -78,8 +78,16 @@ flow(
     await app.expect(app.byId('gap-ja-I')).not.toBeInViewport();
     await app.tap('count-gaps');
     await app.expect(app.byId('gap-ja-I')).toBeInViewport();
+    await app.tap('next');
+    await app.expect(app.byId('token-en-0')).toBeInViewport();
   },
 );
+
+flow('a small phone on its side still shows three rows', async app => {
+  await app.page.setViewportSize({width: 640, height: 360});
+  await app.launch();
+  await app.expect(app.byId('token-ja-0')).toBeInViewport({ratio: 1});
+});
 
 flow(
   'in a merged word, only the piece that carries the concept is marked',
@@ -121,5 +129,7 @@ flow(
       .expect(app.page.getByTestId('thread-a-en-es').locator('..'))
       .toHaveCSS('transition-duration', '0s');
     await app.expect(app.byId('token-es-1')).toHaveAttribute('lang', 'es');
+    await app.byId('gloss-switch').press('Space');
+    await app.stores('settings', {showGlosses: true});
   },
 );

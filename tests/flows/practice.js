@@ -57,6 +57,12 @@ export default flow => {
     app.expect(await app.stored('attempts')).toBeUndefined();
   });
 
+  flow('the chosen language carries on to the next phrase', async app => {
+    await practise(app, 'coffee-please', ['es', 'ja']);
+    await app.tap('target-ja', 'close', 'next', 'open-practice');
+    await app.reads('bank-0', '肉');
+  });
+
   flow('one word leaves nothing to rebuild', async app => {
     await practise(app, 'thanks', ['de']);
     await app.says('Nothing to rebuild.');

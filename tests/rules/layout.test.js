@@ -131,3 +131,18 @@ test('a gap runs dotted through the top row and through several rows running', (
     .map(link => link.dotted);
   expect(dotted).toEqual([true, true, true]);
 });
+
+test('a tangled band is taller than a straight one', () => {
+  const {rows} = layOut('three-years', [
+    'en',
+    'de',
+    'fr',
+    'pt',
+    'es',
+    'it',
+    'tr',
+    'ja',
+  ]);
+  const bandUnder = index => rows[index + 1].top - rows[index].foot;
+  expect(bandUnder(5)).toBeGreaterThan(bandUnder(4) + 5);
+});

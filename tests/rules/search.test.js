@@ -36,3 +36,12 @@ test('a match in the base language comes first and is named', () => {
   });
   expect(searchPhrases('kohi', 'fr')[0].matchedLang).toBe('ja');
 });
+
+test.each([
+  ['where is station', 'where-station'],
+  ['passport lost', 'lost-passport'],
+  ['hi', 'greet-mother'],
+  ['tea', 'prefer-tea'],
+])('"%s" finds %s first', (query, phraseId) => {
+  expect(searchPhrases(query, 'en')[0].phraseId).toBe(phraseId);
+});

@@ -32,7 +32,11 @@ describe('"I don\'t eat meat"', () => {
       'Et = meat',
       'Every row says it, but not in the same place.',
     ],
-    [isolateWord(rows[3], 1), 'は = TOPIC', t('caption.unlinked')],
+    [
+      isolateWord(rows[3], 1),
+      'は = TOPIC',
+      'Marks what the sentence is about. It has no thread.',
+    ],
     [
       isolateSpot(spots.crossings, 0),
       'Crossing 1 of 4',
@@ -80,4 +84,15 @@ test('every caption of every phrase is whole, under any base and interface langu
       );
   });
   expect(broken).toEqual([]);
+});
+
+test('a question particle does not lend its name to the person it carries', () => {
+  const scene = sceneOf('bring-check', ['tr', 'ja']);
+  const {title} = captionFor(
+    scene,
+    isolateGap('ja', 'you'),
+    createTranslator('tr'),
+  );
+  expect(title).toContain('siz');
+  expect(title).not.toContain('misiniz');
 });

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -9,12 +8,13 @@ import {useTranslator} from '../../store/useTranslator';
 import Board from './Board';
 import {canRebuild} from './practiceRules';
 import TargetChoice from './TargetChoice';
+import {useTarget} from './targetStore';
 
 const PracticeScreen = ({navigation}) => {
   const t = useTranslator();
   const {phrase, rows} = useScene();
   const [base, ...layers] = rows;
-  const [chosenLang, setChosenLang] = useState(null);
+  const {chosenLang, choose} = useTarget();
   const target = layers.find(row => row.lang === chosenLang) ?? layers[0];
 
   return (
@@ -25,7 +25,7 @@ const PracticeScreen = ({navigation}) => {
           <TargetChoice
             langs={layers.map(row => row.lang)}
             chosen={target.lang}
-            onPick={setChosenLang}
+            onPick={choose}
           />
         )}
       </Card>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import OptionTile from '../../components/OptionTile';
 import {nativeName} from '../../config/languages';
@@ -11,7 +11,7 @@ const TargetChoice = ({langs, chosen, onPick}) => {
       <AppText size={14} tone="quiet">
         {t('practice.target')}
       </AppText>
-      <View style={styles.choices}>
+      <ScrollView horizontal contentContainerStyle={styles.choices}>
         {langs.map(lang => (
           <OptionTile
             key={lang}
@@ -22,13 +22,13 @@ const TargetChoice = ({langs, chosen, onPick}) => {
             onPress={() => onPick(lang)}
           />
         ))}
-      </View>
+      </ScrollView>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  choices: {gap: 6},
 });
 
 export default TargetChoice;

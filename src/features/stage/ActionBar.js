@@ -13,7 +13,8 @@ import {stepPhrase} from './stepPhrase';
 
 const ROUTES = {note: 'Note', practice: 'Practice', share: 'Share'};
 
-const ActionBar = () => {
+/** `stacked` puts the arrows on a line of their own, for a narrow side panel. */
+const ActionBar = ({stacked}) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const showsTile = useStage(state => Boolean(state.proTile));
@@ -25,35 +26,48 @@ const ActionBar = () => {
       label={t(`stage.${name}`)}
       fill="accent"
       tone="onAccent"
+      style={stacked && styles.action}
       onPress={() => stepPhrase(direction)}
     />
   );
 
-  return (
+  const previous = arrow('previous', 'left', -1);
+  const next = arrow('next', 'right', 1);
+  const actions = Object.entries(ROUTES).map(([name, route]) => (
+    <Touchable
+      key={name}
+      testID={`open-${name}`}
+      fill="card"
+      disabled={showsTile}
+      style={styles.action}
+      onPress={() => {
+        useStage.getState().clearIsolation();
+        navigation.navigate(route);
+      }}>
+      <AppText
+        bold
+        size={15}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
+        {t(`stage.${name}`)}
+      </AppText>
+    </Touchable>
+  ));
+
+  return stacked ? (
+    <>
+      <View style={styles.bar}>{actions}</View>
+      <View style={styles.bar}>
+        {previous}
+        {next}
+      </View>
+    </>
+  ) : (
     <View style={styles.bar}>
-      {arrow('previous', 'left', -1)}
-      {Object.entries(ROUTES).map(([name, route]) => (
-        <Touchable
-          key={name}
-          testID={`open-${name}`}
-          fill="card"
-          disabled={showsTile}
-          style={styles.action}
-          onPress={() => {
-            useStage.getState().clearIsolation();
-            navigation.navigate(route);
-          }}>
-          <AppText
-            bold
-            size={15}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
-            {t(`stage.${name}`)}
-          </AppText>
-        </Touchable>
-      ))}
-      {arrow('next', 'right', 1)}
+      {previous}
+      {actions}
+      {next}
     </View>
   );
 };

@@ -16,6 +16,7 @@ const Caption = ({scene, hidden, tall}) => {
     <View aria-live="polite" style={tall ? styles.tall : {height}}>
       {!hidden && (
         <ScrollView
+          persistentScrollbar
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
           <Blank style={styles.content}>

@@ -2,13 +2,13 @@ import {memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Blank from './Blank';
 import Threads from './Threads';
-import {useSpotInView} from './useSpotInView';
+import {usePictureScroll} from './usePictureScroll';
 import {useThreadColours} from './useThreadColours';
 import WordRow from './WordRow';
 
 /** Words, circles and threads from one layout, which pan together if wide. */
 const Picture = ({scene, layout, viewWidth}) => {
-  const scrollRef = useSpotInView(layout, 'x', viewWidth);
+  const scrollRef = usePictureScroll(scene.phrase.id, layout, 'x', viewWidth);
   const colours = useThreadColours(scene.phrase);
   const {rows, width, height} = layout;
   return (

@@ -16,7 +16,7 @@ import LiftedBand from './LiftedBand';
 import Picture from './Picture';
 import {useCardSize} from './useCardSize';
 import {useRowDrag} from './useRowDrag';
-import {useSpotInView} from './useSpotInView';
+import {usePictureScroll} from './usePictureScroll';
 
 const StageCard = ({scene}) => {
   const {phrase, langs} = scene;
@@ -25,26 +25,20 @@ const StageCard = ({scene}) => {
   const showGlosses = useSettings(state => state.showGlosses);
   const drag = useRowDrag(langs);
   const canAddLayer = langs.length < LANGUAGE_CODES.length;
+  const viewWidth = width - CHIP_COLUMN;
+  const viewHeight = height - (canAddLayer ? CARD_FOOTER_HEIGHT : 0);
 
   const layout = useMemo(
     () =>
       layOutStage(rowsOf(phrase, drag.previewLangs), {
-        width: width - CHIP_COLUMN,
-        height: height - (canAddLayer ? CARD_FOOTER_HEIGHT : 0),
+        width: viewWidth,
+        height: viewHeight,
         fontScale,
         showGlosses,
       }),
-    [
-      phrase,
-      drag.previewLangs,
-      width,
-      height,
-      canAddLayer,
-      fontScale,
-      showGlosses,
-    ],
+    [phrase, drag.previewLangs, viewWidth, viewHeight, fontScale, showGlosses],
   );
-  const scrollRef = useSpotInView(layout, 'y', height);
+  const scrollRef = usePictureScroll(phrase.id, layout, 'y', viewHeight);
   const openDialog = next => {
     useStage.getState().clearIsolation();
     setDialog(next);
@@ -65,11 +59,7 @@ const StageCard = ({scene}) => {
           drag={drag}
           onOpen={openDialog}
         />
-        <Picture
-          scene={scene}
-          layout={layout}
-          viewWidth={width - CHIP_COLUMN}
-        />
+        <Picture scene={scene} layout={layout} viewWidth={viewWidth} />
       </ScrollView>
       <FirstHint phraseId={phrase.id} layout={layout} />
       {canAddLayer && (

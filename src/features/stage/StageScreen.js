@@ -5,7 +5,7 @@ import {useStage} from '../../store/stageStore';
 import {useScene} from '../../store/useScene';
 import ActionBar from './ActionBar';
 import Caption from './Caption';
-import {SIDE_PANEL_WIDTH, wantsSidePanel} from './chrome';
+import {sidePanelWidth} from './chrome';
 import ProTile from './ProTile';
 import StageCard from './StageCard';
 import StageHeader from './StageHeader';
@@ -14,20 +14,20 @@ import {useDailyVisit} from './useDailyVisit';
 const StageScreen = () => {
   const scene = useScene();
   const proTile = useStage(state => state.proTile);
-  const sideways = wantsSidePanel(useWindowDimensions());
+  const panelWidth = sidePanelWidth(useWindowDimensions());
+  const sideways = panelWidth > 0;
   useDailyVisit(scene.phrase.id);
 
   const header = <StageHeader phraseId={scene.phrase.id} proTile={proTile} />;
-  const panelWidth = sideways ? SIDE_PANEL_WIDTH : 0;
   return (
     <Page aboveTabs maxWidth={MAX_CARD_WIDTH + 2 * CARD_MARGIN + panelWidth}>
       {!sideways && header}
       <View style={[styles.body, sideways && styles.sideways]}>
         {proTile ? <ProTile tile={proTile} /> : <StageCard scene={scene} />}
-        <View style={sideways && styles.sidePanel}>
+        <View style={sideways && {width: panelWidth}}>
           {sideways && header}
           <Caption scene={scene} hidden={Boolean(proTile)} tall={sideways} />
-          <ActionBar />
+          <ActionBar stacked={sideways} />
         </View>
       </View>
     </Page>
@@ -37,7 +37,6 @@ const StageScreen = () => {
 const styles = StyleSheet.create({
   body: {flex: 1},
   sideways: {flexDirection: 'row', paddingVertical: CARD_MARGIN},
-  sidePanel: {width: SIDE_PANEL_WIDTH},
 });
 
 export default StageScreen;

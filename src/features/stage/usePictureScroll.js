@@ -3,11 +3,19 @@ import {spotCentre} from '../../alignment';
 import {useStage} from '../../store/stageStore';
 
 /**
- * A ref for a ScrollView along `axis`, which brings each spot to its middle as
- * the user steps to it.
+ * A ref for a ScrollView along `axis`. It starts each phrase from its
+ * beginning, and brings each spot to its middle as the user steps to it.
  */
-export const useSpotInView = (layout, axis, viewLength) => {
+export const usePictureScroll = (phraseId, layout, axis, viewLength) => {
   const ref = useRef(null);
+  const overflows = (axis === 'x' ? layout.width : layout.height) > viewLength;
+
+  useEffect(() => {
+    if (overflows) {
+      ref.current.scrollTo({[axis]: 0, animated: false});
+    }
+  }, [phraseId, axis, overflows]);
+
   useEffect(
     () =>
       useStage.subscribe(({isolation}) => {
