@@ -8,8 +8,8 @@ import {useSettings} from '../../store/settingsStore';
 import {useTranslator} from '../../store/useTranslator';
 import {searchPhrases} from './searchPhrases';
 
+// Rows have no keys of their own, so a keystroke rewrites them in place.
 const renderResult = ({item}) => <PhraseRow {...item} />;
-const keyOf = result => result.phraseId;
 
 const SearchResults = ({query, onClear}) => {
   const t = useTranslator();
@@ -27,7 +27,6 @@ const SearchResults = ({query, onClear}) => {
     <PhraseList
       ref={listRef}
       data={results}
-      keyExtractor={keyOf}
       renderItem={renderResult}
       onScrollBeginDrag={Keyboard.dismiss}
     />

@@ -41,9 +41,16 @@ export const searchPhrases = (typed, baseLang) => {
     : [query.replace(/ /g, ''), entry => textIn(entry, 'ja')];
   tests.push(['ja', entry => japaneseIn(entry).includes(japanese)]);
 
+  // Every match holds one of these, which rules most phrases out at a glance.
+  const clues = [query.split(' ')[0], japanese];
+  const mayMatch = entry =>
+    entry.some(text => text.includes(clues[0]) || text.includes(clues[1]));
+
   const ranks = tests.map(() => []);
   SEARCH_INDEX.forEach((entry, position) => {
-    const rank = tests.findIndex(([, passes]) => passes(entry));
+    const rank = mayMatch(entry)
+      ? tests.findIndex(([, passes]) => passes(entry))
+      : -1;
     ranks[rank]?.push({
       phraseId: LISTINGS[position].id,
       matchedLang: tests[rank][0],

@@ -9,7 +9,8 @@ export const useDailyVisit = phraseId => {
   const countToday = useStreak(state => state.countToday);
   const countIfOnShow = useCallback(() => {
     if (phraseId && navigation.isFocused()) {
-      countToday();
+      // Storing years of days can wait until the phrase has been drawn.
+      setTimeout(countToday);
     }
   }, [phraseId, navigation, countToday]);
   useFocusEffect(countIfOnShow);
