@@ -96,7 +96,7 @@ export default flow => {
 
   flow('a failed write is shown, and goes in with the next one', async app => {
     await app.launch();
-    await app.shows('star');
+    await app.stores('streak', {days: [{}]});
     await app.setFaults({failsWrites: true});
     await app.tap('star');
     await app.says('Your latest changes are not saved yet.');

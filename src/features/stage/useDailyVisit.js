@@ -9,8 +9,7 @@ export const useDailyVisit = phraseId => {
   const countToday = useStreak(state => state.countToday);
   const countIfOnShow = useCallback(() => {
     if (phraseId && navigation.isFocused()) {
-      // Storing years of days can wait until the phrase has been drawn.
-      setTimeout(countToday);
+      countToday();
     }
   }, [phraseId, navigation, countToday]);
   useFocusEffect(countIfOnShow);
