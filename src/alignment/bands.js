@@ -1,5 +1,5 @@
 import {sum} from '../utils/sum.js';
-import {findSpots} from './spots.js';
+import {crossingsBetween} from './spots.js';
 
 // Each band lends this much, so there is height to share even in a full card.
 const LENT_TO_POOL = 0.25;
@@ -10,10 +10,9 @@ const MOST_CROSSINGS_COUNTED = 6;
  * The open height under each row but the last. Tangled bands get more of the
  * spare height, since threads that cross steeply are easier to follow.
  */
-export const bandHeights = (rows, type, spare) => {
-  const {crossings} = findSpots(rows);
-  const shares = rows.slice(0, -1).map(({lang}) => {
-    const own = crossings.filter(crossing => crossing.upperLang === lang);
+export const bandHeights = (rows, conceptIds, type, spare) => {
+  const shares = rows.slice(1).map((lower, above) => {
+    const own = crossingsBetween(rows[above], lower, conceptIds);
     return (
       1 + SHARE_PER_CROSSING * Math.min(own.length, MOST_CROSSINGS_COUNTED)
     );

@@ -81,7 +81,12 @@ export const layOutStage = (
   const itemRows = placeGaps(rows, conceptIds, draftType, width - SIDES);
   const type = largestType(rows, itemRows, frame);
 
-  const bands = bandHeights(rows, type, height - heightNeeded(rows, type));
+  const bands = bandHeights(
+    rows,
+    conceptIds,
+    type,
+    height - heightNeeded(rows, type),
+  );
   const used = heightWith(rows, type, bands);
   const picture = {
     width: Math.max(width, widthNeeded(itemRows, type)),

@@ -1,5 +1,5 @@
-import {threadItemIndex} from './gapSlots.js';
 import {discPath, markPath} from './paths.js';
+import {threadItem} from './placeRow.js';
 
 const HALO = 4;
 
@@ -27,9 +27,7 @@ const midway = values => (Math.min(...values) + Math.max(...values)) / 2;
 /** The point in the picture that an isolated spot lies round. */
 export const spotCentre = (layout, {markedLangs, conceptIds}) => {
   const rows = layout.rows.filter(row => markedLangs.includes(row.lang));
-  const items = rows.flatMap(row =>
-    conceptIds.map(id => row.items[threadItemIndex(row, row.items, id)]),
-  );
+  const items = rows.flatMap(row => conceptIds.map(id => threadItem(row, id)));
   return {
     x: midway(items.map(item => item.x)),
     y: midway(rows.map(row => row.middle)),

@@ -1,5 +1,6 @@
 import {TOUCH_TARGET} from '../config/look.js';
 import {PADDING} from '../config/stageMetrics.js';
+import {threadItemIndex} from './gapSlots.js';
 import {reachOf, spreadRow} from './rowSpacing.js';
 
 const UNDERLINE_ROOM = 2;
@@ -59,3 +60,7 @@ export const placeRow = (row, items, {type, top, width}) => {
     })),
   };
 };
+
+/** The word or circle of a placed row that a concept's thread passes through. */
+export const threadItem = (row, conceptId) =>
+  row.items[threadItemIndex(row, row.items, conceptId)];

@@ -14,7 +14,7 @@ export const headIndex = ({tokens, heads}, conceptId) => {
 export const missingConcepts = (row, conceptIds) =>
   conceptIds.filter(conceptId => headIndex(row, conceptId) < 0);
 
-const crossingsBetween = (upper, lower, conceptIds) => {
+export const crossingsBetween = (upper, lower, conceptIds) => {
   const shared = conceptIds
     .map(id => ({id, top: headIndex(upper, id), foot: headIndex(lower, id)}))
     .filter(({top, foot}) => top >= 0 && foot >= 0);

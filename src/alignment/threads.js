@@ -1,11 +1,8 @@
 import {LANDING_SPACE} from '../config/stageMetrics.js';
-import {threadItemIndex} from './gapSlots.js';
+import {threadItem} from './placeRow.js';
 
 const BEND_STEP = 0.16;
 const BEND_RANGE = 0.44;
-
-const threadItem = (row, conceptId) =>
-  row.items[threadItemIndex(row, row.items, conceptId)];
 
 /**
  * Fans out the threads that meet one side of a word, in the order of where

@@ -11,8 +11,7 @@ export const markSlots = (tokens, slots) =>
     (placed, slot) => chipText(tokens[placed]) === chipText(tokens[slot]),
   );
 
-export const isAnswer = (tokens, order) =>
-  markSlots(tokens, order).every(Boolean);
+const isAnswer = (tokens, order) => markSlots(tokens, order).every(Boolean);
 
 /** A random order that reads differently from the answer. */
 export const scramble = (tokens, random = Math.random) => {
