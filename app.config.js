@@ -5,7 +5,7 @@ const IDENTIFIER = 'app.sentencemap';
 const PAGE = {light: '#DBF6FF', dark: '#081C27'};
 
 const photoReason = lang =>
-  require(`./src/data/strings/${lang}.json`)['share.permission'];
+  require(`./src/strings/${lang}/screens.json`)['share.permission'];
 
 const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',

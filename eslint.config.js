@@ -1,3 +1,4 @@
+const {readdirSync} = require('node:fs');
 const reactNative = require('@react-native/eslint-config/flat');
 const globals = require('globals');
 
@@ -5,20 +6,27 @@ const globals = require('globals');
 const LAYERS = [
   ['features'],
   ['components'],
+  ['hooks'],
   ['store'],
-  ['services', 'alignment'],
-  ['data'],
+  ['services', 'lessons', 'rules'],
+  ['alignment'],
+  ['data', 'strings'],
   ['config', 'utils'],
 ];
+
+const FEATURES = readdirSync(`${__dirname}/src/features`).join('|');
 
 const oneWayImports = LAYERS.flatMap((folders, depth) =>
   folders.map(folder => {
     const above = LAYERS.slice(0, depth).flat();
     const patterns = [
       folder === 'features'
-        ? {regex: '^\\.\\./[^.]', message: 'Features do not share files.'}
+        ? {
+            regex: `^(\\.\\./)+(${FEATURES})/`,
+            message: 'Another feature is reached only through its index.',
+          }
         : {
-            regex: `/(${above.join('|')})(/|$)`,
+            regex: `\\./(${above.join('|')})(/|$)`,
             message: 'Imports run one way.',
           },
     ];

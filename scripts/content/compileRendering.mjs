@@ -1,13 +1,12 @@
-import {GLOSS_LABELS} from '../../src/config/glossLabels.js';
-import {checkFit} from './checkFit.mjs';
 import {refuse} from './ContentError.mjs';
 import {checkGlyphs, smallWidth, wordWidth} from './fonts.mjs';
+import {checkMeanings} from './meanings.mjs';
 import {parseRow} from './parseRow.mjs';
 
 const GAP_CAUSES = ['context', 'none', 'recast'];
 const ROMANIZATION = /^[a-zāīūēō]+([ '-][a-zāīūēō]+)*$/;
 
-const checkWord = (lang, {text, gloss, romanization}) => {
+const checkWord = (lang, {text, romanization}) => {
   if (lang !== 'ja' && romanization) {
     refuse(`"${text}" has a romanization, which only Japanese takes`);
   }
@@ -17,13 +16,7 @@ const checkWord = (lang, {text, gloss, romanization}) => {
   if (romanization && !ROMANIZATION.test(romanization)) {
     refuse(`the romanization "${romanization}" is not lower-case Hepburn`);
   }
-  const label = gloss
-    .match(/[A-Z]{3,}/g)
-    ?.find(each => !GLOSS_LABELS.includes(each) && !text.includes(each));
-  if (label) {
-    refuse(`the gloss label ${label} is not one of ${GLOSS_LABELS.join(', ')}`);
-  }
-  checkGlyphs(text + gloss);
+  checkGlyphs(text);
 };
 
 const checkConcepts = (conceptIds, words, gaps) => {
@@ -53,7 +46,9 @@ const headsOf = (conceptIds, words) =>
   conceptIds
     .filter(id => words.filter(word => word.conceptIds.includes(id)).length > 1)
     .map(id => {
-      const starred = words.filter(word => word.headOf.includes(id));
+      const starred = words.filter(word =>
+        word.parts.some(part => part.conceptId === id && part.isStarred),
+      );
       if (starred.length !== 1) {
         refuse(`"${id}" is on several words, so star exactly one: ${id}*`);
       }
@@ -61,44 +56,47 @@ const headsOf = (conceptIds, words) =>
     });
 
 // Measured as prefixes, so that kerning between pieces is counted.
-const measurePieces = pieces => {
+const measurePieces = parts => {
   let prefix = '';
-  return pieces.map(piece => {
+  return parts.map(({text, conceptId}) => {
     const start = wordWidth(prefix);
-    prefix += piece.text;
-    return {...piece, width: Number((wordWidth(prefix) - start).toFixed(2))};
+    prefix += text;
+    const width = Number((wordWidth(prefix) - start).toFixed(2));
+    return {text, conceptId, width};
   });
 };
 
-const toToken = ({headOf: _headOf, pieces, ...word}) => ({
+const toToken = ({parts, gloss: _gloss, ...word}) => ({
   ...word,
-  pieces: pieces && measurePieces(pieces),
+  pieces: parts[0]?.text && measurePieces(parts),
   width: wordWidth(word.text),
   beforeWidth: word.before && wordWidth(word.before),
   afterWidth: word.after && wordWidth(word.after),
-  glossWidth: smallWidth(word.gloss),
   romanizationWidth: word.romanization && smallWidth(word.romanization),
 });
 
 const objectOrNothing = entries =>
   entries.length ? Object.fromEntries(entries) : undefined;
 
-export const compileRendering = (lang, source, conceptIds) => {
+/**
+ * One row as a `rendering`, which no interface language changes, and the
+ * `words` as written, from which each of them takes its glosses.
+ */
+export const compileRendering = (lang, source, concepts) => {
+  const conceptIds = concepts.map(concept => concept.id);
   const {words, fullText, gaps} = parseRow(lang, source);
   if (!words.length) {
     refuse('the row has no words');
   }
   words.forEach(word => checkWord(lang, word));
   checkConcepts(conceptIds, words, gaps);
-  const tokens = words.map(toToken);
-  checkFit(
-    {lang, tokens},
-    gaps.map(([id]) => id),
+  const heads = objectOrNothing(headsOf(conceptIds, words));
+  words.forEach((word, index) =>
+    checkMeanings(word, concepts, id => (heads?.[id] ?? index) === index),
   );
+  const tokens = words.map(toToken);
   return {
-    fullText,
-    tokens,
-    heads: objectOrNothing(headsOf(conceptIds, words)),
-    gaps: objectOrNothing(gaps),
+    words,
+    rendering: {fullText, tokens, heads, gaps: objectOrNothing(gaps)},
   };
 };

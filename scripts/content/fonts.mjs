@@ -3,7 +3,7 @@ import {createRequire} from 'node:module';
 import {create} from 'fontkit';
 import subsetFont from 'subset-font';
 import {scriptRuns} from '../../src/utils/scriptRuns.js';
-import {sum} from '../../src/utils/sum.js';
+import {sum} from '../../src/utils/numbers.js';
 import {refuse} from './ContentError.mjs';
 
 const open = file => {

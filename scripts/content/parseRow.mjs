@@ -8,25 +8,33 @@ const WORD = new RegExp(
   'y',
 );
 const TAG = /^([^=|]*)(?:=([^=|]+))?(?:\|([^=|]+))?$/;
+const PART = /^([^*:]+)(\*)?(?::([^*:]+))?$/;
 const SENTENCE_END = /[.?!…]/;
 const NO_CONCEPT = '0';
 
-export const conceptLabel = id => id.replace(/\d+$/, '').replaceAll('_', ' ');
+const parsePart = marked => {
+  const [, id, star, meaning] =
+    marked.trim().match(PART) ??
+    refuse(`"${marked}" should read concept*:meaning`);
+  return {
+    conceptId: id === NO_CONCEPT ? undefined : id,
+    meaning: meaning?.trim(),
+    isStarred: Boolean(star),
+  };
+};
 
-const parsePieces = (marked, ids) => {
+/** A cut word's parts get their text. A fused word's share the whole word. */
+const withPieces = (marked, parts) => {
   const texts = marked.split('·');
   if (texts.length === 1) {
-    return ids.includes(NO_CONCEPT)
-      ? refuse(`"${marked}" has a 0 but is not cut into pieces with ·`)
-      : undefined;
+    return parts.every(part => part.conceptId)
+      ? parts
+      : refuse(`"${marked}" has a 0 but is not cut into pieces with ·`);
   }
-  if (texts.length !== ids.length || texts.includes('')) {
-    refuse(`"${marked}" has ${texts.length} pieces but ${ids.length} tags`);
+  if (texts.length !== parts.length || texts.includes('')) {
+    refuse(`"${marked}" has ${texts.length} pieces but ${parts.length} tags`);
   }
-  return texts.map((text, index) => ({
-    text,
-    conceptId: ids[index] === NO_CONCEPT ? undefined : ids[index],
-  }));
+  return parts.map((part, index) => ({...part, text: texts[index]}));
 };
 
 const parseWord = (source, tag) => {
@@ -34,19 +42,19 @@ const parseWord = (source, tag) => {
     tag.match(TAG) ??
     refuse(`[${tag}] should read [concepts=gloss|romanization]`);
   const marked = source.replaceAll('_', ' ');
-  const starred = list.trim() ? list.split('+').map(id => id.trim()) : [];
-  const ids = starred.map(id => id.replace(/\*$/, ''));
-  const conceptIds = [...new Set(ids.filter(id => id !== NO_CONCEPT))];
+  const parts = list.trim() ? list.split('+').map(parsePart) : [];
+  const conceptIds = [
+    ...new Set(parts.map(part => part.conceptId).filter(Boolean)),
+  ];
   if (!conceptIds.length && !gloss) {
     refuse(`"${marked}" has no concept, so it needs a gloss: [=gloss]`);
   }
   return {
     text: marked.replaceAll('·', ''),
     conceptIds,
-    gloss: gloss?.trim() ?? conceptIds.map(conceptLabel).join('-'),
+    gloss: gloss?.trim(),
     romanization: romanization?.trim(),
-    pieces: parsePieces(marked, ids),
-    headOf: ids.filter((_, index) => starred[index].endsWith('*')),
+    parts: withPieces(marked, parts),
   };
 };
 

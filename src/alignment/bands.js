@@ -1,4 +1,4 @@
-import {sum} from '../utils/sum.js';
+import {sum} from '../utils/numbers.js';
 import {crossingsBetween} from './spots.js';
 
 // Each band lends this much, so there is height to share even in a full card.

@@ -1,4 +1,4 @@
-import {sum} from '../utils/sum.js';
+import {sum} from '../utils/numbers.js';
 import {spreadRow} from './rowSpacing.js';
 import {headIndex, missingConcepts} from './spots.js';
 

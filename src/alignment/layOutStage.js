@@ -9,8 +9,7 @@ import {
   MIN_TYPE,
   PADDING,
 } from '../config/stageMetrics.js';
-import {clamp} from '../utils/clamp.js';
-import {sum} from '../utils/sum.js';
+import {clamp, sum} from '../utils/numbers.js';
 import {bandHeights} from './bands.js';
 import {placeGaps} from './gapSlots.js';
 import {placeRow, rowHeight} from './placeRow.js';

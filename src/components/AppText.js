@@ -1,6 +1,6 @@
 import {StyleSheet, Text} from 'react-native';
 import {FONTS} from '../config/look';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 import {scriptRuns} from '../utils/scriptRuns';
 
 /** Text in the bundled fonts. `tone` names a palette colour. */

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../config/look';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 
 const Card = ({style, flush, ...props}) => {
   const palette = usePalette();

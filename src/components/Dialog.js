@@ -1,6 +1,6 @@
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 import Card from './Card';
 import TitleBar from './TitleBar';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {leafCorners} from '../config/look';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 import AppText from './AppText';
 
 /** The leaf that names a row's language. Amber marks the base. */

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_PAGE_WIDTH} from '../config/look';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 
 /** The sky-blue ground: one centred column, clear of notches and bars. */
 const Page = ({children, aboveTabs, maxWidth = MAX_PAGE_WIDTH}) => {

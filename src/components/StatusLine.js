@@ -1,5 +1,5 @@
 import AppText from './AppText';
-import {useAnnouncement} from './useAnnouncement';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 
 /** The outcome of an action, which a screen reader speaks as it appears. */
 const StatusLine = ({children, ...props}) => {

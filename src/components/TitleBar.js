@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useTranslator} from '../store/useTranslator';
+import {useTranslator} from '../hooks/useTranslator';
 import Heading from './Heading';
 import IconButton from './IconButton';
 

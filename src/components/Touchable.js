@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../config/look';
-import {usePalette} from '../store/usePalette';
+import {usePalette} from '../hooks/usePalette';
 import {isDragRelease} from './dragRelease';
 
 /** A thumb-sized control that shows its press. `fill` names a palette colour. */

@@ -7,7 +7,7 @@ import {
   STATUSES,
 } from '../services/billing/entitlement';
 import {createStoredStore} from './createStoredStore';
-import {layerLimit} from './layerRules';
+import {layerLimit} from '../rules/layers';
 import {timestamp} from './schemas';
 
 const REFUSALS = ['offline', 'cancelled', 'unavailable'];

@@ -4,7 +4,7 @@ import {FIRST_PHRASE_ID} from '../data/catalogue';
 import {deviceLanguage} from '../services/deviceLanguage';
 import {createStoredStore} from './createStoredStore';
 import {currentLayerLimit} from './entitlementStore';
-import * as rules from './layerRules';
+import * as rules from '../rules/layers';
 
 export const THEME_MODES = ['light', 'dark', 'system'];
 

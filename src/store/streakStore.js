@@ -1,6 +1,6 @@
 import {array, isoDate, number, object, pipe, string} from 'valibot';
 import {createStoredStore} from './createStoredStore';
-import {localDate, streakLength, withActivity} from './streakRules';
+import {localDate, streakLength, withActivity} from '../rules/streak';
 
 const onePerDateInOrder = days =>
   [...new Map(days.map(day => [day.date, day])).values()].sort((a, b) =>

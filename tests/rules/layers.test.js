@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {LANGUAGE_CODES} from '../../src/config/languages';
-import * as rules from '../../src/store/layerRules';
+import * as rules from '../../src/rules/layers';
 import {holds} from '../support/seeded';
 
 const lang = fc.constantFrom(...LANGUAGE_CODES);

@@ -1,9 +1,5 @@
 import fc from 'fast-check';
-import {
-  localDate,
-  streakLength,
-  withActivity,
-} from '../../src/store/streakRules';
+import {localDate, streakLength, withActivity} from '../../src/rules/streak';
 import {holds} from '../support/seeded';
 
 // Counted from 1 March 2026, so that the runs span Berlin's clock change.

@@ -1,7 +1,5 @@
 import {LANGUAGE_CODES} from '../../src/config/languages';
-import {createTranslator} from '../../src/data/translator';
-
-const stringsOf = lang => require(`../../src/data/strings/${lang}.json`);
+import {createTranslator, stringsOf} from '../../src/strings/translator';
 
 const placeholders = (strings, keep) =>
   Object.fromEntries(
@@ -45,8 +43,9 @@ test('lists join as each language does', () => {
 
 test('a missing string falls back to English', () => {
   jest.resetModules();
-  jest.doMock('../../src/data/strings/de.json', () => ({}));
-  const t = require('../../src/data/translator').createTranslator('de');
+  jest.doMock('../../src/strings/de/screens.json', () => ({}));
+  jest.doMock('../../src/strings/de/stage.json', () => ({}));
+  const t = require('../../src/strings/translator').createTranslator('de');
   expect([t('tab.library'), t('count.gaps', {count: 1})]).toEqual([
     'Library',
     '1 gap',

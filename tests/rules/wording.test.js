@@ -7,7 +7,7 @@ import {
 import {captionFor, spokenWord} from '../../src/alignment/wording';
 import {LANGUAGE_CODES} from '../../src/config/languages';
 import {LISTINGS, loadPhrase, rowsOf} from '../../src/data/catalogue';
-import {createTranslator} from '../../src/data/translator';
+import {createTranslator} from '../../src/strings/translator';
 
 const t = createTranslator('en');
 

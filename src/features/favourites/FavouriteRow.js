@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import IconButton from '../../components/IconButton';
 import PhraseRow from '../../components/PhraseRow';
 import {useFavourites} from '../../store/favouritesStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import SwipeAway from './SwipeAway';
 
 const FavouriteRow = ({phraseId}) => {

@@ -6,7 +6,7 @@ import PhraseList from '../../components/PhraseList';
 import TitleBar from '../../components/TitleBar';
 import {listingOf} from '../../data/catalogue';
 import {useFavourites} from '../../store/favouritesStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import FavouriteRow from './FavouriteRow';
 
 const renderFavourite = ({item}) => <FavouriteRow phraseId={item} />;

@@ -3,8 +3,8 @@ import {Animated, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import {noteDragRelease} from '../../components/dragRelease';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const STARTS_AFTER = 12;
 const REMOVES_AFTER = 110;

@@ -3,7 +3,7 @@ import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
 import TitleBar from '../../components/TitleBar';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import SearchField from './SearchField';
 import SearchResults from './SearchResults';
 import ThemeList from './ThemeList';

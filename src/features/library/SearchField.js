@@ -3,8 +3,8 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import {FONTS} from '../../config/look';
 import {CARD_MARGIN} from '../../config/stageMetrics';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 import {scriptRuns} from '../../utils/scriptRuns';
 
 const SearchField = ({query, onChange}) => {

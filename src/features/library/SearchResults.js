@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import PhraseList from '../../components/PhraseList';
 import PhraseRow from '../../components/PhraseRow';
 import {useSettings} from '../../store/settingsStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import {searchPhrases} from './searchPhrases';
 
 // Rows have no keys of their own, so a keystroke rewrites them in place.

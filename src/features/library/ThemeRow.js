@@ -3,10 +3,10 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {RADIUS} from '../../config/look';
-import {inLanguage} from '../../data/translator';
+import {inLanguage} from '../../strings/translator';
 import {useIsPro} from '../../store/entitlementStore';
-import {isLocked} from '../../store/phraseAccess';
-import {useTranslator} from '../../store/useTranslator';
+import {isLocked} from '../../rules/phraseAccess';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const ThemeRow = ({theme, isOpen, onToggle}) => {
   const t = useTranslator();

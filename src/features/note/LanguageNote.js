@@ -3,9 +3,9 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Sentence from '../../components/Sentence';
 import {RADIUS} from '../../config/look';
-import {inLanguage} from '../../data/translator';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {inLanguage} from '../../strings/translator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const LanguageNote = ({row, isBase, note}) => {
   const t = useTranslator();

@@ -1,6 +1,6 @@
 import ScrollPage from '../../components/ScrollPage';
-import {useScene} from '../../store/useScene';
-import {useTranslator} from '../../store/useTranslator';
+import {useScene} from '../../hooks/useScene';
+import {useTranslator} from '../../hooks/useTranslator';
 import LanguageNote from './LanguageNote';
 import SpotList from './SpotList';
 

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import Icon from '../../components/Icon';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const SpotList = ({scene}) => {
   const t = useTranslator();

@@ -9,7 +9,7 @@ import Logo from '../../components/Logo';
 import ScrollPage from '../../components/ScrollPage';
 import {APP_NAME} from '../../config/app';
 import {useSettings} from '../../store/settingsStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const OnboardingScreen = () => {
   const t = useTranslator();

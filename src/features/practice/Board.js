@@ -4,7 +4,7 @@ import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Sentence from '../../components/Sentence';
 import StatusLine from '../../components/StatusLine';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import EmptySlot from './EmptySlot';
 import {useBoard} from './useBoard';
 import WordChip from './WordChip';

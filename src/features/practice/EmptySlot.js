@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/look';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const EmptySlot = ({slot, row}) => {
   const t = useTranslator();

@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import OptionTile from '../../components/OptionTile';
 import {nativeName} from '../../config/languages';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const TargetChoice = ({langs, chosen, onPick}) => {
   const t = useTranslator();

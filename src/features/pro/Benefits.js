@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import {LISTINGS, THEMES} from '../../data/catalogue';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const Benefits = () => {
   const t = useTranslator();

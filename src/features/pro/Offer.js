@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
 import StatusLine from '../../components/StatusLine';
-import {useSingleTask} from '../../components/useSingleTask';
+import {useSingleTask} from '../../hooks/useSingleTask';
 import {useEntitlement} from '../../store/entitlementStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import Plan from './Plan';
 import {useProducts} from './useProducts';
 

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const Plan = ({product: {kind, price}, disabled, onBuy}) => {
   const t = useTranslator();

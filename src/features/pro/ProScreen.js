@@ -8,7 +8,7 @@ import {billing} from '../../services/billing';
 import {useIsPro} from '../../store/entitlementStore';
 import {useSettings} from '../../store/settingsStore';
 import {openPhrase} from '../../store/stageStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import Benefits from './Benefits';
 import Offer from './Offer';
 

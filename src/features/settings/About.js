@@ -2,7 +2,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import {APP_NAME, APP_VERSION} from '../../config/app';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const About = () => {
   const t = useTranslator();

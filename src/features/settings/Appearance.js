@@ -3,7 +3,7 @@ import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import OptionTile from '../../components/OptionTile';
 import {THEME_MODES, useSettings} from '../../store/settingsStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const Appearance = () => {
   const t = useTranslator();

@@ -1,6 +1,6 @@
 import Card from '../../components/Card';
 import {useSettings} from '../../store/settingsStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import LanguageSetting from './LanguageSetting';
 
 const Languages = () => {

@@ -4,9 +4,9 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import StatusLine from '../../components/StatusLine';
-import {useSingleTask} from '../../components/useSingleTask';
+import {useSingleTask} from '../../hooks/useSingleTask';
 import {useEntitlement, useIsPro} from '../../store/entitlementStore';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const ProStatus = () => {
   const t = useTranslator();

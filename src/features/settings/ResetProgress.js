@@ -6,7 +6,7 @@ import Dialog from '../../components/Dialog';
 import Heading from '../../components/Heading';
 import StatusLine from '../../components/StatusLine';
 import {resetProgress} from '../../store/userData';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const ResetProgress = () => {
   const t = useTranslator();

@@ -1,5 +1,5 @@
 import ScrollPage from '../../components/ScrollPage';
-import {useTranslator} from '../../store/useTranslator';
+import {useTranslator} from '../../hooks/useTranslator';
 import About from './About';
 import Appearance from './Appearance';
 import Languages from './Languages';

@@ -5,10 +5,10 @@ import {APP_NAME} from '../../config/app';
 import {LANGUAGE_CODES} from '../../config/languages';
 import {RADIUS} from '../../config/look';
 import {listingOf, rowsOf} from '../../data/catalogue';
-import {inLanguage} from '../../data/translator';
+import {inLanguage} from '../../strings/translator';
 import {useSettings} from '../../store/settingsStore';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 /** The exported picture. Its square ground leaves no corner transparent. */
 const ShareCard = ({ref, phrase}) => {

@@ -3,10 +3,10 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ScrollPage from '../../components/ScrollPage';
 import StatusLine from '../../components/StatusLine';
-import {useSingleTask} from '../../components/useSingleTask';
+import {useSingleTask} from '../../hooks/useSingleTask';
 import {canShareCard, saveCard, shareCard} from '../../services/cardExport';
-import {useOpenPhrase} from '../../store/useScene';
-import {useTranslator} from '../../store/useTranslator';
+import {useOpenPhrase} from '../../hooks/useScene';
+import {useTranslator} from '../../hooks/useTranslator';
 import ShareCard from './ShareCard';
 
 const ShareScreen = ({navigation}) => {

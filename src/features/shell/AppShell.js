@@ -10,9 +10,9 @@ import {
 import {APP_NAME} from '../../config/app';
 import {themeSystemUi} from '../../services/systemUi';
 import {useSettings} from '../../store/settingsStore';
-import {PaletteContext, useChosenPalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
-import Setback from './Setback';
+import {PaletteContext, useChosenPalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
+import ErrorPage from '../../components/ErrorPage';
 import StorageNotice from './StorageNotice';
 import {useLaunch} from './useLaunch';
 
@@ -40,7 +40,7 @@ const AppShell = ({children}) => {
           <StatusBar style={palette.isDark ? 'light' : 'dark'} />
           <View lang={t.lang} style={styles.app}>
             {status === 'unreadable' && (
-              <Setback
+              <ErrorPage
                 message={t('storage.unreadable')}
                 action={t('common.retry')}
                 onPress={retry}

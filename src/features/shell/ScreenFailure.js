@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {FIRST_PHRASE_ID} from '../../data/catalogue';
 import {openPhrase} from '../../store/stageStore';
-import {useTranslator} from '../../store/useTranslator';
-import Setback from './Setback';
+import {useTranslator} from '../../hooks/useTranslator';
+import ErrorPage from '../../components/ErrorPage';
 
 const ScreenFailure = ({onReset}) => {
   const t = useTranslator();
@@ -19,7 +19,7 @@ const ScreenFailure = ({onReset}) => {
     onReset();
   };
   return (
-    <Setback
+    <ErrorPage
       message={t('error.screen')}
       action={t('common.continue')}
       onPress={goBack}

@@ -7,8 +7,8 @@ import StatusLine from '../../components/StatusLine';
 import {MAX_PAGE_WIDTH} from '../../config/look';
 import {storage} from '../../store/createStoredStore';
 import {useNotices} from '../../store/noticeStore';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const StorageNotice = () => {
   const t = useTranslator();

@@ -3,8 +3,8 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {leafCorners, MAX_PAGE_WIDTH, TAB_BAR_HEIGHT} from '../../config/look';
-import {usePalette} from '../../store/usePalette';
-import {useTranslator} from '../../store/useTranslator';
+import {usePalette} from '../../hooks/usePalette';
+import {useTranslator} from '../../hooks/useTranslator';
 
 const ICONS = {favourites: 'star'};
 

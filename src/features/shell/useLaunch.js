@@ -1,7 +1,7 @@
 import {useFonts} from 'expo-font';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
 import {useCallback, useEffect, useState} from 'react';
-import {useOnForeground} from '../../components/useOnForeground';
+import {useOnForeground} from '../../hooks/useOnForeground';
 import {FONTS} from '../../config/look';
 import {watchReducedMotion} from '../../services/reducedMotion';
 import {useEntitlement} from '../../store/entitlementStore';

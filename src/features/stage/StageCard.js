@@ -7,16 +7,16 @@ import {CARD_MARGIN, CHIP_COLUMN} from '../../config/stageMetrics';
 import {rowsOf} from '../../data/catalogue';
 import {useSettings} from '../../store/settingsStore';
 import {useStage} from '../../store/stageStore';
-import CardFooter from './CardFooter';
-import ChipColumn from './ChipColumn';
-import {CARD_FOOTER_HEIGHT} from './chrome';
-import FirstHint from './FirstHint';
-import LayerDialog from './LayerDialog';
-import LiftedBand from './LiftedBand';
-import Picture from './Picture';
+import CardFooter from './layers/CardFooter';
+import ChipColumn from './layers/ChipColumn';
+import {CARD_FOOTER_HEIGHT} from './controlSizes';
+import FirstHint from './picture/FirstHint';
+import LayerDialog from './layers/LayerDialog';
+import LiftedBand from './layers/LiftedBand';
+import Picture from './picture/Picture';
 import {useCardSize} from './useCardSize';
-import {useRowDrag} from './useRowDrag';
-import {usePictureScroll} from './usePictureScroll';
+import {useRowDrag} from './layers/useRowDrag';
+import {usePictureScroll} from './picture/usePictureScroll';
 
 const StageCard = ({scene}) => {
   const {phrase, langs} = scene;

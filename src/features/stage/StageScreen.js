@@ -2,13 +2,13 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Page from '../../components/Page';
 import {CARD_MARGIN, MAX_CARD_WIDTH} from '../../config/stageMetrics';
 import {useStage} from '../../store/stageStore';
-import {useScene} from '../../store/useScene';
-import ActionBar from './ActionBar';
-import Caption from './Caption';
-import {sidePanelWidth} from './chrome';
-import ProTile from './ProTile';
+import {useScene} from '../../hooks/useScene';
+import ActionBar from './controls/ActionBar';
+import Caption from './lesson/Caption';
+import {sidePanelWidth} from './controlSizes';
+import ProTile from './controls/ProTile';
 import StageCard from './StageCard';
-import StageHeader from './StageHeader';
+import StageHeader from './controls/StageHeader';
 import {useDailyVisit} from './useDailyVisit';
 
 const StageScreen = () => {

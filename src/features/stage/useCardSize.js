@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {cardWidth} from '../../alignment';
 import {TAB_BAR_HEIGHT} from '../../config/look';
-import {ACTION_BAR_HEIGHT, CAPTION_HEIGHT, HEADER_HEIGHT} from './chrome';
+import {ACTION_BAR_HEIGHT, CAPTION_HEIGHT, HEADER_HEIGHT} from './controlSizes';
 
 const CONTROLS =
   HEADER_HEIGHT + CAPTION_HEIGHT + ACTION_BAR_HEIGHT + TAB_BAR_HEIGHT;

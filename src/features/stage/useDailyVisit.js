@@ -1,6 +1,6 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {useOnForeground} from '../../components/useOnForeground';
+import {useOnForeground} from '../../hooks/useOnForeground';
 import {useStreak} from '../../store/streakStore';
 
 /** Counts today whenever a phrase comes before the user's eyes. */

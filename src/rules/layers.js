@@ -1,0 +1,55 @@
+import {isLanguage} from '../config/languages';
+import {FREE_LAYERS, PRO_LAYERS} from '../config/limits';
+import {clamp} from '../utils/numbers';
+
+// A stack is `{baseLang, layers}`. Layers past the limit are hidden, not lost.
+
+export const layerLimit = isPro => (isPro ? PRO_LAYERS : FREE_LAYERS);
+
+export const visibleLangs = ({baseLang, layers}, limit) => [
+  baseLang,
+  ...layers.slice(0, limit),
+];
+
+export const startingLayers = baseLang =>
+  ({en: ['es', 'ja'], ja: ['en', 'es']})[baseLang] ?? ['en', 'ja'];
+
+export const changeBase = ({layers}, baseLang) => ({
+  baseLang,
+  layers: [...new Set(layers)].filter(
+    lang => isLanguage(lang) && lang !== baseLang,
+  ),
+});
+
+export const addLayer = ({baseLang, layers}, lang, limit) =>
+  changeBase(
+    {layers: layers.length < limit ? [...layers, lang] : layers},
+    baseLang,
+  );
+
+export const removeLayer = ({baseLang, layers}, lang) => ({
+  baseLang,
+  layers: layers.filter(each => each !== lang),
+});
+
+export const moveLayer = (stack, lang, toIndex, limit) => {
+  const visible = stack.layers.slice(0, limit);
+  if (!visible.includes(lang)) {
+    return stack;
+  }
+  const {baseLang, layers} = removeLayer(stack, lang);
+  layers.splice(clamp(toIndex, 0, visible.length - 1), 0, lang);
+  return {baseLang, layers};
+};
+
+/**
+ * Puts `incoming` where `outgoing` is. If it was already in the stack, as the
+ * base or as a hidden layer, the two trade places.
+ */
+export const replaceLayer = ({baseLang, layers}, outgoing, incoming) => {
+  const traded = lang =>
+    ({[outgoing]: incoming, [incoming]: outgoing})[lang] ?? lang;
+  return layers.includes(outgoing)
+    ? {baseLang: traded(baseLang), layers: layers.map(traded)}
+    : {baseLang, layers};
+};

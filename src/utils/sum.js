@@ -1,1 +1,0 @@
-export const sum = numbers => numbers.reduce((total, each) => total + each, 0);
