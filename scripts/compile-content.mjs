@@ -8,7 +8,7 @@ import {compileSources} from './content/compileSources.mjs';
 
 const {values} = parseArgs({options: {check: {type: 'boolean'}}});
 const compiled = compileSources('.');
-const output = await buildOutput('.', compiled);
+const output = compiled.problems.length ? [] : await buildOutput('.', compiled);
 const changed = [...output].filter(
   ([file, bytes]) => !existsSync(file) || !bytes.equals(readFileSync(file)),
 );

@@ -5,6 +5,7 @@ import {compileRendering} from './compileRendering.mjs';
 import {attempt, refuse} from './ContentError.mjs';
 import {glossRow} from './glossRow.mjs';
 import {parseConcepts, withRowRoles} from './parseConcepts.mjs';
+import {findPatterns} from './patterns/findPatterns.mjs';
 import {textFields} from './readSource.mjs';
 
 const REGISTERS = ['polite', 'casual'];
@@ -14,7 +15,9 @@ const FIELDS = [
   'labels',
   'keywords',
   'traps',
-  ...LANGUAGE_CODES.flatMap(lang => [lang, `${lang}.roles`, `${lang}.note`]),
+  ...LANGUAGE_CODES.flatMap(lang =>
+    ['', '.roles', '.except', '.note'].map(field => lang + field),
+  ),
 ];
 
 const checkConceptsAreShared = (concepts, rows) => {
@@ -63,11 +66,13 @@ export const compilePhrase = (id, entry, place, problems) => {
       const row = compileRendering(lang, source, concepts);
       const explanation = fields[`${lang}.note`];
       checkExplanation(explanation, row.rendering.fullText, 'original');
+      const roles = withRowRoles(concepts, fields[`${lang}.roles`]);
+      const except = fields[`${lang}.except`];
       rows[lang] = {
         ...row,
         explanation,
-        roles: withRowRoles(concepts, fields[`${lang}.roles`]),
-        tokens: glossRow(lang, row, labelOf, gloss => gloss),
+        patterns: findPatterns(lang, {...row, roles}, concepts, except),
+        glosses: glossRow(lang, row, labelOf, gloss => gloss),
       };
     });
   }

@@ -1,9 +1,9 @@
 import {LANGUAGE_CODES} from '../../src/config/languages.js';
-import {conceptLabel} from './parseRow.mjs';
+import {conceptName} from './meanings.mjs';
 
 const TRAITS = {
   tagged: token =>
-    token.conceptIds.map(conceptLabel).sort().join('+') || '(none)',
+    token.conceptIds.map(conceptName).sort().join('+') || '(none)',
   romanized: token => token.romanization,
 };
 

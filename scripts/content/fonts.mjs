@@ -63,25 +63,33 @@ export const checkGlyphs = text => {
   }
 };
 
-/** The bundled font files, cut down to the text in use. */
-export const subsetFonts = async text => {
-  const used = isJapanese =>
-    scriptRuns(text)
-      .filter(run => run.isJapanese === isJapanese)
-      .map(run => run.text)
-      .join('');
-  const subset = (font, characters, options) =>
-    subsetFont(font.bytes, [...new Set(characters)].join(''), {
-      targetFormat: 'truetype',
-      // The licence asks that its notice travels with the font.
-      preserveNameIds: [13, 14],
-      ...options,
-    });
+const charactersOf = (text, isJapanese) =>
+  scriptRuns(text)
+    .filter(run => run.isJapanese === isJapanese)
+    .map(run => run.text)
+    .join('');
+
+const subset = (font, characters, options) =>
+  subsetFont(font.bytes, [...new Set(characters)].join(''), {
+    targetFormat: 'truetype',
+    // The licence asks that its notice travels with the font.
+    preserveNameIds: [13, 14],
+    ...options,
+  });
+
+const subsetJapanese = text =>
+  subset(japanese, KANA + charactersOf(text, true), {noLayoutClosure: true});
+
+/**
+ * The bundled font files, cut down to the text in use. The text that only a
+ * Japanese interface shows gets a file of its own, which others never load.
+ */
+export const subsetFonts = async (commonText, japaneseOnlyText) => {
+  const latin = LATIN + charactersOf(commonText + japaneseOnlyText, false);
   return {
-    'Nunito-Bold.ttf': await subset(bold, LATIN + used(false)),
-    'Nunito-SemiBold.ttf': await subset(regular, LATIN + used(false)),
-    'NotoSansJP-Medium.ttf': await subset(japanese, KANA + used(true), {
-      noLayoutClosure: true,
-    }),
+    'Nunito-Bold.ttf': await subset(bold, latin),
+    'Nunito-SemiBold.ttf': await subset(regular, latin),
+    'NotoSansJP-Medium.ttf': await subsetJapanese(commonText),
+    'NotoSansJP-Full.ttf': await subsetJapanese(commonText + japaneseOnlyText),
   };
 };

@@ -7,6 +7,9 @@ export const conceptName = id => id.replace(/\d+$/, '').replaceAll('_', '-');
 
 const formsOf = word => [
   word,
+  word.replace(/'s$/, ''),
+  // The lemmatizer takes "scared" for "scar".
+  word.replace(/(ed|ing)$/, 'e'),
   lemmatize.verb(word),
   lemmatize.noun(word),
   lemmatize.adjective(word),

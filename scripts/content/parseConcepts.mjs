@@ -1,4 +1,5 @@
 import {MAX_CONCEPTS} from '../../src/config/limits.js';
+import {bareLabel} from '../../src/utils/bareLabel.js';
 import {refuse} from './ContentError.mjs';
 import {checkGlyphs} from './fonts.mjs';
 
@@ -54,9 +55,7 @@ export const parseLabels = (conceptIds, list = '') => {
   return labels;
 };
 
-/** A label as a gloss: hyphenated, without what tells it from its twin. */
-export const labelAsGloss = label =>
-  label.replace(/ ?[(（].*[)）]$/, '').replaceAll(' ', '-');
+export const labelAsGloss = label => bareLabel(label).replaceAll(' ', '-');
 
 export const parseConcepts = (list, labelList) => {
   const concepts = (list || refuse('the concepts are missing'))

@@ -1,4 +1,4 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {parseDocument} from 'yaml';
 import {refuse} from './ContentError.mjs';
@@ -76,4 +76,15 @@ export const textFields = (entry, known) => {
     }
   }
   return Object.fromEntries(entry);
+};
+
+/** All the interface strings of one language. */
+export const readStrings = (root, lang) => {
+  const folder = path.join(root, 'src/strings', lang);
+  return Object.assign(
+    {},
+    ...readdirSync(folder).map(file =>
+      JSON.parse(readFileSync(path.join(folder, file), 'utf8')),
+    ),
+  );
 };

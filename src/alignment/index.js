@@ -1,4 +1,4 @@
-export {findSpots} from './spots.js';
-export {isLit, isolateGap, isolateSpot, isolateWord} from './isolation.js';
+export {findCauses, rowsOf} from './causes.js';
 export {cardWidth, layOutStage, pictureWidth} from './layOutStage.js';
-export {marksFor, spotCentre} from './marks.js';
+export {marksFor, marksCentre} from './marks.js';
+export {findSpots} from './spots.js';

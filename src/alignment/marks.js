@@ -1,35 +1,34 @@
-import {discPath, markPath} from './paths.js';
+import {discPath} from '../utils/discPath.js';
+import {markPath} from './paths.js';
 import {threadItem} from './placeRow.js';
+
+// A mark is `{conceptId, lang?, tokenIndex?}`: the highlighter over a concept,
+// in every row, in one row or in one word.
 
 const HALO = 4;
 
-/** Path data for the highlighter over one concept of an isolation. */
-export const marksFor = (layout, {markedLangs, spot}, conceptId) => {
-  const isMarked = lang => !markedLangs || markedLangs.includes(lang);
-  const pieces = layout.underlines.filter(
-    piece =>
-      piece.conceptId === conceptId &&
-      isMarked(piece.lang) &&
-      (spot?.kind !== 'merge' || spot.tokenIndex === piece.tokenIndex),
+const isMarked = (marks, {conceptId, lang, tokenIndex}) =>
+  marks.some(
+    mark =>
+      mark.conceptId === conceptId &&
+      (mark.lang ?? lang) === lang &&
+      (mark.tokenIndex ?? tokenIndex) === tokenIndex,
   );
-  const halos = layout.rows
-    .filter(row => isMarked(row.lang))
-    .flatMap(row =>
-      row.items
-        .filter(item => item.conceptId === conceptId)
-        .map(({x}) => discPath(x, row.middle, layout.type.circleRadius + HALO)),
-    );
+
+/** Path data for the highlighter over one concept's letters and circles. */
+export const marksFor = (layout, marks, conceptId) => {
+  const own = marks.filter(mark => mark.conceptId === conceptId);
+  const pieces = layout.underlines.filter(piece => isMarked(own, piece));
+  const halos = layout.rows.flatMap(({lang, items, middle}) =>
+    items
+      .filter(item => isMarked(own, {...item, lang}))
+      .map(({x}) => discPath(x, middle, layout.type.circleRadius + HALO)),
+  );
   return [...pieces.map(markPath), ...halos].join('');
 };
 
-const midway = values => (Math.min(...values) + Math.max(...values)) / 2;
-
-/** The point in the picture that an isolated spot lies round. */
-export const spotCentre = (layout, {markedLangs, conceptIds}) => {
-  const rows = layout.rows.filter(row => markedLangs.includes(row.lang));
-  const items = rows.flatMap(row => conceptIds.map(id => threadItem(row, id)));
-  return {
-    x: midway(items.map(item => item.x)),
-    y: midway(rows.map(row => row.middle)),
-  };
+/** The point in the picture of the first mark that is in a row of its own. */
+export const marksCentre = (layout, [{lang, conceptId} = {}]) => {
+  const row = layout.rows.find(each => each.lang === lang);
+  return row && {x: threadItem(row, conceptId).x, y: row.middle};
 };

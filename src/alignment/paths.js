@@ -33,8 +33,3 @@ export const markPath = ({left, width, markTop, markHeight, isTopMark}) => {
   const foot = markTop + markHeight;
   return `M${point(left, foot)}V${rounded(markTop + r)}q0 ${-r} ${r} ${-r}H${rounded(left + width - r)}q${r} 0 ${r} ${r}V${rounded(foot)}z`;
 };
-
-export const discPath = (x, y, radius) => {
-  const r = rounded(radius);
-  return `M${point(x - r, y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
-};

@@ -8,7 +8,7 @@ const FOOT_CLEARANCE = 4;
 
 const smallLineCount = (row, type) =>
   Number(row.tokens.some(token => token.romanization)) +
-  Number(type.showGlosses);
+  Number(type.showGlosses && row.tokens.some(token => token.glossWidth));
 
 /** From the top of the words to where threads leave them. */
 export const rowHeight = (row, type) =>

@@ -17,7 +17,7 @@ export const reachOf = ({token}, type) => {
   }
   const widestBelow = Math.max(
     token.romanizationWidth ?? 0,
-    type.showGlosses ? token.glossWidth : 0,
+    (type.showGlosses && token.glossWidth) || 0,
   );
   return {
     left: (token.width / 2 + (token.beforeWidth ?? 0)) * type.size,

@@ -3,19 +3,31 @@ import {leafCorners} from '../config/look';
 import {usePalette} from '../hooks/usePalette';
 import AppText from './AppText';
 
-/** The leaf that names a row's language. Amber marks the base. */
-const LanguageTag = ({lang, isBase, fill = isBase ? 'chosen' : 'tile'}) => {
+/** The leaf that names a row's language. Amber marks the base, a caret a menu. */
+const LanguageTag = ({
+  lang,
+  isBase,
+  hasMenu,
+  fill = isBase ? 'chosen' : 'tile',
+}) => {
   const palette = usePalette();
+  const tone = fill === 'tile' ? 'text' : 'onAccent';
   return (
-    <View style={[styles.leaf, {backgroundColor: palette[fill]}]}>
+    <View
+      style={[
+        styles.leaf,
+        hasMenu && styles.wide,
+        {backgroundColor: palette[fill]},
+      ]}>
       <AppText
         bold
         size={12}
         allowFontScaling={false}
         selectable={false}
-        tone={fill === 'tile' ? 'text' : 'onAccent'}>
+        tone={tone}>
         {lang.toUpperCase()}
       </AppText>
+      {hasMenu && <View style={[styles.caret, {borderColor: palette[tone]}]} />}
     </View>
   );
 };
@@ -24,9 +36,19 @@ const styles = StyleSheet.create({
   leaf: {
     width: 32,
     height: 26,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     ...leafCorners(13),
+  },
+  wide: {width: 39, height: 28, gap: 3},
+  caret: {
+    width: 5.5,
+    height: 5.5,
+    marginTop: -3,
+    borderRightWidth: 1.5,
+    borderBottomWidth: 1.5,
+    transform: [{rotate: '45deg'}],
   },
 });
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {sentenceOf} from '../data/catalogue';
+import {sentenceOf} from '../data/sentenceOf';
 import {useIsPro} from '../store/entitlementStore';
 import {isLocked} from '../rules/phraseAccess';
 import {useSettings} from '../store/settingsStore';

@@ -4,6 +4,8 @@ export const FONTS = {
   regular: 'Nunito-SemiBold',
   bold: 'Nunito-Bold',
   japanese: 'NotoSansJP-Medium',
+  // The same face with the characters of the Japanese translations as well.
+  japaneseFull: 'NotoSansJP-Full',
 };
 
 export const RADIUS = {card: 28, tile: 20, button: 15};
@@ -17,4 +19,3 @@ export const TOUCH_TARGET = 44;
 export const MAX_PAGE_WIDTH = 600;
 export const TAB_BAR_HEIGHT = 54;
 export const DIMMED_OPACITY = 0.25;
-export const FADE_MS = 120;

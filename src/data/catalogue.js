@@ -1,6 +1,4 @@
-import {LANGUAGE_CODES} from '../config/languages';
 import {FREE_PHRASES_PER_THEME} from '../config/limits';
-import {THEME_LOADERS} from './themeLoaders';
 import THEMES from './themes.json';
 
 export {THEMES};
@@ -20,17 +18,3 @@ const LISTINGS_BY_ID = new Map(LISTINGS.map(listing => [listing.id, listing]));
 export const FIRST_PHRASE_ID = LISTINGS[0].id;
 
 export const listingOf = phraseId => LISTINGS_BY_ID.get(phraseId);
-
-export const loadPhrase = phraseId => {
-  const {theme, orderInTheme} = listingOf(phraseId);
-  return THEME_LOADERS[theme.id]()[orderInTheme];
-};
-
-/** A sentence for a list, which should not cost the reading of its theme. */
-export const sentenceOf = (phraseId, lang) =>
-  require('./sentences.json')[listingOf(phraseId).position][
-    LANGUAGE_CODES.indexOf(lang)
-  ];
-
-export const rowsOf = (phrase, langs) =>
-  langs.map(lang => ({lang, ...phrase.renderings[lang]}));

@@ -1,27 +1,32 @@
 import {useMemo} from 'react';
-import {findSpots} from '../alignment';
-import {loadPhrase, rowsOf} from '../data/catalogue';
-import {useIsPro} from '../store/entitlementStore';
-import {layerLimit, visibleLangs} from '../rules/layers';
-import {openablePhraseId} from '../rules/phraseAccess';
-import {useSettings} from '../store/settingsStore';
+import {listingOf} from '../data/catalogue';
+import {buildScene} from '../lessons/buildScene';
+import {isolate} from '../lessons/isolation';
+import {themePack} from '../services/packs';
+import {useStage} from '../store/stageStore';
+import {usePack} from './usePack';
+import {useTranslator} from './useTranslator';
 
-export const useOpenPhrase = () => {
-  const isPro = useIsPro();
-  return loadPhrase(
-    useSettings(state => openablePhraseId(state.lastPhraseId, isPro)),
+/** The pack of the open phrase's theme. */
+export const useOpenTheme = () => {
+  const t = useTranslator();
+  const themeId = useStage(state => listingOf(state.phraseId).theme.id);
+  return usePack(themePack(themeId, t.lang));
+};
+
+/** The open phrase in the rows on show, or nothing until its theme is in. */
+export const useScene = () => {
+  const t = useTranslator();
+  const {orderInTheme} = listingOf(useStage(state => state.phraseId));
+  const langs = useStage(state => state.langs);
+  const phrase = useOpenTheme().value?.[orderInTheme];
+  return useMemo(
+    () => phrase && buildScene(phrase, langs, t),
+    [phrase, langs, t],
   );
 };
 
-/** The open phrase in the visible languages, base first, with its spots. */
-export const useScene = () => {
-  const phrase = useOpenPhrase();
-  const limit = layerLimit(useIsPro());
-  const baseLang = useSettings(state => state.baseLang);
-  const layers = useSettings(state => state.layers);
-  return useMemo(() => {
-    const langs = visibleLangs({baseLang, layers}, limit);
-    const rows = rowsOf(phrase, langs);
-    return {phrase, langs, rows, spots: findSpots(rows)};
-  }, [phrase, baseLang, layers, limit]);
+export const useIsolation = scene => {
+  const pick = useStage(state => state.pick);
+  return useMemo(() => pick && isolate(scene, pick), [scene, pick]);
 };

@@ -53,3 +53,38 @@ export const replaceLayer = ({baseLang, layers}, outgoing, incoming) => {
     ? {baseLang: traded(baseLang), layers: layers.map(traded)}
     : {baseLang, layers};
 };
+
+/** A new user's stack: what they have picked, and suggestions for the rest. */
+export const firstStack = (uiLang, {baseLang = uiLang, layers}) =>
+  changeBase({layers: layers ?? startingLayers(baseLang)}, baseLang);
+
+/** Of a new user's languages, the last two picked. A second pick takes one back. */
+export const toggleLearning = (layers, lang) =>
+  layers.includes(lang)
+    ? layers.filter(each => each !== lang)
+    : [...layers, lang].slice(-FREE_LAYERS);
+
+/** The order of `layers` under `above` with the least sum of `crossings`. */
+const leastCrossed = (above, layers, crossings) =>
+  layers.length
+    ? layers
+        .map(lang => {
+          const rest = layers.filter(each => each !== lang);
+          const {order, cost} = leastCrossed(lang, rest, crossings);
+          return {order: [lang, ...order], cost: cost + crossings[above][lang]};
+        })
+        .reduce((best, each) => (each.cost < best.cost ? each : best))
+    : {order: [], cost: 0};
+
+/** Reorders the visible layers, given the crossings of each pair of languages. */
+export const untangle = ({baseLang, layers}, limit, crossings) => ({
+  baseLang,
+  layers: [
+    ...leastCrossed(baseLang, layers.slice(0, limit), crossings).order,
+    ...layers.slice(limit),
+  ],
+});
+
+/** The base and one visible layer alone, or every row if it is not one. */
+export const comparedLangs = (langs, comparedLang) =>
+  langs.indexOf(comparedLang) > 0 ? [langs[0], comparedLang] : langs;

@@ -42,6 +42,7 @@ export const useSettings = createStoredStore(
       set(stack => rules.moveLayer(stack, lang, toIndex, currentLayerLimit())),
     replaceLayer: (outgoing, incoming) =>
       set(stack => rules.replaceLayer(stack, outgoing, incoming)),
+    setStack: ({baseLang, layers}) => set({baseLang, layers}),
 
     themeMode: 'system',
     setThemeMode: themeMode => set({themeMode}),
@@ -53,7 +54,7 @@ export const useSettings = createStoredStore(
     setLastPhraseId: lastPhraseId => set({lastPhraseId}),
 
     onboarded: false,
-    finishOnboarding: baseLang =>
-      set({onboarded: true, baseLang, layers: rules.startingLayers(baseLang)}),
+    finishOnboarding: ({baseLang, layers}) =>
+      set({onboarded: true, baseLang, layers}),
   }),
 );

@@ -1,32 +1,96 @@
 import {create} from 'zustand';
-import {useEntitlement} from './entitlementStore';
+import {shallow} from 'zustand/shallow';
+import {comparedLangs, visibleLangs} from '../rules/layers';
+import {openablePhraseId} from '../rules/phraseAccess';
+import {
+  currentLayerLimit,
+  currentlyPro,
+  useEntitlement,
+} from './entitlementStore';
 import {useSettings} from './settingsStore';
 
-/** What passes on the Stage and is never stored. */
-export const useStage = create(set => ({
-  isolation: null,
-  toggleIsolation: next =>
-    set(({isolation}) => ({
-      isolation: isolation?.key === next.key ? null : next,
-    })),
-  clearIsolation: () => set({isolation: null}),
+const keptIfEqual = (before, now) => (shallow(before, now) ? before : now);
 
-  // The "More with Pro" tile: `{direction, phraseId, skippedIds}`.
-  proTile: null,
-  showProTile: proTile => set({proTile, isolation: null}),
-}));
-
-const settle = () => useStage.setState({isolation: null, proTile: null});
-
-export const openPhrase = phraseId => {
-  settle();
-  useSettings.getState().setLastPhraseId(phraseId);
+/** The one place that decides which phrase is open, and in which rows. */
+const onShow = ({stack: stackBefore, langs: langsBefore, comparedLang}) => {
+  const settings = useSettings.getState();
+  const stack = keptIfEqual(
+    stackBefore,
+    visibleLangs(settings, currentLayerLimit()),
+  );
+  const langs = keptIfEqual(langsBefore, comparedLangs(stack, comparedLang));
+  return {
+    phraseId: openablePhraseId(settings.lastPhraseId, currentlyPro()),
+    uiLang: settings.uiLang,
+    stack,
+    langs,
+    comparedLang:
+      stack === stackBefore && stack.indexOf(comparedLang) > 0
+        ? comparedLang
+        : null,
+  };
 };
 
-// An isolation points into the rows on show, so it goes when they change.
-useEntitlement.subscribe(settle);
-useSettings.subscribe((now, before) => {
-  if (now.layers !== before.layers) {
-    settle();
+/** The one place that ends what belonged to the picture that was on show. */
+const afterChange = (before, change) => {
+  const now = {...before, ...change};
+  Object.assign(now, onShow(now));
+  const changed = (...names) => names.some(name => now[name] !== before[name]);
+  if (changed('phraseId', 'stack')) {
+    Object.assign(now, {proTile: null, offer: null});
   }
+  if (changed('phraseId', 'langs', 'uiLang', 'proTile', 'layerDialog')) {
+    now.pick = null;
+  }
+  return now;
+};
+
+/** What passes on the Stage and is never stored. */
+export const useStage = create(set => {
+  const update = change => set(before => afterChange(before, change));
+  return {
+    ...onShow({}),
+    refresh: () => update({}),
+
+    // What is isolated; lessons/isolation.js has the kinds.
+    pick: null,
+    togglePick: next =>
+      set(({pick}) => ({
+        pick: JSON.stringify(pick) === JSON.stringify(next) ? null : next,
+      })),
+    clearPick: () => set({pick: null}),
+
+    compare: comparedLang => update({comparedLang}),
+
+    // The "More with Pro" tile: `{direction, phraseId, skippedIds}`.
+    proTile: null,
+    showProTile: proTile => update({proTile}),
+
+    // The step of the layer dialog: `{step, lang}`.
+    layerDialog: null,
+    showLayerDialog: layerDialog => update({layerDialog}),
+
+    // One tap that amends the last change of the stack: `{kind, before}`.
+    offer: null,
+    makeOffer: offer => set({offer}),
+  };
 });
+
+const {refresh, showProTile, makeOffer} = useStage.getState();
+useEntitlement.subscribe(refresh);
+useSettings.subscribe(refresh);
+
+export const openPhrase = (phraseId, pick = null) => {
+  useSettings.getState().setLastPhraseId(phraseId);
+  showProTile(null);
+  useStage.setState({pick});
+};
+
+/** The old base leaves the stack, as the spec says, with an offer to keep it. */
+export const changeBase = lang => {
+  const {baseLang, layers, setBaseLang} = useSettings.getState();
+  setBaseLang(lang);
+  if (lang !== baseLang) {
+    makeOffer({kind: 'keepBase', before: {baseLang, layers}});
+  }
+};

@@ -1,29 +1,32 @@
-const comparable = text => text.replace(/[İIı]/g, 'i').toLowerCase();
+import {scriptRuns} from './scriptRuns.js';
 
-const wordsOf = text =>
-  ` ${comparable(text)
-    .replace(/[\s,.?!¿¡'-]+/g, ' ')
-    .trim()} `;
+const SHORTEST_STEM = 3;
 
-const isJapanese = text => /[\u3040-\u9fff]/.test(text);
+const folded = text => text.replace(/[İIı]/g, 'i').toLowerCase();
+
+const spacedWords = text => ` ${text.replace(/[\s,.?!¿¡'-]+/g, ' ').trim()} `;
+
+const holds = (quote, word) => {
+  const piece = quote.replace(/^-|-$/g, '');
+  const [{isJapanese}] = scriptRuns(word);
+  // A hyphen at a quote's edge marks a piece of a longer word.
+  if (piece !== quote) {
+    const isTelling = isJapanese || piece.length >= SHORTEST_STEM;
+    return (
+      piece !== word &&
+      (isTelling
+        ? word.includes(piece)
+        : quote[0] === '-' && word.endsWith(piece))
+    );
+  }
+  // A lone kana could be a syllable of any word, so it must be quoted alone.
+  return isJapanese && !/^[ぁ-ん]$/.test(word)
+    ? quote.includes(word)
+    : spacedWords(quote).includes(spacedWords(word));
+};
 
 /** Whether an explanation has this word of its row between «guillemets». */
 export const quotesWord = (explanation, word) =>
-  (explanation.match(/«[^»]+»/g) ?? [])
-    .map(quote => quote.slice(1, -1))
-    .some(quote => {
-      // A hyphen at its edge marks a piece, which belongs to a longer word.
-      if (/^-|-$/.test(quote)) {
-        const piece = comparable(quote.replace(/^-|-$/g, ''));
-        return (piece.length > 2 || isJapanese(piece)) &&
-          comparable(word).includes(piece)
-          ? true
-          : quote.startsWith('-') &&
-              !quote.endsWith('-') &&
-              comparable(word).endsWith(piece);
-      }
-      // Japanese has no spaces, so a lone kana could be any word's syllable.
-      return isJapanese(word) && word.length > 1
-        ? quote.includes(word)
-        : wordsOf(quote).includes(wordsOf(word));
-    });
+  (explanation.match(/«[^»]+»/g) ?? []).some(quote =>
+    holds(folded(quote.slice(1, -1)), folded(word)),
+  );

@@ -3,9 +3,9 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Sentence from '../../components/Sentence';
 import {RADIUS} from '../../config/look';
-import {inLanguage} from '../../strings/translator';
 import {usePalette} from '../../hooks/usePalette';
 import {useTranslator} from '../../hooks/useTranslator';
+import {grammarHelp} from '../../lessons/describeWord';
 
 const LanguageNote = ({row, isBase, note}) => {
   const t = useTranslator();
@@ -13,17 +13,21 @@ const LanguageNote = ({row, isBase, note}) => {
   return (
     <Card testID={`note-${row.lang}`}>
       <Sentence row={row} isBase={isBase} />
-      <View style={[styles.literal, {backgroundColor: palette.tile}]}>
-        <AppText size={12} tone="quiet">
-          {t('note.literal')}
-        </AppText>
-        <AppText lang="en" size={15}>
-          {note.literal}
-        </AppText>
-      </View>
-      <AppText lang={note.explanations[t.lang] ? t.lang : 'en'}>
-        {inLanguage(note.explanations, t.lang)}
-      </AppText>
+      {/* A sentence in the reader's own language would only repeat itself. */}
+      {row.lang !== t.lang && (
+        <View style={[styles.literal, {backgroundColor: palette.tile}]}>
+          <AppText size={12} tone="quiet">
+            {t('note.literal')}
+          </AppText>
+          <AppText size={15}>{note.literal}</AppText>
+          {grammarHelp(row.tokens, t).map(help => (
+            <AppText key={help} size={13} tone="quiet">
+              {help}
+            </AppText>
+          ))}
+        </View>
+      )}
+      <AppText>{note.explanation}</AppText>
     </Card>
   );
 };

@@ -1,14 +1,20 @@
+import AppText from '../../components/AppText';
 import ScrollPage from '../../components/ScrollPage';
 import {useScene} from '../../hooks/useScene';
 import {useTranslator} from '../../hooks/useTranslator';
 import LanguageNote from './LanguageNote';
-import SpotList from './SpotList';
+import LessonList from './LessonList';
 
 const NoteScreen = ({navigation}) => {
   const t = useTranslator();
   const scene = useScene();
   return (
     <ScrollPage title={t('stage.note')} onClose={navigation.goBack}>
+      {scene.phrase.register === 'casual' && (
+        <AppText centred size={14} tone="quiet">
+          {t('note.casual')}
+        </AppText>
+      )}
       {scene.rows.map((row, index) => (
         <LanguageNote
           key={row.lang}
@@ -17,7 +23,7 @@ const NoteScreen = ({navigation}) => {
           note={scene.phrase.notes[row.lang]}
         />
       ))}
-      <SpotList scene={scene} />
+      <LessonList scene={scene} />
     </ScrollPage>
   );
 };

@@ -2,21 +2,27 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Heading from '../../components/Heading';
-import LanguageGrid from '../../components/LanguageGrid';
 import Logo from '../../components/Logo';
 import ScrollPage from '../../components/ScrollPage';
 import {APP_NAME} from '../../config/app';
-import {useSettings} from '../../store/settingsStore';
 import {useTranslator} from '../../hooks/useTranslator';
+import {firstStack, toggleLearning} from '../../rules/layers';
+import {useSettings} from '../../store/settingsStore';
+import LanguageTable from './LanguageTable';
+
+// Stored layers mean a user who was here before, whose choices must stay.
+const storedPicks = () => {
+  const {baseLang, layers} = useSettings.getState();
+  return layers.length ? {baseLang, layers} : {};
+};
 
 const OnboardingScreen = () => {
   const t = useTranslator();
   const {setUiLang, finishOnboarding} = useSettings.getState();
-  // Until the user picks one, the base follows the interface language.
-  const [pickedBase, setPickedBase] = useState(null);
-  const baseLang = pickedBase ?? t.lang;
+  const [picks, setPicks] = useState(storedPicks);
+  const stack = firstStack(t.lang, picks);
+  const {baseLang, layers} = stack;
 
   return (
     <ScrollPage
@@ -24,37 +30,29 @@ const OnboardingScreen = () => {
         <Button
           testID="onboarding-continue"
           label={t('common.continue')}
-          onPress={() => finishOnboarding(baseLang)}
+          onPress={() => finishOnboarding(stack)}
         />
       }>
       <View style={styles.welcome}>
-        <Logo width={66} />
+        <Logo width={54} />
         <View style={styles.name}>
-          <Heading size={22}>{APP_NAME}</Heading>
-          <AppText size={14} tone="quiet">
+          <Heading size={20}>{APP_NAME}</Heading>
+          <AppText size={13} tone="quiet">
             {t('onboarding.tagline')}
           </AppText>
         </View>
       </View>
-      <Card>
-        <Heading>{t('onboarding.uiLang')}</Heading>
-        <LanguageGrid
-          testIDPrefix="ui-lang"
-          chosen={t.lang}
-          onPick={setUiLang}
-        />
-      </Card>
-      <Card>
-        <Heading>{t('onboarding.baseLang')}</Heading>
-        <LanguageGrid
-          testIDPrefix="base-lang"
-          chosen={baseLang}
-          onPick={setPickedBase}
-        />
-        <AppText size={14} tone="quiet">
-          {t('onboarding.baseHint')}
-        </AppText>
-      </Card>
+      <LanguageTable
+        stack={stack}
+        onPickUi={setUiLang}
+        onPickBase={lang => setPicks({...picks, baseLang: lang})}
+        onPickLearning={lang =>
+          setPicks({baseLang, layers: toggleLearning(layers, lang)})
+        }
+      />
+      <AppText centred size={14} tone="quiet">
+        {t('onboarding.baseHint')}
+      </AppText>
     </ScrollPage>
   );
 };
@@ -65,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     paddingHorizontal: 10,
-    paddingTop: 10,
+    paddingTop: 6,
   },
   name: {flex: 1},
 });

@@ -1,12 +1,13 @@
 import Card from '../../components/Card';
 import {useSettings} from '../../store/settingsStore';
 import {useTranslator} from '../../hooks/useTranslator';
+import {changeBase} from '../../store/stageStore';
 import LanguageSetting from './LanguageSetting';
 
 const Languages = () => {
   const t = useTranslator();
   const baseLang = useSettings(state => state.baseLang);
-  const {setUiLang, setBaseLang} = useSettings.getState();
+  const {setUiLang} = useSettings.getState();
   return (
     <Card>
       <LanguageSetting
@@ -17,9 +18,9 @@ const Languages = () => {
       />
       <LanguageSetting
         name="base-lang"
-        title={t('layers.pickBase')}
+        title={t('layers.base.title')}
         lang={baseLang}
-        onPick={setBaseLang}
+        onPick={changeBase}
       />
     </Card>
   );

@@ -3,7 +3,6 @@ import {hide, preventAutoHideAsync} from 'expo-splash-screen';
 import {useCallback, useEffect, useState} from 'react';
 import {useOnForeground} from '../../hooks/useOnForeground';
 import {FONTS} from '../../config/look';
-import {watchReducedMotion} from '../../services/reducedMotion';
 import {useEntitlement} from '../../store/entitlementStore';
 import {loadUserData} from '../../store/userData';
 
@@ -23,7 +22,6 @@ export const useLaunch = () => {
     loadUserData().then(read => setDataStatus(read ? 'ready' : 'unreadable'));
   }, []);
   useEffect(load, [load]);
-  useEffect(watchReducedMotion, []);
   useOnForeground(useEntitlement.getState().recheck);
 
   const status = fontsLoaded || fontError ? dataStatus : 'loading';

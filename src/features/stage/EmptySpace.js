@@ -11,7 +11,7 @@ const EmptySpace = ({style, ...props}) => (
     tabIndex={-1}
     android_disableSound
     style={[styles.blank, style]}
-    onPress={useStage.getState().clearIsolation}
+    onPress={useStage.getState().clearPick}
     {...props}
   />
 );

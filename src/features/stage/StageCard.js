@@ -1,32 +1,28 @@
-import {useMemo, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {layOutStage} from '../../alignment';
+import {useMemo, useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {layOutStage, rowsOf} from '../../alignment';
 import Card from '../../components/Card';
 import {LANGUAGE_CODES} from '../../config/languages';
-import {CARD_MARGIN, CHIP_COLUMN} from '../../config/stageMetrics';
-import {rowsOf} from '../../data/catalogue';
+import {CHIP_COLUMN} from '../../config/stageMetrics';
 import {useSettings} from '../../store/settingsStore';
-import {useStage} from '../../store/stageStore';
+import {CARD_FOOTER_HEIGHT} from './controlSizes';
 import CardFooter from './layers/CardFooter';
 import ChipColumn from './layers/ChipColumn';
-import {CARD_FOOTER_HEIGHT} from './controlSizes';
-import FirstHint from './picture/FirstHint';
-import LayerDialog from './layers/LayerDialog';
 import LiftedBand from './layers/LiftedBand';
-import Picture from './picture/Picture';
-import {useCardSize} from './useCardSize';
 import {useRowDrag} from './layers/useRowDrag';
+import FirstHint from './picture/FirstHint';
+import LivePicture from './picture/LivePicture';
 import {usePictureScroll} from './picture/usePictureScroll';
 
-const StageCard = ({scene}) => {
+const StageCard = ({scene, width, height}) => {
   const {phrase, langs} = scene;
-  const [dialog, setDialog] = useState(null);
-  const {width, height, fontScale, onLayout} = useCardSize();
+  const {fontScale} = useWindowDimensions();
   const showGlosses = useSettings(state => state.showGlosses);
-  const drag = useRowDrag(langs);
-  const canAddLayer = langs.length < LANGUAGE_CODES.length;
+  const hasFooter = langs.length < LANGUAGE_CODES.length;
   const viewWidth = width - CHIP_COLUMN;
-  const viewHeight = height - (canAddLayer ? CARD_FOOTER_HEIGHT : 0);
+  const viewHeight = height - (hasFooter ? CARD_FOOTER_HEIGHT : 0);
+  const scrollRef = useRef(null);
+  const drag = useRowDrag(langs, scrollRef);
 
   const layout = useMemo(
     () =>
@@ -38,45 +34,36 @@ const StageCard = ({scene}) => {
       }),
     [phrase, drag.previewLangs, viewWidth, viewHeight, fontScale, showGlosses],
   );
-  const scrollRef = usePictureScroll(phrase.id, layout, 'y', viewHeight);
-  const openDialog = next => {
-    useStage.getState().clearIsolation();
-    setDialog(next);
-  };
+  usePictureScroll(scrollRef, scene, layout, 'y', viewHeight);
   const liftedRow = layout.rows.find(row => row.lang === drag.liftedLang);
 
   return (
-    <Card flush testID="stage" style={styles.card} onLayout={onLayout}>
+    <Card flush testID="stage" style={styles.card}>
       <ScrollView
         ref={scrollRef}
+        testID="stage-rows"
         persistentScrollbar
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.rows}>
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.rows}
+        onScroll={drag.onScroll}>
         {liftedRow && <LiftedBand row={liftedRow} />}
         <ChipColumn
           langs={langs}
           layout={layout}
+          viewHeight={viewHeight}
           drag={drag}
-          onOpen={openDialog}
         />
-        <Picture scene={scene} layout={layout} viewWidth={viewWidth} />
+        <LivePicture scene={scene} layout={layout} viewWidth={viewWidth} />
       </ScrollView>
       <FirstHint phraseId={phrase.id} layout={layout} />
-      {canAddLayer && (
-        <CardFooter
-          hasLayers={langs.length > 1}
-          onAdd={() => openDialog({kind: 'add'})}
-        />
-      )}
-      {dialog && (
-        <LayerDialog dialog={dialog} langs={langs} onChange={setDialog} />
-      )}
+      {hasFooter && <CardFooter hasLayers={langs.length > 1} />}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flex: 1, marginHorizontal: CARD_MARGIN, overflow: 'hidden'},
+  card: {flex: 1, overflow: 'hidden'},
   rows: {flexDirection: 'row'},
 });
 

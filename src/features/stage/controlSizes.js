@@ -1,13 +1,26 @@
 import {clamp} from '../../utils/numbers';
 
-// The room that the Stage's controls take from its card.
+// The room that the Stage's controls take from its picture.
 export const HEADER_HEIGHT = 52;
-export const CAPTION_HEIGHT = 74;
-export const ACTION_BAR_HEIGHT = 54;
-export const CARD_FOOTER_HEIGHT = 58;
+export const ACTION_BAR_HEIGHT = 58;
+export const CARD_FOOTER_HEIGHT = 52;
+export const PANEL_GAP = 6;
 
 // Controls grow less than words do, so that large text leaves a picture.
 export const MAX_CONTROL_SCALE = 1.3;
+export const MAX_PANEL_SCALE = 1.75;
+
+// The counts and one lesson.
+const PANEL_STRIP = 98;
+const TALLEST_PANEL = 276;
+const ROOM_FOR_A_ROW = 88;
+
+/** The lesson panel takes what the rows do not need, whatever the phrase. */
+export const panelHeight = (room, rowCount, fontScale) => {
+  const scale = clamp(fontScale, 1, MAX_PANEL_SCALE);
+  const spare = room - CARD_FOOTER_HEIGHT - rowCount * ROOM_FOR_A_ROW * scale;
+  return Math.round(clamp(spare, PANEL_STRIP * scale, TALLEST_PANEL * scale));
+};
 
 /** A phone on its side has no height to spare, so the controls go beside. */
 export const sidePanelWidth = ({width, height}) =>

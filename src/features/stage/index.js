@@ -1,1 +1,2 @@
 export {default as StageScreen} from './StageScreen';
+export {default as StagePoster} from './StagePoster';

@@ -8,24 +8,25 @@ import {RADIUS} from '../../../config/look';
 import {CARD_MARGIN} from '../../../config/stageMetrics';
 import {useStage} from '../../../store/stageStore';
 import {useTranslator} from '../../../hooks/useTranslator';
-import {ACTION_BAR_HEIGHT, MAX_CONTROL_SCALE} from '../controlSizes';
+import {ACTION_BAR_HEIGHT} from '../controlSizes';
 import {stepPhrase} from './stepPhrase';
+
+// Three labels and two arrows share one line.
+const MAX_LABEL_SCALE = 1.1;
 
 const ROUTES = {note: 'Note', practice: 'Practice', share: 'Share'};
 
 /** `stacked` puts the arrows on a line of their own, for a narrow side panel. */
-const ActionBar = ({stacked}) => {
+const ActionBar = ({stacked, hasScene}) => {
   const t = useTranslator();
   const navigation = useNavigation();
-  const showsTile = useStage(state => Boolean(state.proTile));
 
   const arrow = (name, icon, direction) => (
     <IconButton
       testID={name}
       icon={icon}
       label={t(`stage.${name}`)}
-      fill="accent"
-      tone="onAccent"
+      fill="card"
       style={stacked && styles.action}
       onPress={() => stepPhrase(direction)}
     />
@@ -38,18 +39,20 @@ const ActionBar = ({stacked}) => {
       key={name}
       testID={`open-${name}`}
       fill="card"
-      disabled={showsTile}
+      disabled={!hasScene}
       style={styles.action}
       onPress={() => {
-        useStage.getState().clearIsolation();
+        // Share draws the picture as it is, isolation and all.
+        if (route !== 'Share') {
+          useStage.getState().clearPick();
+        }
         navigation.navigate(route);
       }}>
       <AppText
         bold
         size={15}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {t(`stage.${name}`)}
       </AppText>
     </Touchable>
@@ -77,8 +80,8 @@ const styles = StyleSheet.create({
     height: ACTION_BAR_HEIGHT,
     flexDirection: 'row',
     gap: 6,
-    paddingHorizontal: CARD_MARGIN + 2,
-    paddingBottom: 8,
+    paddingHorizontal: CARD_MARGIN,
+    paddingVertical: 7,
   },
   action: {
     flexGrow: 1,

@@ -5,7 +5,6 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Heading from '../../../components/Heading';
 import Logo from '../../../components/Logo';
-import {CARD_MARGIN} from '../../../config/stageMetrics';
 import {useTranslator} from '../../../hooks/useTranslator';
 import {stepPhrase} from './stepPhrase';
 
@@ -41,7 +40,7 @@ const ProTile = ({tile: {direction, skippedIds}}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {flex: 1, marginHorizontal: CARD_MARGIN},
+  card: {flex: 1},
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -2,30 +2,35 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Heading from '../../../components/Heading';
 import {listingOf} from '../../../data/catalogue';
-import {inLanguage} from '../../../strings/translator';
 import {useTranslator} from '../../../hooks/useTranslator';
+import {inLanguage} from '../../../strings/translator';
+import {HEADER_HEIGHT} from '../controlSizes';
 import EmptySpace from '../EmptySpace';
-import {HEADER_HEIGHT, MAX_CONTROL_SCALE} from '../controlSizes';
 import FavouriteStar from './FavouriteStar';
 import GlossSwitch from './GlossSwitch';
 import StreakBadge from './StreakBadge';
 
-const StageHeader = ({phraseId, proTile}) => {
+// Two lines of text fill the header at this scale.
+const MAX_SCALE = 1.15;
+
+const StageHeader = ({phraseId, isCasual, proTile}) => {
   const t = useTranslator();
   const {theme, orderInTheme} = listingOf(proTile?.skippedIds[0] ?? phraseId);
+  const place = `${orderInTheme + 1} / ${theme.phraseIds.length}`;
   return (
     <EmptySpace style={styles.header}>
       <View style={styles.title}>
-        <Heading maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
+        <Heading size={17} numberOfLines={1} maxFontSizeMultiplier={MAX_SCALE}>
           {inLanguage(theme.names, t.lang)}
         </Heading>
         {!proTile && (
           <AppText
             testID="place-in-theme"
-            size={14}
+            size={12}
             tone="quiet"
-            maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
-            {`${orderInTheme + 1} / ${theme.phraseIds.length}`}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SCALE}>
+            {isCasual ? `${place} · ${t('stage.casual')}` : place}
           </AppText>
         )}
       </View>
@@ -38,19 +43,13 @@ const StageHeader = ({phraseId, proTile}) => {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT,
+    height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 20,
-    paddingRight: 10,
+    paddingLeft: 18,
+    paddingRight: 6,
   },
-  title: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-  },
+  title: {flex: 1},
 });
 
 export default StageHeader;

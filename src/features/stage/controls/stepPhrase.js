@@ -1,18 +1,15 @@
+import {stepFrom} from '../../../rules/phraseAccess';
 import {currentlyPro} from '../../../store/entitlementStore';
-import {openablePhraseId, stepFrom} from '../../../rules/phraseAccess';
-import {useSettings} from '../../../store/settingsStore';
 import {openPhrase, useStage} from '../../../store/stageStore';
 
 /** Next (1) or Previous (-1). Locked phrases on the way show one tile first. */
 export const stepPhrase = direction => {
-  const isPro = currentlyPro();
-  const openId = openablePhraseId(useSettings.getState().lastPhraseId, isPro);
-  const {proTile, showProTile} = useStage.getState();
+  const {phraseId, proTile, showProTile} = useStage.getState();
   if (proTile) {
-    openPhrase(proTile.direction === direction ? proTile.phraseId : openId);
+    openPhrase(proTile.direction === direction ? proTile.phraseId : phraseId);
     return;
   }
-  const step = stepFrom(openId, direction, isPro);
+  const step = stepFrom(phraseId, direction, currentlyPro());
   if (step.skippedIds.length) {
     showProTile({direction, ...step});
   } else {

@@ -1,34 +1,48 @@
-import {useLayoutEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useLayoutEffect} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
+import LanguageTag from '../../../components/LanguageTag';
 import {TOUCH_TARGET} from '../../../config/look';
 import {CHIP_COLUMN} from '../../../config/stageMetrics';
 import EmptySpace from '../EmptySpace';
 import LayerChip from './LayerChip';
 
-// Chips keep the stored order while rows preview a drag: moving the held one
-// in the tree would end its gesture.
-const ChipColumn = ({langs, layout, drag, onOpen}) => {
-  const [fingerY, setFingerY] = useState(0);
-  // Chips read the layout through a ref, so a new phrase does not render them.
-  const column = useRef(null);
+// Chips keep the stored order, and a copy follows the finger: moving or raising
+// the held one in the tree would end its gesture.
+const ChipColumn = ({langs, layout, viewHeight, drag}) => {
+  const {liftedLang, chipY, gestureFor, setFrame} = drag;
   useLayoutEffect(() => {
-    column.current = {rows: layout.rows, setFingerY, onHold: drag.hold, onOpen};
-  }, [layout.rows, drag.hold, onOpen]);
+    setFrame({layout, viewHeight});
+  }, [setFrame, layout, viewHeight]);
 
   return (
     <EmptySpace style={[styles.column, {height: layout.height}]}>
-      {langs.map((lang, rowIndex) => {
-        const isLifted = drag.liftedLang === lang;
-        const {middle} = layout.rows.find(row => row.lang === lang);
-        const place = {top: isLifted ? fingerY : middle};
-        return (
-          <View
-            key={lang}
-            style={[styles.chip, isLifted && styles.lifted, place]}>
-            <LayerChip isBase={rowIndex === 0} {...{lang, isLifted, column}} />
-          </View>
-        );
-      })}
+      {langs.map((lang, rowIndex) => (
+        <View
+          key={lang}
+          collapsable={false}
+          style={[
+            styles.chip,
+            {top: layout.rows.find(row => row.lang === lang).middle},
+            lang === liftedLang && styles.hidden,
+          ]}>
+          <LayerChip
+            lang={lang}
+            isBase={rowIndex === 0}
+            gestureFor={gestureFor}
+          />
+        </View>
+      ))}
+      {liftedLang && (
+        <Animated.View
+          testID="lifted-chip"
+          style={[
+            styles.chip,
+            styles.lifted,
+            {transform: [{translateY: chipY}, {scale: 1.15}]},
+          ]}>
+          <LanguageTag lang={liftedLang} fill="accent" />
+        </Animated.View>
+      )}
     </EmptySpace>
   );
 };
@@ -36,7 +50,15 @@ const ChipColumn = ({langs, layout, drag, onOpen}) => {
 const styles = StyleSheet.create({
   column: {width: CHIP_COLUMN},
   chip: {position: 'absolute', left: 0, marginTop: -TOUCH_TARGET / 2},
-  lifted: {zIndex: 1, transform: [{scale: 1.15}]},
+  hidden: {opacity: 0},
+  lifted: {
+    top: 0,
+    width: CHIP_COLUMN,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });
 
 export default ChipColumn;

@@ -4,14 +4,17 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import LanguageTag from '../../../components/LanguageTag';
 import Touchable from '../../../components/Touchable';
 import {useTranslator} from '../../../hooks/useTranslator';
-import {createChipDrag} from './createChipDrag';
+import {useStage} from '../../../store/stageStore';
 
-const LayerChip = ({lang, isBase, isLifted, column}) => {
+const LayerChip = ({lang, isBase, gestureFor}) => {
   const t = useTranslator();
+  const isCompared = useStage(state => state.comparedLang === lang);
+  const canDrag = !isBase && !isCompared;
   const drag = useMemo(
-    () => createChipDrag(lang, column).enabled(!isBase),
-    [lang, column, isBase],
+    () => gestureFor(lang).enabled(canDrag),
+    [gestureFor, lang, canDrag],
   );
+  const layerStep = isCompared ? 'compare' : 'menu';
   return (
     <GestureDetector gesture={drag}>
       <View collapsable={false}>
@@ -22,13 +25,11 @@ const LayerChip = ({lang, isBase, isLifted, column}) => {
           })}
           style={styles.target}
           onPress={() =>
-            column.current.onOpen({kind: isBase ? 'base' : 'menu', lang})
+            useStage
+              .getState()
+              .showLayerDialog({step: isBase ? 'base' : layerStep, lang})
           }>
-          <LanguageTag
-            lang={lang}
-            isBase={isBase}
-            fill={isLifted ? 'accent' : undefined}
-          />
+          <LanguageTag hasMenu lang={lang} isBase={isBase} />
         </Touchable>
       </View>
     </GestureDetector>
@@ -36,7 +37,7 @@ const LayerChip = ({lang, isBase, isLifted, column}) => {
 };
 
 const styles = StyleSheet.create({
-  target: {paddingLeft: 4},
+  target: {paddingLeft: 5},
 });
 
 export default memo(LayerChip);

@@ -1,52 +1,46 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {isolateSpot} from '../../../alignment';
+import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {useStage} from '../../../store/stageStore';
+import {usePalette} from '../../../hooks/usePalette';
 import {useTranslator} from '../../../hooks/useTranslator';
-import {MAX_CONTROL_SCALE} from '../controlSizes';
+import {pickFirstOf} from '../../../lessons/isolation';
+import {useStage} from '../../../store/stageStore';
 
-const SpotCount = ({icon, name, spots}) => {
+const SpotCount = ({kind, count}) => {
   const t = useTranslator();
-  const tone = spots.length ? 'text' : 'quiet';
-  const shared = {testID: `count-${name}`, style: styles.pill};
-  const label = (
-    <>
-      <Icon name={icon} size={16} tone={tone} />
+  const palette = usePalette();
+  return (
+    <Touchable
+      testID={`count-${kind}s`}
+      disabled={!count}
+      style={[styles.target, !count && styles.readable]}
+      onPress={() => useStage.getState().togglePick(pickFirstOf(kind))}>
       <AppText
+        bold={count > 0}
+        centred
         size={13}
-        tone={tone}
-        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
-        style={styles.label}>
-        {t(`count.${name}`, {count: spots.length})}
+        tone={count ? 'text' : 'quiet'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={[styles.pill, count > 0 && {backgroundColor: palette.tile}]}>
+        {t(`count.${kind}s`, {count})}
       </AppText>
-    </>
-  );
-  const showFirst = () =>
-    useStage.getState().toggleIsolation(isolateSpot(spots, 0));
-  return spots.length ? (
-    <Touchable fill="card" onPress={showFirst} {...shared}>
-      {label}
     </Touchable>
-  ) : (
-    <View {...shared}>{label}</View>
   );
 };
 
 const styles = StyleSheet.create({
+  target: {flexGrow: 1, flexShrink: 1},
+  readable: {opacity: 1},
   pill: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 6,
-    borderRadius: 22,
+    paddingHorizontal: 4,
+    paddingVertical: 7,
+    borderRadius: 16,
+    overflow: 'hidden',
   },
-  label: {flexShrink: 1},
 });
 
 export default memo(SpotCount);

@@ -1,14 +1,10 @@
-import {StyleSheet, View} from 'react-native';
-import {isolateGap} from '../../../alignment';
-import Target from './Target';
+import {memo} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {DIMMED_OPACITY} from '../../../config/look';
+import {pickGap} from '../../../lessons/isolation';
 
-const GapCircle = ({
-  row,
-  item: {conceptId, x, target},
-  type,
-  colour,
-  label,
-}) => {
+const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
+  const {conceptId, x, target} = item;
   const radius = type.circleRadius;
   const circle = {
     left: x - radius - target.left,
@@ -19,22 +15,30 @@ const GapCircle = ({
     borderWidth: type.stroke,
     borderColor: colour,
   };
+  const isOwnGap = cause =>
+    cause.kind === 'gap' &&
+    cause.lang === row.lang &&
+    cause.conceptId === conceptId;
   return (
-    <Target
-      aria-label={label}
-      target={target}
-      subject={{conceptIds: [conceptId]}}
-      isolation={isolateGap(row.lang, conceptId)}>
+    <Pressable
+      role="button"
+      disabled={!onPick}
+      aria-label={
+        scene.lessons.find(lesson => lesson.causes.some(isOwnGap)).text
+      }
+      style={[styles.placed, row.target, target, !isLit && styles.dimmed]}
+      onPress={() => onPick(pickGap(row.lang, conceptId))}>
       <View
-        testID={`gap-${row.lang}-${conceptId}`}
-        style={[styles.circle, circle]}
+        testID={onPick && `gap-${row.lang}-${conceptId}`}
+        style={[styles.placed, circle]}
       />
-    </Target>
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
-  circle: {position: 'absolute'},
+  placed: {position: 'absolute'},
+  dimmed: {opacity: DIMMED_OPACITY},
 });
 
-export default GapCircle;
+export default memo(GapCircle);

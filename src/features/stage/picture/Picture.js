@@ -1,29 +1,51 @@
-import {memo} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import EmptySpace from '../EmptySpace';
+import {StyleSheet, View} from 'react-native';
+import {useThreadColours} from '../../../hooks/usePalette';
+import {isConceptLit, isWordLit} from '../../../lessons/isolation';
+import GapCircle from './GapCircle';
 import Threads from './Threads';
-import {usePictureScroll} from './usePictureScroll';
-import {useThreadColours} from './useThreadColours';
-import WordRow from './WordRow';
+import Word from './Word';
 
-/** Words, circles and threads from one layout, which pan together if wide. */
-const Picture = ({scene, layout, viewWidth}) => {
-  const scrollRef = usePictureScroll(scene.phrase.id, layout, 'x', viewWidth);
+/**
+ * Words, circles and threads from one layout. Without `onPick` it is a still
+ * picture, with no buttons and no test ids.
+ */
+const Picture = ({scene, layout, isolation, onPick}) => {
   const colours = useThreadColours(scene.phrase);
   const {rows, width, height} = layout;
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      persistentScrollbar
-      alwaysBounceHorizontal={false}>
-      <EmptySpace testID="picture" style={[styles.picture, {width, height}]}>
-        <Threads layout={layout} colours={colours} />
-        {rows.map(({lang}, rowIndex) => (
-          <WordRow key={lang} {...{scene, layout, rowIndex, colours}} />
-        ))}
-      </EmptySpace>
-    </ScrollView>
+    <View style={[styles.picture, {width, height}]}>
+      <Threads
+        layout={layout}
+        colours={colours}
+        isolation={isolation}
+        isStill={!onPick}
+      />
+      {rows.flatMap((row, rowIndex) =>
+        row.items.map(item =>
+          item.token ? (
+            <Word
+              key={`${row.lang}-${item.tokenIndex}`}
+              layout={layout}
+              rowIndex={rowIndex}
+              item={item}
+              isLit={isWordLit(isolation, row.lang, item)}
+              onPick={onPick}
+            />
+          ) : (
+            <GapCircle
+              key={`${row.lang}-${item.conceptId}`}
+              scene={scene}
+              row={row}
+              item={item}
+              type={layout.type}
+              colour={colours[item.conceptId]}
+              isLit={isConceptLit(isolation, item.conceptId)}
+              onPick={onPick}
+            />
+          ),
+        ),
+      )}
+    </View>
   );
 };
 
@@ -32,4 +54,4 @@ const styles = StyleSheet.create({
   picture: {overflow: 'hidden'},
 });
 
-export default memo(Picture);
+export default Picture;

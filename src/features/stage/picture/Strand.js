@@ -1,45 +1,59 @@
 import {memo} from 'react';
-import {Path} from 'react-native-svg';
 import {linkPath, tiePath, underlinePath} from '../../../alignment/paths';
-import {FadingGroup} from './fading';
+import {usePalette} from '../../../hooks/usePalette';
+import {Path} from './shapes';
 
-// A moved row leaves most links as they were.
-const Link = memo(Path);
+const DOTTED_WEIGHT = 0.62;
+const CASING = 3.4;
 
-/** All that is drawn in one concept's colour: links, ties and underlines. */
-const Strand = ({layout, conceptId, colour}) => {
+/** One concept's dotted links, or else its solid links, ties and underlines. */
+const Strand = ({layout, conceptId, colour, isDotted, isStill}) => {
+  const palette = usePalette();
   const {stroke} = layout.type;
   const own = shapes => shapes.filter(shape => shape.conceptId === conceptId);
-  const ties = own(layout.ties);
+  const links = own(layout.links).filter(link => link.dotted === isDotted);
+  const paths = links.map(linkPath);
   const line = {stroke: colour, strokeLinecap: 'round', fill: 'none'};
+  const threads = links.map(({upperLang, lowerLang}, index) => (
+    <Path
+      key={index}
+      testID={
+        isStill ? undefined : `thread-${conceptId}-${upperLang}-${lowerLang}`
+      }
+      d={paths[index]}
+      strokeWidth={isDotted ? stroke * DOTTED_WEIGHT : stroke}
+      strokeDasharray={isDotted ? `0.1 ${stroke * 1.7}` : undefined}
+      {...line}
+    />
+  ));
+  if (isDotted) {
+    return threads;
+  }
+
+  const ties = own(layout.ties);
   return (
-    <FadingGroup subject={{conceptIds: [conceptId]}}>
-      {own(layout.links).map((link, band) => (
-        <Link
-          // iOS never clears a path's dashes, so a solid link is a new path.
-          key={`${band}-${link.dotted}`}
-          testID={`thread-${conceptId}-${link.upperLang}-${link.lowerLang}`}
-          d={linkPath(link)}
-          strokeWidth={stroke}
-          strokeDasharray={link.dotted ? `0.1 ${stroke * 2.1}` : undefined}
-          {...line}
-        />
-      ))}
+    <>
+      {/* A casing in the card's colour lifts a thread over those that it cuts. */}
+      <Path
+        d={paths.join('')}
+        stroke={palette.card}
+        strokeWidth={stroke + CASING}
+        fill="none"
+      />
+      {threads}
       {ties.length > 0 && (
         <Path
-          testID={`ties-${conceptId}`}
           d={ties.map(tiePath).join('')}
           strokeWidth={stroke / 2}
           {...line}
         />
       )}
       <Path
-        testID={`underlines-${conceptId}`}
         d={own(layout.underlines).map(underlinePath).join('')}
         fill={colour}
       />
-    </FadingGroup>
+    </>
   );
 };
 
-export default Strand;
+export default memo(Strand);

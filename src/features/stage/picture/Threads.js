@@ -1,19 +1,47 @@
 import {StyleSheet, View} from 'react-native';
-import Svg from 'react-native-svg';
-import Marks from './Marks';
+import {marksFor} from '../../../alignment';
+import {DIMMED_OPACITY} from '../../../config/look';
+import {isConceptLit} from '../../../lessons/isolation';
+import {Group, Path, Svg} from './shapes';
 import Strand from './Strand';
 
-const Threads = ({layout, colours}) => (
-  <View aria-hidden style={styles.threads}>
-    <Svg width={layout.width} height={layout.height}>
-      <Marks layout={layout} colours={colours} />
-      {Object.entries(colours).map(([conceptId, colour]) => (
-        // Keyed by colour, so that the next phrase reuses these paths.
-        <Strand key={colour} {...{layout, conceptId, colour}} />
-      ))}
-    </Svg>
-  </View>
-);
+const MARK_OPACITY = 0.2;
+
+const Threads = ({layout, colours, isolation, isStill}) => {
+  const strands = isDotted =>
+    Object.entries(colours).map(([conceptId, colour]) => (
+      // Keyed by colour, so that the next phrase reuses these paths.
+      <Group
+        key={colour}
+        opacity={isConceptLit(isolation, conceptId) ? 1 : DIMMED_OPACITY}>
+        <Strand
+          layout={layout}
+          conceptId={conceptId}
+          colour={colour}
+          isDotted={isDotted}
+          isStill={isStill}
+        />
+      </Group>
+    ));
+  return (
+    <View aria-hidden style={styles.threads}>
+      <Svg width={layout.width} height={layout.height}>
+        {isolation?.conceptIds.map(conceptId => (
+          <Path
+            key={conceptId}
+            testID={isStill ? undefined : `marks-${conceptId}`}
+            d={marksFor(layout, isolation.marks, conceptId)}
+            fill={colours[conceptId]}
+            fillOpacity={MARK_OPACITY}
+          />
+        ))}
+        {/* Dotted threads pass beneath, so only counted crossings look like one. */}
+        {strands(true)}
+        {strands(false)}
+      </Svg>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   // On a phone an Svg would take the touches meant for blank space.

@@ -1,78 +1,108 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {shallow} from 'zustand/shallow';
-import {isolateWord} from '../../../alignment';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
-import Target from './Target';
+import {DIMMED_OPACITY} from '../../../config/look';
+import {useTranslator} from '../../../hooks/useTranslator';
+import {pickWord} from '../../../lessons/isolation';
+import {linkedWords, shownGloss} from '../../../lessons/naming';
 
-// A phone may set a word a little wider than it was measured, so each line is
-// centred in a box that is wider than it needs.
-const SLACK = 1.4;
+// A phone may set a word a little wider than it was measured.
+const SLACK = 3;
 
-const Word = ({row, item, type, label}) => {
+/** A box that covers the touch target, padded to centre its text on `centre`. */
+const boxRound = (row, {target}, centre, halfWidth) => {
+  const [textLeft, textRight] = [
+    centre - halfWidth - SLACK,
+    centre + halfWidth + SLACK,
+  ];
+  const left = Math.min(target.left, textLeft);
+  const right = Math.max(target.left + target.width, textRight);
+  return {
+    ...row.target,
+    left,
+    width: right - left,
+    paddingTop: row.top - row.target.top,
+    paddingLeft: textLeft - left,
+    paddingRight: right - textRight,
+  };
+};
+
+// VoiceOver reads a label in the word's voice, so the links go in the hint. A
+// browser has no hints.
+const spoken = (word, links) =>
+  Platform.OS === 'web'
+    ? {'aria-label': links ? `${word}, ${links}` : word}
+    : {'aria-label': word, accessibilityHint: links};
+
+/** A word on its own is a single Text, since eight rows have forty of them. */
+const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
+  const t = useTranslator();
+  const row = rows[rowIndex];
   const {lang} = row;
-  const {token, tokenIndex, target, x, left, right, reach} = item;
-  const {before = '', text, after = '', conceptIds} = token;
-  const box = {
-    width: 2 * SLACK * reach,
-    left: x - SLACK * reach - target.left,
-    top: row.top - row.target.top,
+  const {token, tokenIndex, x, left, right, reach} = item;
+  const {before = '', text, after = ''} = token;
+  const links = linkedWords(rows, rowIndex, token).join(', ');
+  const button = onPick && {
+    testID: `token-${lang}-${tokenIndex}`,
+    role: 'button',
+    lang,
+    accessibilityLanguage: lang,
+    ...spoken(text, links ? t('stage.linksTo', {links}) : shownGloss(token)),
+    onPress: () => onPick(pickWord(lang, tokenIndex)),
+  };
+  const place = [styles.word, !isLit && styles.dimmed];
+  const letters = {
+    bold: true,
+    centred: true,
+    size: type.size,
+    tone: token.conceptIds.length ? 'text' : 'quiet',
+    allowFontScaling: false,
+    children: before + text + after,
   };
   // Punctuation hangs outside, so the word itself is centred on its thread.
+  const centre = (left + right) / 2;
+  const smallLines = [
+    token.romanization,
+    type.showGlosses && shownGloss(token),
+  ].filter(Boolean);
+
+  if (!smallLines.length) {
+    return (
+      <AppText
+        {...letters}
+        {...button}
+        style={[place, boxRound(row, item, centre, right - centre)]}
+      />
+    );
+  }
   const wordLine = {
-    left: (left + right) / 2 - x,
+    left: centre - x,
     marginBottom: row.smallTop - row.top - type.lineHeight,
   };
-  const smallLine = note => (
-    <AppText
-      size={type.smallSize}
-      tone="quiet"
-      allowFontScaling={false}
-      style={{lineHeight: type.smallLineHeight}}>
-      {note}
-    </AppText>
-  );
-
   return (
-    <Target
-      testID={`token-${lang}-${tokenIndex}`}
-      aria-label={label}
-      lang={lang}
-      accessibilityLanguage={lang}
-      target={target}
-      subject={{conceptIds, lang, tokenIndex}}
-      isolation={isolateWord(row, tokenIndex)}>
-      <View style={[styles.lines, box]}>
+    <Pressable
+      disabled={!button}
+      {...button}
+      style={[place, boxRound(row, item, x, reach)]}>
+      <AppText {...letters} style={[styles.line, wordLine]} />
+      {smallLines.map((line, index) => (
         <AppText
-          bold
-          size={type.size}
-          tone={conceptIds.length ? 'text' : 'quiet'}
+          key={index}
+          size={type.smallSize}
+          tone="quiet"
           allowFontScaling={false}
-          style={wordLine}>
-          {before + text + after}
+          style={[styles.line, {lineHeight: type.smallLineHeight}]}>
+          {line}
         </AppText>
-        {token.romanization && smallLine(token.romanization)}
-        {type.showGlosses && smallLine(token.gloss)}
-      </View>
-    </Target>
+      ))}
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
-  lines: {
-    position: 'absolute',
-    alignItems: 'center',
-    pointerEvents: 'none',
-    userSelect: 'none',
-  },
+  word: {position: 'absolute', userSelect: 'none'},
+  line: {alignSelf: 'center', pointerEvents: 'none'},
+  dimmed: {opacity: DIMMED_OPACITY},
 });
 
-// Moving a row changes nothing within it, so most words need no new render.
-const looksTheSame = (before, after) =>
-  before.label === after.label &&
-  shallow(before.type, after.type) &&
-  shallow(before.item.target, after.item.target) &&
-  before.item.token === after.item.token &&
-  before.item.x === after.item.x;
-
-export default memo(Word, looksTheSame);
+export default memo(Word);

@@ -1,0 +1,89 @@
+import {quotesWord} from '../utils/quotesWord.js';
+import {
+  meaningIn,
+  nameOf,
+  partsOf,
+  rowIn,
+  shownGloss,
+  wordsOf,
+} from './naming.js';
+
+const sameWords = (first, second) =>
+  first.replaceAll('-', ' ').toLowerCase() ===
+  second.replaceAll('-', ' ').toLowerCase();
+
+/** How a word relates to a concept that it does not simply mean. */
+const linkSentence = (scene, row, token, conceptId, t) => {
+  const name = nameOf(scene, conceptId);
+  if (row.heads?.[conceptId] !== undefined) {
+    const whole = wordsOf(row, conceptId);
+    return sameWords(whole, name)
+      ? t('word.partOfItself', {whole: t.quoted(whole)})
+      : t('word.partOf', {whole: t.quoted(whole), concept: t.quoted(name)});
+  }
+  const labels = token.grammar?.map(label => t(`grammar.${label}`)) ?? [];
+  const meaning = meaningIn(token, conceptId)
+    .split('-')
+    .filter(term => !labels.includes(term))
+    .join('-');
+  const standsIn =
+    token.standsInFor?.includes(conceptId) &&
+    (token.meanings || shownGloss(token)) &&
+    !sameWords(meaning, name);
+  return standsIn
+    ? t('word.standsIn', {meaning: t.quoted(meaning), concept: t.quoted(name)})
+    : undefined;
+};
+
+/** What the grammar labels in these words' glosses stand for. */
+export const grammarHelp = (tokens, t) =>
+  [...new Set(tokens.flatMap(token => token.grammar ?? []))].map(label =>
+    t(`grammar.${label}.help`, {label: t(`grammar.${label}`)}),
+  );
+
+const involves = ({lang, upperLang, lowerLang}, own) =>
+  [lang, upperLang, lowerLang].includes(own);
+
+/** The lessons on the threads of these concepts, those of row `lang` first. */
+export const lessonsTouching = (scene, conceptIds, lang) => {
+  const ownSpots = lesson =>
+    lesson.spots.filter(spot =>
+      spot.conceptIds.some(id => conceptIds.includes(id)),
+    );
+  const isAbout = lesson =>
+    lesson.causes.some(cause => conceptIds.includes(cause.conceptId));
+  const isHere = lesson =>
+    lesson.causes.some(cause => cause.lang === lang) &&
+    (!lesson.spots.length ||
+      ownSpots(lesson).some(spot => involves(spot, lang)));
+  const closeness = lesson => 2 * isHere(lesson) + isAbout(lesson);
+  return scene.lessons
+    .filter(lesson => ownSpots(lesson).length || isAbout(lesson))
+    .sort((a, b) => closeness(b) - closeness(a));
+};
+
+/** All that a tapped word can teach. Where there is nothing to add, it is absent. */
+export const describeWord = (scene, {lang, tokenIndex}, t) => {
+  const row = rowIn(scene, lang);
+  const token = row.tokens[tokenIndex];
+  const {explanation} = scene.phrase.notes[lang];
+  const isTrap = scene.phrase.traps?.some(
+    trap => trap.lang === lang && trap.tokenIndex === tokenIndex,
+  );
+  // The pieces under a cut word say its meaning better than a gloss can.
+  const gloss = token.pieces ? undefined : shownGloss(token);
+  return {
+    title: gloss ? `${token.text} = ${gloss}` : token.text,
+    lang,
+    romanization: token.romanization,
+    isTrap,
+    parts: partsOf(token),
+    remarks: [
+      ...token.conceptIds.map(id => linkSentence(scene, row, token, id, t)),
+      ...(gloss || token.meanings ? grammarHelp([token], t) : []),
+    ].filter(Boolean),
+    explanation:
+      isTrap || quotesWord(explanation, token.text) ? explanation : undefined,
+    lessons: lessonsTouching(scene, token.conceptIds, lang),
+  };
+};
