@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     ...leafCorners(13),
   },
-  wide: {width: 39, height: 28, gap: 3},
+  wide: {width: 37, height: 28, gap: 2},
   caret: {
     width: 5.5,
     height: 5.5,

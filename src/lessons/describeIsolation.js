@@ -3,7 +3,8 @@ import {labelOf} from './naming.js';
 
 /**
  * All that is said of an isolation: always its `lessons`, and any of `title`,
- * `romanization`, `isTrap`, `parts`, `remarks` and `explanation`.
+ * `romanization`, `isTrap`, `parts`, `remarks`, `explanation` and the lessons
+ * `elsewhere` on its threads.
  */
 export const describeIsolation = (scene, {word, gap, lesson}, t) => {
   if (word) {
@@ -12,7 +13,7 @@ export const describeIsolation = (scene, {word, gap, lesson}, t) => {
   if (gap) {
     return {
       title: t.quoted(labelOf(scene, gap.conceptId)),
-      lessons: lessonsTouching(scene, [gap.conceptId], gap.lang),
+      ...lessonsTouching(scene, [gap.conceptId], gap.lang),
     };
   }
   const {trap} = lesson;
@@ -30,6 +31,7 @@ export const readAloud = ({
   remarks,
   lessons,
   explanation,
+  elsewhere = [],
 }) =>
   [
     title,
@@ -40,6 +42,7 @@ export const readAloud = ({
     ...(remarks ?? []),
     ...lessons.map(lesson => lesson.text),
     explanation,
+    ...elsewhere.map(lesson => lesson.text),
   ]
     .filter(Boolean)
     .join('\n');

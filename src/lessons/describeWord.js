@@ -41,25 +41,28 @@ export const grammarHelp = (tokens, t) =>
     t(`grammar.${label}.help`, {label: t(`grammar.${label}`)}),
   );
 
-const involves = ({lang, upperLang, lowerLang}, own) =>
-  [lang, upperLang, lowerLang].includes(own);
-
-/** The lessons on the threads of these concepts, those of row `lang` first. */
+/**
+ * The lessons on the threads of these concepts: the `lessons` of row `lang`,
+ * and those `elsewhere`. In each, those about the concepts themselves lead.
+ */
 export const lessonsTouching = (scene, conceptIds, lang) => {
-  const ownSpots = lesson =>
-    lesson.spots.filter(spot =>
-      spot.conceptIds.some(id => conceptIds.includes(id)),
+  const ownSpots = ({spots}) =>
+    spots.filter(spot => spot.conceptIds.some(id => conceptIds.includes(id)));
+  const isAbout = ({causes}) =>
+    causes.some(cause => conceptIds.includes(cause.conceptId));
+  const isHere = ({causes}) =>
+    causes.some(
+      cause =>
+        cause.lang === lang &&
+        (ownSpots(cause).length || conceptIds.includes(cause.conceptId)),
     );
-  const isAbout = lesson =>
-    lesson.causes.some(cause => conceptIds.includes(cause.conceptId));
-  const isHere = lesson =>
-    lesson.causes.some(cause => cause.lang === lang) &&
-    (!lesson.spots.length ||
-      ownSpots(lesson).some(spot => involves(spot, lang)));
-  const closeness = lesson => 2 * isHere(lesson) + isAbout(lesson);
-  return scene.lessons
+  const touching = scene.lessons
     .filter(lesson => ownSpots(lesson).length || isAbout(lesson))
-    .sort((a, b) => closeness(b) - closeness(a));
+    .sort((a, b) => isAbout(b) - isAbout(a));
+  return {
+    lessons: touching.filter(isHere),
+    elsewhere: touching.filter(lesson => !isHere(lesson)),
+  };
 };
 
 /** All that a tapped word can teach. Where there is nothing to add, it is absent. */
@@ -74,7 +77,6 @@ export const describeWord = (scene, {lang, tokenIndex}, t) => {
   const gloss = token.pieces ? undefined : shownGloss(token);
   return {
     title: gloss ? `${token.text} = ${gloss}` : token.text,
-    lang,
     romanization: token.romanization,
     isTrap,
     parts: partsOf(token),
@@ -84,6 +86,6 @@ export const describeWord = (scene, {lang, tokenIndex}, t) => {
     ].filter(Boolean),
     explanation:
       isTrap || quotesWord(explanation, token.text) ? explanation : undefined,
-    lessons: lessonsTouching(scene, token.conceptIds, lang),
+    ...lessonsTouching(scene, token.conceptIds, lang),
   };
 };

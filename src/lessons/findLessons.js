@@ -1,4 +1,5 @@
 import {findCauses} from '../alignment/causes.js';
+import {RELATIVE_PATTERNS} from '../alignment/patterns.js';
 import {causeSentence} from './causeSentence.js';
 import {rowIn, wordText} from './naming.js';
 
@@ -68,7 +69,9 @@ const weightOf = ({causes: [{pattern}], spots}) => {
   if (pattern === 'turned-round') {
     return Infinity;
   }
-  return pattern ? spots.length : 1 - 1 / spots.length;
+  // A tendency teaches less than a rule, and a plain description least.
+  const share = RELATIVE_PATTERNS.includes(pattern) ? 0.3 : 1;
+  return spots.length * (pattern ? share : 0.01);
 };
 
 /**

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Heading from '../../components/Heading';
@@ -11,6 +11,9 @@ import {firstStack, toggleLearning} from '../../rules/layers';
 import {useSettings} from '../../store/settingsStore';
 import LanguageTable from './LanguageTable';
 
+// Below this height the tagline gives way, so that every question shows.
+const SHORT_SCREEN = 720;
+
 // Stored layers mean a user who was here before, whose choices must stay.
 const storedPicks = () => {
   const {baseLang, layers} = useSettings.getState();
@@ -20,6 +23,7 @@ const storedPicks = () => {
 const OnboardingScreen = () => {
   const t = useTranslator();
   const {setUiLang, finishOnboarding} = useSettings.getState();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const [picks, setPicks] = useState(storedPicks);
   const stack = firstStack(t.lang, picks);
   const {baseLang, layers} = stack;
@@ -34,12 +38,14 @@ const OnboardingScreen = () => {
         />
       }>
       <View style={styles.welcome}>
-        <Logo width={54} />
+        <Logo width={isShort ? 40 : 60} />
         <View style={styles.name}>
           <Heading size={20}>{APP_NAME}</Heading>
-          <AppText size={13} tone="quiet">
-            {t('onboarding.tagline')}
-          </AppText>
+          {!isShort && (
+            <AppText size={13} tone="quiet">
+              {t('onboarding.tagline')}
+            </AppText>
+          )}
         </View>
       </View>
       <LanguageTable
@@ -50,7 +56,7 @@ const OnboardingScreen = () => {
           setPicks({baseLang, layers: toggleLearning(layers, lang)})
         }
       />
-      <AppText centred size={14} tone="quiet">
+      <AppText centred size={13} tone="quiet">
         {t('onboarding.baseHint')}
       </AppText>
     </ScrollPage>

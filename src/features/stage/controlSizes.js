@@ -12,14 +12,16 @@ export const MAX_PANEL_SCALE = 1.75;
 
 // The counts and one lesson.
 const PANEL_STRIP = 98;
-const TALLEST_PANEL = 276;
+const TALLEST_PANEL = 280;
+const LARGEST_SHARE = 0.42;
 const ROOM_FOR_A_ROW = 88;
 
 /** The lesson panel takes what the rows do not need, whatever the phrase. */
 export const panelHeight = (room, rowCount, fontScale) => {
   const scale = clamp(fontScale, 1, MAX_PANEL_SCALE);
   const spare = room - CARD_FOOTER_HEIGHT - rowCount * ROOM_FOR_A_ROW * scale;
-  return Math.round(clamp(spare, PANEL_STRIP * scale, TALLEST_PANEL * scale));
+  const wanted = Math.min(spare, room * LARGEST_SHARE, TALLEST_PANEL * scale);
+  return Math.round(Math.max(wanted, PANEL_STRIP * scale));
 };
 
 /** A phone on its side has no height to spare, so the controls go beside. */

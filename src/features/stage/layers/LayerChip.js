@@ -37,7 +37,7 @@ const LayerChip = ({lang, isBase, gestureFor}) => {
 };
 
 const styles = StyleSheet.create({
-  target: {paddingLeft: 5},
+  target: {paddingLeft: 3},
 });
 
 export default memo(LayerChip);

@@ -18,6 +18,7 @@ const Description = ({description, colours, testID, ...textProps}) => {
     remarks = [],
     lessons,
     explanation,
+    elsewhere = [],
   } = description;
   const quotation = explanation && (
     <AppText
@@ -26,6 +27,14 @@ const Description = ({description, colours, testID, ...textProps}) => {
       {...textProps}>
       {explanation}
     </AppText>
+  );
+  const line = lesson => (
+    <LessonLine
+      key={lesson.key}
+      lesson={lesson}
+      colours={colours}
+      {...textProps}
+    />
   );
   return (
     <View testID={testID} style={styles.description}>
@@ -39,6 +48,9 @@ const Description = ({description, colours, testID, ...textProps}) => {
               {romanization}
             </AppText>
           )}
+          {parts.length > 0 && (
+            <WordParts parts={parts} colours={colours} {...textProps} />
+          )}
           {isTrap && (
             <AppText
               bold
@@ -51,24 +63,15 @@ const Description = ({description, colours, testID, ...textProps}) => {
           )}
         </View>
       )}
-      {parts.length > 0 && (
-        <WordParts parts={parts} colours={colours} {...textProps} />
-      )}
       {isTrap && quotation}
       {remarks.length > 0 && (
         <AppText size={14} {...textProps}>
           {remarks.join(t.lang === 'ja' ? '' : ' ')}
         </AppText>
       )}
-      {lessons.map(lesson => (
-        <LessonLine
-          key={lesson.key}
-          lesson={lesson}
-          colours={colours}
-          {...textProps}
-        />
-      ))}
+      {lessons.map(line)}
       {!isTrap && quotation}
+      {elsewhere.map(line)}
     </View>
   );
 };
@@ -79,7 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    columnGap: 12,
   },
   title: {flexShrink: 1},
   tag: {

@@ -10,8 +10,8 @@ import {openPhrase} from '../../../store/stageStore';
 import {bringIn} from '../layers/stackActions';
 import PillButton from './PillButton';
 
-/** Where the first of these lessons leads: to its language, or to another phrase. */
-const FollowUp = ({scene, lessons: [lesson]}) => {
+/** Where a lesson leads: to its language, or to another phrase. */
+const FollowUp = ({scene, lesson}) => {
   const t = useTranslator();
   const isPro = useIsPro();
   const ruleIndex = usePack(RULE_INDEX).value;

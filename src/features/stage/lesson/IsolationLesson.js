@@ -13,7 +13,7 @@ import LessonStepper from './LessonStepper';
 import PillButton from './PillButton';
 import TextFade from './TextFade';
 
-const TOP = 10;
+const TOP = 8;
 // Below this height, buttons under a word would leave it no room to speak.
 const ROOM_FOR_BUTTONS = 170;
 
@@ -31,11 +31,12 @@ const IsolationLesson = ({scene, isolation, height}) => {
   useAnnouncement(readAloud(description));
 
   const {lesson} = isolation;
-  const followUp = <FollowUp scene={scene} lessons={description.lessons} />;
+  const firstLesson = description.lessons[0] ?? description.elsewhere?.[0];
+  const followUp = <FollowUp scene={scene} lesson={firstLesson} />;
   const hasBar = Boolean(lesson) || height >= ROOM_FOR_BUTTONS;
   const overflows = TOP + textHeight > height - (hasBar ? TOUCH_TARGET : 0);
   // In a strip, the follow-up is behind "More" even when the text fits.
-  const hasMore = overflows || (!hasBar && description.lessons.length > 0);
+  const hasMore = overflows || (!hasBar && firstLesson !== undefined);
   const more = hasMore && (
     <PillButton
       testID="lesson-more"

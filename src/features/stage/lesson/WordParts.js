@@ -30,7 +30,13 @@ const WordParts = ({parts, colours, ...textProps}) => {
 };
 
 const styles = StyleSheet.create({
-  parts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, marginTop: -4},
+  parts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: 12,
+    marginLeft: 4,
+  },
   part: {alignItems: 'center'},
   underline: {borderBottomWidth: 2.5},
 });

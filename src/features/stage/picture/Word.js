@@ -67,11 +67,16 @@ const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
   ].filter(Boolean);
 
   if (!smallLines.length) {
+    const box = boxRound(row, item, centre, right - centre);
     return (
       <AppText
         {...letters}
         {...button}
-        style={[place, boxRound(row, item, centre, right - centre)]}
+        style={[
+          place,
+          box,
+          {paddingBottom: box.height - box.paddingTop - type.lineHeight},
+        ]}
       />
     );
   }
