@@ -7,6 +7,11 @@ const PAGE = {light: '#DBF6FF', dark: '#081C27'};
 const photoReason = lang =>
   require(`./src/strings/${lang}/screens.json`)['share.permission'];
 
+// Each upload to a store needs a higher number: 1.2.3 is build 10203.
+const BUILD_NUMBER = version
+  .split('.')
+  .reduce((number, part) => number * 100 + Number(part), 0);
+
 const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_AUDIO',
@@ -31,16 +36,24 @@ module.exports = {
   locales: Object.fromEntries(
     LANGUAGES.map(lang => [
       lang,
-      {ios: {NSPhotoLibraryAddUsageDescription: photoReason(lang)}},
+      {
+        ios: {
+          NSPhotoLibraryAddUsageDescription: photoReason(lang),
+          NSPhotoLibraryUsageDescription: photoReason(lang),
+        },
+      },
     ]),
   ),
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber: String(BUILD_NUMBER),
+    config: {usesNonExemptEncryption: false},
     supportsTablet: true,
     infoPlist: {CFBundleAllowMixedLocalizations: true},
   },
   android: {
     package: IDENTIFIER,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -53,12 +66,16 @@ module.exports = {
   },
   web: {favicon: './assets/icon.png'},
   plugins: [
+    // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     // A right-to-left phone would mirror the words but not their threads.
     ['expo-localization', {supportsRTL: false}],
     [
       'expo-media-library',
       {
-        photosPermission: false,
+        // Never shown, but the App Store refuses a binary that links the calls
+        // for reading photos and gives no reason.
+        photosPermission: photoReason('en'),
         savePhotosPermission: photoReason('en'),
         granularPermissions: [],
       },
