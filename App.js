@@ -1,6 +1,12 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {AppShell, ScreenBoundary, TabBar} from './src/features/shell';
+import {
+  AppShell,
+  SCREEN_OPTIONS,
+  ScreenBoundary,
+  ScreenFrame,
+  TabBar,
+} from './src/features/shell';
 import {useSettings} from './src/store/settingsStore';
 
 const Stack = createNativeStackNavigator();
@@ -25,8 +31,12 @@ const FIRST_LAUNCH_ROUTES = {
 };
 
 const NAVIGATOR_PROPS = {
-  screenOptions: {headerShown: false},
-  screenLayout: ({children}) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screenOptions: SCREEN_OPTIONS,
+  screenLayout: ({children}) => (
+    <ScreenFrame>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </ScreenFrame>
+  ),
 };
 
 const screensOf = (Navigator, routes) =>

@@ -1,12 +1,13 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 import {FONTS} from '../config/look';
 import {usePalette} from '../hooks/usePalette';
 import {scriptRuns} from '../utils/scriptRuns';
 
-/** Text in the bundled fonts. `tone` names a palette colour. */
-const AppText = ({
+const DEFAULT_SIZE = 16;
+
+const BundledText = ({
   children,
-  size = 16,
+  size = DEFAULT_SIZE,
   bold,
   centred,
   tone = 'text',
@@ -46,6 +47,23 @@ const AppText = ({
     </Text>
   );
 };
+
+// Android caps the font's size but not the line's height, so both are scaled here.
+const CappedText = ({maxFontSizeMultiplier, size = DEFAULT_SIZE, ...props}) => {
+  const {fontScale} = useWindowDimensions();
+  const scale = Math.min(fontScale, maxFontSizeMultiplier);
+  return (
+    <BundledText {...props} size={size * scale} allowFontScaling={false} />
+  );
+};
+
+/** Text in the bundled fonts. `tone` names a palette colour. */
+const AppText = props =>
+  props.maxFontSizeMultiplier ? (
+    <CappedText {...props} />
+  ) : (
+    <BundledText {...props} />
+  );
 
 const styles = StyleSheet.create({
   text: {includeFontPadding: false},

@@ -1,7 +1,9 @@
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCloseOnBack} from '../hooks/useCloseOnBack';
 import {usePalette} from '../hooks/usePalette';
 import Card from './Card';
+import {acceptTap} from './doubleTap';
 import TitleBar from './TitleBar';
 
 const MARGIN = 16;
@@ -9,6 +11,7 @@ const MARGIN = 16;
 const Dialog = ({title, onClose, children}) => {
   const palette = usePalette();
   const {top, bottom} = useSafeAreaInsets();
+  useCloseOnBack(onClose);
   const ground = {
     backgroundColor: palette.scrim,
     paddingVertical: Math.max(top, bottom) + MARGIN,
@@ -32,10 +35,11 @@ const Dialog = ({title, onClose, children}) => {
           </ScrollView>
         </Card>
         <Pressable
+          testID="backdrop"
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={event => acceptTap(event, 'backdrop') && onClose()}
         />
       </View>
     </Modal>

@@ -11,6 +11,7 @@ const OptionTile = ({label, lang, chosen, icon, style, ...props}) => {
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
+      accessibilityLanguage={lang}
       fill={chosen ? 'chosen' : 'tile'}
       style={[styles.tile, style]}
       {...props}>

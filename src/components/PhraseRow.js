@@ -10,6 +10,7 @@ import {useTranslator} from '../hooks/useTranslator';
 import AppText from './AppText';
 import Icon from './Icon';
 import LanguageTag from './LanguageTag';
+import {spokenIn} from './spokenIn';
 import Touchable from './Touchable';
 
 /** A phrase in a list. It opens the Stage, or the Pro screen if it is locked. */
@@ -23,8 +24,7 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
     matchedLang &&
     matchedLang !== baseLang &&
     sentenceOf(phraseId, matchedLang);
-  const spoken = [
-    text,
+  const details = [
     matchedLang && t.languageTitle(matchedLang),
     match,
     locked && t('common.locked'),
@@ -42,7 +42,7 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
   return (
     <Touchable
       testID={`phrase-${phraseId}`}
-      aria-label={spoken.filter(Boolean).join(', ')}
+      {...spokenIn(baseLang, text, details)}
       style={[styles.row, style]}
       onPress={open}>
       {matchedLang && <LanguageTag lang={matchedLang} isBase={!match} />}

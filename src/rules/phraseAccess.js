@@ -1,7 +1,8 @@
+import {isFreeTier} from '../config/limits';
 import {FIRST_PHRASE_ID, LISTINGS, listingOf} from '../data/catalogue';
 
 export const isLocked = (phraseId, isPro) =>
-  !isPro && !listingOf(phraseId).freeTier;
+  !isPro && !isFreeTier(listingOf(phraseId).orderInTheme);
 
 /** The phrase itself, or a free one if it is locked or no longer exists. */
 export const openablePhraseId = (phraseId, isPro) => {

@@ -7,6 +7,11 @@ export const localDate = moment => dayjs(moment).format('YYYY-MM-DD');
 const daysBefore = (date, count) =>
   localDate(dayjs(date).subtract(count, 'day'));
 
+export const oneForEachDate = days =>
+  [...new Map(days.map(day => [day.date, day])).values()].sort((a, b) =>
+    a.date < b.date ? -1 : 1,
+  );
+
 export const withActivity = (days, date) => {
   const before = days.filter(day => day.date < date);
   const rest = days.slice(before.length);

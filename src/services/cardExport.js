@@ -31,9 +31,12 @@ export const saveCard = async (cardRef, fileName) => {
   return 'saved';
 };
 
+/** Resolves to `refused` if the share sheet does not open. */
 export const shareCard = async (cardRef, fileName) => {
-  await shareAsync(await writeCard(cardRef, fileName), {
-    mimeType: 'image/png',
-    UTI: 'public.png',
-  });
+  const uri = await writeCard(cardRef, fileName);
+  try {
+    await shareAsync(uri, {mimeType: 'image/png', UTI: 'public.png'});
+  } catch {
+    return 'refused';
+  }
 };

@@ -20,12 +20,13 @@ export const saveCard = async (cardRef, fileName) => {
 };
 
 export const shareCard = async (cardRef, fileName) => {
+  const card = await drawCard(cardRef, fileName);
   try {
-    await navigator.share({files: [await drawCard(cardRef, fileName)]});
+    await navigator.share({files: [card]});
   } catch (error) {
     // Closing the sheet is the user's choice, not a failure.
     if (error.name !== 'AbortError') {
-      throw error;
+      return 'refused';
     }
   }
 };

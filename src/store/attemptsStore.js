@@ -1,11 +1,12 @@
 import {array, boolean, number, object, string} from 'valibot';
-import {createStoredStore, storage} from './createStoredStore';
-import {timestamp} from './schemas';
+import {writeRecord} from '../services/storage/records';
+import {createStoredStore} from './createStoredStore';
+import {incidentalTime} from './schemas';
+import {writeQueue} from './writeQueue';
 
 // Android allows about 2 MB for a key. Full chunks move to keys of their own,
 // which also keeps them out of the launch.
 const CHUNK_SIZE = 200;
-const FULL_CHUNKS = 'attempts:';
 
 const newAttemptId = () =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`;
@@ -21,7 +22,7 @@ export const useAttempts = createStoredStore(
           lang: string(),
           correct: boolean(),
           placedOrder: array(number()),
-          at: timestamp,
+          at: incidentalTime,
         }),
       ),
     },
@@ -29,18 +30,18 @@ export const useAttempts = createStoredStore(
   (set, get) => ({
     attempts: [],
     record: result => {
-      const {attempts} = get();
-      const isFull = attempts.length >= CHUNK_SIZE;
-      if (isFull) {
-        storage.write(FULL_CHUNKS + attempts[0].id, {attempts});
+      const {attempts: latest} = get();
+      const chunk = latest.length >= CHUNK_SIZE ? latest : [];
+      if (chunk.length) {
+        const name = `attempts:${chunk[0].id}`;
+        writeQueue.add(name, () => writeRecord(name, {attempts: chunk}));
       }
+      const moved = new Set(chunk.map(each => each.id));
       const at = new Date().toISOString();
       const attempt = {id: newAttemptId(), ...result, at};
-      set({attempts: isFull ? [attempt] : [...attempts, attempt]});
-    },
-    clear: () => {
-      storage.removeGroup(FULL_CHUNKS);
-      set({attempts: []});
+      set(({attempts}) => ({
+        attempts: [...attempts.filter(each => !moved.has(each.id)), attempt],
+      }));
     },
   }),
 );

@@ -1,66 +1,79 @@
-import {nullable, object, picklist, string} from 'valibot';
+import {
+  fallback,
+  literal,
+  nullable,
+  object,
+  picklist,
+  string,
+  variant,
+} from 'valibot';
+import {layerLimit} from '../rules/layers';
 import {billing} from '../services/billing';
 import {
-  afterExpiry,
+  afterAnswer,
+  asOf,
   FREE_ENTITLEMENT,
   grantsPro,
-  STATUSES,
 } from '../services/billing/entitlement';
 import {createStoredStore} from './createStoredStore';
-import {layerLimit} from '../rules/layers';
+import {useNotices} from './noticeStore';
 import {timestamp} from './schemas';
 
-const REFUSALS = ['offline', 'cancelled', 'unavailable'];
+const orNull = schema => fallback(nullable(schema), null);
 
-export const refusalOf = error =>
-  REFUSALS.includes(error.code) ? error.code : 'error';
+const entitlementOf = (status, expiresAt) =>
+  object({
+    status,
+    productId: orNull(string()),
+    expiresAt,
+    lastVerifiedAt: orNull(timestamp),
+  });
 
 export const useEntitlement = createStoredStore(
   {
     name: 'entitlement',
     fields: {
-      entitlement: object({
-        status: picklist(STATUSES),
-        productId: nullable(string()),
-        expiresAt: nullable(timestamp),
-        lastVerifiedAt: nullable(timestamp),
-      }),
+      // Only the status and a subscription's end decide anything, so damage
+      // elsewhere costs no purchase.
+      entitlement: variant('status', [
+        entitlementOf(literal('pro_subscription'), nullable(timestamp)),
+        entitlementOf(
+          picklist(['free', 'pro_lifetime', 'expired']),
+          orNull(timestamp),
+        ),
+      ]),
     },
   },
   (set, get) => {
-    const adopt = answer => {
-      const entitlement = afterExpiry(answer, new Date());
-      if (entitlement !== get().entitlement) {
-        set({entitlement});
-      }
+    const update = revise => {
+      const now = new Date();
+      set(({entitlement}) => ({entitlement: asOf(revise(entitlement), now)}));
     };
-
-    /** Resolves to `success`, `nothing` or the store's refusal. */
-    const askStore = async request => {
-      try {
-        const answer = afterExpiry(await request(), new Date());
-        if (!grantsPro(answer)) {
-          return 'nothing';
-        }
-        adopt(answer);
-        return 'success';
-      } catch (error) {
-        return refusalOf(error);
-      }
-    };
-
     return {
       entitlement: FREE_ENTITLEMENT,
-      purchase: productId => askStore(() => billing.purchase(productId)),
-      restore: () => askStore(() => billing.restore()),
+      adopt: answer => update(kept => afterAnswer(kept, answer)),
       recheck: async () => {
+        update(kept => kept);
+        const asked = get().entitlement;
         // A store with nothing to say leaves the kept entitlement in force.
         const receipt = await billing.getCachedEntitlement().catch(() => null);
-        adopt(receipt ?? get().entitlement);
+        // A slow answer must not undo a purchase made in the meantime.
+        if (receipt && (grantsPro(receipt) || get().entitlement === asked)) {
+          get().adopt(receipt);
+        }
       },
     };
   },
 );
+
+useEntitlement.subscribe(({entitlement}, before) => {
+  const {show, dismiss} = useNotices.getState();
+  if (grantsPro(entitlement)) {
+    dismiss('proEnded');
+  } else if (before.entitlement.status === 'pro_subscription') {
+    show('proEnded');
+  }
+});
 
 export const useIsPro = () =>
   useEntitlement(state => grantsPro(state.entitlement));

@@ -1,6 +1,6 @@
 import {array, object, string} from 'valibot';
 import {createStoredStore} from './createStoredStore';
-import {timestamp} from './schemas';
+import {incidentalTime} from './schemas';
 
 const without = (favourites, phraseId) =>
   favourites.filter(favourite => favourite.phraseId !== phraseId);
@@ -9,21 +9,23 @@ export const useFavourites = createStoredStore(
   {
     name: 'favourites',
     fields: {
-      favourites: array(object({phraseId: string(), createdAt: timestamp})),
+      favourites: array(
+        object({phraseId: string(), createdAt: incidentalTime}),
+      ),
     },
   },
-  set => ({
+  (set, get) => ({
     // Newest first by position, so a clock change cannot reorder them.
     favourites: [],
+    insert: (favourite, index) =>
+      set(({favourites}) => {
+        const others = without(favourites, favourite.phraseId);
+        others.splice(index, 0, favourite);
+        return {favourites: others};
+      }),
     add: phraseId =>
-      set(({favourites}) => ({
-        favourites: [
-          {phraseId, createdAt: new Date().toISOString()},
-          ...without(favourites, phraseId),
-        ],
-      })),
+      get().insert({phraseId, createdAt: new Date().toISOString()}, 0),
     remove: phraseId =>
       set(({favourites}) => ({favourites: without(favourites, phraseId)})),
-    clear: () => set({favourites: []}),
   }),
 );

@@ -22,6 +22,7 @@ export const useSettings = createStoredStore(
       lastPhraseId: string(),
       onboarded: boolean(),
     },
+    perTab: ['lastPhraseId'],
     revive: state => ({
       uiLang: knownLanguage(state.uiLang),
       ...rules.changeBase(state, knownLanguage(state.baseLang)),

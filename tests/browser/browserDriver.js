@@ -1,9 +1,15 @@
 import {expect} from '@playwright/test';
 import {keyOf} from '../support/storedData';
+import {withChecks} from '../support/withChecks';
 import {prepareDevice} from './prepareDevice';
 
 // Screens and tabs that lie under the open one stay in the page.
 const ON_SHOW = ':not([aria-hidden="true"] [data-testid]:not(svg *))';
+
+// Longer and wider than what the app takes for a double tap.
+const PAUSE_MS = 450;
+const SAME_PLACE = 8;
+const ARROWS = ['next', 'previous'];
 
 const toHex = colour =>
   `#${colour
@@ -31,8 +37,32 @@ export const createBrowserDriver = (page, appUrl) => {
     await page.mouse.up();
   };
 
+  // Like a person, this looks before it taps again in the same place.
+  let last = {point: [0, 0]};
+  const aimAt = async id => {
+    await byId(id).scrollIntoViewIfNeeded();
+    const point = await centreOf(id);
+    const distance = Math.hypot(
+      ...point.map((n, axis) => n - last.point[axis]),
+    );
+    if (distance < SAME_PLACE && !(id === last.id && ARROWS.includes(id))) {
+      await page.waitForTimeout(PAUSE_MS);
+    }
+    last = {id, point};
+    return point;
+  };
+
+  const doubleTapAt = async (point, gap = 150) => {
+    await page.mouse.click(...point);
+    await page.waitForTimeout(gap);
+    await page.mouse.click(...point);
+    await page.waitForTimeout(PAUSE_MS);
+  };
+
   return {
     page,
+    centreOf,
+    doubleTapAt,
     byId,
     start: async ({now, colorScheme, ...device}) => {
       await page.emulateMedia({colorScheme});
@@ -40,10 +70,24 @@ export const createBrowserDriver = (page, appUrl) => {
       await page.addInitScript(prepareDevice, device);
       await page.goto(appUrl);
     },
+    openSecondTab: async () => {
+      const second = await page.context().newPage();
+      await second.goto(appUrl);
+      return withChecks(createBrowserDriver(second, appUrl), expect);
+    },
     relaunch: () => page.reload(),
     eventually: check =>
       expect(check).toPass({timeout: 15000, intervals: [25]}),
-    tap: id => byId(id).click(),
+    tap: async id => {
+      await aimAt(id);
+      await byId(id).click();
+    },
+    doubleTap: async id => doubleTapAt(await aimAt(id)),
+    back: () => page.goBack(),
+    touchStage: () => byId('streak').click(),
+    wait: ms => page.clock.runFor(ms),
+    setTime: moment => page.clock.setSystemTime(new Date(moment)),
+    takeWriteSizes: () => page.evaluate(() => window.written.splice(0)),
     tapInOneGo: ids =>
       page.evaluate(async all => {
         const targetOf = id => document.querySelector(`[data-testid="${id}"]`);

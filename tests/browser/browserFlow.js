@@ -10,8 +10,8 @@ import {test} from './serveBuild';
 export const browserFlow = (name, run) =>
   test(name, async ({page, appUrl}) => {
     const troubles = [];
-    page.on('pageerror', error => troubles.push(error.stack));
-    page.on('console', message => {
+    page.context().on('weberror', event => troubles.push(event.error().stack));
+    page.context().on('console', message => {
       if (message.type() === 'error') {
         troubles.push(message.text());
       }

@@ -1,4 +1,6 @@
 import acceptance from '../flows/acceptance';
+import back from '../flows/back';
+import doubleTaps from '../flows/doubleTaps';
 import layers from '../flows/layers';
 import lists from '../flows/lists';
 import practice from '../flows/practice';
@@ -6,6 +8,7 @@ import pro from '../flows/pro';
 import settings from '../flows/settings';
 import stage from '../flows/stage';
 import storage from '../flows/storage';
+import streak from '../flows/streak';
 import {browserFlow} from './browserFlow';
 import {test} from './serveBuild';
 
@@ -18,6 +21,9 @@ const GROUPS = {
   pro,
   settings,
   storage,
+  streak,
+  doubleTaps,
+  back,
 };
 
 for (const [group, flows] of Object.entries(GROUPS)) {

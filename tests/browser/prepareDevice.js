@@ -6,8 +6,9 @@ export const prepareDevice = ({disk, faults, language}) => {
   }
   window.faults = faults;
   window.sharedFiles = [];
+  window.written = [];
 
-  const {getItem, setItem} = Storage.prototype;
+  const {getItem, setItem, removeItem} = Storage.prototype;
   Storage.prototype.getItem = function (key) {
     const {readDelay, failsReads} = window.faults;
     if (failsReads) {
@@ -19,15 +20,28 @@ export const prepareDevice = ({disk, faults, language}) => {
       : text;
   };
   Storage.prototype.setItem = function (key, text) {
-    if (window.faults.failsWrites) {
+    const {failsWrites, capacity} = window.faults;
+    const sizeAfter = () =>
+      Object.values({...this, [key]: text}).join('').length;
+    if (failsWrites || (capacity && sizeAfter() > capacity)) {
       throw new Error('disk full');
     }
+    window.written.push(text.length);
     setItem.call(this, key, text);
+  };
+  Storage.prototype.removeItem = function (key) {
+    if (window.faults.failsRemovals) {
+      throw new Error('read-only');
+    }
+    removeItem.call(this, key);
   };
 
   Object.defineProperty(navigator, 'languages', {value: [language]});
   navigator.canShare = () => true;
   navigator.share = async ({files}) => {
+    if (window.faults.refusesSharing) {
+      throw new DOMException('Permission denied', 'NotAllowedError');
+    }
     window.sharedFiles.push(files[0].name);
   };
 };

@@ -75,6 +75,20 @@ export default flow => {
     },
   );
 
+  flow('Undo puts a removed favourite back in its place', async app => {
+    const favourites = favouritesOf('no-meat', 'thanks', 'raining');
+    await app.launch({favourites});
+    await app.tap('tab-favourites', 'unstar-thanks');
+    await app.lists('phrase-', ['no-meat', 'raining']);
+    await app.tap('undo');
+    await app.stores('favourites', favourites);
+    await app.lacks('undo');
+    await app.swipe('raining', 180);
+    await app.shows('undo');
+    await app.tap('tab-stage', 'tab-favourites');
+    await app.lacks('undo');
+  });
+
   flow('a favourite goes with a long swipe or with its star', async app => {
     await app.launch({
       favourites: favouritesOf('no-meat', 'thanks', 'raining'),

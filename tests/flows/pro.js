@@ -1,4 +1,4 @@
-import {LIFETIME, subscriptionUntil} from '../support/storedData';
+import {LIFETIME, NOW, subscriptionUntil} from '../support/storedData';
 
 export default flow => {
   flow(
@@ -80,6 +80,103 @@ export default flow => {
       await app.tap('tab-settings', 'settings-restore');
       await app.says('Connect to buy or restore.');
       await app.reads('pro-status', 'Pro, for good');
+    },
+  );
+
+  flow('a subscription outlives a launch with the clock in 2037', async app => {
+    await app.launch(
+      {entitlement: subscriptionUntil('2026-07-10T10:00:00.000Z')},
+      {now: '2037-01-01T10:00:00Z'},
+    );
+    await app.stores('entitlement', {entitlement: {status: 'expired'}});
+    await app.setTime(NOW);
+    await app.relaunch();
+    await app.tap('tab-settings');
+    await app.reads('pro-status', 'Pro subscription');
+    await app.says('Renews on July 10, 2026');
+    await app.lacks('notice');
+  });
+
+  flow('the end of a subscription is announced once', async app => {
+    await app.launch({
+      entitlement: subscriptionUntil('2026-06-16T00:00:00.000Z'),
+    });
+    await app.shows('stage');
+    await app.lacks('notice');
+    await app.returnAt('2026-06-17T10:00:00Z');
+    await app.reads('notice', 'Your subscription has ended');
+    await app.tap('dismiss-notice');
+    await app.returnAt('2026-06-18T10:00:00Z');
+    await app.lacks('notice');
+    await app.relaunch();
+    await app.shows('stage');
+    await app.lacks('notice');
+  });
+
+  flow(
+    'a pending purchase says so, bars the other plan, and can finish while the app is closed',
+    async app => {
+      await app.launch({'test-store-mode': 'pending'});
+      await app.tap('add-layer', 'open-pro', 'buy-lifetime');
+      await app.reads('store-answer', 'waiting for approval');
+      await app.tap('close', 'add-layer', 'open-pro');
+      await app.reads('store-answer', 'waiting for approval');
+      await app.tap('restore');
+      await app.reads('store-answer', 'waiting for approval');
+      app.expect(await app.isDisabled('buy-subscription')).toBe(true);
+      await app.setStoreMode('succeed');
+      await app.relaunch();
+      await app.tap('tab-settings');
+      await app.reads('pro-status', 'Pro, for good');
+    },
+  );
+
+  flow(
+    'once a pending purchase is declined, both plans are on offer again',
+    async app => {
+      await app.launch({'test-store-mode': 'pending'});
+      await app.tap('add-layer', 'open-pro', 'buy-lifetime');
+      await app.reads('store-answer', 'waiting for approval');
+      await app.setStoreMode('cancel');
+      await app.tap('restore');
+      await app.reads('store-answer', 'Cancelled.');
+      app.expect(await app.isDisabled('buy-subscription')).toBe(false);
+    },
+  );
+
+  flow(
+    'Restore does not contradict Pro, and Settings drops stale messages',
+    async app => {
+      await app.launch({entitlement: LIFETIME});
+      await app.tap('tab-settings', 'settings-restore');
+      await app.reads('store-answer', 'Pro is already active');
+      await app.tap('reset', 'confirm-reset');
+      await app.says('Your progress was reset.');
+      await app.tap('tab-stage', 'tab-settings');
+      await app.lacks('store-answer');
+      app.expect(await app.text()).not.toContain('Your progress was reset.');
+    },
+  );
+
+  flow(
+    'after a purchase, the cross also leads to what was locked',
+    async app => {
+      await app.launch();
+      await app.tap(
+        'tab-library',
+        'theme-food',
+        'phrase-hungry',
+        'buy-subscription',
+      );
+      await app.shows('pro-done');
+      await app.tap('close');
+      await app.reads('token-en-1', 'hungry');
+
+      await app.returnAt('2026-08-01T10:00:00Z');
+      await app.tap('dismiss-notice', 'add-layer', 'pick-tr', 'buy-lifetime');
+      await app.shows('pro-done');
+      await app.tap('close');
+      await app.lists('chip-', ['en', 'es', 'ja', 'tr']);
     },
   );
 };

@@ -1,5 +1,5 @@
 import {longHistory} from '../support/longHistory';
-import {daysOn, LIFETIME} from '../support/storedData';
+import {LIFETIME} from '../support/storedData';
 
 export default flow => {
   flow('the interface language leaves the base alone', async app => {
@@ -31,26 +31,11 @@ export default flow => {
     app.expect(Object.keys(await app.disk()).join()).not.toContain('attempts:');
   });
 
-  flow(
-    'the streak counts dates across a clock change and after midnight',
-    async app => {
-      await app.launch({}, {now: '2026-03-28T22:30:00Z'});
-      await app.hasLabel('streak', '1-day streak');
-      await app.returnAt('2026-03-29T21:30:00Z');
-      await app.hasLabel('streak', '2-day streak');
-      await app.returnAt('2026-03-29T22:05:00Z');
-      await app.hasLabel('streak', '3-day streak');
-    },
-  );
-
-  flow('moving the date back deletes no day', async app => {
-    await app.launch({streak: daysOn('2026-06-13', '2026-06-14')});
-    await app.hasLabel('streak', '3-day streak');
-    await app.returnAt('2026-06-14T10:00:00Z');
-    await app.stores('streak', {
-      days: [{}, {activityCount: 2}, {date: '2026-06-15'}],
-    });
-    await app.returnAt('2026-06-16T10:00:00Z');
-    await app.hasLabel('streak', '4-day streak');
+  flow('About and the offer both lead to the privacy page', async app => {
+    await app.launch();
+    await app.tap('tab-settings', 'open-privacy');
+    await app.says('sends nothing about you to anyone');
+    await app.tap('close', 'settings-pro', 'open-privacy');
+    await app.says('A subscription renews each month');
   });
 };

@@ -6,6 +6,7 @@ import {
   keyOf,
   LIFETIME,
   NOW,
+  subscriptionUntil,
 } from '../support/storedData';
 
 const USER = {
@@ -54,13 +55,13 @@ export default flow => {
   for (const [damage, text] of Object.entries({
     'cut off': '{"state":{"days":[{"date":"2026-',
     'of the wrong shape': '{"state":{"days":7},"version":1}',
-    'from an unknown format': '{"state":{"days":[]},"version":99}',
+    'without a version': '{"state":{"days":[]}}',
   })) {
     flow(
       `a value that is ${damage} is set aside, and the others survive`,
       async app => {
         await app.launch({...USER, streak: text});
-        await app.says('Some saved data was damaged');
+        await app.says('damaged and has been set aside: streak days.');
         await app.tap('dismiss-notice', 'tab-favourites');
         await app.lists('phrase-', ['thanks']);
         await app.relaunch();
@@ -70,6 +71,124 @@ export default flow => {
       },
     );
   }
+
+  flow(
+    'data of a newer format is left untouched, and asks for an update',
+    async app => {
+      const data = {
+        ...USER,
+        streak: '{"state":{"runs":[]},"version":2}',
+        attempts: 'cut of',
+      };
+      await app.launch(data);
+      await app.says('Update the app to open it.');
+      await app.returnAt(NOW);
+      await app.tap('recover');
+      await app.lacks('stage');
+      app.expect(await app.disk()).toEqual(diskWith(data));
+    },
+  );
+
+  flow('a field that a later release added is kept', async app => {
+    await app.launch({settings: {voice: 'slow'}});
+    await app.tap('next');
+    await app.stores('settings', {voice: 'slow', lastPhraseId: 'no-meat'});
+    await app.lacks('notice');
+  });
+
+  flow(
+    'damage to `onboarded` alone keeps the base and the layers',
+    async app => {
+      const sound = {baseLang: 'fr', layers: ['tr', 'de']};
+      await app.launch({settings: {...sound, onboarded: 'yes'}});
+      await app.says('set aside: settings.');
+      await app.stores('settings', {...sound, onboarded: false});
+    },
+  );
+
+  flow(
+    'damage to a time or a count costs no purchase, favourite or day',
+    async app => {
+      await app.launch({
+        entitlement: {
+          entitlement: {...LIFETIME.entitlement, lastVerifiedAt: 'x'},
+        },
+        favourites: {favourites: [{phraseId: 'thanks', createdAt: 7}]},
+        streak: {days: [{date: '2026-06-14', activityCount: null}]},
+      });
+      await app.hasLabel('streak', '2-day streak');
+      await app.tap('tab-favourites');
+      await app.lists('phrase-', ['thanks']);
+      await app.tap('tab-settings');
+      await app.reads('pro-status', 'Pro, for good');
+      await app.lacks('notice');
+    },
+  );
+
+  flow(
+    'a subscription with a damaged end is dropped, and the notice points to Restore',
+    async app => {
+      await app.launch({
+        entitlement: subscriptionUntil('soon'),
+        favourites: '[',
+      });
+      await app.reads('notice', 'Pro status and favourites');
+      await app.reads('notice', 'Restore purchases in Settings');
+      await app.tap('tab-settings');
+      await app.reads('pro-status', 'Free version');
+    },
+  );
+
+  flow(
+    'a reset frees a full storage, and deletes damaged copies of progress',
+    async app => {
+      await app.launch({
+        ...longHistory('2026-06-14'),
+        'damaged:favourites:1': 'old favourites',
+        'damaged:streak:earlier:1': 'old days',
+        'damaged:settings:1': 'old settings',
+      });
+      await app.stores('streak:earlier', {});
+      const capacity = Object.values(await app.disk()).join('').length;
+      await app.setFaults({capacity});
+      await app.tap(
+        'open-practice',
+        'bank-0',
+        'bank-1',
+        'bank-2',
+        'bank-3',
+        'check',
+      );
+      await app.says('Your latest changes are not saved yet.');
+      await app.tap(
+        'close',
+        'tab-settings',
+        'theme-mode-dark',
+        'reset',
+        'confirm-reset',
+      );
+      await app.says('Your progress was reset.');
+      await app.lacks('notice');
+      await app.stores('settings', {themeMode: 'dark'});
+      app.expect(await setAside(app)).toEqual(['old settings']);
+      app
+        .expect(Object.values(await app.disk()).join('').length)
+        .toBeLessThan(600);
+      await app.tap('tab-stage');
+      await app.hasLabel('streak', '1-day streak');
+    },
+  );
+
+  flow(
+    'a reset that fails says so, and the progress still shows',
+    async app => {
+      await app.launch(USER, {faults: {failsRemovals: true}});
+      await app.tap('tab-settings', 'reset', 'confirm-reset');
+      await app.says('Not all of your progress could be deleted.');
+      await app.tap('tab-favourites');
+      await app.lists('phrase-', ['thanks']);
+    },
+  );
 
   flow('one bad field or entry costs only itself', async app => {
     await app.launch({

@@ -15,19 +15,37 @@ jest.mock('@react-native-async-storage/async-storage', () => {
       return phone.disk[key] ?? null;
     },
     setItem: async (key, text) => {
-      if (phone.faults.failsWrites) {
+      const {failsWrites, capacity = Infinity} = phone.faults;
+      const after = Object.values({...phone.disk, [key]: text});
+      if (failsWrites || after.join('').length > capacity) {
         throw new Error('disk full');
       }
+      phone.written.push(text.length);
       phone.disk[key] = text;
     },
     removeItem: async key => delete phone.disk[key],
+    multiRemove: async keys => {
+      if (phone.faults.failsRemovals) {
+        throw new Error('read-only');
+      }
+      keys.forEach(key => delete phone.disk[key]);
+    },
     getAllKeys: async () => Object.keys(phone.disk),
   };
 });
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{languageCode: global.phone.language}],
+  getCalendars: () => [{timeZone: global.phone.timeZone}],
 }));
+
+jest.mock(
+  '../../node_modules/expo-navigation-bar/src/ExpoNavigationBar',
+  () => ({
+    setStyle: async style => (global.phone.navigationBarIcons = style),
+    setHidden: async () => {},
+  }),
+);
 
 jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
 
@@ -50,8 +68,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('react-native-view-shot', () => ({
-  captureRef: async (ref, {format, result}) =>
-    `${ref.current.props.testID}.${format} in ${result}`,
+  captureRef: async (ref, {format, result}) => {
+    if (global.phone.faults.failsCapture) {
+      throw new Error('Failed to snapshot view tag');
+    }
+    return `${ref.current.props.testID}.${format} in ${result}`;
+  },
 }));
 
 jest.mock('expo-file-system', () => ({
@@ -72,14 +94,18 @@ jest.mock('expo-file-system', () => ({
 }));
 
 jest.mock('expo-media-library', () => ({
-  requestPermissionsAsync: async writeOnly => ({
-    granted: writeOnly && !global.phone.faults.deniesPhotos,
-  }),
+  requestPermissionsAsync: async writeOnly => {
+    global.phone.photoPrompts++;
+    return {granted: writeOnly && !global.phone.faults.deniesPhotos};
+  },
   Asset: {create: async uri => global.phone.photos.push(uri)},
 }));
 
 jest.mock('expo-sharing', () => ({
   shareAsync: async uri => {
+    if (global.phone.faults.refusesSharing) {
+      throw new Error('Another share request is being processed now.');
+    }
     global.phone.shared.push(uri);
   },
 }));

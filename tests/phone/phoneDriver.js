@@ -10,7 +10,8 @@ export const createPhoneDriver = () => {
   let ui, native, gestures;
   let foregroundListeners;
 
-  const settle = () => ui.act(() => jest.advanceTimersByTimeAsync(200));
+  const wait = ms => ui.act(() => jest.advanceTimersByTimeAsync(ms));
+  const settle = () => wait(200);
   const find = id => ui.screen.findByTestId(id);
   const stop = () => ui?.cleanup();
 
@@ -91,7 +92,10 @@ export const createPhoneDriver = () => {
       global.phone = {
         files: {},
         photos: [],
+        photoPrompts: 0,
         shared: [],
+        written: [],
+        timeZone: 'Europe/Berlin',
         colorScheme: 'light',
         ...device,
       };
@@ -102,6 +106,32 @@ export const createPhoneDriver = () => {
       ui.fireEvent.press(await find(id));
       await settle();
     },
+    // Jest lays nothing out, so the flow names what comes under the finger.
+    doubleTap: async (id, idBeneath = id) => {
+      const event = {nativeEvent: {pageX: 200, pageY: 400}};
+      ui.fireEvent.press(await find(id), event);
+      await wait(150);
+      ui.fireEvent.press(await find(idBeneath), event);
+      await wait(500);
+    },
+    back: async () => {
+      const [modal] = ui.screen.UNSAFE_queryAllByType(native.Modal);
+      await ui.act(async () =>
+        modal
+          ? modal.props.onRequestClose()
+          : native.DeviceEventEmitter.emit('hardwareBackPress'),
+      );
+      await settle();
+    },
+    touchStage: async () => {
+      const root = hostsFrom(await find('stage')).findLast(
+        host => host.props.onStartShouldSetResponderCapture,
+      );
+      await ui.act(async () => root.props.onStartShouldSetResponderCapture());
+    },
+    wait,
+    setTime: async moment => jest.setSystemTime(new Date(moment)),
+    takeWriteSizes: async () => global.phone.written.splice(0),
     tapInOneGo: async ids => {
       for (const id of ids) {
         ui.fireEvent.press(ui.screen.getByTestId(id));
@@ -133,9 +163,12 @@ export const createPhoneDriver = () => {
       id
         ? textOf(ui.screen.getByTestId(id))
         : ui.screen.queryAllByText(/./).map(textOf).join('\n'),
-    label: async id =>
-      ui.screen.getByTestId(id).props.accessibilityLabel ??
-      ui.screen.getByTestId(id).props['aria-label'],
+    label: async id => {
+      const {props} = ui.screen.getByTestId(id);
+      const name = props.accessibilityLabel ?? props['aria-label'];
+      const value = props.accessibilityValue?.text;
+      return value ? `${name}, ${value}` : name;
+    },
     isDisabled: async id =>
       Boolean(ui.screen.getByTestId(id).props.accessibilityState.disabled),
     opacity: async id =>

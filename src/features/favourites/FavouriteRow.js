@@ -1,13 +1,12 @@
 import {StyleSheet} from 'react-native';
 import IconButton from '../../components/IconButton';
 import PhraseRow from '../../components/PhraseRow';
-import {useFavourites} from '../../store/favouritesStore';
 import {useTranslator} from '../../hooks/useTranslator';
 import SwipeAway from './SwipeAway';
 
-const FavouriteRow = ({phraseId}) => {
+const FavouriteRow = ({phraseId, onRemove}) => {
   const t = useTranslator();
-  const remove = () => useFavourites.getState().remove(phraseId);
+  const remove = () => onRemove(phraseId);
   return (
     <SwipeAway id={phraseId} onSwiped={remove}>
       <PhraseRow phraseId={phraseId} style={styles.phrase} />

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
@@ -8,8 +8,8 @@ import {listingOf} from '../../data/catalogue';
 import {useFavourites} from '../../store/favouritesStore';
 import {useTranslator} from '../../hooks/useTranslator';
 import FavouriteRow from './FavouriteRow';
-
-const renderFavourite = ({item}) => <FavouriteRow phraseId={item} />;
+import UndoBar from './UndoBar';
+import {useRemoval} from './useRemoval';
 
 const FavouritesScreen = () => {
   const t = useTranslator();
@@ -18,6 +18,11 @@ const FavouritesScreen = () => {
   const phraseIds = useMemo(
     () => [...new Set(favourites.map(each => each.phraseId))].filter(listingOf),
     [favourites],
+  );
+  const {remove, undo} = useRemoval();
+  const renderFavourite = useCallback(
+    ({item}) => <FavouriteRow phraseId={item} onRemove={remove} />,
+    [remove],
   );
   return (
     <Page aboveTabs>
@@ -33,6 +38,7 @@ const FavouritesScreen = () => {
           <EmptyState icon="star" message={t('favourites.empty')} />
         )}
       </ListCard>
+      {undo && <UndoBar onUndo={undo} />}
     </Page>
   );
 };

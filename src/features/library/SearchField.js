@@ -1,21 +1,20 @@
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import {FONTS} from '../../config/look';
 import {CARD_MARGIN} from '../../config/stageMetrics';
 import {usePalette} from '../../hooks/usePalette';
 import {useTranslator} from '../../hooks/useTranslator';
-import {scriptRuns} from '../../utils/scriptRuns';
+
+// On iOS a change of font breaks off the Japanese word being typed. A phone
+// draws what this font lacks in one of its own, which a browser may not have.
+const FONT =
+  Platform.OS === 'web' ? `${FONTS.regular}, ${FONTS.japanese}` : FONTS.regular;
 
 const SearchField = ({query, onChange}) => {
   const t = useTranslator();
   const palette = usePalette();
   const prompt = t('library.search');
-  const isJapanese = scriptRuns(query || prompt).some(run => run.isJapanese);
-  const text = {
-    color: palette.text,
-    fontFamily: isJapanese ? FONTS.japanese : FONTS.regular,
-  };
   return (
     <View style={[styles.field, {backgroundColor: palette.card}]}>
       <Icon name="search" size={20} tone="quiet" />
@@ -29,7 +28,7 @@ const SearchField = ({query, onChange}) => {
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-        style={[styles.input, text]}
+        style={[styles.input, {color: palette.text}]}
         onChangeText={onChange}
       />
       {query !== '' && (
@@ -58,6 +57,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
+    fontFamily: FONT,
     fontSize: 16,
     includeFontPadding: false,
     outlineWidth: 0,

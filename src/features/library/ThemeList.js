@@ -3,6 +3,7 @@ import PhraseList from '../../components/PhraseList';
 import PhraseRow from '../../components/PhraseRow';
 import {THEMES} from '../../data/catalogue';
 import ThemeRow from './ThemeRow';
+import {useRevealTheme} from './useRevealTheme';
 
 const keyOf = ({theme, phraseId}) => phraseId ?? `theme:${theme.id}`;
 const typeOf = ({theme}) => (theme ? 'theme' : 'phrase');
@@ -17,14 +18,20 @@ const ThemeList = ({openThemeIds, onToggle}) => {
       }),
     [openThemeIds],
   );
+  const {reveal, listProps} = useRevealTheme();
+  const toggle = ({theme, isOpen}, row) => {
+    reveal(isOpen ? null : row);
+    onToggle(theme.id);
+  };
   return (
     <PhraseList
+      {...listProps}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      renderItem={({item}) =>
+      renderItem={({item, index}) =>
         item.theme ? (
-          <ThemeRow {...item} onToggle={onToggle} />
+          <ThemeRow {...item} onPress={() => toggle(item, index)} />
         ) : (
           <PhraseRow {...item} />
         )

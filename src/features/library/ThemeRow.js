@@ -8,7 +8,7 @@ import {useIsPro} from '../../store/entitlementStore';
 import {isLocked} from '../../rules/phraseAccess';
 import {useTranslator} from '../../hooks/useTranslator';
 
-const ThemeRow = ({theme, isOpen, onToggle}) => {
+const ThemeRow = ({theme, isOpen, onPress}) => {
   const t = useTranslator();
   const isPro = useIsPro();
   const name = inLanguage(theme.names, t.lang);
@@ -21,7 +21,7 @@ const ThemeRow = ({theme, isOpen, onToggle}) => {
       aria-expanded={isOpen}
       fill={isOpen && 'tile'}
       style={styles.row}
-      onPress={() => onToggle(theme.id)}>
+      onPress={onPress}>
       <AppText bold size={18} style={styles.name}>
         {name}
       </AppText>

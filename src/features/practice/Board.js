@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -11,15 +12,18 @@ import WordChip from './WordChip';
 
 const TONES = {correct: 'right', wrong: 'wrong'};
 
-const Board = ({phraseId, row, onLeave}) => {
+const Board = ({phraseId, row, style, onLeave}) => {
   const t = useTranslator();
   const board = useBoard(phraseId, row);
   const {phase, slots, isOver} = board;
   const chip = tokenIndex => ({token: row.tokens[tokenIndex], lang: row.lang});
+  // The slots start with the room that the same words take in the bank, and any
+  // that is spare, so the bank stays put as they fill.
+  const [bankHeight, setBankHeight] = useState(0);
 
   return (
-    <Card>
-      <View style={styles.words}>
+    <Card style={style}>
+      <View style={[styles.words, styles.slots, {minHeight: bankHeight}]}>
         {slots.map((placed, slot) =>
           placed === null ? (
             <EmptySlot key={slot} slot={slot} row={row} />
@@ -40,7 +44,9 @@ const Board = ({phraseId, row, onLeave}) => {
       {isOver ? (
         <Sentence row={row} />
       ) : (
-        <View style={styles.words}>
+        <View
+          style={styles.words}
+          onLayout={event => setBankHeight(event.nativeEvent.layout.height)}>
           {board.bank.map(tokenIndex => (
             <WordChip
               key={tokenIndex}
@@ -59,7 +65,11 @@ const Board = ({phraseId, row, onLeave}) => {
             label={t('common.retry')}
             onPress={board.restart}
           />
-          <Button label={t('common.backToStage')} onPress={onLeave} />
+          <Button
+            testID="leave-practice"
+            label={t('common.backToStage')}
+            onPress={onLeave}
+          />
         </ButtonRow>
       ) : (
         <ButtonRow>
@@ -89,6 +99,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 6,
   },
+  slots: {flexGrow: 1, alignContent: 'flex-start'},
 });
 
 export default Board;

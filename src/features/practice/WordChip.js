@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import {spokenIn} from '../../components/spokenIn';
 import Touchable from '../../components/Touchable';
 import {RADIUS} from '../../config/look';
 import {usePalette} from '../../hooks/usePalette';
@@ -22,7 +23,8 @@ const WordChip = ({token, lang, mark, isTaken, ...props}) => {
     <Touchable
       fill={tone ? undefined : 'tile'}
       disabled={isTaken}
-      aria-label={spoken ? t(spoken, {word}) : word}
+      repeatable
+      {...spokenIn(lang, word, [spoken && t(spoken)])}
       style={[styles.chip, tone && {borderColor: palette[tone]}]}
       {...props}>
       {icon && <Icon name={icon} size={16} tone={tone} />}

@@ -1,56 +1,63 @@
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
+import PrivacyAndTerms from '../../components/PrivacyAndTerms';
 import ScrollPage from '../../components/ScrollPage';
-import StatusLine from '../../components/StatusLine';
 import {APP_NAME} from '../../config/app';
+import {useStoreNews} from '../../hooks/useStoreNews';
+import {useTranslator} from '../../hooks/useTranslator';
 import {billing} from '../../services/billing';
 import {useIsPro} from '../../store/entitlementStore';
-import {useSettings} from '../../store/settingsStore';
-import {openPhrase} from '../../store/stageStore';
-import {useTranslator} from '../../hooks/useTranslator';
 import Benefits from './Benefits';
 import Offer from './Offer';
+import StoreAnswer from './StoreAnswer';
+import {useProducts} from './useProducts';
+import {useUnlock} from './useUnlock';
 
 /** `route.params` names what was locked: a `phraseId` or a `layer`. */
 const ProScreen = ({navigation, route}) => {
   const t = useTranslator();
   const isPro = useIsPro();
-  const {phraseId, layer} = route.params ?? {};
+  const news = useStoreNews();
+  const {products, refusal, reload} = useProducts();
+  useUnlock(route.params);
 
-  const goOn = () => {
-    if (layer) {
-      useSettings.getState().addLayer(layer);
-    }
-    if (phraseId) {
-      openPhrase(phraseId);
-      navigation.popTo('Tabs', {screen: 'Stage'});
-    } else {
-      navigation.goBack();
-    }
-  };
+  // The answer is the page's footer, so it shows wherever the plans are scrolled.
+  let answer = news && <StoreAnswer message={news} />;
+  if (isPro) {
+    const label = t('common.continue');
+    answer = (
+      <StoreAnswer
+        message={t('store.success')}
+        tone="right"
+        action={{testID: 'pro-done', label, onPress: navigation.goBack}}
+      />
+    );
+  } else if (!products) {
+    const label = t('common.retry');
+    const canRetry = refusal && refusal !== 'unavailable';
+    answer = (
+      <StoreAnswer
+        message={t(`store.${refusal ?? 'loading'}`)}
+        action={canRetry && {testID: 'reload-plans', label, onPress: reload}}
+      />
+    );
+  }
 
   return (
-    <ScrollPage title={`${APP_NAME} Pro`} onClose={navigation.goBack}>
+    <ScrollPage
+      title={`${APP_NAME} Pro`}
+      onClose={navigation.goBack}
+      footer={answer}>
       <Benefits />
       {billing.isTestStore && (
         <AppText centred size={14} tone="quiet">
           {t('pro.testStore')}
         </AppText>
       )}
-      {isPro ? (
-        <Card>
-          <StatusLine bold size={18} tone="right">
-            {t('store.success')}
-          </StatusLine>
-          <Button
-            testID="pro-done"
-            label={t('common.continue')}
-            onPress={goOn}
-          />
-        </Card>
-      ) : (
-        <Offer />
+      {products && !isPro && (
+        <>
+          <Offer products={products} />
+          <PrivacyAndTerms fill="page" />
+        </>
       )}
     </ScrollPage>
   );

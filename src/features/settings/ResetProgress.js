@@ -6,19 +6,24 @@ import Dialog from '../../components/Dialog';
 import Heading from '../../components/Heading';
 import StatusLine from '../../components/StatusLine';
 import {resetProgress} from '../../store/userData';
+import {useClearOnLeave} from '../../hooks/useClearOnLeave';
 import {useTranslator} from '../../hooks/useTranslator';
 
 const ResetProgress = () => {
   const t = useTranslator();
-  const [step, setStep] = useState('idle');
-  const cancel = () => setStep('idle');
-  const confirm = () => {
-    resetProgress();
-    setStep('done');
+  const [step, setStep] = useState(null);
+  useClearOnLeave(setStep);
+  const cancel = () => setStep(null);
+  const confirm = async () => {
+    setStep(null);
+    setStep((await resetProgress()) ? 'resetDone' : 'resetFailed');
   };
   return (
     <Card>
       <Heading>{t('settings.progress')}</Heading>
+      {step && step !== 'asking' && (
+        <StatusLine size={14}>{t(`settings.${step}`)}</StatusLine>
+      )}
       <Button
         testID="reset"
         fill="tile"
@@ -26,9 +31,6 @@ const ResetProgress = () => {
         label={t('settings.reset')}
         onPress={() => setStep('asking')}
       />
-      {step === 'done' && (
-        <StatusLine size={14}>{t('settings.resetDone')}</StatusLine>
-      )}
       {step === 'asking' && (
         <Dialog title={t('settings.reset')} onClose={cancel}>
           <AppText>{t('settings.resetWarning')}</AppText>

@@ -1,4 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {NavigationBar} from 'expo-navigation-bar';
 import {StatusBar} from 'expo-status-bar';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -10,10 +11,11 @@ import {
 import {APP_NAME} from '../../config/app';
 import {themeSystemUi} from '../../services/systemUi';
 import {useSettings} from '../../store/settingsStore';
+import {reportTouch} from '../../hooks/useOnAnyTouch';
 import {PaletteContext, useChosenPalette} from '../../hooks/usePalette';
 import {useTranslator} from '../../hooks/useTranslator';
 import ErrorPage from '../../components/ErrorPage';
-import StorageNotice from './StorageNotice';
+import Notice from './Notice';
 import {useLaunch} from './useLaunch';
 
 const DOCUMENT_TITLE = {formatter: () => APP_NAME};
@@ -28,6 +30,7 @@ const AppShell = ({children}) => {
     themeSystemUi(themeMode, palette.page);
   }, [themeMode, palette]);
 
+  const barIcons = palette.isDark ? 'light' : 'dark';
   const navigationTheme = {
     ...DefaultTheme,
     dark: palette.isDark,
@@ -37,11 +40,15 @@ const AppShell = ({children}) => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteContext value={palette}>
-          <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-          <View lang={t.lang} style={styles.app}>
-            {status === 'unreadable' && (
+          <StatusBar style={barIcons} />
+          <NavigationBar style={barIcons} />
+          <View
+            lang={t.lang}
+            style={styles.app}
+            onStartShouldSetResponderCapture={reportTouch}>
+            {(status === 'unreadable' || status === 'newer') && (
               <ErrorPage
-                message={t('storage.unreadable')}
+                message={t(`notice.${status}`)}
                 action={t('common.retry')}
                 onPress={retry}
               />
@@ -50,8 +57,8 @@ const AppShell = ({children}) => {
               <NavigationContainer
                 theme={navigationTheme}
                 documentTitle={DOCUMENT_TITLE}>
+                <Notice />
                 {children}
-                <StorageNotice />
               </NavigationContainer>
             )}
           </View>

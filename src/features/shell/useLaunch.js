@@ -15,12 +15,12 @@ const FONT_FILES = {
 
 preventAutoHideAsync();
 
-/** `status` is `loading`, `ready`, or `unreadable` until a retry succeeds. */
+/** `status` is `loading`, `ready`, or why not: `unreadable` or `newer`. */
 export const useLaunch = () => {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [dataStatus, setDataStatus] = useState('loading');
   const load = useCallback(() => {
-    loadUserData().then(read => setDataStatus(read ? 'ready' : 'unreadable'));
+    loadUserData().then(setDataStatus);
   }, []);
   useEffect(load, [load]);
   useEffect(watchReducedMotion, []);

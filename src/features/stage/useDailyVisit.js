@@ -1,17 +1,30 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
+import {useOnAnyTouch} from '../../hooks/useOnAnyTouch';
 import {useOnForeground} from '../../hooks/useOnForeground';
+import {useStage} from '../../store/stageStore';
 import {useStreak} from '../../store/streakStore';
 
-/** Counts today whenever a phrase comes before the user's eyes. */
+/** Counts each phrase that comes into view, and any use of it on a new day. */
 export const useDailyVisit = phraseId => {
   const navigation = useNavigation();
-  const countToday = useStreak(state => state.countToday);
-  const countIfOnShow = useCallback(() => {
+  const countPhrase = useCallback(() => {
     if (phraseId && navigation.isFocused()) {
-      countToday();
+      useStreak.getState().countToday();
     }
-  }, [phraseId, navigation, countToday]);
-  useFocusEffect(countIfOnShow);
-  useOnForeground(countIfOnShow);
+  }, [phraseId, navigation]);
+  useFocusEffect(countPhrase);
+  useOnForeground(countPhrase);
+
+  const countUse = useCallback(() => {
+    if (navigation.isFocused()) {
+      useStreak.getState().countTodayOnce();
+    }
+  }, [navigation]);
+  useOnAnyTouch(countUse);
+  // A keyboard or a screen reader isolates a word without touching it.
+  useEffect(
+    () => useStage.subscribe(({isolation}) => isolation && countUse()),
+    [countUse],
+  );
 };

@@ -1,5 +1,3 @@
-export const STATUSES = ['free', 'pro_subscription', 'pro_lifetime', 'expired'];
-
 export const FREE_ENTITLEMENT = {
   status: 'free',
   productId: null,
@@ -10,9 +8,26 @@ export const FREE_ENTITLEMENT = {
 export const grantsPro = ({status}) =>
   status === 'pro_subscription' || status === 'pro_lifetime';
 
-export const afterExpiry = (entitlement, now) =>
-  entitlement.status === 'pro_subscription' &&
-  entitlement.expiresAt !== null &&
-  new Date(entitlement.expiresAt) <= now
-    ? {...entitlement, status: 'expired'}
-    : entitlement;
+/**
+ * A subscription as it stands at `now`. This works both ways, so one that a
+ * wrong clock has ended comes back when the clock is put right.
+ */
+export const asOf = (entitlement, now) => {
+  const {status, expiresAt} = entitlement;
+  if (!expiresAt || (status !== 'pro_subscription' && status !== 'expired')) {
+    return entitlement;
+  }
+  const due = new Date(expiresAt) > now ? 'pro_subscription' : 'expired';
+  return due === status ? entitlement : {...entitlement, status: due};
+};
+
+/** The entitlement to keep, once the store has given its `answer`. */
+export const afterAnswer = (kept, answer) => {
+  const hasEnded = answer.status === 'expired';
+  const isRefund = hasEnded && answer.productId === kept.productId;
+  if (kept.status === 'pro_lifetime' && !isRefund) {
+    return kept;
+  }
+  // What the store itself has ended keeps no date, so no clock brings it back.
+  return hasEnded ? {...answer, expiresAt: null} : answer;
+};

@@ -1,69 +1,41 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import {FORMAT_VERSION, salvage} from './salvage';
-
-const PREFIX = 'sentence-map:';
-
 /**
- * The one door to the device's storage. `report` hears `damaged` when stored
- * text was set aside, `unsaved` when a write fails and `saved` once all is in.
+ * Lets one task at a time at the device's storage. `onFlushed` hears the error
+ * that stopped the writes, or null once all of them are in.
  */
-export const createGuardedStorage = report => {
-  // Changes wait here, oldest first, and leave only once they are stored. A
+export const createWriteQueue = onFlushed => {
+  // Writes wait here, oldest first, and leave only once they are stored. A
   // failure stops the line, so nothing overtakes a write that it depends on.
   const waiting = new Map();
-  let flushing = Promise.resolve();
+  let lastTask = Promise.resolve();
+
+  const inTurn = task => {
+    const outcome = lastTask.then(task);
+    lastTask = outcome.catch(() => {});
+    return outcome;
+  };
 
   const flush = async () => {
-    try {
-      for (const [name, change] of waiting) {
-        await change();
-        if (waiting.get(name) === change) {
-          waiting.delete(name);
-        }
+    for (const [name, entry] of waiting) {
+      await entry.write();
+      if (waiting.get(name) === entry) {
+        waiting.delete(name);
       }
-      report('saved');
-    } catch {
-      report('unsaved');
     }
   };
 
-  const retry = () => (flushing = flushing.then(flush));
+  const retry = () => inTurn(flush).then(() => onFlushed(null), onFlushed);
 
-  const enqueue = (name, change) => {
+  /** Takes the place of any write of that name which is still waiting. */
+  const add = (name, write) => {
     waiting.delete(name);
-    waiting.set(name, change);
-    return retry();
+    waiting.set(name, {write});
+    retry();
   };
 
-  const writeText = (name, toText) =>
-    enqueue(name, () => AsyncStorage.setItem(PREFIX + name, toText()));
+  const drop = isUnwanted =>
+    [...waiting.keys()]
+      .filter(isUnwanted)
+      .forEach(name => waiting.delete(name));
 
-  const write = (name, state) =>
-    writeText(name, () => JSON.stringify({state, version: FORMAT_VERSION}));
-
-  const read = async (name, fields) => {
-    const text = await AsyncStorage.getItem(PREFIX + name);
-    if (text === null) {
-      return {};
-    }
-    const {state, damaged} = salvage(text, fields);
-    if (damaged) {
-      writeText(`damaged:${name}:${Date.now()}`, () => text);
-      write(name, state);
-      report('damaged');
-    }
-    return state;
-  };
-
-  const removeGroup = group =>
-    enqueue(group, async () => {
-      const keys = await AsyncStorage.getAllKeys();
-      await Promise.all(
-        keys
-          .filter(key => key.startsWith(PREFIX + group))
-          .map(key => AsyncStorage.removeItem(key)),
-      );
-    });
-
-  return {read, write, removeGroup, retry};
+  return {inTurn, add, drop, retry};
 };

@@ -1,0 +1,2 @@
+/** The navigator and Modal already answer Android's back button. */
+export const useCloseOnBack = () => {};

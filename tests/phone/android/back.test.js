@@ -1,0 +1,4 @@
+import flows from '../../flows/back';
+import {phoneFlow} from '../phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/doubleTaps';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);

@@ -1,0 +1,4 @@
+import flows from '../flows/streak';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);
