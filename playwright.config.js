@@ -13,6 +13,8 @@ module.exports = {
     launchOptions: {executablePath: findBrowser()},
     viewport: {width: 390, height: 844},
     timezoneId: 'Europe/Berlin',
+    // Only the offline tests need it, and it would copy the app for every test.
+    serviceWorkers: 'block',
     actionTimeout: 15000,
   },
 };

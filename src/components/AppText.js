@@ -1,5 +1,6 @@
 import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 import {FONTS} from '../config/look';
+import {useJapaneseFont} from '../hooks/useJapaneseFont';
 import {usePalette} from '../hooks/usePalette';
 import {scriptRuns} from '../utils/scriptRuns';
 
@@ -8,6 +9,7 @@ const DEFAULT_SIZE = 16;
 const BundledText = ({
   children,
   size = DEFAULT_SIZE,
+  leading = 1.4,
   bold,
   centred,
   tone = 'text',
@@ -16,6 +18,7 @@ const BundledText = ({
   ...props
 }) => {
   const palette = usePalette();
+  const japaneseFont = {fontFamily: useJapaneseFont()};
   const runs = scriptRuns(String(children));
   const allJapanese = runs.length === 1 && runs[0].isJapanese;
   const latinFont = bold ? styles.bold : styles.regular;
@@ -25,19 +28,19 @@ const BundledText = ({
       accessibilityLanguage={lang}
       style={[
         styles.text,
-        allJapanese ? styles.japanese : latinFont,
+        allJapanese ? japaneseFont : latinFont,
         centred && styles.centred,
         {
           color: palette[tone],
           fontSize: size,
-          lineHeight: Math.round(size * 1.4),
+          lineHeight: Math.round(size * leading),
         },
         style,
       ]}
       {...props}>
       {runs.map((run, index) =>
         run.isJapanese && !allJapanese ? (
-          <Text key={index} style={styles.japanese}>
+          <Text key={index} style={japaneseFont}>
             {run.text}
           </Text>
         ) : (
@@ -69,7 +72,6 @@ const styles = StyleSheet.create({
   text: {includeFontPadding: false},
   regular: {fontFamily: FONTS.regular},
   bold: {fontFamily: FONTS.bold},
-  japanese: {fontFamily: FONTS.japanese},
   centred: {textAlign: 'center'},
 });
 

@@ -11,10 +11,7 @@ const LessonLine = ({lesson, colours, size = 14, ...textProps}) => (
       colour={colours[lesson.colourId]}
       fillTone={lesson.trap && 'chosen'}
     />
-    <AppText
-      size={size}
-      style={[styles.text, {lineHeight: size + 4}]}
-      {...textProps}>
+    <AppText size={size} leading={1.28} style={styles.text} {...textProps}>
       {lesson.text}
     </AppText>
   </View>

@@ -11,6 +11,10 @@ import {
 import {APP_NAME} from '../../config/app';
 import {themeSystemUi} from '../../services/systemUi';
 import {useSettings} from '../../store/settingsStore';
+import {
+  JapaneseFontContext,
+  useLoadedJapaneseFont,
+} from '../../hooks/useJapaneseFont';
 import {reportTouch} from '../../hooks/useOnAnyTouch';
 import {PaletteContext, useChosenPalette} from '../../hooks/usePalette';
 import {useTranslator} from '../../hooks/useTranslator';
@@ -24,6 +28,7 @@ const DOCUMENT_TITLE = {formatter: () => APP_NAME};
 const AppShell = ({children}) => {
   const t = useTranslator();
   const palette = useChosenPalette();
+  const japaneseFont = useLoadedJapaneseFont();
   const themeMode = useSettings(state => state.themeMode);
   const {status, retry} = useLaunch();
   useEffect(() => {
@@ -40,28 +45,30 @@ const AppShell = ({children}) => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteContext value={palette}>
-          <StatusBar style={barIcons} />
-          <NavigationBar style={barIcons} />
-          <View
-            lang={t.lang}
-            style={styles.app}
-            onStartShouldSetResponderCapture={reportTouch}>
-            {(status === 'unreadable' || status === 'newer') && (
-              <ErrorPage
-                message={t(`notice.${status}`)}
-                action={t('common.retry')}
-                onPress={retry}
-              />
-            )}
-            {status === 'ready' && (
-              <NavigationContainer
-                theme={navigationTheme}
-                documentTitle={DOCUMENT_TITLE}>
-                <Notice />
-                {children}
-              </NavigationContainer>
-            )}
-          </View>
+          <JapaneseFontContext value={japaneseFont}>
+            <StatusBar style={barIcons} />
+            <NavigationBar style={barIcons} />
+            <View
+              lang={t.lang}
+              style={styles.app}
+              onStartShouldSetResponderCapture={reportTouch}>
+              {(status === 'unreadable' || status === 'newer') && (
+                <ErrorPage
+                  message={t(`notice.${status}`)}
+                  action={t('common.retry')}
+                  onPress={retry}
+                />
+              )}
+              {status === 'ready' && (
+                <NavigationContainer
+                  theme={navigationTheme}
+                  documentTitle={DOCUMENT_TITLE}>
+                  <Notice />
+                  {children}
+                </NavigationContainer>
+              )}
+            </View>
+          </JapaneseFontContext>
         </PaletteContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

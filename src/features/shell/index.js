@@ -3,3 +3,4 @@ export {default as ScreenBoundary} from './ScreenBoundary';
 export {default as ScreenFrame} from './ScreenFrame';
 export {SCREEN_OPTIONS} from './screenOptions';
 export {default as TabBar} from './TabBar';
+export {lazyScreen, needingPhrase} from './lazyScreen';

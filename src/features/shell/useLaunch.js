@@ -1,10 +1,15 @@
-import {useFonts} from 'expo-font';
+import {loadAsync} from 'expo-font';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
-import {useCallback, useEffect, useState} from 'react';
-import {useOnForeground} from '../../hooks/useOnForeground';
+import {useEffect, useState} from 'react';
 import {FONTS} from '../../config/look';
+import {listingOf} from '../../data/catalogue';
+import {useOnForeground} from '../../hooks/useOnForeground';
+import {themePack} from '../../services/packs';
 import {useEntitlement} from '../../store/entitlementStore';
+import {loadPack} from '../../store/packStore';
+import {useStage} from '../../store/stageStore';
 import {loadUserData} from '../../store/userData';
+import {preloadScreens} from './lazyScreen';
 
 const FONT_FILES = {
   [FONTS.regular]: require('../../../assets/fonts/Nunito-SemiBold.ttf'),
@@ -12,23 +17,39 @@ const FONT_FILES = {
   [FONTS.japanese]: require('../../../assets/fonts/NotoSansJP-Medium.ttf'),
 };
 
+const readDataAndTheme = async () => {
+  const status = await loadUserData();
+  const {phraseId, uiLang} = useStage.getState();
+  await loadPack(themePack(listingOf(phraseId).theme.id, uiLang));
+  return status;
+};
+
+// Without its fonts the app is still better than no app.
+const launch = async () => {
+  const [status] = await Promise.all([
+    readDataAndTheme(),
+    loadAsync(FONT_FILES).catch(() => {}),
+  ]);
+  return status;
+};
+
 preventAutoHideAsync();
 
 /** `status` is `loading`, `ready`, or why not: `unreadable` or `newer`. */
 export const useLaunch = () => {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [dataStatus, setDataStatus] = useState('loading');
-  const load = useCallback(() => {
-    loadUserData().then(setDataStatus);
-  }, []);
-  useEffect(load, [load]);
+  // Begun in the first render, so that the waiting overlaps it.
+  const [attempt, setAttempt] = useState(launch);
+  const [status, setStatus] = useState('loading');
+  useEffect(() => {
+    attempt.then(setStatus);
+  }, [attempt]);
   useOnForeground(useEntitlement.getState().recheck);
 
-  const status = fontsLoaded || fontError ? dataStatus : 'loading';
   useEffect(() => {
     if (status !== 'loading') {
       hide();
+      return preloadScreens();
     }
   }, [status]);
-  return {status, retry: load};
+  return {status, retry: () => setAttempt(launch())};
 };

@@ -24,7 +24,7 @@ export const useDailyVisit = phraseId => {
   useOnAnyTouch(countUse);
   // A keyboard or a screen reader isolates a word without touching it.
   useEffect(
-    () => useStage.subscribe(({isolation}) => isolation && countUse()),
+    () => useStage.subscribe(({pick}) => pick && countUse()),
     [countUse],
   );
 };

@@ -13,6 +13,7 @@ const LessonStepper = ({lessons, lesson}) => {
   const label = t('lesson.step', {index, total: ofKind.length});
   return (
     <PillButton
+      repeatable
       testID="next-spot"
       label={label}
       aria-label={`${label}. ${t(next ? 'lesson.next' : 'lesson.done')}`}

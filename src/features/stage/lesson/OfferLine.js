@@ -16,6 +16,7 @@ const OfferLine = ({offer, height}) => {
     <View testID="offer" style={[styles.line, {height}]}>
       <AppText
         size={13}
+        leading={1.15}
         maxFontSizeMultiplier={MAX_CONTROL_SCALE}
         style={styles.text}>
         {text}
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 12,
   },
-  text: {flex: 1, lineHeight: 15},
+  text: {flex: 1},
 });
 
 export default OfferLine;

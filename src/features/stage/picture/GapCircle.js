@@ -27,7 +27,7 @@ const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
         scene.lessons.find(lesson => lesson.causes.some(isOwnGap)).text
       }
       style={[styles.placed, row.target, target, !isLit && styles.dimmed]}
-      onPress={() => onPick(pickGap(row.lang, conceptId))}>
+      onPress={event => onPick(event, pickGap(row.lang, conceptId))}>
       <View
         testID={onPick && `gap-${row.lang}-${conceptId}`}
         style={[styles.placed, circle]}

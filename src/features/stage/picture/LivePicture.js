@@ -1,10 +1,15 @@
 import {memo, useRef} from 'react';
 import {ScrollView} from 'react-native';
+import {acceptTap} from '../../../components/doubleTap';
 import {useIsolation} from '../../../hooks/useScene';
 import {useStage} from '../../../store/stageStore';
 import EmptySpace from '../EmptySpace';
 import Picture from './Picture';
 import {usePictureScroll} from './usePictureScroll';
+
+// Quick taps from word to word all count, but not one meant for a dialog.
+const pickByTap = (event, pick) =>
+  acceptTap(event, 'picture') && useStage.getState().togglePick(pick);
 
 // The only part of the card that a tap renders again.
 const IsolatedPicture = ({scene, layout}) => (
@@ -12,7 +17,7 @@ const IsolatedPicture = ({scene, layout}) => (
     scene={scene}
     layout={layout}
     isolation={useIsolation(scene)}
-    onPick={useStage.getState().togglePick}
+    onPick={pickByTap}
   />
 );
 

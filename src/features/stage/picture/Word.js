@@ -48,7 +48,7 @@ const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
     lang,
     accessibilityLanguage: lang,
     ...spoken(text, links ? t('stage.linksTo', {links}) : shownGloss(token)),
-    onPress: () => onPick(pickWord(lang, tokenIndex)),
+    onPress: event => onPick(event, pickWord(lang, tokenIndex)),
   };
   const place = [styles.word, !isLit && styles.dimmed];
   const letters = {
