@@ -45,12 +45,15 @@ const heightNeeded = (rows, type) =>
 
 const largestType = (rows, itemRows, frame) => {
   const {width, height, fontScale, showGlosses} = frame;
+  const smallest = MIN_TYPE * fontScale;
+  const mustScroll =
+    heightNeeded(rows, typeScale(smallest, showGlosses)) > height;
   const fits = type =>
     type.size <= COMFORTABLE_TYPE * fontScale
-      ? widthNeeded(itemRows, type) <= width
+      ? widthNeeded(itemRows, type) <= width &&
+        (mustScroll || heightNeeded(rows, type) <= height)
       : widthNeeded(itemRows, type, COMFORTABLE_WORD_SPACE_EM) <= width &&
         heightNeeded(rows, type) <= height;
-  const smallest = MIN_TYPE * fontScale;
   let size =
     fontScale *
     clamp(

@@ -6,7 +6,7 @@ export const NARROWEST_SCREEN = 360;
 
 export const MIN_TYPE = 14;
 // Down to this size, words shrink to keep air between them and room for their
-// threads. Below it they shrink only to fit the width, and the card may scroll.
+// threads. Below it they shrink only where that saves panning or scrolling.
 export const COMFORTABLE_TYPE = 17;
 export const MAX_PHONE_TYPE = 22;
 export const MAX_TABLET_TYPE = 32;

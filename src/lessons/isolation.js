@@ -73,3 +73,12 @@ export const isWordLit = (isolation, lang, {token, tokenIndex}) =>
   !isolation ||
   token.conceptIds.some(id => isConceptLit(isolation, id)) ||
   (isolation.word?.lang === lang && isolation.word.tokenIndex === tokenIndex);
+
+/** Every word, circle and lesson of a scene. */
+export const everyPick = ({rows, spots, lessons}) => [
+  ...rows.flatMap(({lang, tokens}) =>
+    tokens.map((_, at) => pickWord(lang, at)),
+  ),
+  ...spots.gaps.map(({lang, conceptIds}) => pickGap(lang, conceptIds[0])),
+  ...lessons.map(pickLesson),
+];

@@ -125,7 +125,7 @@ for (const [width, height] of [
       }
       await app.shows('search-field');
       await app.tap('tab-stage');
-      await app.reads('place-in-theme', '3 / 32');
+      await app.reads('place-in-theme', '3 / 34');
     },
   );
 }

@@ -2,6 +2,7 @@ import acceptance from '../flows/acceptance';
 import back from '../flows/back';
 import doubleTaps from '../flows/doubleTaps';
 import layers from '../flows/layers';
+import lessons from '../flows/lessons';
 import lists from '../flows/lists';
 import practice from '../flows/practice';
 import pro from '../flows/pro';
@@ -16,6 +17,7 @@ const GROUPS = {
   acceptance,
   stage,
   layers,
+  lessons,
   practice,
   lists,
   pro,

@@ -1,5 +1,5 @@
 /** Runs in the page: what is wrong with the picture as the browser drew it. */
-export const pictureFaults = () => {
+export const pictureFaults = expectedThreads => {
   const faults = [];
   const all = prefix => [
     ...document.querySelectorAll(`[data-testid^="${prefix}"]`),
@@ -8,13 +8,29 @@ export const pictureFaults = () => {
   const origin = all('picture')[0].getBoundingClientRect();
 
   const items = [...all('token-'), ...all('gap-')].map(element => {
-    const lines = [...element.querySelectorAll('[dir]')];
+    // A word's element is its touch target, so each line of text is measured.
+    const lines =
+      element.children.length && element.textContent
+        ? [...element.children]
+        : [element];
+    const boxOf = line => {
+      const range = document.createRange();
+      range.selectNodeContents(line);
+      const text = range.getBoundingClientRect();
+      const lineHeight = parseFloat(getComputedStyle(line).lineHeight);
+      return line.textContent
+        ? new DOMRect(
+            text.x,
+            text.y + (text.height - lineHeight) / 2,
+            text.width,
+            lineHeight,
+          )
+        : line.getBoundingClientRect();
+    };
     return {
       id: element.dataset.testid,
       lang: element.dataset.testid.split('-')[1],
-      boxes: (lines.length ? lines : [element]).map(each =>
-        each.getBoundingClientRect(),
-      ),
+      boxes: lines.map(boxOf),
     };
   });
   const inks = items.flatMap(({id, boxes}) => boxes.map(box => ({id, box})));
@@ -38,10 +54,12 @@ export const pictureFaults = () => {
     }
   }
 
-  const langs = all('chip-').map(chip => chip.dataset.testid.slice(-2));
   const threads = all('thread-');
-  if (threads.length < langs.length - 1) {
-    faults.push('threads are missing');
+  const drawn = threads.map(thread => thread.dataset.testid).sort();
+  if (String(drawn) !== String([...expectedThreads].sort())) {
+    faults.push(
+      `${drawn.length} threads are drawn, and not the ${expectedThreads.length} that are due`,
+    );
   }
   for (const thread of threads) {
     const {testid} = thread.dataset;

@@ -7,12 +7,17 @@ const TOUR = [
   [],
   ['onboarding-continue'],
   ['star', 'count-crossings'],
-  ['add-layer'],
+  ['token-ja-0'],
+  ['next'],
+  ['open-key'],
+  ['close', 'chip-ja'],
+  ['close', 'previous', 'add-layer'],
   ['open-pro'],
   ['close', 'open-note'],
   ['close', 'open-practice'],
   ['reveal'],
   ['close', 'open-share'],
+  ['share-picture'],
   ['close', 'next', 'next', 'next'],
   ['tab-library', 'theme-food'],
   ['tab-favourites'],
@@ -30,7 +35,7 @@ const screenFaults = () => {
     );
   const nameOf = element => element.ariaLabel ?? element.textContent;
   const controls = onShow(
-    'button, input, [role="tab"], [role="radio"], [role="switch"]',
+    'button, input, [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]',
   );
   return [
     ...controls
@@ -57,7 +62,11 @@ for (const language of LANGUAGE_CODES) {
     async app => {
       await app.page.setViewportSize({width: 360, height: 640});
       await app.launch({settings: null}, {language});
-      await app.shows('onboarding-continue');
+      for (const question of ['ui', 'base', 'learn']) {
+        await app
+          .expect(app.byId(`${question}-lang-ja`))
+          .toBeInViewport({ratio: 1});
+      }
       for (const taps of TOUR) {
         await app.tap(...taps);
         app.expect(await app.page.evaluate(screenFaults)).toEqual([]);

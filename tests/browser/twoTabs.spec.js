@@ -26,7 +26,7 @@ for (const isFrozen of [false, true]) {
       await app.stores('settings', {showGlosses: true});
 
       await app.setTime('2026-06-17T10:00:00Z');
-      await app.reads('place-in-theme', '1 / 32');
+      await app.reads('place-in-theme', '1 / 34');
       await app.tap('star', 'next');
       await app.hasLabel('streak', '33-day streak');
       await app.stores('favourites', {

@@ -7,7 +7,7 @@ export default flow => {
     await app.tap('ui-lang-de', 'onboarding-continue');
     await app.lists('chip-', ['de', 'en', 'ja']);
     await app.reads('token-de-4', 'Kaffee');
-    await app.reads('place-in-theme', '1 / 32');
+    await app.reads('place-in-theme', '1 / 34');
     await app.says('Essen');
     await app.reads('tab-library', 'Bibliothek');
   });
@@ -17,7 +17,7 @@ export default flow => {
     await app.tap('add-layer');
     await app.shows('open-pro');
     await app.tap('pick-de');
-    await app.shows('buy-lifetime');
+    await app.says('Which layer should it replace?');
     await app.tap('close');
     await app.lists('chip-', ['en', 'es', 'ja']);
   });
@@ -60,7 +60,8 @@ export default flow => {
   flow('5. Gap marker', async app => {
     await app.launch({settings: {lastPhraseId: 'no-meat'}});
     await app.lists('gap-', ['ja-I']);
-    await app.lists('thread-I-', ['en-es', 'es-ja']);
+    // The dotted stub lies beneath the solid thread, so it is drawn first.
+    await app.lists('thread-I-', ['es-ja', 'en-es']);
   });
 
   flow('6. Romanization', async app => {

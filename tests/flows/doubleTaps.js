@@ -65,6 +65,6 @@ export default flow => {
   flow('quick taps on Next all count', async app => {
     await app.launch({entitlement: LIFETIME});
     await app.doubleTap('next');
-    await app.reads('place-in-theme', '3 / 32');
+    await app.reads('place-in-theme', '3 / 34');
   });
 };

@@ -13,6 +13,109 @@ export default flow => {
     },
   );
 
+  flow(
+    'Onboarding asks for two languages, and a third pick replaces the oldest',
+    async app => {
+      await app.launch({settings: null}, {language: 'tr'});
+      await app.tap(
+        'learn-lang-es',
+        'learn-lang-de',
+        'learn-lang-fr',
+        'learn-lang-fr',
+        'onboarding-continue',
+      );
+      await app.lists('chip-', ['tr', 'de']);
+    },
+  );
+
+  flow(
+    'Onboarding keeps a sound base and layers when only its own flag is damaged',
+    async app => {
+      await app.launch({
+        settings: {
+          baseLang: 'it',
+          layers: ['de', 'tr', 'fr'],
+          onboarded: 'maybe',
+        },
+      });
+      await app.tap('onboarding-continue');
+      await app.stores('settings', {
+        baseLang: 'it',
+        layers: ['de', 'tr', 'fr'],
+        onboarded: true,
+      });
+    },
+  );
+
+  flow('at the free limit, any language can be swapped in', async app => {
+    await app.launch();
+    await app.tap('add-layer', 'pick-de');
+    await app.lists('pick-', ['es', 'ja']);
+    await app.tap('pick-es');
+    await app.lists('chip-', ['en', 'de', 'ja']);
+  });
+
+  flow(
+    'comparing lasts across phrases, and never changes the stored stack',
+    async app => {
+      await app.launch({settings: {layers: ALL_LAYERS}, entitlement: LIFETIME});
+      await app.tap('chip-tr', 'compare', 'next');
+      await app.lists('chip-', ['en', 'tr']);
+      await app.lists('thread-meat-', ['en-tr']);
+      await app.reads('count-merges', '1 merge');
+      await app.tap('chip-tr', 'pick-de');
+      await app.lists('chip-', ['en', 'de']);
+      await app.stores('settings', {
+        layers: ALL_LAYERS,
+        lastPhraseId: 'no-meat',
+      });
+      await app.tap('end-compare');
+      await app.lists('chip-', ['en', ...ALL_LAYERS]);
+    },
+  );
+
+  flow(
+    'a comparison with a layer that expiry hides comes to an end',
+    async app => {
+      await app.launch({
+        settings: {layers: ALL_LAYERS},
+        entitlement: subscriptionUntil('2026-06-16T00:00:00.000Z'),
+      });
+      await app.tap('chip-tr', 'compare');
+      await app.returnAt('2026-06-17T10:00:00Z');
+      await app.lists('chip-', ['en', 'de', 'fr']);
+      await app.lacks('end-compare');
+    },
+  );
+
+  flow(
+    'Untangle puts like languages together, and can be undone',
+    async app => {
+      const layers = ['ja', 'de', 'tr'];
+      await app.launch({settings: {layers}, entitlement: LIFETIME});
+      await app.tap('chip-de', 'untangle');
+      await app.eventually(async () =>
+        app
+          .expect((await app.ids('chip-')).slice(0, 2))
+          .toEqual(['chip-en', 'chip-de']),
+      );
+      await app.tap('take-offer');
+      await app.lists('chip-', ['en', ...layers]);
+      await app.lacks('offer');
+    },
+  );
+
+  flow('one tap keeps the old base as a layer', async app => {
+    await app.launch({settings: {baseLang: 'it', layers: ['de', 'en']}});
+    await app.tap('chip-it', 'pick-de');
+    await app.lists('chip-', ['de', 'en']);
+    await app.reads('offer', 'Italian has left the stack.');
+    await app.tap('take-offer');
+    await app.lists('chip-', ['de', 'it', 'en']);
+    await app.tap('chip-de', 'pick-tr', 'take-offer', 'pick-en');
+    await app.lists('chip-', ['tr', 'it', 'de']);
+  });
+
   flow('a chip’s menu replaces, swaps, moves and removes', async app => {
     await app.launch();
     for (const [taps, langs] of [

@@ -38,7 +38,7 @@ export default flow => {
       await app.type('search-field', query);
       await app.says('No phrases match');
       await app.tap('clear-search');
-      await app.reads('theme-food', '3/32');
+      await app.reads('theme-food', '3/34');
     }
   });
 

@@ -22,7 +22,7 @@ export default flow => {
   flow('a reset asks first, clears all progress and keeps Pro', async app => {
     await app.launch({...longHistory('2026-06-14'), entitlement: LIFETIME});
     await app.tap('tab-settings', 'reset', 'close');
-    app.expect((await app.stored('favourites')).favourites).toHaveLength(500);
+    app.expect((await app.stored('favourites')).favourites).toHaveLength(544);
     await app.tap('reset', 'confirm-reset');
     await app.stores('favourites', {favourites: []});
     await app.stores('streak', {days: []});

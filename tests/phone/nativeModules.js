@@ -47,7 +47,7 @@ jest.mock(
   }),
 );
 
-jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
+jest.mock('expo-font', () => ({loadAsync: async () => {}}));
 
 jest.mock(
   'react-native-safe-area-context',

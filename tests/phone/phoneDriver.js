@@ -33,14 +33,6 @@ export const createPhoneDriver = () => {
     };
     native.Dimensions.set({window, screen: window});
     native.useColorScheme.mockReturnValue(global.phone.colorScheme);
-    native.AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(
-      global.phone.reducesMotion,
-    );
-    // The native driver reports the value that an animation ended on.
-    native.NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
-      (_animation, _node, {toValue}, onEnd) =>
-        setTimeout(onEnd, 16, {finished: true, value: toValue}),
-    );
     foregroundListeners = new Set();
     native.AppState.addEventListener.mockImplementation((_type, listener) => {
       foregroundListeners.add(listener);

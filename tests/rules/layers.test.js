@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import {LANGUAGE_CODES} from '../../src/config/languages';
+import CROSSINGS from '../../src/data/crossings.json';
 import * as rules from '../../src/rules/layers';
+import {sum} from '../../src/utils/numbers';
 import {holds} from '../support/seeded';
 
 const lang = fc.constantFrom(...LANGUAGE_CODES);
@@ -13,6 +15,8 @@ const action = fc.record({
     'replace',
     'swap',
     'base',
+    'untangle',
+    'compare',
     'expire',
     'renew',
   ),
@@ -30,6 +34,7 @@ const apply = (stack, {kind, picked, toIndex}, held, limit) =>
     move: () => rules.moveLayer(stack, held, toIndex, limit),
     replace: () => rules.replaceLayer(stack, held, picked),
     swap: () => rules.replaceLayer(stack, held, stack.baseLang),
+    untangle: () => rules.untangle(stack, limit, CROSSINGS),
     base: () => rules.changeBase(stack, picked),
   })[kind]?.() ?? stack;
 
@@ -64,6 +69,12 @@ test('no sequence of edits, expiry and renewal breaks the limits or loses a hidd
           const untouched = hidden.filter(each => each !== step.picked);
           expect(next.layers.filter(each => untouched.includes(each))).toEqual(
             untouched,
+          );
+          const onShow = rules.visibleLangs(next, limit);
+          expect(rules.comparedLangs(onShow, step.picked)).toEqual(
+            onShow.slice(1).includes(step.picked)
+              ? [next.baseLang, step.picked]
+              : onShow,
           );
           stack = next;
         }
@@ -113,3 +124,44 @@ describe('with two layers on show and two hidden', () => {
     expect(everyLang(result).join(' ')).toBe(expected);
   });
 });
+
+test('no order of the same layers crosses less than the untangled one', () => {
+  const cost = langs =>
+    sum(langs.slice(1).map((lower, above) => CROSSINGS[langs[above]][lower]));
+  holds(
+    fc.property(
+      fc.shuffledSubarray(LANGUAGE_CODES, {minLength: 1}),
+      ([baseLang, ...layers]) => {
+        const untangled = everyLang(
+          rules.untangle({baseLang, layers}, 7, CROSSINGS),
+        );
+        expect(untangled[0]).toBe(baseLang);
+        expect([...untangled].sort()).toEqual([baseLang, ...layers].sort());
+        expect(cost(untangled)).toBeLessThanOrEqual(
+          cost([baseLang, ...layers]),
+        );
+      },
+    ),
+    100,
+  );
+});
+
+test('a new user has at most two layers, and never the base among them', () =>
+  holds(
+    fc.property(
+      lang,
+      fc.array(fc.tuple(fc.boolean(), lang)),
+      (uiLang, taps) => {
+        let picks = {};
+        for (const [isBase, picked] of taps) {
+          const {baseLang, layers} = rules.firstStack(uiLang, picks);
+          picks = isBase
+            ? {...picks, baseLang: picked}
+            : {baseLang, layers: rules.toggleLearning(layers, picked)};
+        }
+        const {baseLang, layers} = rules.firstStack(uiLang, picks);
+        expect(layers.length).toBeLessThanOrEqual(2);
+        expect(layers).not.toContain(baseLang);
+      },
+    ),
+  ));

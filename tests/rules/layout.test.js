@@ -1,18 +1,16 @@
 import fc from 'fast-check';
-import {layOutStage, pictureWidth} from '../../src/alignment';
+import {layOutStage, pictureWidth, rowsOf} from '../../src/alignment';
 import {LANGUAGE_CODES} from '../../src/config/languages';
-import {LISTINGS, loadPhrase, rowsOf, THEMES} from '../../src/data/catalogue';
+import {LISTINGS, THEMES} from '../../src/data/catalogue';
 import {arbitraryRows} from '../support/arbitraryRows';
 import {layoutFaults} from '../support/layoutFaults';
+import {loadPhrase, PAIRS} from '../support/library';
 import {holds, sample} from '../support/seeded';
 
 const SMALL_PHONE = {width: pictureWidth(360), height: 410};
 // What the card has on a 390×844 phone, between its notch and its home bar.
-const PHONE = {width: pictureWidth(390), height: 529};
+const PHONE = {width: pictureWidth(390), height: 495};
 
-const PAIRS = LANGUAGE_CODES.flatMap(upper =>
-  LANGUAGE_CODES.filter(lower => lower !== upper).map(lower => [upper, lower]),
-);
 const stacks = (minLength, count, seed) =>
   sample(fc.shuffledSubarray(LANGUAGE_CODES, {minLength}), count, seed);
 
@@ -42,7 +40,7 @@ describe('every phrase', () => {
     const tooTall = LISTINGS.filter(
       ({id}, seed) => layOut(id, stacks(8, 1, seed)[0]).height > PHONE.height,
     );
-    expect(tooTall).toEqual([]);
+    expect(tooTall.map(({id}) => id)).toEqual([]);
   });
 });
 

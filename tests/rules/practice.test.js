@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {loadPhrase} from '../../src/data/catalogue';
+import {loadPhrase} from '../support/library';
 import {
   canRebuild,
   chipText,

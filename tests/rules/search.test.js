@@ -1,5 +1,6 @@
 import {LANGUAGE_CODES} from '../../src/config/languages';
-import {LISTINGS, loadPhrase} from '../../src/data/catalogue';
+import {LISTINGS} from '../../src/data/catalogue';
+import {loadPhrase} from '../support/library';
 import {searchPhrases} from '../../src/features/library/searchPhrases';
 import {foldText} from '../../src/utils/foldText';
 

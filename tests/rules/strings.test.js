@@ -1,3 +1,4 @@
+import {readdirSync, readFileSync} from 'node:fs';
 import {LANGUAGE_CODES} from '../../src/config/languages';
 import {createTranslator, stringsOf} from '../../src/strings/translator';
 
@@ -5,7 +6,7 @@ const placeholders = (strings, keep) =>
   Object.fromEntries(
     Object.entries(strings)
       .filter(([key]) => keep(key))
-      .map(([key, text]) => [key, (text.match(/\{\w+\}/g) ?? []).sort()]),
+      .map(([key, text]) => [key, [...new Set(text.match(/\{\w+\}/g))].sort()]),
   );
 
 test.each(LANGUAGE_CODES)(
@@ -17,6 +18,27 @@ test.each(LANGUAGE_CODES)(
     );
   },
 );
+
+test('every key that the code names exists, and so does each family of keys', () => {
+  const code = readdirSync('src', {recursive: true})
+    .filter(file => file.endsWith('.js'))
+    .map(file => readFileSync(`src/${file}`, 'utf8'))
+    .join('\n');
+  const keys = Object.keys(stringsOf('en'));
+  const families = [...new Set(keys.map(key => key.split('.')[0]))].join('|');
+  const named = [
+    ...code.matchAll(/\bt\(\s*['`]([^'`]+)['`]/g),
+    ...code.matchAll(
+      new RegExp(`['\`]((?:${families})\\.[\\w$][^'\`]*)['\`]`, 'g'),
+    ),
+  ].map(([, key]) => key);
+  const exists = key => {
+    const pattern = new RegExp(`^${key.replace(/\$\{.*/, '.+')}(\\.other)?$`);
+    return keys.some(each => pattern.test(each));
+  };
+  expect(named.length).toBeGreaterThan(150);
+  expect(named.filter(key => !exists(key))).toEqual([]);
+});
 
 test.each([
   ['en', 0, 'other'],

@@ -41,7 +41,6 @@ const StageCard = ({scene, width, height}) => {
     <Card flush testID="stage" style={styles.card}>
       <ScrollView
         ref={scrollRef}
-        testID="stage-rows"
         persistentScrollbar
         alwaysBounceVertical={false}
         scrollEventThrottle={16}

@@ -1,0 +1,113 @@
+import {appendFileSync, cpSync, readFileSync, writeFileSync} from 'node:fs';
+import {expect} from '@playwright/test';
+import THEMES from '../../src/data/themes.json';
+import {LIFETIME} from '../support/storedData';
+import {withChecks} from '../support/withChecks';
+import {createBrowserDriver} from './browserDriver';
+import {serve, test} from './serveBuild';
+
+const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
+
+test('a theme that cannot load says so, and a retry brings it', async ({
+  page,
+  appUrl,
+}) => {
+  const app = appAt(page, appUrl);
+  await page.route(/\/travel-.*\.js/, route => route.abort());
+  await app.launch({settings: {lastPhraseId: 'where-station'}});
+  await app.says('could not be loaded');
+  await page.unrouteAll();
+  await app.tap('retry-load');
+  await app.reads('token-en-3', 'station');
+});
+
+test('a screen that cannot load says so, and a retry brings it', async ({
+  page,
+  appUrl,
+}) => {
+  const app = appAt(page, appUrl);
+  let isCutOff = true;
+  await page.route(/\/index-.*\.js/, async route => {
+    const response = await route.fetch();
+    const isNote = (await response.text()).includes('note-spots');
+    await (isNote && isCutOff ? route.abort() : route.fulfill({response}));
+  });
+  await app.launch();
+  await app.tap('open-note');
+  await app.says('could not be loaded');
+  isCutOff = false;
+  await app.tap('retry-load');
+  await app.shows('note-spots');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
+test('the launch reads one theme in one language, and not the large font', async ({
+  page,
+  appUrl,
+}) => {
+  const app = appAt(page, appUrl);
+  await app.launch({settings: {uiLang: 'de', lastPhraseId: 'raining'}});
+  await app.shows('token-en-0');
+  const files = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(entry => entry.name),
+  );
+  const isContent = file => THEMES.some(({id}) => file.includes(`/${id}-`));
+  expect(files.filter(isContent).slice(0, 2)).toEqual(
+    Array(2).fill(expect.stringContaining('/weather-')),
+  );
+  // Only the two neighbouring themes may follow.
+  expect(files.filter(isContent).length).toBeLessThanOrEqual(6);
+  expect(files.join()).not.toContain('NotoSansJP-Full');
+});
+
+test.describe('with its service worker', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  const launchAndKeep = async (page, url) => {
+    const app = appAt(page, url);
+    await app.launch({settings: {uiLang: 'ja'}, entitlement: LIFETIME});
+    await page.waitForFunction(() => navigator.serviceWorker.controller, null, {
+      timeout: 60000,
+    });
+    return app;
+  };
+
+  test('the app reloads and opens every theme with the server gone', async ({
+    page,
+  }) => {
+    const {url, close} = await serve('dist');
+    const app = await launchAndKeep(page, url);
+    close();
+    await page.context().setOffline(true);
+    await app.relaunch();
+    await app.shows('token-en-0');
+    for (const {id, phraseIds, names} of [...THEMES.slice(1), THEMES[0]]) {
+      await app.tapInOneGo(phraseIds.map(() => 'next'));
+      await app.says(names.ja);
+      await app.shows('token-en-0');
+      await app.stores('settings', {
+        lastPhraseId: THEMES.find(theme => theme.id === id).phraseIds[0],
+      });
+    }
+    await app.tap('tab-library');
+    await app.shows('theme-food');
+  });
+
+  test('a new release replaces the kept one', async ({page}, testInfo) => {
+    const folder = testInfo.outputPath('release');
+    cpSync('dist', folder, {recursive: true});
+    const {url, close} = await serve(folder, {dev: true});
+    const app = await launchAndKeep(page, url);
+
+    const worker = readFileSync(`${folder}/sw.js`, 'utf8');
+    appendFileSync(`${folder}/index.html`, '<i id="next-release"></i>');
+    writeFileSync(
+      `${folder}/sw.js`,
+      worker.replace(/(url:"index\.html",revision:")/, '$1next'),
+    );
+    await app.relaunch();
+    await expect(page.locator('#next-release')).toBeAttached({timeout: 60000});
+    await app.shows('token-en-0');
+    close();
+  });
+});

@@ -1,0 +1,4 @@
+import flows from '../flows/lessons';
+import {phoneFlow} from './phoneFlow';
+
+flows(phoneFlow);
