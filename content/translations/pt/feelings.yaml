@@ -404,7 +404,7 @@ hope-she-comes:
   ja: Não se usa o verbo esperar. Diz-se "se ela vier, é bom", e «な» faz disso um desejo dito meio para si mesmo.
 so-sorry:
   from: e6fd85
-  labels: eu | estar | tão | sentido
+  labels: eu | estar | tão | pesaroso
   keywords: desculpa, perdão, lamento, foi mal, pêsames
   glosses: does = faz | pt:feel = sentir
   en: As mesmas palavras pedem desculpa pelo que você fez e mostram solidariedade por uma má notícia que não é culpa sua.
