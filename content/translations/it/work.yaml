@@ -27,7 +27,6 @@ have-question:
   from: c2ff5d
   labels: io | avere | una | domanda
   keywords: chiedere, dubbio, quesito, chiarimento, informazione
-  glosses: have = ho
   en: Una domanda la "hai", con «have», finché non la "chiedi", con "ask". In inglese non la si "fa" mai.
   tr: Il turco non ha un verbo comune per "avere". Dice che "la mia domanda" esiste, con «-m» per "mia".
   es: La domanda è una «pregunta». "Cuestión" è invece una questione, un problema.
@@ -416,7 +415,7 @@ know-someone-here:
   from: fd8d6b
   labels: io | conoscere | qualcuno | che | lavorare | qui
   keywords: contatto, dipendente, conoscente, azienda, conoscenza
-  glosses: works = lavora
+  glosses: works = lavora | ja:person = uno
   en: «Who» apre una frase che descrive «someone». È il soggetto di «works», quindi non si può omettere.
   tr: Il suffisso «-an» fa il lavoro di "che". Tutta la descrizione, «burada çalışan», precede la persona, come un aggettivo.
   es: Il legame è «que» per persone e cose, come il nostro "che". «A» segnala che l'oggetto è una persona.
