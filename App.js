@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator();
 // Only the Stage is part of the launch. The rest load once it is on show.
 const Library = lazyScreen(
   'LibraryScreen',
-  () => import('./src/features/library'),
+  () => import('./src/features/listScreens'),
 );
 const Note = needingPhrase(
   lazyScreen('NoteScreen', () => import('./src/features/note')),
@@ -28,7 +28,7 @@ const Practice = needingPhrase(
 );
 const Favourites = lazyScreen(
   'FavouritesScreen',
-  () => import('./src/features/favourites'),
+  () => import('./src/features/listScreens'),
 );
 const Settings = lazyScreen(
   'SettingsScreen',

@@ -17,18 +17,23 @@ rows:
     resmî: Standard spelling; without the circumflex it is "its picture".
     rüzgârlı: Standard spelling; the circumflex softens the g.
   es:
+    check-out: The English loan that hotels use.
     Lléveme: The command "lleve" with "me", which calls for the accent.
     Sígame: The command "siga" with "me", which calls for the accent.
     comodísima: Regular superlative of "cómoda".
     diabético: Standard adjective from "diabetes".
     refri: Everyday Latin American short form of "refrigerador".
   de:
+    Ana: A first name.
+    Check-out: Established English loan.
     Beeil: Command form of "beeilen", whose final e is optional.
     Schokokuchen: Everyday short form of "Schokoladenkuchen".
     Snack: Established English loan.
   it:
+    Ana: A first name.
     wifi: Common spelling of Wi-Fi.
   pt:
+    check-out: The English loan that hotels use.
     wi-fi: Common spelling of Wi-Fi.
 
 # Words of the English explanations that the dictionary lacks.
@@ -99,3 +104,11 @@ readings:
   試着して: {shichaku shite: The dictionary lacks the word.}
   ATM: {ētīemu: Latin letters have no reading in the dictionary.}
   Wi-Fi: {waifai: Latin letters have no reading in the dictionary.}
+  行って:
+    itte: From 行く, "go"; "okonatte" is "carry out".
+  試着室:
+    shichakushitsu: kuromoji does not know the word.
+  開きます:
+    akimasu: The usual reading for a place that opens its doors.
+  空いてたら:
+    suitetara: A stomach "suku"; "aku" is for seats and rooms.

@@ -10,7 +10,7 @@ const describeUse = ([value, phraseIds]) =>
   `${value} ×${phraseIds.length} (${phraseIds.slice(0, EXAMPLES).join(', ')})`;
 
 for (const {lang, word, trait, uses} of findInconsistencies(
-  compileSources('.').phrases,
+  compileSources('.', []).phrases,
 )) {
   if (!langs.length || langs.includes(lang)) {
     console.log(

@@ -87,7 +87,7 @@ const doubtedKeys = source => {
 };
 
 test('every Japanese word is romanized as it is read', () => {
-  const doubts = compileSources('.').phrases.flatMap(({id, renderings}) =>
+  const doubts = compileSources('.', []).phrases.flatMap(({id, renderings}) =>
     doubtsIn(renderings.ja, id),
   );
   assertExcused('readings', doubts);

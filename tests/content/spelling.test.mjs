@@ -1,33 +1,23 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
-import {loadModule} from 'hunspell-asm';
 import {compileSources} from '../../scripts/content/compileSources.mjs';
+import {
+  loadSpeller,
+  proseOf,
+  wordingOf,
+} from '../../scripts/content/spelling.mjs';
 import {LANGUAGE_CODES} from '../../src/config/languages.js';
 import {assertExcused} from './exceptions.mjs';
 
 const LATIN_SCRIPT = LANGUAGE_CODES.filter(lang => lang !== 'ja');
-const WORD = /\p{L}+(?:['-]\p{L}+)*/gu;
-const QUOTATION = /«[^»]*»|"[^"]*"/g;
 
-const hunspell = await loadModule();
 const spellers = {};
 for (const lang of LATIN_SCRIPT) {
-  const {aff, dic} = (await import(`dictionary-${lang}`)).default;
-  spellers[lang] = hunspell.create(
-    hunspell.mountBuffer(aff, `${lang}.aff`),
-    hunspell.mountBuffer(dic, `${lang}.dic`),
-  );
+  spellers[lang] = await loadSpeller(lang);
 }
 
-const unknownWords = (lang, text) =>
-  (text.match(WORD) ?? []).filter(word => !spellers[lang].spell(word));
-
-// Quotations hold other languages and parts of words, and a lone letter such
-// as ğ is being named.
-const proseOf = explanation =>
-  explanation
-    .replace(QUOTATION, ' ')
-    .replace(WORD, word => (word.length > 1 ? word : ''));
+const unknownWords = (lang, text) => spellers[lang](text);
 
 const doubtsIn = (lang, text, place) =>
   unknownWords(lang, text).map(word => ({
@@ -35,7 +25,7 @@ const doubtsIn = (lang, text, place) =>
     detail: `not in the dictionary (${place})`,
   }));
 
-const {phrases} = compileSources('.');
+const {phrases, translations} = compileSources('.');
 
 test('every word of the Latin-script rows is spelled right', () => {
   const doubts = phrases.flatMap(({id, renderings}) =>
@@ -52,6 +42,19 @@ test('the prose of the English explanations is spelled right', () => {
   );
   assertExcused('explanations', doubts);
 });
+
+for (const lang of LATIN_SCRIPT.filter(each => each !== 'en')) {
+  test(`the words that ${lang}'s dictionary lacks in its translations are those of words.txt`, () => {
+    const accepted = readFileSync(
+      `content/translations/${lang}/words.txt`,
+      'utf8',
+    ).match(/\S+/g);
+    const unknown = [...translations[lang].values()].flatMap(translation =>
+      unknownWords(lang, wordingOf(translation, LANGUAGE_CODES.indexOf(lang))),
+    );
+    assert.deepEqual([...new Set(unknown)].sort(), accepted.sort());
+  });
+}
 
 test('a planted typo is caught in each language', () => {
   const planted = {

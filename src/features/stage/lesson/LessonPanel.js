@@ -1,3 +1,4 @@
+import {useDeferredValue, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../../components/Card';
 import {RADIUS} from '../../../config/look';
@@ -7,7 +8,10 @@ import Overview from './Overview';
 
 /** Of a fixed height, so that what it says never moves a row. */
 const LessonPanel = ({scene, height}) => {
-  const isolation = useIsolation(scene);
+  const lit = useIsolation(scene);
+  // The picture lights first, and its words follow a frame later.
+  const told = useDeferredValue(useMemo(() => ({scene, lit}), [scene, lit]));
+  const isolation = told.scene === scene ? told.lit : lit;
   return (
     <Card
       flush

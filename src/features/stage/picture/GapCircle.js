@@ -1,12 +1,13 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
 import {DIMMED_OPACITY} from '../../../config/look';
 import {pickGap} from '../../../lessons/isolation';
+import {Box} from './lettering';
 
 const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
   const {conceptId, x, target} = item;
   const radius = type.circleRadius;
   const circle = {
+    position: 'absolute',
     left: x - radius - target.left,
     top: row.middle - radius - row.target.top,
     width: 2 * radius,
@@ -19,26 +20,21 @@ const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
     cause.kind === 'gap' &&
     cause.lang === row.lang &&
     cause.conceptId === conceptId;
+  const button = onPick && {
+    label: scene.lessons.find(lesson => lesson.causes.some(isOwnGap)).text,
+    onPress: event => onPick(event, pickGap(row.lang, conceptId)),
+  };
+  const box = {
+    position: 'absolute',
+    ...row.target,
+    ...target,
+    opacity: isLit ? 1 : DIMMED_OPACITY,
+  };
   return (
-    <Pressable
-      role="button"
-      disabled={!onPick}
-      aria-label={
-        scene.lessons.find(lesson => lesson.causes.some(isOwnGap)).text
-      }
-      style={[styles.placed, row.target, target, !isLit && styles.dimmed]}
-      onPress={event => onPick(event, pickGap(row.lang, conceptId))}>
-      <View
-        testID={onPick && `gap-${row.lang}-${conceptId}`}
-        style={[styles.placed, circle]}
-      />
-    </Pressable>
+    <Box button={button} style={box}>
+      <Box testID={onPick && `gap-${row.lang}-${conceptId}`} style={circle} />
+    </Box>
   );
 };
-
-const styles = StyleSheet.create({
-  placed: {position: 'absolute'},
-  dimmed: {opacity: DIMMED_OPACITY},
-});
 
 export default memo(GapCircle);

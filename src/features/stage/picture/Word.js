@@ -1,10 +1,9 @@
 import {memo} from 'react';
-import {Platform, Pressable, StyleSheet} from 'react-native';
-import AppText from '../../../components/AppText';
 import {DIMMED_OPACITY} from '../../../config/look';
 import {useTranslator} from '../../../hooks/useTranslator';
 import {pickWord} from '../../../lessons/isolation';
 import {linkedWords, shownGloss} from '../../../lessons/naming';
+import {Box, Line} from './lettering';
 
 // A phone may set a word a little wider than it was measured.
 const SLACK = 3;
@@ -18,6 +17,7 @@ const boxRound = (row, {target}, centre, halfWidth) => {
   const left = Math.min(target.left, textLeft);
   const right = Math.max(target.left + target.width, textRight);
   return {
+    position: 'absolute',
     ...row.target,
     left,
     width: right - left,
@@ -26,13 +26,6 @@ const boxRound = (row, {target}, centre, halfWidth) => {
     paddingRight: right - textRight,
   };
 };
-
-// VoiceOver reads a label in the word's voice, so the links go in the hint. A
-// browser has no hints.
-const spoken = (word, links) =>
-  Platform.OS === 'web'
-    ? {'aria-label': links ? `${word}, ${links}` : word}
-    : {'aria-label': word, accessibilityHint: links};
 
 /** A word on its own is a single Text, since eight rows have forty of them. */
 const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
@@ -44,21 +37,23 @@ const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
   const links = linkedWords(rows, rowIndex, token).join(', ');
   const button = onPick && {
     testID: `token-${lang}-${tokenIndex}`,
-    role: 'button',
     lang,
-    accessibilityLanguage: lang,
-    ...spoken(text, links ? t('stage.linksTo', {links}) : shownGloss(token)),
+    label: text,
+    hint: links ? t('stage.linksTo', {links}) : shownGloss(token),
     onPress: event => onPick(event, pickWord(lang, tokenIndex)),
   };
-  const place = [styles.word, !isLit && styles.dimmed];
-  const letters = {
-    bold: true,
-    centred: true,
-    size: type.size,
-    tone: token.conceptIds.length ? 'text' : 'quiet',
-    allowFontScaling: false,
-    children: before + text + after,
-  };
+  const opacity = isLit ? 1 : DIMMED_OPACITY;
+  const wordLine = (style, lineButton) => (
+    <Line
+      bold
+      tone={token.conceptIds.length ? 'text' : 'quiet'}
+      size={type.size}
+      lineHeight={type.lineHeight}
+      button={lineButton}
+      style={style}>
+      {before + text + after}
+    </Line>
+  );
   // Punctuation hangs outside, so the word itself is centred on its thread.
   const centre = (left + right) / 2;
   const smallLines = [
@@ -68,46 +63,26 @@ const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
 
   if (!smallLines.length) {
     const box = boxRound(row, item, centre, right - centre);
-    return (
-      <AppText
-        {...letters}
-        {...button}
-        style={[
-          place,
-          box,
-          {paddingBottom: box.height - box.paddingTop - type.lineHeight},
-        ]}
-      />
-    );
+    const paddingBottom = box.height - box.paddingTop - type.lineHeight;
+    return wordLine({...box, paddingBottom, opacity}, button);
   }
-  const wordLine = {
-    left: centre - x,
-    marginBottom: row.smallTop - row.top - type.lineHeight,
-  };
   return (
-    <Pressable
-      disabled={!button}
-      {...button}
-      style={[place, boxRound(row, item, x, reach)]}>
-      <AppText {...letters} style={[styles.line, wordLine]} />
+    <Box button={button} style={{...boxRound(row, item, x, reach), opacity}}>
+      {wordLine({
+        left: centre - x,
+        marginBottom: row.smallTop - row.top - type.lineHeight,
+      })}
       {smallLines.map((line, index) => (
-        <AppText
+        <Line
           key={index}
-          size={type.smallSize}
           tone="quiet"
-          allowFontScaling={false}
-          style={[styles.line, {lineHeight: type.smallLineHeight}]}>
+          size={type.smallSize}
+          lineHeight={type.smallLineHeight}>
           {line}
-        </AppText>
+        </Line>
       ))}
-    </Pressable>
+    </Box>
   );
 };
-
-const styles = StyleSheet.create({
-  word: {position: 'absolute', userSelect: 'none'},
-  line: {alignSelf: 'center', pointerEvents: 'none'},
-  dimmed: {opacity: DIMMED_OPACITY},
-});
 
 export default memo(Word);
