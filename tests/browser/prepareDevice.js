@@ -1,5 +1,9 @@
 /** Runs in the page before the app: its storage, faults, language and share sheet. */
 export const prepareDevice = ({disk, faults, language}) => {
+  // The blank page before the app has no storage.
+  if (location.protocol === 'about:') {
+    return;
+  }
   if (!sessionStorage.prepared) {
     sessionStorage.prepared = true;
     Object.assign(localStorage, disk);

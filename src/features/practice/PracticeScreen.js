@@ -67,7 +67,7 @@ const PracticeScreen = ({navigation}) => {
 const styles = StyleSheet.create({
   cards: {flexGrow: 1, gap: 12},
   sideways: {flexDirection: 'row'},
-  prompt: {width: '42%'},
+  prompt: {width: '30%'},
   beside: {flex: 1},
   beneath: {flexGrow: 1},
 });
