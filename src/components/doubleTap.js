@@ -2,7 +2,7 @@ const DOUBLE_TAP_MS = 350;
 
 // How far the second tap may stray from the first. A mouse hardly moves.
 const FINGER_SLOP = 24;
-const MOUSE_SLOP = 4;
+const MOUSE_SLOP = 3;
 
 let lastTap = null;
 

@@ -90,6 +90,16 @@ for (const gap of [120, 200]) {
   );
 }
 
+flow('two taps on a locked phrase, right over Buy, buy nothing', async app => {
+  await app.launch();
+  await app.tap('tab-library', 'theme-food', 'phrase-hungry');
+  const point = await app.centreOf('buy-lifetime');
+  await app.tap('close');
+  await app.doubleTapAt(point);
+  await app.shows('buy-lifetime');
+  app.expect(await app.stored('entitlement')).toBeUndefined();
+});
+
 for (const [width, height] of [
   [360, 640],
   [375, 667],

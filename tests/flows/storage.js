@@ -14,6 +14,9 @@ const USER = {
   favourites: favouritesOf('thanks'),
 };
 
+const makeAttempt = app =>
+  app.tap('open-practice', 'bank-0', 'bank-1', 'bank-2', 'bank-3', 'check');
+
 const setAside = async app =>
   Object.entries(await app.disk())
     .filter(([key]) => key.startsWith(keyOf('damaged:')))
@@ -151,14 +154,7 @@ export default flow => {
       await app.stores('streak:earlier', {});
       const capacity = Object.values(await app.disk()).join('').length;
       await app.setFaults({capacity});
-      await app.tap(
-        'open-practice',
-        'bank-0',
-        'bank-1',
-        'bank-2',
-        'bank-3',
-        'check',
-      );
+      await makeAttempt(app);
       await app.says('Your latest changes are not saved yet.');
       await app.tap(
         'close',
@@ -242,14 +238,7 @@ export default flow => {
     async app => {
       await app.launch({...longHistory('2026-06-14'), entitlement: LIFETIME});
       await app.hasLabel('streak', '3654-day streak');
-      await app.tap(
-        'open-practice',
-        'bank-0',
-        'bank-1',
-        'bank-2',
-        'bank-3',
-        'check',
-      );
+      await makeAttempt(app);
       await app.stores('attempts', {attempts: [{correct: true}]});
       const texts = Object.values(await app.disk());
       app

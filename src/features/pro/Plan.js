@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,8 +8,8 @@ import {useTranslator} from '../../hooks/useTranslator';
 const Plan = ({product: {kind, price}, disabled, onBuy}) => {
   const t = useTranslator();
   return (
-    <Card>
-      <View>
+    <Card style={styles.plan}>
+      <View style={styles.terms}>
         <Heading>{t(`pro.${kind}`)}</Heading>
         <AppText size={14} tone="quiet">
           {t(`pro.${kind}Detail`)}
@@ -19,10 +19,22 @@ const Plan = ({product: {kind, price}, disabled, onBuy}) => {
         testID={`buy-${kind}`}
         label={t('pro.buy', {price})}
         disabled={disabled}
+        style={styles.buy}
         onPress={onBuy}
       />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  plan: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  buy: {maxWidth: '100%'},
+  terms: {flexGrow: 1, flexBasis: 130},
+});
 
 export default Plan;
