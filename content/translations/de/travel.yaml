@@ -77,6 +77,7 @@ call-taxi:
   from: def49f
   labels: können | Sie | rufen | mir | ein | Taxi
   keywords: bestellen, Fahrt, Hotel, Rezeption, Taxiruf
+  glosses: can-receive = erhalten-kann
   en: Es sieht aus wie eine Frage nach dem Können, doch jeder hört eine Bitte. In den USA heißt das Taxi auch "cab".
   tr: «Çağır-» heißt jemanden herbeirufen. Anrufen, nur um zu reden, ist "aramak".
   es: «Puede» ist die Form für das höfliche "usted". Man kann auch "pedir un taxi", ein Taxi bestellen.
