@@ -191,7 +191,7 @@ autograph-his-OBJ: サイン-彼の-OBJ
 autumn-to: 秋-に
 awaiting: 待って
 away: 離れて
-back: 背中
+back: 戻って
 back-come: 戻って-来る
 back-give: 戻して-与える
 back-its-at: 後ろ-その-に
@@ -775,7 +775,7 @@ ice-with: 氷-のある
 idea: 考え
 idea-my-OBJ: 考え-私の-OBJ
 identity: 身元
-if-it-pleases-you: お気に召せば
+if-it-pleases-you: よろしければ
 if-not: なければ
 impassioned: 夢中にさせた
 in: の中に
