@@ -232,7 +232,7 @@ must-go:
   labels: eu | ter que | ir | agora
   keywords: embora, sair, preciso, pressa, despedida, vou nessa
   glosses: en:have = tenho | to = que | going = ir
-  en: «Have to» é o nosso "ter que" e nada tem a ver com posse. Soa como "réfta".
+  en: «Have to» é o nosso "ter que" e nada tem a ver com posse. Na fala, soa como "hafta", com o h aspirado.
   tr: O turco diz "meu ir é necessário". Aqui «-me-» forma um substantivo, embora seja igual à negação.
   es: «Tengo que» é "tenho que". O «-me» de «irme» transforma "ir" em "ir embora".
   de: «Gehen» espera até o fim. Amigos dizem muito "ich muss los", sem verbo de movimento nenhum.
