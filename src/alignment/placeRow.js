@@ -6,16 +6,22 @@ import {reachOf, spreadRow} from './rowSpacing.js';
 const UNDERLINE_ROOM = 2;
 const FOOT_CLEARANCE = 4;
 
-const smallLineCount = (row, type) =>
-  Number(row.tokens.some(token => token.romanization)) +
-  Number(type.showGlosses && row.tokens.some(token => token.glossWidth));
+const smallLineCount = (token, type) =>
+  Number(Boolean(token?.romanization)) +
+  Number(Boolean(type.showGlosses && token?.glossWidth));
 
-/** From the top of the words to where threads leave them. */
-export const rowHeight = (row, type) =>
+const heightWith = (smallLines, type) =>
   type.lineHeight +
   UNDERLINE_ROOM +
-  smallLineCount(row, type) * type.smallLineHeight +
+  smallLines * type.smallLineHeight +
   FOOT_CLEARANCE;
+
+/** From the top of the words to where threads leave the tallest of them. */
+export const rowHeight = (row, type) =>
+  heightWith(
+    Math.max(...row.tokens.map(token => smallLineCount(token, type))),
+    type,
+  );
 
 /** Gives each of a row's words and circles its place and its touch target. */
 export const placeRow = (row, items, {type, top, width}) => {
@@ -57,6 +63,7 @@ export const placeRow = (row, items, {type, top, width}) => {
       ...items[index],
       ...span,
       target: targetOf(span, index),
+      foot: top + heightWith(smallLineCount(items[index].token, type), type),
     })),
   };
 };

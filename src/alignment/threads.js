@@ -88,7 +88,7 @@ const linksBetween = (upper, lower, ends, landOnTop, radius) => {
     dotted: !start.token || !end.token,
     from: {
       x: landingX(start, departures, conceptId),
-      y: start.token ? upper.foot : upper.middle + radius,
+      y: start.token ? start.foot : upper.middle + radius,
     },
     to: {
       x: landOnTop(end, conceptId),

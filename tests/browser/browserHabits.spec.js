@@ -55,6 +55,7 @@ flow('with the network really off, Pro asks to connect', async app => {
   await app.launch();
   await app.tap('add-layer', 'open-pro');
   await app.shows('buy-lifetime');
+  await app.page.waitForLoadState('networkidle');
   await app.page.context().setOffline(true);
   await app.tap('buy-lifetime');
   await app.says('Connect to buy or restore.');

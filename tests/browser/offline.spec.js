@@ -15,6 +15,7 @@ test('a theme that cannot load says so, and a retry brings it', async ({
   const app = appAt(page, appUrl);
   await page.route(/\/travel-.*\.js/, route => route.abort());
   await app.launch({settings: {lastPhraseId: 'where-station'}});
+  await page.waitForLoadState('networkidle');
   await app.says('could not be loaded');
   await page.unrouteAll();
   await app.tap('retry-load');
@@ -46,11 +47,11 @@ test('the launch reads one theme in one language, and not the large font', async
   appUrl,
 }) => {
   const app = appAt(page, appUrl);
+  const files = [];
+  page.on('request', request => files.push(request.url()));
   await app.launch({settings: {uiLang: 'de', lastPhraseId: 'raining'}});
   await app.shows('token-en-0');
-  const files = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(entry => entry.name),
-  );
+  await page.waitForLoadState('networkidle');
   const isContent = file => THEMES.some(({id}) => file.includes(`/${id}-`));
   expect(files.filter(isContent).slice(0, 2)).toEqual(
     Array(2).fill(expect.stringContaining('/weather-')),

@@ -20,7 +20,7 @@ export default flow => {
     'a purchase adds the locked layer, and a double tap does no harm',
     async app => {
       await app.launch();
-      await app.tap('add-layer', 'pick-tr');
+      await app.tap('add-layer', 'pick-tr', 'open-pro');
       await app.shows('buy-subscription');
       await app.tapInOneGo(['buy-subscription', 'buy-lifetime']);
       await app.tap('pro-done');
@@ -173,7 +173,13 @@ export default flow => {
       await app.reads('token-en-1', 'hungry');
 
       await app.returnAt('2026-08-01T10:00:00Z');
-      await app.tap('dismiss-notice', 'add-layer', 'pick-tr', 'buy-lifetime');
+      await app.tap(
+        'dismiss-notice',
+        'add-layer',
+        'pick-tr',
+        'open-pro',
+        'buy-lifetime',
+      );
       await app.shows('pro-done');
       await app.tap('close');
       await app.lists('chip-', ['en', 'es', 'ja', 'tr']);

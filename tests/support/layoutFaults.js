@@ -6,7 +6,7 @@ const itemsCarrying = (row, id) =>
 const smallTextSpan = ({token, x}, type) => {
   const ems = Math.max(
     token?.romanizationWidth ?? 0,
-    token && type.showGlosses ? token.glossWidth : 0,
+    (type.showGlosses && token?.glossWidth) || 0,
   );
   return {
     left: x - (ems * type.smallSize) / 2,
@@ -58,7 +58,7 @@ const itemAt = (row, id, {x, y}, side, {circleRadius}) =>
   row.items.find(item =>
     item.token
       ? item.token.conceptIds.includes(id) &&
-        y === row[side] &&
+        y === (side === 'foot' ? item.foot : row.top) &&
         x >= item.left &&
         x <= item.right
       : item.conceptId === id &&
@@ -73,6 +73,16 @@ const bandFaults = (upper, lower, layout, fault) => {
     const start = itemAt(upper, link.conceptId, link.from, 'foot', layout.type);
     const end = itemAt(lower, link.conceptId, link.to, 'top', layout.type);
     fault(!start || !end, 'a thread is loose');
+    // A word with no gloss lets its thread down between its neighbours' glosses.
+    const isUnder = ({left, right}) =>
+      link.from.x > left && link.from.x < right;
+    fault(
+      start &&
+        upper.items.some(
+          item => item !== start && isUnder(smallTextSpan(item, layout.type)),
+        ),
+      'a thread runs through a gloss',
+    );
     fault(link.dotted !== !(start?.token && end?.token), 'dotted is wrong');
     fault(
       link.bandTop < upper.foot ||
