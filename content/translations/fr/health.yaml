@@ -115,7 +115,7 @@ take-medication:
   from: 61b07f
   labels: vous | prendre | des | médicaments
   keywords: traitement, cachets, comprimés, pilules, ordonnance, remède
-  glosses: do = aux.
+  glosses: do = aux. | something = qqch.
   en: Le présent simple interroge sur une habitude. Dans une question ouverte, «any» remplace "some".
   tr: On "utilise" un traitement régulier. Le simple singulier «ilaç» couvre toutes les sortes et tous les nombres.
   es: «Algún» est "alguno" raccourci devant un nom masculin. «Toma» est la forme de "usted", le vous de politesse.
@@ -141,6 +141,7 @@ something-for-cough:
   from: bd1ff1
   labels: quelque chose | pour | la | toux | s'il vous plaît
   keywords: sirop, tousser, pharmacie, gorge, pastilles, médicament
+  glosses: medicine = remède | please-give = donnez
   en: Ici, «for» signifie "pour soulager", et la toux prend l'article indéfini. Le gh de «cough» se prononce f.
   tr: «İçin», "pour", suit son nom. «Bir şey» s'écrit en deux mots.
   es: "Comme en français, un symptôme nommé en général prend l'article : «la tos»."
