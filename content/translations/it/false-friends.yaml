@@ -406,9 +406,9 @@ cries-because-sensitive:
   ja: Il motivo precede il risultato, e «から», perché, lo chiude. «彼女は» fa da tema a entrambe le frasi.
 if-boss-comes:
   from: 2b7111
-  labels: avvisare | mi | se | il | capo | venire
+  labels: dire | mi | se | il | capo | venire
   keywords: principale, direttore, titolare, avvertire, fammi sapere, chef
-  glosses: fr:notify = avvisa | pt:notify = avvisa | pt:arrives = arriverà
+  glosses: fr:notify = avvisa | pt:notify = avvisa | pt:arrives = arriverà | de:to-me = mi
   en: Dopo «if» il presente «comes» vale da futuro. In inglese uno "chef" dirige una cucina, mentre in tedesco e in francese è un «boss» qualsiasi.
   tr: «Patron» ricorda "patrono" e l'inglese "patron", mecenate o cliente, ma è il capo. Il suffisso «-se» significa "se", e la sua frase viene prima.
   es: «Si» senza accento è il nostro "se", mentre "sí" è "sì". Come da noi, il soggetto «el jefe» può seguire il verbo.
