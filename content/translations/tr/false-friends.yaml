@@ -397,8 +397,9 @@ cries-because-sensitive:
   ja: Türkçedeki gibi neden sonuçtan önce gelir ve «から» (için) ile kapanır. «彼女は» iki cümleciğin de konusudur.
 if-boss-comes:
   from: 2b7111
-  labels: söylemek | bana | -se | artikel | patron | gelmek
+  labels: demek | bana | -se | artikel | patron | gelmek
   keywords: müdür, şef, amir, haber ver, uyarmak
+  glosses: comes = gelir
   en: «If» ardından geniş zamandaki «comes» geleceği anlatır. İngilizce "chef" aşçıbaşıdır; Almanca ve Fransızcada her «boss» (patron) olabilir.
   tr: İngilizce bilenler «patron» kelimesini "patron" (hami, müdavim) sanabilir. "Eğer" bağlacının yerinde «-se» vardır ve koşul başa gelir.
   es: İşaretsiz «si» "eğer", "sí" ise "evet" demektir. Bu cümlecikte özne «el jefe» fiilden sonra gelebilir.
