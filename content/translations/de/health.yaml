@@ -144,7 +144,7 @@ something-for-cough:
   from: bd1ff1
   labels: etwas | gegen | der | Husten | bitte
   keywords: Hustensaft, Apotheke, Medizin, Halsschmerzen, Hustenmittel, Erkältung
-  glosses: tr:a = eine
+  glosses: tr:a = eine | if-it-pleases-you = wenn-es-gefällt
   en: Das Mittel ist hier nicht "gegen", sondern «for», für den Husten. «Cough» endet auf einen f-Laut und reimt sich auf "off".
   tr: «İçin», "für", folgt seinem Nomen. «Bir şey» schreibt man getrennt.
   es: Ein allgemein genanntes Symptom bekommt den Artikel, darum heißt es «la tos».
@@ -398,7 +398,7 @@ drink-water:
   ja: Die Menge gehört zum Verb und folgt auf das Nomen samt Partikel. «水» ist kaltes Wasser, heißes heißt "oyu".
 nearest-hospital:
   from: e8d6ef
-  labels: wo | sein | das | nah | am meisten | Krankenhaus
+  labels: wo | sein | das | nah | meist | Krankenhaus
   keywords: Notaufnahme, Klinik, Spital, Ambulanz, Arzt, in der Nähe
   glosses: the = das
   en: Kurze Adjektive bilden den Superlativ mit «-est». Längere brauchen ein eigenes Wort, wie in "most modern".
