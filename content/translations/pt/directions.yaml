@@ -104,7 +104,7 @@ atm-nearby:
   from: 71a135
   labels: haver | lá | um | caixa eletrônico | por perto
   keywords: sacar, saque, dinheiro, banco, multibanco, cartão
-  glosses: ATM = caixa-eletr. | the = a
+  glosses: ATM = caixa-eletr. | the = a | nearness = vizinhança | money-machine = dinheiro-máq.
   en: '«There» não aponta para lugar nenhum: só pergunta se existe. «ATM» é a sigla de "automated teller machine".'
   tr: «Var mı» pergunta se algo existe. A resposta é «var», tem, ou "yok", não tem.
   es: «Hay» é o nosso "tem"; "tiene" não serve aqui. «Cajero» é a forma curta de "cajero automático" e também o caixa de carne e osso.
@@ -156,7 +156,7 @@ behind-church:
   from: bfb912
   labels: isso | estar | atrás | a | igreja
   keywords: fundos, detrás, catedral, referência, localização, capela
-  glosses: it-is = isso-está | is = está
+  glosses: it-is = isso-está | is = está | back = fundos
   en: «Behind» é uma palavra só, sem "de", ao contrário do seu oposto, "in front of".
   tr: 'A posição é um substantivo que pertence ao ponto de referência: o lugar fica "nas costas da igreja".'
   es: «Detrás» pede «de» antes do ponto de referência. Muitos latino-americanos dizem "atrás de", como nós.

@@ -254,7 +254,7 @@ autograph-his-OBJ: autógrafo-dele-OBJ
 autumn-to: outono-a
 awaiting: esperando
 away: embora
-back: costas
+back: de-volta
 back-come: de-volta-venho
 back-give: de-volta-dar
 back-its-at: trás-seu-em
@@ -911,7 +911,7 @@ hours: horas
 house: casa
 house-of: casa-de
 how: como
-how-doing: como-fazendo
+how-doing: fazendo-como
 how-is: como-está
 how-many: quantos
 how-many-at: quantas-em
@@ -1467,7 +1467,7 @@ rested: descansou
 restroom-OBJ: banheiro-OBJ
 retired-is: aposentado-está
 retirement: aposentadoria
-return: volta
+return: voltar
 return-come: voltar-vir
 return-ing-to: voltar-que-a
 return-will-I: voltarei

@@ -360,7 +360,7 @@ turn-on-heat:
   from: e3a54a
   labels: como | eu | ligar | o | aquecimento
   keywords: aquecimento, calefação, radiador, termostato, frio, acender
-  glosses: do = aux. | on = ligado | make = faço
+  glosses: do = aux. | on = ligado | make = faço | how-doing = como
   en: Ligar é «turn on», "girar", mesmo quando não há nada para girar. Os americanos dizem «the heat», e os britânicos, "the heating".
   tr: Em turco se "abre" o aquecimento, a luz e a TV. «Nasıl» fica logo antes do verbo.
   es: «Prendo» é o "ligo" do dia a dia na América Latina. A Espanha diz "enciendo" ou "pongo".
@@ -386,7 +386,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: esta | cama | ser | tão | confortável
   keywords: macia, gostosa, aconchegante, colchão, dormir, conforto
-  glosses: good = boa
+  glosses: good = boa | sleep-feel = sono-toque
   en: Um «so» enfático é um "muito" com sentimento, como o nosso "tão". Entre amigos, «comfortable» encolhe para "comfy".
   tr: «Yatak» vem de «yat-», deitar-se. «Rahat» descreve a coisa confortável e a pessoa tranquila.
   es: A terminação «-ísima», com um s só, diz "muitíssimo". Ela toma de "cómoda" a tônica e o acento gráfico.

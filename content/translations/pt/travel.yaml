@@ -318,7 +318,7 @@ backpack-mine:
   from: f7c213
   labels: aquela | mochila | ser | minha
   keywords: bolsa, bagagem, dono, pertence, mochilão
-  glosses: mine = minha | me = mim
+  glosses: mine = minha | me = mim | back = costas | the = a
   en: Sem substantivo depois, "my" vira «mine». Em português, "minha" serve para os dois casos.
   tr: «Şu» é o "aquela" para o qual se aponta. «Benim» serve antes do substantivo e também sozinho, como "minha".
   es: «Mía» é feminino por causa de «mochila», mesmo que o dono seja homem. Antes do substantivo, seria "mi".
@@ -420,6 +420,7 @@ round-trip-ticket:
   from: a5e66c
   labels: uma | ida e volta | passagem | por favor
   keywords: bilhete, retorno, regresso, tarifa, trem, comprar
+  glosses: return = volta
   en: «Round-trip», "viagem redonda", é americano, e o oposto é "one-way". Os britânicos pedem um "return" ou um "single".
   tr: «Gidiş-dönüş» nomeia os dois trechos, ida e volta. O «-i» de «bileti» liga a passagem às palavras que a descrevem.
   es: Primeiro a passagem, depois o tipo, como em português. O México também diz "viaje redondo", e só de ida é "solo de ida".
