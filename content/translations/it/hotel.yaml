@@ -103,6 +103,7 @@ another-towel:
   from: 93f8b6
   labels: io | aver bisogno | un | altro | asciugamano
   keywords: telo, in più, pulizie, bagno, doccia, salvietta
+  glosses: one-flat-thing = un-pezzo | ja:necessary = serve
   en: «Another» è "an" e "other" scritti uniti. Come "un altro", può essere uno in più o uno diverso.
   tr: "«Bir» e «daha» circondano il nome per dire \"uno in più\". «Lazım» non è un verbo: l'asciugamano è \"necessario a me\"."
   es: «Otra» da sola significa "un'altra". Metterci davanti "una", come faremmo noi, è un errore classico.
@@ -358,7 +359,7 @@ turn-on-heat:
   from: e3a54a
   labels: come | io | accendere | il | riscaldamento
   keywords: termosifone, calorifero, termostato, freddo, stufa, accendere
-  glosses: do = aus. | make = faccio
+  glosses: do = aus. | make = faccio | how-doing = come
   en: Accendere è «turn on», "girare su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
   tr: In turco riscaldamento, luci e TV si "aprono". «Nasıl» va subito prima del verbo.
   es: «Prendo» in America Latina significa "accendo", non "prendo". In Spagna si dice "enciendo" o "pongo".
@@ -384,7 +385,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: questo | letto | essere | così | comodo
   keywords: comodo, confortevole, morbido, materasso, dormire
-  glosses: comfy-very = comodissima | good = buona
+  glosses: comfy-very = comodissima | good = buona | sleep-feel = dormita
   en: Un «so» accentato è un "molto" detto con sentimento. Tra amici «comfortable» si riduce a "comfy".
   tr: «Yatak» viene da «yat-», sdraiarsi. «Rahat» descrive sia una cosa comoda sia una persona rilassata.
   es: «-ísima» è il nostro "-issima", con una sola s. Si prende l'accento, anche scritto, che era di "cómoda".
