@@ -5,7 +5,7 @@ import {sentenceOf} from '../data/sentenceOf';
 import {useIsPro} from '../store/entitlementStore';
 import {isLocked} from '../rules/phraseAccess';
 import {useSettings} from '../store/settingsStore';
-import {openPhrase} from '../store/stageStore';
+import {openPhrase, preparePhrase} from '../store/stageStore';
 import {useTranslator} from '../hooks/useTranslator';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -44,6 +44,7 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
       testID={`phrase-${phraseId}`}
       {...spokenIn(baseLang, text, details)}
       style={[styles.row, style]}
+      onPressIn={() => preparePhrase(phraseId)}
       onPress={open}>
       {matchedLang && <LanguageTag lang={matchedLang} isBase={!match} />}
       <View style={styles.text}>

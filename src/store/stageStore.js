@@ -1,12 +1,15 @@
 import {create} from 'zustand';
 import {shallow} from 'zustand/shallow';
+import {listingOf} from '../data/catalogue';
 import {comparedLangs, visibleLangs} from '../rules/layers';
 import {openablePhraseId} from '../rules/phraseAccess';
+import {themePack} from '../services/packs';
 import {
   currentLayerLimit,
   currentlyPro,
   useEntitlement,
 } from './entitlementStore';
+import {loadPack} from './packStore';
 import {useSettings} from './settingsStore';
 
 const keptIfEqual = (before, now) => (shallow(before, now) ? before : now);
@@ -79,6 +82,10 @@ export const useStage = create(set => {
 const {refresh, showProTile, makeOffer} = useStage.getState();
 useEntitlement.subscribe(refresh);
 useSettings.subscribe(refresh);
+
+/** Loads a phrase's theme ahead, so that opening it shows no blank. */
+export const preparePhrase = phraseId =>
+  loadPack(themePack(listingOf(phraseId).theme.id, useStage.getState().uiLang));
 
 export const openPhrase = (phraseId, pick = null) => {
   useSettings.getState().setLastPhraseId(phraseId);

@@ -80,7 +80,7 @@ how-to-beach:
   from: 91e6fb
   labels: cómo | yo | llegar | a | la | playa
   keywords: camino, ruta, mar, costa, llegar, ir
-  glosses: come = vengo
+  glosses: come = vengo | good = bien
   en: «Get to» significa "llegar a". Pregunta por la ruta, sea a pie o sobre ruedas.
   tr: El destino va primero, y «nasıl» se queda junto al verbo. «Plaj-» viene del francés "plage".
   es: Con «llego», el español piensa en la llegada, como el italiano y el portugués. El turco y el francés preguntan cómo "ir".

@@ -386,6 +386,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: esta | cama | ser | tan | cómoda
   keywords: cómoda, confortable, suave, colchón, dormir, rica
+  glosses: sleep-feel = dormir-sentir
   en: Un «so» enfático es un "muy" con sentimiento. Entre amigos, «comfortable» se reduce a "comfy".
   tr: «Yatak» viene de «yat-», acostarse. «Rahat» describe una cosa cómoda y a una persona relajada.
   es: «-ísima» mete el entusiasmo dentro del adjetivo, como en italiano. Los demás idiomas usan aquí una palabra aparte.

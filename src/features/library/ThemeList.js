@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import PhraseList from '../../components/PhraseList';
 import PhraseRow from '../../components/PhraseRow';
 import {THEMES} from '../../data/catalogue';
+import {preparePhrase} from '../../store/stageStore';
 import ThemeRow from './ThemeRow';
 import {useRevealTheme} from './useRevealTheme';
 
@@ -22,6 +23,7 @@ const ThemeList = ({openThemeIds, onToggle}) => {
   const toggle = ({theme, isOpen}, row) => {
     reveal(isOpen ? null : row);
     onToggle(theme.id);
+    preparePhrase(theme.phraseIds[0]);
   };
   return (
     <PhraseList

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -40,4 +41,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default LanguageNote;
+export default memo(LanguageNote);

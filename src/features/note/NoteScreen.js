@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import AppText from '../../components/AppText';
 import ScrollPage from '../../components/ScrollPage';
 import {useScene} from '../../hooks/useScene';
@@ -5,9 +6,14 @@ import {useTranslator} from '../../hooks/useTranslator';
 import LanguageNote from './LanguageNote';
 import LessonList from './LessonList';
 
+// As many notes as a phone shows at once. The rest follow a frame later.
+const FIRST_NOTES = 3;
+
 const NoteScreen = ({navigation}) => {
   const t = useTranslator();
   const scene = useScene();
+  const isWhole = useDeferredValue(true, false);
+  const rows = isWhole ? scene.rows : scene.rows.slice(0, FIRST_NOTES);
   return (
     <ScrollPage title={t('stage.note')} onClose={navigation.goBack}>
       {scene.phrase.register === 'casual' && (
@@ -15,7 +21,7 @@ const NoteScreen = ({navigation}) => {
           {t('note.casual')}
         </AppText>
       )}
-      {scene.rows.map((row, index) => (
+      {rows.map((row, index) => (
         <LanguageNote
           key={row.lang}
           row={row}
@@ -23,7 +29,7 @@ const NoteScreen = ({navigation}) => {
           note={scene.phrase.notes[row.lang]}
         />
       ))}
-      <LessonList scene={scene} />
+      {isWhole && <LessonList scene={scene} />}
     </ScrollPage>
   );
 };

@@ -1,17 +1,18 @@
 import {usePack} from '../../hooks/usePack';
 import {useOpenTheme} from '../../hooks/useScene';
+import {RULE_INDEX} from '../../services/packs';
 import {loadPack} from '../../store/packStore';
 import PendingPage from './PendingPage';
 
 // Each screen waits this long after the one before, so that taps get their turn.
 const PAUSE_MS = 120;
 
-const screenPacks = [];
+const laterPacks = [RULE_INDEX];
 
 // React.lazy would hold every first opening back by its 300 ms of Suspense.
 export const lazyScreen = (name, importFeature) => {
   const pack = {key: name, load: async () => (await importFeature())[name]};
-  screenPacks.push(pack);
+  laterPacks.push(pack);
   return function LazyScreen(props) {
     const {value: Screen, hasFailed, retry} = usePack(pack);
     return Screen ? (
@@ -33,9 +34,9 @@ export const needingPhrase = Screen =>
     );
   };
 
-/** Loads the screens ahead, one by one, until the returned function is called. */
-export const preloadScreens = () => {
-  const timers = screenPacks.map((pack, turn) =>
+/** Loads what the launch left out, one by one, until the returned function is called. */
+export const preloadTheRest = () => {
+  const timers = laterPacks.map((pack, turn) =>
     setTimeout(loadPack, (turn + 2) * PAUSE_MS, pack),
   );
   return () => timers.forEach(clearTimeout);

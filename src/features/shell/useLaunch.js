@@ -2,14 +2,11 @@ import {loadAsync} from 'expo-font';
 import {hide, preventAutoHideAsync} from 'expo-splash-screen';
 import {useEffect, useState} from 'react';
 import {FONTS} from '../../config/look';
-import {listingOf} from '../../data/catalogue';
 import {useOnForeground} from '../../hooks/useOnForeground';
-import {themePack} from '../../services/packs';
 import {useEntitlement} from '../../store/entitlementStore';
-import {loadPack} from '../../store/packStore';
-import {useStage} from '../../store/stageStore';
+import {preparePhrase, useStage} from '../../store/stageStore';
 import {loadUserData} from '../../store/userData';
-import {preloadScreens} from './lazyScreen';
+import {preloadTheRest} from './lazyScreen';
 
 const FONT_FILES = {
   [FONTS.regular]: require('../../../assets/fonts/Nunito-SemiBold.ttf'),
@@ -19,8 +16,7 @@ const FONT_FILES = {
 
 const readDataAndTheme = async () => {
   const status = await loadUserData();
-  const {phraseId, uiLang} = useStage.getState();
-  await loadPack(themePack(listingOf(phraseId).theme.id, uiLang));
+  await preparePhrase(useStage.getState().phraseId);
   return status;
 };
 
@@ -48,7 +44,7 @@ export const useLaunch = () => {
   useEffect(() => {
     if (status !== 'loading') {
       hide();
-      return preloadScreens();
+      return preloadTheRest();
     }
   }, [status]);
   return {status, retry: () => setAttempt(launch())};

@@ -1,8 +1,7 @@
 import {useEffect} from 'react';
 import {listingOf, THEMES} from '../../data/catalogue';
 import {useTranslator} from '../../hooks/useTranslator';
-import {themePack} from '../../services/packs';
-import {loadPack} from '../../store/packStore';
+import {preparePhrase} from '../../store/stageStore';
 
 // Late enough to leave the first picture the processor to itself.
 const DELAY_MS = 150;
@@ -14,7 +13,7 @@ export const useNeighbourThemes = phraseId => {
   useEffect(() => {
     const timer = setTimeout(() => {
       for (const step of [1, THEMES.length - 1]) {
-        loadPack(themePack(THEMES[(order + step) % THEMES.length].id, lang));
+        preparePhrase(THEMES[(order + step) % THEMES.length].phraseIds[0]);
       }
     }, DELAY_MS);
     return () => clearTimeout(timer);

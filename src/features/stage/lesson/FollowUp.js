@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {LISTINGS, listingOf} from '../../../data/catalogue';
 import {usePack} from '../../../hooks/usePack';
 import {useTranslator} from '../../../hooks/useTranslator';
@@ -6,15 +7,33 @@ import {pickRule} from '../../../lessons/isolation';
 import {isLocked} from '../../../rules/phraseAccess';
 import {RULE_INDEX} from '../../../services/packs';
 import {useIsPro} from '../../../store/entitlementStore';
-import {openPhrase} from '../../../store/stageStore';
+import {openPhrase, preparePhrase} from '../../../store/stageStore';
 import {bringIn} from '../layers/stackActions';
 import PillButton from './PillButton';
 
-/** Where a lesson leads: to its language, or to another phrase. */
-const FollowUp = ({scene, lesson}) => {
+/** Where a lesson leads: to its false friend's language, or to another phrase. */
+const FollowUp = ({scene: {phrase, langs}, lesson}) => {
   const t = useTranslator();
   const isPro = useIsPro();
   const ruleIndex = usePack(RULE_INDEX).value;
+  const mayOpen = position => !isLocked(LISTINGS[position].id, isPro);
+  const another =
+    lesson &&
+    ruleIndex &&
+    anotherLike(
+      ruleIndex,
+      lesson,
+      langs,
+      listingOf(phrase.id).position,
+      mayOpen,
+    );
+  const anotherId = another && LISTINGS[another.position].id;
+  useEffect(() => {
+    if (anotherId) {
+      preparePhrase(anotherId);
+    }
+  }, [anotherId]);
+
   if (lesson?.trap) {
     const {lang} = lesson.trap;
     const label = t('lesson.showLanguage', {language: t.languageTitle(lang)});
@@ -27,27 +46,13 @@ const FollowUp = ({scene, lesson}) => {
       />
     );
   }
-
-  const another =
-    lesson &&
-    ruleIndex &&
-    anotherLike(
-      ruleIndex,
-      lesson,
-      scene.langs,
-      listingOf(scene.phrase.id).position,
-      position => !isLocked(LISTINGS[position].id, isPro),
-    );
   return another ? (
     <PillButton
       testID="another-like"
       label={t('lesson.another')}
       icon="right"
       onPress={() =>
-        openPhrase(
-          LISTINGS[another.position].id,
-          pickRule(another.lang, another.pattern),
-        )
+        openPhrase(anotherId, pickRule(another.lang, another.pattern))
       }
     />
   ) : null;
