@@ -104,7 +104,7 @@ atm-nearby:
   from: 71a135
   labels: var olmak | orada (kalıp) | bir | ATM | yakında
   keywords: bankamatik, para çekmek, nakit, banka, civarda
-  glosses: has = sahip
+  glosses: has = sahip | de:the = art. | money-machine = bankamatik
   en: «There» bir yeri göstermez; yalnızca "var mı" diye sorar. «ATM», "automated teller machine" sözünün kısaltmasıdır.
   tr: 'Birçok dil "var" demek için birkaç kelimelik bir kalıp kullanır. Türkçede «var mı» yeter; yanıt da tek kelimedir: «var» ya da "yok".'
   es: «Hay», tek kelimeyle "var" demektir. «Cajero», "cajero automático" sözünün kısasıdır; kasiyer de olabilir.
