@@ -358,7 +358,7 @@ turn-on-heat:
   from: e3a54a
   labels: comment | je | allumer | le | chauffage
   keywords: radiateur, thermostat, froid, chauffer, mettre en marche, température
-  glosses: do = aux. | on = en-marche
+  glosses: do = aux. | en:on = en-marche | de:on = en-marche | how-doing = comment
   en: On dit «turn on» même quand il n'y a rien à tourner. Les Américains disent «the heat», et les Britanniques "the heating".
   tr: En turc, on "ouvre" le chauffage, la lumière et la télévision. «Nasıl» se place juste avant le verbe.
   es: "«Prendo» ne signifie pas ici \"je prends\" : c'est le verbe allumer courant en Amérique latine. L'Espagne dit \"enciendo\" ou \"pongo\"."
@@ -384,6 +384,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: ce | lit | être | tellement | confortable
   keywords: douillet, moelleux, matelas, dormir, confort, agréable
+  glosses: sleep-feel = confort
   en: Un «so» appuyé est un "très" plein de sentiment. «Comfortable» s'écrit avec un m, et se réduit à "comfy" entre amis.
   tr: «Yatak» vient de «yat-», se coucher. «Rahat» décrit un objet confortable comme une personne détendue.
   es: La terminaison «-ísima» dit "tellement". Elle prend à "cómoda" son accent tonique et son accent écrit.
