@@ -358,7 +358,7 @@ which-hotel:
   ja: «泊まってる» é "está hospedado", com o i de "-te iru" omitido na fala. O «の» final faz uma pergunta amigável.
 turn-on-heat:
   from: e3a54a
-  labels: como | eu | ligar | o | aquecimento
+  labels: como | eu | ligar | o | aquecedor
   keywords: aquecimento, calefação, radiador, termostato, frio, acender
   glosses: do = aux. | on = ligado | make = faço | how-doing = como
   en: Ligar é «turn on», "girar", mesmo quando não há nada para girar. Os americanos dizem «the heat», e os britânicos, "the heating".

@@ -78,7 +78,7 @@ bigger-size:
   from: 655b82
   labels: você | ter | um | grande | mais | tamanho
   keywords: número, grande, pequeno demais, roupa, numeração, apertado
-  glosses: do = aux. | that = isso
+  glosses: do = aux. | that = isso | exists = há
   en: Adjetivos curtos dizem "mais" com a terminação «-er», e "big" dobra o g antes dela.
   tr: Você pergunta se existe o tamanho maior da peça. «Beden-» também significa "corpo", e o número do sapato é "numara".
   es: «Talla» é o tamanho de roupa; sapatos têm "número", e o resto, "tamaño". "Más grande" é perfeitamente correto.
