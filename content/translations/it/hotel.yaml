@@ -357,7 +357,7 @@ which-hotel:
   ja: «泊まってる» è "stai pernottando", con la i di "-te iru" caduta nel parlato. Il «の» finale fa una domanda amichevole.
 turn-on-heat:
   from: e3a54a
-  labels: come | io | accendere | il | riscaldamento
+  labels: come | io | accendere | il | calorifero
   keywords: termosifone, calorifero, termostato, freddo, stufa, accendere
   glosses: do = aus. | make = faccio | how-doing = come
   en: Accendere è «turn on», "girare su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
