@@ -191,7 +191,7 @@ which-exit:
   from: 28d06d
   labels: welcher | Ausgang | sollen | ich | nehmen
   keywords: hinaus, Bahnhof, U-Bahn, Station, Ausfahrt, raus
-  glosses: fr:must = muss
+  glosses: fr:must = muss | if-leave = raus-wenn
   en: «Which» wählt aus einer bekannten Menge und zieht «exit» mit an den Anfang der Frage, wie "welchen".
   tr: Im Türkischen "benutzt" man einen Ausgang, statt ihn zu nehmen. Mit «hangi» im Satz ist keine Fragepartikel nötig.
   es: Direkt vor einem Nomen heißt "welcher" meist «qué». Der Ausgang ist die «salida», denn "éxito" heißt Erfolg.

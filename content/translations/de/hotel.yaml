@@ -390,6 +390,7 @@ checkout-time:
   from: 0594b5
   labels: um | welche | Uhrzeit | sein | der | Check-out
   keywords: auschecken, Abreise, wann, Zimmer räumen, Uhrzeit, abreisen
+  glosses: what-hour = welche-Stunde
   en: 'Das Nomen «checkout» ist ein Wort und steht hier ohne Artikel, ein "um" fehlt. Das Verb schreibt man getrennt: "check out".'
   tr: «Çıkış» steht auch auf Ausgangsschildern, der Check-in heißt "giriş", Eingang. "Um" ist die Endung «-ta».
   es: Für die Zeit eines Ereignisses steht «es», niemals "está". Viele Hotels sagen «check-out», andere "la salida".
