@@ -100,7 +100,7 @@ atm-nearby:
   from: 71a135
   labels: ある | そこに | 不定冠詞 | ATM | 近くに
   keywords: 現金, げんきん, 引き出す, ひきだす, お金を下ろす, おかねをおろす, 銀行, ぎんこう, キャッシング
-  glosses: is = ある | de:a = 1台の | de:in = に | de:money-machine = お金-機械 | de:the = 冠詞
+  glosses: is = ある | de:a = 1台 | de:in = に | de:money-machine = お金-機械 | de:the = 冠詞 | de:gives = ある
   en: «There» は場所を指さず、あるかどうかを尋ねるだけです。«ATM» は "automated teller machine" の略です。
   tr: «Var mı» は「ありますか」です。答えは «var»（ある）か "yok"（ない）です。
   es: «Hay» は1語で「ある」です。«Cajero» は "cajero automático" の略で、レジ係も指します。
@@ -297,7 +297,7 @@ must-turn-back:
   from: b39302
   labels: 私たち | ねばならない | 向きを変える | 後ろへ
   keywords: 戻る, もどる, Uターン, ゆーたーん, 引き返す, ひきかえす, 逆戻り, ぎゃくもどり
-  glosses: to = 不定詞 | that = すること | return = 戻る
+  glosses: to = 不定詞 | that = すること
   en: «turn back» は、来た道を戻ることです。この意味の «have to» は「ハフタ」のように発音します。
   tr: 「私たちの戻ることが必要だ」と言うので、「私たち」は所有の語尾 «-miz» として現れます。
   es: «Que» が付くと「持つ」が「〜しなければならない」になります。«Regresar» は中南米で好まれ、スペインでは "volver" が普通です。

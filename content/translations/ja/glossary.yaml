@@ -1250,7 +1250,7 @@ resigned: 辞職した
 rest-yourself: 休める-自分を
 restroom-OBJ: トイレ-OBJ
 retirement: 引退
-return: 帰り
+return: 戻る
 return-ing-to: 戻る-時-に
 return-will-I: 戻る-未来-私
 returning-OBJ: 戻ること-OBJ

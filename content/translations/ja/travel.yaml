@@ -402,6 +402,7 @@ round-trip-ticket:
   from: a5e66c
   labels: 1枚の | 往復 | 切符 | お願い
   keywords: おうふく, 乗車券, じょうしゃけん, チケット, 片道, かたみち, 運賃, うんちん
+  glosses: return = 帰り
   en: «Round-trip» はアメリカの言い方で、片道は "one-way" です。イギリスでは往復が "return"、片道が "single" です。
   tr: «Gidiş-dönüş» は「往復」と同じく、行きと帰りを並べた語です。«bileti» の «-i» が、切符を前の説明と結びます。
   es: 切符を先に言い、「行きと帰りの」と続けます。メキシコでは "viaje redondo" とも言い、片道は "solo de ida" です。
