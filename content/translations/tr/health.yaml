@@ -140,9 +140,8 @@ twice-a-day:
   ja: 'Sıra Türkçedeki gibidir: bir günde, iki kez. «-回», "kez" anlamındaki sayma sözüdür.'
 something-for-cough:
   from: bd1ff1
-  labels: bir şey | için | artikel | öksürük | lütfen
+  labels: şey (bir şey) | için | artikel | öksürük | lütfen
   keywords: şurup, ilaç, eczane, boğaz ağrısı, pastil
-  glosses: if-it-pleases-you = lütfen
   en: «For», "için" gibi burada "geçirmek için" demektir. «Cough» kelimesinin sonundaki gh, f okunur.
   tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.
   es: "Genel olarak anılan bir şikâyet artikel alır: «la tos»."

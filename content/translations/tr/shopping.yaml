@@ -130,7 +130,7 @@ return-shirt:
   from: e1f987
   labels: ben | istemek | iade etmek | bu | gömlek
   keywords: geri vermek, değişim, para iadesi, değiştirmek, kıyafet
-  glosses: like = istemek | to = -mek
+  glosses: like = istemek | to = -mek | OBJ = NES.
   en: «Return» nesneyle "geri vermek", nesnesiz "geri dönmek" demektir.
   tr: "Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda."
   es: «Devolver» geri vermek, "volver" geri dönmektir. «Camisa» düğmelidir; "camiseta" tişörttür.
