@@ -183,7 +183,7 @@ how-met:
   from: 44b05a
   labels: como | vocês | dois | conhecer-se
   keywords: casal, namoro, história de amor, relacionamento, encontro
-  glosses: each-other = se | have = têm | are = são | you-are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se
+  glosses: each-other = se | have = têm | are = são | you-are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se | how-doing = como | two-people = os-dois
   en: «You» não tem plural, por isso «two» mostra que você fala do casal. O "se" fica subentendido.
   tr: «Tanı-» é "conhecer", e «-ş-» acrescenta "um ao outro". A terminação «-nız» aqui é plural de verdade, e não cortesia.
   es: Neste passado, "conhecer" é ver pela primeira vez, como em português. A Espanha pergunta a amigos "¿cómo os conocisteis?".

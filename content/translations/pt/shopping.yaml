@@ -76,7 +76,7 @@ too-expensive:
   ja: «高-» é "alto" e também "caro". A terminação «-すぎます», "excede", faz dele um verbo.
 bigger-size:
   from: 655b82
-  labels: você | ter | um | grande | mais | tamanho
+  labels: você | ter | um | grande | mais | número
   keywords: número, grande, pequeno demais, roupa, numeração, apertado
   glosses: do = aux. | that = isso | exists = há
   en: Adjetivos curtos dizem "mais" com a terminação «-er», e "big" dobra o g antes dela.
