@@ -1,5 +1,5 @@
 import {FALLBACK_LANGUAGE, LANGUAGE_CODES} from '../../src/config/languages.js';
-import {FREE_PHRASES_PER_THEME} from '../../src/config/limits.js';
+import {isFreeTier} from '../../src/config/limits.js';
 import {bundlePhrase} from './bundlePhrase.mjs';
 import {compilePhrase} from './compilePhrase.mjs';
 import {compileTranslation} from './compileTranslation.mjs';
@@ -47,7 +47,7 @@ const compileThemes = (root, problems) => {
         }
         themeOfPhrase.set(id, themeId);
         const phrase = compilePhrase(id, entry, place, problems);
-        const freeTier = index < FREE_PHRASES_PER_THEME;
+        const freeTier = isFreeTier(index);
         return (
           phrase && {id, themeId, orderInTheme: index, freeTier, ...phrase}
         );

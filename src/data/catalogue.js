@@ -1,4 +1,4 @@
-import {FREE_PHRASES_PER_THEME} from '../config/limits';
+import {isFreeTier} from '../config/limits';
 import THEMES from './themes.json';
 
 export {THEMES};
@@ -9,7 +9,7 @@ export const LISTINGS = THEMES.flatMap(theme =>
     id,
     theme,
     orderInTheme,
-    freeTier: orderInTheme < FREE_PHRASES_PER_THEME,
+    freeTier: isFreeTier(orderInTheme),
   })),
 ).map((listing, position) => ({...listing, position}));
 

@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {acceptTap} from '../../components/doubleTap';
 import {useStage} from '../../store/stageStore';
 
 /**
@@ -11,7 +12,9 @@ const EmptySpace = ({style, ...props}) => (
     tabIndex={-1}
     android_disableSound
     style={[styles.blank, style]}
-    onPress={useStage.getState().clearPick}
+    onPress={event =>
+      acceptTap(event, 'picture') && useStage.getState().clearPick()
+    }
     {...props}
   />
 );

@@ -23,6 +23,7 @@ const ActionBar = ({stacked, hasScene}) => {
 
   const arrow = (name, icon, direction) => (
     <IconButton
+      repeatable
       testID={name}
       icon={icon}
       label={t(`stage.${name}`)}
