@@ -1,5 +1,4 @@
 "'s": de
-ATM: caixa-eletrônico
 HON-alcohol: HON-álcool
 HON-be: HON-estar
 HON-check: HON-conta
@@ -148,7 +147,6 @@ against: contra
 age: idade
 age-at-you: idade-em-você
 ago: faz
-agree: concordar
 agreement: acordo
 ahead: adiante
 air: ar
@@ -184,7 +182,6 @@ am-waiting: estou-esperando
 am-working: estou-trabalhando
 amount: quantia
 an: um
-an-other: um-outro
 and: e
 angered: zangado
 angered-are: zangado-está
@@ -207,7 +204,6 @@ are-resembling: está-parecido
 are-selling: está-vendendo
 are-staying: está-hospedado
 are-studying: está-estudando
-are-watching: está-vendo
 argue-not: brigar-não
 arm-her-OBJ: braço-dela-OBJ
 around: em-volta
@@ -244,7 +240,6 @@ attach: pôr
 attached: anexo
 attached-is: anexo-está
 attend-ed-I: participei
-attendance-did: presença-fez
 attended: assistido
 attention: atenção
 attentive: atento
@@ -313,7 +308,6 @@ believe-can-not-ing-I: crer-poder-não-eu
 belongs: pertence
 belt: cinto
 belt-your-OBJ: cinto-seu-OBJ
-bend: dobrar
 better: melhorar
 big: grande
 big-brother: irmão-maior
@@ -348,7 +342,6 @@ breakdown: pane
 breath: fôlego
 bridge-OBJ: ponte-OBJ
 bright: claro
-bring: trazer
 bring-can: trazer-pode
 bring-ed-I: trouxe
 broke: quebrou
@@ -356,7 +349,6 @@ broke-down: quebrou
 broken: quebrado
 brought: trazido
 brought-along: trazido-junto
-buckle: afivelar
 building-from: prédio-de
 building-our: prédio-nosso
 burn-stopper: queima-freio
@@ -402,7 +394,6 @@ care-for-yourself: cuide-se
 carries: leva
 carry: levar
 carry-away: levar-embora
-carry-came: portar-veio
 carry-home: levar-para-casa
 cat-my: gato-meu
 cat-to: gato-a
@@ -432,18 +423,14 @@ church-of: igreja-de
 cigarette-OBJ: cigarro-OBJ
 cigarettes: cigarro
 class-to: aula-a
-clean: limpar
 clean-can: limpar-pode
 cleaning-do: limpeza-fazer
-clear: desocupe
 cleared-up: aberto
 climate-system: clima-sistema
-climb: subir
 close: fechar
 close-can: fechar-pode
 close-ing-you: fechando-vocês
 closed: fechado
-closed-is: fechado-está
 closes: fecha
 cloud-with: nuvem-com
 clouded: nublado
@@ -452,7 +439,6 @@ coat-your-OBJ: casaco-seu-OBJ
 code: código
 coffee-to: café-a
 come: vir
-come-back: voltar
 come-ed-I: vim
 come-in-may: entrar-pode
 come-not-ed: vir-não-pass.
@@ -469,7 +455,6 @@ comfortable: cômodo
 comfy-very: comodíssima
 coming: vindo
 coming-in: entrando
-coming-week: vinda-semana
 commit: cometer
 communicate-yourself: comunique-se
 completed: pronto
@@ -500,18 +485,15 @@ costs: custa
 could: poderia
 could-I: poderia
 could-not: não-poder
-could-sleep: pôde-dormir
 could-you: poderia
 cousin-my: primo-meu
 covers: cobre
 cream-its-OBJ: creme-seu-OBJ
 cries: chora
-crowded: numerosa
 cry-ing-I: chorando-eu
 cry-make-ed: chorar-fez
 cry-was-made: chorar-fui-levado
 crying: chorando
-cut: cortado
 dance-can-not: dançar-poder-não
 dangerous: perigoso
 dark-becomes: escurece
@@ -522,7 +504,6 @@ day-bright: dia-claro
 day-in: dia-em
 day-my: dia-meu
 days: dias
-dead: morto
 dead-straight: bem-reto
 debt: dívida
 deceased: falecido
@@ -539,7 +520,6 @@ delighted: encantado
 departure: partida
 departure-do: partida-fazer
 depends: depende
-descend: descer
 diabetes: diabetes
 did: aux.
 did-not: aux.-não
@@ -670,7 +650,6 @@ far-at: longe-em
 farm-on: fazenda-em
 fasten-yourself: afivele-se
 fastened: passou
-father's-mother: pai-mãe
 father-my: pai-meu
 father-your-to: pai-seu-a
 fault-your: culpa-sua
@@ -726,13 +705,11 @@ for-yourself: para-si
 foreign: estrangeiro
 forget-ed-I: esqueci
 forgive-me: perdoar-me
-forgot: esqueceu
 forgotten: esquecido
 form-OBJ: ficha-OBJ
 four: quatro
 free: livre
 friend: amigo
-friend-my: amigo-meu
 friend-your: amigo-seu
 from: de
 from-days: dias-de
@@ -743,7 +720,6 @@ from-the-same: do-mesmo
 from-yourself: de-si
 front: frente
 frozen: congelado
-frozen-are: congelado-está
 fun: graça
 further: adiante
 future: futuro
@@ -810,7 +786,6 @@ gone-year: ido-ano
 good: bom
 good-day: bom-dia
 good-not: bom-não
-got: recebeu
 got-bored: entediou-se
 got-done: ficou-pronto
 got-embarrassed-I: envergonhei-me
@@ -826,7 +801,6 @@ greet: cumprimente
 greet-for-me: cumprimente-me
 greetings: saudações
 grew: cresci
-grew-up: cresceu
 ground: chão
 grow-up-ed-I: cresci
 grown: crescido
@@ -922,7 +896,6 @@ hugging-to: abraçar-a
 humbly-guide: guio-humilde
 humbly-request: peço-humilde
 hunger: fome
-hurry: apressar
 hurry-yourself: apresse-se
 hurt-person: ferido
 hurts: dói
@@ -946,7 +919,6 @@ in-come: dentro-vir
 in-front-of: diante-de
 in-it: nisso
 in-near-parts: arredores-em
-in-pack: em-pacotar
 in-peace: tranquilo
 in-safety: em-segurança
 in-safety-we: segurança-em-nós
@@ -977,7 +949,6 @@ is-doing: está-fazendo
 is-dripping: está-pingando
 is-earning: está-ganhando
 is-eaten: come-se
-is-empty: está-vazio
 is-falling: está-caindo
 is-hurting: está-doendo
 is-inside: está-dentro
@@ -1139,11 +1110,9 @@ lose: perder
 lose-ed-I: perdi
 lost: perdido
 lot: monte
-love: amar
 love-ing-I: amando-eu
 loved: amado
 loved-your: amado-seu
-lower: abaixe
 luck: sorte
 luck-wish: sorte-desejo
 lying-down: deitar
@@ -1168,14 +1137,12 @@ manage: conseguir
 marriage: casamento
 marriage-do: casamento-fazer
 marriage-your-OBJ: casamento-seu-OBJ
-married: casado
 married-be-not: casado-estar-não
 marries: casa
 marry-ing-we: casando-nós
 marry-yourself: casar-te
 match: partida
 matters: coisas
-may: poder
 may-it-be: seja
 me: me
 me-from: mim-de
@@ -1193,11 +1160,9 @@ meet-you: conhecê-lo
 meeting-OBJ: reunião-OBJ
 menu-OBJ: cardápio-OBJ
 mere: mera
-met: conhecido
 midday: meio-dia
 milk-of: leite-de
 mind: atenção
-mine: meu
 minute: minuto
 minute-in: minuto-em
 minute-to: minuto-a
@@ -1207,12 +1172,10 @@ missed: perdido
 missing: faltando
 mistake: enganar
 mistaken: errado
-mistook: errou
 moisture-with: umidade-com
 mom: mãe
 mom-your-OBJ: mãe-sua-OBJ
 money: dinheiro
-money-machine: dinheiro-máquina
 money-my: dinheiro-meu
 money-my-OBJ: dinheiro-meu-OBJ
 money-pouch: dinheiro-bolsa
@@ -1226,7 +1189,6 @@ mouth-your-OBJ: boca-sua-OBJ
 move-ed-we: mudamo-nos
 move-not-POLITE: mexer-não-POLITE
 moved: mudado
-moved-house: mudou-se
 much: muito
 much-disliked: detestado
 much-liked: muito-querido
@@ -1239,7 +1201,6 @@ myself: me
 name-my: nome-meu
 name-your: nome-seu
 near: perto
-nearness: proximidade
 necessary: necessário
 need: precisar
 need-his: necessidade-dele
@@ -1313,8 +1274,6 @@ ongoing: em-curso
 onto: em
 open: abrir
 open-I: abro
-opened: aberto
-opened-is: aberto-está
 opens: abre
 opinion: opinião
 opposite-its-at: frente-sua-em
@@ -1348,7 +1307,6 @@ painted: pintado
 pardon: perdão
 parking: estacionar
 part-taken: parte-tomado
-parted: separado
 pass: passar
 pass-me: passe-me
 passed: passou
@@ -1395,12 +1353,10 @@ please: por-favor
 please-give: dê-por-favor
 pleases: agrada
 pleasure: prazer
-plentiful: farto
 plug-box: plugue-caixa
 point: ponto
 police-OBJ: polícia-OBJ
 postpone-let's: adiar-vamos
-pours: rega
 preference: preferência
 preparation: preparo
 prescription-my: receita-minha
@@ -1417,7 +1373,6 @@ pulled: puxou
 pursues: persegue
 pursuit: seguimento
 put: pôr
-put-on-yourself: ponha-se
 put-together: juntou
 puts: põe
 quarrel: briga
@@ -1430,7 +1385,6 @@ rains: chove
 raise: levantar
 ran-out: acabou
 rather: de-preferência
-reading: lendo
 reading-OBJ: ler-OBJ
 ready: pronto
 really: mesmo
@@ -1492,7 +1446,6 @@ sad: triste
 sad-I: triste-eu
 safety: segurança
 salt-OBJ: sal-OBJ
-saw: viu
 say: dizer
 says: diz
 scare: assustar
@@ -1542,14 +1495,10 @@ shining: brilhando
 shirt-OBJ: camisa-OBJ
 shoes-OBJ: sapatos-OBJ
 shoes-your-OBJ: sapatos-seus-OBJ
-short-exceeds: curto-excede
 show: mostrar
 show-me: mostre-me
-shut: fechado
 shut-in: trancar
 shut-in-was: trancado-fui
-sibling: irmão
-sibling-my: irmão-meu
 sick-people-car: doentes-carro
 side: lado
 side-OBJ: lado-OBJ
@@ -1572,11 +1521,9 @@ sleep: dormir
 sleep-can-not-ing-I: dormir-poder-não-eu
 sleep-ed-I: dormi
 sleep-ed-we: dormimos
-sleep-feel: dormir-sensação
 sleeping: dormindo
 sleeps: dorme
 slept: dormido
-slippery: escorregadio
 small-coins: moedinhas
 small-money: miúdo-dinheiro
 smells: cheira
@@ -1609,7 +1556,6 @@ splat: plaft
 splat-wet: plaft-molhado
 split: dividir
 spouse: cônjuge
-spouse-my: cônjuge-meu
 sprained: torcido
 stairs-from: escadas-de
 stamp: selo
@@ -1626,7 +1572,6 @@ stay-ed-we: ficamos
 stay-ing-you: ficando-você
 stay-myself: ficar-me
 stay-will-I: ficarei
-stay-yourself: fique-se
 stayed: ficado
 staying: ficando
 stays: fica
@@ -1643,7 +1588,6 @@ stop-its: parada-sua
 stop-power-did: parar-luz-fez
 stopped: parado
 straight-out: reto-fora
-strayed: perdeu-se
 street-to: rua-a
 strong: forte
 strongly: forte
@@ -1707,7 +1651,6 @@ tensed: tenso
 tensed-am: tenso-estou
 test-on: prova-em
 than: do-que
-thank: agradecer
 thanks: obrigado
 that: que
 that-is: isso-é
@@ -1746,7 +1689,6 @@ think-ing-I: pensando-eu
 think-ing-you: pensando-você
 think-let-me: que-eu-pense
 thinking: pensando
-this: este
 this-OBJ: isto-OBJ
 this-area: esta-área
 this-evening: esta-noite
@@ -1820,7 +1762,6 @@ train: trem
 transfer: baldeação
 trash-OBJ: lixo-OBJ
 trash-can: lixeira
-travel: viajar
 traveling: viajando
 treat: pagar
 treat-let-me: que-eu-pague
@@ -1853,7 +1794,6 @@ uncle-my-of: tio-meu-de
 unconscious: inconsciente
 under: embaixo
 under-the: sob-o
-understand: entender
 understand-not-ing: entender-não-está
 understand-not-ing-I: entender-não-estou
 understands: entende
@@ -1869,14 +1809,12 @@ use-may: usar-pode
 use-should-I: usar-devo
 used: costumava
 used-to: costumava
-used-up: usou-todo
 using: usando
 vacant: vago
 vacant-is: vago-está
 vacations: férias
 vanished: sumido
 very: muito
-very-beautiful: belíssima
 very-comfortable: comodíssimo
 vicinity: arredores
 view-its: vista-sua
@@ -1907,7 +1845,6 @@ wants: quer
 warm: quente
 was: estava
 was-audible: foi-audível
-was-born: nasceu
 was-cut: foi-cortada
 was-delicious: estava-gostoso
 was-doing: fazia
@@ -1919,8 +1856,6 @@ was-stolen: foi-roubada
 was-stung: fui-picado
 was-taught: fui-ensinado
 wash-I: lavo
-wash-yourself: lave-se
-watch: vigiar
 watch-ing-we: vendo-nós
 watch-my: relógio-meu
 watches: olha
@@ -1971,7 +1906,6 @@ what-about: e
 what-age: que-idade
 what-floor: que-andar
 what-hour: que-hora
-what-is: que-é
 what-kind: que-tipo
 what-track-number: que-nº-de-via
 what-weekday: que-dia-da-semana
@@ -1980,7 +1914,6 @@ where: onde
 where-from-you: de-onde-você
 where-your: onde-seu
 which: qual
-which-of-two: qual-dos-dois
 which-one: qual
 which-places: que-lugares
 which-side: que-lado
@@ -2002,7 +1935,6 @@ will-have: terei
 will-make: fará
 will-not: vai-não
 will-rain: choverá
-will-see: verá
 will-snow: nevará
 will-stay: ficará
 will-think: pensará
@@ -2020,7 +1952,6 @@ with-the: com-o
 without: sem
 won: ganhou
 won't-do: não-dá
-wonder-beautiful: maravilha-belo
 word: palavra
 work: trabalho
 work-free: feriado
@@ -2055,7 +1986,6 @@ you-all-met: conheceram
 you-all-sell: vendem
 you-are: está
 you-are-lacking: você-falta
-you-arrive: chegar
 you-ate: comeu
 you-call: chama
 you-came: veio
@@ -2068,11 +1998,9 @@ you-got: recebeu
 you-have: tem
 you-heard: ouviu
 you-know: sabe
-you-leave: sair
 you-live: mora
 you-made: fez
 you-make: faz
-you-may-want: queira
 you-put: pôs
 you-recommend: recomenda
 you-resemble: assemelha-se

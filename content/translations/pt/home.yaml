@@ -259,7 +259,7 @@ use-kitchen:
   from: 5437ec
   labels: poder | eu | usar | a | cozinha
   keywords: cozinhar, permissão, fogão, hostel, hóspede
-  glosses: fr:can = posso
+  glosses: fr:can = posso | even = até
   en: «May» pede permissão de modo um pouco mais formal que "can". Como verbo, «use» termina com som de z.
   tr: O k de "mutfak" vira ğ antes da terminação de objeto. O "eu" vai na partícula interrogativa «miyim».
   es: «Puedo» serve para permissão e capacidade, como "posso". Em muitos países, «cocina» também é o fogão.
