@@ -375,7 +375,7 @@ until-light:
   from: ae350e
   labels: seguir | hasta | el | semáforo
   keywords: continuar, derecho, luz, cruce, avanzar, recto
-  glosses: you = usted | go = vaya | de:to-the = a-la
+  glosses: you = usted | go = vaya | de:to-the = a-la | do = haga
   en: En las indicaciones de Estados Unidos, «the light», la luz, es siempre el semáforo. Los británicos dicen "the lights".
   tr: «Kadar» sigue al punto de referencia y le exige la terminación «-a». El semáforo es simplemente "las luces".
   es: «Hasta» va sola, mientras que el alemán, el francés y el italiano añaden una "a". «Siga» es continuar y también ir detrás de alguien.

@@ -3,7 +3,7 @@ have-children:
   labels: usted | tener | hijos
   keywords: niños, hija, hijo, familia, padre, chicos
   glosses: your = su | some = unos
-  en: «Do» solo señala la pregunta. «children» vale por "hijos" y por "niños", y va en plural aunque la respuesta sea uno.
+  en: «Do» solo señala la pregunta. «Children» vale por "hijos" y por "niños", y va en plural aunque la respuesta sea uno.
   tr: El turco no tiene un verbo cotidiano para "tener", así que pregunta si su hijo existe. El singular vale para cualquier cantidad.
   es: El español separa «Hijos» de "niños", como el italiano y el portugués. El inglés, el alemán y el francés usan una sola palabra.
   de: Para preguntar basta poner «haben» primero. «Kinder» son hijos y niños; de ahí viene nuestro "kínder".
@@ -106,7 +106,7 @@ only-child:
   labels: yo | ser | único | hijo
   keywords: hermanos, sin hermanos, hijo único, familia, sola
   glosses: I-am = soy
-  en: «only» va delante, y «child» no marca género. A diferencia del español, lleva artículo, «an». Sigue valiendo de adulto.
+  en: «Only» va delante, y «child» no marca género. A diferencia del español, lleva artículo, «an». Sigue valiendo de adulto.
   tr: La terminación «-um» es aquí "soy", pero también significa "mi". Las mismas dos palabras pueden ser "mi único hijo".
   es: El español marca dos veces que habla una mujer. El inglés, el turco, el alemán y el japonés usan una palabra sin género.
   de: «Einzel-» es el "individual" de "Einzelzimmer", habitación individual. Como una profesión, la palabra va sin artículo.
@@ -182,7 +182,7 @@ how-met:
   from: 44b05a
   labels: cómo | ustedes | dos | conocerse
   keywords: pareja, novios, relación, historia, conocerse, encuentro
-  glosses: each-other = se | are = son | you-are = son | pt:met = conocieron | ja:met = se-conocieron
+  glosses: each-other = se | are = son | you-are = son | pt:met = conocieron | ja:met = conocieron | two-people = los-dos
   en: «You» no tiene plural, así que «two» muestra que hablas de la pareja. El "se" se sobrentiende.
   tr: «Tanı-» es "conocer", y «-ş-» añade "uno a otro". La terminación «-nız» es aquí un plural de verdad, no cortesía.
   es: En pretérito, "conocerse" es verse por primera vez, como en las lenguas hermanas. El inglés cambia de verbo, y el alemán añade "aprender".
@@ -200,7 +200,7 @@ baby-sleeping:
   tr: Un sujeto solo se entiende como "el" bebé. «Bebek» es también una muñeca.
   es: 'El gerundio «durmiendo» es opcional: también vale "duerme". En inglés es obligatorio, y el alemán y el francés usan el presente simple.'
   de: «Baby» es neutro, sea niño o niña. El verbo "schlafen" gana una diéresis en «schläft».
-  fr: «Bébé» es masculino incluso para una niña. «dort» vale por "duerme" y "está durmiendo".
+  fr: «Bébé» es masculino incluso para una niña. «Dort» vale por "duerme" y "está durmiendo".
   it: Una acción en curso lleva «sta», como en español. «Bambino» se usa hasta los diez años, más o menos.
   pt: Al hablar, «está» se reduce a "tá". En Brasil, a un bebé también lo llaman "neném".
   ja: «赤ちゃん» es "rojo" más el cariñoso «-ちゃん», por el color de la piel de un recién nacido.
@@ -233,6 +233,7 @@ grandfather-died:
   from: 1bf639
   labels: mi | abuelo | fallecer
   keywords: murió, muerte, abuelito, funeral, luto, morir
+  glosses: did = hizo
   en: '«Passed away» es la forma delicada de decir "murió". Cuidado: "passed out" significa "se desmayó".'
   tr: «Vefat», del árabe, es más respetuoso que "öldü", murió. Se responde "başınız sağ olsun".
   es: «Falleció» suaviza "murió" y, como su gemelo portugués, es pariente de "fallar". El italiano dice "faltó", y el inglés, "pasó".
@@ -362,7 +363,7 @@ cousin-abroad:
   keywords: prima, universidad, intercambio, beca, otro país, exterior
   en: «Cousin» no revela el género. «Abroad» ya es "en el extranjero", sin preposición.
   tr: «Okuyor» también significa "está leyendo". En el extranjero es «yurt dışında», fuera de la patria.
-  es: «extranjero» es el lugar y también la persona, como en francés. El inglés lo dice en una palabra, y el japonés lo mete en el verbo.
+  es: «Extranjero» es el lugar y también la persona, como en francés. El inglés lo dice en una palabra, y el japonés lo mete en el verbo.
   de: «Studiert» indica que va a la universidad. «Cousin» se pronuncia a la francesa, y una prima es una "Cousine".
   fr: «Étranger» es un extraño, un extranjero y todo lo que está fuera del país. Una prima es una "cousine".
   it: «All'estero» sirve para estar en el extranjero y para ir allá. Una prima es una "cugina".

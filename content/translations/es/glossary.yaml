@@ -117,7 +117,6 @@ about-how-much: como-cuánto
 above: arriba
 accept: aceptan
 acceptance: aceptación
-accompany: acompañar
 accord: acuerdo
 across: a-través
 address-OBJ: dirección-OBJ
@@ -131,7 +130,6 @@ again-to-come: de-nuevo-venir
 against: contra
 age: edad
 age-at-you: edad-en-tú
-agree: concordar
 agreement: acuerdo
 ahead: adelante
 air: aire
@@ -171,9 +169,7 @@ an-other: una-otra
 and: y
 angered: enojado
 angered-are: enojado-estás
-any: alguno
 anybody: nadie
-anymore: ya
 anyone: nadie
 anything: nada
 apartment: apartamento
@@ -195,7 +191,6 @@ argue-not: pelean-no
 arm-her-OBJ: brazo-su-OBJ
 around: alrededor
 around-turn: vuelta-dar
-arranged: arregló
 arrival: llegada
 arrive: llegar
 arrived: llegado
@@ -222,7 +217,6 @@ at-the-fault: falta-a
 at-what-hour: a-qué-hora
 at-where: dónde-en
 at-where-we: dónde-en-nosotros
-ate: comió
 attach: poner
 attached: adjunto
 attached-is: adjunto-está
@@ -287,7 +281,6 @@ beg: ruego
 begs: ruega
 behind: atrás
 being: estar
-being-her: estar-su
 being-late: tardando
 being-my: estar-mi
 believe: creer
@@ -295,8 +288,6 @@ believe-can-not-ing-I: creer-poder-no-ndo-yo
 belongs: pertenece
 belt: cinturón
 belt-your-OBJ: cinturón-su-OBJ
-bend: doblar
-better: mejorar
 big: grande
 big-brother: hermano-mayor
 big-brother-my: hermano-mayor-mi
@@ -330,7 +321,6 @@ breakdown: avería
 breath: aliento
 bridge-OBJ: puente-OBJ
 bright: claro
-bring: traer
 bring-can: traer-puede
 bring-ed-I: traje-yo
 broke: rompió
@@ -338,7 +328,6 @@ broke-down: se-averió
 broken: roto
 brought: traído
 brought-along: traído
-buckle: abrochar
 building-from: edificio-de
 building-our: edificio-nuestro
 burn-stopper: quema-freno
@@ -360,7 +349,6 @@ call-me: llamarme
 call-will-I: llamaré-yo
 calm-become-makes: calmarse-hace
 calm-down: calmarse
-calm-was: calmo-era
 calms: calma
 calms-down: calma
 came: vino
@@ -504,7 +492,6 @@ day-bright: día-claro
 day-in: día-en
 day-my: día-mi
 days: días
-dead: muerto
 dead-straight: derechito
 debt: deuda
 deceased: fallecido
@@ -516,7 +503,6 @@ deep: hondo
 deep-breathing-do: hondo-respirar
 degree: grado
 delay: retraso
-delicious-was: delicioso-era
 delighted: encantado
 departure: salida
 departure-do: partida-hacer
@@ -562,7 +548,6 @@ does: aux.
 does-not: aux.-no
 dog: perro
 dogs-from: perros-de
-doing: haciendo
 doing-OBJ: hacer-OBJ
 doing-my: hacer-mi
 door-OBJ: puerta-OBJ
@@ -607,7 +592,6 @@ ended-up: quedar
 endure-can-not-ing-I: aguantar-no-puedo
 enter: entrar
 enter-ed-we: entramos-nos.
-entered: entró
 entrust: encargar
 entrust-can: encargar-puedo
 euro: euro
@@ -676,7 +660,6 @@ find: encontrar
 find-can-not-ing-I: hallar-poder-no-ndo-yo
 finds-again: reencuentra
 fine: bonito
-finish: terminar
 finish-will-I: terminaré-yo
 finished: terminado
 fire: fuego
@@ -711,7 +694,6 @@ form-OBJ: formulario-OBJ
 four: cuatro
 free: libre
 friend: amigo
-friend-my: amigo-mi
 friend-your: amigo-tu
 from: de
 from-days: días-de
@@ -829,7 +811,6 @@ having-closed-my: hacer-cerrar-mi
 having-done-how: cómo-habiendo-hecho
 he: él
 he-has: ha
-he-is: él-es
 head: cabeza
 head-my: cabeza-mi
 head-pains: cabeza-dolores
@@ -861,7 +842,6 @@ him: él
 himself: se
 his: su
 his-car: auto-su
-hold: sostener
 hold-and-go: llevar-e-ir
 hold-out: alcanza
 holding: llevando
@@ -884,13 +864,11 @@ how-is: cómo-es
 how-many: cuántos
 how-many-at: cuánto-en
 how-much: cuánto
-how-was: cómo-era
 hug-do: abrazo-hacer
 hugging-to: abrazar-a
 humbly-guide: HON-guío
 humbly-request: ruego
 hunger: hambre
-hurry: apurar
 hurry-yourself: apúrate
 hurt-person: herido
 hurting: doliendo
@@ -950,7 +928,6 @@ is-doing: haciendo
 is-dripping: goteando-está
 is-earning: ganando
 is-eaten: se-come
-is-empty: estar-libre
 is-falling: cayendo
 is-hurting: doliendo
 is-inside: está-dentro
@@ -1101,7 +1078,6 @@ living: viviendo
 lock: cerradura
 lock-ed-you: trancaste-tú
 locked: trancado
-long: largo
 long-ago: antes
 look: mirar
 look-for-ing-I: buscando-yo
@@ -1139,14 +1115,12 @@ mark: marcar
 marriage: matrimonio
 marriage-do: boda-hacer
 marriage-your-OBJ: boda-su-OBJ
-married: casado
 married-be-not: casado-estoy-no
 marries: casa
 marry-ing-we: casándonos
 match: partido
 matches: combina
 matters: cosas
-may: poder
 may-have: tuviere
 may-it-be: que-sea
 may-want: quieras
@@ -1169,7 +1143,6 @@ mere: simple
 met: conocido
 milk-of: leche-de
 mind: mente
-mine: mío
 minute: minuto
 minute-in: minuto-en
 minute-to: minuto-a
@@ -1289,7 +1262,6 @@ ongoing: en-curso
 onto: a
 open: abrir
 open-I: abro-yo
-opened: abierto
 opened-is: abierto-está
 opens: abre
 opinion: opinión
@@ -1323,8 +1295,6 @@ paint-ed-I: pinté-yo
 painted: pintado
 parking: estacionar
 part-taken: parte-tomado
-parted: separado
-pass: pasar
 pass-me: pásame
 passed: pasó
 passed-away: falleció
@@ -1430,7 +1400,6 @@ regretting-not: lamento-no
 relationship: relación
 relatives-my: parientes-mis
 relax: relajarse
-remain: quedar
 remained: quedó
 remaining: restante
 remains: queda
@@ -1549,7 +1518,6 @@ sleep: dormir
 sleep-can-not-ing-I: dormir-poder-no-ndo-yo
 sleep-ed-I: dormí-yo
 sleep-ed-we: dormimos-nos.
-sleep-feel: dormir-sensación
 sleeping: durmiendo
 sleeps: duerme
 slept: dormido
@@ -1680,7 +1648,6 @@ tensed: tenso
 tensed-am: tenso-estoy
 test-on: examen-en
 than: que
-thank: agradecer
 thanks: gracias
 that: eso
 that-is: eso-es
@@ -1727,7 +1694,6 @@ this-one: este
 this-side: este-lado
 this-way: por-aquí
 those: aquellos
-threw: lanzó
 through: por
 throughout: entero
 ticket-my: boleto-mi
@@ -1790,7 +1756,6 @@ train: tren
 transfer: transbordo
 trash-OBJ: basura-OBJ
 trash-can: basurero
-travel: viajar
 traveling: viajando
 treat: convidar
 treat-let-me: invite-yo
@@ -1824,7 +1789,6 @@ uncle-my-of: tío-mi-de
 unconscious: inconsciente
 under: abajo
 under-the: bajo-el
-understand: entender
 understand-not-ing: entender-no-ndo
 understand-not-ing-I: entender-no-ndo-yo
 understands: entiende
@@ -1929,7 +1893,6 @@ well: bien
 well-being: bienestar
 went: fue
 went-and-forgot: se-me-olvidó
-were: estabas
 were-left: quedamos
 wet: mojado
 what: qué

@@ -101,7 +101,7 @@ youre-welcome:
   from: 88fd19
   labels: de nada
   keywords: no hay de qué, con gusto, por nada, a la orden, gracias
-  glosses: you = le
+  glosses: you = le | you-are = usted-es
   en: Es literalmente "eres bienvenido", pero responde a un agradecimiento. "No problem" es la versión informal.
   tr: Literalmente "ruego", como pidiendo que ni lo mencionen. Entre amigos se dice "bir şey değil", no es nada.
   es: El español quita importancia al favor con «nada», como el portugués. El turco, el francés y el italiano responden con un ruego.
@@ -114,6 +114,7 @@ excuse-me:
   from: 596881
   labels: disculpar | me
   keywords: perdón, permiso, con permiso, perdone, oiga, interrumpir
+  glosses: you = usted
   en: Dilo antes de molestar a alguien, y "sorry", después. También sirve como "con permiso".
   tr: 'Por su forma es una afirmación: "usted perdona". Para llamar al mesero se dice "bakar mısınız?", ¿mira usted?'
   es: «Disculpe» pide quitar la culpa, sin el "me" del inglés, el francés y el italiano. Para pasar, el español tiene otra fórmula, "con permiso".

@@ -16,7 +16,7 @@ weather-tomorrow:
   labels: cómo | estar | el | tiempo | mañana
   keywords: pronóstico, tiempo, temperatura, previsión, llover
   glosses: goes = va
-  en: El presente «'s» basta para un pronóstico, porque «tomorrow» fija el momento. «weather» es solo el tiempo atmosférico.
+  en: El presente «'s» basta para un pronóstico, porque «tomorrow» fija el momento. «Weather» es solo el tiempo atmosférico.
   tr: «Hava» es "aire" y "clima". "Ser" no necesita palabra en presente, pero en futuro aparece como «olacak».
   es: Buena parte de América dice «clima» para el tiempo de un día. El francés, el italiano y el portugués usan su palabra para "tiempo".
   de: El alemán pregunta cómo "se vuelve" el tiempo. «Wird» apunta al futuro sin otro verbo.
@@ -161,7 +161,7 @@ put-on-coat:
   glosses: put = pon | on = encima | yourself = te | pull = jala
   en: '«On» también puede ir al final: "put your coat on". Si el objeto es "it", es obligatorio.'
   tr: Tras vocal, "tu" es una sola letra, «-n-». «Giy» es ponerse y también llevar puesto.
-  es: Con «-te» en «Pon-», al abrigo le basta «el», como en italiano. El inglés, el alemán y el francés dicen "tu abrigo".
+  es: El «-te» que se pega a «Pon-» ya dice de quién es el abrigo, así que basta «el», como en italiano. El inglés, el alemán y el francés dicen "tu abrigo".
   de: La ropa se "jala" hacia uno, y solo la última palabra lo dice. Con "aus" en vez de «an», te la quitas.
   fr: «Mets» es simplemente "pon". Con la ropa no necesita "te", pero el abrigo lleva posesivo.
   it: Te lo pones, con «-ti», así que no hace falta decir que es tuyo, igual que en español.
