@@ -2,7 +2,6 @@
 ATM: distributeur
 HON-alcohol: HON-alcool
 HON-be: HON-être
-HON-check: HON-addition
 HON-child: HON-enfant
 HON-client: HON-client
 HON-dishes: HON-assiettes
@@ -135,7 +134,6 @@ a-little: un-peu
 able-to-meet: pouvoir-rencontrer
 about-how-much: environ-combien
 above: en-haut
-accept: acceptent
 acceptance: acceptation
 accompany: accompagner
 accord: accord
@@ -520,7 +518,6 @@ day-bright: jour-clair
 day-in: jour-dans
 day-my: jour-mon
 days: jours
-dead: mort
 dead-straight: tout-droit
 debt: dette
 deceased: décédé
@@ -744,7 +741,6 @@ gas-stinky: gaz-puant
 gather: rassembler
 gather-ed-you: rassemblé-as-tu
 gave: donné
-get: obtenir
 get-along-ing-we: nous-entendons
 get-better: rétablis-toi
 get-ed-I: reçu-ai-je
@@ -1041,7 +1037,6 @@ know-not-ing-I: sais-pas-je
 knowing: sait
 known: su
 knows: sait
-lack: manque
 lagging: en-retard
 lagging-is: en-retard-est
 land-ed-we: atterri-nous
@@ -1113,7 +1108,6 @@ living: vivant
 lock: serrure
 lock-ed-you: verrouillé-as-tu
 locked: verrouillé
-long: long
 long-ago: autrefois
 look: regarder
 look-for-ing-I: cherche-je
@@ -1171,7 +1165,6 @@ meal-OBJ: repas-OBJ
 meal-from: repas-de
 meaning: sens
 means: signifie
-medicine: médicament
 meet: rencontrer
 meet-ed-you: rencontrés-vous
 meet-let's: retrouvons-nous
@@ -1371,7 +1364,6 @@ phone-do: téléphoner
 phone-number: téléphone-numéro
 phone-your: téléphone-ton
 phone-your-OBJ: téléphone-votre-OBJ
-pick: cueillir
 picture-our-OBJ: photo-notre-OBJ
 pizza: pizza
 place: place
@@ -1562,7 +1554,6 @@ sleep: dormir
 sleep-can-not-ing-I: dormir-peux-pas-je
 sleep-ed-I: dormi-ai-je
 sleep-ed-we: dormi-avons-nous
-sleep-feel: sommeil-confort
 sleeping: dormant
 sleeps: sommeils
 slept: dormi
@@ -1832,7 +1823,6 @@ twisted: tordu
 two: deux
 two-people: deux-personnes
 two-week-span: deux-semaines
-uncharged: déchargé
 uncle's: oncle-de
 uncle-my-of: oncle-mon-de
 unconscious: évanoui
@@ -1890,7 +1880,6 @@ want-that-your: voulu-ton
 want-to-meet: voir-veux
 wanted: voulais
 wants: veut
-warm: chaud
 was: était
 was-audible: s'est-entendu
 was-born: suis-né

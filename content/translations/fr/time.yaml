@@ -393,7 +393,7 @@ when-museum-opens:
   from: 6878de
   labels: quand | le | musée | ouvrir
   keywords: horaires, ouverture, quelle heure, exposition, visite, galerie
-  glosses: does = aux.
+  glosses: does = aux. | what-hour = quand
   en: '«Does» fait la question et prend le -s : «open» reste donc nu. "When is it open?" demande tous les horaires.'
   tr: «Kaçta», littéralement "à combien", demande une heure. «-ıl-» montre que le musée s'ouvre, et non qu'il ouvre quelque chose.
   es: Le verbe suit aussitôt «cuándo», et le musée vient à la fin. Pour l'heure exacte, demandez "¿a qué hora abre?".

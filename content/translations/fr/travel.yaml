@@ -306,7 +306,7 @@ exchange-money:
   tr: "La racine «boz-» signifie \"casser\" : on fait casser son argent. «-dur-» montre qu'un autre le fait pour vous."
   es: «Cambiar» signifie changer comme échanger. On vous indiquera une "casa de cambio".
   de: L'argent précède son verbe. «Geld wechseln» signifie aussi faire de la monnaie.
-  fr: Seul le français met ici un partitif, «de l'argent». Il est aussi le seul à donner à l'argent le nom du métal dans cette phrase.
+  fr: Seul le français met ici un partitif, «de l'argent». L'italien dit "les sous", et les autres langues laissent le nom sans article.
   it: L'argent de tous les jours est un pluriel, «i soldi», comme "les sous". Le singulier "denaro" est plus soutenu.
   pt: Les Brésiliens gardent «eu» devant le verbe, même dans une question. Le bureau de change est signalé par "câmbio".
   ja: "«両替» ne s'emploie que pour changer de l'argent : inutile donc de nommer celui-ci."

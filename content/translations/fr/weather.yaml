@@ -405,7 +405,7 @@ sunny-but-cold:
   tr: «Hava» est le sujet des deux moitiés, et ne se dit qu'une fois. «Ama» se tient entre elles, sans virgule.
   es: «Pero» ajoute un contraste et suit une virgule. Le temps "fait" à la fois soleil et froid.
   de: "«Aber» ne touche pas à l'ordre des mots : «es ist» reste identique dans les deux moitiés. Le second s'omet souvent."
-  fr: «Il fait beau» dit le soleil sans le nommer. Les autres langues d'Europe et le turc le nomment tous.
+  fr: «Il fait beau» dit le soleil sans le nommer. L'anglais, l'allemand, le turc et les autres langues romanes le nomment.
   it: "Les deux moitiés, de part et d'autre de «ma», ont des verbes différents : \"il y a\" le soleil, mais \"il fait\" froid."
   pt: "«Mas» est notre \"mais\". Beaucoup de Brésiliens le prononcent comme \"mais\", plus : seule l'orthographe les distingue alors."
   ja: "«けど», \"mais\", s'accroche à la fin de la première moitié : la pause vient donc après lui, et non avant."
