@@ -164,7 +164,7 @@ behind-church:
   es: «Detrás» vuole «de» davanti al punto di riferimento. Molti latinoamericani dicono "atrás de".
   de: «Kirche» è femminile, ma "die" diventa «der» quando dici dove si trova qualcosa.
   fr: «Derrière» regge il nome direttamente, senza "de". Come nome è il didietro.
-  it: Noi possiamo dire «dietro la» «chiesa» o "dietro alla". Spagnolo e portoghese esigono la preposizione, il francese la esclude.
+  it: Noi possiamo dire «dietro la chiesa» o "dietro alla chiesa". Spagnolo e portoghese esigono la preposizione, il francese la esclude.
   pt: «Atrás» vuole "de", che si fonde con l'articolo in «da». Dopo un periodo di tempo, «atrás» significa "fa".
   ja: «裏» è il lato nascosto di qualcosa, come il retro di un edificio o di un foglio.
 follow-me:

@@ -110,7 +110,7 @@ only-child:
   es: Come da noi, una donna è "figlia unica", senza articolo. Un uomo dice "hijo único".
   de: «Einzel-» è il "singolo" di "Einzelzimmer", camera singola. Come un mestiere, la parola non vuole l'articolo.
   fr: Come da noi, «unique» qui significa solo "senza fratelli". Un uomo dice "fils unique".
-  it: In «figlia unica» entrambe le parole rivelano che parla una donna. Inglese, tedesco e turco usano una parola senza genere naturale, come "bambino".
+  it: In «figlia unica» entrambe le parole rivelano che parla una donna. In inglese, tedesco e turco la frase è uguale per uomini e donne.
   pt: Come da noi, entrambe le parole mostrano che parla una donna, e l'aggettivo viene dopo. Un uomo dice "filho único".
   ja: «一人» è "una persona" o "da solo". «-っ子» indica un tipo di figlio, come in "suekko", il più piccolo.
 expecting-baby:

@@ -377,7 +377,7 @@ music-calms:
   es: Come da noi, la musica in generale vuole l'articolo «la». «Calma» è uguale al nostro verbo.
   de: «Beruhigt» viene da "ruhig", calmo. Il prefisso «be-» ne fa un'azione rivolta a qualcuno.
   fr: «Apaise» viene da "paix", pace. Come da noi, «la» serve anche quando si intende tutta la musica.
-  it: «La» «musica» può essere la musica in generale o quella che suona ora. Inglese e tedesco, per la prima, tolgono l'articolo.
+  it: «La musica» può essere la musica in generale o quella che suona ora. Inglese e tedesco, per la prima, tolgono l'articolo.
   pt: I brasiliani possono omettere l'articolo con un soggetto generico. «Música» è anche la parola comune per "canzone".
   ja: La musica non agisce su di te. Si dice "quando ascolto musica mi calmo", con «と» per una conseguenza che si verifica sempre.
 nobody-understands:

@@ -2,7 +2,6 @@
 ATM: bancomat
 HON-alcohol: HON-alcol
 HON-be: HON-stare
-HON-check: HON-conto
 HON-child: HON-figlio
 HON-client: HON-cliente
 HON-dishes: HON-piatti
@@ -129,7 +128,6 @@ a-little: un-po'
 able-to-meet: incontrare-potendo
 about-how-much: quanto-circa
 above: sopra
-accept: accettano
 acceptance: accettazione
 accompany: accompagni
 accord: accordo
@@ -187,10 +185,7 @@ and: e
 angered: arrabbiato
 angered-are: arrabbiato-sei
 any: alcuno
-anybody: nessuno
 anymore: più
-anyone: nessuno
-anything: niente
 apartment: appartamento
 apartment-in: appartamento-in
 apology: scusa
@@ -199,7 +194,6 @@ are: sei
 are-called: si-chiama
 are-drinking: bevendo-sta
 are-lacking: manchi
-are-living: abitando-stare
 are-resembling: somigliando-stai
 are-selling: vendendo-state
 are-staying: alloggiando-stai
@@ -235,10 +229,8 @@ at-the-fault: difetto-a
 at-what-hour: quanto-a
 at-where: dove-a
 at-where-we: dove-siamo
-ate: mangiò
 attach: applica
 attached: annesso
-attached-is: annesso-è
 attend-ed-I: partecipato-ho
 attendance-did: presenza-feci
 attended: assistito
@@ -253,7 +245,6 @@ back: schiena
 back-come: indietro-vengo
 back-give: indietro-dare
 back-its-at: retro-suo-a
-bad: cattivo
 bag: borsa
 bag-to: sacchetto-a
 bags-my-OBJ: valigie-mie-OBJ
@@ -267,7 +258,6 @@ bathe-if-not: bagnarsi-se-non
 be: essere
 be-audible: sentirsi
 be-born: nascere
-be-born-ed-I: nato-sono
 be-examined: farsi-visitare
 be-examined-want: visita-ricevere-voglio
 be-found: trovarsi
@@ -307,7 +297,6 @@ believe-can-not-ing-I: credere-posso-non
 belongs: appartiene
 belt: cintura
 belt-your-OBJ: cintura-Sua-OBJ
-bend: piegare
 better: meglio
 big-brother: fratellone
 big-brother-my: fratellone-mio
@@ -330,8 +319,6 @@ booth-its: cabina-sua
 bore: annoiano
 bored-are: annoiati-sono
 boring: noioso
-born: nato
-borrow: avere-in-prestito
 both-parents: genitori
 bought: comprato
 bow-in-sky: arco-in-cielo
@@ -339,7 +326,6 @@ breakdown: guasto
 breath: respiro
 bridge-OBJ: ponte-OBJ
 bright: luminoso
-bring: portare
 bring-can: portare-può
 bring-ed-I: portato-ho
 broke: ruppe
@@ -402,7 +388,6 @@ cat-to: gatto-a
 catching: prendendo
 caught: preso
 celebration-day: festa-giorno
-cell: cellula
 center: centro
 center-to: centro-a
 center-town: centro-città
@@ -416,7 +401,6 @@ cheated: barato
 cheating-did: copiatura-fece
 check-OBJ: conto-OBJ
 cheers: cin-cin
-child: bambino
 child-your: figlio-Suo
 chill: raffreddare
 chilled: raffreddato
@@ -437,7 +421,6 @@ close: chiudere
 close-can: chiudere-potere
 close-ing-you: chiudendo-state
 closed: chiuso
-closed-is: chiuso-è
 closes: chiude
 cloud-with: nuvola-con
 clouded: annuvolato
@@ -454,20 +437,17 @@ come-not-ed: venuta-non-è
 come-on: dai
 come-out: uscire
 come-out-not: esce-non
-come-that-will-her-OBJ: venire-futuro-suo-OBJ
 come-that-your-to: venire-tuo-a
 come-will-I: verrò
 comes: viene
 comes-if: viene-se
 comes-out: esce
 comfortable: comodo
-comfy-very: comodissimo
 coming: venendo
 coming-in: entrando
 coming-week: ventura-settimana
 commit: commettere
 committed: commisi
-communicate-yourself: si-metta-in-contatto
 completed: compiuto
 completed-not: compiuta-non
 conceived: incinta
@@ -515,7 +495,6 @@ day-bright: giorno-luminoso
 day-in: giorno-in
 day-my: giorno-mio
 days: giorni
-dead: morto
 dead-straight: dritto-dritto
 debt: debito
 deceased: deceduto
@@ -618,7 +597,6 @@ ended-up: restare
 endure-can-not-ing-I: reggere-posso-non
 enter: entrare
 enter-ed-we: entrati-siamo
-entered: entrò
 entrust: affidare
 entrust-can: affidare-potere
 error: errore
@@ -722,7 +700,6 @@ forgotten: dimenticato
 form-OBJ: modulo-OBJ
 four: quattro
 friend: amico
-friend-my: amico-mio
 friend-your: amico-tuo
 from: da
 from-days: giorni-da
@@ -743,7 +720,6 @@ gas-stinky: gas-puzzolente
 gather: raccogliere
 gather-ed-you: raccolto-hai
 gave: diede
-get: ottenere
 get-along-ing-we: intendendoci-stiamo
 get-better: migliora
 get-ed-I: ricevuto-ho
@@ -797,7 +773,6 @@ gone: andato
 gone-year: passato-anno
 good: buono
 good-day: buongiorno
-good-not: buono-non
 got: ricevette
 got-bored: si-annoiò
 got-done: è-fatto
@@ -907,7 +882,6 @@ hugging-to: abbracciare-a
 humbly-guide: guido-umilmente
 humbly-request: La-prego
 hunger: fame
-hurry: sbrigarsi
 hurry-yourself: sbrigati
 hurt-person: ferito
 hurting: dolendo
@@ -934,7 +908,7 @@ in-come: dentro-venire
 in-front-of: davanti-a
 in-it: ci
 in-near-parts: dintorni-in
-in-pack: in-pacchettare
+in-pack: impacchettare
 in-peace: in-pace
 in-safety: al-sicuro
 in-safety-we: al-sicuro-siamo
@@ -1048,7 +1022,6 @@ lagging: ritardando
 lagging-is: ritardando-sta
 lags: ritarda
 land-ed-we: scesi-siamo
-landed: atterrato
 lasts: dura
 late: tardi
 later: più-tardi
@@ -1087,7 +1060,6 @@ let's-share: dividiamo
 let's-take: prendiamo
 let's-try: proviamo
 let-escape: far-scappare
-let-escape-ed-we: far-scappare-pass.-noi
 let-it-be: che-sia
 let-me: che-io
 let-me-take: che-io-prenda
@@ -1108,7 +1080,6 @@ listen: ascoltare
 lit: acceso
 little: poco
 little-lunch: piccolo-pranzo
-little-when: piccolo-quando
 live-ing-I: vivendo-sto
 live-ing-they: abitando-stanno
 live-ing-you: abitando-stai
@@ -1155,9 +1126,6 @@ manage: riuscire
 mark: segnare
 marriage: nozze
 marriage-do: nozze-fare
-marriage-your-OBJ: nozze-vostre-OBJ
-married: sposato
-married-be-not: sposato-sono-non
 marries: sposa
 marry-ing-we: sposandoci-stiamo
 marry-yourself: sposarti
@@ -1194,10 +1162,8 @@ minute-in: minuto-in
 minute-to: minuto-a
 mis-walked: mal-camminato
 miss-ed-I: rimpianto-ho
-missed: perso
 missing: mancando
 mistake: sbagliare
-mistook: sbagliato
 moisture-with: umidità-con
 mom: mamma
 mom-your-OBJ: mamma-tua-OBJ
@@ -1248,7 +1214,6 @@ nights: notti
 no: nessun
 no-fee: senza-costo
 noise-its-OBJ: rumore-suo-OBJ
-noisy-exceeds: rumoroso-eccede
 noon-from: mezzodì-da
 north-to: nord-a
 not: non
@@ -1296,21 +1261,17 @@ once-more: ancora-una-volta
 one: uno
 one-day: un-giorno
 one-day-throughout: un-giorno-intero
-one-flat-thing: una-cosa-piatta
 one-glass: un-bicchiere
 one-hour: un'ora
 one-in-charge: responsabile
 one-kilo: un-chilo
 one-night: una-notte
 one-person: una-persona
-one-person-child: una-persona-figlio
 oneself: si
 ongoing: in-corso
 onto: su
 open: aprire
 open-I: apro
-opened: aperto
-opened-is: aperto-è
 opens: apre
 opinion: opinione
 opposite-its-at: fronte-sua-a
@@ -1343,7 +1304,6 @@ painted: dipinto
 pardon: perdono
 parking: parcheggio
 part-taken: parte-preso
-parted: separare
 pass: passare
 pass-me: passami
 passed: passato
@@ -1450,7 +1410,6 @@ regretting-not: pentito-sono-non
 relationship: rapporto
 relatives-my: parenti-miei
 relax: rilassarsi
-remain: restare
 remained: rimasto
 remaining: ancora
 remains: resta
@@ -1501,7 +1460,6 @@ scared: spaventato
 scary: spaventoso
 schedule: orario
 screen: schermo
-screen-your-OBJ: schermo-Suo-OBJ
 seat: sedile
 seat-yourself: si-sieda
 second-of-them: secondo-loro
@@ -1541,7 +1499,6 @@ shining: splendendo
 shirt-OBJ: camicia-OBJ
 shoes-OBJ: scarpe-OBJ
 shoes-your-OBJ: scarpe-Sue-OBJ
-short-exceeds: corto-eccede
 show: mostrare
 show-me: mi-mostri
 shut: chiuso
@@ -1571,7 +1528,6 @@ sleep: dormire
 sleep-can-not-ing-I: dormire-posso-non
 sleep-ed-I: dormito-ho
 sleep-ed-we: dormito-abbiamo
-sleep-feel: sonno-sensazione
 sleeping: dormendo
 sleeps: dorme
 slept: dormito
@@ -1581,7 +1537,6 @@ small-money: piccolo-denaro
 smelling: odorando
 smells: odora
 smoking: fumare
-snowed: nevicato
 so: così
 so-much: tanto
 soaking-wet: fradicio
@@ -1609,7 +1564,6 @@ splat: ciaf
 splat-wet: ciaf-bagnato
 split: dividere
 spouse: coniuge
-spouse-my: coniuge-mio
 sprained: slogato
 stairs-from: scale-da
 stamp: francobollo
@@ -1653,7 +1607,6 @@ struck-out: depennato
 studies: studia
 study-ing-you: studiando-stai
 studying: studiando
-stung: punto
 submit: presentare
 submit-want: presentare-voglio
 successful: di-successo
@@ -1699,9 +1652,7 @@ taste-its-to: gusto-suo-a
 tastes: sa-di
 tasting-do: assaggio-fare
 tasty: buono
-taught: insegnato
 tea-OBJ: tè-OBJ
-teach: insegnare
 tell: dire
 ten-euro: dieci-euro
 tensed: teso
@@ -1869,7 +1820,6 @@ using: usando
 vacant: libero
 vacant-is: libero-è
 vacations: vacanze
-vanished: sparito
 very: molto
 vicinity: vicinanze
 view-its: vista-sua
@@ -1921,7 +1871,6 @@ watch-my: orologio-mio
 watches: guarda
 watching: guardando
 water: acqua
-water-tap: acqua-rubinetto
 water-wear: acqua-veste
 water-will: innaffierà
 way: via
@@ -1974,7 +1923,6 @@ where-from-you: di-dove-Lei
 where-is: dov'è
 where-your: dove-Suo
 which: quale
-which-of-two: quale-dei-due
 which-one: quale
 which-places: quali-luoghi
 which-side: quale-parte
@@ -2011,7 +1959,6 @@ with-the: al
 without: senza
 won: vinse
 won't-do: non-va
-wonder-beautiful: meraviglia-bello
 word: parola
 work: lavoro
 work-free: festivo

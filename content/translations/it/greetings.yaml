@@ -27,7 +27,6 @@ glad-to-meet:
   from: 6c2455
   labels: piacere | conoscere | Lei
   keywords: lieto, molto lieta, presentazione, presentarsi, incontrare
-  glosses: meet-you = conoscerLa
   en: «Meet» vale solo per la prima volta. Quando rivedi la persona di' "nice to see you".
   tr: Una lunga parola dice "del nostro esserci conosciuti", e tu ne "sei diventato" lieto. Spesso si dice solo «memnun oldum».
   es: Una donna dice "encantada". A differenza del nostro "-la", «-lo» si usa con un uomo; a una donna si dice "conocerla".

@@ -85,7 +85,7 @@ caught-cold:
   es: Basta un verbo riflessivo, "resfriarse", come "raffreddarsi". Il malanno è "un resfriado".
   de: 'Non si prende nulla. «Erkältet» viene da "kalt", freddo: ti sei raffreddato.'
   fr: Il verbo è quello di chi acchiappa una palla. «Rhume» indica solo il malanno, e non ha a che fare con i reumatismi.
-  it: Noi prendiamo «il» «raffreddore», mentre inglese, francese e portoghese ne prendono "uno". Spagnolo e tedesco usano un verbo riflessivo.
+  it: Noi prendiamo «il raffreddore», mentre inglese, francese e portoghese ne prendono "uno". Spagnolo e tedesco usano un verbo riflessivo.
   pt: Con «peguei» i brasiliani prendono anche l'autobus. In Portogallo il raffreddore è "uma constipação".
   ja: In giapponese il raffreddore si "tira". «風邪» suona esattamente come la parola per "vento".
 make-appointment:
@@ -214,7 +214,7 @@ is-serious:
   es: «Es grave» riguarda la malattia. "Está grave" dice che è grave il paziente.
   de: «Schlimm» è la parola comune per ciò che è brutto e preoccupante. "Seriös" significa invece "affidabile".
   fr: La domanda la fa il tono che sale. La risposta che speri è "ce n'est pas grave", che significa anche "non fa niente".
-  it: A «è» «grave» non serve un soggetto, come in spagnolo e portoghese. Inglese, tedesco e francese devono metterne uno.
+  it: A «è grave» non serve un soggetto, come in spagnolo e portoghese. Inglese, tedesco e francese devono metterne uno.
   pt: «Grave» è la scelta sicura, perché "é sério?" di solito significa "dici sul serio?".
   ja: Una malattia grave è "pesante". Un caso lieve è "keishō", leggero.
 without-prescription:
@@ -304,7 +304,7 @@ bee-stung:
   es: Come da noi, l'ape è la novità e va in fondo, pur essendo il soggetto. Lo stesso verbo vale per le zanzare.
   de: La vittima può stare in testa, perché la forma «mich» la segna già come oggetto.
   fr: «M'» precede entrambe le parti del verbo. Una donna scrive "piquée", che suona uguale.
-  it: Mettiamo «un'» «ape» in fondo perché è la novità, come lo spagnolo. Inglese e francese cominciano dal soggetto.
+  it: Mettiamo «un'ape» in fondo perché è la novità, come lo spagnolo. Inglese e francese cominciano dal soggetto.
   pt: 'In Brasile «me» precede il verbo. In Portogallo si attacca in fondo: "picou-me".'
   ja: Le disavventure si raccontano dal lato della vittima, al passivo. «に» segna il colpevole, e «ハチ» comprende anche le vespe.
 am-diabetic:

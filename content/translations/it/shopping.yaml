@@ -121,7 +121,7 @@ give-receipt:
   es: Lo spagnolo chiede se l'altro potrebbe darlo. "¿Podría tener...?", ricalcato su "potrei avere", suona straniero.
   de: «Könnte» apre la domanda e manda «haben» in fondo. «Bon» sta per "Kassenbon", lo scontrino di cassa.
   fr: Mettere «je» dopo il verbo fa una domanda molto cortese. Lo scontrino di cassa si chiama anche "le ticket".
-  it: Con «potrei» chiediamo di "avere", mentre spagnolo e portoghese chiedono all'altro di "dare". «Lo» è un articolo che le altre lingue romanze qui non hanno.
+  it: Con «potrei» chiediamo di "avere", mentre spagnolo e portoghese chiedono all'altro di "dare". E davanti a s più consonante cambiamo l'articolo in «lo».
   pt: Chiedi all'altro di darlo, con «me» prima di «dar». In Brasile la ricevuta fiscale è la "nota fiscal".
   ja: «いただけます» è un "poter ricevere" umile. «レシート» è lo scontrino; la ricevuta per le note spese è il "ryōshūsho".
 return-shirt:
@@ -147,7 +147,7 @@ anything-cheaper:
   es: «Hay» è "c'è" in una parola. Dopo «algo», qualcosa, l'aggettivo non vuole "di".
   de: Dopo «etwas» l'aggettivo diventa un nome, con la maiuscola. «Günstig-» è conveniente, mentre "billig" può far pensare a scadente.
   fr: Il francese non ha una parola comune per "economico", quindi dice «moins cher», meno caro. Può stare anche senza nome.
-  it: Tra «qualcosa» e l'aggettivo mettiamo «di», che spagnolo e portoghese non usano. «Economico» è la nostra parola normale, mentre altrove suona tecnica.
+  it: Tra «qualcosa» e l'aggettivo mettiamo «di», che spagnolo e portoghese non usano. E abbiamo «economico», dove il francese dice "meno caro".
   pt: Per "c'è" i brasiliani usano «tem», "ha", senza soggetto. Il Portogallo e lo scritto formale usano "há".
   ja: «の» dopo un aggettivo sta al posto del nome, come "uno" in "uno più economico".
 in-blue:

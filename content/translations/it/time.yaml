@@ -111,7 +111,7 @@ get-up-early:
   es: Come da noi, ci si alza con un riflessivo. Lo spagnolo ha anche un verbo apposta, "madrugar", per alzarsi prestissimo.
   de: Il verbo "aufstehen", alzarsi, si spezza in due, e i due avverbi stanno tra «stehe» e «auf».
   fr: Come da noi ci si alza, con «me lève». «Toujours» deve seguire il verbo e non viene mai subito dopo «je».
-  it: «Mi» «alzo» è riflessivo, a differenza di inglese e tedesco. E «presto» vale sia "di buon'ora" sia "tra poco", che altrove sono due parole.
+  it: «Mi alzo» è riflessivo, a differenza di inglese e tedesco. E «presto» vale sia "di buon'ora" sia "tra poco", che altrove sono due parole.
   pt: 'Il brasiliano parlato spesso toglie il riflessivo a «levanto». Il Portogallo lo tiene: "levanto-me sempre cedo".'
   ja: «起きる» vale sia svegliarsi sia alzarsi. «早く» è l'avverbio ricavato da "hayai", che significa anche "precoce".
 hurry-late:

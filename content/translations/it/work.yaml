@@ -109,7 +109,7 @@ cannot-hear:
   de: «Kann» occupa il secondo posto e manda «hören» in fondo, con «nicht» subito prima.
   fr: Come noi, il francese dice solo "non ti sento". «Ne» e «pas» racchiudono l'oggetto «t'» insieme al verbo.
   it: Il nostro «sento» vale per suoni, odori e sentimenti, che l'inglese divide tra tre verbi. E non richiede "potere".
-  pt: «Consigo» è il nostro "riesco". "Non posso", in portoghese "não posso", farebbe pensare che non è il momento giusto.
+  pt: «Consigo» è il nostro "riesco". "Não posso" farebbe pensare che non è il momento giusto.
   ja: Il soggetto è la voce. «聞こえない» dice che non è udibile, quindi "potere" è già nel significato del verbo.
 busy-today:
   from: 4d6c65
@@ -405,7 +405,7 @@ call-when-finish:
   keywords: telefonare, richiamare, dopo, più tardi, appena finito
   en: Entrambe le azioni sono future, ma solo la principale vuole "will". Dopo «when» il presente «finish» vale da futuro.
   tr: Il suffisso «-ince» significa "quando", e la sua frase viene prima. Non indica né persona né tempo, che si capiscono da «ararım».
-  es: Quando «cuando» guarda al futuro vuole il congiuntivo, «termine». "Cuando termino" descriverebbe un'abitudine.
+  es: Se «cuando» guarda al futuro vuole il congiuntivo, «termine». "Cuando termino" descriverebbe un'abitudine.
   de: «Wenn» manda il verbo «bin» in fondo alla sua frase. Significa sia "quando" sia "se", mentre "wann" serve a domandare.
   fr: Il francese tiene il futuro dopo «quand». «J'aurai fini», avrò finito, mostra che prima si finisce.
   it: Nel parlato lasciamo al presente entrambe le frasi unite da «quando», e ogni verbo dice "io" con la sua «-o». Il francese qui usa due futuri.
