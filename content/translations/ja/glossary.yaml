@@ -137,7 +137,6 @@ am: である
 am-called: という名だ
 amount: ほど
 an: 不定冠詞
-an-other: 別の
 and: そして
 angered: 怒って
 any: どんな
@@ -324,7 +323,6 @@ cat-to: 猫-に
 catching: つかんで
 caught: 捕まえた
 celebration-day: 祝い-日
-cell: 携帯
 center: 中心
 center-to: 中心-へ
 center-town: 中心-街
@@ -1026,7 +1024,6 @@ moisture-with: 湿気-のある
 mom: ママ
 mom-your-OBJ: 母-あなたの-OBJ
 money: お金
-money-machine: お金-自動機
 money-my: お金-私の
 money-my-OBJ: お金-私の-OBJ
 money-pouch: お金-袋
