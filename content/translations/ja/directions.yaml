@@ -87,7 +87,7 @@ can-walk:
   from: a42789
   labels: できる | 私 | 行く | 歩いて
   keywords: 徒歩, とほ, 徒歩圏内, とほけんない, 歩く, あるく, 近い, ちかい
-  glosses: get = 着く
+  glosses: get = 着く | to = で
   en: バスや車は "by bus"、"by car" ですが、徒歩は冠詞なしの単数形で «on foot» です。"can I walk there?" ならもっと短く聞けます。
   tr: «-yerek» は「〜して」で、「歩いて行く」と同じ作りです。「私」の語尾は、疑問の助詞に付きます。
   es: 乗り物には "en" を使いますが、徒歩は «a pie» です。中南米では "ir caminando" と言う人も多くいます。
@@ -100,7 +100,7 @@ atm-nearby:
   from: 71a135
   labels: ある | そこに | 不定冠詞 | ATM | 近くに
   keywords: 現金, げんきん, 引き出す, ひきだす, お金を下ろす, おかねをおろす, 銀行, ぎんこう, キャッシング
-  glosses: is = ある | de:a = 1台 | de:in = に | de:money-machine = お金-機械 | de:the = 冠詞 | de:gives = ある
+  glosses: is = ある | de:a = 1台 | de:in = に | de:money-machine = お金-機械 | de:the = 冠詞 | de:gives = ある | by = 辺り
   en: «There» は場所を指さず、あるかどうかを尋ねるだけです。«ATM» は "automated teller machine" の略です。
   tr: «Var mı» は「ありますか」です。答えは «var»（ある）か "yok"（ない）です。
   es: «Hay» は1語で「ある」です。«Cajero» は "cajero automático" の略で、レジ係も指します。
@@ -224,7 +224,7 @@ across-from-bank:
   from: 05d23a
   labels: それ | ある | 向かいに | の | 定冠詞 | 銀行
   keywords: 正面, しょうめん, 反対側, はんたいがわ, 向こう側, むこうがわ, むかい, ぎんこう
-  glosses: it-is = それ-ある | is = ある
+  glosses: it-is = それ-ある | is = ある | to = に
   en: 間にある道のことは言いません。イギリスでは "opposite the bank" です。
   tr: 日本語と同じく「銀行の向かいに」と言います。«banka-» の最後の a を落とすと、"bank"（ベンチ）になります。
   es: «Enfrente» は、ふつう道を挟んで向かい合うことです。«Del» は "de" と "el" が合わさった形です。

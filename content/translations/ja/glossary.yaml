@@ -137,7 +137,6 @@ am: である
 am-called: という名だ
 amount: ほど
 an: 不定冠詞
-and: そして
 angered: 怒って
 any: どんな
 anybody: 誰か
@@ -1692,7 +1691,6 @@ which: どれ
 which-one: どれ
 which-places: どこどこを
 white-to: 白-に
-who: その人が
 who-is: 誰-である
 who-of: 誰-の
 whole: 全体の

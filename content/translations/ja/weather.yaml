@@ -369,6 +369,7 @@ depends-on-weather:
   from: 988bda
   labels: それ | 左右される | に | 定冠詞 | 天気
   keywords: 天気次第, てんきしだい, 天候, てんこう, 予報, よほう, 場合による, ばあいによる
+  glosses: to = に
   en: «Depends» は «on» と組み、"of" は使いません。"It depends" だけでも「場合によります」という答えになります。
   tr: 予定が天気に「結ばれている」と言います。«Bağlı» は形容詞なので、この文に動詞はありません。
   es: 前置詞は "de" で、"el" とは必ず合わさって «del» になります。スペインでは "depende del tiempo" です。
