@@ -345,7 +345,7 @@ long-day:
   en: «What» mit «a» ruft aus, statt zu fragen, wie "was für ein". Das englische "journey" war einst eine Tagesreise, heute ist es jede Reise.
   tr: «Bir» steht zwischen Adjektiv und Nomen. Die Reihenfolge ist also "langer ein Tag".
   es: «Largo» sieht aus wie das englische "large", groß, heißt aber "lang". Im Ausruf verbindet «tan» das Nomen mit seinem Adjektiv.
-  de: In «was für ein» hat «für» seine Bedeutung verloren. Spanisch, Französisch, Italienisch und Portugiesisch genügt ein Wort, ohne Artikel.
+  de: In «was für ein» hat «für» seine Bedeutung verloren. In den romanischen Sprachen genügt ein Wort, ohne Artikel.
   fr: «Journée» sieht aus wie das englische "journey", Reise, ist aber der Tag in seinem ganzen Verlauf. Die Reise heißt "voyage".
   it: «Giornata» ist der Tag, wie du ihn erlebt hast, "giorno" der Tag im Kalender.
   pt: «Dia» endet auf a, ist aber männlich, daher «longo». Das portugiesische "largo" heißt "breit".

@@ -44,7 +44,7 @@ dont-worry:
   en: Ein verneinter Befehl beginnt mit «don't», dann folgt das bloße Verb. Ein "dich" braucht «worry» nicht.
   tr: «Merak» heißt "Sorge" und "Neugier". Das Hilfsverb «et-» macht daraus ein Verb, und «-me» verbietet es.
   es: Ein verneinter Befehl steht im Subjuntivo, hier «preocupes». Ohne «te» hieße das Verb, jemand anderen zu beunruhigen.
-  de: Im Deutschen macht man sich «Sorgen» und verneint das Nomen. Englisch und den romanischen Sprachen genügt ein Verb.
+  de: Im Deutschen macht man sich «Sorgen» und verneint das Nomen. Im Englischen und in den romanischen Sprachen genügt ein Verb.
   fr: Unter Freunden fallen oft «ne» und «pas» beide weg. Der Rest, "t'inquiète", heißt trotzdem "keine Sorge".
   it: Die verneinte Du-Befehlsform besteht aus «non» und dem Infinitiv. "Non preoccuparti" ist ebenso gut.
   pt: «Se» ist das "dich", das zu "você" gehört. In Portugal sagt man unter Freunden "não te preocupes".

@@ -30,7 +30,7 @@ glad-to-meet:
   en: «Meet» gilt hier nur für das erste Mal. Beim Wiedersehen sagst du "nice to see you".
   tr: Ein langes Wort sagt "dass wir uns kennengelernt haben", und darüber bist du froh "geworden". Oft sagt man nur «memnun oldum».
   es: Eine Frau sagt "encantada". «-lo» ist das höfliche "Sie" für einen Mann, zu einer Frau sagst du "conocerla".
-  de: Das Deutsche "lernt kennen", wo Spanisch und Italienisch "kennen" genügt. Das «-zu-» sitzt dabei mitten im Verb.
+  de: Das Deutsche "lernt kennen", wo im Spanischen und Italienischen "kennen" genügt. Das «-zu-» sitzt dabei mitten im Verb.
   fr: «Vous» steht vor dem Infinitiv. Eine Frau schreibt "ravie", und in einem Wort heißt es "enchanté".
   it: «-la» ist das höfliche "Sie" für Männer und Frauen. Beim Händedruck sagt man oft nur «piacere».
   pt: Das Nomen «prazer», Vergnügen, steht oft allein. Förmlicher ist "prazer em conhecê-lo".
@@ -142,7 +142,7 @@ sorry-late:
   en: Das ist "I'm sorry that I'm late" ohne das erste "I'm" und ohne "that". Ein Wort für unser "zu" braucht «late» nicht.
   tr: Die Entschuldigung heißt "schauen Sie nicht auf den Fehler". Sich verspäten ist ein einziges Verb, hier in der Vergangenheit.
   es: Im Spanischen "ist" man nicht zu spät, man "kommt spät an". «Por» leitet ein, wofür du dich entschuldigst.
-  de: Im Deutschen ist man schon nach zwei Minuten «zu spät». Das Englische sagt nur "spät", Französisch und Italienisch "in Verspätung".
+  de: Im Deutschen ist man schon nach zwei Minuten «zu spät». Das Englische sagt nur "spät", Französisch und Italienisch sagen "in Verspätung".
   fr: Ein Mensch ist «en retard», "tard" gilt für die späte Stunde. Ein Mann schreibt "désolé", was gleich klingt.
   it: Du bist "in Verspätung", genau wie ein Zug. Bei einer ganzen Gruppe wird «scusi» zu "scusate".
   pt: «Atrasada» ist mit "atrás", hinten, verwandt. Ein Mann sagt "atrasado".
@@ -283,7 +283,7 @@ good-trip:
   tr: Das Nomen wächst von «yol-» (Weg) über «yolcu-» (Reisender) zu «yolculuk-» (Reise) und tritt dann in den Plural.
   es: «Viaje» ist männlich wie fast alle Nomen auf «-aje». Darum wird "bueno" davor zu «buen» gekürzt.
   de: Adjektiv und Nomen genügen für den Wunsch, wie in den romanischen Sprachen. Das Englische braucht dazu ein Verb.
-  fr: Eine «voyage» ist jede Reise. Zu jemandem am Steuer kannst du "bonne route" sagen, gute Fahrt.
+  fr: «Voyage» ist männlich, daher «bon». Zu jemandem am Steuer kannst du "bonne route" sagen, gute Fahrt.
   it: «Buon» und ein Nomen ergeben einen Wunsch für fast alles, etwa "buon lavoro" für jemanden, der an die Arbeit geht.
   pt: «Viagem» ist weiblich, anders als das spanische "viaje". Darum heißt es «boa».
   ja: «を» macht die Reise zum Objekt eines Verbs, das nie kommt. Freunde ergänzen oft "ki o tsukete", sei vorsichtig.

@@ -7,7 +7,7 @@ have-reservation:
   tr: Statt "haben" sagt man "meine Reservierung existiert". Der Besitzer zeigt sich nur in der Endung «-um».
   es: «Reservación» ist in Mexiko und Mittelamerika üblich. In Spanien und weiten Teilen Südamerikas sagt man "reserva".
   de: Das Deutsche hängt an den fremden Stamm sein eigenes «-ung». Und man "hat" die Reservierung, die im Türkischen bloß existiert.
-  fr: Die Endung «-tion» klingt wie "ßjõ", mit nasalem o. Mit "au nom de" nennst du den Namen, auf den sie läuft.
+  fr: Die Endung «-tion» beginnt mit einem scharfen s, nicht mit z, und endet nasal. Mit "au nom de" nennst du den Namen, auf den sie läuft.
   it: «Prenotazione» ist eine Vormerkung. Das Verb für reservieren heißt "prenotare".
   pt: Das Nomen heißt einfach «reserva», ohne lange Endung. Sein erstes r klingt in den meisten Teilen Brasiliens wie ein h.
   ja: Eine Reservierung besitzt man nicht, man macht sie. «しています» sagt, dass sie gemacht wurde und noch gilt.
@@ -68,7 +68,7 @@ price-per-night:
   en: «How much» mit «is» fragt nach dem Preis, ohne ein Wort für "kosten". Gesprochen heißt «per night» oft "a night".
   tr: «Geceliği» ist "sein Nachtpreis", abgeleitet von «gece-», Nacht. Dasselbe Wort kann auch ein Nachthemd meinen.
   es: «Cuánto» ist "wie viel" in einem Wort. Für "pro" steht «por», niemals "para".
-  de: Das Deutsche braucht «es» als Subjekt und zwei Wörter für «wie viel». Spanisch, Italienisch und Portugiesisch kommen mit "wie viel" in einem Wort und dem Verb aus.
+  de: Das Deutsche braucht «es» als Subjekt und zwei Wörter für «wie viel». Im Spanischen, Italienischen und Portugiesischen genügen ein Fragewort und das Verb.
   fr: Gesprochen bleibt «combien» dort, wo in der Antwort der Preis steht. «Par nuit» hat keinen Artikel.
   it: 'Das Italienische kennt zwar "per", doch beim Preis pro Nacht steht meist «a»: «a notte».'
   pt: «Quanto» heißt "wie viel". In der Antwort fällt vielleicht das Wort "diária", denn brasilianische Hotels nennen einen Tagespreis.
@@ -369,7 +369,7 @@ must-cancel:
   en: «Have to» ist das alltägliche "müssen". Es deutet an, dass die Umstände entschieden haben und nicht du.
   tr: Das Türkische sagt "mein Stornieren ist nötig". Die Person ist das «-m» an «etmem», und «lazım» ändert sich nie.
   es: '«Tengo que» heißt "ich muss". Vorsicht bei «cancelar»: In weiten Teilen Lateinamerikas kann es auch heißen, eine Rechnung zu bezahlen.'
-  de: Das Deutsche trennt «stornieren» für Buchungen und "absagen" für Termine. Englisch, Spanisch und Französisch genügt ein Verb.
+  de: Das Deutsche trennt «stornieren» für Buchungen und "absagen" für Termine. Im Englischen, Spanischen und Französischen genügt ein Verb.
   fr: «Annuler» ist das alltägliche Wort fürs Absagen und klingt nicht so amtlich wie "annullieren".
   it: «Disdire» heißt eine Buchung "absagen", aus "dis-" und "dire", sagen. "Cancellare" bedeutet auch löschen.
   pt: «Preciso», ich brauche, ist in Brasilien ein übliches gesprochenes "ich muss". "Devo cancelar" könnte heißen, dass du wohl stornieren wirst.
@@ -390,7 +390,7 @@ checkout-time:
   from: 0594b5
   labels: um | welche | Uhrzeit | sein | der | Check-out
   keywords: auschecken, Abreise, wann, Zimmer räumen, Uhrzeit, abreisen
-  glosses: what-hour = welche-Stunde
+  glosses: what-hour = was-Uhr | ja:hour = Uhr
   en: 'Das Nomen «checkout» ist ein Wort und steht hier ohne Artikel, ein "um" fehlt. Das Verb schreibt man getrennt: "check out".'
   tr: «Çıkış» steht auch auf Ausgangsschildern, der Check-in heißt "giriş", Eingang. "Um" ist die Endung «-ta».
   es: Für die Zeit eines Ereignisses steht «es», niemals "está". Viele Hotels sagen «check-out», andere "la salida".

@@ -77,7 +77,7 @@ bigger-size:
   from: 655b82
   labels: Sie | haben | eine | groß | mehr | Größe
   keywords: Größe, zu klein, Kleidung, passen, Konfektionsgröße, weiter
-  glosses: you-have = Sie-haben
+  glosses: you-have = Sie-haben | ja:Q = ?
   en: Kurze Adjektive steigert man wie bei uns mit «-er», und "big" verdoppelt davor sein g.
   tr: Du fragst, ob "seine größere Größe" existiert. «Beden-» heißt auch "Körper", die Schuhgröße ist "numara".
   es: «Talla» ist die Kleidergröße. Schuhe haben einen "número", andere Dinge einen "tamaño".
@@ -128,7 +128,7 @@ return-shirt:
   from: e1f987
   labels: ich | wollen | zurückgeben | dieses | Hemd
   keywords: Rückgabe, umtauschen, Erstattung, Geld zurück, Umtausch, reklamieren
-  glosses: return = Rückgabe
+  glosses: return = Rückgabe | it-is-that = nämlich
   en: Mit Objekt heißt «return» "zurückgeben", ohne "zurückkehren". Ein «shirt» ist meist ein richtiges Hemd.
   tr: Das Nomen «iade» braucht «etmek», um zum Verb zu werden. Das k von "gömlek" wird vor der Objektendung zu ğ.
   es: «Devolver» heißt zurückgeben, "volver" zurückkommen. Eine «camisa» hat Knöpfe, anders als eine "camiseta".

@@ -257,7 +257,7 @@ time-flies:
   from: ed6b16
   labels: die | Zeit | vergehen | so | schnell
   keywords: rast, verfliegt, wie im Flug, vorbei, rasch, vergehen
-  glosses: by = vorbei | is-passing = vergeht | passes = vergeht
+  glosses: by = vorbei | is-passing = vergeht | passes = vergeht | right = oder | the-act = dass
   en: Die Zeit im Allgemeinen steht ohne "the". «Fast» heißt "schnell", nicht "fast", und bekommt nie ein "-ly".
   tr: «Ne», was, wird vor «çabuk» zum ausrufenden "wie". Das Verb bleibt am Ende.
   es: Der Ausruf beginnt mit «qué rápido» und schickt das Subjekt «el tiempo» ganz ans Ende.
@@ -397,7 +397,7 @@ when-museum-opens:
   from: 6878de
   labels: wann | das | Museum | öffnen
   keywords: Öffnungszeiten, aufmachen, geöffnet, Galerie, Ausstellung, Uhrzeit
-  glosses: what-hour = welche-Stunde
+  glosses: what-hour = was-Uhr | at = um
   en: «Does» bildet die Frage und übernimmt das s, darum bleibt «open» ohne Endung. "When is it open?" fragt nach den ganzen Öffnungszeiten.
   tr: «Kaçta», wörtlich "um wie viel", fragt nach der Uhrzeit. «-ıl-» zeigt, dass das Museum aufgeht und nicht selbst etwas öffnet.
   es: Das Verb folgt direkt auf «cuándo», das Museum kommt zuletzt. Nach der genauen Uhrzeit fragst du mit "¿a qué hora abre?".

@@ -232,7 +232,7 @@ hear-thunder:
   en: «Did» trägt die Vergangenheit, darum bleibt «hear» in der Grundform. «Thunder» ist nicht zählbar, ein Schlag ist "a clap of thunder".
   tr: Donner ist "Himmelslärm". In der einfachen Vergangenheit bleibt die Endung für "du" am Verb, und «mu» folgt allein.
   es: Ein «trueno» ist ein einzelner Schlag, ein grollendes Gewitter hat "truenos". In den meisten Teilen Spaniens fragt man "¿has oído?".
-  de: «Hast» und «gehört» rahmen die Frage ein. Spanisch und Portugiesisch genügt hier eine einzige Verbform.
+  de: «Hast» und «gehört» rahmen die Frage ein. Im Spanischen und Portugiesischen genügt hier eine einzige Verbform.
   fr: Freunde fragen mit der Stellung der Aussage und steigender Stimme. Schnell gesprochen wird «tu as» zu "t'as".
   it: «Sentito» kann gehört, gefühlt oder gerochen heißen. Welcher Sinn gemeint ist, verrät das Objekt.
   pt: «Você» heißt "du", nimmt aber dieselbe Verbform wie "er" und "sie". «Trovão» endet auf einen betonten Nasallaut.

@@ -197,7 +197,7 @@ forgot-password:
   en: Das Englische nennt dich zweimal, mit «I» und «my». «Forgot» ist die unregelmäßige Vergangenheit von "forget", wie "vergaß".
   tr: Jedes Wort hat sein eigenes «-m». Am Nomen heißt es "mein", am Verb "ich".
   es: Das betonte «-é» steht für "ich" und die Vergangenheit. "Se me olvidó" schiebt die Schuld weg, wie "es ist mir entfallen".
-  de: Gesprochenes Deutsch nimmt «habe» und ein Partizip, das bis zum Ende wartet. Englisch, Spanisch und Portugiesisch genügt eine Verbform.
+  de: Gesprochenes Deutsch nimmt «habe» und ein Partizip, das bis zum Ende wartet. Im Englischen, Spanischen und Portugiesischen genügt eine Verbform.
   fr: «Mot de passe» hat dieselben Teile wie "Passwort", nur umgekehrt gereiht und mit «de» verbunden.
   it: Ist der Besitzer klar, genügt «la», und "mein" bleibt weg. Das entlehnte «password» ist weiblich.
   pt: In Brasilien ist «senha» auch die PIN deiner Karte und deine Wartenummer. In Portugal sagt man "palavra-passe".
