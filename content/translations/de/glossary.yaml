@@ -2,7 +2,6 @@
 ATM: Geldautomat
 HON-alcohol: HON-Alkohol
 HON-be: HON-sein
-HON-check: HON-Rechnung
 HON-child: HON-Kind
 HON-client: HON-Kunde
 HON-dishes: HON-Teller
@@ -176,7 +175,6 @@ am-keeping: halte
 am-living: wohne
 am-looking: schaue-gerade
 am-looking-for: suche-gerade
-am-loving: liebe-gerade
 am-not: bin-nicht
 am-studying: lerne-gerade
 am-thinking: denke-gerade
@@ -311,7 +309,6 @@ belt-your-OBJ: Gurt-Ihr-OBJ
 better: besser
 big: groß
 big-brother: großer-Bruder
-big-brother-my: großer-Bruder-mein
 big-one-of-them: Großer-davon
 bigger: größer
 birth: Geburt
@@ -380,7 +377,6 @@ can-receive: erhalten-können
 can-speak: sprechen-können
 can-speak-not: sprechen-können-nicht
 can-you: können-Sie
-cancel-if-not: stornieren-wenn-nicht
 canceled: gestrichen
 cancellation: Streichung
 car-my: Auto-mein
@@ -422,7 +418,6 @@ church-of: Kirche-von
 cigarette-OBJ: Zigarette-OBJ
 cigarettes: Zigaretten
 class-to: Unterricht-zu
-clean: putzen
 clean-can: putzen-können
 cleaning-do: Putzen-machen
 cleared-up: aufgeklart
@@ -447,7 +442,6 @@ come-not-ed: kam-nicht
 come-on: doch
 come-out: herauskommen
 come-out-not: herauskommen-nicht
-come-that-will-her-OBJ: kommen-wird-ihr-OBJ
 come-that-your-to: Kommen-dein-zu
 come-will-I: kommen-werde-ich
 comes: kommt
@@ -497,7 +491,6 @@ cries: weint
 crowded: zahlreich
 cry-ing-I: weine-ich
 cry-make-ed: weinen-ließ
-cry-was-made: zum-Weinen-gebracht
 crying: weinend
 cut: gekappt
 dance-can-not: tanzen-können-nicht
@@ -593,7 +586,6 @@ eat-overdid: essen-übertrieb
 eaten: gegessen
 eats: isst
 eggs: Eier
-either: auch-nicht
 eldest: Ältester
 electricities: Ströme
 electronic: elektronisch
@@ -642,7 +634,6 @@ eye: Auge
 eye-waker: Augenwecker
 eyes-my: Augen-meine
 face: Gesicht
-fainted: ohnmächtig-geworden
 fall: fallen
 fall-if: fallen-wenn
 fallen: gefallen
@@ -704,7 +695,6 @@ for: für
 for-favor: aus-Gefallen
 for-me: für-mich
 for-myself: mir
-for-the: für-das
 foreign: Ausland
 forget-ed-I: vergaß-ich
 forgive-me: verzeihen-mir
@@ -713,7 +703,6 @@ forgotten: vergessen
 form-OBJ: Formular-OBJ
 free: frei
 friend: Freund
-friend-my: Freund-mein
 friend-your: Freund-dein
 from: von
 from-days: Tage-von
@@ -733,14 +722,12 @@ gas-stinky: Gas-stinkend
 gather: sammeln
 gather-ed-you: sammeltest-du
 gave: gab
-get: bekommen
 get-along-ing-we: verstehen-uns-wir
 get-better: bessere-dich
 get-ed-I: bekam-ich
 get-ed-you: bekamen-Sie
 get-embarrassed: sich-schämen
 get-exchanged: wechseln-lassen
-get-exchanged-can-I: wechseln-lassen-kann-ich
 get-hungry: hungrig-werden
 get-lost: verloren-gehen
 get-lost-ed-I: ging-verloren-ich
@@ -782,7 +769,6 @@ going-my: Gehen-mein
 going-return: Hinweg-Rückweg
 gone: gegangen
 gone-missing: gefehlt
-gone-year: vergangenes-Jahr
 good: gut
 good-day: guten-Tag
 good-not: gut-nicht
@@ -889,7 +875,6 @@ hugging-to: Umarmen-zu
 humbly-guide: ergeben-führen
 humbly-request: ergeben-bitten
 hunger: Hunger
-hurry: eilen
 hurry-yourself: beeil-dich
 hurt-person: Verletzter
 hurting: schmerzend
@@ -904,7 +889,6 @@ identity: Identität
 if: wenn
 if-go: gehen-wenn
 if-it-pleases-you: wenn-es-Ihnen-gefällt
-if-leave: hinausgehen-wenn
 if-not: wenn-nicht
 if-only: ach
 if-put: stellen-wenn
@@ -945,7 +929,6 @@ is-doing: macht-gerade
 is-dripping: tropft
 is-earning: verdient-gerade
 is-eaten: wird-gegessen
-is-empty: leer-sein
 is-falling: fällt
 is-hurting: schmerzt
 is-inside: ist-drin
@@ -1013,7 +996,6 @@ kitchen-OBJ: Küche-OBJ
 knocking: klopfend
 knocks: klopft
 know: wissen
-know-how-not-ing-I: weiß-nicht-ich
 know-ing-I: kenne-ich
 know-ing-you: weißt-du
 know-mutually-ing: kennen-einander
@@ -1066,7 +1048,6 @@ let's-split: teilen-wir
 let's-take: nehmen-wir
 let's-try: versuchen-wir
 let-escape: entwischen-lassen
-let-escape-ed-we: ließen-entwischen-wir
 let-it-be: soll-sein
 let-me: lass-mich
 let-me-take: lass-mich-nehmen
@@ -1086,7 +1067,6 @@ line: Leitung
 listen: hören
 lit: angezündet
 little: wenig
-little-lunch: kleines-Mittagessen
 little-when: klein-als
 live-ing-I: lebe-ich
 live-ing-they: wohnen-sie
@@ -1095,7 +1075,6 @@ live-who: lebend
 lives: lebt
 living: lebend
 lock: Schloss
-lock-ed-you: verschlossest-du
 locked: verschloss
 long: lange
 long-ago: früher
@@ -1146,7 +1125,6 @@ matches: passt
 matters: Dinge
 may-have: haben-sollte
 may-it-be: möge-sein
-may-want: wollest
 me: mich
 me-from: mir-von
 me-with: mir-mit
@@ -1264,7 +1242,6 @@ once-more: noch-einmal
 one: eins
 one-day: ein-Tag
 one-day-throughout: ein-Tag-hindurch
-one-flat-thing: ein-flaches-Stück
 one-glass: ein-Glas
 one-hour: eine-Stunde
 one-in-charge: Zuständiger
@@ -1303,7 +1280,6 @@ paint-ed-I: strich-ich
 painted: gestrichen
 pardon: Verzeihung
 parking: Parken
-pass: passieren
 pass-me: reich-mir
 passed: ging
 passed-away: verstarb
@@ -1336,7 +1312,6 @@ phone-number: Telefonnummer
 phone-your: Telefon-dein
 phone-your-OBJ: Telefon-Ihr-OBJ
 photo: Foto
-pick: holen
 picture-our-OBJ: Foto-unser-OBJ
 pizza: Pizza
 place: Platz
@@ -1419,10 +1394,8 @@ rested: ausgeruht
 restroom-OBJ: Toilette-OBJ
 retired-is: im-Ruhestand-ist
 retirement: Ruhestand
-return: Rückweg
 return-come: zurückkommen
 return-ing-to: zurückkehrend-zu
-return-will-I: zurückkehre-ich
 returning-OBJ: Zurückkehren-OBJ
 rice-my: Reis-mein
 right: nicht-wahr
@@ -1499,7 +1472,6 @@ short-exceeds: kurz-zu-sehr
 show: zeigen
 show-me: zeigen-Sie-mir
 shut-in: einsperren
-shut-in-was: eingesperrt-wurde
 sibling: Geschwister
 sibling-my: Geschwister-mein
 side: Seite
@@ -1534,7 +1506,6 @@ so: so
 so-much: so-sehr
 soaking-wet: klatschnass
 sofa-of: Sofa-von
-solar: Sonnen
 sold: verkauft
 some: etwas
 someone: jemand
@@ -1553,11 +1524,9 @@ spirit: Geist
 splat: klatsch
 split: teilen
 spouse: Ehepartner
-spouse-my: Partner-mein
 sprained: verstaucht
 stairs-from: Treppen-von
 stamp: Briefmarke
-stand: aushalten
 star: Stern
 started: begann
 starts: beginnt
@@ -1590,7 +1559,6 @@ street-market: Wochenmarkt
 street-to: Straße-zu
 strong: stark
 studies: studiert
-study-ing-you: studierst-du
 studying: studierend
 stung: gestochen
 submit: einreichen
@@ -1646,7 +1614,6 @@ tensed: angespannt
 tensed-am: angespannt-bin
 test-on: Prüfung-in
 than: als
-thank: danken
 thanks: danke
 that: das
 that-is: das-ist
@@ -1656,7 +1623,6 @@ that-will: dass-wird
 the: der
 the-act: das-Tun
 the-home-of: bei
-the-one-in-line: der-an-der-Reihe
 the-one-just-now: das-von-eben
 the-outside: das-Draußen
 theft-report: Diebstahlanzeige
@@ -1825,7 +1791,6 @@ wake-not: wecken-nicht
 waker: Wecker
 walk: geh
 walking: Gehen
-wallet-my: Geldbörse-meine
 walls-OBJ: Wände-OBJ
 want: wollen
 want-ing-I: will-ich
@@ -1898,10 +1863,8 @@ what: was
 what-about: und
 what-age: wie-viele-Jahre
 what-floor: welcher-Stock
-what-hour: wie-viel-Uhr
 what-is: was-ist
 what-kind: was-für
-what-track-number: welche-Gleisnummer
 what-weekday: welcher-Wochentag
 when: wenn
 where: wo
@@ -1909,7 +1872,6 @@ where-from-you: woher-Sie
 where-is: wo-ist
 where-your: wo-Ihr
 which: welcher
-which-of-two: welches-von-beiden
 which-one: welcher
 which-places: welche-Orte
 which-side: welche-Seite
@@ -1945,7 +1907,6 @@ with-authority: mit-Befugnis
 with-dirt: Schmutz-mit
 with-me: mit-mir
 with-noise: Lärm-mit
-with-the: mit-dem
 without: ohne
 won: gewann
 won't-do: geht-nicht
@@ -1953,7 +1914,6 @@ word: Wort
 work: Arbeit
 work-free: arbeitsfrei
 work-ing-I: arbeite-ich
-work-not: gehen-nicht
 work-not-ing: arbeitet-nicht
 work-not-ing-I: arbeite-nicht-ich
 work-that: arbeitend
@@ -1972,10 +1932,8 @@ years-old: Jahre-alt
 yesterday-from: gestern-von
 you: du
 you-all: ihr
-you-all-close: Sie-schließen
 you-all-know: ihr-kennt
 you-all-met: ihr-kennenlerntet
-you-all-sell: Sie-verkaufen
 you-are: du-bist
 you-are-lacking: du-fehlst
 you-arrive: du-ankommst
@@ -1995,7 +1953,6 @@ you-leave: du-hinausgehst
 you-live: du-wohnst
 you-made: du-machtest
 you-make: du-machst
-you-may-want: du-wollest
 you-put: du-stelltest
 you-recommend: Sie-empfehlen
 you-resemble: du-ähnelst
@@ -2004,7 +1961,6 @@ you-scared: du-erschrecktest
 you-see: du-siehst
 you-seem: du-scheinst
 you-should: du-solltest
-you-sleep: du-schlafest
 you-speak: Sie-sprechen
 you-stay: Sie-bleiben
 you-stop: Sie-halten

@@ -77,7 +77,7 @@ bigger-size:
   from: 655b82
   labels: Sie | haben | eine | groß | mehr | Größe
   keywords: Größe, zu klein, Kleidung, passen, Konfektionsgröße, weiter
-  glosses: you-have = Sie-haben | ja:Q = ?
+  glosses: you-have = Sie-haben | ja:TOPIC = THEM.
   en: Kurze Adjektive steigert man wie bei uns mit «-er», und "big" verdoppelt davor sein g.
   tr: Du fragst, ob "seine größere Größe" existiert. «Beden-» heißt auch "Körper", die Schuhgröße ist "numara".
   es: «Talla» ist die Kleidergröße. Schuhe haben einen "número", andere Dinge einen "tamaño".
