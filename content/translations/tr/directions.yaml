@@ -14,7 +14,7 @@ turn-left:
   from: d135b5
   labels: dönmek | sol | -de | artikel | köşe
   keywords: kavşak, sapmak, sokak, taksi, şoför
-  glosses: you = siz | off = önek | through = -den
+  glosses: you = siz | off = ön-ek | through = -den
   en: «Left», fiili edatsız izler. Türkçenin tersine önce yön, en sonda yer söylenir.
   tr: Avrupa dillerinde köşe"de" dönülür; Türkçede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
   es: «Esquina», sokak köşesi gibi dış köşedir. Odanın iç köşesine "rincón" denir.
@@ -41,7 +41,7 @@ am-lost:
   labels: ben | olmak | kaybolmuş
   keywords: yolumu kaybettim, yardım, harita, neredeyim, yolu şaşırdım
   en: «Lost», içinde bulunduğunuz durumdur. «'m» düşerse "I lost", "yenildim" demek olur.
-  tr: Birçok dil "kayıbım" diye durumu söyler; Türkçe olayı bildirir. Aynı fiil anahtarlar için de kullanılır.
+  tr: Birçok dil "kaybolmuş durumdayım" der; Türkçe tek fiille olayı bildirir. Aynı fiil anahtarlar için de kullanılır.
   es: Kadınlar "perdida" der. "Me perdí" (kayboldum) da aynı ölçüde yaygındır.
   de: '«Ver-», ters giden bir eylemi gösterir: yürürken yolu şaşırmışsınızdır. Arabadaysanız "verfahren" denir.'
   fr: «Suis» ile kaybolmuşsunuzdur; "j'ai perdu" ise "yenildim" demektir. Kadınlar "perdue" yazar.
@@ -409,7 +409,7 @@ turn-when-see:
   from: 13c229
   labels: dönmek | -ince | sen | görmek | artikel | banka
   keywords: köşe, sapmak, sapak, yol tarifi, araba
-  glosses: you-see = görürsün | bend = sap | off = önek
+  glosses: you-see = görürsün | bend = sap | off = ön-ek
   en: Görme henüz gerçekleşmemiştir; ama «when» ardından "will see" değil, geniş zamandaki «see» gelir.
   tr: Avrupa dillerindeki bağlacın yerinde, kişi göstermeyen «-ünce» vardır. Yan cümle başa, emir sona gelir.
   es: Bankayı henüz görmediğiniz için «cuando», "ves" yerine dilek kipindeki «veas» biçimini alır.

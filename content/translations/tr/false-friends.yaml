@@ -14,7 +14,7 @@ this-is-poison:
   from: 3a1d6c
   labels: değil | dokunmak | ona | o | olmak | zehir
   keywords: zehirli, tehlike, uyarı, elleme, toksik
-  glosses: on = önek
+  glosses: on = ön-ek
   en: Emirde bile olumsuzluğu "do" taşır. «Poison» kelimesinin Almancası "Gift"tir; İngilizcede "gift" ise hediyedir.
   tr: Yalın «dokun-» emirdir; «-ma» onu yasağa çevirir. Avrupa dillerinin söylediği "ona" ile "olmak" fiiline gerek yoktur.
   es: «Veneno» yalnızca hayvan zehri değil, her türlü zehirdir. «No» ardından "toca" emri «toques» olur.

@@ -190,7 +190,7 @@ not-your-fault:
   labels: o | olmak | değil | senin | suç
   keywords: kabahat, hata, suçluluk, teselli, kendini suçlama
   en: «Not», "olmak" fiilini doğrudan izler; "do" gerekmez. Öteki kısaltma "it isn't" biçimidir.
-  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. Öteki dillerin tersine «suç-», yasadışı eylemin de adıdır.'
+  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. Öteki dillerin tersine «suç-», yasa dışı eylemin de adıdır.'
   es: «Culpa» kabahattir; "falta" ise eksiklik ya da faul demektir. İspanya'da daha çok "no es culpa tuya" denir.
   de: «Schuld» tek kelimede kabahat, suçluluk ve borç demektir. Çoğulu "Schulden", para borcudur.
   fr: Konuşurken bu, "c'est pas ta faute" diye kısalır. Birçok kişi "de ta faute" da der.

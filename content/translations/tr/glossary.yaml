@@ -2,7 +2,6 @@
 ATM: ATM
 HON-alcohol: HON-içki
 HON-be: HON-bulunur
-HON-check: HON-hesap
 HON-child: HON-çocuk
 HON-client: HON-müşteri
 HON-dishes: HON-tabak
@@ -677,12 +676,10 @@ heater: ısıtıcı
 heed: itibar
 height: boy
 help-me: yardım-edin-bana
-her: onu
 here: burada
 here-is: işte
 herself: kendini
 high: yüksek
-him: ona
 himself: kendini
 his: onun
 hold: tutmak
@@ -812,7 +809,6 @@ leaving: ayrılmakta
 left: bırakmış
 lend-me: ödünç-ver-bana
 less: daha-az
-let: bırak
 let's: -elim
 let's-ask: soralım
 let's-do: yapalım
@@ -899,7 +895,6 @@ mistaken: şaşırmış
 mistook: karıştırdı
 mom: anne
 money: para
-money-machine: para-otomatı
 money-pouch: para-kesesi
 morale: moral
 more: daha
@@ -1288,7 +1283,6 @@ that-side: o-taraf
 that-will: -eceği
 the: artikel
 the-act: -me-işi
-the-home-of: yanında
 the-one-just-now: deminki
 theft-report: hırsızlık-bildirimi
 their: onların
@@ -1319,7 +1313,6 @@ this-side: bu-taraf
 this-way: bu-taraf
 those: o
 threw: attı
-through: içinden
 throughout: boyunca
 tight: sıkı
 time: zaman

@@ -142,7 +142,7 @@ sorry-late:
   keywords: geç kaldım, özür, gecikme, beklettim, affedersiniz
   glosses: too = fazla
   en: Bu, "I'm sorry that I'm late" cümlesinin ilk "I'm" ve "that" kelimeleri atılmış biçimidir.
-  tr: Türkçe özür yerine kusura bakılmamasını ister. Birçok dilin "geçim" diye anlattığı durum da geçmiş zamanlı tek bir fiildir.
+  tr: Türkçe, kusura bakılmamasını isteyerek özür diler. Birçok dilin "olmak" fiiliyle anlattığı gecikme de geçmiş zamanlı tek bir fiildir.
   es: İspanyolcada geç "varılır". Neden özür dilediğinizi «por» ile söylersiniz.
   de: Sözleşilen saati iki dakika bile geçirmek «zu spät», yani "fazla geç" olmaktır.
   fr: Geciken kişi «en retard» olur; bizdeki "rötar" buradan gelir. "Tard" geç saat içindir. Erkekler "désolé" yazar; okunuş aynıdır.
@@ -180,7 +180,7 @@ long-time:
   labels: uzun | zaman | değil | görmek
   keywords: ne zamandır, nerelerdesin, hasret, eski dost, özledim, kavuşmak
   en: "Bu kalıp olağan kuralları bozar: öznesi yoktur ve fiilin önünde «no» durur."
-  tr: Öteki diller en çok "görüşmedik" der. Türkçedeki «-eme-», ikinizin de görüşmek istediğini nazikçe sezdirir.
+  tr: Öteki diller yalnızca görüşülmediğini ya da zamanın geçtiğini söyler. Türkçedeki «-eme-», ikinizin de görüşmek istediğini nazikçe sezdirir.
   es: İspanyolca "seni görmeden bunca zaman" der. «Sin» ardından fiil mastar olur.
   de: '"Wir haben uns lange nicht gesehen" cümlesinden kısaltılmıştır. «Lange» tek başına "uzun süredir" demektir.'
   fr: «Ça fait», "oldu" gibi geçen süreyi ölçer. Devamı olan "qu'on ne s'est pas vus" (görüşmeyeli) söylenmeyebilir.
@@ -242,7 +242,7 @@ take-care:
   from: edbb61
   labels: iyi bakmak | -e | kendin
   keywords: dikkat et, sağlıcakla kal, Allah'a emanet, veda, hoşça kal
-  glosses: have = sahip-ol | up = önek | on = üzerine | take = al
+  glosses: have = sahip-ol | up = ön-ek | on = üzerine | take = al
   en: Tek başına «take care» hafif bir vedadır. «Of yourself» eklenince gerçek bir ilgi gösterir.
   tr: Birçok dil "özen" ismini kullanır. Türkçede «bak», hem gözle bakmak hem gözetmek demektir.
   es: Fiil nesnesini doğrudan aldığı için tek kelime yeter. Aynı kökten gelen "cuidado", "dikkat!" demektir.

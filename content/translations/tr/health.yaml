@@ -140,7 +140,7 @@ twice-a-day:
   ja: 'Sıra Türkçedeki gibidir: bir günde, iki kez. «-回», "kez" anlamındaki sayma sözüdür.'
 something-for-cough:
   from: bd1ff1
-  labels: şey (bir şey) | için | artikel | öksürük | lütfen
+  labels: bir şey | için | art. (artikel) | öksürük | lütfen
   keywords: şurup, ilaç, eczane, boğaz ağrısı, pastil
   en: «For», "için" gibi burada "geçirmek için" demektir. «Cough» kelimesinin sonundaki gh, f okunur.
   tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.

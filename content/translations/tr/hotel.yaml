@@ -139,7 +139,7 @@ leaving-tomorrow:
   from: 5573a4
   labels: biz | ayrılmak | yarın
   keywords: çıkış, gidiyoruz, yola çıkmak, son gece, odayı boşaltmak
-  glosses: off = önek
+  glosses: off = ön-ek
   en: «-ing» biçimi, "-yor" gibi kesinleşmiş planlar için de kullanılır. "Will" gerekmez.
   tr: Birçok dil yerden ayrılmak için "gitmek" ya da "yola çıkmak" der. «Ayrıl-» ise bir çiftin ağzında ayrılık haberi de olabilir.
   es: Tek başına «vamos», "gidiyoruz" demektir. «Nos» eklenince "çekip gitmek, ayrılmak" olur.

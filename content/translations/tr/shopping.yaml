@@ -162,7 +162,7 @@ in-blue:
   es: Ürünler, İngilizcedeki gibi bir renkte "gelir". Satıcıya "¿lo tiene en azul?" diye de sorabilirsiniz.
   de: «Gibt es», "var mı" demektir; ürün «das» olur. «In» ardından renk isimleşir ve büyük harf alır.
   fr: Fransızca, ürünün mavi olarak "var olup olmadığını" sorar. «En» ardından renk, ürün ne olursa olsun eril kalır.
-  it: '«Blu» koyu mavidir. İtalyanlar, bizim maviyle laciverti ayırmamız gibi, açık tonu ayrı bir renk sayar: "azzurro".'
+  it: '«Blu» koyu mavidir. İtalyanlar, bizim maviyle laciverdi ayırmamız gibi, açık tonu ayrı bir renk sayar: "azzurro".'
   pt: 'Tek başına «tem», mağazada olup olmadığını sorar. Olumlu yanıt, "var" gibi aynı kelimedir: "tem".'
   ja: Tıpkı Türkçedeki gibi "bunun mavisi" istenir. «青», trafik ışığının yeşilini de anlatır.
 sell-stamps:

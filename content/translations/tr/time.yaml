@@ -294,7 +294,7 @@ train-on-time:
   from: 63dd84
   labels: artikel | tren | varmak | zamanında
   keywords: dakik, vaktinde, rötar, gecikme, tarife, tam saatinde
-  glosses: en:arrived = vardı | es:arrived = vardı | pt:arrived = vardı | ja:arrived = vardı | de:on = önek
+  glosses: en:arrived = vardı | es:arrived = vardı | pt:arrived = vardı | ja:arrived = vardı | de:on = ön-ek
   en: «On time», tarifeye uygun demektir. "In time" ise bir şeye yetişecek kadar erkendir.
   tr: "Birçok dildeki iki üç kelimelik kalıp, Türkçede «zamanında» içindedir: «zaman-», iyelik «-ın-» ve bulunma «-da»."
   es: «A tiempo», "zamanında" gibi hem dakikliği hem yetişmeyi anlatır. Vurgulu «-ó» geçmişi gösterir; "llego", "varırım" olurdu.

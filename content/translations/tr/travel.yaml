@@ -294,7 +294,7 @@ stop-here:
   from: 0b0387
   labels: durmak | burada | lütfen
   keywords: taksi, şoför, kenara çekmek, inecek var, müsait bir yerde
-  glosses: you = siz | on = önek | yourself = kendinizi
+  glosses: you = siz | on = ön-ek | yourself = kendinizi
   en: '"Dur" ile "durun" ayrımı yoktur; yalın fiil herkese söylenir. Bütün nezaket «please» kelimesine kalır.'
   tr: Emri «-un» eki kibarlaştırır; İngilizcede bu ayrım yoktur. Birçok ülkenin levhasında "stop" yazarken Türkiye'de yalın «dur-» yazar.
   es: «Pare» kibar emirdir. Güney Amerika'nın büyük bölümünde dur levhalarında da bu yazar.
@@ -357,7 +357,7 @@ fasten-belt:
   from: 1dc0c9
   labels: lütfen | bağlamak | sizin | emniyet kemeri
   keywords: emniyet, kemer takmak, güvenlik, uçak, araba
-  glosses: your = sizin | you = siz | yourself = kendinizi | on = önek | es:yourself = kendinize
+  glosses: your = sizin | you = siz | yourself = kendinizi | on = ön-ek | es:yourself = kendinize
   en: «Fasten» kelimesindeki t okunmaz. Amerikalılar arabada çoğu kez kısaca "buckle up" der.
   tr: «Bağla-» hem ip hem kemer için kullanılır. Birkaç dil kemerin kimin olduğunu söylemez; Türkçe bunu «kemerinizi» içinde belirtir.
   es: Kemeri "kendinize" bağlarsınız. Kimin taktığını «-se» gösterdiği için kemer yalnızca «el» artikelini alır.

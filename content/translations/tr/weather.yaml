@@ -318,7 +318,7 @@ dark-early:
   es: «-ece» eki, "oscuro" (karanlık) sıfatını "kararır" yapar. Hava fiilleri gibi öznesizdir.
   de: «Im», "in dem" kaynaşmasıdır; her mevsim ve ayla kullanılır. «Dunkel» fiili tamamladığı için sona gelir.
   fr: Fransızca "gece yapar" der. Üç mevsim «en» alır; ama ilkbahar "au printemps" olur.
-  it: «D'inverno», kelimesi kelimesine "kışın" demektir. «Presto» erken, yakında ya da çabuk olabilir.
+  it: "«D'inverno», mevsimi \"-in\" anlamındaki edatla kurar: kışın. «Presto» erken, yakında ya da çabuk olabilir."
   pt: «No» olumsuzluk değildir; "em" (-de) ile "o" artikelinin kaynaşmasıdır.
   ja: Kış cümlenin konusudur; bu yüzden "-de" istemez. "Hayai" de "kurai" de fiilden önce «-く» ile biter.
 cannot-stand-heat:

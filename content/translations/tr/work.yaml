@@ -166,7 +166,7 @@ agree-with-you:
   from: bcb804
   labels: ben | hemfikir olmak | ile | siz
   keywords: haklısınız, aynı fikirdeyim, kesinlikle, doğru, bence de
-  glosses: to-you = size | de:to = önek
+  glosses: to-you = size | de:to = ön-ek
   en: «Agree» başlı başına bir fiildir; önüne "am" gelmez. Kişi "-e" ile değil, «with» (ile) ile bağlanır.
   tr: Avrupa dillerinin çoğunda biri "ile" hemfikir olunur. Türkçede ise ona "katılırsınız"; bağlantıyı «-e» eki kurar.
   es: 'Katıldığınızı üç kelimeyle söylersiniz: «estoy de acuerdo». «De acuerdo» tek başına "tamam" demektir.'
@@ -405,7 +405,7 @@ call-when-finish:
   from: 388cec
   labels: ben (arayan) | aramak | -ince | ben (bitiren) | bitirmek
   keywords: telefon, işim bitince, sonra, iş çıkışı, haber veririm
-  glosses: future = geniş-zaman | on = önek | fr:finished = bitirmiş
+  glosses: future = geniş-zaman | on = ön-ek | fr:finished = bitirmiş
   en: İki eylem de gelecektedir ama yalnızca temel cümle "will" alır. «When» ardından geniş zamandaki «finish» geleceği anlatır.
   tr: Avrupa dillerindeki bağlacın yerinde «-ince» eki vardır ve yan cümle başa gelir. Kişi ile zaman yalnızca «ararım» kelimesinden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «termine». "Cuando termino" bir alışkanlığı anlatırdı.'
