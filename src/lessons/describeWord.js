@@ -48,13 +48,16 @@ export const grammarHelp = (tokens, t) =>
 export const lessonsTouching = (scene, conceptIds, lang) => {
   const ownSpots = ({spots}) =>
     spots.filter(spot => spot.conceptIds.some(id => conceptIds.includes(id)));
-  const isAbout = ({causes}) =>
-    causes.some(cause => conceptIds.includes(cause.conceptId));
+  // A turned-round sentence changes what each of its words does.
+  const isOn = cause =>
+    conceptIds.includes(cause.conceptId) ||
+    (cause.pattern === 'turned-round' &&
+      cause.lang === lang &&
+      conceptIds.length > 0);
+  const isAbout = ({causes}) => causes.some(isOn);
   const isHere = ({causes}) =>
     causes.some(
-      cause =>
-        cause.lang === lang &&
-        (ownSpots(cause).length || conceptIds.includes(cause.conceptId)),
+      cause => cause.lang === lang && (ownSpots(cause).length || isOn(cause)),
     );
   const touching = scene.lessons
     .filter(lesson => ownSpots(lesson).length || isAbout(lesson))

@@ -87,6 +87,11 @@ describe('a tapped word', () => {
     });
   });
 
+  test('in a turned-round sentence says that first', () => {
+    const {lessons} = tap('like-shoes', ['de', 'es', 'en'], 'es', 'gustan');
+    expect(lessons[0].text).toContain('turned round');
+  });
+
   test('is not glossed with itself, and gets no filler', () => {
     expect(readAloud(tap('lost-passport', ['en', 'fr'], 'en', 'my'))).toBe(
       'my',

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Heading from '../../components/Heading';
 import {LANGUAGES} from '../../config/languages';
 import {usePalette} from '../../hooks/usePalette';
 import {useTranslator} from '../../hooks/useTranslator';
@@ -41,15 +42,11 @@ const LanguageTable = ({
   ];
   return (
     <Card flush style={styles.table}>
+      <Heading size={16} maxFontSizeMultiplier={MAX_SCALE}>
+        {t('onboarding.question')}
+      </Heading>
       <View style={styles.head}>
-        <AppText
-          role="heading"
-          bold
-          size={14}
-          maxFontSizeMultiplier={MAX_SCALE}
-          style={styles.language}>
-          {t('onboarding.question')}
-        </AppText>
+        <View style={styles.language} />
         {questions.map(({name, title}) => (
           <AppText
             key={name}
@@ -92,9 +89,9 @@ const LanguageTable = ({
 
 const styles = StyleSheet.create({
   table: {paddingTop: 12, paddingBottom: 6, paddingLeft: 18, paddingRight: 8},
-  head: {flexDirection: 'row', alignItems: 'flex-end', paddingBottom: 6},
+  head: {flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 4},
   row: {flexDirection: 'row', alignItems: 'center', borderTopWidth: 1},
-  language: {flex: 1.5},
+  language: {flex: 1.2},
   cell: {flex: 1},
 });
 

@@ -19,11 +19,6 @@ const Benefits = () => {
           <AppText style={styles.text}>{text}</AppText>
         </View>
       ))}
-      {t.lang !== 'en' && (
-        <AppText size={14} tone="quiet">
-          {t('pro.englishNotes')}
-        </AppText>
-      )}
     </Card>
   );
 };

@@ -49,14 +49,14 @@ const Overview = ({scene, height}) => {
             height={lineHeight}
           />
         ))}
-      {!lessons.length && !offer && rows.length > 1 && (
+      {!lessons.length && !offer && (
         <AppText
           centred
           size={14}
           tone="quiet"
           maxFontSizeMultiplier={MAX_PANEL_SCALE}
           style={styles.nothing}>
-          {t('note.noSpots')}
+          {t(rows.length > 1 ? 'note.noSpots' : 'stage.hint')}
         </AppText>
       )}
     </>
