@@ -1,4 +1,5 @@
 import {GLOSS_LABELS} from '../../src/config/glossLabels.js';
+import {withQuotes} from './checkExplanation.mjs';
 import {namesConcept} from './meanings.mjs';
 
 const orNothing = list => (list.length ? list : undefined);
@@ -59,6 +60,6 @@ export const bundlePhrase = ({
   renderings: mapRows(rows, row => bundleRow(row, concepts)),
   notes: mapRows(rows, ({glosses, explanation}) => ({
     literal: glosses.map(word => word.gloss).join(' '),
-    explanations: {en: explanation},
+    explanations: {en: withQuotes(explanation, 'en')},
   })),
 });

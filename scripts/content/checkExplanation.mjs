@@ -37,3 +37,10 @@ export const checkExplanation = (text, fullText, kind) => {
   }
   checkGlyphs(text);
 };
+
+// Guillemets are taken: they quote the row.
+const QUOTES = {de: '„$1“', ja: '「$1」'};
+
+/** Sets the straight quotes of a source as the reader's language prints them. */
+export const withQuotes = (text, lang) =>
+  text.replace(/"([^"]*)"/g, QUOTES[lang] ?? '“$1”');

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {GLOSS_LABELS} from '../../src/config/glossLabels.js';
 import {LANGUAGE_CODES} from '../../src/config/languages.js';
-import {checkExplanation} from './checkExplanation.mjs';
+import {checkExplanation, withQuotes} from './checkExplanation.mjs';
 import {parseKeywords} from './compilePhrase.mjs';
 import {attempt, refuse} from './ContentError.mjs';
 import {glossRow} from './glossRow.mjs';
@@ -59,35 +59,48 @@ export const compileTranslation = (
   const overrides = parseOverrides(fields.glosses);
   const unusedOverrides = new Set(overrides.keys());
 
-  const lookUp = (lang, gloss) => {
-    const key = [`${lang}:${gloss}`, gloss].find(each => overrides.has(each));
-    if (key) {
-      unusedOverrides.delete(key);
-      return overrides.get(key);
-    }
+  const overrideOf = (...keys) => {
+    const key = keys.find(each => overrides.has(each));
+    unusedOverrides.delete(key);
+    return overrides.get(key);
+  };
+
+  const inGlossary = gloss => {
     language.used.add(gloss);
     return GLOSS_LABELS.includes(gloss)
       ? gloss
       : language.glossary.get(gloss) || refuse(`the glossary lacks "${gloss}"`);
   };
 
+  const withGrammar = text =>
+    text.replace(GRAMMAR, label => language.strings[`grammar.${label}`]);
+
+  // `fr/odeur = gloss`, or `es/tampoco = gloss : meaning + meaning`.
+  const wordingOf = (lang, {text, parts}) => {
+    const [gloss, list] = overrideOf(`${lang}/${text}`)?.split(' : ') ?? [];
+    const meanings = list?.split(/ *\+ */).map(withGrammar);
+    if (meanings && (parts.length < 2 || meanings.length !== parts.length)) {
+      refuse(
+        `"${text}" has ${parts.length} parts, but ${meanings.length} meanings`,
+      );
+    }
+    // The reader needs no gloss of their own language.
+    return {
+      gloss: lang === language.code ? text : gloss && withGrammar(gloss),
+      meanings,
+    };
+  };
+
   const rows = LANGUAGE_CODES.map(lang =>
     attempt(problems, `${place}: ${lang}`, () => {
       const row = phrase.rows[lang];
       const translate = gloss =>
-        lookUp(lang, gloss).replace(
-          GRAMMAR,
-          label => language.strings[`grammar.${label}`],
-        );
-      const glosses = glossRow(
-        lang,
-        row,
-        labelOf,
-        translate,
-        lang === language.code,
+        withGrammar(overrideOf(`${lang}:${gloss}`, gloss) ?? inGlossary(gloss));
+      const glosses = glossRow(lang, row, labelOf, translate, word =>
+        wordingOf(lang, word),
       );
       checkExplanation(fields[lang], row.rendering.fullText, 'translation');
-      return {explanation: fields[lang], glosses};
+      return {explanation: withQuotes(fields[lang], language.code), glosses};
     }),
   );
   if (!rows.every(Boolean)) {

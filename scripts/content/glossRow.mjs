@@ -7,23 +7,24 @@ const repeats = (gloss, text) =>
   text.replaceAll('-', ' ').toLowerCase();
 
 /**
- * Each word's gloss and its parts' meanings in one interface language. A gloss
- * that only repeats its word has no width, and is not drawn. With `isBare`, the
- * row is in the reader's own language and needs no glosses at all.
+ * Each word's gloss and its parts' meanings in one interface language, which
+ * `ownWording` may give outright. A gloss that only repeats its word has no
+ * width, and is not drawn.
  */
 export const glossRow = (
   lang,
   {words, rendering},
   labelOf,
   translate,
-  isBare,
+  ownWording = () => ({}),
 ) => {
   const glosses = words.map(word => {
-    const gloss = isBare ? word.text : glossOf(word, labelOf, translate);
-    const meanings =
-      word.parts.length > 1
+    const {
+      gloss = glossOf(word, labelOf, translate),
+      meanings = word.parts.length > 1
         ? partMeanings(word, labelOf, translate)
-        : undefined;
+        : undefined,
+    } = ownWording(word);
     checkGlyphs([gloss, ...(meanings ?? [])].join(''));
     const glossWidth = repeats(gloss, word.text)
       ? undefined

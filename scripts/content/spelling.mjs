@@ -1,7 +1,7 @@
 import {loadModule} from 'hunspell-asm';
 
 const WORD = /\p{Script=Latin}+(?:['-]\p{Script=Latin}+)*/gu;
-const QUOTATION = /«[^»]*»|"[^"]*"/g;
+const QUOTATION = /«[^»]*»|„[^“]*“|“[^”]*”/g;
 
 /** A function that lists the words of a text that a language's dictionary lacks. */
 export const loadSpeller = async lang => {

@@ -1,47 +1,57 @@
-import {
-  headWord,
-  labelOf,
-  meaningIn,
-  nameOf,
-  rowIn,
-  wordsOf,
-  wordText,
-} from './naming.js';
+import {headWord, meaningIn, nameOf, rowIn, runOf, wordText} from './naming.js';
 
-const crossingValues = (scene, {pattern, lang, conceptId, spots}, t) => {
-  if (pattern === 'turned-round') {
-    return {subject: t.quoted(nameOf(scene, scene.phrase.subjectId))};
-  }
-  if (pattern) {
-    return {word: t.quoted(wordsOf(rowIn(scene, lang), conceptId))};
-  }
+const headsOf = (row, conceptIds, t) =>
+  t.quoted(
+    runOf(row, token => conceptIds.some(id => headWord(row, id) === token)),
+  );
+
+/** With no rule to name, it quotes both rows, since a label may fit only one. */
+const plainCrossingValues = (scene, {conceptId, spots}, t) => {
   const [{upperLang, lowerLang, conceptIds}] = spots;
-  const [early, late] =
+  const langs =
     conceptIds[0] === conceptId
       ? [upperLang, lowerLang]
       : [lowerLang, upperLang];
+  const [early, late] = langs.map(lang => rowIn(scene, lang));
   const others = spots.map(spot =>
     spot.conceptIds.find(id => id !== conceptId),
   );
   return {
-    in: t.inLanguages([early]),
-    inOther: t.inLanguages([late]),
-    concept: t.quoted(labelOf(scene, conceptId)),
-    others: t.list(others.map(id => t.quoted(labelOf(scene, id)))),
+    in: t.inLanguages([early.lang]),
+    word: headsOf(early, [conceptId], t),
+    words: headsOf(early, others, t),
+    inOther: t.inLanguages([late.lang]),
+    otherWord: headsOf(late, [conceptId], t),
+    otherWords: headsOf(late, others, t),
   };
+};
+
+const crossingValues = (scene, cause, t) => {
+  const {pattern, lang, conceptId} = cause;
+  if (pattern === 'turned-round') {
+    return {subject: t.quoted(nameOf(scene, scene.phrase.subjectId))};
+  }
+  return pattern
+    ? {word: headsOf(rowIn(scene, lang), [conceptId], t)}
+    : plainCrossingValues(scene, cause, t);
 };
 
 const mergeValues = (scene, {lang, conceptId, spots: [spot]}, t) => {
   const row = rowIn(scene, lang);
   const token = row.tokens[spot.tokenIndex];
   const meanings = ids => t.list(ids.map(id => t.quoted(meaningIn(token, id))));
+  const isTurned = row.subjectId !== scene.phrase.subjectId;
   const guests = token.conceptIds.filter(id => id !== conceptId);
   return {
     word: t.quoted(wordText(token)),
     meaning: meanings([conceptId]),
     meanings: meanings(token.conceptIds),
     guests: meanings(guests),
-    person: t.quoted(nameOf(scene, guests[0])),
+    // A turned-round row's subject is labelled as the object of the others.
+    person:
+      isTurned && guests[0] === row.subjectId
+        ? t('word.subject')
+        : t.quoted(nameOf(scene, guests[0])),
     count: guests.length,
     verb: t.quoted(wordText(headWord(row, conceptId))),
   };
@@ -56,7 +66,9 @@ const VALUES = {crossing: crossingValues, merge: mergeValues, gap: gapValues};
 
 const keyOf = (scene, {kind, pattern, lang, conceptId}) => {
   if (pattern) {
-    return pattern.endsWith('-ending') ? 'rule.endings' : `rule.${pattern}`;
+    return pattern.endsWith('-ending') && pattern !== 'be-ending'
+      ? 'rule.endings'
+      : `rule.${pattern}`;
   }
   return kind === 'gap'
     ? `plain.gap.${rowIn(scene, lang).gaps[conceptId]}`

@@ -34,9 +34,9 @@ export const meaningIn = (token, conceptId) =>
 /** The gloss to show, unless it would only repeat the word. */
 export const shownGloss = token => (token.glossWidth ? token.gloss : undefined);
 
-/** All the words of a concept in one row: "mot de passe", "habe … verloren". */
-export const wordsOf = ({lang, tokens}, conceptId) => {
-  const own = tokens.filter(token => token.conceptIds.includes(conceptId));
+/** Some of a row's words as they stand in it: "mot de passe", "habe … verloren". */
+export const runOf = ({lang, tokens}, isWanted) => {
+  const own = tokens.filter(isWanted);
   const jointBefore = (token, previous) => {
     if (tokens.indexOf(token) > tokens.indexOf(previous) + 1) {
       return ' … ';
@@ -50,6 +50,9 @@ export const wordsOf = ({lang, tokens}, conceptId) => {
     )
     .join('');
 };
+
+export const wordsOf = (row, conceptId) =>
+  runOf(row, token => token.conceptIds.includes(conceptId));
 
 /** The words in the rows above and below that a word's threads lead to. */
 export const linkedWords = (rows, rowIndex, {conceptIds}) =>

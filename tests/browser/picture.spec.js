@@ -193,7 +193,7 @@ flow('a caption that does not fit its strip opens in full', async app => {
     .expect(await app.text('full-caption'))
     .toBe(await app.page.getByTestId('caption').textContent());
   await app
-    .expect(app.byId('full-caption').getByText('is short for two words'))
+    .expect(app.byId('full-caption').getByText('is two words run together'))
     .toBeInViewport({ratio: 1});
 });
 

@@ -254,6 +254,22 @@ test('a phrase overrides the glossary, for all rows or for one', context => {
   );
 });
 
+test('a phrase can word one word outright, with its parts', context => {
+  const root = projectWith(context, NO_MEAT);
+  edit(
+    root,
+    'translations/de/food.yaml',
+    /$/,
+    '  glosses: "it/carne = Steak | es/como = esse : ess + e"\n',
+  );
+  const {rows} = compileSources(root).translations.de.get('no-meat');
+  const wordOf = (lang, at) => rows[LANGUAGE_CODES.indexOf(lang)].glosses[at];
+  assert.deepEqual(
+    [wordOf('it', 2).gloss, wordOf('es', 1).gloss, wordOf('es', 1).meanings],
+    ['Steak', 'esse', ['ess', 'e']],
+  );
+});
+
 test('an except line withdraws a pattern', context => {
   const claims = source =>
     compileSources(

@@ -73,7 +73,7 @@ test('a planted typo is caught in each language', () => {
 });
 
 test('a planted typo is caught in prose, and quotations are passed over', () => {
-  const prose = proseOf('«Yemiyorum» is a singel word, like "mangio".');
+  const prose = proseOf('«Yemiyorum» is a singel word, like “mangio”.');
   assert.deepEqual(unknownWords('en', prose), ['singel']);
 });
 

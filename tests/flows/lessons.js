@@ -24,13 +24,10 @@ export default flow => {
   flow('a count steps through its causes and returns to rest', async app => {
     await app.launch(NO_MEAT);
     await app.tap('count-merges');
-    await app.reads(
-      'caption',
-      'In Turkish, “not” and “I” are said with endings.',
-    );
+    await app.reads('caption', 'In Turkish, endings say “not” and “I” here.');
     await app.tap('next-spot');
     await app.reads('next-spot', '2 of 2');
-    await app.reads('caption', 'In Japanese, “not” is said with an ending.');
+    await app.reads('caption', 'In Japanese, an ending says “not” here.');
     await app.hasOpacity('thread-I-en-tr', 0.25);
     await app.tap('next-spot');
     await app.shows('count-merges');

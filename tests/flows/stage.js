@@ -102,7 +102,7 @@ export default flow => {
     await app.reads('card', 'Ich esse kein Fleisch.');
     await app.tap('share-picture');
     await app.reads('card', 'eat-not-ing-I');
-    await app.reads('card', 'In Turkish, “not” and “I” are said with endings.');
+    await app.reads('card', 'In Turkish, endings say “not” and “I” here.');
     app.expect(await app.text('card')).not.toContain('Fleisch');
     await app.tap('share-card');
     await app.eventually(async () =>

@@ -45,7 +45,9 @@ describe('a tapped word', () => {
   test('that is part of its concept gives its own meaning, and the whole', () => {
     expect(tap('forgot-password', ['en', 'fr'], 'fr', 'de')).toMatchObject({
       title: 'de = of',
-      remarks: ['It is part of “mot de passe”, which stands for “password”.'],
+      remarks: [
+        'It is part of “mot de passe”, which here does the job of “password”.',
+      ],
     });
   });
 
@@ -142,6 +144,34 @@ describe('the lessons of a scene', () => {
     ]);
     expect(turned(['it', 'es'])).toEqual([]);
   });
+
+  test.each([
+    [
+      'wear-sunscreen',
+      ['es', 'fr'],
+      'In French, “pas” comes after the verb that it denies.',
+    ],
+    [
+      'to-airport',
+      ['en', 'de'],
+      'In German, a preposition and an article join into one word.',
+    ],
+    [
+      'miss-you',
+      ['en', 'it'],
+      "In Italian, the verb's form is enough, with no separate word for the subject.",
+    ],
+    [
+      'birthday-in-may',
+      ['en', 'de'],
+      expect.stringMatching(/“habe” comes before “[^”]*Geburtstag”/),
+    ],
+  ])(
+    'of %s in %j claim nothing that only a label would suggest',
+    (id, langs, text) => {
+      expect(textsOf(sceneOf(id, langs))).toContainEqual(text);
+    },
+  );
 
   test('begin with a false friend, also one in a row that is not on show', () => {
     expect(textsOf(sceneOf('butter-in-fridge', ['en', 'ja']))[0]).toBe(

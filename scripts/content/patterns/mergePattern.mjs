@@ -48,7 +48,11 @@ export const mergePattern = (row, word) => {
   if (row.isRomance && isVerb(host) && hostIsFirst && guestsAre('o')) {
     return 'attached-pronoun';
   }
-  if (!row.isVerbFinal && host.role === 'adp' && guestsAre('det')) {
+  if (
+    !row.isVerbFinal &&
+    host.role === 'adp' &&
+    guests.every(node => ['a', 'the'].includes(node.name))
+  ) {
     return 'joined-article';
   }
   if (row.lang === 'ja' && host.role === 'num' && isCut) {

@@ -222,6 +222,12 @@ export const ORDER_FINDERS = {
         top => row.isVerbFinal && [top.role, row.usualRole(top)].includes('v'),
       )
       .filter(top => isDependentClause(row, top) && !describesNoun(row, top))
+      .filter(
+        top =>
+          !row
+            .childrenOf(top)
+            .some(node => node.name === 'to' && node.role === 'link'),
+      )
       .flatMap(top => {
         const clause = row.branch(top);
         const main = without(row.said, clause);
