@@ -6,6 +6,9 @@ import {scriptRuns} from '../utils/scriptRuns';
 
 const DEFAULT_SIZE = 16;
 
+// A line must not break inside «-um».
+const keepEndingsWhole = text => text.replace(/«-/g, '«-\u2060');
+
 const BundledText = ({
   children,
   size = DEFAULT_SIZE,
@@ -19,7 +22,7 @@ const BundledText = ({
 }) => {
   const palette = usePalette();
   const japaneseFont = {fontFamily: useJapaneseFont()};
-  const runs = scriptRuns(String(children));
+  const runs = scriptRuns(keepEndingsWhole(String(children)));
   const allJapanese = runs.length === 1 && runs[0].isJapanese;
   const latinFont = bold ? styles.bold : styles.regular;
   return (

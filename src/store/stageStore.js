@@ -21,16 +21,14 @@ const onShow = ({stack: stackBefore, langs: langsBefore, comparedLang}) => {
     stackBefore,
     visibleLangs(settings, currentLayerLimit()),
   );
-  const langs = keptIfEqual(langsBefore, comparedLangs(stack, comparedLang));
+  // A comparison ends with any change of the stack.
+  const compared = stack === stackBefore ? comparedLang : null;
   return {
     phraseId: openablePhraseId(settings.lastPhraseId, currentlyPro()),
     uiLang: settings.uiLang,
     stack,
-    langs,
-    comparedLang:
-      stack === stackBefore && stack.indexOf(comparedLang) > 0
-        ? comparedLang
-        : null,
+    langs: keptIfEqual(langsBefore, comparedLangs(stack, compared)),
+    comparedLang: compared,
   };
 };
 

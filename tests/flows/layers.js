@@ -71,6 +71,10 @@ export default flow => {
       });
       await app.tap('end-compare');
       await app.lists('chip-', ['en', ...ALL_LAYERS]);
+      await app.tap('chip-tr', 'compare', 'chip-en', 'pick-de');
+      await app.lists('chip-', ALL_LAYERS);
+      await app.tap('take-offer', 'chip-en', 'layer-swap');
+      await app.lists('chip-', ['en', ...ALL_LAYERS]);
     },
   );
 

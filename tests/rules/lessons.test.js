@@ -148,7 +148,7 @@ describe('the lessons of a scene', () => {
   test.each([
     [
       'wear-sunscreen',
-      ['es', 'fr'],
+      ['en', 'fr'],
       'In French, “pas” comes after the verb that it denies.',
     ],
     [

@@ -2,8 +2,22 @@ import {ORDER_PATTERNS} from '../../../src/alignment/patterns.js';
 import {refuse} from '../ContentError.mjs';
 import {gapPattern, verbInsteadOf} from './gapPattern.mjs';
 import {mergePattern} from './mergePattern.mjs';
-import {ORDER_FINDERS} from './orderPatterns.mjs';
+import {ADVERB_ORDER} from './adverbOrder.mjs';
+import {ARGUMENT_ORDER} from './argumentOrder.mjs';
+import {CLAUSE_ORDER} from './clauseOrder.mjs';
+import {NOUN_ORDER} from './nounOrder.mjs';
+import {QUESTION_ORDER} from './questionOrder.mjs';
+import {VERB_ORDER} from './verbOrder.mjs';
 import {hostOf, parseSentence} from './parseSentence.mjs';
+
+const ORDER_FINDERS = {
+  ...ADVERB_ORDER,
+  ...ARGUMENT_ORDER,
+  ...CLAUSE_ORDER,
+  ...NOUN_ORDER,
+  ...QUESTION_ORDER,
+  ...VERB_ORDER,
+};
 
 const idsOf = nodes => [...new Set(nodes.map(node => node.id))];
 

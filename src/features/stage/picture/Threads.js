@@ -8,21 +8,25 @@ import Strand from './Strand';
 const MARK_OPACITY = 0.2;
 
 const Threads = ({layout, colours, isolation, isStill}) => {
+  const hasDots = id =>
+    layout.links.some(link => link.dotted && link.conceptId === id);
   const strands = isDotted =>
-    Object.entries(colours).map(([conceptId, colour]) => (
-      // Keyed by colour, so that the next phrase reuses these paths.
-      <Group
-        key={colour}
-        opacity={isConceptLit(isolation, conceptId) ? 1 : DIMMED_OPACITY}>
-        <Strand
-          layout={layout}
-          conceptId={conceptId}
-          colour={colour}
-          isDotted={isDotted}
-          isStill={isStill}
-        />
-      </Group>
-    ));
+    Object.entries(colours)
+      .filter(([conceptId]) => !isDotted || hasDots(conceptId))
+      .map(([conceptId, colour]) => (
+        // Keyed by colour, so that the next phrase reuses these paths.
+        <Group
+          key={colour}
+          opacity={isConceptLit(isolation, conceptId) ? 1 : DIMMED_OPACITY}>
+          <Strand
+            layout={layout}
+            conceptId={conceptId}
+            colour={colour}
+            isDotted={isDotted}
+            isStill={isStill}
+          />
+        </Group>
+      ));
   return (
     <View aria-hidden style={styles.threads}>
       <Svg width={layout.width} height={layout.height}>
