@@ -36,6 +36,26 @@ flow(
   },
 );
 
+flow(
+  'eight rows are one view for each word, unless a screen reader needs more',
+  async app => {
+    const data = {settings: {layers: ALL_LAYERS}, entitlement: LIFETIME};
+    await app.launch(data);
+    expect(app.drawn('token-fr-1').type).toBe('Text');
+    global.phone.beforeLaunch = () =>
+      require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(
+        true,
+      );
+    await app.relaunch();
+    expect(app.drawn('token-fr-1')).toMatchObject({
+      type: 'View',
+      props: {accessibilityHint: expect.stringContaining('linked to')},
+    });
+    await app.tap('token-fr-1');
+    await app.hasOpacity('token-fr-3', 0.25);
+  },
+);
+
 flow('a concept keeps its colour under any base', async app => {
   await app.launch({
     settings: {lastPhraseId: 'no-meat', baseLang: 'tr', layers: ['ja']},

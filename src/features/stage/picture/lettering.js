@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import {useScreenReader} from '../../../store/screenReaderStore';
 
 // VoiceOver reads a label in the word's voice, so the links go in the hint.
 const asButton = button =>
@@ -12,28 +13,6 @@ const asButton = button =>
     onPress: button.onPress,
   };
 
-/** One line of the picture's text, at the size that the layout has scaled. */
-export const Line = ({
-  button,
-  bold,
-  tone,
-  size,
-  lineHeight,
-  style,
-  children,
-}) => (
-  <AppText
-    bold={bold}
-    centred
-    tone={tone}
-    size={size}
-    allowFontScaling={false}
-    style={[{lineHeight}, style]}
-    {...asButton(button)}>
-    {children}
-  </AppText>
-);
-
 /** A placed box that centres what it holds. */
 export const Box = ({button, testID, style, children}) =>
   button ? (
@@ -45,6 +24,39 @@ export const Box = ({button, testID, style, children}) =>
       {children}
     </View>
   );
+
+/** One line of the picture's text, at the size that the layout has scaled. */
+export const Line = ({
+  button,
+  bold,
+  tone,
+  size,
+  lineHeight,
+  style,
+  children,
+}) => {
+  // iOS gives a Text no hint, and activates it where it was first drawn.
+  const needsBox = useScreenReader(state => state.isOn) && Boolean(button);
+  const text = (
+    <AppText
+      bold={bold}
+      centred
+      tone={tone}
+      size={size}
+      allowFontScaling={false}
+      style={[{lineHeight}, !needsBox && style]}
+      {...(!needsBox && asButton(button))}>
+      {children}
+    </AppText>
+  );
+  return needsBox ? (
+    <Box button={button} style={style}>
+      {text}
+    </Box>
+  ) : (
+    text
+  );
+};
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center'},
