@@ -2,7 +2,7 @@ find-restroom:
   from: 75a1eb
   labels: io | cercare | il | bagno
   keywords: toilette, gabinetto, WC, servizi, dov'è, servizi igienici
-  glosses: pt:I-am = sto | pt:am = stare
+  glosses: pt:I-am = sto | pt:am = stare | fr/les = i
   en: «For» trasforma il guardare in cercare. Gli americani qui evitano la parola "toilet", che i britannici usano liberamente.
   tr: L'articolo non c'è, ma la desinenza dell'oggetto «-i» indica un bagno preciso. Senza, ne va bene uno qualsiasi.
   es: «Busco» significa "cerco". Come da noi è «el baño» anche senza vasca, e in Spagna si dice pure "los aseos".
@@ -60,7 +60,7 @@ go-straight:
   es: "Ascolta l'ultima vocale: «derecho» è dritto, ma \"a la derecha\" è a destra. In Spagna si dice \"todo recto\"."
   de: «Gehen» presuppone che l'altro sia a piedi. A chi guida di' "fahren Sie geradeaus".
   fr: La t di «droit» è muta. Se la senti, come in "à droite", ti stanno mandando a destra.
-  it: Noi rafforziamo con «sempre», il francese con "tutto". E il nostro "dritto" non si confonde con "destra", come capita in spagnolo e francese.
+  it: Noi rafforziamo con «sempre», il francese con "tutto". E il nostro "dritto" non si confonde con "destra", come invece capita in spagnolo e francese.
   pt: Si prosegue "in fronte". I brasiliani dicono anche "vai reto", vai dritto.
   ja: Anche le indicazioni finiscono con «ください», benché a guadagnarci sia chi ascolta. Un imperativo nudo suonerebbe rude.
 show-on-map:
@@ -132,7 +132,7 @@ on-your-right:
   from: fc3d31
   labels: esso | essere | a | Sua | destra
   keywords: lato, mano destra, sulla destra, posizione, dove
-  glosses: your = Sua | fr:your = vostra | you = Lei | at-the = alla
+  glosses: your = Sua | fr:your = vostra | you = Lei | at-the = alla | fr/sur = su
   en: Qui «right» è un nome e sta per il tuo lato destro. La stessa parola significa anche "giusto".
   tr: Una parola è tutta la frase, fatta di «sağ-» (destra), «-ınız-» (Sua) e «-da» (a).
   es: «Su» è il "Suo" di cortesia, ma può riferirsi anche a lui o a lei. Sentirai anche "a mano derecha".
@@ -171,7 +171,7 @@ follow-me:
   from: 3ad6ae
   labels: seguire | mi | prego
   keywords: da questa parte, venga, seguimi, accompagnare, fare strada
-  glosses: you = Lei
+  glosses: you = Lei | tr/lütfen = per-favore | tr/edin = faccia | ja/ください = per-favore
   en: Dopo il verbo "I" diventa «me». Il personale spesso dice invece "right this way", da questa parte.
   tr: Il nome «takip» e il verbo «edin», faccia, formano un verbo solo. Si usa anche per seguire qualcuno online.
   es: Con «-me» la parola si allunga, quindi prende l'accento scritto per tenere la voce sulla prima sillaba.
@@ -207,9 +207,9 @@ which-exit:
   ja: Qui non c'è un verbo "dovere". «-ばいい» significa "va bene se", e «出口» è una "bocca per uscire".
 wrong-way:
   from: 861f3f
-  labels: noi | prendere | la | sbagliato | strada
+  labels: noi | prendere | la | sbagliata | strada
   keywords: persi, errore, direzione, percorso, sbagliare
-  glosses: en:took = prendemmo | one = si | bad = cattiva | the = la | ja:mistook = sbagliammo
+  glosses: en:took = abbiamo-preso | one = si | bad = cattiva | the = la | ja:mistook = abbiamo-sbagliato
   en: L'inglese dice «the wrong road», la strada sbagliata, anche se di sbagliate ce n'erano tante.
   tr: Siete "entrati" nella strada sbagliata. Dopo il passato, "noi" è la sola lettera «-k».
   es: Come da noi lo sbaglio sta nel verbo, ma è riflessivo e vuole «de». Vale anche per un autobus o un numero sbagliato.
@@ -235,6 +235,7 @@ across-from-bank:
   from: 05d23a
   labels: esso | essere | di fronte | a | la | banca
   keywords: davanti, dirimpetto, dall'altra parte, lato opposto, posizione
+  glosses: en/from = da | de/von = da
   en: «Across» è "dall'altra parte", e la strada in mezzo non si nomina. I britannici dicono "opposite the bank".
   tr: La banca possiede un lato opposto, e il posto è lì. Non perdere l'ultima a di «banka-», perché "bank" è una panchina.
   es: '«Enfrente» è di fronte, di solito oltre la strada. «Del» è "de" più "el": la banca è maschile.'
@@ -247,6 +248,7 @@ write-address:
   from: 112cc6
   labels: potere | Lei | scrivere | il | indirizzo | mi
   keywords: annotare, via, foglio, penna, taxi, recapito
+  glosses: en/me = me | pt/mim = me
   en: «For me», per me, ne fa un favore. La w di «write» è muta, e altrettanto comune è "write down".
   tr: Togliendo «-abil-» si ha "yazar mısınız", scriverebbe, che è altrettanto cortese.
   es: «Dirección» è l'indirizzo, oltre che la direzione. Per farti spiegare la strada chiedi "indicaciones".
@@ -259,7 +261,7 @@ go-down-stairs:
   from: 51da1d
   labels: andare | giù | le | scale
   keywords: scendere, di sotto, gradini, scalinata, piano inferiore
-  glosses: you = Lei
+  glosses: you = Lei | de/die = la | de/Treppe = scala | fr/l' = la | fr/escalier = scala | pt/a = la | pt/escada = scala
   en: L'inglese tiene il movimento in «go» e la direzione in una paroletta a parte, «down».
   tr: Si scende "dalle" scale. La desinenza «-den» indica anche il percorso per cui si passa.
   es: La direzione è dentro «baje», parente di "bajo", basso. La scala mobile è la "escalera mecánica".
@@ -307,9 +309,9 @@ shortest-way:
   ja: Un percorso breve è "vicino". «一番», "numero uno", fa di ogni aggettivo un superlativo.
 must-turn-back:
   from: b39302
-  labels: noi | dovere | tornare | indietro
+  labels: noi | dovere | girare | indietro
   keywords: inversione, ritornare, dietrofront, strada sbagliata, girarsi
-  glosses: that = che | one = si | the = la | return = tornare
+  glosses: "that = che | one = si | the = la | return = tornare | tr/dönmemiz = tornare-nostro : tornare + nostro | de/umkehren = indietro-voltare : indietro + voltare"
   en: «Turn back», alla lettera "girare indietro", è tornare per dove sei venuto. In questo senso «have to» si pronuncia "hafta".
   tr: Il turco dice "il nostro tornare indietro è necessario", quindi "noi" compare nel possessivo «-miz».
   es: «Que» trasforma l'avere in dovere. «Regresar» piace all'America Latina, mentre la Spagna tende a dire "volver".
@@ -322,15 +324,15 @@ meet-at-entrance:
   from: e0db99
   labels: noi | incontrarsi | a | il | ingresso
   keywords: entrata, ritrovo, appuntamento, porta, troviamoci, punto d'incontro
-  glosses: one = si | in-the = nella
+  glosses: one = si | in-the = nella | de/Treffen = incontriamo | pt/encontrar = incontrare
   en: La «'s» di «let's» sta per "us", noi. «Meet» non ha bisogno del nostro "ci".
-  tr: «Bul-» è "trovare" e «-uş-» aggiunge "a vicenda", come in "troviamoci". La desinenza «-alım» fa la proposta.
+  tr: «Bul-» è "trovare" e «-uş-» aggiunge "a vicenda", come in "troviamoci". La desinenza «-alım» esprime una proposta.
   es: Una semplice affermazione, "ci vediamo", fissa il programma. «Entrada» è anche il biglietto d'ingresso.
-  de: Il verbo messo prima di «wir» fa una proposta. «Am» è la contrazione di "an dem".
+  de: Il verbo messo prima di «wir» esprime una proposta. «Am» è la contrazione di "an dem".
   fr: Gli amici che si danno appuntamento "si ritrovano". "Se rencontrer" è più per un incontro casuale o per la prima volta.
   it: In «vediamo-» più «-ci», la posizione del pronome distingue la proposta dall'affermazione "ci vediamo". L'inglese ha bisogno di "let's".
   pt: Con «vamos», andiamo, i brasiliani fanno una proposta. Senza «nos», «encontrar» significherebbe trovare qualcosa.
-  ja: La o lunga in fondo a «会おう» fa la proposta. «で» indica il luogo in cui avviene qualcosa.
+  ja: La o lunga in fondo a «会おう» esprime una proposta. «で» indica il luogo in cui avviene qualcosa.
 cannot-park:
   from: f216b6
   labels: Lei | potere | non | parcheggiare | qui
@@ -364,7 +366,7 @@ ask-someone:
   tr: Come da noi, si chiede "a" qualcuno, quindi «biri-» prende «-ne». La parola per "qualcuno" viene da "bir", uno.
   es: «-le» anticipa la persona prima che «a alguien» la nomini. Per chiedere una cosa c'è un altro verbo, "pedir".
   de: «Lass uns» si rivolge a un amico, "lasst uns" a più d'uno. La «-en» di «jemanden» segna un oggetto diretto.
-  fr: «Demandons» è il nostro "domandiamo". La forma del "noi" senza pronome fa una proposta.
+  fr: «Demandons» è il nostro "domandiamo". La forma del "noi" senza pronome esprime una proposta.
   it: «Chiediamo» vale per sapere e per avere, mentre spagnolo e portoghese hanno due verbi. La persona vuole «a», che inglese e tedesco non usano.
   pt: Nel brasiliano parlato si chiede «para» qualcuno, spesso detto "pra". Lo scritto formale e il Portogallo usano "a".
   ja: «聞いて» è sia "ascoltare" sia "chiedere". Aggiungendo «-か» a «誰-», chi, si ottiene "qualcuno".
@@ -398,6 +400,7 @@ where-bus-stop:
   from: 6fa705
   labels: dove | essere | la | autobus | fermata
   keywords: bus, pullman, mezzi pubblici, capolinea, corriera
+  glosses: en/is = è | es/está = è | de/ist = è | fr/est = è | ja/です = è
   en: «Bus» va subito prima di «stop» per dirne il tipo. Una grande, con molte linee, è una "bus station".
   tr: La desinenza «-ı» lega la fermata a «otobüs», e ammorbidisce in ğ la k di "durak".
   es: Prima la fermata, poi «de» ne dice il tipo, senza articolo. L'autobus è il "camión" in Messico e il "colectivo" in Argentina.
@@ -424,7 +427,7 @@ road-goes-north:
   labels: prendere | la | strada | che | andare | nord
   keywords: percorso, autostrada, settentrione, direzione, guidare
   en: «That» è il soggetto di «goes», quindi non si può omettere. «North» non ha bisogno di "to".
-  tr: Il suffisso «-en» fa il lavoro di "che". Tutta la descrizione precede il nome, come se dicessimo "la a nord andante strada".
+  tr: Il suffisso «-en» fa le veci di "che". Tutta la descrizione precede il nome, come se dicessimo "la a nord andante strada".
   es: Come il nostro "che", «que» lega una descrizione a cose e persone. Non cambia mai forma e non si omette.
   de: «Der» sembra l'articolo ma qui significa "che". È maschile come «Weg», e manda «führt» in fondo.
   fr: «Qui» è il nostro "che" quando fa da soggetto al verbo seguente, anche per le cose. Un oggetto vorrebbe "que".

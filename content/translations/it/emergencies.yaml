@@ -2,7 +2,7 @@ help-me:
   from: 369b20
   labels: per favore | aiutare | mi
   keywords: aiuto, SOS, emergenza, soccorso, pericolo, aiutatemi
-  glosses: you = Lei
+  glosses: you = Lei | tr/yardım = aiuto | tr/edin = faccia | en/help = aiuti | de/helfen = aiuti | fr/Aidez = aiutate | pt/ajude = aiuti
   en: L'imperativo è la semplice forma base. In un vero pericolo grida solo «help».
   tr: Si "fa aiuto a" qualcuno, quindi "mi" è «bana». Il grido in un vero pericolo è "imdat".
   es: «-me» si attacca all'imperativo. Per chiamare chiunque possa sentirti grida "¡auxilio!" o "¡socorro!".
@@ -52,7 +52,7 @@ cannot-breathe:
   ja: Il soggetto è il respiro, che non è fattibile. Se respirare è solo difficile di' "iki ga kurushii desu".
 was-accident:
   from: 226d3f
-  labels: ci | esserci stato | un | incidente
+  labels: ci | essere stato | un | incidente
   keywords: scontro, tamponamento, auto, schianto, stradale, sinistro
   en: Qui «there's» sta per "there has". Il tempo composto lo presenta come una notizia fresca. L'inglese "incident" è solo un episodio.
   tr: Gli eventi vogliono «oldu», "è successo" o "è diventato". "Kaza var" segnalerebbe un incidente che è lì adesso.
@@ -182,7 +182,7 @@ dont-move:
   from: 21b71f
   labels: non | muoversi | restare | calmo
   keywords: fermo, immobile, panico, primo soccorso, ferito, calma
-  glosses: the = la | you = Lei | be = sia
+  glosses: the = la | you = Lei | be = sia | es/mueva = muova | es/calma = calma | pt/fique = resti | de/bleiben = resti | fr/restez = restate | en/stay = resti
   en: «Stay» con un aggettivo è "restare". Per quasi tutti la l di «calm» è muta.
   tr: La negazione «-ma-» sta dentro l'imperativo, prima della desinenza di cortesia. Il verbo indica il minimo movimento.
   es: Come da noi, senza «se» muoveresti qualcos'altro. Qui la calma è un nome, una cosa che si mantiene.
@@ -234,7 +234,7 @@ leave-building:
   from: d044c6
   labels: uscire | da | il | edificio | subito
   keywords: evacuare, uscite, uscita, allarme antincendio, scappare, fuori
-  glosses: you = Lei
+  glosses: you = Lei | en/Leave = lasci | de/Verlassen = lasci | es/Salga = esca | pt/Saia = esca | tr/çıkın = esca
   en: Come "lasciare", «leave» regge il luogo direttamente, senza "from". In fondo a un ordine, «now» aggiunge urgenza.
   tr: «-dan» indica il luogo da cui si esce. Dallo stesso verbo viene "çıkış", la scritta delle uscite.
   es: «Salga» significa "esca", non "salga", e vuole "de" prima del luogo. Sopra l'uscita cerca la parola "salida".
@@ -267,12 +267,12 @@ stuck-in-elevator:
   fr: «Coincé» si dice anche di porte e cerniere incastrate. Una donna scrive "coincée", che suona uguale.
   it: «Nell'» fonde "in" e l'articolo, che inglese, spagnolo e francese tengono separati. E il participio rivela che parla un uomo.
   pt: «Preso» significa anche "in arresto", quindi il luogo conta. Una donna dice "presa".
-  ja: Un solo lungo verbo unisce "chiudere" e "mettere dentro". La desinenza passiva «-られました» fa il lavoro di "sono stato".
+  ja: Un solo lungo verbo unisce "chiudere" e "mettere dentro". La desinenza passiva «-られました» fa le veci di "sono stato".
 contact-embassy:
   from: 540488
   labels: contattare | con | mia | ambasciata
   keywords: consolato, chiamare, arrestato, passaporto, console, avvisare
-  glosses: my = mia | you = Lei | enter = entri | pass = passi | communicate-yourself = si-comunichi
+  glosses: my = mia | you = Lei | enter = entri | pass = passi | communicate-yourself = si-comunichi | pt/contato = contatto
   en: 'Come "contattare", il verbo «contact» non vuole preposizione, anche se il nome sì: "get in contact with".'
   tr: La prima parola somma «büyük-» (grande), «-elçi-» (inviato), «-liğ-» (ufficio), «-im-» (mio) e «-le» (con).
   es: In America Latina "ci si comunica con" un ufficio. La Spagna preferisce "póngase en contacto".
@@ -295,7 +295,7 @@ want-lawyer:
   ja: Chiedi un avvocato con le stesse parole con cui ordini un caffè. Il letterale "hoshii", volere, è per lo più per le cose.
 battery-dead:
   from: 5ff515
-  labels: mia | batteria | essere | scarico
+  labels: mia | batteria | essere | scarica
   keywords: telefono, cellulare, caricabatterie, ricaricare, spento, a terra
   glosses: my = mia | dead = morta | on-me = a-me | the = la | empty = vuota
   en: Una batteria «dead», morta, può aver solo bisogno di ricarica. In Gran Bretagna è spesso "flat".
@@ -310,7 +310,7 @@ cannot-swim:
   from: a61dfb
   labels: il | bambino | sapere | non | nuotare
   keywords: annega, affoga, bagnino, piscina, acqua, mare, bambina
-  glosses: that = quel
+  glosses: "that = quel | en/can't = può-non : potere + non | de/kann = può | ja/泳げません = nuotare-può-non : nuotare + potere + non"
   en: «Can't» vale sia "non sa" sia "non può".
   tr: Come da noi, il bambino "non sa" il nuoto. Il «-me» di «yüzme» forma un nome, e la negazione è «-mi-».
   es: Come da noi, un'abilità appresa vuole «sabe», sa. Per una bambina di' "la niña".
@@ -411,7 +411,7 @@ call-police:
   ja: «呼んで» chiede che qualcuno venga, e segue il suo oggetto. Si nomina anche il numero, "hyakutōban", cioè 110.
 watch-out:
   from: 5fd548
-  labels: attento
+  labels: fare attenzione
   keywords: attenzione, occhio, pericolo, attenta, sta' attento
   glosses: watch = guarda | de:watch = bada | do = fa'
   en: '«Out» trasforma il guardare in un avvertimento, e non indica una direzione. Per nominare il pericolo aggiungi "for": "watch out for the car".'
@@ -426,6 +426,7 @@ think-needs-help:
   from: 0dd865
   labels: io | credere | che | lui | aver bisogno | aiuto
   keywords: soccorso, sta male, in difficoltà, assistenza, primo soccorso, penso
+  glosses: fr/besoin = bisogno
   en: «That» lega soltanto le due frasi, e nel parlato spesso cade. Dopo non c'è congiuntivo, e l'ordine non cambia.
   tr: «Sanırım» apre una frase normale, senza "che". Il resto dice che esiste il suo bisogno di aiuto, di lui o di lei.
   es: A differenza che da noi, dopo «creo» e «que» va l'indicativo. «Necesita» va bene anche per una donna.

@@ -2,6 +2,7 @@ embarrassed:
   from: ffda3a
   labels: io | essere | imbarazzato
   keywords: imbarazzo, vergogna, vergognarsi, disagio, embarazada, incinta
+  glosses: fr/gênée = imbarazzata
   en: «Embarrassed» è proprio "imbarazzato". Somiglia però allo spagnolo "embarazada", che significa "incinta".
   tr: Un solo verbo al passato dice che il sentimento ti ha preso. È uguale per uomini e donne.
   es: La situazione ti dà «vergüenza», vergogna. Una donna può dire anche "estoy avergonzada", ma mai "embarazada", che significa "incinta".
@@ -25,7 +26,7 @@ this-is-poison:
   ja: La desinenza «-ないで» chiede di non fare qualcosa, e «よ» rafforza l'avvertimento. Della cosa non si fa mai il nome, neppure con un pronome.
 water-is-hot:
   from: 512ce6
-  labels: la | acqua | essere | caldo
+  labels: la | acqua | essere | calda
   keywords: bollente, fredda, rubinetto, doccia, temperatura, caldo
   en: Il contrario di «hot» è "cold", freddo, che somiglia pericolosamente al nostro "caldo".
   tr: È solo l'ordine a farne una frase. Scambia le parole, "sıcak su", e hai "acqua calda".
@@ -39,7 +40,7 @@ pull-door:
   from: a08947
   labels: tirare | la | porta
   keywords: spingere, tirare, aprire, ingresso, maniglia
-  glosses: you = Lei
+  glosses: you = Lei | en/Pull = tiri | tr/çekin = tiri | es/Jale = tiri | de/Ziehen = tiri | fr/Tirez = tirate | pt/Puxe = tiri
   en: Il contrario di «pull» è "push", spingere, che suona come il portoghese "puxe", cioè "tiri".
   tr: La desinenza dell'oggetto «-yı» indica una porta precisa. Sui cartelli si usa il più formale "çekiniz".
   es: «Jale» si legge sulle porte in Messico e in Perù. In Spagna si dice "tirar", che significa anche "buttare".
@@ -52,7 +53,7 @@ live-in-condo:
   from: 5d0990
   labels: io | abitare | in | un | condominio
   keywords: appartamento, casa, palazzo, alloggio, vivere
-  glosses: live-ing-I = abitando-sto
+  glosses: live-ing-I = abitando-sto | en/condo = appartamento
   en: «Condo» accorcia "condominium", ma indica il singolo appartamento di proprietà, non l'edificio. I britannici dicono "flat".
   tr: Il verbo per abitare significa anche "sedere". «Daire-» è un appartamento qualsiasi, proprio o in affitto, e anche un cerchio.
   es: «Departamento» ricorda "dipartimento" e l'inglese "department", ma in buona parte dell'America Latina è un appartamento. In Spagna si dice "piso".
@@ -65,7 +66,7 @@ chocolate-cake:
   from: b02c31
   labels: io | comprare | una | cioccolato | torta
   keywords: dolce, pasticceria, compleanno, dessert, cioccolata, pasta
-  glosses: en:bought = comprai | ja:bought = comprai
+  glosses: en:bought = ho-comprato | ja:bought = ho-comprato
   en: Il nome «chocolate» descrive «cake» semplicemente standogli davanti, senza preposizione.
   tr: «Pasta» sembra la pasta italiana, ma è una torta alla crema. La nostra pasta si chiama "makarna".
   es: «Pastel» ricorda il nostro "pastello" e l'inglese "pastel", ma qui è una torta. Buona parte del Sudamerica dice "torta", la Spagna "tarta".
@@ -76,9 +77,9 @@ chocolate-cake:
   ja: Entrambe le metà vengono dall'inglese, e nel parlato "chokorēto" si accorcia in «チョコ».
 bookstore-closed:
   from: d64704
-  labels: la | libreria | essere | chiuso
+  labels: la | libreria | essere | chiusa
   keywords: libri, biblioteca, libraio, orario, negozio, chiuso
-  glosses: closed-is = chiusa-è
+  glosses: closed-is = chiusa-è | tr/kapalı = chiuso
   en: Il «bookstore» vende libri. "Library" sembra la nostra libreria, ma è la biblioteca.
   tr: Il suffisso «-çı» indica un mestiere, quindi «kitapçı» è sia il libraio sia il suo negozio.
   es: «Librería» è un amico vero per noi, ma inganna chi pensa all'inglese "library", biblioteca. I libri si prestano nella "biblioteca".
@@ -104,7 +105,7 @@ got-letter:
   from: 2b9ecc
   labels: io | ricevere | una | lettera
   keywords: posta, busta, ricevere, corrispondenza, postino
-  glosses: got = ricevetti
+  glosses: got = ho-ricevuto
   en: «Got» significa "ho ricevuto" davanti a un nome, ma "sono diventato" davanti a un aggettivo, come in "I got tired".
   tr: Il solo verbo «al-» vale "prendere", "comprare" e "ricevere". È la lettera a dirti quale.
   es: «Carta» è una lettera, un menù o una carta da gioco, ma non il materiale, che è "papel". La carta di credito è una "tarjeta".
@@ -117,20 +118,20 @@ relatives-coming:
   from: 4dcc19
   labels: miei | parenti | venire
   keywords: famiglia, familiari, genitori, visita, ospiti, zii
-  glosses: my = miei | fr:my = mia | en:are = sono | pt:are = stanno
+  glosses: my = miei | fr:my = mia | en:are = sono | pt:are = stanno | es/Vienen = vengono | de/kommen = vengono
   en: «Relatives» comprende zii e cugini. "Parents" sembra "parenti", ma in inglese sono solo i genitori.
   tr: Il plurale «-lar-» precede «-ım», miei. Se il soggetto è già plurale, il verbo può restare al singolare.
   es: «Parientes» sono proprio i parenti, anche se ricorda l'inglese "parents", genitori. I genitori sono i "padres".
   de: «Verwandten» è l'aggettivo "imparentati" usato come nome, quindi prende ancora le desinenze degli aggettivi.
   fr: '"Parents" può indicare i parenti, ma "mes parents" si intende come mamma e papà, perciò si dice «famille».'
   it: '«Parenti» inganna chi parla inglese o francese: per loro "parents" sono anzitutto i genitori.'
-  pt: «Parentes» sono proprio i parenti, anche se ricorda l'inglese "parents", genitori. I genitori sono i "pais", plurale di "padre".
+  pt: «Parentes» sono proprio i parenti, anche se ricorda l'inglese "parents", genitori. I genitori sono i "pais", plurale di "pai", padre.
   ja: «親戚» può essere un parente o venti. «んだ» presenta la notizia come una spiegazione, per esempio del perché hai da fare.
 tastes-weird:
   from: 4214c4
   labels: questo | latte | sapere di | strano
   keywords: acido, andato a male, gusto, scaduto, squisito, bizzarro
-  glosses: does = fa
+  glosses: does = fa | fr/goût = sapore | pt/gosto = sapore | ja/味 = sapore
   en: Il latte è il soggetto di «tastes», "sa di", e segue un aggettivo, quindi «weird» non prende "-ly".
   tr: Non c'è verbo. «-ün» segna il latte come possessore, e «tadı» è il sapore che possiede.
   es: «Sabe», come il nostro "sa", vale sia per sapere sia per i sapori. «Raro» significa più spesso "strano" che "raro".
@@ -218,20 +219,20 @@ intend-to-return:
   from: d7792d
   labels: io | intendere | tornare
   keywords: ritornare, intendo, progetto, di nuovo, pretendere
-  glosses: back = indietro
+  glosses: back = indietro | fr/compte = conto | pt/pretendo = intendo
   en: «Intend» esprime un vero proposito. "Pretend", che tenta chi parla portoghese, significa "fingere".
   tr: Un progetto è qualcosa a cui stai pensando. Il ritorno diventa un nome con «-me-» e un oggetto con «-yi».
   es: Subito prima di un infinito, «pienso» significa "ho intenzione di". Con "en" in mezzo è solo un pensiero.
   de: Il progetto lo "hai davanti". Lo «-zu-», il nostro "di", si infila dentro il verbo "wiederkommen".
   fr: «Compte» davanti a un infinito è il nostro "conto di". "Prétendre" significa di solito sostenere, affermare.
-  it: Usiamo "avere" più un nome, dove altri hanno un verbo. «Tornare» ricorda l'inglese "turn", girare, e il nostro "pretendo" non è quello portoghese.
+  it: Usiamo "avere" più un nome, dove altri hanno un verbo. «Tornare» ricorda l'inglese "turn", girare, ma non ne ha il senso.
   pt: "«Pretendo» significa \"ho intenzione di\": non è il nostro \"pretendo\" né l'inglese \"pretend\", fingere. Pretendere è \"exigir\"."
   ja: L'intenzione è il nome «つもり», messo dopo il progetto. «-くる» aggiunge che il ritorno è verso qui.
 cheated-on-test:
   from: d0f3a9
   labels: lui | copiare | a | il | esame
   keywords: compito in classe, verifica, barare, scuola, bigliettini, studente
-  glosses: en:cheated = barò | pt:cheated = incollò | in-the = nella | it:has = avere
+  glosses: "en:cheated = barò | pt:cheated = incollò | in-the = nella | it:has = avere | es/Copió = copiò : copiare + lui"
   en: Gli americani barano «on» un esame, i britannici spesso "in". Con una persona, "cheat on" significa tradirla.
   tr: Copiare a scuola è "tirare una copia", anche se usi i bigliettini. Il verbo andrebbe bene pure per una lei.
   es: Come da noi, a scuola basta «copió». In un gioco sarebbe "hizo trampa", ha fatto trappola.
@@ -267,9 +268,9 @@ waiting-for-bus:
   ja: «待ってる» è "matte iru" senza la i, come si usa tra amici. «バス» rende anche l'inglese "bath", bagno.
 clothes-dry:
   from: 2c25e1
-  labels: i | vestiti | essere | asciutto
+  labels: i | vestiti | essere | asciutti
   keywords: bucato, panni, stendino, asciugatrice, abiti, asciugare
-  glosses: are = sono
+  glosses: are = sono | de/Die = il | de/trocken = asciutto | es/La = il | es/ropa = vestiario | es/seca = asciutto
   en: «Clothes» è sempre plurale. "Cloth" non è il suo singolare, ma la stoffa.
   tr: Il turco riferisce che il bucato si è asciugato. «Kuru-» è sia l'aggettivo "asciutto" sia la radice di quel verbo.
   es: «Ropa» ricorda l'inglese "rope", corda, e la nostra "roba", ma indica solo i vestiti, al singolare. La corda è la "cuerda".
@@ -306,7 +307,7 @@ brought-snack:
   from: ba0b2d
   labels: io | portare | uno | spuntino
   keywords: merenda, snack, stuzzichino, picnic, da mangiare
-  glosses: en:brought = portai | pt:brought = portai
+  glosses: en:brought = ho-portato | pt:brought = ho-portato
   en: «Brought», da "bring", è a una lettera da "bought", comprato. Uno «snack» si mangia tra i pasti, a differenza del "lunch".
   tr: "«-lık» indica a che cosa serve un oggetto: «atıştırmalık» è roba da sgranocchiare. Il nome nudo non precisa la quantità."
   es: In Messico un «bocadillo» è uno stuzzichino, in Spagna un panino. «Traje» è anche un nome, "abito".
@@ -330,7 +331,7 @@ want-autograph:
   ja: «サイン» viene dall'inglese "sign", segno o cartello, ma qui è un autografo. L'insegna di un negozio è il "kanban".
 friend-likable:
   from: 6bd3cb
-  labels: tua | amica | essere | molto | simpatico
+  labels: tua | amica | essere | molto | simpatica
   keywords: simpatico, cordiale, piacevole, alla mano, simpatia, gentile
   glosses: your = tua | friend-your = amica-tua | good = buona
   en: '«Likable» è il nostro "simpatico". "Sympathetic" è un falso amico: si dice di chi ti capisce quando sei nei guai.'
@@ -343,8 +344,9 @@ friend-likable:
   ja: È simpatico chi dà una buona «感じ», impressione. «ね» ti invita a concordare.
 long-day:
   from: 371b11
-  labels: che | una | lungo | giornata
+  labels: che | una | lunga | giornata
   keywords: stanco, faticosa, stancante, pesante, giorno, interminabile
+  glosses: ja/長い = lungo
   en: «What» con «a» esclama anziché domandare. "Journey", parente di "giornata", un tempo era un giorno di cammino e oggi è un viaggio qualsiasi.
   tr: «Bir» sta tra l'aggettivo e il nome, quindi l'ordine è "lungo un giorno".
   es: «Largo» sembra il nostro "largo" e l'inglese "large", ma significa "lungo"; largo si dice "ancho". Nell'esclamazione «tan» lega nome e aggettivo.
@@ -367,7 +369,7 @@ glass-empty:
   ja: Il giapponese ha preso la parola due volte. «グラス», dall'inglese, è il bicchiere; il vetro è "garasu", dall'olandese.
 skirt-short:
   from: f17940
-  labels: questa | gonna | essere | troppo | corto
+  labels: questa | gonna | essere | troppo | corta
   keywords: vestiti, taglia, lunghezza, minigonna, misura, abbigliamento
   glosses: short-exceeds = corta-eccede
   en: Davanti a un aggettivo «too» significa "troppo". In fondo alla frase significa "anche".
@@ -382,7 +384,7 @@ attended-class:
   from: 5ee631
   labels: io | assistere | a | la | lezione
   keywords: corso, frequentare, seguire, scuola, partecipare, classe
-  glosses: en:attended = assistetti | pt:attended = assistetti
+  glosses: en:attended = ho-assistito | pt:attended = ho-assistito
   en: «Attended» significa "ho assistito", non "ho atteso", e qui non vuole preposizione. "Assist" significa solo aiutare.
   tr: Ci si unisce "a" una lezione, con la desinenza «-e». Lo stesso verbo significa anche essere d'accordo con qualcuno.
   es: «Asistí» è il nostro "ho assistito", ma inganna chi pensa all'inglese "assist", aiutare. Per aiutare si dice di solito "ayudar".

@@ -10,7 +10,7 @@ have-children:
   fr: Il nome non può stare da solo, quindi prende «des». Gli «enfants» possono avere qualsiasi età.
   it: Noi distinguiamo i «figli» dai bambini, mentre inglese, tedesco e francese hanno una parola sola. E a «ha» non serve il pronome.
   pt: Come da noi, il maschile plurale «filhos» comprende le figlie. Le "crianças" sono i bambini in generale.
-  ja: Chiedi se esistono dei figli. «お子さん» si usa solo per quelli degli altri, quindi fa il lavoro di "Suoi".
+  ja: Chiedi se esistono dei figli. «お子さん» si usa solo per quelli degli altri, quindi fa le veci di "Suoi".
 my-wife:
   from: c4eaca
   labels: questa | essere | mia | moglie
@@ -33,20 +33,20 @@ two-sisters:
   es: «-as» dice che sono entrambe donne. "Dos hermanos" potrebbero essere due fratelli, o un fratello e una sorella.
   de: «Schwestern» forma il plurale con «-n». Per fratelli e sorelle insieme la parola comune è "Geschwister".
   fr: La o e la e di «sœurs» si scrivono in un solo segno. La s del plurale è muta, quindi all'orecchio il numero lo dice solo «deux».
-  it: Noi facciamo il plurale cambiando la vocale in «-e», anziché aggiungere una s. E non dobbiamo dire se sono maggiori o minori, come il giapponese.
+  it: Noi facciamo il plurale cambiando la vocale in «-e», anziché aggiungere una s. E non dobbiamo dire se sono maggiori o minori, come invece fa il giapponese.
   pt: Il numero due cambia con il genere. Le sorelle vogliono «duas», i fratelli "dois".
   ja: 'Il giapponese di norma precisa: «姉» è la sorella maggiore, la minore è "imōto". «二人» conta solo le persone.'
 not-married:
   from: 57ef37
   labels: io | essere | non | sposato
   keywords: single, nubile, celibe, stato civile, sposato, marito
-  glosses: married-be-not = sposata-sono-non
+  glosses: married-be-not = sposata-sono-non | es/casada = sposata | fr/mariée = sposata | pt/casada = sposata
   en: «Not» segue "am" direttamente. Nella negazione "be" non ha bisogno dell'ausiliare "do".
   tr: «Evli» è alla lettera "con casa", come "accasato". Gli aggettivi si negano con «değil-», che prende la desinenza per "io".
   es: «Casada» risale a "casa", come "accasata". Un uomo dice "casado", e al posto di «estoy» si sente anche "soy".
   de: «Verheiratet» è lo stato, mentre "geheiratet" riferisce le nozze. Su un modulo, celibe o nubile è "ledig".
   fr: Un uomo scrive "marié", con lo stesso suono. Come nome, "la mariée" è la sposa.
-  it: «Sposata» rivela che parla una donna, cosa che inglese, tedesco e turco non fanno. Spagnolo, portoghese e turco partono invece da "casa".
+  it: «Sposata» rivela che parla una donna, cosa che inglese, tedesco e turco non fanno. In spagnolo, portoghese e turco la parola deriva da "casa".
   pt: Lo stato civile di solito vuole «sou». "Estou casada" è per un periodo, come in "sposata da dieci anni". Un uomo dice "casado".
   ja: «-ていません» nega uno stato presente. Togli «-てい-» e dici che non ti sposerai.
 live-with-parents:
@@ -79,11 +79,11 @@ look-like-father:
   from: 474124
   labels: tu | somigliare | a | tuo | padre
   keywords: papà, somigliare, somiglianza, uguale, tale e quale
-  glosses: like = come | en:look = appari | de:look = appari
+  glosses: like = come | en:look = appari | de:look = appari | es/Te = ti | pt/se = ti | pt/parece = sembri
   en: «Look like» riguarda solo l'aspetto. "You take after your father", hai preso da tuo padre, comprende anche il carattere.
   tr: Come da noi, si somiglia "a" qualcuno. In «babana» le ultime due lettere significano "tuo" e "a".
   es: «Pareces» da solo è "sembri". Il riflessivo «te» e «a» lo trasformano in somigliare a qualcuno.
-  de: «Siehst» e «ähnlich» racchiudono il padre. Il dativo «deinem» fa il lavoro di "a".
+  de: «Siehst» e «ähnlich» racchiudono il padre. Il dativo «deinem» fa le veci di "a".
   fr: Come "assomigli", «ressembles» vuole «à» dopo di sé.
   it: Con «assomigli» ci basta un verbo, dove inglese e tedesco usano "apparire" più un'altra parola. E "tuo" perde l'articolo davanti a "padre".
   pt: In portoghese si somiglia "con" qualcuno. I brasiliani dicono anche "você é a cara do seu pai", sei la faccia di tuo padre.
@@ -97,14 +97,14 @@ brother-taller:
   es: «Más» è il nostro "più". Dopo «que» viene il pronome soggetto «yo», mai "mí".
   de: L'aggettivo "groß" è sia "grande" sia "alto". In «größer» prende i due puntini insieme a «-er».
   fr: Dopo il verbo «grand» riguarda la statura. Prima del nome, come in "mon grand frère", significa maggiore.
-  it: Davanti a un pronome usiamo «di», dove spagnolo e francese dicono "che". E non dobbiamo precisare se è maggiore o minore, come turco e giapponese.
+  it: Davanti a un pronome usiamo «di», dove spagnolo e francese dicono "che". E non dobbiamo precisare se è maggiore o minore, come invece fanno turco e giapponese.
   pt: «Alto» vale per la statura e per il volume, come da noi. Il nostro "di" può essere «que» o il più completo "do que".
   ja: L'aggettivo non cambia, quindi il paragone lo fa solo «より». «兄» è un fratello maggiore; il minore è "otōto".
 only-child:
   from: dc57ce
   labels: io | essere | unico | figlio
   keywords: figlio unico, senza fratelli, sorelle, fratelli, famiglia
-  glosses: one-person-child = una-persona-figlia
+  glosses: one-person-child = una-persona-figlia | es/única = unica | fr/unique = unica | pt/única = unica
   en: Come aggettivo «only» di solito segue "the" o un possessivo, ma questa espressione vuole «an». "Child" vale anche da adulti.
   tr: Qui la desinenza «-um» è "sono", ma significa anche "mio". Le stesse due parole possono voler dire "il mio unico figlio".
   es: Come da noi, una donna è "figlia unica", senza articolo. Un uomo dice "hijo único".
@@ -142,13 +142,13 @@ marry-in-june:
   from: c6f9e8
   labels: noi | sposarsi | in | giugno
   keywords: matrimonio, nozze, fidanzati, sposarsi, data
-  glosses: are = essere | married = sposati | one = si
+  glosses: are = essere | married = sposati | one = si | pt/casar = sposare
   en: La forma in "-ing" vale per un futuro già organizzato. «Getting», diventando, indica il passaggio all'essere sposati.
   tr: '«Evlen-» viene da «ev-», casa: sposarsi è "accasarsi".'
   es: «Nos casamos» è anche il passato, quindi solo il contesto dice se questo giugno deve venire o è trascorso.
   de: «Heiraten» non ha bisogno del riflessivo. I mesi vogliono l'articolo, qui nascosto in «im».
   fr: «On» è il "noi" del parlato e vuole il verbo al singolare. Senza «se», stareste dando in sposo qualcun altro.
-  it: Usiamo un riflessivo, che tedesco e inglese non hanno. E con i mesi diciamo «a», dove le altre lingue europee dicono "in".
+  it: Usiamo un riflessivo, che tedesco e inglese qui non usano. E con i mesi diciamo «a», dove le altre lingue europee dicono "in".
   pt: «Vamos» più l'infinito è il futuro di tutti i giorni. Parlando, i brasiliani spesso omettono «nos».
   ja: I mesi sono numerati, quindi giugno è «六月», mese sei. «んだ» dà il tono di chi confida una notizia personale.
 grandma-taught:
@@ -283,7 +283,7 @@ visit-aunt:
   from: 06894f
   labels: noi | andare a trovare | mia | zia
   keywords: parenti, visita, far visita, zii, ospiti
-  glosses: my = mia | are = essere | one = si | pays = rende
+  glosses: my = mia | are = essere | one = si | pays = rende | tr/ziyaret = visita | fr/visite = visita | es/visitar = visitare | pt/visitar = visitare | de/besuchen = visitare
   en: Può essere in corso o un programma, e "visit" vale per persone e luoghi. Come "zia", «aunt» serve per entrambi i lati della famiglia.
   tr: «Teyze-» è la sorella di tua madre. Quella di tuo padre è la "hala", e la moglie di uno zio la "yenge".
   es: La prima «a» appartiene ad "andare a". La seconda segna una persona come oggetto, e un museo non l'avrebbe.
@@ -347,13 +347,13 @@ became-grandmother:
   from: 57c91d
   labels: io | diventare | nonna
   keywords: nipote, nipotino, nonno, nascita, nonni
-  glosses: became = divenni | a = una | become-ed-I = diventata-sono | it:am = essere
+  glosses: "became = divenni | a = una | become-ed-I = diventata-sono | it:am = essere | de/geworden = diventata | fr/devenue = diventata | es/convertí = convertii : convertire + io"
   en: Davanti a un ruolo l'inglese vuole «a». Ogni generazione in più aggiunge un "great", come in "great-grandmother", bisnonna.
   tr: «Babaanne», madre del padre, mostra che il bambino è di tuo figlio. Con quello di una figlia diventi "anneanne".
   es: Lo spagnolo non ha un unico verbo per "diventare", e qui ti "converti" in qualcosa. Un uomo dice "abuelo".
   de: «Oma» si usa anche con gli estranei, e un uomo diventa "Opa". «Bin» e «geworden» racchiudono il nuovo ruolo.
   fr: «Devenue» prende la e del femminile, ma «grand» in «grand-mère» no. Un uomo è "devenu grand-père".
-  it: Con «sono» il participio si accorda con chi parla. E non mettiamo l'articolo, come invece l'inglese, né diciamo da quale lato, come il turco.
+  it: Con «sono» il participio si accorda con chi parla. L'inglese qui aggiunge l'articolo, e il turco precisa se la nonna è paterna o materna.
   pt: «Virei», ho girato, è il "sono diventata" quotidiano del Brasile. Un uomo dice "avô".
   ja: «に» indica che cosa diventi. Molti direbbero "mago ga umaremashita", è nato un nipotino.
 cousin-abroad:
@@ -398,7 +398,7 @@ brother-who-lives-here:
   labels: io | avere | fratello | che | vivere | qui
   keywords: parente, famiglia, abitare, del posto, in visita
   en: La relativa segue «brother». «Who» la apre ed è anche il soggetto di «lives», quindi non si può omettere.
-  tr: 'La relativa precede il nome: "un qui vivente fratello". Il suffisso «-yan» fa il lavoro di "che".'
+  tr: 'La relativa precede il nome: "un qui vivente fratello". Il suffisso «-yan» fa le veci di "che".'
   es: Come il nostro "che", «que» apre la relativa per persone e cose. Qui "quien" non può sostituirlo.
   de: Qui «der» significa "che", ed è maschile come «Bruder». La sua frase vuole una virgola e manda il verbo «wohnt» in fondo.
   fr: «Qui» è "che" come soggetto della relativa, per persone e cose. A differenza di "que", tiene la vocale davanti a «habite».
@@ -407,9 +407,9 @@ brother-who-lives-here:
   ja: Al giapponese non serve "che". Tutta la frase «ここに住んでいる» sta subito prima di «兄», fratello maggiore, come un aggettivo.
 moved-when-little:
   from: 4146a4
-  labels: noi | traslocare | quando | io | essere | piccolo
+  labels: noi | traslocare | quando | io | essere | piccola
   keywords: infanzia, bambina, trasloco, trasferiti, cambiare casa, da piccolo
-  glosses: en:moved = traslocammo | ja:moved = traslocammo | are = siamo | one = si | child = bambina | little-when = piccola-quando
+  glosses: en:moved = abbiamo-traslocato | ja:moved = abbiamo-traslocato | are = siamo | one = si | child = bambina | little-when = piccola-quando | en/was = ero | es/era = ero | de/war = ero | fr/étais = ero | pt/era = ero
   en: La frase con «when» può stare in fondo o in testa, e il suo ordine non cambia. «Moved» da solo significa cambiare casa.
   tr: La temporale viene prima, e il suffisso «-ken» significa "quando", senza "ero". «Ben» mostra che piccola eri solo tu.
   es: «Cuando» non ha l'accento quando lega due frasi. «Yo» si dice perché «era» vale sia "ero" sia "era". Un uomo dice "niño".
@@ -424,7 +424,7 @@ mom-says-coming:
   keywords: madre, sta arrivando, messaggio, ha detto, arriva
   glosses: she-comes = viene | her = suo | come-that-will-her-OBJ = futuro-venire-suo-OBJ
   en: "«That» introduce ciò che è stato detto, e a differenza del nostro \"che\" nel parlato spesso cade: \"Mom says she's coming\"."
-  tr: Ciò che dice diventa una parola, "il suo futuro venire", messa prima di «söylüyor». «-eceğ-» fa il lavoro di "che" e del futuro.
+  tr: Ciò che dice diventa una parola, "il suo futuro venire", messa prima di «söylüyor». «-eceğ-» fa le veci di "che" e del futuro.
   es: Come da noi, «que» non si può omettere. «Viene» non ha bisogno di pronome, perché si parla ancora di «mamá».
   de: «Dass» vuole una virgola prima e manda il suo verbo in fondo. Con una sola s, "das" è l'articolo o "quello".
   fr: "\"Que\" non si può omettere, e si riduce a «qu'» davanti alla vocale di «elle»."

@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: io | sentire la mancanza | te
   keywords: nostalgia, mancanza, lontano, lontananza, mancare
-  glosses: your = tua
+  glosses: "your = tua | fr/Tu = tu | it/manchi = manchi : mancare + tu | es/extraño = sento-mancanza | tr/özledim = sentito-mancanza-ho"
   en: Al contrario di "mi manchi", il soggetto è chi sente la mancanza, e la persona assente è l'oggetto.
   tr: 'Il turco usa il passato per un sentimento ormai nato. La «-m» finale è "io": il soggetto è chi sente la mancanza.'
   es: Il soggetto sono io, e l'oggetto «te» precede il verbo. In Spagna sentirai "te echo de menos".
@@ -32,14 +32,14 @@ very-happy:
   es: «Estoy» esprime l'umore di adesso. "Soy muy feliz" dice che sei felice nella vita.
   de: «Glücklich» è una felicità profonda. Per una bella notizia i tedeschi dicono "ich freue mich sehr".
   fr: «Heureuse» rivela che parla una donna. Un uomo dice "heureux".
-  it: «Felice» non cambia tra donne e uomini, a differenza del francese. E al posto di «molto» possiamo usare un suffisso, cosa che l'inglese non può fare.
+  it: «Felice» non cambia tra donne e uomini, a differenza del francese. E al posto di «molto» possiamo usare il suffisso "-issimo", cosa che l'inglese non può fare.
   pt: «Estou» è il "sono" degli stati d'animo. Nel brasiliano di tutti i giorni si riduce a "tô".
   ja: «嬉しい» è un moto di gioia e non ha bisogno di verbo. La felicità duratura è un'altra parola, "shiawase".
 dont-worry:
   from: a0ad0b
   labels: non | preoccuparsi
   keywords: tranquillo, calma, nessun problema, rassicurare, ansia, preoccuparti
-  glosses: tr:do-not = fare-non | yourself = ti | make = fa' | no = nessun
+  glosses: tr:do-not = fare-non | yourself = ti | make = fa' | no = nessun | tr/Merak = ansia | es/preocupes = preoccupi | fr/inquiète = preoccupa | pt/preocupe = preoccupi
   en: L'imperativo negativo si apre con «don't», seguito dalla forma base. Il verbo non è riflessivo.
   tr: «Merak» significa sia "preoccupazione" sia "curiosità". «Et-», fare, lo rende un verbo, e «-me» lo vieta.
   es: L'imperativo negativo vuole il congiuntivo, «preocupes», non l'infinito. Senza «te» significa preoccupare qualcun altro.
@@ -89,7 +89,7 @@ angry-with-me:
   from: c551cd
   labels: essere | tu | arrabbiato | con | me
   keywords: arrabbiato, offeso, ce l'hai con me, litigio, rabbia
-  glosses: Q-you = Q-tu
+  glosses: Q-you = Q-tu | es/enojada = arrabbiata | fr/fâchée = arrabbiata | pt/brava = arrabbiata
   en: Come il nostro "con", «with» indica il bersaglio della rabbia. Gli americani dicono spesso "mad at me".
   tr: La rabbia è rivolta "a" qualcuno, quindi "ben" diventa «bana». «Kızgın» si dice anche del metallo rovente.
   es: '"Con me" è sempre una parola sola, «conmigo». A un uomo chiedi con "enojado". La Spagna preferisce "enfadada".'
@@ -114,7 +114,7 @@ feel-lonely:
   from: ec5c84
   labels: a volte | io | sentirsi | solo
   keywords: solitudine, isolato, solo, nostalgia, malinconia
-  glosses: alone = sola | at-the = alle
+  glosses: alone = sola | at-the = alle | de/fühle = sento | fr/sens = sento
   en: L'inglese distingue «lonely», il sentimento, da "alone", il fatto. E «feel» non è riflessivo.
   tr: «Yalnız» è "solo" in tutti i sensi, anche "soltanto". Si sente «kendimi», sé stessi, che nel parlato può cadere.
   es: Come da noi, «sola» indica un fatto, e «me siento» ne fa un sentimento. Un uomo dice "solo".
@@ -140,7 +140,7 @@ trust-you:
   from: 7d7544
   labels: io | fidarsi | te
   keywords: fiducia, credere, contare su, affidabile, fidarsi
-  glosses: make = faccio
+  glosses: make = faccio | fr/confiance = fiducia
   en: «Trust» regge la persona direttamente, senza riflessivo né "di". Indica uno stato, quindi si evita "I am trusting".
   tr: La fiducia va "a" una persona, quindi "sen" diventa «sana». «Güven-» è anche il nome "fiducia".
   es: Si confida "in" qualcuno, ed «en» non si può omettere. «Confío» ha l'accento sulla í.
@@ -217,7 +217,7 @@ need-hug:
   from: 60aed5
   labels: io | aver bisogno | un | abbraccio
   keywords: coccole, abbracciami, conforto, abbracciare, consolare
-  glosses: want = voglio
+  glosses: want = voglio | fr/besoin = bisogno
   en: «Hug» è sia nome sia verbo, e «a» mostra che qui è il nome. Per "ho bisogno di" basta un verbo.
   tr: Il turco dice "il mio bisogno di abbracciare esiste". La ç di "ihtiyaç" si ammorbidisce in c davanti alla desinenza.
   es: «Abrazo» contiene "brazo", braccio. Come da noi, con «un abrazo» gli amici chiudono un messaggio.
@@ -267,7 +267,7 @@ movie-made-cry:
   ja: Il giapponese evita che una cosa agisca su una persona, quindi dice "sono stato fatto piangere da quel film".
 kids-bored:
   from: ab8875
-  labels: i | bambini | essere | annoiato
+  labels: i | bambini | essere | annoiati
   keywords: noia, annoiarsi, figli, stufi, niente da fare
   glosses: are = sono | to-the = ai
   en: «Bored» è come si sentono, annoiati. "Boring" direbbe che i bambini sono noiosi.
@@ -282,7 +282,7 @@ changed-mind:
   from: 7f76b1
   labels: io | cambiare | mia | idea
   keywords: ripensarci, decisione, ripensamento, opinione, parere
-  glosses: my = mia | en:changed = cambiai | ja:changed = cambiò
+  glosses: my = mia | en:changed = ho-cambiato | ja:changed = cambiò
   en: «Mind», mente, qui è la decisione o l'opinione. L'espressione vuole «my» e mai "the".
   tr: Il nome "fikir", idea, perde la seconda vocale davanti a «-im-», mia. La «-m» in fondo alla frase è "io".
   es: «De» con un nome senza articolo indica che si passa da uno a un altro. Allo stesso modo si cambiano treni e lavori.
@@ -307,13 +307,13 @@ you-scared-me:
   from: 2c6a32
   labels: tu | spaventare | mi
   keywords: spavento, paura, colpo, sobbalzare, sorpresa
-  glosses: en:scared = spaventasti | pt:scared = spaventasti
+  glosses: en:scared = hai-spaventato | pt:scared = hai-spaventato
   en: Qui «scared» è un'azione passata, uno spavento improvviso. In "I'm scared" la stessa parola indica uno stato.
   tr: «Korkut-» è «kork-», temere, con un suffisso che significa "fare". L'ultima lettera, «-n», dice chi è stato.
   es: La desinenza «-aste», come il nostro "-asti", contiene "tu" e il passato. In Spagna si dice spesso "me has asustado".
   de: «Erschreckt» è ciò che hai fatto a qualcun altro. Chi sobbalza è "erschrocken".
   fr: Nel francese di tutti i giorni si "fa paura" a qualcuno. Il verbo "effrayer" è più libresco.
-  it: Per uno spavento di un attimo fa usiamo il passato composto, con «hai». Inglese e portoghese qui hanno un passato semplice.
+  it: Per uno spavento di un attimo fa usiamo il passato prossimo, con «hai». Inglese e portoghese qui hanno un passato semplice.
   pt: Il verbo viene da "susto", spavento. I brasiliani esclamano anche solo "que susto!".
   ja: Il giapponese riferisce la tua reazione, "mi sono spaventato", e non nomina il colpevole.
 can-you-forgive:
@@ -410,7 +410,7 @@ so-sorry:
   from: e6fd85
   labels: io | essere | tanto | dispiaciuto
   keywords: scusa, scusami, scuse, perdono, spiacente
-  glosses: does = fa
+  glosses: does = fa | ja/ごめん = scusa | fr/désolée = dispiaciuta
   en: Come "mi dispiace", serve sia a scusarsi sia a mostrare vicinanza per una brutta notizia. Ma il soggetto sei tu.
   tr: «Üzgünüm» è alla lettera "sono triste". Per chiedere scusa apertamente di' "özür dilerim".
   es: Lo spagnolo dice "lo sento molto". «Lo» sta per ciò che è successo, e nella formula non si toglie.
@@ -423,7 +423,7 @@ crying-because-happy:
   from: a1dbf5
   labels: io (piango) | piangere | perché | io (felice) | essere | felice
   keywords: lacrime, gioia, commosso, commozione, emozione
-  glosses: pt:am = stare
+  glosses: pt:am = stare | de/bin = sono | fr/suis = sono | pt/Estou = sto
   en: «Because» introduce il motivo, che mantiene l'ordine di una normale affermazione. Il motivo potrebbe anche venire per primo.
   tr: 'Il motivo viene prima, e «için» lo chiude. Alla lettera: "per il mio essere felice, sto piangendo".'
   es: «Porque», il perché della risposta, è una parola sola senza accento. Quello della domanda è in due, "por qué".

@@ -89,6 +89,7 @@ peanut-allergy:
   from: 526430
   labels: io | essere | allergico | a | arachidi
   keywords: allergia, noccioline, intolleranza, reazione, frutta secca
+  glosses: fr/aux = alle | es/alérgica = allergica | pt/alérgica = allergica
   en: «Allergic» vuole sempre «to». Il cibo è al plurale e senza articolo, perché si parla delle arachidi in generale.
   tr: Dici che la tua allergia esiste. Non tralasciare «yer», suolo, perché "fıstık" da solo può voler dire anche pistacchio.
   es: Un uomo dice "alérgico". «Maní» in Messico è "cacahuate" e in Spagna "cacahuete".
@@ -106,7 +107,7 @@ is-spicy:
   es: «Picante» si dice del peperoncino, "caliente" della temperatura. Puoi anche chiedere solo "¿pica?", pizzica?
   de: «Scharf» è piccante per un cibo e affilato per un coltello. «Gericht» significa anche tribunale.
   fr: Il francese curato nomina il piatto e poi lo riprende con «il» dopo il verbo. Per il solo peperoncino di' "piquant".
-  it: "A fare la domanda è solo la voce: inglese e tedesco spostano il verbo. E «piccante» non si confonde con \"caldo\", come capita all'inglese \"hot\"."
+  it: "A fare la domanda è solo la voce: inglese e tedesco spostano il verbo. E «piccante» non si confonde con \"caldo\", come invece capita all'inglese \"hot\"."
   pt: «Apimentado» viene da "pimenta", che indica sia il pepe sia il peperoncino. In Portogallo si preferisce "picante".
   ja: «辛い» da solo significa già "è piccante". La stessa grafia si può leggere "tsurai", duro da sopportare.
 water-no-ice:
@@ -123,7 +124,7 @@ water-no-ice:
   ja: "«なし» segue ciò che non vuoi. «お水» è solo l'acqua fredda: quella calda ha un nome suo, \"oyu\"."
 soup-delicious:
   from: 781703
-  labels: la | zuppa | essere | squisito
+  labels: la | zuppa | essere | squisita
   keywords: buono, delizioso, complimenti, minestra, ottimo, gustoso
   glosses: was = era
   en: «Delicious» vuol già dire "buonissimo", quindi si rafforza con "absolutely" anziché con "very".
@@ -138,7 +139,7 @@ not-ordered:
   from: 355cf8
   labels: io | non | ordinare | questo
   keywords: sbagliato, errore, reclamo, cameriere, piatto, ordinazione
-  glosses: pt:ordered = chiesi
+  glosses: pt:ordered = ho-chiesto
   en: Il passato sta in «didn't», quindi «order» torna alla forma base.
   tr: «Sipariş» è un nome. Lo segue il verbo "fare", che prende i suffissi per "non", per il passato e per "io".
   es: Ordinare da mangiare si dice "pedir", chiedere. La «-í» accentata indica insieme "io" e il passato.
@@ -149,7 +150,7 @@ not-ordered:
   ja: "«-いません» descrive come stanno le cose: non risulta ordinato. «は» distingue questo piatto dagli altri."
 like-cheese:
   from: e81be8
-  labels: tu | gradire | formaggio
+  labels: tu | apprezzare | formaggio
   keywords: piacere, latticini, gusti, preferito, adorare
   glosses: en:do = aus. | Q-you = Q-tu
   en: Con «like» il soggetto è la persona. Senza articolo «cheese» è il formaggio in generale; "the cheese" sarebbe quello nel piatto.
@@ -208,13 +209,13 @@ not-decided:
   de: «Noch nicht» è "non ancora", a parole invertite. Davanti al menù si parla di scegliere, e «gewählt» vuol dire anche "votato".
   fr: «Pas encore» sta tra l'ausiliare e il participio. La domanda tipica del cameriere è "vous avez choisi".
   it: «Ancora» si infila tra l'ausiliare e «deciso». Lo spagnolo lo mette in testa alla frase, l'inglese in fondo.
-  pt: Il passato semplice fa il lavoro di "abbiamo deciso". Con "noi" questo verbo è uguale al passato e al presente.
+  pt: Il passato semplice fa le veci di "abbiamo deciso". Con "noi" questo verbo è uguale al passato e al presente.
   ja: Dici che la cosa non è ancora decisa, senza nominare chi decide. È la risposta abituale al cameriere.
 same-for-me:
   from: f0584d
   labels: io | prendere | lo | stesso
   keywords: ordinare, ristorante, anche per me, uguale, idem
-  glosses: fr:go = vado
+  glosses: fr:go = vado | fr/la = la | fr/même = stessa
   en: «I'll have», alla lettera "avrò", è il modo normale di ordinare. Il futuro segnala una scelta fatta sul momento.
   tr: «Ben de» è "anch'io". La desinenza «-dan», da, chiede qualcosa dello stesso tipo, non proprio quel piatto.
   es: Con «para mí» si ordina senza verbo. L'articolo neutro «lo» fa di «mismo» "la stessa cosa".
@@ -240,7 +241,7 @@ eat-outside:
   from: 325ce9
   labels: potere | noi | mangiare | fuori
   keywords: terrazza, all'aperto, dehors, giardino, tavolo, esterno
-  glosses: one = si | the = la
+  glosses: one = si | the = la | es/Podemos = possiamo
   en: «Eat outside» è mangiare all'aperto. "Eat out" è andare a mangiare al ristorante.
   tr: Davanti a questo suffisso la radice "ye-", mangiare, diventa «yi-». "Noi" è la desinenza di «miyiz».
   es: L'America Latina preferisce «afuera», la Spagna "fuera". Aggiungi "en la terraza" per chiedere i tavolini all'aperto.
@@ -266,7 +267,7 @@ ate-too-much:
   from: 461ece
   labels: io | mangiare | troppo
   keywords: sazio, pieno, abbuffata, pancia, esagerare
-  glosses: too = troppo | ate = mangiai | de:have = ho | fr:have = ho
+  glosses: "too = troppo | ate = ho-mangiato | de:have = ho | fr:have = ho | ja/食べすぎた = mangiato-troppo : mangiare + eccedere"
   en: '«Ate» è il passato irregolare di "eat". In questo senso «too» non può seguirlo da solo: serve anche «much».'
   tr: L'idea dell'eccesso sta in «fazla». «Çok» da solo può voler dire sia "molto" sia "troppo".
   es: «Demasiado» è il nostro "troppo". L'America Latina usa il passato semplice anche appena finito il pasto; la Spagna direbbe "he comido demasiado".
@@ -314,7 +315,7 @@ more-bread:
   ja: «もう» davanti a una quantità significa "ancora", altrove "già". «パン» è un prestito dal portoghese.
 how-to-eat:
   from: 55ae7e
-  labels: come | si | mangiare | questo
+  labels: come | uno (chiunque) | mangiare | questo
   keywords: piatto, galateo, buone maniere, bacchette, cucina tipica
   glosses: en:do = aus. | one = si
   en: Questo «you» non è chi ascolta ma la gente in generale, come il nostro "si".
@@ -345,9 +346,9 @@ share-dessert:
   tr: "La desinenza «-alım» serve a proporre: \"facciamo\". «Tatlı» è l'aggettivo \"dolce\" usato come nome, proprio come da noi."
   es: 'La proposta sta in una vocale: "compartimos" è "noi dividiamo", «compartamos» è "dividiamo!".'
   de: «Lass uns», alla lettera "lasciaci", introduce una proposta e manda il verbo in fondo. «Nachtisch» è "nach" (dopo) più "Tisch" (tavola).
-  fr: Come da noi, la forma del "noi" senza pronome fa una proposta. La e prima di «-ons» mantiene dolce la g.
+  fr: Come da noi, la forma del "noi" senza pronome esprime una proposta. La e prima di «-ons» mantiene dolce la g.
   it: "«Dividiamo» è sia un'affermazione sia una proposta: lo decide il tono. Spagnolo e turco hanno due forme diverse."
-  pt: «Vamos» davanti a un infinito fa una proposta. In spagnolo "sobremesa" non è il dolce, ma le chiacchiere dopo il pasto.
+  pt: «Vamos» davanti a un infinito esprime una proposta. In spagnolo "sobremesa" non è il dolce, ma le chiacchiere dopo il pasto.
   ja: "La desinenza «-よう» serve a proporre: \"facciamo\". Sia «デザート» sia «シェア» vengono dall'inglese."
 rice-cold:
   from: e5e29c
@@ -365,7 +366,7 @@ smells-good:
   from: 4de98d
   labels: quello | odorare | buono
   keywords: odore, aroma, profumino, profumare, cucina, complimento
-  glosses: what = che
+  glosses: what = che | pt/cheiro = odore | ja/匂い = odore
   en: "Dove noi usiamo un nome, l'inglese usa un verbo. I verbi dei sensi vogliono un aggettivo: «good», non \"well\"."
   tr: Non tralasciare «güzel», perché «kokuyor» da solo di solito significa che qualcosa puzza.
   es: «Rico» è "ricco" per le persone e "buono" per il cibo. «Huele» viene da "oler" e acquista una h muta.
@@ -416,6 +417,7 @@ good-but-salty:
   from: e8f752
   labels: essere (buono) | buono | ma | essere (salato) | molto | salato
   keywords: sale, sapore, gusto, saporito, condimento, parere
+  glosses: es/Está = è | es/está = è | de/ist = è | fr/est = è | pt/Está = è | pt/está = è
   en: «But» apre la seconda frase, dopo una virgola. Il secondo «it's» si può togliere senza cambiare il senso.
   tr: «Ama» unisce due frasi, e in nessuna serve una parola per "è". «Tuzlu» è «tuz-», sale, più «-lu», con.
   es: «Pero» aggiunge un difetto, mentre "sino" correggerebbe una negazione. In entrambe le frasi c'è «está», per il sapore di questa porzione.

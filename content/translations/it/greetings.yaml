@@ -27,6 +27,7 @@ glad-to-meet:
   from: 6c2455
   labels: piacere | conoscere | Lei
   keywords: lieto, molto lieta, presentazione, presentarsi, incontrare
+  glosses: en/Nice = bello
   en: «Meet» vale solo per la prima volta. Quando rivedi la persona di' "nice to see you".
   tr: Una lunga parola dice "del nostro esserci conosciuti", e tu ne "sei diventato" lieto. Spesso si dice solo «memnun oldum».
   es: Una donna dice "encantada". A differenza del nostro "-la", «-lo» si usa con un uomo; a una donna si dice "conocerla".
@@ -39,7 +40,7 @@ good-morning:
   from: 1d9f47
   labels: buono | mattina | tutti
   keywords: buondì, salve, ciao, saluto, mattino, gruppo
-  glosses: all = tutti
+  glosses: all = tutti | es/Buenos = buoni | en/Good = buona | de/Guten = buona
   en: Vale solo fino a mezzogiorno. Le persone salutate si nominano dopo una virgola, senza "a".
   tr: «Günaydın» unisce "giorno" e "luminoso". Le persone salutate vengono prima, con «-e» per "a".
   es: Il saluto è al plurale, "buoni giorni". «Días» è maschile nonostante la a, quindi vuole «buenos».
@@ -52,6 +53,7 @@ good-evening:
   from: 76b88d
   labels: buona | sera
   keywords: buona sera, salve, saluto, stasera, serata
+  glosses: tr/İyi = buone | es/Buenas = buone
   en: È un saluto piuttosto formale. "Good night" si dice solo andando via o a letto.
   tr: Gli auguri turchi sono spesso al plurale, segnato da «-lar». Questo va bene sia arrivando sia andando via.
   es: Col buio «buenas noches» serve anche quando arrivi, non solo come buonanotte. Finché c'è luce di' "buenas tardes".
@@ -64,7 +66,7 @@ good-night:
   from: 94c216
   labels: buonanotte | dormire | bene
   keywords: buona notte, sogni d'oro, letto, nanna, riposo, sonno
-  glosses: good = buona | tr:good = buone | es:good = buone | sleeps = dormite | that = che
+  glosses: good = buona | tr:good = buone | es:good = buone | sleeps = sonni | that = che | tr/iyi = buoni | en/sleep = dormi | de/schlaf = dormi | fr/dors = dormi | pt/durma = dorma
   en: Il nome vuole «good» e il verbo «well», come "buona" e "bene". «Good night» non si dice mai arrivando.
   tr: I due auguri sono costruiti allo stesso modo, «iyi» più un nome plurale. Il secondo è alla lettera "buoni sonni".
   es: «Que» e il congiuntivo fanno un augurio, con "spero" sottinteso. Altrettanto comune è "que descanses", riposa bene.
@@ -90,7 +92,7 @@ see-you-tomorrow:
   from: a53995
   labels: vedere | a | domani
   keywords: ci vediamo, ciao, arrivederci, a presto, saluto
-  glosses: you = te
+  glosses: you = te | es/Hasta = fino-a | de/Bis = fino-a | pt/Até = fino-a
   en: Sembra un ordine, ma è "I'll see you tomorrow", ti vedrò domani, senza l'inizio.
   tr: Lo «-üş-» dopo «gör-», vedere, significa "a vicenda". «Görüşürüz» da solo è un saluto quotidiano, come "ci vediamo".
   es: Metti un momento qualsiasi dopo «hasta», fino a, e hai un saluto. Con l'articolo, "la mañana" è la mattina.
@@ -116,7 +118,7 @@ excuse-me:
   from: 596881
   labels: scusare | mi
   keywords: scusa, scusami, permesso, senta, disturbo, attenzione
-  glosses: you = Lei
+  glosses: you = Lei | en/Excuse = scusi | es/Disculpe = scusi | de/Entschuldigen = scusi | fr/Excusez = scusate | ja/すみません = scusi
   en: Si dice prima di disturbare qualcuno; dopo si dice "sorry". Il verbo finisce con una s sonora, a differenza del nome.
   tr: "Nella forma è un'affermazione: \"Lei perdona\". Per chiamare un cameriere si dice \"bakar mısınız?\", guarderebbe?"
   es: Contiene "culpa", colpa, e chiede che venga tolta. Per farti largo di' invece "con permiso".
@@ -142,7 +144,7 @@ sorry-late:
   from: 5b39f2
   labels: scusi | io | essere | in ritardo
   keywords: scusa, scuse, tardi, ritardare, mi dispiace, fare tardi
-  glosses: too = troppo
+  glosses: too = troppo | es/tarde = tardi | de/spät = tardi | fr/Désolée = dispiaciuta
   en: È "I'm sorry that I'm late", mi dispiace di essere in ritardo, senza il primo "I'm" e senza "that".
   tr: La scusa significa "non guardi il difetto". Essere in ritardo è un solo verbo, qui al passato.
   es: "In spagnolo non si è in ritardo: si arriva tardi. «Por» introduce ciò di cui ti scusi."
@@ -155,7 +157,7 @@ welcome-home:
   from: 705781
   labels: benvenuto | a | nostra | casa
   keywords: benvenuti, benvenuta, ospite, accogliere, visita, accomodarsi
-  glosses: our = nostra | us = noi | to-the = alla | de:at = presso
+  glosses: our = nostra | us = noi | to-the = alla | de:at = presso | de/zu = a
   en: Così si accoglie un ospite. Senza «to our», "welcome home" è il "bentornato" per chi ci abita.
   tr: «Evimize» è "casa-nostra-a". L'ospite ha una risposta fissa, "hoş bulduk", l'abbiamo trovata gradevole.
   es: "Come da noi, «bienvenido» si accorda con l'ospite: \"bienvenida\" a una donna, \"bienvenidos\" a un gruppo."
@@ -168,7 +170,7 @@ nice-day:
   from: 0fc942
   labels: avere | una | buona | giornata
   keywords: arrivederci, saluto, augurio, buon proseguimento, congedo
-  glosses: tr:good = buoni | fr:good = buona | that = che | you-have = abbia
+  glosses: tr:good = buoni | fr:good = buona | that = che | you-have = abbia | en/Have = abbia | pt/Tenha = abbia | pt/bom = buona | es/buen = buona
   en: Ha la forma di un ordine, "abbi", ma è un augurio di congedo. La risposta abituale è "you too", altrettanto.
   tr: Si augurano "buoni giorni", al plurale. Le stesse parole servono anche come saluto cortese arrivando.
   es: «Que» con il congiuntivo «tenga» fa un augurio. "Bueno" perde la o davanti a un nome maschile, come "buon".
@@ -245,7 +247,7 @@ take-care:
   from: edbb61
   labels: avere cura | di | te stesso
   keywords: stammi bene, riguardati, mi raccomando, saluto, prendersi cura
-  glosses: take = prendi | you = te | look = guarda
+  glosses: take = prendi | you = te | look = guarda | pt/Se = ti | pt/cuida = cura
   en: 'La cura non si ha: si "prende". «Take care» da solo è un saluto leggero; con «of yourself» mostra vera premura.'
   tr: Alla lettera "guarda bene a te stesso". Il verbo «bak» significa sia "guardare" sia "badare a".
   es: Il verbo regge l'oggetto direttamente, come in "riguardati". "Cuidado", dalla stessa radice, significa "attenzione".
@@ -336,7 +338,7 @@ very-kind:
   from: 028410
   labels: Lei | essere | molto | gentile
   keywords: gentilissimo, cortese, grazie, premuroso, complimento
-  glosses: are = è | fr:are = siete
+  glosses: are = è | fr:are = siete | en/You're = Lei-è
   en: "Spesso sostituisce \"thank you\". «You're» suona come \"your\" ma sta per \"you are\". Attenzione: \"gentle\" significa \"delicato\"."
   tr: La desinenza «-siniz» trasforma l'aggettivo in una frase intera. È uguale per un uomo e per una donna.
   es: «Usted» vuole la terza persona, come il nostro Lei. «Muy amable» da solo è un modo comune di ringraziare.
@@ -395,7 +397,7 @@ congrats-wedding:
   fr: «Mariage», come "matrimonio", è sia la cerimonia sia la vita coniugale. «Votre» va bene per una persona o per la coppia.
   it: I nostri «auguri» guardano al futuro, mentre inglese e francese si congratulano. E «Suo» vale per uno sposo solo, a differenza di "your" e "votre".
   pt: «Parabéns» è nato da "para bem", per il bene. «Pelo» è "por" fuso con l'articolo "o".
-  ja: L'onorifico «ご-» fa il lavoro di "Suo". Di solito va sulle parole di origine cinese, mentre quelle native prendono "o".
+  ja: L'onorifico «ご-» fa le veci di "Suo". Di solito va sulle parole di origine cinese, mentre quelle native prendono "o".
 yes-please:
   from: c24ece
   labels: sì | per favore
@@ -425,9 +427,9 @@ glad-you-came:
   from: 0dac05
   labels: io | essere | contento | che | tu | venire
   keywords: felice, contenta, che bello, benvenuto, ospite, visita
-  glosses: came = venisti | you-have = abbia | fr:are = sia | pt:have = abbia
+  glosses: came = venisti | you-have = abbia | fr:are = sia | pt:have = abbia | es/venido = venuto | de/gekommen = venuto | fr/venu = venuto | pt/vindo = venuto | de/bin = sono | fr/suis = sono
   en: "«That» lega il sentimento al suo motivo, senza congiuntivo. Nel parlato spesso cade: \"I'm glad you came\"."
-  tr: 'Il motivo viene prima, in una parola. «-diğ-» fa il lavoro di "che" trasformando il verbo in un nome: "il tuo essere venuto".'
+  tr: 'Il motivo viene prima, in una parola. «-diğ-» fa le veci di "che" trasformando il verbo in un nome: "il tuo essere venuto".'
   es: È la tua venuta a rallegrarmi. Come da noi, dopo un sentimento «que» vuole il congiuntivo, ma l'ausiliare «hayas» è "avere".
   de: «Dass» manda l'ausiliare «bist» in fondo. Chi ospita comincia spesso con il solo "schön, dass", che bello che.
   fr: Come da noi, dopo un sentimento «que» vuole il congiuntivo «sois». Una donna dice "contente", e per un'ospite si scrive "venue".

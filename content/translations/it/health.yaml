@@ -15,6 +15,7 @@ need-doctor:
   from: d49ecc
   labels: io | aver bisogno | un | medico
   keywords: dottore, dottoressa, guardia medica, ambulatorio, malato, visita
+  glosses: fr/besoin = bisogno
   en: «Need» regge l'oggetto direttamente, senza "di". «Doctor» vale per un uomo e per una donna.
   tr: Il turco dice che il tuo bisogno esiste. Ciò che ti serve prende la desinenza «-a», che significa proprio "a".
   es: «Médico» è il nome della professione. Per rivolgerti a uno di loro di' "doctor" o "doctora", come da noi.
@@ -27,7 +28,7 @@ not-feel-well:
   from: ea7e4e
   labels: io | non | sentirsi | bene
   keywords: sto male, malato, malessere, indisposto, malore
-  glosses: pt:I-am = sto | pt:am = stare | pt:feeling = sentendo | good-not = buona-non
+  glosses: pt:I-am = sto | pt:am = stare | pt:feeling = sentendo | good-not = buona-non | de/fühle = sento | fr/sens = sento
   en: Qui «well» è un aggettivo che significa "in salute". «Feel» non vuole il riflessivo.
   tr: Si sente «kendimi», sé stessi, in un certo modo. Il "non" è il piccolo «-mi-» in mezzo al verbo.
   es: «Me siento» può significare "mi sento" o "mi siedo". Accanto a «bien» riguarda come stai.
@@ -51,7 +52,7 @@ where-hurts:
   ja: «どこ» è segnato come soggetto, quindi la domanda è "quale punto è doloroso?".
 pharmacy-open:
   from: 651186
-  labels: essere | la | farmacia | aperto
+  labels: essere | la | farmacia | aperta
   keywords: farmacista, medicine, orario, di turno, chiusa
   glosses: opened = aperta | it = essa | opened-is = aperta-è
   en: Per domandare «is» va in testa. Gli americani dicono anche "drugstore", i britannici "chemist's".
@@ -79,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: io | prendere | un | raffreddore
   keywords: raffreddato, influenza, naso che cola, starnuti, malato
-  glosses: en:caught = presi | pulled = tirai
+  glosses: en:caught = ho-preso | pulled = ho-tirato | tr/Soğuk = freddo
   en: Con «a», «cold» è il raffreddore. "I got cold" vorrebbe dire solo che ti è venuto freddo.
   tr: Si "prende freddo", con lo stesso «soğuk» che descrive il tempo. Per il naso che cola si dice "nezle oldum".
   es: Basta un verbo riflessivo, "resfriarse", come "raffreddarsi". Il malanno è "un resfriado".
@@ -117,7 +118,7 @@ take-medication:
   from: 61b07f
   labels: Lei | prendere | qualche | farmaco
   keywords: medicine, farmaci, pastiglie, pillole, terapia, medicinali
-  glosses: do = aus.
+  glosses: do = aus. | de/Medikamente = farmaci | fr/médicaments = farmaci
   en: Il presente semplice chiede di un'abitudine. In una domanda aperta «any» prende il posto di "some".
   tr: Un farmaco preso regolarmente si "usa". Il singolare nudo «ilaç» copre già ogni tipo e ogni numero.
   es: «Algún» è "alguno" troncato davanti a un nome maschile. «Toma» è la forma per "usted", il nostro Lei.
@@ -130,7 +131,7 @@ twice-a-day:
   from: 9bc1c4
   labels: prendere | lo | due | volte | al | giorno
   keywords: dose, dosaggio, posologia, medicina, pastiglie, ogni quanto
-  glosses: time = volta | you = Lei
+  glosses: time = volta | you = Lei | es/Tómelo = lo-prenda | en/Take = prenda | tr/alın = prenda | de/Nehmen = prenda | fr/Prenez = prendete | pt/Tome = prenda
   en: «Twice» è "due volte" in una parola, e qui «a» equivale al nostro "al".
   tr: Il turco comincia dal periodo, «günde», "in un giorno", poi conta e chiude con il verbo.
   es: A differenza che da noi, «-lo» si attacca anche all'imperativo di cortesia, che così ha bisogno dell'accento scritto.
@@ -169,7 +170,7 @@ feel-better:
   from: a855d8
   labels: io | sentirsi | meglio | oggi
   keywords: guarito, guarigione, migliorare, ripreso, salute
-  glosses: good = bene | am = stare | pt:I-am = sto | feeling = sentendo
+  glosses: good = bene | am = stare | pt:I-am = sto | feeling = sentendo | fr/sens = sento
   en: «Better» è il comparativo irregolare di "well", come "meglio". Può indicare un miglioramento o la piena guarigione.
   tr: Non c'è una parola apposta per "meglio". «Daha», più, va semplicemente davanti a «iyi».
   es: «Mejor» è sia "meglio" sia "migliore". Contiene già l'idea di "più", quindi non vuole mai "más".
@@ -182,20 +183,20 @@ twisted-ankle:
   from: 1d951f
   labels: io | storcere | mia | la | caviglia
   keywords: storta, distorsione, slogatura, piede, gonfia, infortunio
-  glosses: my = mia | en:twisted = storsi | ja:twisted = storsi | it:am = essere
+  glosses: my = mia | en:twisted = ho-storto | ja:twisted = ho-storto | it:am = essere
   en: Con le parti del corpo l'inglese esige «my». "The ankle" sembrerebbe la caviglia di un altro.
   tr: La caviglia è il "polso del piede". La k di "bilek" si ammorbidisce in ğ davanti alla desinenza per "mio".
   es: Come da noi, «me» dice di chi è la caviglia, che quindi prende il semplice «el».
   de: «Mir» indica il proprietario, e il participio aspetta in fondo. Per la storta in sé di' "ich bin umgeknickt".
   fr: Come da noi, il riflessivo forma il passato con «suis». Ma «tordu» non cambia per una donna, perché l'oggetto lo segue.
-  it: «Mi» fa il lavoro del "mia" inglese e impone l'ausiliare «sono». Anche il tedesco usa il pronome, ma con "avere".
+  it: «Mi» fa le veci del "mia" inglese e impone l'ausiliare «sono». Anche il tedesco usa il pronome, ma con "avere".
   pt: "Basta l'articolo «o», senza riflessivo: si intende che la caviglia è tua. Molti dicono solo \"torci o pé\", il piede."
   ja: La caviglia è il "collo del piede". Allo stesso modo il polso è "tekubi", il collo della mano.
 breathe-deeply:
   from: 0074eb
   labels: respirare | profondamente
   keywords: respiro, inspirare, polmoni, visita, a fondo
-  glosses: you = Lei
+  glosses: you = Lei | en/Breathe = respiri | tr/alın = prenda | es/Respire = respiri | de/Atmen = respiri | fr/Respirez = respirate | pt/Respire = respiri
   en: Il verbo «breathe» ha una vocale lunga e una e finale. Il nome "breath", respiro, non ha né l'una né l'altra.
   tr: Respirare è "prendere respiro", con «derin» davanti. La desinenza «-ın» rende cortese l'ordine.
   es: Qui l'aggettivo «hondo» fa da avverbio, senza cambiare. In America Latina è comune anche "respire profundo".
@@ -234,6 +235,7 @@ quit-smoking:
   from: 83297b
   labels: io | smettere | fumare
   keywords: sigarette, fumo, tabacco, fumatore, smettere
+  glosses: en/quit = ho-smesso | ja/やめた = ho-smesso
   en: «Quit» è uguale al passato e al presente. L'abitudine che lasci prende «-ing», senza "di".
   tr: Si lascia la sigaretta, quindi il verbo "fumare" non serve. Quando serve, in turco le sigarette si "bevono".
   es: «Dejé» da solo significa "lasciai". Con «de» e un verbo significa "ho smesso".
@@ -246,7 +248,7 @@ should-rest:
   from: 949e22
   labels: tu | dovere | riposarsi
   keywords: riposo, riposare, rilassarsi, sdraiarsi, stanco, consiglio
-  glosses: yourself = ti
+  glosses: yourself = ti | de/ausruhen = riposare | fr/reposer = riposare
   en: «Should» dà un consiglio, come "dovresti", e il verbo segue senza "to". "Rest" è riposare, non restare.
   tr: Una parola sola somma «dinlen-» (riposare), «-meli-» (dovere) e «-sin» (tu).
   es: «Descansar» è "cansar", stancare, annullato da «des-». «Deberías» è il nostro "dovresti".
@@ -259,7 +261,7 @@ threw-up:
   from: f46fb4
   labels: io | vomitare | questa | mattina
   keywords: vomito, nausea, rimettere, stomaco, intossicazione
-  glosses: ja:vomited = vomitai
+  glosses: ja:vomited = ho-vomitato
   en: «Threw up», "gettai su", è un'idea sola in due parole. "Vomited" è più clinico.
   tr: Attento alle vocali di «kustum». Con i puntini, "küstüm" significa "mi sono offeso".
   es: «Mañana» da solo è "domani", ma dopo «esta» è "mattina". Per un fatto di oggi la Spagna direbbe "he vomitado".
@@ -285,7 +287,7 @@ open-mouth:
   from: 178896
   labels: aprire | Sua | la | bocca
   keywords: dentista, gola, denti, visita, medico
-  glosses: your = Sua | you = Lei | open = aperto
+  glosses: your = Sua | you = Lei | open = aperto | en/Open = apra | tr/açın = apra | es/Abra = apra | de/Machen = faccia | fr/Ouvrez = aprite | pt/Abra = apra
   en: L'inglese dice di chi è la bocca, anche quando è ovvio. Un dentista dice solo "open wide".
   tr: La parola "ağız" perde la seconda vocale quando si aggiunge «-ınız-», il "Suo" di cortesia.
   es: Come da noi basta «la», perché la bocca può essere solo la tua. A un bambino si dice "abre la boca".
@@ -323,7 +325,7 @@ wash-hands:
   from: 91905c
   labels: lavare | tue | le | mani
   keywords: sapone, lavarsi, igiene, germi, pulire
-  glosses: your = tue | yourself = ti
+  glosses: your = tue | yourself = ti | en/Wash = lava | tr/yıka = lava | de/Wasch = lava | fr/Lave = lava | pt/Lava = lava
   en: L'imperativo è la semplice forma base. Al posto del nostro "ti" serve «your», tranne sui cartelli, dove può bastare "wash hands".
   tr: "«El-», mano, è seguito da tre suffissi: «-ler-» per il plurale, «-in-» per \"tuo\" e «-i» per l'oggetto."
   es: Come da noi, «-te» sul verbo dice di chi sono le mani. «Manos» è femminile nonostante la o, quindi vuole «las».
@@ -349,7 +351,7 @@ eyes-itch:
   from: d48870
   labels: miei | gli | occhi | prudere
   keywords: prurito, allergia, polline, collirio, irritati, bruciore
-  glosses: my = miei | that = che | are = stanno
+  glosses: my = miei | that = che | are = stanno | en/itch = prudono | es/pican = prudono | de/jucken = prudono | fr/démangent = prudono
   en: Gli occhi sono il soggetto di «itch», con il possessivo al posto del nostro "mi". "My eyes are itchy" dice lo stesso con un aggettivo.
   tr: Il verbo resta al singolare, come di solito accade quando un soggetto plurale non è umano.
   es: «Pican» è plurale perché il soggetto sono gli occhi, in fondo. Lo stesso verbo descrive il cibo piccante.
@@ -388,7 +390,7 @@ drink-water:
   from: ca7ac5
   labels: bere | molta | acqua
   keywords: idratarsi, liquidi, disidratato, sete, tanta, bere
-  glosses: you = Lei | take = prenda
+  glosses: you = Lei | take = prenda | en/Drink = beva | tr/için = beva | de/Trinken = beva | fr/Buvez = bevete | pt/Beba = beva
   en: «Plenty» significa quanto basta e anche di più. Davanti a un nome vuole «of».
   tr: Qui «için» è l'imperativo di cortesia "beva". Si scrive proprio come la parola che significa "per".
   es: In America Latina le bevande si "prendono", mentre la Spagna preferisce "beba". «Mucha» mostra che «agua» è femminile, nonostante "el agua".
@@ -401,6 +403,7 @@ nearest-hospital:
   from: e8d6ef
   labels: dove | essere | il | vicino | più | ospedale
   keywords: pronto soccorso, clinica, medico, emergenza, guardia medica
+  glosses: en/is = è | es/está = è | de/ist = è | fr/est = è | ja/です = è
   en: Un aggettivo breve fa il superlativo con «-est». Quelli lunghi richiedono una parola a sé, come in "most modern".
   tr: «En» davanti a un aggettivo significa "il più". L'interrogativo va in fondo, proprio dove starebbe la risposta.
   es: Come da noi, «más» serve per comparativo e superlativo. È l'articolo «el» davanti al nome a dare "il più".
@@ -426,7 +429,7 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: tornare | se | esso | far male
   keywords: ritornare, controllo, dolore, visita, medico
-  glosses: back = indietro | to-you = a-Lei | you = Lei | pt:hurts = dorrà
+  glosses: back = indietro | to-you = a-Lei | you = Lei | pt/doer = farà-male | pt/Volte = torni | es/Vuelva = torni | en/Come = venga | tr/gelin = venga | de/Kommen = venga | fr/Revenez = tornate
   en: Dopo «if» il verbo resta al presente anche per il futuro. Le due metà della frase si possono scambiare.
   tr: "\"Se\" è il suffisso «-sa» sul verbo. Prima viene la condizione, in fondo l'imperativo."
   es: "Attenzione: «si» è il nostro \"se\", mentre \"sí\" con l'accento è \"sì\". Lo segue il presente, anche per il futuro."

@@ -4,7 +4,7 @@ going-home:
   keywords: rientrare, tornare, rincasare, andarsene, me ne vado
   glosses: going = andando | go-back = rientro | the = la | return = tornare
   en: Dopo un verbo di moto «home» non vuole "to", anche se si va "to school" e "to work".
-  tr: La desinenza «-e» fa il lavoro di "a". Davanti a vocale la radice "git-" si ammorbidisce in «gid-».
+  tr: La desinenza «-e» fa le veci di "a". Davanti a vocale la radice "git-" si ammorbidisce in «gid-».
   es: Con «me» il semplice andare diventa "me ne vado". Come da noi, senza articolo «casa» è la propria.
   de: «Nach Hause» è verso casa. Una volta arrivato sei "zu Hause".
   fr: «Rentre» è il verbo per tornare dove abiti, come "rientro", quindi spesso basta «je rentre».
@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: sentirsi | come | a | casa
   keywords: accomodarsi, benvenuto, ospite, comodo, a proprio agio
-  glosses: your = Sua | you = voi | de:you = Lei | do = fate
+  glosses: your = Sua | you = voi | de:you = Lei | do = fate | en/yourself = sé-stesso | en/Make = faccia | de/Fühlen = senta | tr/hissedin = senta
   en: Una frase fatta, alla lettera "fa' te stesso a casa". Invita l'ospite a rilassarsi e a non chiedere più permesso.
   tr: "«Evinizde» è un'intera espressione in una parola: \"casa\", \"Sua\", \"a\". Spesso si aggiunge dopo \"gibi\", come."
   es: «Siéntase» significa "si senta". Cambia una vocale, "siéntese", e hai detto "si sieda".
@@ -52,8 +52,9 @@ make-yourself-home:
   ja: Di casa non si parla. Chi ospita chiede semplicemente di rilassarsi, e «どうぞ» ne fa un invito.
 dinner-ready:
   from: 510932
-  labels: la | cena | essere | pronto
+  labels: la | cena | essere | pronta
   keywords: a tavola, è pronto, mangiare, pasto, servita
+  glosses: tr/hazır = pronto | de/Das = il | de/fertig = pronto
   en: I pasti di ogni giorno non hanno articolo. "The dinner" sarebbe un evento speciale.
   tr: «Yemek» è un pasto qualsiasi, e anche il verbo "mangiare". Il nome completo della cena è "akşam yemeği".
   es: Con «está», «lista» significa "pronta". Con "es" significherebbe "sveglia, furba".
@@ -79,7 +80,7 @@ lock-door:
   from: 00d58e
   labels: tu | chiudere a chiave | la | porta
   keywords: serratura, chiavi, mandata, sicurezza, chiudere
-  glosses: did = aus. | by = a | pt:locked = serrasti
+  glosses: did = aus. | by = a | pt:locked = hai-serrato
   en: «Did» porta sia la domanda sia il passato, quindi «lock», chiudere a chiave, resta alla forma base.
   tr: Il nome «kilit-» (serratura) diventa verbo con «-le-». Al passato «mi» segue la desinenza della persona.
   es: Come da noi si chiude con la chiave. Senza «con llave» chiedi solo se la porta è chiusa.
@@ -118,13 +119,13 @@ moved-last-week:
   from: 6ba4a1
   labels: noi | traslocare | la | scorsa | settimana
   keywords: trasloco, trasferiti, casa nuova, cambiare casa, indirizzo
-  glosses: en:moved = traslocammo | pt:moved = trasferimmo | are = siamo | one = si | es:past = passata | pt:past = passata | in-the = nella
+  glosses: en:moved = abbiamo-traslocato | pt:moved = trasferimmo | are = siamo | one = si | es:past = passata | pt:past = passata | in-the = nella
   en: «Moved» da solo si intende come cambiare casa. "The last week", con l'articolo, sarebbe l'ultima settimana.
   tr: 'Il verbo viene da «taşı-», trasportare: ci si trasporta in una casa nuova. «-k» è "noi".'
   es: «Nos mudamos» è uguale al presente e al passato. A decidere è solo «la semana pasada».
   de: Traslocare forma il passato con «sind», siamo. Con "haben uns" lo stesso verbo significa che ci siamo cambiati d'abito.
   fr: «On» è il normale "noi" del parlato. Messo prima di «semaine», «dernière» significherebbe l'ultima settimana.
-  it: Con «traslocato» abbiamo un verbo apposta, dove l'inglese dice solo "muoversi". E "scorsa" non si confonde con "ultima", come in inglese e francese.
+  it: Con «traslocato» abbiamo un verbo apposta, dove l'inglese dice solo "muoversi". E "scorsa" non si confonde con "ultima", come invece accade in inglese e francese.
   pt: «Nós» con l'accento è "noi", «nos» senza è "ci". Da solo, «mudamos» significa anche "abbiamo cambiato".
   ja: «先週» unisce "precedente" e "settimana", e non vuole particelle. Il verbo si usa solo per cambiare indirizzo.
 rent-high:
@@ -206,6 +207,7 @@ water-plants:
   from: 227949
   labels: chi | annaffiare | le | piante
   keywords: fiori, innaffiare, bagnare, giardino, vasi, acqua
+  glosses: ja/水 = acqua
   en: Il nome «water», acqua, diventa verbo senza cambiare affatto. Lo rivela la sua posizione dopo «will».
   tr: Le piante di casa si chiamano fiori anche se non fioriscono mai. Il verbo viene da «su-», acqua.
   es: «Regar» è parente del nostro "irrigare". «Va a» è il futuro di tutti i giorni.
@@ -241,7 +243,7 @@ house-garden:
   ja: "La casa non possiede nulla: un giardino semplicemente esiste lì. Le particelle «には» suonano per caso come «庭»."
 neighbors-quiet:
   from: 360cb2
-  labels: nostri | vicini | essere | tranquillo
+  labels: nostri | vicini | essere | tranquilli
   keywords: vicinato, silenziosi, rumore, calmi, condomini, vicino di casa
   glosses: our = nostri | are = sono
   en: Nel parlato americano «our» e «are» spesso suonano uguali. «Quiet» ha due sillabe, a differenza di "quite", piuttosto.
@@ -299,7 +301,7 @@ where-put:
   es: Come da noi, per chiedere istruzioni basta il presente. «Esto» è il "questo" per una cosa che non hai nominato.
   de: «Wo» e «hin-» insieme chiedono "verso dove". «-stellen» mette una cosa in piedi; per una cosa piatta si dice "hinlegen".
   fr: «Est-ce que» segna la domanda senza cambiare l'ordine. Ancora più colloquiale è "je mets ça où".
-  it: Ci basta il presente, dove inglese e tedesco aggiungono "dovere". E non precisiamo se la cosa sta in piedi o distesa, come fa il tedesco.
+  it: Ci basta il presente, dove inglese e tedesco aggiungono "dovere". E non precisiamo se la cosa sta in piedi o distesa, come invece fa il tedesco.
   pt: Nei libri "isto" è "questo" e «isso» è "codesto", ma i brasiliani dicono «isso» per entrambi.
   ja: Chiedi dove andrebbe bene se lo mettessi. Nel parlato informale una pausa sostituisce la particella dopo «これ».
 whose-socks:
@@ -319,7 +321,7 @@ feed-cat:
   from: 379dc8
   labels: io | già | nutrire | a | il | gatto
   keywords: pappa, crocchette, micio, cibo, animale, nutrire
-  glosses: en:fed = nutrii | es:gave = dare | ja:gave = diedi
+  glosses: en:fed = ho-nutrito | es:gave = dare | ja:gave = ho-dato
   en: Gli americani usano tranquillamente «already» con il passato semplice. I britannici preferiscono "I've already fed".
   tr: «Mama» è la pappa di animali e neonati. «Bile» di solito significa "perfino", ma dopo un verbo al passato è "già".
   es: Come da noi, si "dà da mangiare". «Le» anticipa il gatto prima che sia nominato.
@@ -332,7 +334,7 @@ go-to-bed:
   from: 255ae1
   labels: esso | essere | ora | di | andare a letto
   keywords: dormire, nanna, coricarsi, tardi, sonno, notte
-  glosses: the = la | in-the = nella
+  glosses: the = la | in-the = nella | en/time = tempo | de/Zeit = tempo
   en: Come "letto", «bed» non ha articolo quando ci vai a dormire. "Go to the bed" significa solo avvicinarsi al letto.
   tr: 'Due nomi fanno tutta la frase: "ora del coricarsi". La «-i» finale li lega.'
   es: Come da noi, il momento giusto è la «hora», non il "tiempo". «Acostarse» è coricarsi, non accostarsi; addormentarsi è "dormirse".
@@ -358,7 +360,7 @@ oven-on:
   from: 5da2b0
   labels: io | lasciare | il | forno | acceso
   keywords: fornello, dimenticato, cucina, spegnere, gas
-  glosses: en:left = lasciai | on = acceso
+  glosses: en:left = ho-lasciato | on = acceso | tr/açık = aperto
   en: Qui «on» non è una preposizione. Funziona come l'aggettivo "acceso" e descrive lo stato del forno.
   tr: Un apparecchio acceso è «açık», aperto. Come "forno", "fırın" è anche la panetteria.
   es: Come da noi, anche un forno elettrico è "acceso" come un fuoco. Molti latinoamericani dicono invece "prendido".
@@ -371,7 +373,7 @@ painted-walls:
   from: 1f7324
   labels: io | dipingere | le | pareti | di | bianco
   keywords: imbiancare, tinteggiare, muri, pitturare, colore, fai da te
-  glosses: en:painted = dipinsi | ja:painted = dipinsi
+  glosses: en:painted = ho-dipinto | ja:painted = ho-dipinto
   en: Dopo il nome, «white» è il risultato, senza "di". In "the white walls" sarebbe il colore che avevano prima.
   tr: Le pareti si dipingono "a" bianco. La desinenza «-a» è la stessa che indica una meta.
   es: Come da noi, dopo «de» il colore è un nome, quindi «blanco» non si accorda con «paredes».
@@ -384,7 +386,7 @@ seen-glasses:
   from: 059204
   labels: tu | vedere | miei | occhiali
   keywords: lenti, persi, trovare, cercare, dove sono, occhiali da vista
-  glosses: my = miei | de:my = mio | saw = vedesti
+  glosses: my = miei | de:my = miei | saw = hai-visto
   en: «Have you seen» in realtà chiede dove sono adesso. Come "occhiali", «glasses» è plurale anche per un solo paio.
   tr: Il singolare "gözlük" è una cosa per il «göz-», l'occhio. L'armonia vocalica qui dà una ü a tutte le desinenze.
   es: Buona parte dell'America Latina qui usa il passato semplice. In Spagna si dice "¿has visto mis gafas?".
@@ -410,7 +412,7 @@ bread-i-bought:
   from: d516ef
   labels: dove | essere | pane | che | io | comprare
   keywords: pagnotta, spesa, cucina, trovare, filone, sparito
-  glosses: en:bought = comprai | pt:bought = comprai | ja:bought = comprai
+  glosses: en:bought = ho-comprato | pt:bought = ho-comprato | ja:bought = ho-comprato | en/is = è | es/está = è | de/ist = è | fr/est = è
   en: «I bought» segue il nome che descrive. Il "che", "that", si può omettere, perché il pane è l'oggetto del comprare.
   tr: «Aldığım» è "che ho comprato" in una parola. Sta prima di «ekmek», proprio come un aggettivo.
   es: Come il nostro "che", «que» lega il comprare al pane e non si può omettere. La desinenza di «compré» dice chi l'ha comprato.
@@ -423,6 +425,7 @@ eat-if-hungry:
   from: bb2834
   labels: mangiare | se | tu | essere | affamato
   keywords: cibo, spuntino, serviti, appetito, frigo, mangiare
+  glosses: en/you're = tu-sei | pt/estiver = sarai | en/Eat = mangia | tr/ye = mangia | es/Come = mangia | de/Iss = mangia | fr/Mange = mangia | pt/Come = mangia
   en: La parte con «if» può stare prima o dopo. Quando viene prima, la segue una virgola.
   tr: Una parola sola somma «aç-» (affamato), «-sa-» (se) e «-n» (tu). Prima viene la condizione, in fondo l'imperativo.
   es: «Si» senza accento è il nostro "se", seguito dal presente. Come da noi, la fame si ha.

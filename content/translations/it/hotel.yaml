@@ -12,7 +12,7 @@ have-reservation:
   ja: Una prenotazione si fa, non si possiede. «しています» dice che è stata fatta ed è ancora valida.
 room-available:
   from: 3b223c
-  labels: Lei | avere | una | camera | libero
+  labels: Lei | avere | una | camera | libera
   keywords: stanza, disponibile, disponibilità, alloggio, posto, prenotare
   glosses: do = aus. | empty = vuota | your = vostra | you-have = ha
   en: Qui «available» segue il nome. Chiedere "a free room" potrebbe far pensare che non vuoi pagare.
@@ -20,7 +20,7 @@ room-available:
   es: «Libre» significa non occupata, come da noi. In Messico la camera è spesso un "cuarto".
   de: «Frei» sta dopo il nome e perciò non prende desinenza. Le pensioni espongono il cartello «Zimmer frei».
   fr: Una «chambre» è una stanza per dormire. Un albergo che non ne ha più espone il cartello "complet".
-  it: La nostra «camera» inganna chi parla inglese, per cui è una macchina fotografica. E "libera" non rischia di significare gratis, come "free".
+  it: La nostra «camera» inganna chi parla inglese, per cui è una macchina fotografica. E "libera" non rischia di significare gratis, a differenza di "free".
   pt: Qui «vago» significa "libero", anche se può voler dire pure "vago". «Quarto» è la camera, oltre che il numero ordinale.
   ja: «空いている», "è libera", è un verbo messo davanti al nome che descrive. Chiedi se una camera così esiste.
 cannot-find-key:
@@ -38,9 +38,9 @@ cannot-find-key:
   ja: Il soggetto è la chiave, che non salta fuori. Chi la cerca non viene mai nominato.
 breakfast-included:
   from: 8a3c8e
-  labels: essere | la | colazione | incluso
+  labels: essere | la | colazione | inclusa
   keywords: compresa, prima colazione, mattina, prezzo, tariffa
-  glosses: of-the = della | attached-is = annessa-è
+  glosses: of-the = della | attached-is = annessa-è | fr/Le = il | fr/compris = compreso | pt/O = il | pt/incluído = incluso
   en: In inglese i pasti non hanno l'articolo. La domanda si fa mettendo «is» in testa.
   tr: «Kahvaltı» viene da "kahve altı", "sotto il caffè", ciò che si mangia prima di berlo. «Mi» fa la domanda.
   es: In una domanda il soggetto può aspettare in fondo. «Desayuno» interrompe un "ayuno", un digiuno.
@@ -53,6 +53,7 @@ wifi-password:
   from: bc9039
   labels: quale | essere | la | wifi | password
   keywords: wi-fi, internet, codice, rete, connessione, connettersi
+  glosses: fr/le = il | ja/何 = che-cosa
   en: Due nomi stanno fianco a fianco senza nulla che li leghi. L'ultimo, «password», è ciò che vuoi.
   tr: "La desinenza «-si» lega i due nomi: \"Wi-Fi password-sua\". «-dir» è un \"è\" un po' formale."
   es: Per avere un'informazione chiedi «cuál», come "qual è". "Qué es" chiederebbe la definizione di password.
@@ -63,8 +64,9 @@ wifi-password:
   ja: «の» lega i nomi come "di", ma in ordine inverso. «Wi-Fi» di solito resta in lettere latine.
 price-per-night:
   from: 13588a
-  labels: quanto | molto | essere | esso | a | notte
+  labels: che | quantità | essere | esso | a | notte
   keywords: prezzo, costo, tariffa, camera, quanto viene
+  glosses: en/How = come | en/much = molto | de/Wie = come | de/viel = molto | es/Cuánto = quanto | fr/combien = quanto | pt/Quanto = quanto | ja/いくら = quanto
   en: «How much» con «is» chiede un prezzo senza il verbo "costare". Nel parlato «per night» è spesso "a night".
   tr: «Geceliği» è "la sua tariffa notturna", da «gece-», notte. La stessa parola può indicare anche una camicia da notte.
   es: «Cuánto» è il nostro "quanto". Una tariffa vuole «por», mai "para".
@@ -77,7 +79,7 @@ leave-luggage:
   from: 92bf21
   labels: potere | io | lasciare | miei | bagagli | qui
   keywords: valigie, valigia, deposito, deposito bagagli, borse
-  glosses: my = miei | de:my = mio | es:my = mie | pt:my = mie
+  glosses: my = miei | de:my = mio | es:my = mie | pt:my = mie | de/Gepäck = bagaglio | es/maletas = valigie | pt/malas = valigie
   en: «Bags» comprende anche le valigie. "Luggage" significa lo stesso ma non ha mai il plurale.
   tr: "Il nome somma tre suffissi: «-lar-» per il plurale, «-ım-» per \"mio\" e «-ı» per l'oggetto. \"Io\" arriva per ultimo, in «miyim»."
   es: «Mis» va al plurale come «maletas», ma non cambia con il genere. In Argentina le valigie sono "valijas".
@@ -88,9 +90,9 @@ leave-luggage:
   ja: «預け-» è lasciare qualcosa in custodia, ed è anche ciò che fai con i soldi in banca. «-られます» aggiunge "potere".
 no-hot-water:
   from: 40849e
-  labels: ci | essere | non | caldo | acqua
+  labels: ci | essere | non | calda | acqua
   keywords: doccia, fredda, caldaia, scaldabagno, reclamo
-  glosses: no = nessuna
+  glosses: no = nessuna | ja/お湯 = acqua-calda
   en: «There» non indica un luogo e occupa solo il posto del soggetto. «No» nega il nome, quindi al verbo non serve "not".
   tr: «Yok» è "non c'è" in una parola sola. Il suo contrario è "var".
   es: "«Hay» non cambia al plurale: vale \"c'è\" e \"ci sono\". Sul rubinetto la C sta per «caliente»."
@@ -127,7 +129,7 @@ wake-at-seven:
   ja: Sette è spesso "nana", ma davanti a «時» di norma è "shichi". La sveglia telefonica è il "mōningu kōru".
 room-noisy:
   from: 6cb860
-  labels: la | camera | essere | troppo | rumoroso
+  labels: la | camera | essere | troppo | rumorosa
   keywords: rumore, chiasso, stanza, silenziosa, reclamo, dormire
   glosses: noisy-exceeds = rumorosa-eccede
   en: «Too» è "troppo", e fa della frase un reclamo. "Very" si limiterebbe a descrivere la camera.
@@ -178,9 +180,9 @@ which-floor:
   ja: «何» occupa il posto del numero davanti a «階», il classificatore dei piani. Il pianterreno conta come primo piano.
 separate-beds:
   from: 161f9e
-  labels: noi | preferire | separato | letti
+  labels: noi | preferire | separati | letti
   keywords: letti singoli, doppia, due letti, camera, matrimoniale
-  glosses: would-have = avremmo
+  glosses: would-have = avremmo | tr/Ayrı = separato
   en: Come aggettivo, «separate» finisce con un debole "rit". Come verbo finisce in "reit". E non va al plurale.
   tr: Preferire è "fare preferenza". «Yatak» resta singolare perché indica un tipo di cosa, non dei letti precisi.
   es: «Separadas» segue «camas», i letti, e ne copia il femminile plurale. Il letto per due è la "cama matrimonial".
@@ -191,9 +193,9 @@ separate-beds:
   ja: Esprimi una scelta dicendo che è buona, «がいい». Il segno «々» ripete il carattere precedente.
 sheets-dirty:
   from: 1a7dad
-  labels: le | lenzuola | essere | sporco
+  labels: le | lenzuola | essere | sporche
   keywords: biancheria, macchiate, pulite, cambiare, lenzuolo, reclamo
-  glosses: are = sono
+  glosses: are = sono | de/Die = la | de/schmutzig = sporca
   en: Il plurale si vede su «sheets» e «are», ma mai su «the» o su un aggettivo.
   tr: Un nome seguito da un aggettivo fa una frase completa. Scambiali e hai solo "lenzuola sporche".
   es: «Están» descrive lo stato in cui si trovano. Accenta la prima sillaba di «sábanas», altrimenti dici "savane".
@@ -231,7 +233,7 @@ paid-online:
   from: b09959
   labels: io | già | pagare | online
   keywords: prepagato, pagamento, internet, prenotazione, conto, saldato
-  glosses: en:paid = pagai | pt:paid = pagai | ja:paid = pagai | by = con
+  glosses: en:paid = ho-pagato | pt:paid = ho-pagato | ja:paid = ho-pagato | by = con
   en: Con «already» l'inglese americano usa il passato semplice. Quello britannico preferisce "I've already paid".
   tr: Si paga "da internet", con la desinenza «-ten». «Zaten» lascia intendere che non c'è bisogno di chiedere di nuovo.
   es: La u muta di «pagué» mantiene dura la g di "pagar", come la nostra h. "Por internet" è comune quanto «en línea».
@@ -242,7 +244,7 @@ paid-online:
   ja: «ネット» accorcia "intānetto", e «で» lo indica come mezzo. Con un verbo al passato «もう» è "già".
 dogs-allowed:
   from: 6fc523
-  labels: essere | cani | ammesso
+  labels: essere | cani | ammessi
   keywords: cane, animali, animali domestici, permessi, cucciolo, accettate
   glosses: are = sono | the = i | accept = accettate
   en: Il passivo non dice chi fa la regola. Senza articolo, «dogs» indica i cani in generale.
@@ -252,7 +254,7 @@ dogs-allowed:
   fr: Il nome resta in testa, e «ils» lo riprende dopo il verbo per fare la domanda. Come da noi, i cani in generale vogliono «les».
   it: Mettiamo il soggetto in fondo, e «ammessi» è già accordato con esso. I cani in generale vogliono «i», che inglese e tedesco non usano.
   pt: Chiedi al personale, con «vocês», se accetta i cani. In Portogallo i «cachorros» sono cuccioli, e i cani sono "cães".
-  ja: Chiedi se anche un cane può pernottare. La forma del verbo che significa "potere" fa il lavoro di "ammessi".
+  ja: Chiedi se anche un cane può pernottare. La forma del verbo che significa "potere" fa le veci di "ammessi".
 here-is-id:
   from: 736b69
   labels: qui | essere | mio | documento
@@ -269,7 +271,7 @@ sea-view:
   from: 0cab48
   labels: essa | avere | mare | vista
   keywords: vista mare, panorama, spiaggia, balcone, camera, lungomare
-  glosses: a = una
+  glosses: a = una | pt/para = verso
   en: «Sea» precede «view» come un aggettivo. Gli alberghi americani di solito pubblicizzano una "ocean view".
   tr: La desinenza «-sı» lega «deniz» e «manzara-» in una sola idea. Poi chiedi se esiste.
   es: La vista è "al mare", e «al» fonde "a" ed "el". La Spagna preferisce il plurale "vistas".
@@ -308,7 +310,7 @@ slept-well:
   from: 38fbe1
   labels: noi | dormire | molto | bene
   keywords: riposato, notte, sonno, comodo, dormire, riposare
-  glosses: en:slept = dormimmo | pt:slept = dormimmo
+  glosses: en:slept = abbiamo-dormito | pt:slept = abbiamo-dormito
   en: «Slept» è il passato irregolare di "sleep". Come da noi, il verbo vuole l'avverbio «well», bene, e non "good".
   tr: «İyi» è sia "buono" sia "bene". Al passato, "noi" è solo la «-k» finale.
   es: «Dormimos» è sia "dormiamo" sia "abbiamo dormito". A colazione tutti lo intenderanno al passato.
@@ -357,9 +359,9 @@ which-hotel:
   ja: «泊まってる» è "stai pernottando", con la i di "-te iru" caduta nel parlato. Il «の» finale fa una domanda amichevole.
 turn-on-heat:
   from: e3a54a
-  labels: come | io | accendere | il | calorifero
+  labels: come | io | accendere | il | riscaldamento
   keywords: termosifone, calorifero, termostato, freddo, stufa, accendere
-  glosses: do = aus. | make = faccio | how-doing = come
+  glosses: do = aus. | make = faccio | how-doing = come | ja/暖房 = calorifero
   en: Accendere è «turn on», "girare su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
   tr: In turco riscaldamento, luci e TV si "aprono". «Nasıl» va subito prima del verbo.
   es: «Prendo» in America Latina significa "accendo", non "prendo". In Spagna si dice "enciendo" o "pongo".
@@ -385,7 +387,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: questo | letto | essere | così | comodo
   keywords: comodo, confortevole, morbido, materasso, dormire
-  glosses: comfy-very = comodissima | good = buona | sleep-feel = dormita
+  glosses: good = buona | sleep-feel = dormita | es/comodísima = comodissimo
   en: Un «so» accentato è un "molto" detto con sentimento. Tra amici «comfortable» si riduce a "comfy".
   tr: «Yatak» viene da «yat-», sdraiarsi. «Rahat» descrive sia una cosa comoda sia una persona rilassata.
   es: «-ísima» è il nostro "-issima", con una sola s. Si prende l'accento, anche scritto, che era di "cómoda".
@@ -398,6 +400,7 @@ checkout-time:
   from: 0594b5
   labels: a | che | ora | essere | il | check-out
   keywords: lasciare la camera, partenza, orario, liberare, entro quando
+  glosses: en/is = è | es/es = è | de/ist = è | fr/est = è | pt/é = è | ja/です = è | fr/le = la
   en: Il nome «checkout» è una parola sola e qui non ha articolo. Il verbo è in due parole, "check out".
   tr: «Çıkış» è anche la scritta delle uscite, e il check-in è "giriş", entrata. "A" è la desinenza «-ta».
   es: L'ora di un evento vuole «es», mai "está". Molti alberghi usano il prestito «check-out», altri dicono "la salida".
@@ -424,7 +427,7 @@ key-that-works:
   keywords: tessera, smagnetizzata, porta, chiuso fuori, sostituire
   glosses: es:works = funzioni | pt:works = funzioni
   en: «That works» segue il nome che descrive, senza congiuntivo. Qui «that» non si può omettere, perché è il soggetto di «works».
-  tr: 'Il suffisso «-an» fa il lavoro di "che", e la descrizione precede il nome: "una funzionante chiave".'
+  tr: 'Il suffisso «-an» fa le veci di "che", e la descrizione precede il nome: "una funzionante chiave".'
   es: Come da noi, dopo «que» viene il congiuntivo «funcione», perché intendi una chiave qualsiasi e non una che conosci.
   de: Qui «der» significa "che", è maschile come «Schlüssel» e vuole una virgola prima. Una chiave che funziona "si adatta", «passt».
   fr: '"Che" è «qui» quando è il soggetto del verbo seguente, anche per una cosa. Come oggetto sarebbe "que".'

@@ -1,7 +1,8 @@
 how-much:
   from: 04d7e2
-  labels: quanto | molto | questo | costare
+  labels: che | quantità | questo | costare
   keywords: prezzo, quanto viene, caro, comprare, pagare, costare
+  glosses: en/How = come | en/much = molto | de/Wie = come | de/viel = molto | es/Cuánto = quanto | fr/Combien = quanto | pt/Quanto = quanto | ja/いくら = quanto
   en: «Does» costruisce solo la domanda, e toglie la desinenza a «cost». Altrettanto comune è "how much is this?".
   tr: 'Il verbo non serve: solo "questo, che quantità?". Sentirai anche "kaç para", quanti soldi.'
   es: «Cuánto» è il nostro "quanto". «Esto» è neutro, quindi puoi indicare la cosa senza saperne il genere.
@@ -24,7 +25,7 @@ pay-by-card:
   ja: '«で» segue il mezzo di pagamento. "Potere" è una sola vocale cambiata: da "haraimasu" a "haraemasu".'
 like-shoes:
   from: 24b3c4
-  labels: io | gradire | queste | scarpe
+  labels: io | apprezzare | queste | scarpe
   keywords: calzature, scarpa, belle, piacere, sneakers
   glosses: please = piacciono | love = amo | this = queste | entered = entrate
   en: Il soggetto è la persona, al contrario che con "piacere". "This" diventa «these» per accordarsi con il plurale.
@@ -39,7 +40,7 @@ just-looking:
   from: f81e48
   labels: io | solo | guardare | grazie
   keywords: dare un'occhiata, curiosare, vetrine, commesso, guardo
-  glosses: am = stare | en:am = essere | es:I-am = sto | pt:I-am = sto | obliged = obbligata
+  glosses: am = stare | en:am = essere | es:I-am = sto | pt:I-am = sto | obliged = obbligata | ja/です = è
   en: Qui «just» significa "solo", e come da noi sta tra le due metà del verbo.
   tr: «Bak-» è guardare, mentre "gör-" è vedere. «-ıyor-» dice che lo stai facendo adesso.
   es: «Solo» prima del verbo significa "soltanto", ma "estoy solo" è "sono da solo". I messicani dicono spesso "viendo" per «mirando».
@@ -102,7 +103,7 @@ no-bag:
   from: 765e29
   labels: io | non | aver bisogno | sacchetto
   keywords: busta, borsa, plastica, cassa, sporta, shopper
-  glosses: no = nessun
+  glosses: no = nessun | fr/besoin = bisogno | tr/gerek = bisogno
   en: Un nome numerabile tiene «a» anche in una frase negativa. «Bag» vale per carta, plastica e pelle.
   tr: Il turco dice "non c'è bisogno di sacchetto", senza alcuna persona. «Poşet-» è quello di plastica, dal francese "pochette".
   es: L'articolo non serve, perché si intende un sacchetto qualsiasi. In Spagna il maschile "bolso" è la borsetta.
@@ -173,7 +174,7 @@ sell-stamps:
   de: Il prefisso «ver-» trasforma "kaufen", comprare, in "vendere". «Brief-» è la lettera.
   fr: Il plurale ha bisogno di «des», che noi possiamo omettere. Anche in Francia i francobolli si trovano dal tabaccaio, il "tabac".
   it: A un negozio diamo del voi, con «-ete», anche se il commesso è uno solo. Spagnolo e portoghese fanno lo stesso con il loro plurale.
-  pt: Il plurale «vocês» chiede del negozio. Il singolare "você" riguarderebbe il commesso in persona.
+  pt: Il plurale «vocês» si rivolge al negozio. Il singolare "você" riguarderebbe il commesso in persona.
   ja: «-ています» chiede che cosa è abitualmente in vendita. Il semplice "urimasu ka" chiederebbe se sono disposti a vendere.
 kilo-apples:
   from: b8e7f1
@@ -204,10 +205,11 @@ suits-you:
   from: 3247e2
   labels: quel | colore | stare bene | ti
   keywords: donare, ti dona, complimento, vestiti, tinta
+  glosses: pt/você = te
   en: «Suits» riguarda il donare, "fits" la taglia, mentre il nostro "sta bene" vale per entrambi. I britannici scrivono "colour".
   tr: Come da noi, le cose donano "a" una persona, da cui «sana». Dalla stessa radice viene "yakışıklı", bello.
   es: Il colore ti "resta bene". Detto di un capo, «queda bien» può riferirsi anche alla taglia.
-  de: Ciò che dona "ti sta", senza bisogno di "bene". Nel parlato l'articolo «die» fa anche il lavoro di "quel".
+  de: Ciò che dona "ti sta", senza bisogno di "bene". Nel parlato l'articolo «die» fa anche le veci di "quel".
   fr: 'Il colore "ti va bene". «Cette» significa sia "questa" sia "quella": in francese il colore è femminile.'
   it: Con «ti sta bene» usiamo un verbo comune più un avverbio, come spagnolo e francese. Inglese, turco e giapponese hanno un verbo apposta.
   pt: Il colore "si abbina con" te, come un capo con un altro. «Cor» è femminile, da cui «essa».
@@ -241,7 +243,7 @@ bought-yesterday:
   from: 285acc
   labels: io | comprare | lo | ieri
   keywords: acquistato, acquisto, reso, rimborso, scontrino, comprare
-  glosses: en:bought = comprai | pt:bought = comprai | ja:bought = comprai
+  glosses: en:bought = ho-comprato | pt:bought = ho-comprato | ja:bought = ho-comprato
   en: Un tempo concluso come «yesterday» vuole il passato semplice. Il nostro "ho comprato", "I have bought", qui non si può usare.
   tr: Il verbo completo per comprare è "satın almak", ma si dice solo «aldım», che come da noi è anche "ho preso".
   es: Come da noi, la frase si apre con l'oggetto, «lo». La «-é» accentata indica insieme "io" e il passato.
@@ -265,7 +267,7 @@ give-discount:
   ja: «値引き» è "tirare il prezzo". In Giappone si contratta di rado, tranne nei mercatini e nei negozi di elettronica.
 real-leather:
   from: f07444
-  labels: essere | questo | vero | pelle
+  labels: essere | questo | vera | pelle
   keywords: cuoio, autentica, finta, materiale, sintetica, similpelle
   glosses: some = del
   en: Un materiale non vuole articolo. Sulle etichette c'è "genuine" dove la gente dice «real».
@@ -318,7 +320,7 @@ going-to-market:
   from: 35ac0a
   labels: io | andare | a | il | mercato
   keywords: spesa, bancarelle, mercatino, commissioni, fare la spesa
-  glosses: going = andando
+  glosses: going = andando | es/Voy = vado | pt/Vou = vado
   en: «I'm going» può voler dire che sei per strada o che stai per uscire.
   tr: «Pazar-» è il mercato all'aperto, e anche la domenica. In turco un "market" è un negozio di alimentari.
   es: Come da noi, "a" e l'articolo si fondono in «al». «Voy» appartiene al verbo "ir", pur senza una lettera in comune.
@@ -329,9 +331,9 @@ going-to-market:
   ja: Uscendo per una commissione si dice "vado e vengo". «くる» promette che tornerai.
 pants-tight:
   from: 8b2a93
-  labels: questi | pantaloni | essere | stretto
+  labels: questi | pantaloni | essere | stretti
   keywords: jeans, calzoni, taglia, troppo piccoli, stringono
-  glosses: are = sono | fits = resta | pt:this = questa | de:this = questa
+  glosses: are = sono | fits = resta | pt:this = questo | de:this = questo | tr/pantolon = pantalone | tr/dar = stretto | es/pantalón = pantalone | es/apretado = stretto | de/Hose = pantalone | de/eng = stretto | fr/pantalon = pantalone | fr/serré = stretto | pt/calça = pantalone | pt/apertada = stretto | ja/この = questi
   en: Come da noi, un solo capo è tutto al plurale. In Gran Bretagna «pants» sono le mutande, quindi di' "trousers".
   tr: È solo l'ordine a fare la frase. Con «dar» prima di «pantolon» sarebbe soltanto "questi pantaloni stretti".
   es: «Me queda» dice come ti sta un capo. Un paio può essere «pantalón» o "pantalones".
@@ -344,7 +346,7 @@ spent-all:
   from: 57514a
   labels: io | spendere | tutti | miei | soldi
   keywords: al verde, senza soldi, denaro, finito, spendere
-  glosses: my = mio | en:spent = spesi
+  glosses: my = miei | en:spent = ho-speso
   en: «All» precede «my», e i soldi sono al singolare. Con lo stesso verbo l'inglese "spende" anche il tempo.
   tr: La stessa lettera lavora due volte. In «paramı» la m è "mio", in «harcadım» è "io".
   es: '"Gastar" è spendere, non guastare; il tempo invece si passa, con "pasar". In molta America Latina i soldi sono "plata", argento.'
@@ -361,7 +363,7 @@ think-about-it:
   en: «Think about» è riflettere su qualcosa. Come da noi, in un negozio è spesso un modo cortese di uscire senza comprare.
   tr: La desinenza «-eyim» significa "lascia che io". «Biraz» attenua, e a che cosa penserai resta sottinteso.
   es: Per valutare una decisione "la si pensa", senza preposizione. "Pensar en" è solo avere in mente qualcosa.
-  de: «Darüber», "là sopra", fa il lavoro del nostro "ci". «Nach» trasforma il pensare in riflettere.
+  de: «Darüber», "là sopra", fa le veci del nostro "ci". «Nach» trasforma il pensare in riflettere.
   fr: La sola lettera «y» è il nostro "ci". Valutare una scelta è «réfléchir» più che "penser".
   it: «Ci» racchiude "a questo", e «-ò» dà persona e futuro. Ci bastano due parole, dove l'inglese ne usa quattro.
   pt: '«Nisso» fonde "em" e "isso": si pensa "in ciò". In un negozio spesso basta «vou pensar».'
@@ -395,6 +397,7 @@ where-fitting-room:
   from: 62b06a
   labels: dove | essere | il | camerino
   keywords: provare, cabina di prova, spogliatoio, vestiti, camerini
+  glosses: en/is = è | es/está = è | de/ist = è | fr/est = è | ja/です = è | fr/la = la | de/die = la | en/the = la
   en: La «fitting room» è dove vedi se i vestiti ti vanno. Gli americani dicono anche "dressing room", i britannici "changing room".
   tr: La desinenza «-i» lega i due nomi in "cabina di prova". «Nerede» va in fondo e non ha bisogno di "è".
   es: «Probador» viene da "probar", provare. Per chiedere dove si trova qualcosa si usa «está», non "es".
@@ -407,6 +410,7 @@ pretty-but-small:
   from: 2ff54f
   labels: esso | essere (carino) | carino | ma | essere (piccolo) | piccolo
   keywords: bello, taglia, stretto, vestiti, misura, grazioso
+  glosses: es/Es = è | es/es = è | de/ist = è | fr/est = è | pt/É = è | pt/é = è
   en: "Una frase intera dopo «but» vuole un soggetto suo, quindi «it's» compare due volte. Puoi anche togliere il secondo: \"it's pretty but small\"."
   tr: Ogni aggettivo è una frase intera, senza "è". «Ama» sta in mezzo e non vuole la virgola.
   es: «Pero» aggiunge un difetto, come "però". L'altro "ma", "sino", corregge una negazione, come "bensì".

@@ -10,7 +10,7 @@ your-name:
   fr: Il primo «vous» è il riflessivo. Il secondo è il soggetto, spostato dopo il verbo per fare la domanda.
   it: Il nostro Lei è una terza persona, quindi la frase può riguardare anche un assente. Inglese, turco e giapponese usano invece la parola "nome".
   pt: Il portoghese chiede "qual è", e come noi mette spesso l'articolo davanti al possessivo.
-  ja: Il prefisso di rispetto «お-» mostra che il nome non è il tuo, quindi "Suo" si omette. «か» segna la domanda.
+  ja: Il prefisso di rispetto «お-» mostra che il nome non è di chi parla, quindi "Suo" si omette. «か» segna la domanda.
 speak-english:
   from: ca6df7
   labels: Lei | parlare | inglese
@@ -153,7 +153,7 @@ where-you-live:
   ja: «住んでる» è la forma parlata e breve di "sunde iru". Il «の» finale fa una domanda amichevole.
 like-reading:
   from: ccb5ba
-  labels: io | gradire | leggere
+  labels: io | apprezzare | leggere
   keywords: libri, lettura, hobby, passatempo, tempo libero, piacere
   en: «-ing» fa del verbo il nome di un'attività. Il soggetto è chi legge, a differenza che con "piacere".
   tr: «-ma-» fa di "leggere" un nome e «-yı» ne fa l'oggetto. Un solo verbo vale "gradire" e "amare".
@@ -217,7 +217,7 @@ know-each-other:
   from: 0a5d15
   labels: voi | conoscere | a vicenda
   keywords: conoscersi, presentare, presentazione, amici, già incontrati
-  glosses: do = aus. | Q-you = Q-voi | are = siete
+  glosses: do = aus. | Q-you = Q-voi | are = siete | ja/お知り合い = HON-conoscenti
   en: «You» è sia "tu" sia "voi", quindi solo «each other», l'un l'altro, mostra che ti rivolgi a più persone.
   tr: La sola lettera «-ş-» significa "a vicenda". Trasforma "tanımak", conoscere, in "tanışmak", conoscersi.
   es: Con un verbo plurale «se» può significare "a vicenda". In Spagna tra amici si chiede "¿os conocéis?".
@@ -230,6 +230,7 @@ favorite-movie:
   from: ee89fb
   labels: quale | essere | tuo | preferito | film
   keywords: cinema, pellicola, migliore, piacere, gusti
+  glosses: de/Was = che-cosa | tr/ne = che-cosa | ja/何 = che-cosa
   en: «Favorite» precede il nome, e si chiede "che cosa" anziché "quale". I britannici scrivono "favourite" e preferiscono "film".
   tr: «En sevdiğin» è una piccola frase, "che ami di più", messa davanti al nome come un aggettivo.
   es: «Cuál» sceglie uno tra tanti, come "quale". "Qué es" chiederebbe una definizione.
@@ -253,7 +254,7 @@ cannot-dance:
   ja: Un solo verbo dice tutto. "Odoru" (ballare) diventa "odoreru" (saper ballare), e «-ない» aggiunge "non".
 city-beautiful:
   from: 6e6e3f
-  labels: questa | città | essere | bello
+  labels: questa | città | essere | bella
   keywords: bella, stupenda, meravigliosa, complimento, turismo, paese
   glosses: wonder-beautiful = meraviglia-bella
   en: Né «this» né «beautiful» cambiano al femminile, perché i nomi inglesi non hanno genere.
@@ -269,7 +270,7 @@ come-with-us:
   labels: venire | con | noi
   keywords: unisciti, invito, invitare, insieme, compagnia
   glosses: us = noi | the = la
-  en: Dopo una preposizione "we" diventa «us». Come da noi si dice «come», vieni, perché l'altro si unisce a te.
+  en: Dopo una preposizione "we" diventa «us». Anche l'inglese usa "venire", «come», perché l'altro si unisce a te.
   tr: La desinenza «-le» significa "con". Prima di essa il pronome "biz" prende la forma possessiva «bizim-».
   es: «Nosotros» è alla lettera "noialtri". Un gruppo di sole donne dice "nosotras".
   de: «Mit» può stare anche senza «uns». Il semplice «komm mit» significa "vieni anche tu".
@@ -331,7 +332,7 @@ only-joking:
   from: 64df50
   labels: io | solo | scherzare
   keywords: scherzo, battuta, per ridere, prendere in giro, scherzavo
-  glosses: was = stavo | en:was = ero
+  glosses: was = stavo | en:was = ero | tr/şaka = scherzo | ja/冗談 = scherzo
   en: «Only» si infila tra le due parole del verbo. Gli americani spesso riducono tutto a "just kidding".
   tr: Si "fa scherzo". «-ıyordu-» somma il segno dell'azione in corso e il passato, come "stavo facendo".
   es: «Bromeando» viene da "broma", scherzo. Una barzelletta è un "chiste".
@@ -370,8 +371,8 @@ beer-on-me:
   from: 9b2be5
   labels: io | offrire | ti | una | birra
   keywords: pago io, da bere, giro, pub, bar, offrire
-  glosses: give = do | fr:offer = offro
-  en: "Da bere non si \"offre\": si \"compra\". «'ll» fa una proposta sul momento, e «you» dopo «buy» significa \"per te\"."
+  glosses: give = do | fr:offer = offro | en/buy = comprare
+  en: "Da bere non si \"offre\": si \"compra\". «'ll» esprime una proposta sul momento, e «you» dopo «buy» significa \"per te\"."
   tr: Il verbo "ısmarlamak" è ordinare qualcosa e pagarlo a qualcuno. La desinenza «-yayım» propone, come "lascia che io".
   es: '"Invitare" qualcuno è pagare per lui. In Spagna si aggiunge una preposizione: "te invito a una cerveza".'
   de: Offrire è "dare fuori". Il verbo "ausgeben" si spezza, e «aus» aspetta in fondo.
@@ -383,6 +384,7 @@ dont-know-either:
   from: d48c8c
   labels: io | non | sapere | neanche
   keywords: nemmeno io, neppure, boh, non ne ho idea, chissà
+  glosses: "es/tampoco = neanche : non + anche"
   en: In una frase negativa "too", anche, lascia il posto a «either», che sta in fondo.
   tr: «Ben» si dice perché «de», anche, deve seguire la parola a cui si riferisce. Questo «de» si scrive sempre staccato.
   es: «Tampoco» è il nostro "neanche". Quando precede il verbo non si aggiunge "no".
@@ -395,6 +397,7 @@ my-name-is:
   from: 045cc0
   labels: mio | nome | essere | Ana
   keywords: presentarsi, presentazione, chiamarsi, nome, piacere
+  glosses: en/is = è | pt/é = è | fr/appelle = chiamo
   en: "In inglese il soggetto è «name»: \"il mio nome è\", con «is». In un contesto informale basta \"I'm Ana\"."
   tr: La desinenza «-ım» significa "mio", e non serve una parola per "è". Metti davanti "benim" per sottolineare che il nome è il tuo.
   es: Proprio come "mi chiamo". Anche "mi nombre es Ana" è corretto, ma più formale.

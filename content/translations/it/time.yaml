@@ -66,7 +66,7 @@ free-saturday:
   from: d1db6f
   labels: essere | tu | libero | di | sabato
   keywords: disponibile, weekend, impegni, invito, libero, programmi
-  glosses: Q-you = Q-tu
+  glosses: Q-you = Q-tu | en/on = su
   en: I giorni vogliono «on», anche se gli americani spesso lo omettono. Qui «free» significa senza impegni.
   tr: Gli amici ti chiedono se sei «boş», vuoto. Il giorno non vuole desinenze, e il suo nome significa "il giorno dopo venerdì".
   es: Il giorno vuole l'articolo «el» anche per un sabato solo. "Los sábados" vorrebbe dire ogni sabato.
@@ -105,7 +105,7 @@ get-up-early:
   from: b000d8
   labels: io | sempre | alzarsi | presto
   keywords: svegliarsi, mattina, mattiniero, abitudine, alba
-  glosses: get = vado
+  glosses: get = vado | fr/lève = alzo
   en: «Always» precede il verbo ed «early» lo segue. «Get up» è alzarsi dal letto, "wake up" solo svegliarsi.
   tr: «-ar-» indica ciò che fai di norma. Lo stesso verbo si usa per un autobus o un aereo che parte.
   es: Come da noi, ci si alza con un riflessivo. Lo spagnolo ha anche un verbo apposta, "madrugar", per alzarsi prestissimo.
@@ -182,7 +182,7 @@ watch-slow:
   from: e99a64
   labels: mio | orologio | essere | indietro
   keywords: ritardo, ritarda, ora sbagliata, lento, regolare
-  glosses: late = in-ritardo
+  glosses: late = in-ritardo | en/slow = lento
   en: Un orologio «slow», lento, segna un'ora precedente a quella giusta, anche se ticchetta alla velocità normale.
   tr: L'orologio "resta indietro". «Saat-» è una parola sola per l'orologio e per l'ora.
   es: Come da noi l'orologio è «atrasado», indietro, e non "lento". Uno che è avanti è "adelantado".
@@ -232,7 +232,7 @@ come-before-noon:
   from: 033684
   labels: venire | prima di | mezzogiorno
   keywords: mattina, dodici, in mattinata, presto, appuntamento
-  glosses: you = Lei
+  glosses: you = Lei | es/antes = prima | pt/antes = prima | tr/önce = prima | en/Come = venga | tr/gelin = venga | es/Venga = venga | de/Kommen = venga | fr/Venez = venite | pt/Venha = venga
   en: «Noon» sono le dodici esatte, senza articolo. "By noon" è "entro mezzogiorno".
   tr: «Önce» segue il nome, che prende «-den», da. «Gelin» è l'imperativo di cortesia, e anche la parola per "sposa".
   es: «Antes» vuole "de", che si fonde con l'articolo in «del». «Venga» è uguale al nostro imperativo di cortesia.
@@ -245,15 +245,15 @@ talk-after-dinner:
   from: f832b5
   labels: noi | parlare | dopo | la | cena
   keywords: più tardi, chiacchierare, discutere, stasera, parlarne
-  glosses: one = si
+  glosses: one = si | de/dem = il
   en: La «'s» di «let's» sta per "us", noi, non per "is". I nomi dei pasti di norma non hanno articolo.
-  tr: «-alım» fa la proposta. «Yemek-» è un pasto qualsiasi, e si aggiunge "akşam", sera, solo se non è chiaro quale.
+  tr: «-alım» esprime una proposta. «Yemek-» è un pasto qualsiasi, e si aggiunge "akşam", sera, solo se non è chiaro quale.
   es: Una vocale trasforma "hablamos", noi parliamo, nella proposta «hablemos». «Después» vuole «de» davanti a un nome.
   de: «Lass uns» introduce la proposta, e il verbo aspetta in fondo. «Essen» è il prossimo pasto, per esteso "Abendessen".
   fr: Tra amici si propone con «on» e il presente. In Québec e in Belgio «dîner» è il pranzo.
   it: «Parliamo» è sia affermazione sia proposta. «Dopo cena» sta senza articolo, che spagnolo, francese, portoghese e tedesco mettono.
-  pt: La proposta la fa «vamos», alla lettera "andiamo". «Jantar» è sia "cena" sia "cenare".
-  ja: «後» è un nome, quindi si parla "nel dopo della cena". La o lunga di «話そう» fa la proposta informale.
+  pt: A esprimere la proposta è «vamos», alla lettera "andiamo". «Jantar» è sia "cena" sia "cenare".
+  ja: «後» è un nome, quindi si parla "nel dopo della cena". La o lunga di «話そう» esprime una proposta informale.
 time-flies:
   from: ed6b16
   labels: il | tempo | passare | così | in fretta
@@ -309,7 +309,7 @@ slept-all-day:
   from: 97d351
   labels: io | dormire | tutto | il | giorno
   keywords: stanco, sonno, letto, giornata intera, fuso orario, pisolino
-  glosses: en:slept = dormii | pt:slept = dormii
+  glosses: en:slept = ho-dormito | pt:slept = ho-dormito
   en: «All day» non vuole né "the" né "for". È un giorno intero, a differenza di "every day", ogni giorno.
   tr: «Bütün gün» non prende desinenze per indicare la durata. Con "her" al posto di «bütün» sarebbe "ogni giorno".
   es: Come da noi, l'articolo viene dopo «todo». Al plurale, "todos los días" significa "tutti i giorni".
@@ -348,7 +348,7 @@ set-alarm:
   from: 0e263b
   labels: tu | mettere | la | sveglia
   keywords: puntare, impostare, svegliarsi, mattina, allarme
-  glosses: did = aus. | fr:put = messo | pt:put = mettesti
+  glosses: did = aus. | fr:put = messo | pt:put = hai-messo | de/gestellt = messo | de/den = lo | pt/o = lo | ja/かけた = messo
   en: Il passato sta in «did». «Set» non lo mostrerebbe comunque, perché anche al passato è «set».
   tr: Il verbo "kurmak" è anche caricare un orologio. Al passato il "tu" resta sul verbo, e «mu» sta da solo.
   es: Come da noi, la sveglia si "mette". «Pusiste» è il passato irregolare di "poner".

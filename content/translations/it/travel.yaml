@@ -14,7 +14,7 @@ lost-passport:
   from: 10871d
   labels: io | perdere | mio | passaporto
   keywords: smarrito, smarrimento, documenti, ambasciata, consolato, perdere
-  glosses: de:have = ho | fr:have = ho | en:lost = persi | ja:lost = persi
+  glosses: de:have = ho | fr:have = ho | en:lost = ho-perso | ja:lost = ho-perso
   en: L'inglese deve dire di chi è, anche quando è ovvio. «Lost» è il passato irregolare di "lose".
   tr: 'Chi parla compare due volte, sempre come suffisso: «-um-» sul nome è "mio", «-m» sul verbo è "io".'
   es: La «-í» accentata indica insieme "io" e il passato. Con "se me perdió el pasaporte" sembra meno colpa tua.
@@ -63,7 +63,7 @@ missed-flight:
   from: c3863f
   labels: noi | perdere | nostro | volo
   keywords: aereo, aeroporto, ritardo, coincidenza, perdere
-  glosses: en:missed = mancammo | de:missed = mancato | fr:missed = mancato | de:have = abbiamo | fr:have = abbiamo | pt:lost = perdemmo | let-escape-ed-we = far-scappare-noi
+  glosses: en:missed = abbiamo-mancato | de:missed = mancato | fr:missed = mancato | de:have = abbiamo | fr:have = abbiamo | pt:lost = abbiamo-perso | let-escape-ed-we = far-scappare-noi | ja/乗り遅れました = salire-tardare
   en: Un aereo non si perde con "lose". L'inglese usa «missed», lo stesso verbo di quando senti la mancanza di qualcuno.
   tr: L'aereo "lo hai fatto scappare". La k finale di "uçak" si ammorbidisce in ğ davanti al suffisso «-ımız-», nostro.
   es: Come da noi, un volo si perde proprio come le chiavi. E non serve aggiungere che era il vostro.
@@ -76,6 +76,7 @@ call-taxi:
   from: def49f
   labels: potere | Lei | chiamare | mi | un | taxi
   keywords: tassì, prenotare, corsa, albergo, reception, radiotaxi
+  glosses: pt/mim = me
   en: Come in italiano, la domanda con "potere" è per tutti una richiesta. Gli americani dicono anche "cab".
   tr: «Çağır-» è chiamare qualcuno perché venga. Chiamare al telefono solo per parlare è "aramak".
   es: «Puede» è la forma per "usted", il nostro Lei. Puoi anche "pedir un taxi", chiederne uno.
@@ -83,7 +84,7 @@ call-taxi:
   fr: Mettere «vous» dopo il verbo è il modo cortese di domandare, adatto alla reception di un albergo.
   it: «Può» è una terza persona usata per cortesia, e non richiede il pronome. L'inglese dice "can you" a chiunque.
   pt: «Chamar» è far venire. Telefonare a qualcuno per parlare è "ligar".
-  ja: 'Il "potere" è di chi parla: «もらえますか» chiede se posso ricevere il favore della sua chiamata.'
+  ja: 'Il "potere" è di chi parla: «もらえますか» chiede se si può ricevere il favore di quella chiamata.'
 to-airport:
   from: ba0af5
   labels: a | il | aeroporto | per favore
@@ -139,7 +140,7 @@ need-visa:
   from: b4341d
   labels: io | aver bisogno | un | visto
   keywords: ingresso, permesso, frontiera, ambasciata, servire, necessario
-  glosses: en:do = aus. | have = ho
+  glosses: en:do = aus. | have = ho | fr/besoin = bisogno
   en: Il soggetto è la persona, non il visto. Solo «do», in testa, distingue la domanda dall'affermazione.
   tr: Il turco chiede se il tuo bisogno esiste. La cosa che serve prende la desinenza «-ye», "a".
   es: L'articolo cade quando la questione è se il visto serva o no. In Spagna si dice "visado".
@@ -170,7 +171,7 @@ change-trains:
   es: Passare da una cosa a un'altra dello stesso tipo è «cambiar de», con il nome al singolare e senza articolo.
   de: «Umsteigen» significa già cambiare mezzo. I suoi compagni sono "einsteigen", salire, e "aussteigen", scendere.
   fr: Con «de» lasci un treno per un altro. Sui cartelli in stazione la coincidenza è la "correspondance".
-  it: «Treno» segue il verbo nudo e al singolare. Spagnolo, francese e portoghese inseriscono "de", e l'inglese usa il plurale.
+  it: «Treno» è al singolare e segue il verbo senza articolo né preposizione. Spagnolo, francese e portoghese inseriscono "de", e l'inglese usa il plurale.
   pt: «Preciso», "ho bisogno", è un modo comune di dire "devo". I brasiliani chiamano il cambio anche "baldeação".
   ja: L'azione è un nome, «乗り換え», fatto di "salire a bordo" e "cambiare". Lo trovi sui cartelli di ogni grande stazione.
 rent-car:
@@ -196,7 +197,7 @@ flight-canceled:
   es: Nel parlato si preferisce un "loro" generico, come in "hanno cancellato". "El vuelo fue cancelado" suona come un annuncio.
   de: Il passivo si forma con «wurde», "divenne". «Gestrichen» significa depennato, come da una lista.
   fr: "Anche qui servono tre parole, ma l'ausiliare è avere: \"ha stato\". Sul tabellone compare solo l'ultima, «annulé»."
-  it: Per dire «è stato» usiamo "essere" come ausiliare di sé stesso. Francese, spagnolo e inglese ricorrono ad "avere".
+  it: Per dire «è stato» usiamo "essere" come ausiliare di sé stesso. Il francese ricorre ad "avere", mentre a inglese e portoghese qui basta "fu".
   pt: Qui «foi» è "fu", ma la stessa identica forma significa anche "andò".
   ja: Il volo "è diventato" una cancellazione, senza colpevoli. «欠航» si usa solo per aerei e navi.
 nothing-to-declare:
@@ -216,7 +217,7 @@ travel-alone:
   from: d9c5d9
   labels: io | viaggiare | da solo
   keywords: da solo, in solitaria, single, viaggiare, senza compagnia
-  glosses: pt:I-am = sto | pt:am = stare | en:am = essere
+  glosses: pt:I-am = sto | pt:am = stare | en:am = essere | es/sola = sola | fr/seule = sola | pt/sozinha = sola
   en: La forma in «-ing» riguarda questo viaggio. "I travel alone" descriverebbe un'abitudine.
   tr: In turco si "fa viaggio". «Yalnız» può indicare anche la solitudine, o significare "soltanto".
   es: «Sola» rivela che parla una donna, e non vuole il nostro "da". Un uomo dice "solo".
@@ -255,7 +256,7 @@ get-off-next:
   from: 8ec62d
   labels: scendere | a | la | prossima | fermata
   keywords: autobus, tram, scendere, indicazioni, metro
-  glosses: get = va' | descend = scendi | off = giù
+  glosses: get = va' | descend = scendi | off = giù | tr/in = scendi | es/Bájate = scendi
   en: Da autobus, treni e aerei si scende con «get off», ma da un'auto con "get out of".
   tr: La radice nuda «in», scendi, è l'imperativo per un amico. La desinenza per "a" qui è «-ta», perché segue una k.
   es: Scendere è "bajar", salire è "subir". Aggiungendo «-te» a "baja" serve l'accento scritto.
@@ -271,7 +272,7 @@ been-to-japan:
   glosses: en:have = hai | some = qualche | time = volta | it:are = essere | went = andasti
   en: «Been to» significa che sei andato e tornato. "Gone to" farebbe pensare che sei ancora lì.
   tr: L'apostrofo separa un nome proprio dalla sua desinenza. «Hiç» funziona come "mai", sia nelle domande sia con la negazione.
-  es: «Alguna vez», "qualche volta", fa il lavoro del nostro "mai". Puoi chiedere anche con "has estado en", sei stato in.
+  es: «Alguna vez», "qualche volta", fa le veci del nostro "mai". Puoi chiedere anche con "has estado en", sei stato in.
   de: Il tedesco chiede se eri "già una volta" lì. «Schon mal» è più colloquiale di "jemals", mai.
   fr: I paesi maschili come «Japon» vogliono «au», quelli femminili "en". A una donna si scrive "allée".
   it: Il nostro «mai» qui significa "qualche volta", ma da solo è una negazione. L'inglese ha due parole, "ever" e "never".
@@ -293,7 +294,7 @@ stop-here:
   from: 0b0387
   labels: fermarsi | qui | per favore
   keywords: taxi, tassista, accostare, scendere, fermare
-  glosses: you = Lei | fr:yourself = vi
+  glosses: you = Lei | fr:yourself = vi | en/Stop = si-fermi | tr/durun = si-fermi | es/Pare = fermi | pt/Pare = fermi | de/Halten = fermi | fr/Arrêtez = fermate | ja/止めて = fermare
   en: L'imperativo è uguale per il tu e per il Lei, quindi tutta la cortesia sta in «please».
   tr: La desinenza «-un» rende cortese l'ordine. Il semplice «dur-» è ciò che si legge sui segnali di stop turchi.
   es: «Pare» è l'imperativo di cortesia di "parar", fermarsi. È anche la scritta sui segnali di stop in buona parte del Sudamerica.
@@ -330,7 +331,7 @@ packed-bags:
   from: b36183
   labels: tu | preparare | tue | valigie
   keywords: valigia, bagagli, preparare, pronto, partenza
-  glosses: did = aus. | your = tue | the = le | de:have = hai | fr:have = hai
+  glosses: did = aus. | your = tue | the = le | de:have = hai | fr:have = hai | pt/arrumou = hai-sistemato
   en: «Bags» indica le valigie e ogni altro bagaglio. «Did» fa la domanda e insieme segna il passato.
   tr: "In turco la valigia si \"raccoglie\". Il nome accumula tre suffissi: «-lar-» (plurale), «-ın-» (tuo) e quello dell'oggetto."
   es: Come da noi, le valigie si fanno. E poi si disfano, con "deshacer".
@@ -406,7 +407,7 @@ which-platform:
   from: 58eaa7
   labels: quale | binario | esso | partire | da
   keywords: treno, banchina, stazione, partenza, marciapiede
-  glosses: what = che
+  glosses: what = che | en/platform = banchina | es/andén = banchina | fr/quai = banchina | pt/plataforma = banchina
   en: «From» resta in fondo, lontano dal suo nome. Cominciare con "from which platform" è corretto ma formale.
   tr: '"Da" è la desinenza «-dan». Con «hangi» la particella interrogativa non serve.'
   es: Come da noi, la preposizione «de» apre la domanda. In Spagna i tabelloni indicano la "vía", il binario.

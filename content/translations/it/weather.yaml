@@ -2,7 +2,7 @@ raining:
   from: ee3841
   labels: esso | piovere
   keywords: pioggia, acquazzone, pioviggina, diluvia, ombrello, sta piovendo
-  glosses: es:is = sta | pt:is = sta
+  glosses: es:is = sta | pt:is = sta | tr/Yağmur = pioggia | ja/雨 = pioggia
   en: «It» non si riferisce a nulla. Una frase inglese ha semplicemente bisogno di un soggetto.
   tr: Il soggetto è la pioggia stessa, e nome e verbo condividono la radice «yağ-».
   es: Come da noi, i verbi del tempo non hanno soggetto. Va bene anche il solo "llueve".
@@ -65,7 +65,7 @@ will-snow:
   from: b5c6ad
   labels: esso | nevicare | questa | notte
   keywords: neve, nevicata, previsioni, inverno, bufera
-  glosses: at-the = alla
+  glosses: at-the = alla | tr/kar = neve | ja/雪 = neve
   en: Qui «snow» è un verbo, e «will» ne fa una previsione. «Tonight» vale sia "stasera" sia "stanotte".
   tr: Neve, pioggia e grandine condividono il verbo «yağ-», quindi è il nome a dire che cosa cade. «-acak» segna il futuro.
   es: «Va a» più l'infinito è il futuro di tutti i giorni. Un meteorologo potrebbe usare il semplice "nevará".
@@ -91,11 +91,11 @@ windy-outside:
   from: 681bdf
   labels: esso | essere | ventoso | fuori
   keywords: ventoso, brezza, raffiche, soffia, c'è vento
-  glosses: some = del | pt:is = sta | there = là
+  glosses: some = del | pt:is = sta | there = là | fr/y = ci
   en: Il suffisso «-y» fa di un fenomeno un aggettivo, come in "rainy" e "sunny". È il nostro "-oso".
   tr: Il soggetto è l'esterno stesso. Il suffisso «-lı», con, trasforma "vento" in "ventoso".
   es: Lo spagnolo usa il nome «viento» con «hace», fa. La Spagna preferisce "fuera" ad «afuera».
-  de: «-ig» fa il lavoro del nostro "-oso". «Draußen» è per stare fuori, mentre andare fuori è "nach draußen".
+  de: «-ig» fa le veci del nostro "-oso". «Draußen» è per stare fuori, mentre andare fuori è "nach draußen".
   fr: Il francese dice "c'è del vento". Le tre parole «il y a» insieme significano "c'è".
   it: Da noi il vento «tira», un verbo che stupisce gli stranieri. Inglese, tedesco e turco usano un aggettivo, "ventoso".
   pt: Il vento ha un verbo suo, "ventar", come la pioggia. Da dentro casa, fuori è «lá fora», là fuori.
@@ -143,7 +143,7 @@ colder-than-yesterday:
   labels: esso | essere | freddo | più | di | ieri
   keywords: fresco, temperatura, calo, confronto, gelo
   en: Un aggettivo breve prende «-er» dove uno lungo vorrebbe "more", più.
-  tr: La desinenza «-den», da, fa il lavoro del nostro "di". Ieri è il punto da cui si misura, quindi precede l'aggettivo.
+  tr: La desinenza «-den», da, fa le veci del nostro "di". Ieri è il punto da cui si misura, quindi precede l'aggettivo.
   es: Come da noi, «más» va davanti. Ma il secondo termine vuole «que», non "de".
   de: L'aggettivo "kalt", freddo, prende i due puntini insieme a «-er». Una differenza vuole «als», un'uguaglianza "wie".
   fr: La h di «hier» è muta, quindi "que" si riduce a «qu'» come davanti a vocale.
@@ -167,13 +167,13 @@ love-fall:
   from: 171423
   labels: io | adorare | il | autunno
   keywords: stagione, preferita, foglie, ottobre, amare, piacere
-  glosses: fall = caduta | fr:adore = adoro
+  glosses: fall = caduta | fr:adore = adoro | en/the = la
   en: «Fall» è il nome abituale in America, dalla caduta delle foglie. I britannici dicono "autumn".
   tr: «Bayıl-» significa anche "svenire", e ciò che adori prende la desinenza per "a". «Sonbahar-» è alla lettera l'"ultima primavera".
   es: Il soggetto è la stagione, che ti incanta. «Encanta» è già forte, quindi non vuole "mucho".
   de: «Herbst» è parente dell'inglese "harvest", raccolto. Le quattro stagioni sono maschili, quindi come oggetto vuole «den».
   fr: Per le cose "j'aime" di solito è solo "mi piace", quindi l'entusiasmo richiede «adore». La m di «automne» è muta.
-  it: Con «adoro» il soggetto siamo noi, a differenza che con "piacere". Lo spagnolo tiene la frase rovesciata anche per l'entusiasmo.
+  it: Con «adoro» il soggetto è la persona, a differenza che con "piacere". Lo spagnolo tiene la frase rovesciata anche per l'entusiasmo.
   pt: «Adoro» regge l'oggetto direttamente, a differenza del più tiepido "gosto de". In Brasile questa stagione va da marzo a giugno.
   ja: «大好き» è un aggettivo che si scrive "grande" più "piacere". Come con "piacere", ciò che ami non è l'oggetto, e prende «が».
 sky-cloudy:
@@ -205,7 +205,7 @@ if-rains:
   from: 8ed533
   labels: se | esso | piovere | io | non | andare
   keywords: annullare, programmi, restare a casa, maltempo, pioggia
-  glosses: will-not = futuro-non | will-go = andrò | pt:rains = pioverà
+  glosses: will-not = futuro-non | will-go = andrò | pt:rains = pioverà | tr/Yağmur = pioggia | ja/雨 = pioggia | es/voy = vado | pt/vou = vado
   en: Dopo «if» il verbo resta al presente, anche per il futuro. «Won't» è la forma breve e irregolare di "will not".
   tr: Il suffisso «-sa» significa "se", quindi la condizione si scopre solo alla fine della sua frase.
   es: Come da noi, per un programma i due verbi possono restare al presente. «Si» senza accento è "se", con l'accento è "sì".
@@ -216,7 +216,7 @@ if-rains:
   ja: Sia "se" sia "non" sono desinenze del verbo, «-たら» e «-ない». La condizione viene sempre prima.
 roads-icy:
   from: fd98e9
-  labels: le | strade | essere | ghiacciato
+  labels: le | strade | essere | ghiacciate
   keywords: ghiaccio, scivolose, gelo, guidare, gelate
   glosses: are = sono
   en: Il nome "ice" perde la e davanti a «-y». Uno strato troppo sottile per vedersi si chiama "black ice".
@@ -224,14 +224,14 @@ roads-icy:
   es: Le «carreteras» collegano le città, mentre le vie sono "calles". «Heladas» è la stessa parola di "helado", gelato.
   de: «Glatt» significa liscio o scivoloso, e su una strada d'inverno implica il ghiaccio. Il ghiaccio stesso è il "Glatteis".
   fr: Il ghiaccio sulla strada ha un nome suo, "verglas", da cui «verglacées». L'altro ghiaccio è "glace".
-  it: Segniamo il femminile plurale tre volte, con «-e», fino a «ghiacciate». Inglese e turco segnano il plurale su un solo nome, senza accordo dell'aggettivo.
+  it: Segniamo il femminile plurale tre volte, con «-e», fino a «ghiacciate». In inglese e in turco l'aggettivo invece non si accorda.
   pt: «Congeladas» significa coperte di ghiaccio. In Brasile il più breve "geladas" di solito vuol dire solo molto fredde, come le bibite.
   ja: «凍っています» significa "è gelata e resta così", non "sta gelando". «道» può essere una strada o tante.
 hear-thunder:
   from: c90308
   labels: tu | sentire | il | tuono
   keywords: temporale, fulmine, lampo, boato, rumore, tuonare
-  glosses: did = aus. | pt:heard = udisti
+  glosses: did = aus. | pt:heard = hai-udito
   en: Il passato sta in «did», quindi «hear» resta alla forma base. «Thunder» non si conta, e un singolo tuono è "a clap of thunder".
   tr: Il tuono è il "rumore del cielo". Al passato la desinenza del "tu" resta sul verbo, e «mu» segue da solo.
   es: Un «trueno» è un singolo tuono. Il verbo è il nostro "udire", qui del tutto comune; in quasi tutta la Spagna si chiede "¿has oído?".
@@ -244,6 +244,7 @@ look-rainbow:
   from: 5603ac
   labels: guardare | un | arcobaleno
   keywords: cielo, colori, dopo la pioggia, iride, guardare
+  glosses: ja/だ = è
   en: «Look» non vuole "at" quando richiama solo l'attenzione. «-bow» è l'arco, quello che scocca le frecce.
   tr: L'arcobaleno è la fascia del cielo. La doppia k è il punto in cui si incontrano «gök-» e «-kuşağı».
   es: «Arcoíris» è l'arco di Iride, la dea greca dell'arcobaleno. Si può scrivere anche "arco iris".
@@ -258,11 +259,11 @@ sit-in-shade:
   keywords: sole, caldo, fresco, riparo, riposare, sedersi
   glosses: seat = sedere
   en: "«'s» sta per \"us\", noi. «Shade» è il riparo dal sole, mentre \"shadow\" è la sagoma proiettata: per noi sono entrambe ombra."
-  tr: Tutti i legami li fanno le desinenze. «-de» è "in", e «-alım» fa la proposta.
+  tr: Tutti i legami li fanno le desinenze. «-de» è "in", e «-alım» esprime una proposta.
   es: La forma "sentemos" perde l'ultima s quando si attacca «-nos», ci. Da «sombra» viene "sombrero".
   de: Sedersi è un movimento, quindi «in» vuole l'accusativo «den». Una volta seduti si è "im Schatten".
   fr: Come da noi, «à l'ombre» è al riparo dal sole. "Dans l'ombre" è nell'ombra, nascosti.
-  it: «-iamo-» fa la proposta e «-ci» il riflessivo, in una parola. «All'» fonde preposizione e articolo, che spagnolo e francese qui tengono separati.
+  it: «-iamo-» esprime una proposta e «-ci» il riflessivo, in una parola. «All'» fonde preposizione e articolo, che spagnolo e francese qui tengono separati.
   pt: «Vamos», andiamo, è il modo quotidiano di proporre. «Na» fonde "em" e "a", come "nella".
   ja: La o lunga in fondo a «座ろう» ne fa una proposta. «日陰» si scrive "sole" più "ombra".
 never-seen-snow:
@@ -279,7 +280,7 @@ never-seen-snow:
   ja: Nessuna parola da sola significa "mai". «ことがない» dice che non esiste un'occasione in cui hai visto la neve.
 fog-thick:
   from: 07f23c
-  labels: la | nebbia | essere | molto | fitto
+  labels: la | nebbia | essere | molto | fitta
   keywords: foschia, visibilità, densa, nebbioso, nebbione
   en: La nebbia è «thick», spessa, come una zuppa o un muro. Quando è leggera si chiama "mist".
   tr: «Yoğun» descrive anche il traffico intenso e una giornata piena. La ğ si sente appena.
@@ -304,7 +305,7 @@ sun-sets:
   ja: Il sole affonda. «何時» resta in mezzo, esattamente dove andrà l'ora nella risposta.
 summers-humid:
   from: f66f74
-  labels: le | estati | qui | essere | umido
+  labels: le | estati | qui | essere | umide
   keywords: afa, afoso, umidità, clima, estate
   glosses: are = sono
   en: Il plurale senza articolo fa un'affermazione generale. «Humid» è per l'aria calda; quella fredda e umida è "damp".
@@ -356,6 +357,7 @@ wear-sunscreen:
   from: a20805
   labels: non | dimenticare | la | sole | crema
   keywords: protezione solare, abbronzante, scottatura, spiaggia, SPF, scordare
+  glosses: es/el = il | pt/o = il | en/the = lo
   en: '«Sunscreen» prende il nome da ciò che fa: ti scherma dal sole. In Gran Bretagna è spesso "sun cream".'
   tr: Con l'accento subito prima di «-ma», quel suffisso è un divieto. Se accenti proprio «-ma», la parola è il nome "il dimenticare".
   es: L'imperativo negativo usa il congiuntivo, quindi "olvida" diventa «olvides». In molti paesi si dice anche "bloqueador".
@@ -366,9 +368,9 @@ wear-sunscreen:
   ja: La crema solare è un "ferma-scottature". La desinenza «-ないで» chiede di non fare qualcosa.
 see-stars:
   from: a329a3
-  labels: si | potere | vedere | le | stelle
+  labels: uno (chiunque) | potere | vedere | le | stelle
   keywords: notte, cielo stellato, sereno, visibili, costellazioni
-  glosses: one = si
+  glosses: one = si | es/ven = vedono
   en: Questo «you» è chiunque, come il nostro "si". Con i verbi di vista e udito l'inglese ama «can».
   tr: Il soggetto sono le stelle. Aggiungendo «-ün-» a «gör-», vedere, si ha "vedersi", quindi nessuno è nominato.
   es: «Se ven» è il nostro "si vedono". Il verbo è plurale perché il soggetto sono le stelle.
@@ -393,6 +395,7 @@ think-will-rain:
   from: 9aa88f
   labels: io | pensare | che | esso | piovere
   keywords: previsioni, probabilmente, credo, pioggia, ombrello, mi sa
+  glosses: tr/yağmur = pioggia | ja/雨 = pioggia
   en: Il pensiero segue «I think» direttamente. Si può inserire "that", che, ma nel parlato di solito cade.
   tr: «Sanırım» funziona come "probabilmente". Può aprire la frase, e segue una normale affermazione, senza "che".
   es: Qui «que» non si può omettere. Per le supposizioni di ogni giorno si usa «creo» più spesso di "pienso".
@@ -405,6 +408,7 @@ sunny-but-cold:
   from: 37f79e
   labels: essere (sole) | soleggiato | ma | essere (freddo) | freddo
   keywords: soleggiato, sereno, frizzante, gelido, fresco, bel tempo
+  glosses: de/ist = è | pt/está = è
   en: «But» unisce due frasi intere, ognuna con il suo «it» fittizio. La forma breve è "it's sunny but cold".
   tr: «Hava» è il soggetto di entrambe le metà, quindi si dice una volta. «Ama» sta in mezzo e non vuole la virgola.
   es: «Pero» aggiunge un contrasto e vuole una virgola prima. Il tempo "fa" sia il sole sia il freddo.
@@ -417,7 +421,7 @@ stayed-because-snowed:
   from: d9f753
   labels: noi | restare | perché | esso | nevicare
   keywords: bloccati, neve, bufera, restati, motivo, nevicata
-  glosses: de:are = siamo | it:are = essere | one = si | en:stayed = restammo | pt:stayed = restammo | ja:stayed = restammo | snowed = nevicò | fr:snowed = nevicato | fell = cadde
+  glosses: de:are = siamo | it:are = essere | one = si | en:stayed = restammo | pt:stayed = restammo | ja:stayed = restammo | snowed = nevicò | fr:snowed = nevicato | fell = cadde | tr/Kar = neve | ja/雪 = neve
   en: «Because» introduce una frase intera con un soggetto suo. Un nome da solo vuole "because of", come in "because of the snow".
   tr: 'Il motivo viene prima, e «için» lo chiude. Alla lettera: "per il cadere della neve, siamo rimasti".'
   es: Dopo «porque» il verbo «nevó» è da solo una frase intera. Mostra anche che «quedamos», uguale al presente, qui è un passato.

@@ -15,6 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: io | lavorare | da | casa
   keywords: smart working, telelavoro, remoto, ufficio, lavoro agile
+  glosses: ja/仕事 = lavoro
   en: Qui «home» non vuole né "the" né "my". Il presente semplice dice che è la tua abitudine.
   tr: La desinenza «-den» significa "da" e segue il nome. Due parole contengono quattro idee, con il verbo in fondo.
   es: Senza articolo «casa» è casa propria, come da noi. «Trabajo», come "lavoro", è anche un nome, ma qui è il verbo.
@@ -39,7 +40,7 @@ what-job:
   from: 5bed00
   labels: che cosa | Lei | fare | lavoro
   keywords: mestiere, professione, occupazione, impiego, occuparsi
-  glosses: do = aus.
+  glosses: "do = aus. | pt/trabalha = lavora | es/trabaja = lavora : lavorare + Lei"
   en: Il primo «do» serve solo a costruire la domanda. Il secondo è il verbo vero, "fare".
   tr: Come noi, il turco chiede "che lavoro" fai. Con l'interrogativo «ne» non si aggiunge la particella interrogativa.
   es: Si lavora "in" qualcosa, ed «en» deve precedere «qué». È comune anche "¿a qué se dedica?".
@@ -77,7 +78,7 @@ got-email:
   from: bba9b9
   labels: Lei | ricevere | mia | email
   keywords: mail, posta elettronica, messaggio, ricevere, arrivata
-  glosses: did = aus. | my = mia
+  glosses: did = aus. | my = mia | es/Recibió = ha-ricevuto | pt/recebeu = ha-ricevuto
   en: Il passato sta in «did», quindi «get» resta alla forma base. "Receive" è più formale.
   tr: Al passato la desinenza della persona resta sul verbo, e la particella interrogativa «mı» segue da sola.
   es: «Correo» sta per "correo electrónico". Per un fatto recente la Spagna preferisce "¿ha recibido?".
@@ -93,7 +94,7 @@ meeting-started:
   glosses: tr:started = iniziò | es:started = iniziò | pt:started = iniziò | ja:started = iniziò
   en: "«Has started» lega il passato al presente: la riunione è in corso. L'ausiliare è sempre \"avere\"."
   tr: «-dı» vale sia "iniziò" sia "è iniziata". «Toplantı» viene da "toplanmak", riunirsi.
-  es: «Ya» con il passato semplice fa il lavoro di "è iniziata". In notizie come questa il soggetto segue spesso il verbo.
+  es: «Ya» con il passato semplice fa le veci di "è iniziata". In notizie come questa il soggetto segue spesso il verbo.
   de: La «Besprechung» è un discutere, da "sprechen", parlare. In molti uffici si dice semplicemente "das Meeting".
   fr: «Réunion» è qualsiasi riunione di lavoro, mentre un "meeting" di solito è un comizio. L'ausiliare qui è "avere".
   it: Qui il nostro ausiliare è «è», e «iniziata» si accorda con «riunione». Inglese, tedesco e francese usano "avere".
@@ -125,16 +126,16 @@ busy-today:
   ja: «忙しい» significa già "è occupato" e può chiudere una frase informale. «すごく» è il "molto" colloquiale.
 take-break:
   from: 6997b0
-  labels: noi | prendere | una | pausa
+  labels: noi | fare | una | pausa
   keywords: riposo, intervallo, caffè, staccare, sosta
-  glosses: one = si
+  glosses: "one = si | en/take = prendere | es/Tomemos = prendiamo : prendere + noi-esort."
   en: "La «-'s» di «let's» sta per \"us\", noi, non per \"is\". Una pausa non si fa: si prende, con «take»."
   tr: 'In turco una pausa non si fa: si "dà". La desinenza «-elim» serve a proporre.'
   es: 'La proposta sta in una vocale: "tomamos" è "noi prendiamo", «tomemos» è "prendiamo!".'
   de: Anche qui la pausa si fa, ma il verbo va in fondo. «Lass» si rivolge a un amico; a più amici dici "lasst".
   fr: «On» è il "noi" del parlato, e la domanda fa da proposta. "Faisons une pause" è un po' più formale.
   it: "«Facciamo» è sia un'affermazione sia una proposta: lo decide il tono. Noi la pausa la facciamo, inglesi e spagnoli la prendono."
-  pt: «Vamos», alla lettera "andiamo", davanti a un infinito fa una proposta. Non occorre andare da nessuna parte.
+  pt: «Vamos», alla lettera "andiamo", davanti a un infinito esprime una proposta. Non occorre andare da nessuna parte.
   ja: Anche qui la pausa si "fa". La forma «しよう» invita l'altro a unirsi, quindi non serve una parola per "noi".
 finish-by-friday:
   from: ae4e7f
@@ -166,7 +167,7 @@ agree-with-you:
   keywords: concordo, ha ragione, opinione, esatto, condivido
   glosses: to-you = a-Lei
   en: «Agree» è un verbo a sé, come "concordare", quindi non va preceduto da "am".
-  tr: Essere d'accordo è unirsi a qualcuno. La desinenza «-e», "a", fa il lavoro di "con".
+  tr: Essere d'accordo è unirsi a qualcuno. La desinenza «-e», "a", fa le veci di "con".
   es: Come da noi servono tre parole, ma il verbo è "estar". Da solo, «de acuerdo» significa "va bene".
   de: Il verbo "zustimmen" si spezza attorno alla persona. «Ihnen» è il dativo del "Sie" di cortesia e non vuole "con".
   fr: La costruzione è uguale alla nostra. «D'accord» non cambia con il genere, e da solo significa "va bene".
@@ -190,7 +191,7 @@ forgot-password:
   from: e4de9f
   labels: io | dimenticare | mia | password
   keywords: accesso, login, account, PIN, scordato, reimpostare
-  glosses: my = mia
+  glosses: my = mia | fr/passe = passaggio
   en: L'inglese ti nomina due volte, con «I» e con «my». «Forgot» è il passato irregolare di "forget".
   tr: Ogni parola ha la sua «-m». Sul nome significa "mia", sul verbo significa "io".
   es: La «-é» accentata indica insieme "io" e il passato. Con "se me olvidó" scarichi la colpa, come se fosse sfuggita da sé.
@@ -228,6 +229,7 @@ need-more-time:
   from: 06ca01
   labels: noi | aver bisogno | più | tempo
   keywords: scadenza, proroga, ritardo, bisogno, servire
+  glosses: fr/besoin = bisogno
   en: In questo senso «time» non ha plurale. "More times" significherebbe "più volte".
   tr: Il turco dice che "il nostro bisogno" esiste. La cosa che serve prende la desinenza «-a», che significa proprio "a".
   es: La desinenza «-amos» sostituisce "noi", che qui è il soggetto. «Tiempo», come da noi, è anche il meteo.
@@ -246,14 +248,14 @@ my-colleague:
   es: Nelle presentazioni si usa spesso «ella», lei. «Colega» finisce in a anche per un uomo, e in Spagna può voler dire solo "amico".
   de: Il neutro «das» presenta chiunque. «Meine Kollegin» è una donna, un uomo è "mein Kollege".
   fr: «Voici», ecco, presenta qualcuno senza bisogno di soggetto. Solo «ma» rivela che la collega è una donna.
-  it: «Questa», «la» e «mia» segnano tre volte il femminile, anche se «collega» non cambia. Inglese e turco non lo segnano mai.
+  it: «Questa», «la» e «mia» segnano tre volte il femminile, anche se «collega» non cambia. Inglese e turco qui non lo segnano affatto.
   pt: «Minha» si accorda con la collega, e in Brasile non richiede l'articolo. «Colega» può essere anche una compagna di classe.
   ja: «こちら», "questa direzione", è il modo cortese di indicare una persona. "Kore" si usa per le cose.
 off-monday:
   from: 88e650
   labels: io | non | lavorare | di | lunedì
   keywords: giorno libero, riposo, turno, orario, settimana
-  glosses: es:the = i | at-the = alle
+  glosses: es:the = i | at-the = alle | ja/仕事 = lavoro
   en: Il plurale «Mondays» vuol dire ogni settimana. Gli americani spesso omettono «on».
   tr: Il lunedì è il giorno dopo «pazar-», la domenica. La desinenza «-leri» lo rende "ogni lunedì".
   es: Come da noi l'abitudine sta nell'articolo, ma al plurale. «Lunes» è invariabile, quindi solo «los» dice che è ogni settimana.
@@ -278,7 +280,7 @@ my-mistake:
   from: 234e18
   labels: io | fare | un | errore
   keywords: sbaglio, sbagliato, colpa, scusa, sbagliare
-  glosses: en:made = feci
+  glosses: en:made = ho-fatto
   en: Dei due verbi per "fare", un errore vuole sempre «made», mai "done".
   tr: «Yap-» è il nostro "fare". La desinenza del passato è «-tı-» anziché "-dı-" perché segue una p.
   es: 'Un errore non si fa: si commette. Altrettanto comune è "me equivoqué", mi sono sbagliato.'
@@ -316,7 +318,7 @@ she-quit:
   from: a2700b
   labels: lei | licenziarsi | il | scorso | mese
   keywords: dimissioni, dimessa, dimettersi, lasciare il lavoro, preavviso
-  glosses: it:is = essere
+  glosses: it:is = essere | fr/démissionné = dato-dimissioni | en/quit = si-licenziò | ja/辞めた = si-licenziò
   en: «Quit» è uguale al presente e al passato. «Last month» non vuole né articolo né preposizione.
   tr: Qui nulla dice se si è dimessa una donna o un uomo. «Ay» è sia "mese" sia "luna".
   es: «Renunció» può essere lui o lei, quindi nel dubbio aggiungi "ella". La Spagna preferisce "dejó el trabajo".
@@ -370,14 +372,14 @@ postpone-meeting:
   en: «Postpone» sposta sempre a più tardi. Nel gergo d'ufficio una riunione si può anche "push back", spingere indietro.
   tr: «Ertele-» è parente di "ertesi", il giorno o la settimana seguente. La desinenza «-yelim» propone di farlo insieme.
   es: '"Posponer" si coniuga come "poner", porre, quindi nella proposta compare una g irregolare. "Aplazar" ha lo stesso senso.'
-  de: Il verbo messo prima di «wir» fa una proposta. «Verschieben» è anche spostare un mobile facendolo scorrere.
+  de: Il verbo messo prima di «wir» esprime una proposta. «Verschieben» è anche spostare un mobile facendolo scorrere.
   fr: «Reportons» significa "rimandiamo", non "riportiamo". Togliendo "nous", l'affermazione diventa una proposta.
   it: Con «ri-» e "mandare" spediamo la riunione a un altro giorno. La forma è uguale per affermare e per proporre, a differenza dello spagnolo.
   pt: Dentro «adiar» c'è "dia", giorno. «Vamos» può essere una proposta o un futuro, secondo il tono.
   ja: «延期» si scrive "prolungare" e "periodo". «-ましょう» è il modo cortese di proporre qualcosa.
 like-my-job:
   from: a7843b
-  labels: io | gradire | mio | lavoro
+  labels: io | apprezzare | mio | lavoro
   keywords: piacere, amare, mestiere, carriera, soddisfatto
   en: A differenza di "piacere", il soggetto è chi prova il gusto. «Like» indica uno stato, quindi prende di rado "-ing".
   tr: «Sev-» vale sia "gradire" sia "amare". Il turco mette senza problemi un sentimento nella forma progressiva «-iyor-».
@@ -417,7 +419,7 @@ know-someone-here:
   keywords: contatto, dipendente, conoscente, azienda, conoscenza
   glosses: works = lavora | ja:person = uno
   en: «Who» apre una frase che descrive «someone». È il soggetto di «works», quindi non si può omettere.
-  tr: Il suffisso «-an» fa il lavoro di "che". Tutta la descrizione, «burada çalışan», precede la persona, come un aggettivo.
+  tr: Il suffisso «-an» fa le veci di "che". Tutta la descrizione, «burada çalışan», precede la persona, come un aggettivo.
   es: Il legame è «que» per persone e cose, come il nostro "che". «A» segnala che l'oggetto è una persona.
   de: «Der» sembra l'articolo ma qui significa "che". Segue una virgola e manda «arbeitet» in fondo alla sua frase.
   fr: «Qui» significa "che", e si usa perché quella persona è il soggetto di «travaille». Per un oggetto sarebbe "que".
