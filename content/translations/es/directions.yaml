@@ -2,7 +2,7 @@ find-restroom:
   from: 75a1eb
   labels: yo | buscar | el | baño
   keywords: sanitario, servicios, aseos, inodoro, WC, dónde
-  glosses: am = estoy | for = por
+  glosses: am = estoy | for = por | fr/les = los
   en: «For» convierte "mirar" en "buscar". En Estados Unidos evitan aquí la palabra "toilet", que los británicos usan sin problema.
   tr: No hay artículo, pero la terminación de objeto «-i» indica que buscas uno concreto. Sin ella, sirve cualquier baño.
   es: Decimos «el baño» aunque no haya dónde bañarse, como en italiano. «Busco» no necesita la preposición que añade el inglés.
@@ -15,7 +15,7 @@ turn-left:
   from: d135b5
   labels: girar | izquierda | en | la | esquina
   keywords: doblar, dar vuelta, voltear, cruce, calle, taxi
-  glosses: you = usted | to-the = a-la | in-the = en-la | bend = doble
+  glosses: you = usted | to-the = a-la | in-the = en-la | bend = doble | en/Turn = gire | tr/dönün = gire | fr/Tournez = gire | it/Giri = gire | pt/Vire = gire | ja/曲がって = gire
   en: «Left» sigue al verbo sin "a la". Primero va la dirección y al final, el punto de referencia.
   tr: Giras "desde" la esquina, «-den», "a" la izquierda, «-a». El verbo espera hasta el final.
   es: El español distingue «Esquina» de "rincón", que en inglés, alemán y francés son una palabra. La izquierda lleva artículo, como en portugués.
@@ -31,7 +31,7 @@ far-from-here:
   glosses: is = está
   en: «Far» se usa sobre todo en preguntas y negaciones. Un sí suele ser "it's a long way".
   tr: «-dan» es "de", añadido a «bura-», este lugar. También se pregunta "buraya uzak mı?", ¿está lejos hacia aquí?
-  es: «Queda» sirve para ubicar un lugar, donde casi todos los demás usan su verbo "ser". Tampoco hace falta un sujeto, como en inglés.
+  es: «Queda» sirve para ubicar un lugar, donde casi todos los demás usan su verbo "ser". No hace falta el sujeto que pone el inglés.
   de: «Weit» mide aquí la distancia, aunque también puede ser "amplio". Una calle ancha es "breit".
   fr: Tanto "ce" como "de" pierden su e ante vocal, así que cinco palabras se dicen como tres.
   it: La distancia se mide con «da», no con "di". Si el lugar es femenino, como la estación, pregunta con "lontana".
@@ -54,7 +54,7 @@ go-straight:
   from: 2cceeb
   labels: ir | derecho
   keywords: recto, adelante, continuar, de frente, seguir
-  glosses: you = usted | all = todo
+  glosses: you = usted | all = todo | en/Go = vaya | tr/gidin = vaya | de/Gehen = vaya | fr/Allez = vaya | it/Vada = vaya | ja/行って = vaya
   en: «Ahead» solo refuerza a «straight» y se puede omitir. Los británicos suelen decir "straight on".
   tr: «-düz» es recto. Repetir su comienzo como «düm-» lo refuerza, igual que nuestro "derechito".
   es: Solo una vocal separa «Derecho» de "derecha", trampa que también tiene el francés. El inglés y el alemán usan palabras sin relación.
@@ -67,10 +67,10 @@ show-on-map:
   from: 3317f1
   labels: mostrar | me | en | el | mapa
   keywords: señalar, indicar, enseñar, ubicación, plano, ruta
-  glosses: you = usted | it = lo
+  glosses: "you = usted | it = lo | en/Show = muestre | tr/gösterin = muestre | de/Zeigen = muestre | fr/Montrez = muestre | it/mostri = muestre | pt/mostre = muestre | ja/教えて = enseñe"
   en: Lo que hay que mostrar no se dice. «Me» va suelto, y es quien lo va a ver.
   tr: Una sola terminación, «-da», cubre lo mismo que nuestro "en". «Bana» es la forma irregular "a mí" de "ben", yo.
-  es: «-me» se pega a la orden aunque sea de usted; el italiano y el portugués de Brasil lo ponen delante. «Mapa» es femenino en italiano.
+  es: «-me» se pega a la orden aunque sea de usted; el italiano y el portugués de Brasil lo ponen delante. El «mapa» italiano, "mappa", es femenino.
   de: El alemán quiere un objeto para "mostrar", así que añade «es». Una «Karte» también puede ser una tarjeta, un boleto o un menú.
   fr: Tras una orden, "me" pasa a «moi». El de una ciudad es un «plan», y el de una región, una "carte".
   it: Los pronombres van antes de la orden cortés, y "mi" cambia a «me» delante de «lo».
@@ -80,7 +80,7 @@ how-to-beach:
   from: 91e6fb
   labels: cómo | yo | llegar | a | la | playa
   keywords: camino, ruta, mar, costa, llegar, ir
-  glosses: come = vengo | good = bien
+  glosses: "come = vengo | good = bien | tr/giderim = voy-yo : ir + en-general + yo"
   en: «Get to» significa "llegar a". Pregunta por la ruta, sea a pie o sobre ruedas.
   tr: El destino va primero, y «nasıl» se queda junto al verbo. «Plaj-» viene del francés "plage".
   es: Con «llego», el español piensa en la llegada, como el italiano y el portugués. El turco y el francés preguntan cómo "ir".
@@ -104,9 +104,9 @@ can-walk:
   ja: 'Una vocal añade el "poder": "ikimasu" pasa a "ikemasu". «歩いて», caminando, dice cómo vas.'
 atm-nearby:
   from: 71a135
-  labels: haber | ahí | un | cajero | cerca
+  labels: haber | relleno | un | cajero | cerca
   keywords: automático, efectivo, dinero, retirar, sacar, banco
-  glosses: has = tiene | the = la
+  glosses: has = tiene | the = la | en/Is = hay | fr/y = ahí | it/C' = ahí | pt/um = una | pt/eletrônico = electrónica | de/einen = una
   en: '«There» no señala ningún lugar: con «Is» forma "hay". «ATM» abrevia "automated teller machine", máquina de cajero automático.'
   tr: «Var mı» pregunta si algo existe. La respuesta es «var», hay, o "yok", no hay.
   es: «Hay» es una sola palabra, donde el francés usa tres. «Cajero» nombra la máquina y a la persona, que el inglés y el alemán distinguen.
@@ -119,7 +119,7 @@ second-street:
   from: 86a9d7
   labels: tomar | la | segunda | calle
   keywords: cuadra, doblar, girar, bocacalle, camino, agarrar
-  glosses: you = usted
+  glosses: you = usted | en/Take = tome | tr/girin = entre | de/Nehmen = tome | fr/Prenez = tome | it/Prenda = tome | pt/Pegue = tome | ja/入って = entre
   en: Una calle se toma, con «take», como en español. «Second» no se parece en nada a "two", dos.
   tr: A la calle se "entra". «İkinci» es «iki-», dos, más el sufijo que vuelve ordinal cualquier número.
   es: «Tome» sirve en todas partes, a diferencia del "coja" de España. «Segunda» no se parece a "dos"; el turco, el alemán y el francés sí la derivan.
@@ -132,7 +132,7 @@ on-your-right:
   from: fc3d31
   labels: eso | estar | a | su | derecha
   keywords: lado, mano derecha, ubicación, dónde, queda
-  glosses: your = su | it-is = ello-está | is = está | at-the = a-la | you = usted
+  glosses: "your = su | it-is = ello-está | is = está | at-the = a-la | you = usted | tr/Sağınızda = derecha-su-en : derecha + su + en"
   en: «Right» es aquí un sustantivo, el lado derecho. La misma palabra también significa "correcto".
   tr: "Una palabra es toda la frase: «sağ-» (derecha), «-ınız-» (su) y «-da» (en)."
   es: «Su» puede ser de usted, de él o de ella, cosa que el inglés aclara. No lleva el artículo que le ponen el italiano y el portugués.
@@ -145,7 +145,7 @@ cross-bridge:
   from: 006812
   labels: cruzar | el | puente
   keywords: atravesar, río, pasar, otro lado, cruzar
-  glosses: you = usted | go = vaya
+  glosses: you = usted | go = vaya | en/Cross = cruce | tr/geçin = cruce | fr/Traversez = cruce | it/Attraversi = cruce | pt/Atravesse = cruce | ja/渡って = cruce
   en: «Cross» no necesita preposición, igual que "cruzar".
   tr: "La terminación de objeto copia la última vocal de «köprü-», y una y separa a las dos: «-yü»."
   es: «Cruce» lleva la dirección dentro del verbo, mientras que el alemán dice "vaya sobre". El puente es femenino en portugués.
@@ -171,7 +171,7 @@ follow-me:
   from: 3ad6ae
   labels: seguir | me | por favor
   keywords: por aquí, venga, acompáñeme, guiar, seguir
-  glosses: do = haga | you = usted | accompany = acompañe
+  glosses: do = haga | you = usted | accompany = acompañe | en/Follow = siga | de/Folgen = siga | fr/Suivez = siga | it/segua = siga
   en: «Me» va suelto tras el verbo, y la orden es igual para tú y usted. El personal suele decir más bien "right this way", por aquí.
   tr: El sustantivo «takip» y el auxiliar «edin» forman un solo verbo. También sirve para seguir a alguien en las redes.
   es: «-me» se pega a la orden de usted. El italiano y el portugués de Brasil lo ponen delante, y el japonés ni lo dice.
@@ -210,7 +210,7 @@ wrong-way:
   from: 861f3f
   labels: nosotros | tomar | el | equivocado | camino
   keywords: perdidos, error, ruta, calle, equivocarse, desvío
-  glosses: en:took = tomamos | bad = mala | the = la
+  glosses: en:took = tomamos | bad = mala | the = la | fr/route = ruta | fr/la = la
   en: El inglés "toma" «the wrong road», el camino equivocado. No tiene un verbo como "equivocarse de".
   tr: Entraron al camino equivocado. Tras el pasado, "nosotros" es una sola letra, «-k».
   es: El error va en el verbo, y «de» nombra en qué. El inglés, el alemán y el francés lo ponen en un adjetivo del camino.
@@ -236,7 +236,7 @@ across-from-bank:
   from: 05d23a
   labels: eso | estar | enfrente | de | el | banco
   keywords: frente a, al otro lado, cruzando, delante, ubicación
-  glosses: it-is = ello-está | is = está | it:to-the = a-la
+  glosses: "it-is = ello-está | is = está | it/alla = al"
   en: «Across» es "al otro lado", y la calle de por medio no se nombra. Los británicos dicen "opposite the bank".
   tr: El banco tiene un lado opuesto, y ahí está el lugar. No pierdas la última a de «banka-», porque "bank" es un banco para sentarse.
   es: «Enfrente» es una sola palabra, donde el francés, el italiano y el portugués usan dos. «Del» funde preposición y artículo.
@@ -249,6 +249,7 @@ write-address:
   from: 112cc6
   labels: poder | usted | escribir | la | dirección | me
   keywords: anotar, apuntar, domicilio, calle, papel, taxi
+  glosses: en/me = mí | pt/mim = mí
   en: «For me», para mí, lo vuelve un favor. La w de «write» es muda, y "write down" es igual de común.
   tr: Sin «-abil-» queda "yazar mısınız", "¿escribiría?", que es igual de cortés.
   es: «Dirección» es un domicilio y también un rumbo. El inglés, el alemán, el francés y el italiano usan dos palabras.
@@ -261,7 +262,7 @@ go-down-stairs:
   from: 51da1d
   labels: ir | abajo | las | escaleras
   keywords: bajar, escalones, gradas, descender, piso de abajo
-  glosses: you = usted | descend = baje
+  glosses: you = usted | descend = baje | en/Go = vaya | de/Gehen = vaya | de/die = la | de/Treppe = escalera | fr/l' = la | fr/escalier = escalera | pt/a = la | pt/escada = escalera
   en: El inglés pone el movimiento en «go» y la dirección en una palabrita aparte, «down». Nuestro "bajar" junta los dos.
   tr: Se baja "de" las escaleras. La terminación «-den» también marca por dónde vas.
   es: La dirección va dentro de «baje», como en francés, italiano y portugués. El inglés y el alemán dicen "vaya" y añaden "abajo".
@@ -274,7 +275,7 @@ see-tower:
   from: dabc41
   labels: tú | ver | esa | torre
   keywords: mirar, edificio, allá, aquella, referencia, ver
-  glosses: Q-you = Q-tú | you-see = ves | are = está
+  glosses: Q-you = Q-tú | you-see = ves | are = está | de/den = la | pt/aquela = aquella | ja/あの = aquella
   en: «See» queda en presente simple aunque sea este mismo instante. "Can you see" significa lo mismo.
   tr: «Şu» dirige la mirada a algo nuevo. Cuando los dos ya vieron la torre, pasa a "o".
   es: El español distingue «esa» de "aquella". El francés y el alemán necesitan añadir un "allá" para señalar la distancia.
@@ -324,7 +325,7 @@ meet-at-entrance:
   from: e0db99
   labels: nosotros | encontrarse | en | la | entrada
   keywords: punto de encuentro, puerta, quedar, juntarse, reunirse
-  glosses: each-other = nos | fr:each-other = se | in-the = en-la
+  glosses: each-other = nos | fr:each-other = se | in-the = en-la | pt/Vamos = vamos | pt/encontrar = encontrar | de/Treffen = encontremos
   en: El «'s» de «let's» es "us", nos. «Meet» no necesita ningún pronombre como el de "encontrarnos".
   tr: «Bul-» es "encontrar", y «-uş-» añade "uno a otro". La terminación «-alım» sirve para proponer.
   es: Una simple afirmación, «Nos vemos», cierra el plan. El inglés, el turco y el japonés usan una forma especial para proponer.
@@ -363,6 +364,7 @@ ask-someone:
   from: e64aec
   labels: nosotros | preguntar | a | alguien
   keywords: ayuda, perdidos, pregunta, indicaciones, preguntar
+  glosses: pt/Vamos = vamos | de/Lass = deja
   en: La persona sigue a «ask» sin "a". "Ask for someone" sería preguntar por alguien.
   tr: La pregunta va "a" una persona, así que «biri-» lleva «-ne». La palabra para "alguien" viene de "bir", uno.
   es: «-le» anuncia a la persona antes de «a alguien». El español separa preguntar de "pedir"; el inglés, el francés y el italiano, no.
@@ -375,7 +377,7 @@ until-light:
   from: ae350e
   labels: seguir | hasta | el | semáforo
   keywords: continuar, derecho, luz, cruce, avanzar, recto
-  glosses: you = usted | go = vaya | de:to-the = a-la | do = haga
+  glosses: "you = usted | go = vaya | do = haga | en/Continue = siga | en/the = la | fr/Continuez = siga | it/Continui = siga | pt/Continue = siga | ja/進んで = avance | de/zur = al"
   en: En las indicaciones de Estados Unidos, «the light», la luz, es siempre el semáforo. Los británicos dicen "the lights".
   tr: «Kadar» sigue al punto de referencia y le exige la terminación «-a». El semáforo es simplemente "las luces".
   es: «Hasta» va sola, mientras que el alemán, el francés y el italiano añaden una "a". «Siga» es continuar y también ir detrás de alguien.
@@ -401,6 +403,7 @@ where-bus-stop:
   from: 6fa705
   labels: dónde | estar | la | autobús | parada
   keywords: paradero, camión, colectivo, bus, transporte, guagua
+  glosses: en/is = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: «Bus» va justo antes de «stop» para decir de qué tipo es. Una grande, con muchas líneas, es una "bus station".
   tr: La terminación «-ı» une la parada con «otobüs», y suaviza en ğ la k de "durak".
   es: Primero va la parada, y «de» añade su tipo. El inglés, el turco, el alemán y el japonés empiezan por el autobús.
@@ -413,7 +416,7 @@ turn-when-see:
   from: 13c229
   labels: girar | cuando | tú | ver | el | banco
   keywords: doblar, dar vuelta, esquina, referencia, voltear
-  glosses: you-see = ves | bend = dobla
+  glosses: you-see = ves | bend = dobla | en/Turn = gira | tr/dön = gira | fr/Tourne = gira | it/Gira = gira | pt/Vira = gira | pt/vir = veas | ja/曲がって = gira
   en: Aún no lo ves, pero «when» lleva el presente «see», donde usamos el subjuntivo. Nunca "will see".
   tr: '"Cuando" es la terminación «-ünce», que no indica persona. Su oración va primero, y la orden, al final.'
   es: Como aún no lo ves, «cuando» pide el subjuntivo «veas». El inglés, el alemán y el italiano usan el presente, y el francés, el futuro.
@@ -426,6 +429,7 @@ road-goes-north:
   from: 92e55a
   labels: tomar | el | camino | que | ir | norte
   keywords: carretera, ruta, autopista, rumbo, manejar, hacia
+  glosses: en/Take = toma | tr/gir = entra | de/Nimm = toma | fr/Prends = toma | it/Prendi = toma | pt/Pega = toma | ja/行って = ve
   en: «That» es el sujeto de «goes», así que no se puede omitir. «North» no necesita "al".
   tr: La terminación «-en» hace el papel de "que". Toda la descripción va antes del sustantivo, como un adjetivo.
   es: «Que» no cambia nunca. El alemán lo hace concordar, el francés distingue sujeto de objeto, y el japonés no tiene nada parecido.

@@ -2,7 +2,7 @@ help-me:
   from: 369b20
   labels: por favor | ayudar | me
   keywords: auxilio, socorro, ayuda, emergencia, peligro, SOS
-  glosses: do = haga | you = usted
+  glosses: do = haga | you = usted | en/help = ayude | tr/yardım = ayuda | de/helfen = ayude | fr/Aidez = ayude | it/aiuti = ayude | pt/ajude = ayude | ja/助けて = socorra
   en: El verbo solo es la orden. En un peligro real, grita solo «help».
   tr: Se le "hace ayuda" a alguien, así que "me" es «bana», a mí. El grito de auxilio es "imdat".
   es: '«-me» se pega a la orden de usted, mientras que el italiano y el portugués de Brasil lo ponen delante. El grito es otro: "¡auxilio!".'
@@ -15,7 +15,7 @@ call-ambulance:
   from: 2f0f67
   labels: llamar | una | ambulancia
   keywords: 911, 112, paramédicos, emergencia, herido, urgencia
-  glosses: you = usted | an = una
+  glosses: you = usted | an = una | en/Call = llame | tr/çağırın = llame | de/Rufen = llame | de/einen = un | fr/Appelez = llame | it/Chiami = llame | pt/Chame = llame | ja/呼んで = llame
   en: El artículo es «an» porque sigue una vocal. En Estados Unidos suelen decir solo "call 911".
   tr: «Çağırın» es llamar para que vengan, no telefonear para charlar. El sustantivo solo no necesita "una".
   es: Solo el español pone aquí «a», como si la ambulancia fuera una persona. A un grupo se le dice "llamen"; el inglés y el francés no cambian.
@@ -28,7 +28,7 @@ wallet-stolen:
   from: bb7351
   labels: mi | billetera | robar
   keywords: cartera, robo, ladrón, carterista, asalto, dinero
-  glosses: was = fue | en:stolen = robada | became = fue
+  glosses: was = fue | en:stolen = robada | became = fue | de/gestohlen = robada
   en: La pasiva omite al ladrón, y no hay "me". De una cosa se dice «stolen», pero de una persona, "robbed".
   tr: «Çal-» es "robar", y «-ın-» lo vuelve pasivo sin verbo auxiliar.
   es: «Robaron» culpa a un "ellos" sin nombre, como en italiano y portugués. El inglés, el turco y el alemán usan la pasiva.
@@ -52,9 +52,9 @@ cannot-breathe:
   ja: El aliento es el sujeto, y no se puede hacer. Si solo te cuesta respirar, di "iki ga kurushii desu".
 was-accident:
   from: 226d3f
-  labels: ahí | haber | un | accidente
+  labels: relleno | haber | un | accidente
   keywords: choque, colisión, atropello, auto, carretera, tránsito
-  glosses: gave = dio | tr:happened = ocurrió
+  glosses: "gave = dio | tr:happened = ocurrió | en/There's = ha : relleno + ha | en/been = habido | fr/y = ahí | it/C' = ahí"
   en: Aquí «there's» es la contracción de "there has". El tiempo compuesto lo presenta como noticia fresca.
   tr: Los sucesos llevan «oldu», "ocurrió" o "se volvió". "Kaza var" avisaría de un choque que está ahí ahora.
   es: «Hubo» dice en una palabra lo que el francés dice en cuatro. Para una noticia fresca, España prefiere "ha habido".
@@ -80,7 +80,7 @@ take-to-hospital:
   from: 6056fb
   labels: llevar | me | a | el | hospital
   keywords: urgencias, emergencias, clínica, doctor, taxi, guardia
-  glosses: you = usted | bring = traiga
+  glosses: you = usted | bring = traiga | en/Take = lleve | tr/götürün = lleve | fr/Emmenez = lleve | it/porti = lleve | pt/leve = lleve | ja/連れて行って = lleve
   en: En Estados Unidos dicen «the hospital» aunque sirva cualquiera. Los británicos omiten el artículo si se va como paciente.
   tr: «Hastane-» es la casa del "hasta", el enfermo. «Götürün» es "lleve", y "getirin", "traiga".
   es: El español distingue llevar de traer, como el turco; el alemán y el italiano, no. «Al» une la preposición y el artículo ante «hospital».
@@ -96,7 +96,7 @@ anyone-hurt:
   glosses: is = está
   en: 'Las preguntas prefieren «anyone» a "someone". «Hurt» es aquí un adjetivo: "herido".'
   tr: «Yaralı» es «yara-» (herida) más «-lı» (con). A solas significa "un herido", como en español.
-  es: El español pregunta si "hay" un «Herido», como el turco y el japonés. «Alguien» no cambia al preguntar, como sí en inglés.
+  es: El español pregunta si "hay" un «Herido», como el turco y el japonés. «Alguien» no cambia al preguntar, como sí ocurre en inglés.
   de: «Jemand» es "alguien", en preguntas y afirmaciones. El verbo va primero para preguntar.
   fr: «Blessé» significa "herido". «Est-ce que» anuncia la pregunta sin alterar el orden.
   it: Con entonación descendente, las mismas palabras avisan que hay un herido. Los rescatistas suelen preguntar "ci sono feriti?".
@@ -132,6 +132,7 @@ leave-me-alone:
   from: 3da3f8
   labels: dejar | me | en paz
   keywords: vete, basta, acoso, no molestes, aléjate, tranquila
+  glosses: en/Leave = deja | tr/bırak = deja | de/Lass = deja | fr/Laisse = deja | pt/deixa = deja
   en: «Alone» no es aquí "solo", sino "sin molestar". Puedes decirlo en medio de una multitud.
   tr: «Rahat» es "a gusto". Con "yalnız", solo, estarías pidiendo un rato a solas.
   es: El español pide «paz», como el italiano y el portugués. El inglés dice "déjame solo", que para nosotros es otra cosa.
@@ -183,7 +184,7 @@ dont-move:
   from: 21b71f
   labels: no | moverse | mantenerse | tranquilo
   keywords: quieto, tranquilo, cálmese, pánico, primeros auxilios
-  glosses: you = usted
+  glosses: you = usted | en/stay = quédese | tr/olun = esté | de/bleiben = quédese | fr/bougez = mueva | fr/restez = quédese | it/muova = mueva | it/stia = esté | pt/fique = quédese | ja/落ち着いて = cálmese
   en: «Stay» con un adjetivo significa "seguir estando". La l de «calm» es muda para casi todos.
   tr: La negación «-ma-» va dentro de la orden, antes de la terminación cortés. El verbo es hacer el más mínimo movimiento.
   es: Moverse necesita «se», cosa que el inglés y el francés no piden. La calma es aquí un sustantivo; casi todos los demás usan un adjetivo.
@@ -196,7 +197,7 @@ what-happened:
   from: 8647aa
   labels: qué | pasar | a | usted
   keywords: ocurrió, sucedió, qué tiene, problema, está bien
-  glosses: en:happened = pasó | tr:happened = pasó | pt:happened = pasó | to-you = le | did = hizo
+  glosses: en:happened = pasó | tr:happened = pasó | pt:happened = pasó | to-you = le | did = hizo | pt/O = lo
   en: «What» es el sujeto, así que esta pregunta no necesita "did".
   tr: «Ne» se queda justo antes del verbo. Al hablar, «ne oldu» se funde en "n'oldu".
   es: En español las cosas te "pasan", y en francés te "llegan". «Le» puede ser usted, él o ella; el inglés lo precisa.
@@ -222,7 +223,7 @@ smell-gas:
   from: 2a5751
   labels: ello | oler | a | gas
   keywords: fuga, olor, escape, estufa, peligro, oler
-  glosses: after = tras | pt:is = está
+  glosses: after = tras | pt:is = está | it/odore = olor | en/like = como
   en: «It» es solo el aire que te rodea, y se huele "como" algo. En Estados Unidos, «gas» puede ser el de cocina o la gasolina.
   tr: Lo que se huele va justo antes del verbo, sin terminación ni nexo.
   es: Se «Huele» "a" algo, como en portugués. El inglés dice "como", el alemán, "tras", y el francés no pone preposición.
@@ -235,7 +236,7 @@ leave-building:
   from: d044c6
   labels: salir | de | el | edificio | ahora
   keywords: evacuar, desalojar, salida, alarma, incendio, escapar
-  glosses: you = usted
+  glosses: you = usted | en/Leave = deje | tr/çıkın = salga | de/Verlassen = abandone | it/Esca = salga | pt/Saia = salga | ja/出て = salga
   en: «Leave» lleva el lugar directamente, sin "de". Al final de una orden, «now» añade urgencia.
   tr: «-dan» marca el lugar del que sales. Del mismo verbo viene "çıkış", la palabra de los letreros de salida.
   es: '«Salga» necesita "de", que el inglés y el alemán no ponen. Ojo: su pariente italiano, "salire", significa subir.'
@@ -274,7 +275,7 @@ contact-embassy:
   from: 540488
   labels: contactar | con | mi | embajada
   keywords: consulado, llamar, detenido, pasaporte, contactar, cónsul
-  glosses: you = usted | the = la | enter = entre | pass = pase
+  glosses: you = usted | the = la | enter = entre | pass = pase | en/Contact = contacte | de/Kontaktieren = contacte | fr/Contactez = contacte | it/Contatti = contacte | pt/contato = contacto | ja/連絡して = contacte
   en: 'El verbo «contact» no lleva preposición, aunque el sustantivo sí: "get in contact with".'
   tr: La primera palabra apila «büyük-» (gran), «-elçi-» (enviado), «-liğ-» (cargo), «-im-» (mi) y «-le» (con).
   es: En América uno "se comunica con" una oficina. El inglés, el alemán, el francés y el italiano la "contactan", sin preposición.
@@ -289,7 +290,7 @@ want-lawyer:
   keywords: abogada, defensor, detenido, legal, derechos, arrestado
   en: El directo «want» es aquí lo correcto, porque reclamas un derecho. En Estados Unidos también dicen "attorney".
   tr: Un sustantivo solo ante el verbo es un abogado cualquiera. "Avukatımı" pediría el tuyo.
-  es: Sin "a" ante «un», pides un abogado cualquiera; con ella, podrías amar a uno. Ningún otro de estos idiomas se juega tanto en una letra.
+  es: Sin "a" ante «un», pides un abogado cualquiera; con ella, podrías amar a uno. Ningún otro de estos idiomas marca así esa diferencia.
   de: «Will» significa "quiero". Es más firme que el cortés "möchte" de siempre.
   fr: «Avocat» es un abogado y también un aguacate. «Veux» exige, mientras que "voudrais" pediría.
   it: «Avvocato» es pariente de "abogado". Con una v y una d, "avocado" es el aguacate.
@@ -377,7 +378,7 @@ stay-with-me:
   from: 91f379
   labels: quedarse | con | mí
   keywords: no te vayas, acompáñame, miedo, solo, compañía
-  glosses: me = mí | by = junto-a
+  glosses: me = mí | by = junto-a | en/Stay = quédate | tr/kal = quédate | de/Bleib = quédate | fr/Reste = quédate | it/Resta = quédate | pt/Fica = quédate | ja/いて = quédate
   en: Dicho a alguien malherido, también significa "no pierdas el conocimiento". El verbo no es reflexivo.
   tr: Pides que se queden a tu lado. "Mi" va en medio de «yanımda», entre "lado" y "en".
   es: «Conmigo» funde preposición y pronombre, como en portugués. Solo el español hace reflexivo aquí el verbo.
@@ -390,6 +391,7 @@ report-theft:
   from: 375049
   labels: yo | querer | denunciar | un | robo
   keywords: denuncia, comisaría, hurto, asalto, delito, seguro
+  glosses: fr/déclarer = declarar
   en: El robo es «theft», y el ladrón, "thief", pero el verbo es otro, "steal". Denunciar es "report", no "denounce".
   tr: «Hırsız-» es un ladrón, y «-lık» nombra el hecho. «Bildirmek» viene de «bil-», "saber".
   es: «Denunciar» es un trámite neutro, como en italiano. El inglés "reporta" el robo, el francés lo "declara" y el portugués lo "registra".
@@ -402,7 +404,7 @@ call-police:
   from: 5f3cb6
   labels: llamar | la | policía
   keywords: 911, 112, patrulla, ladrón, delito, emergencia
-  glosses: you = usted
+  glosses: you = usted | en/Call = llame | tr/arayın = llame | de/Rufen = llame | fr/Appelez = llame | it/Chiami = llame | pt/Chame = llame | ja/呼んで = llame
   en: «Police» lleva aquí «the», sin "a", y es el cuerpo entero. Un agente es "a police officer".
   tr: «Arayın» significa "telefonee" y "busque". La terminación «-i» marca un objeto definido, así que no hace falta "la".
   es: Solo el español pone «A» ante un objeto directo de persona. La "a" que ves en portugués es el artículo.
@@ -428,10 +430,10 @@ think-needs-help:
   from: 0dd865
   labels: yo | creer | que | él | necesitar | ayuda
   keywords: auxilio, asistencia, se siente mal, apuros, primeros auxilios
-  glosses: fr:has = tiene | it:has = tenga
+  glosses: "fr:has = tiene | it:has = tenga | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacı = necesidad-su : necesidad + su"
   en: «That» solo une las dos oraciones, y al hablar suele omitirse. El orden tras él no cambia.
   tr: «Sanırım» abre una frase corriente, sin nexo. El resto dice que su necesidad de ayuda existe, sea de él o de ella.
-  es: «Que» no se omite, como sí en inglés. Tras «creo» va el indicativo «necesita», donde el italiano pide subjuntivo.
+  es: «Que» no se omite, como sí ocurre en inglés. Tras «creo» va el indicativo «necesita», donde el italiano pide subjuntivo.
   de: '«Dass» manda «braucht» al final. Al hablar suele omitirse, y queda el orden normal: "ich glaube, er braucht Hilfe".'
   fr: "\"Que\" no se omite, y se reduce a «qu'» ante vocal. Necesitar es \"tener necesidad de\"."
   it: A diferencia de "creo que", «credo che» pide subjuntivo, así que "ha" pasa a «abbia». La frase vale también para una mujer.

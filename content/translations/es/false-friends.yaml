@@ -2,7 +2,7 @@ embarrassed:
   from: ffda3a
   labels: yo | estar | avergonzado
   keywords: pena, apenado, avergonzada, bochorno, embarazada, incómodo
-  glosses: am = estoy
+  glosses: am = estoy | fr/gênée = avergonzada | it/imbarazzata = avergonzada
   en: «Embarrassed» se parece al español "embarazada", pero significa "avergonzado". Embarazada es "pregnant".
   tr: Un solo verbo en pasado dice que el sentimiento te invadió. Es igual para hombres y mujeres.
   es: La situación te da «vergüenza», sin marcar género. Quien habla inglés o italiano puede equivocarse y decir "estoy embarazada".
@@ -15,7 +15,7 @@ this-is-poison:
   from: 3a1d6c
   labels: no | tocar | lo | eso | ser | veneno
   keywords: tóxico, peligro, venenoso, advertencia, cuidado
-  glosses: on = a
+  glosses: on = a | fr/touche = toques | pt/toca = toques
   en: Hasta una orden necesita "do" para negarse. «Poison» es veneno, no poción; en alemán se dice "Gift", que en inglés es "regalo".
   tr: La raíz sola, «dokun-», es la orden "toca", y «-ma» la convierte en prohibición.
   es: Tras «no», la orden "toca" pasa al subjuntivo «toques»; el italiano usa el infinitivo. «Veneno» cubre dos palabras inglesas.
@@ -41,7 +41,7 @@ pull-door:
   from: a08947
   labels: jalar | la | puerta
   keywords: tirar, halar, empujar, abrir, entrada, letrero
-  glosses: you = usted | at = de
+  glosses: you = usted | at = de | en/Pull = jale | tr/çekin = jale | de/Ziehen = jale | fr/Tirez = jale | it/Tiri = jale | pt/Puxe = jale | ja/引いて = jale
   en: Lo contrario de «pull» es "push", empujar, que suena como el portugués "puxe", jale.
   tr: La terminación de objeto «-yı» señala una puerta concreta. Los letreros usan el más formal "çekiniz".
   es: «Jale» está en las puertas de México y Perú. En España es "tirar", pariente del verbo que usan el francés y el italiano.
@@ -79,7 +79,7 @@ bookstore-closed:
   from: d64704
   labels: la | librería | estar | cerrada
   keywords: libros, biblioteca, tienda, horario, cerrado
-  glosses: is = está
+  glosses: is = está | ja/閉まっています = cerrada-está
   en: Una «bookstore» vende libros. "Library" parece "librería", pero es la biblioteca, que los presta.
   tr: El sufijo «-çı» nombra un oficio, como "-ero", así que «kitapçı» es el librero y también su tienda.
   es: Quien habla inglés confunde «Librería» con "library", que es una biblioteca. «Está» marca el estado, como en portugués.
@@ -118,7 +118,7 @@ relatives-coming:
   from: 4dcc19
   labels: mis | parientes | venir
   keywords: familia, familiares, visita, tíos, primos, padres
-  glosses: my = mis | fr:my = mi | are = están | the = los
+  glosses: my = mis | fr:my = mi | are = están | the = los | de/kommen = vienen | it/Vengono = vienen
   en: '«Relatives» no son "relativos": abarca tíos y primos. "Parents" parece "parientes", pero son solo el padre y la madre.'
   tr: El plural «-lar-» va antes de «-ım», "mi". Si el sujeto ya es plural, el verbo puede quedar en singular.
   es: Quien habla inglés confunde «Parientes» con "parents", los padres. El anuncio de una llegada empieza por el verbo, como en italiano.
@@ -131,7 +131,7 @@ tastes-weird:
   from: 4214c4
   labels: esta | leche | saber | raro
   keywords: extraño, agria, cortada, echada a perder, sabor, exquisito
-  glosses: has = tiene | does = hace
+  glosses: has = tiene | does = hace | fr/goût = sabor | it/sapore = sabor | pt/gosto = sabor | ja/味 = sabor
   en: La leche es el sujeto de «tastes», que no tiene nada que ver con conocer. Lo sigue un adjetivo, así que «weird» va sin "-ly".
   tr: No hay verbo. «-ün» marca a la leche como poseedora, y «tadı» es el sabor que posee.
   es: '«Sabe» sirve para el sabor y para el conocimiento, que el inglés y el alemán separan. «Raro» engaña a quien habla inglés: su "rare" es "escaso".'
@@ -142,9 +142,9 @@ tastes-weird:
   ja: En japonés un sabor "hace", igual que los olores y los sonidos. Al hablar, una pausa reemplaza a "wa" tras la leche.
 any-outlet:
   from: 78e215
-  labels: haber | ahí | un | enchufe | aquí
+  labels: haber | relleno | un | enchufe | aquí
   keywords: tomacorriente, contacto, toma, cargar, corriente, electricidad
-  glosses: has = tiene | a = una | it:is = es
+  glosses: has = tiene | it:is = es | en/Is = hay | fr/Y = ahí | it/C' = ahí | fr/une = un | de/eine = un | pt/uma = un | it/una = un
   en: '«There» no señala ningún lugar: con «Is» forma "hay", así que puede ir junto a «here». En el Reino Unido, un «outlet» es un "socket".'
   tr: «Priz» parece el inglés "prize", premio, pero es un tomacorriente, del francés "prise". La clavija es un "fiş".
   es: «Hay» dice en una palabra lo que el francés dice en tres. «Enchufe» puede ser la toma o la clavija, que otros idiomas separan.
@@ -169,7 +169,7 @@ no-change:
   from: ef78e6
   labels: yo | no | tener | cambio
   keywords: monedas, sencillo, suelto, feria, efectivo, vuelto
-  glosses: any = algo-de
+  glosses: any = algo-de | it/ho = tengo
   en: «Change», en el sentido de monedas, no tiene plural. Tras una negación, «any» reemplaza a "some".
   tr: Las monedas son "dinero roto". En vez de usar un verbo "tener", el turco dice que el tuyo no existe.
   es: «Cambio» son las monedas y también el vuelto, que el alemán, el italiano y el japonés llaman distinto. Va sin artículo tras la negación.
@@ -213,7 +213,7 @@ grew-up-farm:
   tr: «Çiftlik-» viene de "çift", par, como una yunta de bueyes. Tras k, la terminación "-de" se endurece en «-te».
   es: «Crecí» vale para plantas y personas sin añadir nada, a diferencia del inglés y el alemán. «Granja» es pariente de "grano".
   de: «Hof», forma corta de "Bauernhof", es también un patio o una corte real. Un cambio de estado forma el pasado con «bin», "soy".
-  fr: «Grandi» viene de "grand", grande. «Ferme» es también el adjetivo "firme", pero una empresa es una "firme".
+  fr: «Grandi» viene de "grand", grande. «Ferme» es también el adjetivo "firme", pero nunca una firma comercial.
   it: «Fattoria» parece "factoría" o el inglés "factory", pero es una granja. Una fábrica es una "fabbrica". Una mujer dice "cresciuta".
   pt: En Brasil, «fazenda» es una finca grande y también el fisco, igual que "hacienda". En Portugal, una granja es una "quinta".
   ja: «で» marca dónde ocurre algo, como crecer. Para solo estar en un lugar se usa "ni".
@@ -221,7 +221,7 @@ intend-to-return:
   from: d7792d
   labels: yo | planear | volver
   keywords: regresar, intención, planear, pretender, otra vez
-  glosses: back = de-vuelta | have = tener | I-have = tengo
+  glosses: back = de-vuelta | have = tener | I-have = tengo | fr/compte = cuento | pt/pretendo = planeo
   en: «Intend» es tener la intención, no "intentar". Y "pretend" no es "pretender", sino fingir.
   tr: Un plan es algo que estás pensando, como en español. El regreso se vuelve sustantivo con «-me-» y objeto con «-yi».
   es: Ante un infinitivo, «pienso» expresa una intención; el turco también "piensa" sus planes. El francés los "cuenta".
@@ -272,7 +272,7 @@ clothes-dry:
   from: 2c25e1
   labels: la | ropa | estar | seca
   keywords: lavado, secadora, tendedero, prendas, secar
-  glosses: are = están | is = está
+  glosses: are = están | is = está | en/The = las | en/clothes = prendas | en/dry = secas | fr/Les = las | fr/vêtements = prendas | fr/secs = secas | it/I = las | it/vestiti = prendas | it/asciutti = secas | pt/As = las | pt/roupas = ropas | pt/secas = secas | ja/乾いている = seca-está
   en: «Clothes» es siempre plural. "Cloth" no es su singular, sino la tela. Y "rope" no es ropa, sino cuerda.
   tr: El turco cuenta que la ropa lavada se secó. «Kuru-» es el adjetivo "seco" y también la raíz de ese verbo.
   es: Quien habla inglés confunde «Ropa» con "rope", cuerda. Es singular, mientras que el inglés, el francés y el italiano usan un plural.
@@ -285,7 +285,7 @@ spring-soon:
   from: 1e97b2
   labels: la | primavera | llegar | pronto
   keywords: estación, clima, dentro de poco, ya viene, temporada
-  glosses: is = está
+  glosses: is = está | it/arriverà = llegará
   en: Las estaciones pueden ir sin artículo. «Spring» es también un resorte, un salto y un manantial.
   tr: «Yakında» significa "pronto" y también "cerca". El otoño es "sonbahar", la última «bahar» del año.
   es: 'El verbo va antes que «la primavera», como en alemán e italiano. Ojo con «Pronto»: en italiano y en portugués significa "listo".'
@@ -301,7 +301,7 @@ butter-in-fridge:
   glosses: is = está
   en: «Fridge» es un recorte de "refrigerator", como "refri", y gana una d que la palabra larga no tiene.
   tr: El refrigerador es un armario de hielo, de «buz-», hielo. La terminación «-nda» dice "en", y no hace falta verbo.
-  es: «Refri» es un recorte, como los del inglés, el francés y el italiano. «En el» no se funde, como sí en alemán, italiano y portugués.
+  es: «Refri» es un recorte, como los del inglés, el francés y el italiano. «En el» no se funde, como sí ocurre en alemán, italiano y portugués.
   de: «Butter» se escribe igual que en inglés. «Im» reúne "in" y "dem" en dos letras.
   fr: «Frigo» es lo que todos dicen en casa. "Réfrigérateur" es palabra de catálogo.
   it: «Burro» parece el "burro" del español, pero es mantequilla. El animal es un "asino".
@@ -386,7 +386,7 @@ attended-class:
   from: 5ee631
   labels: yo | asistir | a | la | clase
   keywords: curso, lección, escuela, ir, asistencia, atender
-  glosses: en:attended = asistí | pt:attended = asistí
+  glosses: en:attended = asistí | pt:attended = asistí | de/am = en-la
   en: «Attended» es "asistí", sin preposición. "Attend to" sí es atender, y "assist" es solo ayudar.
   tr: Te unes "a" una clase, con la terminación «-e». El mismo verbo también significa estar de acuerdo con alguien.
   es: Quien habla inglés confunde «Asistí» con "assist", que solo es ayudar. El francés, el italiano y el portugués lo usan como nosotros.
@@ -402,7 +402,7 @@ cries-because-sensitive:
   glosses: her = su | being-her = ser-su | being = ser | for = por | it:she-is = es
   en: Tras «because» hay que repetir el sujeto. "Sensible" se dice «sensitive»; el inglés "sensible" significa "sensato".
   tr: 'La causa va primero y termina en «için», "por". «Olduğu» la vuelve sustantivo: llora "por su ser sensible".'
-  es: Quien habla inglés confunde «Sensible» con su "sensible", que es "sensato". Tras «Porque» no hace falta sujeto, como sí en inglés o francés.
+  es: Quien habla inglés confunde «Sensible» con su "sensible", que es "sensato". Tras «Porque» no hace falta sujeto, como sí ocurre en inglés o francés.
   de: «Sensibel» es "sensible", no el inglés "sensible", sensato. «Weil» manda el verbo «ist» al final de su oración.
   fr: «Sensible» es lo mismo que en español, no el inglés "sensible", sensato. "Parce que", porque, pierde su e ante «elle».
   it: «Sensibile» es "sensible", no el inglés "sensible", sensato. «Perché» es tanto "porque" como "por qué".
@@ -412,6 +412,7 @@ if-boss-comes:
   from: 2b7111
   labels: decir | me | si | el | jefe | venir
   keywords: patrón, gerente, avisar, dime, llegar, supervisor
+  glosses: en/Tell = di | tr/söyle = di | de/Sag = di | fr/Préviens = avisa | pt/avisa = avisa | ja/教えて = di
   en: Tras «if», el presente «comes» vale por el futuro. Un "chef" inglés manda en la cocina; uno alemán o francés es cualquier «boss», jefe.
   tr: «Patron» es el jefe, como "patrón", y no el inglés "patron", cliente. La terminación «-se» es "si", y su oración va primero.
   es: Tras «Si» va el presente, donde el portugués usa un futuro de subjuntivo. «El jefe» puede seguir al verbo, como en italiano.
@@ -427,7 +428,7 @@ think-he-is-injured:
   glosses: he-is = él-está | is = está | it:is = esté
   en: «That» une las dos oraciones, y al hablar suele omitirse. «Injured» es "herido", no "injuriado".
   tr: 'Lo pensado va primero, y «-duğ-» lo vuelve sustantivo: "su estar herido". Con prisa se dice "sanırım yaralı".'
-  es: «Que» no se omite al hablar, como sí en inglés y alemán. «Creo que» lleva el indicativo «está», donde el italiano pide subjuntivo.
+  es: «Que» no se omite al hablar, como sí ocurre en inglés y alemán. «Creo que» lleva el indicativo «está», donde el italiano pide subjuntivo.
   de: '«Dass» manda «ist» al final. Si lo omites, vuelve el orden normal: "ich glaube, er ist verletzt".'
   fr: «Blessé» parece el inglés "blessed", bendito, pero significa "herido". El nexo "que" no se omite, y se reduce a «qu'» ante «il».
   it: A diferencia de "creo que", «credo che» pide subjuntivo, así que "è" pasa a «sia».

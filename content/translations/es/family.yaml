@@ -2,7 +2,7 @@ have-children:
   from: 0d2da4
   labels: usted | tener | hijos
   keywords: niños, hija, hijo, familia, padre, chicos
-  glosses: your = su | some = unos
+  glosses: your = su | some = unos | it/Ha = tiene
   en: «Do» solo señala la pregunta. «Children» vale por "hijos" y por "niños", y va en plural aunque la respuesta sea uno.
   tr: El turco no tiene un verbo cotidiano para "tener", así que pregunta si su hijo existe. El singular vale para cualquier cantidad.
   es: El español separa «Hijos» de "niños", como el italiano y el portugués. El inglés, el alemán y el francés usan una sola palabra.
@@ -15,7 +15,7 @@ my-wife:
   from: c4eaca
   labels: esta | ser | mi | esposa
   keywords: presentar, mujer, señora, pareja, casado, cónyuge
-  glosses: the = la
+  glosses: the = la | de/Frau = mujer | fr/femme = mujer
   en: Una presentación empieza con «this», "esta", no con "she", aunque la persona esté ahí mismo.
   tr: «Eşim» es "mi cónyuge", sea esposa o esposo. "Karım" es solo "mi mujer", y menos formal.
   es: «Esposa» solo nombra a la cónyuge, mientras que el alemán y el francés dicen "mi mujer". El turco no marca el género.
@@ -28,6 +28,7 @@ two-sisters:
   from: 9bd22c
   labels: yo | tener | dos | hermanas
   keywords: hermanos, hermana, familia, cuántos, mayor, menor
+  glosses: it/Ho = tengo | ja/いる = hay
   en: «Sisters» no dice nada de la edad. Para distinguirlas, el inglés añade "older" o "younger". Los hermanos varones son "brothers".
   tr: Una hermana es un "hermano chica", y el sustantivo queda en singular tras «iki». Una hermana mayor es una "abla".
   es: Basta «-as» para decir que son mujeres. El inglés, el alemán, el francés y el italiano tienen una palabra distinta para cada sexo.
@@ -38,22 +39,22 @@ two-sisters:
   ja: El japonés suele precisar cuál. «姉» es una hermana mayor, y una menor es "imōto". «二人» cuenta solo personas.
 not-married:
   from: 57ef37
-  labels: yo | estar | no | casado
+  labels: yo | estar | no | casada
   keywords: soltera, soltero, estado civil, esposo, casado, pareja
-  glosses: de:am = estoy | fr:am = estoy
+  glosses: de:am = estoy | fr:am = estoy | ja/結婚していません = casada-estoy-no
   en: «Not» sigue directamente a "am". El verbo "be" no necesita el auxiliar "do" para negarse.
   tr: «Evli» es literalmente "con casa", como "casado". Los adjetivos se niegan con «değil-», que recibe la terminación de "yo".
   es: «Casada» viene de "casa", la misma imagen del turco. El español prefiere «estoy», mientras que el portugués dice "soy".
   de: «Verheiratet» es el estado, y "geheiratet" cuenta la boda. En un formulario, soltero es "ledig".
   fr: Un hombre escribe "marié", que suena igual. Como sustantivo, "la mariée" es la novia.
-  it: «Sposata» es pariente de "esposa", y no tiene que ver con esposar. Un hombre dice "sposato".
+  it: «Sposata» es pariente de "esposa" y significa "casada", no "esposada". Un hombre dice "sposato".
   pt: El estado civil suele llevar «sou». "Estou casada" es para un lapso, como casada hace diez años. Un hombre dice "casado".
   ja: «-ていません» niega un estado actual. Sin «-てい-», dices que no te casarás.
 live-with-parents:
   from: 8a9a1e
   labels: yo | vivir | con | mis | padres
   keywords: papás, mamá, papá, casa, familia, viejos
-  glosses: my = mis | the = los | at = en-casa-de
+  glosses: "my = mis | the = los | at = en-casa-de | tr/Ailemle = familia-mi-con : familia + mi + con"
   en: El presente simple «live» lo presenta como algo estable. "I'm living with my parents" sugiere que es temporal.
   tr: Se dice "mi familia" por los padres. «-m-» (mi) y «-le» (con) son terminaciones del sustantivo.
   es: El español nombra a ambos con el plural de "padre", como el portugués. El inglés, el alemán y el italiano tienen una palabra aparte.
@@ -105,7 +106,7 @@ only-child:
   from: dc57ce
   labels: yo | ser | único | hijo
   keywords: hermanos, sin hermanos, hijo único, familia, sola
-  glosses: I-am = soy
+  glosses: I-am = soy | fr/unique = única | it/unica = única | pt/única = única
   en: «Only» va delante, y «child» no marca género. A diferencia del español, lleva artículo, «an». Sigue valiendo de adulto.
   tr: La terminación «-um» es aquí "soy", pero también significa "mi". Las mismas dos palabras pueden ser "mi único hijo".
   es: El español marca dos veces que habla una mujer. El inglés, el turco, el alemán y el japonés usan una palabra sin género.
@@ -259,7 +260,7 @@ pick-up-kids:
   from: 7d4d19
   labels: yo | recoger | los | niños
   keywords: hijos, buscar, pasar por, escuela, guardería, chicos
-  glosses: go = voy | ja:go = ir
+  glosses: go = voy | ja:go = ir | ja/迎え = encuentro
   en: 'No se levanta a nadie. «Up» también puede ir tras «the kids», y tiene que ir tras un pronombre: "pick them up".'
   tr: «Ben» justo antes del verbo dice que serás tú. El tiempo de «alırım» es el de los ofrecimientos.
   es: Aquí sí se dice «yo», porque te ofreces. Solo el español pone «a» ante las personas que son objeto directo.
@@ -272,6 +273,7 @@ have-boyfriend:
   from: 507fe6
   labels: tú | tener | un | novio
   keywords: pareja, soltera, novia, pololo, enamorado, relación
+  glosses: it/Hai = tienes
   en: Un «boyfriend» es siempre romántico y puede tener cualquier edad. Un amigo varón es solo un "friend".
   tr: Un "amigo varón" se entiende como novio. "Sevgilin var mı?" pregunta lo mismo sin nombrar un género.
   es: «Novio» va sin artículo, como en portugués. Sirve también para el día de la boda, donde el inglés y el alemán cambian de palabra.
@@ -284,7 +286,7 @@ visit-aunt:
   from: 06894f
   labels: nosotros | visitar | mi | tía
   keywords: parientes, familia, ver, visita, viaje, tío
-  glosses: are = estamos | do = hacer | pays = rinde
+  glosses: are = estamos | do = hacer | pays = rinde | tr/ziyaret = visita | fr/visite = visita
   en: Puede estar pasando ahora o ser un plan. La persona va sin "a", y «aunt» vale para ambos lados de la familia.
   tr: «Teyze-» es la hermana de tu madre. La de tu padre es "hala", y la esposa de un tío, "yenge".
   es: La primera «a» forma el futuro, y la segunda marca a una persona como objeto. El portugués no pone ninguna de las dos.
@@ -310,7 +312,7 @@ listen-to-mom:
   from: 9e4618
   labels: escuchar | a | tu | mamá
   keywords: madre, obedecer, obedece, escucha, pórtate bien
-  glosses: the = la | on = sobre
+  glosses: the = la | on = sobre | en/Listen = escucha | tr/dinle = escucha | de/Hör = escucha | fr/Écoute = escucha | it/Ascolta = escucha | pt/Escuta = escucha | ja/聞いて = escucha
   en: «Listen to» significa aquí "hazle caso". Los británicos dicen "mum" en vez de «mom».
   tr: Una sola letra, «-n-», es "tu". Ella es objeto directo, así que no hay "a".
   es: El español dice «Hazle caso», donde los demás dicen "escucha". «-le» anticipa a «tu mamá», que así aparece dos veces.
@@ -336,6 +338,7 @@ uncles-car:
   from: e84596
   labels: ese | ser | el | mi | tío | carro
   keywords: auto, coche, vehículo, dueño, de quién, pertenece
+  glosses: pt/Aquele = aquel | ja/あれ = aquel
   en: El primer «-'s» es "is". El segundo marca al dueño, que va primero, y no deja lugar para "the".
   tr: Se marcan el dueño y lo poseído, con «-ın» y «-sı». «Amca-» es el hermano de tu padre; el de tu madre es "dayı".
   es: Primero va la cosa, y el dueño sigue a «de». El inglés, el turco y el japonés empiezan por el dueño. En España, el «carro» es un "coche".
@@ -348,7 +351,7 @@ became-grandmother:
   from: 57c91d
   labels: yo | volverse | abuela
   keywords: nieto, nieta, abuelita, abuelo, nacimiento
-  glosses: en:became = me-volví | ja:became = me-volví | a = una | turn = convertir | I-am = soy | into = en
+  glosses: en:became = me-volví | ja:became = me-volví | a = una | turn = convertir | I-am = soy | into = en | de/geworden = vuelto | fr/devenue = vuelta | it/diventata = vuelta
   en: El inglés necesita «a» ante un papel. Cada generación más añade un "great", como en "great-grandmother", bisabuela.
   tr: «Babaanne», madre del padre, muestra que el bebé es de tu hijo. Si es de tu hija, te vuelves "anneanne".
   es: El español elige entre convertirse, volverse, hacerse y ponerse. El inglés, el turco, el alemán y el japonés tienen un verbo para todo eso.
@@ -399,6 +402,7 @@ brother-who-lives-here:
   from: 0c6c3c
   labels: yo | tener | hermano | que | vivir | aquí
   keywords: pariente, familia, visita, familiar, acá, residir
+  glosses: it/Ho = tengo
   en: La oración que describe sigue a «brother». «Who» la abre y es el sujeto de «lives», así que no se puede omitir.
   tr: 'La oración que describe va antes del sustantivo: "un aquí-viviente hermano". La terminación «-yan» hace el papel de "que".'
   es: «Que» sirve para personas y cosas, y no cambia. El alemán lo hace concordar, y el turco y el japonés ponen toda la descripción delante.
@@ -409,9 +413,9 @@ brother-who-lives-here:
   ja: El japonés no necesita "que". Toda la oración «ここに住んでいる» va justo antes de «兄», hermano mayor, como un adjetivo.
 moved-when-little:
   from: 4146a4
-  labels: nosotros | mudarse | cuando | yo | ser | pequeño
+  labels: nosotros | mudarse | cuando | yo | ser | pequeña
   keywords: infancia, mudanza, niño, pequeña, cambiarse de casa, chica
-  glosses: en:moved = nos-mudamos | ja:moved = nos-mudamos | I-was = era | de:are = somos
+  glosses: en:moved = nos-mudamos | ja:moved = nos-mudamos | I-was = era | de:are = somos | en/was = era | de/war = era | fr/étais = era | pt/era = era
   en: La oración con «when» puede ir al final o al principio, sin cambiar su orden. «Moved» a solas es mudarse de casa.
   tr: La oración de tiempo va primero, y la terminación «-ken» significa "cuando", sin "era". «Ben» aclara que solo tú eras pequeña.
   es: Tras «Cuando» se dice «Yo», porque «era» también podría ser "ella". Al italiano le basta la forma del verbo.
@@ -427,7 +431,7 @@ mom-says-coming:
   glosses: she-is = ella-está | is = está | the = la | her = su
   en: "«That» introduce lo dicho, y al hablar suele omitirse: \"Mom says she's coming\". Lo que no se omite es el sujeto."
   tr: Lo que dice se vuelve una palabra, "su futura venida", antes de «söylüyor». «-eceğ-» hace de "que" y de futuro a la vez.
-  es: «Que» no se puede omitir, como sí en inglés. En cambio, «Viene» no necesita pronombre, porque sigue hablando de «mamá».
+  es: «Que» no se puede omitir, como sí ocurre en inglés. En cambio, «Viene» no necesita pronombre, porque sigue hablando de «mamá».
   de: «Dass» lleva coma delante y manda su verbo al final. Con una sola s, "das" es un artículo o "eso".
   fr: El nexo "que" no se puede omitir, y se reduce a «qu'» ante la vocal de «elle».
   it: «Che» introduce lo dicho y aquí no se omite. Añadir "lei" recalcaría que es ella quien viene.

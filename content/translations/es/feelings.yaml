@@ -2,6 +2,7 @@ miss-you:
   from: 52fc0f
   labels: yo | extrañar | te
   keywords: echar de menos, hacer falta, nostalgia, lejos, distancia
+  glosses: "fr/Tu = tú | it/manchi = faltas : faltar + tú"
   en: El sujeto es quien siente la ausencia, como en "te extraño", pero el objeto «you» va después del verbo.
   tr: El turco usa el pasado para un sentimiento que ya se instaló. La «-m» final es "yo".
   es: «Te» es el objeto, y el sujeto es quien extraña. El francés y el italiano lo dicen al revés, como nuestro "me haces falta".
@@ -39,7 +40,7 @@ dont-worry:
   from: a0ad0b
   labels: no | preocuparse
   keywords: tranquilo, tranquila, calma, no pasa nada, descuida
-  glosses: tr:do-not = hagas-no | tr:do = hacer | make = haz | no = ninguna | yourself = te | pt:yourself = se
+  glosses: tr:do-not = hagas-no | tr:do = hacer | make = haz | no = ninguna | yourself = te | pt:yourself = se | tr/Merak = preocupación | fr/inquiète = preocupes | pt/preocupe = preocupe
   en: Una orden negativa empieza con «don't», seguido del verbo en su forma básica, sin pronombre reflexivo.
   tr: «Merak» es preocupación y también curiosidad. El auxiliar «et-» lo vuelve verbo, y «-me» lo prohíbe.
   es: La orden negativa pide el subjuntivo «preocupes», donde el italiano usa el infinitivo. El inglés y el turco no necesitan «te».
@@ -91,7 +92,7 @@ angry-with-me:
   from: c551cd
   labels: estar | tú | enojado | con | mí
   keywords: enfadada, molesta, brava, enojo, pelea, enojado
-  glosses: are = estás | you-are = estás | pt:are = está | me = mí | Q-you = Q-tú | to-me = mí-a | on = sobre | at = a
+  glosses: are = estás | you-are = estás | pt:are = está | me = mí | Q-you = Q-tú | to-me = mí-a | on = sobre | at = a | fr/fâchée = enojada | it/arrabbiata = enojada | pt/brava = enojada
   en: «With» señala el blanco del enojo, igual que nuestro "con". En Estados Unidos se dice mucho "mad at me".
   tr: El enojo se dirige "a" alguien, así que "ben" pasa a «bana». «Kızgın» también describe el metal al rojo vivo.
   es: «Conmigo» funde preposición y pronombre, como en portugués. El adjetivo revela que le hablas a una mujer.
@@ -117,9 +118,9 @@ feel-lonely:
   from: ec5c84
   labels: a veces | yo | sentirse | solo
   keywords: soledad, solo, aislado, solitario, nostalgia
-  glosses: alone = sola | at = a | at-the = a-las
+  glosses: alone = sola | at = a | at-the = a-las | de/fühle = siento | fr/sens = siento | it/sola = sola
   en: El inglés separa «lonely», el sentimiento, de "alone", el hecho. Para nosotros ambos son "solo".
-  tr: «Yalnız» es "solitario", "solo" y también "solamente". Así sientes a «kendimi», "mí mismo", que al hablar puede omitirse.
+  tr: «Yalnız» es "solitario", "solo" y también "solamente". «Kendimi», "a mí mismo", equivale a nuestro "me" y al hablar puede omitirse.
   es: «Sola» nombra el hecho, y «me siento» lo vuelve sentimiento. El inglés, el alemán y el japonés tienen un adjetivo propio para eso.
   de: Con «manchmal» en primer lugar, el verbo debe ir enseguida, así que «ich» pasa detrás.
   fr: Sentirse de algún modo lleva «me»; sin él, «sens» suele significar "huelo". Un hombre escribe "seul".
@@ -138,12 +139,12 @@ make-me-laugh:
   fr: «Fais» y «rire» actúan como un solo verbo, así que «me» no puede ir entre ellos, igual que en español.
   it: «Fai» con infinitivo funciona como "haces". Dicho con frialdad, también significa "eres ridículo".
   pt: En Brasil, «me» va antes de «faz». Un amigo de Portugal dice "fazes-me rir".
-  ja: «-せて» significa "hacer", y «くれる» lo presenta como un favor a quien habla. Sin «いつも», "siempre", suena fácilmente sarcástico.
+  ja: «-せて» significa "hacer", y «くれる» lo presenta como un favor a quien habla. Sin «いつも», "siempre", puede sonar sarcástico.
 trust-you:
   from: 7d7544
   labels: yo | confiar | ti
   keywords: confianza, creer, fiarse, fe, contar contigo
-  glosses: make = hago | tr:to-you = ti-a
+  glosses: make = hago | tr:to-you = ti-a | fr/confiance = confianza
   en: «Trust» lleva a la persona directamente, sin "en". Nombra un estado, así que se evita decir "I am trusting".
   tr: La confianza va "a" una persona, así que "sen" pasa a «sana». «Güven-» es también el sustantivo "confianza".
   es: «Confío» exige «en», como en portugués. El inglés no pone preposición, y el italiano dice "de".
@@ -182,7 +183,7 @@ fell-in-love:
   from: b1b97f
   labels: yo | caer | enamorado | de | ella
   keywords: enamorarse, amor, romance, novia, flechazo
-  glosses: fell = caí | into = en | for = por | became = se-volvió
+  glosses: fell = caí | into = en | for = por | became = se-volvió | en/with = con | it/sono = soy | ja/好き = que-gusta
   en: El amor es un lugar en el que se cae. Lleva «with», "con", pero eso no implica que ella sienta lo mismo.
   tr: Uno se vuelve enamorado "a" alguien. «Ona» no tiene género, así que también podría ser "a él".
   es: 'En español nadie "cae", como en inglés o francés: basta un verbo reflexivo. Lleva «de», donde el inglés dice "con", y el portugués, "por".'
@@ -195,6 +196,7 @@ not-your-fault:
   from: dffd0c
   labels: ello | ser | no | tu | culpa
   keywords: culpable, culpar, error, consolar, responsabilidad
+  glosses: it/tua = tuya | pt/sua = tuya
   en: «Not» va justo después del verbo "be", sin "do". "It isn't" es la otra forma de contraerlo.
   tr: Aquí "tu" se marca dos veces, con «senin» y con la terminación «-un». «Suç-» también significa "delito".
   es: El español no necesita un sujeto de relleno, como el inglés, el alemán y el francés. Distingue además «culpa» de "falta", que el francés junta.
@@ -220,7 +222,7 @@ need-hug:
   from: 60aed5
   labels: yo | necesitar | un | abrazo
   keywords: abrazar, abrázame, apapacho, consuelo, cariño
-  glosses: have = tener | I-have = tengo
+  glosses: "have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
   en: «Hug» es sustantivo y verbo, y «a» muestra que aquí es el sustantivo.
   tr: El turco dice "mi necesidad de abrazar existe". La ç de "ihtiyaç" se suaviza en c ante la terminación.
   es: «Abrazo» lleva dentro "brazo", igual que en alemán, italiano y portugués. «Necesito» va sin el "de" que piden las lenguas hermanas.
@@ -246,7 +248,7 @@ thinking-of-you:
   from: c49f20
   labels: yo | pensar | en | ti
   keywords: recordar, acordarse, cariño, apoyo, pensamiento
-  glosses: am = estoy
+  glosses: am = estoy | en/of = de | tr/Seni = te | it/Ti = te
   en: 'Se piensa "de" alguien: con «of», es una fórmula para mandar cariño o apoyo. "About" sugiere una reflexión más larga.'
   tr: En turco simplemente "piensas a alguien". «Seni» es objeto directo, sin palabra para "en".
   es: El español piensa «en» alguien, como el portugués. El inglés piensa "de" alguien, y el francés, "a" alguien.
@@ -285,10 +287,10 @@ changed-mind:
   from: 7f76b1
   labels: yo | cambiar | mi | opinión
   keywords: decisión, idea, parecer, arrepentirse, pensarlo mejor
-  glosses: en:changed = cambié | ja:changed = cambió
+  glosses: en:changed = cambié | ja:changed = cambió | en/mind = mente | ja/気 = ánimo
   en: «Mind», mente, es aquí tu decisión u opinión. La expresión necesita «my» y nunca lleva "the".
   tr: El sustantivo "fikir", idea, pierde su segunda vocal ante «-im-», "mi". La «-m» del final es "yo".
-  es: «De» con el sustantivo solo indica que cambias una por otra. El inglés, el turco y el alemán dicen "cambié mi opinión".
+  es: «De opinión», sin posesivo, indica que cambias una por otra. El inglés, el turco y el alemán dicen "cambié mi opinión".
   de: «Meinung» es opinión, y solo se parece a «meine». Para un cambio de planes es común "ich habe es mir anders überlegt".
   fr: El francés también cambia "de opinión", sin posesivo. «Avis» es aquí opinión, no aviso.
   it: El italiano simplemente "cambia idea", sin "de", artículo ni posesivo.
@@ -323,7 +325,7 @@ can-you-forgive:
   from: 71a5c5
   labels: poder | tú | perdonar | me
   keywords: perdón, disculpa, disculpar, lo siento, reconciliarse
-  glosses: Q-you = Q-tú | can-you = puedes
+  glosses: Q-you = Q-tú | can-you = puedes | tr/affedebilir = perdonar-puede
   en: «Can» pregunta si la persona es capaz de perdonar de corazón. «Forgive» pesa mucho más que "excuse", disculpar.
   tr: «Affed-» une "af", perdón, con el auxiliar "et", hacer. Su t se suaviza en d ante «-ebil-», "poder".
   es: «-me» se escribe pegado al infinitivo, como en italiano. El francés y el portugués lo dejan suelto entre los dos verbos.
@@ -336,7 +338,7 @@ bad-mood:
   from: cbc225
   labels: él | estar | de | mal | humor
   keywords: malhumorado, gruñón, irritable, mal genio, enojado
-  glosses: he-is = él-está | it:he-is = está | is = está | has = tiene
+  glosses: he-is = él-está | it:he-is = está | is = está | has = tiene | en/in = en
   en: El humor es algo en lo que se está, con «in», como un lugar, y lleva el artículo «a».
   tr: Su moral está "descompuesta", palabra que también se dice de las máquinas. La terminación «-i» es "su", de él o de ella.
   es: «Humor» vale para el ánimo y para la gracia, que el francés y el inglés separan. Solo el español acorta aquí el adjetivo, a «mal».
@@ -349,7 +351,7 @@ so-lucky:
   from: fabe0b
   labels: tú | ser | tan | afortunado
   keywords: suertudo, suertuda, fortuna, afortunada, envidia
-  glosses: have = tener | so-much = tanta | good = buena
+  glosses: have = tener | so-much = tanta | good = buena | de/ein = una | tr/Çok = muy | it/fortunata = afortunada
   en: El inglés hace de la suerte una cualidad de la persona, como "suertudo". Un «so» enfático es más cálido que "very".
   tr: «Şans-», suerte, viene del francés "chance". «-lı-» añade "con", y «-sın», "eres".
   es: El español exclama con «qué suerte» y deja el verbo al final. La suerte se tiene, mientras que en inglés y en turco se "es" afortunado.
@@ -413,7 +415,7 @@ so-sorry:
   from: e6fd85
   labels: yo | estar | tan | apenado
   keywords: perdón, disculpa, lamentar, perdóname, pésame
-  glosses: am = estoy | does = hace
+  glosses: am = estoy | does = hace | tr/Çok = muy | ja/ごめん = perdón | it/dispiace = desagrada | fr/désolée = apenada
   en: «Sorry» es un adjetivo. Como "lo siento", sirve para disculparte y para acompañar ante una mala noticia.
   tr: «Üzgünüm» es literalmente "estoy triste". Para pedir perdón directamente, di "özür dilerim".
   es: El español lo dice con el verbo "sentir", y «Lo» señala lo ocurrido. El inglés, el turco y el francés usan un adjetivo.

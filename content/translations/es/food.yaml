@@ -54,7 +54,7 @@ table-for-two:
   keywords: restaurante, reserva, reservación, lugar, pareja, personas
   en: No hace falta verbo, y «two» vale por "dos personas", igual que en español.
   tr: La terminación «-lik» convierte "dos personas" en adjetivo, así que pides una mesa "de dos personas". «Bir» (una) va después.
-  es: El español elige entre "por" y «para», y aquí usa los dos. El inglés, el francés y el italiano no hacen esa misma distinción.
+  es: El español distingue entre «por» y «para», y aquí usa los dos. El italiano dice "per" en ambos casos.
   de: «Einen» es la forma de objeto directo, porque se sobrentiende un verbo como "quisiéramos".
   fr: «Table» es femenino, así que lleva «une». En la entrada también puedes decir "nous sommes deux", somos dos.
   it: La mesa que reservas es «tavolo», en masculino. El femenino "tavola" es la mesa puesta para comer.
@@ -64,9 +64,10 @@ see-menu:
   from: 847735
   labels: poder | yo | ver | el | menú
   keywords: carta, restaurante, pedir, mesero, platillos, platos
+  glosses: de/die = la
   en: «May» pide permiso y suena un poco más formal que "can". El español usa "poder" para los dos.
   tr: El menú va primero y "yo" va al final, como terminación de la partícula interrogativa «miyim».
-  es: '«Puedo» pide permiso sin un verbo especial, como el "may" inglés. Ojo: en España, «el menú» suele ser el del día; allá pide "la carta".'
+  es: '«Puedo» pide permiso sin un verbo especial; el inglés tiene "may" para eso. Ojo: en España, «el menú» suele ser el del día; allá pide "la carta".'
   de: La lista de platos es la «Speisekarte». Un "Menü" alemán es una comida fija de varios tiempos.
   fr: Ante «je», "peux" se convierte en «puis». Si pides "le menu", quizá te traigan la comida de precio fijo.
   it: «Posso» sirve para la capacidad y para el permiso, como "puedo". «Menù» también es aguda, pero su tilde se inclina al otro lado.
@@ -76,6 +77,7 @@ what-recommend:
   from: fde922
   labels: qué | usted | recomendar
   keywords: sugerir, sugerencia, especialidad, restaurante, recomendación, aconsejar
+  glosses: pt/O = lo
   en: «What» va al principio, como "qué", pero lo sigue el auxiliar «do», que solo sirve para armar la pregunta.
   tr: El tiempo en «-ir-» se usa para hábitos y para preguntas corteses, así que se parece a "¿qué sugeriría?".
   es: 'Dos palabras bastan: «recomienda» ya incluye el "usted". El inglés necesita además un auxiliar y un pronombre.'
@@ -88,7 +90,7 @@ peanut-allergy:
   from: 526430
   labels: yo | ser | alérgico | a | maní
   keywords: alergia, cacahuate, cacahuete, nueces, frutos secos, intolerancia
-  glosses: I-am = soy | fr:to-the = a-los | it:to-the = a-los
+  glosses: I-am = soy | fr:to-the = a-los | it:to-the = a-los | en/peanuts = maníes | fr/cacahuètes = maníes | it/arachidi = maníes | it/allergica = alérgica | pt/alérgica = alérgica
   en: «Allergic» siempre lleva «to». El alimento va en plural y sin artículo, porque se habla del maní en general.
   tr: Dices que tu alergia existe. No omitas «yer» (suelo), porque "fıstık" a secas también puede ser pistacho.
   es: «Alérgica» revela que habla una mujer, cosa que el inglés o el turco no muestran. «Maní» es "cacahuate" en México y "cacahuete" en España.
@@ -101,6 +103,7 @@ is-spicy:
   from: b616d0
   labels: ser | este | plato | picante
   keywords: picar, picoso, chile, ají, enchiloso, platillo
+  glosses: fr/il = él
   en: Poner «is» al principio crea la pregunta. También serviría "hot", pero podría entenderse como "caliente".
   tr: «Acı» también significa "amargo" y "dolor". La palabrita «mı» convierte la afirmación en pregunta.
   es: Solo la entonación y los signos hacen la pregunta, sin mover el verbo. «Picante» no se confunde con "caliente", como le pasa al inglés "hot".
@@ -116,7 +119,7 @@ water-no-ice:
   glosses: fr:the = la
   en: Ningún sustantivo lleva artículo. En Estados Unidos el agua suele venir con hielo, y "no ice" es un atajo común.
   tr: El sufijo «-suz» significa "sin" y forma un adjetivo que va antes del agua. Con hielo es "buzlu".
-  es: «Sin» va delante de «hielo»; el turco y el japonés ponen esa idea detrás. Tampoco hace falta nada antes de «Agua», como sí en francés.
+  es: «Sin» va delante de «hielo»; el turco y el japonés ponen esa idea detrás. Tampoco hace falta nada antes de «Agua», como sí ocurre en francés.
   de: «Eis» es tanto hielo como helado. Pide "stilles Wasser" si la quieres sin gas.
   fr: «De l'» significa "algo de" y es obligatorio ante el agua. El hielo de una bebida son «glaçons»; "une glace" es un helado.
   it: La gh de «ghiaccio» suena como la gu de "guiso". Seguramente te preguntarán "naturale o frizzante?", ¿sin gas o con gas?
@@ -124,9 +127,9 @@ water-no-ice:
   ja: «なし» va después de lo que no quieres. «お水» es solo el agua fría; la caliente tiene su propia palabra, "oyu".
 soup-delicious:
   from: 781703
-  labels: la | sopa | estar | delicioso
+  labels: la | sopa | estar | deliciosa
   keywords: rico, sabroso, caldo, exquisito, elogio, comida
-  glosses: was = estaba | delicious-was = deliciosa-estaba
+  glosses: was = estaba | delicious-was = deliciosa-estaba | ja/おいしかった = rica-estaba
   en: «Was» cubre "era" y "estaba". Como «delicious» ya es "muy rico", se refuerza con "absolutely" más que con "very".
   tr: La terminación «-ti» significa "estaba" y se pega directamente al adjetivo.
   es: «Estaba» habla de este plato, y "era", de cómo era siempre la sopa. El inglés, el alemán y el francés usan un solo verbo para ambos.
@@ -139,7 +142,7 @@ not-ordered:
   from: 355cf8
   labels: yo | no | pedir | esto
   keywords: ordenar, error, equivocado, queja, mesero, plato
-  glosses: tr:do = hacer | pt:ordered = pedí
+  glosses: tr:do = hacer | pt:ordered = pedí | tr/sipariş = pedido
   en: El pasado lo lleva «didn't», así que «order» vuelve a su forma básica.
   tr: «Sipariş» (pedido) es un sustantivo. Lo sigue el verbo "hacer", que recibe las terminaciones de negación, pasado y "yo".
   es: La «-í» dice a la vez "yo" y el pasado. El alemán, el francés y el italiano usan aquí un auxiliar y un participio.
@@ -152,7 +155,7 @@ like-cheese:
   from: e81be8
   labels: tú | gustar de | queso
   keywords: gustar, encantar, lácteos, preferencia, favorito
-  glosses: Q-you = Q-tú
+  glosses: Q-you = Q-tú | pt/gosta = gustas
   en: Con «like», el sujeto eres tú, no el queso. Sin artículo, «cheese» es el queso en general; "the cheese" sería el del plato.
   tr: «Sever» está en el tiempo de los gustos y hábitos duraderos. El mismo verbo significa "amar".
   es: «Gusta» concuerda con «queso», que es el sujeto. El italiano hace lo mismo, pero en inglés, francés o portugués el sujeto es la persona.
@@ -165,6 +168,7 @@ pass-salt:
   from: d89a5d
   labels: pasar | me | la | sal
   keywords: alcanzar, dar, salero, mesa, pimienta
+  glosses: en/Pass = pasa | de/Gib = da | fr/Passe = pasa | pt/passa = pasa | ja/取って = toma
   en: «Me» va suelto y no necesita "to" cuando está antes de la cosa. Después de ella, se diría "to me".
   tr: El verbo significa "extender". La terminación «-sana» hace de la orden un pedido de confianza, y es obvio quién recibe la sal.
   es: «-me» se pega al imperativo, como en italiano. En inglés y en alemán es una palabra aparte, y el turco ni lo dice.
@@ -177,7 +181,7 @@ contains-egg:
   from: b2c00c
   labels: eso | contener | huevo
   keywords: alergia, ingredientes, vegano, tener, llevar, blanquillo
-  glosses: is = está | some = unos
+  glosses: is = está | some = unos | pt/leva = lleva
   en: Como ingrediente, «egg» no necesita artículo ni plural. Lo que no puede faltar es el sujeto «it».
   tr: Preguntas si hay huevo en su interior. Te responderán «var», hay, o "yok", no hay.
   es: En español un plato «Lleva» sus ingredientes, como en portugués. En turco y en japonés, el huevo "está dentro".
@@ -190,7 +194,7 @@ prefer-tea:
   from: 5df1ee
   labels: yo | preferir | té | antes que | café
   keywords: favorito, preferencia, bebida, gustar más, infusión
-  glosses: tr:do = hacer
+  glosses: tr:do = hacer | de/mag = gusto-de
   en: «Prefer» compara con «to», igual que nuestro "preferir a", pero las bebidas van sin artículo.
   tr: Las terminaciones muestran qué bebida gana. La favorita lleva la de objeto, «-ı», y la otra lleva «-ye», "a".
   es: Las dos bebidas llevan artículo, el segundo escondido en «al». El inglés, el alemán y el portugués no lo ponen aquí.
@@ -215,7 +219,7 @@ same-for-me:
   from: f0584d
   labels: yo | tomar | lo | mismo
   keywords: pedir, ordenar, igual, también, restaurante
-  glosses: en:have = tener | fr:go = voy
+  glosses: en:have = tener | fr:go = voy | fr/la = la | fr/même = misma | it/la = la | it/stessa = misma | ja/同じ = misma | ja/に = por
   en: «I'll have», literalmente "tendré", es la forma habitual de pedir. El futuro marca una decisión tomada en el momento.
   tr: «Ben de» es "yo también". La terminación «-dan», de, pide algo del mismo tipo, no ese mismo plato.
   es: «Para mí» pide sin ningún verbo. El neutro «lo» ahorra la palabra "cosa", que aquí dicen el francés, el italiano y el japonés.
@@ -254,7 +258,7 @@ want-taste:
   from: f7ec0e
   labels: tú | querer | probar | lo
   keywords: bocado, probadita, degustar, ofrecer, convidar
-  glosses: Q-you = Q-tú
+  glosses: "Q-you = Q-tú | tr/Tadına = sabor-su-a : sabor + su + a"
   en: «Want» necesita «to» ante otro verbo. Al hablar rápido, los dos se funden en "wanna".
   tr: Probar algo es "mirar su sabor". La cosa solo aparece como la terminación que significa "su".
   es: «-lo» se pega al infinitivo, como en italiano. El alemán, el francés y el portugués aquí ni mencionan lo que se prueba.
@@ -343,6 +347,7 @@ share-dessert:
   from: 1217ad
   labels: nosotros | compartir | un | postre
   keywords: dividir, dulce, pastel, torta, restaurante, a medias
+  glosses: pt/Vamos = vamos | de/Lass = deja
   en: «Let's» viene de "let us", déjanos, y sirve para proponer; su «'s» es "nos". «Dessert» lleva doble s; con una, es "desierto".
   tr: La terminación «-alım» sirve para proponer, como en "hagamos". «Tatlı» es el adjetivo "dulce" usado como sustantivo.
   es: Una sola vocal separa "compartimos" de «compartamos». El inglés y el alemán necesitan un verbo más para proponer.
@@ -368,6 +373,7 @@ smells-good:
   from: 4de98d
   labels: eso | oler | bien
   keywords: aroma, olor, delicioso, sabroso, cocina
+  glosses: en/good = bueno | fr/bon = bueno | it/buon = buen | pt/cheiro = olor | pt/bom = bueno | ja/いい = buen | ja/匂い = olor
   en: Los verbos de los sentidos llevan adjetivo, así que se dice «good» (bueno) y no "well" (bien).
   tr: No omitas «güzel», porque «kokuyor» a solas suele significar que algo apesta.
   es: «Huele» no necesita sujeto, a diferencia del inglés, el alemán y el francés. El adjetivo «rico» hace aquí de adverbio.

@@ -11,7 +11,6 @@ HON-father: HON-padre
 HON-health: HON-salud
 HON-help: HON-ayuda
 HON-kind: HON-amable
-HON-know-mutually: HON-conocerse
 HON-marriage: HON-boda
 HON-mother: HON-madre
 HON-name: HON-nombre
@@ -121,7 +120,6 @@ accord: acuerdo
 across: a-través
 address-OBJ: dirección-OBJ
 adore: adorar
-advance: avanzar
 after: después
 after-so-long: tras-tanto-tiempo
 after-table: tras-mesa
@@ -217,7 +215,6 @@ at-the-fault: falta-a
 at-what-hour: a-qué-hora
 at-where: dónde-en
 at-where-we: dónde-en-nosotros
-attach: poner
 attached: adjunto
 attached-is: adjunto-está
 attend-ed-I: asistí-yo
@@ -258,7 +255,7 @@ be-late-ed-I: tardé-yo
 be-needed: hacer-falta
 be-needed-not: hace-falta-no
 be-opened: abrirse
-be-opened-not-ing: abrirse-no-ndo
+be-opened-not-ing: abrirse-no-en-curso
 be-that-his-OBJ: estar-su-OBJ
 be-visible: verse
 be-visible-when: se-vea-cuando
@@ -284,7 +281,7 @@ being: estar
 being-late: tardando
 being-my: estar-mi
 believe: creer
-believe-can-not-ing-I: creer-poder-no-ndo-yo
+believe-can-not-ing-I: creer-poder-no-en-curso-yo
 belongs: pertenece
 belt: cinturón
 belt-your-OBJ: cinturón-su-OBJ
@@ -414,7 +411,6 @@ close: cerrar
 close-can: cerrar-puede
 close-ing-you: cerrando-ustedes
 closed: cerrado
-closed-is: cerrado-está
 closes: cierra
 cloud-with: nube-con
 clouded: nublado
@@ -481,7 +477,6 @@ cry-ing-I: llorando-yo
 cry-make-ed: llorar-hizo
 cry-was-made: llorar-me-hicieron
 crying: llorando
-cut: cortado
 dance-can-not: bailar-puedo-no
 dangerous: peligroso
 dark-becomes: oscurece
@@ -522,7 +517,6 @@ discount-do: rebaja-hacer
 dish-card: platos-carta
 dismissed: despidió
 dispenser: distribuidor
-displeases: disgusta
 divorce-did: divorcio-hicieron
 divorce-ed-they: se-divorciaron
 divorced: divorciado
@@ -554,8 +548,6 @@ door-OBJ: puerta-OBJ
 down: abajo
 draws: jala
 dried: se-secó
-dried-are: seco-está
-drink: beber
 drink-not: bebo-no
 drink-not-I: beber-no-yo
 dripping: goteando
@@ -570,15 +562,13 @@ eat: comer
 eat-can: comer-puede
 eat-ed-I: comí-yo
 eat-ed-you: comiste-tú
-eat-not-ing-I: comer-no-ndo-yo
+eat-not-ing-I: comer-no-en-curso-yo
 eat-overdid: comí-de-más
 eaten: comido
 eats: come
 eggs: huevos
-either: tampoco
 eldest: mayor
 electricities: electricidades
-electronic: electrónico
 elevator-OBJ: ascensor-OBJ
 elevator-in: ascensor-en
 email-my-OBJ: correo-mi-OBJ
@@ -630,7 +620,6 @@ falling-its: caer-su
 falls: cae
 falls-if: cae-si
 family: familia
-family-my-with: familia-mi-con
 family-our: familia-nuestra
 far: lejos
 far-at: lejos-en
@@ -647,7 +636,7 @@ feel: sentir
 feel-cold: sentir-frío
 feel-cold-ing-I: siento-frío-yo
 feel-ing-I: sintiendo-yo
-feel-not-ing-I: sentir-no-ndo-yo
+feel-not-ing-I: sentir-no-en-curso-yo
 feel-yourself: siéntase
 feeling: sintiendo
 feet: pies
@@ -657,7 +646,7 @@ fever-his: fiebre-su
 file-OBJ: archivo-OBJ
 fill: llenar
 find: encontrar
-find-can-not-ing-I: hallar-poder-no-ndo-yo
+find-can-not-ing-I: hallar-poder-no-en-curso-yo
 finds-again: reencuentra
 fine: bonito
 finish-will-I: terminaré-yo
@@ -675,7 +664,6 @@ floor-on: piso-en
 flowers-OBJ: flores-OBJ
 following: siguiendo
 follows: sigue
-fond: querida
 food: comida
 foot: pie
 foot-neck: pie-cuello
@@ -746,7 +734,6 @@ glass-my: vaso-mi
 glasses-my-OBJ: lentes-mis-OBJ
 glassful: vaso
 go: ir
-go-I: voy-yo
 go-ahead: adelante
 go-back: vuelvo
 go-can: ir-puede
@@ -819,7 +806,7 @@ heading-are: yendo-están
 heads: se-dirige
 health-your-to: salud-su-a
 healthy: sano
-hear-can-not-ing-I: oír-poder-no-ndo-yo
+hear-can-not-ing-I: oír-poder-no-en-curso-yo
 hear-ed-you: oíste-tú
 heard: oído
 hears: oye
@@ -994,12 +981,12 @@ kitchen-OBJ: cocina-OBJ
 knocking: golpeando
 knocks: golpea
 know: saber
-know-how-not-ing-I: saber-no-ndo-yo
+know-how-not-ing-I: saber-no-en-curso-yo
 know-ing-I: conociendo-yo
 know-ing-you: sabiendo-tú
 know-mutually-ing: conociéndose
-know-not-ing: saber-no-ndo
-know-not-ing-I: saber-no-ndo-yo
+know-not-ing: saber-no-en-curso
+know-not-ing-I: saber-no-en-curso-yo
 knowing: sabiendo
 known: sabido
 knows: sabe
@@ -1062,7 +1049,7 @@ like: gustar
 like-as-a-rule-I: amo-yo
 like-ed-I: aprecié-yo
 like-ing-I: amando-yo
-liked: querido
+liked: que-gusta
 likes: ama
 line: línea
 listen: escuchar
@@ -1115,7 +1102,6 @@ mark: marcar
 marriage: matrimonio
 marriage-do: boda-hacer
 marriage-your-OBJ: boda-su-OBJ
-married-be-not: casado-estoy-no
 marries: casa
 marry-ing-we: casándonos
 match: partido
@@ -1174,7 +1160,7 @@ moved: mudado
 moved-house: nos-mudamos
 much: mucho
 much-disliked: muy-odiado
-much-liked: muy-querido
+much-liked: que-encanta
 music-of: música-de
 must: deber
 mutually: mutuamente
@@ -1187,9 +1173,6 @@ near: cerca
 nearness: cercanía
 necessary: necesario
 need: necesitar
-need-his: necesidad-su
-need-my: necesidad-mi
-need-our: necesidad-nuestra
 needs: necesita
 neighbors-our: vecinos-nuestros
 neither: tampoco
@@ -1260,9 +1243,6 @@ one-person-child: una-persona-hijo
 oneself: se
 ongoing: en-curso
 onto: a
-open: abrir
-open-I: abro-yo
-opened-is: abierto-está
 opens: abre
 opinion: opinión
 opposite-its-at: frente-su-en
@@ -1399,13 +1379,11 @@ regretful: arrepentido
 regretting-not: lamento-no
 relationship: relación
 relatives-my: parientes-mis
-relax: relajarse
 remained: quedó
 remaining: restante
 remains: queda
 report: denuncia
 request: ruego
-rescue: socorrer
 resemble-ing-you: pareciéndote-tú
 reservation-my: reserva-mi
 resignation: renuncia
@@ -1427,7 +1405,6 @@ right: ¿verdad?
 right-hand: mano-derecha
 right-now: ahora-mismo
 right-you: razón-con-tú
-right-your-on: derecha-su-en
 ringing: sonando
 rings: suena
 road: camino
@@ -1515,13 +1492,12 @@ sky: cielo
 sky-face: cielo-cara
 sky-sash: cielo-faja
 sleep: dormir
-sleep-can-not-ing-I: dormir-poder-no-ndo-yo
+sleep-can-not-ing-I: dormir-poder-no-en-curso-yo
 sleep-ed-I: dormí-yo
 sleep-ed-we: dormimos-nos.
 sleeping: durmiendo
 sleeps: duerme
 slept: dormido
-slippery: resbaloso
 small-coins: monedas
 small-money: chico-dinero
 smelling: oliendo
@@ -1546,7 +1522,6 @@ sound: sonido
 sound-its-OBJ: sonido-su-OBJ
 soundless: sin-ruido
 speaks: habla
-spend: pasar
 spend-ed-I: gasté-yo
 spent: gastado
 spirit: espíritu
@@ -1571,7 +1546,6 @@ stay-ed-we: quedamos-nos.
 stay-ing-you: quedando-usted
 stay-will-I: quedaré-yo
 stayed: quedado
-staying: quedando
 stays: está
 steam-hot: vapor-caluroso
 stick: atoro
@@ -1619,7 +1593,7 @@ swimsuit-my-OBJ: bañador-mi-OBJ
 table-of: mesa-de
 take: tomar
 take-can: tomar-puede
-take-can-not-ing-I: tomar-poder-no-ndo-yo
+take-can-not-ing-I: tomar-poder-no-en-curso-yo
 take-ed-I: tomé-yo
 take-for-yourself: llévate
 take-ing-I: tomando-yo
@@ -1635,14 +1609,11 @@ taking-my: tomar-mi
 talk-let's: hablemos
 talks: habla
 tall: alto
-taste-its-to: sabor-su-a
 tastes: sabe
 tasting-do: prueba-hacer
 tasty: sabroso
 taught: enseñado
 tea-OBJ: té-OBJ
-teach: enseñar
-tell: decir
 ten-euro: diez-euros
 tensed: tenso
 tensed-am: tenso-estoy
@@ -1664,7 +1635,6 @@ theft-report: robo-denuncia
 their: su
 themselves: se
 there: ahí
-there-has: ahí-ha
 there-is: hay
 there-is-if: hay-si
 there-is-not: no-hay
@@ -1688,11 +1658,9 @@ this: este
 this-OBJ: esto-OBJ
 this-area: esta-zona
 this-evening: esta-noche
-this-evening-TOPIC: esta-noche-TOPIC
 this-of: esto-de
 this-one: este
 this-side: este-lado
-this-way: por-aquí
 those: aquellos
 through: por
 throughout: entero
@@ -1789,8 +1757,8 @@ uncle-my-of: tío-mi-de
 unconscious: inconsciente
 under: abajo
 under-the: bajo-el
-understand-not-ing: entender-no-ndo
-understand-not-ing-I: entender-no-ndo-yo
+understand-not-ing: entender-no-en-curso
+understand-not-ing-I: entender-no-en-curso-yo
 understands: entiende
 uneasy: incómodo
 until: hasta
@@ -1835,7 +1803,7 @@ walls-OBJ: paredes-OBJ
 want: querer
 want-ing-I: queriendo-yo
 want-ing-we: queriendo-nos.
-want-not-ing-I: querer-no-ndo-yo
+want-not-ing-I: querer-no-en-curso-yo
 want-that-your: que-quieras
 want-to-meet: ver-quiero
 wanted: quería
@@ -1845,7 +1813,6 @@ was: era
 was-audible: se-oyó
 was-born: nací
 was-cut: se-cortó
-was-delicious: rico-estaba
 was-doing: hacía
 was-done: fue-hecho
 was-joking: bromeaba
@@ -1957,8 +1924,8 @@ work: trabajo
 work-free: feriado
 work-ing-I: trabajando-yo
 work-not: funciona-no
-work-not-ing: trabajar-no-ndo
-work-not-ing-I: trabajar-no-ndo-yo
+work-not-ing: trabajar-no-en-curso
+work-not-ing-I: trabajar-no-en-curso-yo
 work-that: funciona-que
 works: funciona
 worries: preocupaciones
@@ -1984,7 +1951,6 @@ you-all-close: cierran
 you-all-know: conocen
 you-all-sell: venden
 you-are: eres
-you-are-lacking: faltas
 you-arrive: llegas
 you-call: llama
 you-came: vino-usted

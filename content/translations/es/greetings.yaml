@@ -17,7 +17,7 @@ thanks:
   keywords: agradecer, agradecido, agradecimiento, muchas gracias, gratitud
   en: Un sustantivo en plural, como "gracias", algo más informal que "thank you".
   tr: Un sustantivo con la terminación de plural «-ler», igual que "gracias".
-  es: Va en plural, como en inglés, turco e italiano. No cambia según quién hable, como sí en portugués.
+  es: Va en plural, como en inglés, turco e italiano. No cambia según quién hable, como sí ocurre en portugués.
   de: Forma corta de "ich danke", agradezco. Ante un ofrecimiento puede significar "no, gracias".
   fr: Es pariente de "merced". Ante un ofrecimiento puede significar "no, gracias".
   it: Es el plural de "grazia", como "gracias". Termina en e, y la z suena ts.
@@ -39,6 +39,7 @@ good-morning:
   from: 1d9f47
   labels: buena | mañana | todos
   keywords: buen día, hola, saludo, grupo, mañana
+  glosses: "fr/Bonjour = buen-día : buen + día | it/Buongiorno = buen-día : buen + día | pt/Bom = buen"
   en: Es "buena mañana", y sirve hasta el mediodía. Los saludados se nombran tras una coma, sin "a".
   tr: «Günaydın» une "día" y "claro". Los saludados van primero, con «-e» para "a".
   es: "Solo el español saluda aquí en plural: «Buenos días». El inglés y el alemán desean una buena mañana."
@@ -51,6 +52,7 @@ good-evening:
   from: 76b88d
   labels: buena | noche
   keywords: hola, saludo, buenas tardes, anochecer, llegar
+  glosses: "tr/İyi = buenas | ja/こんばんは = esta-noche-TOPIC : esta + noche + TOPIC"
   en: Es un saludo más bien formal, para llegar. "Good night" es solo para irse o acostarse.
   tr: Los deseos turcos suelen ir en plural, con «-lar», como los nuestros. Este sirve al llegar y al irse.
   es: «Buenas noches» sirve para llegar y para irse a dormir. El inglés, el alemán, el francés y el italiano tienen una fórmula para cada cosa.
@@ -63,7 +65,7 @@ good-night:
   from: 94c216
   labels: buenas noches | dormir | bien
   keywords: cama, acostarse, dulces sueños, descansa, hasta mañana
-  glosses: good = buena | sleeps = sueños | tr:good = buenas
+  glosses: good = buena | sleeps = sueños | tr:good = buenas | tr/iyi = buenos | en/sleep = duerme | de/schlaf = duerme | fr/dors = duerme | it/dormi = duerme | pt/durma = duerme | ja/寝て = duerme
   en: El sustantivo lleva «good», y el verbo, «well», como "bueno" y "bien". «Good night» nunca sirve para saludar al llegar.
   tr: 'Los dos deseos se arman igual: «iyi» más un sustantivo en plural. El segundo es literalmente "buenos sueños", los de dormir.'
   es: «Que» con subjuntivo forma un deseo, con el "espero" callado. El inglés, el alemán, el francés y el italiano dan aquí una orden.
@@ -76,6 +78,7 @@ goodbye:
   from: d84412
   labels: adiós
   keywords: chao, chau, hasta luego, despedida, nos vemos, despedirse
+  glosses: tr/kalın = quédese
   en: '«Goodbye» es un "God be with you", Dios esté contigo, ya gastado. En el habla diaria se gasta aún más: "bye".'
   tr: 'Lo dice quien se va: "quédese a gusto". Quien se queda responde "güle güle".'
   es: Viene de "a Dios", y el inglés también esconde a Dios en su despedida. El alemán, el francés y el italiano hablan de volver a verse.
@@ -114,7 +117,7 @@ excuse-me:
   from: 596881
   labels: disculpar | me
   keywords: perdón, permiso, con permiso, perdone, oiga, interrumpir
-  glosses: you = usted
+  glosses: you = usted | en/Excuse = disculpe | de/Entschuldigen = disculpe | fr/Excusez = disculpe | it/scusi = disculpe | ja/すみません = disculpe
   en: Dilo antes de molestar a alguien, y "sorry", después. También sirve como "con permiso".
   tr: 'Por su forma es una afirmación: "usted perdona". Para llamar al mesero se dice "bakar mısınız?", ¿mira usted?'
   es: «Disculpe» pide quitar la culpa, sin el "me" del inglés, el francés y el italiano. Para pasar, el español tiene otra fórmula, "con permiso".
@@ -140,7 +143,7 @@ sorry-late:
   from: 5b39f2
   labels: perdón | yo | estar | tarde
   keywords: disculpa, retraso, demora, tardanza, atrasado, lo siento
-  glosses: am = estoy | too = demasiado
+  glosses: am = estoy | too = demasiado | pt/atrasada = atrasada
   en: "En inglés no se llega tarde: se \"está\" tarde. Es \"I'm sorry that I'm late\" sin el primer \"I'm\" ni el \"that\"."
   tr: La disculpa significa "no mire la falta". Llegar tarde es un solo verbo, aquí en pasado.
   es: En español se llega «tarde», mientras que en inglés y alemán se "está" tarde. Tras «Por» basta un infinitivo, sin nombrarte.
@@ -166,7 +169,7 @@ nice-day:
   from: 0fc942
   labels: tener | un | lindo | día
   keywords: adiós, despedida, lindo día, que le vaya bien, feliz día
-  glosses: tr:good = buenos | fr:good = buena | it:good = buena
+  glosses: tr:good = buenos | fr:good = buena | it:good = buena | en/Have = tenga | pt/Tenha = tenga | pt/bom = buen | fr/journée = jornada | it/giornata = jornada | ja/お過ごし = pase
   en: Tiene forma de orden, pero es un deseo que se dice al despedirse. La respuesta habitual es "you too", igualmente.
   tr: Deseas "buenos días", en plural. Las mismas palabras sirven también como saludo cortés.
   es: «Que» con el subjuntivo «tenga» forma el deseo. El inglés da una orden, y el francés y el italiano no usan verbo.
@@ -179,7 +182,7 @@ long-time:
   from: ab8948
   labels: largo | tiempo | no | ver
   keywords: cuánto tiempo, hace mucho, reencuentro, qué milagro, años
-  glosses: no = no
+  glosses: no = no | it/Da = desde | it/ci = nos
   en: "Esta frase hecha rompe las reglas del inglés: no tiene sujeto y pone «no» ante un verbo."
   tr: «-eme-» significa "no poder", lo que sugiere amablemente que los dos querían verse.
   es: El español lo dice con «sin» y un infinitivo, sin conjugar nada. El turco y el italiano arman una oración completa.
@@ -192,7 +195,7 @@ happy-birthday:
   from: 2ada25
   labels: feliz | cumpleaños
   keywords: cumple, felicidades, felicitar, fiesta, celebrar, mañanitas
-  glosses: all = todo
+  glosses: all = todo | it/Buon = buen | de/Gute = lo-bueno
   en: «Happy» describe el día que deseas, y «birthday» es el "día de nacimiento". Para un cumpleaños no se dice "congratulations".
   tr: «Kutlu olsun», que sea dichoso, sigue a la ocasión. La canción dice "iyi ki doğdun", qué bueno que naciste.
   es: «Cumpleaños» habla de completar años, como en italiano. El inglés, el turco, el alemán y el japonés dicen "día de nacimiento".
@@ -218,7 +221,7 @@ greet-mother:
   from: 5be1b6
   labels: decir | hola | a | tu | madre
   keywords: saludar, salúdame, recuerdos, madre, mandar saludos
-  glosses: pass = pasa
+  glosses: pass = pasa | en/Say = di | tr/söyle = di
   en: '"Di hola": mandas tu propio saludo por medio de quien escucha. Añade "for me", de mi parte, para dejarlo claro.'
   tr: En «annene», una sola letra, «-n-», es "tu", y la última e es "a".
   es: «-le» anuncia a la madre antes de nombrarla, cosa que ningún otro de estos idiomas hace. En España, un adulto dice "madre" en vez de «mamá».
@@ -244,7 +247,7 @@ take-care:
   from: edbb61
   labels: cuidar | de | ti mismo
   keywords: adiós, despedida, cuidarse, cuidado, que estés bien
-  glosses: have = ten | take = toma | you = ti | on = sobre | look = mira
+  glosses: have = ten | take = toma | you = ti | on = sobre | look = mira | pt/Se = te | pt/cuida = cuida | ja/つけて = pon
   en: «Take care» a solas es una despedida ligera. Añadir «of yourself» muestra preocupación de verdad.
   tr: Literalmente "mírate bien". El verbo «bak» significa mirar y también cuidar.
   es: «Cuídate» dice en una palabra lo que el inglés, el alemán, el francés y el italiano dicen en cuatro.
@@ -270,7 +273,7 @@ have-seat:
   from: 6c645a
   labels: por favor | sentarse
   keywords: siéntese, sentarse, silla, invitado, cómodo
-  glosses: have = tenga | en:seat = asiento | you = usted | take = tome
+  glosses: have = tenga | en:seat = asiento | you = usted | take = tome | tr/oturun = siéntese | fr/Asseyez = siente
   en: Ofrecer «a seat», un asiento, suena a invitación, mientras que "sit down" puede sonar a orden.
   tr: «Buyurun» es el "por favor" de ofrecer, y "lütfen", el de pedir. «-un» vuelve cortés cada orden.
   es: «Tome asiento» va sin artículo, igual que la fórmula alemana; el inglés sí lo pone. El francés y el portugués dicen "siéntese".
@@ -283,7 +286,7 @@ good-trip:
   from: 385900
   labels: buen | viaje
   keywords: feliz viaje, vuelo, vacaciones, despedida, que te vaya bien
-  glosses: have = ten
+  glosses: have = ten | tr/İyi = buenos
   en: El inglés necesita «have a», "ten un", para formar el deseo. "Good trip?" a solas preguntaría cómo te fue.
   tr: El sustantivo crece de «yol-» (camino) a «yolcu-» (viajero) y a «yolculuk-» (viaje), y luego va en plural.
   es: «Buen» se acorta ante el sustantivo, como en italiano. Las palabras en «-aje» son masculinas, y sus parientes portuguesas, femeninas.
@@ -296,7 +299,7 @@ get-well:
   from: 4fd44a
   labels: ponerse | bien | pronto
   keywords: enfermo, recuperarse, aliviarse, sanar, hospital, que te mejores
-  glosses: get = ponte | become = ponerse | better = mejor
+  glosses: get = ponte | become = ponerse | better = mejor | de/Werd = ponte | tr/iyileş = bien-ponte | ja/なって = ponte
   en: 'Aquí «get» significa "ponerse", y «well» es un adjetivo: "sano".'
   tr: «-leş» convierte "bien" en "ponerse bien". La frase fija para un enfermo es "geçmiş olsun", que sea cosa pasada.
   es: 'El verbo nace de "mejor", como en portugués. El inglés y el alemán lo dicen por partes: "ponte sano".'
@@ -322,7 +325,7 @@ good-luck:
   from: c4d680
   labels: buena suerte | en | el | examen
   keywords: prueba, éxito, escuela, que te vaya bien, ánimo
-  glosses: good = buena | much = mucha | in-the = en-la
+  glosses: good = buena | much = mucha | pt/na = en-el
   en: En Estados Unidos se desea suerte «on» un examen; los británicos suelen decir "in" o "with".
   tr: Deseas suerte abundante, y «şans» es el francés "chance". Los maestros suelen decir "başarılar", éxitos.
   es: El español desea «suerte» sin rodeos; el italiano evita nombrarla, y el japonés pide esfuerzo. Usa «en» donde el francés dice "para".
@@ -348,7 +351,7 @@ gift-for-you:
   from: ebd573
   labels: este | regalo | ser | para | ti
   keywords: obsequio, presente, detalle, sorpresa, regalar, recuerdo
-  glosses: your = tuyo
+  glosses: your = tuyo | ja/これ = esto
   en: «For» marca para quién es, aunque se le da "to", a, esa persona. "Present" sirve tanto como «gift».
   tr: «İçin» va después de la persona, y ante él "sen" toma su forma posesiva, «senin».
   es: Tras «para», "tú" se vuelve «ti». El inglés y el portugués de Brasil dejan el pronombre tal cual.
@@ -361,6 +364,7 @@ write-to-me:
   from: b6301a
   labels: escribir | me | cuando | tú | llegar
   keywords: mensaje, avísame, WhatsApp, llegar, avisar, contacto
+  glosses: en/Write = escribe | tr/yaz = escribe | de/Schreib = escribe | fr/Écris = escribe | pt/escreve = escribe
   en: Tras «when» va el presente, no un subjuntivo. Los británicos dicen "write to me", y para un mensaje de celular es "text me".
   tr: La terminación «-ınca» significa "cuando" y no indica persona ni tiempo. La orden va al final.
   es: La llegada aún no ocurre, así que «cuando» pide el subjuntivo «llegues». El inglés, el alemán, el francés y el italiano usan aquí el presente.
@@ -386,7 +390,7 @@ congrats-wedding:
   from: 455698
   labels: felicidades | por | su | boda
   keywords: felicitaciones, enhorabuena, casamiento, matrimonio, novios, casarse
-  glosses: your = su | for = por | for-the = por-el
+  glosses: your = su | for = por | pt/pelo = por-la | it/il = la
   en: «Congratulations» va siempre en plural al felicitar, y lleva «on» ante un evento. Entre amigos se recorta a "congrats".
   tr: Lo que se felicita es el matrimonio mismo. Los invitados suelen añadir "mutluluklar", que es justo "felicidades".
   es: «Felicidades» desea dicha en plural. El español separa «boda» de "matrimonio", que en francés, italiano y portugués son una palabra.
@@ -424,10 +428,10 @@ glad-you-came:
   from: 0dac05
   labels: yo | estar | contento | que | tú | venir
   keywords: qué bueno, feliz, gusto, bienvenido, visita, viniste
-  glosses: came = viniste | de:are = eres | are = seas
+  glosses: came = viniste | de:are = eres | are = seas | de/bin = estoy | fr/suis = estoy | de/gekommen = venido | fr/venu = venido | it/venuto = venido | pt/vindo = venido | pt/tenha = hayas
   en: "«That» une el sentimiento con su causa, en pasado simple y sin subjuntivo. Al hablar suele omitirse: \"I'm glad you came\"."
   tr: 'La causa va primero, en una palabra. «-diğ-» hace de "que" al volver sustantivo el verbo: "tu haber venido".'
-  es: Tras un sentimiento, «que» pide el subjuntivo «hayas», como en las lenguas hermanas. Solo aquí tu venida es el sujeto que alegra.
+  es: Tras un sentimiento, «que» pide el subjuntivo «hayas», como en las lenguas hermanas. Solo en español el sujeto es aquí el hecho que alegra.
   de: «Dass» manda el auxiliar «bist» hasta el final, sin subjuntivo. Un anfitrión suele empezar con "schön, dass", qué bueno que.
   fr: Tras un sentimiento, «que» pide el subjuntivo «sois», de "ser". Una mujer dice "contente", y a una invitada se le escribe "venue".
   it: «Che» trae el subjuntivo «sia», que también vale para "yo" y "él", así que se dice «tu». Los femeninos son "contenta" y "venuta".

@@ -2,7 +2,7 @@ headache:
   from: cee2e8
   labels: yo | tener | cabeza | dolor
   keywords: dolor, migraña, jaqueca, analgésico, aspirina, doler
-  glosses: am = estoy | the = la
+  glosses: am = estoy | the = la | it/Ho = tengo
   en: El inglés une la parte del cuerpo y el dolor en un solo sustantivo, y lo cuenta con «a».
   tr: El sujeto es la cabeza. Tú solo apareces como la terminación «-ım», "mi".
   es: El sujeto es la cabeza, y «Me» ya dice de quién es, así que basta «la». En inglés, alemán, francés e italiano el dolor se "tiene".
@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: yo | necesitar | un | médico
   keywords: doctor, doctora, clínica, enfermo, consulta, atención médica
-  glosses: have = tener | I-have = tengo
+  glosses: "have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
   en: «Need» lleva su objeto directamente, como "necesitar". «Doctor» sirve para hombres y mujeres.
   tr: El turco dice que tu necesidad existe. Lo que necesitas lleva la terminación «-a», "a".
   es: «Necesito» va directo a su objeto, sin el "de" del francés, el italiano y el portugués. «Médico» es la profesión, y "doctor", el trato.
@@ -28,9 +28,9 @@ not-feel-well:
   from: ea7e4e
   labels: yo | no | sentirse | bien
   keywords: enfermo, mal, malestar, indispuesto, sentirse
-  glosses: am = estoy | ja:feeling = sensación
+  glosses: am = estoy | ja:feeling = sensación | de/fühle = siento | fr/sens = siento
   en: Aquí «well» es un adjetivo que significa "sano". «Feel» no es reflexivo, así que no lleva "myself".
-  tr: Sientes a «kendimi», "mí mismo", de cierto modo. El "no" es el pequeño «-mi-» en medio del verbo.
+  tr: «Kendimi», "a mí mismo", equivale a nuestro "me". El "no" es el pequeño «-mi-» en medio del verbo.
   es: «Me siento» es reflexivo, cosa que el inglés no necesita. Solo en español coincide con el verbo "sentarse"; «bien» aclara cuál es.
   de: El verbo necesita «mich», y «nicht» va tras los dos. "Mir geht es nicht gut" es igual de común.
   fr: «Ne» y «pas» encierran al pronombre y al verbo. Sin «me», el verbo suele significar "oler".
@@ -54,7 +54,7 @@ pharmacy-open:
   from: 651186
   labels: estar | la | farmacia | abierta
   keywords: botica, droguería, medicinas, horario, de turno, cerrada
-  glosses: is = está | it = ella | opened = abierta
+  glosses: is = está | it = ella | opened = abierta | ja/開いています = abierta-está
   en: «Is» pasa al principio para preguntar. En Estados Unidos también dicen "drugstore", y los británicos, "chemist's".
   tr: «Mı» convierte la afirmación en pregunta. Fuera de horario, busca la "nöbetçi eczane", la farmacia de turno.
   es: «Está» marca un estado pasajero, como en portugués. Solo el español deja aquí la farmacia para el final, tras «Abierta».
@@ -80,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: yo | pescar | un | resfriado
   keywords: gripe, gripa, catarro, resfrío, estornudos, mocos
-  glosses: en:caught = atrapé
+  glosses: en:caught = atrapé | tr/Soğuk = frío | ja/引いた = jalé
   en: Con «a», «cold» es el resfriado. Sin artículo, "I got cold" solo significa "me dio frío".
   tr: Se "toma frío", con el mismo «soğuk» que describe el clima. Si te gotea la nariz, se dice "nezle oldum".
   es: «Me resfrié» lo dice con un verbo reflexivo, como el alemán. Casi todos los demás "atrapan" o "toman" un resfriado.
@@ -118,7 +118,7 @@ take-medication:
   from: 61b07f
   labels: usted | tomar | algún | medicamento
   keywords: medicina, pastillas, remedio, tratamiento, receta, píldoras
-  glosses: fr:some = unos | it:some = algún
+  glosses: fr:some = unos | it:some = algún | de/Medikamente = medicamentos | fr/médicaments = medicamentos
   en: El presente simple pregunta por un hábito. En una pregunta abierta, «Any» ocupa el lugar de "some".
   tr: La medicación habitual se "usa". El singular «ilaç», a secas, ya abarca cualquier tipo y cantidad.
   es: «Algún» va en singular aunque sean varios; el alemán y el francés preguntan en plural. «Toma» ya dice "usted".
@@ -131,7 +131,7 @@ twice-a-day:
   from: 9bc1c4
   labels: tomar | lo | dos | veces | por | día
   keywords: dosis, diario, medicina, pastillas, cada cuánto, tomar
-  glosses: you = usted | at-the = al | time = vez
+  glosses: you = usted | at-the = al | time = vez | en/Take = tome | tr/alın = tome | de/Nehmen = tome | fr/Prenez = tome | it/prenda = tome | pt/Tome = tome | ja/飲んで = beba
   en: «Twice» es "dos veces" en una palabra, y «a» significa aquí "por" o "al".
   tr: El turco empieza por el período, «günde», "en el día"; luego cuenta, y termina con el verbo.
   es: «-lo» se pega a la orden aunque sea de usted. El italiano lo pone delante, y el portugués lo omite.
@@ -170,10 +170,10 @@ feel-better:
   from: a855d8
   labels: yo | sentirse | mejor | hoy
   keywords: mejorar, recuperarse, aliviado, sano, bien, mejoría
-  glosses: am = estoy
+  glosses: am = estoy | fr/sens = siento
   en: «Better» es el comparativo irregular de "well", como "mejor". Puede indicar una mejoría o que ya sanaste del todo.
   tr: No hay una palabra especial para "mejor". «Daha», "más", simplemente va delante de «iyi», bien.
-  es: «Mejor» sirve para "más bueno" y "más bien", que el francés y el italiano separan. El turco no tiene palabra propia para eso.
+  es: «Mejor» es el comparativo de "bueno" y de "bien", que el francés y el italiano separan. El turco no tiene palabra propia para eso.
   de: El alemán dice que "te va mejor". Con «heute» delante, el verbo conserva el segundo lugar.
   fr: «Mieux» es el comparativo de "bien". "Meilleur", aunque se parezca más a "mejor", es el de "bon" y aquí no sirve.
   it: La salud va con el verbo "stare", como en "come stai?". "Mi sento meglio" también está bien.
@@ -196,7 +196,7 @@ breathe-deeply:
   from: 0074eb
   labels: respirar | hondo
   keywords: profundo, inhalar, aire, pulmones, revisión, calmarse
-  glosses: you = usted | in = adentro
+  glosses: you = usted | in = adentro | en/Breathe = respire | tr/alın = tome | de/Atmen = respire | fr/Respirez = respire | it/Respiri = respire | pt/Respire = respire
   en: El verbo «breathe» tiene vocal larga y una e final. El sustantivo "breath", aliento, no tiene ninguna de las dos.
   tr: Respirar es "tomar aliento", y «derin» va delante. La terminación «-ın» vuelve cortés la orden.
   es: El adjetivo «hondo» hace de adverbio sin cambiar. El inglés, el francés y el italiano le añaden aquí su "-mente".
@@ -222,7 +222,7 @@ without-prescription:
   from: 9b11dd
   labels: yo | no | tener | receta
   keywords: farmacia, medicamento, venta libre, fórmula, prescripción
-  glosses: a = una | the = la | no = ninguna
+  glosses: a = una | the = la | no = ninguna | it/ho = tengo
   en: El artículo «a» se mantiene incluso tras una negación. Lo que no requiere receta se vende "over the counter".
   tr: «Yok» es "no hay" en una sola palabra. Con «-m», "mi", en el sustantivo, dice que no la tienes.
   es: «Receta» vale para el médico y para la cocina, que el inglés y el francés separan. Va sin el artículo del inglés y el italiano.
@@ -235,6 +235,7 @@ quit-smoking:
   from: 83297b
   labels: yo | dejar | fumar
   keywords: cigarro, cigarrillo, tabaco, fumador, vicio
+  glosses: en/quit = dejé | ja/やめた = dejé
   en: «Quit» es igual en pasado y en presente. El hábito que dejas lleva «-ing», sin preposición.
   tr: Dejas el cigarro, así que no hace falta el verbo fumar. Cuando sí hace falta, en turco los cigarros se "beben".
   es: «Dejé» solo significa "paré" gracias a «de». El alemán, el francés y el portugués usan directamente "parar".
@@ -250,7 +251,7 @@ should-rest:
   glosses: yourself = te
   en: «Should» da un consejo, como "deberías", y el otro verbo lo sigue sin "to".
   tr: Una palabra apila «dinlen-» (descansar), «-meli-» (deber) y «-sin» (tú).
-  es: «Deberías» suaviza la obligación con el condicional. «Descansar» no es reflexivo, como sí en alemán, francés e italiano.
+  es: «Deberías» suaviza la obligación con el condicional. «Descansar» no es reflexivo, como sí ocurre en alemán, francés e italiano.
   de: En alemán uno "se" descansa. «Solltest» es un consejo, mientras que "sollst" transmite una instrucción.
   fr: '«Te reposer» es "descansar", y es reflexivo. "Rester" no sirve: significa "quedarse".'
   it: El condicional convierte el deber en consejo, como en español. «-ti», "te", se pega al infinitivo.
@@ -286,7 +287,7 @@ open-mouth:
   from: 178896
   labels: abrir | su | la | boca
   keywords: dentista, garganta, dientes, revisión, doctor, abrir
-  glosses: your = su | make = haga | you = usted | open = abierto
+  glosses: your = su | make = haga | you = usted | open = abierto | en/Open = abra | tr/açın = abra | fr/Ouvrez = abra | it/Apra = abra | pt/Abra = abra | ja/開けて = abra
   en: El inglés dice de quién es la boca, aunque sea obvio. Un dentista solo dice "open wide", abra bien.
   tr: La palabra "ağız" pierde su segunda vocal al recibir «-ınız-», el "su" de cortesía.
   es: Basta «La», porque solo puede ser tu propia boca. El inglés y el turco tienen que decir "su boca".
@@ -325,7 +326,7 @@ wash-hands:
   from: 91905c
   labels: lavar | tus | las | manos
   keywords: jabón, limpiar, higiene, gérmenes, lavarse
-  glosses: your = tus | yourself = te
+  glosses: your = tus | yourself = te | en/Wash = lava | tr/yıka = lava | de/Wasch = lava | fr/Lave = lava | pt/Lava = lava | ja/洗って = lava
   en: La orden es el verbo solo, sin "te". Hace falta «Your», tus, salvo en los letreros, que pueden decir "wash hands".
   tr: 'Tres terminaciones siguen a «el-», mano: «-ler-» para el plural, «-in-» para "tu" y «-i» para el objeto.'
   es: «-te» ya dice de quién son las manos, así que basta «las». El inglés y el turco dicen "tus manos".
@@ -351,7 +352,7 @@ eyes-itch:
   from: d48870
   labels: mis | los | ojos | picar
   keywords: comezón, picazón, alergia, gotas, irritados, arder
-  glosses: my = mis | have = tengo | that = que | are = están
+  glosses: my = mis | have = tengo | that = que | are = están | en/itch = pican | de/jucken = pican | fr/démangent = pican | it/prudono = pican
   en: Los ojos son el sujeto de «itch» y van primero, con posesivo. "My eyes are itchy" dice lo mismo con un adjetivo.
   tr: El verbo queda en singular, como suele pasar cuando un sujeto plural no es humano.
   es: «Pican» concuerda con los ojos, que van al final, y «Me» dice de quién son. El inglés y el alemán empiezan por "mis ojos".
@@ -390,7 +391,7 @@ drink-water:
   from: ca7ac5
   labels: beber | mucha | agua
   keywords: hidratarse, líquidos, deshidratación, sed, beber, bastante
-  glosses: you = usted
+  glosses: you = usted | en/Drink = beba | tr/için = beba | de/Trinken = beba | fr/Buvez = beba | it/Beva = beba | pt/Beba = beba | ja/飲んで = beba
   en: «Plenty» es toda la que necesites y más. Lleva «of» ante un sustantivo.
   tr: Aquí «için» es la orden cortés "beba". Se escribe igual que la palabra para "para".
   es: En América el agua se toma, de ahí «Tome»; los demás idiomas dicen "beba". «Mucha» muestra que «agua» es femenino, pese a "el agua".
@@ -403,6 +404,7 @@ nearest-hospital:
   from: e8d6ef
   labels: dónde | estar | el | cercano | más | hospital
   keywords: urgencias, emergencias, clínica, cerca, doctor, guardia
+  glosses: en/is = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: 'Un adjetivo corto dice "el más" con la terminación «-est». Los largos necesitan otra palabra: "most modern".'
   tr: «En» ante cualquier adjetivo significa "el más". El interrogativo va al final, justo donde iría la respuesta.
   es: «Más» sirve para comparar y, con «el», para el superlativo. El inglés, el alemán y el turco tienen una forma para cada cosa.
@@ -415,7 +417,7 @@ tooth-hurts:
   from: d1c8af
   labels: mi | un | diente | doler
   keywords: muela, dentista, caries, dolor, dental, odontólogo
-  glosses: does = hace | have = tengo
+  glosses: does = hace | have = tengo | pt/está = está
   en: 'El inglés dice «my tooth», mi diente, aunque tengas muchos. El plural es irregular: "teeth".'
   tr: La terminación «-im» es "mi". No olvides el punto de la primera i, porque "dış" significa "exterior".
   es: El diente es el sujeto, pero va al final, y «me» dice de quién es. El inglés, el alemán y el portugués empiezan por "mi diente".
@@ -428,7 +430,7 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: volver | si | eso | doler
   keywords: regresar, control, dolor, molestia, doctor, consulta
-  glosses: back = de-vuelta | you = usted | to-you = le
+  glosses: back = de-vuelta | you = usted | to-you = le | en/Come = venga | tr/gelin = venga | de/Kommen = venga | fr/Revenez = vuelva | it/Torni = vuelva | pt/Volte = vuelva | ja/来て = venga
   en: Tras «if», el verbo queda en presente aunque hable del futuro, como en español. Las dos mitades pueden cambiar de lugar.
   tr: '"Si" es la terminación «-sa» del verbo. La condición va primero y la orden, al final.'
   es: Tras «Si» va el presente, donde el portugués usa un futuro de subjuntivo. «Vuelva» dice en una palabra lo que el inglés dice en dos.

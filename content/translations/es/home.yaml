@@ -28,7 +28,7 @@ take-off-shoes:
   from: 20da5f
   labels: por favor | quitarse | sus | los | zapatos
   keywords: descalzarse, sacarse, pantuflas, calzado, entrada, invitado
-  glosses: your = sus | you = usted | pull = jale
+  glosses: your = sus | you = usted | pull = jale | en/take = tome | tr/çıkarın = quítese | fr/Enlevez = quite | it/tolga = quite | pt/tire = quite | ja/脱いで = quítese
   en: El inglés dice de quién es la ropa aunque sea obvio, así que «your» no se puede omitir.
   tr: Una palabra apila «ayakkabı-» (zapato), «-lar-» (plural), «-ınız-» (sus) y la terminación de objeto.
   es: «-se» ya dice de quién son, así que basta «los». El inglés, el turco y el francés dicen "sus zapatos".
@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: sentirse | como | en | casa
   keywords: bienvenido, póngase cómodo, invitado, relajarse, anfitrión
-  glosses: your = su | you = usted | do = haga | make = haga
+  glosses: your = su | you = usted | do = haga | make = haga | tr/hissedin = sienta | de/Fühlen = sienta | ja/くつろいで = relájese
   en: Una frase hecha en la que no se "hace" nada. Invita a relajarse y a dejar de pedir permiso.
   tr: '«Evinizde» es toda una frase en una palabra: "casa", "su", "en". A menudo se añade después "gibi", como.'
   es: El español pide sentirse en casa, con «Siéntase», como el alemán y el portugués. El francés y el italiano dicen "haga como en su casa".
@@ -67,7 +67,7 @@ wash-dishes:
   from: 29db73
   labels: yo | lavar | los | platos
   keywords: trastes, loza, fregar, vajilla, quehacer, limpiar
-  glosses: go = voy | do = hacer
+  glosses: go = voy | do = hacer | de/das = la | de/Geschirr = vajilla | fr/la = la | fr/vaisselle = vajilla | pt/a = la | pt/louça = loza | it/Lavo = lavo
   en: «I'll» hace un ofrecimiento en el momento. «Dishes» abarca también ollas, vasos y tenedores.
   tr: «Bulaşık-» es una palabra solo para los platos sucios. «Ben» va justo antes del verbo para recalcar quién lo hará.
   es: Como «yo» suele callarse, decirlo basta para ofrecerse. El español usa el presente, donde el inglés y el francés ponen un futuro.
@@ -106,7 +106,7 @@ take-out-trash:
   from: 887205
   labels: sacar | la | basura
   keywords: botar, tirar, bote, desechos, quehacer, sacar
-  glosses: take = toma | pt:take = lleva | bring = trae | carry = lleva | to = hacia
+  glosses: take = toma | pt:take = lleva | bring = trae | carry = lleva | to = hacia | tr/çıkar = saca | fr/Sors = saca | fr/la = el | ja/出して = saca
   en: Sacar son dos palabras, "tomar" y "fuera". «Trash» no tiene plural, y en el Reino Unido es "rubbish".
   tr: «Çık-» es "salir", y «-ar» lo convierte en "hacer salir". La raíz sola es una orden informal.
   es: «Saca» lleva la dirección dentro del verbo. El inglés, el alemán, el italiano y el portugués añaden una palabra para "afuera".
@@ -119,7 +119,7 @@ moved-last-week:
   from: 6ba4a1
   labels: nosotros | mudarse | la | pasada | semana
   keywords: mudanza, casa nueva, cambiarse, trasteo, dirección, mudarse
-  glosses: en:moved = nos-mudamos | pt:moved = mudamos | are = somos | in-the = en-la | past = pasado
+  glosses: en:moved = nos-mudamos | pt:moved = mudamos | are = somos | in-the = en-la | past = pasado | pt/passada = pasada
   en: «Moved» a secas se entiende como mudarse de casa. Con artículo, "the last week" sería la última semana.
   tr: El verbo viene de «taşı-», "cargar", así que uno se carga hasta otra casa. «-k» es "nosotros".
   es: «Nos mudamos» es igual en presente y en pasado, como en portugués. Solo «la semana pasada» lo aclara.
@@ -155,9 +155,9 @@ someone-knocking:
   ja: «誰» es "quién", y «-か» lo convierte en "alguien". El verbo es el inglés "knock", golpear, más "hacer".
 power-out:
   from: 1ddbbe
-  labels: la | electricidad | irse
+  labels: la | electricidad | cortarse
   keywords: apagón, corte, electricidad, corriente, fusible, energía
-  glosses: fr:is = está | gone = ida | did = hizo
+  glosses: fr:is = está | gone = ida | did = hizo | de/Strom = corriente | fr/courant = corriente | fr/coupé = cortada | it/corrente = corriente
   en: «Power», poder, es la palabra cotidiana para la electricidad. Se "va afuera", igual que se apaga un fuego o una vela.
   tr: En un apagón, la electricidad suele ir en plural. «-il-» vuelve pasivo el verbo, así que no se culpa a nadie.
   es: El español llama «Luz» a toda la electricidad, como el portugués. El alemán, el francés y el italiano dicen "corriente".
@@ -183,7 +183,7 @@ tidy-room:
   from: 7593a0
   labels: ordenar | tu | cuarto
   keywords: arreglar, recoger, limpiar, desorden, habitación, recámara
-  glosses: gather = junta | put = pon | it:the = la
+  glosses: gather = junta | put = pon | it:the = la | fr/Range = ordena | pt/Arruma = ordena | ja/片付けなさい = ordena
   en: Con «up», limpiar tiene más que ver con guardar las cosas que con agua y jabón.
   tr: Ordenar un cuarto es "recogerlo", como también decimos. Una sola letra, «-n-», significa "tu".
   es: Un verbo basta para lo que el italiano dice con "pon en orden". «Tu» va sin el artículo del italiano y el portugués.
@@ -209,6 +209,7 @@ water-plants:
   from: 227949
   labels: quién | regar | las | plantas
   keywords: flores, jardín, macetas, agua, matas, quehacer
+  glosses: ja/水 = agua
   en: El sustantivo «water», agua, se vuelve verbo sin ningún cambio. Su lugar tras «will» muestra qué es.
   tr: A las plantas de casa las llaman flores, aunque nunca florezcan. El verbo viene de «su-», "agua".
   es: «Regar» no se parece a "agua", mientras que el inglés y el turco sacan su verbo de ahí. «Va a» forma el futuro, como en francés y portugués.
@@ -272,7 +273,7 @@ turn-down-music:
   from: 11acc7
   labels: bajar | la | música
   keywords: volumen, ruido, fuerte, alto, bájale, sonido
-  glosses: make = haz | turn = gira
+  glosses: make = haz | turn = gira | tr/kıs = baja | fr/Baisse = baja | ja/下げて = baja
   en: Se sigue diciendo «turn», girar, aunque no haya perilla. Con una oferta, "turn down" es rechazarla.
   tr: Reduces el sonido de la música. «Kıs» también baja la llama de una estufa.
   es: «Baja» es un solo verbo, donde el inglés usa dos palabras. El turco y el japonés precisan que lo que baja es el sonido.
@@ -298,6 +299,7 @@ where-put:
   from: 75c0a3
   labels: dónde | deber | yo | poner | esto
   keywords: dejar, colocar, guardar, lugar, acomodar, poner
+  glosses: tr/koyayım = ponga-yo
   en: «Should» pide instrucciones, donde nos basta el presente, y tiene poco de obligación. «Put» necesita un lugar.
   tr: La terminación «-ayım» ofrece hacer algo, como "¿lo pongo?". Poner es un movimiento, así que preguntas "adónde".
   es: El presente basta para pedir instrucciones, sin el "debo" del inglés y el alemán. El neutro «Esto» evita el género, que el italiano debe elegir.
@@ -336,7 +338,7 @@ go-to-bed:
   from: 255ae1
   labels: ello | ser | hora | de | acostarse
   keywords: dormir, cama, noche, tarde, sueño, a la cama
-  glosses: pt:is = está | in-the = en-la | the = la
+  glosses: pt:is = está | in-the = en-la | the = la | en/time = tiempo | de/Zeit = tiempo
   en: «Bed» va sin artículo cuando vas a dormir. "Go to the bed" es solo caminar hasta la cama.
   tr: 'Dos sustantivos forman toda la frase: "hora de acostarse". La «-i» final los une.'
   es: El momento justo es la «hora», donde el inglés y el alemán dicen "tiempo". «Acostarse» es un solo verbo; el inglés dice "ir a cama".
@@ -349,7 +351,7 @@ live-upstairs:
   from: e31669
   labels: ellos | vivir | en | el | de arriba | piso
   keywords: vecinos, planta alta, departamento, superior, encima
-  glosses: at = a | at-the = al
+  glosses: at = a | at-the = al | ja/住んでいます = viviendo-están
   en: «Upstairs», "escaleras arriba", nombra el piso por cómo se llega. No necesita preposición ni artículo.
   tr: Vivir en una dirección es "sentarse" ahí. La terminación «-lar», el plural de los sustantivos, significa aquí "ellos".
   es: El español usa cinco palabras para lo que el inglés dice en una. «Piso» va antes de su descripción; en turco, alemán y japonés, después.
@@ -362,7 +364,7 @@ oven-on:
   from: 5da2b0
   labels: yo | dejar | el | horno | encendido
   keywords: prendido, estufa, olvidé, cocina, apagar, gas
-  glosses: en:left = dejé | on = encendido
+  glosses: en:left = dejé | on = encendido | tr/açık = abierto
   en: «On» no es aquí una preposición. Funciona como adjetivo y significa "encendido".
   tr: Un aparato encendido está «açık», "abierto". Un "fırın" es un horno y también una panadería.
   es: En español hasta un horno eléctrico está «encendido», como un fuego. En turco está "abierto", y en portugués, "conectado".
@@ -401,7 +403,7 @@ close-door-leaving:
   from: 531746
   labels: cerrar | la | puerta | cuando | tú | salir
   keywords: al salir, irse, salida, cerrar, portón
-  glosses: make = haz | go = vas
+  glosses: make = haz | go = vas | en/Close = cierra | tr/kapat = cierra | fr/Ferme = cierra | it/Chiudi = cierra | pt/Fecha = cierra | ja/閉めて = cierra
   en: Tras «when» va el presente, aunque aún no hayas salido. El inglés no usa aquí subjuntivo.
   tr: La terminación «-ken» significa "cuando" o "mientras", y su oración va primero. No indica persona, así que el "tú" se sobrentiende.
   es: Si «cuando» mira al futuro, pide el subjuntivo «salgas». El inglés, el alemán, el francés y el italiano usan aquí el presente.
@@ -414,10 +416,10 @@ bread-i-bought:
   from: d516ef
   labels: dónde | estar | pan | que | yo | comprar
   keywords: compras, cocina, buscar, comida, panadería, traje
-  glosses: en:bought = compré | pt:bought = compré | ja:bought = compré
+  glosses: en:bought = compré | pt:bought = compré | ja:bought = compré | en/is = está | de/ist = está | fr/est = está | it/è = está
   en: «I bought» sigue al sustantivo que describe. El nexo "that" (que) se puede omitir, porque el pan es el objeto de la compra.
   tr: «Aldığım» es "que compré" en una palabra. Va antes de «ekmek», igual que un adjetivo.
-  es: «Que» no se puede omitir, como sí en inglés. «Compré» va tras el pan; en turco y japonés, delante.
+  es: «Que» no se puede omitir, como sí ocurre en inglés. «Compré» va tras el pan; en turco y japonés, delante.
   de: El segundo «das» significa "que" y concuerda en género con «Brot». Manda los dos verbos al final, con «habe» en último lugar.
   fr: «Que» no se puede omitir. Es el nexo para un objeto, mientras que un sujeto lleva "qui".
   it: «Che» une la oración a su sustantivo y no se omite, como nuestro "que". Es igual para personas y cosas.
@@ -427,7 +429,7 @@ eat-if-hungry:
   from: bb2834
   labels: comer | si | tú | estar | hambriento
   keywords: comida, sírvete, antojo, apetito, refri, comer
-  glosses: have = tener | you-have = tienes | is-empty = estar-vacío
+  glosses: have = tener | you-have = tienes | is-empty = estar-vacío | en/Eat = come | en/you're = tú-estás | tr/ye = come | de/Iss = come | fr/Mange = come | it/Mangia = come | pt/Come = come | pt/estiver = estuvieres | ja/食べて = come
   en: 'La parte con «if» puede ir al principio o al final. Si va primero, la sigue una coma. El hambre no se tiene: se "está".'
   tr: Una palabra apila «aç-» (hambriento), «-sa-» (si) y «-n» (tú). La condición va primero, y la orden, al final.
   es: Tras «Si» va el presente, donde el portugués usa un futuro de subjuntivo. El hambre se tiene, como en alemán, francés e italiano.

@@ -2,6 +2,7 @@ have-reservation:
   from: 8c8c0b
   labels: yo | tener | una | reservación
   keywords: reserva, reservar, registro, recepción, llegada
+  glosses: it/Ho = tengo
   en: «Reservation» sirve para un cuarto, una mesa o un vuelo. En el Reino Unido también oirás "a booking".
   tr: Tener se dice "mi reserva existe". El dueño solo aparece en la terminación «-um».
   es: La «Reservación» se tiene, mientras que en turco "existe" y en japonés "se hace". En España y gran parte de Sudamérica es "reserva".
@@ -53,6 +54,7 @@ wifi-password:
   from: bc9039
   labels: cuál | ser | la | wifi | clave
   keywords: contraseña, internet, red, conexión, conectarse, código
+  glosses: fr/le = el | ja/何 = qué
   en: Dos sustantivos van juntos sin nada que los una. El último, «password», es lo que quieres.
   tr: 'La terminación «-si» une los dos sustantivos: "wifi su-clave". «-dir» es un "es" algo formal.'
   es: Un dato se pide con «cuál», y "qué es" pediría una definición. El inglés y el turco preguntan "qué", y el alemán, "cómo".
@@ -65,7 +67,7 @@ price-per-night:
   from: 13588a
   labels: cuán | mucho | ser | eso | por | noche
   keywords: precio, tarifa, costo, vale, habitación, costar
-  glosses: for = por | at = a
+  glosses: for = por | at = a | fr/combien = cuánto | it/Quanto = cuánto | pt/Quanto = cuánto | ja/いくら = cuánto
   en: «How much» con «is» pregunta un precio, como "cuánto es". Al hablar, «per night» suele ser "a night".
   tr: «Geceliği» es "su tarifa nocturna", formada con «gece-», noche. La misma palabra también puede ser un camisón.
   es: «Cuánto» es una sola palabra, donde el inglés, el turco y el alemán usan dos. La tarifa lleva «por»; en italiano, "a".
@@ -78,7 +80,7 @@ leave-luggage:
   from: 92bf21
   labels: poder | yo | dejar | mis | maletas | aquí
   keywords: equipaje, valijas, guardar, encargar, consigna, mochila
-  glosses: my = mis | de:my = mi | the = los
+  glosses: my = mis | de:my = mi | the = los | de/Gepäck = equipaje | it/bagagli = equipajes | fr/bagages = equipajes
   en: «Bags» abarca también las maletas. "Luggage", equipaje, significa lo mismo, pero nunca va en plural.
   tr: 'El sustantivo apila tres terminaciones: «-lar-» de plural, «-ım-» para "mi" y «-ı» de objeto. "Yo" llega al final, en «miyim».'
   es: «Mis» concuerda en plural con «maletas», cosa que el posesivo inglés no hace. El italiano se conforma con el artículo.
@@ -89,9 +91,9 @@ leave-luggage:
   ja: «預け-» es dejar algo al cuidado de alguien, y también depositar dinero en un banco. «-られます» añade "poder".
 no-hot-water:
   from: 40849e
-  labels: ahí | haber | no | caliente | agua
+  labels: relleno | haber | no | caliente | agua
   keywords: ducha, regadera, fría, calentador, baño, queja
-  glosses: has = tiene | no = ninguna
+  glosses: has = tiene | no = ninguna | fr/y = ahí | it/c' = ahí
   en: '«There» no señala ningún lugar: solo ocupa el puesto del sujeto. «No» niega el sustantivo, así que el verbo no lleva "not".'
   tr: «Yok» es "no hay" en una sola palabra. Su opuesto es "var".
   es: «Hay» no necesita sujeto, a diferencia del inglés, el alemán y el francés. «Caliente» sigue al agua; el inglés y el turco lo anteponen.
@@ -117,14 +119,14 @@ wake-at-seven:
   from: c8c239
   labels: despertar | me | a | siete | horas | por favor
   keywords: despertador, alarma, llamada, temprano, recepción, levantarse
-  glosses: you = usted | at-the = a-las
+  glosses: you = usted | at-the = a-las | en/Wake = despierte | de/Wecken = despierte | it/svegli = despierte | pt/acorde = despierte | ja/起こして = despierte
   en: Tras «at», un número solo se entiende como una hora, sin artículo. En un hotel, este servicio es una "wake-up call".
   tr: «Uyan-» es despertarse, y «-dır-» lo convierte en despertar a otro. "A las" es la terminación «-de».
   es: «Las» basta para aludir a las horas, que el francés, el alemán y el japonés tienen que nombrar. El inglés no pone ni artículo.
   de: Las horas llevan «um», que en otros casos es "alrededor", pero aquí es exacto. Un despertador es un "Wecker".
   fr: «Merci de» pide algo agradeciéndolo por adelantado. «Heures» no se puede omitir al dar una hora.
   it: '«Mi» va antes de la orden cortés. Con un amigo se pegaría al final: "svegliami".'
-  pt: El acento de «às» muestra que se fundieron "a" y "las". «Acorde» es "despierte", no de "acordar" ni "acordarse".
+  pt: El acento de «às» muestra que se fundieron "a" y "las". «Acorde» es "despierte", no "acuerde" ni "recuerde".
   ja: Siete suele ser "nana", pero ante «時» normalmente es "shichi". La llamada para despertar es un "mōningu kōru".
 room-noisy:
   from: 6cb860
@@ -193,7 +195,7 @@ sheets-dirty:
   from: 1a7dad
   labels: las | sábanas | estar | sucias
   keywords: ropa de cama, manchadas, limpiar, limpieza, queja, cambiar
-  glosses: are = están | is = está
+  glosses: are = están | is = está | de/Die = la | de/schmutzig = sucia
   en: El plural se nota en «sheets» y en «are», pero nunca en «the» ni en un adjetivo.
   tr: Un sustantivo y luego un adjetivo forman una frase completa. Si los inviertes, solo tienes "sábanas sucias".
   es: El español marca el plural en las cuatro palabras, y el turco, en una sola. «Están» dice el estado de las «sábanas», no cómo son.
@@ -206,12 +208,13 @@ change-rooms:
   from: c2f90c
   labels: yo | querer | cambiar | habitación
   keywords: cuarto, otra, pieza, mudarse, diferente, cambio
+  glosses: de/das = la
   en: «Rooms» va en plural porque en el cambio intervienen dos. "Change the room" podría ser redecorarla.
   tr: El orden es cuarto, cambiar, querer, yo. «Değiş-» es volverse distinto, y «-tir-» significa que tú lo provocas.
-  es: «Cambiar de» con el sustantivo solo es dejar una por otra, como en francés y portugués. El inglés lo dice con un plural.
+  es: «Cambiar de» y un sustantivo sin artículo es dejar una por otra, como en francés y portugués. El inglés lo dice con un plural.
   de: «Wechseln» es cambiar una cosa por otra, como el dinero. Cambiar modificando es "ändern".
   fr: «Changer de» lleva un singular sin artículo, igual que "cambiar de". Sirve también para trenes y opiniones.
-  it: No va nada entre «cambiare» y «camera», ni siquiera "de". El sustantivo solo indica que quieres otra.
+  it: No va nada entre «cambiare» y «camera», ni siquiera "de". El sustantivo a secas indica que quieres otra.
   pt: «Queria» tiene forma de pasado, pero es un deseo cortés de ahora. «Trocar de» también sirve para cambiarse de ropa.
   ja: La terminación «-たい» significa "querer". Dejar la frase en «が», "pero", le cede con cortesía el siguiente paso al empleado.
 window-stuck:
@@ -234,7 +237,7 @@ paid-online:
   glosses: en:paid = pagué | pt:paid = pagué | ja:paid = pagué | es:paid = pagar
   en: El inglés de Estados Unidos usa el pasado simple con «already», como nosotros. El británico prefiere "I've already paid".
   tr: Se paga "desde internet", con la terminación «-ten». «Zaten» insinúa que no hace falta volver a preguntar.
-  es: «Pagué» va sin el auxiliar del alemán, el francés y el italiano. «En línea» traduce el término inglés, que el alemán y el italiano copian.
+  es: «Pagué» va sin el auxiliar del alemán, el francés y el italiano. «En línea» traduce el término inglés, que el alemán y el italiano toman tal cual.
   de: Los dos adverbios van entre «habe» y «bezahlt». No confundas «schon», ya, con "schön", bonito.
   fr: «Déjà», como en "déjà vu", se cuela entre el auxiliar y el participio. «En ligne» es nuestro "en línea".
   it: «Già» separa las dos partes del pasado. El italiano toma «online» del inglés sin cambios.
@@ -283,7 +286,7 @@ do-not-disturb:
   from: 42cc76
   labels: por favor | no | molestar
   keywords: letrero, cartel, privacidad, durmiendo, interrumpir, limpieza
-  glosses: one = se
+  glosses: one = se | pt/perturbe = moleste
   en: Los letreros escriben «do not» completo y omiten el objeto. En voz alta dirías "please don't disturb me"; nunca "molest", que es abusar.
   tr: «Rahatsız» es «rahat-», a gusto, más «-sız», sin. El "no" es «-me-», dentro del verbo auxiliar.
   es: 'El letrero ordena con el infinitivo, como en alemán. Ojo con «Molestar»: su pariente inglés, "molest", significa abusar sexualmente.'
@@ -296,10 +299,10 @@ use-elevator:
   from: 07e6a8
   labels: por favor | usar | el | ascensor
   keywords: elevador, subir, tomar, piso, escaleras
-  glosses: you = usted | de:take = tome | it:take = tome
+  glosses: you = usted | de:take = tome | it:take = tome | en/use = use | tr/kullanın = use | pt/Use = use
   en: El verbo «use» termina en una s sonora, a diferencia del sustantivo. En el Reino Unido, un «elevator» es un "lift".
   tr: «Asansör-» es el francés "ascenseur" con ortografía turca. La terminación de objeto «-ü» indica que es uno concreto.
-  es: «Use» lleva el "usted" en su vocal, y el inglés escribe igual su orden sin marcarlo. El alemán, el francés y el italiano "toman" el ascensor.
+  es: «Use» lleva el "usted" en su vocal, mientras que el inglés no lo marca. El alemán, el francés y el italiano "toman" el ascensor.
   de: El ascensor se "toma", y «den» lo marca como objeto. «Aufzug» es un "tirón hacia arriba"; también se llama "Fahrstuhl".
   fr: El ascensor se "toma", como un autobús. «Ascenseur» es pariente de "ascensor", y «Veuillez» equivale a "sírvase".
   it: «Prenda» es el "tome" cortés; un amigo oiría "prendi". "Lo" se reduce a «l'» ante vocal.
@@ -334,7 +337,7 @@ fill-form:
   from: 454b62
   labels: por favor | llenar | este | formulario
   keywords: rellenar, completar, registro, ficha, forma, datos
-  glosses: you = usted | de:fill = llene
+  glosses: you = usted | de:fill = llene | en/fill = llene | tr/doldurun = llene | it/Compili = llene | pt/Preencha = llene
   en: En Estados Unidos se dice «fill out», y los británicos suelen decir "fill in". Aquí "fuera" y "dentro" significan lo mismo.
   tr: «Doldurun» es el mismo verbo que para llenar un vaso, como en español. Tras «bu», el objeto debe llevar su terminación, aquí «-u».
   es: «Llene» no necesita la partícula que añaden el inglés y el alemán. Sirve también para un vaso, cosa que no pasa en italiano o portugués.
@@ -360,7 +363,7 @@ turn-on-heat:
   from: e3a54a
   labels: cómo | yo | prender | la | calefacción
   keywords: encender, calefactor, radiador, termostato, frío, estufa
-  glosses: make = hago | de:on = encendido
+  glosses: "make = hago | de:on = encendido | en/on = encendido | en/the = el | pt/o = el | tr/açarım = abro-yo : abrir + en-general + yo"
   en: Un aparato se prende con «turn on», aunque no haya nada que girar. En Estados Unidos es «the heat», y en el Reino Unido, "the heating".
   tr: En turco la calefacción, las luces y la tele se "abren". «Nasıl» va justo antes del verbo.
   es: «Prendo» es un solo verbo, donde el inglés y el alemán usan dos palabras. Sus parientes del francés y el italiano significan "tomar".
@@ -386,7 +389,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: esta | cama | ser | tan | cómoda
   keywords: cómoda, confortable, suave, colchón, dormir, rica
-  glosses: sleep-feel = dormir-sentir
+  glosses: sleep-feel = dormir-sentir | tr/çok = muy
   en: Un «so» enfático es un "muy" con sentimiento. Entre amigos, «comfortable» se reduce a "comfy".
   tr: «Yatak» viene de «yat-», acostarse. «Rahat» describe una cosa cómoda y a una persona relajada.
   es: «-ísima» mete el entusiasmo dentro del adjetivo, como en italiano. Los demás idiomas usan aquí una palabra aparte.
@@ -399,6 +402,7 @@ checkout-time:
   from: 0594b5
   labels: a | qué | hora | ser | la | salida
   keywords: salida, dejar la habitación, desocupar, entregar, cuándo
+  glosses: en/is = es | de/ist = es | fr/est = es | it/è = es | pt/é = es | ja/です = es
   en: El sustantivo «checkout» es una palabra y aquí va sin artículo. El verbo son dos, "check out". No hace falta nada para "a".
   tr: «Çıkış» es también la palabra de los letreros de salida, y el registro es "giriş", entrada. "A" es la terminación «-ta».
   es: La hora de un evento va con «es», nunca con "está". El español toma «check-out» del inglés, como casi todos; el turco y el francés dicen "salida".

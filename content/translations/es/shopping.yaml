@@ -2,6 +2,7 @@ how-much:
   from: 04d7e2
   labels: cuán | mucho | esto | costar
   keywords: precio, vale, caro, comprar, pagar, cuánto sale
+  glosses: fr/Combien = cuánto | it/Quanto = cuánto | pt/Quanto = cuánto | ja/いくら = cuánto
   en: «Does» solo arma la pregunta y le quita la terminación a «cost». "How much is this?" es igual de común.
   tr: No hace falta verbo, solo "esto, ¿qué cantidad?". También oirás "kaç para", "cuánto dinero".
   es: «Cuánto» es una sola palabra, donde el inglés y el alemán usan dos. El neutro «Esto» deja señalar algo sin saber su género.
@@ -27,7 +28,7 @@ like-shoes:
   from: 24b3c4
   labels: yo | gustar de | estos | zapatos
   keywords: calzado, tenis, zapatillas, encantar, bonitos, gustar
-  glosses: please = gustan | love = amo | liked = gustar | entered = entraron | into = en
+  glosses: please = gustan | love = amo | liked = gustar | entered = entraron | into = en | tr/Bu = estos | ja/この = estos
   en: El sujeto es la persona, no los zapatos. "This" pasa a «these» para concordar con el plural.
   tr: Un gusto que acaba de nacer va en pasado, como "me gustaron". «Bu» no cambia ante un plural.
   es: «Gustan» concuerda con los zapatos, como en alemán e italiano. En inglés, francés y portugués el sujeto eres tú.
@@ -69,7 +70,7 @@ too-expensive:
   glosses: me = mí | for-me = para-mí | my = mío
   en: «Too» es que pasa de tu límite. Algo "very expensive", muy caro, todavía podrías comprarlo.
   tr: «İçin», "para", va después de su pronombre. «Çok» es tanto "muy" como "demasiado".
-  es: «Mí» es una forma especial tras preposición; el inglés usa la misma que para "me". «Caro» no necesita un sujeto delante de "es".
+  es: «Mí» es una forma especial tras preposición; el inglés usa la misma que para "me". Delante de «Es» no hace falta sujeto.
   de: El dativo «mir» dice por sí solo "para mí". Con «zu», señala de quién es el límite que se pasó.
   fr: «Cher» es "caro" y también el "querido" de una carta. Tras «c'est» queda en masculino para cualquier cosa.
   it: El acento de «è», "es", lo distingue de "e", "y". Para algo femenino, di "cara".
@@ -79,7 +80,7 @@ bigger-size:
   from: 655b82
   labels: usted | tener | una | grande | más | talla
   keywords: tamaño, número, talle, chico, ropa, mayor
-  glosses: one = un
+  glosses: one = un | it/Ha = tiene
   en: Los adjetivos cortos dicen "más" con la terminación «-er», y "big" dobla su g ante ella.
   tr: Preguntas si existe su talla más grande. «Beden-» también significa "cuerpo", y la talla de zapatos es "numara".
   es: El español separa «Talla», "número" y "tamaño", que en inglés son una palabra. "Más grande" es normal aquí, pero un error en portugués.
@@ -92,6 +93,7 @@ take-this-one:
   from: e74d54
   labels: yo | llevarse | este
   keywords: comprar, elegir, escoger, lo quiero, decidir
+  glosses: en/take = tomar | de/nehme = tomo | fr/prends = tomo | ja/に = por
   en: «'ll» marca una decisión tomada en el momento. «One» sustituye al nombre de la cosa; al español le basta "este".
   tr: «Al-» significa "tomar" y "comprar". Como objeto, "bu" pasa a «bunu».
   es: «Me llevo» piensa en salir con la compra, como el portugués. El inglés, el alemán, el francés y el italiano la "toman".
@@ -104,7 +106,7 @@ no-bag:
   from: 765e29
   labels: yo | no | necesitar | bolsa
   keywords: plástico, funda, caja, empacar, sin bolsa
-  glosses: a = una | no = ninguna | have = tengo
+  glosses: a = una | no = ninguna | have = tengo | tr/gerek = necesidad | fr/besoin = necesidad
   en: Un sustantivo contable conserva su «a» incluso en una frase negativa. «Bag» vale para papel, plástico y cuero.
   tr: El turco dice "no hay necesidad de bolsa", sin ninguna persona. «Poşet-» es una bolsa de plástico, del francés "pochette".
   es: «Bolsa» va sin artículo, porque es cualquier bolsa. El inglés dice "una bolsa", y el italiano, "la bolsa".
@@ -141,12 +143,12 @@ return-shirt:
   ja: «返品» es "devolver mercancía", y "querer" es la terminación «-たい». Dejar la frase en «が», "pero", suaviza el pedido.
 anything-cheaper:
   from: b31a66
-  labels: haber | ahí | algo | barato | más
+  labels: haber | relleno | algo | barato | más
   keywords: económico, precio, oferta, menos caro, presupuesto
-  glosses: has = tiene | a = una
+  glosses: has = tiene | a = una | en/Is = hay | fr/y = ahí | it/C' = ahí
   en: En inglés los adjetivos suelen ir antes del sustantivo, pero siguen a «anything», igual que a nuestro "algo".
   tr: «Var» dice que algo existe, y «mı» lo vuelve pregunta. Si no hay, la respuesta es "yok".
-  es: «Hay» es una sola palabra, y «Algo» no cambia al preguntar, como sí en inglés. El francés, sin palabra para "barato", dice "menos caro".
+  es: «Hay» es una sola palabra, y «Algo» no cambia al preguntar, como sí ocurre en inglés. El francés, sin palabra para "barato", dice "menos caro".
   de: Tras «etwas», el adjetivo se vuelve sustantivo, con mayúscula. «Günstig-» es buen precio, y "billig" puede sonar a mala calidad.
   fr: El francés no tiene una palabra cotidiana para "barato", así que dice «moins cher», "menos caro". Puede ir sin sustantivo.
   it: «Qualcosa» necesita «di» ante un adjetivo. «Economico» es la palabra normal para "barato".
@@ -194,6 +196,7 @@ when-close:
   from: c9fb0d
   labels: a | qué | hora | ustedes | cerrar
   keywords: horario, cierre, abierto, hasta cuándo, cerrar
+  glosses: de/Wann = cuándo
   en: 'La pregunta suele omitir "at", a, aunque la respuesta sí lo lleva: "at six".'
   tr: 'El turco pregunta "a cuántas horas". «-ta» es "a", y la respuesta también lo lleva: "beşte", a las cinco.'
   es: El español pregunta por la «hora», donde el inglés dice "tiempo". El plural «cierran» se dirige a todo el personal, sin pronombre.
@@ -206,7 +209,7 @@ suits-you:
   from: 3247e2
   labels: ese | color | sentar bien | te
   keywords: lucir, favorece, cumplido, te ves bien, ropa, combinar
-  glosses: de:the = el
+  glosses: de:the = el | pt/você = ti
   en: «Suits» es que te favorece, y "fits", que es de tu talla. El español dice "queda bien" para ambos.
   tr: Las cosas le sientan "a" una persona, de ahí «sana». La misma raíz da "yakışıklı", guapo.
   es: En español, un color «queda bien». En alemán "está de pie", en francés "va bien" y en portugués "combina".
@@ -219,7 +222,7 @@ cash-only:
   from: 9914ce
   labels: nosotros | solo | aceptar | efectivo
   keywords: sin tarjeta, pago, pagar, dinero, billetes, al contado
-  glosses: do = hacer | take = tomamos | but = más-que | the = las
+  glosses: do = hacer | take = tomamos | but = más-que | the = las | fr/espèces = especies
   en: «Only» va antes del verbo, aunque limita a «cash». Los letreros lo acortan a "cash only".
   tr: Aquí "aceptar" es el sustantivo «kabul» con un verbo auxiliar. La terminación «-uz» es "nosotros".
   es: El español llama «efectivo» al dinero que en alemán es "desnudo" y en francés, "especies". "Solo" va antes del verbo, como en portugués.
@@ -308,7 +311,7 @@ lend-euros:
   from: 011fa6
   labels: prestar | me | diez | euros
   keywords: préstamo, dinero, plata, deber, pedir prestado
-  glosses: give = da
+  glosses: give = da | en/Lend = presta | de/Leih = presta | fr/Prête = presta | pt/empresta = presta | ja/貸して = presta
   en: 'Prestar es «Lend», y pedir prestado, "borrow". Muchos le darían la vuelta: "can I borrow ten euros?".'
   tr: Prestar dinero es "dar deuda". Lo que se devuelve tal cual, como un libro, se presta con "ödünç".
   es: «-me» se pega a la orden en «préstame», como en italiano. El español pone los euros en plural; el turco, el alemán y el italiano, no.
@@ -321,7 +324,7 @@ going-to-market:
   from: 35ac0a
   labels: yo | ir | a | el | mercado
   keywords: compras, mandado, feria, tianguis, puestos, súper
-  glosses: am = estoy | going = yendo
+  glosses: "am = estoy | going = yendo | pt/Vou = voy | pt/à = a-la : a + la"
   en: «I'm going» puede ser que vas en camino o que estás por salir, igual que "voy".
   tr: «Pazar-» es un mercado al aire libre, y también el domingo. Un "market" turco es una tienda de comestibles.
   es: «Voy» basta, donde el inglés dice "estoy yendo". «Al» funde dos palabras, como en alemán, francés, italiano y portugués.
@@ -334,7 +337,7 @@ pants-tight:
   from: 8b2a93
   labels: estos | pantalones | estar | apretados
   keywords: jeans, ajustado, chico, talla, apretar, estrecho
-  glosses: are = están | is = está
+  glosses: are = están | is = está | tr/pantolon = pantalón | tr/dar = apretado | de/Hose = pantalón | de/eng = apretado | fr/pantalon = pantalón | fr/serré = apretado | pt/calça = pantalón | pt/apertada = apretado | ja/ズボン = pantalón | ja/きつい = apretado
   en: Una sola prenda va toda en plural. En el Reino Unido, «pants» es ropa interior, así que di "trousers".
   tr: Solo el orden hace la frase. Con «dar» antes de «pantolon», sería solo "este pantalón apretado".
   es: Solo el español dice a quién le aprieta, con «Me queda». «Pantalón» admite singular y plural; el inglés y el italiano exigen el plural.
@@ -347,7 +350,7 @@ spent-all:
   from: 57514a
   labels: yo | gastar | todo | mi | dinero
   keywords: plata, sin un peso, quebrado, presupuesto, gastar, lana
-  glosses: en:spent = gasté | es:spent = gastar | pt:spent = gastar | it:the = los | it:my = mis
+  glosses: en:spent = gasté | es:spent = gastar | pt:spent = gastar | it:the = los | it:my = mis | it/tutti = todos | it/soldi = dineros
   en: «All» va antes de «my», como en español. El inglés usa el mismo verbo para gastar dinero y pasar el tiempo.
   tr: La misma letra trabaja dos veces. En «paramı», la m es "mi", y en «harcadım», "yo".
   es: «Gasté» va sin auxiliar, y el posesivo, sin el artículo del italiano y el portugués. Nuestra "plata" usa la misma imagen que el francés.
@@ -358,7 +361,7 @@ spent-all:
   ja: El dinero simplemente se "usa". La terminación «-ちゃった» añade que ya no queda y que más bien lo lamentas.
 think-about-it:
   from: 75a612
-  labels: yo | pensar | sobre | lo
+  labels: yo | pensar | sobre | eso
   keywords: considerar, decidir, quizás, no estoy seguro, luego
   glosses: fr:go = voy
   en: Pensarse algo es «think about», con preposición. En una tienda, suele ser una forma cortés de irse sin comprar.
@@ -386,6 +389,7 @@ second-is-free:
   from: 78aafd
   labels: el | segundo | ser | gratis
   keywords: dos por uno, oferta, promoción, regalo, gratuito
+  glosses: fr/offert = regalado
   en: «One» sustituye al sustantivo y aquí no es un número. «Free» es "gratis" y también "libre".
   tr: «İki-» es "dos", «-nci-» lo vuelve "segundo", y «-si» añade "de ellos". Los avisos oficiales dicen "ücretsiz" en vez de «bedava».
   es: El español separa «gratis» de "libre", que en inglés son una palabra. Al artículo le basta el ordinal, sin nada que supla al sustantivo.
@@ -398,6 +402,7 @@ where-fitting-room:
   from: 62b06a
   labels: dónde | estar | el | probador
   keywords: vestidor, probarse, ropa, cabina, vestier
+  glosses: en/is = está | de/ist = está | fr/est = está | it/è = está | ja/です = está | de/die = la | fr/la = la
   en: Un «fitting room» es el cuarto donde ves si la ropa te queda. También se dice "dressing room" o, en el Reino Unido, "changing room".
   tr: 'La terminación «-i» une los dos sustantivos: "cabina de prueba". «Nerede» va al final y no necesita "está".'
   es: «Probador» lo dice con un sufijo, como el portugués. El inglés, el turco y el francés necesitan dos sustantivos.
@@ -410,6 +415,7 @@ pretty-but-small:
   from: 2ff54f
   labels: eso | ser (bonito) | bonito | pero | ser (pequeño) | pequeño
   keywords: lindo, chico, talla, apretado, ropa
+  glosses: de/ist = es | fr/est = es | it/È = es | it/è = es | pt/É = es | pt/é = es
   en: Una oración completa tras «but» necesita su sujeto, así que «it's» aparece dos veces. También puedes decir "it's pretty but small".
   tr: Cada adjetivo es una oración entera, sin "es". «Ama» va entre los dos y no necesita coma.
   es: «Pero» añade un inconveniente, y "sino" corrige una negación. El alemán distingue igual; el inglés y el francés, no.

@@ -2,7 +2,7 @@ your-name:
   from: 28f7d9
   labels: cuál | ser | su | nombre
   keywords: nombre, llamarse, presentarse, conocer, quién es
-  glosses: you = usted | your = su
+  glosses: you = usted | your = su | tr/ne = qué | ja/何 = qué | fr/appelez = llama
   en: 'El inglés pregunta con un sustantivo, "qué es su nombre": usa «What» donde nosotros diríamos "cuál".'
   tr: La terminación «-ınız» es un "su" de cortesía. No hace falta palabra para "es".
   es: El español pregunta «Cómo» se llama uno a sí mismo, como el francés y el italiano. El inglés, el turco y el japonés preguntan por el nombre.
@@ -30,7 +30,7 @@ where-from:
   glosses: are = es | come = viene
   en: «Where» pasa al principio y deja a su preposición, «from», sola al final.
   tr: 'Una palabra lo pregunta todo: «nere-» (dónde), «-li-» (de) y «-siniz» (usted). Una respuesta es "İzmirliyim", soy de Esmirna.'
-  es: La preposición no se separa de «dónde», como sí en inglés. El origen va con «es», donde el alemán y el francés usan "venir".
+  es: La preposición no se separa de «dónde», como sí ocurre en inglés. El origen va con «es», donde el alemán y el francés usan "venir".
   de: El alemán pregunta de dónde vienes. «-her» añade a «wo-», "dónde", el movimiento hacia quien habla.
   fr: El francés usa "venir", y "de" se reduce a «d'» ante «où». La respuesta empieza con "je viens de".
   it: 'Se es "de" un lugar, y la respuesta suele nombrar una ciudad: "sono di Roma". «Lei» es "usted".'
@@ -40,7 +40,7 @@ three-years:
   from: 58741e
   labels: yo | vivir | aquí | desde hace | tres | años
   keywords: cuánto tiempo, llevar, residente, residir, duración
-  glosses: been = estado | from = desde
+  glosses: "been = estado | from = desde | en/for = por | ja/三年間 = tres-años-lapso : tres + años + lapso"
   en: Para algo que empezó antes y sigue, el inglés usa tres formas verbales, "he estado viviendo". El presente no sirve aquí.
   tr: «-dır» significa "desde hace", y el verbo va en presente. Tras un número, el sustantivo queda en singular.
   es: El verbo va en presente porque sigues aquí; el inglés exige un tiempo compuesto. «Desde hace» son dos palabras donde otros usan una.
@@ -65,7 +65,7 @@ speak-slower:
   from: b278cc
   labels: hablar | más | despacio | por favor
   keywords: lento, lentamente, muy rápido, entender, hablar
-  glosses: you = usted
+  glosses: you = usted | en/Speak = hable | tr/konuşun = hable | de/Sprechen = hable | fr/Parlez = hable | it/Parli = hable | pt/Fale = hable | ja/話して = hable
   en: «-ly» equivale a "-mente", y estos adverbios comparan con «more». En el habla informal también oirás "speak slower".
   tr: «Yavaş» es "lento" y "lentamente". La orden va al final, y «-un» la vuelve cortés.
   es: 'Una vocal marca la cortesía en «hable»; el inglés no la marca. Ojo: en parte de América, «despacio» también es "en voz baja".'
@@ -78,6 +78,7 @@ what-word-means:
   from: c61253
   labels: qué | esta | palabra | significar
   keywords: significado, querer decir, definición, traducir, vocabulario
+  glosses: pt/O = lo
   en: El auxiliar «does» se lleva la s que tendría "means", así que el verbo principal queda sin terminación.
   tr: «Demek» es el infinitivo "decir". Pon cualquier palabra antes de «ne demek» para preguntar su significado.
   es: Tras «qué» viene el verbo, y el sujeto «esta palabra» queda al final. El inglés y el portugués de Brasil lo dejan en medio.
@@ -119,7 +120,7 @@ how-old:
   glosses: have = tener | you-have = tienes | are = eres
   en: 'La edad no se tiene: se pregunta "qué tan viejo eres". «Old» solo nombra la escala, así que vale también para un niño.'
   tr: Se está "en" una edad. Para responder, pon un número en lugar de «kaç» y cambia «-sın» por "-yım".
-  es: En español los «años» se tienen, como en italiano y portugués. En inglés y en alemán se "es" tantos años de viejo.
+  es: En español los «años» se tienen, como en italiano y portugués. En inglés y en alemán se pregunta "qué tan viejo eres".
   de: 'En alemán la edad no se tiene, se es: "qué tan viejo eres". La respuesta es "ich bin zwanzig", soy veinte.'
   fr: "La edad se tiene, y el francés informal la pregunta al final. La respuesta debe incluir \"ans\": \"j'ai vingt ans\"."
   it: El italiano pregunta cuántos años tienes, como nosotros. Alarga bien la doble n de «anni».
@@ -154,6 +155,7 @@ like-reading:
   from: ccb5ba
   labels: yo | gustar de | leer
   keywords: libros, lectura, pasatiempo, afición, tiempo libre
+  glosses: pt/gosto = gusto
   en: El sujeto eres tú, y «-ing» convierte el verbo en el nombre de una actividad. "I like to read" significa casi lo mismo.
   tr: «-ma-» vuelve sustantivo a "leer", y «-yı» lo marca como objeto. Un mismo verbo vale por gustar y por amar.
   es: El sujeto es «leer», y por eso se dice «gusta». Solo el italiano lo arma igual; en inglés, francés y portugués el sujeto eres tú.
@@ -161,7 +163,7 @@ like-reading:
   fr: Ante una actividad, «aime» es solo "me gusta", con "yo" como sujeto. Ante una persona significa "amo".
   it: Funciona igual que "me gusta". Con un infinitivo como «leggere», «piace» queda en singular.
   pt: «Gosto» tiene como sujeto a "yo" y necesita «de» ante lo que gusta, sea sustantivo o verbo.
-  ja: No hay verbo. «好き» es un adjetivo que significa "querido", y el sustantivo «読書» es la lectura de libros.
+  ja: No hay verbo. «好き» es un adjetivo que significa "que gusta", y el sustantivo «読書» es la lectura de libros.
 play-guitar:
   from: 6b7caf
   labels: yo | tocar | la | guitarra
@@ -184,13 +186,14 @@ weekend-how:
   es: «Fin de semana» pone primero el fin, como el portugués. El inglés, el turco, el alemán y el japonés empiezan por la semana.
   de: «War» vale por "era", "fue" y "estuvo". El compuesto une "Woche" (semana) y "Ende" (fin) con una n de enlace.
   fr: El francés informal pregunta "fue cómo" y nombra el sujeto después. «Week-end» viene del inglés.
-  it: El italiano pregunta cómo fue el fin de semana, y es obvio de quién. El término propio es "fine settimana".
+  it: El italiano pregunta cómo "ha ido" el fin de semana, y es obvio de quién. Junto al préstamo «weekend» existe "fine settimana".
   pt: «Foi» es el pasado de "ser" y de "ir" a la vez, igual que nuestro "fue".
   ja: «週末» se escribe con los caracteres de "semana" y "fin". «だった» es la forma informal de "deshita", fue.
 have-cat:
   from: ac6e08
   labels: yo | tener | un | gato
   keywords: mascota, animal, gatito, gata, minino
+  glosses: it/Ho = tengo
   en: Una sola cosa contable necesita «a». Los británicos suelen decir "I've got a cat".
   tr: El turco no tiene un verbo cotidiano para "tener". Dices que tu gato existe, con «-m» para "mi".
   es: «Un gato», en masculino, nombra también a la especie; en alemán lo hace el femenino. «Tengo» sirve para mascotas y cosas, no así en japonés.
@@ -203,7 +206,7 @@ your-number:
   from: 8d587a
   labels: dar | me | tu | número
   keywords: teléfono, celular, contacto, WhatsApp, llamar, pásame
-  glosses: pass = pasa
+  glosses: pass = pasa | en/Give = da | tr/ver = da | de/Gib = da | fr/Donne = da | ja/教えて = di
   en: «Me» va suelto y no necesita "to" justo tras el verbo. «Number» a solas se entiende como el de teléfono.
   tr: «Numaranı» apila «-n-» (tu) y la terminación de objeto «-ı». La raíz sola, «ver», es la orden informal.
   es: «-me» se pega al imperativo, como en italiano, pero «Tu» va sin el artículo que el italiano le pone.
@@ -216,7 +219,7 @@ know-each-other:
   from: 0a5d15
   labels: ustedes | conocer | uno a otro
   keywords: conocerse, presentar, presentación, conocidos, amigos
-  glosses: Q-you = Q-ustedes | are = son
+  glosses: Q-you = Q-ustedes | are = son | ja/お知り合い = HON-conocidos
   en: «You» es igual en singular y en plural, así que solo «each other» muestra que preguntas a dos o más.
   tr: Una sola letra, «-ş-», significa "uno a otro". Convierte "tanımak", conocer, en "tanışmak", conocerse.
   es: «Se» basta para decir "uno a otro", donde el inglés usa dos palabras. «Ustedes» marca un plural que el inglés no distingue.
@@ -229,6 +232,7 @@ favorite-movie:
   from: ee89fb
   labels: cuál | ser | tu | favorita | película
   keywords: cine, peli, preferida, filme, mejor, gustar
+  glosses: de/Was = qué | tr/ne = qué | ja/何 = qué | ja/好きな = que-gusta
   en: El inglés pregunta con «What», qué, y pone «Favorite» antes del sustantivo. Los británicos escriben "favourite" y prefieren "film".
   tr: «En sevdiğin» es una pequeña oración, "que más amas", puesta antes del sustantivo como un adjetivo.
   es: «Cuál» elige entre varias, y "qué es" pediría una definición. El inglés y el alemán usan aquí su "qué".
@@ -241,7 +245,7 @@ cannot-dance:
   from: 293274
   labels: yo | no | saber | bailar
   keywords: baile, fiesta, discoteca, danza, no puedo
-  glosses: I-know = sé | de:can = puedo
+  glosses: I-know = sé | de:can = puedo | tr/Dans = baile
   en: Una habilidad necesita «how» (cómo) tras «know». Más corto, "I can't dance" dice lo mismo.
   tr: 'Bailar es "hacer baile". «Etmeyi» lo convierte en sustantivo: aquello que no sabes.'
   es: El español separa «Sé», la habilidad, de "puedo", la posibilidad. El alemán y el japonés usan aquí "poder" para ambas.
@@ -266,10 +270,10 @@ come-with-us:
   from: 83b153
   labels: venir | con | nosotros
   keywords: acompañar, acompáñanos, invitar, invitación, únete, juntos
-  glosses: us = nosotros | the = la
+  glosses: us = nosotros | the = la | en/Come = ven | tr/gel = ven | de/Komm = ven | fr/Viens = ven | it/Vieni = ven | pt/Vem = ven | ja/おいで = ven
   en: Tras una preposición, "we" pasa a «us», mientras que nuestro "nosotros" no cambia. Se dice «come» porque el otro se une a ti.
   tr: La terminación «-le» significa "con". Ante ella, el pronombre "biz" toma su forma posesiva, «bizim-».
-  es: «Nosotros» no cambia tras la preposición, como sí en inglés y alemán. De estos idiomas, solo el español le da femenino, "nosotras".
+  es: «Nosotros» no cambia tras la preposición, como sí ocurre en inglés y alemán. De estos idiomas, solo el español le da femenino, "nosotras".
   de: «Mit» también puede ir sin «uns». Un simple «komm mit» significa "ven tú también".
   fr: Entre amigos se dice mucho "on" por "nosotros", pero tras una preposición como «avec» tiene que ser «nous».
   it: «Vieni» es "ven" y también "vienes", así que con entonación ascendente pregunta "¿vienes con nosotros?".
@@ -292,7 +296,7 @@ what-studying:
   from: 27070f
   labels: qué | tú | estudiar
   keywords: universidad, carrera, facultad, estudiante, licenciatura
-  glosses: are = estás
+  glosses: are = estás | pt/O = lo
   en: «You» parte el verbo en dos. Dicho a un estudiante, pregunta por su carrera, no por la tarea de hoy.
   tr: En la universidad una carrera se "lee", así que la misma pregunta también puede ser "¿qué estás leyendo?".
   es: El presente simple pregunta por la carrera, donde el inglés usa la forma continua. «Estudias» lleva una e inicial que el italiano no tiene.
@@ -318,7 +322,7 @@ you-are-right:
   from: 58c57d
   labels: tú | estar | en lo cierto
   keywords: de acuerdo, correcto, cierto, verdad, exacto
-  glosses: have = tener | you-have = tienes | en:you-are = tú-estás
+  glosses: have = tener | you-have = tienes | en:you-are = tú-estás | de/recht = razón | ja/その = ese
   en: "La razón no se tiene: «Right», correcto, describe a la persona. «You're» suena igual que \"your\", tu."
   tr: «Hak-» es un derecho, «-lı-» significa "que tiene" y «-sın» dice "tú". No hace falta un verbo aparte.
   es: En español la «razón» se tiene, como en francés, italiano y portugués. El inglés y el turco usan un adjetivo.
@@ -331,7 +335,7 @@ only-joking:
   from: 64df50
   labels: yo | solo | bromear
   keywords: broma, chiste, jugando, no es en serio, mentira
-  glosses: was = estaba
+  glosses: was = estaba | tr/şaka = broma | ja/冗談 = broma
   en: «Only» se cuela entre las dos partes del verbo. En Estados Unidos suele acortarse todo a "just kidding".
   tr: Se "hace broma". «-ıyordu-» apila la marca de acción en curso y el pasado, como "estaba haciendo".
   es: «Bromeando» es un verbo propio, donde el turco y el alemán "hacen broma". El español separa además la broma del "chiste".
@@ -369,7 +373,7 @@ beer-on-me:
   from: 9b2be5
   labels: yo | invitar | te | una | cerveza
   keywords: trago, convidar, ronda, bar, chela, yo pago
-  glosses: give = doy
+  glosses: give = doy | en/buy = comprar
   en: "En inglés no se invita: se \"compra\". «'ll» hace un ofrecimiento en el momento, y «You» tras «buy» significa \"para ti\"."
   tr: El verbo "ısmarlamak" es pedir algo y pagárselo a otro. Su terminación «-yayım» ofrece, como "déjame".
   es: En español, «invito» ya dice quién paga. El inglés "compra" la cerveza, el francés la "ofrece" y el portugués la "paga".
@@ -382,7 +386,7 @@ dont-know-either:
   from: d48c8c
   labels: yo | no | saber | tampoco
   keywords: ni idea, quién sabe, no sé, saber, duda
-  glosses: it = lo
+  glosses: "it = lo | es/tampoco = tampoco : no + también | it/so = sé"
   en: En una frase negativa, "too" (también) cede su lugar a «either», que va al final y no niega por sí solo.
   tr: «Ben» se dice porque «de», "también", tiene que seguir a la palabra a la que se refiere. Este «de» siempre va separado.
   es: «Tampoco» reúne "también" y "no" en una palabra. El alemán y el portugués las dicen por separado.
@@ -395,6 +399,7 @@ my-name-is:
   from: 045cc0
   labels: mi | nombre | ser | Ana
   keywords: nombre, soy, presentarse, presentación, llamarse
+  glosses: en/is = es | pt/é = es | fr/appelle = llamo
   en: El inglés hace sujeto a «name» y lo enlaza con «is»; no dice "me llamo". En confianza basta "I'm Ana".
   tr: La terminación «-ım» significa "mi", y no hace falta "es". Pon "benim" delante para recalcar que el nombre es el tuyo.
   es: Con «Me llamo» te llamas a ti misma, como en francés e italiano. El inglés y el turco dicen "mi nombre".

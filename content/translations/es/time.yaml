@@ -15,7 +15,7 @@ no-time:
   from: 1d2886
   labels: yo | no | tener | tiempo
   keywords: ocupado, prisa, apuro, no puedo, afán
-  glosses: I-have = tengo
+  glosses: I-have = tengo | it/ho = tengo
   en: «Time» va aquí sin artículo. "I have no time" significa lo mismo y suena algo más fuerte.
   tr: Dices que tu tiempo no existe, y «yok» lleva toda la negación. "Vakit" pierde su i ante «-im».
   es: «Tiempo» se tiene, mientras que en turco y japonés "no lo hay". Va sin el artículo que le pone el francés.
@@ -92,7 +92,7 @@ wait-moment:
   from: 63b6bb
   labels: esperar | un | momento | por favor
   keywords: momentito, segundo, minuto, aguarde, paciencia, esperar
-  glosses: you = usted
+  glosses: you = usted | en/Wait = espere | tr/bekleyin = espere | de/Warten = espere | fr/Attendez = espere | it/Aspetti = espere | pt/Aguarde = espere
   en: «Wait» no necesita "for" ante una duración. "One moment, please" es una versión más suave.
   tr: El turco pide un minuto, y «bir dakika» a solas significa "espera". «-yin» vuelve cortés la orden.
   es: «Espere» sirve para aguardar y para tener esperanza. El inglés, el alemán, el francés y el italiano usan dos verbos.
@@ -105,7 +105,7 @@ get-up-early:
   from: b000d8
   labels: yo | siempre | levantarse | temprano
   keywords: madrugar, despertarse, mañana, rutina, hábito, levantarse
-  glosses: get = ponerse
+  glosses: get = ponerse | fr/lève = levanto
   en: «Always» va antes del verbo, y «early», después. «Get up» es levantarse, y "wake up", despertarse; ninguno es reflexivo.
   tr: «-ar-» marca lo que haces por regla. El mismo verbo se usa para un autobús o un avión que sale.
   es: '«Me levanto» es reflexivo, como en francés e italiano. El español tiene además un verbo para toda la idea: "madrugar".'
@@ -118,7 +118,7 @@ hurry-late:
   from: e9a077
   labels: apurarse | ello | ser | tarde
   keywords: rápido, prisa, date prisa, ándale, vamos, apresúrate
-  glosses: do = haz | yourself = te | hurry = apura | pt:is = está
+  glosses: do = haz | yourself = te | hurry = apura | pt:is = está | ja/急いで = apúrate
   en: «Up» añade urgencia, no dirección. «It's late» habla de la hora, y "we're late", de que vamos tarde.
   tr: '"Haces prisa", porque "se volvió tarde". «Et» es el imperativo de "etmek", hacer.'
   es: «Apúrate» es reflexivo, como en alemán, francés e italiano. Ante «tarde» no va el sujeto vacío del inglés, el alemán y el francés.
@@ -225,7 +225,7 @@ since-when:
   glosses: you-know = sabes
   en: Un estado que viene del pasado lleva «have» con «known», no el presente. «Since when» suena sorprendido; lo neutro es "how long".
   tr: «Beri», "desde", va después de su grupo y le exige la terminación «-dan». "Cuándo" es literalmente "qué tiempo".
-  es: «Sabes» va en presente porque sigue siendo así; el inglés exige un tiempo compuesto. Tampoco dice el «Lo».
+  es: «Sabes» va en presente porque sigue siendo así; el inglés exige un tiempo compuesto y omite el «lo».
   de: «Seit» va con el presente, como "desde". «Wann» es el "cuándo" de las preguntas, nunca "wenn".
   fr: El francés informal hace una afirmación y pone «depuis quand» al final. El verbo queda en presente.
   it: «Da» con el presente abarca desde el pasado hasta hoy. «Lo» va antes del verbo, como en español.
@@ -235,7 +235,7 @@ come-before-noon:
   from: 033684
   labels: venir | antes | mediodía
   keywords: mañana, doce, temprano, cita, venir
-  glosses: you = usted
+  glosses: you = usted | en/Come = venga | tr/gelin = venga | de/Kommen = venga | fr/Venez = venga | it/Venga = venga | pt/Venha = venga | ja/来て = venga
   en: «Noon» son las doce en punto y va sin artículo. "By noon" incluiría las doce mismas.
   tr: «Önce» sigue a su sustantivo, que lleva «-den», "de". «Gelin» es la orden cortés, y también significa novia.
   es: '«Antes» necesita "de", y el mediodía lleva artículo: «del». El inglés, el alemán y el francés no ponen ninguno de los dos.'
@@ -248,6 +248,7 @@ talk-after-dinner:
   from: f832b5
   labels: nosotros | hablar | después | la | cena
   keywords: luego, platicar, conversar, charlar, noche, cenar
+  glosses: "pt/Vamos = vamos | de/Lass = deja | pt/do = de-la"
   en: El «'s» de «let's» es "us", nos. Los nombres de las comidas suelen ir sin artículo.
   tr: «-alım» sirve para proponer. «Yemek-» es cualquier comida, y solo se añade "akşam", noche, si no está claro cuál.
   es: Una vocal convierte "hablamos" en «hablemos»; el italiano no cambia nada. «Después» necesita «de», como en portugués.
@@ -336,7 +337,7 @@ come-anytime:
   from: feb6b8
   labels: venir | cuando | tú | querer
   keywords: cualquier momento, visitar, invitar, bienvenido, pasar
-  glosses: that = que
+  glosses: that = que | en/Come = ven | tr/gel = ven | de/Komm = ven | fr/Viens = ven | it/Vieni = ven | pt/Vem = ven | ja/来て = ven | ja/好きな = que-gusta
   en: «-ever» abre "when" a cualquier momento, como hace nuestro subjuntivo. «Want» queda en presente, aunque la visita sea futura.
   tr: Literalmente "tu tiempo querido, ven". «-diğin» convierte "quieres" en una descripción de «zaman».
   es: El subjuntivo «quieras» deja abierto el momento, sin tocar «cuando». El inglés cambia el nexo, y el francés y el italiano usan el presente.
@@ -349,7 +350,7 @@ set-alarm:
   from: 0e263b
   labels: tú | poner | la | alarma
   keywords: despertador, reloj, despertarse, programar, madrugar
-  glosses: fr:put = puesto | it:put = puesto | pt:put = puso
+  glosses: fr:put = puesto | it:put = puesto | pt:put = puso | de/den = el | de/gestellt = puesto | fr/le = el | pt/o = el | ja/かけた = pusiste
   en: «Did» lleva el pasado. «Set» no lo mostraría de todos modos, porque su pasado también es «set».
   tr: El verbo "kurmak" es también dar cuerda a un reloj. En pasado, el "tú" se queda en el verbo y «mu» va solo.
   es: La alarma se pone, como en francés e italiano. «Pusiste» reúne verbo, pasado y "tú", para lo que el inglés usa tres palabras.
@@ -387,7 +388,7 @@ until-when:
   from: 8988e2
   labels: hasta | cuándo | usted | quedarse
   keywords: cuánto tiempo, estadía, irse, salida, visita, quedarse
-  glosses: are = está | long = largo
+  glosses: are = está | long = largo | en/How = cuán | en/staying = quedándose
   en: El inglés pregunta por la duración, aunque espere una fecha. "Until when", hasta cuándo, se entiende, pero suena rígido.
   tr: «Kadar» significa "hasta" cuando la palabra anterior termina en «-a». «Ne zaman-» es "qué tiempo".
   es: Con «se», «queda» habla de una estadía y no de una ubicación. El alemán, el francés y el portugués no necesitan pronombre.
@@ -412,7 +413,7 @@ wait-until-back:
   from: ee79b6
   labels: esperar | hasta | yo | volver
   keywords: regresar, quédate, aguarda, espérame, volver
-  glosses: back = de-vuelta | that = que
+  glosses: back = de-vuelta | that = que | en/Wait = espera | tr/bekle = espera | de/Warte = espera | fr/Attends = espera | it/Aspetta = espera | pt/Espera = espera | fr/revienne = vuelva
   en: Tras «until» va el presente, sin "que" ni subjuntivo. Al hablar, «until» suele acortarse a "till".
   tr: La oración con "hasta" va primero y termina en «-ene kadar». Esa forma no indica persona, así que «ben» dice quién vuelve.
   es: «Hasta» pide «que» y el subjuntivo «vuelva». El inglés y el alemán usan el presente, y el portugués, un infinitivo con sujeto.

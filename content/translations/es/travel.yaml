@@ -78,6 +78,7 @@ call-taxi:
   from: def49f
   labels: poder | usted | llamar | me | un | taxi
   keywords: pedir, taxista, radiotaxi, remís, hotel, recepción
+  glosses: pt/mim = mí
   en: Parece una pregunta sobre capacidad, pero todos oyen un pedido, como en español. En Estados Unidos también dicen "cab".
   tr: «Çağır-» es llamar a alguien para que venga. Llamar por teléfono solo para hablar es "aramak".
   es: «Llamar» sirve para hacer venir y para telefonear, ideas que el turco y el alemán separan. «Puede» ya expresa el "usted".
@@ -128,7 +129,7 @@ stay-two-weeks:
   from: 560af2
   labels: yo | quedarse | dos | semanas
   keywords: quince días, quincena, estadía, estancia, duración, migración
-  glosses: am = estoy | fr:go = voy
+  glosses: am = estoy | fr:go = voy | en/staying = quedándome
   en: Un plan ya hecho lleva «-ing», como nuestro gerundio; "I'll stay" suena a decisión del momento. "For" ante «two weeks» es opcional.
   tr: El futuro es el sufijo «-acağ-». «Hafta» no necesita plural, porque el número ya lo indica.
   es: Solo el español necesita aquí un pronombre reflexivo, «me». Los demás idiomas dicen "quedarse" con un verbo simple.
@@ -141,7 +142,7 @@ need-visa:
   from: b4341d
   labels: yo | necesitar | una | visa
   keywords: visado, permiso, entrada, frontera, embajada, migración
-  glosses: have = tengo
+  glosses: "have = tengo | fr/besoin = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
   en: El «Do» inicial es lo único que separa esta pregunta de la afirmación.
   tr: El turco pregunta si tu necesidad existe. Lo que necesitas lleva la terminación «-ye», "a".
   es: «Visa» va sin artículo porque se pregunta si hace falta o no; el inglés, el alemán y el francés sí lo ponen. En España es "visado".
@@ -166,7 +167,7 @@ change-trains:
   from: f62bb1
   labels: yo | tener que | cambiar | trenes
   keywords: transbordo, transbordar, conexión, combinación, directo
-  glosses: have = tener | to = que | doing = hacer | de:must = debo | fr:must = debo | need = necesito
+  glosses: have = tener | to = que | doing = hacer | de:must = debo | fr:must = debo | need = necesito | de/umsteigen = transbordar
   en: «Trains» va en plural porque en el cambio intervienen dos. «Have to» se arma igual que "tener que".
   tr: El turco pregunta si hace falta "mi hacer transbordo". «Aktarma» sirve también para autobuses y vuelos.
   es: «Cambiar de» lleva el sustantivo en singular y sin artículo, como en francés. El inglés lo pone en plural, y el alemán ni nombra el tren.
@@ -205,7 +206,7 @@ nothing-to-declare:
   from: 316be3
   labels: yo | tener | nada | que | declarar
   keywords: aduana, frontera, impuestos, aeropuerto, mercancía
-  glosses: do = hacer | I-have = tengo | a = una
+  glosses: do = hacer | I-have = tengo | a = una | it/ho = tengo
   en: '«Nothing» carga con toda la negación, así que el verbo queda afirmativo: "tengo nada".'
   tr: El turco no tiene un verbo cotidiano para "tener". Dice con «yok» que no existe una cosa mía por declarar.
   es: «Nada» tras el verbo exige «no» delante. Al inglés y al alemán les basta una sola negación.
@@ -218,7 +219,7 @@ travel-alone:
   from: d9c5d9
   labels: yo | viajar | solo
   keywords: sin compañía, por mi cuenta, mochilero, viaje, viajar
-  glosses: am = estoy | do = hacer
+  glosses: am = estoy | do = hacer | fr/seule = sola | it/sola = sola | pt/sozinha = sola
   en: La forma en «-ing» habla de este viaje. "I travel alone", en presente simple, describiría una costumbre.
   tr: En turco se "hace viaje". «Yalnız» también puede significar "solitario" o "solamente".
   es: «Sola» revela que habla una mujer, cosa que el inglés, el alemán, el turco y el japonés no muestran.
@@ -226,7 +227,7 @@ travel-alone:
   fr: Una mujer escribe «seule», y un hombre, "seul". Las dos formas suenan igual.
   it: «Da sola» es "por mi cuenta", sin matiz de soledad. Un hombre dice "da solo".
   pt: «Sozinha» es "só", sola, con diminutivo, como "solita". Un hombre dice "sozinho".
-  ja: Solo es "como una persona". Cambia el número a "futari de" y ya viajan dos juntos.
+  ja: '"Sola" se dice "como una persona". Cambia el número a "futari de" y ya viajan dos juntos.'
 take-our-photo:
   from: c3e15a
   labels: poder | usted | tomar | nuestra | foto
@@ -257,7 +258,7 @@ get-off-next:
   from: 8ec62d
   labels: bajarse | en | la | próxima | parada
   keywords: autobús, paradero, bajar, descender, siguiente, estación
-  glosses: get = ponte
+  glosses: get = ponte | tr/in = baja | pt/no = en-la | ja/降りて = baja
   en: De un autobús, tren o avión uno se baja con «get off», pero de un auto, con "get out of".
   tr: La raíz sola, «in», "baja", es la orden a un amigo. La terminación para "en" es aquí «-ta», porque sigue a una k.
   es: El español añade «-te» a "baja", mientras que el francés, el italiano y el portugués bajan sin pronombre.
@@ -295,8 +296,8 @@ stop-here:
   from: 0b0387
   labels: parar | aquí | por favor
   keywords: taxi, chofer, detenerse, bajar, acá, déjeme
-  glosses: you = usted
-  en: El verbo solo es la misma orden para "tú" y para "usted", así que «please» tiene que poner toda la cortesía.
+  glosses: you = usted | en/Stop = pare | tr/durun = pare | de/Halten = pare | fr/Arrêtez = detenga | it/fermi = detenga | pt/Pare = pare | ja/止めて = pare
+  en: El verbo da la misma orden para "tú" y para "usted", así que «please» tiene que poner toda la cortesía.
   tr: La terminación «-un» vuelve cortés la orden. La raíz sola, «dur-», es lo que dicen las señales de alto turcas.
   es: Una sola vocal distingue «Pare», de usted, de "para", de tú. El alemán necesita un pronombre para esa cortesía, y el inglés no la marca.
   de: La orden cortés conserva «Sie», usted. «Bitte» se cuela en medio, entre las dos mitades de "anhalten".
@@ -308,10 +309,10 @@ exchange-money:
   from: d32ff8
   labels: dónde | poder | yo | cambiar | dinero
   keywords: divisas, casa de cambio, efectivo, banco, dólares, plata
-  glosses: it:the = los
+  glosses: it:the = los | it/soldi = dineros
   en: «Can» se adelanta a «I» para preguntar. «Money» es incontable y no necesita artículo.
   tr: La raíz «boz-» significa "romper", así que haces romper tu dinero. «-dur-» indica que otro lo hace por ti.
-  es: «Dinero» va solo, mientras que el francés y el italiano le ponen artículo. «Puedo» ya dice "yo", sin pronombre que cambiar de lugar.
+  es: «Dinero» va sin artículo, mientras que el francés y el italiano sí lo ponen. «Puedo» ya dice "yo", sin pronombre que cambiar de lugar.
   de: El dinero va antes de su verbo. «Geld wechseln» también es cambiar un billete grande por otros chicos.
   fr: «Puis» reemplaza a "peux" cuando lo sigue «je». «De l'argent» es dinero y también el metal, igual que nuestra "plata".
   it: El dinero de todos los días es plural, «i soldi». El singular "denaro" es más formal.
@@ -321,7 +322,7 @@ backpack-mine:
   from: f7c213
   labels: esa | mochila | ser | mía
   keywords: morral, bolso, equipaje, pertenecer, dueño, mío
-  glosses: mine = mía | it:mine = mío | to-me = a-mí | me = mí | to = de
+  glosses: mine = mía | to-me = a-mí | me = mí | to = de | de/Der = la | it/mio = mía | pt/Aquela = aquella | ja/あの = aquella
   en: Sin un sustantivo detrás, "my" pasa a «mine», como "mi" a "mío", pero sin género.
   tr: «Şu» es el "ese" que se señala. «Benim» vale por "mi" y por "mío".
   es: «Mía» concuerda con «mochila», no con el dueño. El español distingue además «Esa» de "aquella", y el inglés no.
@@ -360,7 +361,7 @@ fasten-belt:
   from: 1dc0c9
   labels: por favor | abrochar | su | cinturón
   keywords: seguridad, ponerse, ajustar, abrocharse, avión, auto
-  glosses: your = su | seat = asiento | you = usted | buckle = abroche | on = a
+  glosses: your = su | seat = asiento | you = usted | buckle = abroche | on = a | en/fasten = abroche | tr/bağlayın = abroche | it/Allacci = abroche | ja/締めて = abroche
   en: La t de «fasten» es muda. En un auto, los estadounidenses suelen decir solo "buckle up".
   tr: «Bağla-» es abrochar y también atar. El nombre completo es "emniyet kemeri", cinturón de seguridad, pero basta el corto.
   es: Como «-se» ya indica quién lo lleva, basta «el». El inglés, el francés y el turco dicen "su cinturón".
@@ -373,6 +374,7 @@ what-to-visit:
   from: 383708
   labels: qué | deber | nosotros | visitar
   keywords: turismo, atracciones, lugares, conocer, ver, recomendar
+  glosses: pt/O = lo
   en: «Should» pide consejo, como "deberíamos", más que preguntar por un deber. «Visit» sirve para lugares y personas.
   tr: El turco puede poner "dónde" en plural, así que «nereleri» pregunta por varios lugares. "Deber" es el sufijo «-meli-».
   es: El condicional «Deberíamos» vuelve consejo una obligación. «Visitar» vale para lugares y personas, que el alemán y el francés separan.

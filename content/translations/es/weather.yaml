@@ -2,7 +2,7 @@ raining:
   from: ee3841
   labels: ello | llover
   keywords: lluvia, llueve, aguacero, llovizna, paraguas, mojado
-  glosses: it-is = ello-está | is = está
+  glosses: it-is = ello-está | is = está | tr/Yağmur = lluvia | ja/雨 = lluvia
   en: «It» no se refiere a nada. Una oración inglesa simplemente necesita un sujeto.
   tr: El sujeto es la lluvia misma, y el sustantivo y el verbo comparten la raíz «yağ-».
   es: El verbo va sin sujeto, como en italiano y portugués. El inglés, el alemán y el francés tienen que poner uno vacío.
@@ -41,7 +41,7 @@ hot-today:
   from: a7c4f2
   labels: ello | estar | caluroso | hoy
   keywords: caluroso, bochorno, temperatura, ola de calor, caliente
-  glosses: it-is = ello-está | is = está
+  glosses: it-is = ello-está | is = está | fr/chaud = calor | it/caldo = calor
   en: 'El calor no se "hace": «it» se entiende como el tiempo. "Warm" es agradable, mientras que «hot» puede ser demasiado.'
   tr: El turco nombra un sujeto real, «hava», el tiempo. «Sıcak» abarca desde templado hasta caluroso.
   es: En español el «calor» se hace, como en francés e italiano. El inglés, el alemán y el portugués usan aquí un adjetivo.
@@ -54,7 +54,7 @@ take-umbrella:
   from: efed70
   labels: llevar | un | paraguas | con | ti
   keywords: sombrilla, lluvia, mojarse, llevar, llover
-  glosses: yourself = te
+  glosses: yourself = te | en/Take = lleva | tr/al = toma | de/Nimm = toma | fr/Prends = toma | pt/Leva = lleva
   en: Donde decimos "llévate", el inglés añade «with you», "contigo", y no "with yourself".
   tr: Lo tomas «yanına», "a tu lado". «Şemsiye» viene de la palabra árabe para el sol.
   es: «-te» basta para decir "contigo", como en italiano. El «Paraguas» detiene el agua, como en francés; en inglés e italiano da sombra.
@@ -67,7 +67,7 @@ will-snow:
   from: b5c6ad
   labels: ello | nevar | esta | noche
   keywords: pronóstico, nieve, nevada, invierno, tormenta
-  glosses: at-the = a-la
+  glosses: at-the = a-la | tr/kar = nieve | ja/雪 = nieve
   en: «Snow» es aquí un verbo, y «will» lo vuelve pronóstico. "Esta noche" es una sola palabra, «tonight».
   tr: La nieve, la lluvia y el granizo comparten el verbo «yağ-», así que el sustantivo dice qué cae. «-acak» marca el futuro.
   es: «Va a» forma el futuro con "ir", como en francés y portugués, pero solo el español añade la preposición.
@@ -158,7 +158,7 @@ put-on-coat:
   from: 5f7603
   labels: ponerse | tu | el | abrigo
   keywords: chamarra, campera, chaqueta, abrígate, frío, vestirse
-  glosses: put = pon | on = encima | yourself = te | pull = jala
+  glosses: put = pon | on = encima | yourself = te | pull = jala | tr/giy = ponte | ja/着て = ponte
   en: '«On» también puede ir al final: "put your coat on". Si el objeto es "it", es obligatorio.'
   tr: Tras vocal, "tu" es una sola letra, «-n-». «Giy» es ponerse y también llevar puesto.
   es: El «-te» que se pega a «Pon-» ya dice de quién es el abrigo, así que basta «el», como en italiano. El inglés, el alemán y el francés dicen "tu abrigo".
@@ -197,7 +197,7 @@ got-soaked:
   from: 2645de
   labels: yo | quedar | del todo | empapado
   keywords: mojado, mojarse, lluvia, aguacero, hecho sopa
-  glosses: got = quedé | I-got = quedé | all = todo | fr:am = estoy | I-am = soy | become = vuelto | into = en
+  glosses: "got = quedé | I-got = quedé | all = todo | fr:am = estoy | I-am = soy | become = vuelto | into = en | ja/なった = me-volví | tr/oldum = me-volví : volverse + pasado + yo"
   en: «Got» significa aquí "quedé". No se recibe nada.
   tr: «Sırılsıklam» ya significa mojado hasta los huesos. También puedes estar "sırılsıklam âşık", perdidamente enamorado.
   es: «Quedé» dice el estado en que terminaste, como en portugués. El francés solo da el resultado, y el italiano usa un reflexivo.
@@ -210,7 +210,7 @@ if-rains:
   from: 8ed533
   labels: si | ello | llover | yo | no | ir
   keywords: cancelar, planes, lluvia, quedarse, mal tiempo
-  glosses: will-go = iré | pt:rains = lloviere
+  glosses: will-go = iré | pt:rains = lloviere | tr/Yağmur = lluvia | ja/雨 = lluvia
   en: Tras «if», el verbo queda en presente, pero la otra oración pide futuro. «Won't» es la contracción irregular de "will not".
   tr: La terminación «-sa» significa "si", así que la condición solo aparece al final de su oración.
   es: Tras «Si», los dos verbos van en presente. El inglés y el francés ponen el segundo en futuro, y el portugués usa un subjuntivo en el primero.
@@ -223,7 +223,7 @@ roads-icy:
   from: fd98e9
   labels: las | carreteras | estar | heladas
   keywords: resbaloso, hielo, congeladas, manejar, calles, escarcha
-  glosses: are = están | pt:frozen = congeladas
+  glosses: are = están | pt:frozen = congeladas | de/glatt = resbalosas
   en: El sustantivo "ice", hielo, pierde su e ante «-y». Una capa tan fina que no se ve se llama "black ice".
   tr: Solo el sustantivo lleva el plural «-lar». «Buzlu», "con hielo", es también como pides una bebida.
   es: El español marca el plural en las cuatro palabras; el turco, en una, y el japonés, en ninguna. «Heladas» concuerda además en género.
@@ -249,6 +249,7 @@ look-rainbow:
   from: 5603ac
   labels: mirar | un | arcoíris
   keywords: cielo, colores, arco, ver, lluvia
+  glosses: en/Look = mira | tr/Bak = mira | de/Guck = mira | fr/Regarde = mira | it/Guarda = mira | pt/Olha = mira | ja/見て = mira
   en: «Look» no necesita "at" cuando solo llama la atención. El «-bow» es un arco, así que es un "arco de lluvia".
   tr: El arcoíris es la faja del cielo. Su doble k es donde se unen «gök-» y «-kuşağı».
   es: «Arcoíris» es el arco de Iris, una diosa griega, como en portugués. El inglés y el alemán lo llaman "arco de lluvia".
@@ -261,7 +262,7 @@ sit-in-shade:
   from: 02ae37
   labels: nosotros | sentarse | en | la | sombra
   keywords: sol, calor, refrescarse, descansar, sentarse, árbol
-  glosses: at = a | at-the = a-la | de:seat = sentemos
+  glosses: at = a | at-the = a-la | de:seat = sentemos | pt/Vamos = vamos
   en: El «'s» es "us", nos. «Shade» es la sombra que te protege del sol, y "shadow", la silueta que algo proyecta.
   tr: Las terminaciones hacen todo el enlace. «-de» es "en", y «-alım» sirve para proponer.
   es: "«-nos» se pega al verbo y le quita su s final. «Sombra» cubre dos palabras inglesas: el refugio del sol y la silueta."
@@ -363,6 +364,7 @@ wear-sunscreen:
   from: a20805
   labels: no | olvidar | el | sol | crema
   keywords: bloqueador, filtro, bronceador, quemadura, playa, crema
+  glosses: en/the = la | de/Vergiss = olvida | de/die = la | fr/oublie = olvides | fr/la = la | it/la = la | pt/esquece = olvides
   en: '«Sunscreen» nombra lo que hace: una pantalla contra el sol. En el Reino Unido suele ser "sun cream".'
   tr: Con el acento justo antes de «-ma», esa terminación prohíbe. Si acentúas «-ma», la palabra es el sustantivo "el olvidar".
   es: La orden negativa pide el subjuntivo «olvides». El italiano usa el infinitivo, y el alemán y el francés, el mismo imperativo de siempre.
@@ -375,6 +377,7 @@ see-stars:
   from: a329a3
   labels: uno | poder | ver | las | estrellas
   keywords: noche, cielo despejado, estrellado, visibles, mirar
+  glosses: it/vedono = ven
   en: Este «you» es cualquiera, como nuestro "se". El inglés suele poner «can» con los verbos de ver y oír.
   tr: Las estrellas son el sujeto. Añadir «-ün-» a «gör-», "ver", da "verse", sin nombrar a nadie.
   es: «Se ven» concuerda con las estrellas, como en italiano. El inglés y el alemán nombran a alguien que "puede" verlas.
@@ -387,6 +390,7 @@ depends-on-weather:
   from: 988bda
   labels: eso | depender | de | el | tiempo
   keywords: tiempo, quizás, pronóstico, planes, según
+  glosses: en/on = sobre
   en: «Depends» va con «on», nunca con "of". "It depends" es también una respuesta completa.
   tr: El plan está "atado al" tiempo. «Bağlı» es un adjetivo, así que la frase no tiene verbo.
   es: En español se depende "de", aquí dentro de «del»; en inglés, "sobre". No hace falta el sujeto del inglés, el alemán y el francés.
@@ -399,9 +403,10 @@ think-will-rain:
   from: 9aa88f
   labels: yo | creer | que | ello | llover
   keywords: pronóstico, parece, lluvia, probablemente, paraguas
+  glosses: "tr/yağmur = lluvia | ja/雨 = lluvia | en/think = pensar | fr/pense = pensar | it/Penso = pienso : pensar + yo"
   en: Lo pensado sigue directamente a «I think». El nexo "that" (que) es posible, pero al hablar suele omitirse.
   tr: «Sanırım» funciona como "probablemente". Puede abrir la frase, y sigue una afirmación sin ningún nexo.
-  es: «Que» no se puede omitir, como sí en inglés y alemán. Para suponer decimos «creo», donde el inglés y el francés "piensan".
+  es: «Que» no se puede omitir, como sí ocurre en inglés y alemán. Para suponer decimos «creo», donde el inglés, el francés y el italiano "piensan".
   de: 'Con solo una coma de enlace, «wird» se queda en segundo lugar. Añadir "dass" lo manda al final: "dass es regnen wird".'
   fr: El nexo "que" no se omite, pero se reduce a «qu'» ante vocal. «Va» forma el futuro próximo, sin "a".
   it: «Penso che» suele llevar subjuntivo, pero una predicción puede ir en futuro simple, «pioverà».
@@ -411,7 +416,7 @@ sunny-but-cold:
   from: 37f79e
   labels: estar (soleado) | soleado | pero | estar (frío) | frío
   keywords: soleado, fresco, despejado, helado, clima
-  glosses: it-is = ello-está
+  glosses: it-is = ello-está | de/ist = está | it/è = es | pt/está = está
   en: «But» une dos oraciones completas, cada una con su «it» vacío. La forma corta es "it's sunny but cold".
   tr: «Hava» es el sujeto de ambas mitades, así que se dice una vez. «Ama» va entre ellas y no necesita coma.
   es: A ambos lados de «Pero», el tiempo "hace" un sustantivo. El inglés, el turco y el alemán usan dos adjetivos.
@@ -424,8 +429,8 @@ stayed-because-snowed:
   from: d9f753
   labels: nosotros | quedarse | porque | ello | nevar
   keywords: nieve, nevada, varados, atrapados, quedarse, motivo
-  glosses: en:stayed = quedamos | pt:stayed = quedamos | ja:stayed = quedamos | en:snowed = nevó | de:snowed = nevaba | pt:snowed = nevó | for = por | de:are = somos | we-are = somos
-  en: '«Because» introduce una oración con su propio sujeto. Un sustantivo solo pide "because of": "because of the snow", por la nieve.'
+  glosses: en:stayed = quedamos | pt:stayed = quedamos | ja:stayed = quedamos | en:snowed = nevó | de:snowed = nevaba | pt:snowed = nevó | for = por | de:are = somos | we-are = somos | tr/Kar = nieve | ja/雪 = nieve
+  en: '«Because» introduce una oración con su propio sujeto. Ante un sustantivo se usa "because of": "because of the snow", por la nieve.'
   tr: La causa va primero, y «için» la cierra. Se lee "por el caer de la nieve, nos quedamos".
   es: Tras «porque», «nevó» es toda una oración, sin sujeto. Además aclara que «quedamos», igual en presente, está en pasado.
   de: «Weil» manda su verbo al final de la oración. Al hablar también oirás "weil es geschneit hat".

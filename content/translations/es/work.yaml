@@ -2,7 +2,7 @@ call-tomorrow:
   from: a3ca20
   labels: poder | tú | llamar | me | mañana
   keywords: teléfono, marcar, telefonear, celular, llamada, contactar
-  glosses: Q-you = Q-tú | en:could = podrías | de:could = podrías | fr:could = podrías
+  glosses: Q-you = Q-tú | en:could = podrías | de:could = podrías | fr:could = podrías | tr/arayabilir = llamar-puede
   en: Poner «could» primero crea la pregunta. Es más suave que "can", como "podrías" frente a "puedes".
   tr: El sufijo «-abil-» significa "poder". La partícula interrogativa se escribe aparte y recibe la terminación de "tú".
   es: «Podrías» ya dice "tú", y «-me» se pega al infinitivo, como en italiano. El inglés necesita cuatro palabras para lo mismo.
@@ -15,7 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: yo | trabajar | desde | casa
   keywords: remoto, teletrabajo, a distancia, oficina, empleo
-  glosses: me = mí
+  glosses: me = mí | ja/仕事 = trabajo
   en: «Home» no lleva aquí artículo ni posesivo, igual que "casa". El presente simple indica que es lo habitual.
   tr: La terminación «-den» significa "desde" y sigue a su sustantivo. Dos palabras reúnen cuatro ideas, con el verbo al final.
   es: Sin artículo, «casa» ya es la tuya; el francés tiene que decir de quién. «Trabajo» lleva el "yo" en la terminación.
@@ -28,6 +28,7 @@ have-question:
   from: c2ff5d
   labels: yo | tener | una | pregunta
   keywords: preguntar, duda, consulta, inquietud, reunión
+  glosses: it/Ho = tengo
   en: 'Una pregunta se tiene, con «have», como en español. Pero nunca se "hace": para eso está el verbo "ask".'
   tr: El turco no tiene un verbo cotidiano para "tener". Dice que "mi pregunta" existe, con «-m» para "mi".
   es: «Tengo» presenta la pregunta como una posesión, mientras que el turco y el japonés solo dicen que existe.
@@ -40,6 +41,7 @@ what-job:
   from: 5bed00
   labels: qué | usted | hacer | trabajo
   keywords: profesión, ocupación, oficio, dedicarse, empleo, trabajar
+  glosses: "es/trabaja = trabaja : trabajar + usted | pt/trabalha = trabaja | pt/o = lo"
   en: El primer «do» solo arma la pregunta. El segundo es el verbo de verdad, "hacer".
   tr: El turco pregunta "qué trabajo" haces. Con el interrogativo «ne» no se añade partícula de pregunta.
   es: En español se trabaja «en» algo; en portugués, "con" algo, y en turco o italiano se "hace" un trabajo.
@@ -52,7 +54,7 @@ am-teacher:
   from: c2d4dc
   labels: yo | ser | profesor
   keywords: maestra, maestro, docente, profesión, escuela, enseñar
-  glosses: I-am = soy
+  glosses: I-am = soy | de/Lehrerin = profesora | fr/enseignante = profesora | pt/professora = profesora
   en: El inglés necesita el artículo «a» ante una profesión. «Teacher» es igual para mujeres y hombres.
   tr: La terminación «-im» convierte el sustantivo en una frase. Si acentúas esa terminación, la palabra significa "mi profesor".
   es: La profesión va sin artículo, a diferencia del inglés. «Profesora» revela el género, que el turco y el japonés callan.
@@ -65,6 +67,7 @@ send-file:
   from: ecffd6
   labels: mandar | me | el | archivo
   keywords: enviar, documento, adjunto, correo, reenviar, fichero
+  glosses: en/Send = manda | tr/gönder = manda | de/Schick = manda | fr/Envoie = manda | pt/manda = manda | ja/送って = manda
   en: 'Justo tras el verbo, «me» no necesita "to". Si lo pasas al final, sí: "send the file to me".'
   tr: La terminación de objeto «-yı» señala un archivo concreto, así que no hace falta "el". La raíz sola, «gönder», es la orden.
   es: «-me» se pega al imperativo, como en italiano. En Brasil el pronombre va delante, y el japonés ni lo dice.
@@ -128,6 +131,7 @@ take-break:
   from: 6997b0
   labels: nosotros | tomar | un | descanso
   keywords: pausa, descansar, receso, respiro, café, parar
+  glosses: de/Lass = deja | de/eine = una | fr/une = una | pt/Vamos = vamos
   en: «Let's» sirve para proponer, y su «-'s» es "us", nos. El descanso se toma, con «take», como en español.
   tr: 'En turco un descanso no se toma: se da. La terminación «-elim» sirve para proponer, como en "demos".'
   es: Una vocal separa "tomamos" de «tomemos». El inglés y el alemán necesitan otro verbo para proponer, y el italiano no cambia nada.
@@ -165,7 +169,7 @@ agree-with-you:
   from: bcb804
   labels: yo | estar de acuerdo | con | usted
   keywords: coincidir, concordar, opinión, razón, exacto
-  glosses: am = estoy | to-you = le | agree = concuerdo
+  glosses: am = estoy | to-you = le | agree = concuerdo | pt/concordo = concuerdo
   en: «Agree» ya significa "estar de acuerdo", así que no se le pone "am" delante.
   tr: Estar de acuerdo es unirse a alguien. La terminación «-e», "a", hace el papel de "con".
   es: «Estoy de acuerdo» lleva tres palabras, como en francés e italiano. Al inglés y al portugués les basta un verbo.
@@ -204,7 +208,7 @@ sign-here:
   from: d70492
   labels: firmar | aquí | por favor
   keywords: firma, contrato, formulario, documento, trámite
-  glosses: you = usted
+  glosses: you = usted | en/Sign = firme | tr/imzalayın = firme | de/Unterschreiben = firme | fr/Signez = firme | it/Firmi = firme | pt/Assine = firme
   en: La g de «sign» es muda. Lo que escribes es tu "signature", donde la g sí suena.
   tr: «Burayı» es "este lugar" como objeto, así que firmas el sitio. El verbo se forma con «imza-», firma.
   es: La «-e» basta para tratar de usted. El alemán necesita un pronombre, y el inglés no distingue entre "firme" y "firma".
@@ -230,7 +234,7 @@ need-more-time:
   from: 06ca01
   labels: nosotros | necesitar | más | tiempo
   keywords: plazo, prórroga, extensión, retraso, demora
-  glosses: have = tenemos
+  glosses: "have = tenemos | fr/besoin = necesidad | tr/ihtiyacımız = necesidad-nuestra : necesidad + nuestra"
   en: En este sentido, «Time» es incontable. "More times" significaría "más veces".
   tr: El turco dice que "nuestra necesidad" existe. Lo que se necesita lleva la terminación «-a», "a".
   es: «-amos» ya dice "nosotros". «Tiempo» sirve también para el estado del cielo, algo que el inglés y el alemán nombran aparte.
@@ -243,7 +247,7 @@ my-colleague:
   from: 20138d
   labels: esta | ser | mi | colega
   keywords: compañera, compañero, presentar, presentación, trabajo, equipo
-  glosses: the = la | friend-my = amiga-mi
+  glosses: the = la | friend-my = amiga-mi | ja/こちら = este-lado
   en: Las presentaciones empiezan con «this is», "esta es", no con "she is". «Colleague» no indica género.
   tr: Un colega es un "amigo de trabajo", de cualquier género. "Mi" se dice dos veces, con «benim» y con «-ım».
   es: 'El español presenta con «ella», donde otros dicen "esta". Es la única marca de género: ni «mi» ni «colega» cambian.'
@@ -256,7 +260,7 @@ off-monday:
   from: 88e650
   labels: yo | no | trabajar | en | lunes
   keywords: día libre, descanso, franco, horario, turno
-  glosses: at-the = a-las | pt:Mondays = segundas
+  glosses: at-the = a-las | pt:Mondays = segundas | ja/仕事 = trabajo
   en: El plural «Mondays» indica que es cada semana. Donde decimos "los" va «on», que en Estados Unidos suele omitirse.
   tr: El lunes es el día que sigue a «pazar-», domingo. La terminación «-leri» lo convierte en "los lunes", cada semana.
   es: El español no pone preposición ante el día, a diferencia del inglés. Como «lunes» no cambia, solo «los» indica que es cada semana.
@@ -295,10 +299,10 @@ share-screen:
   from: 9cf136
   labels: poder | tú | compartir | tu | pantalla
   keywords: videollamada, presentación, diapositivas, mostrar, reunión virtual
-  glosses: Q-you = Q-tú | can-you = puedes
-  en: «Can you» es aquí un pedido, no una pregunta sobre capacidad. «Your» no se cambia por el artículo, como sí haríamos nosotros.
+  glosses: Q-you = Q-tú | can-you = puedes | it/lo = la | tr/paylaşabilir = compartir-puede
+  en: «Can you» es aquí un pedido, no una pregunta sobre capacidad. «Your» no cambia con el género ni con el número.
   tr: «Ekran-» viene del francés "écran". Recibe «-ın-» para "tu" y luego «-ı» para marcar el objeto.
-  es: El sujeto es solo la «-es» de «puedes», sin pronombre que invertir. «Tu» no cambia de género, como sí en francés o portugués.
+  es: El sujeto es solo la «-es» de «puedes», sin pronombre que invertir. «Tu» no cambia de género, a diferencia del francés o el portugués.
   de: «Teilen» significa compartir y también dividir. «Bildschirm» une "imagen" y "pantalla".
   fr: Entre colegas las palabras conservan el orden de la afirmación, y la entonación hace la pregunta.
   it: Es obvio que la pantalla es tuya, así que basta el artículo. Es «lo» porque «schermo» empieza con s más consonante.
@@ -308,6 +312,7 @@ leave-message:
   from: 78db6b
   labels: poder | yo | dejar | un | mensaje
   keywords: recado, teléfono, buzón de voz, llamada, recepción
+  glosses: tr/bırakabilir = dejar-puede
   en: Quien llama pide dejar un mensaje, con «leave», y quien contesta ofrece tomarlo, con "take".
   tr: El "yo" va al final de todo, unido a la partícula interrogativa en «miyim». «Mesaj» a secas no necesita "un".
   es: El español distingue «dejar» de "salir" e "irse", que en inglés son un solo verbo. «Puedo» ya incluye el "yo".
@@ -320,7 +325,7 @@ she-quit:
   from: a2700b
   labels: ella | renunciar | el | pasado | mes
   keywords: renuncia, dimitir, dejar el trabajo, empleo, irse
-  glosses: tr:did = hizo
+  glosses: tr:did = hizo | en/quit = renunció | ja/辞めた = renunció
   en: «Quit» es igual en presente y en pasado. «Last month» no lleva artículo ni preposición.
   tr: Nada indica aquí si renunció una mujer o un hombre. «Ay» es tanto "mes" como "luna".
   es: «Renunció» no dice si fue él o ella, igual que en turco. El inglés, el alemán y el francés tienen que poner el pronombre.
@@ -346,6 +351,7 @@ what-you-think:
   from: 6fdad8
   labels: qué | usted | opinar | de eso
   keywords: opinión, pensar, parecer, comentarios, punto de vista
+  glosses: pt/O = lo
   en: La opinión se pide con «what». Si calcas "¿cómo lo ve?" con "how do you think?", preguntas cómo funciona su mente.
   tr: El verbo ya termina en «-sunuz», "usted". Añadir «siz» le cede el turno al otro, como en "¿y usted?".
   es: «Opina» es un verbo cotidiano, donde muchos idiomas dicen "piensa". «Usted» hace falta para descartar "él" o "ella".
@@ -371,6 +377,7 @@ postpone-meeting:
   from: 2c809a
   labels: nosotros | posponer | la | reunión
   keywords: aplazar, postergar, reprogramar, junta, mover, retrasar
+  glosses: pt/Vamos = vamos | de/Verschieben = aplacemos
   en: «Postpone» siempre mueve algo para más tarde. En la oficina también se dice "push back", empujar hacia atrás.
   tr: «Ertele-» es pariente de "ertesi", el día o la semana siguiente. La terminación «-yelim» propone hacerlo juntos.
   es: «Pospongamos» propone con un subjuntivo. El francés y el italiano usan la misma forma que para "posponemos".
@@ -383,6 +390,7 @@ like-my-job:
   from: a7843b
   labels: yo | gustar de | mi | trabajo
   keywords: gustar, disfrutar, encantar, empleo, carrera, contento
+  glosses: pt/gosto = gusto
   en: El sujeto es quien siente el gusto, al revés que con "gustar". «Like» nombra un estado, así que rara vez lleva "-ing".
   tr: «Sev-» vale por gustar y por amar, con la persona como sujeto. El turco pone sin problema un sentimiento en la forma continua «-iyor-».
   es: «Gusta» concuerda con «trabajo», no contigo, igual que en italiano. En inglés, alemán, francés y portugués el sujeto es "yo".
@@ -395,7 +403,7 @@ explain-why:
   from: 3d49b9
   labels: poder | usted | explicar | por qué
   keywords: razón, motivo, aclarar, explicación, entender, causa
-  glosses: for = por
+  glosses: for = por | tr/açıklayabilir = explicar-puede
   en: «Why» vale por toda una oración. Para decir "explíqueme" se usa "explain to me", nunca "explain me".
   tr: «Neden-» es "por qué" y también "razón", así que admite terminaciones de sustantivo. El verbo viene de «açık-», abierto o claro.
   es: Solo un espacio y una tilde separan «por qué» de "porque". El inglés, el alemán y el francés tienen palabras bien distintas.
