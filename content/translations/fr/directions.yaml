@@ -2,10 +2,11 @@ find-restroom:
   from: 75a1eb
   labels: je | chercher | les | toilettes
   keywords: WC, sanitaires, lavabos, petit coin, salle de bains, où
+  glosses: es/el = le | es/baño = bain | de/die = la | de/Toilette = toilette | it/il = le | it/bagno = bain | pt/o = la | pt/banheiro = salle-de-bains
   en: «For» change regarder en chercher. Les Américains évitent ici le mot "toilet", que les Britanniques emploient sans gêne.
   tr: Il n'y a pas d'article, mais la terminaison d'objet «-i» désigne des toilettes précises. Sans elle, n'importe lesquelles conviennent.
   es: «Busco» se construit comme "je cherche". On dit «el baño» même sans baignoire, et l'Espagne dit aussi "los aseos".
-  de: Nommer la «Toilette», au singulier, est tout à fait poli. Demandez la "Badezimmer", et l'on croira que vous voulez un bain.
+  de: Nommer la «Toilette», au singulier, est tout à fait poli. Demandez le "Badezimmer", et l'on croira que vous voulez un bain.
   fr: En France, «les toilettes» sont au pluriel même s'il n'y en a qu'une. Les autres lignes emploient un singulier.
   it: «Cerco» prend son complément sans préposition. «Bagno», le bain, désigne les toilettes, et son gn se prononce comme le nôtre.
   pt: «Procurando» veut dire chercher, et non procurer. Au Portugal, demandez la "casa de banho".
@@ -14,7 +15,7 @@ turn-left:
   from: d135b5
   labels: tourner | gauche | à | le | coin
   keywords: carrefour, croisement, rue, angle, taxi, virage
-  glosses: the = la | to-the = à-la | in-the = dans-le | off = de-côté
+  glosses: the = la | to-the = à-la | in-the = dans-le | off = de-côté | en/Turn = tournez | tr/dönün = tournez | es/Gire = tournez | it/Giri = tournez | pt/Vire = tournez
   en: «Left» suit le verbe sans préposition. La direction vient d'abord, et le repère ensuite.
   tr: On tourne depuis le coin, «-den», vers la gauche, «-a». Le verbe attend la fin.
   es: «Esquina» est un coin extérieur, comme celui d'une rue. Le coin intérieur d'une pièce est un "rincón".
@@ -52,6 +53,7 @@ go-straight:
   from: 2cceeb
   labels: aller | tout droit
   keywords: continuer, avancer, en face, devant, poursuivre, direction
+  glosses: en/Go = allez | tr/gidin = allez | de/Gehen = allez | it/Vada = allez
   en: «Ahead» ne fait que renforcer «straight» et peut s'omettre. Les Britanniques disent souvent "straight on".
   tr: «-düz» signifie droit. En redoubler le début, «düm-», le renforce en "tout droit".
   es: "Écoutez la dernière voyelle : «derecho», c'est tout droit, mais \"a la derecha\", à droite. L'Espagne dit \"todo recto\"."
@@ -64,7 +66,7 @@ show-on-map:
   from: 3317f1
   labels: montrer | moi | sur | le | plan
   keywords: carte, indiquer, situer, itinéraire, emplacement, GPS
-  glosses: it = le
+  glosses: it = le | en/Show = montrez | en/me = moi | tr/gösterin = montrez | de/Zeigen = montrez | it/mostri = montrez | pt/mostre = montrez
   en: La chose à montrer reste sous-entendue. «Me» est la personne à qui on la montre.
   tr: La seule terminaison «-da» signifie "sur", "dans" et "à". «Bana», à moi, est la forme irrégulière de "ben", je.
   es: «-me» s'attache à la fin de l'impératif. «Mapa» est masculin malgré son a final.
@@ -77,7 +79,7 @@ how-to-beach:
   from: 91e6fb
   labels: comment | je | arriver | à | la | plage
   keywords: chemin, itinéraire, mer, bord de mer, côte, se rendre
-  glosses: do = aux.
+  glosses: "do = aux. | tr/giderim = vais-je : aller + présent + je"
   en: «Get to» signifie arriver à. On demande l'itinéraire, à pied ou en véhicule.
   tr: La destination vient en tête, et «nasıl» reste près du verbe. «Plaj-» est emprunté à notre "plage".
   es: L'espagnol demande comment on arrive. L'impersonnel "¿cómo se llega?" est tout aussi courant.
@@ -90,7 +92,7 @@ can-walk:
   from: a42789
   labels: pouvoir | je | aller | à pied
   keywords: marcher, marche, près, loin, distance, piéton
-  glosses: get = arriver
+  glosses: "get = arriver | tr/gidebilir = aller-pouvoir : aller + pouvoir + présent"
   en: 'On dit "by bus" et "by car", mais «on foot», sans pluriel ni article. En plus court : "can I walk there?".'
   tr: '«-yerek» est notre gérondif : on y va en marchant. La terminaison de "je" se pose sur la particule interrogative.'
   es: Les véhicules prennent "en", mais la marche est «a pie», comme chez nous. Beaucoup de Latino-Américains disent "ir caminando".
@@ -116,6 +118,7 @@ second-street:
   from: 86a9d7
   labels: prendre | la | deuxième | rue
   keywords: seconde, tourner, route, croisement, itinéraire, prendre
+  glosses: en/Take = prenez | tr/girin = entrez | es/Tome = prenez | de/Nehmen = prenez | it/Prenda = prenez | pt/Pegue = prenez
   en: Comme en français, on prend une rue, avec «take». «Second» ne ressemble en rien à "two", deux.
   tr: On entre dans la rue. «İkinci» réunit «iki-», deux, et le suffixe qui correspond à notre "-ième".
   es: «Tome» convient partout. L'Espagne dit aussi "coja", d'un verbe qui est vulgaire dans une bonne part de l'Amérique latine.
@@ -128,7 +131,7 @@ on-your-right:
   from: fc3d31
   labels: ce | être | sur | votre | droite
   keywords: à droite, côté, main droite, emplacement, où, direction
-  glosses: your = votre
+  glosses: "your = votre | tr/Sağınızda = droite-votre-à : droite + votre + à"
   en: «Right» est ici un nom, pour le côté droit. Le même mot signifie aussi "exact".
   tr: "Un seul mot fait toute la phrase : «sağ-» (droite), «-ınız-» (votre) et «-da» (sur)."
   es: «Su» est le "votre" de politesse, mais peut aussi signifier "sa". Vous entendrez aussi "a mano derecha".
@@ -141,7 +144,7 @@ cross-bridge:
   from: 006812
   labels: traverser | le | pont
   keywords: rivière, fleuve, passer, franchir, autre côté, passerelle
-  glosses: go = allez
+  glosses: go = allez | en/Cross = traversez | tr/geçin = traversez | es/Cruce = traversez | it/Attraversi = traversez | pt/Atravesse = traversez
   en: «Cross» se passe de préposition, comme "traverser".
   tr: La terminaison d'objet copie la dernière voyelle de «köprü-», et un y sépare les deux, d'où «-yü».
   es: Le z de "cruzar" s'écrit c devant e. Comme nom, un «cruce» est un carrefour.
@@ -167,7 +170,7 @@ follow-me:
   from: 3ad6ae
   labels: suivre | moi | s'il vous plaît
   keywords: par ici, venir, guider, accompagner, conduire, suivre
-  glosses: do = faites | accompany = accompagnez
+  glosses: do = faites | accompany = accompagnez | en/Follow = suivez | en/me = moi | de/Folgen = suivez | it/segua = suivez
   en: Après le verbe, "I" devient «me». Le personnel dit souvent plutôt "right this way", par ici.
   tr: Le nom «takip» et l'auxiliaire «edin» forment un seul verbe. Il sert aussi pour suivre quelqu'un en ligne.
   es: Avec «-me», le mot s'allonge et gagne un accent écrit, pour rester accentué sur la première syllabe.
@@ -192,7 +195,7 @@ which-exit:
   from: 28d06d
   labels: quelle | sortie | devoir | je | prendre
   keywords: métro, gare, station, issue, accès, sortir
-  glosses: what = quelle
+  glosses: what = quelle | en/should = devrais | de/soll = dois
   en: «Which» choisit dans un ensemble connu, et entraîne «exit» avec lui en tête de la question.
   tr: Le turc utilise une sortie au lieu de la prendre. Avec «hangi» dans la phrase, pas besoin de particule interrogative.
   es: Juste devant un nom, "quel" se dit d'ordinaire «qué». Le mot "éxito" signifie succès, et non sortie.
@@ -205,7 +208,7 @@ wrong-way:
   from: 861f3f
   labels: nous | prendre | la | mauvaise | route
   keywords: se tromper, perdu, chemin, erreur, détour, itinéraire
-  glosses: the = la | have = avons
+  glosses: the = la | have = avons | es/equivocamos = sommes-trompés | de/den = le | de/falschen = mauvais | pt/o = le | pt/errado = mauvais
   en: L'anglais dit «the wrong road», la route erronée, et non "bad", qui parlerait de son état.
   tr: On est entré dans la mauvaise route. Après le passé, "nous" est la seule lettre «-k».
   es: Comme dans "se tromper de chemin", l'erreur est dans le verbe, et «de» dit sur quoi. Cela vaut aussi pour un bus ou un numéro.
@@ -244,6 +247,7 @@ write-address:
   from: 112cc6
   labels: pouvoir | vous | écrire | la | adresse | me
   keywords: noter, rue, papier, stylo, taxi, coordonnées
+  glosses: "en/me = moi | pt/mim = moi | tr/yazabilir = écrire-pouvoir : écrire + pouvoir + présent"
   en: «For me» en fait un service. Le w de «write» est muet, et «address» prend deux d.
   tr: Sans «-abil-», on obtient "yazar mısınız", écririez-vous, tout aussi poli.
   es: «Dirección» est une adresse aussi bien qu'une direction. Pour un itinéraire, demandez des "indicaciones".
@@ -256,6 +260,7 @@ go-down-stairs:
   from: 51da1d
   labels: aller | en bas | le | escalier
   keywords: marches, étage, en bas, sous-sol, descendre, escaliers
+  glosses: en/Go = allez | en/the = les | en/stairs = escaliers | tr/inin = descendez | es/las = les | es/escaleras = escaliers | de/Gehen = allez | it/Scenda = descendez | it/le = les | it/scale = escaliers
   en: L'anglais met le mouvement dans «go» et la direction dans un petit mot à part, «down».
   tr: On descend "de" l'escalier. La terminaison «-den» marque aussi le chemin par où l'on passe.
   es: La direction est dans «baje», parent de "bajo", bas. Un escalator est une "escalera mecánica".
@@ -319,15 +324,15 @@ meet-at-entrance:
   from: e0db99
   labels: nous | se retrouver | à | la | entrée
   keywords: rendez-vous, porte, se rejoindre, point de rencontre, accueil, devant
-  glosses: in-the = dans-la
+  glosses: in-the = dans-la | de/Treffen = rencontrons | pt/encontrar = trouver | pt/Vamos = allons
   en: Le «'s» de «let's» est "us", nous. «Meet» n'a besoin d'aucun pronom réciproque.
-  tr: «Bul-» signifie "trouver", et «-uş-» ajoute "l'un l'autre". La terminaison «-alım» fait la proposition.
+  tr: «Bul-» signifie "trouver", et «-uş-» ajoute "l'un l'autre". La terminaison «-alım» exprime une suggestion.
   es: Une simple affirmation, "on se voit", fixe le rendez-vous. Comme chez nous, une «entrada» est aussi un billet d'entrée.
-  de: Placer le verbe avant «wir» fait une proposition. «Am» est la contraction de "an dem".
+  de: Placer le verbe avant «wir» exprime une suggestion. «Am» est la contraction de "an dem".
   fr: En français, on «se retrouve», avec le verbe trouver, comme en turc et en portugais. En espagnol et en italien, on se voit.
   it: «Vediamo-» signifie "voyons", et «-ci» ajoute "nous". En affirmation, cela donne "ci vediamo".
   pt: «Vamos», "allons", sert aux Brésiliens à proposer. Sans «nos», «encontrar» signifierait trouver quelque chose.
-  ja: Le o long à la fin de «会おう» fait la proposition. «で» marque le lieu où se passe quelque chose.
+  ja: Le o long à la fin de «会おう» exprime une suggestion. «で» marque le lieu où se passe quelque chose.
 cannot-park:
   from: f216b6
   labels: vous | pouvoir | pas | se garer | ici
@@ -356,6 +361,7 @@ ask-someone:
   from: e64aec
   labels: nous | demander | à | quelqu'un
   keywords: se renseigner, aide, perdu, passant, chemin, question
+  glosses: de/Lass = laisse | pt/Vamos = allons
   en: La personne suit «ask» sans préposition. "Ask for someone" signifierait que vous demandez à la voir.
   tr: "Une question va à quelqu'un : «biri-» prend donc «-ne». Le mot \"quelqu'un\" vient de \"bir\", un."
   es: «-le» annonce la personne avant que «a alguien» la nomme. Pour demander une chose, il faut un autre verbe, "pedir".
@@ -368,7 +374,7 @@ until-light:
   from: ae350e
   labels: continuer | jusqu'à | le | feu
   keywords: feu rouge, feux, tricolore, carrefour, tout droit, avancer
-  glosses: light = feu | go = allez | do = faites
+  glosses: light = feu | go = allez | do = faites | en/Continue = continuez | es/Siga = continuez | it/Continui = continuez | pt/Continue = continuez
   en: Dans un itinéraire américain, «the light», la lumière, est toujours le feu. Les Britanniques disent "the lights".
   tr: «Kadar» suit le repère, qui doit porter la terminaison «-a». Les feux sont simplement "les lumières".
   es: «Hasta» marque une limite dans l'espace comme dans le temps. «Siga» signifie à la fois continuez et suivez.
@@ -381,6 +387,7 @@ take-you-there:
   from: 1ffd9e
   labels: je | emmener | vous | là-bas
   keywords: accompagner, conduire, guider, montrer le chemin, déposer, amener
+  glosses: de/bringe = amener
   en: «I'll» fait une offre décidée sur le moment. «Take» éloigne d'ici et "bring" en rapproche, comme emmener et amener.
   tr: La terminaison «-eyim», "laissez-moi", en fait une offre. «Götür-» emmène, et son pendant "getir" amène.
   es: «Yo» est exprimé parce que vous vous proposez. «Lo» est le vous de politesse pour un homme ; pour une femme, c'est "la".
@@ -393,6 +400,7 @@ where-bus-stop:
   from: 6fa705
   labels: où | être | le | bus | arrêt
   keywords: autobus, transports en commun, car, station, abribus, ligne
+  glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est
   en: «Bus» précède directement «stop» pour en dire la sorte. Une gare routière est une "bus station".
   tr: La terminaison «-ı» relie l'arrêt à «otobüs», et adoucit le k de "durak" en ğ.
   es: L'arrêt vient d'abord, et «de» en précise la sorte. Le bus est un "camión" au Mexique et un "colectivo" en Argentine.
@@ -405,24 +413,25 @@ turn-when-see:
   from: 13c229
   labels: tourner | quand | tu | voir | la | banque
   keywords: repère, coin, virage, conduire, itinéraire, apercevoir
-  glosses: bend = vire | off = de-côté | es:you-see = tu-voies
+  glosses: bend = vire | off = de-côté | es:you-see = tu-voies | en/Turn = tourne | tr/dön = tourne | es/Gira = tourne | it/Gira = tourne | pt/Vira = tourne | pt/vir = verras | ja/曲がって = tourne
   en: On ne voit pas encore la banque, mais «when» prend le présent «see», jamais le futur.
-  tr: "\"Quand\" est la terminaison «-ünce», qui n'indique pas la personne. Sa proposition vient d'abord, et l'ordre à la fin."
+  tr: "\"Quand\" est la terminaison «-ünce», qui n'indique pas la personne. Sa proposition vient d'abord, et l'impératif à la fin."
   es: "Tu n'as pas encore vu la banque : «cuando» prend donc le subjonctif «veas» au lieu de \"ves\"."
-  de: «Wenn» renvoie «siehst» à la fin de sa proposition. «Ab» ferme l'ordre avant qu'elle commence.
+  de: «Wenn» renvoie «siehst» à la fin de sa proposition. «Ab», la particule du verbe, ferme la principale.
   fr: Seul le français met ici un futur de l'indicatif, «verras», après «quand». Ses voisins emploient le présent ou un subjonctif.
   it: Après «quando», le simple présent «vedi» suffit pour l'avenir, et sa terminaison dit "tu".
   pt: «Quando» prend le subjonctif futur. «Vir» est ici une forme de "ver", voir, bien qu'identique au verbe "venir".
-  ja: "«-たら», \"une fois que\", clôt la première proposition, et l'ordre suit. La banque est le sujet : c'est elle qui apparaît."
+  ja: "«-たら», \"une fois que\", clôt la première proposition, et la consigne suit. La banque est le sujet : c'est elle qui apparaît."
 road-goes-north:
   from: 92e55a
   labels: prendre | la | route | qui | aller | nord
   keywords: itinéraire, autoroute, direction, boussole, conduire, chemin
+  glosses: en/Take = prends | tr/gir = entre | es/Toma = prends | de/Nimm = prends | de/den = le | it/Prendi = prends | pt/Pega = prends | ja/行って = va
   en: «That» est le sujet de «goes» et ne peut donc pas s'omettre. «North» se passe de préposition.
   tr: 'La terminaison «-en» joue le rôle de "qui". Toute la description précède le nom : "au nord allant route".'
   es: «Que» vaut pour nos "qui" et "que", chose ou personne. Il ne change jamais de forme et ne s'omet pas.
   de: «Der» ressemble à l'article, mais signifie ici "qui". Il est masculin comme «Weg», et renvoie «führt» à la fin.
-  fr: «Qui» change selon la fonction, sujet ou objet, et non selon le genre comme en allemand. Les autres langues romanes ont une seule forme.
+  fr: «Qui» change selon la fonction, sujet ou objet, mais pas selon le genre, contrairement à l'allemand. Les autres langues romanes ont une seule forme.
   it: «Che» vaut pour nos "qui" et "que". Il ne change jamais de forme et ne s'omet pas.
   pt: «Que» relie la description à la route et ne s'omet pas. «Pro» est la forme orale de "para o".
   ja: Il n'y a pas de mot pour "qui". La proposition «北へ向かう», "va vers le nord", se place simplement devant le nom qu'elle décrit.

@@ -2,8 +2,8 @@ help-me:
   from: 369b20
   labels: s'il vous plaît | aider | moi
   keywords: au secours, à l'aide, SOS, urgence, danger, secours
-  glosses: do = faites
-  en: Le verbe nu fait l'ordre. En cas de vrai danger, criez simplement «help».
+  glosses: do = faites | en/help = aidez | en/me = moi | tr/yardım = aide | de/helfen = aidez | it/aiuti = aidez | pt/ajude = aidez
+  en: Le verbe nu sert d'impératif. En cas de vrai danger, criez simplement «help».
   tr: "On \"fait aide à\" quelqu'un : \"moi\" est donc «bana». En cas de vrai danger, on crie \"imdat\"."
   es: «-me» s'attache à l'impératif. Pour appeler quiconque peut entendre, criez "¡auxilio!" ou "¡socorro!".
   de: «Helfen» prend «mir», "à moi", et jamais "mich". Le cri en un mot est "Hilfe".
@@ -15,7 +15,7 @@ call-ambulance:
   from: 2f0f67
   labels: appeler | une | ambulance
   keywords: SAMU, 15, 112, secours, urgences, blessé, pompiers
-  glosses: an = une
+  glosses: an = une | en/Call = appelez | tr/çağırın = appelez | es/Llame = appelez | de/Rufen = appelez | it/Chiami = appelez | pt/Chame = appelez
   en: L'article est «an», parce qu'une voyelle suit. Les Américains disent souvent simplement "call 911".
   tr: «Çağırın», c'est appeler pour faire venir, et non pour bavarder. Le nom nu qui précède se passe d'article.
   es: "Ce «a» marque qui l'on appelle : ce n'est pas un article. À une foule, dites \"llamen\"."
@@ -79,6 +79,7 @@ take-to-hospital:
   from: 6056fb
   labels: emmener | moi | à | le | hôpital
   keywords: urgences, médecin, taxi, clinique, conduire, amener
+  glosses: en/Take = emmenez | en/me = moi | tr/götürün = emmenez | de/Bringen = amenez | it/porti = emmenez | pt/leve = emmenez
   en: Les Américains disent «the hospital» même si n'importe lequel convient. Les Britanniques omettent l'article pour un patient.
   tr: «Hastane-» est la maison du "hasta", le malade. «Götürün» emmène quelqu'un, et "getirin" l'amène.
   es: «Al» fond "a" et "el". Le h de «hospital» est muet, et l'accent tombe sur la fin.
@@ -129,6 +130,7 @@ leave-me-alone:
   from: 3da3f8
   labels: laisser | moi | tranquille
   keywords: va-t'en, arrête, harcèlement, fiche-moi la paix, dégage, importuner
+  glosses: en/Leave = laisse | en/me = moi | tr/bırak = laisse | de/Lass = laisse | pt/deixa = laisse
   en: «Alone», seul, signifie ici tranquille. On peut le dire au milieu d'une foule.
   tr: «Rahat» signifie "à l'aise". Avec "yalnız", seul, vous demanderiez un moment de solitude.
   es: On demande à être laissé en paix. "Déjame solo" ou "sola" ne demande qu'un moment de solitude.
@@ -141,7 +143,7 @@ police-on-way:
   from: dcb5ab
   labels: la | police | être | en route
   keywords: policiers, gendarmes, arrive, secours, flics, en chemin
-  glosses: are = sont
+  glosses: are = sont | es/en = en | pt/a = à
   en: «Police» n'a pas de marque du pluriel, mais il est toujours pluriel, d'où «are» et «their».
   tr: «Yol-» est la route, et «-da» signifie "sur". «Polis» peut désigner toute la police ou un seul agent.
   es: «La policía» est l'institution, avec un verbe au singulier. "El policía" est un policier.
@@ -178,7 +180,7 @@ dont-move:
   from: 21b71f
   labels: pas | bouger | rester | calme
   keywords: immobile, paniquer, premiers secours, blessé, du calme, se calmer
-  glosses: the = le | be = soyez
+  glosses: the = le | be = soyez | en/stay = restez | es/mueva = bougez | de/bleiben = restez | it/muova = bougez | it/stia = restez | pt/fique = restez
   en: Suivi d'un adjectif, «stay» signifie rester. Le l de «calm» est muet pour la plupart des locuteurs.
   tr: La négation «-ma-» se loge dans l'impératif, avant la terminaison de politesse. Le verbe désigne le moindre mouvement.
   es: Sans «se», vous bougeriez autre chose. Le calme est ici un nom, une chose que l'on garde.
@@ -216,7 +218,7 @@ smell-gas:
   from: 2a5751
   labels: ça | sentir | comme | gaz
   keywords: fuite, odeur, cuisinière, danger, puer, sentir
-  glosses: there = y
+  glosses: there = y | it/odore = odeur
   en: «It» n'est que l'air ambiant, et il sent "comme" le gaz. En anglais américain, «gas» peut être le gaz ou l'essence.
   tr: Ce que l'on sent se place juste avant le verbe, sans terminaison ni mot de liaison.
   es: Les choses sentent "à" quelque chose. «Huele» est une forme de "oler" qui gagne un h muet.
@@ -229,6 +231,7 @@ leave-building:
   from: d044c6
   labels: sortir | de | le | bâtiment | maintenant
   keywords: évacuer, évacuation, sortie, alarme incendie, immeuble, fuir
+  glosses: en/Leave = quittez | tr/çıkın = sortez | es/Salga = sortez | es/del = du | de/Verlassen = quittez | it/Esca = sortez | it/dall' = du | pt/Saia = sortez | pt/do = du
   en: «Leave» prend le lieu directement, comme "quitter". À la fin d'un ordre, «now» ajoute l'urgence.
   tr: «-dan» marque le lieu d'où l'on sort. Le même verbe donne "çıkış", le mot des panneaux de sortie.
   es: «Salga» exige "de" devant le lieu. Cherchez le mot de la même famille, "salida", au-dessus de la sortie.
@@ -253,6 +256,7 @@ stuck-in-elevator:
   from: f9435c
   labels: je | être | coincé | dans | le | ascenseur
   keywords: bloqué, enfermé, panne, alarme, cabine, coincée
+  glosses: "ja/閉じ込められました = enfermé-ai-été : enfermer + ai-été"
   en: «Stuck» vient du verbe "stick", comme si vous y étiez collé. Au Royaume-Uni, on est coincé dans le "lift".
   tr: Le turc dit simplement "je suis resté dans l'ascenseur", et chacun comprend que ce n'était pas par choix.
   es: «Atrapado» signifie pris au piège, et une femme dit "atrapada". Au Mexique, l'ascenseur est "el elevador".
@@ -265,7 +269,7 @@ contact-embassy:
   from: 540488
   labels: contacter | avec | mon | ambassade
   keywords: consulat, appeler, arrêté, passeport, prévenir, joindre
-  glosses: pass = passez | enter = entrez | the = la
+  glosses: pass = passez | enter = entrez | the = la | en/Contact = contactez | de/Kontaktieren = contactez | it/Contatti = contactez | pt/contato = contact
   en: 'Le verbe «contact» se passe de préposition, mais le nom en prend une : "get in contact with".'
   tr: Le premier mot empile «büyük-» (grand), «-elçi-» (envoyé), «-liğ-» (fonction), «-im-» (mon) et «-le» (avec).
   es: En Amérique latine, on "se communique avec" un service. L'Espagne préfère "póngase en contacto".
@@ -329,6 +333,7 @@ saw-nothing:
   from: e4f1c7
   labels: je | pas | voir | rien
   keywords: témoin, police, déposition, témoignage, remarquer, voir
+  glosses: en/anything = quoi-que-ce-soit
   en: "L'anglais standard n'admet qu'une négation : «didn't» va donc avec «anything», quoi que ce soit. \"I saw nothing\" est plus appuyé."
   tr: «Hiçbir şey» signifie "pas une seule chose", et le verbe doit quand même porter sa négation, «-me-».
   es: «No» et «nada» s'épaulent, comme "ne" et "rien". Les deux lettres de «vi» contiennent "je", "voir" et le passé.
@@ -366,7 +371,7 @@ stay-with-me:
   from: 91f379
   labels: rester | avec | moi
   keywords: ne pars pas, ne me laisse pas, peur, seul, compagnie, rester
-  glosses: me = moi | by = auprès-de
+  glosses: me = moi | by = auprès-de | en/Stay = reste | tr/kal = reste | de/Bleib = reste | it/Resta = reste | pt/Fica = reste | ja/いて = sois
   en: Dit à un blessé grave, cela signifie aussi "reste conscient".
   tr: On demande à l'autre de rester à son côté. "Mon" se trouve au milieu de «yanımda», entre "côté" et "à".
   es: Les mots "con" et "mí" ne se côtoient jamais. Ils se fondent en une forme à part, «conmigo».
@@ -391,6 +396,7 @@ call-police:
   from: 5f3cb6
   labels: appeler | la | police
   keywords: 17, 112, gendarmerie, flics, voleur, urgence, agression
+  glosses: en/Call = appelez | tr/arayın = appelez | es/Llame = appelez | de/Rufen = appelez | it/Chiami = appelez | pt/Chame = appelez
   en: «Police» prend ici «the» et désigne toute l'institution. Un de ses membres est "a police officer".
   tr: «Arayın» signifie à la fois "téléphonez" et "cherchez". La terminaison «-i» marque un objet défini et tient lieu d'article.
   es: «A» marque qui l'on appelle, car la police, ce sont des personnes. À une foule, dites "llamen".
@@ -416,7 +422,7 @@ think-needs-help:
   from: 0dd865
   labels: je | croire | que | il | avoir besoin | aide
   keywords: secours, assistance, malaise, en difficulté, premiers secours, aider
-  glosses: it:has = ait
+  glosses: it:has = ait | it/Credo = je-crois | it/bisogno = besoin
   en: «That» ne fait que relier les deux propositions, et l'oral l'omet souvent. L'ordre des mots ne change pas après lui.
   tr: «Sanırım» ouvre une phrase ordinaire, sans mot de liaison. La suite dit que son besoin d'aide existe, à lui ou à elle.
   es: Comme chez nous, «que» ne s'omet pas. Un avis prend d'ordinaire «creo», je crois, et «necesita» convient aussi à une femme.

@@ -14,6 +14,7 @@ this-is-poison:
   from: 3a1d6c
   labels: pas | toucher | le | ce | être | poison
   keywords: toxique, danger, vénéneux, attention, empoisonné, venin
+  glosses: tr/Dokunma = touche-pas | es/toques = touche | pt/toca = touche | ja/触らないで = touche-pas | tr/o = cela
   en: Même un ordre a besoin de "do" pour porter la négation. «Poison» s'écrit comme chez nous ; l'allemand dit "Gift", qui n'a rien d'un cadeau.
   tr: Le radical nu «dokun-» est l'ordre "touche", et «-ma» en fait une interdiction.
   es: «Veneno» désigne tout poison, pas seulement le venin. Après «no», l'impératif "toca" devient «toques».
@@ -38,6 +39,7 @@ pull-door:
   from: a08947
   labels: tirer | la | porte
   keywords: pousser, ouvrir, entrée, poignée, panneau, tirer
+  glosses: en/Pull = tirez | tr/çekin = tirez | es/Jale = tirez | de/Ziehen = tirez | it/Tiri = tirez | pt/Puxe = tirez
   en: Le contraire de «pull» est "push", pousser, qui sonne comme le portugais "puxe", tirez.
   tr: La terminaison d'objet «-yı» désigne une porte précise. Les panneaux emploient "çekiniz", plus formel.
   es: On lit «jale» sur les portes au Mexique et au Pérou. En Espagne, on dit "tirar", qui signifie aussi jeter.
@@ -86,7 +88,7 @@ party-success:
   from: 049e24
   labels: la | fête | être | un | succès
   keywords: soirée, réussite, réussi, triomphe, éxito, bien passé
-  glosses: went = a-passé
+  glosses: went = s'est-passée | tr/başarılı = réussie
   en: Avec «a», «success» est une réussite. Son sosie espagnol, "suceso", n'est qu'un événement.
   tr: En turc, un événement se passe bien ou mal. «-lı» change le nom «başarı-», succès, en "réussi".
   es: «Éxito» ressemble à l'anglais "exit", sortie, mais signifie succès. La sortie est la "salida".
@@ -112,7 +114,7 @@ relatives-coming:
   from: 4dcc19
   labels: mes | proches | venir
   keywords: parents, proches, visite, cousins, invités, parenté
-  glosses: my = mes | the = les | are = sont
+  glosses: my = mes | the = les | are = sont | es/Vienen = viennent | de/kommen = viennent | it/Vengono = viennent
   en: «Relatives» englobe tantes, oncles et cousins. L'anglais réserve "parents" au père et à la mère.
   tr: Le pluriel «-lar-» précède «-ım», "mes". Une fois le sujet au pluriel, le verbe peut rester au singulier.
   es: «Parientes» ressemble au français "parents", mais désigne la famille élargie. Père et mère sont les "padres". Pour une arrivée, le verbe vient souvent en tête.
@@ -125,6 +127,7 @@ tastes-weird:
   from: 4214c4
   labels: ce | lait | avoir un goût | bizarre
   keywords: étrange, tourné, périmé, aigre, saveur, drôle de goût
+  glosses: it/sapore = goût | pt/gosto = goût | ja/味 = goût
   en: 'Le lait est le sujet de «tastes», avoir un goût. Un adjectif suit ce verbe : «weird» ne prend donc pas "-ly".'
   tr: Il n'y a pas de verbe. «-ün» désigne le lait comme possesseur, et «tadı» est le goût qu'il possède.
   es: «Sabe» signifie à la fois "sait" et "a un goût". «Raro» veut plus souvent dire bizarre que rare.
@@ -162,6 +165,7 @@ no-change:
   from: ef78e6
   labels: je | pas | avoir | monnaie
   keywords: pièces, espèces, liquide, argent, appoint, payer
+  glosses: it/ho = j'ai
   en: Au sens de monnaie, «change» n'a pas de pluriel ; "money" est l'argent. Après une négation, «any» remplace "some".
   tr: La monnaie est de "l'argent cassé". Au lieu d'un verbe avoir, le turc dit que la vôtre n'existe pas.
   es: «Cambio» est aussi le taux de change. Une "moneda" est une pièce ou une devise, et l'argent est "dinero".
@@ -198,6 +202,7 @@ grew-up-farm:
   from: 398081
   labels: je | grandir | dans | une | ferme
   keywords: enfance, campagne, élevé, agriculture, exploitation, paysan
+  glosses: "en/on = sur | de/auf = sur | tr/çiftlikte = ferme-à : ferme + à"
   en: 'Les plantes poussent, "grow", mais les enfants grandissent avec «up». La ferme est vue comme un terrain : on vit donc «on», dessus.'
   tr: «Çiftlik-» vient de "çift", une paire, comme celle des bœufs de labour. Après k, la terminaison "-de" durcit en «-te».
   es: Un seul verbe signifie pousser et grandir. «Granja» est apparenté à notre "grange", mais désigne toute la ferme.
@@ -210,7 +215,7 @@ intend-to-return:
   from: d7792d
   labels: je | compter | revenir
   keywords: retour, projet, intention, prévoir, retourner, prétendre
-  glosses: back = de-retour | to = de
+  glosses: "back = de-retour | to = de | es/Pienso = je-pense : penser + je"
   en: «Intend» annonce un vrai projet. L'anglais "pretend", qui tente les lusophones, signifie faire semblant.
   tr: Un projet est une chose à laquelle on pense. Le retour devient un nom avec «-me-», et un complément avec «-yi».
   es: Juste devant un infinitif, «pienso» signifie "je compte". Avec "en" entre les deux, ce n'est qu'une pensée.
@@ -223,7 +228,7 @@ cheated-on-test:
   from: d0f3a9
   labels: il | tricher | à | le | examen
   keywords: copier, contrôle, antisèche, école, élève, fraude
-  glosses: at-the = au
+  glosses: "at-the = au | en/on = sur | es/Copió = il-a-copié : copier + il | pt/colou = a-collé"
   en: Les Américains trichent «on» un examen, et les Britanniques souvent "in". Avec une personne, "cheat on" signifie la tromper.
   tr: Tricher à l'école, c'est "tirer une copie", même avec des antisèches. Le verbe conviendrait aussi pour "elle".
   es: À l'école, «copió» suffit pour dire "a triché". Au jeu, ce serait "hizo trampa", a fait un piège.
@@ -248,6 +253,7 @@ waiting-for-bus:
   from: fac651
   labels: je | attendre | le | bus
   keywords: arrêt, autobus, car, patienter, transport, attente
+  glosses: de/auf = sur
   en: «Waiting» a besoin de «for» devant son complément. L'anglais "attend" ne signifie pas attendre, mais assister à.
   tr: Le «-ü» final de «otobüsü» désigne un bus précis. Sans lui, vous attendez n'importe quel bus.
   es: «Esperando» signifie attendre et espérer. L'espagnol "atender", c'est s'occuper d'un client.
@@ -260,12 +266,12 @@ clothes-dry:
   from: 2c25e1
   labels: les | vêtements | être | secs
   keywords: linge, lessive, habits, sécher, sèche-linge, étendre
-  glosses: are = sont
+  glosses: are = sont | es/La = le | es/ropa = linge | es/seca = sec | de/Die = le | de/trocken = sec
   en: «Clothes» est toujours au pluriel. "Cloth" n'est pas son singulier, mais le tissu.
   tr: Le turc signale que le linge a séché. «Kuru-» est à la fois l'adjectif "sec" et le radical de ce verbe.
   es: «Ropa» ressemble à l'anglais "rope", corde, et à notre "robe", mais désigne tous les vêtements, au singulier. Une corde est une "cuerda".
   de: Les vêtements sur le fil sont la «Wäsche», le linge, nom singulier tiré de "waschen", laver.
-  fr: Le pluriel s'écrit sur chaque mot, mais le s de «vêtements» et de «secs» ne s'entend pas. L'espagnol et l'allemand disent ici un singulier.
+  fr: Le pluriel s'écrit sur chaque mot, mais le s de «vêtements» et de «secs» ne s'entend pas. L'espagnol et l'allemand emploient ici le singulier.
   it: Ce qui n'est plus mouillé est "asciutto". "Secco", le sosie de notre "sec", se dit du vin ou des feuilles mortes.
   pt: «Roupas» ressemble à l'anglais "ropes", cordes, et à nos "robes", mais désigne les vêtements. Le singulier "roupa" peut aussi désigner tout le linge.
   ja: '"Sec" est ici un verbe : les vêtements ont séché et le restent. Pour une gorge sèche, on emploie un verbe de même prononciation.'
@@ -309,6 +315,7 @@ want-autograph:
   from: 3e7bcf
   labels: je | vouloir | son | autographe
   keywords: signature, dédicace, célébrité, fan, vedette, signer
+  glosses: ja/彼 = lui
   en: Une vedette donne un «autograph», et un contrat porte une "signature". «His» précise qu'il s'agit d'un homme.
   tr: «İmza-» désigne toute signature, célèbre ou non. «Onun» vaut pour un homme comme pour une femme.
   es: «Su» peut aussi signifier "leur" ou le "votre" de politesse. Sur un formulaire, la signature est une "firma", pas un "signo".
@@ -346,6 +353,7 @@ glass-empty:
   from: c746ed
   labels: mon | verre | être | vide
   keywords: boire, resservir, remplir, gobelet, boisson, vase
+  glosses: ja/私 = moi
   en: Comme "verre", «glass» désigne la matière et le récipient. Il n'a rien à voir avec la glace.
   tr: Le k de "bardak" s'adoucit en ğ devant «-ım». La matière verre se dit "cam".
   es: «Vaso» ressemble au français "vase", mais c'est un verre à boire. Les fleurs vont dans un "florero".
@@ -396,6 +404,7 @@ if-boss-comes:
   from: 2b7111
   labels: dire | moi | si | le | chef | venir
   keywords: patron, directeur, responsable, avertir, prévenir, supérieur
+  glosses: en/Tell = dis | tr/söyle = dis | de/Sag = dis | pt/avisa = préviens | pt/Me = me | ja/教えて = informe | it/arriva = arrive
   en: Après «if», le présent «comes» vaut pour l'avenir. En anglais, un "chef" ne dirige qu'une cuisine ; les autres chefs sont des «boss».
   tr: «Patron» a le sens français, et non celui de l'anglais "patron", mécène ou client. La terminaison «-se» signifie "si", et sa proposition vient d'abord.
   es: «Si» sans accent pose la condition, et "sí" signifie "oui". Dans cette proposition, le sujet «el jefe» peut suivre le verbe.
@@ -408,7 +417,7 @@ think-he-is-injured:
   from: ac8d85
   labels: je | croire | que | il | être | blessé
   keywords: blessure, accident, penser, mal, secours, victime
-  glosses: it:is = soit
+  glosses: "it:is = soit | es/Creo = je-crois | it/Credo = je-crois | tr/düşünüyorum = pense-je : penser + en-cours + je"
   en: «That» relie les deux propositions, et l'oral l'omet souvent. «Injured» signifie blessé, et non injurié.
   tr: La pensée vient d'abord, et «-duğ-» en fait un nom, "son fait d'être blessé". Dans l'urgence, on dit "sanırım yaralı".
   es: L'espagnol garde «que», même en parlant vite. Comme chez nous, «creo que» prend l'indicatif, «está», et "no creo que" le subjonctif.

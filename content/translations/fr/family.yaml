@@ -2,7 +2,7 @@ have-children:
   from: 0d2da4
   labels: vous | avoir | enfants
   keywords: fils, fille, gosses, parent, famille, bébé
-  glosses: do = aux. | your = votre | you-have = vous-avez
+  glosses: do = aux. | your = votre | you-have = vous-avez | it/Ha = vous-avez
   en: «Do» ne fait que signaler la question. «Children» est le pluriel irrégulier de "child", ici sans article.
   tr: Le turc n'a pas de verbe avoir courant, et demande donc si votre enfant existe. Le singulier vaut pour tous les nombres.
   es: «Hijos», "fils", englobe les filles, à tout âge. Les "niños" sont de jeunes enfants, quels que soient leurs parents.
@@ -15,7 +15,7 @@ my-wife:
   from: c4eaca
   labels: ceci | être | ma | épouse
   keywords: épouse, présenter, conjointe, compagne, marié, présentation
-  glosses: my = ma | the = la
+  glosses: my = ma | the = la | de/Frau = femme
   en: Une présentation commence par «this», et non par "she". «Wife» ne désigne que l'épouse ; une femme est "woman".
   tr: «Eşim» signifie "mon conjoint", femme ou mari. "Karım" ne désigne que l'épouse, et il est moins soutenu.
   es: L'Espagne dit souvent "mi mujer", ma femme. Au pluriel, «esposa» désigne aussi les menottes.
@@ -28,6 +28,7 @@ two-sisters:
   from: 9bd22c
   labels: je | avoir | deux | sœurs
   keywords: soeur, frères et sœurs, fratrie, famille, frangine, combien
+  glosses: it/Ho = j'ai
   en: Comme "sœurs", «sisters» ne dit rien de l'âge. Pour les distinguer, l'anglais ajoute "older" ou "younger".
   tr: «Kardeş-» vaut pour un frère ou une sœur, et «kız», fille, précise. Le nom reste au singulier après «iki». Une sœur aînée est une "abla".
   es: «-as» dit que ce sont deux femmes. "Dos hermanos" pourrait désigner deux frères, ou un frère et une sœur.
@@ -91,7 +92,7 @@ brother-taller:
   from: 5e6808
   labels: mon | frère | être | plus grand | que | moi
   keywords: taille, comparer, frangin, petit, mesurer, dépasser
-  glosses: me = moi
+  glosses: me = moi | tr/uzun = long | es/alto = haut | it/alto = haut | pt/alto = haut | ja/兄 = aîné
   en: Les adjectifs courts se comparent avec «-er». «Than me» est l'anglais courant, et "than I" le soutenu.
   tr: Il est "grand à partir de moi", et «-den» fait seul la comparaison. «Abim» est un frère aîné, et "kardeşim" un cadet.
   es: «Alto», haut, se dit d'une personne grande. Après «que» vient le pronom sujet «yo», jamais "mí".
@@ -234,7 +235,7 @@ grandfather-died:
   tr: «Vefat», venu de l'arabe, est plus respectueux que "öldü", est mort. On répond "başınız sağ olsun".
   es: «Falleció» est réservé aux personnes, et plus respectueux que "murió", qui convient aussi à une plante.
   de: «Verstorben» est un "gestorben" plus solennel. Comme changement d'état, il forme son passé avec «ist», être.
-  fr: «Est décédé» se conjugue avec être, comme en allemand et en italien. Chaque ligne évite, comme lui, le verbe mourir.
+  fr: «Est décédé» se conjugue avec être, comme en allemand et en italien. Comme le français, les autres lignes évitent le simple verbe mourir.
   it: Le doux «è mancato» emploie le verbe manquer, le même que dans "mi manchi", tu me manques.
   pt: «Faleceu» est plus doux que "morreu", est mort. On répond d'ordinaire "meus sentimentos", mes sentiments.
   ja: Le verbe se prononce comme "disparaître" et évite le brutal "shinu", mourir. «祖父» désigne votre propre grand-père.
@@ -268,7 +269,7 @@ have-boyfriend:
   from: 507fe6
   labels: tu | avoir | un | petit ami
   keywords: petit ami, célibataire, en couple, amoureux, copine, mec
-  glosses: do = aux.
+  glosses: do = aux. | it/Hai = tu-as
   en: Un «boyfriend» est toujours un amoureux, à tout âge. Un simple copain est un "friend".
   tr: Un "ami homme" se comprend comme un petit ami. "Sevgilin var mı?" demande la même chose sans préciser le genre.
   es: Pas d'article quand on s'enquiert de la situation. «Novio» est aussi le marié, le jour des noces.
@@ -281,7 +282,7 @@ visit-aunt:
   from: 06894f
   labels: nous | rendre visite | ma | tante
   keywords: famille, tata, aller voir, séjour, passer voir, parents
-  glosses: my = ma | are = sommes
+  glosses: my = ma | are = sommes | tr/ziyaret = visite | es/visitar = visiter | pt/visitar = visiter
   en: Cela peut être en cours ou prévu. «Visiting» prend la personne directement, comme un monument.
   tr: «Teyze-» est la sœur de votre mère. Celle de votre père est "hala", et la femme d'un oncle, "yenge".
   es: "Le premier «a» appartient au futur proche. Le second signale une personne complément d'objet : un musée ne le prendrait pas."
@@ -307,7 +308,7 @@ listen-to-mom:
   from: 9e4618
   labels: écouter | à | ta | maman
   keywords: mère, obéir, sage, éducation, écouter, obéis
-  glosses: your = ta | the = la
+  glosses: your = ta | the = la | en/Listen = écoute | tr/dinle = écoute | de/Hör = écoute | it/Ascolta = écoute | pt/Escuta = écoute | ja/聞いて = écoute
   en: «Listen» exige «to», et signifie ici "fais ce qu'elle dit". Les Britanniques disent "mum" pour «mom».
   tr: La seule lettre «-n-» signifie "ta". Comme en français, la mère est un complément direct.
   es: «Hazle caso», c'est écouter au sens d'obéir. «-le» annonce «tu mamá», qui figure donc deux fois.
@@ -345,7 +346,7 @@ became-grandmother:
   from: 57c91d
   labels: je | devenir | grand-mère
   keywords: mamie, petit-enfant, petit-fils, petite-fille, naissance, grands-parents
-  glosses: became = suis-devenue | a = une
+  glosses: "became = suis-devenue | a = une | tr/oldum = devenue-suis-je | es/convertí = suis-convertie : convertir + je | es/en = en | de/geworden = devenue | it/diventata = devenue | ja/に = en"
   en: "L'anglais exige «a» devant un rôle. Chaque génération de plus ajoute un \"great\", comme notre \"arrière\" : \"great-grandmother\"."
   tr: «Babaanne», la mère du père, montre que le bébé est celui de votre fils. Avec celui d'une fille, vous devenez "anneanne".
   es: "L'espagnol n'a pas de verbe unique pour \"devenir\" : ici, on se convertit en quelque chose. Un homme dit \"abuelo\"."
@@ -382,7 +383,7 @@ marry-me:
   from: 51a1b0
   labels: vouloir | tu | se marier | avec | moi
   keywords: demande en mariage, fiançailles, mariage, se marier, bague, amour
-  glosses: will = veux | Q-you = Q-tu
+  glosses: will = veux | Q-you = Q-tu | en/marry = épouser | de/heiraten = épouser | it/sposare = épouser
   en: «Will» garde ici son vieux sens de vouloir. «Marry» prend la personne directement, comme "épouser".
   tr: "On se marie \"avec\" quelqu'un. «-ir» suivi de «misin» fait une demande : pas besoin du verbe vouloir."
   es: On se marie avec quelqu'un. "Con" et "mí" se fondent toujours en «conmigo».
@@ -395,6 +396,7 @@ brother-who-lives-here:
   from: 0c6c3c
   labels: je | avoir | frère | qui | habiter | ici
   keywords: famille, frangin, vivre, sur place, visite, parent
+  glosses: it/Ho = j'ai
   en: "La relative suit «brother». «Who» l'ouvre et sert de sujet à «lives» : il ne peut donc pas s'omettre."
   tr: 'La relative précède le nom : "ici vivant un frère". La terminaison «-yan» joue le rôle de "qui".'
   es: «Que» ouvre la relative pour les personnes comme pour les choses. "Quien" ne peut pas le remplacer ici.
@@ -407,7 +409,7 @@ moved-when-little:
   from: 4146a4
   labels: nous | déménager | quand | je | étais | petite
   keywords: enfance, enfant, jeune, déménagement, grandir, maison
-  glosses: are = sommes
+  glosses: are = sommes | es/mudamos = sommes-déplacés | pt/mudamos = sommes-déplacés
   en: La proposition en «when» peut venir à la fin ou au début, sans changer d'ordre. «Moved», bougé, suffit pour dire déménagé.
   tr: La proposition de temps vient d'abord, et la terminaison «-ken» signifie "quand", sans verbe être. «Ben» montre que vous seule étiez petite.
   es: «Cuando» n'a pas d'accent quand il relie. «Yo» est exprimé, car «era» pourrait aussi être "elle était". Un homme dit "niño".

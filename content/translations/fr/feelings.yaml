@@ -39,7 +39,7 @@ dont-worry:
   from: a0ad0b
   labels: pas | s'inquiéter
   keywords: souci, rassurer, pas de problème, s'en faire, tranquille, inquiet
-  glosses: yourself = te | pt:yourself = se
+  glosses: yourself = te | pt:yourself = se | tr/Merak = souci | tr/etme = fais-pas | es/preocupes = inquiète | de/Mach = fais | pt/preocupe = inquiète
   en: Un ordre négatif commence par «don't», suivi du verbe nu. «Worry» n'est pas pronominal.
   tr: «Merak» signifie à la fois "souci" et "curiosité". L'auxiliaire «et-» en fait un verbe, et «-me» l'interdit.
   es: L'ordre négatif prend le subjonctif, ici «preocupes». Sans «te», le verbe signifie inquiéter quelqu'un d'autre.
@@ -90,7 +90,7 @@ angry-with-me:
   from: c551cd
   labels: être | tu | fâchée | contre | moi
   keywords: colère, énervé, en vouloir, vexé, dispute, bouder
-  glosses: Q-you = Q-tu | are = es | me = moi
+  glosses: "Q-you = Q-tu | are = es | me = moi | en/with = avec | it/con = avec | es/conmigo = avec-moi : avec + moi | pt/comigo = avec-moi : avec + moi"
   en: «With», d'ordinaire "avec", marque ici la cible de la colère. Les Américains disent souvent "mad at me".
   tr: "La colère va \"à\" quelqu'un : \"ben\" devient donc «bana». «Kızgın» se dit aussi du métal chauffé au rouge."
   es: "\"Avec moi\" se dit toujours en un mot, «conmigo». À un homme, dites \"enojado\". L'Espagne préfère \"enfadada\"."
@@ -128,6 +128,7 @@ make-me-laugh:
   from: 6a6207
   labels: tu | faire | me | rire
   keywords: drôle, marrant, blague, humour, rigoler, amusant
+  glosses: de/bringst = amènes
   en: «Me» se place entre les deux verbes. Après «make», le second ne prend pas "to", contrairement à "you want me to laugh".
   tr: Ici, "faire" est un suffixe. Ajouté à «gül-», rire, «-dür-» donne "faire rire".
   es: Comme en français, «me» précède les deux verbes, bien que ce soit moi qui rie. «Reír» a deux syllabes.
@@ -140,6 +141,7 @@ trust-you:
   from: 7d7544
   labels: je | faire confiance | te
   keywords: croire, se fier, compter sur, foi, avoir confiance, fiable
+  glosses: es/Confío = je-me-fie | es/ti = toi | it/te = toi | pt/você = toi
   en: «Trust» est un seul verbe, suivi directement de la personne. Comme il désigne un état, l'anglais évite "I am trusting".
   tr: "La confiance va \"à\" quelqu'un : \"sen\" devient donc «sana». «Güven-» est aussi le nom de la confiance."
   es: On a confiance "en" quelqu'un, et «en» est obligatoire. «Confío» porte l'accent sur le í.
@@ -177,7 +179,7 @@ fell-in-love:
   from: b1b97f
   labels: je | tomber | amoureux | de | elle
   keywords: amour, coup de foudre, craquer, petite amie, s'éprendre, amoureuse
-  glosses: fell = suis-tombé | became = suis-devenu
+  glosses: fell = suis-tombé | became = suis-devenu | es/enamoré = suis-épris | pt/apaixonei = suis-passionné
   en: On tombe dans l'amour, comme dans un lieu. «With», avec, ne veut pas dire que c'est réciproque.
   tr: On devient amoureux "à" quelqu'un. «Ona» n'a pas de genre et pourrait aussi bien désigner un homme.
   es: Personne ne tombe. Un verbe pronominal, formé sur "amor", suffit. Il prend «de», comme en français.
@@ -215,6 +217,7 @@ need-hug:
   from: 60aed5
   labels: je | avoir besoin | un | câlin
   keywords: étreinte, réconfort, serrer dans les bras, tendresse, consoler, enlacer
+  glosses: it/bisogno = besoin
   en: «Hug» est à la fois nom et verbe, et «a» montre qu'il s'agit ici du nom.
   tr: Le turc dit "mon besoin d'étreinte existe". Le ç de "ihtiyaç" s'adoucit en c devant la terminaison.
   es: «Abrazo» contient "brazo", le bras. «Un abrazo» sert aussi à terminer un message entre amis.
@@ -239,6 +242,7 @@ thinking-of-you:
   from: c49f20
   labels: je | penser | à | toi
   keywords: pensées, soutien, affection, songer, compassion, penser
+  glosses: it/Ti = te
   en: Avec «of», c'est une formule d'affection ou de soutien. "About" évoque une réflexion plus longue.
   tr: En turc, on "pense quelqu'un". «Seni» est un complément direct, sans mot pour "à".
   es: On pense "en" quelqu'un. "Pensar de" sert à donner son avis sur lui.
@@ -251,7 +255,7 @@ movie-made-cry:
   from: 31e04e
   labels: le | film | faire | me | pleurer
   keywords: cinéma, larmes, émouvant, triste, ému, bouleversant
-  glosses: that = ce | crying = pleurer
+  glosses: that = ce | crying = pleurer | de/gebracht = amené
   en: Seul «made» marque le passé, et «cry», pleurer, reste nu. Les Britanniques disent d'ordinaire "film".
   tr: Une seule lettre, «-t-», change «ağla-», pleurer, en "faire pleurer". Le «-tı» qui suit est le passé.
   es: «Hizo» est le passé irrégulier de "hacer". Entre amis, «película» se réduit souvent à "peli".
@@ -262,9 +266,9 @@ movie-made-cry:
   ja: Le japonais évite qu'une chose agisse sur une personne. Il dit donc "j'ai été amené à pleurer par ce film".
 kids-bored:
   from: ab8875
-  labels: les | enfants | être | ennuyés
+  labels: les | enfants | être | pris d'ennui
   keywords: ennui, s'ennuyer, rien à faire, gamins, occuper, s'embêter
-  glosses: are = sont | to-the = aux
+  glosses: "are = sont | to-the = aux | ja/退屈してる = s'ennuient : ennui + être"
   en: «Bored» dit ce qu'ils ressentent. "Boring" dirait que les enfants sont eux-mêmes ennuyeux.
   tr: «Sıkıldı» signifie littéralement "a été pressé". Le verbe peut rester au singulier, car «-lar» marque déjà le pluriel.
   es: Le verbe décide du sens. Avec «están», ils s'ennuient ; avec "son", ils sont ennuyeux.
@@ -277,6 +281,7 @@ changed-mind:
   from: 7f76b1
   labels: je | changer | mon | avis
   keywords: décision, se raviser, opinion, idée, annuler, finalement
+  glosses: en/mind = esprit | ja/気 = esprit
   en: «Mind», l'esprit, désigne ici votre décision ou votre avis. L'expression exige «my» et ne prend jamais "the".
   tr: Le nom "fikir", idée, perd sa seconde voyelle devant «-im-», "mon". Le «-m» tout à la fin signifie "je".
   es: Comme en français, «de» et un nom sans article disent qu'on échange une chose contre une autre. On change ainsi de train ou d'emploi.
@@ -313,7 +318,7 @@ can-you-forgive:
   from: 71a5c5
   labels: pouvoir | tu | pardonner | me
   keywords: pardon, excuses, désolé, s'excuser, se réconcilier, regret
-  glosses: Q-you = Q-tu | can-you = peux-tu
+  glosses: "Q-you = Q-tu | can-you = peux-tu | tr/affedebilir = pardonner-pouvoir : pardonner + pouvoir + présent"
   en: «Can» demande si l'autre en trouvera la force. «Forgive» pèse bien plus lourd que "excuse".
   tr: «Affed-» réunit "af", le pardon, et l'auxiliaire "et", faire. Son t s'adoucit en d devant «-ebil-», "pouvoir".
   es: «-me» s'écrit collé à l'infinitif. Après une petite maladresse, "¿me perdonas?" suffit.
@@ -324,7 +329,7 @@ can-you-forgive:
   ja: On demande "me feras-tu la faveur de pardonner ?". «くれる» est toujours orienté vers celui qui parle.
 bad-mood:
   from: cbc225
-  labels: il | être | dans | mauvais | humeur
+  labels: il | être | dans | mauvaise | humeur
   keywords: grognon, irritable, ronchon, mal luné, énervé, caractère
   glosses: a = une
   en: On est «in», dans une humeur, comme dans un lieu, et elle prend l'article «a».
@@ -339,7 +344,7 @@ so-lucky:
   from: fabe0b
   labels: tu | être | tellement | chanceux
   keywords: veinard, chanceux, bol, veine, jaloux, envier
-  glosses: what = quelle | a = une | good = bonne
+  glosses: what = quelle | a = une | good = bonne | it/fortunata = chanceuse
   en: L'anglais fait de la chance une qualité de la personne. Un «so» appuyé est plus chaleureux que "very".
   tr: «Şans-» vient du français "chance". «-lı-» ajoute "avec", et «-sın», "tu es".
   es: L'espagnol s'exclame "quelle chance tu as". Souvent, on dit seulement «qué suerte».
@@ -352,6 +357,7 @@ regret-nothing:
   from: 9d3d82
   labels: je | pas | regretter | rien
   keywords: regret, remords, se repentir, assumer, aucun regret, valoir la peine
+  glosses: en/anything = quoi-que-ce-soit
   en: "L'anglais standard ne nie qu'une fois : «don't» appelle donc «anything», quoi que ce soit. \"I regret nothing\" est plus théâtral."
   tr: '«Pişman» est un adjectif : on le nie avec «değil-», et non par une terminaison verbale. On est repentant "de" quelque chose.'
   es: «No» et «nada» vont ensemble, comme "ne" et "rien". Quand «nada» suit le verbe, les deux sont obligatoires.
@@ -402,7 +408,7 @@ so-sorry:
   from: e6fd85
   labels: je | être | vraiment | désolée
   keywords: pardon, excuses, s'excuser, navré, regretter, condoléances
-  glosses: es:it = le | de:it = cela
+  glosses: es:it = le | de:it = cela | ja/ごめん = pardon | tr/Çok = très | en/so = tellement | de/so = tellement
   en: Les mêmes mots servent à s'excuser et à compatir à une mauvaise nouvelle dont on n'est pas responsable.
   tr: «Üzgünüm» signifie littéralement "je suis triste". Pour demander franchement pardon, dites "özür dilerim".
   es: L'espagnol dit "je le ressens beaucoup". «Lo» représente ce qui est arrivé, et reste dans cette formule figée.
@@ -415,6 +421,7 @@ crying-because-happy:
   from: a1dbf5
   labels: je (pleurer) | pleurer | parce que | je (heureuse) | être | heureuse
   keywords: larmes de joie, émotion, ému, bonheur, raison, pleurer
+  glosses: de/bin = suis
   en: «Because» introduit la raison, qui garde l'ordre d'une phrase ordinaire. Elle pourrait aussi venir en premier.
   tr: La raison vient d'abord, et «için» la clôt. On lit "pour mon fait d'être heureuse, je pleure".
   es: «Porque», "parce que", s'écrit en un mot, sans accent. La question "pourquoi" en compte deux, "por qué".

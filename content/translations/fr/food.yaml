@@ -26,7 +26,7 @@ bring-check:
   from: e54da5
   labels: pouvoir | vous | apporter | me | la | addition
   keywords: payer, note, régler, facture, restaurant, serveur
-  glosses: ja:HON-check = HON-note
+  glosses: "ja:HON-check = HON-note | tr/getirebilir = apporter-pouvoir : apporter + pouvoir + présent"
   en: Demander si l'on peut sert de requête, comme en français. L'addition se dit «check» aux États-Unis et "bill" au Royaume-Uni.
   tr: Le suffixe «-ebil-» signifie "pouvoir". Le p de "hesap" devient b devant la terminaison qui marque un objet défini.
   es: '«Me» passe devant les deux verbes, et «puede» est la forme de "usted", le vous de politesse. En plus court : "la cuenta, por favor".'
@@ -51,6 +51,7 @@ table-for-two:
   from: 62b0bc
   labels: une | table | pour | deux | s'il vous plaît
   keywords: restaurant, réserver, réservation, couverts, place, couple
+  glosses: ja/で = à
   en: Pas besoin de verbe, et «two» suffit pour "deux personnes", comme en français.
   tr: La terminaison «-lik» fait de "deux personnes" un adjectif qui qualifie la table. «Bir» vient après lui.
   es: L'espagnol distingue "por" et «para». Pour dire à qui une chose est destinée, c'est «para».
@@ -63,6 +64,7 @@ see-menu:
   from: 847735
   labels: pouvoir | je | voir | la | carte
   keywords: menu, restaurant, commander, plats, serveur, consulter
+  glosses: "tr/görebilir = voir-pouvoir : voir + pouvoir + présent"
   en: «May» demande la permission, de façon un peu plus soutenue que "can". «Menu» désigne toute la carte.
   tr: La carte vient en premier et "je" en dernier, comme terminaison de la particule interrogative «miyim».
   es: En Espagne, demandez "la carta", car «el menú» y désigne d'ordinaire le menu du jour.
@@ -75,7 +77,7 @@ what-recommend:
   from: fde922
   labels: quoi | vous | recommander
   keywords: conseiller, suggestion, spécialité, plat du jour, conseil, restaurant
-  glosses: do = aux.
+  glosses: "do = aux. | tr/önerirsiniz = conseilleriez-vous : recommander + présent + vous"
   en: «What», le complément, passe en tête, suivi de l'auxiliaire «do», qui ne se traduit pas.
   tr: "Le temps en «-ir-» sert aux habitudes et aux questions polies : c'est presque \"que conseilleriez-vous ?\"."
   es: Le e de "recomendar" devient ie sous l'accent. Beaucoup ajoutent "me" avant le verbe, comme dans "que me conseillez-vous ?".
@@ -88,6 +90,7 @@ peanut-allergy:
   from: 526430
   labels: je | être | allergique | à | cacahuètes
   keywords: allergie, arachide, intolérance, fruits à coque, réaction, régime
+  glosses: it/alle = aux
   en: «Allergic» se construit avec «to». Pour les cacahuètes en général, l'anglais met le pluriel sans article.
   tr: On dit que son allergie existe. Gardez «yer», la terre, car "fıstık" seul peut aussi désigner la pistache.
   es: Un homme dit "alérgico". «Maní» se dit "cacahuate" au Mexique et "cacahuete" en Espagne.
@@ -122,7 +125,7 @@ water-no-ice:
   ja: "«なし» suit ce dont on ne veut pas. «お水» ne désigne que l'eau froide : l'eau chaude a son propre mot, \"oyu\"."
 soup-delicious:
   from: 781703
-  labels: la | soupe | être | délicieux
+  labels: la | soupe | être | délicieuse
   keywords: bon, excellent, compliment, potage, savoureux, régal
   en: "«Delicious» veut déjà dire \"très bon\" : on le renforce avec \"absolutely\" plutôt qu'avec \"very\"."
   tr: La terminaison «-ti» signifie "était" et s'attache directement à l'adjectif.
@@ -161,6 +164,7 @@ pass-salt:
   from: d89a5d
   labels: passer | moi | le | sel
   keywords: donner, tendre, salière, table, poivre, assaisonner
+  glosses: en/Pass = passe | en/me = moi | de/Gib = donne | pt/passa = passe | ja/取って = prends
   en: «Me» se passe de préposition quand il précède la chose. Après elle, il faudrait dire "to me".
   tr: Le verbe signifie "tendre". La terminaison «-sana» fait de l'ordre une invitation familière, et l'on sait bien à qui va le sel.
   es: «-me» se soude à la fin de l'impératif, et l'accent écrit maintient l'accent tonique sur la première syllabe.
@@ -210,6 +214,7 @@ same-for-me:
   from: f0584d
   labels: je | prendre | le | même
   keywords: commander, pareil, idem, moi aussi, restaurant, identique
+  glosses: es/mí = moi | it/la = la | ja/私 = moi
   en: «I'll have», littéralement "j'aurai", est la formule pour commander. Ce futur marque un choix fait sur le moment.
   tr: «Ben de», c'est "moi aussi". La terminaison «-dan», de, demande un plat de la même sorte, et non cette assiette-là.
   es: «Para mí» commande sans aucun verbe. Le neutre «lo» fait de «mismo» "la même chose".
@@ -222,6 +227,7 @@ fork-missing:
   from: 591789
   labels: une | fourchette | manquer
   keywords: couverts, couteau, cuillère, serveur, manquer, besoin
+  glosses: es/Falta = manque | de/fehlt = manque | it/Manca = manque
   en: "«Missing» sert ici d'adjectif : une fourchette est manquante. On peut aussi retourner la phrase : \"we're missing a fork\"."
   tr: «Eksik» dit qu'un ensemble est incomplet, sans aucun verbe. "Kayıp" signifierait que la fourchette est perdue.
   es: «Falta» précède d'ordinaire la chose qui manque, qui est son sujet. Pour deux fourchettes, on dirait donc "faltan".
@@ -234,7 +240,7 @@ eat-outside:
   from: 325ce9
   labels: pouvoir | nous | manger | dehors
   keywords: terrasse, extérieur, plein air, jardin, table, déjeuner
-  glosses: the = la
+  glosses: "the = la | tr/yiyebilir = manger-pouvoir : manger + pouvoir + présent"
   en: «Eat outside», c'est manger en plein air. "Eat out", c'est aller au restaurant.
   tr: La racine "ye-", manger, devient «yi-» devant ce suffixe. "Nous" est la terminaison de «miyiz».
   es: L'Amérique latine préfère «afuera» et l'Espagne "fuera". Ajoutez "en la terraza" pour demander la terrasse.
@@ -273,6 +279,7 @@ cook-tonight:
   from: cb2ccb
   labels: je | cuisiner | ce | soir
   keywords: dîner, souper, repas, faire à manger, cuisiner, préparer
+  glosses: es/cocino = cuisine | it/cucino = cuisine | de/koche = cuisine
   en: «I'll» en fait une offre, alors que "I'm cooking" serait un projet. «Tonight» dit "ce soir" en un mot.
   tr: Cuisiner, c'est faire le repas. «Ben» se tient juste avant le verbe, à la place d'insistance, pour dire qui s'en charge.
   es: Placé à la fin, «yo» vaut notre "c'est moi qui". Le présent suffit pour parler de ce soir.
@@ -297,6 +304,7 @@ more-bread:
   from: a896d7
   labels: un peu | plus | pain | s'il vous plaît
   keywords: supplément, corbeille, baguette, davantage, redemander, restaurant
+  glosses: de/Noch = encore | it/Ancora = encore
   en: '«Bread» ne se compte pas : il prend «a little», sans "de". Pour des petits pains, on dirait "a few more".'
   tr: «Biraz» réunit «bir-» (un) et «-az» (peu). L'ordre est celui de "un peu plus de pain", sans le "de".
   es: «Un poco» demande «de» devant un nom, et «más» se glisse entre les deux.
@@ -322,7 +330,7 @@ pizza-to-go:
   from: 8e4f74
   labels: deux | pizzas | à emporter
   keywords: vente à emporter, pizzeria, commander, sur place, livraison, pour emporter
-  glosses: to = pour
+  glosses: to = pour | ja/で = pour | ja/ください = veuillez-donner
   en: «To go» est américain, et s'oppose à "for here", sur place. Les Britanniques disent "to take away".
   tr: Un plat à emporter est un «paket», et «olsun» dit comment vous le voulez. Après un nombre, «pizza» reste au singulier.
   es: Le plat est "pour porter". Pour manger sur place, dites "para comer aquí".
@@ -335,10 +343,11 @@ share-dessert:
   from: 1217ad
   labels: nous | partager | un | dessert
   keywords: gâteau, sucré, pâtisserie, moitié, partager, pour deux
+  glosses: de/Lass = laisse | pt/Vamos = allons
   en: Ce «'s» est l'abrégé de "us", nous, et non de "is". «Dessert» s'écrit avec deux s, mais se prononce avec le son z.
   tr: La terminaison «-alım» vaut notre impératif en "-ons". «Tatlı» est simplement l'adjectif "sucré" employé comme nom.
-  es: 'Une voyelle fait la proposition : "compartimos" veut dire nous partageons, et «compartamos», partageons.'
-  de: «Lass uns», "laisse-nous", lance une proposition, et le verbe principal va à la fin. «Nachtisch» réunit "nach" (après) et "Tisch" (table).
+  es: 'Une seule voyelle exprime la suggestion : "compartimos" veut dire nous partageons, et «compartamos», partageons.'
+  de: «Lass uns», "laisse-nous", introduit une suggestion, et le verbe principal va à la fin. «Nachtisch» réunit "nach" (après) et "Tisch" (table).
   fr: "Ôter le pronom suffit à proposer : «-ons» dit tout. L'anglais et l'allemand ajoutent ici un verbe, \"let\" ou \"lass\"."
   it: «Dividiamo» signifie à la fois "nous partageons" et "partageons". Le ton et la situation tranchent.
   pt: «Vamos» devant un infinitif sert à proposer. En espagnol, "sobremesa" n'est pas le dessert, mais la conversation qui suit le repas.
@@ -359,7 +368,7 @@ smells-good:
   from: 4de98d
   labels: ça | sentir | bon
   keywords: odeur, parfum, arôme, appétissant, cuisine, sentir
-  glosses: what = quel
+  glosses: what = quel | pt/Que = quelle | pt/cheiro = odeur | pt/bom = bonne | ja/いい = bonne | ja/匂い = odeur
   en: 'Les verbes de perception prennent un adjectif : «good» et non "well", comme nous disons "bon" et non "bien".'
   tr: Gardez «güzel», car «kokuyor» tout seul signifie d'ordinaire que ça sent mauvais.
   es: «Rico» veut dire riche pour une personne et bon pour un plat. «Huele» vient de "oler" et gagne un h muet.
@@ -409,7 +418,7 @@ good-but-salty:
   from: e8f752
   labels: être (bon) | bon | mais | être (salé) | très | salé
   keywords: sel, goût, saveur, assaisonnement, avis, trop salé
-  glosses: it = ce
+  glosses: it = ce | es/Está = est | es/está = est | de/ist = est | it/È = est | it/è = est | pt/Está = est | pt/está = est
   en: «But» ouvre la seconde proposition, après une virgule. On peut omettre le second «it's» sans changer le sens.
   tr: «Ama» relie deux propositions, dont aucune n'a besoin du verbe être. «Tuzlu» réunit «tuz-», sel, et «-lu», avec.
   es: «Pero» ajoute une réserve, alors que "sino" corrigerait une négation. Les deux propositions prennent «está», pour le goût de cette assiette.

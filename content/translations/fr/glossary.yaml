@@ -44,7 +44,6 @@ I-can: je-peux
 I-carry: j'emporte
 I-caught: j'ai-attrapé
 I-changed: j'ai-changé
-I-chilled: j'ai-refroidi
 I-come: je-viens
 I-come-back: je-revienne
 I-committed: j'ai-commis
@@ -52,7 +51,6 @@ I-cry: je-pleure
 I-do: fais-je
 I-drink: je-bois
 I-eat: je-mange
-I-enamored: j'ai-épris
 I-ended-up: je-suis-resté
 I-endure: je-supporte
 I-feel: je-sens
@@ -67,7 +65,6 @@ I-hate: je-déteste
 I-have: j'ai
 I-hear: j'entends
 I-hope: j'espère
-I-intend: je-compte
 I-invite: j'invite
 I-know: je-connais
 I-left: j'ai-laissé
@@ -104,7 +101,6 @@ I-think: je-pense
 I-travel: je-voyage
 I-trust: je-fie
 I-turn-on: j'allume
-I-turned: j'ai-converti
 I-twisted: j'ai-tordu
 I-understand: je-comprends
 I-understood: j'ai-compris
@@ -333,7 +329,6 @@ book-reading: lecture
 book-seller: libraire
 booth-its: cabine-sa
 bore: ennuient
-bored-are: ennuyés-sont
 boring: ennuyeux
 born: né
 borrow: emprunter
@@ -344,15 +339,12 @@ breakdown: panne
 breath: souffle
 bridge-OBJ: pont-OBJ
 bright: clair
-bring: apporter
-bring-can: apporter-pouvoir
 bring-ed-I: apporté-ai-je
 broke: a-cassé
 broke-down: tombé-en-panne
 broken: cassé
 brought: apporté
 brought-along: apporté
-buckle: boucler
 building-from: bâtiment-de
 building-our: immeuble-notre
 burn-stopper: hâle-arrêt
@@ -369,7 +361,6 @@ by-now: désormais
 by-the: par-la
 by-walking: en-marchant
 call: appeler
-call-can: appeler-pouvoir
 call-me: appeler-moi
 call-will-I: appellerai-je
 calm-become-makes: calme-devenir-fait
@@ -417,7 +408,6 @@ cheaper: moins-cher
 cheated: triché
 cheating-did: triche-a-fait
 check-OBJ: addition-OBJ
-cheers: santé
 child: enfant
 child-your: enfant-votre
 chill: refroidir
@@ -429,14 +419,12 @@ cigarette-OBJ: cigarette-OBJ
 cigarettes: tabac
 class-to: cours-à
 clean: nettoie
-clean-can: nettoyer-pouvoir
 cleaning-do: ménage-faire
 clear: range
 cleared-up: dégagé
 climate-system: climat-installation
 climb: grimpe
 close: fermer
-close-can: fermer-pouvoir
 close-ing-you: fermez-vous
 closed: fermé
 closed-is: fermé-est
@@ -450,7 +438,6 @@ coffee-to: café-à
 come: venir
 come-back: revenir
 come-ed-I: venu-suis-je
-come-in-may: entrer-pouvoir
 come-not-ed: venu-pas-est
 come-on: allez
 come-out: sortir
@@ -555,7 +542,6 @@ dizziness: vertige
 do: faire
 do-I: fais-je
 do-a-favor: faire-pour-moi
-do-can: faire-pouvoir
 do-can-not-you: faire-pouvez-pas-vous
 do-ing-I: fais-je
 do-ing-we: faisons-nous
@@ -591,7 +577,6 @@ early: tôt
 earns: gagne
 earth-nuts: terre-noix
 eat: manger
-eat-can: manger-pouvoir
 eat-ed-I: mangé-ai-je
 eat-ed-you: mangé-as-tu
 eat-not-ing-I: mange-pas-je
@@ -599,7 +584,6 @@ eat-overdid: mangé-trop
 eaten: mangé
 eats: mange
 eggs: œufs
-either: non-plus
 electricities: électricités
 electronic: électronique
 elevator-OBJ: ascenseur-OBJ
@@ -629,7 +613,6 @@ ever: jamais
 every: chaque
 everyone: tous
 everyone-to: tous-à
-exam-on: examen-à
 exceed: excéder
 exceeds: excède
 excuse: excusez
@@ -657,7 +640,6 @@ family-my-with: famille-ma-avec
 family-our: famille-notre
 far: loin
 far-at: loin-à
-farm-on: ferme-à
 fasten-yourself: attachez-vous
 fastened: as-mis
 father's-mother: père-mère
@@ -774,10 +756,8 @@ glass-my: verre-mon
 glasses-my-OBJ: lunettes-mes-OBJ
 glassful: verre
 go: aller
-go-I: vais-je
 go-ahead: je-vous-en-prie
 go-back: retourner
-go-can: aller-pouvoir
 go-down: descendez
 go-ed-you: allé-es-tu
 go-if-not: aller-si-pas
@@ -838,7 +818,6 @@ having-closed: faire-fermer
 having-closed-my: faire-fermer-mon
 having-done-how: comment-ayant-fait
 he: il
-he-copied: il-a-copié
 he-fainted: est-évanoui
 he-has: il-a
 he-is: il-est
@@ -921,7 +900,6 @@ if-not: si-pas
 if-only: pourvu
 if-put: poser-si
 if-tour: visiter-si
-impassioned: ai-passionné
 in: dans
 in-a: dans-une
 in-come: entrer
@@ -1008,7 +986,6 @@ its-garden: jardin-son
 its-half: moitié-sa
 its-reason-OBJ: raison-sa-OBJ
 its-taste: goût-son
-its-time: heure-son
 itself: se
 job-my-OBJ: travail-mon-OBJ
 join: rejoindre
@@ -1055,7 +1032,6 @@ learning: apprenant
 leave: laisser
 leave-be: laisse-tranquille
 leave-behind: laisser
-leave-can: laisser-pouvoir
 leave-ed-I: laissé-ai-je
 leave-ing-we: partons-nous
 leave-me: laisse-moi
@@ -1065,7 +1041,7 @@ left: laissé
 left-to: gauche-à
 lend-me: prête-moi
 let: laisser
-let's: allons
+let's: impératif-nous
 let's-ask: demandons
 let's-do: faisons
 let's-make: faisons
@@ -1128,7 +1104,6 @@ lying-down: coucher
 made: fait
 mail: courrier
 make: faire
-make-can: faire-pouvoir
 make-comfortable: installez
 make-ed-I: fait-ai-je
 make-end: faire-finir
@@ -1206,7 +1181,6 @@ mouth-your-OBJ: bouche-votre-OBJ
 move-ed-we: déménagé-nous
 move-not-POLITE: bougez-pas-POLITE
 moved: déménagé
-moved-house: ai-déménagé
 much: beaucoup
 much-disliked: très-détesté
 much-liked: très-aimé
@@ -1295,8 +1269,6 @@ one-person: une-personne
 one-person-child: un-seul-enfant
 ongoing: en-cours
 onto: à
-open: ouvrir
-open-I: ouvre-je
 opened: ouvert
 opened-is: ouvert-est
 opens: ouvre
@@ -1345,7 +1317,6 @@ patient: malade
 patient-I: malade-je
 pause: pause
 pay: payer
-pay-can: payer-pouvoir
 pay-duty-on: dédouaner
 pay-ed-I: payé-ai-je
 pays: paie
@@ -1424,7 +1395,6 @@ receipt-OBJ: ticket-OBJ
 receive: recevoir
 receive-can: recevoir-pouvoir
 received: reçu
-recommend-would-you: conseilleriez-vous
 recommendation: suggestion
 recover: guéris
 regards: amitiés
@@ -1459,8 +1429,6 @@ ride-card: trajet-carte
 right: hein
 right-hand: droite-main
 right-now: à-l'instant
-right-you: juste-tu
-right-your-on: droite-votre-à
 ringing: sonnant
 rings: sonne
 road: route
@@ -1492,7 +1460,6 @@ see: voir
 see-could-not-we: se-voir-pu-pas-nous
 see-each-other: se-voir
 see-ed-you: vu-as-tu
-see-may: voir-pouvoir
 see-not-ed-I: vu-pas-ai-je
 seeing: voyant
 seeing-again: revoir
@@ -1528,8 +1495,6 @@ short-exceeds: court-trop
 show: montrer
 show-me: montrez-moi
 shut: fermé
-shut-in: enfermer
-shut-in-was: enfermé-ai-été
 sibling: frère/sœur
 sibling-my: frère/sœur-mon
 sick-people-car: malades-voiture
@@ -1557,7 +1522,6 @@ sleep-ed-we: dormi-avons-nous
 sleeping: dormant
 sleeps: sommeils
 slept: dormi
-slippery: glissant
 small-coins: petites-pièces
 small-money: petit-argent
 smelling: sentant
@@ -1638,7 +1602,6 @@ studying: étudiant
 stung: piqué
 submit: déposer
 submit-want: déposer-veux
-successful: qui-réussit
 such: tel
 sudden: soudain
 suffice-not: suffit-pas
@@ -1658,7 +1621,6 @@ swimming: nage
 swimsuit-my-OBJ: maillot-mon-OBJ
 table-of: table-de
 take: prendre
-take-can: prendre-pouvoir
 take-can-not-ing-I: prendre-peux-pas-je
 take-ed-I: pris-ai-je
 take-for-yourself: emporte-toi
@@ -1675,7 +1637,6 @@ taking-along: emporter
 taking-away: emport
 taking-my: prendre-mon
 talk-let's: parlons
-tall: grand
 taste-it: goûter-le
 taste-its-to: goût-son-à
 tastes: a-goût
@@ -1684,7 +1645,6 @@ tasty: bon
 taught: enseigné
 tea-OBJ: thé-OBJ
 teach: enseigner
-tell: indiquer
 ten-euro: dix-euros
 tensed: tendu
 tensed-am: tendu-suis
@@ -1794,7 +1754,6 @@ track: voie
 track-number: numéro-voie
 train: train
 transfer: changement
-trash-OBJ: poubelle-OBJ
 travel: voyager
 traveling: voyageant
 treat: offrir
@@ -1804,7 +1763,6 @@ trip: voyage
 trips: voyages
 trust-ing-I: me-fie-je
 try: essayer
-try-can: essayer-pouvoir
 try-it-on: essayer-le
 try-wear: essayer
 trying: essai
@@ -1840,7 +1798,6 @@ upstairs: en-haut
 us: nous
 us-with: nous-avec
 use: utiliser
-use-may: utiliser-pouvoir
 use-should-I: utiliser-dois-je
 used: avais-coutume
 used-to: imparfait
@@ -1915,8 +1872,6 @@ we-have: nous-avons
 we-leave: nous-partons
 we-lost: avons-perdu
 we-marry: marions
-we-mistook: avons-trompé
-we-moved: avons-déplacé
 we-must: nous-devons
 we-need: avons-besoin
 we-prefer: préférons
@@ -1964,7 +1919,6 @@ white-to: blanc-à
 who: qui
 who-is: qui-est
 who-of: qui-de
-whole: entier
 whose: de-qui
 will: futur
 will-be: sera
@@ -2009,7 +1963,6 @@ would-like: aimerais
 would-want: voudrais
 wrist: poignet
 wrist-my-OBJ: poignet-mon-OBJ
-write-can: écrire-pouvoir
 write-me: écris-moi
 write-up: noter
 year-for: an-depuis
@@ -2061,7 +2014,6 @@ you-think: pensez
 you-to: vous-à
 you-want: tu-veux
 you-with: toi-avec
-you-work: travaillez
 your: ton
 your-day: jour-ton
 your-year: année-votre

@@ -40,7 +40,7 @@ good-morning:
   from: 1d9f47
   labels: bon | matin | tous
   keywords: salut, matin, tout le monde, saluer, groupe, salutation
-  glosses: all = tous
+  glosses: all = tous | es/Buenos = bons
   en: Cela vaut jusqu'à midi. Ceux que l'on salue sont simplement nommés après une virgule, sans "à".
   tr: «Günaydın» réunit "jour" et "clair". Ceux que l'on salue viennent d'abord, avec «-e» pour "à".
   es: Le salut est au pluriel, "bons jours". «Días» est masculin malgré son a, d'où «buenos».
@@ -53,6 +53,7 @@ good-evening:
   from: 76b88d
   labels: bon | soir
   keywords: soirée, soir, saluer, salutation, bonne soirée
+  glosses: tr/İyi = bons | es/Buenas = bonnes | pt/Boa = bonne
   en: C'est un salut assez formel, pour arriver. "Good night" ne sert qu'à partir ou à aller se coucher.
   tr: Les souhaits turcs sont souvent au pluriel, marqué par «-lar». Celui-ci sert à l'arrivée comme au départ.
   es: La nuit tombée, «buenas noches» sert de bonsoir comme d'au revoir. Tant qu'il fait jour, dites "buenas tardes".
@@ -65,7 +66,7 @@ good-night:
   from: 94c216
   labels: bonne nuit | dormir | bien
   keywords: coucher, lit, beaux rêves, sommeil, dodo, dormir
-  glosses: good = bonne | tr:good = bon | es:good = bonnes | that = que
+  glosses: good = bonne | es:good = bonnes | that = que | en/sleep = dors | tr/İyi = bonnes | tr/iyi = bons | de/schlaf = dors | it/dormi = dors | pt/durma = dors | ja/寝て = dors
   en: Le nom prend «good», et le verbe «well». «Good night» ne sert jamais à dire bonsoir en arrivant.
   tr: 'Les deux souhaits sont bâtis de même : «iyi» et un nom au pluriel. Le second signifie littéralement "bons sommeils".'
   es: «Que» et un subjonctif font un souhait, avec "j'espère" sous-entendu. "Que descanses", repose-toi bien, est tout aussi courant.
@@ -78,6 +79,7 @@ goodbye:
   from: d84412
   labels: au revoir
   keywords: salut, adieu, partir, à bientôt, ciao, prendre congé
+  glosses: tr/kalın = restez
   en: "«Goodbye» est un \"God be with you\" usé par le temps : que Dieu soit avec vous. Au quotidien, il s'use encore en \"bye\"."
   tr: "C'est celui qui part qui le dit : \"restez agréablement\". Celui qui reste répond \"güle güle\"."
   es: 'Il vient de "a Dios", à Dieu, sans être définitif comme notre adieu. Plus léger : "hasta luego" ou "chao".'
@@ -116,6 +118,7 @@ excuse-me:
   from: 596881
   labels: excuser | moi
   keywords: pardon, désolé, s'il vous plaît, déranger, passer, interpeller
+  glosses: en/Excuse = excusez | en/me = moi | es/Disculpe = excusez | de/Entschuldigen = excusez | it/scusi = excusez | ja/すみません = pardon
   en: On le dit avant de déranger, et "sorry" après. Le verbe finit par le son z, contrairement au nom.
   tr: "Par sa forme, c'est une affirmation : \"vous pardonnez\". Pour appeler un serveur, on dit \"bakar mısınız?\", regarderiez-vous ?"
   es: On y reconnaît "culpa", la faute, dont on demande à être disculpé. Pour se frayer un passage, dites plutôt "con permiso".
@@ -141,7 +144,7 @@ sorry-late:
   from: 5b39f2
   labels: pardon | je | être | en retard
   keywords: excuses, s'excuser, pardon, retardé, tard, désolé
-  glosses: too = trop
+  glosses: too = trop | es/tarde = tard | de/spät = tard
   en: C'est "I'm sorry that I'm late", privé du premier "I'm" et de "that". «Late» signifie à la fois tard et en retard.
   tr: L'excuse signifie "ne regardez pas la faute". Être en retard est un seul verbe, ici au passé.
   es: En espagnol, on arrive tard au lieu d'être en retard. «Por» introduit ce dont on s'excuse.
@@ -154,7 +157,7 @@ welcome-home:
   from: 705781
   labels: bienvenue | à | notre | maison
   keywords: maison, invité, accueillir, hôte, visite, entrez
-  glosses: to-the = à-la
+  glosses: to-the = à-la | es/Bienvenido = bienvenu | it/Benvenuto = bienvenu | pt/Bem-vindo = bienvenu | de/bei = chez
   en: Cela accueille un invité. Sans «to our», "welcome home" accueille quelqu'un qui rentre chez lui.
   tr: «Evimize», c'est "à notre maison" à l'envers. L'invité a une réponse toute faite, "hoş bulduk", nous l'avons trouvé agréable.
   es: «Bienvenido» s'accorde avec l'invité. Dites "bienvenida" à une femme et "bienvenidos" à un groupe.
@@ -167,7 +170,7 @@ nice-day:
   from: 0fc942
   labels: avoir | une | bonne | journée
   keywords: au revoir, souhaiter, partir, agréable, bon après-midi, saluer
-  glosses: that = que | you-have = ayez | it:good = bonne
+  glosses: that = que | you-have = ayez | it:good = bonne | en/Have = ayez | pt/Tenha = ayez | tr/İyi = bons | es/buen = bonne | pt/bom = bonne | de/schönen = belle
   en: Cela a la forme d'un ordre, mais c'est un souhait, dit en se quittant. On répond d'ordinaire "you too".
   tr: On souhaite de "bons jours", au pluriel. Les mêmes mots servent aussi de bonjour poli.
   es: «Que» et le subjonctif «tenga» font un souhait. "Bueno" perd son o devant un nom masculin.
@@ -185,7 +188,7 @@ long-time:
   tr: «-eme-» signifie "ne pas avoir pu", ce qui suggère gentiment que vous vouliez tous deux vous voir.
   es: L'espagnol dit "tant de temps sans te voir". Après «sin», le verbe est à l'infinitif, comme après "sans".
   de: C'est l'abrégé de "wir haben uns lange nicht gesehen". «Lange» seul signifie "longtemps".
-  fr: «Ça fait» mesure le temps écoulé et laisse le reste deviner. La plupart des autres lignes précisent qu'on ne s'est pas vus.
+  fr: «Ça fait» mesure le temps écoulé et laisse deviner le reste. La plupart des autres lignes précisent qu'on ne s'est pas vus.
   it: Le verbe est au présent, comme d'ordinaire avec «da» pour ce qui dure encore. «Ci» signifie "l'un l'autre".
   pt: En question, ces mots demandent "combien de temps ?". En exclamation, ils font une salutation complète.
   ja: Un seul mot signifie "pour la première fois depuis longtemps". La forme polie est "ohisashiburi desu".
@@ -218,7 +221,7 @@ greet-mother:
   from: 5be1b6
   labels: dire | bonjour | à | ta | mère
   keywords: saluer, amitiés, maman, salutations, embrasser, de ma part
-  glosses: your = ta
+  glosses: your = ta | en/Say = dis | tr/söyle = dis
   en: Vous envoyez votre propre salut par l'intermédiaire de l'autre. Ajoutez "for me", de ma part, pour le préciser.
   tr: Dans «annene», la seule lettre «-n-» signifie "ta", et le dernier e, "à".
   es: «-le» annonce la mère avant qu'elle soit nommée. En Amérique latine, les adultes disent «mamá» là où l'Espagne dit "madre".
@@ -244,7 +247,7 @@ take-care:
   from: edbb61
   labels: prendre soin | de | toi
   keywords: au revoir, fais attention, porte-toi bien, prudence, santé, ménage-toi
-  glosses: take = prends | have = aie | look = regarde
+  glosses: take = prends | have = aie | look = regarde | pt/Se = te | pt/cuida = soigne
   en: «Take care» seul est un léger au revoir. Ajouter «of yourself» montre un vrai souci de l'autre.
   tr: Littéralement "regarde-toi bien". Le verbe «bak» signifie à la fois regarder et s'occuper de.
   es: 'Le verbe prend son complément directement : un seul mot suffit. "Cuidado", de la même racine, signifie "attention".'
@@ -257,7 +260,7 @@ may-come-in:
   from: 3467db
   labels: pouvoir | je | entrer
   keywords: frapper, porte, permission, déranger, rentrer, puis-je
-  glosses: in = dedans
+  glosses: "in = dedans | tr/Girebilir = entrer-pouvoir : entrer + pouvoir + présent"
   en: L'anglais dit «come», venir, et non "go", car il adopte le point de vue de la personne à l'intérieur.
   tr: La racine «gir-» signifie déjà entrer. «-ebil-» exprime la permission comme la capacité.
   es: À une porte, l'espagnol préfère «pasar» à "entrar". On vous répond "pase" ou "adelante".
@@ -270,7 +273,7 @@ have-seat:
   from: 6c645a
   labels: je vous en prie | s'asseoir
   keywords: siège, chaise, prendre place, s'installer, invité, s'asseoir
-  glosses: take = prenez | have = ayez | please = veuillez
+  glosses: take = prenez | have = ayez | please = veuillez | tr/oturun = asseyez-vous
   en: Offrir «a seat», un siège, fait invitation, alors que "sit down" peut sonner comme un ordre.
   tr: «Buyurun» sert à offrir, comme "je vous en prie", et "lütfen" à demander. «-un» rend chaque impératif poli.
   es: On "prend siège", sans article. C'est un peu plus soutenu que "siéntese".
@@ -283,7 +286,7 @@ good-trip:
   from: 385900
   labels: bon | voyage
   keywords: bonne route, bon vol, départ, vacances, trajet, séjour
-  glosses: have = aie
+  glosses: have = aie | tr/İyi = bons
   en: L'anglais a besoin de «have a» pour faire un souhait. "Good trip?" seul demanderait comment il s'est passé.
   tr: Le nom grandit de «yol-» (route) à «yolcu-» (voyageur), puis à «yolculuk-» (voyage), et se met enfin au pluriel.
   es: '«Viaje» est masculin, comme presque tous les noms en «-aje» : "bueno" se réduit donc à «buen» devant lui.'
@@ -296,7 +299,7 @@ get-well:
   from: 4fd44a
   labels: devenir | bien | vite
   keywords: bon rétablissement, malade, guérison, se remettre, soigne-toi, hôpital
-  glosses: get = deviens
+  glosses: get = deviens | en/soon = bientôt | es/pronto = bientôt | de/bald = bientôt | it/presto = bientôt | pt/logo = bientôt | de/Werd = deviens | ja/なって = deviens | tr/iyileş = bien-deviens
   en: Ici, «get» signifie "devenir", et «well» est un adjectif, "en bonne santé".
   tr: «-leş» change "bien" en "devenir bien". La formule pour tout malade est "geçmiş olsun", que ce soit passé.
   es: Le verbe vient de "mejor", mieux. Vous l'entendrez aussi sous forme de souhait, "que te mejores".
@@ -321,7 +324,7 @@ good-luck:
   from: c4d680
   labels: bonne chance | pour | le | examen
   keywords: bon courage, contrôle, concours, réussite, croiser les doigts, bac
-  glosses: good = bonne | in-the = dans-la
+  glosses: "good = bonne | in-the = dans-la | en/on = sur | tr/Sınavda = examen-à : examen + à"
   en: Les Américains souhaitent bonne chance «on» un examen ; les Britanniques disent souvent "in" ou "with".
   tr: On souhaite une chance abondante, et «şans» est notre "chance". Les professeurs disent plutôt "başarılar", des succès.
   es: «En» signifie à la fois "dans" et "sur". Entre amis, on omet souvent «buena» pour ne souhaiter que «suerte».
@@ -347,6 +350,7 @@ gift-for-you:
   from: ebd573
   labels: ce | cadeau | être | pour | toi
   keywords: offrir, présent, souvenir, surprise, anniversaire, paquet
+  glosses: tr/senin = de-toi | ja/これ = ceci
   en: «For» désigne le destinataire, mais on donne "to", à lui. "Present" convient aussi bien que «gift».
   tr: «İçin» suit la personne, et devant lui "sen" prend sa forme possessive, «senin».
   es: Après «para», "tú" devient «ti», qui ne porte jamais d'accent.
@@ -359,8 +363,9 @@ write-to-me:
   from: b6301a
   labels: écrire | moi | quand | tu | arriver
   keywords: message, texto, SMS, prévenir, donner des nouvelles, arrivée
+  glosses: en/Write = écris | en/me = moi | tr/yaz = écris | de/Schreib = écris | pt/escreve = écris
   en: Après «when», le présent tient lieu de futur. Les Britanniques disent "write to me", et pour un texto, "text me".
-  tr: La terminaison «-ınca» signifie "quand" et n'indique ni personne ni temps. L'ordre vient à la fin.
+  tr: La terminaison «-ınca» signifie "quand" et n'indique ni personne ni temps. L'impératif vient à la fin.
   es: "L'arrivée n'a pas encore eu lieu : «cuando» prend donc le subjonctif «llegues»."
   de: «Wenn» renvoie le verbe à la fin, où «an-» lui reste attaché. La virgule est obligatoire.
   fr: Après «quand», le français a le choix entre le présent «arrives» et le futur. L'espagnol et le portugais imposent un subjonctif.
@@ -371,7 +376,7 @@ to-your-health:
   from: bbfb9a
   labels: à | votre | santé
   keywords: trinquer, tchin, toast, à la vôtre, verre, apéritif
-  glosses: your = votre | to-the = à-la
+  glosses: your = votre | to-the = à-la | ja/乾杯 = trinquons
   en: «To» est un reste de "je bois à". Pour trinquer, on dit d'ordinaire "cheers".
   tr: Nos trois mots tiennent en un, dans l'ordre inverse. Le k de "sağlık" s'adoucit en ğ devant la terminaison.
   es: «Salud» seul est le toast habituel, et aussi ce que l'on dit à qui éternue.
@@ -384,7 +389,7 @@ congrats-wedding:
   from: 455698
   labels: félicitations | pour | votre | mariage
   keywords: noces, mariés, vœux de bonheur, bravo, épouser, féliciter
-  glosses: your = votre
+  glosses: your = votre | en/on = sur
   en: Comme souhait, «congratulations» est toujours au pluriel, et prend «on» devant un événement. Entre amis, on abrège en "congrats".
   tr: C'est le mariage lui-même que l'on félicite. Les invités ajoutent souvent "mutluluklar", pluriel de "bonheur".
   es: On souhaite des bonheurs, au pluriel. Une bonne part de l'Amérique du Sud dit "felicitaciones", et l'Espagne "enhorabuena".
@@ -401,7 +406,7 @@ yes-please:
   tr: «Lütfen» vient de "lütuf", une faveur. On accepte souvent un plat ou du thé avec "alırım", j'en prends.
   es: «Sí» a besoin de son accent, car "si" sans accent pose une condition.
   de: '«Bitte» seul accepte une offre, tandis que "danke" seul la décline souvent. Plus chaleureux : "ja, gern".'
-  fr: «S'il vous plaît» est toute une proposition, qui oblige à choisir entre tu et vous. Ailleurs, la formule est la même pour tous.
+  fr: «S'il vous plaît» est toute une proposition, qui oblige à choisir entre tu et vous. En anglais, en espagnol ou en turc, la formule est la même pour tous.
   it: Les Italiens acceptent une offre avec «grazie», merci. "Per favore" sert surtout à ce que l'on demande soi-même.
   pt: Les Brésiliens reprennent souvent le verbe au lieu de dire «sim». À "quer?", vous en voulez ?, ils répondent "quero".
   ja: «お願いします» est un verbe modeste, "je fais une demande". Contrairement à "kudasai", il forme à lui seul une réponse complète.
@@ -422,7 +427,7 @@ glad-you-came:
   from: 0dac05
   labels: je | être | content | que | tu | venir
   keywords: heureux, ravi, bienvenue, invité, visite, plaisir
-  glosses: came = es-venu | you-have = tu-aies | de:are = es | it:are = sois | pt:have = aies
+  glosses: came = es-venu | you-have = tu-aies | de:are = es | it:are = sois | pt:have = aies | es/venido = venu | de/gekommen = venu | de/bin = suis | it/venuto = venu | pt/vindo = venu
   en: "«That» relie le sentiment à sa raison, sans subjonctif. L'oral l'omet souvent : \"I'm glad you came\"."
   tr: La raison vient d'abord, en un mot. «-diğ-» joue le rôle de "que" en changeant le verbe en nom, "ta venue".
   es: C'est ta venue qui me réjouit. Après un sentiment, «que» prend le subjonctif, «hayas», comme en français.

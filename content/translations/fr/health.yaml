@@ -2,7 +2,7 @@ headache:
   from: cee2e8
   labels: je | avoir | tête | douleur
   keywords: migraine, douleur, crâne, aspirine, antidouleur, céphalée
-  glosses: the = la
+  glosses: the = la | en/a = une | it/Ho = j'ai
   en: L'anglais réunit la tête et la douleur en un seul nom, et le compte avec «a».
   tr: La tête est le sujet. Vous n'apparaissez que dans la terminaison «-ım», "ma".
   es: La tête vous fait mal. «Me» dit déjà à qui elle est, d'où «la» plutôt que "ma".
@@ -15,6 +15,7 @@ need-doctor:
   from: d49ecc
   labels: je | avoir besoin | un | médecin
   keywords: docteur, généraliste, consultation, cabinet, malade, soins
+  glosses: it/bisogno = besoin
   en: «Need» prend son complément directement, sans "de". «Doctor» vaut pour un homme comme pour une femme.
   tr: Le turc dit que votre besoin existe. Ce qu'il vous faut prend la terminaison «-a», "à".
   es: «Médico» nomme le métier. Pour s'adresser à un médecin, on dit "doctor" ou "doctora".
@@ -32,7 +33,7 @@ not-feel-well:
   tr: Comme en français, on se sent, avec «kendimi», "moi-même". La négation est le petit «-mi-» au milieu du verbe.
   es: «Me siento» peut signifier "je me sens" ou "je m'assois". À côté de «bien», il s'agit de votre état.
   de: Le verbe exige «mich», et «nicht» les suit tous deux. "Mir geht es nicht gut" est tout aussi courant.
-  fr: «Ne» et «pas» encadrent le pronom avec le verbe. L'anglais, lui, sent bien ou mal sans aucun «me».
+  fr: "«Ne» et «pas» encadrent le pronom avec le verbe. En anglais, le verbe n'est pas pronominal : rien ne correspond à «me»."
   it: Gardez «mi». Sans lui, "non sento bene" signifie "je n'entends pas bien".
   pt: Les Brésiliens emploient la forme progressive pour leur état du moment. Le Portugal dit "não me sinto bem".
   ja: La sensation est le sujet, et elle n'est pas bonne. L'adjectif "ii" devient «よく-» devant «-ない».
@@ -78,6 +79,7 @@ caught-cold:
   from: 9fe906
   labels: je | attraper | un | rhume
   keywords: enrhumé, grippe, nez qui coule, éternuer, prendre froid, malade
+  glosses: tr/Soğuk = froid | es/resfrié = suis-refroidi
   en: Avec «a», «cold» est le rhume. "I got cold" ne parlerait que de température.
   tr: On "prend froid", avec le même «soğuk» que pour la météo. Pour un nez qui coule, on dit "nezle oldum".
   es: Un seul verbe pronominal, "resfriarse", signifie s'enrhumer. La maladie elle-même est "un resfriado".
@@ -115,7 +117,7 @@ take-medication:
   from: 61b07f
   labels: vous | prendre | des | médicaments
   keywords: traitement, cachets, comprimés, pilules, ordonnance, remède
-  glosses: do = aux. | something = qqch.
+  glosses: do = aux. | something = qqch. | es/algún = quelque | es/medicamento = médicament | it/farmaco = médicament | pt/algum = quelque | pt/remédio = médicament | tr/İlaç = médicament | tr/kullanıyor = utilise
   en: Le présent simple interroge sur une habitude. Dans une question ouverte, «any» remplace "some".
   tr: On "utilise" un traitement régulier. Le simple singulier «ilaç» couvre toutes les sortes et tous les nombres.
   es: «Algún» est "alguno" raccourci devant un nom masculin. «Toma» est la forme de "usted", le vous de politesse.
@@ -128,7 +130,7 @@ twice-a-day:
   from: 9bc1c4
   labels: prendre | le | deux | fois | par | jour
   keywords: dose, posologie, quotidien, médicament, comprimé, matin et soir
-  glosses: time = fois | at-the = au
+  glosses: time = fois | at-the = au | en/Take = prenez | tr/alın = prenez | es/Tómelo = prenez-le | de/Nehmen = prenez | it/prenda = prenez | pt/Tome = prenez
   en: «Twice» dit "deux fois" en un mot, et «a» signifie ici "par".
   tr: Le turc commence par la période, «günde», "en un jour", puis il compte, et finit par le verbe.
   es: «-lo» se soude à l'impératif, qui prend alors un accent écrit pour garder son accent tonique.
@@ -141,7 +143,7 @@ something-for-cough:
   from: bd1ff1
   labels: quelque chose | pour | la | toux | s'il vous plaît
   keywords: sirop, tousser, pharmacie, gorge, pastilles, médicament
-  glosses: medicine = remède | please-give = donnez
+  glosses: medicine = remède | please-give = donnez | en/a = une
   en: Ici, «for» signifie "pour soulager", et la toux prend l'article indéfini. Le gh de «cough» se prononce f.
   tr: «İçin», "pour", suit son nom. «Bir şey» s'écrit en deux mots.
   es: "Comme en français, un symptôme nommé en général prend l'article : «la tos»."
@@ -154,6 +156,7 @@ cannot-sleep:
   from: 5ffe08
   labels: je | pouvoir | pas | dormir | pendant | nuit
   keywords: insomnie, sommeil, s'endormir, décalage horaire, somnifère, fatigué
+  glosses: en/at = à
   en: L'anglais dit «at night» sans article, alors qu'il dit "in the morning".
   tr: Devant la négation «-mı-», "pouvoir" se réduit à «-ya-». La terminaison de «geceleri» signifie nuit après nuit.
   es: «De noche», littéralement "de nuit", désigne la nuit en général. "Por la noche" convient aussi.
@@ -192,7 +195,7 @@ breathe-deeply:
   from: 0074eb
   labels: respirer | profondément
   keywords: inspirer, souffle, poumons, à fond, auscultation, se calmer
-  glosses: in = dedans
+  glosses: in = dedans | en/Breathe = respirez | tr/alın = prenez | es/Respire = respirez | de/Atmen = respirez | it/Respiri = respirez | pt/Respire = respirez
   en: Le verbe «breathe» a une voyelle longue et un e final. Le nom "breath" n'a ni l'un ni l'autre.
   tr: Respirer, c'est "prendre souffle", et «derin» se place devant. La terminaison «-ın» rend l'ordre poli.
   es: L'adjectif «hondo» sert ici d'adverbe, tel quel. "Respire profundo" est courant aussi en Amérique latine.
@@ -217,7 +220,7 @@ without-prescription:
   from: 9b11dd
   labels: je | pas | avoir | ordonnance
   keywords: prescription, pharmacie, médicament, vente libre, sans ordonnance, médecin
-  glosses: a = une | the = la | my = ma | no = aucune
+  glosses: a = une | the = la | my = ma | no = aucune | it/ho = j'ai
   en: L'article «a» reste après la négation. Un médicament sans ordonnance se vend "over the counter".
   tr: «Yok» dit "il n'y a pas" en un mot. Avec «-m», "ma", sur le nom, il signifie que vous n'en avez pas.
   es: «Receta» est à la fois l'ordonnance et la recette de cuisine. Pas d'article après «no tengo».
@@ -230,7 +233,7 @@ quit-smoking:
   from: 83297b
   labels: je | arrêter | fumer
   keywords: cigarette, tabac, fumeur, clope, sevrage, cesser
-  glosses: to = de
+  glosses: to = de | en/quit = ai-arrêté | ja/やめた = ai-arrêté
   en: «Quit» signifie ici arrêter, et a la même forme au passé et au présent. L'habitude abandonnée prend «-ing».
   tr: On laisse la cigarette, sans verbe pour fumer. Quand il en faut un, le turc "boit" les cigarettes.
   es: «Dejé» seul signifie "j'ai laissé". Avec «de» et un verbe, il veut dire "j'ai arrêté".
@@ -243,7 +246,7 @@ should-rest:
   from: 949e22
   labels: tu | devoir | se reposer
   keywords: repos, s'allonger, se détendre, lever le pied, conseil, fatigué
-  glosses: yourself = te
+  glosses: yourself = te | en/should = devrais | de/solltest = devrais | pt/deveria = devrais | de/ausruhen = reposer | tr/Dinlenmelisin = reposer-dois-tu
   en: «Should» donne un conseil, comme "devrais". «Rest» signifie se reposer, et non rester.
   tr: Un seul mot empile «dinlen-» (se reposer), «-meli-» (devoir) et «-sin» (tu).
   es: «Descansar» est "cansar", fatiguer, annulé par «des-», et n'est pas pronominal. «Deberías» est un "tu dois" adouci.
@@ -281,7 +284,7 @@ open-mouth:
   from: 178896
   labels: ouvrir | votre | la | bouche
   keywords: dentiste, gorge, dents, examen, médecin, ouvrir
-  glosses: your = votre | open = ouvert
+  glosses: your = votre | open = ouvert | en/Open = ouvrez | tr/açın = ouvrez | es/Abra = ouvrez | de/Machen = faites | it/Apra = ouvrez | pt/Abra = ouvrez
   en: L'anglais précise à qui est la bouche, même quand c'est évident. Un dentiste dit simplement "open wide".
   tr: Le mot "ağız" perd sa seconde voyelle quand on ajoute «-ınız-», le "votre" de politesse.
   es: 'Comme en français, «la» suffit : ce ne peut être que votre bouche. À un enfant, on dit "abre la boca".'
@@ -318,8 +321,8 @@ wash-hands:
   from: 91905c
   labels: laver | tes | les | mains
   keywords: savon, propre, hygiène, microbes, lavabo, se laver
-  glosses: your = tes | yourself = toi
-  en: L'ordre est le verbe nu. «Your» est nécessaire, sauf sur les panneaux, où l'on peut lire "wash hands".
+  glosses: your = tes | yourself = toi | en/Wash = lave | tr/yıka = lave | de/Wasch = lave | pt/Lava = lave | ja/洗って = lave
+  en: L'impératif est le verbe nu. «Your» est nécessaire, sauf sur les panneaux, où l'on peut lire "wash hands".
   tr: "Trois terminaisons suivent «el-», la main : «-ler-» pour le pluriel, «-in-» pour \"ton\" et «-i» pour l'objet."
   es: «-te», sur le verbe, dit à qui sont les mains. «Manos» est féminin malgré son o, d'où «las».
   de: «Dir» désigne le possesseur des mains. "Wasch dich" demanderait de se laver tout entier.
@@ -362,7 +365,7 @@ insurance-covers:
   tr: L'assurance "accueille" une dépense, avec le verbe qui sert pour un invité. "Sigorta" est aussi un fusible.
   es: Le complément «lo» vient en premier, et le sujet en dernier. Comme adjectif, «seguro» signifie "sûr".
   de: L'allemand demande simplement si l'assurance paie. Le petit complément «das» se glisse avant le sujet.
-  fr: «Assurance» est féminin, mais prend «mon» devant sa voyelle. Aucune autre ligne ne change ainsi de possessif pour l'oreille.
+  fr: «Assurance» est féminin, mais prend «mon» devant sa voyelle. Aucune autre ligne ne change ainsi de possessif pour une raison de sonorité.
   it: Le possessif «mia» veut un article devant lui, et le complément «lo» précède le verbe.
   pt: «Seguro» convient à une assurance voyage. Les Brésiliens appellent leur mutuelle "plano" ou "convênio".
   ja: On demande si l'assurance "fait effet", avec le verbe d'un médicament qui agit.
@@ -383,7 +386,7 @@ drink-water:
   from: ca7ac5
   labels: boire | beaucoup | eau
   keywords: s'hydrater, déshydraté, soif, liquides, boire, canicule
-  glosses: take = prenez
+  glosses: take = prenez | en/Drink = buvez | tr/için = buvez | de/Trinken = buvez | it/Beva = buvez | pt/Beba = buvez
   en: «Plenty», c'est autant qu'il en faut, et davantage. Il prend «of» devant un nom.
   tr: Ici, «için» est l'impératif poli "buvez". Il s'écrit exactement comme le mot "pour".
   es: L'Amérique latine "prend" une boisson ; l'Espagne préfère "beba". «Mucha» montre que «agua» est féminin, malgré "el agua".
@@ -396,6 +399,7 @@ nearest-hospital:
   from: e8d6ef
   labels: où | être | le | proche | le plus | hôpital
   keywords: urgences, clinique, médecin, près d'ici, soins, CHU
+  glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est | es/más = plus | it/più = plus | pt/mais = plus
   en: 'Un adjectif court dit "le plus" par la terminaison «-est». Les plus longs demandent un mot à part : "most modern".'
   tr: Devant tout adjectif, «en» signifie "le plus". Le mot interrogatif vient à la fin, à la place qu'aurait la réponse.
   es: «Más» vaut pour "plus" et "le plus". C'est l'article «el», devant le nom, qui en fait un superlatif, sans être répété.
@@ -420,9 +424,9 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: revenir | si | ça | faire mal
   keywords: repasser, contrôle, douleur, médecin, suivi, revenir
-  glosses: back = de-retour | to-you = à-vous | de:come = venez | tr:come = venez | en:come = venez
+  glosses: back = de-retour | to-you = à-vous | de:come = venez | tr:come = venez | en:come = venez | es/Vuelva = revenez | it/Torni = revenez | pt/Volte = revenez
   en: Après «if», le verbe reste au présent, même pour l'avenir. Les deux moitiés peuvent changer de place.
-  tr: "\"Si\" est la terminaison «-sa» du verbe. La condition vient d'abord, et l'ordre à la fin."
+  tr: "\"Si\" est la terminaison «-sa» du verbe. La condition vient d'abord, et l'impératif à la fin."
   es: «Si» sans accent pose la condition ; "sí" avec accent signifie "oui". Le présent le suit, même pour l'avenir.
   de: «Wenn» renvoie son verbe à la fin, où «wehtut» reste d'un seul tenant. Seule, la proposition serait "es tut weh".
   fr: Un simple préfixe, «re-», dit le retour, là où l'anglais et l'allemand ajoutent un mot. Après «si», le présent vaut pour l'avenir.

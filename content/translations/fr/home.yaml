@@ -15,7 +15,7 @@ turn-off-light:
   from: f46677
   labels: pouvoir | tu | éteindre | la | lumière
   keywords: lampe, interrupteur, noir, coucher, couper, éclairage
-  glosses: off = éteint | Q-you = Q-tu | can-you = peux-tu
+  glosses: "off = éteint | Q-you = Q-tu | can-you = peux-tu | tr/kapatabilir = fermer-pouvoir : fermer + pouvoir + présent"
   en: 'Les deux parties de «turn off» peuvent se séparer : "turn the light off" est tout aussi correct.'
   tr: La lumière se ferme, comme une porte. La terminaison d'objet de «ışığı» désigne une lumière précise.
   es: Comme "éteindre", «apagar» sert à une bougie, à un feu et à tout appareil électrique.
@@ -28,10 +28,10 @@ take-off-shoes:
   from: 20da5f
   labels: s'il vous plaît | enlever | vos | les | chaussures
   keywords: se déchausser, retirer, chaussons, pantoufles, entrée, ôter
-  glosses: your = vos | off = ôté | pull = tirez | take = prenez
+  glosses: your = vos | off = ôté | pull = tirez | take = prenez | tr/çıkarın = enlevez | it/tolga = enlevez | pt/tire = enlevez
   en: "L'anglais précise à qui sont les vêtements, même quand c'est évident : «your» ne peut pas s'omettre."
   tr: Un seul mot empile «ayakkabı-» (chaussure), «-lar-» (pluriel), «-ınız-» (vos) et la terminaison d'objet.
-  es: 'La terminaison «-se» montre de quels pieds on les ôte : les chaussures prennent donc «los», et non "vos".'
+  es: "Le pronom «-se», soudé au verbe, montre à qui sont les chaussures : l'article «los» suffit donc, sans possessif."
   de: Le verbe "ausziehen" se coupe en deux autour de son complément. «Sie» fait partie de l'impératif de politesse, et le possesseur va de soi.
   fr: Le français précise «vos», comme l'anglais et le turc. L'allemand et les autres langues romanes se contentent de l'article.
   it: "À l'impératif de politesse, «si» précède le verbe. Pour un ami, le pronom passe à la fin : \"togliti le scarpe\"."
@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: se sentir | comme | à | maison
   keywords: bienvenue, invité, à l'aise, se détendre, hôte, installez-vous
-  glosses: your = votre | do = faites | make = faites | en:yourself = vous-même | tr:yourself = vous-même
+  glosses: your = votre | do = faites | make = faites | en:yourself = vous-même | tr:yourself = vous-même | tr/hissedin = sentez | de/Fühlen = sentez
   en: Une formule figée, où l'on ne fabrique rien. Elle invite à se détendre et à ne plus demander la permission.
   tr: '«Evinizde» est tout un groupe en un mot : "maison", "votre", "à". On le fait souvent suivre de "gibi", comme.'
   es: «Siéntase» signifie "sentez-vous". Changez une voyelle, "siéntese", et vous avez dit "asseyez-vous".
@@ -58,7 +58,7 @@ dinner-ready:
   tr: «Yemek» désigne tout repas, et aussi le verbe manger. Le nom complet du dîner est "akşam yemeği".
   es: Avec «está», «lista» signifie "prête". Avec "es", il voudrait dire "maligne".
   de: L'appel à table est le même à toute heure. Pour nommer le repas du soir, dites "Abendessen".
-  fr: «Dîner» nomme le repas d'après son heure, qui change de Paris à Québec. L'allemand, le turc et le japonais disent simplement "le repas".
+  fr: «Dîner» désigne un repas précis, celui du soir à Paris et de midi à Québec. L'allemand, le turc et le japonais disent simplement "le repas".
   it: «Pronta» s'accorde avec le féminin «cena». Le masculin "pronto" est aussi le "allô" des Italiens.
   pt: Comme "dîner", «jantar» est aussi un verbe. L'article «o» en fait un nom.
   ja: «ご飯» est le riz cuit, et donc tout repas. Le passé «できた» dit que la cuisson vient de se terminer.
@@ -66,6 +66,7 @@ wash-dishes:
   from: 29db73
   labels: je | laver | la | vaisselle
   keywords: laver, assiettes, corvée, évier, nettoyer, plonge
+  glosses: es/los = les | es/platos = assiettes | it/i = les | it/piatti = assiettes | de/spüle = rincer
   en: «I'll» fait une offre sur le moment. Le pluriel «dishes» englobe casseroles, verres et fourchettes.
   tr: «Bulaşık-» ne désigne que la vaisselle sale. «Ben» se tient juste avant le verbe pour souligner qui s'en charge.
   es: Dire «yo» à voix haute, c'est se porter volontaire. Une telle offre se fait au présent.
@@ -95,7 +96,7 @@ take-shower:
   tr: Le turc dit "ma prise de douche est nécessaire", avec "ma" dans le «-m» de «almam». «Duş» vient de notre "douche".
   es: On se donne une douche. Dans une bonne part de l'Amérique latine, "necesito bañarme" a le même sens, sans baignoire.
   de: Un seul verbe, «duschen», dit "prendre une douche". Il suit «muss» directement, sans "zu".
-  fr: En français, on va «prendre» une douche, comme en anglais et en turc. L'italien la fait, et l'espagnol se la donne.
+  fr: Le français dit «prendre» une douche, comme l'anglais et le turc. L'italien la fait, et l'espagnol se la donne.
   it: Les Italiens "font" une douche. Beaucoup disent "farmi una doccia", me faire une douche.
   pt: Au Brésil, «banho» est normalement une douche, pas un bain. Le Portugal dit aussi "duche".
   ja: «浴び-», c'est recevoir quelque chose sur soi, eau ou soleil. «-なきゃ», "si je ne le fais pas", est le "devoir" familier.
@@ -103,6 +104,7 @@ take-out-trash:
   from: 887205
   labels: sortir | la | poubelle
   keywords: ordures, déchets, sac-poubelle, corvée, jeter, vider
+  glosses: en/Take = prends | en/the = les | en/trash = ordures | tr/Çöpü = ordure-OBJ | tr/çıkar = sors | es/Saca = sors | es/basura = ordure | de/Bring = apporte | de/Müll = ordure | it/Porta = porte | it/spazzatura = ordure | pt/Leva = emporte | pt/lixo = ordure | ja/ゴミ = ordures | ja/出して = sors
   en: «Trash» désigne les ordures, et n'a pas de pluriel. Au Royaume-Uni, on dit "rubbish".
   tr: «Çık-» signifie sortir, et «-ar» en fait "faire sortir". Le radical nu est l'impératif familier.
   es: Comme dans "sors", la direction est dans «saca». Le même verbe sert à retirer de l'argent.
@@ -115,7 +117,7 @@ moved-last-week:
   from: 6ba4a1
   labels: nous | déménager | la | dernière | semaine
   keywords: déménagement, emménager, nouvelle maison, appartement, adresse, s'installer
-  glosses: are = sommes
+  glosses: are = sommes | es/pasada = passée | es/mudamos = sommes-déplacés | pt/na = dans-la | pt/passada = passée | ja/引っ越しました = déménagé
   en: «Moved», bougé, suffit pour dire déménagé. "The last week", avec l'article, serait la dernière semaine.
   tr: 'Le verbe vient de «taşı-», porter : on se transporte dans un nouveau logis. «-k» signifie "nous".'
   es: «Nos mudamos» est identique au présent et au passé. Seul «la semana pasada» tranche.
@@ -153,7 +155,7 @@ power-out:
   from: 1ddbbe
   labels: le | courant | s'interrompre
   keywords: panne, coupure, électricité, disjoncteur, plombs, lumière
-  glosses: gone = allée
+  glosses: gone = allée | es/la = la | es/fue = est-allée | pt/a = la
   en: «Power», la puissance, est le mot courant pour l'électricité. Elle s'éteint comme un feu ou une bougie.
   tr: "Lors d'une panne, l'électricité est souvent au pluriel. «-il-» met le verbe au passif : on n'accuse personne."
   es: La lumière s'en est allée. «Luz» désigne toute l'électricité d'un logement, même sur la facture.
@@ -178,7 +180,7 @@ tidy-room:
   from: 7593a0
   labels: ranger | ta | chambre
   keywords: désordre, bazar, ménage, ordre, ranger, nettoyer
-  glosses: your = ta | the = la | put = mets | up = à-fond
+  glosses: your = ta | the = la | put = mets | up = à-fond | tr/topla = rassemble | es/Ordena = range | pt/Arruma = range | ja/片付けなさい = range
   en: Avec «up», nettoyer, c'est surtout ranger, plutôt que laver à l'eau et au savon.
   tr: Ranger une chambre, c'est la rassembler. La seule lettre «-n-» signifie "ta".
   es: «Tu» sans accent signifie "ta" ou "ton". «Cuarto» veut aussi dire quatrième, et l'Espagne préfère "habitación".
@@ -203,6 +205,7 @@ water-plants:
   from: 227949
   labels: qui | arroser | les | plantes
   keywords: fleurs, jardin, arrosage, vacances, absence, eau
+  glosses: ja/水 = eau
   en: Le nom «water», l'eau, devient un verbe sans aucun changement. Sa place après «will» indique ce qu'il est.
   tr: Les plantes d'intérieur s'appellent des fleurs, même si elles ne fleurissent jamais. Le verbe vient de «su-», l'eau.
   es: «Regar» est parent de "irriguer", et non de "regarder". «Va a» est le futur de tous les jours.
@@ -253,11 +256,12 @@ use-kitchen:
   from: 5437ec
   labels: pouvoir | je | utiliser | la | cuisine
   keywords: cuisiner, permission, cuisinière, auberge, se servir, faire à manger
+  glosses: "tr/kullanabilir = utiliser-pouvoir : utiliser + pouvoir + présent"
   en: «May» demande la permission de façon un peu plus soutenue que "can". «Kitchen» est la pièce ; "cuisine" ne désigne en anglais que l'art.
   tr: Le k de "mutfak" s'adoucit en ğ devant la terminaison d'objet. "Je" est porté par la particule «miyim».
   es: «Puedo» exprime la permission comme la capacité. Dans bien des pays, «cocina» est aussi la cuisinière.
   de: «Darf» ne concerne que la permission. Ne confondez pas «Küche» avec "Kuchen", le gâteau.
-  fr: «Puis» sert à la permission comme à la capacité. L'anglais et l'allemand ont ici un verbe réservé à la permission.
+  fr: «Puis» sert à la permission comme à la capacité. L'anglais et l'allemand ont ici un verbe à part pour la permission.
   it: Seule l'intonation en fait une question. Ne confondez pas «cucina» avec "cugina", la cousine.
   pt: Les Brésiliens demandent d'ordinaire la permission avec un simple «posso», sans "eu". Le nh de «cozinha» se prononce comme notre gn.
   ja: Pour demander la permission, on demande si c'est bien même si on le fait. L'emprunt "kitchin" est courant aussi.
@@ -265,7 +269,7 @@ turn-down-music:
   from: 11acc7
   labels: baisser | la | musique
   keywords: volume, son, trop fort, bruit, moins fort, baisser
-  glosses: make = fais | turn = tourne
+  glosses: make = fais | turn = tourne | tr/kıs = baisse | ja/下げて = baisse
   en: On dit «turn», tourner, même sans bouton. Pour une offre, "turn down" signifie la refuser.
   tr: On réduit le son de la musique. «Kıs» sert aussi à baisser le feu d'une cuisinière.
   es: «Baja» signifie "baisse", et sur un ordinateur, "télécharge". Au Mexique, vous entendrez "bájale a la música".
@@ -291,6 +295,7 @@ where-put:
   from: 75c0a3
   labels: où | devoir | je | mettre | ceci
   keywords: poser, ranger, placer, laisser, endroit, mettre
+  glosses: en/should = devrais | de/soll = dois
   en: «Should» demande ici une consigne, sans vraie idée de devoir. «Put» a besoin d'un lieu.
   tr: 'La terminaison «-ayım» propose de faire quelque chose. Poser est un mouvement : on demande donc "vers où".'
   es: Comme chez nous, le simple présent demande une consigne. «Esto» est le "ça" d'une chose que l'on n'a pas nommée.
@@ -303,7 +308,7 @@ whose-socks:
   from: 8c6e4e
   labels: qui | de | chaussettes | être | ces
   keywords: appartenir, propriétaire, linge, lessive, les tiennes, vêtements
-  glosses: are = sont | this = ces
+  glosses: are = sont | this = ces | ja/これ = ceci
   en: «Whose», à qui, entraîne son nom en tête avec lui. Il se prononce exactement comme "who's", abrégé de "who is".
   tr: «Bu» reste au singulier devant un nom pluriel. La terminaison «-in» change "qui" en "à qui".
   es: L'espagnol demande "de qui", et «de» doit venir en tête. Dans une bonne part de l'Amérique du Sud, les chaussettes sont des "medias".
@@ -329,7 +334,7 @@ go-to-bed:
   from: 255ae1
   labels: ce | être | heure | de | se coucher
   keywords: dormir, au lit, dodo, nuit, tard, fatigué
-  glosses: in-the = dans-la
+  glosses: in-the = dans-la | tr/vakti = heure-sa | de/Zeit = temps
   en: «Bed» ne prend pas d'article quand on y va pour dormir. "Go to the bed" signifie seulement marcher jusqu'au lit.
   tr: 'Deux noms font toute la phrase : "heure du coucher". Le «-i» final les relie.'
   es: Comme chez nous, le bon moment est «hora», et non "tiempo". «Acostarse», c'est se coucher ; s'endormir se dit "dormirse".
@@ -380,7 +385,7 @@ seen-glasses:
   from: 059204
   labels: tu | voir | mes | lunettes
   keywords: perdu, chercher, retrouver, égaré, monture, voir
-  glosses: my = mes | the = les | have = as
+  glosses: my = mes | the = les | have = as | ja/私 = moi
   en: «Have you seen» demande en fait où elles sont maintenant. Comme "lunettes", «glasses» est au pluriel pour une seule paire.
   tr: Le singulier "gözlük" est un objet pour le «göz-», l'œil. L'harmonie des voyelles donne ici un ü à chaque terminaison.
   es: Une bonne part de l'Amérique latine emploie ici le passé simple. L'Espagne dit "¿has visto mis gafas?".
@@ -393,11 +398,11 @@ close-door-leaving:
   from: 531746
   labels: fermer | la | porte | quand | tu | partir
   keywords: en partant, sortir, refermer, derrière toi, claquer, sortie
-  glosses: es:you-leave = tu-sortes | make = fais | go = vas
+  glosses: es:you-leave = tu-sortes | make = fais | go = vas | en/Close = ferme | tr/kapat = ferme | es/Cierra = ferme | it/Chiudi = ferme | pt/Fecha = ferme | ja/閉めて = ferme
   en: Après «when», le verbe reste au présent, bien que le départ soit à venir.
   tr: "La terminaison «-ken» signifie \"quand\" ou \"en\", et sa proposition vient d'abord. Elle n'indique pas la personne : \"tu\" est sous-entendu."
   es: Quand «cuando» vise l'avenir, le verbe est au subjonctif, «salgas». Le simple "sales" décrirait une habitude.
-  de: «Zu» termine l'ordre, et une virgule doit précéder «wenn». Ce même mot signifie "quand" et "si".
+  de: «Zu» ferme la principale, et une virgule doit précéder «wenn». Ce même mot signifie "quand" et "si".
   fr: Après «quand», le présent «pars» suffit pour l'avenir. L'espagnol et le portugais exigent un subjonctif.
   it: «Quando» prend ici le simple présent. La terminaison de «esci» dit déjà "tu".
   pt: "Quand «quando» vise l'avenir, le verbe prend une forme de futur à part. Ici, elle ressemble à l'infinitif : «sair»."
@@ -406,7 +411,7 @@ bread-i-bought:
   from: d516ef
   labels: où | être | pain | que | je | acheter
   keywords: baguette, courses, cuisine, chercher, boulangerie, acheter
-  glosses: have = ai
+  glosses: have = ai | en/is = est | es/está = est | de/ist = est | it/è = est
   en: «I bought» suit le nom qu'il décrit. Le relatif "that" peut s'omettre, car le pain est complément d'objet.
   tr: «Aldığım» dit "que j'ai acheté" en un mot. Il précède «ekmek», comme le ferait un adjectif.
   es: «Que» relie l'achat au pain et ne peut pas s'omettre. La terminaison de «compré» dit qui l'a acheté.
@@ -419,8 +424,9 @@ eat-if-hungry:
   from: bb2834
   labels: manger | si | tu | être | affamé
   keywords: sers-toi, grignoter, creux, frigo, nourriture, manger
+  glosses: en/Eat = mange | en/you're = tu-es | tr/ye = mange | es/Come = mange | de/Iss = mange | it/Mangia = mange | pt/Come = mange | ja/食べて = mange
   en: La partie en «if» peut venir au début ou à la fin. Au début, elle est suivie d'une virgule. On "est" affamé, au lieu d'avoir faim.
-  tr: Un seul mot empile «aç-» (affamé), «-sa-» (si) et «-n» (tu). La condition vient d'abord, et l'ordre à la fin.
+  tr: Un seul mot empile «aç-» (affamé), «-sa-» (si) et «-n» (tu). La condition vient d'abord, et l'impératif à la fin.
   es: «Si» sans accent pose la condition, suivi du simple présent. Comme chez nous, on a faim.
   de: «Wenn» renvoie son verbe à la fin. Seule, la proposition serait "du hast Hunger".
   fr: «Si» ne change rien à l'ordre des mots, contrairement à l'allemand. Le turc dit «si tu as faim» en un seul mot.

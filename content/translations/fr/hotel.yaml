@@ -2,7 +2,7 @@ have-reservation:
   from: 8c8c0b
   labels: je | avoir | une | réservation
   keywords: réserver, réception, arrivée, enregistrement, accueil, chambre
-  glosses: my = ma
+  glosses: my = ma | it/Ho = j'ai
   en: «Reservation» vaut pour une chambre, une table ou un vol. Au Royaume-Uni, vous entendrez aussi "a booking".
   tr: Avoir se dit "ma réservation existe". Le possesseur n'apparaît que dans la terminaison «-um».
   es: «Reservación» est habituel au Mexique et en Amérique centrale. L'Espagne et une bonne part de l'Amérique du Sud disent "reserva".
@@ -53,6 +53,7 @@ wifi-password:
   from: bc9039
   labels: quel | être | le | wifi | mot de passe
   keywords: mot de passe, wi-fi, Internet, réseau, connexion, se connecter
+  glosses: ja/何 = quoi
   en: Deux noms se suivent sans rien pour les relier. Le dernier, «password», est la chose que vous voulez.
   tr: 'La terminaison «-si» lie les deux noms : "wifi son-code". «-dir» est un "est" un peu soutenu.'
   es: Pour obtenir un renseignement, demandez «cuál». "Qué es" demanderait la définition d'un mot de passe.
@@ -63,8 +64,9 @@ wifi-password:
   ja: «の» relie les noms comme notre "de", mais dans l'ordre inverse. «Wi-Fi» reste d'ordinaire en lettres latines.
 price-per-night:
   from: 13588a
-  labels: combien | beaucoup | être | ce | par | nuit
+  labels: comment | beaucoup | être | ce | par | nuit
   keywords: prix, tarif, coût, chambre, nuitée, coûter
+  glosses: es/Cuánto = combien | it/Quanto = combien | pt/Quanto = combien | ja/いくら = combien
   en: «How much» et «is» demandent un prix, sans verbe coûter. À l'oral, «per night» devient souvent "a night".
   tr: «Geceliği» signifie "son tarif à la nuit", et vient de «gece-», la nuit. Le même mot peut désigner une chemise de nuit.
   es: «Cuánto» est notre "combien". Un tarif prend «por», jamais "para".
@@ -77,7 +79,7 @@ leave-luggage:
   from: 92bf21
   labels: pouvoir | je | laisser | mes | bagages | ici
   keywords: valise, consigne, déposer, garder, sac, bagagerie
-  glosses: my = mes | the = les
+  glosses: "my = mes | the = les | tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent"
   en: «Bags» englobe les valises. "Luggage" a le même sens, mais ne se met jamais au pluriel.
   tr: "Le nom empile trois terminaisons : «-lar-» pour le pluriel, «-ım-» pour \"mes\" et «-ı» pour l'objet. \"Je\" arrive en dernier, dans «miyim»."
   es: «Mis» s'accorde au pluriel avec «maletas», comme "mes". En Argentine, les valises sont des "valijas".
@@ -116,7 +118,7 @@ wake-at-seven:
   from: c8c239
   labels: réveiller | me | à | sept | heures | s'il vous plaît
   keywords: réveil, alarme, matin, tôt, réception, appel
-  glosses: the = les | at-the = aux
+  glosses: the = les | at-the = aux | en/Wake = réveillez | en/me = moi | de/Wecken = réveillez | it/svegli = réveillez | pt/acorde = réveillez
   en: Après «at», un simple nombre se comprend comme une heure. À l'hôtel, ce service est le "wake-up call".
   tr: «Uyan-», c'est se réveiller, et «-dır-» en fait réveiller quelqu'un. "À" est la terminaison «-de».
   es: «Las» est au féminin pluriel, car il représente "horas", les heures, sous-entendu.
@@ -141,7 +143,7 @@ leaving-tomorrow:
   from: 5573a4
   labels: nous | partir | demain
   keywords: départ, quitter, libérer la chambre, dernière nuit, check-out, s'en aller
-  glosses: are = sommes
+  glosses: are = sommes | pt/vamos = allons
   en: Le présent en «-ing» sert aussi pour un projet déjà fixé. Pas besoin de "will".
   tr: «Ayrıl-», c'est se séparer d'un lieu ou d'une personne. Dite par un couple, la phrase pourrait annoncer une rupture.
   es: «Vamos» seul signifie "nous allons". Ajouter «nos» change aller en s'en aller.
@@ -154,6 +156,7 @@ one-more-night:
   from: 0a4bc9
   labels: pouvoir | je | rester | une | de plus | nuit
   keywords: prolonger, supplémentaire, séjour, plus longtemps, réservation, nuitée
+  glosses: "tr/kalabilir = rester-pouvoir : rester + pouvoir + présent"
   en: «More» se place entre le nombre et le nom. «Stay» se passe de "for" devant une durée.
   tr: «Daha» suit ce dont on veut davantage. «-abil-» demande la permission aussi bien que la capacité.
   es: Rester est pronominal, d'où «-me». «Más» suit le nom, sans "de".
@@ -166,12 +169,12 @@ which-floor:
   from: c23202
   labels: quel | étage | être | la | piscine | à
   keywords: nager, niveau, baignade, bassin, rez-de-chaussée, où
-  glosses: what = quel
+  glosses: what = quel | en/on = sur
   en: «On» reste à la fin, loin de «floor». Aux États-Unis, le "first floor" est notre rez-de-chaussée.
   tr: La terminaison «-ta» signifie "sur" ou "à". C'est la forme que prend "-da" après une consonne sourde comme t.
   es: «En» doit ouvrir la question. Une piscine est une "alberca" au Mexique et une "pileta" en Argentine.
   de: En allemand, on est "dans" un étage. Comme en France, le premier est au-dessus du rez-de-chaussée, "Erdgeschoss".
-  fr: «À» doit rester devant «quel étage», alors que l'anglais laisse sa préposition à la fin. Aux États-Unis et au Japon, le rez-de-chaussée compte pour un.
+  fr: «À» doit rester devant «quel étage», alors que l'anglais laisse sa préposition à la fin. Aux États-Unis et au Japon, le rez-de-chaussée porte le numéro un.
   it: «Piano» est un étage. Il signifie aussi "plan", "lentement" et "doucement".
   pt: «Andar» est à la fois l'étage et le verbe marcher. Un emplacement fixe prend «fica».
   ja: «何» tient la place du nombre devant «階», qui compte les étages. Le rez-de-chaussée porte le numéro un.
@@ -192,7 +195,7 @@ sheets-dirty:
   from: 1a7dad
   labels: les | draps | être | sales
   keywords: literie, linge, taché, propre, ménage, réclamation
-  glosses: are = sont
+  glosses: are = sont | de/Die = le | de/schmutzig = sale
   en: Le pluriel se marque sur «sheets» et «are», mais jamais sur «the» ni sur un adjectif.
   tr: Un nom suivi d'un adjectif fait une phrase complète. Inversez-les, et vous n'avez plus que "des draps sales".
   es: «Están» décrit l'état où ils sont. Accentuez «sábanas» sur la première syllabe, sinon ce sont des savanes.
@@ -218,7 +221,7 @@ window-stuck:
   from: e7a9ca
   labels: la | fenêtre | pas | ouvrir
   keywords: bloquée, coincée, cassée, aérer, réparer, ouvrir
-  glosses: open = ouvert
+  glosses: "open = ouvert | ja/開きません = s'ouvre-pas : s'ouvrir + pas"
   en: «Won't» ne parle pas ici de l'avenir. La fenêtre semble refuser, comme dans "elle ne veut pas s'ouvrir".
   tr: «Aç-», c'est ouvrir quelque chose. Le passif «-ıl-» fait de la fenêtre ce qui s'ouvre, ou ici ne s'ouvre pas.
   es: Avec «se», la fenêtre "ne s'ouvre pas", comme en français. Peu importe qui essaie.
@@ -256,7 +259,7 @@ here-is-id:
   from: 736b69
   labels: ici | être | ma | pièce d'identité
   keywords: carte d'identité, passeport, papiers, documents, enregistrement, réception
-  glosses: en:my = ma | es:my = ma | de:my = ma
+  glosses: en:my = ma | es:my = ma | de:my = ma | ja/こちら = ceci
   en: «Here is» accompagne le geste de tendre, et le sujet suit le verbe. «ID» se prononce en épelant les deux lettres.
   tr: «İşte» présente sans verbe, comme "voici" ; à un agent, on dit souvent plutôt "buyurun". Le dernier k de "kimlik" s'adoucit devant «-im».
   es: «Identificación» se comprend partout. La carte nationale a des noms locaux, comme "cédula" et "DNI".
@@ -282,7 +285,7 @@ do-not-disturb:
   from: 42cc76
   labels: s'il vous plaît | pas | déranger
   keywords: pancarte, porte, tranquillité, dormir, ménage, écriteau
-  glosses: do = aux. | one = on
+  glosses: do = aux. | one = on | pt/perturbe = dérangez
   en: Les pancartes écrivent «do not» en entier et omettent le complément. À voix haute, on dirait "please don't disturb me".
   tr: «Rahatsız» réunit «rahat-», à l'aise, et «-sız», sans. La négation est «-me-», dans l'auxiliaire.
   es: Comme chez nous, les pancartes ordonnent à l'infinitif. «Molestar» signifie simplement déranger, pas molester.
@@ -295,12 +298,12 @@ use-elevator:
   from: 07e6a8
   labels: s'il vous plaît | utiliser | le | ascenseur
   keywords: monter, étage, escalier, utiliser, descendre, emprunter
-  glosses: take = prenez
+  glosses: take = prenez | en/use = utilisez | tr/kullanın = utilisez | es/Use = utilisez | pt/Use = utilisez
   en: Le verbe «use» finit par le son z, contrairement au nom. Au Royaume-Uni, un «elevator» est un "lift".
   tr: «Asansör-» est notre "ascenseur" écrit à la turque. La terminaison d'objet «-ü» désigne un ascenseur précis.
   es: «Use» se prononce en deux syllabes et signifie "utilisez". Le Mexique dit "elevador".
   de: On prend l'ascenseur, et «den» le marque comme complément. «Aufzug», ce qui tire vers le haut, s'appelle aussi "Fahrstuhl".
-  fr: En français, on va «prendre» l'ascenseur comme un bus, et de même en allemand et en italien. L'anglais, l'espagnol et le turc l'utilisent ici.
+  fr: Le français dit «prendre» l'ascenseur, comme un bus, de même que l'allemand et l'italien. L'anglais, l'espagnol et le turc disent ici "utiliser".
   it: «Prenda» est le "prenez" de politesse ; un ami entendrait "prendi". "Lo" s'élide en «l'» devant une voyelle.
   pt: «Use» est l'impératif de "usar", et se prononce "ouzi" au Brésil. Le bouton du rez-de-chaussée est souvent T, pour "térreo".
   ja: Le personnel parle aux clients avec «ご-», un nom et «ください». La version courante est "tsukatte kudasai".
@@ -321,6 +324,7 @@ clean-later:
   from: ae5f4d
   labels: pouvoir | vous | nettoyer | tard | plus
   keywords: ménage, femme de chambre, chambre, pas maintenant, repasser, ranger
+  glosses: "tr/temizleyebilir = nettoyer-pouvoir : nettoyer + pouvoir + présent"
   en: «Later» est "late", tard, avec «-er» pour "plus". La chambre est sous-entendue.
   tr: «Temiz-» est l'adjectif "propre", et «-le-» en fait un verbe. «Daha sonra» signifie littéralement "plus après".
   es: «Más tarde» est notre "plus tard", mot pour mot. Avec l'article, "la tarde" est l'après-midi.
@@ -333,6 +337,7 @@ fill-form:
   from: 454b62
   labels: s'il vous plaît | remplir | ce | formulaire
   keywords: fiche, compléter, inscription, papiers, enregistrement, renseigner
+  glosses: tr/doldurun = remplissez | it/Compili = remplissez | pt/Preencha = remplissez
   en: Les Américains disent «fill out», et les Britanniques souvent "fill in". Ces deux contraires ont ici le même sens.
   tr: «Doldurun» est le même verbe que pour remplir un verre. Après «bu», le complément doit prendre sa terminaison, ici «-u».
   es: «Llene» signifie simplement "remplissez". L'Espagne dit "rellene".
@@ -358,7 +363,7 @@ turn-on-heat:
   from: e3a54a
   labels: comment | je | allumer | le | chauffage
   keywords: radiateur, thermostat, froid, chauffer, mettre en marche, température
-  glosses: do = aux. | en:on = en-marche | de:on = en-marche | how-doing = comment
+  glosses: "do = aux. | en:on = en-marche | de:on = en-marche | how-doing = comment | tr/açarım = ouvre-je : ouvrir + présent + je"
   en: On dit «turn on» même quand il n'y a rien à tourner. Les Américains disent «the heat», et les Britanniques "the heating".
   tr: En turc, on "ouvre" le chauffage, la lumière et la télévision. «Nasıl» se place juste avant le verbe.
   es: "«Prendo» ne signifie pas ici \"je prends\" : c'est le verbe allumer courant en Amérique latine. L'Espagne dit \"enciendo\" ou \"pongo\"."
@@ -397,11 +402,12 @@ checkout-time:
   from: 0594b5
   labels: à | quelle | heure | être | le | départ
   keywords: check-out, libérer la chambre, quitter, partir, rendre la clé, horaire
+  glosses: en/is = est | es/es = est | de/ist = est | it/è = est | pt/é = est | ja/です = est | tr/Çıkış = sortie
   en: Le nom «checkout» s'écrit en un mot et ne prend pas d'article ici. Le verbe en compte deux, "check out".
   tr: «Çıkış» est aussi le mot des panneaux de sortie, et l'arrivée est "giriş", l'entrée. "À" est la terminaison «-ta».
   es: L'heure d'un événement prend «es», jamais "está". Beaucoup d'hôtels empruntent «check-out», d'autres disent "la salida".
   de: L'allemand demande "à combien d'heures". Le seul mot "wann", quand, convient aussi.
-  fr: Le français dit simplement «départ», et le turc "sortie". Toutes les autres lignes empruntent le mot anglais.
+  fr: Le français dit simplement «départ», et le turc "sortie". Toutes les autres lignes emploient le mot anglais.
   it: La question a besoin de son «a», comme en français. Comme la plupart des noms pris à l'anglais, «check-out» est masculin.
   pt: «Horas» est au pluriel, mais «é» au singulier, car son sujet est «o check-out». Le parler soigné commence par "a que horas".
   ja: «何» tient la place du nombre devant «時», "heure". Avec «です», pas besoin de mot pour "à".
@@ -409,6 +415,7 @@ air-conditioning-broken:
   from: 831141
   labels: la | climatisation | pas | fonctionner
   keywords: clim, climatiseur, panne, chaud, air conditionné, réparer
+  glosses: es/El = le | it/L' = le
   en: «Doesn't» porte la négation et le s de la troisième personne. «Air conditioning» s'abrège en "AC" aux États-Unis, en "air con" au Royaume-Uni.
   tr: «Klima» est l'appareil ; le climat se dit "iklim". La négation est «-mı-», au milieu du verbe.
   es: C'est notre "air conditionné", mot pour mot. Dans la conversation, on dit souvent simplement «el aire».

@@ -1,8 +1,8 @@
 how-much:
   from: 04d7e2
-  labels: combien | beaucoup | ceci | coûter
+  labels: comment | beaucoup | ceci | coûter
   keywords: prix, tarif, cher, acheter, payer, coûter
-  glosses: does = aux. | what = quelle
+  glosses: does = aux. | what = quelle | es/Cuánto = combien | it/Quanto = combien | pt/Quanto = combien | ja/いくら = combien
   en: «Does» ne sert qu'à construire la question, et prend sa terminaison à «cost». "How much is this?" est tout aussi courant.
   tr: Pas besoin de verbe, seulement "ceci, quelle quantité ?". Vous entendrez aussi "kaç para", combien d'argent.
   es: '«Cuánto» est notre "combien". «Esto» est neutre : on peut montrer une chose sans en connaître le genre.'
@@ -15,7 +15,7 @@ pay-by-card:
   from: 85788e
   labels: pouvoir | je | payer | par | carte
   keywords: carte bancaire, carte bleue, CB, sans contact, paiement, caisse
-  glosses: the = la
+  glosses: "the = la | tr/ödeyebilir = payer-pouvoir : payer + pouvoir + présent"
   en: "Après «by», le moyen ne prend pas d'article, comme après \"par\". \"With\" en exige un : \"with a card\"."
   tr: L'ordre français est presque inversé. "Par" et "pouvoir" sont des suffixes, et "je" vient en dernier, sur la particule «miyim».
   es: Une carte bancaire est une «tarjeta», ici sans article. "Carta" est une lettre, un menu ou une carte à jouer.
@@ -54,19 +54,20 @@ try-on:
   from: 87cfc7
   labels: pouvoir | je | essayer | le
   keywords: vêtement, cabine, essayage, taille, enfiler, habits
+  glosses: "tr/Deneyebilir = essayer-pouvoir : essayer + pouvoir + présent"
   en: «On» précise qu'il s'agit d'un vêtement, et «it» doit se placer au milieu. "Try on it" est fautif.
   tr: «Dene-» vaut pour toute sorte d'essai. Le vêtement que vous avez en main tient lieu de complément.
   es: «Me» fait de «probar», essayer ou goûter, un essayage. Dites "la" pour un nom féminin, comme "camisa".
   de: Le préfixe «an-», "sur soi", reste attaché après «kann». Le simple "probieren" signifie essayer en général, ou goûter.
   fr: Devant «essayer», "le" et "la" deviennent tous deux «l'». L'espagnol et l'italien obligent, eux, à connaître le genre du vêtement.
-  it: Le pronom «-lo» s'accroche à l'infinitif et s'accorde avec l'article. Pour une jupe, dites "provarla" ; pour des chaussures, "provarle".
+  it: Le pronom «-lo» s'accroche à l'infinitif et s'accorde avec le vêtement. Pour une jupe, dites "provarla" ; pour des chaussures, "provarle".
   pt: «Experimentar» est le verbe courant pour essayer un vêtement ou goûter un plat. Les Brésiliens omettent un "le" évident.
   ja: "On demande la permission ainsi : \"est-ce bien, même si je l'essaie ?\". «試着» réunit les caractères \"essayer\" et \"porter\"."
 too-expensive:
   from: 869041
   labels: ce | être | trop | cher | pour | moi
   keywords: prix, coûteux, budget, marchander, hors de prix, moyens
-  glosses: me = moi
+  glosses: me = moi | tr/Benim = de-moi
   en: «Too» signifie au-delà de votre limite. Une chose "very expensive", très chère, pourrait encore s'acheter.
   tr: «İçin», "pour", suit son pronom. «Çok» signifie à la fois "très" et "trop".
   es: «Mí», moi, porte un accent qui le distingue de "mi", mon. Avec un rr roulé, «caro» deviendrait une voiture.
@@ -77,13 +78,13 @@ too-expensive:
   ja: «高-» signifie à la fois "haut" et "cher". La terminaison «-すぎます», dépasser, en fait un verbe.
 bigger-size:
   from: 655b82
-  labels: vous | avoir | une | grand | plus | taille
+  labels: vous | avoir | une | grande | plus | taille
   keywords: trop petit, taille au-dessus, pointure, vêtement, large, essayer
-  glosses: do = aux. | you-have = vous-avez
+  glosses: do = aux. | you-have = vous-avez | it/Ha = vous-avez | en/bigger = plus-grande | pt/maior = plus-grande
   en: Les adjectifs courts disent "plus" avec la terminaison «-er», devant laquelle "big" double son g.
   tr: On demande si sa taille plus grande existe. «Beden-» signifie aussi "corps", et la pointure se dit "numara".
   es: «Talla» est la taille d'un vêtement. Les chaussures ont un "número", et les autres objets un "tamaño".
-  de: L'allemand demande l'article "un numéro plus grand". "Groß" gagne un tréma en plus de «-er».
+  de: L'allemand demande le vêtement "un numéro plus grand". "Groß" gagne un tréma en plus de «-er».
   fr: «Plus grande» suit le nom, en deux mots. L'anglais et l'allemand n'en ont qu'un, avec une terminaison, et le portugais un mot irrégulier.
   it: «Ha» est le "vous avez" de politesse. Comme en français, "plus grande" tient en deux mots, après le nom.
   pt: «Maior» est le comparatif irrégulier de "grande". "Mais grande" passe pour une faute.
@@ -92,9 +93,9 @@ take-this-one:
   from: e74d54
   labels: je | prendre | celui-ci
   keywords: acheter, choisir, achat, décidé, prendre, celle-ci
-  en: «'ll» marque une décision prise sur le moment. «One» remplace le nom de l'article, comme "celui".
+  en: «'ll» marque une décision prise sur le moment. «One» remplace le nom de l'objet, comme "celui".
   tr: «Al-» signifie à la fois "prendre" et "acheter". Comme complément d'objet, "bu" devient «bunu».
-  es: «Me llevo», c'est emporter avec soi. Pour un article féminin, dites "esta".
+  es: «Me llevo», c'est emporter avec soi. Pour un objet féminin, dites "esta".
   de: L'allemand parlé dit "ça ici" pour "celui-ci". Le présent suffit à annoncer un choix.
   fr: Le français a un pronom à part, «celui-ci», distinct de "ce". Les autres langues romanes emploient le même mot, avec ou sans nom.
   it: «Questo» signifie à lui seul "celui-ci". Un choix fait à l'instant prend le présent, et non le futur.
@@ -104,7 +105,7 @@ no-bag:
   from: 765e29
   labels: je | pas | avoir besoin | sac
   keywords: sachet, plastique, caisse, poche, pochon, cabas
-  glosses: is-needed = sert
+  glosses: is-needed = sert | tr/gerek = besoin
   en: Un nom qui se compte garde son «a», même après une négation. «Bag» vaut pour le papier, le plastique et le cuir.
   tr: Le turc dit "il n'y a pas besoin de sac", sans aucune personne. «Poşet-», le sac en plastique, vient de notre "pochette".
   es: Pas d'article, puisqu'il s'agit de n'importe quel sac. En Espagne, le masculin "bolso" est un sac à main.
@@ -117,7 +118,7 @@ give-receipt:
   from: a23826
   labels: pouvoir | je | avoir | le | reçu
   keywords: ticket de caisse, facture, justificatif, preuve d'achat, caisse, note
-  glosses: en:could = pourrais | de:could = pourrais | it:could = pourrais | could-you = pourriez-vous
+  glosses: "en:could = pourrais | de:could = pourrais | it:could = pourrais | could-you = pourriez-vous | tr/alabilir = prendre-pouvoir : prendre + pouvoir + présent"
   en: «Could I have» est bien plus doux que "give me". Le p de «receipt» est muet.
   tr: On demande si l'on peut le prendre, et "je" est porté par la particule «miyim». La terminaison d'objet «-i» désigne un ticket précis.
   es: L'espagnol demande si l'autre pourrait le donner. "¿Podría tener...?", calqué sur "pourrais-je avoir", trahit l'étranger.
@@ -146,7 +147,7 @@ anything-cheaper:
   tr: «Var» dit qu'une chose existe, et «mı» en fait une question. S'il n'y a rien, on répond "yok".
   es: «Hay» dit "il y a" en un seul mot. «Barato» signifie bon marché, et suit «algo» sans "de".
   de: Après «etwas», l'adjectif devient un nom, avec majuscule. «Günstig-» signifie avantageux, tandis que "billig" peut évoquer la camelote.
-  fr: Faute d'un mot simple et courant pour le bas prix, le français dit «moins cher». Toutes les autres lignes disent plus bon marché.
+  fr: Faute d'un mot simple et courant pour le bas prix, le français dit «moins cher». Toutes les autres lignes disent littéralement "plus bon marché".
   it: Comme "quelque chose", «qualcosa» demande «di» devant un adjectif. «Economico» est le mot normal pour bon marché.
   pt: Pour "il y a", les Brésiliens emploient «tem», "a", sans sujet. Le Portugal et l'écrit soutenu disent "há".
   ja: Après un adjectif, «の» remplace le nom, comme "un" dans "un moins cher".
@@ -154,12 +155,12 @@ in-blue:
   from: 5b54c9
   labels: ça | exister | en | bleu
   keywords: couleur, coloris, disponible, autre, stock, modèle
-  glosses: does = aux.
+  glosses: does = aux. | ja/これ = ceci
   en: Rien ne se déplace. «Come in», "venir en", est la formule des magasins pour les couleurs et les tailles d'un produit.
   tr: 'Le turc demande "son bleu existe-t-il ?". La terminaison «-si» change la couleur en nom : le bleu.'
   es: Les produits "viennent" en telle couleur. Vous pouvez aussi demander au vendeur "¿lo tiene en azul?".
-  de: «Gibt es» signifie "y a-t-il", et l'article est «das». Après «in», la couleur est un nom et prend une majuscule.
-  fr: En français, un article «existe» en bleu, comme en turc. En anglais et en espagnol, il vient en bleu.
+  de: «Gibt es» signifie "y a-t-il", et «das», cela, désigne le produit. Après «in», la couleur est un nom et prend une majuscule.
+  fr: En français, un produit «existe» en bleu, comme en turc. En anglais et en espagnol, il vient en bleu.
   it: «Blu» est un bleu foncé. Pour les Italiens, "azzurro", plus clair, est une couleur à part.
   pt: «Tem» seul demande si le magasin l'a. Pour dire oui, on répète le même mot, "tem".
   ja: On demande "le bleu de ceci". «青» désigne aussi le vert d'un feu de circulation.
@@ -205,7 +206,7 @@ suits-you:
   from: 3247e2
   labels: cette | couleur | aller bien | te
   keywords: compliment, joli, vêtement, mettre en valeur, teint, aller bien
-  glosses: the = la
+  glosses: the = la | pt/você = toi
   en: «Suits» parle de l'allure, et "fits" de la taille. Les Britanniques écrivent "colour".
   tr: Une chose va "à" quelqu'un, d'où «sana». La même racine donne "yakışıklı", beau garçon.
   es: La couleur te "reste bien". Pour un vêtement, «queda bien» peut aussi signifier qu'il est à ta taille.
@@ -230,6 +231,7 @@ wrap-it:
   from: ebc84e
   labels: pouvoir | vous | emballer | le
   keywords: paquet cadeau, cadeau, papier cadeau, emballage, envelopper, offrir
+  glosses: "tr/yapabilir = faire-pouvoir : faire + pouvoir + présent"
   en: Le w de «wrap» est muet. Pour être sûr d'avoir papier et ruban, dites "gift-wrap".
   tr: On demande de "faire un paquet". Au restaurant, les mêmes mots font emballer votre plat pour l'emporter.
   es: «-lo» s'attache à l'infinitif, et devient "-la" pour un objet féminin. Ajoutez "para regalo" pour un paquet cadeau.
@@ -254,6 +256,7 @@ give-discount:
   from: 9b4f5c
   labels: pouvoir | vous | donner | me | une | remise
   keywords: réduction, remise, rabais, marchander, négocier, moins cher
+  glosses: "tr/yapabilir = faire-pouvoir : faire + pouvoir + présent"
   en: «Give» prend deux compléments à la suite, la personne puis la chose, sans préposition.
   tr: Une remise se "fait". «İndirim» est littéralement une baisse, et c'est aussi le mot des affiches de soldes.
   es: Comme chez nous, le vendeur vous "fait" une remise. Au marché, on peut aussi demander "una rebaja".
@@ -302,11 +305,12 @@ lend-euros:
   from: 011fa6
   labels: prêter | moi | dix | euros
   keywords: emprunter, prêt, argent, avancer, dépanner, rembourser
+  glosses: en/Lend = prête | en/me = moi | tr/ver = donne | de/Leih = prête | pt/empresta = prête | ja/貸して = prête
   en: "«Lend», c'est prêter, et \"borrow\", emprunter. Beaucoup retourneraient la phrase : \"can I borrow ten euros?\"."
   tr: Prêter de l'argent, c'est "donner une dette". Ce qui revient tel quel, comme un livre, se prête avec "ödünç".
   es: "«-me» ajoute une syllabe : «préstame» gagne donc un accent écrit pour garder l'accent tonique en place."
   de: «Euro» reste au singulier après un nombre. "Leihen" signifie prêter et emprunter, et le pronom indique lequel.
-  fr: Le français met «euros» au pluriel, ce que ne font ni l'allemand, ni l'italien, ni le turc. Il n'a qu'un sens pour «prête», contrairement à l'allemand.
+  fr: Le français met «euros» au pluriel, ce que ne font ni l'allemand, ni l'italien, ni le turc. «Prête» ne signifie jamais emprunter, contrairement au verbe allemand.
   it: «Euro» ne change pas au pluriel. Un impératif familier prend «-mi» à sa fin.
   pt: Au Brésil, l'oral commence par «me», ce que la grammaire soutenue réprouve. Le Portugal dit "empresta-me".
   ja: La forme en «-て» est à elle seule une demande amicale. La somme la précède directement, sans particule.
@@ -314,7 +318,7 @@ going-to-market:
   from: 35ac0a
   labels: je | aller | à | le | marché
   keywords: courses, halles, bazar, étals, commissions, aller
-  glosses: going = allant
+  glosses: going = allant | es/Voy = je-vais | pt/Vou = je-vais
   en: «I'm going» peut signifier que vous êtes en chemin, ou seulement sur le point de partir.
   tr: «Pazar-» est un marché en plein air, et aussi le dimanche. En turc, un "market" est une supérette.
   es: Les mots "a" et "el" se fondent en «al», comme notre "au". «Voy» appartient au verbe "ir", sans une lettre en commun.
@@ -340,7 +344,7 @@ spent-all:
   from: 57514a
   labels: je | dépenser | tout | mon | argent
   keywords: fauché, à sec, sous, budget, plus un sou, dépenser
-  glosses: the = les | it:my = mes | pt:the = le
+  glosses: the = les | it:my = mes | pt:the = le | it/tutti = tous | it/soldi = sous
   en: «All» précède «my», comme en français. L'anglais emploie le même verbe pour dépenser de l'argent et passer du temps.
   tr: La même lettre sert deux fois. Dans «paramı», le m signifie "mon" ; dans «harcadım», "je".
   es: Le verbe "gastar" sert à l'argent ; le temps se passe avec "pasar". Une bonne part de l'Amérique latine dit "plata", argent, comme nous.
@@ -353,6 +357,7 @@ think-about-it:
   from: 75a612
   labels: je | réfléchir | à | cela
   keywords: hésiter, décider, peut-être, plus tard, penser, repasser
+  glosses: en/think = penser | es/pensar = penser | de/denke = penser | pt/pensar = penser
   en: «Think about», c'est réfléchir à. Dans un magasin, c'est souvent une façon polie de partir sans acheter.
   tr: La terminaison «-eyim» signifie "laissez-moi". «Biraz» l'adoucit, et l'objet de la réflexion reste sous-entendu.
   es: Pour peser une décision, on "la pense", sans préposition. "Pensar en", c'est simplement avoir quelque chose en tête.
@@ -365,6 +370,7 @@ handmade:
   from: 0e84f1
   labels: ce | tapis | être | main | fait
   keywords: artisanal, artisanat, souvenir, tissé, à la main, noué
+  glosses: es/a = à | it/a = à | pt/à = à-la
   en: «Handmade» dit "fait à la main" en un mot, avec l'outil en premier et sans préposition.
   tr: «El yapımı» unit deux noms, "main façon", par le «-ı» final. Un «halı» a des poils ; un tapis tissé à plat est un "kilim".
   es: «Hecha» s'accorde avec le féminin «alfombra», mot venu de l'arabe. «Está» le présente comme le résultat du travail.
@@ -389,6 +395,7 @@ where-fitting-room:
   from: 62b06a
   labels: où | être | la | cabine d'essayage
   keywords: essayer, vêtement, se changer, vestiaire, salon d'essayage, taille
+  glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est
   en: Un «fitting room» est la pièce où l'on voit si un vêtement va. Les Américains disent aussi "dressing room", les Britanniques "changing room".
   tr: La terminaison «-i» lie les deux noms en "cabine d'essai". «Nerede» vient à la fin et se passe du verbe être.
   es: «Probador» vient de "probar", essayer. Pour demander où est une chose, on emploie «está», et non "es".
@@ -401,7 +408,7 @@ pretty-but-small:
   from: 2ff54f
   labels: ce | être (joli) | joli | mais | être (petit) | petit
   keywords: mignon, beau, taille, serré, vêtement, étroit
-  glosses: it = ce
+  glosses: it = ce | es/Es = est | es/es = est | de/ist = est | it/È = est | it/è = est | pt/É = est | pt/é = est
   en: "Après «but», une proposition entière a son propre sujet, d'où deux «it's». On peut aussi omettre le second : \"it's pretty but small\"."
   tr: Chaque adjectif est une proposition entière, sans "c'est". «Ama» se tient entre les deux, sans virgule.
   es: «Pero» ajoute une réserve. L'autre "mais", "sino", corrige une négation, comme dans "pas grand, mais petit".

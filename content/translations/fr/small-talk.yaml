@@ -10,7 +10,7 @@ your-name:
   fr: Le français dit «vous» deux fois, comme pronom réfléchi puis comme sujet. L'espagnol et l'italien ne gardent que le premier.
   it: "Le vouvoiement emprunte la troisième personne : la phrase peut donc aussi signifier \"comment s'appelle-t-il ?\"."
   pt: Le portugais demande "quel est", et met souvent un article devant le possessif.
-  ja: "Le préfixe de respect «お-» montre que le nom n'est pas le vôtre : \"votre\" est donc omis. «か» marque la question."
+  ja: "Le préfixe de respect «お-» montre qu'il s'agit du nom de l'interlocuteur : \"votre\" est donc omis. «か» marque la question."
 speak-english:
   from: ca6df7
   labels: vous | parler | anglais
@@ -41,6 +41,7 @@ three-years:
   from: 58741e
   labels: je | habiter | ici | depuis | trois | ans
   keywords: vivre, combien de temps, résider, expatrié, durée, années
+  glosses: "en/for = pendant | ja/三年間 = trois-ans-durant : trois + ans + durant"
   en: Là où nous mettons un présent, l'anglais emploie trois mots verbaux pour ce qui a commencé dans le passé et dure encore.
   tr: «-dır» signifie "depuis", et le verbe est au présent. Après un nombre, le nom reste au singulier.
   es: "Vous habitez toujours ici : le verbe est donc au présent. «Desde hace», c'est \"depuis il y a\"."
@@ -65,8 +66,9 @@ speak-slower:
   from: b278cc
   labels: parler | plus | lentement | s'il vous plaît
   keywords: moins vite, doucement, ralentir, trop vite, articuler, comprendre
+  glosses: en/Speak = parlez | tr/konuşun = parlez | es/Hable = parlez | de/Sprechen = parlez | it/Parli = parlez | pt/Fale = parlez
   en: Les adverbes en «-ly», notre "-ment", se comparent avec un «more» à part. En langage familier, on entend aussi "speak slower".
-  tr: «Yavaş» signifie à la fois "lent" et "lentement". L'ordre vient à la fin, et «-un» le rend poli.
+  tr: «Yavaş» signifie à la fois "lent" et "lentement". L'impératif vient à la fin, et «-un» le rend poli.
   es: "L'impératif de politesse change le a de \"habla\" en e : «hable». Dans certains pays d'Amérique latine, «despacio» signifie aussi \"à voix basse\"."
   de: L'allemand compare avec la terminaison «-er», quelle que soit la longueur du mot. L'impératif de politesse garde son «Sie».
   fr: «-ment» fait d'un adjectif un adverbe, comme l'anglais "-ly". L'allemand et le turc gardent l'adjectif tel quel.
@@ -90,7 +92,7 @@ can-repeat:
   from: 15487d
   labels: pouvoir | vous | répéter | cela
   keywords: redire, encore une fois, pardon, pas entendu, comment, reprendre
-  glosses: it = le
+  glosses: "it = le | tr/edebilir = faire-pouvoir : faire + pouvoir + présent"
   en: «That» renvoie à ce qui vient d'être dit. On semble interroger sur une capacité, mais c'est une demande.
   tr: «Tekrar» devient un verbe grâce à "etmek", faire. Cet auxiliaire prend «-ebil-», "pouvoir".
   es: "Le complément «-lo» s'écrit collé à l'infinitif. Il peut aussi venir en tête : \"¿lo puede repetir?\"."
@@ -126,9 +128,9 @@ how-old:
   ja: «-歳» compte les années d'âge, et «何-» tient la place du nombre. La version polie est "oikutsu desu ka".
 born-in-canada:
   from: ab5841
-  labels: je | naître | en | Canada
+  labels: je | naître | dans | Canada
   keywords: naissance, lieu de naissance, canadien, nationalité, origine, naître
-  glosses: was = fus
+  glosses: "was = fus | tr/Kanada'da = Canada-à : Canada + à | ja/で = à | es/en = dans"
   en: «Was born» est un passif, du verbe "bear", porter. L'anglais n'a pas de verbe actif simple comme "naître".
   tr: Une apostrophe sépare le nom propre de sa terminaison, ici «-da», "à". Le même verbe sert au soleil qui se lève.
   es: "\"Nacer\" est un verbe actif ordinaire, ici au passé simple. «Canadá» porte l'accent sur la dernière syllabe."
@@ -190,6 +192,7 @@ have-cat:
   from: ac6e08
   labels: je | avoir | un | chat
   keywords: animal de compagnie, chaton, chatte, minou, matou, posséder
+  glosses: it/Ho = j'ai
   en: Une chose que l'on compte prend «a» au singulier. Les Britanniques disent souvent "I've got a cat".
   tr: Le turc n'a pas de verbe avoir courant. On dit que son chat existe, avec «-m» pour "mon".
   es: «Un gato» est un mâle ou un chat en général. Pour une femelle, dites "una gata".
@@ -202,6 +205,7 @@ your-number:
   from: 8d587a
   labels: donner | moi | ton | numéro
   keywords: téléphone, portable, coordonnées, contact, appeler, texto
+  glosses: en/Give = donne | en/me = moi | tr/ver = donne | de/Gib = donne | pt/passa = passe | ja/教えて = indique
   en: «Me» se passe de préposition juste après le verbe. «Number» tout court se comprend comme un numéro de téléphone.
   tr: «Numaranı» empile «-n-» (ton) et la terminaison d'objet «-ı». Le radical nu «ver» est l'impératif familier.
   es: «-me» s'écrit collé à l'impératif. «Tu» sans accent signifie "ton" ; le pronom est "tú".
@@ -227,6 +231,7 @@ favorite-movie:
   from: ee89fb
   labels: quel | être | ton | préféré | film
   keywords: cinéma, favori, meilleur, culte, goûts, aimer
+  glosses: "tr/ne = quoi | de/Was = quoi | ja/何 = quoi | en/What's = quoi-est : quoi + être"
   en: «Favorite» précède le nom, comme les adjectifs anglais en général. Les Britanniques écrivent "favourite" et préfèrent "film".
   tr: «En sevdiğin» est une petite proposition, "que tu aimes le plus", placée avant le nom comme un adjectif.
   es: «Cuál» choisit un élément parmi d'autres. "Qué es" demanderait une définition.
@@ -239,7 +244,7 @@ cannot-dance:
   from: 293274
   labels: je | pas | savoir | danser
   keywords: danse, fête, soirée, boîte, piste, incapable
-  glosses: I-know = je-sais
+  glosses: I-know = je-sais | tr/Dans = danse
   en: Pour un savoir-faire, il faut «how», comment, après «know». Plus court, "I can't dance" dit la même chose.
   tr: "Danser, c'est \"faire danse\". «Etmeyi» change cela en nom : la chose que vous ne savez pas."
   es: «Sé» et un infinitif disent le savoir-faire, comme en français. "No puedo bailar" signifierait que quelque chose vous en empêche.
@@ -264,7 +269,7 @@ come-with-us:
   from: 83b153
   labels: venir | avec | nous
   keywords: inviter, invitation, accompagner, se joindre, ensemble, venir
-  glosses: the = la
+  glosses: the = la | en/Come = viens | tr/gel = viens | es/Ven = viens | de/Komm = viens | it/Vieni = viens | pt/Vem = viens | ja/おいで = viens
   en: Après une préposition, "we" devient «us». On dit «come», et non "go", parce que l'autre vous rejoint.
   tr: La terminaison «-le» signifie "avec". Devant elle, le pronom "biz" prend sa forme possessive, «bizim-».
   es: Comme "nous", «nosotros» est sujet ou complément. Un groupe uniquement féminin dit "nosotras".
@@ -315,6 +320,7 @@ you-are-right:
   from: 58c57d
   labels: tu | être | dans le vrai
   keywords: d'accord, exact, c'est vrai, exactement, juste, tout à fait
+  glosses: "de/recht = droit | tr/Haklısın = ayant-droit-tu : ayant-droit + tu"
   en: "En anglais, on n'a pas raison : on est «right», dans le vrai. «You're» se prononce comme \"your\"."
   tr: «Hak-» est le droit, «-lı-» signifie "qui a", et «-sın» dit "tu". Pas besoin de verbe à part.
   es: Comme en français, on a raison. Pour approuver avec force, dites "tienes toda la razón", tu as toute la raison.
@@ -327,7 +333,7 @@ only-joking:
   from: 64df50
   labels: je | seulement | plaisanter
   keywords: blague, rigoler, pour rire, taquiner, plaisanterie, humour
-  glosses: was = étais
+  glosses: was = étais | tr/şaka = plaisanterie | ja/冗談 = plaisanterie
   en: «Only» se glisse entre les deux mots du verbe. Les Américains abrègent souvent le tout en "just kidding".
   tr: On "fait plaisanterie". «-ıyordu-» empile l'action en cours et le passé, comme notre imparfait.
   es: «Bromeando» vient de "broma", une taquinerie ou une farce. Une blague que l'on raconte est un "chiste".
@@ -353,7 +359,7 @@ come-often:
   from: 3386eb
   labels: tu | venir | ici | souvent
   keywords: habitué, draguer, aborder, bar, régulièrement, flirter
-  glosses: do = aux. | Q-you = Q-tu
+  glosses: do = aux. | Q-you = Q-tu | tr/gelir = vient
   en: Le présent simple interroge sur une habitude. La question est aussi une célèbre phrase de drague.
   tr: Le mouvement demande «buraya», "vers ici", plutôt que "burada". «-ir» est le temps des habitudes.
   es: «Seguido», littéralement "suivi", est le "souvent" de l'Amérique latine. L'Espagne dit "a menudo".
@@ -366,6 +372,7 @@ beer-on-me:
   from: 9b2be5
   labels: je | offrir | te | une | bière
   keywords: verre, tournée, inviter, payer un coup, bar, demi
+  glosses: en/buy = acheter
   en: «'ll» fait une offre sur le moment. On "achète" la bière, et «you», juste après «buy», signifie "pour toi".
   tr: "\"Ismarlamak\", c'est commander quelque chose et payer pour un autre. La terminaison «-yayım» fait l'offre, comme \"laisse-moi\"."
   es: "Inviter quelqu'un, c'est payer pour lui. L'Espagne ajoute une préposition : \"te invito a una cerveza\"."
@@ -378,7 +385,7 @@ dont-know-either:
   from: d48c8c
   labels: je | pas | savoir | non plus
   keywords: aucune idée, moi non plus, ignorer, incertain, savoir, pas sûr
-  glosses: it = le
+  glosses: "it = le | es/Yo = moi | es/tampoco = non-plus : pas + aussi | it/io = moi | it/so = sais | ja/私 = moi"
   en: Dans une phrase négative, "too" cède la place à «either», à la fin, comme "aussi" à "non plus".
   tr: «Ben» est exprimé parce que «de», "aussi", doit suivre le mot qu'il concerne. Ce «de» s'écrit toujours à part.
   es: «Tampoco» dit "non plus" en un mot. Quand il précède le verbe, on n'ajoute pas "no".
@@ -391,6 +398,7 @@ my-name-is:
   from: 045cc0
   labels: mon | nom | être | Ana
   keywords: nom, prénom, se présenter, présentation, s'appeler, faire connaissance
+  glosses: en/is = est | pt/é = est
   en: L'anglais fait de «name» le sujet et le relie par «is». Dans un cadre détendu, "I'm Ana" suffit.
   tr: La terminaison «-ım» signifie "mon", et le verbe être est inutile. Ajoutez "benim" devant pour souligner que ce nom est le vôtre.
   es: On s'appelle Ana, comme en français. "Mi nombre es Ana" est correct aussi, mais plus soutenu.

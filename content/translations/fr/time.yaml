@@ -15,6 +15,7 @@ no-time:
   from: 1d2886
   labels: je | pas | avoir | temps
   keywords: occupé, pressé, débordé, vite, pas disponible, urgence
+  glosses: it/ho = j'ai
   en: «Time» ne prend pas d'article ici. "I have no time" a le même sens, en un peu plus fort.
   tr: On dit que son temps n'existe pas, et «yok» porte toute la négation. "Vakit" perd son i devant «-im».
   es: Comme "temps", «tiempo» désigne la durée et la météo. Il ne prend pas d'article ici.
@@ -40,7 +41,7 @@ half-past-three:
   from: 3d8dbc
   labels: il | être | demie | après | trois | heure
   keywords: trente, 15 h 30, quinze heures trente, horloge, après-midi, montre
-  glosses: are = sont | the = les
+  glosses: are = sont | the = les | en/It's = il-est
   en: La demie précède l'heure, et l'on n'ajoute jamais "o'clock". Les Américains disent plus souvent "three thirty".
   tr: «Buçuk» est la "demie" qui suit un nombre. Une moitié toute seule est "yarım".
   es: «Son» et «las» sont au pluriel, car le mot "horas" est sous-entendu. La demie s'ajoute avec «y», "et".
@@ -64,9 +65,9 @@ how-long-takes:
   ja: "«かかります» sert au temps comme à l'argent : dans un autre contexte, la question porterait sur un prix."
 free-saturday:
   from: d1db6f
-  labels: être | tu | libre | le (jour) | samedi
+  labels: être | tu | libre | à (tel jour) | samedi
   keywords: disponible, dispo, week-end, projets, inviter, occupé
-  glosses: are = es | Q-you = Q-tu
+  glosses: are = es | Q-you = Q-tu | en/on = sur
   en: Les jours prennent «on», que les Américains omettent souvent. «Free» signifie ici sans projet.
   tr: Entre amis, on demande si tu es «boş», "vide". Le jour ne prend pas de terminaison, et son nom signifie "lendemain du vendredi".
   es: Un jour précis prend l'article «el», à l'inverse du français. "Los sábados" signifierait tous les samedis.
@@ -79,6 +80,7 @@ what-day:
   from: e69aeb
   labels: quel | jour | être | aujourd'hui
   keywords: date, semaine, calendrier, le combien, jour de la semaine
+  glosses: tr/ne = quoi
   en: On demande le jour de la semaine. Pour la date, dites "what's the date?".
   tr: Littéralement "aujourd'hui, parmi les jours, quoi ?". «Bugün» réunit lui-même "bu" (ce) et "gün" (jour).
   es: «Día» est masculin malgré son a final. On peut répondre par le jour de la semaine ou par la date.
@@ -91,6 +93,7 @@ wait-moment:
   from: 63b6bb
   labels: attendre | un | instant | s'il vous plaît
   keywords: patienter, moment, minute, seconde, ne quittez pas, attendre
+  glosses: en/Wait = attendez | tr/bekleyin = attendez | es/Espere = attendez | de/Warten = attendez | it/Aspetti = attendez | pt/Aguarde = patientez
   en: «Wait» se passe de "for" devant une durée. "One moment, please" est une version plus douce.
   tr: Le turc demande une minute, et «bir dakika» seul signifie "attendez". «-yin» rend l'ordre poli.
   es: Le verbe "esperar" signifie à la fois attendre et espérer. Un aimable "momentito" fait paraître l'attente plus courte.
@@ -116,7 +119,7 @@ hurry-late:
   from: e9a077
   labels: se dépêcher | il | être | tard
   keywords: vite, retard, grouille, pressé, allez, se dépêcher
-  glosses: yourself = toi | do = fais
+  glosses: yourself = toi | do = fais | ja/急いで = dépêche-toi | en/it's = il-est
   en: «Up» ajoute l'urgence, pas une direction. «It's late» parle de l'heure, et "we're late" de votre retard.
   tr: On "fait hâte", parce qu'il "est devenu tard". «Et» est l'impératif de "etmek", faire.
   es: «Apúrate» est latino-américain, et l'Espagne dit "date prisa". Comme nom, «tarde» est l'après-midi.
@@ -180,7 +183,7 @@ watch-slow:
   from: e99a64
   labels: ma | montre | être | en retard
   keywords: horloge, pendule, retard, pas à l'heure, déréglée, retarder
-  glosses: my = ma | the = la | late = en-retard
+  glosses: my = ma | the = la | late = en-retard | en/slow = lente
   en: Une montre «slow», lente, est une montre qui retarde, même si elle tourne à la bonne vitesse.
   tr: La montre "reste en arrière". «Saat-» désigne à la fois la montre, l'horloge et l'heure.
   es: La montre est «atrasado», "en retard", et non "lento". Si elle avance, elle est "adelantado".
@@ -231,6 +234,7 @@ come-before-noon:
   from: 033684
   labels: venir | avant | midi
   keywords: matin, matinée, douze heures, tôt, rendez-vous, passer
+  glosses: en/Come = venez | tr/gelin = venez | es/Venga = venez | de/Kommen = venez | it/Venga = venez | pt/Venha = venez
   en: «Noon» est midi pile, et ne prend pas d'article. "By noon" inclurait midi lui-même.
   tr: «Önce» suit son nom, qui prend «-den», "de". «Gelin» est l'impératif de politesse, et aussi le mot "mariée".
   es: «Antes» exige "de", qui se fond avec "el" en «del». «Venga» est l'impératif de politesse de "venir".
@@ -243,14 +247,15 @@ talk-after-dinner:
   from: f832b5
   labels: nous | parler | après | le | dîner
   keywords: plus tard, discuter, soir, souper, repas, conversation
+  glosses: de/Lass = laisse | pt/Vamos = allons
   en: Le «'s» de «let's» est "us", nous, et non "is". Les noms de repas ne prennent normalement pas d'article.
-  tr: «-alım» fait la proposition. «Yemek-» désigne tout repas, et l'on n'ajoute "akşam", soir, qu'en cas de doute.
+  tr: «-alım» exprime une suggestion. «Yemek-» désigne tout repas, et l'on n'ajoute "akşam", soir, qu'en cas de doute.
   es: Une voyelle change "hablamos", nous parlons, en «hablemos», parlons. «Después» exige «de» devant un nom.
-  de: «Lass uns» lance la proposition, et le verbe attend la fin. «Essen» est le prochain repas ; en entier, ce serait "Abendessen".
+  de: «Lass uns» introduit la suggestion, et le verbe attend la fin. «Essen» est le prochain repas ; en entier, ce serait "Abendessen".
   fr: «On» et un présent suffisent à proposer. Le français est seul ici à rappeler le sujet de la discussion, avec «en».
   it: «Parliamo» signifie à la fois "nous parlons" et "parlons". «Dopo cena» est une locution sans article.
-  pt: «Vamos», littéralement "allons", fait la proposition. Comme "dîner", «jantar» est à la fois le nom et le verbe.
-  ja: "«後» est un nom : on parle \"à l'après du dîner\". Le ō long de «話そう» fait une proposition familière."
+  pt: «Vamos», littéralement "allons", exprime une suggestion. Comme "dîner", «jantar» est à la fois le nom et le verbe.
+  ja: "«後» est un nom : on parle \"à l'après du dîner\". Le ō long de «話そう» exprime une suggestion familière."
 time-flies:
   from: ed6b16
   labels: le | temps | passer | si | vite
@@ -280,6 +285,7 @@ tomorrow-holiday:
   from: 2d779d
   labels: demain | être | un | jour férié
   keywords: congé, fête, fermé, chômé, pont, fête nationale
+  glosses: tr/tatil = congé | it/festa = fête
   en: Aux États-Unis, «a holiday» est un jour férié. Au Royaume-Uni, ce peut aussi être des vacances.
   tr: «Tatil» désigne tout congé, vacances comprises. «Resmî», "officiel", en fait un jour férié.
   es: «Feriado» se passe d'article. L'Espagne et la Colombie disent "festivo".
@@ -304,6 +310,7 @@ slept-all-day:
   from: 97d351
   labels: je | dormir | toute | la | journée
   keywords: fatigué, sieste, lit, grasse matinée, décalage horaire, dormir
+  glosses: de/ganzen = entière
   en: «All day» se passe d'article. C'est une journée entière, à la différence de "every day", tous les jours.
   tr: «Bütün gün» exprime la durée sans terminaison. Avec "her" à la place de «bütün», ce serait "chaque jour".
   es: L'article suit «todo», comme en français. Au pluriel, "todos los días" signifie tous les jours.
@@ -329,7 +336,7 @@ come-anytime:
   from: feb6b8
   labels: venir | quand | tu | vouloir
   keywords: n'importe quand, visite, inviter, bienvenu, passer, à tout moment
-  glosses: that = que
+  glosses: that = que | en/Come = viens | tr/gel = viens | es/Ven = viens | de/Komm = viens | it/Vieni = viens | pt/Vem = viens | ja/来て = viens
   en: «-ever» élargit "when" à n'importe quel moment. «Want» reste au présent, bien que la visite soit à venir.
   tr: Littéralement "ton temps voulu, viens". «-diğin» change "tu veux" en une description de «zaman».
   es: Le subjonctif «quieras» laisse le moment ouvert, ce qui donne au simple «cuando» le sens de "n'importe quand".
@@ -342,7 +349,7 @@ set-alarm:
   from: 0e263b
   labels: tu | régler | le | réveil
   keywords: alarme, sonnerie, matin, se réveiller, régler, panne d'oreiller
-  glosses: did = aux.passé
+  glosses: did = aux.passé | de/gestellt = réglé | ja/かけた = mis
   en: «Did» porte le passé. «Set» ne le montrerait pas de toute façon, car son passé est aussi «set».
   tr: Le verbe "kurmak" signifie aussi remonter une horloge. Au passé, "tu" reste sur le verbe et «mu» demeure nu.
   es: On "met" une alarme, comme chez nous. «Pusiste» est le passé irrégulier de "poner".
@@ -355,7 +362,7 @@ first-time:
   from: 3a051b
   labels: ce | être | la | ma | première | fois
   keywords: nouveau, jamais, débutant, découvrir, visite, novice
-  glosses: my = ma | time-my = fois-ma
+  glosses: my = ma | time-my = fois-ma | de/mich = moi
   en: «Time» est ici une fois, que l'on peut compter. L'anglais emploie le même mot pour le temps et l'heure.
   tr: «Benim» et la terminaison «-im» disent tous deux "ma". «Sefer-» est une fois, et aussi un trajet sur un horaire.
   es: Une fois est une «vez», jamais "tiempo". Le mot est féminin, d'où «primera».
@@ -368,6 +375,7 @@ almost-midnight:
   from: 52d0fe
   labels: il | être | presque | minuit
   keywords: tard, nuit, bientôt, se coucher, douze coups, quasiment
+  glosses: en/It's = il-est
   en: «Midnight» est minuit pile. "The middle of the night", le milieu de la nuit, est plus vague et d'ordinaire plus tard.
   tr: Minuit est "la moitié de la nuit". «Neredeyse» vient de "nerede", où, mais signifie "presque".
   es: «Medianoche» prend le singulier «es», contrairement à "son las doce". «Ya» ajoute que l'heure vous a surpris.
@@ -406,7 +414,7 @@ wait-until-back:
   from: ee79b6
   labels: attendre | jusqu'à ce que | je | revenir
   keywords: retour, reste ici, patiente, ne bouge pas, jusqu'à, revenir
-  glosses: back = de-retour | that = que
+  glosses: back = de-retour | that = que | en/Wait = attends | tr/bekle = attends | es/Espera = attends | es/hasta = jusqu'à | de/Warte = attends | it/Aspetta = attends | it/torno = je-reviens | pt/Espera = attends | pt/até = jusqu'à
   en: Après «until», le verbe reste au présent, bien que le retour soit à venir. L'oral abrège souvent «until» en "till".
   tr: "La subordonnée vient d'abord et finit par «-ene kadar». Cette forme n'indique pas la personne : «ben» dit donc qui revient."
   es: «Hasta» exige «que» devant une proposition. Le retour est à venir, d'où le subjonctif «vuelva». Ajoutez "yo" si l'on ne sait pas qui revient.

@@ -43,7 +43,7 @@ train-leaves:
   tr: Trains, bus et avions "se lèvent" quand ils partent. Le même verbe vous sort du lit.
   es: Après un mot interrogatif, le sujet suit le verbe. Le tableau des départs affiche "salidas", tiré du même verbe.
   de: Le verbe "abfahren" se coupe en deux autour du train, et «ab» ferme la question.
-  fr: Après «quand», verbe et sujet s'inversent, sans auxiliaire comme en anglais. L'oral permet aussi "le train part quand ?".
+  fr: Après «quand», verbe et sujet s'inversent, sans l'auxiliaire qu'exige l'anglais. L'oral permet aussi "le train part quand ?".
   it: Le verbe suit aussitôt «quando», et le train vient donc en dernier. Les départs sont signalés par "partenze".
   pt: «Trem» est le mot brésilien. Au Portugal, le train est "o comboio".
   ja: «いつ» reste au milieu, à la place qu'aurait la réponse. «電車» signifie littéralement "véhicule électrique".
@@ -75,6 +75,7 @@ call-taxi:
   from: def49f
   labels: pouvoir | vous | appeler | me | un | taxi
   keywords: commander, chauffeur, course, VTC, hôtel, réception
+  glosses: "pt/mim = moi | tr/çağırabilir = appeler-pouvoir : appeler + pouvoir + présent"
   en: On semble demander si c'est possible, mais chacun y entend une requête. Les Américains disent aussi "cab".
   tr: «Çağır-», c'est appeler quelqu'un pour qu'il vienne. Appeler pour parler au téléphone se dit "aramak".
   es: «Puede» est la forme de "usted", le vous de politesse. On peut aussi "pedir un taxi", en demander un.
@@ -112,11 +113,12 @@ here-on-vacation:
   from: 0a9b87
   labels: je | être | ici | en | vacances
   keywords: touriste, tourisme, congés, douane, frontière, motif du séjour
+  glosses: ja/来ました = suis-venu
   en: «On» donne le motif du voyage, comme dans "on business", pour affaires. «Vacation» est au singulier ; les Britanniques disent "on holiday".
   tr: «İçin», "pour", suit son nom. La terminaison «-yım» change "ici" en "je suis ici", sans verbe.
   es: «Vacaciones» est au pluriel, comme chez nous, mais on est "de" vacances, et non "en" vacances.
   de: «Urlaub» désigne les congés ou un voyage de vacances. Les vacances scolaires sont les "Ferien".
-  fr: «Vacances» est au pluriel même pour un seul séjour, comme en espagnol et en portugais. L'anglais, l'allemand et l'italien disent un singulier.
+  fr: «Vacances» est au pluriel même pour un seul séjour, comme en espagnol et en portugais. L'anglais, l'allemand et l'italien emploient le singulier.
   it: «In vacanza» est au singulier, sans article. Pour les congés payés, les Italiens disent "in ferie".
   pt: «Férias» est au pluriel même pour un seul séjour. Un jour férié est un "feriado".
   ja: Le japonais dit que vous êtes venu, ce qui implique déjà "ici". Au contrôle des passeports, la réponse type est "kankō desu", tourisme.
@@ -162,7 +164,7 @@ change-trains:
   from: f62bb1
   labels: je | devoir | changer | train
   keywords: correspondance, direct, changement, gare, falloir, trajet
-  glosses: do = aux. | that = que
+  glosses: do = aux. | that = que | de/umsteigen = changer | en/trains = trains
   en: «Trains» est au pluriel, car il en faut deux pour changer. «Have to» est le "devoir" de tous les jours.
   tr: Le turc demande si "mon fait de changer" est nécessaire. «Aktarma» sert aussi pour les bus et les vols.
   es: Comme en français, on dit «cambiar de» avec un nom au singulier, sans article. «Tengo que» signifie je dois.
@@ -175,6 +177,7 @@ rent-car:
   from: 104f17
   labels: nous | vouloir | louer | une | voiture
   keywords: location, véhicule, auto, agence, conduire, loueur
+  glosses: de/möchten = aimerions
   en: Les Américains louent une voiture avec «rent», les Britanniques plutôt avec "hire".
   tr: Sans terminaison, «araba» désigne une voiture quelconque. Le suffixe «-la-» tire un verbe de «kira-», le loyer.
   es: La voiture est «auto» ou "carro" en Amérique latine, "coche" en Espagne. Le Mexique préfère "rentar" à «alquilar».
@@ -200,7 +203,7 @@ nothing-to-declare:
   from: 316be3
   labels: je | avoir | rien | à | déclarer
   keywords: douane, douanier, frontière, taxe, marchandises, aéroport
-  glosses: that = que
+  glosses: that = que | it/ho = j'ai
   en: '«Nothing» porte toute la négation : rien ne correspond à notre "ne".'
   tr: Le turc n'a pas de verbe avoir courant. Il dit, avec «yok», qu'une chose à moi à déclarer n'existe pas.
   es: Après le verbe, «nada» exige «no» devant lui, tout comme "rien" appelle "ne".
@@ -213,6 +216,7 @@ travel-alone:
   from: d9c5d9
   labels: je | voyager | seule
   keywords: solo, solitaire, non accompagné, voyager, voyageuse, séjour
+  glosses: ja/で = à
   en: La forme en «-ing» parle de ce voyage-ci. "I travel alone" décrirait une habitude.
   tr: Le turc "fait voyage". «Yalnız» peut aussi signifier "solitaire" ou "seulement".
   es: «Sola» montre qu'une femme parle. Un homme dit "solo".
@@ -225,7 +229,7 @@ take-our-photo:
   from: c3e15a
   labels: pouvoir | vous | prendre | notre | photo
   keywords: photographier, appareil, portrait, souvenir, selfie, cliché
-  glosses: a = une
+  glosses: "a = une | tr/çekebilir = prendre-pouvoir : prendre + pouvoir + présent"
   en: «Our picture» est une photo qui nous montre, et non une photo qui nous appartient.
   tr: Le verbe pour photographier, «çek-», signifie aussi "tirer". Ceux qui posent figurent dans la terminaison «-ımız-», "notre".
   es: «Nos» passe devant les deux verbes. En Espagne, le verbe habituel est "hacer" ou "sacar".
@@ -251,7 +255,7 @@ get-off-next:
   from: 8ec62d
   labels: descendre | à | le | prochain | arrêt
   keywords: bus, tram, station, sortir, descendre, itinéraire
-  glosses: get = va | off = hors
+  glosses: get = va | off = hors | tr/in = descends | it/Scendi = descends | pt/Desce = descends | ja/降りて = descends
   en: On dit «get off» pour descendre d'un bus, d'un train ou d'un avion, mais "get out of" pour une voiture.
   tr: Le radical nu «in», "descends", est l'impératif entre amis. La terminaison du lieu est ici «-ta», car elle suit un k.
   es: On descend, et l'on monte avec "subir". Ajouter «-te» à "baja" impose un accent écrit.
@@ -264,7 +268,7 @@ been-to-japan:
   from: 7a4d1a
   labels: tu | déjà | aller | à | Japon
   keywords: visiter, étranger, voyage, pays, Tokyo, séjour
-  glosses: time = fois
+  glosses: time = fois | ja/行った = allé
   en: «Been to» signifie qu'on y est allé et qu'on en est revenu. "Gone to" suggérerait qu'on y est encore.
   tr: Une apostrophe sépare un nom propre de sa terminaison. «Hiç» signifie "déjà" dans une question et "jamais" avec une négation.
   es: «Alguna vez», "quelque fois", joue le rôle de notre "déjà". On demande aussi "has estado en", as-tu été à.
@@ -289,6 +293,7 @@ stop-here:
   from: 0b0387
   labels: s'arrêter | ici | s'il vous plaît
   keywords: taxi, chauffeur, déposer, stop, se garer, descendre
+  glosses: en/Stop = arrêtez | tr/durun = arrêtez | es/Pare = arrêtez | de/Halten = arrêtez | it/fermi = arrêtez | pt/Pare = arrêtez | ja/止めて = arrêter
   en: Le verbe nu donne le même ordre à tout le monde, sans tu ni vous. Toute la courtoisie repose donc sur «please».
   tr: La terminaison «-un» rend l'ordre poli. Le simple «dur-» est ce qu'on lit sur les panneaux stop en Turquie.
   es: «Pare» est l'impératif de politesse. C'est aussi le mot des panneaux stop dans une bonne part de l'Amérique du Sud.
@@ -301,7 +306,7 @@ exchange-money:
   from: d32ff8
   labels: où | pouvoir | je | changer | argent
   keywords: devises, bureau de change, banque, espèces, euros, dollars
-  glosses: the = les
+  glosses: the = les | it/soldi = sous
   en: «Can» passe devant «I» pour interroger. «Money» est l'argent, pas la monnaie, et ne prend aucun article.
   tr: "La racine «boz-» signifie \"casser\" : on fait casser son argent. «-dur-» montre qu'un autre le fait pour vous."
   es: «Cambiar» signifie changer comme échanger. On vous indiquera une "casa de cambio".
@@ -314,6 +319,7 @@ backpack-mine:
   from: f7c213
   labels: ce | sac à dos | être | le mien
   keywords: bagage, appartenir, propriétaire, le mien, affaires, cartable
+  glosses: ja/私 = moi
   en: Sans nom derrière lui, "my" devient «mine», le mien, qui ne prend pas d'article.
   tr: «Şu» désigne ce que l'on montre du doigt. «Benim» signifie à la fois "mon" et "le mien".
   es: «Mía» s'accorde au féminin avec «mochila», même si le propriétaire est un homme.
@@ -352,7 +358,7 @@ fasten-belt:
   from: 1dc0c9
   labels: s'il vous plaît | attacher | votre | ceinture
   keywords: boucler, sécurité, avion, voiture, décollage, s'attacher
-  glosses: your = votre | the = la
+  glosses: your = votre | the = la | en/fasten = attachez | tr/bağlayın = attachez | de/schnallen = bouclez | it/Allacci = attachez
   en: Le t de «fasten» est muet. En voiture, les Américains disent souvent simplement "buckle up".
   tr: «Bağla-» signifie attacher comme nouer. Le nom complet est "emniyet kemeri", ceinture de sécurité, mais la forme courte suffit.
   es: On s'attache la ceinture. Comme «-se» dit qui la porte, elle prend un simple «el».
@@ -365,6 +371,7 @@ what-to-visit:
   from: 383708
   labels: quoi | devoir | nous | visiter
   keywords: tourisme, monuments, à voir, sites, conseiller, incontournable
+  glosses: en/should = devrions | de/sollten = devrions
   en: «Should» demande un conseil, comme "devrions". «Visit» vaut pour les lieux comme pour les personnes.
   tr: 'Le turc peut mettre "où" au pluriel : «nereleri» demande plusieurs endroits. "Devoir" est le suffixe «-meli-».'
   es: «Deberíamos» est le conditionnel de "devoir", qui change l'obligation en conseil, comme en français.

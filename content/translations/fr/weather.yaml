@@ -2,6 +2,7 @@ raining:
   from: ee3841
   labels: il | pleuvoir
   keywords: pluie, averse, bruine, mouillé, parapluie, pleuvoir
+  glosses: tr/Yağmur = pluie | ja/雨 = pluie | en/It's = il-est
   en: "Comme notre \"il\", «it» ne désigne rien : une phrase anglaise a simplement besoin d'un sujet."
   tr: La pluie elle-même est le sujet, et le nom et le verbe ont la même racine, «yağ-».
   es: Les verbes de météo ne prennent aucun sujet. "Llueve" tout seul convient aussi.
@@ -19,7 +20,7 @@ weather-tomorrow:
   tr: "«Hava» est à la fois l'air et le temps. Être ne se dit pas au présent, mais il apparaît au futur : «olacak»."
   es: Dans une bonne part de l'Amérique latine, «clima» est aussi le temps du jour. L'Espagne demande "¿qué tiempo hará mañana?".
   de: L'allemand demande comment le temps "devient". «Wird» vise l'avenir sans second verbe.
-  fr: En français, il «fera» un temps, comme en italien ; ailleurs, le temps sera. Le t entre le verbe et «il» n'est là que pour l'oreille.
+  fr: En français, il «fera» un temps, comme en italien ; en espagnol ou en turc, le temps "sera". Le t entre le verbe et «il» n'est là que pour l'oreille.
   it: Comme "temps", «tempo» désigne la météo et la durée. Avec «farà», "fera", ce ne peut être que la météo.
   pt: L'oral forme le futur avec «vai», comme notre futur proche. "Estará", en un mot, appartient surtout à l'écrit.
   ja: «の» lie les deux premiers noms en "temps de demain". Comme il n'y a pas de futur, «です» ne change pas.
@@ -39,6 +40,7 @@ hot-today:
   from: a7c4f2
   labels: il | être | chaud | aujourd'hui
   keywords: chaleur, canicule, température, étouffant, soleil, été
+  glosses: en/It's = il-est
   en: Faute d'autre chose à désigner, «it» se comprend comme le temps. "Warm" est agréable, tandis que «hot» peut être excessif.
   tr: Le turc nomme un vrai sujet, «hava», le temps. «Sıcak» va de la douce chaleur à la canicule.
   es: "Le temps \"fait chaleur\" : «calor» est un nom. L'adjectif \"caliente\" sert à des choses comme la soupe."
@@ -51,7 +53,7 @@ take-umbrella:
   from: efed70
   labels: prendre | un | parapluie | avec | toi
   keywords: emporter, pluie, pépin, mouillé, averse, prendre
-  glosses: yourself = toi
+  glosses: yourself = toi | en/Take = prends | tr/al = prends | de/Nimm = prends | pt/Leva = emporte
   en: L'anglais dit «with you», et non "with yourself", bien que ce soit aussi toi qui le prennes.
   tr: On le prend «yanına», "à son côté". «Şemsiye» vient du mot arabe pour le soleil.
   es: «-te» ajoute l'idée de l'emporter avec soi. «Paraguas», "pare-eaux", garde son s même au singulier.
@@ -64,6 +66,7 @@ will-snow:
   from: b5c6ad
   labels: il | neiger | cette | nuit
   keywords: neige, météo, flocons, tempête de neige, hiver, ce soir
+  glosses: tr/kar = neige | ja/雪 = neige
   en: «Snow» est ici un verbe, et «will» en fait une prévision. «Tonight» couvre nos "ce soir" et "cette nuit".
   tr: "Neige, pluie et grêle partagent le verbe «yağ-» : c'est le nom qui dit ce qui tombe. «-acak» marque le futur."
   es: «Va a», notre futur proche, est le futur de tous les jours. Un présentateur dirait peut-être "nevará", en un mot.
@@ -88,6 +91,7 @@ windy-outside:
   from: 681bdf
   labels: il | être | venteux | dehors
   keywords: venteux, rafales, brise, souffler, mistral, tempête
+  glosses: en/It's = il-est
   en: La terminaison «-y» change un nom de météo en adjectif, comme dans "rainy" et "sunny".
   tr: Le dehors lui-même est le sujet. La terminaison «-lı», "avec", change "vent" en "venteux".
   es: L'espagnol emploie le nom «viento» avec «hace», "fait". L'Espagne préfère "fuera" à «afuera».
@@ -100,7 +104,7 @@ thirty-degrees:
   from: 3a5a3f
   labels: il | être | trente | degrés
   keywords: température, Celsius, chaud, thermomètre, 30, canicule
-  glosses: are = sont
+  glosses: are = sont | en/It's = il-est
   en: Aux États-Unis, ajoutez "Celsius". Trente degrés Fahrenheit, c'est juste en dessous de zéro.
   tr: «Derece» reste au singulier, car le nombre indique déjà qu'il y en a plusieurs.
   es: «Hace» reste au singulier, comme "il fait". On dit aussi "estamos a treinta grados", nous sommes à trente degrés.
@@ -138,6 +142,7 @@ colder-than-yesterday:
   from: d0b2c5
   labels: il | être | froid | plus | que | hier
   keywords: frais, rafraîchi, température, baisse, comparer, refroidissement
+  glosses: en/It's = il-est
   en: Un adjectif court prend «-er», là où un long prendrait "more", plus.
   tr: La terminaison «-den», "de", joue le rôle de "que". Hier est le point de départ de la mesure, et précède donc l'adjectif.
   es: Comme en français, «más» précède l'adjectif et «que» introduit la comparaison.
@@ -150,7 +155,7 @@ put-on-coat:
   from: 5f7603
   labels: mettre | ton | le | manteau
   keywords: veste, blouson, s'habiller, se couvrir, froid, enfiler
-  glosses: put = mets | yourself = toi | pull = tire
+  glosses: put = mets | yourself = toi | pull = tire | tr/giy = mets | ja/着て = mets
   en: "«On» peut aussi passer à la fin : \"put your coat on\". Avec le pronom \"it\", c'est obligatoire."
   tr: Après une voyelle, "ton" est la seule lettre «-n-». «Giy» signifie à la fois mettre et porter.
   es: «Pon-» est l'impératif court et irrégulier de "poner", mettre. Avec «-te», "sur toi", le manteau se contente de «el».
@@ -163,7 +168,7 @@ love-fall:
   from: 171423
   labels: je | adorer | le | automne
   keywords: saison, préférée, feuilles mortes, octobre, aimer, arrière-saison
-  glosses: fall = chute
+  glosses: fall = chute | en/the = la | en/love = aimer | de/liebe = aimer | tr/bayılıyorum = adore-je
   en: «Fall», la chute des feuilles, est le nom américain habituel. Les Britanniques disent "autumn".
   tr: «Bayıl-» signifie aussi s'évanouir, et ce que l'on adore prend la terminaison "à". «Sonbahar-» est littéralement le "dernier printemps".
   es: La saison est le sujet, et elle vous enchante. «Encanta» est déjà fort, et ne prend donc pas "mucho".
@@ -188,7 +193,7 @@ got-soaked:
   from: 2645de
   labels: je | devenir | complètement | trempé
   keywords: mouillé, pluie, averse, saucé, jusqu'aux os, dégoulinant
-  glosses: got = suis-devenu | I-got = suis-devenu | de:become = devenu
+  glosses: got = suis-devenu | I-got = suis-devenu | de:become = devenu | ja/に = en | ja/なった = suis-devenu
   en: «Got» signifie ici "devenu". On ne reçoit rien.
   tr: «Sırılsıklam» signifie déjà trempé jusqu'aux os. On peut aussi être "sırılsıklam âşık", éperdument amoureux.
   es: «Quedé» dit l'état dans lequel on s'est retrouvé. Une femme dit "toda empapada", en changeant les deux mots.
@@ -201,12 +206,12 @@ if-rains:
   from: 8ed533
   labels: si | il | pleuvoir | je | pas | aller
   keywords: annuler, pluie, rester à la maison, mauvais temps, sortie, projet
-  glosses: will-not = futur-pas | there = y
+  glosses: will-not = futur-pas | there = y | tr/Yağmur = pluie | ja/雨 = pluie | es/voy = je-vais
   en: Après «if», le verbe reste au présent, comme après "si". «Won't» est la contraction irrégulière de "will not".
   tr: "La terminaison «-sa» signifie \"si\" : la condition n'apparaît donc qu'à la fin de sa proposition."
   es: Pour un projet, les deux verbes peuvent rester au présent. «Si» sans accent pose la condition ; avec accent, il signifie "oui".
   de: "Toute la proposition en «wenn» occupe la première place : «gehe» vient ensuite, et deux verbes se touchent à la virgule."
-  fr: Le français met un vrai futur, «irai», là où l'allemand et les autres langues romanes gardent le présent. Devant lui, il renonce à son "y".
+  fr: Le français met un vrai futur, «irai», là où l'allemand et les autres langues romanes gardent le présent. Devant ce futur, le "y" de "j'y vais" tombe.
   it: L'italien aime dire où l'on ne va pas, et ajoute «ci», notre "y". Le présent vaut pour l'avenir.
   pt: «Chover» ressemble à l'infinitif, mais c'est le subjonctif futur, employé après «se» pour ce qui peut arriver.
   ja: '"Si" et "ne pas" sont tous deux des terminaisons verbales, «-たら» et «-ない». La condition vient toujours en premier.'
@@ -214,7 +219,7 @@ roads-icy:
   from: fd98e9
   labels: les | routes | être | verglacées
   keywords: verglas, glissant, gelé, conduire, chaussée, glace
-  glosses: are = sont
+  glosses: are = sont | en/icy = glacées | de/glatt = glissantes | es/heladas = gelées | it/ghiacciate = glacées | pt/congeladas = gelées
   en: Le nom "ice" perd son e devant «-y». Une couche trop fine pour se voir s'appelle "black ice".
   tr: Seul le nom prend le pluriel «-lar». «Buzlu», "avec glace", sert aussi à commander une boisson glacée.
   es: Les «carreteras» relient les villes, et les rues sont des "calles". «Heladas» est le même mot que "helado", la crème glacée.
@@ -240,6 +245,7 @@ look-rainbow:
   from: 5603ac
   labels: regarder | un | arc-en-ciel
   keywords: couleurs, pluie, éclaircie, voir, soleil, regarder
+  glosses: en/Look = regarde | tr/Bak = regarde | es/Mira = regarde | de/Guck = regarde | it/Guarda = regarde | pt/Olha = regarde | ja/見て = regarde
   en: «Look» se passe de "at" quand il ne fait qu'attirer l'attention. «-bow» est l'arc, ici celui de la pluie.
   tr: L'arc-en-ciel est la ceinture du ciel. Son double k marque la rencontre de «gök-» et de «-kuşağı».
   es: «Arcoíris» est l'arc d'Iris, la déesse grecque de l'arc-en-ciel. On peut aussi l'écrire "arco iris".
@@ -252,15 +258,15 @@ sit-in-shade:
   from: 02ae37
   labels: nous | s'asseoir | dans | la | ombre
   keywords: soleil, chaleur, frais, se reposer, ombragé, s'asseoir
-  glosses: seat = asseoir
+  glosses: seat = asseoir | de/Setzen = asseyons | pt/Vamos = allons
   en: Le «'s» abrège "us", nous. «Shade» est l'ombre qui abrite du soleil, et "shadow" celle que projette un objet.
-  tr: Les terminaisons font tous les liens. «-de» signifie "dans", et «-alım» fait la proposition.
+  tr: Les terminaisons font tous les liens. «-de» signifie "dans", et «-alım» exprime une suggestion.
   es: La forme "sentemos" perd son dernier s quand on lui attache «-nos», nous. «Sombra» a donné "sombrero".
   de: "S'asseoir est un mouvement : «in» prend donc «den». Une fois assis, on est \"im Schatten\"."
   fr: "La préposition change le sens : «à l'ombre» abrite, et \"dans l'ombre\" cache. L'anglais a pour cela deux noms."
-  it: «-iamo-» fait la proposition, et «-ci» ajoute "nous". «All'» fond "a" et "la" devant une voyelle.
+  it: «-iamo-» exprime une suggestion, et «-ci» ajoute "nous". «All'» fond "a" et "la" devant une voyelle.
   pt: «Vamos», "allons", sert couramment à proposer. «Na» fond "em" et "a".
-  ja: Le ō long à la fin de «座ろう» en fait une proposition. «日陰» s'écrit "soleil" plus "ombre".
+  ja: Le ō long à la fin de «座ろう» en fait une suggestion. «日陰» s'écrit "soleil" plus "ombre".
 never-seen-snow:
   from: 4b09ed
   labels: je | jamais | voir | la | neige
@@ -351,6 +357,7 @@ wear-sunscreen:
   from: a20805
   labels: pas | oublier | la | soleil | crème
   keywords: écran total, protection, coup de soleil, plage, indice, bronzer
+  glosses: en/the = le | tr/unutma = oublie-pas | es/olvides = oublie | es/el = le | de/Vergiss = oublie | pt/esquece = oublie | pt/o = le | ja/忘れないで = oublie-pas
   en: "«Sunscreen» dit ce qu'il fait : écran au soleil. Au Royaume-Uni, c'est souvent \"sun cream\"."
   tr: Avec l'accent juste avant «-ma», cette terminaison interdit. Accentuez «-ma» lui-même, et le mot devient le nom "l'oubli".
   es: "L'ordre négatif prend le subjonctif : \"olvida\" devient «olvides». Bien des pays disent aussi \"bloqueador\"."
@@ -363,7 +370,7 @@ see-stars:
   from: a329a3
   labels: on | pouvoir | voir | les | étoiles
   keywords: nuit, ciel étoilé, dégagé, constellations, observer, visible
-  glosses: one = on
+  glosses: one = on | es/ven = voient | it/vedono = voient
   en: Ce «you» désigne n'importe qui, comme "on". L'anglais aime ajouter «can» aux verbes voir et entendre.
   tr: "Les étoiles sont le sujet. Ajouté à «gör-», voir, «-ün-» donne \"être visible\" : aucun observateur n'est nommé."
   es: «Se ven» signifie "se voient". Le verbe est au pluriel, car les étoiles en sont le sujet.
@@ -376,7 +383,7 @@ depends-on-weather:
   from: 988bda
   labels: ça | dépendre | de | le | temps
   keywords: temps, peut-être, prévisions, projets, conditions, selon
-  glosses: it:from-the = du
+  glosses: it:from-the = du | en/on = sur
   en: «Depends» va avec «on», sur, et jamais avec "of", de. "It depends" est aussi une réponse complète.
   tr: "Le projet est \"lié au\" temps. «Bağlı» est un adjectif : la phrase n'a donc pas de verbe."
   es: Comme chez nous, cela dépend "de", et "de" plus "el" donne obligatoirement «del». L'Espagne dit "depende del tiempo".
@@ -389,6 +396,7 @@ think-will-rain:
   from: 9aa88f
   labels: je | penser | que | il | pleuvoir
   keywords: pluie, météo, probablement, averse, parapluie, croire
+  glosses: tr/yağmur = pluie | ja/雨 = pluie | de/glaube = croire
   en: La pensée suit directement «I think». "That", notre "que", est possible, mais l'oral l'omet d'ordinaire.
   tr: «Sanırım» fonctionne comme "sans doute". Il peut ouvrir la phrase, et une simple affirmation suit, sans mot de liaison.
   es: «Que» ne peut pas s'omettre ici. Pour une supposition courante, on dit plus souvent «creo», je crois, que "pienso".
@@ -401,6 +409,7 @@ sunny-but-cold:
   from: 37f79e
   labels: être (ensoleillé) | ensoleillé | mais | être (froid) | froid
   keywords: soleil, frais, ensoleillé, froid sec, glacial, beau temps
+  glosses: de/ist = est | it/C' = y | it/è = est | pt/está = est | en/It's = il-est | en/it's = il-est
   en: "«But» relie deux phrases entières, chacune avec son «it» vide. En plus court : \"it's sunny but cold\"."
   tr: «Hava» est le sujet des deux moitiés, et ne se dit qu'une fois. «Ama» se tient entre elles, sans virgule.
   es: «Pero» ajoute un contraste et suit une virgule. Le temps "fait" à la fois soleil et froid.
@@ -413,7 +422,7 @@ stayed-because-snowed:
   from: d9f753
   labels: nous | rester | parce que | il | neiger
   keywords: bloqués, neige, coincés, tempête de neige, raison, à cause de
-  glosses: are = sommes
+  glosses: are = sommes | tr/Kar = neige | ja/雪 = neige
   en: «Because» introduit une proposition entière, avec son sujet. Devant un simple nom, il faut "because of", à cause de.
   tr: La raison vient d'abord, et «için» la clôt. On lit "pour la chute de la neige, nous sommes restés".
   es: Après «porque», le verbe «nevó» est à lui seul une proposition. Il montre aussi que «quedamos», identique au présent, est un passé.

@@ -2,7 +2,7 @@ call-tomorrow:
   from: a3ca20
   labels: pouvoir | tu | appeler | me | demain
   keywords: téléphoner, coup de fil, rappeler, joindre, téléphone, contacter
-  glosses: Q-you = Q-tu | en:could = pourrais | de:could = pourrais | es:could = pourrais | it:could = pourrais
+  glosses: "Q-you = Q-tu | en:could = pourrais | de:could = pourrais | es:could = pourrais | it:could = pourrais | tr/arayabilir = appeler-pouvoir : appeler + pouvoir + présent"
   en: «Could» en tête fait la question, avec plus de douceur que "can". «Me» suit le verbe.
   tr: Le suffixe «-abil-» signifie "pouvoir". La particule interrogative s'écrit à part et reçoit la terminaison de "tu".
   es: La terminaison de «podrías» dit "tu", et «-me» s'attache à la fin de l'infinitif.
@@ -15,6 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: je | travailler | de | maison
   keywords: télétravail, à distance, domicile, maison, bureau, distanciel
+  glosses: ja/仕事 = travail
   en: «Home» ne prend ici ni article ni possessif. Le présent simple indique que c'est votre habitude.
   tr: La terminaison «-den» signifie "de" et suit son nom. Deux mots portent quatre idées, dans l'ordre inverse du français.
   es: Sans article, «casa» signifie chez soi. «Trabajo» est aussi le nom "travail", mais ici c'est "je travaille".
@@ -27,7 +28,7 @@ have-question:
   from: c2ff5d
   labels: je | avoir | une | question
   keywords: demander, poser, doute, renseignement, précision, réunion
-  glosses: my = ma
+  glosses: my = ma | it/Ho = j'ai
   en: 'On a une question avec «have», comme chez nous. Pour la poser, on la "demande" : "ask".'
   tr: Le turc n'a pas de verbe avoir courant. Il dit que "ma question" existe, avec «-m» pour "ma".
   es: Ce que l'on pose est une «pregunta». Le mot "cuestión" désigne une affaire ou un problème.
@@ -40,7 +41,7 @@ what-job:
   from: 5bed00
   labels: quoi | vous | faire | travail
   keywords: métier, profession, emploi, boulot, dans la vie, carrière
-  glosses: do = aux.
+  glosses: "do = aux. | es/trabaja = travaillez : travailler + vous | pt/trabalha = travaille"
   en: Le premier «do» ne sert qu'à construire la question. Le second est le vrai verbe, faire.
   tr: Le turc demande "quel travail" vous faites. Avec le mot interrogatif «ne», on n'ajoute pas de particule.
   es: On travaille "dans" quelque chose, et «en» doit précéder «qué». On entend aussi "¿a qué se dedica?".
@@ -66,6 +67,7 @@ send-file:
   from: ecffd6
   labels: envoyer | moi | le | fichier
   keywords: document, pièce jointe, mail, transférer, partager, envoyer
+  glosses: en/Send = envoie | en/me = moi | tr/gönder = envoie | de/Schick = envoie | pt/manda = envoie | ja/送って = envoie
   en: 'Juste après le verbe, «me» se passe de préposition. À la fin, il lui en faut une : "send the file to me".'
   tr: La terminaison d'objet «-yı» désigne un fichier précis et tient lieu d'article. Le radical nu «gönder» est l'impératif.
   es: «-me» se soude à la fin de l'impératif. L'accent écrit maintient l'accent tonique sur la première syllabe.
@@ -127,9 +129,10 @@ take-break:
   from: 6997b0
   labels: nous | prendre | une | pause
   keywords: repos, souffler, café, s'arrêter, se reposer, break
+  glosses: de/Lass = laisse | pt/Vamos = allons
   en: Le «-'s» de «let's» est "us", nous, et non "is". Une pause se prend, avec «take».
   tr: En turc, on donne une pause au lieu de la faire. La terminaison «-elim» vaut notre impératif en "-ons".
-  es: 'Une voyelle fait la proposition : "tomamos" veut dire nous prenons, et «tomemos», prenons.'
+  es: 'Une seule voyelle exprime la suggestion : "tomamos" veut dire nous prenons, et «tomemos», prenons.'
   de: On fait une pause, et le verbe vient à la fin. «Lass» s'adresse à un ami ; à plusieurs, on dit "lasst".
   fr: Le français propose par une question avec «on». Les autres langues emploient ici une forme d'invitation, comme notre "faisons".
   it: «Facciamo» signifie à la fois "nous faisons" et "faisons". Seuls la situation et le ton les distinguent.
@@ -163,7 +166,7 @@ agree-with-you:
   from: bcb804
   labels: je | être d'accord | avec | vous
   keywords: avis, opinion, approuver, exactement, tout à fait, raison
-  glosses: to-you = à-vous
+  glosses: to-you = à-vous | ja/私 = moi
   en: "«Agree» est un verbe à part entière : ne mettez pas \"am\" devant, comme y pousse \"je suis d'accord\"."
   tr: Être d'accord, c'est se joindre à quelqu'un. La terminaison «-e», "à", joue le rôle de "avec".
   es: Il faut trois mots, "je suis d'accord", tout comme en français. Seul, «de acuerdo» signifie aussi "d'accord".
@@ -200,6 +203,7 @@ sign-here:
   from: d70492
   labels: signer | ici | s'il vous plaît
   keywords: signature, contrat, formulaire, document, parapher, papiers
+  glosses: en/Sign = signez | tr/imzalayın = signez | es/Firme = signez | de/Unterschreiben = signez | it/Firmi = signez | pt/Assine = signez
   en: Le g de «sign» est muet. Il s'entend en revanche dans "signature".
   tr: "«Burayı» est \"cet endroit\" en complément d'objet : on signe l'endroit. Le verbe vient de «imza-», signature."
   es: L'impératif de politesse finit par «-e». "Firma" est l'impératif familier, et aussi la signature.
@@ -237,7 +241,7 @@ my-colleague:
   from: 20138d
   labels: ceci | être | ma | collègue
   keywords: présenter, présentation, équipe, bureau, collaboratrice, consœur
-  glosses: my = ma | the = la
+  glosses: my = ma | the = la | ja/私 = moi
   en: Les présentations commencent par «this is», et non par "she is". «Colleague» n'indique pas le genre.
   tr: Un collègue est un "ami de travail", homme ou femme. "Mon" est dit deux fois, par «benim» et par «-ım».
   es: On présente souvent avec «ella», "elle". «Colega» finit par a même pour un homme, et peut signifier "pote" en Espagne.
@@ -250,7 +254,7 @@ off-monday:
   from: 88e650
   labels: je | pas | travailler | le (jour) | lundi
   keywords: congé, jour de repos, libre, planning, semaine, travailler
-  glosses: es:the = les | at-the = aux
+  glosses: es:the = les | at-the = aux | ja/仕事 = travail
   en: Le pluriel «Mondays» signifie chaque semaine. Les Américains omettent souvent «on».
   tr: Lundi est le lendemain de «pazar-», dimanche. La terminaison «-leri» en fait "le lundi", chaque semaine.
   es: "L'article suffit, sans préposition. «Lunes» ne change pas au pluriel : seul «los» montre que c'est chaque semaine."
@@ -261,7 +265,7 @@ off-monday:
   ja: Le japonais dit que, le lundi, il n'y a pas de travail. Le contexte indique s'il s'agit d'un lundi ou de tous.
 good-idea:
   from: 6af604
-  labels: cela | être | une | bon | idée
+  labels: cela | être | une | bonne | idée
   keywords: suggestion, proposition, génial, d'accord, excellent, projet
   en: «That» renvoie à ce que l'autre vient de dire. «Good idea» suffit comme réponse.
   tr: «Bir», "une", se place entre l'adjectif et le nom. En tête, il signifierait "une seule bonne idée".
@@ -287,7 +291,7 @@ share-screen:
   from: 9cf136
   labels: pouvoir | tu | partager | ton | écran
   keywords: visio, visioconférence, présentation, diapositives, montrer, réunion en ligne
-  glosses: Q-you = Q-tu | can-you = peux-tu
+  glosses: "Q-you = Q-tu | can-you = peux-tu | tr/paylaşabilir = partager-pouvoir : partager + pouvoir + présent"
   en: «Can you» est ici une demande, pas une question sur vos capacités. «Your» ne peut pas être omis.
   tr: «Ekran-» vient du français "écran". Il prend «-ın-» pour "ton", puis «-ı» pour marquer l'objet.
   es: «Tu» sans accent signifie "ton". Le "tu" de la question n'est que le «-es» de «puedes».
@@ -300,6 +304,7 @@ leave-message:
   from: 78db6b
   labels: pouvoir | je | laisser | un | message
   keywords: téléphone, répondeur, messagerie, commission, appel, secrétariat
+  glosses: "tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent"
   en: Celui qui appelle demande à laisser un message, «leave» ; celui qui répond propose de le prendre, "take".
   tr: Le "je" vient tout à la fin, attaché à la particule interrogative dans «miyim». «Mesaj» n'a pas besoin d'article.
   es: «Dejar», c'est laisser, tandis que sortir se dit "salir". Un message à transmettre est aussi un "recado".
@@ -312,6 +317,7 @@ she-quit:
   from: a2700b
   labels: elle | démissionner | le | dernier | mois
   keywords: démission, quitter, partir, préavis, emploi, poste
+  glosses: en/quit = a-démissionné | ja/辞めた = a-démissionné
   en: «Quit» est identique au présent et au passé. «Last month» ne prend ni article ni préposition.
   tr: Rien ne dit ici si c'est une femme ou un homme qui a démissionné. «Ay» signifie à la fois "mois" et "lune".
   es: "«Renunció» vaut pour \"il\" comme pour \"elle\" : ajoutez \"ella\" en cas de doute. L'Espagne préfère \"dejó el trabajo\"."
@@ -324,7 +330,7 @@ earns-more:
   from: 6c0180
   labels: il | gagner | plus | que | moi
   keywords: salaire, paie, revenu, argent, rémunération, toucher
-  glosses: me = moi
+  glosses: me = moi | ja/私 = moi
   en: «Than me» est normal à l'oral. L'écrit soutenu préfère "than I do".
   tr: C'est la terminaison «-den», "de", qui joue le rôle de "que". «O» peut signifier "il", "elle" ou "cela".
   es: Après «que», l'espagnol met «yo», "je", et jamais "mí". Comme "gagne", «gana» se dit aussi d'une victoire.
@@ -362,11 +368,12 @@ postpone-meeting:
   from: 2c809a
   labels: nous | reporter | la | réunion
   keywords: décaler, repousser, remettre, ajourner, plus tard, déplacer
+  glosses: pt/Vamos = allons
   en: «Postpone» déplace toujours à plus tard. Au bureau, on dit aussi "push back", repousser.
   tr: «Ertele-» est apparenté à "ertesi", le jour ou la semaine d'après. La terminaison «-yelim» propose de le faire ensemble.
   es: "\"Posponer\" se conjugue comme \"poner\", mettre, d'où un g irrégulier à l'impératif. \"Aplazar\" a le même sens."
-  de: Placer le verbe avant «wir» fait une proposition. «Verschieben» se dit aussi d'un meuble que l'on fait glisser.
-  fr: Ôter "nous" suffit à faire de «reportons» une proposition. L'allemand garde le pronom et le place après le verbe.
+  de: Placer le verbe avant «wir» exprime une suggestion. «Verschieben» se dit aussi d'un meuble que l'on fait glisser.
+  fr: Ôter "nous" suffit à faire de «reportons» une suggestion. L'allemand garde le pronom et le place après le verbe.
   it: Le verbe réunit «ri-», "re-", et "mandare", envoyer. On renvoie la réunion à un autre jour.
   pt: «Adiar» contient "dia", jour, comme notre "ajourner". Selon le ton, «vamos» propose ou annonce.
   ja: «延期» s'écrit "prolonger" et "période". «-ましょう» est la façon polie de proposer.
@@ -386,6 +393,7 @@ explain-why:
   from: 3d49b9
   labels: pouvoir | vous | expliquer | pourquoi
   keywords: raison, explication, motif, cause, comprendre, préciser
+  glosses: "tr/açıklayabilir = expliquer-pouvoir : expliquer + pouvoir + présent"
   en: «Why» remplace toute une proposition. Pour "m'expliquer", dites "explain to me", jamais "explain me".
   tr: «Neden-» signifie "pourquoi" et "raison", et peut donc prendre les terminaisons d'un nom. Le verbe vient de «açık-», ouvert ou clair.
   es: «Por qué», en deux mots et avec accent, signifie "pourquoi". En un mot et sans accent, c'est "parce que".
