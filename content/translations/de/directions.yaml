@@ -15,7 +15,7 @@ turn-left:
   from: d135b5
   labels: abbiegen | links | an | die | Ecke
   keywords: Kreuzung, Straße, abbiegen, Taxi, Wegbeschreibung, Richtung
-  glosses: the = die | to-the = zu-der | in-the = in-der
+  glosses: "the = die | to-the = zu-der | in-the = in-der | en/Turn = biegen-Sie | tr/dönün = biegen-Sie | es/Gire = biegen-Sie | fr/Tournez = biegen-Sie | it/Giri = biegen-Sie | pt/Vire = biegen-Sie | fr/au = an-der : an + der | it/all' = an-der : an + der"
   en: «Left» folgt direkt auf das Verb. Anders als bei uns kommt erst die Richtung und dann der Ort.
   tr: Du biegst "von" der Ecke, «-den», "nach" links, «-a». Das Verb wartet bis zum Schluss.
   es: «Esquina» ist eine Außenecke, wie an der Straße. Die Ecke im Zimmer ist ein "rincón".
@@ -40,19 +40,20 @@ am-lost:
   from: 07a976
   labels: ich | sein | verirrt
   keywords: verirrt, verfahren, Hilfe, Weg, wo bin ich, Orientierung
+  glosses: en/lost = verloren | es/perdido = verloren | fr/perdu = verloren | it/perso = verloren | pt/perdido = verloren
   en: «Lost», verloren, ist der Zustand, in dem du bist. Ohne «'m» heißt "I lost", dass du besiegt wurdest.
   tr: 'Das Türkische meldet das Ereignis: "Ich bin verloren gegangen." Dasselbe Verb gilt für verschwundene Schlüssel.'
   es: Eine Frau sagt "perdida". Ebenso üblich ist "me perdí", ich habe mich verloren.
   de: «Ver-» zeigt, dass etwas schiefging, und das Verb verrät, dass du zu Fuß bist. Die meisten anderen sagen einfach "verloren".
   fr: Mit «suis» hast du dich verirrt, mit "j'ai perdu" ein Spiel verloren. Eine Frau schreibt "perdue".
-  it: Das Italienische sagt "ich habe mich verloren", bildet bei reflexiven Verben das Perfekt aber mit "sein". Eine Frau sagt "persa".
+  it: Das Italienische sagt "ich habe mich verloren", bildet bei reflexiven Verben das Perfekt aber mit dem Hilfsverb "sein". Eine Frau sagt "persa".
   pt: Gesprochen schrumpft «estou» oft zu "tô". Eine Frau sagt "perdida".
   ja: «道に» stellt klar, dass du vom Weg abgekommen bist. Allein kann das Verb heißen, dass du dich nicht entscheiden konntest.
 go-straight:
   from: 2cceeb
   labels: gehen | geradeaus
   keywords: weitergehen, vorwärts, immer weiter, Richtung, Wegbeschreibung
-  glosses: all = ganz
+  glosses: all = ganz | en/Go = gehen-Sie | tr/gidin = gehen-Sie | es/Siga = gehen-Sie-weiter | fr/Allez = gehen-Sie | it/Vada = gehen-Sie | pt/Siga = gehen-Sie-weiter
   en: «Ahead» verstärkt «straight» nur und kann fehlen. In Großbritannien sagt man oft "straight on".
   tr: «-düz» heißt "gerade". Sein Anfang, als «düm-» wiederholt, verstärkt es zu "schnurgerade".
   es: 'Hör auf den letzten Vokal: «Derecho» ist geradeaus, "a la derecha" nach rechts. In Spanien sagt man "todo recto".'
@@ -65,7 +66,7 @@ show-on-map:
   from: 3317f1
   labels: zeigen | mir | auf | die | Karte
   keywords: Stadtplan, Landkarte, Standort, Route, wo, Weg
-  glosses: me = mir | in-the = in-der
+  glosses: "me = mir | in-the = in-der | en/Show = zeigen-Sie | tr/gösterin = zeigen-Sie | fr/Montrez = zeigen-Sie | it/mostri = zeigen-Sie | pt/mostre = zeigen-Sie | it/sulla = auf-der : auf + der"
   en: Was gezeigt werden soll, bleibt ungesagt, ein "es" fehlt. «Me» ist die Person, die es zu sehen bekommt.
   tr: Die eine Endung «-da» deckt "auf", "in" und "an" ab. «Bana» ist der unregelmäßige Dativ von "ben", ich.
   es: «-me» hängt sich an die Befehlsform. «Mapa» ist trotz des a am Ende männlich.
@@ -78,7 +79,7 @@ how-to-beach:
   from: 91e6fb
   labels: wie | ich | gelangen | zu | der | Strand
   keywords: Weg, Meer, Küste, Route, baden, Wegbeschreibung
-  glosses: pt:arrive = komme-an
+  glosses: "pt:arrive = komme-an | de/zum = zum : zu + dem | it/alla = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem | es/la = dem | fr/la = dem"
   en: «Get to» heißt "gelangen zu". Es fragt nach dem Weg, egal ob zu Fuß oder auf Rädern.
   tr: Das Ziel steht vorn, und «nasıl» bleibt beim Verb. «Plaj-» ist vom französischen "plage" entlehnt.
   es: Das Spanische fragt, wie du ankommst. Ebenso üblich ist das unpersönliche "¿cómo se llega?".
@@ -86,7 +87,7 @@ how-to-beach:
   fr: «Comment» mit bloßem Infinitiv ist eine vollständige Frage. Niemand muss genannt werden.
   it: «Alla» verschmilzt "a" und "la". Willst du wissen, wie man dorthin kommt, sag "come si arriva".
   pt: Der Akzent auf «à» zeigt, dass Präposition und Artikel verschmolzen sind. Gesprochen heißt es in Brasilien oft "na praia".
-  ja: 'Du fragst: "Ist es gut, wenn ich wie gehe?" Die Partikel «へ», nach, wird "he" geschrieben, aber "e" gelesen.'
+  ja: 'Du fragst wörtlich: "Wenn ich auf welche Weise gehe, ist es gut?" Die Partikel «へ», nach, wird "he" geschrieben, aber "e" gelesen.'
 can-walk:
   from: a42789
   labels: können | ich | gehen | zu Fuß
@@ -104,10 +105,11 @@ atm-nearby:
   from: 71a135
   labels: geben (es gibt) | es | ein | Geldautomat | in der Nähe
   keywords: Bankomat, Bargeld, abheben, Bank, EC-Automat, Geld
+  glosses: fr/y = da | it/C' = da
   en: «There» zeigt nirgendwohin und fragt nur, ob es einen gibt. «ATM» ist kurz für "automated teller machine".
   tr: «Var mı» fragt, ob es etwas gibt. Die Antwort lautet «var», gibt es, oder "yok", gibt es nicht.
   es: «Hay» ist "es gibt" in einem Wort. «Cajero» ist kurz für "cajero automático" und kann auch ein Kassierer sein.
-  de: Nur das Deutsche fragt mit «gibt es», andere nehmen "sein" oder "haben". Der Automat ist dabei Objekt, daher «einen».
+  de: Nur das Deutsche fragt mit «gibt es», andere nehmen die Verben "sein" oder "haben". Der Automat ist dabei Objekt, daher «einen».
   fr: «Il y a», "es hat dort", ist das französische "es gibt". «Distributeur» ist kurz für "distributeur de billets".
   it: «Bancomat» ist ein Markenname, der heute den Automaten meint und auch die Karte, die du hineinsteckst.
   pt: In Brasilien sagt man «tem», hat, für "es gibt". In Portugal fragst du nach einem "multibanco".
@@ -116,6 +118,7 @@ second-street:
   from: 86a9d7
   labels: nehmen | die | zweite | Straße
   keywords: abbiegen, Querstraße, Seitenstraße, Gasse, Wegbeschreibung
+  glosses: en/Take = nehmen-Sie | tr/girin = betreten-Sie | es/Tome = nehmen-Sie | fr/Prenez = nehmen-Sie | it/Prenda = nehmen-Sie | pt/Pegue = nehmen-Sie
   en: Mit «take» "nimmt" man eine Straße wie bei uns. «Second» sieht "two", zwei, gar nicht ähnlich.
   tr: Du "betrittst" die Straße. «İkinci» ist «iki-», zwei, plus das Suffix, das jede Zahl zur Ordnungszahl macht.
   es: «Tome» passt überall. In Spanien sagt man auch "coja", von einem Verb, das in weiten Teilen Lateinamerikas vulgär ist.
@@ -131,7 +134,7 @@ on-your-right:
   glosses: your = Ihre | at = an | at-the = an-der
   en: «Right» ist hier ein Nomen, wie in "zu Ihrer Rechten". Dasselbe Wort heißt auch "richtig".
   tr: "Ein Wort ist der ganze Satz: «sağ-» (rechts), «-ınız-» (Ihr) und «-da» (auf)."
-  es: «Su» ist das höfliche "Ihr", kann aber auch "sein" oder "ihr" heißen. Du hörst auch "a mano derecha", rechter Hand.
+  es: «Su» ist das höfliche "Ihre", kann aber auch "seine" oder "ihre" heißen. Du hörst auch "a mano derecha", rechter Hand.
   de: 'Das Deutsche misst die Seite «von Ihnen» aus, mit dem Adverb «rechts». In den meisten anderen Zeilen gehört sie einem: "auf Ihrer Rechten".'
   fr: «Sur votre droite» passt zu etwas, an dem man unterwegs vorbeikommt. Sprich das t von «droite» aus.
   it: Das Possessivpronomen bringt einen Artikel mit. So wächst das schlichte "a destra" zu «alla Sua destra».
@@ -141,6 +144,7 @@ cross-bridge:
   from: 006812
   labels: überqueren | die | Brücke
   keywords: überqueren, Fluss, hinüber, andere Seite, Ufer
+  glosses: en/Cross = überqueren-Sie | tr/geçin = überqueren-Sie | es/Cruce = überqueren-Sie | fr/Traversez = überqueren-Sie | it/Attraversi = überqueren-Sie | pt/Atravesse = überqueren-Sie
   en: «Cross» braucht keine Präposition, denn wie in "überqueren" steckt das "über" schon drin.
   tr: "Die Objektendung übernimmt den letzten Vokal von «köprü-», und ein y trennt die beiden: «-yü»."
   es: Das z von "cruzar" wird vor e als c geschrieben. Als Nomen ist «cruce» eine Kreuzung.
@@ -166,7 +170,7 @@ follow-me:
   from: 3ad6ae
   labels: folgen | mir | bitte
   keywords: hier entlang, mitkommen, führen, begleiten, kommen Sie
-  glosses: en:me = mir
+  glosses: en:me = mir | en/Follow = folgen-Sie | tr/edin = tun-Sie | fr/Suivez = folgen-Sie | it/segua = folgen-Sie | pt/acompanhe = begleiten-Sie
   en: Nach dem Verb wird "I" zu «me», für "mir" wie für "mich". Das Personal sagt stattdessen oft "right this way", hier entlang.
   tr: Das Nomen «takip» und das Hilfsverb «edin» bilden ein Verb, hier mit Akkusativ. So folgt man auch jemandem im Netz.
   es: «-me» verlängert das Wort. Darum bekommt es einen Akzent, der die Betonung auf der ersten Silbe hält.
@@ -221,7 +225,7 @@ where-are-we:
   en: In der Frage steht «are» vor «we», wie bei uns. «Now» deutet an, dass ihr unterwegs wart.
   tr: Die Endung «-yiz», wir, hängt direkt am Wort für "wo", ohne Verb dazwischen.
   es: «Dónde» trägt in Fragen einen Akzent, auch in indirekten wie "no sé dónde". In Mexiko wird «ahora» oft zu "ahorita".
-  de: 'Wort für Wort wie im Englischen, nur über Kreuz verwirrend: «Wo» ähnelt "who" (wer), und "wer" ähnelt "where" (wo).'
+  de: 'Wort für Wort wie im Englischen, nur sehen die Fragewörter vertauscht aus: «Wo» ähnelt "who" (wer), und "wer" ähnelt "where" (wo).'
   fr: Lockeres Französisch lässt «où» hinter dem Verb. «Là», wörtlich "da", heißt oft "jetzt gerade".
   it: «Adesso» und "ora" heißen beide "jetzt", und beide passen hier.
   pt: Das Subjekt bleibt auch nach «onde» vor dem Verb. Unter Freunden spricht man «está» als "tá".
@@ -256,6 +260,7 @@ go-down-stairs:
   from: 51da1d
   labels: gehen | hinunter | die | Treppe
   keywords: runter, nach unten, Stufen, Stiege, Treppenhaus, Untergeschoss
+  glosses: en/Go = gehen-Sie | tr/inin = steigen-Sie-ab | es/Baje = steigen-Sie-ab | fr/Descendez = steigen-Sie-ab | it/Scenda = steigen-Sie-ab | pt/Desça = steigen-Sie-ab
   en: Wie wir legt das Englische die Bewegung in «go» und die Richtung in ein eigenes Wörtchen, «down». Das steht aber vor der Treppe.
   tr: Man steigt "von" den Treppen ab. Die Endung «-den» nennt auch den Weg, den man nimmt.
   es: Die Richtung steckt schon in «baje», verwandt mit "bajo", niedrig. Eine Rolltreppe ist eine "escalera mecánica".
@@ -291,8 +296,9 @@ road-leads:
   ja: Du fragst, wo die Straße herauskommt. «道» ist jeder Weg, vom Pfad bis zur Fernstraße.
 shortest-way:
   from: f7ed68
-  labels: welcher | Weg | sein | der | kurz | meist
+  labels: welcher | Weg | sein | der | kurz | am meisten
   keywords: Abkürzung, am schnellsten, Route, direkt, Strecke, kurz
+  glosses: en/shortest = kürzeste | ja/一番 = Nr.-1
   en: Die Endung «-est» bildet wie bei uns den Superlativ. «The shortest» kann allein stehen, «way» wird mitgedacht.
   tr: «En» vor einem Adjektiv bildet den Superlativ. Das Fragewort kommt zuletzt, als "welcher davon".
   es: Eine eigene Form für diesen Superlativ fehlt. Der Artikel «el» macht aus «más corto», kürzer, "der kürzeste".
@@ -305,7 +311,7 @@ must-turn-back:
   from: b39302
   labels: wir | müssen | wenden | zurück
   keywords: umdrehen, wenden, zurückfahren, zurückgehen, falscher Weg
-  glosses: that = zu | one = man | return = zurückkehren | the = die
+  glosses: "that = zu | one = man | return = zurückkehren | the = die | fr/doit = muss | de/umkehren = umkehren : um + kehren"
   en: «Turn back» heißt den Weg zurücknehmen, den man gekommen ist. «Have to» klingt in diesem Sinn wie "häfta".
   tr: Das Türkische sagt "unser Zurückkehren ist nötig". Das "wir" erscheint darum als Possessivendung «-miz».
   es: «Que» macht aus "haben" "müssen". «Regresar» ist in Lateinamerika beliebt, in Spanien sagt man eher "volver".
@@ -318,7 +324,7 @@ meet-at-entrance:
   from: e0db99
   labels: wir | sich treffen | an | der | Eingang
   keywords: Treffpunkt, Tür, Tor, verabreden, Verabredung, Einlass
-  glosses: one = man
+  glosses: "one = man | de/am = am : an + dem | it/all' = an-dem : an + dem | pt/na = in-dem : in + dem | pt/encontrar = treffen"
   en: Das «'s» in «let's» steht für "us". «Meet» braucht kein weiteres "uns", anders als "sich treffen".
   tr: «Bul-» heißt "finden", und «-uş-» ergänzt "einander". Die Endung «-alım» bedeutet "lass uns".
   es: Eine schlichte Aussage, "wir sehen uns", macht die Verabredung. Eine «entrada» ist auch eine Eintrittskarte.
@@ -368,7 +374,7 @@ until-light:
   from: ae350e
   labels: weitergehen | bis | die | Ampel
   keywords: Verkehrsampel, Kreuzung, geradeaus, weiterfahren, Lichtsignal
-  glosses: to-the = zu-der
+  glosses: "to-the = zu-der | de/zur = zur : zu + der | en/Continue = gehen-Sie-weiter | tr/edin = tun-Sie | es/Siga = gehen-Sie-weiter | fr/Continuez = gehen-Sie-weiter | it/Continui = gehen-Sie-weiter | pt/Continue = gehen-Sie-weiter"
   en: In amerikanischen Wegbeschreibungen ist «the light» immer die Ampel. In Großbritannien sagt man "the lights".
   tr: «Kadar» folgt dem Zielpunkt und verlangt an ihm die Endung «-a», wie "bis zu". Die Ampel heißt einfach "die Lichter".
   es: «Hasta» nennt wie "bis" einen Endpunkt in Raum und Zeit. «Siga» heißt "weitergehen" und "folgen".
@@ -394,6 +400,7 @@ where-bus-stop:
   from: 6fa705
   labels: wo | sein | die | Bus | Haltestelle
   keywords: Bus, Haltestelle, Nahverkehr, Busbahnhof, Linie, Station
+  glosses: en/is = ist | es/está = ist | fr/est = ist | it/è = ist | ja/です = ist
   en: «Bus» steht direkt vor «stop», wie in unserem Wort, nur getrennt geschrieben. Ein Busbahnhof ist eine "bus station".
   tr: Die Endung «-ı» bindet die Haltestelle an «otobüs» und macht das k von "durak" zu ğ.
   es: Erst kommt die Haltestelle, dann nennt «de» ihre Art. Der Bus heißt in Mexiko "camión", in Argentinien "colectivo".
@@ -406,6 +413,7 @@ turn-when-see:
   from: 13c229
   labels: abbiegen | wenn | du | sehen | die | Bank
   keywords: abbiegen, Ecke, Orientierungspunkt, Wegbeschreibung, Route, sobald
+  glosses: en/Turn = bieg-ab | tr/dön = bieg-ab | es/Gira = bieg-ab | fr/Tourne = bieg-ab | it/Gira = bieg-ab | pt/Vira = bieg-ab | ja/曲がって = bieg-ab
   en: Das Sehen steht noch bevor, doch nach «when» kommt das Präsens «see», niemals "will see".
   tr: '"Wenn" ist die Endung «-ünce», die keine Person zeigt. Ihr Teilsatz kommt zuerst, die Aufforderung zuletzt.'
   es: Du hast die Bank noch nicht gesehen, darum folgt auf «cuando» der Subjuntivo «veas» statt "ves".
@@ -418,6 +426,7 @@ road-goes-north:
   from: 92e55a
   labels: nehmen | der (Weg) | Weg | der (welcher) | führen | Norden
   keywords: Straße, Route, nördlich, Himmelsrichtung, Kompass, Autobahn
+  glosses: "en/Take = nimm | tr/gir = tritt-ein | es/Toma = nimm | fr/Prends = nimm | it/Prendi = nimm | pt/Pega = nimm | ja/行って = geh | tr/giden = gehend : gehen + der"
   en: «That» ist das Subjekt von «goes» und darf darum nicht fehlen. «North» braucht kein Wort für "nach".
   tr: Die Endung «-en» ersetzt das Relativpronomen. Die ganze Beschreibung steht vor dem Nomen, wie in "der nach Norden führende Weg".
   es: «Que» bindet eine Beschreibung an Dinge wie an Menschen. Es ändert seine Form nie und darf nicht fehlen.

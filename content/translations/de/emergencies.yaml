@@ -2,7 +2,7 @@ help-me:
   from: 369b20
   labels: bitte | helfen | mir
   keywords: Hilfe, Notfall, SOS, Rettung, Gefahr, Notruf
-  glosses: me = mir
+  glosses: me = mir | en/help = helfen-Sie | tr/yardım = Hilfe | tr/edin = tun-Sie | fr/Aidez = helfen-Sie | it/aiuti = helfen-Sie | pt/ajude = helfen-Sie
   en: Das bloße Verb ist die Befehlsform. In echter Gefahr rufst du nur «help».
   tr: 'Man "macht" jemandem Hilfe, im Dativ wie bei uns: «bana». Der Ruf in echter Gefahr ist "imdat".'
   es: «-me» hängt an der Befehlsform. An alle in Hörweite rufst du "¡auxilio!" oder "¡socorro!".
@@ -15,7 +15,7 @@ call-ambulance:
   from: 2f0f67
   labels: rufen | ein | Krankenwagen
   keywords: 112, Notarzt, Rettungswagen, Notruf, Rettung, Sanitäter, verletzt
-  glosses: an = einen
+  glosses: an = einen | en/Call = rufen-Sie | tr/çağırın = rufen-Sie | es/Llame = rufen-Sie | fr/Appelez = rufen-Sie | it/Chiami = rufen-Sie | pt/Chame = rufen-Sie
   en: Der Artikel heißt «an», weil ein Vokal folgt. In den USA sagt man oft nur "call 911".
   tr: «Çağırın» heißt herbeirufen, nicht zum Plaudern anrufen. Das bloße Nomen davor braucht kein "einen".
   es: Dieses «a» zeigt, wer gerufen wird, und ist kein Artikel. Zu mehreren sagst du "llamen".
@@ -45,7 +45,7 @@ cannot-breathe:
   en: «Can't» meint genau diesen Moment, denn "can" hat keine Verlaufsform. Das Verb «breathe» hat einen langen Vokal, anders als das Nomen "breath".
   tr: Atmen heißt "Atem nehmen". Der eine Vokal «-a-» vor «-mı-» macht aus "nicht" "nicht können".
   es: «No» steht vor beiden Verben. Bist du nur kurzatmig, sag "me falta el aire", mir fehlt die Luft.
-  de: Im Deutschen bekommt man «keine Luft», ganz ohne "können" und "atmen". Englisch und Spanisch sagen genau das.
+  de: Im Deutschen bekommt man «keine Luft», ganz ohne "können" und "atmen". Englisch und Spanisch sagen dagegen "ich kann nicht atmen".
   fr: «Arrive» mit «à» heißt etwas schaffen. Es zeigt, dass du es versuchst und es nicht geht.
   it: «Riesco» ist das "können" der Anstrengung. "Non posso" klänge, als ob etwas es verbietet oder verhindert.
   pt: «Consigo» steht für das, was du schaffst, "posso" eher für das, was du darfst.
@@ -54,10 +54,10 @@ was-accident:
   from: 226d3f
   labels: es | gab | ein | Unfall
   keywords: Autounfall, Zusammenstoß, Verkehrsunfall, Crash, Straße, Unglück
-  glosses: tr:happened = passierte
-  en: «There's» ist hier kurz für "there has". Das Perfekt stellt es als frische Nachricht dar.
+  glosses: tr:happened = passierte | fr/y = da | it/C' = da
+  en: «There's» ist hier kurz für "there has". Das Perfekt stellt es als Neuigkeit dar.
   tr: Für Ereignisse steht «oldu», geschah oder wurde. "Kaza var" meldet einen Unfall, der gerade da ist.
-  es: «Hubo» ist die Vergangenheit von "hay" und steht für Ereignisse. In Spanien sagt man bei frischen Nachrichten "ha habido".
+  es: «Hubo» ist die Vergangenheit von "hay" und steht für Ereignisse. In Spanien sagt man für eben Geschehenes "ha habido".
   de: Im Deutschen «gab» es etwas, und der Unfall ist Objekt, daher «einen». Im Englischen, Türkischen und Italienischen ist er das Subjekt.
   fr: «Il y a» ist mit "haben" gebildet. Seine Vergangenheit heißt darum wörtlich "es hat dort gehabt".
   it: «Incidente» ist das normale Wort für einen Unfall, egal wie schwer. "Accidente" hört man vor allem in Flüchen.
@@ -79,12 +79,13 @@ take-to-hospital:
   from: 6056fb
   labels: bringen | mich | zu | das | Krankenhaus
   keywords: Notaufnahme, Klinik, Spital, Arzt, Taxi, Notfall
+  glosses: "en/Take = bringen-Sie | tr/götürün = bringen-Sie | fr/Emmenez = bringen-Sie | it/porti = bringen-Sie | pt/leve = bringen-Sie | es/al = zu-dem : zu + dem | it/all' = zu-dem : zu + dem"
   en: In den USA heißt es «the hospital», auch wenn jedes recht ist. In Großbritannien fehlt bei Patienten der Artikel.
   tr: «Hastane-» ist wie bei uns das Haus für "hasta", Kranke. «Götürün» bringt jemanden von hier weg, "getirin" bringt ihn her.
   es: «Al» ist "a" und "el", verschmolzen. Das h von «hospital» ist stumm, und die Betonung liegt am Ende.
   de: Mit «ins» kommst du als Patient hinein, mit "zum" nur bis vor die Tür. Die anderen Zeilen sagen einfach "zu".
   fr: Mit «emmenez» nimmt man Menschen mit, mit "emportez" Dinge. Der Akzent in «hôpital» steht für ein verlorenes s.
-  it: «Porti» heißt wie "bringen" hin und her. «All'» ist "a", vor einem Vokal mit dem Artikel verbunden.
+  it: «Porti» gilt wie "bringen" für beide Richtungen, hinbringen und herbringen. «All'» ist "a", vor einem Vokal mit dem Artikel verbunden.
   pt: Gesprochen kann ein Satz in Brasilien mit «me» beginnen, in Portugal heißt es "leve-me". Die Notaufnahme ist der "pronto-socorro".
   ja: Jemanden hinbringen heißt "führen und gehen". Verwechsle «病院» nicht mit "biyōin", dem Schönheitssalon.
 anyone-hurt:
@@ -129,6 +130,7 @@ leave-me-alone:
   from: 3da3f8
   labels: lassen | mich | in Ruhe
   keywords: geh weg, hau ab, aufhören, Belästigung, nerven, verschwinde
+  glosses: en/Leave = lass | tr/bırak = lass | fr/Laisse = lass | pt/deixa = lass | ja/ほっといて = lass-in-Ruhe
   en: «Alone» heißt hier "unbehelligt", nicht "allein". Du kannst das mitten in einer Menge sagen.
   tr: «Rahat» heißt "bequem" oder "ungestört". Mit "yalnız", allein, würdest du um Zeit für dich bitten.
   es: Du willst "in Frieden" gelassen werden. "Déjame solo" oder "sola" bittet nur um Zeit für dich.
@@ -141,6 +143,7 @@ police-on-way:
   from: dcb5ab
   labels: die | Polizei | sein | unterwegs
   keywords: Polizisten, kommt, Streife, Streifenwagen, Hilfe, auf dem Weg
+  glosses: en/their = ihrem
   en: «Police» hat keine Pluralendung, ist aber immer Plural. Darum stehen «are» und «their».
   tr: «Yol-» heißt "Weg" und «-da» "auf". «Polis» kann die ganze Polizei sein oder ein Polizist.
   es: «La policía» ist die Polizei, mit dem Verb im Singular. "El policía" ist ein einzelner Polizist.
@@ -166,7 +169,7 @@ bleeding-a-lot:
   from: 769477
   labels: sie | bluten | stark
   keywords: Blut, Wunde, Schnitt, Verletzung, Erste Hilfe, Blutung
-  glosses: a = eine
+  glosses: a = eine | tr/Çok = viel | es/mucho = viel | fr/beaucoup = viel | it/molto = viel | pt/muito = viel | ja/たくさん = viel
   en: Das Verb "bleed" kommt vom Nomen "blood", mit anderem Vokal, so wie "feed" von "food". Für "stark" steht «a lot», viel.
   tr: Ein Mensch verliert Blut, "kanıyor", blutet, sagt man meist von der Wunde. Nichts verrät hier das Geschlecht.
   es: «Sangrando» kommt von "sangre", Blut. Der Satz lautet für Mann und Frau gleich.
@@ -179,7 +182,7 @@ dont-move:
   from: 21b71f
   labels: nicht | bewegen | bleiben | ruhig
   keywords: stillhalten, Ruhe bewahren, keine Panik, Erste Hilfe, verletzt, liegen bleiben
-  glosses: the = die
+  glosses: the = die | en/stay = bleiben-Sie | tr/olun = seien-Sie | es/mantenga = halten-Sie | es/calma = Ruhe | fr/restez = bleiben-Sie | it/stia = bleiben-Sie | pt/fique = bleiben-Sie
   en: «Stay» mit einem Adjektiv entspricht unserem "bleiben". Das l in «calm» ist bei den meisten stumm.
   tr: Die Verneinung «-ma-» sitzt in der Befehlsform, vor der höflichen Endung. Das Verb meint schon die kleinste Regung.
   es: Ohne «se» würdest du etwas anderes bewegen. Die Ruhe ist hier ein Nomen, wie in "Ruhe bewahren".
@@ -218,7 +221,7 @@ smell-gas:
   from: 2a5751
   labels: es | riechen | nach | Gas
   keywords: Gasleck, Geruch, Gasgeruch, Herd, Gefahr, stinkt
-  glosses: the = das
+  glosses: the = das | it/odore = Geruch | it/C' = da | en/like = wie
   en: «It» ist einfach die Luft um dich herum, und es riecht "wie" etwas. Im amerikanischen Englisch kann «gas» auch Benzin sein.
   tr: Was du riechst, steht direkt vor dem Verb, ohne Endung und ohne ein Wort für "nach".
   es: Etwas riecht "zu" etwas. «Huele» ist eine Form von "oler", die ein stummes h bekommt.
@@ -231,7 +234,7 @@ leave-building:
   from: d044c6
   labels: verlassen | aus | das | Gebäude | jetzt
   keywords: evakuieren, raus, Notausgang, Feueralarm, Räumung, fliehen
-  glosses: right-now = sofort
+  glosses: "right-now = sofort | en/Leave = verlassen-Sie | tr/çıkın = gehen-Sie-raus | es/Salga = gehen-Sie-raus | fr/Sortez = gehen-Sie-raus | it/Esca = gehen-Sie-raus | pt/Saia = gehen-Sie-raus | ja/出て = hinausgehen | es/del = aus-dem : aus + dem | fr/du = aus-dem : aus + dem | it/dall' = aus-dem : aus + dem | pt/do = aus-dem : aus + dem"
   en: «Leave» nimmt den Ort direkt, wie "verlassen". Am Ende eines Befehls macht «now» Druck.
   tr: «-dan» nennt den Ort, aus dem du herauskommst. Vom selben Verb kommt "çıkış", das Wort auf Ausgangsschildern.
   es: «Salga» braucht vor dem Ort "de". Such über dem Ausgang nach dem verwandten Wort "salida".
@@ -257,7 +260,7 @@ stuck-in-elevator:
   from: f9435c
   labels: ich | sein | stecken geblieben | in | der | Aufzug
   keywords: Fahrstuhl, Lift, eingesperrt, stecken geblieben, eingeschlossen, Notruf
-  glosses: was = wurde | shut-in-was = eingesperrt
+  glosses: "was = wurde | shut-in-was = eingesperrt | de/im = im : in + dem | it/nell' = in-dem : in + dem | pt/no = in-dem : in + dem | es/atrapado = gefangen | pt/preso = gefangen | it/bloccato = blockiert | fr/coincé = eingeklemmt"
   en: «Stuck» kommt vom Verb "stick", als wärst du festgeklebt. In Großbritannien steckst du im "lift".
   tr: Das Türkische sagt nur "ich bin im Aufzug geblieben". Jeder versteht, dass es nicht freiwillig war.
   es: Eine Frau sagt "atrapada". In Mexiko heißt der Aufzug "el elevador".
@@ -270,7 +273,7 @@ contact-embassy:
   from: 540488
   labels: kontaktieren | mit | meine | Botschaft
   keywords: Konsulat, anrufen, verhaftet, Reisepass, Diplomat, verständigen
-  glosses: my = meine | the = die | pass = übergehen
+  glosses: my = meine | the = die | en/Contact = kontaktieren-Sie | tr/geçin = treten-Sie | fr/Contactez = kontaktieren-Sie | it/Contatti = kontaktieren-Sie | pt/Entre = treten-Sie | pt/contato = Kontakt
   en: 'Das Verb «contact» hat keine Präposition. Das Nomen braucht eine: "get in contact with".'
   tr: Das erste Wort reiht «büyük-» (groß), «-elçi-» (Gesandter), «-liğ-» (Amt), «-im-» (mein) und «-le» (mit).
   es: In Lateinamerika "setzt man sich in Verbindung", mit einem reflexiven Verb. In Spanien sagt man lieber "póngase en contacto".
@@ -321,7 +324,7 @@ block-card:
   from: deb953
   labels: ich | müssen | sperren | meine | Karte
   keywords: Kreditkarte, Bank, gestohlen, Betrug, Kartensperre, EC-Karte
-  glosses: my = meine | the = die | fr:must = muss | stop = stoppen | tr:my = mein
+  glosses: "my = meine | the = die | fr:must = muss | stop = stoppen | tr:my = mein | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich"
   en: «Need» braucht vor einem weiteren Verb «to». Für eine vorübergehende Sperre sagen Banken in den USA auch "freeze" oder "lock".
   tr: Wörtlich "mein Schließenlassen ist nötig". «-tır-» zeigt wie unser "lassen", dass es jemand anderes tut, die Bank.
   es: Auf «necesito» folgt das nächste Verb direkt. Eine Karte ist eine «tarjeta», "carta" dagegen ein Brief.
@@ -347,11 +350,11 @@ we-are-safe:
   from: bf2d14
   labels: wir | sein | alle | in Sicherheit
   keywords: unverletzt, wohlauf, sicher, außer Gefahr, gerettet, es geht uns gut
-  glosses: one = man | at-the = in-dem
+  glosses: one = man | at-the = in-dem | es/salvo = Sicherheit | it/sicuro = Sicheren
   en: «All» gehört zu "we", folgt aber wie bei uns dem Verb. «Safe» beschreibt Menschen außer Gefahr und harmlose Dinge.
   tr: 'Das Türkische sagt "wir" zweimal: mit «-imiz» an "alle" und mit «-yiz» an "in Sicherheit".'
   es: «A salvo» ändert seine Endung nie. "Estamos seguros" heißt oft "wir sind uns sicher".
-  de: Das Deutsche nimmt das Nomen, «in Sicherheit», weil "sicher" auch "gewiss" heißt. Dem Englischen genügt ein Adjektiv, denn es hat zwei.
+  de: Das Deutsche nimmt das Nomen, «in Sicherheit», weil "sicher" auch "gewiss" heißt. Das Englische trennt "safe" und "sure" und kommt darum mit dem Adjektiv aus.
   fr: «On» steht mit dem Verb im Singular, aber mit dem Plural «tous». Dessen s wird hier gesprochen.
   it: «Al sicuro» heißt außer Gefahr. Ohne «al» bedeutet "siamo sicuri", dass wir uns sicher sind.
   pt: «Segurança» ist die Sicherheit und auch der Wachdienst. Eine Gruppe von Frauen sagt "todas".
@@ -373,7 +376,7 @@ stay-with-me:
   from: 91f379
   labels: bleiben | bei | mir
   keywords: geh nicht, nicht weggehen, Angst, allein, dableiben, Gesellschaft
-  glosses: me = mir | at = an
+  glosses: "me = mir | at = an | en/Stay = bleib | en/with = mit | tr/kal = bleib | fr/Reste = bleib | fr/avec = mit | it/Resta = bleib | it/con = mit | pt/Fica = bleib | ja/いて = sei | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir"
   en: Zu einem Schwerverletzten gesagt, heißt das auch "bleib wach". «With» deckt "mit" und "bei" ab.
   tr: Du bittest jemanden, an deiner Seite zu bleiben. "Mein" sitzt mitten in «yanımda», zwischen "Seite" und "an".
   es: '"Con" und "mí" stehen nie nebeneinander. Sie verschmelzen zur Sonderform «conmigo».'
@@ -398,6 +401,7 @@ call-police:
   from: 5f3cb6
   labels: rufen | die | Polizei
   keywords: 110, Notruf, Dieb, Verbrechen, Überfall, Notfall
+  glosses: en/Call = rufen-Sie | tr/arayın = rufen-Sie-an | es/Llame = rufen-Sie | fr/Appelez = rufen-Sie | it/Chiami = rufen-Sie | pt/Chame = rufen-Sie
   en: «Police» steht hier mit «the» und meint die ganze Polizei. Ein einzelner Polizist ist "a police officer".
   tr: «Arayın» heißt "rufen Sie an" und "suchen Sie". Die Endung «-i» zeigt ein bestimmtes Objekt und ersetzt so den Artikel.
   es: «A» zeigt, wer gerufen wird, denn die Polizei besteht aus Menschen. Zu mehreren sagst du "llamen".
@@ -410,7 +414,7 @@ watch-out:
   from: 5fd548
   labels: aufpassen
   keywords: Vorsicht, Achtung, Gefahr, Warnung, Obacht, aufpassen
-  glosses: do = mach | care = Sorgfalt
+  glosses: do = mach | care = Vorsicht
   en: '«Out» macht aus dem Schauen eine Warnung und nennt keine Richtung. Die Gefahr nennst du mit "for": "watch out for the car".'
   tr: Du forderst jemanden auf, "Achtung zu machen". «Dikkat» allein taugt auch als Ruf und steht auf Warnschildern.
   es: 'Das Nomen «cuidado», Vorsicht, ist die ganze Warnung. Die Gefahr nennst du mit "con": "cuidado con el perro".'
@@ -423,7 +427,7 @@ think-needs-help:
   from: 0dd865
   labels: ich | glauben | dass | er | brauchen | Hilfe
   keywords: helfen, Notfall, in Not, Erste Hilfe, unwohl, Passant
-  glosses: it:has = habe
+  glosses: "it:has = habe | tr/ihtiyacı = Bedarf-dessen : Bedarf + dessen | fr/besoin = Bedarf | it/bisogno = Bedarf"
   en: «That» verbindet nur die Teilsätze und fällt gesprochen oft weg. Anders als nach "dass" ändert sich die Wortstellung nicht.
   tr: «Sanırım» eröffnet einen gewöhnlichen Satz, ohne Bindewort. Der Rest sagt, dass sein oder ihr Bedarf an Hilfe existiert.
   es: «Que» fällt nicht weg wie unser "dass". Für eine Meinung steht meist «creo», ich glaube, und «necesita» passt auch zu einer Frau.

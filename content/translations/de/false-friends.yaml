@@ -14,7 +14,7 @@ this-is-poison:
   from: 3a1d6c
   labels: nicht | anfassen | es (angefasst) | es (Gift) | sein | Gift
   keywords: giftig, Gefahr, Warnung, berühren, Vorsicht, anfassen
-  glosses: do-not = tu-nicht
+  glosses: do-not = tu-nicht | tr/Dokunma = berühre-nicht | es/toques = berühre | fr/touche = berühre | pt/toca = berühre | ja/触らないで = berühre-nicht
   en: Auch ein Befehl braucht "do", um verneint zu werden. Gift heißt «poison», das englische "gift" ist ein Geschenk.
   tr: Der bloße Stamm «dokun-» ist der Befehl "fass an", und «-ma» macht daraus ein Verbot.
   es: «Veneno» ist jedes Gift, auch das von Tieren. Nach «no» wird die Befehlsform "toca" zu «toques».
@@ -39,6 +39,7 @@ pull-door:
   from: a08947
   labels: ziehen | die | Tür
   keywords: drücken, öffnen, Eingang, Griff, Schild, aufziehen
+  glosses: en/Pull = ziehen-Sie | tr/çekin = ziehen-Sie | es/Jale = ziehen-Sie | fr/Tirez = ziehen-Sie | it/Tiri = ziehen-Sie | pt/Puxe = ziehen-Sie
   en: Das Gegenteil von «pull» ist "push", drücken. Das klingt wie das portugiesische "puxe", das aber "ziehen" heißt.
   tr: Die Objektendung «-yı» zeigt auf eine bestimmte Tür. Auf Schildern steht das förmlichere "çekiniz".
   es: «Jale» steht in Mexiko und Peru an den Türen. In Spanien sagt man "tirar", was auch "werfen" heißt.
@@ -51,7 +52,7 @@ live-in-condo:
   from: 5d0990
   labels: ich | wohnen | in | eine | Eigentumswohnung
   keywords: Wohnung, Apartment, Zuhause, Wohnanlage, Immobilie, wohnen
-  glosses: live-ing-I = wohne-ich
+  glosses: "live-ing-I = wohne-ich | pt/num = in-einer : in + einer"
   en: «Condo» ist kurz für "condominium", eine Eigentumswohnung. In Großbritannien heißt die Wohnung "flat".
   tr: Das Verb für wohnen heißt auch "sitzen". «Daire-» ist jede Wohnung, gekauft oder gemietet, und auch ein Kreis.
   es: «Departamento» sieht aus wie das englische "department", Abteilung, ist in weiten Teilen Lateinamerikas aber eine Wohnung. In Spanien sagt man "piso".
@@ -89,6 +90,7 @@ party-success:
   from: 049e24
   labels: die | Party | war | ein | Erfolg
   keywords: Feier, Fest, Fete, gelungen, erfolgreich, gut gelaufen
+  glosses: tr/geçti = verlief
   en: Mit «a» ist «success» eine einzelne Sache, die gelungen ist. Das ähnliche spanische "suceso" ist nur ein Ereignis.
   tr: Im Türkischen "verläuft" ein Ereignis gut oder schlecht. «-lı» macht aus dem Nomen «başarı-», Erfolg, "erfolgreich".
   es: «Éxito» sieht aus wie das englische "exit", Ausgang, und wie unser "Exitus", heißt aber "Erfolg". Der Ausgang ist die "salida".
@@ -127,7 +129,7 @@ tastes-weird:
   from: 4214c4
   labels: diese | Milch | schmecken | komisch
   keywords: seltsam, sauer, verdorben, schlecht, Geschmack, merkwürdig
-  glosses: a = einen
+  glosses: a = einen | fr/goût = Geschmack | it/sapore = Geschmack | pt/gosto = Geschmack | ja/味 = Geschmack
   en: Die Milch ist das Subjekt von «tastes», und darauf folgt ein Adjektiv. Darum bekommt «weird» kein "-ly".
   tr: Ein Verb gibt es nicht. «-ün» kennzeichnet die Milch als Besitzerin, und «tadı» ist der Geschmack, den sie hat.
   es: «Sabe» heißt "weiß" und "schmeckt". «Raro» bedeutet öfter "seltsam" als "rar".
@@ -140,11 +142,11 @@ any-outlet:
   from: 78e215
   labels: geben (es gibt) | es | eine | Steckdose | hier
   keywords: Stecker, aufladen, Strom, Ladegerät, Akku, Stromanschluss
-  glosses: an = eine | a = eine
+  glosses: an = eine | a = eine | fr/Y = da | it/C' = da
   en: «There» zeigt nirgendwohin und verträgt sich darum mit «here». Ein «outlet» ist hier kein Fabrikverkauf, britisch heißt es "socket".
   tr: «Priz» sieht aus wie das englische "prize", Preis, oder unsere "Prise", ist aber die Steckdose, vom französischen "prise". Der Stecker heißt "fiş".
   es: «Enchufe» kann die Steckdose oder der Stecker sein. In Spanien ist es auch das Vitamin B, das dir eine Stelle verschafft.
-  de: Das Deutsche fragt, ob es eine «gibt». Das Englische nimmt dafür "sein", Französisch und Portugiesisch nehmen "haben".
+  de: Das Deutsche fragt, ob es eine «gibt». Das Englische nimmt dafür das Verb "sein", Französisch und Portugiesisch nehmen "haben".
   fr: Das ist "il y a" als Frage, mit einem t, das die Vokale trennt. «Prise» heißt wörtlich "das Nehmen".
   it: «Presa» kommt von "prendere", nehmen. Der Stecker ist eine "spina", was auch "Dorn" heißt.
   pt: In Brasilien steht «tem», hat, ohne Subjekt für "es gibt". In Portugal sagt man lieber "há".
@@ -166,6 +168,7 @@ no-change:
   from: ef78e6
   labels: ich | nicht | haben | Kleingeld
   keywords: Münzen, Bargeld, Wechselgeld, bezahlen, passend, wechseln
+  glosses: it/ho = ich-habe
   en: «Change» im Sinn von Kleingeld hat keinen Plural. Nach einer Verneinung steht «any» statt "some".
   tr: Kleingeld ist "kaputtes Geld". Statt ein Verb für "haben" zu nehmen, sagt das Türkische, dass deines nicht existiert.
   es: «Cambio» ist auch der Wechselkurs. Eine "moneda" ist eine Münze oder Währung, Geld heißt "dinero".
@@ -178,6 +181,7 @@ folder-on-table:
   from: 57d60d
   labels: die (Mappe) | Mappe | sein | auf | der (Tisch) | Tisch
   keywords: Ordner, Hefter, Schreibtisch, Unterlagen, Dokumente, Akte
+  glosses: "it/sul = auf-dem : auf + dem | pt/na = auf-dem : auf + dem"
   en: Der «folder» ist nach seiner Falte benannt. Ein "carpet" ist ein Teppich, anders als die spanische "carpeta".
   tr: '"Auf" ist hier ein Nomen: Die Mappe ist an der Oberseite des Tisches. «Dosya» kommt vom französischen "dossier".'
   es: «Carpeta» sieht aus wie das englische "carpet", Teppich, ist aber eine Mappe. Ein Teppich ist eine "alfombra".
@@ -229,7 +233,7 @@ cheated-on-test:
   from: d0f3a9
   labels: er | schummeln | bei | der | Test
   keywords: Prüfung, abschreiben, spicken, Spickzettel, Schule, mogeln
-  glosses: en:cheated = schummelte | pt:cheated = klebte | at = bei | at-the = bei-dem
+  glosses: "en:cheated = schummelte | pt:cheated = klebte | at = bei | es/Copió = er-kopierte : kopieren + er | de/beim = beim : bei + dem | it/all' = bei-dem : bei + dem | pt/na = in-dem : in + dem"
   en: In den USA schummelt man «on» einem Test, in Großbritannien oft "in" ihm. Mit einer Person heißt "cheat on" fremdgehen.
   tr: In der Schule schummeln heißt "eine Kopie ziehen", auch mit Spickzettel. Das Verb passt ebenso gut zu "sie".
   es: In der Schule heißt schon «copió» allein "hat abgeschrieben". Beim Spielen hieße es "hizo trampa", machte eine Falle.
@@ -267,6 +271,7 @@ clothes-dry:
   from: 2c25e1
   labels: die | Kleider | sein | trocken
   keywords: Kleidung, Klamotten, Trockner, trocknen, Wäscheleine, waschen
+  glosses: es/ropa = Kleidung
   en: «Clothes» steht immer im Plural. "Cloth" ist nicht der Singular dazu, sondern der Stoff.
   tr: Das Türkische meldet, dass die Wäsche getrocknet ist. «Kuru-» ist das Adjektiv "trocken" und zugleich der Stamm dieses Verbs.
   es: «Ropa» sieht aus wie das englische "rope", Seil, heißt aber "Kleidung" und ist ein Singular. Ein Seil ist eine "cuerda".
@@ -279,6 +284,7 @@ spring-soon:
   from: 1e97b2
   labels: der | Frühling | kommen | bald
   keywords: Frühjahr, Jahreszeit, Wetter, demnächst, Lenz, in Kürze
+  glosses: ja/来る = kommt
   en: Jahreszeiten kommen ohne "the" aus. «Spring» ist auch eine Feder, ein Sprung und eine Quelle.
   tr: «Yakında» heißt "bald" und "in der Nähe". Der Herbst ist "sonbahar", der letzte «bahar» des Jahres.
   es: «Pronto» ist hier ein gelassenes "bald", nicht das drängende "aber pronto!", das wir kennen.
@@ -291,6 +297,7 @@ butter-in-fridge:
   from: 4714a4
   labels: die (Butter) | Butter | sein | in | der (Kühlschrank) | Kühlschrank
   keywords: Küche, Frühstück, Milchprodukte, Eisschrank, kühlen, Margarine
+  glosses: "de/im = im : in + dem | it/nel = in-dem : in + dem | pt/na = in-dem : in + dem"
   en: «Fridge» ist aus "refrigerator" gekürzt und bekommt dabei ein d, das dem langen Wort fehlt.
   tr: Der Kühlschrank ist ein Eisschrank, von «buz-», Eis. Die Endung «-nda» heißt "in", und ein Verb ist nicht nötig.
   es: «Refri» ist mexikanisch für "refrigerador", in Spanien sagt man "nevera". Ein spanischer "burro" ist ein Esel.
@@ -314,7 +321,7 @@ brought-snack:
   ja: Bringen heißt tragen und kommen. Bleib bei «おやつ», denn "sunakku" kann eine kleine Hostessenbar sein.
 want-autograph:
   from: 3e7bcf
-  labels: ich | wollen | sein | Autogramm
+  labels: ich | wollen | sein (von ihm) | Autogramm
   keywords: Unterschrift, signieren, Star, Fan, berühmt, Promi
   glosses: the = das
   en: Ein Star gibt ein «autograph», unter einen Vertrag kommt eine "signature". Und "ich will" heißt «I want», nicht "I will".
@@ -379,7 +386,7 @@ attended-class:
   from: 5ee631
   labels: ich | teilnehmen | an | der | Unterricht
   keywords: Kurs, Vorlesung, Schule, Unterrichtsstunde, anwesend, besuchen
-  glosses: en:attended = besuchte | pt:attended = nahm-teil | have = habe | at = an
+  glosses: "en:attended = besuchte | pt:attended = nahm-teil | have = habe | de/am = am : an + dem | fr/au = an-dem : an + dem | it/alla = an-dem : an + dem | pt/à = an-dem : an + dem"
   en: «Attended» braucht hier keine Präposition. "Attend to" heißt sich um etwas kümmern, "assist" heißt helfen.
   tr: Man schließt sich "dem" Unterricht an, mit der Dativendung «-e». Dasselbe Verb heißt auch jemandem zustimmen.
   es: «Asistí» sieht aus wie das deutsche "assistieren" und das englische "assist", heißt hier aber "ich nahm teil". Helfen ist meist "ayudar".
@@ -405,6 +412,7 @@ if-boss-comes:
   from: 2b7111
   labels: Bescheid sagen | mir | falls | der | Chef | kommen
   keywords: Vorgesetzter, Boss, warnen, informieren, Chefin, benachrichtigen
+  glosses: "en/Tell = sag | tr/söyle = sag | ja/教えて = sag | fr/moi = mich | pt/Me = mich | es/Avísame = informier-mich : informieren + mich | it/Avvisami = informier-mich : informieren + mich"
   en: Nach «if» steht das Präsens «comes» für die Zukunft. Der Chef heißt «boss», denn ein englischer "chef" ist ein Koch.
   tr: «Patron» sieht aus wie der Patron im Deutschen und Englischen, ein Schutzherr oder Gönner, ist aber der Chef. Die Endung «-se» heißt "falls", ihr Teilsatz steht vorn.
   es: «Si» ohne Akzent heißt "falls", "sí" heißt "ja". In diesem Teilsatz darf das Subjekt «el jefe» dem Verb folgen.
@@ -417,7 +425,7 @@ think-he-is-injured:
   from: ac8d85
   labels: ich | glauben | dass | er | sein | verletzt
   keywords: Verletzung, verwundet, Unfall, Wunde, Erste Hilfe, vermuten
-  glosses: it:is = sei
+  glosses: "it:is = sei | tr/olduğunu = Sein-dessen-OBJ : sein + dass + dessen + OBJ"
   en: «That» verbindet die Teilsätze und fällt gesprochen oft weg. «Injured» meint den Körper, das französische "injurié" heißt "beleidigt".
   tr: 'Der Gedanke kommt zuerst, und «-duğ-» macht ihn zum Nomen: "sein Verletztsein". In Eile sagt man "sanırım yaralı".'
   es: «Que», dass, bleibt auch bei schnellem Sprechen. Auf «creo que» folgt das normale «está», auf "no creo que" der Subjuntivo.

@@ -28,6 +28,7 @@ two-sisters:
   from: 9bd22c
   labels: ich | haben | zwei | Schwestern
   keywords: Geschwister, Bruder, Familie, Schwester, wie viele
+  glosses: it/Ho = ich-habe
   en: «Sisters» sagt nichts über das Alter. Zur Unterscheidung ergänzt man "older" oder "younger".
   tr: Eine Schwester ist ein "Mädchen-Geschwister", und nach «iki» bleibt das Nomen im Singular. Eine ältere Schwester ist eine "abla".
   es: Das «-as» sagt, dass beide Frauen sind. "Dos hermanos" können zwei Brüder sein oder Bruder und Schwester.
@@ -40,6 +41,7 @@ not-married:
   from: 57ef37
   labels: ich | sein | nicht | verheiratet
   keywords: ledig, Single, unverheiratet, Familienstand, Ehe, alleinstehend
+  glosses: ja/結婚していません = verheiratet-bin-nicht
   en: «Not» folgt direkt auf "am". Das Verb "be" braucht zum Verneinen kein "do".
   tr: «Evli» heißt wörtlich "mit Haus". Adjektive verneint man mit «değil-», das die Endung für "ich" trägt.
   es: «Casada» geht auf "casa", Haus, zurück. Ein Mann sagt "casado", und statt «estoy» hört man auch "soy".
@@ -52,7 +54,7 @@ live-with-parents:
   from: 8a9a1e
   labels: ich | wohnen | bei | meine | Eltern
   keywords: zu Hause, Mutter, Vater, Mama, Papa, Elternhaus
-  glosses: my = meine | the = die
+  glosses: "my = meine | the = die | en/with = mit | es/con = mit | it/con = mit | pt/com = mit | ja/と = mit | tr/Ailemle = Familie-meine-mit : Familie + meine + mit"
   en: Das einfache «live» stellt es als Dauerzustand dar. "I'm living with my parents" klingt nach Übergang. Für "bei" steht «with».
   tr: Man sagt "meine Familie" und meint die Eltern. «-m-» (mein) und «-le» (mit) sind beide Endungen am Nomen.
   es: Der Plural von "Vater" meint beide Eltern. In Lateinamerika ist "mis papás" ebenso üblich.
@@ -78,7 +80,7 @@ look-like-father:
   from: 474124
   labels: du | ähneln | zu | dein | Vater
   keywords: Papa, ähneln, Ähnlichkeit, gleichen, aussehen wie, Ebenbild
-  glosses: look = aussehen | like = wie | yourself = dich
+  glosses: look = aussehen | like = wie | yourself = dich | pt/parece = scheinst
   en: «Look like» meint nur das Aussehen. "You take after your father" schließt den Charakter ein.
   tr: Wie bei "ähneln" steht der Dativ. In «babana» bedeuten die letzten zwei Buchstaben "dein" und den Fall.
   es: «Pareces» allein heißt "du scheinst". Das reflexive «te» und «a» machen daraus "du ähnelst".
@@ -91,7 +93,7 @@ brother-taller:
   from: 5e6808
   labels: mein | Bruder | sein | größer | als | ich
   keywords: Größe, Körpergröße, Vergleich, Geschwister, kleiner, groß
-  glosses: big-brother-my = Bruder-mein
+  glosses: big-brother-my = Bruder-mein | ja/私 = ich | fr/moi = ich
   en: Die Körpergröße heißt "tall", nicht "big", und wird mit «-er» gesteigert. «Than me» ist Alltagssprache, "than I" förmlich.
   tr: Er ist "von mir aus groß", und «-den» leistet den Vergleich allein. «Abim» ist ein älterer Bruder, "kardeşim" ein jüngerer.
   es: «Más» übernimmt die Rolle unseres "-er". Nach «que» steht wie bei uns die Subjektform «yo», niemals "mí".
@@ -169,7 +171,7 @@ father-retired:
   en: «Is retired» beschreibt sein Leben jetzt. Ohne «is» berichtet der Satz von dem Tag, an dem er aufhörte.
   tr: «Emekli» kommt von «emek-», Arbeit oder Mühe. Es meint jemanden, der seine Arbeit geleistet hat.
   es: «Jubilado» ist mit "Jubiläum" verwandt. Vielleicht jubelt er auch, das Wort heißt aber nur "im Ruhestand".
-  de: Im Deutschen ist man «in Rente», also in dem Geld, wie im Italienischen. Das englische "rent" ist dagegen die Miete.
+  de: «In Rente» benennt den Ruhestand nach dem Geld, das man bekommt, wie im Italienischen. Das englische "rent" ist dagegen die Miete.
   fr: «Retraite» ist der Ruhestand, die Rente dazu und auch ein Rückzug.
   it: 'Man ist "in Pension" wie an einem Ort und geht auch dorthin: "andare in pensione". Das gilt für alle, nicht nur für Beamte.'
   pt: «É» behandelt «aposentado» wie einen Beruf. In Portugal ist ein Rentner "reformado".
@@ -214,8 +216,9 @@ family-big:
   ja: '«うち», Zuhause, steht für "wir". "Groß" ist die Vorsilbe «大-», der Satz sagt also: Wir sind eine Großfamilie.'
 who-is-oldest:
   from: c53b0f
-  labels: wer | sein | der | meist | alt
+  labels: wer | sein | der | am meisten | alt
   keywords: Erstgeborener, Alter, Geschwister, älter, alt, Jüngste
+  glosses: en/oldest = Älteste
   en: Die Endung «-est» bildet wie bei uns den Superlativ. In der Familie hörst du auch "eldest".
   tr: Der Älteste ist der Größte. «En» setzt jedes Adjektiv in den Superlativ, und das «-ü» am Ende ergänzt "von ihnen".
   es: «Mayor» heißt "älter", und «el» macht daraus "der Älteste". Unter Schwestern fragst du nach "la mayor".
@@ -266,6 +269,7 @@ have-boyfriend:
   from: 507fe6
   labels: du | haben | ein | fester Freund
   keywords: Single, Partner, Beziehung, vergeben, Freundin, fester Freund
+  glosses: it/Hai = du-hast
   en: Ein «boyfriend» ist immer der feste Freund, in jedem Alter. Jeder andere Freund ist einfach ein "friend".
   tr: Einen "männlichen Freund" versteht man als festen Freund. "Sevgilin var mı?" fragt dasselbe, ohne ein Geschlecht zu nennen.
   es: Fragst du nach dem Beziehungsstand, steht kein Artikel. «Novio» ist auch der Bräutigam.
@@ -278,13 +282,13 @@ visit-aunt:
   from: 06894f
   labels: wir | besuchen | meine | Tante
   keywords: Verwandte, Besuch, Onkel, Familie, vorbeischauen, Verwandtschaft
-  glosses: my = meine | one = man
+  glosses: my = meine | one = man | tr/ziyaret = Besuch | fr/visite = Besuch
   en: Das kann gerade geschehen oder ein Plan sein. Ein Wort, «aunt», gilt wie bei uns für beide Seiten der Familie.
   tr: «Teyze-» ist die Schwester der Mutter. Die des Vaters heißt "hala", die Frau eines Onkels "yenge".
   es: Das erste «a» gehört zur Zukunftsform. Das zweite kennzeichnet eine Person als Objekt, ein Museum bekäme es nicht.
   de: «Be-» macht aus dem Suchen einen Besuch, das Italienische geht jemanden "finden". «Tante» lässt die Seite der Familie offen, anders als im Türkischen.
   fr: Einer Person stattet man einen Besuch ab, mit «rend visite à». Das Verb "visiter" gilt für Orte.
-  it: Jemanden besuchen heißt ihn "finden gehen". Einen Menschen "visitare" tut der Arzt, wie bei der Visite.
+  it: Jemanden besuchen heißt ihn "finden gehen". Bei Menschen heißt "visitare" meist ärztlich untersuchen, wie bei der Visite.
   pt: Zwischen «vamos» und dem Infinitiv steht nichts. Kinder in Brasilien nennen auch Lehrerinnen und Mütter von Freunden «tia».
   ja: Das erste «に» nennt, wen du triffst, das zweite, wozu du gehst. «おば» ohne "-san" ist die eigene Tante.
 sons-twins:
@@ -304,7 +308,7 @@ listen-to-mom:
   from: 9e4618
   labels: hören | auf | deine | Mama
   keywords: Mutter, gehorchen, brav, folgen, Erziehung, Mutti
-  glosses: your = deine | the = die
+  glosses: your = deine | the = die | en/Listen = hör | tr/dinle = hör | fr/Écoute = hör | it/Ascolta = hör | pt/Escuta = hör | ja/聞いて = hör
   en: «Listen to» heißt "zuhören" und hier "auf jemanden hören". In Großbritannien steht "mum" statt «mom».
   tr: Der eine Buchstabe «-n-» heißt "deine". Die Mutter ist direktes Objekt, ein "auf" gibt es nicht.
   es: «Hazle caso» ist Hören im Sinn von Gehorchen. «-le» weist auf «tu mamá» voraus, sie kommt also zweimal vor.
@@ -342,7 +346,7 @@ became-grandmother:
   from: 57c91d
   labels: ich | werden | Großmutter
   keywords: Großmutter, Enkel, Enkelkind, Großeltern, Geburt, Opa
-  glosses: a = eine | turn = verwandeln | ja:into = zu
+  glosses: a = eine | turn = verwandeln | ja:into = zu | fr/devenue = geworden | it/diventata = geworden
   en: «Became» heißt "wurde", nicht "bekam", und vor der Rolle muss «a» stehen. Jede weitere Generation bringt ein "great", wie unser "Ur-".
   tr: «Babaanne», Mutter des Vaters, zeigt, dass es das Kind deines Sohnes ist. Bei dem einer Tochter wirst du "anneanne".
   es: Ein allgemeines Verb für "werden" fehlt dem Spanischen, hier "verwandelst" du dich. Ein Mann sagt "abuelo".
@@ -393,7 +397,7 @@ brother-who-lives-here:
   from: 0c6c3c
   labels: ich | haben | Bruder | der | wohnen | hier
   keywords: Geschwister, Verwandter, Familie, Besuch, vor Ort, leben
-  glosses: a = einen | big-brother-my = Bruder-mein
+  glosses: a = einen | big-brother-my = Bruder-mein | it/Ho = ich-habe
   en: Der Relativsatz folgt ohne Komma auf «brother». «Who» eröffnet ihn und darf als Subjekt von «lives» nicht fehlen.
   tr: Die Beschreibung steht vor dem Nomen, wie in "ein hier lebender Bruder". Die Endung «-yan» ersetzt das Relativpronomen.
   es: «Que» eröffnet den Relativsatz, bei Menschen wie bei Dingen. "Quien" kann es hier nicht ersetzen.

@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: ich | vermissen | dich
   keywords: Sehnsucht, fehlen, du fehlst mir, Fernbeziehung, vermissen
-  glosses: fr:are-lacking = fehlst
+  glosses: "fr:are-lacking = fehlst | fr/Tu = du | it/manchi = du-fehlst : fehlen + du"
   en: Wer die Abwesenheit spürt, ist das Subjekt, wie bei "vermissen". Dasselbe Verb «miss» heißt auch "verpassen".
   tr: Für ein Gefühl, das schon eingesetzt hat, nimmt das Türkische die Vergangenheit. Das «-m» am Ende heißt "ich".
   es: Das Objekt «te» steht vor dem Verb. In Spanien hörst du "te echo de menos".
@@ -40,7 +40,7 @@ dont-worry:
   from: a0ad0b
   labels: nicht | sich sorgen
   keywords: keine Sorge, keine Angst, beruhigen, kein Problem, entspannen
-  glosses: yourself = dich | do-not = tu-nicht
+  glosses: yourself = dich | do-not = tu-nicht | tr/Merak = Sorge | es/preocupes = sorge | fr/inquiète = sorge | pt/preocupe = sorge
   en: Ein verneinter Befehl beginnt mit «don't», dann folgt das bloße Verb. Ein "dich" braucht «worry» nicht.
   tr: «Merak» heißt "Sorge" und "Neugier". Das Hilfsverb «et-» macht daraus ein Verb, und «-me» verbietet es.
   es: Ein verneinter Befehl steht im Subjuntivo, hier «preocupes». Ohne «te» hieße das Verb, jemand anderen zu beunruhigen.
@@ -66,7 +66,7 @@ afraid-of-dogs:
   from: 2ae56c
   labels: ich | sein | ängstlich | vor | Hunde
   keywords: Hund, fürchten, Furcht, Phobie, Tiere, ängstlich
-  glosses: fear = Furcht | have = habe | the = die | of-the = von-den
+  glosses: "fear = Furcht | have = habe | the = die | of-the = von-den | en/of = von | pt/de = von | tr/korkarım = fürchte-ich : fürchten + gewöhnlich + ich"
   en: Angst hat man im Englischen nicht, man ist «afraid». Der Plural ohne Artikel meint Hunde allgemein, "the dogs" wären bestimmte.
   tr: Man fürchtet sich "von" etwas, darum bekommen die Hunde «-den». Das «-ar-» im Verb zeigt eine dauerhafte Eigenschaft.
   es: Du hast Angst "zu" den Hunden, und «les» kündigt sie vorab an. Üblich ist auch "me dan miedo los perros".
@@ -79,6 +79,7 @@ proud-of-you:
   from: 355ba4
   labels: ich | sein | stolz | auf | dich
   keywords: Lob, gut gemacht, loben, Glückwunsch, Anerkennung
+  glosses: "en/of = von | en/you = dir | es/de = von | es/ti = dir | fr/de = von | fr/toi = dir | it/di = von | it/te = dir | pt/de = von | pt/você = dir | tr/Seninle = dir-mit : dir + mit"
   en: Stolz ist man nicht "auf", sondern «of», von. Das Nomen verlangt dagegen "in", wie in "take pride in".
   tr: Man empfindet Stolz "mit" jemandem, daher «-le». Das Verb «duy-» heißt auch "hören".
   es: Nach «de» wird "tú" zu «ti», ohne Akzent. Eine Frau sagt "orgullosa".
@@ -91,7 +92,7 @@ angry-with-me:
   from: c551cd
   labels: sein | du | wütend | auf | mich
   keywords: böse, wütend, verärgert, Streit, beleidigt, Ärger
-  glosses: are = bist | Q-you = Q-du | en:me = mir | it:me = mir | at = auf
+  glosses: "are = bist | Q-you = Q-du | en:me = mir | it:me = mir | at = auf | en/with = mit | it/con = mit | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir"
   en: «With» nennt hier das Ziel des Ärgers, keinen Begleiter. In den USA sagt man oft "mad at me".
   tr: Wie in "bist du mir böse" steht der Dativ, darum wird "ben" zu «bana». «Kızgın» beschreibt auch glühendes Metall.
   es: '"Mit mir" ist im Spanischen immer das eine Wort «conmigo». Einen Mann fragst du mit "enojado". In Spanien sagt man lieber "enfadada".'
@@ -116,7 +117,7 @@ feel-lonely:
   from: ec5c84
   labels: manchmal | ich | sich fühlen | einsam
   keywords: allein, Einsamkeit, Heimweh, isoliert, verlassen
-  glosses: at = zu | at-the = zu-den
+  glosses: at = zu | at-the = zu-den | en/feel = fühle | fr/sens = fühle
   en: Wie wir trennt das Englische das Gefühl, «lonely», von der Tatsache, "alone". «Feel» braucht aber kein "mich".
   tr: «Yalnız» heißt "einsam", "allein" und auch "nur". Man fühlt «kendimi», sich selbst, so. Im lockeren Gespräch kann das Wort fehlen.
   es: «Sola» heißt nur "allein", erst «me siento» macht ein Gefühl daraus. Ein Mann sagt "solo".
@@ -129,6 +130,7 @@ make-me-laugh:
   from: 6a6207
   labels: du | bringen (zu etwas) | mich | lachen
   keywords: lustig, witzig, Witz, Humor, komisch
+  glosses: "en/make = machst | fr/fais = machst | pt/faz = machst | es/haces = du-machst : machen + du | it/fai = du-machst : machen + du | ja/笑わせて = lachen-lassen : lachen + lassen | tr/güldürüyorsun = lachen-lässt-du : lachen + lassen + gerade + du"
   en: Das Englische sagt "du machst mich lachen". Nach «make» steht das zweite Verb ohne "to", anders als in "you want me to laugh".
   tr: 'Das "bringen" ist hier ein Suffix: «-dür-» an «gül-», lachen, ergibt "zum Lachen bringen".'
   es: «Me» ist die Person, die lacht, steht aber vor beiden Verben. «Reír» hat zwei Silben.
@@ -136,12 +138,12 @@ make-me-laugh:
   fr: «Fais» und «rire» wirken wie ein einziges Verb, darum kann «me» nicht dazwischen stehen.
   it: «Fai» mit Infinitiv heißt etwas bewirken. Kühl gesagt, bedeutet der Satz auch "du bist lächerlich".
   pt: In Brasilien steht «me» vor «faz». In Portugal sagt man unter Freunden "fazes-me rir".
-  ja: «-せて» heißt "bringen zu", und «くれる» stellt es als Gefallen für dich dar. Ohne «いつも», immer, klingt der Satz leicht sarkastisch.
+  ja: «-せて» heißt "lassen", und «くれる» stellt es als Gefallen für dich dar. Ohne «いつも», immer, klingt der Satz leicht sarkastisch.
 trust-you:
   from: 7d7544
   labels: ich | vertrauen | dir
   keywords: Vertrauen, glauben, sich verlassen, trauen, zuverlässig
-  glosses: make = mache
+  glosses: make = mache | fr/confiance = Vertrauen
   en: «Trust» nimmt die Person direkt, ohne Präposition. Es nennt einen Zustand, darum meidet man "I am trusting".
   tr: Wie im Deutschen steht die Person im Dativ, aus "sen" wird «sana». «Güven-» ist auch das Nomen "Vertrauen".
   es: Man vertraut "in" jemanden, und «en» darf nicht fehlen. «Confío» wird auf dem í betont.
@@ -179,7 +181,7 @@ fell-in-love:
   from: b1b97f
   labels: ich | fallen | verliebt | in | sie
   keywords: verlieben, Liebe, verknallt, Freundin, Schwarm, Romantik
-  glosses: en:her = ihr | es:her = ihr | fr:her = ihr | it:her = ihr | into = zu
+  glosses: en:her = ihr | es:her = ihr | fr:her = ihr | it:her = ihr | into = zu | en/with = mit
   en: Die Liebe ist ein Ort, in den man fällt. «With» heißt "mit", sagt aber nicht, dass sie dasselbe fühlt.
   tr: Man wird "jemandem" verliebt, im Dativ. «Ona» hat kein Geschlecht und könnte ebenso "ihm" heißen.
   es: Wie bei uns genügt ein reflexives Verb, gebildet aus "amor". Es verlangt «de», niemals "con".
@@ -218,7 +220,7 @@ need-hug:
   from: 60aed5
   labels: ich | brauchen | eine | Umarmung
   keywords: umarmen, drücken, kuscheln, Trost, in den Arm nehmen
-  glosses: have = habe
+  glosses: "have = habe | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
   en: «Hug» ist Nomen und Verb zugleich. Hier zeigt «a», dass das Nomen gemeint ist.
   tr: Das Türkische sagt "mein Bedarf an Umarmen existiert". Das ç von "ihtiyaç" wird vor der Endung zu c.
   es: In «abrazo» steckt "brazo", Arm, wie in "Umarmung". Mit «un abrazo» beenden Freunde auch eine Nachricht.
@@ -231,7 +233,7 @@ all-will-be-fine:
   from: a602ee
   labels: alles | sein | gut (in Ordnung)
   keywords: in Ordnung, trösten, Trost, beruhigen, klappen, Mut machen
-  glosses: will = wird
+  glosses: will = wird | tr/Her = jede
   en: «Will» heißt nicht "will", sondern "wird" und bildet die Zukunft. Als Trost bedeutet «fine» "in Ordnung", nicht "fein".
   tr: Die Zukunft ist die Endung «-acak» an «ol-», sein oder werden. «Her şey» schreibt man immer getrennt.
   es: «Va a», "geht zu", bildet die Zukunft. In Spanien sagt man lieber "todo irá bien", alles wird gut gehen.
@@ -244,6 +246,7 @@ thinking-of-you:
   from: c49f20
   labels: ich | denken | an | dich
   keywords: Gedanken, in Gedanken, Mitgefühl, Anteilnahme, denken
+  glosses: en/of = von | en/you = dir
   en: Mit «of» ist das eine feste Wendung für Zuneigung oder Mitgefühl. "About" klingt nach längerem Nachdenken.
   tr: Im Türkischen "denkt man jemanden". «Seni» ist ein direktes Objekt, ohne ein Wort für "an".
   es: Man denkt "in" jemanden. "Pensar de" heißt etwas von jemandem halten.
@@ -256,7 +259,7 @@ movie-made-cry:
   from: 31e04e
   labels: der | Film | bringen (zu etwas) | mich | weinen
   keywords: Tränen, traurig, rührend, Kino, heulen, bewegend
-  glosses: en:made = machte | es:made = machte | pt:made = machte | that = jener | cry-was-made = weinen-musste
+  glosses: "en:made = machte | es:made = machte | pt:made = machte | that = jener | cry-was-made = weinen-musste | tr/ağlattı = weinen-ließ : weinen + lassen + Vergangenheit"
   en: 'Der Film "machte mich weinen": Nur «made» zeigt die Vergangenheit, «cry» bleibt in der Grundform. Britisch heißt es meist "film".'
   tr: Ein einziger Buchstabe, «-t-», macht aus «ağla-», weinen, "zum Weinen bringen". Das «-tı» danach ist die Vergangenheit.
   es: «Hizo» ist die unregelmäßige Vergangenheit von "hacer", machen. Unter Freunden wird «película» oft zu "peli".
@@ -332,9 +335,9 @@ bad-mood:
   from: cbc225
   labels: er | sein | in | schlecht | Laune
   keywords: mürrisch, gereizt, Stimmung, grantig, schlecht gelaunt, launisch
-  glosses: a = einer
+  glosses: "a = einer | tr/Morali = Stimmung-seine : Stimmung + seine"
   en: Laune hat man nicht, man ist «in» ihr wie an einem Ort. Der Artikel «a» muss dabeistehen.
-  tr: Seine Stimmung ist "kaputt", mit demselben Wort wie bei Maschinen. Die Endung «-i» kann "sein" oder "ihr" heißen.
+  tr: Seine Stimmung ist "kaputt", mit demselben Wort wie bei Maschinen. Die Endung «-i» kann "seine" oder "ihre" heißen.
   es: «Humor» ist hier die Laune, nicht der Humor. "Malo" wird vor einem männlichen Nomen zu «mal» gekürzt.
   de: Im Deutschen «hat» man schlechte Laune. Im Englischen ist man "in" ihr, in den romanischen Sprachen "von" ihr.
   fr: «Humeur» ist die Laune, der Humor heißt "humour". Das Wort ist weiblich, darum auch «mauvaise», selbst bei einem Mann.
@@ -345,7 +348,7 @@ so-lucky:
   from: fabe0b
   labels: du | sein | so (sehr) | vom Glück begünstigt
   keywords: Glückspilz, Schwein gehabt, beneiden, neidisch, Dusel
-  glosses: what = welch | fr:have = hast | pt:have = hast | so-much = so-viel
+  glosses: what = welch | fr:have = hast | pt:have = hast | so-much = so-viel | tr/Çok = sehr
   en: Glück hat man im Englischen nicht, man ist «lucky». Ein betontes «so» klingt herzlicher als "very".
   tr: «Şans-», Glück, kommt vom französischen "chance". «-lı-» ergänzt "mit", «-sın» "du bist".
   es: 'Das Spanische ruft aus: "Welches Glück du hast!" Oft sagt man nur «qué suerte».'
@@ -407,6 +410,7 @@ so-sorry:
   from: e6fd85
   labels: ich | sein | so (sehr) | betrübt
   keywords: Entschuldigung, entschuldigen, Verzeihung, sorry, bedauern, leidtun
+  glosses: tr/Çok = sehr | ja/ごめん = Verzeihung
   en: Man "ist" «sorry». Wie "es tut mir leid" dient das als Entschuldigung und als Mitgefühl bei schlechten Nachrichten.
   tr: «Üzgünüm» heißt wörtlich "ich bin traurig". Ausdrücklich um Verzeihung bittest du mit "özür dilerim".
   es: Das Spanische sagt "ich fühle es sehr". «Lo» steht für das Geschehene und gehört fest zur Wendung.
@@ -419,7 +423,7 @@ crying-because-happy:
   from: a1dbf5
   labels: ich (weinen) | weinen | weil | ich (glücklich) | sein | glücklich
   keywords: Tränen, Freudentränen, Freude, gerührt, Rührung, Grund
-  glosses: you-see = nämlich
+  glosses: you-see = nämlich | fr/suis = bin
   en: «Because» leitet den Grund ein. Anders als nach "weil" bleibt die Wortstellung des Hauptsatzes. Der Grund könnte auch vorn stehen.
   tr: 'Der Grund kommt zuerst, und «için» schließt ihn ab. Wörtlich: "Für mein Glücklichsein weine ich."'
   es: «Porque», weil, ist ein Wort ohne Akzent. Die Frage "warum" besteht aus zweien, "por qué".

@@ -88,7 +88,7 @@ peanut-allergy:
   from: 526430
   labels: ich | sein | allergisch | gegen | Erdnüsse
   keywords: Allergie, Nüsse, Erdnuss, Unverträglichkeit, Nussallergie
-  glosses: fr:to-the = zu-den | it:to-the = zu-den
+  glosses: "fr:to-the = zu-den | it:to-the = zu-den | en/to = zu | pt/a = zu | tr/fıstığına = Nuss-zu : Nuss + zu"
   en: Auf «allergic» folgt immer «to», nicht das Wort für "gegen". Der Plural steht, weil Erdnüsse allgemein gemeint sind.
   tr: Du sagst, dass deine Allergie existiert. Lass «yer», Erde, nicht weg, denn "fıstık" allein kann auch die Pistazie sein.
   es: Ein Mann sagt "alérgico". «Maní» heißt in Mexiko "cacahuate" und in Spanien "cacahuete".
@@ -144,7 +144,7 @@ not-ordered:
   tr: «Sipariş» ist ein Nomen. Ihm folgt das Verb "tun" mit den Endungen für "nicht", die Vergangenheit und "ich".
   es: Essen bestellt man mit "pedir", erbitten. Das betonte «-í» steht zugleich für "ich" und die Vergangenheit.
   de: «Das» steht vorn, um das falsche Gericht hervorzuheben. Weil das Verb an zweiter Stelle bleibt, rückt «ich» dahinter, anders als im Englischen.
-  fr: Die Verneinung umschließt das Hilfsverb «ai», nicht das Vollverb. Nach Kommando klingt «commandé» übrigens gar nicht.
+  fr: Die Verneinung umschließt das Hilfsverb «ai», nicht das Vollverb. «Commandé» heißt hier einfach "bestellt", nicht "kommandiert".
   it: Die Vergangenheit besteht aus zwei Wörtern, «ho ordinato», und «non» steht vor beiden.
   pt: In Brasilien sagt man «isso», eigentlich "das da", auch zu dem Teller direkt vor einem.
   ja: '«-いません» beschreibt den Stand der Dinge: "habe nicht bestellt". «は» hebt dieses Gericht von den anderen ab.'
@@ -165,7 +165,7 @@ pass-salt:
   from: d89a5d
   labels: reichen | mir | das | Salz
   keywords: geben, reichen, Tisch, Salzstreuer, Pfeffer, würzen
-  glosses: me = mir
+  glosses: me = mir | en/Pass = reiche | fr/Passe = reiche | pt/passa = reiche | ja/取って = nimm
   en: «Me» steht für "mir" und "mich". Vor der Sache braucht es kein "to", dahinter hieße es "to me".
   tr: Das Verb bedeutet "ausstrecken". Die Endung «-sana» macht den Befehl zum vertraulichen Anstupser, und wer das Salz bekommt, ist klar.
   es: «-me» hängt sich an die Befehlsform, und der geschriebene Akzent hält die Betonung auf der ersten Silbe.
@@ -178,7 +178,7 @@ contains-egg:
   from: b2c00c
   labels: es | enthalten | Ei
   keywords: Allergie, Zutaten, vegan, Eier, enthält, Inhaltsstoffe
-  glosses: some = einige
+  glosses: "some = einige | tr/İçinde = Inneres-dessen-in : Inneres + dessen + in"
   en: Als Zutat braucht «egg» weder Artikel noch Plural, genau wie unser "Ei".
   tr: Du fragst, ob in seinem Inneren Ei existiert. Die Antwort lautet «var», gibt es, oder "yok", gibt es nicht.
   es: Ein Gericht "trägt" seine Zutaten. «Lleva» ist das übliche Verb für das, was in ein Rezept gehört.
@@ -206,7 +206,7 @@ not-decided:
   en: «Yet» steht am Ende und stellt eine Entscheidung in Aussicht. Unser "noch nicht" wird also getrennt und umgedreht.
   tr: Im Türkischen "gibt" man eine Entscheidung. Der eine Buchstabe «-k» am Ende bedeutet "wir".
   es: «Todavía» allein heißt "immer noch". Mit «no» dahinter wird daraus "noch nicht", in derselben Reihenfolge wie bei uns.
-  de: «Noch nicht» steht als Paar in der Satzklammer, wo Englisch und Italienisch die beiden Wörter trennen. Von Auswahl spricht wie «gewählt» auch das Französische.
+  de: «Noch nicht» steht als Paar in der Satzklammer, wo Englisch und Italienisch die beiden Wörter trennen. Wie bei «gewählt» geht es auch im Französischen ums Auswählen.
   fr: «Pas encore», wörtlich "nicht noch", steht zwischen Hilfsverb und Vollverb. Die Bedienung fragt meist "vous avez choisi".
   it: «Ancora» schiebt sich zwischen die beiden Teile des Verbs. «Deciso» ist das unregelmäßige Partizip von "decidere".
   pt: Die einfache Vergangenheit leistet dasselbe wie "haben entschieden". In der Wir-Form lautet dieses Verb in Vergangenheit und Gegenwart gleich.
@@ -215,7 +215,7 @@ same-for-me:
   from: f0584d
   labels: ich | nehmen (bestellen) | das | Gleiche
   keywords: dasselbe, bestellen, Restaurant, auch, ebenfalls
-  glosses: go = gehe
+  glosses: go = gehe | fr/la = die | fr/même = gleiche | it/la = die | it/stessa = gleiche | ja/同じ = gleiche
   en: «I'll have», "ich werde haben", ist die Standardformel beim Bestellen. Das Futur steht für einen spontanen Entschluss.
   tr: «Ben de» heißt "ich auch". Mit der Endung «-dan», von, bittest du um etwas derselben Sorte, nicht um genau diesen Teller.
   es: Mit «para mí» bestellst du ganz ohne Verb. Das sächliche «lo» macht aus «mismo» "das Gleiche".
@@ -228,6 +228,7 @@ fork-missing:
   from: 591789
   labels: eine | Gabel | fehlen
   keywords: Besteck, Gedeck, Kellner, brauchen, fehlen, Messer
+  glosses: es/Falta = fehlt | fr/manque = fehlt | it/Manca = fehlt
   en: "Für \"fehlen\" braucht das Englische zwei Wörter, «missing» ist hier ein Adjektiv. Umgedreht geht es auch: \"we're missing a fork\"."
   tr: «Eksik» sagt, dass etwas nicht vollzählig ist, und braucht kein Verb. "Kayıp" hieße, die Gabel sei verloren gegangen.
   es: Das Verb «falta» steht meist vor dem, was fehlt, also vor seinem Subjekt. Bei zwei Gabeln hieße es "faltan".
@@ -253,9 +254,9 @@ want-taste:
   from: f7ec0e
   labels: du | wollen | probieren | es
   keywords: kosten, Bissen, Kostprobe, anbieten, versuchen
-  glosses: Q-you = Q-du
+  glosses: "Q-you = Q-du | tr/Tadına = Geschmack-dessen-zu : Geschmack + dessen + zu"
   en: Anders als "wollen" braucht «want» vor einem weiteren Verb «to». Schnell gesprochen wird daraus "wanna".
-  tr: Etwas probieren heißt "auf seinen Geschmack schauen". Die Speise selbst taucht nur als Endung für "sein" auf.
+  tr: Etwas probieren heißt "auf seinen Geschmack schauen". Die Speise selbst taucht nur als Besitzendung auf.
   es: «-lo» hängt sich an den Infinitiv. Bei etwas Weiblichem, etwa "la sopa", wird es zu "-la".
   de: Was du jemandem hinhältst, braucht im Deutschen kein Pronomen, anders als hier im Englischen. «Mal» deutet an, dass ein Happen genügt.
   fr: «Goûter» steht ohne Objekt, wenn man das Essen vor sich hat. Als Nomen ist es der Nachmittagsimbiss der Kinder.
@@ -279,7 +280,7 @@ cook-tonight:
   from: cb2ccb
   labels: ich | kochen | dieser | Abend
   keywords: Abendessen, kochen, Küche, Abendbrot, Nachtessen, zubereiten
-  glosses: me = ich | who = der | at-the = an-der
+  glosses: me = ich | who = der | at-the = an-der | es/Esta = diese | es/noche = Nacht | pt/noite = Nacht
   en: «I'll» macht den Satz zum Angebot, "I'm cooking" wäre ein Plan. «Tonight» heißt "heute Abend" ebenso wie "heute Nacht".
   tr: Kochen heißt "das Essen machen". «Ben» steht direkt vor dem Verb, auf dem betonten Platz, und sagt, wer es übernimmt.
   es: Am Satzende betont «yo», dass du kochst und niemand sonst. Für heute Abend genügt das Präsens.
@@ -304,6 +305,7 @@ more-bread:
   from: a896d7
   labels: ein wenig | mehr | Brot | bitte
   keywords: Nachschlag, Brotkorb, Brötchen, Semmel, mehr, Restaurant
+  glosses: fr/Encore = noch | it/Ancora = noch | ja/もう = noch
   en: «Bread» ist nicht zählbar, darum steht «a little». Bei Brötchen hieße es "a few more".
   tr: «Biraz» ist «bir-» (ein) und «-az» (wenig) in einem Wort. Die Reihenfolge ist wie in "ein wenig mehr Brot".
   es: «Un poco» braucht vor einem Nomen «de», und «más» schiebt sich dazwischen.
@@ -365,7 +367,7 @@ smells-good:
   from: 4de98d
   labels: das | riechen | gut
   keywords: Duft, duften, Geruch, lecker, Aroma, Kompliment
-  glosses: what = welch
+  glosses: what = welch | pt/cheiro = Geruch | ja/匂い = Geruch
   en: Nach Verben der Wahrnehmung steht ein Adjektiv. Darum heißt es «good» und nicht, wie beim Adverb, "well".
   tr: Lass «güzel» nicht weg, denn «kokuyor» allein heißt meist, dass etwas stinkt.
   es: «Rico» heißt bei Menschen "reich" und bei Essen "lecker". «Huele» kommt von "oler" und bekommt ein stummes h.
@@ -416,6 +418,7 @@ good-but-salty:
   from: e8f752
   labels: sein (gut) | gut | aber | sein (salzig) | sehr | salzig
   keywords: Salz, versalzen, Geschmack, schmecken, gewürzt
+  glosses: es/Está = ist | es/está = ist | fr/est = ist | it/È = ist | it/è = ist | pt/Está = ist | pt/está = ist
   en: «But» eröffnet nach einem Komma den zweiten Teilsatz. Das zweite «it's» kannst du weglassen, ohne dass sich der Sinn ändert.
   tr: «Ama» verbindet zwei Teilsätze, und keiner braucht ein Wort für "ist". «Tuzlu» ist «tuz-», Salz, plus «-lu», mit.
   es: «Pero» entspricht "aber", "sino" dagegen "sondern". In beiden Teilsätzen steht «está», weil es um den Geschmack dieser Portion geht.

@@ -1,7 +1,6 @@
 "'s": von
 ATM: Geldautomat
 HON-alcohol: HON-Alkohol
-HON-be: HON-sein
 HON-child: HON-Kind
 HON-client: HON-Kunde
 HON-dishes: HON-Teller
@@ -43,7 +42,6 @@ I-buy: ich-kaufe
 I-call: ich-rufe
 I-can: ich-kann
 I-carry: ich-trage
-I-caught: ich-fing
 I-changed: ich-änderte
 I-chilled: ich-erkältete
 I-come: ich-komme
@@ -137,7 +135,6 @@ about-how-much: etwa-wie-viel
 above: oben
 accept: akzeptieren
 acceptance: Annahme
-accompany: begleiten
 accord: Einklang
 across: über
 address-OBJ: Adresse-OBJ
@@ -208,7 +205,6 @@ are-studying: lernst-gerade
 are-watching: schauen-gerade
 argue-not: streiten-nicht
 arm-her-OBJ: Arm-ihr-OBJ
-around: um
 arranged: ordnete
 arrival: Ankunft
 arrive: ankommen
@@ -238,7 +234,6 @@ at-what-hour: um-wie-viel
 at-where: wo-in
 at-where-we: wo-in-wir
 ate: aß
-attach: anheften
 attached: dabei
 attached-is: dabei-ist
 attend-ed-I: nahm-teil-ich
@@ -248,7 +243,7 @@ attention: Achtung
 attentive: aufmerksam
 audible-not: hörbar-nicht
 aunt-my-OBJ: Tante-meine-OBJ
-autograph-his-OBJ: Autogramm-sein-OBJ
+autograph-his-OBJ: Autogramm-dessen-OBJ
 autumn-to: Herbst-zu
 awaiting: erwartend
 away: weg
@@ -278,7 +273,6 @@ be-needed: nötig-sein
 be-needed-not: nötig-nicht
 be-opened: sich-öffnen
 be-opened-not-ing: öffnet-sich-nicht
-be-that-his-OBJ: Sein-sein-OBJ
 be-visible: sichtbar-sein
 be-visible-when: sichtbar-wenn
 be-will: sein-wird
@@ -318,7 +312,7 @@ bleeds: blutet
 blessed: gesegnet
 blood: Blut
 blows: zieht
-blue-its: Blaues-sein
+blue-its: Blaues-dessen
 board-was-late: einsteigen-zu-spät-war
 body: Körper
 bone-broke: Knochen-brach
@@ -354,7 +348,7 @@ buy-ed-I: kaufte-ich
 buy-that-I: gekauft-mein
 buy-will-I: kaufen-werde-ich
 by: durch
-by-favor: aus-Gefallen
+by-favor: als-Gefallen
 by-now: nun
 by-the: durch-das
 by-walking: gehend
@@ -468,9 +462,7 @@ congratulations: Glückwunsch
 contact: melde-dich
 contains: enthält
 continuation: Fortsetzung
-continue: weitergehen
 control: Steuerung
-convey: übermitteln
 cooking: Kochen
 cooks: kocht
 cooled: abgekühlt
@@ -490,7 +482,6 @@ cream-its-OBJ: Creme-ihre-OBJ
 cries: weint
 crowded: zahlreich
 cry-ing-I: weine-ich
-cry-make-ed: weinen-ließ
 crying: weinend
 cut: gekappt
 dance-can-not: tanzen-können-nicht
@@ -550,7 +541,6 @@ do-ing-we: machen-wir
 do-ing-you: machen-Sie
 do-not: tue-nicht
 do-not-ed-I: tat-nicht-ich
-do-not-look: schauen-nicht
 do-not-they: machen-nicht-sie
 do-to: zu-machende
 do-your-best: gib-dein-Bestes
@@ -618,7 +608,6 @@ everyone-to: alle-zu
 exam-on: Prüfung-in
 exceed: zu-sehr
 exceeds: zu-sehr
-excuse: entschuldigen
 exist: existieren
 exist-not: existieren-nicht
 existed: existierte
@@ -637,11 +626,10 @@ face: Gesicht
 fall: fallen
 fall-if: fallen-wenn
 fallen: gefallen
-falling-its: Fallen-sein
+falling-its: Fallen-dessen
 falls: fällt
 falls-if: fällt-wenn
 family: Familie
-family-my-with: Familie-meine-mit
 family-our: Familie-unsere
 far-at: Ferne-in
 farm-on: Bauernhof-auf
@@ -652,7 +640,6 @@ father-my: Vater-mein
 father-your-to: Vater-dein-zu
 fault-your: Schuld-deine
 fear: Angst
-fear-I: fürchte-ich
 fed: gefüttert
 feel: fühlen
 feel-cold: frieren
@@ -663,7 +650,7 @@ feel-yourself: fühlen-Sie-sich
 feeling: Gefühl
 feet: Füße
 fell: fiel
-fever-his: Fieber-sein
+fever-his: Fieber-dessen
 file-OBJ: Datei-OBJ
 fill: füllen
 find: finden
@@ -692,7 +679,7 @@ food: Essen
 foot: Fuß
 foot-neck: Fuß-Hals
 for: für
-for-favor: aus-Gefallen
+for-favor: als-Gefallen
 for-me: für-mich
 for-myself: mir
 foreign: Ausland
@@ -757,12 +744,10 @@ go-I: gehe-ich
 go-ahead: bitte-sehr
 go-back: zurückgehen
 go-can: gehen-können
-go-down: hinuntergehen
 go-ed-you: gingst-du
 go-if-not: gehen-wenn-nicht
 go-ing-I: gehe-ich
 go-myself: gehen-mich
-go-out: hinausgehen
 goes: geht
 going: Gehen
 going-my: Gehen-mein
@@ -797,7 +782,6 @@ half-turn: halbe-Drehung
 hand: Hand
 hands-your-OBJ: Hände-deine-OBJ
 happened: passiert
-happinesses: viel-Glück
 harm: weh
 has: hat
 has-arrived-not: angekommen-ist-nicht
@@ -812,7 +796,6 @@ having-closed: sperren-lassen
 having-closed-my: Sperrenlassen-mein
 having-done-how: wie-getan-habend
 he: er
-he-copied: er-kopierte
 he-fainted: er-wurde-ohnmächtig
 he-has: er-hat
 he-is: er-ist
@@ -846,13 +829,11 @@ herself: sich
 high: hoch
 himself: sich
 his: sein
-his-car: Auto-sein
-hold-and-go: halten-und-gehen
+his-car: Auto-dessen
 hold-out: reich
 holding: halten
 holding-not: halten-nicht
 home-at: Haus-in
-home-our-to: Haus-unser-zu
 home-to: Haus-nach
 home-your-at: Haus-Ihr-in
 homeland: Heimat
@@ -872,8 +853,8 @@ how-much: wie-viel
 how-was: wie-war
 hug-do: Umarmung-mach
 hugging-to: Umarmen-zu
-humbly-guide: ergeben-führen
-humbly-request: ergeben-bitten
+humbly-guide: höflich-führen
+humbly-request: höflich-bitten
 hunger: Hunger
 hurry-yourself: beeil-dich
 hurt-person: Verletzter
@@ -904,12 +885,9 @@ in-safety-we: Sicherheit-in-wir
 in-that: in-dem
 in-the: in-dem
 in-the-wolf's-mouth: ins-Maul-des-Wolfs
-indeed: ja
 ing: Partizip
 injury: Verletzung
 injury-person: Verletzung-Person
-inside: Inneres
-inside-its-at: Inneres-sein-in
 insurance-my: Versicherung-meine
 intention: Absicht
 internet: Internet
@@ -972,10 +950,9 @@ it-is-that: es-ist-so
 it-makes: es-macht
 itching: juckend
 itchy: juckend
-its: sein
-its-garden: Garten-sein
+its: dessen
+its-garden: Garten-dessen
 its-half: Hälfte-ihre
-its-reason-OBJ: Grund-sein-OBJ
 its-taste: Geschmack-ihr
 its-time: Zeit-seine
 itself: sich
@@ -984,7 +961,6 @@ join: sich-anschließen
 join-ing-I: schließe-mich-an
 joking: scherzend
 journey: Reise
-keep: halten
 keep-waiting: warte-weiter
 key: Schlüssel
 key-my-OBJ: Schlüssel-mein-OBJ
@@ -1013,7 +989,6 @@ landed: gelandet
 lasts: dauert
 late: verspätet
 later: später
-laugh-make-ing-you: lachen-lässt-du
 laundry: Wäsche
 lay-down: hinlegen
 lay-oneself-down: hinlegen-sich
@@ -1022,7 +997,6 @@ leads: führt
 learn-ing-I: lerne-ich
 learning: lernend
 leave: lassen
-leave-be: in-Ruhe-lassen
 leave-can: lassen-können
 leave-ed-I: ließ-ich
 leave-ing-we: abreisen-wir
@@ -1045,7 +1019,6 @@ let's-seat-ourselves: setzen-wir-uns
 let's-see-each-other: sehen-wir-uns
 let's-share: teilen-wir
 let's-split: teilen-wir
-let's-take: nehmen-wir
 let's-try: versuchen-wir
 let-escape: entwischen-lassen
 let-it-be: soll-sein
@@ -1097,7 +1070,6 @@ made: gemacht
 mail: Post
 make: machen
 make-can: machen-können
-make-comfortable: bequem-machen
 make-ed-I: machte-ich
 make-end: enden-lassen
 make-ing-was-I: machte-gerade-ich
@@ -1105,7 +1077,6 @@ make-known: melden
 make-not-POLITE: machen-nicht-POLITE
 make-to-her: mach-ihr
 make-us: machen-uns
-make-wake: aufwachen-lassen
 makes: macht
 making: Machen
 making-its: Machart-seine
@@ -1116,7 +1087,6 @@ marriage: Ehe
 marriage-do: Heirat-machen
 marriage-your-OBJ: Ehe-Ihre-OBJ
 married: verheiratet
-married-be-not: verheiratet-sein-nicht
 marries: verheiratet
 marry-ing-we: heiraten-wir
 marry-yourself: verheiraten-dich
@@ -1161,8 +1131,6 @@ mom-your-OBJ: Mama-deine-OBJ
 money: Geld
 money-my: Geld-mein
 money-my-OBJ: Geld-mein-OBJ
-morale: Stimmung
-morale-his: Stimmung-seine
 more: mehr
 morning: Morgen
 most: am-meisten
@@ -1186,20 +1154,17 @@ name-your: Name-Ihr
 near: nah
 necessary: nötig
 need: brauchen
-need-his: Bedarf-sein
-need-my: Bedarf-mein
-need-our: Bedarf-unser
 needs: braucht
 neighbors-our: Nachbarn-unsere
 neither: auch-nicht
 net: Netz
 next-one: Nächster
 night: Nacht
-night-for-its: Nacht-für-sein
+night-for-its: Nacht-für-dessen
 nights: Nächte
 no: kein
 no-fee: ohne-Gebühr
-noise-its-OBJ: Lärm-sein-OBJ
+noise-its-OBJ: Lärm-dessen-OBJ
 noisy-exceeds: laut-zu-sehr
 noon-from: Mittag-von
 north-to: Norden-nach
@@ -1208,13 +1173,10 @@ not-exist: gibt-es-nicht
 note-down: notieren
 nothing: nichts
 notify: informier
-notify-me: informier-mich
 now: jetzt
 number-one: Nummer-eins
 number-your-OBJ: Nummer-deine-OBJ
 numerous: zahlreich
-nut: Nuss
-nut-to: Nuss-zu
 o'clock: Uhr
 obliged: verbunden
 occasion: Gelegenheit
@@ -1286,7 +1248,7 @@ passed-away: verstarb
 passes: fährt-vorbei
 passing: Ableben
 passport-my-OBJ: Pass-mein-OBJ
-password-its: Passwort-sein
+password-its: Passwort-dessen
 password-my-OBJ: Passwort-mein-OBJ
 past: Vergangenheit
 patient: Kranker
@@ -1589,7 +1551,6 @@ take-for-yourself: nimm-dir
 take-ing-I: nehme-ich
 take-let-me: bringen-lass-mich
 take-me: bringen-Sie-mich
-take-off-yourself: ausziehen-sich
 take-want: nehmen-wollen
 taken: genommen
 takes: nimmt
@@ -1601,14 +1562,12 @@ talk-let's: reden-lass-uns
 talks: redet
 tall: groß
 taste-it: probieren-es
-taste-its-to: Geschmack-sein-zu
 tastes: schmeckt
 tasting-do: Kostprobe-machen
 tasty: lecker
 taught: lehrte
 tea-OBJ: Tee-OBJ
 teach: lehren
-tell: mitteilen
 ten-euro: zehn-Euro
 tensed: angespannt
 tensed-am: angespannt-bin
@@ -1626,7 +1585,6 @@ the-home-of: bei
 the-one-just-now: das-von-eben
 the-outside: das-Draußen
 theft-report: Diebstahlanzeige
-their: ihr
 themselves: sich
 there: dort
 there-has: da-hat
@@ -1935,7 +1893,6 @@ you-all: ihr
 you-all-know: ihr-kennt
 you-all-met: ihr-kennenlerntet
 you-are: du-bist
-you-are-lacking: du-fehlst
 you-arrive: du-ankommst
 you-ate: du-aßest
 you-call: Sie-nennen
@@ -1952,7 +1909,6 @@ you-know: weißt-du
 you-leave: du-hinausgehst
 you-live: du-wohnst
 you-made: du-machtest
-you-make: du-machst
 you-put: du-stelltest
 you-recommend: Sie-empfehlen
 you-resemble: du-ähnelst
@@ -1969,8 +1925,6 @@ you-take: Sie-nehmen
 you-think: Sie-denken
 you-to: Ihnen
 you-want: du-willst
-you-with: dir-mit
-you-work: Sie-arbeiten
 your: dein
 your-day: dein-Tag
 your-year: Ihr-Jahr

@@ -63,7 +63,7 @@ good-night:
   from: 94c216
   labels: gute Nacht | schlafen | gut
   keywords: Bett, Schlafenszeit, träum schön, süße Träume, schlafen gehen
-  glosses: sleeps = Schlafe | that = dass | you-sleep = du-schläfst
+  glosses: sleeps = Schlafe | that = dass | you-sleep = du-schläfst | en/sleep = schlaf | fr/dors = schlaf | it/dormi = schlaf | pt/durma = schlaf | ja/寝て = schlaf
   en: 'Unser "gut" hat hier zwei Formen: «good» beim Nomen und «well» beim Verb. «Good night» ist nie eine Begrüßung.'
   tr: Beide Wünsche sind gleich gebaut, «iyi» plus ein Nomen im Plural. Im zweiten steht sogar der Schlaf in der Mehrzahl.
   es: «Que» mit dem Subjuntivo ergibt einen Wunsch, "ich hoffe" bleibt ungesagt. Ebenso üblich ist "que descanses", ruh dich aus.
@@ -76,6 +76,7 @@ goodbye:
   from: d84412
   labels: auf Wiedersehen
   keywords: tschüss, Abschied, ciao, ade, verabschieden, bis bald
+  glosses: tr/kalın = bleiben-Sie
   en: «Goodbye» ist ein abgeschliffenes "God be with you", Gott sei mit dir. Im Alltag schleift es sich weiter ab zu "bye".
   tr: 'Das sagt, wer geht: "Bleiben Sie angenehm." Wer bleibt, antwortet "güle güle".'
   es: Es kommt wie unser "ade" von "zu Gott", "a Dios". Leichter klingen "hasta luego" oder "chao".
@@ -88,7 +89,7 @@ see-you-tomorrow:
   from: a53995
   labels: sehen | bis | morgen
   keywords: tschüss, Abschied, bis dann, bis später, wir sehen uns
-  glosses: you = dich
+  glosses: you = dich | en/See = sehe
   en: Es sieht aus wie ein Befehl, ist aber "I'll see you tomorrow", ich sehe dich morgen, ohne den Anfang.
   tr: Das «-üş-» hinter «gör-», sehen, heißt "einander". «Görüşürüz» allein ist ein alltäglicher Abschiedsgruß.
   es: Wie bei "bis" ergibt jede Zeitangabe nach «hasta» einen Abschiedsgruß. Mit Artikel ist "la mañana" der Morgen.
@@ -114,6 +115,7 @@ excuse-me:
   from: 596881
   labels: entschuldigen | mich
   keywords: Entschuldigung, Verzeihung, pardon, ansprechen, darf ich vorbei, sorry
+  glosses: en/Excuse = entschuldigen-Sie | es/Disculpe = entschuldigen-Sie | fr/Excusez = entschuldigen-Sie | it/scusi = entschuldigen-Sie | ja/すみません = Entschuldigung
   en: Das sagst du, bevor du jemanden störst, danach heißt es "sorry". Das Verb endet auf ein stimmhaftes s, das Nomen auf ein scharfes.
   tr: 'Der Form nach ist es eine Aussage: "Sie verzeihen." Den Kellner ruft man mit "bakar mısınız?", würden Sie schauen?'
   es: Darin steckt "culpa", Schuld, die genommen werden soll, wie in "ent-schuldigen". Willst du vorbei, sag "con permiso".
@@ -126,7 +128,7 @@ fine-and-you:
   from: d6ee29
   labels: ich | sein | gut | und | du
   keywords: wie geht's, Antwort, alles klar, bestens, Befinden, prima
-  glosses: go = gehe
+  glosses: go = gehe | ja/元気 = wohlauf
   en: «And you» gibt die ganze Frage zurück. In den USA sagen viele "I'm good" statt «fine».
   tr: «Ya» gibt eine Frage zurück. Das gewöhnliche "und", nämlich "ve", ginge hier nicht.
   es: Nimm «bien», denn "estoy bueno" kann heißen, dass du gut aussiehst. In Argentinien fragt man "¿y vos?" zurück.
@@ -139,6 +141,7 @@ sorry-late:
   from: 5b39f2
   labels: Entschuldigung | ich | sein | verspätet
   keywords: Verspätung, verspätet, tut mir leid, unpünktlich, Verzeihung
+  glosses: tr/bakmayın = schauen-Sie-nicht | it/Scusi = verzeihen-Sie | pt/Desculpe = verzeihen-Sie | fr/Désolée = betrübt | es/tarde = spät | en/late = spät
   en: Das ist "I'm sorry that I'm late" ohne das erste "I'm" und ohne "that". Ein Wort für unser "zu" braucht «late» nicht.
   tr: Die Entschuldigung heißt "schauen Sie nicht auf den Fehler". Sich verspäten ist ein einziges Verb, hier in der Vergangenheit.
   es: Im Spanischen "ist" man nicht zu spät, man "kommt spät an". «Por» leitet ein, wofür du dich entschuldigst.
@@ -151,7 +154,7 @@ welcome-home:
   from: 705781
   labels: willkommen | in | unser | Zuhause
   keywords: Haus, Gast, Gastgeber, Besuch, hereinspaziert, Wohnung
-  glosses: at = bei
+  glosses: "at = bei | en/to = zu | es/a = zu | ja/へ = zu | tr/Evimize = Haus-unser-zu : Haus + unser + zu"
   en: So begrüßt man Gäste. Ohne «to our» gilt "welcome home" jemandem, der dort wohnt.
   tr: '«Evimize» ist "zu unserem Haus" in umgekehrter Reihenfolge. Der Gast hat eine feste Antwort: "hoş bulduk", wir fanden es angenehm.'
   es: «Bienvenido» richtet sich nach dem Gast. Zu einer Frau sagst du "bienvenida", zu einer Gruppe "bienvenidos".
@@ -164,7 +167,7 @@ nice-day:
   from: 0fc942
   labels: haben | ein | schön | Tag
   keywords: tschüss, Abschied, alles Gute, mach's gut, Wunsch
-  glosses: that = dass | you-have = Sie-haben
+  glosses: that = dass | you-have = Sie-haben | en/Have = haben-Sie | pt/Tenha = haben-Sie
   en: Der Form nach ein Befehl, gemeint als Wunsch beim Abschied. Die übliche Antwort ist "you too", ebenso.
   tr: Du wünschst "gute Tage", im Plural. Dieselben Worte dienen auch als höfliche Begrüßung.
   es: «Que» mit dem Subjuntivo «tenga» ergibt einen Wunsch. "Bueno" verliert vor einem männlichen Nomen sein o.
@@ -201,7 +204,7 @@ thanks-for-help:
   from: 5bf570
   labels: danke | für | Ihre | Hilfe
   keywords: vielen Dank, dankbar, bedanken, Unterstützung, Gefallen, helfen
-  glosses: your = Ihre | you = Ihnen | the = die | for-the = für-die | thank = danke
+  glosses: your = Ihre | you = Ihnen | the = die | for-the = für-die | thank = danke | tr/teşekkür = Dank
   en: «Thank you» hat sein "ich" verloren und wirkt als Einheit. «For» nennt den Grund.
   tr: «İçin» heißt "für", folgt aber seinem Nomen. Der Satz läuft also von der Hilfe zum Dank.
   es: Wofür du dankst, steht mit «por», dem "für" des Grundes, nicht mit "para". «Su» ist das höfliche "Ihre".
@@ -214,7 +217,7 @@ greet-mother:
   from: 5be1b6
   labels: sagen | hallo | zu | deine | Mutter
   keywords: Grüße, grüßen, Mama, ausrichten, schöne Grüße, Mutti
-  glosses: your = deine | pass = reich | the = das
+  glosses: your = deine | pass = reiche | the = das | en/Say = sag | tr/söyle = sag | tr/selam = Gruß | ja/伝えて = übermittle
   en: 'Statt "grüßen" heißt es "hallo sagen": Du schickst deinen Gruß über dein Gegenüber. Mit "for me" machst du das deutlich.'
   tr: In «annene» heißt der eine Buchstabe «-n-» "deine", und das letzte e ist der Dativ.
   es: «-le» kündigt die Mutter an, bevor sie genannt wird. In Lateinamerika sagen auch Erwachsene «mamá», in Spanien "madre".
@@ -240,7 +243,7 @@ take-care:
   from: edbb61
   labels: aufpassen | auf | dich
   keywords: mach's gut, Abschied, aufpassen, vorsichtig, bleib gesund, tschüss
-  glosses: take = nimm | have = hab | look = schau | you = dir
+  glosses: take = nimm | have = hab | look = schau | you = dir | en/of = von | en/yourself = dir-selbst | fr/de = von | it/di = von | it/te = dir | pt/cuida = pfleg | ja/つけて = hefte
   en: «Take care» allein ist ein leichtes "mach's gut". Mit «of yourself» zeigst du echte Sorge.
   tr: Wörtlich "schau gut auf dich". Das Verb «bak» heißt "anschauen" und "sich kümmern".
   es: Das Verb nimmt sein Objekt direkt, darum genügt ein Wort. "Cuidado", vom selben Stamm, heißt "Vorsicht".
@@ -253,7 +256,7 @@ may-come-in:
   from: 3467db
   labels: dürfen | ich | hereinkommen
   keywords: eintreten, reinkommen, klopfen, Tür, Erlaubnis, herein
-  glosses: in = herein | pass = durchgehen
+  glosses: in = herein | pass = durchgehen | fr/entrer = eintreten | it/entrare = eintreten | pt/entrar = eintreten
   en: Wie wir sagt das Englische «come» und nicht "go", denn es nimmt die Sicht der Person im Raum ein.
   tr: Der Stamm «gir-» heißt schon "hineingehen". «-ebil-» deckt dürfen und können ab.
   es: An der Tür sagt man lieber «pasar» als "entrar". Die Antwort lautet "pase" oder "adelante".
@@ -266,6 +269,7 @@ have-seat:
   from: 6c645a
   labels: bitte | sich setzen
   keywords: setzen, hinsetzen, Stuhl, Gast, sitzen, Sitzplatz
+  glosses: en/have = haben-Sie | tr/oturun = setzen-Sie-sich | es/Tome = nehmen-Sie | fr/Asseyez = setzen-Sie | it/accomodi = machen-Sie-bequem
   en: «A seat» anzubieten klingt nach Einladung, "sit down" dagegen leicht nach Befehl.
   tr: «Buyurun» ist das "bitte" fürs Anbieten, "lütfen" das fürs Bitten. «-un» macht beide Aufforderungen höflich.
   es: Man "nimmt Sitz", ohne Artikel, wie in "Platz nehmen". Das ist etwas förmlicher als "siéntese".
@@ -291,7 +295,7 @@ get-well:
   from: 4fd44a
   labels: werden | gesund | bald
   keywords: gute Besserung, krank, Genesung, erholen, Krankenhaus, Genesungswunsch
-  glosses: get = werd
+  glosses: get = werd | tr/iyileş = gesund-werd | ja/なって = werd | ja/よく = gut
   en: «Get» heißt hier "werden", und «well» ist ein Adjektiv mit der Bedeutung "gesund".
   tr: «-leş» macht aus "gut" "gut werden". Die feste Wendung für alle Kranken ist "geçmiş olsun", möge es vorbei sein.
   es: 'Das Verb kommt von "mejor", besser. Man hört es auch als Wunsch: "que te mejores".'
@@ -329,7 +333,7 @@ very-kind:
   from: 028410
   labels: Sie | sein | sehr | freundlich
   keywords: nett, liebenswürdig, danke, großzügig, aufmerksam, Kompliment
-  glosses: you-are = Sie-sind
+  glosses: you-are = Sie-sind | ja/ね = nicht-wahr
   en: Das steht oft für "danke". «Kind» heißt "freundlich" und hat nichts mit Kindern zu tun, «you're» ist kurz für "you are".
   tr: Die Endung «-siniz» macht aus dem Adjektiv einen ganzen Satz. Sie gilt für Männer und Frauen.
   es: «Usted» nimmt dieselbe Verbform wie "er" und "sie". «Muy amable» allein ist eine übliche Art zu danken.
@@ -342,6 +346,7 @@ gift-for-you:
   from: ebd573
   labels: dieses | Geschenk | sein | für | dich
   keywords: Mitbringsel, schenken, Überraschung, Geburtstag, Souvenir, Präsent
+  glosses: ja/これ = das
   en: Ein «gift» ist ein Geschenk und kein Gift, "present" geht genauso. «For» sagt, für wen es bestimmt ist.
   tr: «İçin» folgt der Person, und "sen" nimmt davor seine Genitivform «senin» an.
   es: Nach «para» wird "tú" zu «ti», das nie einen Akzent trägt.
@@ -354,7 +359,7 @@ write-to-me:
   from: b6301a
   labels: schreiben | mir | wenn | du | ankommen
   keywords: Nachricht, SMS, melden, Bescheid geben, Ankunft, angekommen
-  glosses: me = mir
+  glosses: me = mir | en/Write = schreib | tr/yaz = schreib | fr/Écris = schreib | pt/escreve = schreib
   en: Nach «when» steht das Präsens für die Zukunft. Britisch heißt es "write to me", für eine Handynachricht "text me".
   tr: Die Endung «-ınca» heißt "wenn" und zeigt weder Person noch Zeit. Die Aufforderung kommt zuletzt.
   es: Die Ankunft steht noch aus, darum folgt auf «cuando» der Subjuntivo «llegues».
@@ -380,7 +385,7 @@ congrats-wedding:
   from: 455698
   labels: Glückwunsch | zu | Ihre | Hochzeit
   keywords: gratulieren, Heirat, heiraten, Brautpaar, Ehe, Trauung
-  glosses: your = Ihre | the = die | for-the = für-die
+  glosses: your = Ihre | the = die | for-the = für-die | es/Felicidades = Glückwünsche
   en: «Congratulations» steht als Glückwunsch immer im Plural, und vor dem Anlass kommt «on». Freunde kürzen zu "congrats".
   tr: Beglückwünscht wird die Ehe selbst, als Objekt. Gäste ergänzen oft "mutluluklar", den Plural von "Glück".
   es: Du wünschst Glück im Plural. In weiten Teilen Südamerikas sagt man "felicitaciones", in Spanien "enhorabuena".
@@ -405,7 +410,7 @@ no-thank-you:
   from: f7594b
   labels: nein | danke
   keywords: ablehnen, kein Interesse, lieber nicht, Angebot, verzichten
-  glosses: thank = danke | you = Ihnen
+  glosses: thank = danke | you = Ihnen | tr/teşekkür = Dank
   en: Der Dank gilt dem Angebot, das du ablehnst. "No, thanks" ist lockerer.
   tr: «Hayır» kann schroff klingen. Darum lehnt man oft nur mit «teşekkür ederim» ab und legt die Hand auf die Brust.
   es: «No» heißt "nein" und "nicht". Auf ein Angebot gilt «gracias» allein oft als Ablehnung, wie bei uns.
@@ -418,7 +423,7 @@ glad-you-came:
   from: 0dac05
   labels: ich | sein | froh | dass | du | kommen
   keywords: freuen, schön, willkommen, Gast, Besuch, Freude
-  glosses: came = kamst | are = seist | es:have = habest | pt:have = habest | you-have = du-habest
+  glosses: came = kamst | are = seist | es:have = habest | pt:have = habest | you-have = du-habest | es/venido = gekommen | fr/venu = gekommen | it/venuto = gekommen | pt/vindo = gekommen | fr/suis = bin
   en: "«That» verbindet das Gefühl mit seinem Grund, ohne Komma. Gesprochen fällt es oft weg: \"I'm glad you came\"."
   tr: 'Der Grund kommt zuerst, in einem Wort. «-diğ-» ersetzt "dass", indem es das Verb zum Nomen macht: "dein Gekommensein".'
   es: Dein Kommen freut mich. Nach einem Gefühl darf «que» nicht fehlen und verlangt den Subjuntivo «hayas».

@@ -2,7 +2,7 @@ headache:
   from: cee2e8
   labels: ich | haben | Kopf | Schmerz
   keywords: Kopfweh, Migräne, Schmerzmittel, Aspirin, Tablette, Schädel
-  glosses: at = an
+  glosses: at = an | it/Ho = ich-habe
   en: Wie wir verbindet das Englische Körperteil und Schmerz zu einem Nomen. Es steht aber im Singular und wird mit «a» gezählt.
   tr: Der Kopf ist das Subjekt. Du kommst nur als Endung «-ım» vor, "mein".
   es: Wie in "mir tut der Kopf weh" sagt schon «me», wessen Kopf es ist. Darum steht «la» und nicht "mein".
@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: ich | brauchen | ein | Arzt
   keywords: Doktor, Ärztin, Hausarzt, Praxis, krank, ärztliche Hilfe
-  glosses: have = habe | by = von
+  glosses: "have = habe | by = von | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
   en: «Need» nimmt sein Objekt direkt, wie "brauchen". «Doctor» ist das normale Wort für Arzt und Ärztin.
   tr: Das Türkische sagt, dass dein Bedarf existiert. Was du brauchst, trägt die Dativendung «-a».
   es: «Médico» nennt den Beruf. Als Anrede sagst du "doctor" oder "doctora".
@@ -28,7 +28,7 @@ not-feel-well:
   from: ea7e4e
   labels: ich | nicht | sich fühlen | wohl
   keywords: krank, unwohl, schlecht, übel, elend, nicht gut
-  glosses: pt:feeling = fühlend
+  glosses: pt:feeling = fühlend | fr/sens = fühle
   en: «Well» ist hier ein Adjektiv und heißt "gesund". «Feel» braucht kein "mich".
   tr: Man fühlt wie bei uns «kendimi», sich selbst. Das "nicht" ist das kleine «-mi-» mitten im Verb.
   es: «Me siento» kann "ich fühle mich" oder "ich setze mich" heißen. Neben «bien» geht es ums Befinden.
@@ -41,7 +41,7 @@ where-hurts:
   from: 3e535d
   labels: wo | wehtun | Ihnen
   keywords: Schmerzen, schmerzen, wehtun, Arzt, Verletzung, Stelle
-  glosses: your = Ihr | to-you = Ihnen
+  glosses: your = Ihr | to-you = Ihnen | fr/vous = Sie
   en: Der Patient wird nicht erwähnt. «It» steht wie unser "es" für den Körperteil, der gerade wehtut.
   tr: 'Das Fragewort bekommt die Endung für "Ihr". Der Arzt fragt also: "Ihr Wo schmerzt?"'
   es: Der Schmerz widerfährt dir, und «le» ist das höfliche "Ihnen". Ein Kind fragt man "¿dónde te duele?".
@@ -80,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: ich | sich holen | eine | Erkältung
   keywords: Erkältung, Schnupfen, Grippe, krank, niesen, verkühlt
-  glosses: en:caught = fing | have = habe | the = die
+  glosses: "en:caught = fing | have = habe | the = die | tr/Soğuk = Kälte | pt/Peguei = ich-fing : fangen + ich"
   en: Mit «a» ist «cold» die Krankheit, und man "fängt" sie. "I got cold" hieße nur, dass dir kalt wurde.
   tr: Man "nimmt Kälte", mit demselben «soğuk» wie beim Wetter. Bei Schnupfen sagt man "nezle oldum".
   es: Ein reflexives Verb, "resfriarse", entspricht genau "sich erkälten". Die Krankheit selbst ist "un resfriado".
@@ -118,7 +118,7 @@ take-medication:
   from: 61b07f
   labels: Sie | nehmen | irgendein | Medikament
   keywords: Tabletten, Pillen, Arznei, Medizin, einnehmen, Rezept
-  glosses: fr:some = einige | it:some = manches
+  glosses: fr:some = einige | it:some = manches | fr/médicaments = Medikamente
   en: Das einfache Präsens fragt nach einer Gewohnheit. In einer offenen Frage steht «any» statt "some".
   tr: Regelmäßige Medikamente "benutzt" man. Der bloße Singular «ilaç» deckt schon jede Art und Anzahl ab.
   es: «Algún» ist "alguno", vor einem männlichen Nomen gekürzt. «Toma» ist die Form für das höfliche "usted".
@@ -131,7 +131,7 @@ twice-a-day:
   from: 9bc1c4
   labels: nehmen | es | zwei | Mal | pro | Tag
   keywords: täglich, Dosis, Dosierung, Tabletten, einnehmen, wie oft
-  glosses: time = Mal
+  glosses: time = Mal | en/Take = nehmen-Sie | tr/alın = nehmen-Sie | es/Tómelo = nehmen-Sie-es | fr/Prenez = nehmen-Sie | it/prenda = nehmen-Sie | pt/Tome = nehmen-Sie
   en: «Twice» ist wie "zweimal" ein einziges Wort, und «a» heißt hier "pro".
   tr: Das Türkische beginnt mit dem Zeitraum, «günde», am Tag. Dann kommt die Anzahl und zuletzt das Verb.
   es: «-lo» hängt sich an die Befehlsform. Die braucht dann einen Akzent, um ihre Betonung zu behalten.
@@ -144,7 +144,7 @@ something-for-cough:
   from: bd1ff1
   labels: etwas | gegen | der | Husten | bitte
   keywords: Hustensaft, Apotheke, Medizin, Halsschmerzen, Hustenmittel, Erkältung
-  glosses: tr:a = eine | if-it-pleases-you = wenn-es-gefällt
+  glosses: tr:a = eine | if-it-pleases-you = wenn-es-gefällt | en/for = für | tr/için = für | es/para = für | fr/pour = für | it/per = für | pt/para = für
   en: Das Mittel ist hier nicht "gegen", sondern «for», für den Husten. «Cough» endet auf einen f-Laut und reimt sich auf "off".
   tr: «İçin», "für", folgt seinem Nomen. «Bir şey» schreibt man getrennt.
   es: Ein allgemein genanntes Symptom bekommt den Artikel, darum heißt es «la tos».
@@ -170,7 +170,7 @@ feel-better:
   from: a855d8
   labels: ich | sich fühlen | besser | heute
   keywords: Besserung, erholt, gesund, genesen, wieder fit, fühlen
-  glosses: feeling = fühlend
+  glosses: feeling = fühlend | fr/sens = fühle
   en: «Better» ist wie "besser" eine unregelmäßige Steigerung, hier von "well". Es kann "auf dem Weg der Besserung" oder "ganz gesund" heißen.
   tr: Ein eigenes Wort für "besser" gibt es nicht. «Daha», mehr, tritt einfach vor «iyi».
   es: In «mejor» steckt die Steigerung schon, darum steht nie "más" davor.
@@ -196,6 +196,7 @@ breathe-deeply:
   from: 0074eb
   labels: atmen | tief
   keywords: einatmen, durchatmen, Luft holen, Lunge, Untersuchung, Atemzug
+  glosses: en/Breathe = atmen-Sie | tr/alın = nehmen-Sie | es/Respire = atmen-Sie | fr/Respirez = atmen-Sie | it/Respiri = atmen-Sie | pt/Respire = atmen-Sie
   en: Das Verb «breathe» hat einen langen Vokal und ein e am Ende. Das Nomen "breath", Atem, hat beides nicht.
   tr: Atmen heißt "Atem nehmen", und «derin» steht davor. Die Endung «-ın» macht die Aufforderung höflich.
   es: Das Adjektiv «hondo» dient hier unverändert als Adverb, wie "tief". In Lateinamerika ist auch "respire profundo" üblich.
@@ -208,7 +209,7 @@ is-serious:
   from: ef4803
   labels: sein | es | schlimm
   keywords: ernst, gefährlich, schwer, Diagnose, besorgt, bedenklich
-  glosses: a = eine
+  glosses: a = eine | en/serious = ernst | tr/Ciddi = ernst
   en: «Serious» heißt "ernst", nicht "seriös". Bei einer Krankheit bedeutet es gefährlich, bei einem Menschen, dass er nicht scherzt.
   tr: 'Das Türkische fragt: "Eine ernste Sache?" "Ciddi mi?" allein ist oft nur ein überraschtes "Im Ernst?".'
   es: «Es grave» meint die Krankheit. "Está grave" sagt, dass der Patient in ernstem Zustand ist.
@@ -221,7 +222,7 @@ without-prescription:
   from: 9b11dd
   labels: ich | nicht | haben | Rezept
   keywords: Apotheke, rezeptfrei, Medikament, Verschreibung, verschreibungspflichtig
-  glosses: the = das
+  glosses: the = das | it/ho = ich-habe
   en: Ein Wort wie "kein" steht hier nicht, «a» bleibt nach der Verneinung erhalten. Rezeptfreies gibt es "over the counter".
   tr: «Yok» ist ein einziges Wort für "gibt es nicht". Mit «-m», mein, am Nomen sagt es, dass du keins hast.
   es: «Receta» ist wie "Rezept" beides, vom Arzt und fürs Kochen. Nach «no tengo» braucht es keinen Artikel.
@@ -234,7 +235,7 @@ quit-smoking:
   from: 83297b
   labels: ich | aufhören | rauchen
   keywords: Zigaretten, Nichtraucher, Tabak, aufgeben, Raucher, abgewöhnen
-  glosses: have = habe | es:I-quit = ich-ließ
+  glosses: have = habe | es:I-quit = ich-ließ | en/quit = hörte-auf | ja/やめた = hörte-auf
   en: «Quit» lautet in Vergangenheit und Gegenwart gleich. Die Gewohnheit, die man aufgibt, bekommt «-ing».
   tr: Du lässt die Zigarette hinter dir, ein Verb für rauchen ist darum unnötig. Braucht man eins, so "trinkt" man Zigaretten.
   es: «Dejé» allein heißt "ich ließ". Mit «de» und einem Verb heißt es "ich habe aufgehört".
@@ -247,7 +248,7 @@ should-rest:
   from: 949e22
   labels: du | sollen | sich ausruhen
   keywords: erholen, hinlegen, schonen, Ruhe, Ratschlag, entspannen
-  glosses: yourself = dich
+  glosses: yourself = dich | en/should = solltest | fr/devrais = solltest | fr/reposer = ausruhen | pt/deveria = solltest
   en: «Should» gibt wie "solltest" einen Rat, und das nächste Verb folgt ohne "to". «Rest» braucht kein "dich".
   tr: Ein Wort reiht «dinlen-» (ausruhen), «-meli-» (sollen) und «-sin» (du).
   es: «Descansar» ist "cansar", ermüden, rückgängig gemacht durch «des-». «Deberías» ist ein abgemildertes "du musst".
@@ -277,7 +278,7 @@ feel-dizzy:
   en: «Dizzy» passt, wenn sich alles dreht und wenn dir flau ist. Für das Zweite gibt es auch "lightheaded".
   tr: Das Türkische sagt "mein Kopf dreht sich". Der Kopf ist das Subjekt, ein Verb für fühlen braucht es nicht.
   es: «Mareado» geht auf "mar", Meer, zurück und heißt auch seekrank oder reisekrank. Eine Frau sagt "mareada".
-  de: Dieser Satz hat kein Subjekt, nur den Dativ «mir». In den anderen Zeilen bist du es, dein Kopf oder der Schwindel.
+  de: Dieser Satz hat kein Subjekt, nur den Dativ «mir». In den anderen Zeilen ist die Person, ihr Kopf oder der Schwindel das Subjekt.
   fr: Der Plural «des vertiges» meint Schwindelanfälle. "J'ai le vertige" sagst du auf einem hohen Balkon.
   it: Das Subjekt, «la testa», kommt zuletzt, wie in "mir dreht sich der Kopf". «Mi» sagt, wem das passiert.
   pt: Mit «estou» heißt «tonto» schwindelig, mit "sou" dumm. Eine Frau sagt "tonta".
@@ -286,7 +287,7 @@ open-mouth:
   from: 178896
   labels: öffnen | Ihr | der | Mund
   keywords: Zahnarzt, Hals, Zähne, Untersuchung, öffnen, aufmachen
-  glosses: your = Ihr
+  glosses: your = Ihr | en/Open = öffnen-Sie | tr/açın = öffnen-Sie | es/Abra = öffnen-Sie | fr/Ouvrez = öffnen-Sie | it/Apra = öffnen-Sie | pt/Abra = öffnen-Sie
   en: Das Englische sagt, wessen Mund es ist, auch wenn das klar ist. Beim Zahnarzt heißt es nur "open wide".
   tr: '"Ağız" verliert seinen zweiten Vokal, wenn «-ınız-», das höfliche "Ihr", dazukommt.'
   es: Wie bei uns genügt der Artikel «la», denn es kann nur der eigene Mund sein. Zu einem Kind sagt man "abre la boca".
@@ -312,6 +313,7 @@ am-diabetic:
   from: 4afe26
   labels: ich | sein | Diabetiker
   keywords: Diabetes, Insulin, Blutzucker, zuckerkrank, Zucker, Diabetikerin
+  glosses: en/diabetic = zuckerkrank
   en: «Diabetic» ist hier ein Adjektiv und steht darum ohne Artikel. Viele sagen lieber "I have diabetes".
   tr: Im Alltag sagt man "Zuckerkranker", wie bei uns. Ärzte verwenden auch das Wort "diyabet".
   es: Für ein dauerhaftes Leiden steht «soy», nicht "estoy". Eine Frau sagt "diabética".
@@ -324,7 +326,7 @@ wash-hands:
   from: 91905c
   labels: waschen | deine | die | Hände
   keywords: Seife, sauber, Hygiene, Keime, Händewaschen, waschen
-  glosses: your = deine | yourself = dir
+  glosses: your = deine | yourself = dir | en/Wash = wasch | tr/yıka = wasch | fr/Lave = wasch | pt/Lava = wasch | ja/洗って = wasch
   en: Die Befehlsform ist das bloße Verb. Statt "dir die" muss «your» stehen, nur auf Schildern liest man auch "wash hands".
   tr: 'Auf «el-», Hand, folgen drei Endungen: «-ler-» für den Plural, «-in-» für "dein" und «-i» für das Objekt.'
   es: «-te» am Verb sagt wie unser "dir", wessen Hände es sind. «Manos» ist trotz des o weiblich, daher «las».
@@ -388,6 +390,7 @@ drink-water:
   from: ca7ac5
   labels: trinken | viel | Wasser
   keywords: Flüssigkeit, Durst, dehydriert, ausgetrocknet, reichlich
+  glosses: en/Drink = trinken-Sie | tr/için = trinken-Sie | es/Tome = nehmen-Sie | fr/Buvez = trinken-Sie | it/Beva = trinken-Sie | pt/Beba = trinken-Sie
   en: «Plenty» heißt so viel, wie du brauchst, und mehr. Vor einem Nomen verlangt es «of».
   tr: «İçin» ist hier die höfliche Aufforderung "trinken Sie". Es schreibt sich genau wie das Wort für "für".
   es: In Lateinamerika "nimmt" man ein Getränk, in Spanien sagt man lieber "beba". «Mucha» zeigt, dass «agua» trotz "el agua" weiblich ist.
@@ -398,9 +401,9 @@ drink-water:
   ja: Die Menge gehört zum Verb und folgt auf das Nomen samt Partikel. «水» ist kaltes Wasser, heißes heißt "oyu".
 nearest-hospital:
   from: e8d6ef
-  labels: wo | sein | das | nah | meist | Krankenhaus
+  labels: wo | sein | das | nah | am meisten | Krankenhaus
   keywords: Notaufnahme, Klinik, Spital, Ambulanz, Arzt, in der Nähe
-  glosses: the = das
+  glosses: the = das | en/is = ist | es/está = ist | fr/est = ist | it/è = ist | ja/です = ist | es/más = mehr | it/più = mehr | pt/mais = mehr | en/nearest = nächste | ja/一番 = Nr.-1
   en: Kurze Adjektive bilden den Superlativ mit «-est». Längere brauchen ein eigenes Wort, wie in "most modern".
   tr: «En» vor einem Adjektiv bildet den Superlativ. Das Fragewort kommt zuletzt, genau wo die Antwort stünde.
   es: «Más» dient für Komparativ und Superlativ. Erst der Artikel «el» vor dem Nomen macht daraus "das nächste".
@@ -426,7 +429,7 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: wiederkommen | falls | es | wehtun
   keywords: zurückkommen, Nachkontrolle, Schmerzen, Arzt, Beschwerden, falls
-  glosses: back = zurück | to-you = Ihnen
+  glosses: back = zurück | to-you = Ihnen | en/Come = kommen-Sie | tr/gelin = kommen-Sie | es/Vuelva = kommen-Sie-wieder | fr/Revenez = kommen-Sie-wieder | it/Torni = kommen-Sie-wieder | pt/Volte = kommen-Sie-wieder
   en: Nach «if» bleibt das Verb im Präsens, auch für die Zukunft. Für eine Bedingung heißt "wenn" «if», nicht "when".
   tr: '"Falls" ist die Endung «-sa» am Verb. Die Bedingung kommt zuerst, die Aufforderung zuletzt.'
   es: «Si» ohne Akzent heißt "falls", "sí" mit Akzent "ja". Darauf folgt das einfache Präsens, auch für die Zukunft.

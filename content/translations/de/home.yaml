@@ -28,7 +28,7 @@ take-off-shoes:
   from: 20da5f
   labels: bitte | ausziehen | Ihre | die | Schuhe
   keywords: ausziehen, Hausschuhe, Pantoffeln, Gast, Eingang, Straßenschuhe
-  glosses: your = Ihre
+  glosses: your = Ihre | en/take = nehmen-Sie | tr/çıkarın = ziehen-Sie-aus | es/Quítese = ziehen-Sie-sich-aus | fr/Enlevez = entfernen-Sie | it/tolga = ziehen-Sie-aus | pt/tire = ziehen-Sie-aus
   en: Das Englische sagt, wessen Kleidung es ist, auch wenn das klar ist. «Your» darf darum nicht fehlen.
   tr: Ein Wort reiht «ayakkabı-» (Schuh), «-lar-» (Plural), «-ınız-» (Ihr) und die Objektendung.
   es: Das angehängte «-se» zeigt, von wessen Füßen sie kommen. Darum steht «los» und nicht "Ihre".
@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: sich fühlen | wie | in | Zuhause
   keywords: willkommen, Gast, bequem machen, entspannen, Gastgeber, daheim
-  glosses: your = Ihr | as = wie | you = Ihnen | do = machen
+  glosses: "your = Ihr | as = wie | you = Ihnen | en/Make = machen-Sie | tr/hissedin = fühlen-Sie | fr/Faites = machen-Sie | it/Faccia = machen-Sie | fr/chez = bei : bei + Zuhause"
   en: Eine feste Wendung, in der nichts gemacht wird. Sie lädt den Gast ein, sich zu entspannen und nicht mehr um Erlaubnis zu fragen.
   tr: '«Evinizde» ist eine ganze Wortgruppe in einem Wort: "Haus", "Ihr", "in". Oft folgt noch "gibi", wie.'
   es: «Siéntase» heißt "fühlen Sie sich". Mit einem anderen Vokal, "siéntese", sagst du "setzen Sie sich".
@@ -66,7 +66,7 @@ wash-dishes:
   from: 29db73
   labels: ich | spülen | das | Geschirr
   keywords: abwaschen, Abwasch, Teller, Haushalt, abspülen, Spülbecken
-  glosses: go = gehe | do = machen
+  glosses: go = gehe | do = machen | en/wash = waschen | es/lavo = wasche | es/los = die | es/platos = Teller | it/Lavo = wasche | it/i = die | it/piatti = Teller | pt/lavo = wasche | ja/洗う = waschen
   en: «I'll» macht ein spontanes Angebot. «Dishes» schließt Töpfe, Gläser und Gabeln ein.
   tr: «Bulaşık-» ist wie "Abwasch" ein Wort nur für schmutziges Geschirr. «Ben» steht direkt vor dem Verb und betont, wer es macht.
   es: Wer «yo» ausspricht, meldet sich freiwillig. Ein solches Angebot steht im Präsens.
@@ -83,7 +83,7 @@ lock-door:
   en: «Did» trägt die Frage und die Vergangenheit, darum bleibt «lock» in der Grundform.
   tr: Das Nomen «kilit-», Schloss, wird mit «-le-» zum Verb. In der Vergangenheit folgt «mi» auf die Personalendung.
   es: Abschließen heißt "mit Schlüssel schließen". Ohne «con llave» fragst du nur, ob die Tür zu ist.
-  de: Im Deutschen dreht die Vorsilbe «ab-» den Schlüssel. Spanisch, Französisch und Italienisch müssen ihn eigens nennen.
+  de: Im Deutschen zeigt schon die Vorsilbe «ab-», dass ein Schlüssel im Spiel ist. Spanisch, Französisch und Italienisch müssen ihn eigens nennen.
   fr: Abschließen heißt im Alltag "fermer à clé", und die Tür kommt in die Mitte.
   it: «Chiuso» heißt nur "geschlossen". «A chiave» ergänzt, dass es mit dem Schlüssel geschah.
   pt: «Trancou» ist ein eigenes Verb für "schloss ab". Es ist mit "tranca" verwandt, dem Riegel.
@@ -92,7 +92,7 @@ take-shower:
   from: c37db1
   labels: ich | müssen | nehmen | eine | Dusche
   keywords: Dusche, waschen, Bad, baden, frisch machen, Badezimmer
-  glosses: fr:must = muss | do = machen
+  glosses: "fr:must = muss | do = machen | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich"
   en: «Need» braucht vor einem weiteren Verb «to». In den USA "nimmt" man eine Dusche mit «take», in Großbritannien "hat" man sie oft.
   tr: Das Türkische sagt "mein Duschenehmen ist nötig", mit "mein" im «-m» von «almam». «Duş» kommt wie "Dusche" vom französischen "douche".
   es: Du "gibst dir" eine Dusche. In weiten Teilen Lateinamerikas heißt "necesito bañarme" dasselbe, ganz ohne Wanne.
@@ -105,7 +105,7 @@ take-out-trash:
   from: 887205
   labels: hinausbringen | der | Müll
   keywords: Abfall, Mülleimer, Mülltonne, Haushalt, rausbringen, entsorgen
-  glosses: en:take = nimm | pt:take = bring | out = raus | carry = trag | outside = draußen | to = nach
+  glosses: en:take = nimm | pt:take = bring | out = raus | carry = trag | outside = draußen | to = nach | tr/çıkar = bring-raus | es/Saca = bring-raus | fr/Sors = bring-raus | ja/出して = bring-raus
   en: «Trash» hat wie "Müll" keinen Plural, egal wie viele Säcke es sind. In Großbritannien heißt es "rubbish".
   tr: «Çık-» heißt "hinausgehen", und «-ar» macht daraus "hinausbringen". Der bloße Stamm ist die Du-Befehlsform.
   es: Die Richtung steckt schon in «saca». Mit demselben Verb hebt man Geld ab.
@@ -181,7 +181,7 @@ tidy-room:
   from: 7593a0
   labels: aufräumen | dein | Zimmer
   keywords: aufräumen, Unordnung, Kinderzimmer, Ordnung, Haushalt, wegräumen
-  glosses: clean = putz | up = auf | gather = sammle | put = bring | the = das
+  glosses: clean = putz | up = auf | gather = sammle | put = bring | the = das | es/Ordena = räum-auf | fr/Range = räum-auf | pt/Arruma = räum-auf | ja/片付けなさい = räum-auf
   en: Mit «up» geht es beim Putzen eher ums Wegräumen als um Wasser und Seife, wie bei unserem "auf-".
   tr: Ein Zimmer aufräumen heißt es "einsammeln". Der eine Buchstabe «-n-» bedeutet "dein".
   es: «Tu» ohne Akzent heißt "dein". «Cuarto» bedeutet auch "vierter", und in Spanien sagt man lieber "habitación".
@@ -194,7 +194,7 @@ under-sofa:
   from: 0ea8a5
   labels: die (Fernbedienung) | Fernbedienung | sein | unter | das (Sofa) | Sofa
   keywords: Couch, Fernseher, darunter, verloren, suchen, liegen
-  glosses: you-know = doch
+  glosses: "you-know = doch | de/unterm = unterm : unter + dem"
   en: «Remote», fern, ist kurz für "remote control". Das Adjektiv ist zum Nomen geworden.
   tr: Das Türkische sagt "an der Unterseite des Sofas". «Alt-» ist ein Nomen und folgt dem, wozu es gehört.
   es: «Debajo» braucht "de", das mit "el" zu «del» verschmilzt. In Spanien heißt die Fernbedienung "el mando".
@@ -207,7 +207,7 @@ water-plants:
   from: 227949
   labels: wer | gießen | die | Pflanzen
   keywords: Blumen, Garten, Zimmerpflanzen, bewässern, Urlaub, gießen
-  glosses: will = wird
+  glosses: will = wird | ja/水 = Wasser
   en: Das Nomen «water» wird ganz unverändert zum Verb. Sein Platz nach «will» zeigt, was es ist.
   tr: Zimmerpflanzen heißen "Blumen", auch wenn sie nie blühen. Das Verb kommt von «su-», Wasser.
   es: «Regar» hat nichts mit "agua" zu tun und heißt bewässern. «Va a» ist die Zukunft des Alltags.
@@ -270,7 +270,7 @@ turn-down-music:
   from: 11acc7
   labels: leiser machen | die | Musik
   keywords: Lautstärke, laut, Lärm, runterdrehen, leise, Ton
-  glosses: turn = dreh | down = runter
+  glosses: turn = dreh | down = runter | tr/kıs = drossle | fr/Baisse = senk | ja/下げて = senk
   en: Mit «turn» "dreht" man sie herunter, auch ohne Knopf. Bei einem Angebot heißt "turn down" ablehnen.
   tr: Du drosselst den Ton der Musik. Mit «kıs» dreht man auch die Flamme am Herd kleiner.
   es: «Baja» heißt "senke", am Computer "lade herunter". In Mexiko hörst du "bájale a la música".
@@ -283,7 +283,7 @@ nobody-home:
   from: 174fd3
   labels: niemand | nicht | sein | in | Zuhause
   keywords: keiner, leer, daheim, weg, abwesend, nicht da
-  glosses: the = dem
+  glosses: the = dem | fr/y = da | it/c' = da | ja/いない = ist-nicht
   en: «Nobody» ist schon verneint, darum kommt im Standard kein "not" dazu. In den USA fehlt vor «home» meist das "at".
   tr: «Yok» ist ein einziges Wort für "gibt es nicht". Erst dadurch heißt «kimse» "niemand".
   es: Die beiden Verneinungen heben sich nicht auf. Folgt «nadie» dem Verb, muss davor «no» stehen.
@@ -322,7 +322,7 @@ feed-cat:
   from: 379dc8
   labels: ich | schon | füttern | zu | die | Katze
   keywords: Haustier, Futter, füttern, Kater, Fressen, Napf
-  glosses: en:fed = fütterte | to-it = ihr | given = gegeben | have = habe
+  glosses: "en:fed = fütterte | to-it = ihr | given = gegeben | have = habe | es/al = zu-der : zu + der | it/al = zu-der : zu + der"
   en: In den USA steht «already» ohne Weiteres mit der einfachen Vergangenheit. Britisch sagt man lieber "I've already fed".
   tr: «Mama» ist Futter für Haustiere und Nahrung für Babys. «Bile» heißt sonst "sogar", nach einem Verb in der Vergangenheit aber "schon".
   es: Füttern heißt "zu essen geben". «Le» kündigt die Katze an, bevor sie genannt wird.
@@ -348,7 +348,7 @@ live-upstairs:
   from: e31669
   labels: sie | wohnen | in | der | oberer | Stock
   keywords: oben, Etage, Nachbarn, Obergeschoss, Wohnung, Stockwerk
-  glosses: at-the = in-dem
+  glosses: "at-the = in-dem | de/im = im : in + dem"
   en: «Upstairs», "die Treppe hinauf", benennt den Stock nach dem Weg dorthin. Es braucht weder Präposition noch Artikel.
   tr: Irgendwo wohnen heißt dort "sitzen". Die Endung «-lar», der Plural der Nomen, bedeutet hier "sie".
   es: «Piso» ist ein Stockwerk, in Spanien auch eine Wohnung. Kurz sagt man "viven arriba".
@@ -378,7 +378,7 @@ painted-walls:
   en: Hinter dem Nomen ist «white» das Ergebnis, wie bei uns. In "the white walls" wäre es die Farbe von vorher.
   tr: Du streichst die Wände "zu" Weiß. Die Endung «-a» ist dieselbe, die ein Ziel nennt.
   es: Nach «de» ist die Farbe ein Nomen, darum richtet sich «blanco» nicht nach «paredes».
-  de: «Weiß» steht ohne Präposition, die romanischen Sprachen brauchen eine. Und «gestrichen» gilt für Wände, wo jene auch Bilder "malen".
+  de: «Weiß» steht ohne Präposition, die romanischen Sprachen brauchen eine. Sie nehmen außerdem dasselbe Verb für "streichen" und "malen".
   fr: «En» leitet die neue Farbe ein. «Peint» klingt genau wie "pain", Brot.
   it: «Pareti» sind die Wände eines Zimmers. Fürs Weißstreichen gibt es wie unser "weißeln" ein eigenes Verb, "imbiancare".
   pt: Man streicht etwas "von" einer Farbe. Wie Wand und Mauer verteilen sich «paredes» im Haus und "muro" ums Grundstück.
@@ -400,6 +400,7 @@ close-door-leaving:
   from: 531746
   labels: schließen | die | Tür | wenn | du | hinausgehen
   keywords: schließen, zumachen, hinausgehen, rausgehen, zuziehen, Ausgang
+  glosses: en/Close = schließ | tr/kapat = schließ | es/Cierra = schließ | fr/Ferme = schließ | it/Chiudi = schließ | pt/Fecha = schließ | ja/閉めて = schließ
   en: Nach «when» bleibt das Verb im Präsens, auch wenn das Gehen noch bevorsteht. Ein Komma steht nicht.
   tr: Die Endung «-ken» heißt "wenn" oder "während", und ihr Teilsatz steht vorn. Sie hat keine Personalendung, "du" wird mitgedacht.
   es: Weist «cuando» in die Zukunft, steht der Subjuntivo, «salgas». Das einfache "sales" beschriebe eine Gewohnheit.
@@ -412,7 +413,7 @@ bread-i-bought:
   from: d516ef
   labels: wo | sein | Brot | das | ich | kaufen
   keywords: Einkauf, Küche, suchen, Laib, Lebensmittel, eingekauft
-  glosses: the = das | en:bought = kaufte | pt:bought = kaufte | ja:bought = kaufte | have = habe
+  glosses: the = das | en:bought = kaufte | pt:bought = kaufte | ja:bought = kaufte | have = habe | en/is = ist | es/está = ist | fr/est = ist | it/è = ist
   en: «I bought» folgt direkt dem Nomen. Anders als bei uns darf das Relativpronomen fehlen, weil das Brot Objekt des Kaufens ist.
   tr: «Aldığım» ist "das ich gekauft habe" in einem Wort. Es steht wie ein Adjektiv vor «ekmek».
   es: «Que» bindet das Kaufen an das Brot und darf nicht fehlen. Die Endung von «compré» sagt, wer es gekauft hat.
@@ -425,7 +426,7 @@ eat-if-hungry:
   from: bb2834
   labels: essen | falls | du | sein | hungrig
   keywords: hungrig, Imbiss, bedien dich, essen, Kühlschrank, Appetit
-  glosses: fr:have = hast | is-empty = leer-ist
+  glosses: fr:have = hast | is-empty = leer-ist | en/Eat = iss | en/you're = du-bist | tr/ye = iss | es/Come = iss | fr/Mange = iss | it/Mangia = iss | pt/Come = iss | pt/estiver = sein-solltest | ja/食べて = iss
   en: Der Teil mit «if» kann vorn oder hinten stehen. Nur wenn er vorn steht, folgt ihm ein Komma.
   tr: Ein Wort reiht «aç-» (hungrig), «-sa-» (falls) und «-n» (du). Die Bedingung kommt zuerst, die Aufforderung zuletzt.
   es: «Si» ohne Akzent heißt "falls", und darauf folgt das einfache Präsens. Hunger hat man, wie bei uns.

@@ -2,7 +2,7 @@ have-reservation:
   from: 8c8c0b
   labels: ich | haben | eine | Reservierung
   keywords: Buchung, gebucht, reserviert, einchecken, Rezeption, Empfang
-  glosses: my = meine
+  glosses: my = meine | it/Ho = ich-habe
   en: «Reservation» passt für Zimmer, Tisch und Flug. In Großbritannien hörst du auch "a booking".
   tr: Statt "haben" sagt man "meine Reservierung existiert". Der Besitzer zeigt sich nur in der Endung «-um».
   es: «Reservación» ist in Mexiko und Mittelamerika üblich. In Spanien und weiten Teilen Südamerikas sagt man "reserva".
@@ -77,11 +77,11 @@ leave-luggage:
   from: 92bf21
   labels: können | ich | lassen | mein | Gepäck | hier
   keywords: Koffer, Taschen, Gepäckaufbewahrung, abstellen, aufbewahren, unterstellen
-  glosses: my = meine | the = die
+  glosses: my = meine | the = die | en/bags = Taschen | es/maletas = Koffer | pt/malas = Koffer | fr/bagages = Gepäckstücke | it/bagagli = Gepäckstücke
   en: «Bags» schließt Koffer ein. "Luggage" heißt dasselbe, hat aber wie "Gepäck" keinen Plural.
   tr: 'Das Nomen reiht drei Endungen: «-lar-» für den Plural, «-ım-» für "mein" und «-ı» fürs Objekt. "Ich" kommt zuletzt, in «miyim».'
   es: Wie "meine" tritt «mis» in den Plural, passend zu «maletas». In Argentinien heißen Koffer "valijas".
-  de: «Gepäck» bleibt im Singular, egal wie viele Stücke es sind. Türkisch, Englisch und die romanischen Sprachen stehen hier im Plural.
+  de: «Gepäck» bleibt im Singular, egal wie viele Stücke es sind. Türkisch, Englisch und die romanischen Sprachen nehmen hier den Plural.
   fr: Anders als "Gepäck" ist «bagages» zählbar und steht meist im Plural. Abfällig wie unsere "Bagage" klingt es nicht.
   it: Das Gepäck ist offensichtlich deins, darum genügt der Artikel «i». Das kurze «qui» schlüpft direkt hinter das Verb.
   pt: «Malas» sind Koffer und haben nichts mit dem spanischen Wort für "schlecht" zu tun. «Minhas» steht passend im weiblichen Plural.
@@ -90,6 +90,7 @@ no-hot-water:
   from: 40849e
   labels: es | geben (es gibt) | nicht | warm | Wasser
   keywords: Dusche, kalt, Boiler, Warmwasser, heiß, Beschwerde
+  glosses: "fr/y = da | it/c' = da | en/hot = heiß | tr/yok = gibt-es-nicht : es-gibt + nicht"
   en: «There» zeigt auf keinen Ort und füllt nur den Platz des Subjekts. «No» verneint wie "kein" das Nomen.
   tr: «Yok» ist ein einziges Wort für "es gibt kein". Sein Gegenteil ist "var".
   es: «Hay» braucht kein Subjekt und ändert sich im Plural nicht. Am Wasserhahn steht C für «caliente», also warm.
@@ -102,7 +103,7 @@ another-towel:
   from: 93f8b6
   labels: ich | brauchen | ein | weiteres | Handtuch
   keywords: Badetuch, zusätzlich, Zimmerservice, Bad, Dusche, Handtücher
-  glosses: one = ein | one-flat-thing = ein-Stück
+  glosses: one = ein | one-flat-thing = ein-Stück | ja/もう = noch
   en: «Another» ist "an" und "other" in einem Wort. Es kann "noch ein" oder "ein anderes" heißen.
   tr: '«Bir» und «daha» umrahmen das Nomen und ergeben "noch ein". «Lazım» ist kein Verb: Das Handtuch ist "mir nötig".'
   es: «Otra» allein heißt "noch eine" oder "eine andere". Ein "una" davor ist ein klassischer Anfängerfehler.
@@ -115,7 +116,7 @@ wake-at-seven:
   from: c8c239
   labels: wecken | mich | um | sieben | Uhr | bitte
   keywords: Weckruf, Weckdienst, Wecker, aufwecken, morgens, Rezeption
-  glosses: the = die | at-the = um-die
+  glosses: the = die | at-the = um-die | en/Wake = wecken-Sie | tr/uyandırın = wecken-Sie | it/svegli = wecken-Sie | pt/acorde = wecken-Sie
   en: Nach «at» versteht man eine bloße Zahl als Uhrzeit. Der Weckruf im Hotel heißt "wake-up call".
   tr: «Uyan-» heißt aufwachen, und «-dır-» macht daraus wecken. "Um" ist die Endung «-de».
   es: «Las» steht im weiblichen Plural, weil es die ungesagten "horas", Stunden, vertritt.
@@ -152,6 +153,7 @@ one-more-night:
   from: 0a4bc9
   labels: können | ich | bleiben | eine | mehr | Nacht
   keywords: verlängern, Verlängerung, länger, zusätzlich, Buchung, Aufenthalt
+  glosses: ja/もう = noch
   en: «More» steht zwischen Zahl und Nomen. «Stay» braucht vor einer Zeitdauer kein "for".
   tr: «Daha» folgt dem, wovon du mehr willst. «-abil-» fragt nach der Erlaubnis ebenso wie nach dem Können.
   es: 'Bleiben ist reflexiv, daher «-me». «Más» folgt dem Nomen: "eine Nacht mehr".'
@@ -164,6 +166,7 @@ which-floor:
   from: c23202
   labels: welcher | Stock | sein | der | Pool | in
   keywords: Schwimmbad, Etage, Stockwerk, Geschoss, schwimmen, Schwimmbecken
+  glosses: en/on = auf
   en: «On» bleibt am Ende stehen, weit weg von «floor». In den USA ist der "first floor" unser Erdgeschoss.
   tr: Die Endung «-ta» heißt "in" oder "an". So lautet "-da" nach einem stimmlosen Konsonanten wie t.
   es: «En» muss die Frage eröffnen. Der Pool heißt in Mexiko "alberca", in Argentinien "pileta".
@@ -263,7 +266,7 @@ sea-view:
   from: 0cab48
   labels: es | haben | Meer | Blick
   keywords: Aussicht, Meer, Strand, Balkon, Zimmer, Seeblick
-  glosses: a = einen | the = das
+  glosses: a = einen | the = das | fr/elle = sie
   en: «Sea» steht vor «view» wie in unserem Wort, aber getrennt und mit Artikel. Hotels in den USA werben meist mit "ocean view".
   tr: Die Endung «-sı» verbindet «deniz» und «manzara-» zu einem Begriff. Dann fragst du, ob es das gibt.
   es: Der Blick geht "zum Meer", und «al» verschmilzt "a" und "el". In Spanien sagt man lieber den Plural "vistas".
@@ -276,7 +279,7 @@ do-not-disturb:
   from: 42cc76
   labels: bitte | nicht | stören
   keywords: Türschild, Ruhe, schlafen, Privatsphäre, Zimmerservice, ungestört
-  glosses: one = man
+  glosses: one = man | pt/perturbe = stören-Sie | en/do = tun-Sie
   en: Auf Schildern wird «do not» ausgeschrieben, und das Objekt fehlt. Gesprochen hieße es "please don't disturb me".
   tr: «Rahatsız» ist «rahat-», in Ruhe, plus «-sız», ohne. Das "nicht" ist «-me-», im Hilfsverb.
   es: Schilder befehlen wie bei uns im Infinitiv. «Molestar» heißt einfach stören, viel harmloser als das englische "molest".
@@ -289,6 +292,7 @@ use-elevator:
   from: 07e6a8
   labels: bitte | benutzen | der | Aufzug
   keywords: Fahrstuhl, Lift, nach oben, Stockwerk, Treppe, benutzen
+  glosses: en/use = benutzen-Sie | tr/kullanın = benutzen-Sie | es/Use = benutzen-Sie | it/Prenda = nehmen-Sie | pt/Use = benutzen-Sie
   en: Das Verb «use» endet auf ein stimmhaftes s, das Nomen auf ein scharfes. In Großbritannien heißt der «elevator» "lift".
   tr: «Asansör-» ist das französische "ascenseur" in türkischer Schreibung. Die Objektendung «-ü» zeigt, dass ein bestimmter gemeint ist.
   es: «Use» schreibt sich wie im Englischen, hat aber zwei Silben. In Mexiko sagt man "elevador".
@@ -327,6 +331,7 @@ fill-form:
   from: 454b62
   labels: bitte | ausfüllen | dieses | Formular
   keywords: Meldeschein, Anmeldung, ausfüllen, eintragen, Vordruck, einchecken
+  glosses: en/fill = füllen-Sie | tr/doldurun = füllen-Sie | es/Llene = füllen-Sie | it/Compili = füllen-Sie-aus | pt/Preencha = füllen-Sie-aus
   en: In den USA heißt es «fill out», genau wie "ausfüllen", in Großbritannien oft "fill in". Die Gegensätze bedeuten hier dasselbe.
   tr: «Doldurun» ist dasselbe Verb wie beim Füllen eines Glases. Nach «bu» muss das Objekt seine Endung tragen, hier «-u».
   es: «Llene» braucht kein Wort für "aus". In Spanien sagt man "rellene".
@@ -378,6 +383,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: dieses | Bett | sein | so | bequem
   keywords: gemütlich, weich, Matratze, schlafen, komfortabel, kuschelig
+  glosses: tr/çok = sehr
   en: Ein betontes «so» ist ein "sehr" mit Gefühl, wie bei uns. Unter Freunden schrumpft «comfortable» zu "comfy".
   tr: «Yatak» kommt von «yat-», sich hinlegen. «Rahat» beschreibt bequeme Dinge und entspannte Menschen.
   es: Die Endung «-ísima» sagt "so sehr". Sie übernimmt Betonung und Akzent von "cómoda".
@@ -390,7 +396,7 @@ checkout-time:
   from: 0594b5
   labels: um | welche | Uhrzeit | sein | der | Check-out
   keywords: auschecken, Abreise, wann, Zimmer räumen, Uhrzeit, abreisen
-  glosses: what-hour = was-Uhr | ja:hour = Uhr
+  glosses: what-hour = was-Uhr | ja:hour = Uhr | en/is = ist | es/es = ist | fr/est = ist | it/è = ist | pt/é = ist | ja/です = ist
   en: 'Das Nomen «checkout» ist ein Wort und steht hier ohne Artikel, ein "um" fehlt. Das Verb schreibt man getrennt: "check out".'
   tr: «Çıkış» steht auch auf Ausgangsschildern, der Check-in heißt "giriş", Eingang. "Um" ist die Endung «-ta».
   es: Für die Zeit eines Ereignisses steht «es», niemals "está". Viele Hotels sagen «check-out», andere "la salida".

@@ -102,7 +102,7 @@ no-bag:
   from: 765e29
   labels: ich | nicht | brauchen | Tüte
   keywords: Tasche, Beutel, Plastiktüte, Sackerl, Kasse, Tragetasche
-  glosses: a = eine | have = habe | the = die
+  glosses: a = eine | have = habe | the = die | tr/gerek = Bedarf | fr/besoin = Bedarf
   en: Ein zählbares Nomen behält sein «a» auch im verneinten Satz. «Bag» gilt für Papier, Plastik und Leder.
   tr: Das Türkische sagt ganz ohne Person "an einer Tüte besteht kein Bedarf". «Poşet-» ist die Plastiktüte, vom französischen "pochette".
   es: Ein Artikel ist nicht nötig, denn es geht um jede beliebige Tüte. Das männliche "bolso" ist in Spanien eine Handtasche.
@@ -129,7 +129,7 @@ return-shirt:
   labels: ich | wollen | zurückgeben | dieses | Hemd
   keywords: Rückgabe, umtauschen, Erstattung, Geld zurück, Umtausch, reklamieren
   glosses: return = Rückgabe | it-is-that = nämlich
-  en: Mit Objekt heißt «return» "zurückgeben", ohne "zurückkehren". Ein «shirt» ist meist ein richtiges Hemd.
+  en: Mit Objekt heißt «return» "zurückgeben", ohne Objekt "zurückkehren". Ein «shirt» ist meist ein richtiges Hemd.
   tr: Das Nomen «iade» braucht «etmek», um zum Verb zu werden. Das k von "gömlek" wird vor der Objektendung zu ğ.
   es: «Devolver» heißt zurückgeben, "volver" zurückkommen. Eine «camisa» hat Knöpfe, anders als eine "camiseta".
   de: «Zurückgeben» ist durchsichtig zusammengesetzt und steht am Ende. Englisch und die romanischen Sprachen setzen ihr Verb vor das Hemd.
@@ -141,7 +141,7 @@ anything-cheaper:
   from: b31a66
   labels: geben (es gibt) | es | etwas | billig | mehr
   keywords: billiger, preiswert, Preis, Schnäppchen, günstig, Angebot
-  glosses: a = eine | one = eines
+  glosses: a = eine | one = eines | fr/y = da | it/C' = da
   en: Adjektive stehen sonst vor dem Nomen. Auf «anything» folgen sie aber, wie in "etwas Billigeres".
   tr: «Var» sagt, dass es etwas gibt, und «mı» macht daraus eine Frage. Gibt es nichts, lautet die Antwort "yok".
   es: «Hay» ist "es gibt" in einem Wort. «Algo» heißt "etwas", und das Adjektiv folgt wie bei uns.
@@ -154,6 +154,7 @@ in-blue:
   from: 5b54c9
   labels: es | erhältlich sein | in | Blau
   keywords: Farbe, erhältlich, vorrätig, andere Farbe, auf Lager
+  glosses: it/C' = da
   en: Hier bewegt sich nichts. «Come in» sagt im Laden, in welchen Farben und Größen es etwas gibt.
   tr: 'Das Türkische fragt: "Existiert sein Blaues?" Die Endung «-si» macht aus der Farbe ein Nomen, das blaue Exemplar.'
   es: Waren "kommen" in Farben. Du kannst auch fragen "¿lo tiene en azul?", haben Sie es in Blau?
@@ -205,6 +206,7 @@ suits-you:
   from: 3247e2
   labels: diese | Farbe | stehen (kleiden) | dir
   keywords: Kompliment, gut aussehen, passen, Kleidung, schick, kleidet
+  glosses: it/sta = steht
   en: «Suits» entspricht "steht dir", "fits" dagegen "passt" von der Größe. Britisch schreibt man "colour".
   tr: Wie bei uns steht die Person im Dativ, daher «sana». Vom selben Stamm kommt "yakışıklı", gut aussehend.
   es: Die Farbe "bleibt dir gut". Bei einem Kleidungsstück kann «queda bien» auch heißen, dass es passt.
@@ -268,7 +270,7 @@ real-leather:
   from: f07444
   labels: sein | das | echt | Leder
   keywords: Kunstleder, Imitat, original, Material, Fälschung, Echtleder
-  en: Ein Material steht wie bei uns ohne Artikel. Auf Etiketten heißt es "genuine", gesprochen «real».
+  en: Ein Material steht wie bei uns ohne Artikel. Auf Etiketten steht für "echt" meist "genuine", im Gespräch sagt man «real».
   tr: «Mi» macht die Frage und folgt dem, was in Zweifel steht. «Deri» ist Leder und auch Haut.
   es: «Auténtico» folgt seinem Nomen. In Mexiko und Spanien heißt feines Leder meist "piel", was auch Haut bedeutet.
   de: Weil kein Artikel dasteht, zeigt «echtes» mit «-es» selbst das Geschlecht. Das Französische braucht hier einen Artikel.
@@ -305,7 +307,7 @@ lend-euros:
   from: 011fa6
   labels: leihen | mir | zehn | Euro
   keywords: borgen, ausleihen, Geld, Bargeld, schulden, pumpen
-  glosses: me = mir | give = gib
+  glosses: me = mir | give = gib | en/Lend = leih | fr/Prête = leih | pt/empresta = leih | ja/貸して = leih
   en: Das Englische trennt «lend», verleihen, von "borrow", sich leihen. Viele fragen lieber "can I borrow ten euros?".
   tr: Geld leihen heißt "Schuld geben". Was selbst zurückkommt, etwa ein Buch, verleiht man mit "ödünç".
   es: Das angehängte «-me» bringt eine Silbe mehr. Darum bekommt «préstame» einen Akzent, der die Betonung festhält.
@@ -318,7 +320,7 @@ going-to-market:
   from: 35ac0a
   labels: ich | gehen | zu | der | Markt
   keywords: einkaufen, Wochenmarkt, Basar, Besorgungen, Stände, Lebensmittel
-  glosses: going = gehend
+  glosses: "going = gehend | es/Voy = ich-gehe | pt/Vou = ich-gehe | es/al = zu-dem : zu + dem | de/zum = zum : zu + dem | fr/au = zu-dem : zu + dem | it/al = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem"
   en: «I'm going» kann heißen, dass du unterwegs bist oder erst gleich losgehst.
   tr: «Pazar-» ist der Markt im Freien, unser "Basar", und auch der Sonntag. Ein türkischer "market" ist ein Lebensmittelladen.
   es: '"A" und "el" verschmelzen zu «al», wie unser "zum". «Voy» gehört zum Verb "ir", obwohl sie keinen Buchstaben teilen.'
@@ -331,7 +333,7 @@ pants-tight:
   from: 8b2a93
   labels: diese | Hose | sein | eng
   keywords: Jeans, zu klein, Größe, passen, kneift, Kleidung
-  glosses: this = diese
+  glosses: this = diese | en/pants = Hosen | it/pantaloni = Hosen
   en: Eine einzige Hose steht durchweg im Plural. In Großbritannien sind «pants» Unterhosen, sag dort also "trousers".
   tr: Allein die Reihenfolge macht den Satz. Mit «dar» vor «pantolon» hieße es nur "diese enge Hose".
   es: «Me queda» sagt, wie dir ein Kleidungsstück sitzt. Eine Hose kann «pantalón» oder "pantalones" heißen.
@@ -344,7 +346,7 @@ spent-all:
   from: 57514a
   labels: ich | ausgeben | all | mein | Geld
   keywords: pleite, blank, Bargeld, Budget, ausgeben, nichts übrig
-  glosses: en:spent = gab-aus | es:spent = gab-aus | pt:spent = gab-aus | have = habe | the = das
+  glosses: en:spent = gab-aus | es:spent = gab-aus | pt:spent = gab-aus | have = habe | the = das | it/tutti = alle | it/i = die | it/miei = meine | it/soldi = Gelder
   en: «All» steht vor «my», wie in "all mein". Mit demselben Verb gibt man im Englischen Geld aus und verbringt Zeit.
   tr: 'Derselbe Buchstabe arbeitet doppelt: In «paramı» heißt das m "mein", in «harcadım» "ich".'
   es: '"Gastar" gilt für Geld, Zeit verbringt man mit "pasar". In weiten Teilen Lateinamerikas heißt Geld "plata", Silber.'
@@ -395,6 +397,7 @@ where-fitting-room:
   from: 62b06a
   labels: wo | sein | die | Umkleidekabine
   keywords: Umkleide, Anprobe, anprobieren, Kabine, Kleidung, umziehen
+  glosses: en/is = ist | es/está = ist | fr/est = ist | it/è = ist | ja/です = ist
   en: Im «fitting room» siehst du, ob etwas passt. In den USA sagt man auch "dressing room", in Großbritannien "changing room".
   tr: Die Endung «-i» verbindet die beiden Nomen zur "Probierkabine". «Nerede» kommt zuletzt und braucht kein "ist".
   es: «Probador» kommt von "probar", probieren. Wer nach dem Ort fragt, nimmt «está», nicht "es".
@@ -407,6 +410,7 @@ pretty-but-small:
   from: 2ff54f
   labels: es | sein (hübsch) | hübsch | aber | sein (klein) | klein
   keywords: schön, niedlich, Größe, eng, Kleidung, zu klein
+  glosses: es/Es = ist | es/es = ist | fr/est = ist | it/È = ist | it/è = ist | pt/É = ist | pt/é = ist
   en: Ein ganzer Teilsatz nach «but» braucht sein eigenes Subjekt, darum steht «it's» zweimal. Kürzer geht auch "it's pretty but small".
   tr: Jedes Adjektiv ist ein ganzer Teilsatz, ohne "es" und "ist". «Ama» steht dazwischen und braucht kein Komma.
   es: «Pero» entspricht "aber". Das andere Wort, "sino", entspricht "sondern", wie in "nicht groß, sondern klein".

@@ -63,6 +63,7 @@ speak-slower:
   from: b278cc
   labels: sprechen | mehr | langsam | bitte
   keywords: langsam, zu schnell, reden, verstehen, deutlicher
+  glosses: en/Speak = sprechen-Sie | tr/konuşun = sprechen-Sie | es/Hable = sprechen-Sie | fr/Parlez = sprechen-Sie | it/Parli = sprechen-Sie | pt/Fale = sprechen-Sie
   en: Adverbien auf «-ly» steigert man mit einem eigenen «more». Umgangssprachlich hörst du auch "speak slower".
   tr: «Yavaş» ist wie "langsam" Adjektiv und Adverb. Die Befehlsform kommt zuletzt, und «-un» macht sie höflich.
   es: In der höflichen Befehlsform wird das a von "habla" zum e von «hable». In Teilen Lateinamerikas heißt «despacio» auch "leise".
@@ -132,7 +133,7 @@ born-in-canada:
   es: Geboren werden ist ein ganz normales aktives Verb, "nacer". «Canadá» wird auf der letzten Silbe betont.
   de: «Bin» und «geboren» umklammern den Ort. Türkisch, Spanisch und Portugiesisch haben dafür ein einfaches aktives Verb.
   fr: «Canada» ist männlich und bekommt «au», weibliche Länder bekommen "en". Ein Mann schreibt "né".
-  it: Diese Vergangenheit wird mit "sein" gebildet, darum richtet sich «nata» nach der Sprecherin. Ein Mann sagt "nato".
+  it: Diese Vergangenheit wird mit dem Hilfsverb "sein" gebildet, darum richtet sich «nata» nach der Sprecherin. Ein Mann sagt "nato".
   pt: Die meisten Länder haben einen Artikel. «No» ist "em" (in) plus "o" (der), wie unser "im", und keine Verneinung.
   ja: «で» folgt dem Ort, an dem etwas geschieht. Fremde Namen wie «カナダ» schreibt man in Katakana.
 where-you-live:
@@ -188,7 +189,7 @@ have-cat:
   from: ac6e08
   labels: ich | haben | eine | Katze
   keywords: Haustier, Tier, Kater, Kätzchen, besitzen
-  glosses: my = meine
+  glosses: my = meine | it/Ho = ich-habe
   en: Ein einzelnes zählbares Ding braucht «a». In Großbritannien sagt man oft "I've got a cat".
   tr: Das Türkische hat kein Alltagsverb "haben". Du sagst, dass deine Katze existiert, mit «-m» für "meine".
   es: «Un gato» ist ein Kater oder eine Katze allgemein. Ist es ein Weibchen, sag "una gata".
@@ -201,7 +202,7 @@ your-number:
   from: 8d587a
   labels: geben | mir | deine | Nummer
   keywords: Telefonnummer, Handynummer, Handy, Kontakt, anrufen, Telefon
-  glosses: me = mir | your = deine | the = die | pass = reich
+  glosses: me = mir | your = deine | the = die | pass = reiche | en/Give = gib | tr/ver = gib | fr/Donne = gib | ja/教えて = teil-mit
   en: Direkt nach dem Verb heißt «me» ohne "to" schon "mir". «Number» allein versteht man als Telefonnummer.
   tr: «Numaranı» reiht «-n-» (deine) und die Objektendung «-ı». Der bloße Stamm «ver» ist die Du-Befehlsform.
   es: «-me» wird mit der Befehlsform zusammengeschrieben. «Tu» ohne Akzent heißt "dein", "tú" heißt "du".
@@ -218,7 +219,7 @@ know-each-other:
   en: «You» hat keine eigene Pluralform. Nur «each other» zeigt, dass du zwei oder mehr Leute fragst.
   tr: Der eine Buchstabe «-ş-» heißt "einander". Er macht aus "tanımak", jemanden kennen, "tanışmak", miteinander bekannt sein.
   es: Bei einem Verb im Plural kann «se» wie unser "sich" "einander" heißen. In Spanien fragt man Freunde "¿os conocéis?".
-  de: «Sich» heißt auch "einander", wofür das Englische eigene Wörter braucht. Es kennt zudem keinen Unterschied zwischen «kennen» und "wissen".
+  de: «Sich» heißt auch "einander", wofür das Englische eigene Wörter braucht. Dafür unterscheidet das Englische nicht zwischen «kennen» und "wissen".
   fr: Das doppelte Wort ist kein Fehler. Das erste «vous» ist das Subjekt, das zweite heißt "einander".
   it: «Vi» heißt "einander", und «-ete» ist die Endung für "ihr". Dieselbe Form gilt für Freunde und Fremde.
   pt: «Vocês» ist die Anrede im Plural. "Conhecer" und "saber" verteilen sich wie "kennen" und "wissen".
@@ -239,7 +240,7 @@ cannot-dance:
   from: 293274
   labels: ich | nicht | können (gelernt haben) | tanzen
   keywords: Tanz, Party, Disco, Club, Nichttänzer
-  glosses: I-know = ich-weiß | fr:know = weiß | know-how-not-ing-I = weiß-nicht-ich
+  glosses: I-know = ich-weiß | fr:know = weiß | know-how-not-ing-I = weiß-nicht-ich | tr/Dans = Tanz | pt/sei = weiß
   en: "Für eine Fertigkeit braucht «know» ein «how»: wissen, wie. Das kürzere \"I can't dance\" sagt dasselbe."
   tr: Tanzen heißt "Tanz machen". «Etmeyi» macht daraus ein Nomen, nämlich das, was du nicht weißt.
   es: «Sé», ich weiß, mit Infinitiv meint Gelerntes. "No puedo bailar" hieße, dass dich etwas daran hindert.
@@ -264,7 +265,7 @@ come-with-us:
   from: 83b153
   labels: kommen | mit | uns
   keywords: mitkommen, einladen, Einladung, zusammen, begleiten, anschließen
-  glosses: the = den | people = Leuten
+  glosses: the = den | people = Leuten | en/Come = komm | tr/gel = komm | es/Ven = komm | fr/Viens = komm | it/Vieni = komm | pt/Vem = komm | ja/おいで = komm
   en: Nach einer Präposition wird "we" zu «us». Es heißt «come», nicht "go", weil sich jemand euch anschließt.
   tr: Die Endung «-le» heißt "mit". Das Pronomen "biz" nimmt davor seine Genitivform «bizim-» an.
   es: «Nosotros» heißt "wir" und nach Präpositionen auch "uns". Eine reine Frauengruppe sagt "nosotras".
@@ -316,7 +317,7 @@ you-are-right:
   from: 58c57d
   labels: du | sein | im Recht
   keywords: stimmt, richtig, genau, zustimmen, wahr
-  glosses: reason = Vernunft | fr:have = hast | pt:have = hast | that = jener
+  glosses: reason = Vernunft | fr:have = hast | pt:have = hast | that = jener | ja/ね = nicht-wahr
   en: Recht hat man nicht, man ist «right». «You're» klingt genau wie "your", dein.
   tr: «Hak-» ist das Recht, «-lı-» heißt "mit" und «-sın» "du bist". Ein eigenes Verb ist nicht nötig.
   es: Recht haben heißt "Vernunft haben". Mit Nachdruck sagst du "tienes toda la razón", du hast völlig recht.
@@ -329,6 +330,7 @@ only-joking:
   from: 64df50
   labels: ich | nur | scherzen
   keywords: Scherz, Witz, nicht ernst, necken, Humor, Quatsch
+  glosses: tr/şaka = Spaß | ja/冗談 = Scherz
   en: «Only» schiebt sich zwischen die beiden Verbformen. In den USA kürzt man alles oft zu "just kidding".
   tr: Man "macht Spaß", wie bei uns. «-ıyordu-» reiht Verlaufsform und Vergangenheit, etwa "war am Machen".
   es: «Bromeando» kommt von "broma", Spaß oder Streich. Ein Witz, den man erzählt, ist ein "chiste".
@@ -366,7 +368,7 @@ beer-on-me:
   from: 9b2be5
   labels: ich | ausgeben | dir | ein | Bier
   keywords: einladen, spendieren, Runde, Kneipe, Getränk, ausgeben
-  glosses: fr:offer = biete-an
+  glosses: fr:offer = biete-an | en/buy = kaufen
   en: "«'ll» macht ein spontanes Angebot. «You» direkt nach «buy» heißt \"dir\": Man kauft dir das Bier."
   tr: '"Ismarlamak" heißt etwas bestellen und für jemanden bezahlen. Die Endung «-yayım» bietet es an, wie "lass mich".'
   es: 'Wer "einlädt", bezahlt, wie bei uns. In Spanien kommt eine Präposition dazu: "te invito a una cerveza".'
@@ -379,7 +381,7 @@ dont-know-either:
   from: d48c8c
   labels: ich | nicht | wissen | auch
   keywords: keine Ahnung, ebenfalls nicht, unsicher, ratlos, wissen
-  glosses: either = auch
+  glosses: either = auch | fr/non plus = auch-nicht
   en: In einem verneinten Satz heißt "auch" nicht "too", sondern «either». Es steht am Ende.
   tr: «Ben» wird ausgesprochen, weil «de», auch, dem Wort folgen muss, um das es geht. Dieses «de» schreibt man immer getrennt.
   es: «Tampoco» ist "auch nicht" in einem Wort. Steht es vor dem Verb, kommt kein "no" dazu.
@@ -392,7 +394,7 @@ my-name-is:
   from: 045cc0
   labels: mein | Name | sein | Ana
   keywords: Name, vorstellen, Vorstellung, kennenlernen, heißen, Vorname
-  glosses: I-call = ich-nenne | fr:call = nenne
+  glosses: I-call = ich-nenne | fr:call = nenne | en/is = ist | pt/é = ist
   en: Ein Alltagsverb "heißen" fehlt, darum wird «name» zum Subjekt, gefolgt von «is». In lockerer Runde genügt "I'm Ana".
   tr: Die Endung «-ım» heißt "mein", und ein "ist" braucht es nicht. Mit "benim" davor betonst du, dass es dein Name ist.
   es: Du nennst dich Ana, ohne ein Wort für "ist". "Mi nombre es Ana" ist auch richtig, aber förmlicher.
@@ -417,7 +419,7 @@ say-in-english:
   from: 80e452
   labels: wie | sagen | das | auf | Englisch
   keywords: übersetzen, Übersetzung, Wort, Vokabel, heißen
-  glosses: one = man
+  glosses: "one = man | en/in = in | es/en = in | fr/en = in | it/in = in | pt/em = in | tr/İngilizcede = Englisch-in : Englisch + in"
   en: «You» meint hier nicht das Gegenüber, sondern "man". Zu «say» gehört in dieser Frage «how», nicht "what".
   tr: Das «-n-» in «söylenir» macht daraus "wird gesagt", niemand wird genannt. «Nasıl» steht direkt vor dem Verb.
   es: «Se dice», "sagt sich", entspricht "sagt man". Setze statt «esto» das Wort ein, das du suchst.

@@ -15,14 +15,14 @@ no-time:
   from: 1d2886
   labels: ich | nicht | haben | Zeit
   keywords: beschäftigt, Eile, eilig, Stress, Zeitdruck, geht nicht
-  glosses: my = meine | the = die
+  glosses: my = meine | the = die | it/ho = ich-habe
   en: «Time» steht hier ohne Artikel. "I have no time" entspricht "keine Zeit" und klingt etwas stärker.
   tr: Du sagst, dass deine Zeit nicht existiert, und «yok» trägt die ganze Verneinung. "Vakit" verliert vor «-im» sein i.
   es: «Tiempo» ist die Zeit als Menge und auch das Wetter. Die Uhrzeit heißt "hora".
   de: Das Deutsche verneint mit «keine» das Nomen. Englisch und die romanischen Sprachen verneinen hier das Verb.
   fr: Im Französischen fehlt einem "die" Zeit, nämlich die dafür nötige. Schnell gesprochen wird daraus "j'ai pas le temps".
   it: «Tempo» ist hier die Zeit, nicht die Geschwindigkeit. Nach «non ho» braucht es keinen Artikel.
-  pt: In einer vollen Phase sagt man in Brasilien auch "estou sem tempo", wörtlich "ich bin ohne Zeit".
+  pt: Wer gerade viel zu tun hat, sagt in Brasilien auch "estou sem tempo", wörtlich "ich bin ohne Zeit".
   ja: Die Zeit ist das Subjekt, und es gibt sie nicht. «ない» ist die unregelmäßige Verneinung von "aru", es gibt.
 back-in-five:
   from: 13aae0
@@ -79,7 +79,7 @@ what-day:
   from: e69aeb
   labels: welcher | Tag | sein | heute
   keywords: Datum, Wochentag, Kalender, Woche, der Wievielte
-  glosses: one = man
+  glosses: one = man | en/What = was | tr/ne = was | es/Qué = was | it/Che = was | pt/Que = was
   en: Das fragt nach dem Wochentag. Für das Datum sagst du "what's the date?".
   tr: Wörtlich "heute, von den Tagen, was?". «Bugün» selbst ist "bu" (dieser) plus "gün" (Tag).
   es: «Día» ist trotz des a am Ende männlich. Die Antwort kann der Wochentag oder das Datum sein.
@@ -92,6 +92,7 @@ wait-moment:
   from: 63b6bb
   labels: warten | ein | Moment | bitte
   keywords: Augenblick, Sekunde, Minute, Geduld, gleich, kurz
+  glosses: en/Wait = warten-Sie | tr/bekleyin = warten-Sie | es/Espere = warten-Sie | fr/Attendez = warten-Sie | it/Aspetti = warten-Sie | pt/Aguarde = warten-Sie
   en: «Wait» braucht vor einer Zeitdauer kein "for". Sanfter klingt "one moment, please".
   tr: Das Türkische bittet um eine Minute, und «bir dakika» allein heißt "Moment mal". «-yin» macht die Aufforderung höflich.
   es: '"Esperar" heißt "warten" und "hoffen". Ein freundliches "momentito", Momentchen, lässt die Wartezeit kürzer klingen.'
@@ -117,7 +118,7 @@ hurry-late:
   from: e9a077
   labels: sich beeilen | es | sein | spät
   keywords: schnell, Eile, los, mach schon, Tempo, beeilen
-  glosses: yourself = dich | hurry = eil | up = auf | do = mach
+  glosses: yourself = dich | hurry = eil | up = auf | do = mach | ja/急いで = beeil-dich
   en: «Up» macht Druck und nennt keine Richtung. «It's late» meint die Uhrzeit, "we're late" eure Verspätung.
   tr: Man "macht Eile", denn es "ist spät geworden". «Et» ist die Befehlsform von "etmek", tun.
   es: «Apúrate» ist lateinamerikanisch, in Spanien sagt man "date prisa". Als Nomen ist «tarde» der Nachmittag.
@@ -133,7 +134,7 @@ starts-at-eight:
   glosses: the = die | at-the = um-die | show = Show
   en: Für ein angesetztes Ereignis steht das einfache Präsens, auch wenn es bevorsteht. "O'clock" kann fehlen.
   tr: «-de» gilt für Uhrzeiten wie für Orte. Vor die Zahl kannst du "saat" setzen, Uhr.
-  es: 'Uhrzeiten bekommen den weiblichen Plural «las», kurz für "las horas". Nur ein Uhr steht im Singular: "a la una".'
+  es: 'Uhrzeiten bekommen den weiblichen Plural «las», kurz für "las horas". Nur bei "ein Uhr" steht der Singular: "a la una".'
   de: «Um» nennt bei Uhrzeiten den genauen Punkt. Das Deutsche sagt dazu «Uhr», wo das Französische "Stunden" zählt.
   fr: Nach der Zahl muss immer «heures» stehen. Auf dem Plakat für einen Abend stünde "20 h".
   it: «Alle» verschmilzt "a" (um) mit "le" (die). Das steht im Plural, weil "ore", Stunden, mitgedacht wird.
@@ -181,7 +182,7 @@ watch-slow:
   from: e99a64
   labels: meine | Uhr | sein | zurück (hinter der Zeit)
   keywords: Armbanduhr, nachgehen, falsche Zeit, Verspätung, stellen, Uhrzeit
-  glosses: my = meine | the = die
+  glosses: my = meine | the = die | en/slow = langsam
   en: Eine Uhr, die nachgeht, ist «slow», langsam, auch wenn sie im richtigen Takt tickt.
   tr: Die Uhr "bleibt zurück". «Saat-» heißt "Uhr" und auch "Stunde".
   es: Die Uhr ist «atrasado», zurück, nicht "lento". Geht sie vor, ist sie "adelantado".
@@ -194,7 +195,7 @@ every-ten-minutes:
   from: 60655d
   labels: er (der Bus) | fahren | alle | zehn | Minuten
   keywords: Bus, wie oft, Takt, Fahrplan, Abstand, verkehrt
-  glosses: the = die
+  glosses: the = die | en/every = jede | es/cada = jede | it/ogni = jede | pt/cada = jede
   en: Ein Bus "läuft" mit «runs», wenn er verkehrt. «Every» steht sonst mit dem Singular, mit einer Zahl geht aber «minutes».
   tr: Der Takt heißt "einmal in zehn Minuten", gebildet mit «-da bir». Das türkische «on» ist die Zahl Zehn.
   es: Ein Bus "kommt vorbei", statt zu fahren. «Cada» ändert sich weder nach Geschlecht noch nach Zahl.
@@ -232,6 +233,7 @@ come-before-noon:
   from: 033684
   labels: kommen | vor | Mittag
   keywords: Mittag, vormittags, Vormittag, früh, Termin, 12 Uhr
+  glosses: en/Come = kommen-Sie | tr/gelin = kommen-Sie | es/Venga = kommen-Sie | fr/Venez = kommen-Sie | it/Venga = kommen-Sie | pt/Venha = kommen-Sie
   en: «Noon» ist Punkt zwölf und steht ohne Artikel. "By noon" würde zwölf Uhr noch einschließen.
   tr: «Önce» folgt seinem Nomen, das «-den» bekommt, von. «Gelin» ist die höfliche Befehlsform und auch das Wort für Braut.
   es: «Antes» braucht "de", das mit "el" zu «del» verschmilzt. «Venga» ist die höfliche Befehlsform von "venir".
@@ -257,7 +259,7 @@ time-flies:
   from: ed6b16
   labels: die | Zeit | vergehen | so | schnell
   keywords: rast, verfliegt, wie im Flug, vorbei, rasch, vergehen
-  glosses: by = vorbei | is-passing = vergeht | passes = vergeht | right = oder | the-act = dass
+  glosses: by = vorbei | is-passing = vergeht | passes = vergeht | right = nicht-wahr | the-act = dass
   en: Die Zeit im Allgemeinen steht ohne "the". «Fast» heißt "schnell", nicht "fast", und bekommt nie ein "-ly".
   tr: «Ne», was, wird vor «çabuk» zum ausrufenden "wie". Das Verb bleibt am Ende.
   es: Der Ausruf beginnt mit «qué rápido» und schickt das Subjekt «el tiempo» ganz ans Ende.
@@ -297,7 +299,7 @@ train-on-time:
   keywords: planmäßig, Fahrplan, Verspätung, Bahn, rechtzeitig, Ankunft
   glosses: en:arrived = kam-an | es:arrived = kam-an | pt:arrived = kam-an | ja:arrived = kam-an | the = die | at = zu
   en: «On time» heißt pünktlich, "in time" dagegen rechtzeitig für etwas anderes.
-  tr: «Zamanında» heißt "zu seiner Zeit", aus «zaman-» (Zeit), «-ın-» (sein) und «-da» (zu).
+  tr: «Zamanında» heißt "zu seiner Zeit", aus «zaman-» (Zeit), «-ın-» (seine) und «-da» (zu).
   es: «A tiempo» heißt "pünktlich" und "rechtzeitig". Das betonte «-ó» zeigt die Vergangenheit, "llego" hieße "ich komme an".
   de: «Pünktlich» ist ein Wort und kommt vom Punkt. Englisch und die romanischen Sprachen bilden hier eine Wendung mit Zeit, Stunde oder Fahrplan.
   fr: Pünktlich heißt «à l'heure», zur Stunde. "À temps" bedeutet dagegen rechtzeitig.
@@ -334,11 +336,11 @@ come-anytime:
   from: feb6b8
   labels: kommen | wann immer | du | wollen
   keywords: jederzeit, Besuch, einladen, willkommen, vorbeikommen, egal wann
-  glosses: when = wann | that = die | you-may-want = du-willst | may-want = willst
+  glosses: when = wann | that = die | you-may-want = du-willst | may-want = willst | en/Come = komm | tr/gel = komm | es/Ven = komm | fr/Viens = komm | it/Vieni = komm | pt/Vem = komm | ja/来て = komm
   en: «-ever» öffnet "when" für jede Zeit, wie "wann immer". «Want» bleibt im Präsens, obwohl der Besuch bevorsteht.
   tr: Wörtlich "deine gewollte Zeit, komm". «-diğin» macht aus "du willst" eine Beschreibung von «zaman».
   es: Der Subjuntivo «quieras» lässt die Zeit offen. So bekommt das einfache «cuando» den Sinn von "wann immer".
-  de: Nur ein Vokal trennt «wann» von "wenn du willst". Englisch und die romanischen Sprachen haben dafür zwei ganz verschiedene Wörter.
+  de: Nur ein Vokal trennt «wann du willst» von "wenn du willst". Englisch und die romanischen Sprachen haben dafür zwei ganz verschiedene Wörter.
   fr: 'Ein einfaches «quand» genügt für "wann immer". Gepflegtes Französisch nimmt auch das Futur: "quand tu voudras".'
   it: '«Quando vuoi» ist auch allein eine Antwort: "jederzeit" oder "ich bin so weit, wenn du es bist".'
   pt: «Quiser» ist der Konjunktiv Futur. Ihn nimmt das Portugiesische nach «quando» für eine Zeit, die noch kommt.
@@ -347,7 +349,7 @@ set-alarm:
   from: 0e263b
   labels: du | stellen | der | Wecker
   keywords: Alarm, aufwachen, morgens, verschlafen, Weckzeit, stellen
-  glosses: did = tatest | have = hast | es:put = stellen | pt:put = stellte
+  glosses: did = tatest | have = hast | es:put = stellen | pt:put = stellte | ja/かけた = gestellt
   en: «Did» trägt die Vergangenheit. «Set» könnte sie ohnehin nicht zeigen, denn es lautet dort ebenfalls «set».
   tr: Mit "kurmak" zieht man auch eine Uhr auf. In der Vergangenheit bleibt "du" am Verb, und «mu» steht ohne Endung.
   es: Einen Wecker "stellt" man wie bei uns. «Pusiste» ist die unregelmäßige Vergangenheit von "poner".
@@ -385,6 +387,7 @@ until-when:
   from: 8988e2
   labels: bis | wann | Sie | bleiben
   keywords: wie lange, Abreise, Aufenthalt, Dauer, Besuch, abreisen
+  glosses: ja/いらっしゃいます = EHR-da-sein
   en: Das Englische fragt nach der Dauer, auch wenn es ein Datum erwartet. "Until when" versteht man, es klingt aber steif.
   tr: «Kadar» heißt "bis", wenn das Wort davor auf «-a» endet, zu. «Ne zaman-» ist wörtlich "welche Zeit".
   es: Irgendwo bleiben ist das reflexive "quedarse". Ohne «se» heißt «queda» "ist übrig" oder "liegt".
@@ -410,7 +413,7 @@ wait-until-back:
   from: ee79b6
   labels: warten | bis | ich | zurückkommen
   keywords: wiederkommen, hierbleiben, Rückkehr, gleich wieder da, warten
-  glosses: come = komme | back = zurück | that = dass
+  glosses: come = komme | back = zurück | that = dass | en/Wait = warte | tr/bekle = warte | es/Espera = warte | fr/Attends = warte | it/Aspetta = warte | pt/Espera = warte
   en: Nach «until» bleibt das Verb im Präsens, obwohl die Rückkehr bevorsteht. Gesprochen wird «until» oft zu "till".
   tr: Der Teilsatz mit "bis" steht vorn und endet auf «-ene kadar». Diese Form hat keine Personalendung, darum sagt «ben», wer zurückkommt.
   es: «Hasta» braucht vor einem Teilsatz «que». Die Rückkehr steht noch aus, darum ist «vuelva» Subjuntivo. Im Zweifel ergänzt du "yo".

@@ -21,7 +21,7 @@ lost-passport:
   de: "Das Perfekt bildet eine Klammer: «Habe» steht an zweiter Stelle, «verloren» ganz am Ende. Französisch und Italienisch lassen beide Teile hier beisammen."
   fr: «Ai perdu» ist gebaut wie "habe verloren", bleibt aber beisammen. «Mon» ist männlich wie der Pass, egal wem er gehört.
   it: Ist der Besitzer klar, nimmt das Italienische nur den Artikel «il» und lässt "mein" weg.
-  pt: 'Die einfache Vergangenheit «perdi» passt auch für frische Neuigkeiten. In Portugal kommt ein Artikel dazu: "o meu passaporte".'
+  pt: 'Die einfache Vergangenheit «perdi» passt auch für etwas, das eben erst passiert ist. In Portugal kommt ein Artikel dazu: "o meu passaporte".'
   ja: Weder "ich" noch "mein" wird gesagt. Solange du niemand anderen nennst, geht es um dich und deinen Pass.
 want-ticket:
   from: a7e390
@@ -51,12 +51,12 @@ seat-free:
   from: 1dfc88
   labels: sein | dieser | Platz | frei
   keywords: besetzt, Sitzplatz, setzen, Sitz, belegt
-  glosses: it = er
+  glosses: fr/elle = sie
   en: '«Free» heißt hier unbesetzt, nicht kostenlos. Viele fragen umgekehrt: "Is this seat taken?", ist hier besetzt?'
   tr: Das Türkische fragt, ob der Platz leer ist. Die Fragepartikel «mu» richtet ihren Vokal nach dem o von «boş».
   es: Frei sein ist ein vorübergehender Zustand, darum steht «está». Für "kostenlos" gibt es ein anderes Wort, "gratis".
   de: «Platz» meint Sitz, Raum und Marktplatz zugleich, wie das französische "place". Englisch und Spanisch sagen hier "Sitz".
-  fr: Die gepflegte Frage nennt den Platz und greift ihn hinter dem Verb mit «elle» wieder auf.
+  fr: Die gepflegte Frage nennt den Platz und greift ihn hinter dem Verb wieder auf, mit «elle», denn «place» ist weiblich.
   it: Was du wissen willst, kommt zuerst, der Platz folgt hinterher. Wenn du darauf zeigst, genügt «è libero».
   pt: Die Wörter sind dieselben wie in der Aussage "dieser Platz ist frei". Zur Frage wird der Satz nur durch die Melodie.
   ja: '"Frei" ist hier ein Verb. «空いています» sagt, dass der Platz frei geworden ist und es noch ist.'
@@ -90,6 +90,7 @@ to-airport:
   from: ba0af5
   labels: zu | der | Flughafen | bitte
   keywords: Taxi, Fahrer, Terminal, Flug, Airport, Transfer
+  glosses: "es/Al = zu-dem : zu + dem | it/All' = zu-dem : zu + dem | de/Zum = Zum : zu + dem | en/the = dem | fr/l' = dem | pt/o = dem"
   en: Im Taxi brauchst du kein Verb. «To» allein nennt das Ziel und deckt "zu" und "nach" ab.
   tr: Die Richtung steckt in der Endung «-na». Das Nomen verbindet «hava-», Luft, und «-liman-», Hafen, fast wie bei uns.
   es: «Al» ist aus "a" und "el" zusammengezogen, wie unser "zum". Die Verschmelzung ist Pflicht.
@@ -140,7 +141,7 @@ need-visa:
   from: b4341d
   labels: ich | brauchen | ein | Visum
   keywords: Visa, Einreise, Grenze, Botschaft, Genehmigung, benötigen
-  glosses: have = habe
+  glosses: "have = habe | fr/besoin = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
   en: Nur «do» am Anfang unterscheidet diese Frage von der Aussage. Das Vollverb selbst darf nicht nach vorn.
   tr: Das Türkische fragt, ob dein Bedarf existiert. Was du brauchst, trägt die Dativendung «-ye».
   es: Der Artikel fällt weg, wenn es darum geht, ob man überhaupt eins braucht. In Spanien sagt man "visado".
@@ -153,6 +154,7 @@ bus-downtown:
   from: 32d770
   labels: dieser | Bus | fahren | zu | das | Zentrum
   keywords: Innenstadt, Stadtmitte, Stadtzentrum, Linie, Nahverkehr, City
+  glosses: "es/al = zu-dem : zu + dem | fr/au = zu-dem : zu + dem | pt/o = dem"
   en: «Downtown» steht wie "home" ohne "to" und ohne Artikel. In Großbritannien sagt man "to the city centre".
   tr: «Gider» ist die Zeitform für das, was regelmäßig geschieht, und passt so zur Buslinie. Das «-e» von «merkeze» heißt "zu".
   es: «Autobús» versteht man überall. In Mexiko sagt man auch "camión", in Argentinien "colectivo" und auf Kuba "guagua".
@@ -194,7 +196,7 @@ flight-canceled:
   en: 'Das Passiv wird mit «was», "war", gebildet, nicht mit "werden". Britisch schreibt man Doppel-l: "cancelled".'
   tr: Das Nomen «iptal» braucht ein Hilfsverb, und das «-il-» darin bildet das Passiv.
   es: Gesprochen nimmt man lieber ein unbestimmtes "sie" als das Passiv. "El vuelo fue cancelado" klingt nach Durchsage.
-  de: Das Deutsche bildet das Passiv mit «wurde». Englisch, Französisch, Italienisch und Portugiesisch nehmen hier "sein".
+  de: Das Deutsche bildet das Passiv mit «wurde». Englisch, Französisch, Italienisch und Portugiesisch nehmen hier das Verb "sein".
   fr: Dieses Passiv der Vergangenheit hat drei Wörter. Auf der Anzeigetafel steht nur das letzte, «annulé».
   it: Das Italienische sagt "ist gewesen", wo wir "ist worden" sagen. «Cancellato» heißt auch gelöscht.
   pt: «Foi» heißt hier "wurde" oder wörtlich "war". Genau dieselbe Form bedeutet auch "ging".
@@ -203,7 +205,7 @@ nothing-to-declare:
   from: 316be3
   labels: ich | haben | nichts | zu | verzollen
   keywords: Zoll, Grenze, anmelden, deklarieren, Waren, Flughafen
-  glosses: that = zu | a = eine
+  glosses: that = zu | a = eine | it/ho = ich-habe
   en: «Nothing» trägt wie unser "nichts" die ganze Verneinung. Das Verb bleibt darum ohne "not".
   tr: Das Türkische hat kein Alltagsverb für "haben". Mit «yok» sagt es, dass eine anzumeldende Sache von mir nicht existiert.
   es: Steht «nada» hinter dem Verb, muss davor «no» stehen. Die beiden Verneinungen heben sich nicht auf.
@@ -229,7 +231,7 @@ take-our-photo:
   from: c3e15a
   labels: können | Sie | aufnehmen | unser | Foto
   keywords: fotografieren, Bild, Kamera, Schnappschuss, knipsen, Gruppenfoto
-  glosses: take-can = ziehen-können
+  glosses: take-can = ziehen-können | en/take = nehmen | es/tomar = nehmen | fr/prendre = nehmen
   en: «Our picture» ist ein Bild, das uns zeigt, nicht eines, das uns gehört. Man "nimmt" es mit «take».
   tr: Das Verb fürs Fotografieren, «çek-», heißt auch "ziehen". Wer auf dem Bild ist, sagt die Endung «-ımız-», unser.
   es: «Nos» springt vor beide Verben. In Spanien ist das übliche Verb "hacer" oder "sacar".
@@ -254,7 +256,7 @@ get-off-next:
   from: 8ec62d
   labels: aussteigen | an | die | nächste | Haltestelle
   keywords: Bus, Straßenbahn, aussteigen, Station, Tram, Ausstieg
-  glosses: get = geh | descend = steig-ab
+  glosses: "get = geh | descend = steig-ab | tr/in = steig-ab | ja/降りて = steig-ab | fr/au = an-der : an + der | it/alla = an-der : an + der | pt/no = in-dem : in + dem"
   en: Für Bus, Zug und Flugzeug heißt aussteigen «get off», fürs Auto aber "get out of".
   tr: Der bloße Stamm «in», "steig ab", ist die Du-Befehlsform. Die Endung für "an" lautet hier «-ta», weil sie auf ein k folgt.
   es: Aussteigen heißt hinuntergehen, einsteigen "subir", hinaufgehen. Mit angehängtem «-te» braucht "baja" einen Akzent.
@@ -292,6 +294,7 @@ stop-here:
   from: 0b0387
   labels: anhalten | hier | bitte
   keywords: Taxi, Fahrer, stopp, aussteigen, rauslassen, anhalten
+  glosses: en/Stop = halten-Sie | tr/durun = halten-Sie | es/Pare = halten-Sie | fr/Arrêtez = halten-Sie | it/fermi = halten-Sie | pt/Pare = halten-Sie
   en: Das bloße Verb ist die Befehlsform für du und Sie. Die ganze Höflichkeit muss darum von «please» kommen.
   tr: Die Endung «-un» macht die Aufforderung höflich. Das bloße «dur-» steht auf türkischen Stoppschildern.
   es: «Pare» ist die höfliche Befehlsform. In weiten Teilen Südamerikas steht das Wort auch auf Stoppschildern.
@@ -304,7 +307,7 @@ exchange-money:
   from: d32ff8
   labels: wo | können | ich | wechseln | Geld
   keywords: Wechselstube, umtauschen, Währung, Bargeld, Bank, Devisen
-  glosses: the = das | get-exchanged-can-I = wechseln-lassen-kann-ich
+  glosses: the = das | get-exchanged-can-I = wechseln-lassen-kann-ich | it/i = die | it/soldi = Gelder
   en: Für die Frage tritt «can» vor «I», wie im Deutschen. «Money» ist nicht zählbar und braucht keinen Artikel.
   tr: Der Stamm «boz-» heißt "kaputt machen", du lässt dein Geld also zerlegen. «-dur-» zeigt, dass es jemand für dich tut.
   es: «Cambiar» heißt ändern und wechseln. Die Antwort wird eine "casa de cambio" sein, eine Wechselstube.
@@ -330,7 +333,7 @@ packed-bags:
   from: b36183
   labels: du | packen | deine | Koffer
   keywords: Gepäck, packen, Reisetasche, fertig, Abreise, einpacken
-  glosses: your = deine | the = die | have = hast | did = tatest
+  glosses: your = deine | the = die | have = hast | did = tatest | ja/荷物 = Gepäck
   en: «Bags» meint Koffer und alles andere Gepäck. «Did» bildet die Frage und zeigt zugleich die Vergangenheit.
   tr: 'Im Türkischen "sammelt" man den Koffer. Das Nomen reiht drei Endungen: «-lar-» (Plural), «-ın-» (dein) und die Objektendung.'
   es: Man "macht" die Koffer, so wie man ein Bett macht. Auspacken heißt "deshacer", rückgängig machen.
@@ -356,7 +359,7 @@ fasten-belt:
   from: 1dc0c9
   labels: bitte | schließen | Ihr | Gurt
   keywords: anschnallen, Gurt, Sicherheitsgurt, angurten, Flugzeug, Auto
-  glosses: your = Ihr
+  glosses: your = Ihr | en/fasten = schließen-Sie | tr/bağlayın = binden-Sie | it/Allacci = schließen-Sie
   en: Das t von «fasten» ist stumm, und mit Fasten hat das Wort nichts zu tun. Im Auto sagt man in den USA oft nur "buckle up".
   tr: «Bağla-» heißt festmachen und binden. Der Gurt heißt vollständig "emniyet kemeri", Sicherheitsgurt, aber die Kurzform genügt.
   es: Man schließt sich den Gurt. Weil «-se» schon zeigt, wer ihn trägt, genügt der Artikel «el».
@@ -369,7 +372,7 @@ what-to-visit:
   from: 383708
   labels: was | sollen | wir | besichtigen
   keywords: Sehenswürdigkeiten, anschauen, besuchen, Ausflug, Empfehlung, sehenswert
-  glosses: the = das
+  glosses: the = das | fr/devrions = sollten
   en: «Should» bittet um Rat und fragt nicht nach einer Pflicht. «Visit» heißt "besichtigen" und "besuchen".
   tr: Das Türkische kann "wo" in den Plural setzen, «nereleri» fragt also nach mehreren Orten. "Sollen" ist das Suffix «-meli-».
   es: «Deberíamos» ist der Konditional von "müssen" und mildert die Pflicht zum Rat, wie unser "sollten".
@@ -377,7 +380,7 @@ what-to-visit:
   fr: «Visiter» gilt für Orte, wie "besichtigen". Bei Menschen sagt man "rendre visite à" oder "aller voir".
   it: Halte das Doppel-m von «dovremmo» lang. Mit einem m heißt "dovremo" "wir werden müssen".
   pt: Das Fragewort ist das Paar «o que». Für den ersten Besuch sagt man in Brasilien auch "conhecer", kennenlernen.
-  ja: 'Um Rat fragt man so: "Ist es gut, wenn wir wo besichtigen?" Weil die Antwort ein Ort ist, lautet das Fragewort «どこ».'
+  ja: 'Um Rat fragt man wörtlich: "Wenn wir welchen Ort besichtigen, ist es gut?" Weil die Antwort ein Ort ist, lautet das Fragewort «どこ».'
 out-of-gas:
   from: 13cb4f
   labels: wir | sein | ohne | Benzin
@@ -395,12 +398,12 @@ ticket-valid:
   from: 688a69
   labels: sein | meine | Fahrkarte | noch | gültig
   keywords: Ticket, Fahrschein, abgelaufen, Gültigkeit, Kontrolle, gelten
-  glosses: my = meine | it = sie | the = die | this = diese
+  glosses: my = meine | the = die | this = diese | fr/il = er
   en: «Still» heißt "noch" und fragt, ob etwas weiterhin gilt. In den USA fragt man auch, ob ein Ticket "still good" ist.
   tr: Sprich «hâlâ» mit zwei langen Vokalen. Mit kurzen ist "hala" die Schwester deines Vaters.
   es: «Todavía» heißt "noch", mit "no" "noch nicht". Für die Gültigkeit steht «es», obwohl sie abläuft.
   de: Das Deutsche fragt hier mit dem Adjektiv «gültig». Portugiesisch und Japanisch nehmen ein Verb, so wie in "Gilt sie noch?".
-  fr: «Encore» heißt "noch" und auch "wieder". Das «il» greift nur «billet» auf, um die Frage zu bilden.
+  fr: «Encore» heißt "noch" und auch "wieder". Das «il» greift nur das männliche «billet» auf, um die Frage zu bilden.
   it: Betone bei «ancora» die mittlere Silbe. Auf der ersten betont, heißt es "Anker".
   pt: Das eine Verb «vale», das auch "ist wert" heißt, entspricht unserem "gilt". «Ainda» steht davor.
   ja: Du hältst sie hin und sagst "diese Fahrkarte" statt "meine". Dann fragst du, ob man sie noch benutzen kann.

@@ -2,6 +2,7 @@ raining:
   from: ee3841
   labels: es | regnen
   keywords: Regen, nass, Schauer, Niesel, Regenschirm, schütten
+  glosses: tr/Yağmur = Regen | ja/雨 = Regen
   en: «It» verweist wie unser "es" auf nichts. Für das, was gerade geschieht, muss die Verlaufsform stehen.
   tr: Der Regen selbst ist das Subjekt, und Nomen und Verb teilen den Stamm «yağ-».
   es: Wetterverben haben gar kein Subjekt. "Llueve" allein geht auch.
@@ -16,7 +17,7 @@ weather-tomorrow:
   keywords: Wettervorhersage, Wetterbericht, Aussichten, Temperatur, Prognose
   glosses: what = welches
   en: Das Präsens «'s» genügt für eine Vorhersage, denn «tomorrow» legt die Zeit fest.
-  tr: «Hava» heißt "Luft" und "Wetter". "Sein" braucht im Präsens kein Wort, in der Zukunft erscheint es als «olacak».
+  tr: «Hava» heißt "Luft" und "Wetter". Das Verb "sein" fehlt im Präsens, in der Zukunft erscheint es als «olacak».
   es: In weiten Teilen Lateinamerikas ist «clima» auch das Wetter des Tages. In Spanien fragt man "¿qué tiempo hará mañana?".
   de: Das Deutsche fragt, wie das Wetter «wird», und braucht kein zweites Verb. Im Französischen und Italienischen wird es "gemacht".
   fr: Das Französische fragt, welches Wetter es "machen wird". Das t zwischen «fera» und «il» steht nur für den Klang.
@@ -27,7 +28,7 @@ am-cold:
   from: b897ab
   labels: ich | sein | sehr | kalt
   keywords: frieren, frösteln, zittern, eiskalt, Kälte, durchgefroren
-  glosses: have = habe
+  glosses: have = habe | es/frío = Kälte | it/freddo = Kälte | pt/frio = Kälte
   en: Anders als bei uns heißt "ich bin kalt" hier, dass du frierst. «Cold» passt auch zu Wetter und Getränken, "I have a cold" meint eine Erkältung.
   tr: Wie unser "frieren" ist «üşü-» ein eigenes Verb. Das Adjektiv "soğuk" würde dich als abweisend beschreiben.
   es: «Frío» ist hier ein Nomen, etwas, das man hat. Darum steht «mucho» und nicht "muy".
@@ -52,7 +53,7 @@ take-umbrella:
   from: efed70
   labels: nehmen | ein | Schirm | mit | dir
   keywords: Regenschirm, Regen, mitnehmen, nass, einpacken
-  glosses: an = einen | your = deine | yourself = dir
+  glosses: an = einen | your = deine | yourself = dir | en/Take = nimm | tr/al = nimm | fr/Prends = nimm | pt/Leva = nimm | ja/持っていって = halt-und-geh
   en: Das Englische sagt «with you», wo bei uns ein bloßes "mit" genügt. Es heißt nicht "with yourself", obwohl du selbst gemeint bist.
   tr: Du nimmst ihn «yanına», an deine Seite. «Şemsiye» kommt vom arabischen Wort für Sonne.
   es: «-te» ergänzt den Sinn von "mitnehmen". «Paraguas», "hält Wasser ab", endet auch im Singular auf s.
@@ -65,7 +66,7 @@ will-snow:
   from: b5c6ad
   labels: es | schneien | diese | Nacht
   keywords: Schnee, Schneefall, Wetterbericht, Winter, Vorhersage, Schneesturm
-  glosses: will = wird | at-the = in-der
+  glosses: will = wird | at-the = in-der | tr/kar = Schnee | ja/雪 = Schnee
   en: «Snow» ist hier ein Verb, und «will» macht daraus eine Vorhersage. "Heute Nacht" heißt «tonight», nicht "this night".
   tr: Schnee, Regen und Hagel teilen sich das Verb «yağ-», was fällt, sagt das Nomen. «-acak» zeigt die Zukunft.
   es: «Va a», "geht zu", ist die Zukunft des Alltags. Im Wetterbericht hieße es vielleicht in einem Wort "nevará".
@@ -90,6 +91,7 @@ windy-outside:
   from: 681bdf
   labels: es | sein | windig | draußen
   keywords: Wind, Brise, böig, stürmisch, wehen, im Freien
+  glosses: fr/y = da
   en: Die Endung «-y» macht wie unser "-ig" aus einem Wetternomen ein Adjektiv, so auch in "rainy" und "sunny".
   tr: Das Draußen selbst ist das Subjekt. Die Endung «-lı», mit, macht aus "Wind" "windig".
   es: Das Spanische nimmt das Nomen «viento» mit «hace», macht. In Spanien sagt man lieber "fuera" als «afuera».
@@ -102,7 +104,7 @@ thirty-degrees:
   from: 3a5a3f
   labels: es | sein | dreißig | Grad
   keywords: Temperatur, Celsius, heiß, Thermometer, 30, warm
-  glosses: making = machend
+  glosses: making = machend | it/Ci = da
   en: Ergänze in den USA "Celsius". Dreißig Grad Fahrenheit liegen knapp unter dem Gefrierpunkt.
   tr: «Derece» bleibt wie "Grad" im Singular, denn die Zahl zeigt die Menge schon.
   es: «Hace» bleibt im Singular, egal wie viele Grad es sind. Man sagt auch "estamos a treinta grados", wir sind bei dreißig Grad.
@@ -152,7 +154,7 @@ put-on-coat:
   from: 5f7603
   labels: anziehen | dein | der | Mantel
   keywords: Jacke, anziehen, warm anziehen, kalt, überziehen, Kleidung
-  glosses: put = leg | on = an | yourself = dir
+  glosses: put = leg | on = an | yourself = dir | tr/giy = zieh-an | ja/着て = zieh-an
   en: '«On» kann wie unser "an" ans Ende rücken: "put your coat on". Mit "it" als Objekt muss es das sogar.'
   tr: Nach einem Vokal ist "dein" nur der Buchstabe «-n-». «Giy» heißt "anziehen" und "tragen".
   es: «Pon-» ist die kurze, unregelmäßige Befehlsform von "poner", legen. Mit «-te», dir, genügt für den Mantel «el».
@@ -203,7 +205,7 @@ if-rains:
   from: 8ed533
   labels: falls | es | regnen | ich | nicht | gehen
   keywords: absagen, Regen, zu Hause bleiben, schlechtes Wetter, Pläne, falls
-  glosses: will-not = werde-nicht | will = werde | will-go = werde-gehen | there = dorthin
+  glosses: will-not = werde-nicht | will = werde | will-go = werde-gehen | there = dorthin | tr/Yağmur = Regen | ja/雨 = Regen | es/voy = ich-gehe
   en: Das Verb nach «if» bleibt im Präsens, auch für die Zukunft. «Won't» ist die unregelmäßige Kurzform von "will not".
   tr: Die Endung «-sa» heißt "falls". Die Bedingung zeigt sich also erst am Ende ihres Teilsatzes.
   es: Bei einem Plan können beide Verben im Präsens bleiben. «Si» ohne Akzent heißt "falls", mit Akzent "ja".
@@ -241,6 +243,7 @@ look-rainbow:
   from: 5603ac
   labels: schauen | ein | Regenbogen
   keywords: Himmel, Farben, bunt, schau mal, nach dem Regen, sieh mal
+  glosses: en/Look = schau | tr/Bak = schau | es/Mira = schau | fr/Regarde = schau | it/Guarda = schau | pt/Olha = schau | ja/見て = schau
   en: «Look» braucht kein "at", wenn es nur aufmerksam machen soll. «-bow» ist wie bei uns der Bogen, mit dem man auch Pfeile schießt.
   tr: Der Regenbogen ist die Schärpe des Himmels. Das Doppel-k entsteht, wo «gök-» und «-kuşağı» zusammentreffen.
   es: «Arcoíris» ist der Bogen der Iris, der griechischen Göttin des Regenbogens. Man kann auch "arco iris" schreiben.
@@ -253,7 +256,7 @@ sit-in-shade:
   from: 02ae37
   labels: wir | sich setzen | in | der | Schatten
   keywords: schattig, Sonne, heiß, abkühlen, ausruhen, hinsetzen
-  glosses: seat = setzen | at = an
+  glosses: "seat = setzen | at = an | it/all' = an-dem : an + dem | pt/na = in-dem : in + dem"
   en: "Das «'s» ist kurz für \"us\". Unser \"Schatten\" ist zweierlei: «shade» schützt vor der Sonne, \"shadow\" ist der Umriss, den etwas wirft."
   tr: 'Endungen leisten die ganze Verknüpfung: «-de» heißt "in", «-alım» "lass uns".'
   es: Die Form "sentemos" verliert ihr letztes s, wenn «-nos», uns, dazukommt. Von «sombra» kommt der Sombrero.
@@ -279,6 +282,7 @@ fog-thick:
   from: 07f23c
   labels: der | Nebel | sein | sehr | dicht
   keywords: neblig, Sicht, Dunst, Sichtweite, diesig, Waschküche
+  glosses: en/thick = dick | es/espesa = dick | fr/épais = dick
   en: Nebel ist im Englischen «thick», dick, wie eine Suppe oder Mauer. Dünner Nebel heißt "mist" und hat mit Mist nichts zu tun.
   tr: «Yoğun» beschreibt auch dichten Verkehr und einen vollen Tag. Sein ğ hört man kaum.
   es: «Espesa» heißt dick wie eine Soße. Ein dickes Buch oder eine dicke Mauer ist "grueso".
@@ -291,12 +295,12 @@ sun-sets:
   from: fc2bd6
   labels: wann | die | Sonne | untergehen
   keywords: Sonnenuntergang, Dämmerung, Abend, Uhrzeit, dunkel, Abendrot
-  glosses: at = um | what = welche | it = sie | what-hour = welche-Stunde
+  glosses: at = um | what = welche | what-hour = welche-Stunde | fr/il = er
   en: «Set» braucht sonst meist ein Objekt, die Sonne tut es aber von selbst. Dieselben zwei Wörter ergeben das Nomen "sunset".
   tr: «Kaçta», um wie viel, fragt nach der Uhrzeit. Vom Verb "sinken" kommt auch "batı", der Westen.
   es: Die Sonne "legt sich". Für eine Uhrzeit ist «a qué hora» üblicher als "cuándo".
   de: Erst «unter» am Ende verrät, dass nicht der Aufgang gemeint ist. Die anderen Sprachen haben dafür zwei verschiedene Verben.
-  fr: Die Sonne geht zu Bett, mit demselben Verb wie ein Mensch. «Il» greift das Subjekt auf, um die Frage zu bilden.
+  fr: Die Sonne geht zu Bett, mit demselben Verb wie ein Mensch. «Il» greift das männliche «soleil» auf, um die Frage zu bilden.
   it: 'In «tramonta» steckt "monte": Die Sonne verschwindet hinter den Bergen. Das Subjekt kommt zuletzt.'
   pt: Das Portugiesische fragt "welche Stunden", im Plural. Gepflegt beginnt man mit "a que horas".
   ja: Die Sonne sinkt. «何時» bleibt in der Mitte, genau dort, wo in der Antwort die Uhrzeit steht.
@@ -304,7 +308,7 @@ summers-humid:
   from: f66f74
   labels: die | Sommer | hier | sein | schwül
   keywords: feucht, drückend, Luftfeuchtigkeit, Klima, stickig, Hitze
-  glosses: passes = verläuft
+  glosses: passes = verläuft | es/húmedos = feucht | fr/humides = feucht | it/umide = feucht | pt/úmidos = feucht
   en: Ein bloßer Plural macht eine allgemeine Aussage. «Humid» gilt für warme Luft, kalte feuchte ist "damp".
   tr: Eine Jahreszeit "verläuft" auf bestimmte Weise. Die Endung von «geçer» zeigt, was gewöhnlich geschieht.
   es: «Son» sagt, wie die Sommer immer sind. Für einen einzelnen schwülen Tag stünde "está".
@@ -321,7 +325,7 @@ dark-early:
   tr: Der Himmel dunkelt, mit einem Verb aus "kara", schwarz. «Kışın» hat eine besondere Zeitendung, ebenso "yazın", im Sommer.
   es: Die Endung «-ece» macht aus "oscuro", dunkel, "wird dunkel". Wie ein Wetterverb hat es kein Subjekt.
   de: Das Deutsche braucht «wird», «es» und «dunkel». Spanisch und Portugiesisch packen alle drei in ein Verb.
-  fr: Das Französische sagt, es "macht Nacht". Drei Jahreszeiten stehen mit «en», im Frühling heißt aber "au printemps".
+  fr: Das Französische sagt, es "macht Nacht". Drei Jahreszeiten stehen mit «en», "im Frühling" heißt aber "au printemps".
   it: «D'inverno» heißt wörtlich "des Winters". «Presto» kann früh, bald oder schnell bedeuten.
   pt: «No» ist keine Verneinung. Es verschmilzt "em" und "o", genau wie unser "im".
   ja: Der Winter ist das Thema und braucht darum kein "im". "Hayai" und "kurai" ändern vor dem Verb beide ihre Endung zu «-く».
@@ -354,7 +358,7 @@ wear-sunscreen:
   from: a20805
   labels: nicht | vergessen | die | Sonne | Creme
   keywords: Sonnenschutz, Sonnenmilch, eincremen, Sonnenbrand, Strand, Lichtschutzfaktor
-  glosses: do-not = tu-nicht | solar = solar
+  glosses: do-not = tu-nicht | solar = solar | tr/unutma = vergiss-nicht | es/olvides = vergiss | fr/oublie = vergiss | pt/esquece = vergiss | ja/忘れないで = vergiss-nicht
   en: '«Sunscreen» ist nach dem benannt, was es tut: Es schirmt dich vor der Sonne ab. In Großbritannien heißt es oft "sun cream".'
   tr: Liegt die Betonung direkt vor «-ma», heißt diese Endung "nicht". Betonst du «-ma» selbst, ist das Wort das Nomen "Vergessen".
   es: Ein verneinter Befehl steht im Subjuntivo, darum wird "olvida" zu «olvides». In vielen Ländern sagt man auch "bloqueador".
@@ -380,7 +384,7 @@ depends-on-weather:
   from: 988bda
   labels: es | abhängen | von | das | Wetter
   keywords: kommt darauf an, vielleicht, Vorhersage, wetterabhängig, je nachdem, Pläne
-  glosses: to = an | from-the = von-dem
+  glosses: "to = an | from-the = von-dem | en/on = auf | de/vom = vom : von + dem"
   en: Zu «depends» gehört «on», niemals "of" oder "from". "It depends" ist auch allein eine ganze Antwort.
   tr: Der Plan ist ans Wetter "gebunden". «Bağlı» ist ein Adjektiv, der Satz hat also kein Verb.
   es: Etwas hängt wie bei uns "von" etwas ab, und "de" plus "el" muss zu «del» verschmelzen. In Spanien sagt man "depende del tiempo".
@@ -393,7 +397,7 @@ think-will-rain:
   from: 9aa88f
   labels: ich | glauben | dass | es | regnen
   keywords: Regen, wahrscheinlich, Vorhersage, vermuten, Schauer, Regenschirm
-  glosses: will = wird
+  glosses: will = wird | tr/yağmur = Regen | ja/雨 = Regen
   en: Der Gedanke folgt direkt auf «I think», ohne Komma. Ein verbindendes "that" ist möglich, fällt gesprochen aber meist weg.
   tr: «Sanırım» wirkt wie "vermutlich". Es kann den Satz eröffnen, und eine einfache Aussage folgt ohne Bindewort.
   es: Das Bindewort «que» darf hier nicht fehlen. Für Vermutungen nimmt man wie bei uns öfter «creo», ich glaube, als "pienso".
@@ -406,6 +410,7 @@ sunny-but-cold:
   from: 37f79e
   labels: sein (sonnig) | sonnig | aber | sein (kalt) | kalt
   keywords: frisch, Sonne, Sonnenschein, frostig, kühl, klar
+  glosses: it/C' = da | it/è = ist | pt/está = ist | ja/晴れてる = aufgeklart-ist
   en: «But» verbindet zwei ganze Sätze, jeder mit seinem leeren «it». Kurz heißt es "it's sunny but cold".
   tr: «Hava» ist das Subjekt beider Hälften und steht darum nur einmal. «Ama» steht dazwischen und braucht kein Komma.
   es: «Pero» bringt einen Gegensatz und hat wie "aber" ein Komma vor sich. Das Wetter "macht" sowohl Sonne als auch Kälte.
@@ -418,7 +423,7 @@ stayed-because-snowed:
   from: d9f753
   labels: wir | bleiben | weil | es | schneien
   keywords: Schnee, eingeschneit, festsitzen, Schneesturm, Grund, dableiben
-  glosses: en:stayed = blieben | pt:stayed = blieben | ja:stayed = blieben | en:snowed = schneite | es:snowed = schneite | pt:snowed = schneite | one = man
+  glosses: en:stayed = blieben | pt:stayed = blieben | ja:stayed = blieben | en:snowed = schneite | es:snowed = schneite | pt:snowed = schneite | one = man | tr/Kar = Schnee | ja/雪 = Schnee
   en: «Because» leitet einen ganzen Teilsatz mit eigenem Subjekt ein. Vor einem bloßen Nomen steht "because of", wegen.
   tr: 'Der Grund kommt zuerst, und «için» schließt ihn ab. Wörtlich: "Für das Fallen des Schnees blieben wir."'
   es: Nach «porque» ist «nevó» allein ein ganzer Teilsatz. Es zeigt auch, dass «quedamos», im Präsens gleichlautend, hier Vergangenheit ist.

@@ -15,7 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: ich | arbeiten | von | Zuhause
   keywords: Homeoffice, Telearbeit, Büro, daheim, mobiles Arbeiten, Beruf
-  glosses: me = mir
+  glosses: me = mir | ja/仕事 = Arbeit
   en: «Home» steht hier ohne "the" und ohne "my". Das einfache Präsens sagt, dass du es immer so machst.
   tr: Die Endung «-den» heißt "von" und folgt ihrem Nomen. Zwei Wörter enthalten vier Bedeutungen, genau umgekehrt gereiht wie bei uns.
   es: Ohne Artikel meint «casa» das eigene Zuhause. «Trabajo» ist auch das Nomen "Arbeit", hier aber "ich arbeite".
@@ -28,7 +28,7 @@ have-question:
   from: c2ff5d
   labels: ich | haben | eine | Frage
   keywords: fragen, Nachfrage, Rückfrage, Auskunft, Besprechung
-  glosses: my = meine
+  glosses: my = meine | it/Ho = ich-habe
   en: Eine Frage hat man mit «have», wie bei uns. Gestellt wird sie aber mit "ask", fragen.
   tr: Das Türkische hat kein Alltagsverb für "haben". Es sagt, dass "meine Frage" existiert, mit «-m» für "meine".
   es: Was du fragst, ist eine «pregunta». Eine "cuestión" ist dagegen eine Angelegenheit oder ein Problem.
@@ -41,7 +41,7 @@ what-job:
   from: 5bed00
   labels: was | Sie | machen | Arbeit
   keywords: Beruf, Job, Arbeit, Tätigkeit, arbeiten, Karriere
-  glosses: the = das
+  glosses: "the = das | es/trabaja = Sie-arbeiten : arbeiten + Sie | pt/trabalha = arbeiten"
   en: Das erste «do» bildet nur die Frage. Das zweite ist das eigentliche Verb, "machen".
   tr: Das Türkische fragt, "welche Arbeit" man macht. Beim Fragewort «ne» kommt keine Fragepartikel dazu.
   es: Man arbeitet "in" etwas, und «en» muss vor «qué» stehen. Üblich ist auch "¿a qué se dedica?".
@@ -67,7 +67,7 @@ send-file:
   from: ecffd6
   labels: schicken | mir | die | Datei
   keywords: Dokument, Anhang, E-Mail, senden, weiterleiten, schicken
-  glosses: me = mir
+  glosses: me = mir | en/Send = schick | tr/gönder = schick | fr/Envoie = schick | pt/manda = schick | ja/送って = schick
   en: 'Direkt nach dem Verb heißt «me» ohne "to" schon "mir". Am Ende braucht es das: "send the file to me".'
   tr: Die Objektendung «-yı» zeigt auf eine bestimmte Datei und ersetzt so den Artikel. Der bloße Stamm «gönder» ist die Befehlsform.
   es: «-me» hängt sich an die Befehlsform. Der geschriebene Akzent hält die Betonung auf der ersten Silbe.
@@ -130,7 +130,7 @@ take-break:
   from: 6997b0
   labels: wir | machen | eine | Pause
   keywords: Kaffeepause, ausruhen, verschnaufen, Erholung, Unterbrechung
-  glosses: one = man
+  glosses: "one = man | en/take = nehmen | es/Tomemos = nehmen-wir : nehmen + lass-uns"
   en: Das «-'s» von «let's» steht für "us", uns. Eine Pause macht man nicht, man "nimmt" sie mit «take».
   tr: Im Türkischen "gibt" man eine Pause. Die Endung «-elim» bedeutet "lass uns".
   es: 'Ein einziger Vokal macht den Vorschlag: "Tomamos" heißt "wir nehmen", «tomemos» "lass uns nehmen".'
@@ -162,7 +162,7 @@ printer-broken:
   de: «Nicht» steht hinter dem Verb. Spanisch, Italienisch und Portugiesisch stellen es davor, Türkisch und Japanisch bauen es ins Verb ein.
   fr: Eine Maschine, die funktioniert, "geht", wie bei uns. "Ne fonctionne pas" ist etwas förmlicher.
   it: «Stampante» kommt von "stampare", drucken. Von einer Maschine sagt man «funziona», nicht "lavora".
-  pt: «A» ist hier der weibliche bestimmte Artikel. Bei einer frischen Störung sagt man in Brasilien oft "não está funcionando".
+  pt: «A» ist hier der weibliche bestimmte Artikel. Streikt das Gerät gerade, sagt man in Brasilien oft "não está funcionando".
   ja: Eine Maschine, die nicht funktioniert, "bewegt sich nicht". Das Verb für arbeitende Menschen, "hataraku", passt nicht zu Druckern.
 agree-with-you:
   from: bcb804
@@ -206,6 +206,7 @@ sign-here:
   from: d70492
   labels: unterschreiben | hier | bitte
   keywords: Unterschrift, unterzeichnen, Vertrag, Formular, Dokument, signieren
+  glosses: en/Sign = unterschreiben-Sie | tr/imzalayın = unterschreiben-Sie | es/Firme = unterschreiben-Sie | fr/Signez = unterschreiben-Sie | it/Firmi = unterschreiben-Sie | pt/Assine = unterschreiben-Sie
   en: Das g von «sign» ist stumm. Die Unterschrift heißt "signature", und dort hört man es.
   tr: «Burayı» ist "diese Stelle" als Objekt, du unterschreibst also die Stelle. Das Verb kommt von «imza-», Unterschrift.
   es: Die höfliche Befehlsform endet auf «-e». "Firma" ist die Du-Form und zugleich das Wort für die Unterschrift.
@@ -231,6 +232,7 @@ need-more-time:
   from: 06ca01
   labels: wir | brauchen | mehr | Zeit
   keywords: Frist, Verlängerung, Aufschub, Verzögerung, länger, benötigen
+  glosses: "fr/besoin = Bedarf | tr/ihtiyacımız = Bedarf-unser : Bedarf + unser"
   en: «Time» ist in diesem Sinn nicht zählbar. "More times" hieße "mehr Male".
   tr: Das Türkische sagt, dass "unser Bedarf" existiert. Was gebraucht wird, trägt die Dativendung «-a».
   es: Die Endung «-amos» ersetzt das "wir". «Tiempo» ist auch das Wort für Wetter.
@@ -256,7 +258,7 @@ off-monday:
   from: 88e650
   labels: ich | nicht | arbeiten | an | Montag
   keywords: frei, freier Tag, Dienstplan, Schicht, Wochentag, Ruhetag
-  glosses: es:the = die | at-the = an-den
+  glosses: es:the = die | at-the = an-den | ja/仕事 = Arbeit
   en: Der Plural «Mondays» bedeutet jede Woche, wie unser "montags". In den USA fällt «on» oft weg.
   tr: Der Montag ist der Tag nach «pazar-», dem Sonntag. Die Endung «-leri» macht daraus "montags".
   es: Der Artikel übernimmt die Rolle von "an". «Lunes» hat keine eigene Pluralform, nur «los» zeigt, dass jede Woche gemeint ist.
@@ -319,7 +321,7 @@ she-quit:
   from: a2700b
   labels: sie | kündigen | der | letzter | Monat
   keywords: Kündigung, aufgehört, Job, Stelle, zurückgetreten, kündigen
-  glosses: past = vergangen
+  glosses: past = vergangen | en/quit = kündigte | ja/辞めた = kündigte
   en: «Quit» lautet in Gegenwart und Vergangenheit gleich. «Last month» steht wie "letzten Monat" ohne Artikel und Präposition.
   tr: Nichts verrät hier, ob eine Frau oder ein Mann gekündigt hat. «Ay» heißt "Monat" und "Mond".
   es: «Renunció» kann "er" oder "sie" sein, im Zweifel ergänzt du "ella". In Spanien sagt man lieber "dejó el trabajo".
@@ -332,6 +334,7 @@ earns-more:
   from: 6c0180
   labels: er | verdienen | mehr | als | ich
   keywords: Gehalt, Lohn, Geld, Einkommen, Bezahlung, verdienen
+  glosses: fr/moi = ich
   en: «Than me», wörtlich "als mich", ist gesprochen ganz normal. Förmliche Texte bevorzugen "than I do".
   tr: Die Rolle von "als" übernimmt die Endung «-den», von. «O» kann "er", "sie" oder "es" sein.
   es: Nach «que» steht wie im Deutschen «yo», ich, niemals "mí". «Gana» heißt auch "gewinnt".
@@ -394,6 +397,7 @@ explain-why:
   from: 3d49b9
   labels: können | Sie | erklären | warum
   keywords: Grund, wieso, weshalb, Erklärung, begründen, Ursache
+  glosses: tr/Nedenini = Grund-dessen-OBJ
   en: «Why» steht für einen ganzen Nebensatz. "Mir erklären" heißt "explain to me", niemals "explain me".
   tr: «Neden-» heißt "warum" und "Grund" und kann darum Nomenendungen tragen. Das Verb kommt von «açık-», offen oder klar.
   es: «Por qué», zwei Wörter mit Akzent, heißt "warum". Zusammen und ohne Akzent geschrieben, heißt es "weil".
@@ -420,7 +424,7 @@ know-someone-here:
   keywords: Kontakt, Bekannter, Mitarbeiter, Firma, Beziehungen, Empfehlung
   glosses: works = arbeitet
   en: «Who» eröffnet ohne Komma einen Relativsatz zu «someone». Als Subjekt von «works» darf es nicht fehlen.
-  tr: Die Endung «-an» ersetzt das Relativpronomen. «Burada çalışan» steht wie ein Adjektiv vor der Person, so wie "ein hier arbeitender".
+  tr: Die Endung «-an» ersetzt das Relativpronomen. «Burada çalışan» steht wie ein Adjektiv vor der Person, so wie in "ein hier arbeitender Mensch".
   es: Das Relativpronomen ist «que», für Menschen wie für Dinge, "quien" wäre hier falsch. «A» kennzeichnet eine Person als Objekt.
   de: «Der» sieht aus wie ein Artikel und zeigt Geschlecht und Fall. Es schickt «arbeitet» ans Ende, anders als im Englischen und in den romanischen Sprachen.
   fr: Das Relativpronomen ist «qui», weil die Person Subjekt von «travaille» ist. Für ein Objekt stünde "que".
