@@ -2,7 +2,7 @@ find-restroom:
   from: 75a1eb
   labels: eu | procurar | o | banheiro
   keywords: toalete, sanitário, casa de banho, WC, lavabo, onde
-  glosses: for = por
+  glosses: "for = por | en/I'm = eu-estou : eu + estar | pt/Estou = Estou : estar + eu | de/suche = procuro | fr/cherche = procuro | fr/les = os"
   en: «For» transforma "olhar" em "procurar". Os americanos evitam aqui a palavra "toilet", que os britânicos usam à vontade.
   tr: Não há artigo, mas a terminação de objeto «-i» mostra que você fala de um em particular. Sem ela, serve qualquer banheiro.
   es: «Busco» é "procuro", sem preposição. Diz-se «el baño» mesmo que não haja onde tomar banho, e a Espanha também diz "los aseos".
@@ -15,7 +15,7 @@ turn-left:
   from: d135b5
   labels: virar | esquerda | em | a | esquina
   keywords: dobrar, cruzamento, rua, táxi, motorista, curva
-  glosses: the = a | bend = dobre
+  glosses: the = a | bend = dobre | fr/au = na | it/all' = na | tr/dönün = vire | en/Turn = vire | es/Gire = vire | fr/Tournez = vire | it/Giri = vire | ja/曲がって = vire
   en: «Left» segue o verbo sem o nosso "à". A direção vem primeiro, e o ponto de referência, por último.
   tr: Você vira "da" esquina, «-den», "para" a esquerda, «-a». O verbo espera até o fim.
   es: «Esquina» é a da rua, como em português. O canto de uma sala é "rincón", e "canto" é sobretudo o de cantar.
@@ -41,7 +41,7 @@ am-lost:
   from: 07a976
   labels: eu | estar | perdido
   keywords: me perdi, perdida, ajuda, caminho, mapa, onde estou
-  glosses: it:I-am = sou | it:am = sou | have = tenho | strayed = perdi-me
+  glosses: "have = tenho | strayed = perdi-me | it/sono = sou : eu + ser"
   en: «Lost» é o estado em que você está. Sem o «'m», "I lost" significa que você foi derrotado.
   tr: O turco relata o acontecimento, "eu me perdi". O mesmo verbo serve para chaves que somem.
   es: É igual ao nosso, e uma mulher diz "perdida". Também é comum "me perdí".
@@ -54,6 +54,7 @@ go-straight:
   from: 2cceeb
   labels: ir | reto
   keywords: reto, direto, adiante, continue, sempre em frente
+  glosses: tr/gidin = vá | en/Go = vá | de/Gehen = vá | fr/Allez = vá | it/Vada = vá | ja/行って = vá
   en: «Ahead» só reforça «straight» e pode cair. Os britânicos dizem muito "straight on".
   tr: '«-düz» é reto. Repetir o começo como «düm-» reforça a ideia: "retinho".'
   es: Preste atenção na última vogal. «Derecho» é em frente, mas "a la derecha" é à direita. A Espanha diz "todo recto".
@@ -66,6 +67,7 @@ show-on-map:
   from: 3317f1
   labels: mostrar | me | em | o | mapa
   keywords: apontar, localização, onde, rota, indicar
+  glosses: it/sulla = no | tr/gösterin = mostre | en/Show = mostre | de/Zeigen = mostre | fr/Montrez = mostre | it/mostri = mostre | ja/教えて = ensine
   en: O que se vai mostrar fica subentendido. O mapa pede «on», sobre, e não "in".
   tr: A mesma terminação «-da» serve para "em" e "sobre". «Bana» é a forma irregular de "ben", eu, para "a mim".
   es: «-me» se prende ao fim do imperativo. «Mapa» é masculino, como em português, e «en el» não se contrai.
@@ -78,7 +80,7 @@ how-to-beach:
   from: 91e6fb
   labels: como | eu | chegar | a (preposição) | a (artigo) | praia
   keywords: caminho, rota, mar, litoral, orla, chegar
-  glosses: do = aux. | come = venho
+  glosses: do = aux. | come = venho | de/zum = à | it/alla = à
   en: «Get to» significa "chegar a". A pergunta pede o trajeto, seja a pé, seja sobre rodas.
   tr: O destino abre a frase, e «nasıl» fica junto do verbo. «Plaj-» vem do francês "plage".
   es: «Llego» é "chego", com ll no lugar do nosso ch. O impessoal "¿cómo se llega?" é igualmente comum.
@@ -91,7 +93,7 @@ can-walk:
   from: a42789
   labels: poder | eu | ir | a pé
   keywords: andando, caminhando, caminhar, perto, longe, dá para ir
-  glosses: get = chegar | there = lá | on = sobre | at = a
+  glosses: get = chegar | there = lá | on = sobre | at = a | en/Can = posso | de/Kann = posso | fr/peux = posso | ja/歩いて = andando
   en: Diz-se "by bus" e "by car", mas «on foot», sem plural nem artigo. Um jeito mais curto é "can I walk there?".
   tr: '«-yerek» funciona como o nosso gerúndio: você vai andando. A terminação de "eu" vai parar na partícula interrogativa.'
   es: Veículos levam "en", onde usamos "de", mas andar é «a pie». Muitos latino-americanos dizem "ir caminando".
@@ -102,9 +104,9 @@ can-walk:
   ja: Uma vogal acrescenta o "poder", mudando "ikimasu" para "ikemasu". «歩いて», andando, diz como você vai.
 atm-nearby:
   from: 71a135
-  labels: haver | lá | um | caixa eletrônico | por perto
+  labels: haver | suj. vazio | um | caixa eletrônico | por perto
   keywords: sacar, saque, dinheiro, banco, multibanco, cartão
-  glosses: ATM = caixa-eletr. | the = a | nearness = vizinhança | money-machine = dinheiro-máq.
+  glosses: ATM = caixa-eletr. | the = a | nearness = vizinhança | en/there = suj.-vazio | de/es = suj. | fr/Il = suj.-vazio | fr/y = aí | it/C' = aí | de/Geldautomaten = caixa-eletr.
   en: '«There» não aponta para lugar nenhum: só pergunta se existe. «ATM» é a sigla de "automated teller machine".'
   tr: «Var mı» pergunta se algo existe. A resposta é «var», tem, ou "yok", não tem.
   es: «Hay» é o nosso "tem"; "tiene" não serve aqui. «Cajero» é a forma curta de "cajero automático" e também o caixa de carne e osso.
@@ -117,7 +119,7 @@ second-street:
   from: 86a9d7
   labels: pegar | a | segunda | rua
   keywords: travessa, virar, entrar, quadra, quarteirão, caminho
-  glosses: tr:enter = entre
+  glosses: tr:enter = entre | en/Take = pegue | es/Tome = pegue | de/Nehmen = pegue | fr/Prenez = pegue | it/Prenda = pegue | ja/入って = entre
   en: Como em português, a rua se pega, com «take». «Second» não se parece nada com "two".
   tr: Você entra na rua. «İkinci» é «iki-», dois, mais o sufixo que forma qualquer ordinal.
   es: «Tome» é seguro em toda parte; "pegar" é bater ou colar. A Espanha também diz "coja", verbo que é palavrão em boa parte da América Latina.
@@ -143,7 +145,7 @@ cross-bridge:
   from: 006812
   labels: atravessar | a | ponte
   keywords: rio, cruzar, outro lado, passar, viaduto
-  glosses: go = vá
+  glosses: go = vá | tr/geçin = atravesse | en/Cross = atravesse | es/Cruce = atravesse | fr/Traversez = atravesse | it/Attraversi = atravesse | ja/渡って = atravesse
   en: «Cross» dispensa preposição, como "atravessar". A mesma palavra é o substantivo "cruz".
   tr: A terminação de objeto copia a última vogal de «köprü-», e um y separa as duas, o que dá «-yü».
   es: 'O z de "cruzar" vira c antes de e, daí «cruce». Atenção: «puente» é masculino.'
@@ -169,10 +171,10 @@ follow-me:
   from: 3ad6ae
   labels: seguir | me | por favor
   keywords: siga-me, por aqui, venha, guiar, seguir
-  glosses: do = faça
+  glosses: do = faça | en/Follow = siga | de/Folgen = siga | fr/Suivez = siga | it/segua = siga
   en: Depois do verbo, "I" vira «me». Os atendentes muitas vezes dizem "right this way", por aqui.
   tr: O substantivo «takip» e o auxiliar «edin» formam um verbo só. É também o verbo de seguir alguém nas redes.
-  es: «-me» se cola sem hífen e alonga a palavra, que ganha acento gráfico para manter a força na primeira sílaba.
+  es: «-me» se cola sem hífen e alonga a palavra, que ganha acento gráfico para manter a tônica na primeira sílaba.
   de: Em alemão se segue "a" alguém, por isso é «mir», nunca "mich".
   fr: 'O pronome vem depois do imperativo, preso por hífen. Na afirmação, vem antes: "vous me suivez".'
   it: «Prego» é o "por favor" que convida ou oferece. "Per favore" é para pedir um favor.
@@ -195,7 +197,7 @@ which-exit:
   from: 28d06d
   labels: qual | saída | dever | eu | pegar
   keywords: estação, metrô, sair, acesso, portão
-  glosses: fr:must = devo
+  glosses: fr:must = devo | en/should = devo | de/soll = devo
   en: «Which» escolhe entre opções conhecidas e leva «exit» consigo para o início da pergunta.
   tr: O turco "usa" a saída, em vez de pegá-la. Com «hangi» na frase, não é preciso partícula interrogativa.
   es: Logo antes de substantivo, "qual" costuma ser «qué». «Salida» guarda o l que a nossa "saída" perdeu.
@@ -252,14 +254,14 @@ write-address:
   es: «Dirección» é endereço, além de direção. Para saber o caminho, peça "indicaciones".
   de: O alemão anota "para cima". Depois de «können», «auf-» continua preso ao verbo.
   fr: «Adresse» é feminino e tem um d só. Para anotar, também é comum "noter".
-  it: «Scrivere» tem a força na primeira sílaba. «Indirizzo» serve para endereço de rua e de e-mail.
+  it: «Scrivere» tem a tônica na primeira sílaba. «Indirizzo» serve para endereço de rua e de e-mail.
   pt: Deixamos «para mim» no fim, como o inglês; espanhol, francês e italiano usam só um "me". Em Portugal, o endereço é a "morada".
   ja: «住所» é, literalmente, "lugar de morar". Só serve para endereço físico; o de e-mail é "adoresu".
 go-down-stairs:
   from: 51da1d
   labels: ir | para baixo | a | escada
   keywords: degraus, escadaria, descer, andar de baixo, subsolo
-  glosses: descend = desça
+  glosses: descend = desça | en/Go = vá | de/Gehen = vá | es/las = as | it/le = as | en/stairs = escadas | es/escaleras = escadas | it/scale = escadas | en/the = as
   en: 'O inglês não usa aqui um verbo como "descer": deixa o movimento em «go» e a direção em outra palavrinha, «down».'
   tr: Você desce "da" escada. A terminação «-den» também marca o caminho por onde se vai.
   es: A direção está embutida em «baje», parente de "bajo", baixo. Escada rolante é "escalera mecánica".
@@ -272,9 +274,9 @@ see-tower:
   from: dabc41
   labels: você | ver | aquela | torre
   keywords: referência, olha, prédio, ali, enxergar, avistar
-  glosses: do = aux. | the = a | there = ali | you-see = vês
+  glosses: do = aux. | the = a | there = ali | you-see = vês | de/Siehst = vê | fr/vois = vê | es/esa = essa
   en: «See» fica no presente simples mesmo para este instante, sem o nosso gerúndio. "Can you see" significa o mesmo.
-  tr: «Şu» chama o olhar para algo novo. Depois que os dois viram a torre, ela passa a ser "o".
+  tr: «Şu» chama o olhar para algo novo. Depois que os dois viram a torre, usa-se outro demonstrativo turco, "o".
   es: A terminação «-es» diz "tu". Para uma torre bem distante, "aquella" pode substituir «esa».
   de: O artigo e «da», juntos, apontam. O "jenen" dos livros quase nunca se fala.
   fr: «Cette» pode ser esta ou aquela, então «là-bas» acrescenta a distância. «Tour» no feminino é torre; no masculino, volta.
@@ -309,7 +311,7 @@ must-turn-back:
   from: b39302
   labels: nós | ter que | virar | de volta
   keywords: retorno, retornar, meia-volta, regressar, caminho errado
-  glosses: en:have = temos | to = que | one = a-gente | return = voltar
+  glosses: en:have = temos | to = que | one = a-gente | return = voltar | de/müssen = devemos | fr/doit = deve
   en: «Turn back» é voltar por onde se veio. Neste sentido, «have to» soa como "hafta", com o h aspirado.
   tr: O turco diz "nosso voltar é necessário", por isso o "nós" aparece como o possessivo «-miz».
   es: «Que» transforma "ter" em "ter que". «Regresar» é palavra de todo dia na América Latina; a Espanha tende a dizer "volver".
@@ -322,7 +324,7 @@ meet-at-entrance:
   from: e0db99
   labels: nós | encontrar-se | em | a | entrada
   keywords: ponto de encontro, porta, portão, portaria, te vejo
-  glosses: one = a-gente | each-other = nos | fr:each-other = se
+  glosses: one = a-gente | each-other = nos | fr:each-other = se | de/am = na | it/all' = na | de/Treffen = encontremos
   en: O «'s» de «let's» é "us". «Meet» dispensa o nosso "nos".
   tr: «Bul-» é "achar", e «-uş-» acrescenta "um ao outro". A terminação «-alım» é "vamos".
   es: Uma simples afirmação, "nos vemos", fecha o combinado. «Entrada» também é o ingresso.
@@ -335,14 +337,14 @@ cannot-park:
   from: f216b6
   labels: você | poder | não | estacionar | aqui
   keywords: proibido, estacionamento, carro, vaga, multa, parar
-  glosses: may = pode
+  glosses: may = pode | fr/pouvez = pode
   en: «Can't» aqui significa que é proibido, e não que falta habilidade. «Park» é estacionar, além de parque.
   tr: Na negação, "poder" se reduz à vogal «-e-». Estaciona-se "para" um lugar, daí «buraya».
   es: «Estacionar» é o verbo da América Latina; a Espanha diz "aparcar". As placas costumam trazer um E riscado, como as nossas.
   de: «Dürfen» fala de permissão. Cuidado com "Sie müssen nicht", que só significa que você não precisa.
   fr: O motorista francês "se" estaciona, daí o segundo «vous». «Garer» é parente de "garagem".
   it: Com uma palavra a mais, "non si può", a regra vale para todos. A placa diz "divieto di sosta".
-  pt: O nosso «não pode» serve para proibição e impossibilidade. O alemão tem um verbo só para a permissão.
+  pt: O nosso «não pode» serve para proibição e impossibilidade. O alemão tem um verbo próprio para a permissão.
   ja: «は» destaca este lugar e sugere que em outros pode. «駐車» soa igual à palavra para injeção.
 two-kilometers:
   from: b0f1b2
@@ -361,7 +363,7 @@ ask-someone:
   from: e64aec
   labels: nós | perguntar | a | alguém
   keywords: informação, ajuda, perdidos, morador, pergunta
-  glosses: let = deixe
+  glosses: "let = deixe | en/Let's = deixe-nos : deixar + nos"
   en: A pessoa vem logo depois de «ask», sem preposição. "Ask for someone" significaria que você quer vê-la.
   tr: A pergunta vai a uma pessoa, por isso «biri-» leva «-ne». A palavra para "alguém" vem de "bir", um.
   es: O «-le» anuncia a pessoa antes que «a alguien» a nomeie. E «vamos» pede um "a" antes do infinitivo.
@@ -374,7 +376,7 @@ until-light:
   from: ae350e
   labels: continuar | até | o | semáforo
   keywords: sinal, farol, sinaleira, siga, em frente
-  glosses: go = vá | do = faça
+  glosses: go = vá | do = faça | en/Continue = continue | es/Siga = continue | fr/Continuez = continue | it/Continui = continue | ja/進んで = avance
   en: Nas indicações americanas, «the light», a luz, é sempre o semáforo. Os britânicos dizem "the lights".
   tr: «Kadar» segue o ponto de referência e exige nele a terminação «-a». O semáforo é simplesmente "as luzes".
   es: «Hasta» marca o ponto final no espaço e no tempo, como "até". «Siga» é continuar e também seguir.
@@ -387,7 +389,7 @@ take-you-there:
   from: 1ffd9e
   labels: eu | levar | você | lá
   keywords: acompanho, guiar, carona, mostrar o caminho, levar
-  glosses: bring = trago
+  glosses: bring = trago | es/llevo = levo | fr/emmène = levo
   en: «I'll» faz uma oferta decidida na hora. «Take» é levar, e "bring" seria trazer.
   tr: A terminação «-eyim», "deixa que eu", faz a oferta. «Götür-» é levar, e seu par "getir" é trazer.
   es: «Yo» aparece porque você está se oferecendo. «Lo» é o tratamento cortês para um homem; para uma mulher, "la".
@@ -400,6 +402,7 @@ where-bus-stop:
   from: 6fa705
   labels: onde | estar | a | ônibus | parada
   keywords: parada, paragem, autocarro, transporte público, terminal, rodoviária
+  glosses: en/is = está | es/está = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: «Bus» vem logo antes de «stop» para dizer de que tipo ela é. Um terminal com muitas linhas é "bus station".
   tr: A terminação «-ı» liga a parada a «otobüs» e faz o k de "durak" virar ğ.
   es: A parada vem primeiro, e «de» diz o tipo. O ônibus é "camión" no México e "colectivo" na Argentina.
@@ -412,7 +415,7 @@ turn-when-see:
   from: 13c229
   labels: virar | quando | você | ver | o | banco
   keywords: referência, esquina, dobrar, dirigindo, avistar, caminho
-  glosses: es:you-see = vejas | it:you-see = vês | bend = dobre | will-see = verás
+  glosses: es:you-see = vejas | it:you-see = vês | bend = dobre | will-see = verás | tr/dön = vire | en/Turn = vire | es/Gira = vire | fr/Tourne = vire | it/Gira = vire | ja/曲がって = vire | en/see = vê | de/siehst = vê
   en: O ver ainda está por vir, mas «when» pede o presente, «see», nunca "will see".
   tr: '"Quando" é a terminação «-ünce», que não mostra pessoa. Sua oração vem primeiro, e a ordem, por último.'
   es: Você ainda não viu o banco, por isso «cuando» pede o presente do subjuntivo, «veas», onde dizemos "vir".
@@ -425,7 +428,7 @@ road-goes-north:
   from: 92e55a
   labels: pegar | a | estrada | que | ir | norte
   keywords: rodovia, rota, sentido norte, caminho, direção
-  glosses: enter = entre | go = vá
+  glosses: enter = entre | go = vá | en/Take = pegue | es/Toma = pegue | de/Nimm = pegue | fr/Prends = pegue | it/Prendi = pegue
   en: «That» é o sujeito de «goes», por isso não pode cair. «North» dispensa preposição e artigo.
   tr: A terminação «-en» faz o papel de "que". A descrição inteira vem antes do substantivo.
   es: «Que» liga a descrição a coisas e pessoas, como o nosso. Nunca muda de forma e não pode ser omitido.

@@ -2,7 +2,7 @@ help-me:
   from: 369b20
   labels: por favor | ajudar | me
   keywords: socorro, SOS, emergência, perigo, ajuda, acudam
-  glosses: do = faça
+  glosses: do = faça | tr/yardım = ajuda | en/help = ajude | de/helfen = ajude | fr/Aidez = ajude | it/aiuti = ajude | ja/助けて = socorra
   en: O verbo puro é o imperativo. Em perigo de verdade, grite só «help», o nosso "socorro".
   tr: Você "faz ajuda a" alguém, por isso "me" é «bana». O grito em perigo de verdade é "imdat".
   es: «-me» se prende ao imperativo. Para chamar quem estiver por perto, grite "¡auxilio!" ou "¡socorro!".
@@ -15,7 +15,7 @@ call-ambulance:
   from: 2f0f67
   labels: chamar | uma | ambulância
   keywords: SAMU, 192, resgate, socorro, emergência, ferido
-  glosses: an = uma
+  glosses: an = uma | tr/çağırın = chame | en/Call = chame | es/Llame = chame | de/Rufen = chame | fr/Appelez = chame | it/Chiami = chame | ja/呼んで = chame
   en: O artigo é «an» porque vem uma vogal depois. Os americanos muitas vezes dizem só "call 911".
   tr: «Çağırın» é chamar alguém para vir, e não telefonar para conversar. O substantivo antes dele dispensa o "uma".
   es: Este «a» marca quem é chamado e não é artigo. A uma multidão, diga "llamen".
@@ -52,9 +52,9 @@ cannot-breathe:
   ja: O sujeito é a respiração, que não é possível. Se respirar for só difícil, diga "iki ga kurushii desu".
 was-accident:
   from: 226d3f
-  labels: lá | haver | um | acidente
+  labels: suj. vazio | haver | um | acidente
   keywords: batida, colisão, carro, desastre, estrada, atropelamento
-  glosses: been = estado
+  glosses: "been = estado | de/Es = suj.-vazio | fr/Il = suj.-vazio | fr/y = aí | it/C' = aí | en/There's = suj.-tem : suj.-vazio + ter"
   en: Aqui «there's» é a contração de "there has". O tempo composto apresenta o fato como notícia fresca.
   tr: Acontecimentos pedem «oldu», "aconteceu". "Kaza var" relataria uma batida que está lá agora.
   es: «Hubo» é o passado de "hay", como o nosso "houve". A Espanha diz "ha habido" para notícia fresca.
@@ -80,10 +80,10 @@ take-to-hospital:
   from: 6056fb
   labels: levar | me | para | o | hospital
   keywords: pronto-socorro, emergência, médico, táxi, clínica, urgência
-  glosses: bring = traga
+  glosses: bring = traga | tr/götürün = leve | en/Take = leve | fr/Emmenez = leve | it/porti = leve | ja/連れて行って = leve
   en: Os americanos dizem «the hospital» mesmo quando serve qualquer um, como nós. Os britânicos tiram o artigo quando se trata de paciente.
   tr: «Hastane-» é a casa do "hasta", o doente. «Götürün» é levar, e "getirin", trazer.
-  es: «Al» é a fusão de "a" e "el". O l final de «hospital» não vira u, como no Brasil.
+  es: «Al» é a fusão de "a" e "el". O l final de «hospital» não ganha o som de u que tem no Brasil.
   de: «Ins» é a contração de "in das" e põe você lá dentro, como paciente. "Zum" seria uma carona até o prédio.
   fr: «Emmenez» leva pessoas, e "emportez", coisas. O acento de «hôpital» marca o s que nós conservamos.
   it: «Porti» serve para levar e trazer. «All'» é "a" unido ao artigo antes de vogal.
@@ -106,7 +106,7 @@ daughter-missing:
   from: 35cc5e
   labels: minha | filha | sumir
   keywords: desapareceu, desaparecida, perdida, criança, não acho
-  glosses: my = minha | en:is = está | es:disappeared = desapareceu | it:disappeared = desaparecida
+  glosses: my = minha | en:is = está | es:disappeared = desapareceu | it:disappeared = desaparecida | en/missing = sumida
   en: «Missing» descreve a pessoa que não se encontra. Com objeto, como em "missing me", é saudade.
   tr: «Kız-» é qualquer menina. Com «-ım», "minha", ela vira a sua filha.
   es: O espanhol relata o fato, no passado. Se ela só se afastou em uma loja, diga "se perdió".
@@ -119,6 +119,7 @@ borrow-phone:
   from: ff1e31
   labels: poder | eu | usar | seu | telefone
   keywords: emprestar, celular, ligação, telemóvel, ligar
+  glosses: en/Can = posso | de/Kann = posso | fr/Puis = posso
   en: «Use» sugere uma ligação rápida ali mesmo. "Borrow", pegar emprestado, poderia ser levar o telefone embora.
   tr: As duas pessoas são terminações. «-unuz-» é o "seu" cortês, e «-yim», na partícula interrogativa, é "eu".
   es: «Su» é o "seu" cortês, e também "dele" ou "dela". Muitos perguntariam "¿me presta su teléfono?", me empresta?
@@ -131,7 +132,7 @@ leave-me-alone:
   from: 3da3f8
   labels: deixar | me | em paz
   keywords: vá embora, pare, assédio, incomodando, sai daqui, me larga
-  glosses: at-ease = à-vontade
+  glosses: at-ease = à-vontade | tr/bırak = deixe | en/Leave = deixe | de/Lass = deixe | fr/Laisse = deixe
   en: «Alone» aqui significa "em paz", e não "sozinho". Dá para dizer isso no meio de uma multidão.
   tr: «Rahat» é "à vontade". Com "yalnız", sozinho, você estaria pedindo um tempo a sós.
   es: Como nós, pede-se para ser deixado em paz. "Déjame solo" ou "sola" só pede um tempo a sós.
@@ -147,7 +148,7 @@ police-on-way:
   glosses: are = estão | is = está
   en: «Police» não tem terminação de plural, mas é sempre plural, por isso leva «are» e «their».
   tr: «Yol-» é "caminho", e «-da» é "em". «Polis» pode ser a corporação ou um policial.
-  es: «La policía» é a corporação e tem a força no "cí". "El policía" é um policial.
+  es: «La policía» é a corporação e tem a tônica no "cí". "El policía" é um policial.
   de: «Die» aqui é feminino singular, e não plural, por isso o verbo é «ist». «Unterwegs» vem de "Weg", caminho.
   fr: «En route» é "a caminho". No interior da França, quem vem são "les gendarmes".
   it: O italiano olha para a chegada, e não para o caminho. As estações anunciam um trem com o mesmo «in arrivo».
@@ -157,7 +158,7 @@ he-fainted:
   from: 0343c9
   labels: ele | de repente | desmaiar
   keywords: desmaio, inconsciente, desacordado, apagou, caiu, passou mal
-  glosses: fr:fainted = desmaiado | it:fainted = desmaiado | he-is = ele-é | lost = perdeu | became = ficou
+  glosses: "fr:fainted = desmaiado | it:fainted = desmaiado | lost = perdeu | became = ficou | it/È = ele-é : ele + ser"
   en: «Suddenly» pode vir no começo, no fim ou antes do verbo. Na conversa, diz-se muito "passed out", apagou.
   tr: Sem terminação de pessoa, o verbo fala dele ou dela. Dito com uma coisa, como em "buna bayıldı", significa que ele a adorou.
   es: Desmaiar é reflexivo em espanhol, ao contrário do nosso. A frase serve também para uma mulher.
@@ -170,7 +171,7 @@ bleeding-a-lot:
   from: 769477
   labels: ela | sangrar | muito
   keywords: sangue, hemorragia, ferida, corte, primeiros socorros
-  glosses: she-is = ela-está | is = está
+  glosses: "en/She's = ela-está : ela + estar | es/Está = ela-está : estar + ela"
   en: O verbo "bleed" vem do substantivo "blood", sangue, com a vogal trocada, assim como "feed" vem de "food".
   tr: A pessoa perde sangue; "kanıyor", sangra, se diz mais da ferida. Nada aqui mostra o gênero.
   es: «Sangrando» é igual ao nosso e vem de "sangre". Sem pronome, a frase serve para homem ou mulher.
@@ -183,7 +184,7 @@ dont-move:
   from: 21b71f
   labels: não | mexer-se | ficar | calmo
   keywords: parado, calma, pânico, primeiros socorros, imóvel, quieto
-  glosses: be = seja | the = a
+  glosses: be = seja | the = a | en/stay = fique | de/bleiben = fique | fr/restez = fique | it/stia = fique | es/mueva = mova | fr/bougez = mexa | it/muova = mexa | es/calma = calma | ja/落ち着いて = acalme-se
   en: «Stay» com adjetivo é "continuar". O l de «calm» é mudo para a maioria dos falantes.
   tr: A negação «-ma-» fica dentro do imperativo, antes da terminação cortês. O verbo significa fazer o menor movimento.
   es: Sem «se», você estaria movendo outra coisa. A calma aqui é substantivo, algo que se mantém.
@@ -196,7 +197,7 @@ what-happened:
   from: 8647aa
   labels: o que | acontecer | com | você
   keywords: houve, problema, machucou, tudo bem, ocorreu
-  glosses: de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | it = ele
+  glosses: "de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | fr/il = suj.-vazio | en/to = a | es/le = lhe : a + você | de/Ihnen = lhe : a + você | it/Le = lhe : a + você | fr/vous = lhe : a + você | tr/Size = você-a : você + a"
   en: «What» é o sujeito, por isso esta pergunta dispensa "did".
   tr: «Ne» fica logo antes do verbo. Na fala, «ne oldu» se emenda em "n'oldu".
   es: As coisas "passam" a você. «Le» é o "lhe" cortês, e também poderia ser "a ele" ou "a ela".
@@ -220,8 +221,9 @@ car-broke-down:
   ja: «故障» é um substantivo para defeito mecânico, e «しました», "fez", o transforma em verbo.
 smell-gas:
   from: 2a5751
-  labels: isso | cheirar | a | gás
+  labels: suj. vazio | cheirar | a | gás
   keywords: vazamento, cheiro, fogão, botijão, perigo, odor
+  glosses: en/It = suj.-vazio | de/Es = suj.-vazio | it/odore = cheiro | de/nach = a | en/like = como
   en: «It» é só o ar em volta. No inglês americano, «gas» pode ser gás de cozinha ou gasolina.
   tr: Aquilo cujo cheiro você sente vem logo antes do verbo, sem terminação nem preposição.
   es: As coisas cheiram "a" algo, como em português. «Huele» é uma forma de "oler" que ganha um h mudo.
@@ -234,6 +236,7 @@ leave-building:
   from: d044c6
   labels: sair | de | o | prédio | agora
   keywords: evacuar, saída, edifício, alarme, incêndio, fuja
+  glosses: es/del = do | fr/du = do | it/dall' = do | tr/çıkın = saia | en/Leave = saia | es/Salga = saia | de/Verlassen = saia | it/Esca = saia | ja/出て = saia
   en: «Leave» se liga direto ao lugar, sem o nosso "de". No fim de uma ordem, «now» acrescenta urgência.
   tr: «-dan» marca o lugar de onde se sai. O mesmo verbo dá "çıkış", a palavra das placas de saída.
   es: «Salga» pede "de" antes do lugar, como "saia". Procure a palavra "salida" sobre a porta.
@@ -249,7 +252,7 @@ being-followed:
   glosses: is = está
   en: «Is following» diz que está acontecendo agora. "Follows me" seria um hábito, ou coisa de rede social.
   tr: O substantivo «takip» precisa do auxiliar «ediyor» para virar verbo. «Adam» é só "homem", e não um nome.
-  es: «Me» pode ficar antes dos dois verbos ou se juntar ao último, como em "siguiéndome", mas nunca entre eles, como fazemos.
+  es: «Me» pode ficar antes dos dois verbos ou se juntar ao último, como em "siguiéndome", mas nunca entre eles, onde nós o pomos.
   de: O prefixo «ver-» faz do seguir uma ameaça, como o "per-" de "perseguir". O simples "folgt mir" pode ser inofensivo.
   fr: «Suit» vem de "suivre", seguir. Soa igual ao "suis" de "je suis", eu sou.
   it: «Un» não leva apóstrofo antes de substantivo masculino. «Sta seguendo» frisa que é agora.
@@ -259,7 +262,7 @@ stuck-in-elevator:
   from: f9435c
   labels: eu | estar | preso | em | o | elevador
   keywords: trancado, parado, travou, presa, ascensor, emperrado
-  glosses: was = fui
+  glosses: was = fui | de/im = no | it/nell' = no
   en: «Stuck» vem de "stick", grudar, como se você estivesse colado ali. Na Grã-Bretanha, você fica preso no "lift".
   tr: O turco diz só "fiquei no elevador", e todos entendem que não foi por escolha.
   es: «Atrapado» é preso, sem ideia de cadeia, e uma mulher diz "atrapada". No México, o elevador é "el elevador".
@@ -272,7 +275,7 @@ contact-embassy:
   from: 540488
   labels: contatar | com | minha | embaixada
   keywords: consulado, ligar, preso, passaporte, diplomata, avisar
-  glosses: my = minha | the = a | pass = passe
+  glosses: my = minha | the = a | pass = passe | en/Contact = contate | de/Kontaktieren = contate | fr/Contactez = contate | it/Contatti = contate | ja/連絡して = contate
   en: O verbo «contact» não leva preposição, embora o substantivo leve, em "get in contact with".
   tr: A primeira palavra empilha «büyük-» (grande), «-elçi-» (enviado), «-liğ-» (cargo), «-im-» (minha) e «-le» (com).
   es: Na América Latina, você "se comunica com" uma repartição. A Espanha prefere "póngase en contacto".
@@ -285,17 +288,18 @@ want-lawyer:
   from: 99f601
   labels: eu | querer | um | advogado
   keywords: advogada, defesa, preso, direitos, jurídico, defensor
+  glosses: en/want = quero | de/will = quero | fr/veux = quero
   en: O direto «want» é o certo aqui, porque você reivindica um direito. Os americanos também dizem "attorney".
   tr: Um substantivo sem marca antes do verbo é um advogado qualquer. "Avukatımı" pediria o seu.
   es: Não ponha "a" antes de «un». "Quiero a un abogado" pode significar que você ama um.
   de: «Will» significa "quero" e não é o futuro do inglês. É mais firme que o cortês "möchte" de sempre.
   fr: «Avocat» é advogado e também abacate. «Veux» exige, onde "voudrais" pediria.
   it: «Avvocato» tem dois v e nenhum d. Com um v e um d, "avocado" é o abacate.
-  pt: Só o nosso «advogado» guarda o d do latim, que as outras línguas latinas perderam. E aqui trocamos o "queria" cortês pelo presente.
+  pt: Só o nosso «advogado» guarda inteiro o "ad-" do latim, que as outras línguas latinas perderam. E aqui trocamos o "queria" cortês pelo presente.
   ja: Pede-se um advogado com as mesmas palavras com que se pede um café. O literal "hoshii", querer, é mais para coisas.
 battery-dead:
   from: 5ff515
-  labels: minha | bateria | estar | descarregado
+  labels: minha | bateria | estar | descarregada
   keywords: celular, descarregou, carregador, carga, sem bateria
   glosses: my = minha | is = está | dead = morta | the = a | empty = vazia
   en: Uma bateria «dead», morta, pode só precisar de carga. Na Grã-Bretanha, muitas vezes ela está "flat".
@@ -310,7 +314,7 @@ cannot-swim:
   from: a61dfb
   labels: a | criança | saber | não | nadar
   keywords: afogando, afogamento, salva-vidas, piscina, água, praia
-  glosses: that = aquela
+  glosses: "that = aquela | en/can't = poder-não : poder + não | de/kann = pode | ja/泳げません = nadar-poder-não : nadar + poder + não"
   en: "«Can't» vale por \"não sabe\" e \"não consegue\": a habilidade nunca aprendida e o que é impossível agora."
   tr: A criança não sabe natação. O «-me» de «yüzme» forma um substantivo, e a negação é «-mi-».
   es: Uma habilidade aprendida pede «sabe», como em português. Para uma menina, diga "la niña".
@@ -323,7 +327,7 @@ block-card:
   from: deb953
   labels: eu | precisar | bloquear | meu | cartão
   keywords: cancelar, crédito, banco, roubado, fraude, clonado
-  glosses: de:must = devo | fr:must = devo | let = mandar
+  glosses: de:must = devo | fr:must = devo | let = mandar | en/need = preciso
   en: «Need» pede «to» antes de outro verbo. Os bancos americanos também dizem "freeze" ou "lock" para o bloqueio temporário.
   tr: Literalmente, "meu mandar fechá-lo é necessário". «-tır-» mostra que outro, o banco, é quem vai fazer.
   es: «Necesito» se liga direto ao verbo seguinte. O cartão é «tarjeta»; "cartón" é papelão.
@@ -336,7 +340,7 @@ saw-nothing:
   from: e4f1c7
   labels: eu | não | ver | nada
   keywords: testemunha, polícia, depoimento, presenciei, enxerguei
-  glosses: de:have = tenho | fr:have = tenho | any = nenhuma
+  glosses: "de:have = tenho | fr:have = tenho | any = nenhuma | de/nichts = nada : não + algo"
   en: O inglês padrão admite uma negação só, por isso «didn't» faz par com «anything». "I saw nothing" é mais enfático.
   tr: «Hiçbir şey» é "coisa nenhuma", e o verbo ainda precisa da sua própria negação, «-me-», como em português.
   es: 'É a nossa frase: «no» e «nada» se reforçam. As duas letras de «vi» contêm "eu", "ver" e o passado.'
@@ -344,7 +348,7 @@ saw-nothing:
   fr: «Rien» toma o lugar de "pas", por isso vem antes de «vu», ao contrário de um objeto comum.
   it: «Non» é obrigatório mesmo com «niente» no fim. "Nulla" é outra palavra igualmente boa para "nada".
   pt: 'Negamos duas vezes, e até três: "não vi nada, não". Inglês e alemão só admitem uma negação.'
-  ja: A testemunha diz "não tenho visto", em vez de "não vi". «何» é "o que", e «-も» com negação faz dele "nada".
+  ja: A testemunha usa a forma de estado, «-ていません», em vez do passado. «何» é "o que", e «-も» com negação faz dele "nada".
 we-are-safe:
   from: bf2d14
   labels: nós | estar | todos | a salvo
@@ -375,7 +379,7 @@ stay-with-me:
   from: 91f379
   labels: ficar | com | mim
   keywords: não vá, não me deixe, medo, companhia, fique
-  glosses: me = mim | by = junto-a | be = esteja | stay-yourself = fica-te
+  glosses: me = mim | by = junto-a | be = esteja | stay-yourself = fica-te | tr/kal = fica | en/Stay = fica | de/Bleib = fica | fr/Reste = fica | it/Resta = fica
   en: Dito a alguém muito ferido, também significa "não perca a consciência".
   tr: Você pede que a pessoa fique ao seu lado. O "meu" está no meio de «yanımda», entre "lado" e "em".
   es: '"Con" e "mí" nunca ficam lado a lado. Fundem-se em «conmigo», como o nosso "comigo".'
@@ -388,6 +392,7 @@ report-theft:
   from: 375049
   labels: eu | querer | denunciar | um | furto
   keywords: boletim de ocorrência, delegacia, roubo, queixa, denunciar, assalto
+  glosses: en/want = quero
   en: O substantivo é «theft», e a pessoa é "thief", mas o verbo é outro, "steal".
   tr: «Hırsız-» é ladrão, e «-lık» nomeia o ato. «Bildirmek» vem de «bil-», saber.
   es: «Denunciar» é a palavra neutra para dar queixa. O papel que lhe entregam é a "denuncia", o nosso boletim de ocorrência.
@@ -400,6 +405,7 @@ call-police:
   from: 5f3cb6
   labels: chamar | a | polícia
   keywords: 190, viatura, crime, ladrão, emergência, socorro
+  glosses: tr/arayın = chame | en/Call = chame | es/Llame = chame | de/Rufen = chame | fr/Appelez = chame | it/Chiami = chame | ja/呼んで = chame
   en: «Police» aqui leva «the» e é a corporação inteira. Um policial é "a police officer".
   tr: «Arayın» significa telefonar e procurar. A terminação «-i» marca um objeto definido, no lugar do artigo.
   es: '«A» aqui não é o artigo: marca quem é chamado, pois a polícia são pessoas. A uma multidão, diga "llamen".'
@@ -425,7 +431,7 @@ think-needs-help:
   from: 0dd865
   labels: eu | achar | que | ele | precisar | ajuda
   keywords: socorro, passando mal, apuros, primeiros socorros, auxílio
-  glosses: it:has = tenha | I-think = creio
+  glosses: "it:has = tenha | I-think = creio | tr/ihtiyacı = necessidade-dele : necessidade + dele | fr/besoin = necessidade | it/bisogno = necessidade | en/think = acho | de/glaube = acho | fr/crois = acho | ja/思います = acho"
   en: «That» só liga as duas orações e muitas vezes cai na fala. A ordem depois dele não muda.
   tr: «Sanırım» abre uma frase comum, sem conectivo. O resto diz que existe a necessidade de ajuda dele, ou dela.
   es: «Que» não cai, como em português. A opinião costuma usar «creo», "creio", e «necesita» serve também para uma mulher.

@@ -15,7 +15,7 @@ this-is-poison:
   from: 3a1d6c
   labels: não | tocar | isso (tocado) | isso (veneno) | ser | veneno
   keywords: tóxico, perigo, cuidado, venenoso, não mexa
-  glosses: that = isso | it-is = isso-é
+  glosses: that = isso | it-is = isso-é | es/toques = toque | fr/touche = toque | it/toccarlo = tocá-lo
   en: Até a ordem precisa de "do" para carregar o "not". O alemão chama «poison» de "Gift", que em inglês é presente.
   tr: O radical puro «dokun-» é a ordem "toque", e «-ma» a transforma em proibição.
   es: «Veneno» é igual ao nosso. Depois de «no», o imperativo "toca" vira «toques», e o objeto vem sem preposição.
@@ -41,6 +41,7 @@ pull-door:
   from: a08947
   labels: puxar | a | porta
   keywords: empurre, empurrar, abrir, entrada, maçaneta, placa
+  glosses: tr/çekin = puxe | en/Pull = puxe | es/Jale = puxe | de/Ziehen = puxe | fr/Tirez = puxe | it/Tiri = puxe | ja/引いて = puxe
   en: «Pull» é puxar. O oposto é "push", empurrar, que soa como o nosso "puxe" e engana muito brasileiro.
   tr: A terminação de objeto «-yı» aponta uma porta específica. As placas usam o mais formal "çekiniz".
   es: «Jale» está nas portas do México e do Peru. Na Espanha se lê "tirar", que é puxar e também jogar fora.
@@ -53,6 +54,7 @@ live-in-condo:
   from: 5d0990
   labels: eu | morar | em | um | apartamento
   keywords: condomínio, prédio, casa, mansão, flat, moradia
+  glosses: en/live = moro | de/wohne = moro | fr/habite = moro
   en: «Condo» vem de "condominium" e é o apartamento próprio, e não o condomínio inteiro. Os britânicos dizem "flat".
   tr: O verbo morar também é "sentar-se". «Daire-» é qualquer apartamento, próprio ou alugado, e também um círculo.
   es: «Departamento» parece o nosso departamento e o inglês "department", mas é apartamento em boa parte da América Latina. A Espanha diz "piso".
@@ -76,7 +78,7 @@ chocolate-cake:
   ja: As duas metades vêm do inglês, e a fala do dia a dia corta "chokorēto" para «チョコ».
 bookstore-closed:
   from: d64704
-  labels: a | livraria | estar | fechado
+  labels: a | livraria | estar | fechada
   keywords: livros, biblioteca, sebo, horário, loja, fechou
   glosses: is = está | closed-is = fechada-está
   en: A «bookstore» vende livros. "Library" parece "livraria", mas é a biblioteca, que os empresta.
@@ -117,20 +119,20 @@ relatives-coming:
   from: 4dcc19
   labels: meus | parentes | vir
   keywords: família, pais, visita, familiares, primos, hóspedes
-  glosses: my = meus | fr:my = minha | the = os | are = estão
+  glosses: my = meus | fr:my = minha | the = os | are = estão | es/Vienen = vêm | de/kommen = vêm | it/Vengono = vêm | ja/来る = vêm
   en: '«Relatives» são os parentes: tios, tias, primos. O inglês "parents" é só pai e mãe.'
   tr: O plural «-lar-» vem antes de «-ım», "meus". Como o sujeito já é plural, o verbo pode ficar no singular.
-  es: «Parientes» são parentes, e não os pais, como o inglês "parents". Pais são "padres". A notícia de uma chegada costuma começar pelo verbo.
+  es: «Parientes» são parentes, ao contrário do inglês "parents", que é só pai e mãe. Pais são "padres". A notícia de uma chegada costuma começar pelo verbo.
   de: «Verwandten» é o adjetivo "aparentado" usado como substantivo, por isso mantém as terminações de adjetivo.
   fr: Em francês "parents" pode ser parentes, mas "mes parents" se entende como pai e mãe, por isso se diz «famille».
-  it: «Parenti» são parentes, e não os pais, como o inglês "parents". Pai e mãe são "genitori".
+  it: «Parenti» são parentes, ao contrário do inglês "parents", que é só pai e mãe. Pais são "genitori".
   pt: Os nossos «parentes» enganam quem fala inglês, língua em que "parents" é só pai e mãe.
   ja: «親戚» pode ser um parente ou vinte. «んだ» dá a notícia como explicação, por exemplo de por que você está ocupado.
 tastes-weird:
   from: 4214c4
   labels: este | leite | ter gosto | esquisito
   keywords: estranho, azedo, estragado, sabor, vencido
-  glosses: does = faz
+  glosses: does = faz | fr/goût = gosto | it/sapore = gosto | ja/味 = gosto
   en: 'O leite é o sujeito de «tastes», "tem gosto", e depois vem um adjetivo. Cuidado: esquisito é «weird», e "exquisite" é requintado.'
   tr: Não há verbo. «-ün» marca o leite como dono, e «tadı» é o gosto que ele possui.
   es: «Sabe» é "sabe" e também "tem gosto". «Raro» é mais vezes "esquisito" que "raro"; já "exquisito" é delicioso.
@@ -141,9 +143,9 @@ tastes-weird:
   ja: Em japonês um gosto "faz", assim como cheiros e sons. Na fala, uma pausa substitui o "wa" depois do leite.
 any-outlet:
   from: 78e215
-  labels: haver | lá | uma | tomada | aqui
+  labels: haver | suj. vazio | uma | tomada | aqui
   keywords: plugue, carregar, carregador, energia, eletricidade, adaptador
-  glosses: an = uma | a = uma
+  glosses: an = uma | a = uma | en/there = suj.-vazio | de/es = suj.-vazio | fr/Y = aí | fr/il = suj.-vazio | it/C' = aí
   en: '«There» não aponta para lugar nenhum: com «is», forma o nosso "tem". Aqui «outlet» é tomada, que os britânicos chamam de "socket".'
   tr: «Priz» parece o inglês "prize", prêmio, mas é tomada, do francês "prise". O plugue que entra nela é "fiş".
   es: «Enchufe» pode ser a tomada ou o plugue. Na Espanha, é também o pistolão que arranja um emprego.
@@ -169,6 +171,7 @@ no-change:
   from: ef78e6
   labels: eu | não | ter | trocado
   keywords: moedas, troco, dinheiro, miúdo, pagar, notas pequenas
+  glosses: it/ho = tenho | de/habe = tenho | fr/ai = tenho
   en: «Change», no sentido de trocado, não tem plural. Depois de negação, «any» substitui "some".
   tr: Moedas são "dinheiro quebrado". Em vez de usar o verbo ter, o turco diz que o seu não existe.
   es: «Cambio» é o trocado e também a taxa de câmbio. "Moneda" é moeda, e dinheiro é "dinero".
@@ -181,7 +184,7 @@ folder-on-table:
   from: 57d60d
   labels: a (pasta) | pasta | estar | sobre | a (mesa) | mesa
   keywords: arquivo, fichário, documentos, escrivaninha, papéis
-  glosses: is = está
+  glosses: is = está | de/liegt = está-deitada
   en: «Folder» é pasta, e não o folheto que chamamos de "folder". "Carpet" fica no chão, ao contrário da "carpeta" espanhola.
   tr: 'O "sobre" aqui é um substantivo: a pasta está no topo da mesa. «Dosya» vem do francês "dossier".'
   es: «Carpeta» parece o nosso carpete e o inglês "carpet", mas é pasta. Tapete é "alfombra".
@@ -207,12 +210,12 @@ grew-up-farm:
   from: 398081
   labels: eu | crescer | em | uma | fazenda
   keywords: infância, roça, sítio, interior, campo, quinta
-  glosses: am = sou | I-am = sou | have = tenho | grew-up = cresci
+  glosses: "am = sou | have = tenho | grew-up = cresci | it/Sono = sou : eu + ser"
   en: Plantas só crescem, mas crianças crescem «up», para cima. A fazenda é vista como terra, por isso se vive «on», sobre ela.
   tr: «Çiftlik-» vem de "çift", par, como o dos bois de arado. Depois de k, a terminação "-de" endurece para «-te».
   es: «Granja» é qualquer fazenda pequena ou sítio, e não só a de galinhas. Uma fazenda grande é "hacienda".
   de: «Hof», forma curta de "Bauernhof", também é pátio ou corte real. A mudança de estado forma o passado com «bin».
-  fr: «Grandi» vem de "grand", grande. «Ferme» também é o adjetivo "firme", mas uma firma é "firme".
+  fr: «Grandi» vem de "grand", grande. «Ferme», além de fazenda, é o adjetivo "firme".
   it: «Fattoria» parece o inglês "factory", fábrica, mas é fazenda. Fábrica é "fabbrica". Uma mulher diz "cresciuta".
   pt: «Cresci» dispensa a partícula "para cima" do inglês e do alemão. E «fazenda» vem de "fazer", como a "fattoria" italiana.
   ja: «で» marca onde algo acontece, como crescer. Apenas estar em um lugar pede "ni".
@@ -220,7 +223,7 @@ intend-to-return:
   from: d7792d
   labels: eu | pretender | voltar
   keywords: retornar, regressar, plano, intenção, de novo, tenciono
-  glosses: back = de-volta | de:have = tenho
+  glosses: back = de-volta | de:have = tenho | en/intend = pretendo | fr/compte = conto
   en: «Intend» é pretender, e não entender. Resista a "pretend", que significa fingir.
   tr: Um plano é algo em que você está pensando. A volta vira substantivo com «-me-» e objeto com «-yi».
   es: Logo antes de infinitivo, «pienso» significa "pretendo". Com "en" no meio, é só um pensamento.
@@ -233,7 +236,7 @@ cheated-on-test:
   from: d0f3a9
   labels: ele | colar | em | a | prova
   keywords: cola, exame, teste, copiar, escola, trapacear
-  glosses: en:cheated = trapaceou
+  glosses: "en:cheated = trapaceou | es/Copió = copiou : copiar + ele | it/Ha = tem : ele + ter"
   en: Os americanos colam «on» uma prova, e os britânicos, muitas vezes "in". Com uma pessoa, "cheat on" é trair.
   tr: Colar é "puxar uma cópia", mesmo com anotações escondidas. O verbo serviria igualmente para "ela".
   es: Na escola, «copió» sozinho significa "colou". Em um jogo seria "hizo trampa", trapaceou.
@@ -258,7 +261,7 @@ waiting-for-bus:
   from: fac651
   labels: eu | esperar | o | ônibus
   keywords: ponto, parada, autocarro, aguardando, transporte
-  glosses: for = por
+  glosses: "for = por | en/I'm = eu-estou : eu + estar | es/Estoy = eu-estou : estar + eu | it/Sto = eu-estou : estar + eu | pt/Estou = Estou : estar + eu | de/warte = espero | fr/attends = espero"
   en: '«Waiting» não aceita objeto sem «for». Já "attend" é comparecer: não é atender, nem esperar, como o francês "attendre".'
   tr: O «-ü» final de «otobüsü» faz dele um ônibus específico. Sem ele, você espera um ônibus qualquer.
   es: «Esperando» funciona como em português, sem preposição. "Atender" também é o nosso atender, e não o "esperar" do francês.
@@ -269,9 +272,9 @@ waiting-for-bus:
   ja: «待ってる» é "matte iru" sem o i, como é comum entre amigos. «バス» também representa o inglês "bath", banho.
 clothes-dry:
   from: 2c25e1
-  labels: as | roupas | estar | seco
+  labels: as | roupas | estar | secas
   keywords: varal, lavanderia, secadora, secou, enxuta, roupa lavada
-  glosses: are = estão | is = está
+  glosses: are = estão | is = está | es/La = a | de/Die = a | es/ropa = roupa | es/seca = seca | de/trocken = seca
   en: «Clothes» é sempre plural. "Cloth" não é o singular, mas o tecido de que as roupas são feitas.
   tr: O turco relata que a roupa secou. «Kuru-» é o adjetivo "seco" e também o radical desse verbo.
   es: «Ropa» é roupa, embora pareça o inglês "rope", corda, e fica no singular. Corda é "cuerda".
@@ -284,7 +287,7 @@ spring-soon:
   from: 1e97b2
   labels: a | primavera | chegar | logo
   keywords: estação, clima, em breve, flores, daqui a pouco
-  glosses: is = está
+  glosses: is = está | ja/来る = vem
   en: As estações podem dispensar o artigo. «Spring» também é mola, salto e nascente de água.
   tr: «Yakında» significa "logo" e "perto". O outono é "sonbahar", o último «bahar» do ano.
   es: «Pronto» significa "logo", e não "pronto". Quem está pronto está "listo".
@@ -297,7 +300,7 @@ butter-in-fridge:
   from: 4714a4
   labels: a (manteiga) | manteiga | estar | em | a (geladeira) | geladeira
   keywords: refrigerador, frigorífico, cozinha, café da manhã, margarina
-  glosses: is = está
+  glosses: is = está | de/im = na | it/nel = na
   en: «Fridge» é um pedaço de "refrigerator" e ganha um d que a palavra longa não tem.
   tr: A geladeira é um "armário de gelo", de «buz-», gelo. A terminação «-nda» diz "em", e não é preciso verbo.
   es: «Refri» é a geladeira no México, e não o refrigerante; a Espanha diz "nevera". "Burro" é o animal, como em português.
@@ -323,6 +326,7 @@ want-autograph:
   from: 3e7bcf
   labels: eu | querer | dele | autógrafo
   keywords: assinatura, famoso, celebridade, fã, ídolo, autografar
+  glosses: en/want = quero | de/will = quero | fr/veux = quero
   en: 'O artista dá um «autograph», e o contrato leva uma "signature". O substantivo "sign" não é nenhum dos dois: é placa.'
   tr: «İmza-» é qualquer assinatura, famosa ou não. «Onun» pode ser "dele" ou "dela".
   es: «Su» pode ser "dele", "dela", "deles" ou um "seu" cortês. A assinatura em um formulário é "firma"; "asignatura" é matéria escolar.
@@ -333,15 +337,15 @@ want-autograph:
   ja: «サイン» vem do inglês "sign", placa, mas aqui é autógrafo. A placa de uma loja é "kanban".
 friend-likable:
   from: 6bd3cb
-  labels: sua | amiga | ser | muito | simpático
+  labels: sua | amiga | ser | muito | simpática
   keywords: legal, agradável, gente boa, amável, simpático, simpatia
   glosses: your = sua | the = a | friend-your = amiga-sua | good = boa
   en: '«Likable» é a pessoa fácil de gostar, simpática. "Sympathetic" é outra coisa: quem se compadece de você.'
   tr: «Sempatik» é o nosso "simpático", e não o inglês "sympathetic", solidário. Uma pessoa compreensiva é "anlayışlı".
   es: '«Simpática» vale o mesmo que em português, e não o que o inglês "sympathetic" significa: solidária. Essa seria "comprensiva".'
-  de: «Sympathisch» é simpático, e não solidário, como o inglês "sympathetic". «Deine Freundin» também pode ser "sua namorada".
+  de: «Sympathisch» é simpático, ao contrário do inglês "sympathetic", solidário. «Deine Freundin» também pode ser "sua namorada".
   fr: «Sympa» é a forma curta de "sympathique". Trata-se de uma amiga, mas "ta" vira «ton» antes de vogal.
-  it: «Simpatica» é boa companhia, como em português, e não solidária, como o inglês "sympathetic". O oposto é "antipatica".
+  it: «Simpatica» é boa companhia, como em português, ao contrário do inglês "sympathetic", solidária. O oposto é "antipatica".
   pt: 'A nossa «simpática» só engana em inglês: "sympathetic" é quem se compadece. Em espanhol, italiano, alemão e turco, o sentido é o nosso.'
   ja: A pessoa simpática é aquela cuja «感じ», impressão, é boa. «ね» convida você a concordar.
 long-day:
@@ -371,7 +375,7 @@ glass-empty:
   ja: O japonês pegou a mesma palavra duas vezes. «グラス», do inglês, é o copo, e o vidro é "garasu", do holandês.
 skirt-short:
   from: f17940
-  labels: esta | saia | ser | demais | curto
+  labels: esta | saia | ser | demais | curta
   keywords: roupa, tamanho, comprimento, minissaia, não serve
   glosses: short-exceeds = curta-excede
   en: Antes de adjetivo, «too» significa "demais". No fim da frase, significa "também".
@@ -386,7 +390,7 @@ attended-class:
   from: 5ee631
   labels: eu | assistir | a (preposição) | a (artigo) | aula
   keywords: lição, curso, palestra, escola, compareci, presença
-  glosses: en:attended = assisti | de:have = tenho | fr:have = tenho | attendance-did = presença-fiz
+  glosses: en:attended = assisti | de:have = tenho | fr:have = tenho | attendance-did = presença-fiz | fr/au = à | it/alla = à
   en: «Attended» é "assisti", e não "atendi", e aqui dispensa preposição. "Attend to" é cuidar de algo, e "assist" é ajudar.
   tr: Você se junta "a" uma aula, com a terminação «-e». O mesmo verbo também significa concordar com alguém.
   es: «Asistí» parece o inglês "assist", ajudar, mas é "compareci", como em português. Não serve para televisão, que se "ve".
@@ -406,17 +410,18 @@ cries-because-sensitive:
   de: «Sensibel» é sensível, ao contrário do inglês "sensible", sensato. «Weil» manda o verbo «ist» para o fim da oração.
   fr: «Sensible» é sensível, ao contrário do inglês "sensible", sensato. "Parce que", porque, perde o último e antes de «elle».
   it: «Sensibile» é sensível, ao contrário do inglês "sensible", sensato. «Perché» serve para a pergunta e para a resposta.
-  pt: «Sensível» só trai em inglês, em que "sensible" é sensato. Depois de «porque» não repetimos «ela», como fazem inglês, alemão e francês.
+  pt: «Sensível» só trai em inglês, em que "sensible" é sensato. Depois de «porque» não repetimos «ela», ao contrário do inglês, do alemão e do francês.
   ja: O motivo vem antes do resultado, e «から», "porque", o fecha. «彼女は» serve de tema para as duas orações.
 if-boss-comes:
   from: 2b7111
   labels: avisar | me | se | o | chefe | vir
   keywords: patrão, gerente, avisar, supervisor, me fala, aparecer
+  glosses: en/Tell = diga | tr/söyle = diga | de/Sag = diga | fr/Préviens = avise | ja/教えて = avise
   en: Depois de «if», o presente «comes» vale pelo futuro. Em inglês, "chef" é só o da cozinha; em alemão e francês, é qualquer «boss».
   tr: «Patron» parece o inglês "patron", cliente ou patrono, mas é o patrão. A terminação «-se» significa "se", e sua oração vem primeiro.
   es: «Si» sem acento é "se" e pede o presente; "sí" é "sim". Na oração, o sujeito «el jefe» pode vir depois do verbo.
   de: «Chef» parece o "chef" de cozinha do inglês e do português, mas é o chefe. Cozinheiro é "Koch". «Wenn» serve para "se" e "quando".
-  fr: «Chef» é qualquer chefe, e não só o de cozinha, como em inglês e português. Depois deste «si», o verbo fica no presente.
+  fr: «Chef» é qualquer chefe, enquanto o "chef" do inglês e do português é só o de cozinha. Depois deste «si», o verbo fica no presente.
   it: «Se» é igual ao nosso, mas aqui pede o presente. Com verbo de chegada, o sujeito «il capo» costuma vir por último.
   pt: Depois de «se», «chegar» é futuro do subjuntivo, como "vier". As outras línguas europeias se contentam com o presente.
   ja: A condição vem primeiro e termina em «-たら», que serve para "se" e "quando". «教えて» é "avise" e também "ensine".
@@ -424,8 +429,8 @@ think-he-is-injured:
   from: ac8d85
   labels: eu | achar | que | ele | estar | ferido
   keywords: ferido, acidente, lesão, ferimento, magoado, machucou
-  glosses: is = está | it:is = esteja | I-think = creio
-  en: «That» liga as duas orações, e a fala muitas vezes o omite. «Injured» é ferido, e não injuriado, como o francês "injurié".
+  glosses: is = está | it:is = esteja | I-think = creio | en/think = acho | de/glaube = acho | fr/crois = acho | ja/思います = acho
+  en: «That» liga as duas orações, e a fala muitas vezes o omite. «Injured» é ferido, ao contrário do francês "injurié", que é injuriado.
   tr: O pensamento vem primeiro, e «-duğ-» faz dele um substantivo, "o estar ferido dele". Na pressa, diz-se "sanırım yaralı".
   es: O espanhol mantém o «que» até na fala rápida. «Creo que» leva o indicativo «está», mas "no creo que" pede o subjuntivo.
   de: '«Dass» manda «ist» para o fim. Sem ele, a ordem normal volta: "ich glaube, er ist verletzt".'

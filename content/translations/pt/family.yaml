@@ -2,7 +2,7 @@ have-children:
   from: 0d2da4
   labels: você | ter | filhos
   keywords: crianças, filho, filha, pai, mãe, miúdos
-  glosses: do = aux. | some = uns
+  glosses: do = aux. | some = uns | it/Ha = tem | de/Haben = tem | fr/Avez = tem
   en: «Do» só sinaliza a pergunta. «Children» serve para filhos e para crianças.
   tr: O turco não tem um verbo "ter" de uso diário, então pergunta se o seu filho existe. O singular vale por qualquer número.
   es: «Hijos» inclui as filhas, de qualquer idade, como "filhos". "Niños" são crianças, sejam de quem forem.
@@ -15,7 +15,7 @@ my-wife:
   from: c4eaca
   labels: esta | ser | minha | esposa
   keywords: mulher, apresentar, cônjuge, companheira, casado
-  glosses: my = minha | spouse-my = cônjuge-meu
+  glosses: "my = minha | tr/eşim = cônjuge-meu : cônjuge + meu"
   en: A apresentação começa com «this», que não tem gênero, e não com "she".
   tr: «Eşim» é "meu cônjuge", para esposa ou marido. "Karım" é só "minha mulher" e é menos formal.
   es: A Espanha diz muito "mi mujer". O plural de «esposa» também significa "algemas".
@@ -28,20 +28,20 @@ two-sisters:
   from: 9bd22c
   labels: eu | ter | duas | irmãs
   keywords: irmãos, irmã, família, quantos, mana
-  glosses: sibling-my = irmã-minha | sibling = irmã | my = minha
+  glosses: sibling-my = irmã-minha | sibling = irmã | my = minha | it/Ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho | ja/いる = existem
   en: '«Sisters» nada diz sobre a idade. E "brothers" não as inclui: irmãos dos dois sexos são "siblings".'
   tr: Irmã é um "irmão menina", e o substantivo fica no singular depois de «iki». A irmã mais velha é "abla".
   es: O «-as» diz que as duas são mulheres, mas o número não tem feminino. "Dos hermanos" podem ser dois homens ou um casal.
   de: «Schwestern» forma o plural com «-n». Para irmãos e irmãs juntos, a palavra comum é "Geschwister".
-  fr: O o e o e de «sœurs» se escrevem como um sinal só. O s do plural é mudo, então só «deux» diz ao ouvido quantas são.
+  fr: Em «sœurs», as letras "o" e "e" se unem em um sinal só. O s do plural é mudo, então só «deux» diz ao ouvido quantas são.
   it: O singular "sorella" faz o plural trocando a última vogal por «-e», e não com s.
   pt: Só nós pomos o número no feminino, «duas». Nas outras línguas, o dois é igual para irmãs e irmãos.
   ja: O japonês normalmente diz de que tipo. «姉» é a irmã mais velha, e a mais nova é "imōto". «二人» só conta pessoas.
 not-married:
   from: 57ef37
-  labels: eu | ser | não | casado
+  labels: eu | ser | não | casada
   keywords: solteiro, solteira, estado civil, marido, casado
-  glosses: en:I-am = eu-sou | it:I-am = sou | es:I-am = estou | am = sou | be = estar
+  glosses: "en:I-am = eu-sou | it:I-am = sou | am = sou | be = estar | es/estoy = estou : estar + eu"
   en: «Not» vem logo depois de "am". O verbo "be" dispensa o auxiliar "do" na negação.
   tr: «Evli» é, literalmente, "com casa". Adjetivos se negam com «değil-», que recebe a terminação de "eu".
   es: O espanhol costuma dizer «estoy» «casada», embora também se ouça "soy". Um homem diz "casado".
@@ -54,7 +54,7 @@ live-with-parents:
   from: 8a9a1e
   labels: eu | morar | com | meus | pais
   keywords: casa, mãe, pai, família, vivo
-  glosses: my = meus | the = os | at = junto-a
+  glosses: "my = meus | the = os | at = junto-a | en/live = moro | de/wohne = moro | fr/habite = moro | tr/Ailemle = família-minha-com : família + minha + com"
   en: «Parents» são os pais, e não os parentes. O simples «live» mostra algo estável; "I'm living" sugere que é temporário.
   tr: Diz-se "minha família" para os pais. Tanto «-m-» (minha) quanto «-le» (com) são terminações do substantivo.
   es: 'Como em português, o plural de "pai" inclui a mãe: "padres" não são sacerdotes aqui. Na América Latina, "mis papás" é igualmente comum.'
@@ -65,7 +65,7 @@ live-with-parents:
   ja: «と», "com", vem depois do substantivo. «両親» se escreve "ambos" mais "genitor".
 daughter-five:
   from: ea77df
-  labels: minha | filha | ter | cinco | anos
+  labels: minha | filha | ser | cinco | anos
   keywords: idade, criança, menina, filhinha, aninhos
   glosses: my = minha
   en: Em inglês ela "é" cinco, e o número sozinho dá a idade. Se você acrescentar "years", tem de acrescentar "old".
@@ -80,7 +80,7 @@ look-like-father:
   from: 474124
   labels: você | parecer-se | com | seu | pai
   keywords: parecido, a cara do pai, puxou, semelhante, igual
-  glosses: look = parece | like = como
+  glosses: "look = parece | like = como | tr/Babana = pai-seu-a : pai + seu + a | es/a = a | fr/à = a | it/a = a | ja/に = a | de/deinem = ao-seu : seu + a | fr/ressembles = assemelha-se"
   en: «Look like» fala só da aparência. "You take after your father", você puxou ao seu pai, inclui o caráter.
   tr: Em turco se parece "a" alguém. Em «babana», as duas últimas letras significam "seu" e "a".
   es: «Pareces» sozinho é "você parece". O reflexivo «te» e o «a», onde dizemos "com", dão a ideia de semelhança.
@@ -106,7 +106,7 @@ only-child:
   from: dc57ce
   labels: eu | ser | único | filho
   keywords: filho único, sem irmãos, família, irmãos, sozinha
-  glosses: en:I-am = eu-sou | I-am = sou | am = sou
+  glosses: en:I-am = eu-sou | I-am = sou | am = sou | es/única = única | fr/unique = única | it/unica = única
   en: «Only» costuma vir depois de "the" ou "my", mas esta expressão leva «an». Não mostra o gênero e continua valendo para adultos.
   tr: A terminação «-um» aqui é "sou", mas também significa "meu". As mesmas duas palavras podem ser "meu filho único".
   es: É a nossa expressão, também sem artigo. Um homem diz "hijo único".
@@ -119,10 +119,10 @@ expecting-baby:
   from: 54f36c
   labels: nós | esperar | um | bebê
   keywords: grávida, gravidez, neném, nascimento, filho
-  glosses: are = estamos | pt:are = estar
+  glosses: "pt:are = estar | en/We're = estamos : nós + estar | es/Estamos = estamos : estar + nós | de/erwarten = esperamos"
   en: "«We're expecting» já basta: sem objeto, todos entendem que é um bebê. \"Waiting\" seria só aguardar."
   tr: O substantivo puro fica logo antes do verbo, sem "um". A terminação «-uz» faz disso notícia dos dois pais.
-  es: «Esperando» tem todos os sentidos do nosso. Ponha a força no fim de «bebé», pois "bebe" é do verbo beber.
+  es: «Esperando» tem todos os sentidos do nosso. Ponha a tônica no fim de «bebé», pois "bebe" é do verbo beber.
   de: O prefixo «er-» transforma "warten", aguardar, em esperar algo previsto. Também é comum "wir bekommen ein Baby", vamos ganhar um.
   fr: Como nós, o francês usa o mesmo verbo de esperar o ônibus. O s de «nous» se liga a ele com som de z.
   it: O masculino «bambino» vale para os dois sexos até que se saiba. Para uma menina, diga "una bambina".
@@ -144,7 +144,7 @@ marry-in-june:
   from: c6f9e8
   labels: nós | casar | em | junho
   keywords: casamento, noivos, noivado, data, matrimônio
-  glosses: are = estamos | married = casados | one = a-gente
+  glosses: "married = casados | one = a-gente | en/We're = estamos : nós + estar | de/heiraten = casamos"
   en: 'A forma em "-ing" serve para um futuro já combinado. «Getting» marca a mudança: casar é "ficar casado".'
   tr: «Evlen-» vem de «ev-», casa, exatamente como o nosso "casar".
   es: «Nos casamos» também é passado, então só o contexto diz se esse junho vem ou já foi.
@@ -183,7 +183,7 @@ how-met:
   from: 44b05a
   labels: como | vocês | dois | conhecer-se
   keywords: casal, namoro, história de amor, relacionamento, encontro
-  glosses: each-other = se | have = têm | are = são | you-are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se | how-doing = como | two-people = os-dois
+  glosses: "each-other = se | have = têm | are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se | how-doing = como | two-people = os-dois | it/siete = são : vocês + ser"
   en: «You» não tem plural, por isso «two» mostra que você fala do casal. O "se" fica subentendido.
   tr: «Tanı-» é "conhecer", e «-ş-» acrescenta "um ao outro". A terminação «-nız» aqui é plural de verdade, e não cortesia.
   es: Neste passado, "conhecer" é ver pela primeira vez, como em português. A Espanha pergunta a amigos "¿cómo os conocisteis?".
@@ -199,7 +199,7 @@ baby-sleeping:
   glosses: is = está
   en: Para o agora, o inglês precisa de «is» e «-ing», como nós. "The baby sleeps" descreveria um hábito.
   tr: Um sujeito sem marca se entende como "o" bebê. «Bebek» também é boneca.
-  es: O o de "dormir" vira u em «durmiendo». Uma menina é "la bebé".
+  es: A vogal o de "dormir" vira u em «durmiendo». Uma menina é "la bebé".
   de: «Baby» é neutro, seja menino, seja menina. O verbo "schlafen" ganha trema em «schläft».
   fr: «Bébé» é masculino mesmo para menina. A palavra «dort» vale por "dorme" e "está dormindo".
   it: A ação em curso usa «sta», e não "è". «Bambino» serve até uns dez anos.
@@ -224,7 +224,7 @@ who-is-oldest:
   keywords: primogênito, idade, irmãos, caçula, maior
   en: A terminação «-est» significa "o mais". Dentro da família também se ouve "eldest".
   tr: O mais velho é o maior. «En» põe qualquer adjetivo no superlativo, e o «-ü» final acrescenta "deles".
-  es: «Mayor» é "mais velho", e não maior de tamanho, e «el» faz o superlativo. Entre irmãs, pergunte por "la mayor".
+  es: «Mayor» aqui é "mais velho", e não maior de tamanho, e «el» faz o superlativo. Entre irmãs, pergunte por "la mayor".
   de: O adjetivo "alt" ganha trema, e maiúscula por servir de substantivo. Entre irmãs, use "die" em vez de «der».
   fr: O francês tem um substantivo comum para o primogênito, «aîné». O caçula também tem o seu, "benjamin".
   it: Entre irmãos, «grande» fala de idade. «Più» é "mais", e o artigo antes dele faz o superlativo.
@@ -260,7 +260,7 @@ pick-up-kids:
   from: 7d4d19
   labels: eu | buscar | as | crianças
   keywords: filhos, pegar, escola, creche, apanhar
-  glosses: fr:go = vou | it:go = vou
+  glosses: fr:go = vou | it:go = vou | es/recojo = busco | ja/行く = vou
   en: 'Ninguém é levantado. «Up» também pode vir depois de «the kids», e tem de vir depois de pronome: "pick them up".'
   tr: «Ben» logo antes do verbo diz que quem vai é você. O tempo de «alırım» é o das ofertas.
   es: O presente faz a oferta, e «yo» apresenta você como voluntário. Pessoas como objeto levam «a».
@@ -273,7 +273,7 @@ have-boyfriend:
   from: 507fe6
   labels: você | ter | um | namorado
   keywords: namorada, namora, solteira, relacionamento, comprometida
-  glosses: do = aux.
+  glosses: do = aux. | it/Hai = tem | de/Hast = tem | fr/as = tem
   en: «Boyfriend» é sempre romântico e pode ter qualquer idade. Um amigo homem é só "friend".
   tr: Um "amigo homem" se entende como namorado. "Sevgilin var mı?" pergunta o mesmo sem citar o gênero.
   es: «Novio» é o namorado, mesmo sem noivado, e também o noivo no casamento. Como em português, vem sem artigo.
@@ -286,7 +286,7 @@ visit-aunt:
   from: 06894f
   labels: nós | visitar | minha | tia
   keywords: parentes, titia, visita, ver, família
-  glosses: my = minha | are = estamos | one = a-gente | pays = presta
+  glosses: "my = minha | one = a-gente | pays = presta | en/We're = estamos : nós + estar | tr/ziyaret = visita | fr/visite = visita | de/besuchen = visitamos | ja/行く = vamos"
   en: Pode estar acontecendo agora ou ser um plano. Uma palavra só, «aunt», serve aos dois lados da família, como "tia".
   tr: «Teyze-» é a irmã da mãe. A irmã do pai é "hala", e a mulher do tio é "yenge".
   es: O primeiro «a» pertence a "vamos a". O segundo marca uma pessoa como objeto, e um museu não o levaria.
@@ -312,7 +312,7 @@ listen-to-mom:
   from: 9e4618
   labels: escutar | a | sua | mãe
   keywords: obedeça, mamãe, ouça, comporte-se, obedecer
-  glosses: your = sua | the = a
+  glosses: your = sua | the = a | tr/dinle = escute | en/Listen = escute | de/Hör = escute | fr/Écoute = escute | it/Ascolta = escute | ja/聞いて = escute
   en: «Listen to» aqui é "faça o que ela diz", e o verbo exige o "to". Os britânicos dizem "mum" em vez de «mom».
   tr: Uma única letra, «-n-», é "sua". Ela é objeto direto, sem preposição, como em português.
   es: «Hazle caso» é escutar no sentido de obedecer. «-le» antecipa «tu mamá», que assim aparece duas vezes.
@@ -350,7 +350,7 @@ became-grandmother:
   from: 57c91d
   labels: eu | tornar-se | avó
   keywords: vovó, neto, neta, avô, nascimento, tornei-me
-  glosses: became = tornei-me | a = uma | am = sou | I-am = sou | father's-mother = mãe-do-pai | turn = converter | into = em
+  glosses: "became = tornei-me | a = uma | am = sou | father's-mother = mãe-do-pai | turn = converter | into = em | it/Sono = sou : eu + ser | de/geworden = tornada | fr/devenue = tornada | it/diventata = tornada"
   en: O inglês precisa de «a» antes de um papel. Cada geração a mais acrescenta um "great", como em "great-grandmother", bisavó.
   tr: «Babaanne», mãe do pai, mostra que o bebê é do seu filho. Com o da filha, você vira "anneanne".
   es: O espanhol não tem um verbo único para "virar", e aqui você se converte em algo. Um homem diz "abuelo".
@@ -375,7 +375,7 @@ never-argue:
   from: 51bb7c
   labels: eles | nunca | brigar
   keywords: discutem, briga, discussão, casal, desentendimento
-  glosses: each-other = se
+  glosses: each-other = se | en/argue = brigam | de/streiten = brigam | fr/disputent = brigam
   en: «Never» vem antes do verbo e nega sozinho, por isso não há "don't". «Argue» é discutir, além de argumentar.
   tr: «Hiç» só significa "nunca" com verbo negativo. «-mez-» é a negação dos hábitos.
   es: «Discuten» costuma ser bate-boca, como o nosso "discutem". Com «nunca» na frente, não é preciso "no".
@@ -388,7 +388,7 @@ marry-me:
   from: 51a1b0
   labels: querer | você | casar | com | mim
   keywords: pedido de casamento, noivado, aliança, casamento, amor
-  glosses: will = quer
+  glosses: will = quer | de/Willst = quer | fr/Veux = quer
   en: «Will» guarda aqui o antigo sentido de querer. Casa-se alguém diretamente, sem "com".
   tr: Casa-se "com" alguém, como em português. «-ir» seguido de «misin» faz um pedido, por isso dispensa o verbo querer.
   es: O pronome reflexivo é obrigatório. "Con" e "mí" sempre se fundem em «conmigo», com n.
@@ -401,6 +401,7 @@ brother-who-lives-here:
   from: 0c6c3c
   labels: eu | ter | irmão | que | morar | aqui
   keywords: parente, família, vive, morador, visita
+  glosses: it/Ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho
   en: A oração descritiva segue «brother». «Who» a abre e é também o sujeito de «lives», por isso não pode ser omitido.
   tr: A oração descritiva vem antes do substantivo. A terminação «-yan» faz o papel de "que".
   es: «Que» abre a oração descritiva, para pessoas e coisas, como o nosso. "Quien" não pode substituí-lo aqui.
@@ -411,9 +412,9 @@ brother-who-lives-here:
   ja: O japonês dispensa o "que". A oração inteira «ここに住んでいる» fica logo antes de «兄», irmão mais velho, como um adjetivo.
 moved-when-little:
   from: 4146a4
-  labels: nós | mudar-se | quando | eu | ser | pequeno
+  labels: nós | mudar-se | quando | eu | ser | pequena
   keywords: infância, criança, mudança, pequeno, casa, cresci
-  glosses: en:moved = mudamos | ja:moved = mudamos | one = a-gente | are = somos | I-was = era | child = menina
+  glosses: en:moved = mudamos | ja:moved = mudamos | one = a-gente | are = somos | I-was = era | child = menina | en/was = era | es/era = era | de/war = era | fr/étais = era | tr/küçükken = pequena-quando
   en: A oração de «when» pode vir no fim ou no começo, sem mudar sua ordem. «Moved» sozinho já é mudar de casa.
   tr: A oração de tempo vem primeiro, e a terminação «-ken» significa "quando", sem o "era". «Ben» mostra que só você era pequena.
   es: «Cuando» não leva acento quando liga orações. Diz-se «yo» porque «era» também poderia ser "ela era". Um homem diz "niño".
@@ -426,7 +427,7 @@ mom-says-coming:
   from: b986b7
   labels: mamãe | dizer | que | ela | vir
   keywords: mãe, a caminho, recado, disse, falou
-  glosses: she-comes = vem | she-is = ela-está | is = está | the = a
+  glosses: "she-comes = vem | the = a | en/she's = ela-está : ela + estar | ja/来る = vem"
   en: "«That» introduz o que foi dito, e a fala muitas vezes o omite: \"Mom says she's coming\"."
   tr: O que ela diz vira uma palavra, "a futura vinda dela", posta antes de «söylüyor». «-eceğ-» faz o papel de "que" e do futuro.
   es: Como em português, «que» não pode cair. «Viene» dispensa pronome, pois ainda se fala de «mamá».

@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: eu | sentir falta | você
   keywords: saudade, saudades, longe, distância, ausência
-  glosses: feel = sinto
+  glosses: "pt/Sinto = Sinto : sentir + eu | en/miss = sinto-falta | de/vermisse = sinto-falta | fr/manques = falta"
   en: Um verbo só, «miss», diz "sentir falta". O sujeito é quem sente, e o objeto é a pessoa ausente.
   tr: O turco usa o passado para um sentimento que já se instalou. O «-m» final é "eu".
   es: «Extraño» é "sinto falta", e não "estranho". O objeto «te» vem antes do verbo. Na Espanha se ouve "te echo de menos".
@@ -15,6 +15,7 @@ love-you:
   from: 38884b
   labels: eu | amar | você
   keywords: amor, romance, declaração, namorada, namorado, amo-te
+  glosses: en/love = amo | de/liebe = amo | fr/aime = amo
   en: As mesmas três palavras servem para o par, os pais ou um amigo íntimo. O mesmo verbo serve até para pizza.
   tr: «Seni», "te", vem primeiro, e o "eu" vem por último, na terminação «-um». O amor leva a forma contínua, «-iyor-».
   es: «Te amo» é para o amor profundo. "Te quiero" é mais leve, serve para amigos e é o que os casais mais dizem na Espanha.
@@ -39,7 +40,7 @@ dont-worry:
   from: a0ad0b
   labels: não | preocupar-se
   keywords: relaxa, calma, sem problema, tranquilo, preocupação
-  glosses: tr:do-not = não-faça | make = faça | no = nenhumas | yourself = te
+  glosses: tr:do-not = não-faça | make = faça | no = nenhumas | yourself = te | tr/Merak = preocupação | es/preocupes = preocupes | fr/inquiète = preocupes
   en: A ordem negativa começa com «don't», seguido do verbo puro. «Worry» não é reflexivo.
   tr: «Merak» significa preocupação e curiosidade. O auxiliar «et-» faz dela um verbo, e «-me» a proíbe.
   es: A ordem negativa pede o subjuntivo, aqui «preocupes». Sem «te», o verbo significa preocupar outra pessoa.
@@ -78,6 +79,7 @@ proud-of-you:
   from: 355ba4
   labels: eu | estar | orgulhoso | de | você
   keywords: orgulho, parabéns, elogio, orgulhosa, muito bem
+  glosses: ja/思う = penso
   en: O adjetivo «proud» pede «of», mas o substantivo pede "in", como em "take pride in", ter orgulho de.
   tr: Sente-se orgulho "com" alguém, daí o «-le». O verbo «duy-» também significa "ouvir".
   es: Depois de «de», "tú" vira «ti», sem acento. Uma mulher diz "orgullosa".
@@ -90,7 +92,7 @@ angry-with-me:
   from: c551cd
   labels: estar | você | bravo | com | mim
   keywords: zangado, chateado, raiva, irritado, briga, bravo
-  glosses: en:me = mim | de:me = mim | fr:me = mim | it:me = mim | ja:me = mim
+  glosses: en:me = mim | de:me = mim | fr:me = mim | it:me = mim | ja:me = mim | tr/Bana = a-mim | es/enojada = brava | fr/fâchée = brava | it/arrabbiata = brava
   en: «With» marca o alvo da raiva, como o nosso "com". Os americanos dizem muito "mad at me".
   tr: A raiva se dirige "a" alguém, por isso "ben" vira «bana». «Kızgın» também descreve metal em brasa.
   es: «Enojada» é brava, e não com nojo. «Conmigo» leva n. A um homem, pergunte com "enojado"; a Espanha prefere "enfadada".
@@ -115,6 +117,7 @@ feel-lonely:
   from: ec5c84
   labels: às vezes | eu | sentir-se | solitário
   keywords: solidão, sozinho, isolado, só, saudade de casa
+  glosses: en/feel = sinto | de/fühle = sinto | fr/sens = sinto | it/sola = só | ja/なる = fico
   en: O inglês separa «lonely», o sentimento, de "alone", o fato. O nosso "sozinho" serve para os dois.
   tr: «Yalnız» é "solitário", "sozinho" e também "apenas". Você sente «kendimi», "a mim mesmo", assim, mas a fala pode omiti-lo.
   es: «Sola» é apenas "sozinha", e «me siento» faz disso um sentimento. Um homem diz "solo".
@@ -127,7 +130,7 @@ make-me-laugh:
   from: 6a6207
   labels: você | fazer | me | rir
   keywords: engraçado, divertido, piada, humor, risada
-  glosses: bring = traz
+  glosses: bring = traz | en/make = faz | fr/fais = faz
   en: Depois de «make», o segundo verbo vem sem "to", ao contrário de "you want me to laugh".
   tr: Aqui "fazer" é um sufixo. Juntar «-dür-» a «gül-», rir, dá "fazer rir".
   es: «Me» é quem ri, mas fica antes dos dois verbos, como em português. «Reír» tem duas sílabas.
@@ -140,7 +143,7 @@ trust-you:
   from: 7d7544
   labels: eu | confiar | você
   keywords: confiança, acredito, fé, contar com, confiar
-  glosses: make = faço
+  glosses: make = faço | en/trust = confio | de/vertraue = confio | fr/confiance = confiança
   en: «Trust» se liga direto à pessoa, sem o nosso "em". Nomeia um estado, por isso o inglês evita "I am trusting".
   tr: A confiança vai "a" alguém, por isso "sen" vira «sana». «Güven-» também é o substantivo confiança.
   es: Como em português, confia-se "em" alguém, e «en» não pode faltar. «Confío» leva acento no í.
@@ -165,7 +168,7 @@ hate-waiting:
   from: d359e3
   labels: eu | odiar | esperar
   keywords: detesto, impaciente, fila, demora, aguardar, espera
-  glosses: waiting = esperar
+  glosses: waiting = esperar | en/hate = odeio | de/hasse = odeio | fr/déteste = odeio
   en: A terminação «-ing» deixa o verbo servir de objeto, onde usamos o infinitivo. "I hate to wait" dá quase no mesmo.
   tr: Odeia-se "de" algo, por isso o infinitivo «beklemek-» leva a terminação «-ten».
   es: O que se odeia fazer vai no infinitivo, como em português. «Odio» não ganha o ditongo de "odeio".
@@ -178,14 +181,14 @@ fell-in-love:
   from: b1b97f
   labels: eu | ficar | apaixonado | por | ela
   keywords: paixão, amor, apaixonar, romance, namorada, gamado
-  glosses: fell = caí | love = amor | am = sou | I-am = sou | de:have = tenho
+  glosses: "fell = caí | love = amor | am = sou | de:have = tenho | it/sono = sou : eu + ser"
   en: O amor é um lugar em que se cai. «With», "com", não quer dizer que ela sinta o mesmo.
   tr: Você fica apaixonado "a" alguém. «Ona» não tem gênero, então também poderia ser "a ele".
   es: Um verbo reflexivo, tirado de "amor", faz tudo. Ele pede «de», e não "por", e não significa namorar.
   de: Você se apaixona "para dentro" de alguém. O prefixo «ver-» e «mich» transformam "lieben", amar, em apaixonar-se.
   fr: O francês "cai apaixonado", com o adjetivo «amoureux». Uma mulher diz "tombée amoureuse".
   it: Sem «mi», seria "estou apaixonado por ela". Uma mulher diz "innamorata".
-  pt: Nosso verbo vem de "paixão", e não de "amor", como em espanhol e italiano. E só nós nos apaixonamos «por» alguém.
+  pt: Nosso verbo vem de "paixão"; o do espanhol e o do italiano, de "amor". E só nós nos apaixonamos «por» alguém.
   ja: No dia a dia se diz "passei a gostar dela". "Koi ni ochita", literalmente "caí no amor", é coisa de canções e romances.
 not-your-fault:
   from: dffd0c
@@ -204,7 +207,7 @@ cannot-believe:
   from: 739215
   labels: eu | poder | não | acreditar | isso
   keywords: inacreditável, incrível, surpresa, chocado, mentira, sério
-  glosses: manage = consigo
+  glosses: manage = consigo | de/kann = posso
   en: «Can't» é a contração de "cannot". A exclamação serve para boas e más notícias.
   tr: Uma única vogal, «-a-», carrega o "poder". Sem ela, "inanmıyorum" é "não acredito".
   es: «Lo» pode ficar antes dos dois verbos ou se prender ao segundo, como em "no puedo creerlo".
@@ -217,7 +220,7 @@ need-hug:
   from: 60aed5
   labels: eu | precisar | um | abraço
   keywords: abraçar, carinho, colo, consolo, aconchego
-  glosses: fr:have = tenho | my = minha
+  glosses: "fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso | ja/ほしい = quero"
   en: «Hug» é substantivo e verbo, e «a» mostra que aqui é o substantivo.
   tr: O turco diz "minha necessidade de abraçar existe". O ç de "ihtiyaç" vira c antes da terminação.
   es: «Abrazo» contém "brazo", braço. Como no Brasil, os amigos fecham uma mensagem com «un abrazo».
@@ -230,6 +233,7 @@ all-will-be-fine:
   from: a602ee
   labels: tudo | ficar | bem
   keywords: dar certo, consolar, calma, vai passar, tranquilizar
+  glosses: ja/いく = vai
   en: O futuro precisa de um auxiliar, «will». Em um consolo como este, «fine» significa "bem", e não "fino".
   tr: O futuro é a terminação «-acak» em «ol-», ser ou ficar. «Her şey» se escreve sempre separado.
   es: «Va a» forma o futuro, com um "a" que nós não usamos. A Espanha prefere "todo irá bien".
@@ -242,6 +246,7 @@ thinking-of-you:
   from: c49f20
   labels: eu | pensar | em | você
   keywords: pensamento, lembrando, carinho, solidariedade, saudade
+  glosses: "en/I'm = eu-estou : eu + estar | es/Estoy = eu-estou : estar + eu | it/sto = eu-estou : estar + eu | pt/Estou = Estou : estar + eu | de/denke = penso | fr/pense = penso"
   en: Com «of», "de", é um jeito fixo de mandar carinho ou solidariedade. "About" sugere uma reflexão mais longa.
   tr: Em turco simplesmente "se pensa alguém". «Seni» é objeto direto, sem palavra para "em".
   es: Pensa-se "em" alguém, como em português. "Pensar de" é ter uma opinião sobre a pessoa.
@@ -265,15 +270,15 @@ movie-made-cry:
   ja: O japonês evita que uma coisa aja sobre uma pessoa, por isso diz "fui levado a chorar por aquele filme".
 kids-bored:
   from: ab8875
-  labels: as | crianças | estar | entediado
+  labels: as | crianças | estar | entediadas
   keywords: tédio, filhos, miúdos, nada para fazer, aborrecidos
-  glosses: are = estão | to-the = às
+  glosses: are = estão | to-the = às | ja/退屈してる = entediadas-estão
   en: «Bored» é como elas se sentem. "Boring" diria que as próprias crianças são chatas.
   tr: «Sıkıldı» é, literalmente, "foi espremido". O verbo pode ficar no singular, pois «-lar» já mostra o plural.
   es: «Aburridos» é entediados, não aborrecidos de raiva. Com «están», sentem tédio; com "son", são chatos.
   de: É entediante "para as crianças", por isso «ist» fica no singular. "Die Kinder sind langweilig" as chama de chatas.
   fr: As crianças "se entediam". A terminação de plural «-ent» é muda.
-  it: Entediar-se é um verbo reflexivo. «Annoiano» vem de "noia", tédio, e nada tem a ver com nojo.
+  it: Entediar-se é um verbo reflexivo. «Annoiano» vem de "noia", tédio, e não significa nojo.
   pt: «Crianças» é feminino mesmo que sejam só meninos, e leva junto «as» e «entediadas». Espanhol e italiano usam o masculino.
   ja: «-たち» marca um grupo de pessoas. «退屈» é tédio, e «-してる» diz que elas estão nele agora.
 changed-mind:
@@ -293,6 +298,7 @@ dont-want-talk:
   from: 419a4a
   labels: eu | não | querer | conversar
   keywords: falar, discutir, me deixa, chateado, conversa
+  glosses: de/will = quero | fr/veux = quero
   en: A negação vai em «want», e não em «talk». Acrescentar "about it" recusaria só um assunto.
   tr: 'A ordem é quase o inverso da nossa: "falar, querer, não, eu".'
   es: O infinitivo «hablar» vem direto, com o mesmo «-ar» do português. O h é mudo e corresponde ao f de "falar".
@@ -318,6 +324,7 @@ can-you-forgive:
   from: 71a5c5
   labels: poder | você | perdoar | me
   keywords: perdão, desculpa, desculpar, fazer as pazes, arrependido
+  glosses: tr/affedebilir = perdoar-poderia | en/Can = pode | de/Kannst = pode | fr/peux = pode
   en: «Can» pergunta se a pessoa é capaz de perdoar de coração. «Forgive» pesa muito mais que "excuse".
   tr: «Affed-» une "af", perdão, ao auxiliar "et", fazer. O t vira d antes de «-ebil-», "poder".
   es: «-me» se escreve junto com o infinitivo. Depois de um pequeno deslize, basta "¿me perdonas?".
@@ -343,7 +350,7 @@ so-lucky:
   from: fabe0b
   labels: você | ser | tão | sortudo
   keywords: sortudo, sortuda, inveja, felizardo, fortuna
-  glosses: en:you-are = você-é | you-are = é | de:have = tem | fr:have = tem | a = uma | so-much = tanta | good = boa
+  glosses: en:you-are = você-é | you-are = é | de:have = tem | fr:have = tem | a = uma | so-much = tanta | good = boa | it/fortunata = sortuda
   en: O inglês faz da sorte uma qualidade da pessoa, como o nosso "sortudo". Um «so» enfático é mais caloroso que "very".
   tr: «Şans-», sorte, vem do francês "chance". «-lı-» acrescenta "com", e «-sın», "você é".
   es: O espanhol exclama "que sorte você tem". Muitas vezes se diz apenas «qué suerte».
@@ -356,6 +363,7 @@ regret-nothing:
   from: 9d3d82
   labels: eu | não | arrepender-se | nada
   keywords: arrependimento, remorso, lamento, valeu a pena, arrependido
+  glosses: "de/bereue = lamento | fr/regrette = lamento | tr/Hiçbir = nenhuma | de/nichts = nada : não + algo"
   en: O inglês padrão nega uma vez só, por isso «don't» pede «anything», "qualquer coisa". "I regret nothing" é mais dramático.
   tr: «Pişman» é adjetivo, por isso se nega com «değil-», e não com terminação verbal. Como nós, fica-se arrependido "de" algo.
   es: «No» e «nada» não se anulam, como em português. Quando «nada» vem depois do verbo, os dois são obrigatórios.
@@ -368,13 +376,13 @@ music-calms:
   from: b1baf4
   labels: música | acalmar | me
   keywords: relaxar, tranquiliza, canção, estresse, calma
-  glosses: the = a
+  glosses: the = a | ja/落ち着きます = acalmo-me
   en: «Calms» e «down» formam um só verbo, e um pronome como «me» tem de ficar entre os dois.
   tr: "O verbo se constrói em etapas: «sakin-» (calmo), «-leş-» (ficar) e «-tir-» (fazer)."
   es: A música em geral exige o artigo «la». «Calma» aqui é o verbo, sem o a inicial de "acalma".
   de: «Beruhigt» vem de "ruhig", calmo. O prefixo «be-» faz disso algo que se causa em alguém.
   fr: «Apaise» vem de "paix", paz, como "apaziguar". O francês precisa de «la» mesmo falando de toda música.
-  it: Com «la», pode ser a música em geral ou a que está tocando. «Musica» tem a força na primeira sílaba, mesmo sem acento.
+  it: Com «la», pode ser a música em geral ou a que está tocando. «Musica» tem a tônica na primeira sílaba, mesmo sem acento.
   pt: No Brasil, «música» pode abrir a frase sem artigo, como em inglês e alemão. Espanhol, francês e italiano exigem o artigo.
   ja: A música não age sobre você. O japonês diz "quando ouço música, me acalmo", com «と» para um resultado que sempre se segue.
 nobody-understands:
@@ -393,7 +401,7 @@ hope-she-comes:
   from: 314899
   labels: eu | esperar | que | ela | vir
   keywords: tomara, esperança, aparecer, chegar, oxalá
-  glosses: it:comes = venha
+  glosses: it:comes = venha | en/hope = espero | de/hoffe = espero | fr/espère = espero
   en: Depois de «hope», o presente pode apontar para o futuro, sem subjuntivo. O "that", nosso "que", costuma ser omitido.
   tr: «Umarım» abre a frase como o nosso "tomara". «Gelir» não tem terminação de pessoa e pode falar dele ou dela.
   es: A esperança pede o subjuntivo, por isso "viene" vira «venga». Acrescente "ella" se não estiver claro de quem se fala.
@@ -406,7 +414,7 @@ so-sorry:
   from: e6fd85
   labels: eu | estar | tão | pesaroso
   keywords: desculpa, perdão, lamento, foi mal, pêsames
-  glosses: does = faz | pt:feel = sentir
+  glosses: does = faz | pt:feel = sentir | ja/ごめん = desculpa | fr/désolée = desolada
   en: As mesmas palavras pedem desculpa pelo que você fez e mostram solidariedade por uma má notícia que não é culpa sua.
   tr: «Üzgünüm» é, literalmente, "estou triste". Para pedir perdão abertamente, diga "özür dilerim".
   es: É o nosso "sinto muito" com um «lo» a mais. Ele representa o que aconteceu e não sai da expressão.
@@ -419,6 +427,7 @@ crying-because-happy:
   from: a1dbf5
   labels: eu (chorar) | chorar | porque | eu (feliz) | estar | feliz
   keywords: lágrimas, alegria, emocionado, emoção, felicidade
+  glosses: "en/I'm = eu-estou : eu + estar | pt/Estou = Estou : estar + eu | de/weine = choro | fr/pleure = choro | de/bin = estou | fr/suis = estou | ja/の = é-que"
   en: «Because» abre o motivo, que mantém a ordem de uma afirmação comum. O motivo também poderia vir primeiro.
   tr: O motivo vem primeiro, e «için» o fecha. Lê-se "por meu ser feliz, estou chorando".
   es: «Porque» é junto e sem acento, como o nosso. O da pergunta são duas palavras, "por qué".

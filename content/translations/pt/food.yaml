@@ -14,6 +14,7 @@ no-meat:
   from: 74e199
   labels: eu | não | comer | carne
   keywords: vegetariano, vegetariana, vegano, dieta, boi, porco
+  glosses: de/esse = como | fr/mange = como
   en: O inglês precisa do auxiliar "do" para carregar o "not". Ele não acrescenta sentido nenhum.
   tr: Uma só palavra reúne «ye-» (comer), «-mi-» (não), «-yor-» (ação em curso) e «-um» (eu).
   es: «No» fica logo antes do verbo, e a terminação «-o» já diz "eu", por isso o pronome não aparece.
@@ -26,6 +27,7 @@ bring-check:
   from: e54da5
   labels: poder | você | trazer | me | a | conta
   keywords: pagar, restaurante, garçom, comanda, fechar, pagamento
+  glosses: en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: Perguntar se a pessoa pode já vale como pedido. Os americanos pedem o «check»; os britânicos, a "bill".
   tr: O sufixo «-ebil-» é "poder". O p de "hesap" vira b antes da terminação que marca um objeto definido.
   es: «Me» vem antes dos dois verbos, e «puede» é a forma do cortês "usted". A versão curta é "la cuenta, por favor".
@@ -51,6 +53,7 @@ table-for-two:
   from: 62b0bc
   labels: uma | mesa | para | dois | por favor
   keywords: restaurante, reserva, lugar, casal, duas pessoas
+  glosses: ja/で = para
   en: Não é preciso verbo, e «two» vale por "duas pessoas". O número não tem feminino.
   tr: A terminação «-lik» transforma "duas pessoas" em adjetivo, algo como "uma mesa de dois lugares". «Bir» vem depois dele.
   es: "Como em português, «para» indica quem vai usar a coisa. Já «dos» não tem feminino: serve para dois e para duas."
@@ -63,20 +66,20 @@ see-menu:
   from: 847735
   labels: poder | eu | ver | o | cardápio
   keywords: menu, ementa, carta, restaurante, garçom, pratos
-  glosses: fr:can = posso
+  glosses: fr:can = posso | en/May = posso | de/Darf = posso
   en: «May» pede permissão e soa um pouco mais formal que "can".
   tr: O cardápio vem primeiro e o "eu" por último, como terminação da partícula interrogativa «miyim».
   es: Na Espanha peça "la carta", pois lá «el menú» costuma ser a refeição do dia, a preço fixo.
   de: A lista de pratos é a «Speisekarte». Em alemão, "Menü" é uma refeição completa, com vários pratos.
   fr: Antes de «je», "peux" vira «puis». Se você pedir "le menu", pode vir a refeição a preço fixo.
-  it: «Posso» é igual ao nosso e serve para capacidade e permissão. O acento de «menù» põe a força na última sílaba.
-  pt: «Cardápio» é palavra brasileira, sem parente nas outras linhas. Em Portugal se pede "a ementa".
+  it: «Posso» é igual ao nosso e serve para capacidade e permissão. O acento de «menù» marca a última sílaba como tônica.
+  pt: «Cardápio» é invenção brasileira, criada para substituir o francês "menu". Em Portugal se pede "a ementa".
   ja: Você pede que lhe mostrem o cardápio. «もらえます» apresenta o gesto como um favor que você recebe.
 what-recommend:
   from: fde922
   labels: o que | você | recomendar
   keywords: sugestão, sugerir, indicar, especialidade, dica, restaurante
-  glosses: do = aux.
+  glosses: do = aux. | de/empfehlen = recomenda | fr/recommandez = recomenda
   en: «What» é o objeto, mas vai para o início, seguido do auxiliar «do», que só serve para montar a pergunta.
   tr: O tempo em «-ir-» serve para hábitos e perguntas corteses, então a frase equivale a "o que você sugeriria?".
   es: O e de "recomendar" vira ie quando é tônico. Muita gente põe "me" antes do verbo, para pedir uma sugestão pessoal.
@@ -89,7 +92,7 @@ peanut-allergy:
   from: 526430
   labels: eu | ser | alérgico | a | amendoim
   keywords: alergia, alérgico, castanhas, intolerância, reação, restrição alimentar
-  glosses: en:I-am = eu-sou | I-am = sou | am = sou | fr:to-the = aos | it:to-the = aos
+  glosses: en:I-am = eu-sou | I-am = sou | am = sou | fr:to-the = aos | it:to-the = aos | en/peanuts = amendoins | fr/cacahuètes = amendoins | it/arachidi = amendoins
   en: «Allergic» sempre pede «to», e o alimento vai para o plural porque se fala de amendoins em geral.
   tr: Você diz que a sua alergia existe. Não tire «yer», chão, pois "fıstık" sozinho também pode ser pistache.
   es: Um homem diz "alérgico". «Maní» é "cacahuate" no México e "cacahuete" na Espanha.
@@ -115,7 +118,7 @@ water-no-ice:
   from: cef67a
   labels: água | sem | gelo | por favor
   keywords: beber, bebida, sede, copo, natural, mineral
-  glosses: the = a
+  glosses: fr/l' = alguma
   en: Nenhum dos substantivos leva artigo. Nos EUA a água costuma vir com gelo, e "no ice" é um atalho comum.
   tr: O sufixo «-suz» quer dizer "sem" e forma um adjetivo, que vem antes da água. Com gelo é "buzlu".
   es: O h de «hielo» é mudo. Troque «sin» por "con" se quiser gelo.
@@ -126,8 +129,9 @@ water-no-ice:
   ja: '«なし» vem depois daquilo que você quer tirar. «お水» é só água fria: a quente tem palavra própria, "oyu".'
 soup-delicious:
   from: 781703
-  labels: a | sopa | estar | delicioso
+  labels: a | sopa | estar | deliciosa
   keywords: gostoso, delícia, saboroso, elogio, caldo, ótima
+  glosses: tr/nefisti = deliciosa-estava
   en: «Was» serve para "era" e "estava". «Delicious» já é "muito gostoso", por isso se reforça com "absolutely", e não com "very".
   tr: A terminação «-ti» significa "estava" e se prende direto ao adjetivo.
   es: O sabor daquele prato pede «estaba», de "estar", como em português. "Era" descreveria como a sopa costumava ser.
@@ -140,7 +144,7 @@ not-ordered:
   from: 355cf8
   labels: eu | não | pedir | isto
   keywords: pedido errado, engano, reclamação, garçom, prato trocado
-  glosses: de:have = tenho | fr:have = tenho
+  glosses: de:have = tenho | fr:have = tenho | tr/sipariş = pedido
   en: O passado fica em «didn't», por isso «order» volta à forma básica.
   tr: «Sipariş» é um substantivo. O verbo "fazer" vem depois e recebe as terminações de "não", de passado e de "eu".
   es: Comida se pede com "pedir", como em português. O «-í» tônico, que aqui leva acento, diz "eu" e passado.
@@ -153,7 +157,7 @@ like-cheese:
   from: e81be8
   labels: você | gostar | queijo
   keywords: gostar, adorar, curtir, laticínio, preferência
-  glosses: do = aux. | to-you = te
+  glosses: do = aux. | to-you = te | de/Magst = gosta | fr/aimes = gosta
   en: Sem artigo, «cheese» é queijo em geral. «Like» não pede preposição, ao contrário de "gostar de".
   tr: «Sever» está no tempo dos gostos duradouros e dos hábitos. O mesmo verbo significa "amar".
   es: O sujeito é o queijo, que agrada a você, por isso «gusta» concorda com «queso». Funciona como "agradar", não como "gostar".
@@ -166,10 +170,10 @@ pass-salt:
   from: d89a5d
   labels: passar | me | o | sal
   keywords: saleiro, passar, mesa, tempero, alcançar
-  glosses: give = dê
+  glosses: give = dê | en/Pass = passe | fr/Passe = passe | ja/取って = pegue
   en: «Me» dispensa o "to" quando vem antes da coisa. Depois dela, seria "to me".
   tr: O verbo significa "estender". A terminação «-sana» faz da ordem um pedido íntimo, e é óbvio quem vai receber o sal.
-  es: «-me» se junta ao fim do imperativo, sem hífen, e o acento mantém a força na primeira sílaba. «Sal» é feminino.
+  es: «-me» se junta ao fim do imperativo, sem hífen, e o acento mantém a tônica na primeira sílaba. «Sal» é feminino.
   de: «Mal», literalmente "uma vez", suaviza a ordem, como o "aí" de "me passa aí o sal".
   fr: Depois do imperativo, "me" vira «moi» e se liga ao verbo por hífen.
   it: «-mi» se escreve junto com o imperativo informal. A um desconhecido você diria "mi passi il sale".
@@ -192,7 +196,7 @@ prefer-tea:
   from: 5df1ee
   labels: eu | preferir | chá | em vez de | café
   keywords: preferência, preferir, favorito, bebida, gostar mais
-  glosses: like = gosto
+  glosses: like = gosto | en/prefer = prefiro | fr/préfère = prefiro
   en: «Prefer» compara dois substantivos com «to», e não com "than", tal como o nosso "preferir a".
   tr: As terminações mostram qual bebida vence. A preferida leva a de objeto, «-ı», e a outra leva «-ye», "a".
   es: As duas bebidas levam artigo, e o segundo está escondido em «al». O acento distingue «té», chá, do pronome "te".
@@ -218,7 +222,7 @@ same-for-me:
   from: f0584d
   labels: eu | pedir | o | mesmo
   keywords: igual, também, pedido, restaurante, mesma coisa
-  glosses: me = mim | de:take = pego | fr:go = vou
+  glosses: me = mim | de:take = pego | fr:go = vou | fr/la = a | it/la = a | fr/même = mesma | it/stessa = mesma | ja/同じ = mesma | ja/します = decido
   en: «I'll have», literalmente "vou ter", é o jeito padrão de pedir. O futuro marca uma escolha feita na hora.
   tr: «Ben de» é "eu também". A terminação «-dan», "de", pede algo do mesmo tipo, e não aquele mesmo prato.
   es: «Para mí» faz o pedido sem verbo. O neutro «lo», que o português não tem, faz de «mismo» "a mesma coisa".
@@ -231,7 +235,7 @@ fork-missing:
   from: 591789
   labels: um | garfo | faltar
   keywords: talher, talheres, garçom, faltar, mesa
-  glosses: is = está | it = ele
+  glosses: is = está | de/Es = suj.-vazio | fr/Il = suj.-vazio | es/Falta = falta | de/fehlt = falta | fr/manque = falta | it/Manca = falta
   en: "«Missing» funciona aqui como adjetivo, e o garfo vem primeiro. Também se pode inverter: \"we're missing a fork\"."
   tr: «Eksik» diz que um conjunto está incompleto e dispensa verbo. "Kayıp" significaria que o garfo se perdeu.
   es: «Falta» costuma vir antes do que falta, que é o sujeito, como em português. Com dois garfos seria "faltan".
@@ -244,7 +248,7 @@ eat-outside:
   from: 325ce9
   labels: poder | nós | comer | lá fora
   keywords: varanda, terraço, esplanada, ar livre, área externa, mesa
-  glosses: one = a-gente
+  glosses: one = a-gente | es/Podemos = podemos | it/Possiamo = podemos | en/Can = podemos | de/Können = podemos | fr/peut = pode
   en: «Eat outside» é comer ao ar livre. "Eat out" é comer fora, em restaurante.
   tr: A raiz "ye-", comer, vira «yi-» antes deste sufixo. O "nós" é a terminação de «miyiz».
   es: A América Latina prefere «afuera», e a Espanha, "fuera". Acrescente "en la terraza" para pedir a área externa.
@@ -257,7 +261,7 @@ want-taste:
   from: f7ec0e
   labels: você | querer | provar | isso
   keywords: experimentar, mordida, pedaço, degustar, oferecer
-  glosses: do = aux.
+  glosses: "do = aux. | de/Willst = quer | fr/veux = quer | tr/Tadına = gosto-seu-a : gosto + seu + a | it/assaggiarlo = prová-lo"
   en: «Want» pede «to» antes de outro verbo. Na fala rápida, os dois se fundem em "wanna".
   tr: Provar algo é "olhar para o gosto dele". A coisa só aparece como a terminação de "dele".
   es: «-lo» se prende ao infinitivo, sem hífen e sem derrubar o r. Vira "-la" para algo feminino, como "la sopa".
@@ -283,7 +287,7 @@ cook-tonight:
   from: cb2ccb
   labels: eu | cozinhar | esta | noite
   keywords: jantar, janta, cozinhar, fazer comida, refeição
-  glosses: me = eu
+  glosses: me = eu | es/cocino = cozinho | de/koche = cozinho | fr/cuisine = cozinho | it/cucino = cozinho | ja/作る = faço
   en: «I'll» faz da frase uma oferta; "I'm cooking" seria um plano. «Tonight» diz "esta noite" em uma palavra.
   tr: Cozinhar é fazer a refeição. «Ben» fica logo antes do verbo, o lugar da ênfase, para dizer quem vai fazer.
   es: Pôr «yo» no fim destaca que quem cozinha é você. O presente basta para falar de hoje à noite.
@@ -296,11 +300,12 @@ never-drink:
   from: f2249e
   labels: eu | nunca | beber | álcool
   keywords: abstêmio, bebida alcoólica, cerveja, vinho, sóbrio
+  glosses: en/drink = bebo | de/trinke = bebo | fr/bois = bebo
   en: «Never» vem antes do verbo e dispensa o auxiliar "do". Como em português, "I don't drink" já dá a entender álcool.
   tr: «Hiç» só significa "nunca" junto com a negação «-me-». «İçki» tem a mesma raiz do verbo.
   es: «Tomo» é o "bebo" usual na América Latina; a Espanha diz "bebo". Com «nunca» antes do verbo, não é preciso "no".
   de: «Nie» vem depois do verbo, porque nada pode tirar o verbo do segundo lugar.
-  fr: «Jamais» toma o lugar de "pas" e faz par com «ne». Os dois o de «alcool» soam como um só, breve.
+  fr: «Jamais» toma o lugar de "pas" e faz par com «ne». O "oo" de «alcool» soa como uma só vogal, breve.
   it: «Non» e «mai» cercam o verbo para dizer "nunca". «Mai» não é "mais", e quem não bebe é "astemio".
   pt: Antes do verbo, «nunca» nega sozinho. Francês, italiano e turco usam aqui duas marcas para a mesma ideia.
   ja: «お酒» é qualquer bebida alcoólica, não só o saquê. «全く» e a terminação negativa, juntos, dizem "nunca".
@@ -318,9 +323,9 @@ more-bread:
   ja: «もう» é "mais" antes de uma quantidade e, em outros casos, "já". «パン» veio do português "pão".
 how-to-eat:
   from: 55ae7e
-  labels: como | se (alguém) | comer | isto
+  labels: como | a gente (em geral) | comer | isto
   keywords: etiqueta, modos, hashi, pauzinhos, comida típica, jeito
-  glosses: do = aux. | one = a-gente
+  glosses: do = aux. | one = a-gente | en/you = a-gente | ja/食べます = come
   en: Este «you» não é quem ouve, mas as pessoas em geral, como o nosso "se".
   tr: "O «-n-» de «yenir» forma a voz passiva: você pergunta como isto é comido."
   es: «Se» tira da frase quem come, como em português. O acento distingue o interrogativo «cómo» de "como", eu como.
@@ -372,6 +377,7 @@ smells-good:
   from: 4de98d
   labels: isso | cheirar | bom
   keywords: aroma, cheiroso, cheirinho, perfume, comida, elogio
+  glosses: ja/匂い = cheiro
   en: Verbos dos sentidos pedem adjetivo, por isso é «good», bom, e não "well", bem.
   tr: Não tire «güzel», porque «kokuyor» sozinho costuma significar que algo fede.
   es: «Rico» é rico para pessoas e gostoso para comida. «Huele» vem de "oler" e ganha um h mudo.
@@ -410,6 +416,7 @@ glass-red-wine:
   from: 87d44e
   labels: uma | taça | tinto | vinho | por favor
   keywords: copo, bebida, bar, pedir, cálice, restaurante
+  glosses: "en/red = vermelho | tr/kırmızı = vermelho | fr/rouge = vermelho | it/rosso = vermelho | de/Rotwein = vermelho-vinho : vermelho + vinho | ja/赤ワイン = vermelho-vinho : vermelho + vinho"
   en: «Of» liga a taça ao conteúdo, e o vinho tinto é "vermelho", «red». "Wine glass" é só a taça vazia.
   tr: A medida fica logo antes da bebida, sem "de". «Kadeh» é para vinho; água e chá vêm em um "bardak".
   es: 'O vinho é «tinto», como o nosso. Cuidado: «copa» é a taça, "vaso" é o copo e "taza" é a xícara.'
@@ -422,7 +429,7 @@ good-but-salty:
   from: e8f752
   labels: estar (bom) | bom | mas | estar (salgado) | muito | salgado
   keywords: sal, sabor, gosto, tempero, opinião, salgada
-  glosses: it-is = isso-está
+  glosses: it-is = isso-está | es/Está = está | es/está = está | de/ist = está | fr/est = está | it/È = está | it/è = está
   en: «But» abre a segunda oração, depois da vírgula. Dá para tirar o segundo «it's» sem mudar o sentido.
   tr: «Ama» liga duas orações, e nenhuma precisa do verbo estar. «Tuzlu» é «tuz-», sal, mais «-lu», com.
   es: «Pero» acrescenta um porém; "sino" corrigiria uma negação. As duas orações levam «está», pois falam desta porção.

@@ -108,14 +108,11 @@ I-understand: entendo
 I-vomited: vomitei
 I-walk: caminho
 I-want: quero
-I-was: estava
 I-was-born: nasci
 I-will: eu-vou
 I-will-call: ligarei
 I-will-finish: terminarei
 I-will-go: irei
-I-will-stay: ficarei
-I-will-think: pensarei
 I-wonder: será
 I-work: trabalho
 I-would: eu-iria
@@ -137,7 +134,6 @@ accord: acordo
 across: através
 address-OBJ: endereço-OBJ
 adore: adorar
-advance: avançar
 after: depois
 after-so-long: após-tanto-tempo
 after-table: pós-mesa
@@ -189,13 +185,11 @@ any: algum
 anybody: ninguém
 anymore: mais
 anyone: ninguém
-anything: nada
 apartment: apartamento
 apartment-in: apartamento-em
 apology: desculpa
 apple: maçã
 are: está
-are-called: chamar-se
 are-drinking: está-bebendo
 are-lacking: faltar
 are-living: está-morando
@@ -236,7 +230,6 @@ at-what-hour: quantas-em
 at-where: onde-em
 at-where-we: onde-em-nós
 ate: comeu
-attach: pôr
 attached: anexo
 attached-is: anexo-está
 attend-ed-I: participei
@@ -308,7 +301,6 @@ believe-can-not-ing-I: crer-poder-não-eu
 belongs: pertence
 belt: cinto
 belt-your-OBJ: cinto-seu-OBJ
-better: melhorar
 big: grande
 big-brother: irmão-maior
 big-brother-my: irmão-maior-meu
@@ -330,7 +322,6 @@ book-seller: livreiro
 booth: cabine
 booth-its: cabine-sua
 bore: entediam
-bored-are: entediados-estão
 boring: entediante
 born: nascido
 borrow: pegar-emprestado
@@ -368,7 +359,6 @@ call-can: chamar-pode
 call-me: chamar-me
 call-will-I: ligarei
 calm-become-makes: calmo-ficar-faz
-calm-down: acalmar-se
 calm-was: calmo-estava
 calms: acalma
 calms-down: acalma
@@ -425,7 +415,6 @@ cigarettes: cigarro
 class-to: aula-a
 clean-can: limpar-pode
 cleaning-do: limpeza-fazer
-cleared-up: aberto
 climate-system: clima-sistema
 close: fechar
 close-can: fechar-pode
@@ -442,7 +431,6 @@ come: vir
 come-ed-I: vim
 come-in-may: entrar-pode
 come-not-ed: vir-não-pass.
-come-on: vai
 come-out: sair
 come-out-not: sair-não
 come-that-will-her-OBJ: que-ela-virá-OBJ
@@ -467,12 +455,10 @@ conditioning: condicionamento
 condo-building: prédio
 congratulation: felicitação
 congratulations: parabéns
-contact: contatar
 contains: contém
 continuation: continuação
 continue: siga
 control: controle
-convey: transmitir
 cooking: culinária
 cooks: cozinha
 cool-cupboard: frio-armário
@@ -507,7 +493,6 @@ days: dias
 dead-straight: bem-reto
 debt: dívida
 deceased: falecido
-decide: decidir
 decided: decidido
 decision: decisão
 declaration: declaração
@@ -515,7 +500,6 @@ deep: fundo
 deep-breathing-do: respirar-fundo
 degree: grau
 delay: atraso
-delicious-was: delicioso-estava
 delighted: encantado
 departure: partida
 departure-do: partida-fazer
@@ -567,7 +551,6 @@ down: abaixo
 draws: puxa
 dried: secou
 dried-are: secas-estão
-drink: beber
 drink-not: beber-não
 drink-not-I: beber-não-eu
 dripping: pingando
@@ -587,7 +570,6 @@ eat-overdid: comer-exagerou
 eaten: comido
 eats: come
 eggs: ovos
-either: tampouco
 eldest: mais-velho
 electricities: eletricidades
 elevator-OBJ: elevador-OBJ
@@ -643,7 +625,6 @@ falling-its: cair-seu
 falls: cai
 falls-if: cair-se
 family: família
-family-my-with: família-minha-com
 family-our: família-nossa
 far: longe
 far-at: longe-em
@@ -651,7 +632,6 @@ farm-on: fazenda-em
 fasten-yourself: afivele-se
 fastened: passou
 father-my: pai-meu
-father-your-to: pai-seu-a
 fault-your: culpa-sua
 fear: medo
 fear-I: temo
@@ -732,7 +712,6 @@ gather-ed-you: juntou-você
 gave: deu
 get: obter
 get-along-ing-we: entendendo-nos
-get-better: melhore-se
 get-ed-I: recebi
 get-ed-you: recebeu-você
 get-embarrassed: envergonhar-se
@@ -798,7 +777,6 @@ grandma: vovó
 grandma-my: avó-minha
 grasp: pegue
 greet: cumprimente
-greet-for-me: cumprimente-me
 greetings: saudações
 grew: cresci
 ground: chão
@@ -830,9 +808,7 @@ having-closed: mandar-fechar
 having-closed-my: mandar-fechar-meu
 having-done-how: tendo-feito-como
 he: ele
-he-copied: copiou
 he-fainted: desmaiou
-he-has: tem
 he-is: ele-está
 he-needs: precisa
 head: cabeça
@@ -867,7 +843,6 @@ him: ele
 himself: se
 his: dele
 his-car: carro-dele
-hold: seguro
 hold-and-go: portar-e-ir
 hold-out: estenda
 holding: tendo
@@ -1066,7 +1041,6 @@ let's-seat-ourselves: sentemo-nos
 let's-see-each-other: vejamo-nos
 let's-share: dividamos
 let's-split: dividamos
-let's-take: tomemos
 let's-try: tentemos
 let-escape: deixar-fugir
 let-escape-ed-we: deixamos-fugir
@@ -1075,7 +1049,6 @@ let-me: que-eu
 let-me-take: que-eu-pegue
 let-us: deixe-nos
 let-us-talk: falemos
-lies: jaz
 light: luz
 light-OBJ: luz-OBJ
 lights-to: luzes-a
@@ -1090,7 +1063,6 @@ listen: ouvir
 lit: aceso
 little: pouco
 little-lunch: pequeno-almoço
-little-when: pequeno-quando
 live-ing-I: morando-eu
 live-ing-they: morando-eles
 live-ing-you: morando-você
@@ -1203,9 +1175,6 @@ name-your: nome-seu
 near: perto
 necessary: necessário
 need: precisar
-need-his: necessidade-dele
-need-my: necessidade-minha
-need-our: necessidade-nossa
 needs: precisa
 neighbors-our: vizinhos-nossos
 neither: tampouco
@@ -1228,7 +1197,6 @@ notice: aviso
 notify: avisar
 notify-me: avise-me
 now: agora
-number: número
 number-one: número-um
 number-your-OBJ: número-seu-OBJ
 numerous: numerosa
@@ -1402,7 +1370,6 @@ regretful: arrependido
 regretting-not: arrependido-não
 relationship: relação
 relatives-my: parentes-meus
-relax: relaxar
 remain: restam
 remained: restou
 remaining: restantes
@@ -1410,7 +1377,6 @@ remains: resta
 repeat-it: repeti-lo
 report: registro
 request: pedido
-rescue: socorrer
 resemble-ing-you: parecendo-você
 reservation-my: reserva-minha
 resignation: demissão
@@ -1479,7 +1445,6 @@ send-me: mande-me
 serious-illness: doença-grave
 set-ed-you: armou-você
 sets: põe-se
-settle: decidir
 shame: vergonha
 share-let's: dividir-vamos
 sharing: partilha
@@ -1548,14 +1513,12 @@ sound: som
 sound-its-OBJ: som-seu-OBJ
 soundless: sem-som
 speaks: fala
-spend: passar
 spend-ed-I: gastei
 spent: gasto
 spirit: espírito
 splat: plaft
 splat-wet: plaft-molhado
 split: dividir
-spouse: cônjuge
 sprained: torcido
 stairs-from: escadas-de
 stamp: selo
@@ -1638,14 +1601,11 @@ talk-let's: falar-vamos
 talks: fala
 tall: alto
 taste-it: prová-lo
-taste-its-to: gosto-seu-a
 tastes: tem-gosto
 tasting-do: prova-fazer
 tasty: gostoso
 taught: ensinou
 tea-OBJ: chá-OBJ
-teach: ensinar
-tell: contar
 ten-euro: dez-euros
 tensed: tenso
 tensed-am: tenso-estou
@@ -1667,7 +1627,6 @@ theft-report: furto-registro
 their: deles
 themselves: se
 there: aí
-there-has: aí-tem
 there-is: há
 there-is-if: houver-se
 there-is-not: não-há
@@ -1745,7 +1704,6 @@ to-wait: esperar
 to-where: onde-a
 to-worry: preocupar
 to-you: a-você
-to-your: ao-seu
 today: hoje
 together: junto
 toilets: toaletes
@@ -1936,8 +1894,6 @@ will-make: fará
 will-not: vai-não
 will-rain: choverá
 will-snow: nevará
-will-stay: ficará
-will-think: pensará
 will-water: regará
 wind: vento
 wind-with: vento-com
@@ -1997,7 +1953,7 @@ you-forgive: perdoa
 you-got: recebeu
 you-have: tem
 you-heard: ouviu
-you-know: sabe
+you-know: ênfase
 you-live: mora
 you-made: fez
 you-make: faz
@@ -2006,7 +1962,6 @@ you-recommend: recomenda
 you-resemble: assemelha-se
 you-saw: viu
 you-scared: assustou
-you-see: vê
 you-seem: parece
 you-should: deveria
 you-sleep: durma
@@ -2019,7 +1974,6 @@ you-think: pensa
 you-to: você-a
 you-want: quer
 you-with: você-com
-you-work: trabalha
 your: seu
 your-day: dia-seu
 your-year: ano-seu

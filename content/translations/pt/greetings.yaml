@@ -2,7 +2,7 @@ how-are-you:
   from: c88ae3
   labels: olá | como | estar | você
   keywords: oi, tudo bem, como vai, cumprimento, saudação
-  glosses: go = vai
+  glosses: go = vai | de/es = suj.-vazio
   en: É mais um cumprimento do que uma pergunta. A resposta esperada é um breve "fine, thanks".
   tr: A terminação cortês «-sınız», "você", se prende direto a "como". A um amigo, diga "nasılsın".
   es: 'O sinal invertido abre só a parte que pergunta. Para um amigo, acrescente um s: "¿cómo estás?".'
@@ -27,6 +27,7 @@ glad-to-meet:
   from: 6c2455
   labels: prazer | conhecer | você
   keywords: muito prazer, encantado, apresentação, satisfação, conhecê-lo
+  glosses: en/Nice = bom
   en: «Meet» é só para a primeira vez. Ao reencontrar a pessoa, diga "nice to see you".
   tr: Uma palavra longa diz "que nos conhecemos", e você "ficou" contente com isso. Muitas vezes se diz só «memnun oldum».
   es: Uma mulher diz "encantada". «-lo» é o tratamento cortês para um homem; a uma mulher se diz "conocerla".
@@ -39,7 +40,7 @@ good-morning:
   from: 1d9f47
   labels: bom | manhã | todos
   keywords: olá, oi, cumprimento, pessoal, manhã, saudação
-  glosses: all = todos
+  glosses: all = todos | en/Good = boa | de/Guten = boa | es/Buenos = bons
   en: O inglês deseja uma boa manhã, e isso vale até o meio-dia. As pessoas são só citadas depois da vírgula, sem "a".
   tr: «Günaydın» junta "dia" e "claro". Os cumprimentados vêm primeiro, com «-e» para "a".
   es: O cumprimento é plural, "bons dias". «Días» é masculino, como em português, por isso leva «buenos».
@@ -52,7 +53,7 @@ good-evening:
   from: 76b88d
   labels: boa | noite
   keywords: olá, cumprimento, saudação, chegada, anoitecer
-  glosses: this = esta
+  glosses: this = esta | tr/İyi = boas | es/Buenas = boas
   en: É o "boa noite" de quem chega, um tanto formal. "Good night" é só para ir embora ou ir dormir.
   tr: Os votos em turco costumam vir no plural, marcado por «-lar». Este serve para chegar e para sair.
   es: Depois que escurece, «buenas noches» serve para chegar e para sair, no plural. Enquanto há luz, diga "buenas tardes".
@@ -65,7 +66,7 @@ good-night:
   from: 94c216
   labels: boa noite | dormir | bem
   keywords: cama, bons sonhos, descanse, hora de dormir, deitar
-  glosses: good = boa | tr:good = boas | es:good = boas | sleeps = sonos
+  glosses: good = boa | tr:good = boas | es:good = boas | sleeps = sonos | en/sleep = durma | de/schlaf = durma | fr/dors = durma | it/dormi = durma | ja/寝て = durma | tr/iyi = bons
   en: O substantivo leva «good», e o verbo, «well». «Good night» nunca serve para chegar.
   tr: Os dois votos têm o mesmo molde, «iyi» mais um substantivo no plural. O segundo é, literalmente, "bons sonos".
   es: «Que» e o subjuntivo fazem um voto, com "espero" subentendido. "Que descanses" é igualmente comum.
@@ -91,6 +92,7 @@ see-you-tomorrow:
   from: a53995
   labels: ver | até | amanhã
   keywords: tchau, despedida, até mais, nos vemos, dia seguinte
+  glosses: en/See = vejo
   en: Parece uma ordem, mas é "I'll see you tomorrow", vejo você amanhã, sem o começo.
   tr: O «-üş-» depois de «gör-», ver, significa "um ao outro". «Görüşürüz» sozinho é uma despedida do dia a dia.
   es: Ponha qualquer momento depois de «hasta» e você tem uma despedida. Com artigo, "la mañana" é a manhã.
@@ -104,7 +106,7 @@ youre-welcome:
   labels: de nada
   keywords: imagina, não há de quê, por nada, disponha, obrigado
   glosses: you-are = você-é
-  en: Responde a um agradecimento e nada tem a ver com boas-vindas. "No problem" é a versão informal.
+  en: Responde a um agradecimento e aqui não dá as boas-vindas. "No problem" é a versão informal.
   tr: Literalmente "eu peço", como quem pede que o outro nem mencione o favor. Amigos dizem "bir şey değil", não é nada.
   es: É idêntico ao nosso. Na Colômbia e na Costa Rica se ouve muito "con gusto", com prazer.
   de: O favor "aconteceu com gosto". Um simples "bitte", a palavra para "por favor", também responde a um agradecimento.
@@ -116,6 +118,7 @@ excuse-me:
   from: 596881
   labels: desculpar | me
   keywords: desculpe, perdão, por gentileza, chamar atenção, passar, interromper
+  glosses: en/Excuse = desculpe | es/Disculpe = desculpe | de/Entschuldigen = desculpe | fr/Excusez = desculpe | it/scusi = desculpe | ja/すみません = desculpe
   en: Diga isto antes de incomodar alguém, e "sorry" depois. O verbo termina com som de z, ao contrário do substantivo.
   tr: Na forma é uma afirmação, "você perdoa". Para chamar o garçom, diz-se "bakar mısınız?", pode olhar?
   es: Serve para chamar a atenção de alguém, além de pedir desculpa. Para passar, diga "con permiso", o nosso "com licença".
@@ -128,7 +131,7 @@ fine-and-you:
   from: d6ee29
   labels: eu | estar | bem | e | você
   keywords: tudo bem, tudo certo, ótimo, resposta, como vai
-  glosses: go = vou
+  glosses: go = vou | de/es = suj.-vazio
   en: «And you» devolve a pergunta inteira. Muitos americanos dizem "I'm good" em vez de «fine».
   tr: «Ya» devolve a pergunta ao outro. O "e" comum, que é "ve", não serviria aqui.
   es: Use «bien», pois "estoy bueno" pode significar que você é um gato. A Argentina devolve com "¿y vos?".
@@ -141,7 +144,7 @@ sorry-late:
   from: 5b39f2
   labels: desculpe | eu | estar | atrasado
   keywords: atraso, atrasado, desculpa, demora, perdão, atrasei
-  glosses: for = por | too = demais
+  glosses: for = por | too = demais | es/tarde = tarde | de/spät = tarde
   en: É "I'm sorry that I'm late" sem o primeiro "I'm" e sem o "that". «Late» serve para "tarde" e "atrasado".
   tr: A desculpa significa "não olhe para a falha". Atrasar-se é um verbo só, aqui no passado.
   es: Em espanhol se chega tarde, em vez de estar atrasado. «Por» introduz aquilo de que você se desculpa.
@@ -167,10 +170,10 @@ nice-day:
   from: 0fc942
   labels: ter | um | bom | dia
   keywords: despedida, tchau, ótimo dia, aproveite, passar bem
-  glosses: you-have = tenha | tr:good = bons
+  glosses: you-have = tenha | tr:good = bons | en/Have = tenha | ja/お過ごし = passe
   en: Tem forma de ordem, mas é um voto de despedida. A resposta usual é "you too", você também.
   tr: Desejam-se "bons dias", no plural. As mesmas palavras servem também de olá cortês.
-  es: «Que» com o subjuntivo «tenga» faz um voto. "Bueno" perde o o antes de substantivo masculino.
+  es: «Que» com o subjuntivo «tenga» faz um voto. "Bueno" perde a última vogal antes de substantivo masculino.
   de: «Noch» aponta o que resta do dia. As terminações mostram que o dia é objeto de um "eu lhe desejo" não dito.
   fr: «Journée» é o dia como tempo vivido. Isso faz da frase uma despedida, enquanto "bonjour" é para chegar.
   it: «Giornata» é o dia inteiro que vem pela frente. Diga isto ao sair, e "buongiorno" ao chegar.
@@ -205,7 +208,7 @@ thanks-for-help:
   from: 5bf570
   labels: obrigado | por | sua | ajuda
   keywords: obrigado, agradeço, grato, valeu, auxílio, favor
-  glosses: your = sua | the = a | thank = agradeço
+  glosses: your = sua | the = a | thank = agradeço | tr/teşekkür = agradecimento
   en: «Thank you» perdeu o "eu" e funciona como um bloco só. «For» dá o motivo.
   tr: «İçin» significa "por", mas vem depois do substantivo, então a frase vai da ajuda ao agradecimento.
   es: O motivo do agradecimento leva «por», como em português, mas sem fusão nem artigo. «Su» é o "sua" cortês.
@@ -218,7 +221,7 @@ greet-mother:
   from: 5be1b6
   labels: dizer | oi | a | sua | mãe
   keywords: lembranças, abraço, beijo, cumprimentos, mamãe, recomendações
-  glosses: your = sua | pass = passe
+  glosses: your = sua | pass = passe | tr/söyle = diga | en/Say = diga | it/Salutami = saúde-por-mim | ja/伝えて = transmita
   en: Em inglês se "diz" o oi, em vez de mandá-lo. Acrescente "for me" para deixar claro que é da sua parte.
   tr: Em «annene», a letra «-n-» é "sua", e o último e é "a".
   es: «-le» anuncia a mãe antes de ela ser citada. Na América Latina os adultos dizem «mamá», onde a Espanha diz "madre".
@@ -231,8 +234,8 @@ must-go:
   from: 8f161a
   labels: eu | ter que | ir | agora
   keywords: embora, sair, preciso, pressa, despedida, vou nessa
-  glosses: en:have = tenho | to = que | going = ir
-  en: «Have to» é o nosso "ter que" e nada tem a ver com posse. Na fala, soa como "hafta", com o h aspirado.
+  glosses: en:have = tenho | to = que | going = ir | de/muss = devo | fr/dois = devo
+  en: «Have to» é o nosso "ter que" e aqui não indica posse. Na fala, soa como "hafta", com o h aspirado.
   tr: O turco diz "meu ir é necessário". Aqui «-me-» forma um substantivo, embora seja igual à negação.
   es: «Tengo que» é "tenho que". O «-me» de «irme» transforma "ir" em "ir embora".
   de: «Gehen» espera até o fim. Amigos dizem muito "ich muss los", sem verbo de movimento nenhum.
@@ -244,7 +247,7 @@ take-care:
   from: edbb61
   labels: cuidar | de | si mesmo
   keywords: cuide-se, fique bem, despedida, cuidado, juízo
-  glosses: take = tome | look = olhe | watch = vigie | have = tenha | you = ti
+  glosses: take = tome | look = olhe | watch = vigie | have = tenha | you = ti | ja/つけて = ponha
   en: «Take care» sozinho é uma despedida leve. Com «of yourself», mostra preocupação de verdade.
   tr: Literalmente, "olhe bem para si". O verbo «bak» significa olhar e também cuidar.
   es: O pronome se cola ao fim do verbo, e basta uma palavra. "Cuidado", da mesma raiz, é o nosso aviso de perigo.
@@ -257,7 +260,7 @@ may-come-in:
   from: 3467db
   labels: poder | eu | entrar
   keywords: licença, bater, porta, permissão, dá licença
-  glosses: in = dentro | fr:can = posso
+  glosses: in = dentro | fr:can = posso | en/May = posso | de/Darf = posso
   en: Entrar é "vir para dentro". O inglês diz «come», e não "go", porque adota o ponto de vista de quem está lá dentro.
   tr: A raiz «gir-» já significa entrar. «-ebil-» serve para permissão e capacidade.
   es: À porta, o espanhol prefere «pasar» a "entrar". A resposta é "pase" ou "adelante".
@@ -270,7 +273,7 @@ have-seat:
   from: 6c645a
   labels: por favor | sentar-se
   keywords: sentar, cadeira, assento, visita, fique à vontade
-  glosses: have = tenha | take = tome | fr:seat = sente
+  glosses: have = tenha | take = tome | fr:seat = sente | tr/oturun = sente-se
   en: Oferecer «a seat», um assento, soa como convite; "sit down" pode soar como ordem.
   tr: «Buyurun» é o "por favor" de quem oferece, e "lütfen", o de quem pede. «-un» deixa cada imperativo cortês.
   es: Você "toma assento", sem artigo. É um pouco mais formal que "siéntese".
@@ -290,13 +293,13 @@ good-trip:
   de: «Reise» é qualquer viagem mais longa. A quem sai dirigindo, diga "gute Fahrt".
   fr: «Voyage» é masculino, daí «bon». A um motorista se pode dizer "bonne route".
   it: «Buon» e um substantivo fazem votos para quase tudo, como "buon lavoro" a quem vai trabalhar. «Viaggio» é masculino.
-  pt: «Viagem» é feminino só para nós, daí «boa». Em espanhol, francês e italiano, é masculino.
+  pt: O nosso «viagem» é feminino, daí «boa». Em espanhol, francês e italiano, a palavra é masculina.
   ja: «を» marca a viagem como objeto de um verbo que nunca vem. Amigos costumam acrescentar "ki o tsukete", tome cuidado.
 get-well:
   from: 4fd44a
   labels: ficar | bom | logo
   keywords: melhoras, doente, recuperação, sare, hospital, saúde
-  glosses: get = fique
+  glosses: "get = fique | es/Mejórate = melhore-se : ficar + melhor | pt/Melhore = Melhore : ficar + melhor | de/Werd = fique | ja/なって = fique | tr/iyileş = bom-fique"
   en: Aqui «get» significa "ficar", e «well» é um adjetivo, "saudável".
   tr: «-leş» transforma "bom" em "ficar bom". A frase fixa para qualquer doente é "geçmiş olsun", que seja passado.
   es: 'O verbo vem de "mejor" e leva pronome, ao contrário do nosso. Também se ouve como voto: "que te mejores".'
@@ -324,7 +327,7 @@ good-luck:
   glosses: good = boa | much = muita | plentiful = farta
   en: Os americanos desejam sorte «on» uma prova; os britânicos dizem muito "in" ou "with".
   tr: Deseja-se sorte farta, e «şans» é o francês "chance". Os professores costumam dizer "başarılar", sucessos.
-  es: «En» não se funde com o artigo, como faz o nosso "na". Amigos muitas vezes tiram «buena» e desejam só «suerte».
+  es: «En» não se funde com o artigo, ao contrário do nosso "na". Amigos muitas vezes tiram «buena» e desejam só «suerte».
   de: O alemão deseja muita sorte, e não boa sorte. «Glück» também significa felicidade.
   fr: «Chance» aqui é sorte. Quando o esforço conta mais que a sorte, os franceses dizem "bon courage".
   it: Acredita-se que um "buona fortuna" direto dá azar na prova. A resposta tradicional é "crepi", que o lobo morra.
@@ -359,7 +362,7 @@ write-to-me:
   from: b6301a
   labels: escrever | me | quando | você | chegar
   keywords: mensagem, avisa, manda notícias, WhatsApp, chegada
-  glosses: es:you-arrive = chegues | it:you-arrive = chegas
+  glosses: es:you-arrive = chegues | it:you-arrive = chegas | tr/yaz = escreva | en/Write = escreva | de/Schreib = escreva | fr/Écris = escreva | en/arrive = chega | de/ankommst = chega | fr/arrives = chega | ja/連絡して = contate
   en: Depois de «when», o presente vale pelo futuro. Os britânicos dizem "write to me", e para mensagem de celular é "text me".
   tr: A terminação «-ınca» significa "quando" e não mostra pessoa nem tempo. A ordem vem por último.
   es: A chegada ainda não aconteceu, por isso «cuando» pede o presente do subjuntivo, «llegues», onde dizemos "chegar".
@@ -410,7 +413,7 @@ no-thank-you:
   from: f7594b
   labels: não | obrigado
   keywords: recusar, obrigado, dispenso, não quero, agradeço
-  glosses: thank = agradeço
+  glosses: thank = agradeço | tr/teşekkür = agradecimento
   en: O agradecimento é pela oferta que você recusa. "No, thanks" é mais informal.
   tr: «Hayır» pode soar ríspido, por isso muita gente recusa só com «teşekkür ederim» e a mão no peito.
   es: «No» responde e nega o verbo, como o nosso "não". Diante de uma oferta, «gracias» sozinho costuma ser entendido como recusa.
@@ -423,7 +426,7 @@ glad-you-came:
   from: 0dac05
   labels: eu | estar | feliz | que | você | vir
   keywords: que bom, contente, visita, bem-vindo, veio, alegria
-  glosses: de:are = é | fr:are = seja | it:are = seja | you-have = tenha | become = ficar
+  glosses: de:are = é | fr:are = seja | it:are = seja | you-have = tenha | become = ficar | de/bin = estou | fr/suis = estou | es/venido = vindo | de/gekommen = vindo | fr/venu = vindo | it/venuto = vindo
   en: "«That» liga o sentimento ao motivo, sem subjuntivo. Na fala, muitas vezes cai: \"I'm glad you came\"."
   tr: O motivo vem primeiro, em uma palavra. «-diğ-» faz o papel de "que" ao transformar o verbo em substantivo, "o seu ter vindo".
   es: É a sua vinda que me alegra. Depois de um sentimento, «que» pede o subjuntivo «hayas», com "haver" no lugar do nosso "ter".

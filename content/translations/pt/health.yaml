@@ -2,7 +2,7 @@ headache:
   from: cee2e8
   labels: eu | ter | cabeça | dor
   keywords: enxaqueca, doendo, analgésico, aspirina, cefaleia
-  glosses: a = uma | my = minha | the = a
+  glosses: "a = uma | my = minha | the = a | it/Ho = tenho | pt/Estou = Estou : estar + eu | en/have = tenho | de/habe = tenho | fr/ai = tenho"
   en: O inglês junta a parte do corpo e a dor em um substantivo só, e o conta com «a».
   tr: O sujeito é a cabeça. Você aparece só como a terminação «-ım», "minha".
   es: A cabeça dói a você. «Me» já diz de quem ela é, por isso o espanhol usa «la», e não "minha".
@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: eu | precisar | um | médico
   keywords: doutor, clínico, atendimento, clínica, doente, consulta
-  glosses: fr:have = tenho | my = minha
+  glosses: "fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso"
   en: «Need» se liga direto ao objeto, sem o nosso "de". «Doctor» serve para homem e mulher.
   tr: O turco diz que a sua necessidade existe. Aquilo de que você precisa leva a terminação «-a», "a".
   es: «Médico» é o nome da profissão, e o verbo dispensa o "de". Para se dirigir a um, diga "doctor" ou "doctora".
@@ -28,6 +28,7 @@ not-feel-well:
   from: ea7e4e
   labels: eu | não | sentir-se | bem
   keywords: passando mal, doente, indisposto, mal-estar, enjoado
+  glosses: "pt/estou = estou : estar + eu | de/fühle = sinto | fr/sens = sinto"
   en: 'Aqui «well» é um adjetivo, "saudável". «Feel» não é reflexivo: dispensa o nosso "me".'
   tr: Você sente «kendimi», "a mim mesmo", de certo jeito. O "não" é o pequeno «-mi-» no meio do verbo.
   es: «Me siento» pode ser "me sinto" ou "me sento". Ao lado de «bien», fala de como você se sente.
@@ -40,7 +41,7 @@ where-hurts:
   from: 3e535d
   labels: onde | doer | você
   keywords: dor, doendo, dolorido, machucado, médico
-  glosses: de:does = faz | have = tem | to-you = lhe
+  glosses: de:does = faz | have = tem | to-you = lhe | en/it = suj.-vazio | de/es = suj.-vazio
   en: O paciente nem é citado. «It» representa a parte do corpo que dói, pois o inglês exige um sujeito.
   tr: O interrogativo leva a terminação de "seu", então o médico pergunta "seu onde está doendo?".
   es: A dor acontece a você, e «le» é o "lhe" cortês. A uma criança se pergunta "¿dónde te duele?".
@@ -51,7 +52,7 @@ where-hurts:
   ja: «どこ» é marcado como sujeito, então a pergunta é "que lugar está dolorido?".
 pharmacy-open:
   from: 651186
-  labels: estar | a | farmácia | aberto
+  labels: estar | a | farmácia | aberta
   keywords: drogaria, remédio, plantão, horário, fechada
   glosses: is = está | it = ela | opened = aberta | opened-is = aberta-está
   en: «Is» vai para o início para perguntar. Os americanos também dizem "drugstore", e os britânicos, "chemist's".
@@ -59,14 +60,14 @@ pharmacy-open:
   es: Estar aberta é passageiro, por isso «está». «Abierta» concorda com o substantivo, que aqui vem depois.
   de: Remédio se vende na «Apotheke». A "Drogerie" tem cosméticos e vitaminas, mas não remédios com receita.
   fr: A pergunta formal nomeia primeiro o sujeito e depois o repete como «elle», após o verbo.
-  it: As palavras são as da afirmação, e só a entonação pergunta. Em «farmacia», a força cai no i.
+  it: As palavras são as da afirmação, e só a entonação pergunta. Em «farmacia», a tônica cai no i.
   pt: Perguntamos só com a voz, sem mexer em «está». Inglês e alemão levam o verbo para o início; turco e japonês põem uma partícula no fim.
   ja: «開いています» é uma forma verbal. Diz que a loja abriu e continua aberta.
 son-fever:
   from: 4d0064
   labels: meu | filho | ter | febre
   keywords: temperatura, criança, doente, gripe, febril, termômetro
-  glosses: a = uma | the = a
+  glosses: a = uma | the = a | fr/la = alguma
   en: O inglês conta a febre com «a», uma. Na Grã-Bretanha se ouve muito "has a temperature".
   tr: O turco diz "a febre do meu filho existe". "Ateş" significa tanto febre quanto fogo.
   es: «Fiebre» não leva artigo depois de «tiene». Para uma filha, só «hijo» muda, para "hija".
@@ -79,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: eu | pegar | um | resfriado
   keywords: gripe, gripado, coriza, espirro, constipação, doente
-  glosses: en:caught = peguei | de:have = tenho | fr:have = tenho | pulled = puxei
+  glosses: en:caught = peguei | de:have = tenho | fr:have = tenho | pulled = puxei | tr/Soğuk = frio
   en: Com «a», «cold», frio, é a doença. "I got cold" falaria só da temperatura.
   tr: Você "pega frio", com o mesmo «soğuk» que descreve o tempo. Para o nariz escorrendo, diz-se "nezle oldum".
   es: Um verbo reflexivo, "resfriarse", diz "pegar um resfriado". A doença é "un resfriado", como em português.
@@ -96,10 +97,10 @@ make-appointment:
   en: O artigo vira «an» antes de vogal. Dá para acrescentar "to make", mas o marcar fica subentendido.
   tr: A consulta se "pega". «Randevu» é o francês "rendez-vous" em grafia turca.
   es: «Cita» pode ser consulta médica ou encontro amoroso. Na Argentina se pede "un turno".
-  de: Pede-se como em uma cafeteria. «Termin» é um horário marcado, nunca um encontro amoroso, e nada tem a ver com término.
+  de: Pede-se como em uma cafeteria. «Termin» é um horário marcado, nunca um encontro amoroso, e não significa término.
   fr: «Prendre rendez-vous» é uma expressão fixa, sem artigo. Não tem nada de secreto nem de romântico.
   it: «Vorrei» pode se ligar direto ao substantivo. Para dizer "marcar", acrescente "prendere" ou "fissare" depois dele.
-  pt: Temos uma palavra só para a ida ao médico, «consulta». As outras línguas usam a mesma de qualquer hora marcada.
+  pt: Temos uma palavra própria para a ida ao médico, «consulta». As outras línguas usam a mesma de qualquer hora marcada.
   ja: A frase fica no ar com «が», "mas". Isso suaviza o pedido e convida a recepcionista a continuar.
 am-pregnant:
   from: 874828
@@ -117,7 +118,7 @@ take-medication:
   from: 61b07f
   labels: você | tomar | algum | remédio
   keywords: medicamento, medicação, comprimido, pílula, uso contínuo, receita
-  glosses: do = aux. | fr:some = uns
+  glosses: do = aux. | fr:some = uns | de/Nehmen = toma | fr/Prenez = toma | de/Medikamente = remédios | fr/médicaments = remédios
   en: O presente simples pergunta por um hábito. «Any» toma o lugar de "some" em uma pergunta aberta.
   tr: Remédio de uso contínuo é algo que se "usa". O singular puro «ilaç» já abrange qualquer tipo e quantidade.
   es: «Algún» é "alguno" encurtado antes de substantivo masculino. «Toma» é a forma do cortês "usted".
@@ -130,7 +131,7 @@ twice-a-day:
   from: 9bc1c4
   labels: tomar | isso | duas | vezes | por | dia
   keywords: dose, posologia, diariamente, remédio, comprimido, frequência
-  glosses: time = vez
+  glosses: time = vez | tr/alın = tome | en/Take = tome | de/Nehmen = tome | fr/Prenez = tome | it/prenda = tome | es/Tómelo = tome-o | es/al = ao | de/am = ao | it/al = ao | ja/飲んで = beba
   en: «Twice» é "duas vezes" em uma palavra, e «a» aqui significa "por".
   tr: O turco começa pelo período, «günde», "em um dia", depois conta e termina no verbo.
   es: «-lo» se junta ao fim do imperativo, que então precisa de acento gráfico para manter a tônica.
@@ -154,9 +155,9 @@ something-for-cough:
   ja: Você pede "algo, remédio de tosse", e «何か» deixa a escolha com o farmacêutico. O produto em si é "sekidome", o para-tosse.
 cannot-sleep:
   from: 5ffe08
-  labels: eu | conseguir | não | dormir | a | noite
+  labels: eu | conseguir | não | dormir | em | noite
   keywords: insônia, acordado, sono, fuso horário, cansado
-  glosses: pt:manage = conseguir | the = a
+  glosses: "pt:manage = conseguir | the = a | de/kann = posso | fr/peux = posso | en/can't = poder-não : poder + não | es/puedo = posso : poder + eu"
   en: O inglês diz «at night» sem artigo, embora diga "in the morning". "Can" serve para poder e conseguir.
   tr: Antes da negação «-mı-», "conseguir" é só «-ya-». A terminação de «geceleri» indica noite após noite.
   es: «De noche» é à noite em geral, como o nosso "de noite". "Por la noche" também serve.
@@ -169,7 +170,7 @@ feel-better:
   from: a855d8
   labels: eu | sentir-se | melhor | hoje
   keywords: melhorei, melhorando, recuperado, recuperação, bem, sarei
-  glosses: it:I-am = estou
+  glosses: "it/sto = estou : estar + eu | pt/estou = estou : estar + eu | de/es = suj.-vazio | en/feel = sinto | fr/sens = sinto"
   en: «Better» é o comparativo irregular de "well", como "melhor" é o de "bem". Pode ser melhorando ou já curado.
   tr: Não há palavra especial para "melhor". «Daha», "mais", simplesmente vem antes de «iyi».
   es: «Mejor» já contém a ideia de "mais", por isso nunca leva "más".
@@ -182,7 +183,7 @@ twisted-ankle:
   from: 1d951f
   labels: eu | torcer | meu | o | tornozelo
   keywords: entorse, torção, pé, machuquei, inchado, lesão
-  glosses: en:twisted = torci | ja:twisted = torci | am = sou | I-am = sou | de:have = tenho
+  glosses: "en:twisted = torci | ja:twisted = torci | am = sou | de:have = tenho | it/sono = sou : eu + ser"
   en: O inglês faz questão de «my» com partes do corpo. "The ankle" soaria como o de outra pessoa.
   tr: O tornozelo é o "pulso do pé". O k de "bilek" vira ğ antes da terminação de "meu".
   es: «Me» mostra de quem é o tornozelo, que por isso leva só «el».
@@ -195,6 +196,7 @@ breathe-deeply:
   from: 0074eb
   labels: respirar | fundo
   keywords: inspire, respiração, pulmão, exame, profundamente, calma
+  glosses: en/Breathe = respire | es/Respire = respire | de/Atmen = respire | fr/Respirez = respire | it/Respiri = respire | tr/alın = tome
   en: O verbo «breathe» tem vogal longa e um e final. O substantivo "breath" não tem nenhum dos dois.
   tr: Respirar é "tomar fôlego", e «derin» vem na frente. A terminação «-ın» deixa a ordem cortês.
   es: O adjetivo «hondo» serve de advérbio, como o nosso "fundo". "Respire profundo" também é comum na América Latina.
@@ -219,7 +221,7 @@ without-prescription:
   from: 9b11dd
   labels: eu | não | ter | receita
   keywords: farmácia, prescrição, remédio, venda livre, médica
-  glosses: a = uma | no = nenhuma | the = a | my = minha
+  glosses: a = uma | no = nenhuma | the = a | my = minha | it/ho = tenho | de/habe = tenho | fr/ai = tenho
   en: O artigo «a» fica mesmo depois da negação. Remédio que dispensa receita é vendido "over the counter".
   tr: «Yok» é "não há" em uma palavra só. Com «-m», "minha", no substantivo, diz que você não tem.
   es: «Receta» é a do médico e a de cozinha, como a nossa. Dispensa artigo depois de «no tengo».
@@ -232,7 +234,7 @@ quit-smoking:
   from: 83297b
   labels: eu | parar | fumar
   keywords: cigarro, larguei, deixei, tabaco, fumante, vício
-  glosses: de:have = tenho | fr:have = tenho
+  glosses: de:have = tenho | fr:have = tenho | en/quit = parei | ja/やめた = parei
   en: «Quit» é igual no passado e no presente. O hábito que você larga leva «-ing», sem "de".
   tr: Você larga o cigarro, então não é preciso o verbo fumar. Quando é preciso, em turco se "bebe" cigarro.
   es: «Dejé» sozinho é "deixei". Com «de» e um verbo, significa "parei", como em "deixei de fumar".
@@ -245,6 +247,7 @@ should-rest:
   from: 949e22
   labels: você | dever | descansar
   keywords: repouso, relaxar, deitar, conselho, cansado, descanso
+  glosses: en/should = deveria | de/solltest = deveria | fr/devrais = deveria
   en: «Should» aconselha, como "deveria", e o verbo seguinte vem sem "to". «Rest» é descansar, e não restar.
   tr: Uma palavra empilha «dinlen-» (descansar), «-meli-» (dever) e «-sin» (você).
   es: '«Descansar» é igual ao nosso: "cansar" desfeito por «des-». «Deberías» é um "deves" suavizado.'
@@ -270,7 +273,7 @@ feel-dizzy:
   from: 628259
   labels: eu | sentir-se | tonto
   keywords: tontura, vertigem, zonzo, desmaio, girando, tonta
-  glosses: does = faz | my = minha | the = a | have = tenho | some = umas
+  glosses: "does = faz | my = minha | the = a | have = tenho | some = umas | pt/Estou = Estou : estar + eu | en/feel = sinto-me"
   en: «Dizzy» abrange a sala girando e a sensação de desmaio. Para a segunda, dá para dizer "lightheaded".
   tr: O turco diz "minha cabeça está girando". O sujeito é a cabeça, então não é preciso o verbo sentir.
   es: «Mareado» vem de "mar" e vale também para enjoo de barco ou carro; "tonto" em espanhol é bobo. Uma mulher diz "mareada".
@@ -283,7 +286,7 @@ open-mouth:
   from: 178896
   labels: abrir | sua | a | boca
   keywords: dentista, garganta, dentes, exame, médico
-  glosses: your = sua | make = faça | open = aberta
+  glosses: your = sua | make = faça | open = aberta | tr/açın = abra | en/Open = abra | es/Abra = abra | fr/Ouvrez = abra | it/Apra = abra | ja/開けて = abra
   en: O inglês diz de quem é a boca, mesmo quando é óbvio. O dentista diz só "open wide".
   tr: '"Ağız" perde a segunda vogal quando recebe «-ınız-», o "sua" cortês.'
   es: Basta «la», pois só pode ser a sua própria boca. A uma criança se diz "abre la boca".
@@ -322,20 +325,20 @@ wash-hands:
   from: 91905c
   labels: lavar | suas | as | mãos
   keywords: sabão, sabonete, limpar, higiene, germes, lavar
-  glosses: your = suas | yourself = te | to-you = te | wash-yourself = lava-te
+  glosses: your = suas | yourself = te | to-you = te | wash-yourself = lava-te | tr/yıka = lava | en/Wash = lava | de/Wasch = lava | fr/Lave = lava | ja/洗って = lava
   en: O imperativo é só o verbo puro. «Your» é obrigatório, exceto em placas, que podem dizer "wash hands".
   tr: 'Três terminações seguem «el-», mão: «-ler-» para o plural, «-in-» para "suas" e «-i» para o objeto.'
   es: O «-te» no verbo diz de quem são as mãos. «Manos» é feminino, como "mãos", por isso leva «las».
   de: «Dir» marca o dono das mãos. "Wasch dich" mandaria a pessoa se lavar inteira.
   fr: O pronome "te" vira «toi» depois do imperativo e torna desnecessário o "suas".
-  it: Ponha a força na primeira sílaba de «lavati». Na segunda, a palavra significa "lavados".
+  it: Ponha a tônica na primeira sílaba de «lavati». Na segunda, a palavra significa "lavados".
   pt: «Lava» dispensa o possessivo do inglês e também o pronome "te" do espanhol, do alemão, do francês e do italiano.
   ja: «手» é uma mão ou as duas, pois os substantivos dispensam plural. Terminar em «-て» faz um pedido informal.
 hurts-walking:
   from: e14153
   labels: isso | doer | quando | eu | andar
   keywords: dor, perna, pé, joelho, caminhar, mancando
-  glosses: does = faz
+  glosses: does = faz | en/walk = ando | de/laufe = ando | fr/marche = ando | ja/歩く = ando
   en: «When» aqui significa "toda vez que". «It» poupa você de nomear o lugar dolorido.
   tr: A terminação «-yünce» significa "quando". Ela não leva marca de pessoa, então quem anda fica subentendido.
   es: «Al» antes de infinitivo é o nosso "ao andar". Você só aparece em «me», como quem sente a dor.
@@ -348,7 +351,7 @@ eyes-itch:
   from: d48870
   labels: meus | os | olhos | coçar
   keywords: coceira, comichão, alergia, rinite, colírio, irritados
-  glosses: my = meus | have = tenho
+  glosses: my = meus | have = tenho | en/itch = coçam | es/pican = coçam | de/jucken = coçam | fr/démangent = coçam | it/prudono = coçam
   en: Os olhos são o sujeito de «itch», que é só sentir coceira. "My eyes are itchy" diz o mesmo com um adjetivo.
   tr: O verbo fica no singular, como é usual quando o sujeito plural não é humano.
   es: «Pican» está no plural porque os olhos, no fim, são o sujeito. O mesmo verbo descreve comida apimentada.
@@ -374,7 +377,7 @@ broke-arm:
   from: 6e4c36
   labels: ela | quebrar | dela | o | braço
   keywords: fratura, fraturou, osso, gesso, acidente, partiu
-  glosses: her = dela
+  glosses: "her = dela | it/è = ela-é : ela + ser"
   en: «She» é o sujeito, embora tenha sido um acidente. O inglês exige «her», "dela", onde basta o nosso artigo.
   tr: Nada aqui mostra o gênero, então também é "ele quebrou o braço". A terceira pessoa não acrescenta terminação a «kırdı».
   es: «Se» faz com que o braço seja dela. Com "le" no lugar, ela quebrou o de outra pessoa.
@@ -387,7 +390,7 @@ drink-water:
   from: ca7ac5
   labels: beber | bastante | água
   keywords: hidratar, líquidos, desidratação, sede, muita, tome
-  glosses: take = tome
+  glosses: take = tome | tr/için = beba | en/Drink = beba | de/Trinken = beba | fr/Buvez = beba | it/Beva = beba | ja/飲んで = beba
   en: «Plenty» é o quanto você precisa e mais um pouco. Pede «of» antes do substantivo.
   tr: Aqui «için» é o imperativo cortês "beba". Escreve-se igual à palavra para "para".
   es: Na América Latina se "toma" a bebida; a Espanha prefere "beba". «Mucha» mostra que «agua» é feminino, apesar de "el agua".
@@ -400,6 +403,7 @@ nearest-hospital:
   from: e8d6ef
   labels: onde | estar | o | próximo | o mais | hospital
   keywords: pronto-socorro, emergência, perto, clínica, posto de saúde, urgência
+  glosses: en/is = está | es/está = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: Um adjetivo curto diz "o mais" com a terminação «-est». Os longos precisam de outra palavra, como em "most modern".
   tr: «En» antes de qualquer adjetivo significa "o mais". O interrogativo vem por último, onde ficaria a resposta.
   es: Como em português, é o artigo «el» que faz de «más» um superlativo. «Cercano» é "próximo".
@@ -425,7 +429,7 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: voltar | se | isso | doer
   keywords: retorno, retornar, dor, piorar, médico, consulta
-  glosses: come = venha | back = de-volta | to-you = lhe
+  glosses: come = venha | back = de-volta | to-you = lhe | es/Vuelva = volte | fr/Revenez = volte | it/Torni = volte
   en: Depois de «if», o verbo fica no presente, mesmo falando do futuro. As duas metades podem trocar de lugar.
   tr: '"Se" é a terminação «-sa» no verbo. A condição vem primeiro, e a ordem, por último.'
   es: «Si» sem acento é "se", e "sí" com acento é "sim". Depois dele vem o presente, "se dói", e não o nosso "se doer".

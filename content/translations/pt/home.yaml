@@ -2,7 +2,7 @@ going-home:
   from: 5a9f5d
   labels: eu | ir | para | casa
   keywords: embora, voltar, voltando, lar, saindo
-  glosses: going = indo | the = a | go-back = volto
+  glosses: "going = indo | the = a | go-back = volto | en/I'm = eu-estou : eu + estar | de/gehe = vou | ja/帰る = volto"
   en: Depois de verbo de movimento, «home» não leva "to", embora se vá "to school" e "to work".
   tr: A terminação «-e» faz o papel de "para". O radical "git-" vira «gid-» antes de vogal.
   es: Com «me», ir vira ir embora. Sem artigo, «casa» é a sua própria casa, como em português.
@@ -15,6 +15,7 @@ turn-off-light:
   from: f46677
   labels: poder | você | apagar | a | luz
   keywords: desligar, lâmpada, escuro, interruptor, hora de dormir
+  glosses: en/Can = pode | de/Kannst = pode | fr/peux = pode
   en: As duas partes de «turn off» podem se separar, então "turn the light off" é igualmente bom.
   tr: A luz se "fecha", como uma porta. A terminação de objeto em «ışığı» mostra que é uma luz específica.
   es: «Apagar» serve para vela, fogo e qualquer aparelho, mas não para o que está escrito, que é "borrar".
@@ -27,7 +28,7 @@ take-off-shoes:
   from: 20da5f
   labels: por favor | tirar | seus | os | sapatos
   keywords: descalçar, chinelo, calçado, visita, entrada, descalço
-  glosses: your = seus | take = pegue | pull = puxe
+  glosses: your = seus | take = pegue | pull = puxe | tr/çıkarın = tire | fr/Enlevez = tire | it/tolga = tire | ja/脱いで = tire
   en: O inglês diz de quem são as roupas mesmo quando é óbvio, por isso «your» não pode faltar.
   tr: Uma palavra empilha «ayakkabı-» (sapato), «-lar-» (plural), «-ınız-» (seus) e a terminação de objeto.
   es: '"Quitar" é tirar, e não pagar. O «-se» mostra de que pés eles saem, por isso os sapatos levam só «los».'
@@ -40,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: sentir-se | como | em | casa
   keywords: fique à vontade, visita, bem-vindo, relaxe, anfitrião
-  glosses: make = faça | do = faça | your = sua
+  glosses: make = faça | do = faça | your = sua | tr/hissedin = sinta | de/Fühlen = sinta | ja/くつろいで = relaxe
   en: 'Expressão fixa: "faça-se em casa". Convida a visita a relaxar e a parar de pedir licença.'
   tr: '«Evinizde» é uma expressão inteira em uma palavra: "casa", "sua", "em". Muitos acrescentam "gibi", como, depois dela.'
   es: «Siéntase» é "sinta-se". Troque uma vogal, "siéntese", e você disse "sente-se".
@@ -66,9 +67,9 @@ wash-dishes:
   from: 29db73
   labels: eu | lavar | a | louça
   keywords: pratos, pia, loiça, tarefas, limpar, lavar
-  glosses: fr:go = vou
+  glosses: fr:go = vou | es/lavo = lavo | de/spüle = lavo | it/Lavo = lavo | ja/洗う = lavo | en/the = os | es/los = os | it/i = os | en/dishes = pratos | es/platos = pratos | it/piatti = pratos
   en: «I'll» faz uma oferta na hora. «Dishes», "pratos", inclui panelas, copos e garfos.
-  tr: «Bulaşık-» é uma palavra só para a louça suja. «Ben» fica logo antes do verbo para frisar quem vai lavar.
+  tr: «Bulaşık-» é uma palavra própria para a louça suja. «Ben» fica logo antes do verbo para frisar quem vai lavar.
   es: Dizer «yo» é o jeito de se oferecer, e a oferta vai no presente. A louça são "os pratos".
   de: Roupas e mãos pedem "waschen", mas a louça costuma pedir "spülen". «Geschirr» é singular para a pilha toda, como "louça".
   fr: O francês "faz" a louça, com o singular «vaisselle» para toda ela. «Vais» forma o futuro próximo.
@@ -92,7 +93,7 @@ take-shower:
   from: c37db1
   labels: eu | precisar | tomar | um | banho
   keywords: chuveiro, ducha, duche, banheiro, lavar-se
-  glosses: de:must = devo | fr:must = devo
+  glosses: de:must = devo | fr:must = devo | en/need = preciso
   en: '«Need» pede «to» antes de outro verbo. «Shower» é o banho de chuveiro: os americanos usam «take», e os britânicos, muitas vezes "have".'
   tr: O turco diz "meu tomar ducha é necessário", com o "meu" no «-m» de «almam». «Duş» vem do francês "douche".
   es: Você "se dá" uma ducha. Em boa parte da América Latina, "necesito bañarme" significa o mesmo, sem banheira nenhuma.
@@ -105,7 +106,7 @@ take-out-trash:
   from: 887205
   labels: levar para fora | o | lixo
   keywords: lixeira, tirar, jogar fora, saco, tarefas, coleta
-  glosses: take = leva | bring = traz | carry = leva
+  glosses: take = leva | bring = traz | carry = leva | tr/çıkar = tira | es/Saca = tira | fr/Sors = tira | ja/出して = tira
   en: «Trash» não tem plural, sejam quantos forem os sacos. Na Grã-Bretanha, é "rubbish".
   tr: «Çık-» é "sair", e «-ar» o transforma em "fazer sair". O radical puro é uma ordem informal.
   es: A direção está embutida em «saca», "tira". O mesmo verbo saca dinheiro do banco.
@@ -118,14 +119,14 @@ moved-last-week:
   from: 6ba4a1
   labels: nós | mudar-se | a | passada | semana
   keywords: mudança, casa nova, apartamento, endereço, mudei
-  glosses: en:moved = mudamos | one = a-gente | are = somos | past = passada | moved-house = mudamo-nos
+  glosses: "en:moved = mudamos | one = a-gente | are = somos | past = passada | moved-house = mudamo-nos | tr/taşındık = mudamo-nos : mudar-se + passado + nós"
   en: «Moved» sozinho se entende como mudar de casa. "The last week", com artigo, seria a última semana.
   tr: O verbo vem de «taşı-», carregar, então vocês se carregam para uma casa nova. «-k» é "nós".
   es: «Nos mudamos» é igual no presente e no passado, como o nosso. Só «la semana pasada», sem preposição, decide.
   de: Mudar de casa forma o passado com «sind». Com "haben uns", o mesmo verbo diz que trocamos de roupa.
   fr: «On» é o nosso "a gente". Antes de «semaine», «dernière» seria a última semana.
   it: «Traslocato» é a mudança com caixas e móveis. Para ir morar em outra cidade, diga "ci siamo trasferiti".
-  pt: Sem o «nos», «mudamos» seria qualquer mudança; alemão, francês e italiano têm um verbo só para a de casa. E só nós dizemos "na" semana passada.
+  pt: Sem o «nos», «mudamos» seria qualquer mudança; alemão, francês e italiano têm um verbo próprio para a de casa. E só nós dizemos "na" semana passada.
   ja: «先週» junta "anterior" e "semana", e não leva partícula. O verbo é só para mudar de endereço.
 rent-high:
   from: 19ccdd
@@ -182,7 +183,7 @@ tidy-room:
   from: 7593a0
   labels: arrumar | seu | quarto
   keywords: bagunça, organizar, limpar, guardar, tarefas
-  glosses: clean = limpa | gather = junta | put = põe | clear = desocupa
+  glosses: clean = limpa | gather = junta | put = põe | clear = desocupa | es/Ordena = arruma | fr/Range = arruma | ja/片付けなさい = arruma
   en: Com «up», limpar é mais guardar as coisas do que passar água e sabão.
   tr: Arrumar o quarto é "juntá-lo". Uma única letra, «-n-», significa "seu".
   es: «Tu» sem acento é "teu". «Cuarto» também é o ordinal, como o nosso, e a Espanha prefere "habitación".
@@ -208,7 +209,7 @@ water-plants:
   from: 227949
   labels: quem | regar | as | plantas
   keywords: flores, jardim, molhar, aguar, vasos, viagem
-  glosses: pours = despeja
+  glosses: pours = despeja | ja/水 = água | ja/あげる = dá
   en: O substantivo «water», água, vira verbo sem mudar nada. A posição depois de «will» mostra qual dos dois é.
   tr: As plantas de casa se chamam flores, mesmo que nunca floresçam. O verbo vem de «su-», água.
   es: «Regar» é igual ao nosso. «Va a» é o futuro do dia a dia, com um "a" que nós não usamos.
@@ -221,7 +222,7 @@ watching-tv:
   from: 163083
   labels: nós | ver | a | TV
   keywords: televisão, assistindo, programa, filme, série, novela
-  glosses: are = estamos | one = a-gente | see = vemos | are-watching = estamos-vendo | it:watching = olhando
+  glosses: "one = a-gente | see = vemos | are-watching = estamos-vendo | it:watching = olhando | en/We're = estamos : nós + estar | es/Estamos = estamos : estar + nós | it/Stiamo = estamos : estar + nós"
   en: Sem artigo, «TV» são os programas, como em português. "The TV" é o aparelho.
   tr: «Televizyon» não leva terminação de objeto, porque você fala da atividade, e não de um aparelho específico.
   es: Como nós, a maioria "vê" televisão, mas com artigo. «Tele» continua feminino, como "televisión".
@@ -244,7 +245,7 @@ house-garden:
   ja: "A casa não possui nada: um jardim simplesmente existe nela. As partículas «には» por acaso soam como «庭»."
 neighbors-quiet:
   from: 360cb2
-  labels: nossos | vizinhos | ser | tranquilo
+  labels: nossos | vizinhos | ser | tranquilos
   keywords: vizinhança, quietos, silenciosos, sossego, barulho, calmos
   glosses: our = nossos | are = são | the = os
   en: «Our» e «are» muitas vezes soam igual na fala americana. «Quiet» tem duas sílabas, ao contrário de "quite", bastante.
@@ -259,7 +260,7 @@ use-kitchen:
   from: 5437ec
   labels: poder | eu | usar | a | cozinha
   keywords: cozinhar, permissão, fogão, hostel, hóspede
-  glosses: fr:can = posso | even = até
+  glosses: fr:can = posso | en/May = posso | de/Darf = posso | ja/も = até | ja/使って = usando
   en: «May» pede permissão de modo um pouco mais formal que "can". Como verbo, «use» termina com som de z.
   tr: O k de "mutfak" vira ğ antes da terminação de objeto. O "eu" vai na partícula interrogativa «miyim».
   es: «Puedo» serve para permissão e capacidade, como "posso". Em muitos países, «cocina» também é o fogão.
@@ -272,7 +273,7 @@ turn-down-music:
   from: 11acc7
   labels: abaixar | a | música
   keywords: volume, som, alto, barulho, diminuir, baixar
-  glosses: turn = gira | make = faz | lower = abaixa
+  glosses: turn = gira | make = faz | lower = abaixa | tr/kıs = abaixa | fr/Baisse = abaixa | ja/下げて = abaixa
   en: Continua-se a girar, «turn», mesmo sem botão. Com uma oferta, "turn down" é recusar.
   tr: Você reduz o som da música. «Kıs» também abaixa o fogo do fogão.
   es: «Baja» é "abaixa" e, no computador, "baixa". No México se ouve "bájale a la música".
@@ -285,7 +286,7 @@ nobody-home:
   from: 174fd3
   labels: ninguém | não | estar | em | casa
   keywords: vazia, saíram, fora, ausente, sozinha
-  glosses: is = está | the = a
+  glosses: is = está | the = a | de/Es = suj.-vazio | fr/Il = suj.-vazio
   en: «Nobody» já é negativo, por isso o inglês padrão não acrescenta "not". Os americanos costumam omitir "at" antes de «home».
   tr: «Yok» é "não há" em uma palavra só. É ele que faz «kimse» significar "ninguém".
   es: As duas negações não se anulam, como em português. Quando «nadie» segue o verbo, «no» tem de vir antes.
@@ -298,6 +299,7 @@ where-put:
   from: 75c0a3
   labels: onde | dever | eu | pôr | isto
   keywords: pôr, botar, guardar, deixar, lugar, ponho
+  glosses: en/should = devo | de/soll = devo | fr/mets = ponho
   en: «Should» aqui pede instruções e pouco tem de obrigação. «Put» precisa vir acompanhado de um lugar.
   tr: A terminação «-ayım» se oferece para fazer algo, como "quer que eu". Pôr é movimento, por isso se pergunta "para onde".
   es: O presente simples pede instruções, como em português. «Esto» é o "isto" para algo que você não nomeou.
@@ -334,9 +336,9 @@ feed-cat:
   ja: Muitos donos dão ao bicho «ご飯», a palavra da refeição humana. A palavra comum para ração é "esa".
 go-to-bed:
   from: 255ae1
-  labels: isso | ser | hora | de | deitar-se
+  labels: suj. vazio | ser | hora | de | deitar-se
   keywords: cama, deitar, sono, noite, tarde, boa noite
-  glosses: it-is = isso-é | the = a
+  glosses: "the = a | en/It's = suj.-é : suj. vazio + ser | de/Es = suj.-vazio | fr/C' = suj.-vazio"
   en: «Bed» não leva artigo quando se vai dormir. "Go to the bed" é só caminhar até ela.
   tr: Dois substantivos fazem a frase inteira, "hora de deitar". O «-i» final os une.
   es: O momento certo é «hora», com o verbo ser. «Acostarse» é deitar-se, e pegar no sono é "dormirse".
@@ -349,7 +351,7 @@ live-upstairs:
   from: e31669
   labels: eles | morar | em | o | de cima | andar
   keywords: acima, vizinhos, apartamento, piso, prédio, em cima
-  glosses: es:above = cima | it:above = cima | ja:above = cima | are-living = estão-morando
+  glosses: es:above = cima | it:above = cima | ja:above = cima | are-living = estão-morando | en/live = moram | de/wohnen = moram | fr/habitent = moram
   en: «Upstairs», "escada acima", nomeia o andar pelo caminho que leva a ele. Dispensa preposição e artigo.
   tr: Morar em um endereço é "sentar-se" nele. A terminação «-lar», o plural dos substantivos, aqui significa "eles".
   es: «Piso» é o andar e, na Espanha, também o apartamento. O jeito curto de dizer é "viven arriba".
@@ -401,7 +403,7 @@ close-door-leaving:
   from: 531746
   labels: fechar | a | porta | quando | você | sair
   keywords: feche, saída, ao sair, encostar, bater a porta
-  glosses: es:you-leave = saias | it:you-leave = sais | make = faz | shut = fechada | go = vais
+  glosses: es:you-leave = saias | it:you-leave = sais | make = faz | shut = fechada | go = vais | tr/kapat = fecha | en/Close = fecha | es/Cierra = fecha | fr/Ferme = fecha | it/Chiudi = fecha | ja/閉めて = fecha | en/leave = sai | fr/pars = sai
   en: Depois de «when», o verbo fica no presente, embora a saída ainda esteja por vir.
   tr: A terminação «-ken» significa "quando" ou "enquanto", e sua oração vem primeiro. Não marca pessoa, então o "você" fica subentendido.
   es: Quando «cuando» aponta para o futuro, vem o presente do subjuntivo, «salgas». O simples "sales" descreveria um hábito.
@@ -414,7 +416,7 @@ bread-i-bought:
   from: d516ef
   labels: onde | estar | pão | que | eu | comprar
   keywords: onde está, pãozinho, compras, cozinha, sumiu, padaria
-  glosses: en:bought = comprei | ja:bought = comprei | de:have = tenho | fr:have = tenho
+  glosses: en:bought = comprei | ja:bought = comprei | de:have = tenho | fr:have = tenho | en/is = está | es/está = está | de/ist = está | fr/est = está | it/è = está
   en: «I bought» segue o substantivo que descreve. O "that", nosso "que", pode cair, porque o pão é o objeto da compra.
   tr: «Aldığım» é "que eu comprei" em uma palavra. Fica antes de «ekmek», como ficaria um adjetivo.
   es: «Que» liga a compra ao pão e não pode ser omitido. A terminação de «compré» diz quem comprou.
@@ -427,7 +429,7 @@ eat-if-hungry:
   from: bb2834
   labels: comer | se | você | estar | faminto
   keywords: comida, lanche, sirva-se, faminto, geladeira, coma
-  glosses: de:have = tens | fr:have = tens | you-have = tens | is-empty = está-vazia
+  glosses: de:have = tens | fr:have = tens | you-have = tens | is-empty = está-vazia | en/you're = você-está | tr/ye = coma | en/Eat = coma | es/Come = coma | de/Iss = coma | fr/Mange = coma | it/Mangia = coma | ja/食べて = coma
   en: A parte com «if» pode vir no começo ou no fim. Quando vem primeiro, é seguida de vírgula.
   tr: Uma palavra empilha «aç-» (faminto), «-sa-» (se) e «-n» (você). A condição vem primeiro, e a ordem, por último.
   es: «Si» sem acento é "se", e depois dele vem o presente simples. A fome é algo que se tem.

@@ -2,7 +2,7 @@ have-reservation:
   from: 8c8c0b
   labels: eu | ter | uma | reserva
   keywords: reservei, check-in, recepção, hotel, reservar
-  glosses: my = minha
+  glosses: my = minha | it/Ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho
   en: «Reservation» serve para quarto, mesa ou voo. Na Grã-Bretanha também se ouve "a booking".
   tr: Ter se diz "minha reserva existe". O dono só aparece na terminação «-um».
   es: «Reservación» é o usual no México e na América Central. A Espanha e boa parte da América do Sul dizem "reserva".
@@ -15,7 +15,7 @@ room-available:
   from: 3b223c
   labels: você | ter | um | quarto | disponível
   keywords: vaga, disponível, livre, hospedagem, reservar, pousada
-  glosses: do = aux.
+  glosses: do = aux. | de/Haben = tem | fr/Avez = tem
   en: «Available» aqui vem depois do substantivo. Pedir "a free room" pode soar como se você não quisesse pagar.
   tr: Você pergunta se "o seu quarto vazio" existe. A resposta é «var», tem, ou "yok", não tem.
   es: «Habitación» é o quarto, e não a moradia, e «libre» é desocupado. No México se diz muito "cuarto".
@@ -28,10 +28,10 @@ cannot-find-key:
   from: b7be36
   labels: eu | conseguir | não | achar | minha | chave
   keywords: perdi, sumiu, cartão, encontrar, trancado para fora
-  glosses: my = minha | the = a
+  glosses: my = minha | the = a | de/finde = acho | fr/trouve = acho
   en: O inglês precisa de «can't» para uma busca que não dá certo. "I don't find my key" soa estrangeiro.
   tr: Duas palavras dizem tudo. Depois de «bul-», achar, vêm «-amı-» para "não conseguir", «-yor-» para agora e «-um» para "eu".
-  es: O espanhol diz só "não encontro". O o de "encontrar" vira «-ue-» quando é tônico.
+  es: O espanhol diz só "não encontro". A vogal o de "encontrar" vira «-ue-» quando é tônica.
   de: «Nicht» espera até depois do objeto, então a frase parece boa notícia até a última palavra.
   fr: Não é preciso "conseguir". «Ma» é feminino porque «clé» é, seja quem for o dono.
   it: «Non trovo» basta para "não consigo achar". Para frisar que você tentou, diga "non riesco a trovare".
@@ -54,7 +54,7 @@ wifi-password:
   from: bc9039
   labels: qual | ser | a | wi-fi | senha
   keywords: wifi, internet, rede, palavra-passe, conectar, código
-  glosses: what-is = qual-é
+  glosses: what-is = qual-é | fr/le = o
   en: Dois substantivos ficam lado a lado, sem "de". O último, «password», é o que você quer.
   tr: 'A terminação «-si» liga os dois substantivos: "wi-fi senha-dele". «-dir» é um "é" um pouco formal.'
   es: Para obter uma informação, pergunte «cuál», como em português. A senha é «clave»; a chave da porta é "llave".
@@ -67,6 +67,7 @@ price-per-night:
   from: 13588a
   labels: quão | muito | ser | isso | por | noite
   keywords: diária, preço, valor, tarifa, pernoite, quarto
+  glosses: es/Cuánto = quanto | fr/combien = quanto | it/Quanto = quanto | ja/いくら = quanto
   en: '"Quanto" são duas palavras, «how much», que com «is» perguntam o preço. Na fala, «per night» muitas vezes é "a night".'
   tr: «Geceliği» é "a diária dele", tirada de «gece-», noite. A mesma palavra também pode ser camisola.
   es: Quase igual ao português. «Cuánto» se escreve com c e acento, e a tarifa pede «por», nunca "para".
@@ -79,7 +80,7 @@ leave-luggage:
   from: 92bf21
   labels: poder | eu | deixar | minhas | malas | aqui
   keywords: bagagem, guardar, maleiro, guarda-volumes, mochila
-  glosses: my = minhas | de:my = minha | the = as
+  glosses: my = minhas | de:my = minha | the = as | en/Can = posso | de/Kann = posso | fr/Puis = posso | de/Gepäck = bagagem
   en: «Bags» inclui as malas. "Luggage", bagagem, significa o mesmo, mas nunca vai para o plural.
   tr: 'O substantivo empilha três terminações: «-lar-» (plural), «-ım-» (minhas) e «-ı» (objeto). O "eu" chega por último, em «miyim».'
   es: «Mis» concorda com «maletas» só no número, sem gênero. "Malas" significa "más", e na Argentina se diz "valijas".
@@ -90,9 +91,9 @@ leave-luggage:
   ja: «預け-» é deixar algo aos cuidados de alguém, e também depositar dinheiro no banco. «-られます» acrescenta "poder".
 no-hot-water:
   from: 40849e
-  labels: lá | haver | não | quente | água
+  labels: suj. vazio | haver | não | quente | água
   keywords: chuveiro, fria, banho, aquecedor, reclamação, ducha
-  glosses: no = nenhuma
+  glosses: "no = nenhuma | de/Es = suj.-vazio | fr/Il = suj.-vazio | fr/y = aí | it/c' = aí | en/There's = há : suj.-vazio + haver"
   en: «There» não aponta lugar nenhum e só ocupa a vaga do sujeito. «No» nega o substantivo, por isso o verbo dispensa "not".
   tr: «Yok» é "não tem" em uma palavra só. O oposto é "var".
   es: «Hay» é o nosso "tem" de existência e nunca vai para o plural. Na torneira, o C é de «caliente».
@@ -105,7 +106,7 @@ another-towel:
   from: 93f8b6
   labels: eu | precisar | uma | outra | toalha
   keywords: extra, outra, camareira, banho, banheiro, adicional
-  glosses: an-other = uma-outra | a = uma | one = uma
+  glosses: an-other = uma-outra | a = uma | one = uma | fr/Il = suj.-vazio | en/need = preciso | de/brauche = preciso
   en: «Another» é "an" e "other" escritos juntos. Pode ser mais uma ou uma diferente.
   tr: '«Bir» e «daha» cercam o substantivo para dizer "mais uma". «Lazım» não é verbo: a toalha é "necessária a mim".'
   es: «Otra» vem sem artigo. Dizer "una otra", como o nosso "uma outra", é um erro clássico de quem aprende.
@@ -118,7 +119,7 @@ wake-at-seven:
   from: c8c239
   labels: acordar | me | a | sete | horas | por favor
   keywords: despertar, despertador, alarme, manhã, cedo, recepção
-  glosses: the = as | at-the = às
+  glosses: the = as | at-the = às | en/Wake = acorde | de/Wecken = acorde | it/svegli = acorde | ja/起こして = acorde
   en: Depois de «at», um número sozinho se entende como hora. No hotel, esse serviço é a "wake-up call".
   tr: «Uyan-» é acordar por si, e «-dır-» faz disso acordar outra pessoa. "Às" é a terminação «-de».
   es: «Las» é feminino plural por causa das "horas" subentendidas. Acordar alguém é "despertar"; "acordar" é combinar.
@@ -143,7 +144,7 @@ leaving-tomorrow:
   from: 5573a4
   labels: nós | partir | amanhã
   keywords: check-out, sair, partir, partida, última noite
-  glosses: are = estamos | travel = viajamos
+  glosses: "travel = viajamos | en/We're = estamos : nós + estar | fr/partons = partimos"
   en: O presente com «-ing» serve também para um plano já fechado. Não é preciso "will".
   tr: «Ayrıl-» é separar-se de um lugar ou de uma pessoa. Dita por um casal, a frase também poderia anunciar a separação.
   es: «Vamos» sozinho é só ir. Com «nos», vira ir embora.
@@ -156,6 +157,7 @@ one-more-night:
   from: 0a4bc9
   labels: poder | eu | ficar | uma | mais | noite
   keywords: estender, prorrogar, diária extra, estadia, reserva
+  glosses: en/Can = posso | de/Kann = posso | fr/Puis = posso
   en: '«More» fica entre o número e o substantivo: "uma mais noite". «Stay» dispensa "for" antes da duração.'
   tr: «Daha» vem depois daquilo de que você quer mais. «-abil-» pede permissão, além de falar de capacidade.
   es: 'Ficar é reflexivo, daí o «-me». «Más» vem depois do substantivo: "uma noite mais".'
@@ -181,7 +183,7 @@ separate-beds:
   from: 161f9e
   labels: nós | preferir | separadas | camas
   keywords: solteiro, duas camas, casal, quarto duplo, individuais
-  glosses: would-have = teríamos | some = umas
+  glosses: would-have = teríamos | some = umas | en/prefer = preferimos | fr/préférons = preferimos
   en: Como adjetivo, «separate» termina em um "rit" fraco. Como verbo, termina em "reit".
   tr: Preferir é "fazer preferência". «Yatak» fica no singular porque nomeia um tipo de coisa, e não camas específicas.
   es: 'É idêntico ao português: «separadas» segue «camas» e concorda com ela. A cama de casal é "cama matrimonial".'
@@ -192,12 +194,12 @@ separate-beds:
   ja: Você declara a escolha dizendo que ela é boa, «がいい». O sinal «々» repete o caractere anterior.
 sheets-dirty:
   from: 1a7dad
-  labels: os | lençóis | estar | sujo
+  labels: os | lençóis | estar | sujos
   keywords: roupa de cama, lençol, manchado, trocar, camareira, reclamação
-  glosses: are = estão | is = está
+  glosses: are = estão | is = está | de/Die = a | de/schmutzig = suja
   en: O plural aparece em «sheets» e «are», mas nunca em «the» nem no adjetivo.
   tr: Um substantivo e depois um adjetivo formam uma frase completa. Inverta os dois e você tem só "lençóis sujos".
-  es: «Están» descreve o estado. Ponha a força na primeira sílaba de «sábanas», ou você dirá "savanas".
+  es: «Están» descreve o estado. Ponha a tônica na primeira sílaba de «sábanas», ou você dirá "savanas".
   de: «Bettwäsche» é singular, como "roupa de cama", por isso o verbo é «ist». Um lençol é "Laken".
   fr: «Sales» significa "sujos" e nada tem a ver com sal. O p e o s de «draps» são mudos.
   it: Um lençol é o masculino "lenzuolo", mas o jogo de cama é «le lenzuola», um plural feminino em a.
@@ -243,7 +245,7 @@ paid-online:
   ja: «ネット» é um pedaço de "intānetto", e «で» o marca como meio. Com verbo no passado, «もう» é "já".
 dogs-allowed:
   from: 6fc523
-  labels: ser | cachorros | permitido
+  labels: ser | cachorros | permitidos
   keywords: animais, pet, cães, bicho de estimação, permitido, cão
   glosses: are = são | the = os
   en: A passiva omite quem faz a regra. Sem artigo, «dogs» são cães em geral.
@@ -297,7 +299,7 @@ use-elevator:
   from: 07e6a8
   labels: por favor | usar | o | elevador
   keywords: ascensor, subir, andar, escada, pegar
-  glosses: de:take = pegue | it:take = pegue
+  glosses: de:take = pegue | it:take = pegue | en/use = use | tr/kullanın = use | es/Use = use
   en: O verbo «use» termina com som de z, ao contrário do substantivo. Na Grã-Bretanha, o «elevator» é "lift".
   tr: «Asansör-» é o francês "ascenseur" em grafia turca. A terminação de objeto «-ü» mostra que é um elevador específico.
   es: «Use» se escreve como o nosso, mas o s soa como ss. O México diz "elevador".
@@ -323,6 +325,7 @@ clean-later:
   from: ae5f4d
   labels: poder | você | limpar | tarde | mais
   keywords: camareira, arrumar, limpeza, agora não, depois, quarto
+  glosses: en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: «Later» é "late", tarde, com «-er» para "mais", e quer dizer só "agora não". O quarto fica subentendido.
   tr: «Temiz-» é o adjetivo "limpo", e «-le-» faz dele um verbo. «Daha sonra» é, literalmente, "mais depois".
   es: «Más tarde» é o nosso "mais tarde". Repare no i de «limpiar», que falta em "limpar".
@@ -335,14 +338,14 @@ fill-form:
   from: 454b62
   labels: por favor | preencher | este | formulário
   keywords: ficha, cadastro, registro, completar, check-in
-  glosses: en:fill = encha | es:fill = encha | de:fill = encha
+  glosses: en:fill = encha | es:fill = encha | de:fill = encha | tr/doldurun = preencha | it/Compili = preencha
   en: Os americanos dizem «fill out», e os britânicos, muitas vezes "fill in". Aqui, "fora" e "dentro" dão no mesmo.
   tr: «Doldurun» é o mesmo verbo de encher um copo. Depois de «bu», o objeto tem de levar a terminação, aqui «-u».
   es: «Llene» serve para encher e preencher. A Espanha diz "rellene".
   de: «Füllen», encher, e «aus» formam "preencher", mas «aus» tem de ir lá para o fim.
   fr: «Veuillez», "queira", é o "por favor" formal de atendentes e avisos. «Formulaire» é o papel; "forme" é forma.
   it: «Compili» e «modulo» parecem "compile" e "módulo", mas são as palavras comuns para preencher e formulário.
-  pt: Temos um verbo só para formulários, «preencha». Espanhol, francês e turco usam o mesmo de encher um copo.
+  pt: Temos um verbo próprio para formulários, «preencha». Espanhol, francês e turco usam o mesmo de encher um copo.
   ja: Escreve-se "no" formulário, por isso ele leva «に». «記入» junta os caracteres de "registrar" e "entrar".
 which-hotel:
   from: 9e9d15
@@ -350,7 +353,7 @@ which-hotel:
   keywords: hospedado, onde, hospedagem, pousada, alojamento
   en: O inglês do dia a dia deixa «at» para o fim. "At which hotel", na nossa ordem, é correto, mas duro entre amigos.
   tr: «Oteldesin» é uma frase inteira, "você está no hotel", feita de «otel-», «-de-» (em) e «-sin» (você).
-  es: Logo antes de substantivo, o usual é «qué», e não "cuál". O l de «hotel» não vira u, como no Brasil.
+  es: Logo antes de substantivo, o usual é «qué», e não "cuál". O l de «hotel» não ganha o som de u que tem no Brasil.
   de: «Welchem» está no dativo porque você já está lá. "In welches Hotel" perguntaria para onde você vai.
   fr: 'O francês informal mantém a ordem da afirmação e deixa a pergunta para o fim: "você está em que hotel?".'
   it: «Albergo» é qualquer hotel, e não albergue. «Sei» é "você está" e também "seis".
@@ -373,7 +376,7 @@ must-cancel:
   from: 1c093f
   labels: eu | ter que | cancelar
   keywords: cancelamento, reserva, desmarcar, desistir, reembolso
-  glosses: en:have = tenho | to = que
+  glosses: en:have = tenho | to = que | de/muss = devo | fr/dois = devo
   en: «Have to» é o nosso "ter que". Sugere que foram as circunstâncias que decidiram, e não você.
   tr: O turco diz que "meu cancelar é necessário". A pessoa é o «-m» de «etmem», e «lazım» nunca muda.
   es: «Tengo que» é "tenho que". Cuidado com «cancelar», que em boa parte da América Latina também pode ser pagar a conta.
@@ -386,7 +389,7 @@ bed-comfortable:
   from: 7a4e1c
   labels: esta | cama | ser | tão | confortável
   keywords: macia, gostosa, aconchegante, colchão, dormir, conforto
-  glosses: good = boa | sleep-feel = sono-toque
+  glosses: good = boa | ja/寝心地 = conforto
   en: Um «so» enfático é um "muito" com sentimento, como o nosso "tão". Entre amigos, «comfortable» encolhe para "comfy".
   tr: «Yatak» vem de «yat-», deitar-se. «Rahat» descreve a coisa confortável e a pessoa tranquila.
   es: A terminação «-ísima», com um s só, diz "muitíssimo". Ela toma de "cómoda" a tônica e o acento gráfico.
@@ -399,6 +402,7 @@ checkout-time:
   from: 0594b5
   labels: a | que | hora | ser | o | check-out
   keywords: saída, horário, desocupar, sair, até quando, checkout
+  glosses: en/is = é | es/es = é | de/ist = é | fr/est = é | it/è = é | ja/です = é
   en: O substantivo «checkout» é uma palavra só e aqui não leva artigo. O verbo são duas, "check out".
   tr: «Çıkış» também é a palavra das placas de saída, e o check-in é "giriş", entrada. "A" é a terminação «-ta».
   es: A hora fica no singular e não dispensa o "a". Um evento pede «es», e muitos hotéis usam «check-out»; outros dizem "la salida".
@@ -423,7 +427,7 @@ key-that-works:
   from: 52c354
   labels: eu | precisar | uma | chave | que | funcionar
   keywords: cartão, quebrada, não abre, porta, trocar, desmagnetizado
-  glosses: es:works = funcione | it:works = funcione
+  glosses: es:works = funcione | it:works = funcione | fr/Il = suj.-vazio | en/need = preciso | de/brauche = preciso
   en: «That works» segue o substantivo que descreve, sem subjuntivo. «That» não pode cair aqui, pois é o sujeito de «works».
   tr: A terminação «-an» faz o papel de "que", e a descrição vem antes do substantivo.
   es: Depois de «que» vem o subjuntivo «funcione», como em português, porque você fala de uma chave qualquer, e não de uma conhecida.

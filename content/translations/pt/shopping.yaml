@@ -2,6 +2,7 @@ how-much:
   from: 04d7e2
   labels: quão | muito | isto | custar
   keywords: preço, valor, caro, comprar, pagar, quanto é
+  glosses: es/Cuánto = quanto | fr/Combien = quanto | it/Quanto = quanto | ja/いくら = quanto
   en: «Does» só monta a pergunta e tira a terminação de «cost». "How much is this?", quanto é isto, é igualmente comum.
   tr: Não é preciso verbo, só "isto, que quantia?". Também se ouve "kaç para", quanto dinheiro.
   es: «Cuánto» leva acento porque pergunta. «Esto» é neutro, como "isto", então dá para apontar sem saber o gênero da coisa.
@@ -14,7 +15,7 @@ pay-by-card:
   from: 85788e
   labels: poder | eu | pagar | com | cartão
   keywords: crédito, débito, aproximação, maquininha, pagamento, caixa
-  glosses: the = o
+  glosses: the = o | en/Can = posso | de/Kann = posso | fr/peux = posso
   en: 'Depois de «by», o meio de pagamento não leva artigo. "With" precisa de um: "with a card".'
   tr: A ordem é quase o inverso da nossa. "Com" e "poder" são sufixos, e o "eu" vem por último, na partícula «miyim».
   es: O cartão é «tarjeta», aqui sem artigo. "Cartón" é papelão.
@@ -27,7 +28,7 @@ like-shoes:
   from: 24b3c4
   labels: eu | gostar | estes | sapatos
   keywords: calçado, tênis, adorei, bonito, sapato, gosto
-  glosses: please = agradam | liked = gostar | love = amo | this = estes | mind = mente
+  glosses: please = agradam | liked = gostar | love = amo | this = estes | mind = mente | en/like = gosto
   en: O sujeito é quem gosta, e não há o nosso "de". "This" vira «these» para concordar com o plural.
   tr: Um gosto que acaba de nascer vai no passado, como o nosso "gostei". «Bu» não muda antes de plural.
   es: São os sapatos que agradam, por isso «gustan» vai no plural, concordando com eles, e não com você.
@@ -40,6 +41,7 @@ just-looking:
   from: f81e48
   labels: eu | só | olhar | obrigado
   keywords: olhadinha, dando uma olhada, vitrine, vendedor, obrigado
+  glosses: "en/I'm = eu-estou : eu + estar | es/estoy = eu-estou : estar + eu | it/Sto = eu-estou : estar + eu | pt/estou = estou : estar + eu | de/schaue = olho | fr/regarde = olho"
   en: «Just» aqui significa "só" e fica entre as duas metades do verbo.
   tr: «Bak-» é olhar de propósito, em contraste com "gör-", ver. «-ıyor-» diz que é agora.
   es: «Solo» antes do verbo é "só", mas "estoy solo" é "estou sozinho". Os mexicanos dizem muito "viendo" em vez de «mirando».
@@ -52,7 +54,7 @@ try-on:
   from: 87cfc7
   labels: poder | eu | experimentar | isso
   keywords: provar, provador, roupa, tamanho, vestir
-  glosses: that = isso
+  glosses: that = isso | en/Can = posso | de/Kann = posso | fr/peux = posso
   en: «On» mostra que se trata de roupa, e «it» tem de ficar no meio. "Try on it" está errado.
   tr: «Dene-» é qualquer tipo de experimentar. A peça na sua mão já diz o resto.
   es: «Me» faz de «probar» provar uma roupa, e não uma comida. Use "la" para peça feminina, como "camisa".
@@ -76,9 +78,9 @@ too-expensive:
   ja: «高-» é "alto" e também "caro". A terminação «-すぎます», "excede", faz dele um verbo.
 bigger-size:
   from: 655b82
-  labels: você | ter | um | grande | mais | número
+  labels: você | ter | um | grande | mais | tamanho
   keywords: número, grande, pequeno demais, roupa, numeração, apertado
-  glosses: do = aux. | that = isso | exists = há
+  glosses: do = aux. | that = isso | exists = há | it/Ha = tem | de/Nummer = número | de/Haben = tem | fr/avez = tem | ja/サイズ = número
   en: Adjetivos curtos dizem "mais" com a terminação «-er», e "big" dobra o g antes dela.
   tr: Você pergunta se existe o tamanho maior da peça. «Beden-» também significa "corpo", e o número do sapato é "numara".
   es: «Talla» é o tamanho de roupa; sapatos têm "número", e o resto, "tamaño". "Más grande" é perfeitamente correto.
@@ -91,7 +93,7 @@ take-this-one:
   from: e74d54
   labels: eu | levar | este
   keywords: comprar, escolher, fico com, quero, decidi
-  glosses: that = isso
+  glosses: that = isso | de/nehme = pego | fr/prends = pego | ja/します = decido
   en: «'ll» marca uma decisão tomada na hora. «One» fica no lugar do nome da peça.
   tr: «Al-» significa pegar e comprar. Como objeto, "bu" vira «bunu».
   es: «Me llevo» é levar algo consigo, com um pronome que nós não usamos. Para peça feminina, diga "esta".
@@ -104,7 +106,7 @@ no-bag:
   from: 765e29
   labels: eu | não | precisar | sacola
   keywords: saco, sacolinha, plástico, caixa, embalagem
-  glosses: a = uma | no = nenhuma | have = tenho
+  glosses: a = uma | no = nenhuma | have = tenho | tr/gerek = necessidade | fr/besoin = necessidade | de/brauche = preciso
   en: O substantivo contável mantém o «a» mesmo na negação. «Bag» serve para sacola, saco, bolsa e mala.
   tr: O turco diz "não há necessidade de sacola", sem pessoa nenhuma. «Poşet-» é a sacola plástica, do francês "pochette".
   es: «Bolsa» aqui é sacola, e dispensa artigo. Na Espanha, a bolsa de mão é o masculino "bolso".
@@ -141,9 +143,9 @@ return-shirt:
   ja: «返品» é "devolver mercadoria", e querer é a terminação «-たい». Deixar a frase no ar com «が», "mas", suaviza o pedido.
 anything-cheaper:
   from: b31a66
-  labels: haver | lá | algo | barato | mais
+  labels: haver | suj. vazio | algo | barato | mais
   keywords: em conta, preço, econômico, promoção, acessível, menos caro
-  glosses: a = uma
+  glosses: a = uma | en/there = suj.-vazio | de/es = suj.-vazio | fr/Il = suj.-vazio | fr/y = aí | it/C' = aí
   en: Em inglês os adjetivos normalmente vêm antes do substantivo, mas vêm depois de «anything».
   tr: «Var» diz que algo existe, e «mı» faz a pergunta. Se não houver, a resposta é "yok".
   es: «Hay» é o nosso "tem" de existência; "tiene" perguntaria se o vendedor tem. «Algo» é palavra de todo dia.
@@ -156,7 +158,7 @@ in-blue:
   from: 5b54c9
   labels: isso | vir | em | azul
   keywords: cor, outra cor, disponível, estoque, modelo
-  glosses: that = isso | this = isto
+  glosses: that = isso | this = isto | en/it = suj.-vazio | de/es = suj.-vazio
   en: Nada se move. «Come in», "vir em", é a expressão das lojas para as cores e os tamanhos em que um produto é feito.
   tr: O turco pergunta "existe o azul disto?". A terminação «-si» faz da cor um substantivo.
   es: Os produtos "vêm" em cores, como também dizemos. Dá ainda para perguntar ao vendedor "¿lo tiene en azul?".
@@ -169,7 +171,7 @@ sell-stamps:
   from: 56a5c0
   labels: vocês | vender | selos
   keywords: correio, postal, cartão-postal, carta, postagem, selo
-  glosses: do = aux. | some = uns | Q-you = Q-vocês
+  glosses: do = aux. | some = uns | Q-you = Q-vocês | de/Verkaufen = vendem | fr/vendez = vendem
   en: «You» é a loja como um todo. O presente simples pergunta o que ela costuma vender.
   tr: Mercadorias em geral ficam no singular e sem terminação. «Pul» também é escama de peixe ou lantejoula.
   es: O plural «-en» se dirige à loja e aos funcionários. Selos são "sellos" na Espanha e muitas vezes "timbres" no México.
@@ -194,7 +196,7 @@ when-close:
   from: c9fb0d
   labels: a | que | hora | vocês | fechar
   keywords: horário, funcionamento, fechamento, até quando, aberto
-  glosses: do = aux.
+  glosses: do = aux. | de/schließen = fecham | fr/fermez = fecham
   en: 'A pergunta costuma omitir o "at", como fazemos com o "a", mas a resposta o traz: "at six".'
   tr: 'O turco pergunta "às quantas horas". «-ta» é "a", e a resposta também o leva: "beşte", às cinco.'
   es: «Hora» fica no singular, e o "a" não cai. O plural «cierran» fala a toda a equipe.
@@ -220,7 +222,7 @@ cash-only:
   from: 9914ce
   labels: nós | só | aceitar | dinheiro vivo
   keywords: espécie, sem cartão, pagamento, à vista, notas, moedas
-  glosses: take = pegamos | but = senão | the = as
+  glosses: take = pegamos | but = senão | the = as | en/accept = aceitamos | fr/acceptons = aceitamos | fr/espèces = espécies
   en: «Only» fica antes do verbo, embora limite «cash», como o nosso "só". As placas encurtam para "cash only".
   tr: '"Aceitar" aqui é o substantivo «kabul» com um verbo auxiliar. A terminação «-uz» é "nós".'
   es: Como substantivo, «efectivo» é dinheiro vivo, e não "efetivo". Pagar em dinheiro é "pagar en efectivo".
@@ -233,7 +235,7 @@ wrap-it:
   from: ebc84e
   labels: poder | você | embrulhar | isso
   keywords: presente, papel, embalar, pacote, embrulho
-  glosses: in-pack = empacotar
+  glosses: in-pack = empacotar | en/Can = pode | de/Können = pode | fr/pouvez = pode | es/envolverlo = embrulhá-lo | it/incartarlo = embrulhá-lo
   en: O w de «wrap» é mudo. Para garantir papel e fita, diga "gift-wrap".
   tr: Você pede que "façam um pacote". No restaurante, as mesmas palavras pedem a comida para viagem.
   es: «-lo» se prende ao infinitivo e vira "-la" para algo feminino. Acrescente "para regalo" se for presente.
@@ -259,6 +261,7 @@ give-discount:
   from: 9b4f5c
   labels: poder | você | dar | me | um | desconto
   keywords: pechinchar, mais barato, abatimento, baixar o preço, negociar, promoção
+  glosses: en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: «Give» leva dois objetos seguidos, primeiro a pessoa e depois a coisa, sem preposição.
   tr: O desconto se "faz". «İndirim» é, literalmente, um abaixamento, e é também a palavra das placas de liquidação.
   es: O vendedor lhe "faz" um desconto. Na feira também se pede "una rebaja".
@@ -309,7 +312,7 @@ lend-euros:
   from: 011fa6
   labels: emprestar | me | dez | euros
   keywords: empréstimo, emprestado, dinheiro, grana, dever
-  glosses: give = dê
+  glosses: give = dê | en/Lend = empreste | de/Leih = empreste | fr/Prête = empreste | ja/貸して = empreste
   en: '«Lend» é emprestar, e "borrow" é pegar emprestado. Muita gente inverteria: "can I borrow ten euros?".'
   tr: Emprestar dinheiro é "dar dívida". Uma coisa que volta ela mesma, como um livro, se empresta com "ödünç".
   es: Emprestar é "prestar". Com «-me» vem mais uma sílaba, por isso «préstame» ganha acento para manter a tônica.
@@ -322,7 +325,7 @@ going-to-market:
   from: 35ac0a
   labels: eu | ir | a (preposição) | a (artigo) | feira
   keywords: mercado, compras, barraca, bazar, verduras
-  glosses: going = indo | come-back = venho
+  glosses: "going = indo | come-back = venho | en/I'm = eu-estou : eu + estar | es/Voy = vou | es/al = à | de/zum = à | fr/au = à | it/al = à | de/gehe = vou | fr/vais = vou"
   en: «I'm going» pode dizer que você está a caminho ou só prestes a sair, como "estou indo".
   tr: «Pazar-» é a feira ao ar livre, e também o domingo. Em turco, "market" é o mercadinho.
   es: '"A" e "el" se fundem em «al». «Voy» pertence ao verbo "ir", como o nosso "vou".'
@@ -333,13 +336,13 @@ going-to-market:
   ja: Ao sair para uma tarefa, diz-se "vou e venho". «くる» promete que você volta.
 pants-tight:
   from: 8b2a93
-  labels: esta | calça | estar | apertado
+  labels: esta | calça | estar | apertada
   keywords: calças, jeans, justa, pequena, tamanho, não serve
-  glosses: are = estão | is = está | this = esta | fits = fica
+  glosses: are = estão | is = está | this = esta | fits = fica | en/These = estas | it/Questi = estas | en/pants = calças | it/pantaloni = calças | en/tight = apertadas | it/stretti = apertadas
   en: Uma peça só fica toda no plural. Na Grã-Bretanha, «pants» é roupa de baixo, então diga "trousers".
   tr: Só a ordem faz a frase. Com «dar» antes de «pantolon», seria apenas "esta calça apertada".
   es: «Me queda» diz como a roupa fica em você. Uma peça pode ser «pantalón» ou "pantalones"; "calzas" é outra coisa.
-  de: Uma calça é o singular «Hose», como no Brasil. Nada tem a ver com o inglês "hose", mangueira, que é "Schlauch".
+  de: Uma calça é o singular «Hose», como no Brasil. Em inglês, "hose" é mangueira, que em alemão se diz "Schlauch".
   fr: Uma peça é singular, então "des pantalons" seriam várias. «Serré» também descreve um café curto e forte.
   it: Uma peça só é plural, e «questi» e «stretti» levam o «-i» do plural para concordar.
   pt: No Brasil, «calça» é singular; inglês e italiano, como Portugal, usam o plural. Só o acento separa «esta» de «está».
@@ -348,7 +351,7 @@ spent-all:
   from: 57514a
   labels: eu | gastar | todo | meu | dinheiro
   keywords: duro, sem grana, liso, falido, orçamento, acabou
-  glosses: en:spent = gastei | es:spent = gastar | pt:spent = gastar | de:have = tenho | fr:have = tenho | the = os | it:my = meus | used-up = usei-todo
+  glosses: en:spent = gastei | es:spent = gastar | pt:spent = gastar | de:have = tenho | fr:have = tenho | the = os | it:my = meus | used-up = usei-todo | it/tutti = todos | it/soldi = dinheiros
   en: «All» vem antes de «my», sem artigo no meio. O inglês passa o tempo com o mesmo verbo com que gasta dinheiro.
   tr: A mesma letra trabalha duas vezes. Em «paramı», o m é "meu"; em «harcadım», é "eu".
   es: '"Gastar" é igual ao nosso, mas não há artigo antes do possessivo. Boa parte da América Latina chama o dinheiro de "plata".'
@@ -361,7 +364,7 @@ think-about-it:
   from: 75a612
   labels: eu | pensar | em | isso
   keywords: considerar, decidir, talvez, volto depois, indeciso
-  glosses: that = isso | fr:go = vou
+  glosses: "that = isso | fr:go = vou | fr/y = nisso | it/Ci = nisso | it/penserò = pensarei : pensar + eu | de/denke = penso | de/nach = atrás"
   en: «Think about» é considerar algo. Na loja, costuma ser um jeito educado de sair sem comprar, como no Brasil.
   tr: A terminação «-eyim» significa "deixa eu". «Biraz» suaviza, e aquilo em que você vai pensar fica implícito.
   es: Para pesar uma decisão, você "a pensa", sem preposição. "Pensar en" é só ter algo na cabeça.
@@ -399,6 +402,7 @@ where-fitting-room:
   from: 62b06a
   labels: onde | estar | o | provador
   keywords: cabine, experimentar, provar, roupa, vestiário
+  glosses: en/is = está | es/está = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: «Fitting room» é a sala onde se vê se a roupa serve. Os americanos também dizem "dressing room", e os britânicos, "changing room".
   tr: A terminação «-i» une os dois substantivos em "cabine de prova". «Nerede» vem por último e dispensa o verbo.
   es: «Probador» vem de "probar", como o nosso provador. Para perguntar onde algo fica, use «está», e não "es".
@@ -411,19 +415,20 @@ pretty-but-small:
   from: 2ff54f
   labels: isso | ser (bonito) | bonito | mas | ser (pequeno) | pequeno
   keywords: lindo, fofo, tamanho, apertado, roupa, porém
-  glosses: it-is = isso-é
+  glosses: it-is = isso-é | es/Es = é | es/es = é | de/ist = é | fr/est = é | it/È = é | it/è = é
   en: Uma oração completa depois de «but» precisa de sujeito, por isso «it's» vem duas vezes. Também dá para dizer "it's pretty but small".
   tr: Cada adjetivo é uma oração inteira, sem sujeito nem verbo. «Ama» fica entre eles e dispensa vírgula.
   es: «Pero» acrescenta um porém. O outro "mas", "sino", corrige uma negação, como em "não grande, mas pequeno".
   de: Não é preciso repetir «es ist» depois de «aber». Mesmo assim, a vírgula antes de «aber» é obrigatória.
   fr: «Mais» é "mas", e liga duas orações, cada uma com seu «c'est». Depois de «c'est», os adjetivos ficam no masculino.
   it: «Ma» liga duas orações, e nenhuma precisa de sujeito. Para peça feminina, diga "carina" e "piccola".
-  pt: «Mas» abre a segunda oração, e nenhuma delas tem o sujeito que inglês e francês repetem. Em francês, ele se escreve "mais".
+  pt: «Mas» abre a segunda oração, e nenhuma delas tem o sujeito que inglês e francês repetem. Em francês, o nosso "mas" se escreve "mais".
   ja: Depois de «です», «が» significa "mas" e não marca sujeito. Ele fecha a primeira oração, por isso a pausa vem depois.
 buy-if-fits:
   from: c0fd0d
   labels: eu | comprar | isso (comprar) | se | isso (servir) | servir
   keywords: tamanho, caber, experimentar, roupa, levo, provar
+  glosses: de/kaufe = compro | fr/achète = compro | ja/買います = compro
   en: As duas orações falam do futuro, mas só a principal leva «'ll». Depois de «if», o verbo fica no presente.
   tr: A condição vem primeiro, e "se" é a terminação «-sa». «Olur-», em geral "tornar-se", significa "servir" quando se fala de roupa.
   es: «Si» sem acento é "se", e "sí" é "sim". Qualquer oração pode vir primeiro, e as duas ficam no presente.

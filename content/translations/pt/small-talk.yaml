@@ -2,7 +2,7 @@ your-name:
   from: 28f7d9
   labels: qual | ser | seu | nome
   keywords: como se chama, apresentar, apresentação, conhecer, quem
-  glosses: what-is = qual-é
+  glosses: what-is = qual-é | de/heißen = chama-se | fr/appelez = chama | tr/ne = o-que | ja/何 = o-que
   en: Como nós, o inglês pergunta pelo substantivo, «name». Mas usa "what", o que, onde dizemos "qual".
   tr: A terminação «-ınız» é um "seu" cortês. Não é preciso palavra para "é".
   es: O espanhol pergunta como você se chama. A uma criança ou a alguém da sua idade, diga "¿cómo te llamas?".
@@ -15,7 +15,7 @@ speak-english:
   from: ca6df7
   labels: você | falar | inglês
   keywords: idioma, língua, entende, comunicar, falar
-  glosses: do = aux.
+  glosses: do = aux. | de/Sprechen = fala | fr/Parlez = fala
   en: «Do» não significa nada aqui. Fica na frente só para transformar a afirmação em pergunta.
   tr: O turco costuma perguntar se você sabe a língua. «Musunuz» junta a marca de pergunta a um "você" cortês.
   es: A terminação «-a» é a do tratamento cortês, por isso "usted" pode ficar de fora. Entre amigos seria "hablas".
@@ -35,13 +35,13 @@ where-from:
   de: O alemão pergunta de onde você vem. «-her» acrescenta a «wo-», "onde", o movimento em direção a quem fala.
   fr: O francês usa "vir", e "de" se reduz a «d'» antes de «où». A resposta começa com "je viens de".
   it: 'Você é "de" um lugar, e a resposta costuma citar a cidade: "sono di Roma". «Lei» é o tratamento cortês.'
-  pt: «De onde» abre a pergunta em dupla, sem largar a preposição no fim, como faz o inglês. E o sujeito continua antes do verbo.
+  pt: «De onde» abre a pergunta em dupla, enquanto o inglês larga a preposição no fim. E o sujeito continua antes do verbo.
   ja: Você pergunta onde é a origem da pessoa. «どちら», literalmente "que lado", é um "doko" (onde) mais cortês.
 three-years:
   from: 58741e
   labels: eu | morar | aqui | há | três | anos
   keywords: quanto tempo, desde, faz, residente, viver, imigrante
-  glosses: been = estado
+  glosses: been = estado | de/wohne = moro | fr/habite = moro
   en: O inglês usa três formas verbais para o que começou no passado e continua. O presente simples, como o nosso "moro", não serve aqui.
   tr: «-dır» equivale ao nosso "há", e o verbo fica no presente. Depois de número, o substantivo fica no singular.
   es: Você ainda mora aqui, por isso o verbo está no presente. «Desde hace», "desde faz", é o nosso "há".
@@ -54,6 +54,7 @@ dont-understand:
   from: 3e715a
   labels: eu | não | entender
   keywords: compreendo, entendo, percebi, confuso, como assim
+  glosses: de/verstehe = entendo | fr/comprends = entendo
   en: «Understand» nomeia um estado, por isso fica no presente simples, mesmo onde diríamos "não entendi".
   tr: O "não" é «-mı-», no meio da palavra. Se você perdeu só uma frase, use o passado, "anlamadım".
   es: O verbo é "entender", como o nosso. O e do meio vira «-ie-» sempre que é tônico.
@@ -66,6 +67,7 @@ speak-slower:
   from: b278cc
   labels: falar | mais | devagar | por favor
   keywords: lento, lentamente, rápido demais, entender, com calma
+  glosses: tr/konuşun = fale | en/Speak = fale | es/Hable = fale | de/Sprechen = fale | fr/Parlez = fale | it/Parli = fale | ja/話して = fale
   en: Advérbios em «-ly», o nosso "-mente", se comparam com «more». Na fala informal também se ouve "speak slower".
   tr: «Yavaş» é "lento" e "devagar". A ordem vem por último, e «-un» a deixa cortês.
   es: O imperativo cortês troca o a de "habla" pelo e de «hable». Em partes da América Latina, «despacio» também é "baixinho".
@@ -90,6 +92,7 @@ can-repeat:
   from: 15487d
   labels: poder | você | repetir | isso
   keywords: de novo, outra vez, como, não ouvi, novamente
+  glosses: en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: «That» retoma o que acabou de ser dito; o inglês não omite o objeto como nós. Parece pergunta sobre capacidade, mas é um pedido.
   tr: «Tekrar» vira verbo com a ajuda de "etmek", fazer. Esse auxiliar recebe «-ebil-», "poder".
   es: 'O objeto «-lo» se escreve junto com o infinitivo. Também pode vir na frente: "¿lo puede repetir?".'
@@ -102,6 +105,7 @@ learning-spanish:
   from: ca4a93
   labels: eu | aprender | espanhol
   keywords: estudar, idioma, iniciante, castelhano, aulas, praticar
+  glosses: "en/I'm = eu-estou : eu + estar | es/Estoy = eu-estou : estar + eu | it/Sto = eu-estou : estar + eu | pt/Estou = Estou : estar + eu | de/lerne = aprendo | fr/apprends = aprendo"
   en: «I'm learning» abrange um projeto destes meses, como "estou aprendendo". Nomes de línguas levam maiúscula.
   tr: 'A terminação «-ca» transforma um povo na sua língua: "İspanyol", espanhol, dá «İspanyolca».'
   es: «-iendo» corresponde ao nosso "-endo". Em vários países a língua também se chama "castellano".
@@ -127,7 +131,7 @@ born-in-canada:
   from: ab5841
   labels: eu | nascer | em | Canadá
   keywords: naturalidade, nascimento, canadense, nacionalidade, origem
-  glosses: was = fui | am = sou | I-am = sou | fr:born = nascida | it:born = nascida | was-born = nasci
+  glosses: "was = fui | am = sou | fr:born = nascida | it:born = nascida | was-born = nasci | it/Sono = sou : eu + ser"
   en: «Was born» é uma passiva, "fui parido", do verbo "bear". O inglês não tem um verbo simples como "nascer".
   tr: O apóstrofo separa o nome da terminação, aqui «-da», "em". Como em português, o mesmo verbo serve para o sol que nasce.
   es: '"Nacer" é um verbo comum, como o nosso, mas sem o s. «Canadá» aqui dispensa o artigo.'
@@ -140,20 +144,20 @@ where-you-live:
   from: 24f017
   labels: onde | você | morar
   keywords: casa, endereço, bairro, vive, cidade, residência
-  glosses: do = aux.
+  glosses: do = aux. | de/wohnst = mora | fr/habites = mora
   en: «Live» serve tanto para morar quanto para viver. «Do» só monta a pergunta.
   tr: O verbo do dia a dia para morar é "oturmak", que também significa "sentar-se".
   es: Morar é "vivir". «Dónde» leva acento porque pergunta, e na Argentina o verbo fica "vivís".
   de: «Wohnst» fala do endereço, como "morar". "Leben" é viver em sentido amplo.
   fr: O francês informal deixa «où» no fim, como em "você mora onde?". Sem acento, "ou" é igual ao nosso "ou".
-  it: «Abiti» tem a força na primeira sílaba. É parente de "habitar", mas é palavra de todo dia.
+  it: «Abiti» tem a tônica na primeira sílaba. É parente de "habitar", mas é palavra de todo dia.
   pt: Separamos «mora» de "vive", como alemão, francês e italiano. Inglês e espanhol usam um verbo só no dia a dia.
   ja: «住んでる» é a forma curta, falada, de "sunde iru". O «の» final faz uma pergunta amigável.
 like-reading:
   from: ccb5ba
   labels: eu | gostar | ler
   keywords: livros, leitura, passatempo, hobby, tempo livre
-  glosses: reading = ler
+  glosses: reading = ler | en/like = gosto | fr/aime = gosto | de/lese = leio
   en: «-ing» faz do verbo o nome de uma atividade, onde usamos o infinitivo. "I like to read" é quase o mesmo.
   tr: «-ma-» faz de "ler" um substantivo, e «-yı» o marca como objeto. Um só verbo serve para gostar e amar.
   es: O sujeito é ler, que agrada a você. Por isso o verbo é «gusta», e não "gusto".
@@ -166,6 +170,7 @@ play-guitar:
   from: 6b7caf
   labels: eu | tocar | o | violão
   keywords: música, instrumento, guitarra, músico, banda, viola
+  glosses: en/play = toco | de/spiele = toco | fr/joue = toco | ja/弾く = toco
   en: «The» não aponta um violão específico. «Play» é tocar e jogar, mas os esportes nunca levam artigo.
   tr: '"Çalmak" é tocar um instrumento, tocar a campainha e também roubar. Jogos pedem "oynamak".'
   es: «Toco» é igual ao nosso, mas o instrumento leva artigo. «Guitarra» é o violão comum, e não só a elétrica.
@@ -184,13 +189,14 @@ weekend-how:
   es: O espanhol pergunta como "esteve", e entre amigos o fim de semana é o "finde". A Espanha prefere começar com "qué tal".
   de: «War» significa "foi" ou "era". O composto une "Woche", semana, e "Ende", fim, com um n de ligação.
   fr: O francês informal pergunta "foi como" e nomeia o sujeito depois. «Week-end» vem do inglês.
-  it: O italiano pergunta como o fim de semana "andou", e é óbvio de quem ele é. O termo nativo é "fine settimana".
+  it: O italiano pergunta como o fim de semana "foi", com o verbo ir, e é óbvio de quem ele é. O termo nativo é "fine settimana".
   pt: «Foi» é passado de "ser" e de "ir". Assim, dizemos de uma vez o que o inglês pergunta com um verbo e o italiano, com o outro.
   ja: «週末» se escreve com os caracteres de "semana" e "fim". «だった» é a forma informal de "deshita", foi.
 have-cat:
   from: ac6e08
   labels: eu | ter | um | gato
   keywords: bicho, animal de estimação, gatinho, gata, pet
+  glosses: it/Ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho
   en: Uma coisa contável no singular precisa de «a». Os britânicos dizem muito "I've got a cat".
   tr: O turco não tem um verbo "ter" de uso diário. Você diz que o seu gato existe, com «-m» para "meu".
   es: 'Quase igual ao português: «un gato» é o macho ou o gato em geral. Se for fêmea, diga "una gata".'
@@ -203,6 +209,7 @@ your-number:
   from: 8d587a
   labels: dar | me | seu | número
   keywords: telefone, celular, contato, WhatsApp, telemóvel, ligar
+  glosses: tr/ver = dê | en/Give = dê | de/Gib = dê | fr/Donne = dê | ja/教えて = conte
   en: «Me» dispensa "to" quando vem logo depois do verbo. «Number» sozinho já se entende como telefone.
   tr: «Numaranı» empilha «-n-» (seu) e a terminação de objeto «-ı». O radical puro «ver» é o imperativo informal.
   es: «-me» se escreve junto com o imperativo. «Tu» sem acento é "teu"; "tú" com acento é o pronome.
@@ -215,7 +222,7 @@ know-each-other:
   from: 0a5d15
   labels: vocês | conhecer | um ao outro
   keywords: apresentar, conhecidos, apresentação, amigos, já se viram
-  glosses: do = aux. | Q-you = Q-vocês | are = são
+  glosses: do = aux. | Q-you = Q-vocês | are = são | es/conocen = conhecem | de/Kennen = conhecem | fr/connaissez = conhecem
   en: «You» não tem plural, por isso só «each other» mostra que você pergunta a duas ou mais pessoas.
   tr: Uma única letra, «-ş-», significa "um ao outro". Ela transforma "tanımak", conhecer, em "tanışmak", conhecer-se.
   es: Com verbo no plural, «se» pode ser "um ao outro", como em português. Amigos na Espanha perguntariam "¿os conocéis?".
@@ -241,7 +248,7 @@ cannot-dance:
   from: 293274
   labels: eu | não | saber | dançar
   keywords: dança, festa, balada, baile, desajeitado
-  glosses: I-know = sei | en:know = saber | fr:know = sei | de:can = posso
+  glosses: I-know = sei | en:know = saber | fr:know = sei | de:can = posso | tr/Dans = dança
   en: Uma habilidade pede «how», como, depois de «know». O mais curto "I can't dance" diz o mesmo.
   tr: Dançar é "fazer dança". «Etmeyi» transforma isso em substantivo, a coisa que você não sabe.
   es: «Sé» mais infinitivo é saber fazer, como em português. "No puedo bailar" diria que algo o impede.
@@ -252,7 +259,7 @@ cannot-dance:
   ja: Um verbo diz tudo. "Odoru" (dançar) vira "odoreru" (poder dançar), e «-ない» acrescenta o "não".
 city-beautiful:
   from: 6e6e3f
-  labels: esta | cidade | ser | lindo
+  labels: esta | cidade | ser | linda
   keywords: bonita, bela, maravilhosa, elogio, passeio
   glosses: very-beautiful = belíssima | wonder-beautiful = maravilha-bela
   en: Nem «this» nem «beautiful» mudam com o gênero, porque os substantivos ingleses não têm gênero.
@@ -260,17 +267,17 @@ city-beautiful:
   es: Substantivos em «-dad» são femininos, como os nossos em "-dade", daí «esta» e «hermosa». «Es» mostra uma qualidade duradoura.
   de: «Wunder-» (maravilha) reforça «-schön», que sozinho pode ser só "legal". Depois de «ist», o adjetivo não leva terminação.
   fr: «Belle» é o feminino de "beau" e concorda com «ville», que é cidade de qualquer tamanho, e não vila.
-  it: «-issima» é o nosso "-íssima", que os italianos usam à vontade nos elogios. «Città» tem a força na última vogal.
+  it: «-issima» é o nosso "-íssima", que os italianos usam à vontade nos elogios. «Città» tem a tônica na última vogal.
   pt: «Linda» já é forte sem reforço; turco, alemão e italiano acrescentam um. O «-a» concorda com «cidade», coisa que o inglês não faz.
   ja: O «ね» final convida o outro a concordar, como o nosso "né". «きれい» significa "limpo" além de "bonito".
 come-with-us:
   from: 83b153
   labels: vir | com | nós
   keywords: conosco, convite, convidar, junto, acompanhar, bora
-  glosses: us = nós
+  glosses: us = nós | tr/gel = venha | en/Come = venha | es/Ven = venha | de/Komm = venha | fr/Viens = venha | it/Vieni = venha | ja/おいで = venha | ja/よ = ênfase
   en: Depois de preposição, "we" vira «us». Diz-se «come», e não "go", porque o outro vem se juntar a você.
   tr: A terminação «-le» significa "com". Antes dela, o pronome "biz" assume a forma possessiva «bizim-».
-  es: «Nosotros» não se funde com a preposição, como faz o nosso "conosco". Um grupo só de mulheres diz "nosotras".
+  es: «Nosotros» não se funde com a preposição, ao contrário do nosso "conosco". Um grupo só de mulheres diz "nosotras".
   de: «Mit» também pode ficar sem «uns». Um simples «komm mit» significa "vem junto".
   fr: Entre amigos se diz muito "on", a gente, mas depois de uma preposição como «avec» tem de ser «nous».
   it: «Vieni» também é "você vem", então subir a voz transforma a frase na pergunta "você vem com a gente?".
@@ -293,6 +300,7 @@ what-studying:
   from: 27070f
   labels: o que | você | estudar
   keywords: faculdade, universidade, curso, estudante, graduação, matéria
+  glosses: de/studierst = estuda | fr/étudies = estuda
   en: «You» divide o verbo em dois. Feita a um estudante, a pergunta é sobre o curso, e não sobre a lição de hoje.
   tr: Na universidade se "lê" uma matéria, por isso a mesma pergunta pode ser "o que você está lendo?".
   es: O presente simples pergunta pela área da pessoa. «Estudias» tem um i que falta no nosso "estudas".
@@ -306,7 +314,7 @@ used-to-soccer:
   labels: eu | antes | jogar | futebol
   keywords: bola, esporte, antigamente, time, pelada, costumava
   glosses: fr:played = jogava | de:have = tenho
-  en: "O inglês não tem o nosso imperfeito: «used to» marca um hábito que acabou. Nada tem a ver com usar coisas."
+  en: 'O inglês não tem o nosso imperfeito: «used to» marca um hábito que acabou. Aqui o verbo não significa "usar".'
   tr: «-rdı-» junta a marca de hábito à de passado. «Eskiden» é, literalmente, "do antigo".
   es: «-aba» é o nosso "-ava", e «antes» mostra que o hábito acabou. Espanha e Argentina dizem "jugaba al fútbol".
   de: O alemão não tem forma verbal para hábitos passados, então «früher» faz o serviço. Com ele na frente, «ich» passa para trás de «habe».
@@ -318,11 +326,11 @@ you-are-right:
   from: 58c57d
   labels: você | estar | certo
   keywords: certo, concordo, verdade, exato, correto
-  glosses: de:have = tem | fr:have = tem | that = esse
+  glosses: de:have = tem | fr:have = tem | that = esse | de/recht = razão | ja/通り = jeito
   en: «Right» descreve a pessoa, como em "você está certo". «You're» soa igual a "your", seu.
   tr: «Hak-» é um direito, «-lı-» significa "com", e «-sın» diz "você". Não é preciso verbo à parte.
   es: Como em português, tem-se razão. Para concordar com força, diga "tienes toda la razón".
-  de: Em alemão você "tem direito". "Richtig" é para a resposta correta, e não para quem a dá.
+  de: 'Como nós, o alemão usa "ter": «hast recht» é "tem razão". "Richtig" é para a resposta correta, e não para quem a dá.'
   fr: 'Você tem razão, sem artigo. Estar errado se constrói do mesmo jeito: "tu as tort".'
   it: A pessoa tem «ragione», razão. Já a resposta correta é "giusta".
   pt: Com «tem razão», estar certo é uma posse, como nas outras línguas latinas. O inglês e o turco usam um adjetivo.
@@ -331,7 +339,7 @@ only-joking:
   from: 64df50
   labels: eu | só | brincar
   keywords: brincadeira, piada, zoeira, não é sério, humor
-  glosses: de:have = tenho
+  glosses: "de:have = tenho | es/estaba = estava : estar + eu | it/Stavo = estava : estar + eu | tr/şaka = brincadeira | ja/冗談 = brincadeira"
   en: «Only» se encaixa entre as duas formas verbais. Os americanos costumam encurtar tudo para "just kidding".
   tr: Você "faz brincadeira". «-ıyordu-» empilha a marca de ação em curso e a de passado, como "estava fazendo".
   es: «Bromeando» vem de "broma", brincadeira; "brincar" em espanhol é pular. A piada que se conta é um "chiste".
@@ -347,17 +355,17 @@ how-pronounce:
   glosses: one = a-gente | that = isso
   en: A passiva evita dizer quem fala, como o nosso "se". O substantivo perde um o e se escreve "pronunciation".
   tr: De uma palavra escrita se pergunta como ela é lida, com «-n-» marcando a passiva. O verbo formal é "telaffuz etmek".
-  es: «Se» omite quem fala, como em português. Mas a força de «pronuncia» cai no "nun", como no nosso substantivo "pronúncia".
+  es: «Se» omite quem fala, como em português. Mas a tônica de «pronuncia» cai no "nun", como no nosso substantivo "pronúncia".
   de: Pronunciar é "falar para fora", e «aus» se destaca e vai para o fim. «Man» são as pessoas em geral.
   fr: O reflexivo «se prononce» faz as vezes da passiva, como em português. «Ça» é a palavra que você aponta.
   it: «Si» deixa sem nome quem fala. O mesmo molde dá "come si scrive?", como se escreve?
-  pt: «Se» esconde quem fala, onde o inglês usa a passiva. «Pronuncia» se escreve como em espanhol e italiano, mas só nós pomos a força no i.
+  pt: «Se» esconde quem fala, onde o inglês usa a passiva. «Pronuncia» se escreve como em espanhol e italiano, mas só nós pomos a tônica no i.
   ja: «発音» se escreve "emitir som", e «します» faz disso um verbo. Para um kanji, pergunte como se lê, com "yomimasu".
 come-often:
   from: 3386eb
   labels: você | vir | aqui | com frequência
   keywords: cantada, paquera, frequenta, bar, costuma, flerte
-  glosses: do = aux.
+  glosses: do = aux. | tr/gelir = vem | de/Kommst = vem | fr/viens = vem | ja/来る = vem
   en: O presente simples pergunta por um hábito. Como a nossa, a pergunta é uma cantada famosa.
   tr: O movimento pede «buraya», "para cá", e não "burada". «-ir» é o tempo dos hábitos.
   es: «Seguido» é o "com frequência" da América Latina. A Espanha diz "a menudo".
@@ -370,7 +378,7 @@ beer-on-me:
   from: 9b2be5
   labels: eu | pagar | te | uma | cerveja
   keywords: chope, bebida, rodada, bar, por minha conta, convidar
-  glosses: to-you = te | give = dou | fr:offer = ofereço
+  glosses: to-you = te | give = dou | fr:offer = ofereço | ja/おごる = pago
   en: «'ll» faz uma oferta na hora. Em inglês se "compra" a cerveja, e «you» logo depois de «buy» significa "para você".
   tr: '"Ismarlamak" é pedir algo e pagar para alguém. A terminação «-yayım» oferece, como "deixa que eu".'
   es: '"Convidar" alguém é pagar para ele. A Espanha acrescenta uma preposição: "te invito a una cerveza".'
@@ -383,6 +391,7 @@ dont-know-either:
   from: d48c8c
   labels: eu | não | saber | também
   keywords: nem eu, sei lá, nem ideia, tampouco, desconheço
+  glosses: "es/tampoco = tampouco : não + também | es/sé = sei | de/weiß = sei | fr/sais = sei | it/so = sei | en/either = tampouco | fr/non plus = tampouco"
   en: Em frase negativa, "too", também, dá lugar a «either», que fica no fim.
   tr: «Ben» aparece porque «de», "também", tem de seguir a palavra a que se refere. Este «de» se escreve sempre separado.
   es: «Tampoco» é o nosso "também não" e se usa todo dia. Antes do verbo, dispensa o "no".
@@ -395,6 +404,7 @@ my-name-is:
   from: 045cc0
   labels: meu | nome | ser | Ana
   keywords: me chamo, apresentar, apresentação, sou, prazer
+  glosses: en/is = é | fr/appelle = chamo
   en: Como nós, o inglês faz de «name» o sujeito e o liga com «is». Em ambiente descontraído, basta "I'm Ana".
   tr: A terminação «-ım» significa "meu", e não é preciso "é". Ponha "benim" na frente para frisar que o nome é seu.
   es: O usual é "me chamo", sem o verbo ser. "Mi nombre es Ana" também está certo, mas é mais formal.
@@ -407,6 +417,7 @@ dont-speak-german:
   from: df4569
   labels: eu | não | falar | alemão
   keywords: idioma, língua, entendo, estrangeiro, não sei
+  glosses: de/spreche = falo | fr/parle = falo
   en: "\"Not\" não consegue negar «speak» sozinho, então se apoia no auxiliar \"do\", e os dois se contraem em «don't»."
   tr: Você diz que não sabe a língua. "Konuşmuyorum", não estou falando, poderia soar como uma escolha.
   es: «No» vem logo antes do verbo, como em português. O h de «hablo» é mudo, e «alemán» se escreve com minúscula.
@@ -419,7 +430,7 @@ say-in-english:
   from: 80e452
   labels: como | dizer | isto | em | inglês
   keywords: traduzir, tradução, como fala, palavra, vocabulário
-  glosses: do = aux. | one = a-gente | what = o-que
+  glosses: do = aux. | one = a-gente | what = o-que | ja/言います = diz
   en: «You» aqui são as pessoas em geral, como o nosso "se". Com «say», a pergunta usa «how», e não "what".
   tr: O «-n-» de «söylenir» dá "é dito", sem nomear quem fala. «Nasıl» fica logo antes do verbo.
   es: «Se dice» é o nosso "se diz". Ponha qualquer palavra no lugar de «esto» para perguntar por ela.

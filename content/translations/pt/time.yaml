@@ -1,8 +1,8 @@
 what-time:
   from: 9d0cd8
-  labels: que | hora | ser | isso
+  labels: que | hora | ser | suj. vazio
   keywords: relógio, horário, hora certa, tem horas
-  glosses: are = são
+  glosses: are = são | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio
   en: «It» não aponta para nada. O inglês usa «time» para a hora do relógio e para o tempo em geral.
   tr: Literalmente, "hora quantas". Inverta para "kaç saat" e você pergunta quantas horas algo dura.
   es: A pergunta fica no singular, com «hora». Mas a maioria das respostas começa com o plural "son las".
@@ -15,6 +15,7 @@ no-time:
   from: 1d2886
   labels: eu | não | ter | tempo
   keywords: ocupado, pressa, correria, sem tempo, não posso
+  glosses: it/ho = tenho | de/habe = tenho | fr/ai = tenho
   en: «Time» aqui não leva artigo. "I have no time" significa o mesmo e soa um pouco mais forte.
   tr: Você diz que o seu tempo não existe, e «yok» contém toda a negação. "Vakit" perde o i antes de «-im».
   es: «Tiempo» é a duração e também o clima, como em português. O do relógio é "hora".
@@ -27,7 +28,7 @@ back-in-five:
   from: 13aae0
   labels: eu | voltar | em | cinco | minutos
   keywords: já volto, daqui a pouco, rapidinho, retorno, espere
-  glosses: be = estar | come-back = volto
+  glosses: be = estar | come-back = volto | ja/戻る = volto
   en: «Be back», "estar de volta", nomeia o resultado, e não o trajeto. «In» conta a partir de agora.
   tr: A terminação «-ya», em geral "a", marca o prazo da volta. «-er-» dá o tom de promessa.
   es: O presente serve para o futuro próximo. «Vuelvo» vem de "volver", cujo o vira ue quando é tônico.
@@ -38,9 +39,9 @@ back-in-five:
   ja: «で» vem depois do tempo de que você precisa. «戻る» é voltar aonde se estava; voltar para casa é "kaeru".
 half-past-three:
   from: 3d8dbc
-  labels: isso | ser | meia | depois de | três | hora
+  labels: suj. vazio | ser | meia | depois de | três | hora
   keywords: trinta, 3h30, relógio, horas, tarde, horário
-  glosses: are = são | the = as | it-is = isso-é
+  glosses: "are = são | the = as | en/It's = suj.-é : suj. vazio + ser | de/Es = suj.-vazio | fr/Il = suj.-vazio"
   en: A meia vem antes da hora, "meia depois das três", e nunca se acrescenta "o'clock". Os americanos dizem mais "three thirty".
   tr: «Buçuk» é o "meio" que vem depois de um número. Uma metade sozinha é "yarım".
   es: «Son» e «las» estão no plural por causa das "horas" subentendidas, e o artigo é obrigatório. A meia se soma com «y».
@@ -66,7 +67,7 @@ free-saturday:
   from: d1db6f
   labels: estar | você | livre | em | sábado
   keywords: disponível, fim de semana, planos, convite, compromisso, ocupado
-  glosses: have = tem
+  glosses: "have = tem | ja/空いてる = vago-está : vago + estar"
   en: Os dias levam «on», que os americanos muitas vezes omitem. «Free» aqui é sem compromissos.
   tr: Entre amigos se pergunta se você está «boş», "vazio". O dia dispensa terminação, e seu nome significa "o dia depois da sexta".
   es: 'O dia leva o artigo «el» e nenhuma preposição: nada de "en el". "Los sábados" seria todo sábado.'
@@ -79,32 +80,33 @@ what-day:
   from: e69aeb
   labels: que | dia | ser | hoje
   keywords: data, semana, calendário, dia do mês
-  glosses: one = a-gente
+  glosses: one = a-gente | en/it = suj.-vazio
   en: A pergunta é pelo dia da semana. Para o dia do mês, pergunte "what's the date?".
   tr: Literalmente, "hoje, dos dias, qual?". «Bugün» é "bu" (este) mais "gün" (dia).
   es: «Día» leva acento e é masculino, como o nosso. A resposta pode ser o dia da semana ou a data.
   de: O alemão pergunta "qual" dia, e «-er» concorda com o masculino «Tag». Também se ouve "welchen Tag haben wir?".
   fr: 'Em francês "a gente é" um dia, com «on». A resposta segue o molde: "on est lundi".'
   it: A resposta costuma ser o dia da semana. Para a data, os italianos perguntam "quanti ne abbiamo?", quantos temos?
-  pt: A mesma pergunta serve para a data e o dia da semana, que o japonês separa. E só nós respondemos com um número até para "segunda" ou "terça".
+  pt: 'A mesma pergunta serve para a data e o dia da semana, que o japonês separa. E os nossos dias úteis têm nome de número: "segunda", "terça".'
   ja: «何曜日» pergunta só o dia da semana. O dia do mês tem seu próprio interrogativo, "nannichi".
 wait-moment:
   from: 63b6bb
   labels: esperar | um | momento | por favor
   keywords: espere, instante, minuto, segundo, peraí, paciência
+  glosses: tr/bekleyin = espere | en/Wait = espere | es/Espere = espere | de/Warten = espere | fr/Attendez = espere | it/Aspetti = espere
   en: «Wait» dispensa "for" antes de uma duração. "One moment, please" é uma versão mais suave.
   tr: O turco pede um minuto, e «bir dakika» sozinho é "espere aí". «-yin» deixa a ordem cortês.
   es: '"Esperar" é aguardar e ter esperança, como em português. Um simpático "momentito" faz a espera parecer menor.'
   de: «Bitte» se acomoda no meio. Uma duração leva a forma de objeto, daí «einen».
   fr: «Attendez» significa "espere", e não "atenda". «Un instant» promete uma espera menor que "un moment".
   it: «Un attimo», parente do nosso "átimo", é o "só um segundo" de todo dia. «Aspetti» é cortês; a um amigo se diz "aspetta".
-  pt: Temos um verbo de balcão, «aguarde», ao lado de "espere". O espanhol usa "esperar" para tudo.
+  pt: Temos um verbo de balcão, «aguarde», ao lado de "espere". O espanhol fica aqui com "esperar".
   ja: É o que os funcionários dizem aos clientes. «少々» é um "um pouco" formal, e o sinal «々» repete o caractere anterior.
 get-up-early:
   from: b000d8
   labels: eu | sempre | levantar-se | cedo
   keywords: acordar, acordo, manhã, rotina, madrugar, hábito
-  glosses: get = vou
+  glosses: get = vou | fr/lève = levanto | ja/起きる = levanto-me | de/stehe = fico-de-pé
   en: «Always» vem antes do verbo, e «early», depois. «Get up» é sair da cama; "wake up" é só acordar.
   tr: «-ar-» marca o que você faz por hábito. O mesmo verbo serve para ônibus e aviões que partem.
   es: Levantar-se exige o pronome, que o espanhol nunca omite. Como nós, ele tem "madrugar" para levantar bem cedo.
@@ -115,15 +117,15 @@ get-up-early:
   ja: «起きる» serve para acordar e levantar. «早く» é o advérbio tirado de "hayai", cedo.
 hurry-late:
   from: e9a077
-  labels: apressar-se | isso | ser | tarde
+  labels: apressar-se | suj. vazio | ser | tarde
   keywords: depressa, rápido, corre, vamos, atrasados, pressa
-  glosses: hurry = apresse | do = faça | it-is = isso-é | became = ficou
+  glosses: "hurry = apresse | do = faça | became = ficou | en/it's = suj.-é : suj. vazio + ser | de/es = suj.-vazio | fr/il = suj.-vazio | ja/急いで = apresse-se"
   en: «Up» acrescenta urgência, e não direção. «It's late» fala da hora; "we're late" fala de nós, atrasados.
   tr: Você "faz pressa", porque "ficou tarde". «Et» é o imperativo de "etmek", fazer.
   es: «Apúrate» é latino-americano; a Espanha diz "date prisa". Com «tarde», o verbo é "ser", e não "estar".
   de: Em alemão você "se" apressa, por isso «dich» não pode faltar. A vários amigos se diz "beeilt euch".
   fr: O verbo é reflexivo, por isso precisa de «toi». «Tard» é para a hora; a pessoa atrasada está "en retard".
-  it: O reflexivo «-ti» se junta ao imperativo, e a força continua na primeira sílaba de «sbrigati».
+  it: O reflexivo «-ti» se junta ao imperativo, e a tônica continua na primeira sílaba de «sbrigati».
   pt: '«Anda logo» apressa até quem está sentado. Espanhol, alemão, francês e italiano usam um verbo reflexivo, como Portugal: "despacha-te".'
   ja: «遅い» significa "tarde" e "lento". «時間» aponta para o relógio, pois "mō osoi" sozinho costuma ser "é tarde demais".
 starts-at-eight:
@@ -137,13 +139,13 @@ starts-at-eight:
   de: Com horas, «um» significa "às", embora em outros casos seja "em torno de". «Uhr» é a palavra para relógio.
   fr: O número sempre precisa de «heures» depois. O cartaz de um show à noite diria "20 h".
   it: «Alle» funde "a" e "le", como o nosso "às". É plural porque "ore", horas, fica subentendido.
-  pt: Só nós dizemos «show» e guardamos "concerto" para a música clássica. «Às» esconde o artigo das horas, como o "alle" italiano.
+  pt: Dizemos «show» e guardamos "concerto" para a música clássica. «Às» esconde o artigo das horas, como o "alle" italiano.
   ja: «に» vem depois da hora. «始まります» é para algo que começa; começá-lo você mesmo é "hajimemasu".
 arrived-hour-ago:
   from: 16e4a5
   labels: eu | chegar | uma | hora | há
   keywords: faz uma hora, atrás, chegada, esperando, vim
-  glosses: en:arrived = cheguei | ja:arrived = cheguei | arrived = chegada | an = uma | am = sou | I-am = sou | one = uma
+  glosses: "en:arrived = cheguei | ja:arrived = cheguei | arrived = chegada | an = uma | am = sou | one = uma | it/Sono = sou : eu + ser"
   en: «Ago» vem depois da duração, como o nosso "atrás". É «an», e não "a", porque o h de «hour» é mudo.
   tr: «Önce» é "antes" e também "atrás". Chegar aonde você está agora é simplesmente vir.
   es: O espanhol usa o verbo «hace», como o nosso "faz", antes da duração. "Hay" não serve aqui.
@@ -156,7 +158,7 @@ nine-to-five:
   from: 05e360
   labels: eu | trabalhar | de | nove | até | cinco
   keywords: expediente, horário comercial, turno, jornada, emprego
-  glosses: from-the = das | to-the = às
+  glosses: from-the = das | to-the = às | en/work = trabalho | de/arbeite = trabalho | fr/travaille = trabalho
   en: Os números sozinhos bastam para as horas. "A nine-to-five" virou o nome de qualquer emprego comum de escritório.
   tr: «-dan» é "de". O ponto final precisa de duas partes, a terminação «-e» e a palavra «kadar».
   es: No par «de» e «a», as horas perdem o "las" habitual. Ele volta em "desde las nueve hasta las cinco".
@@ -182,7 +184,7 @@ watch-slow:
   from: e99a64
   labels: meu | relógio | estar | atrasado
   keywords: atrasando, hora errada, adiantado, pulso, acertar
-  glosses: is = está | es:behind = atrasado
+  glosses: is = está | es:behind = atrasado | de/nach = atrás
   en: O relógio atrasado é «slow», "lento", mesmo que ande na velocidade certa. "Late" é para pessoas e trens.
   tr: O relógio "fica para trás". «Saat-» é uma palavra só para relógio e hora.
   es: O relógio está «atrasado», como em português. O adiantado é "adelantado".
@@ -220,7 +222,7 @@ since-when:
   from: 0a32c6
   labels: desde | quando | você | saber | isso
   keywords: há quanto tempo, descobriu, notícia, segredo, sabia
-  glosses: have = tem | that = isso
+  glosses: have = tem | that = isso | de/weißt = sabe | fr/sais = sabe
   en: Um estado que começou no passado pede «have» com «known», e não o presente. «Since when» soa surpreso; o neutro é "how long".
   tr: «Beri», "desde", vem depois da expressão e exige nela a terminação «-dan». "Quando" é, literalmente, "que tempo".
   es: O saber continua, por isso «sabes» fica no presente. «Lo» representa a notícia, sem o nosso "de".
@@ -233,6 +235,7 @@ come-before-noon:
   from: 033684
   labels: vir | antes | meio-dia
   keywords: manhã, doze, cedo, horário, almoço
+  glosses: tr/gelin = venha | en/Come = venha | es/Venga = venha | de/Kommen = venha | fr/Venez = venha | it/Venga = venha | ja/来て = venha
   en: «Noon» é meio-dia em ponto e não leva artigo. "By noon" incluiria o próprio meio-dia.
   tr: «Önce» vem depois do substantivo, que leva «-den», "de". «Gelin» é o imperativo cortês e também a palavra para noiva.
   es: «Antes» pede "de", que se funde com "el" em «del». «Venga» é o imperativo cortês de "venir".
@@ -245,7 +248,7 @@ talk-after-dinner:
   from: f832b5
   labels: nós | conversar | depois | o | jantar
   keywords: janta, falar, mais tarde, papo, noite, ceia
-  glosses: one = a-gente
+  glosses: one = a-gente | de/Lass = deixe
   en: O «'s» de «let's» é "us", nos. Os nomes das refeições normalmente não levam artigo.
   tr: «-alım» significa "vamos". «Yemek-» é qualquer refeição, e só se acrescenta "akşam", noite, se houver dúvida.
   es: Uma vogal transforma "hablamos" na sugestão «hablemos». «Después» pede «de», e "cena" é o jantar.
@@ -270,7 +273,7 @@ two-days-left:
   from: 778aca
   labels: só | dois | dias | restar
   keywords: restam, contagem regressiva, prazo, quase, falta pouco
-  glosses: are = estão | left = deixados | but = senão | are-lacking = faltam
+  glosses: are = estão | left = deixados | but = senão | are-lacking = faltam | de/Es = suj.-vazio | fr/Il = suj.-vazio
   en: «Left» vem do verbo "leave", deixar, e significa "restante". Nada tem a ver com a esquerda.
   tr: O que resta "ficou", no passado. «Gün» não leva plural depois de número.
   es: «Quedan», "restam", vai no plural porque o sujeito são os dias, embora venham depois.
@@ -334,7 +337,7 @@ come-anytime:
   from: feb6b8
   labels: vir | quando | você | querer
   keywords: qualquer hora, visita, convite, apareça, à vontade
-  glosses: you-may-want = queiras | you-want = queres
+  glosses: you-may-want = queiras | you-want = queres | tr/gel = venha | en/Come = venha | es/Ven = venha | de/Komm = venha | fr/Viens = venha | it/Vieni = venha | ja/来て = venha | en/want = quer | de/willst = quer | fr/veux = quer
   en: «-ever» abre o "quando" para qualquer momento. «Want» fica no presente, embora a visita seja futura.
   tr: Literalmente, "no seu tempo desejado, venha". «-diğin» transforma "você quer" em uma descrição de «zaman».
   es: O presente do subjuntivo, «quieras», deixa o momento em aberto depois de «cuando», como o nosso "quiser".
@@ -347,7 +350,7 @@ set-alarm:
   from: 0e263b
   labels: você | programar | o | despertador
   keywords: alarme, acordar, relógio, manhã, perder a hora
-  glosses: de:have = tem | fr:have = tem | fr:put = posto | it:put = posto
+  glosses: de:have = tem | fr:have = tem | fr:put = posto | it:put = posto | de/gestellt = programado | ja/かけた = programou
   en: «Did» carrega o passado. «Set» não o mostraria de qualquer jeito, pois seu passado também é «set».
   tr: '"Kurmak" também é dar corda no relógio. No passado, o "você" fica no verbo, e «mu» vem sem terminação.'
   es: O alarme se "põe", e "alarma" é feminino. «Pusiste» é o passado irregular de "poner".
@@ -371,13 +374,13 @@ first-time:
   ja: «初めて» sozinho significa "pela primeira vez", sem palavra para "vez". É parente do cumprimento "hajimemashite".
 almost-midnight:
   from: 52d0fe
-  labels: isso | ser | quase | meia-noite
+  labels: suj. vazio | ser | quase | meia-noite
   keywords: tarde, doze, madrugada, hora de dormir, perto
-  glosses: it-is = isso-é
+  glosses: "en/It's = suj.-é : suj. vazio + ser | de/Es = suj.-vazio | fr/Il = suj.-vazio"
   en: «Midnight» é meia-noite em ponto. "The middle of the night" é mais vago e costuma ser a madrugada.
   tr: Meia-noite é "a metade da noite". «Neredeyse» vem de "nerede", onde, mas significa "quase".
   es: «Medianoche» leva o singular «es», ao contrário de "son las doce". «Ya» acrescenta que a hora pegou você de surpresa.
-  de: Em alemão, «fast» significa "quase" e nada tem a ver com rapidez, como em inglês.
+  de: Em alemão, «fast» significa "quase", ao contrário do inglês "fast", rápido.
   fr: A hora pede «il est», e não "c'est". «Minuit» substitui o número e a palavra "heures".
   it: A maioria das horas leva o plural "sono", mas «mezzanotte» é singular, como em português. «Quasi» é "quase".
   pt: Começamos direto pelo verbo, sem o sujeito vazio do inglês, do alemão e do francês. «Meia» concorda com «noite», como em espanhol e italiano.
@@ -386,7 +389,7 @@ until-when:
   from: 8988e2
   labels: até | quando | você | ficar
   keywords: quanto tempo, partida, estadia, vai embora, visita
-  glosses: how = quão
+  glosses: how = quão | de/bleiben = fica | fr/restez = fica
   en: O inglês pergunta pela duração da estadia, mesmo quando espera uma data. "Until when" se entende, mas soa duro.
   tr: «Kadar» significa "até" quando a palavra anterior termina em «-a». «Ne zaman-» é "que tempo".
   es: Ficar em um lugar é o reflexivo "quedarse". Sem «se», «queda» significa "sobra" ou "localiza-se".
@@ -411,7 +414,7 @@ wait-until-back:
   from: ee79b6
   labels: esperar | até | eu | voltar
   keywords: aguarde, retornar, fique aqui, já volto, espere
-  glosses: come = venho
+  glosses: come = venho | tr/bekle = espere | en/Wait = espere | es/Espera = espere | de/Warte = espere | fr/Attends = espere | it/Aspetta = espere | fr/revienne = volte | it/torno = volto
   en: Depois de «until» o verbo fica no presente, embora a volta seja futura. A fala muitas vezes encurta «until» para "till".
   tr: A oração de "até" vem primeiro e termina em «-ene kadar». Essa forma não marca pessoa, por isso «ben» diz quem volta.
   es: «Hasta» pede «que» e o subjuntivo «vuelva», pois o espanhol não usa aqui o nosso infinitivo. Acrescente "yo" se houver dúvida sobre quem volta.
@@ -424,7 +427,7 @@ come-if-time:
   from: ade5cf
   labels: eu (vir) | vir | se | eu (ter) | ter | tempo
   keywords: talvez, convite, depende, se der, ocupado
-  glosses: will-come = virei
+  glosses: will-come = virei | de/komme = venho | en/have = tenho | de/habe = tenho | fr/ai = tenho | ja/行く = vou
   en: Só a oração principal leva "will"; depois de «if», o presente «have» vale pelo futuro. Ir até quem ouve, em inglês, é "vir".
   tr: '"Se" é a terminação «-sa», e sua oração vem primeiro. Literalmente, "se meu tempo houver, virei".'
   es: «Si» pede aqui o presente, onde dizemos "tiver". Como em português, mover-se até quem ouve é ir, daí «iré».

@@ -54,7 +54,7 @@ seat-free:
   keywords: assento, ocupado, vago, sentar, cadeira, poltrona
   glosses: is = está | it = ela
   en: '«Free» aqui é desocupado, não grátis. Muitos perguntam o contrário: "is this seat taken?", está ocupado?'
-  tr: O turco pergunta se está vazio. A partícula «mu» escolhe sua vogal de acordo com o o de «boş».
+  tr: O turco pergunta se está vazio. A partícula «mu» harmoniza sua vogal com a de «boş».
   es: Estar livre é um estado passageiro, por isso pede «está», como em português. «Asiento» se escreve com um s só.
   de: «Platz» é assento, espaço ou praça. No trem, muita gente encurta para "ist hier noch frei?".
   fr: A pergunta cuidada nomeia o lugar e o repete como «elle» depois do verbo.
@@ -78,6 +78,7 @@ call-taxi:
   from: def49f
   labels: poder | você | chamar | para mim | um | táxi
   keywords: corrida, pedir, motorista, recepção, hotel, transporte
+  glosses: en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: Parece uma pergunta sobre capacidade, mas todos ouvem um pedido. Os americanos também dizem "cab".
   tr: «Çağır-» é chamar alguém para vir. Ligar só para conversar é "aramak".
   es: «Puede» é a forma do cortês "usted". Também se pode "pedir un taxi".
@@ -115,7 +116,7 @@ here-on-vacation:
   from: 0a9b87
   labels: eu | estar | aqui | de (férias) | férias
   keywords: turismo, turista, imigração, fronteira, motivo da viagem, passeio
-  glosses: es:I-am = estou | it:I-am = estou | ja:for = por
+  glosses: es:I-am = estou | it:I-am = estou | ja:for = por | ja/来ました = vim
   en: «On» dá o motivo da viagem, como em "on business", a trabalho. «Vacation» é singular, e os britânicos dizem "on holiday".
   tr: «İçin», "para", vem depois do substantivo. A terminação «-yım» faz de "aqui" um "estou aqui", sem verbo.
   es: «Vacaciones» é plural mesmo para uma só viagem, como as nossas férias. Em espanhol, "feria" é feira.
@@ -128,7 +129,7 @@ stay-two-weeks:
   from: 560af2
   labels: eu | ficar | duas | semanas
   keywords: quinze dias, quinzena, quanto tempo, estadia, imigração, duração
-  glosses: fr:go = vou
+  glosses: "fr:go = vou | en/I'm = eu-estou : eu + estar | es/quedaré = ficarei : ficar + eu | it/Resterò = ficarei : ficar + eu | de/bleibe = fico"
   en: Um plano já feito leva «-ing»; "I'll stay" soa como decisão tomada na hora. O "for" antes de «two weeks» é opcional.
   tr: O futuro é o sufixo «-acağ-». «Hafta» dispensa o plural, porque o número já o indica.
   es: Ficar em um lugar é reflexivo. Sem «me», o verbo pode significar sobrar ou marcar um encontro.
@@ -141,7 +142,7 @@ need-visa:
   from: b4341d
   labels: eu | precisar | um | visto
   keywords: entrada, autorização, fronteira, consulado, imigração, precisar
-  glosses: do = aux. | have = tenho
+  glosses: "do = aux. | have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | de/Brauche = preciso"
   en: O «do» no início é tudo o que separa esta pergunta da afirmação. «Need» não pede preposição.
   tr: O turco pergunta se a sua necessidade existe. A coisa necessária leva a terminação «-ye», "a".
   es: O artigo cai quando a questão é se você precisa ou não, e «necesito» dispensa o nosso "de". A Espanha diz "visado".
@@ -166,7 +167,7 @@ change-trains:
   from: f62bb1
   labels: eu | ter que | trocar | trem
   keywords: baldeação, conexão, transbordo, direto, comboio, mudar
-  glosses: do = aux. | en:have = tenho | to = que | de:must = devo | fr:must = devo | de:transfer = baldear
+  glosses: do = aux. | en:have = tenho | to = que | de:must = devo | fr:must = devo | de:transfer = baldear | en/trains = trens
   en: «Trains» vai no plural porque a troca envolve dois. «Have to» é o nosso "ter que".
   tr: O turco pergunta se "o meu fazer baldeação" é necessário. «Aktarma» também serve para ônibus e voos.
   es: Trocar uma coisa por outra do mesmo tipo é «cambiar de», com singular e sem artigo, como o nosso "trocar de".
@@ -205,6 +206,7 @@ nothing-to-declare:
   from: 316be3
   labels: eu | ter | nada | a | declarar
   keywords: alfândega, aduana, fronteira, imposto, aeroporto, mercadoria
+  glosses: it/ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho
   en: «Nothing» carrega toda a negação, e o verbo fica afirmativo, sem o nosso "não".
   tr: O turco não tem um verbo "ter" de uso diário. Com «yok», diz que não existe uma coisa minha a declarar.
   es: «Nada» depois do verbo exige «no» antes dele, como em português. A ligação com o infinitivo é «que», e não "a".
@@ -217,6 +219,7 @@ travel-alone:
   from: d9c5d9
   labels: eu | viajar | sozinho
   keywords: sozinho, só, viagem solo, viajar, desacompanhada
+  glosses: "en/I'm = eu-estou : eu + estar | pt/Estou = Estou : estar + eu | de/reise = viajo | fr/voyage = viajo | es/sola = sozinha | fr/seule = sozinha | it/sola = sozinha"
   en: A forma em «-ing», como o nosso gerúndio, fala desta viagem. "I travel alone" descreveria um hábito.
   tr: Em turco se "faz viagem". «Yalnız» também pode significar "solitário" ou "apenas".
   es: «Sola» mostra que quem fala é mulher. Um homem diz "solo".
@@ -229,7 +232,7 @@ take-our-photo:
   from: c3e15a
   labels: poder | você | tirar | nossa | foto
   keywords: fotografia, fotografar, câmera, retrato, bater foto, celular
-  glosses: our = nossa | a = uma | de:us = nós
+  glosses: our = nossa | a = uma | de:us = nós | en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: «Our picture» é uma foto em que aparecemos, e não uma que nos pertence. O verbo é «take», pegar.
   tr: O verbo de tirar foto, «çek-», também significa "puxar". Quem aparece nela vira a terminação «-ımız-», "nossa".
   es: «Nos» salta para antes dos dois verbos. Na Espanha, o verbo usual é "hacer" ou "sacar".
@@ -242,7 +245,7 @@ window-seat:
   from: e17c82
   labels: eu | preferir | o | janela | assento
   keywords: corredor, poltrona, lugar, avião, janelinha, marcar
-  glosses: take = pego
+  glosses: take = pego | en/prefer = prefiro | fr/préfère = prefiro
   en: «Window» descreve «seat» só por vir antes dele, sem "de". A outra opção é o "aisle seat", no corredor.
   tr: Você pede o "lado da janela", e o assento fica subentendido. «Cam» também é vidro, e seu c soa como "dj".
   es: Veículo tem «ventanilla», janelinha. A da casa é "ventana".
@@ -255,7 +258,7 @@ get-off-next:
   from: 8ec62d
   labels: descer | em | a | próxima | parada
   keywords: parada, paragem, ônibus, saltar, descer, desembarcar
-  glosses: get = vá | climb = suba | descend = desça
+  glosses: get = vá | climb = suba | descend = desça | fr/au = na | it/alla = na | tr/in = desça | ja/降りて = desça
   en: De ônibus, trem ou avião se desce com «get off»; de carro, com "get out of".
   tr: O radical puro «in», "desça", é a ordem para um amigo. A terminação de "em" aqui é «-ta», porque vem depois de k.
   es: Descer é "bajar", e embarcar é "subir". Juntar «-te» a "baja" exige acento gráfico.
@@ -268,7 +271,7 @@ been-to-japan:
   from: 7a4d1a
   labels: você | alguma vez | ir | a | Japão
   keywords: visitou, conhece, exterior, viagem, experiência, esteve
-  glosses: been = estado | some = alguma | time = vez | are = é | you-are = é | en:have = tem
+  glosses: "been = estado | some = alguma | time = vez | are = é | en:have = tem | it/Sei = é : você + ser"
   en: «Been to» diz que você foi e voltou. "Gone to" sugeriria que ainda está lá.
   tr: O apóstrofo separa o nome próprio da terminação. «Hiç» é "alguma vez" na pergunta e "nunca" com negação.
   es: «Alguna vez» faz o papel do nosso "já". Também se pergunta com "has estado en", você já esteve em.
@@ -287,12 +290,13 @@ subway-faster:
   de: O U vem de "Untergrund", subsolo. O alemão compara com «-er», por mais longo que seja o adjetivo.
   fr: O s de «plus» é mudo aqui. «Rapide» descreve a coisa, e "vite", o modo como ela se move.
   it: «La metro» é feminino porque vem de "metropolitana". "Il metro" é a unidade de medida.
-  pt: «Metrô» tem a força no fim, como em francês. Espanhol e italiano, assim como Portugal, a põem no começo.
+  pt: «Metrô» tem a tônica no fim, como em francês. Em espanhol e italiano, assim como em Portugal, a tônica é a primeira sílaba.
   ja: Os adjetivos não têm forma para "mais". Você diz que o lado do metrô, «ほう», é o rápido.
 stop-here:
   from: 0b0387
   labels: parar | aqui | por favor
   keywords: táxi, motorista, encostar, descer, parar, desembarcar
+  glosses: tr/durun = pare | en/Stop = pare | es/Pare = pare | de/Halten = pare | fr/Arrêtez = pare | it/fermi = pare | ja/止めて = pare
   en: O verbo puro é a mesma ordem para qualquer pessoa, então toda a cortesia fica por conta de «please».
   tr: A terminação «-un» deixa a ordem cortês. O radical «dur-» é o que se lê nas placas de "pare".
   es: «Pare» é o imperativo cortês, de "usted". É também a palavra das placas em boa parte da América do Sul.
@@ -305,7 +309,7 @@ exchange-money:
   from: d32ff8
   labels: onde | poder | eu | trocar | dinheiro
   keywords: câmbio, moeda, dólar, euro, banco, cotação
-  glosses: it:the = os
+  glosses: it:the = os | en/can = posso | de/kann = posso | fr/puis = posso | fr/l' = algum | it/soldi = dinheiros
   en: «Can» passa à frente de «I» para perguntar. «Money» é incontável e dispensa artigo.
   tr: A raiz «boz-» significa "desfazer", então você manda desfazer o dinheiro. «-dur-» mostra que outra pessoa faz isso por você.
   es: «Cambiar» é tanto mudar quanto trocar. A resposta será uma "casa de cambio".
@@ -318,7 +322,7 @@ backpack-mine:
   from: f7c213
   labels: aquela | mochila | ser | minha
   keywords: bolsa, bagagem, dono, pertence, mochilão
-  glosses: mine = minha | me = mim | back = costas | the = a
+  glosses: mine = minha | me = mim | back = costas | the = a | es/Esa = essa
   en: Sem substantivo depois, "my" vira «mine». Em português, "minha" serve para os dois casos.
   tr: «Şu» é o "aquela" para o qual se aponta. «Benim» serve antes do substantivo e também sozinho, como "minha".
   es: «Mía» é feminino por causa de «mochila», mesmo que o dono seja homem. Antes do substantivo, seria "mi".
@@ -344,10 +348,10 @@ just-landed:
   from: b66022
   labels: nós | agora há pouco | pousar
   keywords: aterrissar, aterrar, chegamos, avião, aeroporto, pouso
-  glosses: en:landed = pousamos | one = a-gente | are = somos | we-are = somos | arrived = chegamos
+  glosses: "en:landed = pousamos | one = a-gente | are = somos | arrived = chegamos | it/Siamo = somos : nós + ser"
   en: O nosso "acabar de" é um advérbio, «just». Os americanos o usam com o passado simples; os britânicos preferem "we've just landed".
   tr: «Az önce» é "pouco antes". O mesmo verbo serve para o avião que pousa e o passageiro que desce.
-  es: 'É o nosso "acabar de", mas sempre no presente: «acabamos», "acabo de". «Aterrizar» vem de "tierra".'
+  es: 'É o nosso "acabar de", mas «acabamos» está no presente: diz-se "acabo de" onde dizemos "acabei de". «Aterrizar» vem de "tierra".'
   de: Com o passado, «gerade» é "agora há pouco". Com o presente, é "neste momento".
   fr: O francês "vem de" fazer o que acabou de fazer. «Vient» fica no presente, embora o pouso já tenha passado.
   it: «Appena» é "agora há pouco", não "apenas", e fica entre o auxiliar e o verbo. Um grupo de mulheres diria "atterrate".
@@ -357,7 +361,7 @@ fasten-belt:
   from: 1dc0c9
   labels: por favor | afivelar | seu | cinto de segurança
   keywords: segurança, apertar, afivelar, avião, carro
-  glosses: buckle = afivele
+  glosses: buckle = afivele | en/fasten = afivele | tr/bağlayın = afivele | it/Allacci = afivele | ja/締めて = afivele
   en: O t de «fasten» é mudo. No carro, os americanos costumam dizer só "buckle up".
   tr: «Bağla-» é afivelar e também amarrar. O nome completo é "emniyet kemeri", cinto de segurança, mas a forma curta basta.
   es: Você afivela o cinto em si mesmo. Como «-se» mostra quem o usa, o cinto leva só «el».
@@ -370,6 +374,7 @@ what-to-visit:
   from: 383708
   labels: o que | dever | nós | visitar
   keywords: pontos turísticos, atrações, passeio, conhecer, dicas, roteiro
+  glosses: en/should = deveríamos | de/sollten = deveríamos | fr/devrions = deveríamos
   en: «Should» pede conselho, não fala de obrigação. «Visit» serve para lugares e pessoas.
   tr: O turco pode pôr "onde" no plural, então «nereleri» pergunta por vários lugares. "Dever" é o sufixo «-meli-».
   es: «Deberíamos» é o condicional de "deber", que suaviza a obrigação em conselho.
@@ -393,15 +398,15 @@ out-of-gas:
   ja: O estoque que acaba "se corta", como um fio. A bateria acaba com o mesmo verbo.
 ticket-valid:
   from: 688a69
-  labels: ser | minha | passagem | ainda | válido
+  labels: ser | minha | passagem | ainda | válida
   keywords: bilhete, validade, válido, vencido, expirou, fiscal
-  glosses: it = ele | this = esta
+  glosses: this = esta | en/my = minha | es/Mi = minha | de/meine = minha | fr/Mon = minha | it/mio = minha | it/Il = a | fr/il = ela
   en: «Still» pergunta se algo continua valendo. Os americanos também perguntam se a passagem está "still good".
   tr: Diga «hâlâ» com duas vogais longas. Com vogais breves, "hala" é a irmã do seu pai.
   es: «Todavía» é "ainda", e não "porém". A validade pede «es», embora tenha prazo.
   de: «Gültig» vem impresso em passagens e passaportes, muitas vezes como "gültig bis", válido até.
   fr: «Encore» significa "ainda" e também "de novo". O «il» só repete «billet» para formar a pergunta.
-  it: Ponha a força na sílaba do meio de «ancora». Com a força na primeira, é a âncora do navio.
+  it: Ponha a tônica na sílaba do meio de «ancora». Com a tônica na primeira, é a âncora do navio.
   pt: Um só verbo, «vale», diz o que a maioria das outras línguas diz com "ser" e um adjetivo.
   ja: Você mostra a passagem e diz "esta", em vez de "minha", e depois pergunta se ainda pode ser usada.
 which-platform:
@@ -420,7 +425,7 @@ round-trip-ticket:
   from: a5e66c
   labels: uma | ida e volta | passagem | por favor
   keywords: bilhete, retorno, regresso, tarifa, trem, comprar
-  glosses: return = volta
+  glosses: return = volta | ja/一枚 = uma
   en: «Round-trip», "viagem redonda", é americano, e o oposto é "one-way". Os britânicos pedem um "return" ou um "single".
   tr: «Gidiş-dönüş» nomeia os dois trechos, ida e volta. O «-i» de «bileti» liga a passagem às palavras que a descrevem.
   es: Primeiro a passagem, depois o tipo, como em português. O México também diz "viaje redondo", e só de ida é "solo de ida".

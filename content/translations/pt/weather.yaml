@@ -1,8 +1,8 @@
 raining:
   from: ee3841
-  labels: isso | chover
+  labels: suj. vazio | chover
   keywords: chuva, garoa, chuvisco, temporal, guarda-chuva, molhado
-  glosses: it-is = isso-está | is = está
+  glosses: "is = está | tr/Yağmur = chuva | ja/雨 = chuva | en/It's = suj.-está : suj. vazio + estar | de/Es = suj.-vazio | fr/Il = suj.-vazio"
   en: «It» não se refere a nada. A frase inglesa simplesmente precisa de um sujeito.
   tr: O sujeito é a própria chuva, e substantivo e verbo têm a mesma raiz, «yağ-».
   es: Como em português, os verbos do tempo não têm sujeito. "Llueve" sozinho também serve.
@@ -15,7 +15,7 @@ weather-tomorrow:
   from: f0743b
   labels: como | estar | o | tempo | amanhã
   keywords: previsão, clima, temperatura, meteorologia, vai chover
-  glosses: it = ele
+  glosses: fr/il = suj.-vazio
   en: O presente «'s» serve para a previsão, pois «tomorrow» marca o tempo. O clima é "weather", nunca "time".
   tr: «Hava» é ar e também tempo. "Estar" dispensa palavra no presente, mas no futuro aparece como «olacak».
   es: Em boa parte da América Latina, «clima» é também o tempo do dia. A Espanha pergunta "¿qué tiempo hará mañana?".
@@ -28,7 +28,7 @@ am-cold:
   from: b897ab
   labels: eu | estar | muito | com frio
   keywords: congelando, gelado, tremendo, friorento, morrendo de frio
-  glosses: fr:have = tenho | is = está
+  glosses: fr:have = tenho | is = está | en/cold = frio | es/frío = frio | de/kalt = frio | fr/froid = frio | it/freddo = frio | ja/寒い = frio
   en: 'Em inglês você "está frio": o mesmo «cold» descreve a pessoa, o tempo e a bebida. "I have a cold" é estar resfriado.'
   tr: Sentir frio tem verbo próprio, «üşü-». O adjetivo "soğuk" descreveria você como uma pessoa fria.
   es: «Frío» aqui é substantivo, algo que se tem. Por isso leva «mucho», e não "muy".
@@ -39,9 +39,9 @@ am-cold:
   ja: «寒い» diz "estou com frio" e "está frio". Uma coisa fria ao toque é "tsumetai".
 hot-today:
   from: a7c4f2
-  labels: isso | estar | quente | hoje
+  labels: suj. vazio | estar | quente | hoje
   keywords: calor, abafado, calorão, temperatura, onda de calor
-  glosses: it-is = isso-está | is = está
+  glosses: "is = está | en/It's = suj.-está : suj. vazio + estar | de/es = suj.-vazio | fr/Il = suj.-vazio"
   en: Sem mais nada a apontar, «it» se entende como o tempo. "Warm" é agradável; «hot» pode ser demais.
   tr: O turco nomeia um sujeito de verdade, «hava», o tempo. «Sıcak» vale por morno e quente.
   es: O tempo "faz calor", com o substantivo «calor». O adjetivo "caliente" é para coisas como sopa.
@@ -54,6 +54,7 @@ take-umbrella:
   from: efed70
   labels: levar | um | guarda-chuva | com | você
   keywords: sombrinha, chuva, levar, chapéu de chuva, molhar
+  glosses: en/Take = leve | tr/al = pegue | de/Nimm = pegue | fr/Prends = pegue
   en: O inglês acrescenta «with you», com você, porque "take" sozinho também é só pegar.
   tr: Você o pega «yanına», "para o seu lado". «Şemsiye» vem da palavra árabe para sol.
   es: «-te» acrescenta a ideia de levar consigo. «Paraguas», "para-águas", termina em s mesmo quando é um só.
@@ -64,8 +65,9 @@ take-umbrella:
   ja: Levar algo é "segurar e ir". Trazer é "segurar e vir", "motte kite".
 will-snow:
   from: b5c6ad
-  labels: isso | nevar | esta | noite
+  labels: suj. vazio | nevar | esta | noite
   keywords: neve, previsão, nevasca, inverno, frio
+  glosses: tr/kar = neve | ja/雪 = neve | en/It = suj.-vazio | de/es = suj.-vazio | fr/Il = suj.-vazio
   en: «Snow» aqui é verbo, e «will» faz disso uma previsão. «Tonight» diz "esta noite" em uma palavra.
   tr: Neve, chuva e granizo usam o mesmo verbo, «yağ-», então o substantivo diz o que cai. «-acak» marca o futuro.
   es: «Va a» é o futuro do dia a dia, com um "a" que nós não usamos. Um meteorologista poderia dizer "nevará".
@@ -89,9 +91,9 @@ sun-shining:
   ja: «日» é "sol" e também "dia". A fala informal encurta "tette iru" para «照ってる».
 windy-outside:
   from: 681bdf
-  labels: isso | estar | ventoso | lá fora
+  labels: suj. vazio | estar | ventoso | lá fora
   keywords: vento, ventania, brisa, rajada, vendaval
-  glosses: it-is = isso-está | is = está
+  glosses: "is = está | en/It's = suj.-está : suj. vazio + estar | de/es = suj.-vazio | fr/Il = suj.-vazio"
   en: A terminação «-y» faz de um substantivo do tempo um adjetivo, como em "rainy" e "sunny". Não se usa um verbo "ventar".
   tr: O sujeito é o próprio lado de fora. A terminação «-lı», "com", transforma "vento" em "ventoso".
   es: O espanhol usa o substantivo «viento» com «hace», "faz". A Espanha prefere "fuera" a «afuera».
@@ -102,9 +104,9 @@ windy-outside:
   ja: Não há adjetivo comum para "ventoso". Você monta a cena com «外は» e diz que o vento é forte.
 thirty-degrees:
   from: 3a5a3f
-  labels: isso | estar | trinta | graus
+  labels: suj. vazio | estar | trinta | graus
   keywords: temperatura, Celsius, calor, termômetro, 30
-  glosses: it-is = isso-é | are = são
+  glosses: "are = são | en/It's = suj.-é : suj. vazio + estar | de/Es = suj.-vazio | fr/Il = suj.-vazio"
   en: Nos EUA, acrescente "Celsius". Trinta graus Fahrenheit é pouco abaixo de zero.
   tr: «Derece» fica no singular, pois o número já mostra que são vários.
   es: «Hace» fica no singular, sejam quantos forem os graus, como o nosso "faz". Também se diz "estamos a treinta grados".
@@ -141,9 +143,9 @@ rain-stopped:
   ja: «やんだ» é para chuva, vento ou barulho que cessa. Um carro ou relógio para com outro verbo, "tomatta".
 colder-than-yesterday:
   from: d0b2c5
-  labels: isso | estar | frio | mais | que | ontem
+  labels: suj. vazio | estar | frio | mais | que | ontem
   keywords: esfriou, gelado, temperatura, comparar, fresco
-  glosses: it-is = isso-está | is = está
+  glosses: "is = está | en/It's = suj.-está : suj. vazio + estar | de/Es = suj.-vazio | fr/Il = suj.-vazio"
   en: Um adjetivo curto leva «-er» onde um longo levaria "more".
   tr: A terminação «-den», "de", faz o papel de "que". Ontem é o ponto de onde se mede, por isso vem antes do adjetivo.
   es: A comparação é igual à nossa, com «más» e «que». Mas o verbo é "fazer", e não "estar".
@@ -156,7 +158,7 @@ put-on-coat:
   from: 5f7603
   labels: vestir | seu | o | casaco
   keywords: agasalho, jaqueta, vestir, blusa, frio, agasalhar
-  glosses: put = põe | pull = puxa | yourself = te | put-on-yourself = põe-te
+  glosses: put = põe | pull = puxa | yourself = te | put-on-yourself = põe-te | tr/giy = veste | ja/着て = veste
   en: '«On» também pode ir para o fim: "put your coat on". Com o objeto "it", tem de ir.'
   tr: Depois de vogal, "seu" é uma única letra, «-n-». «Giy» significa vestir e também usar.
   es: «Pon-» é o imperativo curto e irregular de "poner", pôr. Com «-te», "em ti", o casaco só precisa de «el».
@@ -169,7 +171,7 @@ love-fall:
   from: 171423
   labels: eu | adorar | o | outono
   keywords: estação, favorita, folhas, amo, preferida
-  glosses: fall = queda | fr:adore = adoro
+  glosses: fr:adore = adoro | en/love = adoro | de/liebe = adoro | en/fall = outono
   en: «Fall» é o nome americano, por causa da queda das folhas. Os britânicos dizem "autumn".
   tr: «Bayıl-» também significa desmaiar, e o que você adora leva a terminação de "a". «Sonbahar-» é, literalmente, a "última primavera".
   es: O sujeito é a estação, que encanta você. «Encanta» já é forte, por isso não leva "mucho".
@@ -195,7 +197,7 @@ got-soaked:
   from: 2645de
   labels: eu | ficar | completamente | ensopado
   keywords: molhado, encharcado, chuva, toró, ensopada
-  glosses: got = fiquei | all = todo | became = fiquei | it:I-am = sou | it:am = sou
+  glosses: "got = fiquei | all = todo | became = fiquei | it/sono = sou : eu + ser | de/bin = sou | de/geworden = ficado"
   en: «Got» aqui significa "fiquei". Nada foi recebido.
   tr: «Sırılsıklam» já significa molhado até os ossos. Também dá para estar "sırılsıklam âşık", perdidamente apaixonado.
   es: «Quedé» é "fiquei", sem pronome. Uma mulher diz "toda empapada", mudando as duas palavras.
@@ -206,9 +208,9 @@ got-soaked:
   ja: «びしょ-» vem de "bishobisho", palavra que imita algo pingando. «になった» marca a mudança de estado.
 if-rains:
   from: 8ed533
-  labels: se | isso | chover | eu | não | ir
+  labels: se | suj. vazio | chover | eu | não | ir
   keywords: chuva, cancelar, planos, ficar em casa, mau tempo
-  glosses: will-go = irei
+  glosses: will-go = irei | tr/Yağmur = chuva | es/voy = vou | ja/雨 = chuva | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio | de/gehe = vou
   en: O verbo depois de «if» fica no presente, mesmo falando do futuro. «Won't» é a contração irregular de "will not".
   tr: A terminação «-sa» significa "se", então a condição só aparece no fim da oração.
   es: 'Os dois verbos podem ficar no presente: "se chove", e não "se chover". «Si» sem acento é "se"; com acento, "sim".'
@@ -219,7 +221,7 @@ if-rains:
   ja: '"Se" e "não" são terminações verbais, «-たら» e «-ない». A condição vem sempre primeiro.'
 roads-icy:
   from: fd98e9
-  labels: as | estradas | estar | congelado
+  labels: as | estradas | estar | congeladas
   keywords: gelo, escorregadia, pista, dirigir, ruas, geada
   glosses: are = estão | slippery = lisas | frozen-are = congelados-estão
   en: O substantivo "ice", gelo, perde o e antes de «-y». Uma camada fina demais para se ver se chama "black ice".
@@ -228,7 +230,7 @@ roads-icy:
   de: «Glatt» é liso ou escorregadio, e em uma estrada no inverno isso implica gelo. O gelo em si é "Glatteis".
   fr: O gelo na pista tem nome próprio, "verglas", que dá «verglacées». O resto é "glace".
   it: O «-e» do feminino plural aparece no artigo, no substantivo e no adjetivo. «Ghiacciate» começa com o som de "gui".
-  pt: Precisamos de «congeladas», pois o nosso "geladas" é só muito frias. O francês tem uma palavra só para o gelo na pista.
+  pt: Precisamos de «congeladas», pois o nosso "geladas" é só muito frias. O francês tem uma palavra própria para o gelo na pista.
   ja: «凍っています» significa "congelou e continua assim", e não "está congelando". «道» pode ser uma estrada ou várias.
 hear-thunder:
   from: c90308
@@ -247,6 +249,7 @@ look-rainbow:
   from: 5603ac
   labels: olhar | um | arco-íris
   keywords: céu, cores, veja, depois da chuva, colorido
+  glosses: tr/Bak = olhe | en/Look = olhe | es/Mira = olhe | de/Guck = olhe | fr/Regarde = olhe | it/Guarda = olhe | ja/見て = olhe
   en: '«Look» dispensa "at" quando só chama a atenção. «-bow» é o arco, o mesmo de atirar flechas: um arco de chuva.'
   tr: O arco-íris é a faixa do céu. O k duplo é onde «gök-» e «-kuşağı» se encontram.
   es: «Arcoíris» é o arco da deusa grega Íris, como o nosso, mas sem hífen. Também pode ser escrito "arco iris".
@@ -283,7 +286,7 @@ never-seen-snow:
   ja: Nenhuma palavra sozinha significa "nunca". «ことがない» diz que não existe ocasião em que você viu neve.
 fog-thick:
   from: 07f23c
-  labels: a | neblina | estar | muito | denso
+  labels: a | neblina | estar | muito | densa
   keywords: nevoeiro, névoa, cerração, visibilidade, densa
   glosses: is = está
   en: A neblina é «thick», grossa, como uma sopa ou uma parede. Quando é fina, chama-se "mist".
@@ -309,7 +312,7 @@ sun-sets:
   ja: O sol afunda. «何時» fica no meio, exatamente onde virá a hora na resposta.
 summers-humid:
   from: f66f74
-  labels: os | verões | aqui | ser | úmido
+  labels: os | verões | aqui | ser | úmidos
   keywords: verão, abafado, umidade, clima, mormaço, úmido
   glosses: are = são
   en: O plural sem artigo faz uma afirmação geral. «Humid» é para ar quente; o ar frio e úmido é "damp".
@@ -322,11 +325,11 @@ summers-humid:
   ja: «蒸し暑い» junta "vapor" e "quente". «ここ» funciona como substantivo, então se diz "o verão daqui".
 dark-early:
   from: a22756
-  labels: isso | ficar | escuro | cedo | em | inverno
+  labels: suj. vazio | ficar | escuro | cedo | em | inverno
   keywords: anoitece, escuro, pôr do sol, dias curtos, luz do dia
-  glosses: becomes = fica | become = ficar
+  glosses: becomes = fica | become = ficar | en/It = suj.-vazio | de/es = suj.-vazio | fr/Il = suj.-vazio | tr/hava = ar
   en: «Gets» antes de adjetivo significa "fica". «In winter» funciona com ou sem "the".
-  tr: O céu escurece, com um verbo tirado de "kara", preto. «Kışın» usa uma terminação especial de tempo, assim como "yazın", no verão.
+  tr: O sujeito é «hava», o ar ou o tempo, que escurece, com um verbo tirado de "kara", preto. «Kışın» usa uma terminação especial de tempo, assim como "yazın", no verão.
   es: A terminação «-ece» faz de "oscuro" um verbo, como em "escurece". E ele também não tem sujeito.
   de: «Im» é a fusão de "in dem" e acompanha toda estação e todo mês. «Dunkel» completa o verbo, por isso vem no fim.
   fr: O francês diz que "faz noite". Três estações levam «en», mas a primavera é "au printemps".
@@ -337,7 +340,8 @@ cannot-stand-heat:
   from: f67934
   labels: eu | poder | não | aguentar | o | calor
   keywords: quente, suporto, insuportável, odeio, abafado
-  en: Depois de «can't», «stand» significa "aguentar" e nada tem a ver com ficar de pé. "Support" seria apoiar.
+  glosses: de/halte = mantenho | fr/supporte = suporto
+  en: Depois de «can't», «stand» significa "aguentar" e não "ficar de pé". "Support" seria apoiar.
   tr: «Dayan-» também é "apoiar-se", e o que você aguenta leva a terminação de "a". Dentro do verbo, «-amı-» é "não conseguir".
   es: «Soporto» é "suporto", com o, e dispensa "poder". Dar apoio a alguém é "apoyar".
   de: Aguentar algo é "segurá-lo até o fim", sem precisar de "poder". «Nicht» vem tarde, logo antes do «aus» destacado.
@@ -361,8 +365,9 @@ wear-sunscreen:
   from: a20805
   labels: não | esquecer | o | sol | protetor
   keywords: filtro solar, bloqueador, queimadura, praia, creme, esquecer
+  glosses: es/olvides = esqueça | de/Vergiss = esqueça | fr/oublie = esqueça | fr/crème = creme | it/crema = creme
   en: '«Sunscreen» diz o que faz: é um filtro contra o sol. Na Grã-Bretanha, muitas vezes é "sun cream".'
-  tr: Com a força logo antes de «-ma», essa terminação significa "não". Com a força no próprio «-ma», a palavra é "o esquecer".
+  tr: Com a tônica logo antes de «-ma», essa terminação significa "não". Com a tônica no próprio «-ma», a palavra é "o esquecer".
   es: A ordem negativa exige o subjuntivo, por isso "olvida" vira «olvides». Muitos países também dizem "bloqueador".
   de: «Nicht» vem lá no fim, então até ali a frase parece "esqueça o protetor".
   fr: O sol aparece como adjetivo, «solaire», depois do substantivo. O imperativo informal «oublie» não tem s final.
@@ -371,9 +376,9 @@ wear-sunscreen:
   ja: O protetor é um "freio de queimadura de sol". A terminação «-ないで» pede que alguém não faça algo.
 see-stars:
   from: a329a3
-  labels: se (alguém) | poder | ver | as | estrelas
+  labels: a gente (em geral) | poder | ver | as | estrelas
   keywords: noite, céu limpo, estrelado, visível, observar
-  glosses: one = a-gente
+  glosses: one = a-gente | en/can = pode | de/kann = pode | es/ven = veem | it/vedono = veem
   en: Este «you» é qualquer pessoa. O inglês gosta de «can» com verbos de ver e ouvir.
   tr: O sujeito são as estrelas. Juntar «-ün-» a «gör-», ver, dá "ser visível", e ninguém é citado.
   es: «Se ven» é "veem-se". O verbo vai no plural porque o sujeito são as estrelas.
@@ -397,8 +402,9 @@ depends-on-weather:
   ja: Ponha «によります» depois de qualquer substantivo para dizer que ele decide. "Hito ni yorimasu" é "depende da pessoa".
 think-will-rain:
   from: 9aa88f
-  labels: eu | achar | que | isso | chover
+  labels: eu | achar | que | suj. vazio | chover
   keywords: chuva, previsão, provavelmente, parece, guarda-chuva
+  glosses: tr/yağmur = chuva | ja/雨 = chuva | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio | en/think = acho | de/glaube = acho | fr/pense = acho | ja/思います = acho
   en: O pensamento vem logo depois de «I think». Um "that" de ligação é possível, mas a fala costuma omiti-lo.
   tr: «Sanırım» funciona como "provavelmente". Pode abrir a frase, e uma afirmação comum vem depois, sem conectivo.
   es: O «que» não pode cair aqui. Os palpites do dia a dia usam «creo», "creio", mais que "pienso".
@@ -411,7 +417,7 @@ sunny-but-cold:
   from: 37f79e
   labels: estar (sol) | ensolarado | mas | estar (frio) | frio
   keywords: ensolarado, gelado, friozinho, dia claro, porém
-  glosses: it-is = isso-está
+  glosses: "en/It's = suj.-está : suj. vazio + estar | en/it's = suj.-está : suj. vazio + estar | de/Es = suj.-vazio | de/es = suj.-vazio | fr/Il = suj.-vazio | fr/il = suj.-vazio | de/ist = está | it/è = está | ja/晴れてる = ensolarado-está : ensolarado + estar"
   en: «But» liga duas frases completas, cada uma com seu «it» vazio. A forma curta é "it's sunny but cold".
   tr: «Hava» é o sujeito das duas metades, por isso aparece uma vez só. «Ama» fica entre elas e dispensa vírgula.
   es: «Pero» acrescenta um contraste e pede vírgula antes. O tempo "faz" tanto sol quanto frio.
@@ -422,9 +428,9 @@ sunny-but-cold:
   ja: «けど», "mas", se agarra ao fim da primeira metade, por isso a pausa vem depois dele, e não antes.
 stayed-because-snowed:
   from: d9f753
-  labels: nós | ficar | porque | isso | nevar
+  labels: nós | ficar | porque | suj. vazio | nevar
   keywords: neve, presos, nevasca, ilhados, motivo
-  glosses: en:stayed = ficamos | ja:stayed = ficamos | for = por | one = a-gente | are = somos | we-are = somos | fr:snowed = nevado | it:snowed = nevado
+  glosses: "en:stayed = ficamos | ja:stayed = ficamos | for = por | one = a-gente | are = somos | fr:snowed = nevado | it:snowed = nevado | tr/Kar = neve | it/Siamo = somos : nós + ser | ja/雪 = neve | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio"
   en: '«Because» introduz uma oração com sujeito próprio. Um substantivo sozinho pede "because of": "because of the snow".'
   tr: O motivo vem primeiro, e «için» o fecha. Lê-se "pelo cair da neve, ficamos".
   es: Depois de «porque», «nevó» é uma oração inteira. Ele mostra também que «quedamos», igual no presente, está no passado.

@@ -2,6 +2,7 @@ call-tomorrow:
   from: a3ca20
   labels: poder | você | ligar | me | amanhã
   keywords: telefonar, telefone, ligação, chamada, contato, retornar
+  glosses: tr/arayabilir = ligar-poderia
   en: Pôr «could» no início faz a pergunta, e ele é mais delicado que "can", como "poderia" diante de "pode".
   tr: O sufixo «-abil-» significa "poder". A partícula interrogativa se escreve separada e leva a terminação de "você".
   es: A terminação de «podrías» diz "tu", e «-me» se prende ao infinitivo. Telefonar é "llamar", e não "ligar".
@@ -14,7 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: eu | trabalhar | de | casa
   keywords: home office, remoto, teletrabalho, escritório, emprego
-  glosses: me = mim
+  glosses: me = mim | en/work = trabalho | de/arbeite = trabalho | fr/travaille = trabalho | ja/仕事 = trabalho
   en: «Home» aqui não leva artigo nem possessivo, como a nossa "casa". O presente simples diz que essa é a sua rotina.
   tr: A terminação «-den» significa "de" e vem depois do substantivo. Duas palavras contêm quatro ideias, na ordem inversa à nossa.
   es: Sem artigo, «casa» é a sua própria casa. O espanhol usa «desde» para lugar onde nós dizemos só "de".
@@ -27,7 +28,8 @@ have-question:
   from: c2ff5d
   labels: eu | ter | uma | pergunta
   keywords: dúvida, perguntar, questão, reunião, esclarecer
-  en: 'Em inglês se tem, «have», uma pergunta, mas nunca se "faz" uma: o verbo para isso é "ask".'
+  glosses: it/Ho = tenho | en/have = tenho | de/habe = tenho | fr/ai = tenho
+  en: 'Como nós, o inglês "tem" uma pergunta, com «have», mas nunca "faz" uma: o verbo para isso é "ask".'
   tr: O turco não tem um verbo "ter" de uso diário. Diz que "minha pergunta" existe, com «-m» para "minha".
   es: O que se pergunta é uma «pregunta», com o r antes do e. "Cuestión" é um assunto ou problema.
   de: Palavra por palavra como em português. Para soar mais cauteloso, troque «habe» por "hätte", teria.
@@ -39,7 +41,7 @@ what-job:
   from: 5bed00
   labels: o que | você | fazer | trabalho
   keywords: profissão, ocupação, emprego, carreira, faz da vida
-  glosses: do = aux.
+  glosses: "do = aux. | es/trabaja = trabalha : trabalhar + você | tr/Ne = que | it/Che = que | de/machen = faz | fr/faites = faz"
   en: O primeiro «do» só monta a pergunta. O segundo é o verbo de verdade, "fazer".
   tr: O turco pergunta "que trabalho" você faz. Com o interrogativo «ne», não se acrescenta partícula de pergunta.
   es: Trabalha-se "em" algo, e não "com", e «en» tem de vir antes de «qué». Também é comum "¿a qué se dedica?".
@@ -50,11 +52,11 @@ what-job:
   ja: O japonês pergunta qual é o trabalho. O respeitoso «お-» mostra que é o trabalho de quem ouve.
 am-teacher:
   from: c2d4dc
-  labels: eu | ser | professor
+  labels: eu | ser | professora
   keywords: professor, profissão, docente, escola, dar aula, ensino
-  glosses: en:I-am = eu-sou | I-am = sou | am = sou | a = uma
+  glosses: en:I-am = eu-sou | I-am = sou | am = sou | a = uma | tr/Öğretmenim = professora-eu
   en: O inglês exige o artigo «a» antes da profissão. «Teacher» é igual para mulher e homem.
-  tr: A terminação «-im» transforma o substantivo em frase. Com a força nessa terminação, a palavra passa a ser "meu professor".
+  tr: A terminação «-im» transforma o substantivo em frase. Com a tônica nessa terminação, a palavra passa a ser "meu professor".
   es: A profissão não leva artigo, e «profesora» tem um s só. Um homem diz "profesor". Quem ensina crianças costuma ser "maestra".
   de: A terminação «-in» marca o feminino, então um homem diz "Lehrer". Como em português, a profissão vem sem artigo.
   fr: A profissão segue «suis» sem artigo, como um adjetivo. Um homem diz "enseignant", com t mudo.
@@ -65,9 +67,10 @@ send-file:
   from: ecffd6
   labels: mandar | me | o | arquivo
   keywords: enviar, documento, anexo, ficheiro, e-mail, encaminhar
+  glosses: tr/gönder = mande | en/Send = mande | de/Schick = mande | fr/Envoie = mande | ja/送って = mande
   en: 'Logo depois do verbo, «me» dispensa "to". No fim da frase, precisa dele: "send the file to me".'
   tr: A terminação de objeto «-yı» aponta um arquivo específico, no lugar do artigo. O radical puro «gönder» é o imperativo.
-  es: «-me» se junta ao fim do imperativo, sem hífen. O acento gráfico mantém a força na primeira sílaba.
+  es: «-me» se junta ao fim do imperativo, sem hífen. O acento gráfico mantém a tônica na primeira sílaba.
   de: Quem recebe é «mir», e não "mich". «Datei» é sempre digital; o arquivo de papel é "Akte".
   fr: Depois do imperativo, "me" vira «moi» e se liga ao verbo por hífen.
   it: «File» vem do inglês e se pronuncia "fail". «-mi» se escreve junto com o imperativo.
@@ -103,8 +106,8 @@ cannot-hear:
   from: 9a8be7
   labels: eu | poder | não | ouvir | você
   keywords: escutar, mudo, áudio, som, ligação, microfone
-  glosses: manage = consigo
-  en: O inglês gosta de "can" com verbos dos sentidos. «Hear» é ouvir sem querer; "listen" exige atenção.
+  glosses: "pt/consigo = consigo : conseguir + eu | de/kann = posso | fr/entends = ouço"
+  en: O inglês gosta de "can" com verbos dos sentidos. «Hear» é perceber um som; "listen" é escutar com atenção.
   tr: Uma única vogal, «-a-», antes da negação «-mı-» transforma "não ouço" em "não consigo ouvir".
   es: Não é preciso "conseguir". "Escuchar" é ouvir com atenção, mas em uma ligação costuma valer o mesmo que "oír".
   de: «Kann» ocupa o segundo lugar e manda «hören» para o fim, com «nicht» logo antes.
@@ -128,7 +131,7 @@ take-break:
   from: 6997b0
   labels: nós | fazer | uma | pausa
   keywords: intervalo, descanso, descansar, cafezinho, parar
-  glosses: let = deixe | one = a-gente
+  glosses: "let = deixe | one = a-gente | en/Let's = deixe-nos : deixar + nos | es/Tomemos = tomemos : tomar + vamos"
   en: "O «-'s» de «let's» é \"us\", nos. Em inglês a pausa não se faz: pega-se, com «take»."
   tr: Em turco se "dá" uma pausa, como nós damos um tempo. A terminação «-elim» significa "vamos".
   es: 'Uma vogal faz a sugestão: "tomamos" é a afirmação, e «tomemos» é "vamos tomar".'
@@ -166,7 +169,7 @@ agree-with-you:
   from: bcb804
   labels: eu | concordar | com | você
   keywords: de acordo, razão, opinião, exatamente, concordar
-  glosses: agree = concordo
+  glosses: "agree = concordo | es/Estoy = eu-estou : estar + eu | it/Sono = eu-estou : eu + estar | en/agree = concordo"
   en: «Agree» é um verbo pleno, como "concordar", por isso não leva "am" antes.
   tr: Concordar é juntar-se a alguém. A terminação «-e», "a", faz o papel de "com".
   es: 'São três palavras para concordar: "estou de acordo". Sozinho, «de acuerdo» significa "está bem".'
@@ -179,6 +182,7 @@ seeking-job:
   from: 5fb76b
   labels: eu | procurar | um | emprego
   keywords: trabalho, vaga, desempregado, currículo, buscar, contratando
+  glosses: "en/I'm = eu-estou : eu + estar | es/Estoy = eu-estou : estar + eu | it/Sto = eu-estou : estar + eu | pt/Estou = Estou : estar + eu | en/for = por | de/suche = procuro | fr/cherche = procuro"
   en: «For» transforma "olhar" em "procurar". «Job» é contável; "work" não levaria «a».
   tr: Sem terminação, «iş» é um emprego qualquer. O mesmo verbo também significa telefonar para alguém.
   es: Procurar é "buscar", e «buscando» não leva "por" nem "para". «Trabajo» aqui dispensa o artigo.
@@ -204,6 +208,7 @@ sign-here:
   from: d70492
   labels: assinar | aqui | por favor
   keywords: assinatura, contrato, formulário, documento, rubrica, firma
+  glosses: tr/imzalayın = assine | en/Sign = assine | es/Firme = assine | de/Unterschreiben = assine | fr/Signez = assine | it/Firmi = assine
   en: O g de «sign» é mudo. O que você escreve é a "signature", em que o g se ouve.
   tr: «Burayı» é "este lugar" como objeto, então você assina o lugar. O verbo vem de «imza-», assinatura.
   es: Assinar é "firmar", e o imperativo cortês termina em «-e». "Firma" é o imperativo informal e também a assinatura.
@@ -217,7 +222,7 @@ who-in-charge:
   labels: quem | ser | responsável
   keywords: gerente, chefe, supervisor, encarregado, reclamação
   glosses: en:is = está | charge = cargo
-  en: «In charge» é uma expressão fixa para ser o responsável, como o nosso "encarregado". Não tem nada a ver com cobrar.
+  en: «In charge» é uma expressão fixa para ser o responsável, como o nosso "encarregado". Aqui «charge» não é cobrar.
   tr: «Yetki-» é autoridade, e «-li» significa "com". O interrogativo «kim» vem por último.
   es: «El encargado» é o encarregado de um lugar ou de uma tarefa. Se você sabe que é mulher, diga "la encargada".
   de: «Wer» significa "quem". «Zuständig» descreve a pessoa a quem cabe cuidar do assunto.
@@ -229,7 +234,7 @@ need-more-time:
   from: 06ca01
   labels: nós | precisar | mais | tempo
   keywords: prazo, prorrogação, adiar, atraso, precisar
-  glosses: have = temos | our = nossa
+  glosses: "have = temos | tr/ihtiyacımız = necessidade-nossa : necessidade + nossa | fr/besoin = necessidade | en/need = precisamos | de/brauchen = precisamos"
   en: «Time» é incontável neste sentido. "More times" significaria "mais vezes".
   tr: O turco diz que a "nossa necessidade" existe. A coisa necessária leva a terminação «-a», "a".
   es: A terminação «-amos» faz as vezes de "nós". Ao contrário de "precisar", «necesitamos» não pede "de".
@@ -255,7 +260,7 @@ off-monday:
   from: 88e650
   labels: eu | não | trabalhar | em | segunda-feira
   keywords: folga, segunda-feira, escala, turno, dia livre
-  glosses: es:the = as | fr:the = a | it:the = a
+  glosses: es:the = as | fr:the = a | it:the = a | de/arbeite = trabalho | fr/travaille = trabalho | ja/仕事 = trabalho
   en: O plural «Mondays» indica toda semana. Os americanos muitas vezes omitem «on».
   tr: Segunda-feira é o dia depois de «pazar-», domingo. A terminação «-leri» dá "às segundas", toda semana.
   es: O artigo dispensa a preposição. «Lunes» não muda no plural, então só «los» mostra que é toda semana.
@@ -272,7 +277,7 @@ good-idea:
   en: «That» retoma o que o outro acabou de dizer. «Good idea» sozinho já é uma resposta completa.
   tr: '«Bir», "uma", fica entre o adjetivo e o substantivo. Se viesse antes, seria o numeral: "uma só boa ideia".'
   es: A maioria dos adjetivos segue o substantivo, mas «buena» costuma vir antes, como o nosso "boa". «Es» dispensa sujeito.
-  de: «Eine» e «gute» terminam em «-e» para concordar com o feminino «Idee», que tem a força na última sílaba.
+  de: «Eine» e «gute» terminam em «-e» para concordar com o feminino «Idee», que tem a tônica na última sílaba.
   fr: «Bonne» é um dos poucos adjetivos curtos que vêm antes do substantivo. É o feminino de "bon".
   it: «È» dispensa sujeito, como o nosso "é". O acento é grave, e sem ele a palavra seria "e".
   pt: Começamos direto por «é», sem o sujeito que inglês, alemão e francês exigem. E «boa» foge à nossa regra, vindo antes do substantivo.
@@ -282,7 +287,7 @@ my-mistake:
   labels: eu | cometer | um | erro
   keywords: errei, engano, culpa, desculpa, falha, equívoco
   glosses: en:made = fiz | de:have = tenho | fr:have = tenho
-  en: O inglês tem dois verbos "fazer". Para o erro é sempre «made», nunca "done".
+  en: O inglês tem dois verbos "fazer". Para o erro é sempre «made», nunca "did".
   tr: «Yap-» é "fazer". A terminação de passado é «-tı-», e não "-dı-", porque vem depois de p.
   es: Como em português, o erro se comete. Igualmente comum é "me equivoqué", eu me enganei.
   de: «Habe» e «gemacht» cercam o objeto. «Fehler» é qualquer erro, por menor que seja.
@@ -294,7 +299,7 @@ share-screen:
   from: 9cf136
   labels: poder | você | compartilhar | sua | tela
   keywords: videochamada, apresentação, ecrã, partilhar, mostrar, reunião online
-  glosses: your = sua | the = a
+  glosses: your = sua | the = a | tr/paylaşabilir = compartilhar-poderia | en/Can = pode | de/Kannst = pode | fr/peux = pode
   en: «Can you» aqui é um pedido, e não uma pergunta sobre capacidade. «Your» não pode ser omitido.
   tr: «Ekran-» vem do francês "écran". Leva «-ın-» para "sua" e depois «-ı» para marcar o objeto.
   es: «Tu» sem acento significa "tua". O sujeito da pergunta é só o «-es» de «puedes».
@@ -307,6 +312,7 @@ leave-message:
   from: 78db6b
   labels: poder | eu | deixar | um | recado
   keywords: mensagem, telefone, caixa postal, ligação, recepção
+  glosses: tr/bırakabilir = deixar-poderia | en/Can = posso | de/Kann = posso | fr/Puis = posso
   en: Quem liga pede para deixar, «leave», um recado, e quem atende se oferece para pegá-lo, "take".
   tr: O "eu" vem por último, preso à partícula interrogativa em «miyim». «Mesaj» dispensa o "um".
   es: «Dejar» é deixar, e «mensaje» é masculino, ao contrário de "mensagem". O que alguém repassa também se chama "recado".
@@ -319,7 +325,7 @@ she-quit:
   from: a2700b
   labels: ela | demitir-se | o | passado | mês
   keywords: demissão, pediu as contas, saiu, emprego, aviso prévio
-  glosses: did = fez
+  glosses: "did = fez | it/è = ela-é : ser + ela | en/quit = demitiu-se | ja/辞めた = demitiu-se"
   en: «Quit» é igual no presente e no passado. «Last month» não leva artigo nem preposição.
   tr: Nada aqui diz se quem se demitiu foi mulher ou homem. «Ay» é tanto "mês" quanto "lua".
   es: «Renunció» serve para qualquer emprego e para ele ou ela; na dúvida, acrescente "ella". A Espanha prefere "dejó el trabajo".
@@ -345,7 +351,7 @@ what-you-think:
   from: 6fdad8
   labels: o que | você | achar | disso
   keywords: opinião, pensa, parecer, ponto de vista, conselho
-  glosses: do = aux.
+  glosses: do = aux. | es/opina = acha | de/meinen = acha | fr/pensez = acha | ja/思います = acha
   en: Pede-se opinião com «what» e «think», que é pensar e achar. O «do» só monta a pergunta.
   tr: O verbo já termina em «-sunuz», "você". Acrescentar «siz» passa a vez ao outro, como em "e você?".
   es: «Opina» é verbo do dia a dia, como o nosso "acha". «Usted» vem depois e descarta "ele" ou "ela".
@@ -371,11 +377,12 @@ postpone-meeting:
   from: 2c809a
   labels: nós | adiar | a | reunião
   keywords: remarcar, reagendar, postergar, mais tarde, transferir
+  glosses: de/Verschieben = adiemos
   en: «Postpone» é sempre passar para mais tarde. No escritório também se diz "push back", empurrar para trás.
   tr: «Ertele-» é parente de "ertesi", o dia ou a semana seguinte. A terminação «-yelim» propõe fazer isso juntos.
   es: '"Posponer" se conjuga como "poner", pôr, por isso a sugestão traz um g irregular. "Aplazar" significa o mesmo.'
   de: Pôr o verbo antes de «wir» dá o sentido de "vamos". «Verschieben» é também arrastar um móvel.
-  fr: «Reportons» não tem nada a ver com relatórios. Sem "nous", "adiamos" vira "vamos adiar".
+  fr: «Reportons» aqui é "adiemos", e não "relatemos". Sem "nous", "adiamos" vira "vamos adiar".
   it: O verbo é «ri-», "de novo", mais "mandare", mandar. Você manda a reunião para outro dia.
   pt: «Adiar» traz um "dia" dentro de si. E «vamos» serve para sugerir e para anunciar, que o inglês distingue com "let's".
   ja: «延期» se escreve "estender" e "prazo". «-ましょう» é o jeito cortês de dizer "vamos".
@@ -383,6 +390,7 @@ like-my-job:
   from: a7843b
   labels: eu | gostar | meu | trabalho
   keywords: emprego, profissão, adoro, carreira, satisfeito, gostar
+  glosses: en/like = gosto | de/mag = gosto | fr/aime = gosto
   en: O sujeito é quem gosta, e não há o nosso "de". «Like» nomeia um estado, por isso raramente leva "-ing".
   tr: «Sev-» serve para gostar e amar. O turco põe sentimentos sem problema na forma contínua, «-iyor-».
   es: O sujeito é o trabalho, que agrada a você. «Gusta» concorda com «trabajo», e não com você.
@@ -395,7 +403,7 @@ explain-why:
   from: 3d49b9
   labels: poder | você | explicar | por quê
   keywords: motivo, razão, esclarecer, explicação, causa
-  glosses: for = por | what = quê
+  glosses: for = por | what = quê | tr/açıklayabilir = explicar-poderia | en/Can = pode | de/Können = pode | fr/Pouvez = pode
   en: «Why» vale por uma oração inteira. Para dizer "me explicar", use "explain to me", nunca "explain me".
   tr: «Neden-» é "por que" e também "motivo", por isso aceita terminações de substantivo. O verbo vem de «açık-», aberto ou claro.
   es: «Por qué», separado e com acento, é o da pergunta, em qualquer posição. Junto e sem acento, é o da resposta.
@@ -408,7 +416,7 @@ call-when-finish:
   from: 388cec
   labels: eu (ligar) | ligar | quando | eu (terminar) | terminar
   keywords: telefonar, telefone, acabar, mais tarde, depois do trabalho
-  glosses: es:I-finish = termine
+  glosses: es:I-finish = termine | en/finish = termino | de/rufe = ligo
   en: As duas ações são futuras, mas só a principal leva "will". Depois de «when», o presente «finish» faz o papel do nosso "terminar".
   tr: A terminação «-ince» significa "quando", e sua oração vem primeiro. Ela não mostra pessoa nem tempo, que se deduzem de «ararım».
   es: Quando «cuando» aponta para o futuro, usa-se o presente do subjuntivo, «termine», nunca "terminar". "Cuando termino" seria um hábito.
@@ -421,7 +429,7 @@ know-someone-here:
   from: fd8d6b
   labels: eu | conhecer | alguém | que | trabalhar | aqui
   keywords: contato, funcionário, indicação, conhecido, empresa
-  glosses: works = trabalha
+  glosses: works = trabalha | en/know = conheço | de/kenne = conheço | fr/connais = conheço | ja/知っています = conheço
   en: «Who» abre uma oração que descreve «someone». É o sujeito de «works», por isso não pode ser omitido.
   tr: A terminação «-an» faz o papel de "que". A descrição inteira, «burada çalışan», vem antes da pessoa.
   es: A ligação é «que», como em português, e "quien" estaria errado aqui. A novidade é o «a», que marca uma pessoa como objeto.
