@@ -14,9 +14,9 @@ turn-left:
   from: d135b5
   labels: dönmek | sol | -de | artikel | köşe
   keywords: kavşak, sapmak, sokak, taksi, şoför
-  glosses: you = siz | off = ön-ek | through = -den
+  glosses: you = siz | off = ön-ek | through = -den | en/Turn = dönün | es/Gire = dönün | fr/Tournez = dönün | it/Giri = dönün | pt/Vire = dönün | ja/曲がって = dönün
   en: «Left», fiili edatsız izler. Türkçenin tersine önce yön, en sonda yer söylenir.
-  tr: Avrupa dillerinde köşe"de" dönülür; Türkçede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
+  tr: Avrupa dilleri "köşede" der; Türkçede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
   es: «Esquina», sokak köşesi gibi dış köşedir. Odanın iç köşesine "rincón" denir.
   de: '"Abbiegen" (sapmak) fiili ikiye ayrılır; yer de yön de iki parçanın arasında kalır.'
   fr: «À gauche» artikel almaz. «Coin» köşe demektir; İngilizcedeki madeni parayla ilgisi yoktur.
@@ -29,7 +29,7 @@ far-from-here:
   keywords: mesafe, yakın mı, ne kadar uzak, yürüme mesafesi, yol
   glosses: lies = kalır
   en: «Far» en çok sorularda ve olumsuz cümlelerde kullanılır. Olumlu yanıt çoğu kez "it's a long way" olur.
-  tr: Avrupa dillerindeki edatın yerinde, «bura-» kelimesine gelen «-dan» vardır. Özne de fiil de gerekmez.
+  tr: Avrupa dillerindeki edatın yerinde, "bura" kelimesine gelen «-dan» vardır. Özne de fiil de gerekmez.
   es: «Queda», "uzakta mı kalıyor?" sorusundaki gibi "kalır" demektir ve yer bildirir. "Está" da olur.
   de: «Weit» burada uzaklığı ölçer. İngilizce "wide" kelimesine benzese de geniş bir cadde için "breit" denir.
   fr: "\"Ce\" de \"de\" de ünlüden önce e'sini yitirir; böylece beş kelime üç kelime gibi söylenir."
@@ -52,7 +52,7 @@ go-straight:
   from: 2cceeb
   labels: gitmek | düz
   keywords: ileri, doğru, devam edin, sapmadan, düz gitmek
-  glosses: you = siz | all = tam
+  glosses: you = siz | all = tam | en/Go = gidin | de/Gehen = gidin | fr/Allez = gidin | it/Vada = gidin | ja/行って = gidin
   en: «Ahead» yalnızca «straight» kelimesini pekiştirir ve atılabilir. İngilizler çoğu kez "straight on" der.
   tr: Başka diller pekiştirmek için ayrı bir kelime ekler. Türkçe «-düz» kelimesinin başını «düm-» diye yineler.
   es: "Son ünlüye dikkat edin: «derecho» düz, \"a la derecha\" sağa demektir. İspanya'da \"todo recto\" denir."
@@ -65,9 +65,9 @@ show-on-map:
   from: 3317f1
   labels: göstermek | bana | -de | artikel | harita
   keywords: konum, işaret etmek, nerede, güzergâh, kroki
-  glosses: me = bana | you = siz
+  glosses: me = bana | you = siz | en/Show = gösterin | de/Zeigen = gösterin | fr/Montrez = gösterin | it/mostri = gösterin | pt/mostre = gösterin | ja/教えて = öğretin
   en: Gösterilecek şey, Türkçedeki gibi söylenmez. «Me», onu görecek olan kişidir.
-  tr: İngilizcenin üç ayrı edatına karşılık tek bir «-da» vardır. «Bana» ve harita, Avrupa dillerinin tersine fiilden önce gelir.
+  tr: İngilizcedeki "in", "on" ve "at" edatlarına karşılık tek bir «-da» vardır. «Bana» ve harita, Avrupa dillerinin tersine fiilden önce gelir.
   es: «-me» emrin sonuna bitişir. «Mapa», a ile bitse de erildir.
   de: Almanca, göstermek fiiline bir nesne ister; bu yüzden «es» eklenir. «Karte» kart, bilet ya da menü de olabilir.
   fr: Emirden sonra "me", «moi» olur. Şehir haritasına «plan», bölge haritasına "carte" denir.
@@ -80,7 +80,7 @@ how-to-beach:
   keywords: sahil, deniz, kumsal, yol, ulaşım, nasıl gidilir
   glosses: would = geniş-zaman
   en: «Get to», "ulaşmak" demektir. Yürüyerek de olsa araçla da olsa yolu sorar.
-  tr: Avrupa dillerinde başa gelen «nasıl», fiilin yanında kalır; varış yeri öne geçer. «Plaj-», Fransızca "plage" kelimesinden gelir.
+  tr: Avrupa dillerinde başa gelen «nasıl», fiilin yanında kalır; varış yeri, «plaja», öne geçer. "Plaj", Fransızca "plage" kelimesinden gelir.
   es: İspanyolca nasıl "vardığınızı" sorar. "¿Cómo se llega?" (nasıl gidilir?) da aynı ölçüde yaygındır.
   de: Almanca, ikinizin de bulunmadığı bir yere bile nasıl "geleceğinizi" sorar.
   fr: «Comment» ile yalın mastar tam bir sorudur; kimseyi anmak gerekmez.
@@ -91,7 +91,7 @@ can-walk:
   from: a42789
   labels: -ebilmek | ben | gitmek | yürüyerek
   keywords: yaya, yayan, yürüme mesafesi, yakın mı, uzak mı
-  glosses: would = geniş-zaman | get = ulaşmak | there = oraya | walking = yürüyerek
+  glosses: would = geniş-zaman | get = ulaşmak | there = oraya | walking = yürüyerek | ja/行けます = gidebilir
   en: Otobüs ve araba "by" alır; yürümek ise çoğulsuz ve artikelsiz «on foot» olur. Daha kısası "can I walk there?" sorusudur.
   tr: Avrupa dilleri "ayakla" der; Türkçe, Japonca gibi fiil kullanır ve «-yerek» ekler. "Ben", soru ekinin üzerindedir.
   es: Taşıtlar "en" alır ama yürümek «a pie» olur. Birçok Latin Amerikalı "ir caminando" (yürüyerek gitmek) der.
@@ -102,13 +102,13 @@ can-walk:
   ja: 'Yeterliği tek bir ünlü verir: "ikimasu", "ikemasu" olur. «歩いて», tam olarak "yürüyerek" demektir.'
 atm-nearby:
   from: 71a135
-  labels: var olmak | orada (kalıp) | bir | ATM | yakında
+  labels: var olmak | dolgu özne | bir | ATM | yakında
   keywords: bankamatik, para çekmek, nakit, banka, civarda
-  glosses: has = sahip | de:the = art. | money-machine = bankamatik
+  glosses: has = sahip | de:the = art. | money-machine = bankamatik | it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/es = o | en/there = dolgu-özne
   en: «There» bir yeri göstermez; yalnızca "var mı" diye sorar. «ATM», "automated teller machine" sözünün kısaltmasıdır.
   tr: 'Birçok dil "var" demek için birkaç kelimelik bir kalıp kullanır. Türkçede «var mı» yeter; yanıt da tek kelimedir: «var» ya da "yok".'
   es: «Hay», tek kelimeyle "var" demektir. «Cajero», "cajero automático" sözünün kısasıdır; kasiyer de olabilir.
-  de: Almanca "var mı" yerine "o veriyor mu" diye sorar. «In der Nähe», tam olarak "yakında" demektir.
+  de: Almanca "var mı" yerine, kelimesi kelimesine "o veriyor mu" diye sorar. «In der Nähe», tam olarak "yakında" demektir.
   fr: «Il y a» (o orada sahiptir), Fransızcanın "var" sözüdür. «Distributeur», "distributeur de billets" sözünün kısasıdır.
   it: «Bancomat», bizdeki "bankamatik" gibi bir marka adıdır; bugün hem makineyi hem banka kartını anlatır.
   pt: Brezilyalılar "var" için «tem» (sahiptir) der. Portekiz'de "multibanco"yu sorun.
@@ -117,9 +117,9 @@ second-street:
   from: 86a9d7
   labels: girmek (yola) | artikel | ikinci | sokak
   keywords: cadde, sapak, dönmek, yol, güzergâh
-  glosses: you = siz
+  glosses: you = siz | en/Take = alın | es/Tome = alın | de/Nehmen = alın | fr/Prenez = alın | it/Prenda = alın | pt/Pegue = alın | ja/入って = girin
   en: Sokağı «take» (almak), oraya sapıp devam etmektir. «Second», "two" (iki) kelimesine hiç benzemez.
-  tr: Avrupa dillerinde sokak "alınır"; Türkçede ona girilir. «İkinci» de, birçok dilin tersine, düzenli biçimde «iki-» sayısından türer.
+  tr: Avrupa dillerinde sokak "alınır"; Türkçede ona girilir. «İkinci» de, birçok dilin tersine, düzenli biçimde "iki" sayısından türer.
   es: «Tome» her yerde güvenlidir. İspanya'da "coja" da denir; ama bu fiil Latin Amerika'nın çoğunda müstehcendir.
   de: «Zweite», "zwei" (iki) ile "-inci" karşılığı «-te» ekinden oluşur. «Straße» kelimesindeki ß, uzun ünlüden sonra gelen s'dir.
   fr: «Deuxième», "deux" (iki) ile «-ième» ekinden oluşur. Çoğu sıfatın tersine isimden önce gelir.
@@ -132,7 +132,7 @@ on-your-right:
   keywords: sağ taraf, sağda, sağ kolda, konum, yön
   glosses: your = sizin | you = siz | of = -den
   en: '«Right» burada isimdir: sağ tarafınız. Aynı kelime "doğru" anlamına da gelir.'
-  tr: "İngilizcedeki dört kelimelik cümle tek kelimeye sığar: «sağ-», iyelik «-ınız-» ve bulunma «-da»."
+  tr: 'İngilizcedeki dört kelimelik cümle tek kelimeye sığar: "sağ", iyelik «-ınız-» ve bulunma «-da».'
   es: «Su» kibar "sizin"dir ama "onun" da olabilir. "A mano derecha" (sağ kolda) dendiğini de duyarsınız.
   de: '«Rechts» tek başına "sağda" demektir. Taraf size ait değildir, sizden ölçülür: «von Ihnen».'
   fr: «Sur votre droite», yol üstünde yanından geçeceğiniz bir şeye uyar. «Droite» kelimesindeki t'yi okuyun.
@@ -143,9 +143,9 @@ cross-bridge:
   from: 006812
   labels: geçmek | artikel | köprü
   keywords: nehir, karşıya geçmek, karşı yaka, üzerinden, ırmak
-  glosses: you = siz
+  glosses: you = siz | en/Cross = geçin | es/Cruce = geçin | fr/Traversez = geçin | it/Attraversi = geçin | pt/Atravesse = geçin | ja/渡って = geçin | de/Gehen = gidin
   en: «Cross» edat istemez; "karşıya" anlamı zaten içindedir.
-  tr: "Artikelin işini belirtme eki görür. Ek, «köprü-» kelimesinin son ünlüsüne uyar ve araya y alır: «-yü»."
+  tr: 'Artikelin işini belirtme eki görür. Ek, "köprü" kelimesinin son ünlüsüne uyar ve araya y alır: «-yü».'
   es: '"Cruzar" fiilindeki z, e önünde c yazılır. «Cruce» isim olarak kavşak demektir.'
   de: «Über die», karşıya geçişi gösterir. "Über der Brücke" köprünün yukarısında bir yer olurdu.
   fr: '"Karşıya" anlamı fiilin içindedir; «-ez» eki emri kibarlaştırır. «Pont» kelimesindeki t okunmaz.'
@@ -169,11 +169,11 @@ follow-me:
   from: 3ad6ae
   labels: takip etmek | beni | lütfen
   keywords: bu taraftan, benimle gelin, izleyin, rehber, yol göstermek
-  glosses: you = siz
+  glosses: you = siz | en/Follow = izleyin | de/Folgen = izleyin | fr/Suivez = izleyin | it/segua = izleyin | pt/acompanhe = eşlik-edin | ja/ついてきて = takılıp-gelin
   en: Fiilden sonra "I", «me» olur. Görevliler bunun yerine çoğu kez "right this way" (bu taraftan) der.
   tr: Avrupa dillerindeki tek fiil, Türkçede «takip» ile «edin» ikilisidir. Nesne de fiilden önce gelir.
   es: «-me» eklenince kelime uzar; vurgu ilk hecede kalsın diye yazıda işaret konur.
-  de: Almancada biri"ne" takip edilir; bu yüzden "mich" değil, her zaman «mir» denir.
+  de: 'Takip edilen kişi yönelme durumundadır: "mich" (beni) değil, her zaman «mir» (bana) denir.'
   fr: 'Zamir emirden sonra gelir ve kısa çizgiyle bağlanır. Düz cümlede ise önce gelir: "vous me suivez".'
   it: «Prego», "buyurun" gibi davet eder ya da sunar. "Per favore" ise bir şey isterken kullanılır.
   pt: Görevliler kendilerine eşlik etmenizi ister; bu, "me siga" (beni izleyin) sözünden daha naziktir.
@@ -182,6 +182,7 @@ not-from-here:
   from: 2cf5be
   labels: ben | olmak | değil | -den | bura
   keywords: yabancıyım, turist, yabancısıyım, bilmiyorum, yerli
+  glosses: "tr/Buralı = Buralı : bura + -lı | not = değil"
   en: «Not», "am" fiilini yardımcı fiil olmadan izler. Yol tarif edemeyeceğinizi söylemenin olağan yolu budur.
   tr: Avrupa dilleri "buradan değilim" der. Türkçe, "Ankaralı" kelimesindeki «-lı» ekini doğrudan "bura"ya getirir.
   es: Köken kimliğin parçasıdır; bu yüzden «soy» alır. "No estoy aquí", "burada değilim" demek olurdu.
@@ -192,9 +193,9 @@ not-from-here:
   ja: '"Bu civarın insanı değilim" dersiniz. «者», kendiniz için uygun, alçak gönüllü bir "kişi" sözüdür.'
 which-exit:
   from: 28d06d
-  labels: hangi | çıkış | -meli | ben | almak (yolu)
+  labels: hangi | çıkış | -meli | ben | kullanmak
   keywords: metro, istasyon, kapı, çıkmak, nereden çıkayım
-  glosses: through = -den
+  glosses: through = -den | en/take = almak | es/tomar = almak | de/nehmen = almak | fr/prendre = almak | it/prendere = almak | pt/pegar = almak
   en: «Which» bilinen seçenekler arasından sorar ve «exit» kelimesini de kendisiyle birlikte başa çeker.
   tr: Avrupa dillerinde çıkış "alınır"; Türkçede kullanılır. «Hangi» varken soru eki gerekmez.
   es: İsimden hemen önce "hangi" genellikle «qué» olur. İngilizce "exit" kelimesine benzeyen "éxito" çıkış değil, başarıdır.
@@ -220,7 +221,7 @@ where-are-we:
   from: ff9dd4
   labels: nerede | olmak | biz | şimdi
   keywords: kaybolduk, konum, harita, burası neresi, yer
-  glosses: one = insan
+  glosses: one = insan | ja/どこ = nere | en/are = -iz | de/sind = -iz
   en: Soruda «are», «we» zamirinin önüne geçer. «Now», bir süredir yolda olduğunuzu sezdirir.
   tr: Avrupa dillerindeki özne ile fiilin yerinde «-yiz» vardır; ek doğrudan soru kelimesine gelir.
   es: «Dónde», "no sé dónde" gibi dolaylı sorularda bile vurgu işareti alır. Meksika'da «ahora» çoğu kez "ahorita" olur.
@@ -234,18 +235,18 @@ across-from-bank:
   labels: o | olmak | karşısında | -den | artikel | banka
   keywords: karşı taraf, tam karşısı, yolun karşısı, önünde, konum
   en: Aradaki caddeden söz edilmez. İngilizler "opposite the bank" der.
-  tr: "Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «banka-» tamlayan, karşısı tamlanandır."
+  tr: "Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «bankanın karşısında»."
   es: «Enfrente», genellikle yolun öbür yanında, "karşıda" demektir. «Del», "de" ile "el" kaynaşmasıdır.
   de: «Gegenüber», "karşı" ile "üzerinden" kelimelerini birleştirir. Konuşurken çoğu kez «von» eklenir; özenli yazıda atılır.
   fr: «En face de», yüz yüze demektir. Aynı kaldırımda, hemen önünde ise "devant" denir.
-  it: İtalyancada bir yer"e" karşı durulur. «Fronte» tek başına alın demektir.
+  it: 'İtalyanca "bankanın karşısında" değil, "bankaya karşı" der: «alla». «Fronte» tek başına alın demektir.'
   pt: «Em frente» karşısında da olabilir, hemen önünde de. Yolun karşısı olduğunu belirtmek için "do outro lado da rua" ekleyin.
   ja: "Kuruluş Türkçedeki gibidir: «向かい» (karşı) bir isimdir; «の» onu önce söylenen yere bağlar."
 write-address:
   from: 112cc6
   labels: -ebilmek | siz | yazmak | artikel | adres | bana
   keywords: not etmek, sokak, kâğıt, kalem, taksi
-  glosses: would = geniş-zaman
+  glosses: would = geniş-zaman | en/me = ben | pt/mim = ben
   en: «For me» bunu bir iyilik olarak ister. «Write» kelimesindeki w okunmaz; "write down" da aynı ölçüde yaygındır.
   tr: 'Avrupa dillerindeki ayrı yeterlik fiili burada «-abil-» ekidir. O atılsa da rica aynı ölçüde kibardır: "yazar mısınız".'
   es: «Dirección» hem adres hem yöndür. Yol tarifi için "indicaciones" isteyin.
@@ -258,7 +259,7 @@ go-down-stairs:
   from: 51da1d
   labels: gitmek | aşağı | artikel | merdiven
   keywords: alt kat, basamak, aşağı inmek, yürüyen merdiven, bodrum
-  glosses: you = siz | descend = inin
+  glosses: you = siz | descend = inin | en/Go = gidin | de/Gehen = gidin
   en: '"İnmek" tek fiil değildir: hareket «go» fiilinde, yön ise ayrı bir küçük kelimededir: «down».'
   tr: İngilizce ve Almancanın ayrıca söylediği "aşağı", fiilin içindedir. «-den» eki de çıkış noktasını değil, izlenen yolu gösterir.
   es: Yön, "inmek" gibi «baje» fiilinin içindedir; "bajo" (alçak) ile akrabadır. Yürüyen merdiven "escalera mecánica"dır.
@@ -284,6 +285,7 @@ road-leads:
   from: 4939e7
   labels: nere | -e | bu | yol | götürmek
   keywords: gidiyor, sokak, patika, güzergâh, varış yeri
+  glosses: en/Where = nereye | fr/Où = nereye | it/Dove = nereye | de/Wohin = nereye | es/Adónde = nereye
   en: «Where» hem "nerede" hem "nereye" demektir; sona "to" eklemek isteğe bağlıdır.
   tr: Avrupa dillerinde yol "götürür"; Türkçede, Japoncadaki gibi "çıkar". «Nereye» ile "nerede" ayrımı da her dilde yoktur.
   es: «Lleva», "taşır" anlamına da gelir. «Adónde», "nereye" gibi yönü içinde taşır; ayrı da yazılabilir.
@@ -296,6 +298,7 @@ shortest-way:
   from: f7ed68
   labels: hangi | yol | olmak | artikel | kısa | en
   keywords: kestirme, en hızlı, güzergâh, en yakın, direkt
+  glosses: en/shortest = en-kısa | de/kürzeste = en-kısa
   en: '«-est» eki "en" demektir. «The shortest», «way» yinelenmeden tek başına durabilir: en kısası.'
   tr: Birçok dil "en" için artikele ya da eke başvurur; Türkçede «en» yeter. Soru kelimesi de başta değil, sondadır.
   es: İspanyolcada ayrı bir "en" yoktur. «El» artikeli, «más corto» (daha kısa) sözünü "en kısa" yapar.
@@ -308,7 +311,7 @@ must-turn-back:
   from: b39302
   labels: biz | -meli | dönmek | geri
   keywords: dönmeliyiz, U dönüşü, yanlış yol, geriye, dönüş
-  glosses: have = sahip | we-have = sahibiz | has = sahip | to = -mek | that = ki | one = insan | return = dönmek
+  glosses: have = sahip | we-have = sahibiz | has = sahip | to = -mek | that = ki | one = insan | return = dönmek | es/regresar = geri-gitmek | pt/voltar = geri-dönmek
   en: «Turn back», geldiğiniz yoldan dönmektir. Bu anlamda «have to», "hafta" kelimesini andıran bir sesle söylenir.
   tr: Avrupa dillerinde özne "biz"dir. Türkçede gerekli olan dönüşün kendisidir; "biz" yalnızca iyelik eki «-miz» olarak görünür.
   es: «Que», sahip olmayı zorunluluğa çevirir. «Regresar» Latin Amerika'da sevilir; İspanya'da daha çok "volver" denir.
@@ -332,9 +335,9 @@ meet-at-entrance:
   ja: «会おう» kelimesinin sonundaki uzun o, "-alım" demektir. «で» olayın geçtiği yeri gösterir.
 cannot-park:
   from: f216b6
-  labels: siz | -ebilmek | değil | park etmek | burada
+  labels: siz | -ebilmek | -me (olumsuzluk) | park etmek | burada
   keywords: park yasak, araba, otopark, yasak, araç bırakmak
-  glosses: do = etmek | yourself = kendinizi
+  glosses: do = etmek | yourself = kendinizi | en/can't = -emez | ja/できません = yapamaz | ja/ここ = bura
   en: «Can't» burada beceriksizliği değil, yasağı anlatır.
   tr: Avrupa dillerindeki ayrı yeterlik fiili, olumsuzda tek bir «-e-» olur. Onlar "burada" der; Türkçede «buraya» park edilir.
   es: «Estacionar» Latin Amerika'da kullanılır; İspanya'da "aparcar" denir. Levhalarda çoğu kez üstü çizili bir E görürsünüz.
@@ -351,7 +354,7 @@ two-kilometers:
   tr: Özne de fiil de gerekmez; ölçü «uzakta» kelimesinin önüne gelir. Birçok dilin tersine birim tekil kalır.
   es: Sayıdan önceki küçük «a», "uzakta" işini görür ve atılamaz.
   de: «Kilometer», Türkçedeki gibi çoğul eki almaz. «Entfernt», "fern" (uzak) kelimesinden türer ve ölçüyü izler.
-  fr: "Bir yer, mesafesin\"de\" bulunur. Süre de böyle söylenir: \"c'est à dix minutes\" (on dakikalık yolda)."
+  fr: "Uzaklık «à» (-de) ile söylenir; kelimesi kelimesine \"iki kilometrede\". Süre de böyle söylenir: \"c'est à dix minutes\" (on dakikalık yolda)."
   it: «Chilometri» kelimesinde k sesi ch ile yazılır; ama kısaltması yine "km"dir.
   pt: Bu «a» artikel değildir; mesafeyi gösterir. Portekiz'de başka bir işaretle "quilómetros" yazılır.
   ja: «-キロ» hem kilometrenin hem kilogramın kısasıdır. «先», o kadar ileride olduğunu söyler.
@@ -361,9 +364,9 @@ ask-someone:
   keywords: yardım, yol sormak, kaybolduk, danışmak, soru
   glosses: us = biz | let = hadi
   en: Kişi «ask» fiilini edatsız izler. "Ask for someone", biriyle görüşmek istemek olurdu.
-  tr: "İngilizce ve Almancada kişi düz nesnedir; Türkçede soru ona yönelir: «biri-» ve «-ne». Öneri de fiilin ekindedir."
+  tr: 'İngilizce ve Almancada kişi düz nesnedir; Türkçede soru ona yönelir: "biri" ve «-ne». Öneri de fiilin ekindedir.'
   es: '«-le», kişiyi «a alguien» gelmeden önce haber verir. Bir şey istemek için başka bir fiil kullanılır: "pedir".'
-  de: '«Lass uns» tek arkadaşa, "lasst uns" birkaç kişiye söylenir. «Jemanden» kelimesindeki «-en» düz nesneyi gösterir: "birini" sorulur.'
+  de: «Lass uns» tek arkadaşa, "lasst uns" birkaç kişiye söylenir. «Jemanden» kelimesindeki «-en» düz nesneyi gösterir; "birine" değil, "birini" denir.
   fr: «Demandons», "soralım" demektir. "Biz" çekimi zamirsiz kullanılınca öneri olur.
   it: «Chiediamo» hem "soruyoruz" hem "soralım" demektir. Sorulan kişi, Türkçedeki "-e" gibi «a» alır.
   pt: Brezilya'da konuşurken «para», çoğu kez de kısaca "pra" kullanılır. Resmî yazıda ve Portekiz'de "a" denir.
@@ -372,7 +375,7 @@ until-light:
   from: ae350e
   labels: devam etmek | -e kadar | artikel | trafik ışığı
   keywords: trafik lambası, kırmızı ışık, kavşak, ilerleyin, düz gidin
-  glosses: you = siz
+  glosses: you = siz | en/Continue = devam-edin | es/Siga = devam-edin | fr/Continuez = devam-edin | it/Continui = devam-edin | pt/Continue = devam-edin | de/Gehen = gidin | ja/進んで = ilerleyin
   en: Amerikalıların yol tarifinde «the light» her zaman trafik ışığıdır. İngilizler bizim gibi çoğulla "the lights" der.
   tr: «Kadar», Avrupa dillerindeki edatların tersine isimden sonra gelir ve ondan «-a» ister. "Trafik" demeye gerek kalmaz.
   es: «Hasta», "-e kadar" gibi hem yer hem zaman için kullanılır. «Siga» hem "devam edin" hem "izleyin" demektir.
@@ -385,6 +388,7 @@ take-you-there:
   from: 1ffd9e
   labels: ben | götürmek | sizi | oraya
   keywords: eşlik etmek, yol göstermek, bırakayım, rehberlik, arabayla
+  glosses: ja/そこ = ora | es/allá = ora | pt/lá = ora
   en: «I'll», o anda verilen bir kararla teklif yapar. «Take» götürmek, "bring" ise getirmektir.
   tr: Teklifi ayrı bir kelime değil, «-eyim» eki yapar. Türkçe «götür-» ile "getir"i ayırır; Almanca burada ayırmaz.
   es: Gönüllü olduğunuz için «yo» söylenir. «Lo» erkeğe söylenen kibar "sizi"dir; kadına "la" denir.
@@ -392,11 +396,12 @@ take-you-there:
   fr: «Vous» ile «y» fiilin önünde sıralanır. «Emmène» insanlar içindir; eşyalar için "emporter" kullanılır.
   it: «Io» sona konunca "sizi ben götürürüm" vurgusu doğar. «La», kadına da erkeğe de söylenen kibar "sizi"dir.
   pt: «Você» biçim değiştirmeden nesne olur. Teklif için şimdiki zamandaki «levo» yeter.
-  ja: '"Rehberlik" kelimesini saran «ご-» ile «-します», alçak gönüllü bir fiil kurar. Bu biçim, işi sizin için yaptığımı gösterir.'
+  ja: '"Rehberlik" kelimesini saran «ご-» ile «-します», alçak gönüllü bir fiil kurar. Bu biçim, konuşanın işi dinleyen için yaptığını gösterir.'
 where-bus-stop:
   from: 6fa705
   labels: nerede | olmak | artikel | otobüs | durak
   keywords: toplu taşıma, dolmuş, minibüs, otogar, binmek
+  glosses: en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
   en: «Bus», eksiz olarak «stop» kelimesinin önüne gelir ve türünü söyler. Çok hatlı büyük durağa "bus station" denir.
   tr: Latin kökenli diller önce durağı söyleyip edat koyar. Türkçede «otobüs» başa gelir; bağı «-ı» eki kurar.
   es: Önce durak gelir; türünü «de» ekler. Otobüse Meksika'da "camión", Arjantin'de "colectivo" denir.
@@ -409,7 +414,7 @@ turn-when-see:
   from: 13c229
   labels: dönmek | -ince | sen | görmek | artikel | banka
   keywords: köşe, sapmak, sapak, yol tarifi, araba
-  glosses: you-see = görürsün | bend = sap | off = ön-ek
+  glosses: you-see = görürsün | bend = sap | off = ön-ek | en/Turn = dön | es/Gira = dön | fr/Tourne = dön | it/Gira = dön | pt/Vira = dön | ja/曲がって = dön
   en: Görme henüz gerçekleşmemiştir; ama «when» ardından "will see" değil, geniş zamandaki «see» gelir.
   tr: Avrupa dillerindeki bağlacın yerinde, kişi göstermeyen «-ünce» vardır. Yan cümle başa, emir sona gelir.
   es: Bankayı henüz görmediğiniz için «cuando», "ves" yerine dilek kipindeki «veas» biçimini alır.
@@ -422,6 +427,7 @@ road-goes-north:
   from: 92e55a
   labels: girmek (yola) | artikel | yol | -en (ki o) | gitmek | kuzey
   keywords: güzergâh, otoyol, kuzey yönü, pusula, araba
+  glosses: en/Take = al | es/Toma = al | de/Nimm = al | fr/Prends = al | it/Prendi = al | pt/Pega = al | ja/行って = git
   en: «That», «goes» fiilinin öznesidir; bu yüzden atılamaz. «North», "kuzeye" demek için edat istemez.
   tr: Avrupa dillerindeki ilgi zamirinin işini «-en» eki görür. Bütün niteleme, onların tersine, isimden önce gelir.
   es: «Que», nitelemeyi eşyaya da insana da bağlar. Hiç biçim değiştirmez ve atılamaz.

@@ -2,7 +2,7 @@ help-me:
   from: 369b20
   labels: lütfen | yardım etmek | bana
   keywords: imdat, acil, kurtarın, tehlike, yetişin
-  glosses: me = bana | you = siz
+  glosses: me = bana | you = siz | en/help = yardım-edin | de/helfen = yardım-edin | fr/Aidez = yardım-edin | it/aiuti = yardım-edin | pt/ajude = yardım-edin | ja/助けて = kurtarın
   en: Yalın fiil emirdir. Gerçek bir tehlikede yalnızca «help» (imdat) diye bağırın.
   tr: "Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana»."
   es: «-me» emre bitişir. Çevredekilere "imdat" demek için "¡auxilio!" ya da "¡socorro!" diye bağırın.
@@ -15,7 +15,7 @@ call-ambulance:
   from: 2f0f67
   labels: çağırmak | bir | ambulans
   keywords: 112, cankurtaran, acil, sağlık ekibi, yaralı
-  glosses: you = siz
+  glosses: you = siz | en/Call = çağırın | es/Llame = çağırın | de/Rufen = çağırın | fr/Appelez = çağırın | it/Chiami = çağırın | pt/Chame = çağırın | ja/呼んで = çağırın
   en: Ardından ünlü geldiği için artikel «an» olur. Amerikalılar çoğu kez yalnızca "call 911" (911'i arayın) der.
   tr: Birkaç dilde aramak ile çağırmak aynı fiildir; «çağırın» gelmesini ister. Yalın isim de "bir" istemez.
   es: Bu «a» artikel değildir; çağrılanı gösterir. Kalabalığa "llamen" deyin.
@@ -39,24 +39,26 @@ wallet-stolen:
   ja: Fiil edilgendir ama cüzdan nesne kalır; "cüzdanımı çaldırdım" demeye benzer. Söylenmeyen özne, mağdur olan sizsiniz.
 cannot-breathe:
   from: 613a04
-  labels: ben | -ebilmek | değil | nefes almak
+  labels: ben | -ebilmek | -me (olumsuzluk) | nefes almak
   keywords: boğuluyorum, astım, nefes darlığı, soluk, hava
+  glosses: en/can't = -emez
   en: "\"Can\" fiilinin \"-ing\" biçimi yoktur; «can't» tam şu anı da anlatır. «Breathe» fiilinin ünlüsü, \"breath\" isminin tersine uzundur."
   tr: Çoğu dildeki tek fiilin yerine Türkçede nefes "alınır". Yeterlik de «-mı-» önündeki tek bir «-a-» ünlüsüdür.
   es: «No» iki fiilin de önüne gelir. Yalnızca nefesiniz daralıyorsa "me falta el aire" deyin.
-  de: Almanlar "hava alamıyorum" der. Kelimesi kelimesine "ich kann nicht atmen" de anlaşılır.
+  de: Almanlar, kelimesi kelimesine "hava almıyorum" der. "Ich kann nicht atmen" (nefes alamıyorum) da anlaşılır.
   fr: «Arrive» ile «à», bir şeyi başarmak demektir. Uğraşıp da yapamadığınızı gösterir.
   it: «Riesco», çaba bildiren "-ebilmek"tir. "Non posso" bir yasak ya da engel olduğunu düşündürürdü.
   pt: «Consigo» başarabildiğiniz şeyler içindir; "posso" daha çok izne yakındır.
   ja: Özne nefestir ve "yapılamaz". Nefes almak yalnızca zorsa "iki ga kurushii desu" deyin.
 was-accident:
   from: 226d3f
-  labels: orada (kalıp) | oldu | bir | kaza
+  labels: dolgu özne | oldu | bir | kaza
   keywords: trafik kazası, çarpışma, araba, yol, çarptı
+  glosses: it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/Es = dolgu-özne | en/There's = yard.fiil
   en: Buradaki «there's», "there has" kısaltmasıdır. Bu zaman, olayı taze bir haber olarak sunar.
   tr: Öteki diller "var" kalıbının geçmişini kullanır. Türkçede olaylar için «oldu» denir; "kaza var" ise şu anı bildirirdi.
   es: «Hubo», "hay" (var) kelimesinin olaylar için kullanılan geçmişidir. İspanya'da taze haber için "ha habido" denir.
-  de: Almanca "oldu" yerine "o verdi" der. Kaza nesnedir; bu yüzden «einen» alır.
+  de: Almanca "oldu" yerine, kelimesi kelimesine "o verdi" der. Kaza nesnedir; bu yüzden «einen» alır.
   fr: «Il y a» (var), "sahip olmak" fiiline dayanır; geçmişi de o fiilin geçmişiyle kurulur.
   it: Ne kadar ağır olursa olsun kazanın olağan adı «incidente» olur. "Accidente" daha çok beddualarda duyulur.
   pt: «Houve», "ouve" (duyar) ile aynı okunur. Brezilyalılar rahat konuşmada "teve um acidente" der.
@@ -72,15 +74,15 @@ house-on-fire:
   de: 'Türkçedeki gibi tek fiil yeter: «brennt». "Yangın var" için "Feuer" ya da "es brennt" diye bağırılır.'
   fr: 'Ev "ateşte"dir. "Yangın var" çığlığında edat değişir: "au feu".'
   it: Yanan ev "ateşe gider". Fiil "è" olsaydı «a fuoco», "odakta" demek olurdu.
-  pt: Brezilya'da ev, yandığı sürece "ateş alıyor"dur. Portekiz'de "está a arder" denir.
+  pt: Brezilya'da, ev yandığı sürece "ateş alıyor" denir. Portekiz'de "está a arder" denir.
   ja: «火事», "yangın" gibi zarar veren ateştir; kamp ateşi için kullanılmaz. "Yangın var" çığlığı "kaji da"dır.
 take-to-hospital:
   from: 6056fb
   labels: götürmek | beni | -e | artikel | hastane
   keywords: acil servis, acile, doktor, taksi, klinik
-  glosses: you = siz
+  glosses: you = siz | en/Take = götürün | fr/Emmenez = götürün | it/porti = götürün | pt/leve = götürün | ja/連れて行って = götürün | de/Bringen = götürün
   en: Herhangi bir hastane de olsa Amerikalılar «the hospital» der. İngilizler hasta için artikeli atar.
-  tr: «Hastane-», Almancadaki karşılığı gibi "hasta evi"dir. Bazı dillerin tersine «götürün» ile "getirin" ayrı fiillerdir.
+  tr: «Hastaneye» içindeki "hastane", Almancadaki karşılığı gibi "hasta evi"dir. Bazı dillerin tersine «götürün» ile "getirin" ayrı fiillerdir.
   es: «Al», "a" ile "el" kaynaşmasıdır. «Hospital» kelimesindeki h okunmaz; vurgu sondadır.
   de: «Ins», "in das" kısasıdır ve sizi hasta olarak içeri sokar. "Zum" yalnızca binaya kadar götürürdü.
   fr: «Emmenez» insanları, "emportez" eşyaları götürür. «Hôpital» kelimesindeki şapka, yitmiş bir s'yi gösterir.
@@ -92,7 +94,7 @@ anyone-hurt:
   labels: olmak | biri | yaralı
   keywords: yaralanan, kaza, iyi misiniz, kimseye bir şey oldu mu, ilk yardım
   en: Sorularda "someone" yerine «anyone» yeğlenir. «Hurt» burada "yaralı" anlamında bir sıfattır.
-  tr: Avrupa dilleri "biri" der. Türkçede «yara-» ile «-lı» birleşir; «yaralı» tek başına kişiyi de anlatır.
+  tr: Avrupa dilleri "biri" der. Türkçede "yara" ile «-lı» birleşir; «yaralı» tek başına kişiyi de anlatır.
   es: Kim olduğu sonradan anlaşılsa da «herido», «alguien» ardından eril kalır.
   de: «Jemand», "biri" gibi soruda da düz cümlede de aynıdır. Soru için fiil başa gelir.
   fr: «Blessé», "yaralı" demektir. Baştaki «est-ce que», "mı" eki gibi soruyu belli eder.
@@ -105,13 +107,13 @@ daughter-missing:
   keywords: kayıp, çocuk, bulamıyorum, kayıp çocuk, ortada yok
   glosses: missing = kayıp | es:disappeared = kayboldu | pt:vanished = kayboldu
   en: '«Missing», bulunamayan kişiyi niteler: kayıp. Nesneyle, "missing me" sözündeki gibi, özlemek demektir.'
-  tr: «Kız-», Fransızcadaki gibi herhangi bir kızdır; «-ım» onu evladınız yapar. Türkçe durumu değil, olayı bildirir.
+  tr: '"Kız", Fransızcadaki gibi herhangi bir kızdır; «-ım» onu evladınız yapar. Türkçe durumu değil, olayı bildirir.'
   es: İspanyolca da olayı geçmiş zamanla bildirir. Yalnızca mağazada gözden kaçtıysa "se perdió" deyin.
   de: «Ist verschwunden» hem "kayboldu" hem "ortada yok" demektir. Polis onu "vermisst" (kayıp) diye kaydederdi.
   fr: «Fille», "kız" gibi hem kız çocuğu hem evlattır. «Ma» ile ancak sizin çocuğunuz olabilir.
   it: Tek bir yakın akraba, «mia» önünde artikel almaz. Oğlunuz için "mio figlio è scomparso" deyin.
   pt: «Sumiu», Brezilya'da gündelik kelimedir. Polis tutanağında ya da Portekiz'de "desapareceu" denirdi.
-  ja: Kızınız "yok olmuştur". Yalın «娘» kendi kızınızdır; başkasınınki "musumesan" olur.
+  ja: Kelimesi kelimesine "kızım yok oldu" denir. Yalın «娘» kendi kızınızdır; başkasınınki "musumesan" olur.
 borrow-phone:
   from: ff1e31
   labels: -ebilmek | ben | kullanmak | sizin | telefon
@@ -129,6 +131,7 @@ leave-me-alone:
   from: 3da3f8
   labels: bırakmak | beni | rahat
   keywords: git başımdan, taciz, rahatsız etme, uzak dur, yeter
+  glosses: en/Leave = bırak | de/Lass = bırak | fr/Laisse = bırak | pt/deixa = bırak
   en: «Alone» burada "yalnız" değil, "rahat" demektir. Bunu kalabalığın ortasında da söyleyebilirsiniz.
   tr: İngilizce "yalnız", birkaç dil "huzur içinde" der; Türkçe «rahat» ister. "Yalnız bırak", tek başına kalma isteği olurdu.
   es: '"Huzur içinde" bırakılmak istersiniz. "Déjame solo" ya da "sola" yalnızca "beni yalnız bırak" demektir.'
@@ -142,7 +145,7 @@ police-on-way:
   labels: artikel | polis | olmak | yolda
   keywords: geliyor, ekip, emniyet, memur, yardım geliyor
   en: «Police» çoğul eki almaz ama hep çoğuldur; bu yüzden «are» ve «their» alır.
-  tr: Artikel, fiil ve edat yerine «yol-» ile «-da» yeter. «Polis» hem teşkilat hem tek bir memur olabilir.
+  tr: Artikel, fiil ve edat yerine "yol" ile «-da» yeter. «Polis» hem teşkilat hem tek bir memur olabilir.
   es: «La policía» teşkilattır ve tekil fiil alır. "El policía" tek bir erkek memurdur.
   de: «Die» burada çoğul değil, dişil tekildir; fiil bu yüzden «ist» olur. «Unterwegs», "Weg" (yol) kelimesinden türer.
   fr: "«En route», tam olarak \"yolda\" demektir. Fransa'nın kırsalında gelenler, bizdeki gibi jandarmadır: \"les gendarmes\"."
@@ -176,9 +179,9 @@ bleeding-a-lot:
   ja: Özne kandır ve "çıkmaktadır". Doktorlar "shukketsu" (kanama) ismini kullanır.
 dont-move:
   from: 21b71f
-  labels: değil | kıpırdamak | kalmak | sakin
+  labels: -me (olumsuzluk) | kıpırdamak | kalmak | sakin
   keywords: hareket etmeyin, kımıldamayın, panik, ilk yardım, yaralı
-  glosses: yourself = kendinizi | you = siz
+  glosses: yourself = kendinizi | you = siz | en/Don't = -me | en/move = kıpırdayın | es/mueva = kıpırdatın | de/bewegen = kıpırdamak | fr/bougez = kıpırdayın | it/muova = kıpırdatın | en/stay = kalın | de/bleiben = kalın | fr/restez = kalın | it/stia = kalın | pt/fique = kalın | es/calma = sükûnet | ja/動かないで = kıpırdamayın | ja/落ち着いて = sakinleşin
   en: Sıfatla «stay», "öyle kalmak" demektir. Çoğu kişi «calm» kelimesindeki l'yi okumaz.
   tr: Avrupa dillerinde başa gelen olumsuzluk, emrin içindeki «-ma-» ekidir. Birçok dilde sakin "kalınır"; Türkçede sakin olunur.
   es: «Se» olmasa başka bir şeyi kıpırdatırdınız. Sükûnet burada isimdir ve "korunur".
@@ -191,14 +194,14 @@ what-happened:
   from: 8647aa
   labels: ne | olmak (başa gelmek) | -e | siz
   keywords: neyiniz var, sorun ne, iyi misiniz, başınıza ne geldi, yaralandınız mı
-  glosses: to-you = size | en:happened = oldu | es:happened = geçti | pt:happened = oldu | did = yaptı
+  glosses: to-you = size | en:happened = oldu | es:happened = geçti | pt:happened = oldu | did = yaptı | es/le = size | de/Ihnen = size | it/Le = size | fr/il = dolgu-özne
   en: Özne «what» olduğu için bu soru "did" istemez.
   tr: Avrupa dillerinde başa gelen «ne», fiilin hemen önünde kalır. Konuşurken «ne oldu» kaynaşıp "n'oldu" olur.
-  es: Olaylar size "geçer". «Le» kibar "size"dir; "ona" da olabilir.
+  es: Kelimesi kelimesine "size ne geçti?" denir. «Le» kibar "size"dir; "ona" da olabilir.
   de: «Ihnen», "size" gibi yönelmeyi kendi ekinde taşır. Bu fiil geçmişi "hat" ile değil, «ist» ile kurar.
   fr: Olaylar, "başa gelmek" sözündeki gibi size "gelir". «Il» göstermelik öznedir; birini göstermez.
   it: «Successo» burada "olmuş" demektir; isim olarak "başarı"dır. «Le» kibar "size"dir.
-  pt: Brezilya'da olaylar sizin"le" olur. «O que», tek kelime gibi çalışan iki kelimedir.
+  pt: Brezilya'da, kelimesi kelimesine "sizinle ne oldu?" denir. «O que», tek kelime gibi çalışan iki kelimedir.
   ja: Kelimesi kelimesine "nasıl yaptınız?" demektir. Doktorlar, polisler ve yoldan geçenler söze bu soruyla başlar.
 car-broke-down:
   from: d18a55
@@ -215,11 +218,12 @@ car-broke-down:
   ja: «故障», "arıza" anlamında bir isimdir; «しました» (yaptı), "arıza yaptı" sözündeki gibi onu fiile çevirir.
 smell-gas:
   from: 2a5751
-  labels: o | kokmak | gibi | gaz
+  labels: dolgu özne | kokmak | gibi | gaz
   keywords: gaz kaçağı, doğal gaz, koku, tüp, tehlike, sızıntı
+  glosses: en/It = dolgu-özne | de/Es = dolgu-özne | fr/Ça = o | it/odore = koku | de/nach = -e
   en: «It» yalnızca çevrenizdeki havadır. Amerikan İngilizcesinde «gas» mutfak gazı da benzin de olabilir.
   tr: Avrupa dilleri araya edat ya da artikel koyar. Türkçede kokan şey, ek almadan fiilin hemen önüne gelir.
-  es: Bir şey"e" kokulur. «Huele», "oler" fiilinin okunmayan bir h kazanmış biçimidir.
+  es: Neyin koktuğu «a» (-e) ile söylenir; kelimesi kelimesine "gaza kokuyor". «Huele», "oler" fiilinin okunmayan bir h kazanmış biçimidir.
   de: Kokular ve tatlar, başka yerde "sonra" ya da "-e" demek olan «nach» edatını alır.
   fr: Edat gerekmez; artikel yeter. Öznesi insan olursa «sent», "hisseder" de demektir.
   it: 'İtalyanca isim kullanır: gaz kokusu var. Gerçekten pis bir koku için "puzza" denir.'
@@ -229,7 +233,7 @@ leave-building:
   from: d044c6
   labels: çıkmak | -den | artikel | bina | hemen
   keywords: tahliye, boşaltın, dışarı, yangın alarmı, kaçın, çıkış
-  glosses: you = siz
+  glosses: you = siz | en/Leave = terk-edin | es/Salga = çıkın | de/Verlassen = terk-edin | it/Esca = çıkın | pt/Saia = çıkın | ja/出て = çıkın
   en: «Leave», "terk etmek" gibi yeri edatsız alır. Emrin sonundaki «now» ivedilik katar.
   tr: "Sıra Avrupa dillerinin tersidir: emir sondadır. Edatla artikelin yerinde yalnızca «-dan» vardır."
   es: «Salga», yerden önce "de" (-den) ister. Çıkışın üstünde, aynı kökten gelen "salida" yazısını arayın.
@@ -267,10 +271,10 @@ contact-embassy:
   from: 540488
   labels: iletişime geçmek | ile | benim | büyükelçilik
   keywords: konsolosluk, elçilik, arayın, gözaltı, pasaport, haber verin
-  glosses: you = siz | in = -e
+  glosses: you = siz | in = -e | en/Contact = temasa-geçin | de/Kontaktieren = temasa-geçin | fr/Contactez = temasa-geçin | it/Contatti = temasa-geçin | pt/contato = temas | ja/連絡して = temasa-geçin | pt/Entre = girin
   en: '«Contact» fiili edat almaz; isim olunca alır: "get in contact with".'
-  tr: "İlk kelime beş parçadan oluşur: «büyük-», «-elçi-», «-liğ-», iyelik «-im-» ve «-le». Avrupa dilleri son ikisini ayrı yazar."
-  es: Latin Amerika'da bir kurumla "kendinizi iletirsiniz". İspanya'da "póngase en contacto" yeğlenir.
+  tr: 'İlk kelime beş parçadan oluşur: "büyük", "elçi", «-liğ-», iyelik «-im-» ve «-le». Avrupa dilleri son ikisini ayrı yazar.'
+  es: "Latin Amerika'da bir kuruma ulaşmak dönüşlü fiille söylenir: «comuníquese». İspanya'da \"póngase en contacto\" yeğlenir."
   de: «Botschaft» hem büyükelçilik hem mesaj demektir.
   fr: «Ambassade» dişildir; ama "ma", ünlüden önce «mon» olur.
   it: «Contatti» burada kibar emirdir. Aynı kelime telefonunuzdaki "kişiler" de demektir.
@@ -293,17 +297,18 @@ battery-dead:
   labels: benim | batarya | olmak | bitmiş
   keywords: pil, batarya, telefon, şarj aleti, kapandı
   en: «Dead» (ölü) bataryanın yalnızca şarja ihtiyacı olabilir. İngiltere'de çoğu kez "flat" denir.
-  tr: Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi «şarj-». Kelime Fransızcadan alınmıştır.
-  es: Batarya "bana bitti"; yani kimsenin suçu yoktur. «Batería» bateri de demektir.
-  de: Telefondaki şarjlı pil «Akku» olur. "Batterie" ise tek kullanımlık pil ya da, bizdekinin tersine, araba aküsüdür.
+  tr: "Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi şarj biter: «şarjım». Kelime Fransızcadan alınmıştır."
+  es: Kelimesi kelimesine "batarya bana bitti" denir; yani kimsenin suçu yoktur. «Batería» bateri de demektir.
+  de: Telefondaki şarjlı pil «Akku» olur. "Batterie" ise tek kullanımlık pil ya da araba aküsüdür.
   fr: «À plat», inik lastiği ya da bitkin insanı da anlatır. Telefon için çoğu kez "je n'ai plus de batterie" denir.
   it: '"Carica", "dolu" demektir; «scarica» kelimesinin başındaki s anlamı tersine çevirir.'
   pt: Batarya, Türkçedeki gibi "bitmiştir". «Bateria» şarjlı olandır; küçük, tek kullanımlık pil "pilha"dır.
   ja: Türkçedeki gibi özne şarjdır ve "kesilir". Malzeme tükenince ya da vize dolunca da aynı fiil kullanılır.
 cannot-swim:
   from: a61dfb
-  labels: artikel | çocuk | -ebilmek | değil | yüzmek
+  labels: artikel | çocuk | -ebilmek | -me (olumsuzluk) | yüzmek
   keywords: boğuluyor, cankurtaran, havuz, deniz, su, yüzemiyor
+  glosses: en/can't = -emez | ja/泳げません = yüzemez
   en: «Can't» hem hiç öğrenilmemiş beceriyi hem de şu an yapılamayan şeyi kapsar.
   tr: Türkçe de Latin kökenli diller gibi beceriyi "bilir". «Yüzme» kelimesindeki «-me» isim yapar; olumsuzluk «-mi-» ekidir.
   es: Öğrenilmiş beceri, Türkçedeki gibi «sabe» (bilir) ile söylenir. Kız için "la niña" deyin.
@@ -327,7 +332,7 @@ block-card:
   ja: 'Japonca "lazım" anlamını iki olumsuzla kurar: kartı durdurmazsam olmaz.'
 saw-nothing:
   from: e4f1c7
-  labels: ben | değil | görmek | hiçbir şey
+  labels: ben | -me (olumsuzluk) | görmek | hiçbir şey
   keywords: tanık, şahit, polis, ifade, görgü tanığı
   glosses: saw = gördüm
   en: Standart İngilizcede tek olumsuzluk olur; «didn't», «anything» ile eşleşir. "I saw nothing" daha vurguludur.
@@ -367,7 +372,7 @@ stay-with-me:
   from: 91f379
   labels: kalmak | ile | ben
   keywords: gitme, beni bırakma, korkuyorum, yalnız, benimle kal
-  glosses: me = ben | by = yanında
+  glosses: me = ben | by = yanında | en/Stay = kal | de/Bleib = kal | fr/Reste = kal | it/Resta = kal | pt/Fica = kal | ja/いて = ol
   en: Ağır yaralı birine söylendiğinde bu, "kendinden geçme" anlamına da gelir.
   tr: Avrupa dillerinin çoğu "benimle" der. Türkçe, Japonca gibi yanı söyler; "benim", «yanımda» kelimesinin ortasındadır.
   es: '"Con" ile "mí" hiç yan yana durmaz. Kaynaşıp özel «conmigo» biçimini alırlar.'
@@ -382,7 +387,7 @@ report-theft:
   keywords: karakol, şikâyet, ihbar, çalındı, tutanak, soygun
   glosses: to = -mek
   en: Hırsızlık «theft», hırsız "thief" olur; ama fiil, bunlarla ilgisiz "steal"dir.
-  tr: "Türkçe iki kelimeyi de eklerle kurar: «hırsız-» ile «-lık» eylemin adını verir; «bildirmek» ise «bil-» kökünden türer."
+  tr: 'Türkçe iki kelimeyi de eklerle kurar: "hırsız" ile «-lık» eylemin adını verir; «bildirmek» ise «bil-» kökünden türer.'
   es: «Denunciar», polise bildirmenin yansız fiilidir. Size verilen tutanak "denuncia"dır.
   de: «Anzeigen», polise resmî şikâyette bulunmaktır. «Diebstahl», "hırsızlık" gibi «Dieb-» (hırsız) ile başlar.
   fr: «Vol» hem hırsızlık hem uçuştur. Resmî şikâyette bulunmak "porter plainte" olur.
@@ -393,7 +398,7 @@ call-police:
   from: 5f3cb6
   labels: aramak (çağırmak) | artikel | polis
   keywords: 112, 155, polis çağırın, hırsız, suç, acil
-  glosses: you = siz
+  glosses: you = siz | en/Call = arayın | es/Llame = arayın | de/Rufen = çağırın | fr/Appelez = arayın | it/Chiami = arayın | pt/Chame = çağırın | ja/呼んで = çağırın
   en: «Police» burada «the» alır ve bütün teşkilat demektir. Tek bir memur "a police officer"dır.
   tr: Öteki dillerin tersine «arayın» hem telefon etmek hem bulmaya çalışmaktır. Artikelin işini «-i» eki görür.
   es: Polis insanlardan oluştuğu için çağrılanı «a» gösterir. Kalabalığa "llamen" deyin.
@@ -419,7 +424,7 @@ think-needs-help:
   from: 0dd865
   labels: ben | sanmak | ki | o (erkek) | ihtiyaç duymak | yardım
   keywords: fenalaştı, iyi değil, başı dertte, ilk yardım, galiba
-  glosses: has = sahip
+  glosses: "has = sahip | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacı = ihtiyacı : ihtiyaç + onun"
   en: «That» yalnızca iki cümleciği bağlar ve konuşurken çoğu kez atılır. Ardındaki sıra değişmez.
   tr: Öteki diller bağlaç kullanır; «sanırım» ardından düz cümle gelir. Kişi yalnızca, cinsiyet göstermeyen iyelik ekindedir.
   es: «Que» (ki) atılmaz. Görüş genellikle «creo» (inanıyorum) ile söylenir; «necesita» bir kadına da uyar.

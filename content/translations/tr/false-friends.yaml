@@ -12,16 +12,16 @@ embarrassed:
   ja: Tek sıfat hem "utandım" hem "utanç verici" demektir. Konuşan söylenmeden anlaşılır.
 this-is-poison:
   from: 3a1d6c
-  labels: değil | dokunmak | ona | o | olmak | zehir
+  labels: -me (olumsuzluk) | dokunmak | ona | o | olmak | zehir
   keywords: zehirli, tehlike, uyarı, elleme, toksik
-  glosses: on = ön-ek
+  glosses: on = ön-ek | en/Don't = -me | en/touch = dokun | es/toques = dokun | fr/touche = dokun | pt/toca = dokun | ja/触らないで = dokunma
   en: Emirde bile olumsuzluğu "do" taşır. «Poison» kelimesinin Almancası "Gift"tir; İngilizcede "gift" ise hediyedir.
   tr: Yalın «dokun-» emirdir; «-ma» onu yasağa çevirir. Avrupa dillerinin söylediği "ona" ile "olmak" fiiline gerek yoktur.
   es: «Veneno» yalnızca hayvan zehri değil, her türlü zehirdir. «No» ardından "toca" emri «toques» olur.
   de: «Gift», İngilizce "gift" (hediye) sanılır ama "zehir" demektir. Hediyeye "Geschenk" denir.
   fr: «Poison» kelimesindeki s, z okunur. S ile söylerseniz "poisson", yani balık demiş olursunuz.
   it: Arkadaşa bir şeyi yasaklamak için «non» ile mastar kullanılır. Nesne «-lo» mastarın sonuna bitişir.
-  pt: Bir şey"de" dokunulur; "em" ile "isso" kaynaşıp «nisso» olur. Özenli yazıda "não toque" denir.
+  pt: Fiil "em" (-de) edatını ister; o da "isso" ile kaynaşıp «nisso» olur. Özenli yazıda "não toque" denir.
   ja: «-ないで» eki "yapma" der; «よ» uyarıyı pekiştirir. Ne "ona" söylenir ne de "o".
 water-is-hot:
   from: 512ce6
@@ -39,7 +39,7 @@ pull-door:
   from: a08947
   labels: çekmek | artikel | kapı
   keywords: itmek, çekiniz, itiniz, açmak, giriş, kapı kolu
-  glosses: you = siz | at = -den
+  glosses: you = siz | at = -den | en/Pull = çekin | es/Jale = çekin | de/Ziehen = çekin | fr/Tirez = çekin | it/Tiri = çekin | pt/Puxe = çekin | ja/引いて = çekin
   en: «Pull» kelimesinin karşıtı "push" (itmek), Portekizce "puxe" (çekin) gibi duyulur.
   tr: Avrupa dillerindeki artikelin işini «-yı» eki görür. Levhalarda daha resmî olan "çekiniz" kullanılır.
   es: Meksika ve Peru'da kapılarda «jale» yazar. İspanya'da "atmak" anlamına da gelen "tirar" kullanılır.
@@ -53,7 +53,7 @@ live-in-condo:
   labels: ben | oturmak (yaşamak) | -de | bir | daire
   keywords: apartman, ev, konut, site, kat mülkiyeti
   en: '«Condo», "condominium" kelimesinin kısasıdır: kat mülkiyetli daire. İngilizler "flat" der.'
-  tr: Öteki diller "yaşamak" derken Türkçe "oturmak" der. Bazıları mülk daireye ayrı ad verir; «daire-» kiralık da olabilir.
+  tr: Öteki diller "yaşamak" derken Türkçe "oturmak" der. Bazıları mülk daireye ayrı ad verir; «dairede» oturan ise kiracı da olabilir.
   es: «Departamento», Türkçe "departman" ya da İngilizce "department" sanılır; Latin Amerika'nın çoğunda dairedir. İspanya'da "piso" denir.
   de: «Eigentum-» (mülk) ile «-wohnung» (daire), araya giren bir s ile tek kelime olur.
   fr: «Appartement» bütün apartman değil, tek bir dairedir. Mülkiyet önemliyse "en copropriété" eklenir. Quebec'te "condo" denir.
@@ -90,7 +90,7 @@ party-success:
   labels: artikel | parti | idi | bir | başarı
   keywords: kutlama, eğlence, davet, harikaydı, iyi geçti
   en: «A» ile «success», iyi giden tek bir iştir. Ona benzeyen İspanyolca "suceso" yalnızca "olay" demektir.
-  tr: Avrupa dilleri "parti bir başarıydı" der. Türkçede etkinlik iyi ya da kötü "geçer"; «başarı-» da «-lı» ile onu niteler.
+  tr: Avrupa dilleri "parti bir başarıydı" der. Türkçede etkinlik iyi ya da kötü "geçer"; "başarı" da «-lı» ile onu niteler.
   es: «Éxito», İngilizce "exit" (çıkış) sanılır ama "başarı" demektir. Çıkışa "salida" denir.
   de: «Party» yalnızca eğlence için kullanılır. Siyasi parti ise "Partei"dir.
   fr: Eğlenceye «fête» denir. "Un parti" siyasi partidir; "une partie" ise bölüm ya da bir el oyundur.
@@ -125,7 +125,7 @@ tastes-weird:
   from: 4214c4
   labels: bu | süt | tadı olmak | tuhaf
   keywords: garip, acayip, ekşi, bozuk, bozulmuş, lezzet
-  glosses: has = sahip | does = yapar
+  glosses: has = sahip | does = yapar | fr/goût = tat | it/sapore = tat | pt/gosto = tat | ja/味 = tat
   en: «Tastes» fiilinin öznesi süttür ve ardından sıfat gelir; bu yüzden «weird» zarf eki "-ly" almaz.
   tr: Avrupa dillerinde özne süttür ve bir fiil gerekir. Türkçede özne «tadı» olur; süt ona «-ün» ile bağlanır.
   es: «Sabe» hem "biliyor" hem "tadı ... geliyor" demektir. «Raro» çoğu kez "nadir" değil, "tuhaf" anlamındadır.
@@ -136,13 +136,13 @@ tastes-weird:
   ja: Japoncada tat da koku ve ses gibi "yapar". Konuşurken sütten sonraki "wa" yerine kısa bir durak verilir.
 any-outlet:
   from: 78e215
-  labels: var olmak | orada (kalıp) | bir | priz | burada
+  labels: var olmak | dolgu özne | bir | priz | burada
   keywords: fiş, şarj, elektrik, adaptör, şarj etmek
-  glosses: has = sahip
+  glosses: has = sahip | ja/ここ = bura | it/C' = orada | fr/Y = orada | fr/il = dolgu-özne | de/es = dolgu-özne
   en: «There» burada bir yeri göstermez; bu yüzden «here» ile aynı cümlede durabilir. İngilizler «outlet» yerine "socket" der.
   tr: İngilizce bilenler «priz» kelimesini "prize" (ödül) sanabilir; oysa Fransızca "prise" kelimesinden gelir.
   es: «Enchufe» priz de olabilir, fiş de. İspanya'da "torpil" anlamına da gelir.
-  de: Almanca "var mı" yerine "o veriyor mu" diye sorar. «Steckdose» içindeki «-dose» doz değil, kutudur.
+  de: Almanca "var mı" yerine, kelimesi kelimesine "o veriyor mu" diye sorar. «Steckdose» içindeki «-dose» doz değil, kutudur.
   fr: Bu, "il y a" (var) kalıbının soru biçimidir; t ünlüleri ayırır. «Prise» aslında "alış" demektir; bizdeki "priz" buradan gelir.
   it: «Presa», "prendere" (almak) fiilinden gelir. Fişe, "diken" anlamına da gelen "spina" denir.
   pt: Brezilyalılar "var" için öznesiz «tem» (sahiptir) kullanır. Portekiz'de "há" yeğlenir.
@@ -152,7 +152,7 @@ forgot-swimsuit:
   labels: ben | unutmak | benim | mayo
   keywords: bikini, deniz şortu, plaj, havuz, yüzmek
   en: Sahibi belli olsa da Türkçedeki gibi «my» (benim) söylenir. Erkek mayosuna «swimsuit» yerine "trunks" da denir.
-  tr: İngilizce bilenler «mayo-» kelimesini "mayo" (mayonez) sanabilir; oysa Fransızca "maillot" kelimesinden gelir.
+  tr: İngilizce bilenler «mayomu» içindeki "mayo" kelimesini mayonez sanabilir; oysa kelime Fransızca "maillot"dan gelir.
   es: «Traje de baño» her yerde anlaşılır; İspanya'da "bañador" denir. İspanyolcada "mayo" mayıs ayıdır.
   de: «Badeanzug» tek parça kadın mayosudur. Erkek mayosuna "Badehose" denir; "Hose" pantolondur.
   fr: Bizdeki "mayo", «maillot» kelimesinden gelir; Fransızcada forma da demektir. Havuzdan uzaktaysanız "de bain" ekleyin.
@@ -163,7 +163,7 @@ no-change:
   from: ef78e6
   labels: ben | değil | sahip olmak | bozuk para
   keywords: bozukluk, madeni para, nakit, para üstü, ödemek
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/ho = sahibim | not = değil
   en: Bozuk para anlamındaki «change» çoğul olmaz. Olumsuz cümlede "some" yerine «any» gelir.
   tr: Başka dillerde bu para "küçük" ya da "değişmiş", Türkçede «bozuk» olur. "Sahip değilim" yerine de «yok» denir.
   es: «Cambio» döviz kuru da demektir. "Moneda" madeni para ya da para birimidir; genel olarak paraya "dinero" denir.
@@ -202,7 +202,7 @@ grew-up-farm:
   keywords: çocukluk, köy, kırsal, yetişmek, tarla
   glosses: ja:grew-up = büyüdü
   en: Bitkiler için "grow" yeter; çocuklar için «up» eklenir. Çiftlik arazi sayıldığından onun «on» (üzerinde) yaşanır.
-  tr: «Çiftlik-», sabana koşulan bir çift öküzden ad alır. Avrupa dillerindeki edatın yerinde, k'den sonra sertleşen «-te» vardır.
+  tr: "\"Çiftlik\", sabana koşulan bir çift öküzden ad alır. Avrupa dillerindeki edatın yerinde, k'den sonra sertleşen «-te» vardır."
   es: Türkçedeki gibi bitki de çocuk da aynı fiille büyür. «Granja», "grano" (tahıl) kelimesiyle akrabadır.
   de: '"Bauernhof" kelimesinin kısası olan «Hof», avlu ya da saray da demektir. Durum değişikliği, geçmiş zamanı «bin» ile kurar.'
   fr: «Grandi», "büyümek" gibi "grand" (büyük) sıfatıyla akrabadır. «Ferme» "sıkı" da demektir; firma ise "firme" olur.
@@ -213,7 +213,7 @@ intend-to-return:
   from: d7792d
   labels: ben | niyetinde olmak | geri dönmek
   keywords: niyet, plan, tekrar gelmek, yeniden, dönüş
-  glosses: to = -mek | have = sahip | I-have = sahibim
+  glosses: to = -mek | have = sahip | I-have = sahibim | de/vor = önde
   en: «Intend» gerçek bir planı bildirir. Portekizce konuşanların kullanmaya yeltendiği "pretend" ise "-miş gibi yapmak"tır.
   tr: Türkçede plan, İspanyolcadaki gibi "düşünülür". Dönmek «-me-» ile isim, «-yi» ile nesne olur ve fiilin önüne geçer.
   es: Mastarın hemen önündeki «pienso», "düşünüyorum" gibi niyet bildirir. Araya "en" girerse yalnızca bir düşüncedir.
@@ -239,8 +239,9 @@ building-old:
   from: 3fa7ad
   labels: bizim | bina | olmak | eski
   keywords: bina, daire, ev, yapı, tarihî
+  glosses: "tr/Apartmanımız = Apartmanımız : apartman + bizim"
   en: «Building» binanın tamamıdır; "apartment" ise bizdeki apartman değil, tek bir dairedir. «Old» hem "eski" hem "yaşlı" demektir.
-  tr: «Apartman-», İngilizce "apartment" (daire) ile karıştırılır. Türkçede binanın tamamı, İngilizcede ise tek bir konuttur.
+  tr: «Apartmanımız» içindeki "apartman", İngilizce "apartment" (daire) ile karıştırılır. Türkçede binanın tamamı, İngilizcede ise tek bir konuttur.
   es: «Edificio» her türlü binadır. «Viejo» yıpranmışlığı sezdirir; "antiguo" ise övgü olabilir.
   de: «Haus» müstakil ev olmak zorunda değildir. Şehirliler oturdukları apartmana da böyle der.
   fr: «Immeuble» aslında "taşınmaz" demektir. Karşıtı "meuble" ise mobilyadır; bizdeki "möble" buradan gelir.
@@ -288,7 +289,7 @@ butter-in-fridge:
   labels: artikel (tereyağı) | tereyağı | olmak | -de | artikel (buzdolabı) | buzdolabı
   keywords: dolap, mutfak, kahvaltı, yağ, margarin
   en: «Fridge», "refrigerator" kelimesinden kısaltılmıştır ve uzun biçimde olmayan bir d kazanmıştır.
-  tr: Türkçe de Almanca gibi buzdolabını bir dolap sayar ve adını «buz-» ile kurar. Edat, artikel ve fiil yerine «-nda» yeter.
+  tr: Türkçe de Almanca gibi buzdolabını bir dolap sayar ve adını "buz" ile kurar. Edat, artikel ve fiil yerine «-nda» yeter.
   es: «Refri», Meksika'da "refrigerador" kelimesinin kısasıdır; İspanya'da "nevera" denir. İspanyolca "burro" eşektir.
   de: «Butter» İngilizcedeki gibi yazılır ve aynı anlamdadır. «Im», "in" ile "dem" kelimelerini iki harfe sığdırır.
   fr: Evde herkes «frigo» der; dondurma değil, buzdolabıdır. "Réfrigérateur" kataloglarda kalır.
@@ -314,9 +315,9 @@ want-autograph:
   keywords: ünlü, hayran, imzalı, imza almak, sanatçı
   glosses: him = o
   en: Ünlüler «autograph» verir; sözleşmeye "signature" atılır. İsim olarak "sign" ikisi de değildir.
-  tr: Avrupa dilleri ünlünün imzasına ayrı ad verir; Türkçede hepsi «imza-» olur. «Onun» da cinsiyet göstermez.
+  tr: 'Avrupa dilleri ünlünün imzasına ayrı ad verir; Türkçede hepsi "imza"dır: «imzasını». «Onun» da cinsiyet göstermez.'
   es: «Su» kadın ya da erkek için "onun", ayrıca "onların" ve kibar "sizin" olabilir. Formdaki imza "signo" değil, "firma"dır.
-  de: '«Will», İngilizce "will" (-ecek) sanılır ama "istiyorum" demektir. İmza genellikle birin"den" istenir: «von».'
+  de: «Will», İngilizce "will" (-ecek) sanılır ama "istiyorum" demektir. İmzanın kimden istendiği genellikle «von» (-den) ile söylenir.
   fr: «Son» imzanın sahibine değil, imzaya uyar; bu yüzden "onun" gibi bir kadını da gösterebilir.
   it: «Autografo» hayranlar içindir. Sıradan imzaya "firma" denir; bu, şirket demek değildir.
   pt: Brezilya'da "seu", "senin" diye anlaşılır; bu yüzden "onun" için isimden sonra «dele» kullanılır.
@@ -397,10 +398,10 @@ cries-because-sensitive:
   ja: Türkçedeki gibi neden sonuçtan önce gelir ve «から» (için) ile kapanır. «彼女は» iki cümleciğin de konusudur.
 if-boss-comes:
   from: 2b7111
-  labels: demek | bana | -se | artikel | patron | gelmek
+  labels: söylemek | bana | -se | artikel | patron | gelmek
   keywords: müdür, şef, amir, haber ver, uyarmak
-  glosses: comes = gelir
-  en: «If» ardından geniş zamandaki «comes» geleceği anlatır. İngilizce "chef" aşçıbaşıdır; Almanca ve Fransızcada her «boss» (patron) olabilir.
+  glosses: comes = gelir | en/Tell = söyle | de/Sag = söyle | ja/教えて = söyle | fr/Préviens = bildir | pt/avisa = bildir | ja/来たら = gelirse
+  en: «If» ardından geniş zamandaki «comes» geleceği anlatır. Patrona «boss» denir; Almanca ve Fransızcada "patron" demek olan "chef", İngilizcede aşçıbaşıdır.
   tr: İngilizce bilenler «patron» kelimesini "patron" (hami, müdavim) sanabilir. "Eğer" bağlacının yerinde «-se» vardır ve koşul başa gelir.
   es: İşaretsiz «si» "eğer", "sí" ise "evet" demektir. Bu cümlecikte özne «el jefe» fiilden sonra gelebilir.
   de: «Chef», İngilizce "chef" (aşçıbaşı) sanılır ama patrondur. Aşçıya "Koch" denir. «Wenn» hem "-se" hem "-ince" demektir.

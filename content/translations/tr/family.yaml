@@ -2,7 +2,7 @@ have-children:
   from: 0d2da4
   labels: siz | sahip olmak | çocuklar
   keywords: evlat, oğul, kız, çoluk çocuk, anne baba
-  glosses: you-have = sahipsiniz | your = sizin | some = bazı
+  glosses: you-have = sahipsiniz | your = sizin | some = bazı | it/Ha = sahipsiniz
   en: «Do» yalnızca soruyu belli eder. Yanıt tek çocuk olabilse de çoğul «children» ile sorulur.
   tr: Avrupa dilleri "çocuklara sahip misiniz?" der. Türkçe, çocuğun var olup olmadığını sorar; tekil her sayıyı kapsar.
   es: «Hijos» (oğullar), her yaştan kızları da kapsar. "Niños" ise kimin olursa olsun küçük çocuklardır.
@@ -27,7 +27,7 @@ two-sisters:
   from: 9bd22c
   labels: ben | sahip olmak | iki | kız kardeşler
   keywords: abla, kardeş, bacı, aile, kaç kardeşsiniz
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/Ho = sahibim
   en: «Sisters» yaş hakkında bir şey söylemez; ablaları da kapsar. Ayırmak için "older" ya da "younger" eklenir.
   tr: Avrupa dillerindeki tek kelime Türkçede ikidir ve «iki» ardından tekil kalır. "Sahibim" yerine de "var" denir.
   es: «-as», ikisinin de kadın olduğunu söyler. "Dos hermanos" iki erkek ya da bir kız bir erkek olabilir.
@@ -40,8 +40,9 @@ not-married:
   from: 57ef37
   labels: ben | olmak | değil | evli
   keywords: bekâr, bekarım, medeni hâl, eş, evlenmedim
+  glosses: not = değil
   en: «Not», "am" fiilini doğrudan izler. "Olmak" fiili olumsuzda yardımcı "do" istemez.
-  tr: «Evli», İspanyolca ve Portekizcedeki karşılığı gibi "ev"den türer. Sıfatı olumsuz yapan «değil-», kişi ekini de alır.
+  tr: '«Evli», İspanyolca ve Portekizcedeki karşılığı gibi "ev"den türer. Sıfatı olumsuz yapan "değil", kişi ekini de alır: «değilim».'
   es: «Casada», tıpkı "evli" gibi "casa" (ev) kelimesine dayanır. Erkekler "casado" der; «estoy» yerine "soy" da duyulur.
   de: «Verheiratet» durumu, "geheiratet" evlenme olayını anlatır. Formlarda bekâr, "ledig" diye geçer.
   fr: Erkekler "marié" yazar; okunuş aynıdır. İsim olarak "la mariée" gelindir.
@@ -64,11 +65,11 @@ daughter-five:
   from: ea77df
   labels: benim | kız (evlat) | olmak | beş | yaş
   keywords: yaş, çocuk, kaç yaşında, evlat, küçük
-  glosses: has = sahip
+  glosses: has = sahip | es/años = yıl | fr/ans = yıl | it/anni = yıl | pt/anos = yıl
   en: Yaşı söylemek için sayı yeter. "Years" eklerseniz "old" da eklemelisiniz.
-  tr: Birçok dilde yıllara "sahip olunur". Türkçede bir yaşta bulunulur; «yaş-», takvim yılından ayrı bir kelimedir.
+  tr: Birçok dilde yıllara "sahip olunur". Türkçe «yaşında» der; "yaş", takvim yılından ayrı bir kelimedir.
   es: Yaş, sahip olunan bir şeydir. «Años» kelimesindeki işareti atlamayın; onsuz ayıp bir kelime olur.
-  de: 'Almancada yaşınız "olursunuz": kızım beştir. "Jahre alt" (yaşında) söylenmeyebilir.'
+  de: Yaş "olmak" fiiliyle söylenir; kelimesi kelimesine "kızım beştir". "Jahre alt" (yaşında) söylenmeyebilir.
   fr: Kızın beş yılı "vardır"; «ans» atılamaz. «Fille», "kız" gibi, iyelikle "evlat" anlamını kazanır.
   it: İtalyancada yıllara «ha» ile sahip olunur. «Anni» kelimesindeki çift n'yi uzatın; tek n ile ayıp bir kelime olur.
   pt: 'Yıllara «tem» ile sahip olursunuz; doğum gününüzde ise onları "yaparsınız": "fazer anos".'
@@ -90,7 +91,7 @@ brother-taller:
   from: 5e6808
   labels: benim | kardeş (erkek) | olmak | daha uzun | -den | ben
   keywords: ağabey, boy, karşılaştırma, kardeş, kısa, uzun boylu
-  glosses: me = ben | of = -den
+  glosses: me = ben | of = -den | ja/兄 = ağabey
   en: Kısa sıfatlar «-er» ile karşılaştırılır. «Than me» gündelik, "than I" resmîdir.
   tr: Karşılaştırmaya «-den» yeter; "daha" bile gerekmez. Avrupa dillerinin tersine «abim», kardeşin büyük olduğunu da söyler.
   es: «Más», "daha" demektir. «Que» ardından "mí" değil, her zaman yalın «yo» gelir.
@@ -141,7 +142,7 @@ marry-in-june:
   keywords: düğün, nikâh, nişanlı, evlilik, tarih
   glosses: one = insan
   en: '"-ing" biçimi, "-yor" gibi ayarlanmış gelecek için de kullanılır. «Getting», evli hâle gelmeyi gösterir.'
-  tr: «Evlen-», İspanyolca ve Portekizcedeki karşılığı gibi «ev-» kökünden türer. Onların istediği ayrı zamir gerekmez.
+  tr: «Evlen-», İspanyolca ve Portekizcedeki karşılığı gibi "ev" kökünden türer. Onların istediği ayrı zamir gerekmez.
   es: «Nos casamos» geçmiş zaman da olabilir; bu haziranın gelecek mi geçmiş mi olduğunu yalnızca bağlam söyler.
   de: «Heiraten» tek başına yeter; dönüşlü zamir istemez. Ay adları artikel alır; burada o, «im» içinde gizlidir.
   fr: «On» konuşma dilindeki "biz"dir ve tekil fiil alır. «Se» olmasa başkasını evlendiriyor olurdunuz.
@@ -154,7 +155,7 @@ grandma-taught:
   keywords: babaanne, nine, büyükanne, öğrendim, tarif, gelenek
   glosses: me = bana | en:taught = öğretti | es:taught = öğretti | pt:taught = öğretti | by = -den
   en: "«Taught» edatsız olarak art arda iki nesne alır: önce öğreneni, sonra öğretileni."
-  tr: Öteki dillerde tek bir "büyükanne" vardır; «anneanne-» hangi taraftan olduğunu da söyler. Fiilin önünde durduğu için vurgu ondadır.
+  tr: Öteki dillerde tek bir "büyükanne" vardır; «anneannem» hangi taraftan olduğunu da söyler. Fiilin önünde durduğu için vurgu ondadır.
   es: «Enseñó» hem "öğretti" hem "gösterdi" demektir. Vurgu kayarsa "enseño", "öğretirim" olur.
   de: Türkçedeki gibi cümleyi nesne «das» açar; özne geç gelir. «Beigebracht», konuşmada "gelehrt" kelimesinden çok daha yaygındır.
   fr: «Appris» hem "öğrendi" hem "öğretti" demektir; kime öğretildiğini «m'» gösterir. «Mamie» anne değil, ninedir.
@@ -166,9 +167,9 @@ father-retired:
   labels: benim | baba | olmak | emekli
   keywords: emeklilik, emekli maaşı, çalışmıyor, iş, peder
   en: «Is retired» şimdiki hayatını anlatır. «Is» olmazsa cümle "emekli oldu" demektir.
-  tr: Birkaç dil "emeklilikte" der. Türkçede «emek-» kökünden türeyen «emekli», fiilsiz yüklem olur.
+  tr: Birkaç dil "emeklilikte" der. Türkçede "emek" kökünden türeyen «emekli», fiilsiz yüklem olur.
   es: «Jubilado», "jübile" ile akrabadır; ama yalnızca sporcular için değil, her emekli için kullanılır.
-  de: Babanız "emekli maaşında"dır. «Rente» kira değildir; kiraya "Miete" denir.
+  de: Kelimesi kelimesine "babam emekli maaşında" denir. «Rente» kira değildir; kiraya "Miete" denir.
   fr: «Retraite» emeklilik, emekli maaşı ve ayrıca geri çekilme demektir.
   it: '«Pensione» burada pansiyon değil, emekliliktir. Emekli olmak, oraya gitmektir: "andare in pensione".'
   pt: «É», «aposentado» kelimesini bir meslek gibi sunar. Portekiz'de emekliye "reformado" denir.
@@ -214,6 +215,7 @@ who-is-oldest:
   from: c53b0f
   labels: kim | olmak | artikel | en | yaşlı
   keywords: ilk çocuk, yaş, kardeşler, abi, abla, yaşça büyük
+  glosses: en/oldest = en-yaşlı | de/Älteste = en-yaşlı | ja/上 = üst
   en: «-est» eki "en" demektir. Aile içinde "eldest" dendiğini de duyabilirsiniz.
   tr: Birçok dil "en yaşlı" der; Türkçe, İtalyanca gibi büyüklükten söz eder. «En» yeter; sondaki «-ü» "içlerinden" anlamını katar.
   es: «Mayor», "daha büyük" demektir; «el» onu "en büyük" yapar. Kız kardeşler arasında "la mayor" diye sorun.
@@ -240,7 +242,7 @@ they-divorced:
   keywords: ayrıldılar, boşanma, evlilik, eski eş, geçen sene
   glosses: got = oldu | pt:divorced = boşadılar | es:past = geçen | pt:past = geçen
   en: «Last year», "geçen yıl" gibi ne artikel ne edat alır. "In the last year" son on iki ay demek olurdu.
-  tr: Fiil «boş-» kökünden türer ve birkaç dilin istediği zamire gerek duymaz. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
+  tr: Fiil "boş" kökünden türer ve birkaç dilin istediği zamire gerek duymaz. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
   es: Çift «se» ile "kendini boşar". "Geçen yıl" artikel alır ve sıfat sona gelir.
   de: Boşayan mahkemedir; bu yüzden çift "ayrılmıştır", edilgendir. "Sich scheiden lassen" (kendini ayırttırmak) da yaygındır.
   fr: Fransızcada evlenmek dönüşlüdür ama boşanmak değildir. «Dernier», isimden sonra "son" değil "geçen" demektir.
@@ -251,7 +253,7 @@ pick-up-kids:
   from: 7d4d19
   labels: ben | gidip almak | artikel | çocuklar
   keywords: okuldan almak, kreş, okul, karşılamak, getirmek
-  glosses: off = ön-ek | up = yukarı
+  glosses: off = ön-ek | up = yukarı | ja/迎え = karşılama
   en: 'Kimse yukarı kaldırılmaz. «Up», «the kids» ardına da geçebilir; zamirle geçmek zorundadır: "pick them up".'
   tr: Gönüllü olduğunuzu ses tonu değil, fiilin önündeki «ben» gösterir. «Alırım» geniş zamandadır ama bir tekliftir.
   es: Teklifi şimdiki zaman yapar; «yo» ile gönüllü olursunuz. İnsanlar nesne olunca «a» alır.
@@ -264,7 +266,7 @@ have-boyfriend:
   from: 507fe6
   labels: sen | sahip olmak | bir | erkek arkadaş
   keywords: sevgili, flört, ilişki, bekâr, kız arkadaş, çıktığın biri
-  glosses: you-have = sahipsin
+  glosses: you-have = sahipsin | it/Hai = sahipsin
   en: «Boyfriend» her zaman romantiktir ve her yaşta olabilir. Sıradan bir erkek arkadaş yalnızca "friend"dir.
   tr: 'Kalıp İngilizcedeki gibidir: erkek ve arkadaş. Ama "sahip misin" yerine, iyelik ekiyle "var mı" diye sorulur.'
   es: Durumu sorarken artikel kullanılmaz. «Novio» düğündeki damat da demektir.
@@ -277,21 +279,21 @@ visit-aunt:
   from: 06894f
   labels: biz | ziyaret etmek | benim | teyze
   keywords: hala, yenge, akraba, misafirlik, görmeye gitmek
-  glosses: do = etmek | one = insan | pays = verir
+  glosses: do = etmek | one = insan | pays = verir | fr/visite = ziyaret
   en: Bu, şu an oluyor da olabilir, plan da. Tek bir «aunt» teyzeyi, halayı ve yengeyi karşılar.
-  tr: Öteki dillerde tek kelime varken Türkçe «teyze-», hala ve yengeyi ayırır. Ziyaret de bir yardımcı fiille "edilir".
+  tr: 'Öteki dillerde tek kelime varken Türkçe teyze, hala ve yengeyi ayırır: «teyzemi». Ziyaret de bir yardımcı fiille "edilir".'
   es: İlk «a» gelecek zaman kalıbına aittir. İkincisi nesnenin kişi olduğunu gösterir; müze olsa konmazdı.
   de: «Be-» ön eki, "suchen" (aramak) fiilini "ziyaret etmek" yapar. Yer gezmek için "besichtigen" vardır.
   fr: Kişiye «rend visite à» ile ziyaret "verilir". "Visiter" fiili yerler içindir.
   it: Birini ziyaret etmek, onu "bulmaya gitmek"tir. Bir kişiyi "visitare" etmek ise doktorun muayenesidir.
   pt: «Vamos» ile mastar arasına bir şey girmez. Brezilyalı çocuklar öğretmenlerine ve arkadaş annelerine de «tia» (teyze) der.
-  ja: '"Teyzeme görmeye" der gibi, ilk «に» kimi göreceğinizi, ikincisi niçin gittiğinizi gösterir. "-san" almayan «おば» kendi teyzenizdir.'
+  ja: İlk «に» kimi göreceğinizi, ikincisi niçin gittiğinizi gösterir. "-san" almayan «おば» kendi teyzenizdir.
 sons-twins:
   from: 64af24
   labels: bizim | oğullar | olmak | ikiz
   keywords: çocuklar, tek yumurta, erkek kardeşler, ikizler, oğlanlar
   en: «Twins», "ikiz" gibi "two" (iki) ile akrabadır. Tek yumurta olup olmadıklarını söylemez.
-  tr: «İkiz», «iki-» sayısından türer. Avrupa dillerinin tersine çoğul eki de fiil de istemez.
+  tr: «İkiz», "iki" sayısından türer. Avrupa dillerinin tersine çoğul eki de fiil de istemez.
   es: «Gemelos» genellikle birbirine benzer; çift yumurta ikizleri "mellizos"tur. «Son» burada "-dırlar" demektir.
   de: «Zwillinge», "zwei" (iki) ile akrabadır; üçüzler "Drillinge" olur. "Sohn" kelimesinin o'su çoğulda ö olur.
   fr: «Fils» tekilde de çoğulda da aynıdır; l okunmaz. İkiz kızlara, dürbünle aynı kelimeyle "jumelles" denir.
@@ -302,7 +304,7 @@ listen-to-mom:
   from: 9e4618
   labels: dinlemek | -e | senin | anne
   keywords: söz dinlemek, itaat, uslu dur, annenin sözü, terbiye
-  glosses: on = üzerine
+  glosses: on = üzerine | en/Listen = dinle | de/Hör = dinle | fr/Écoute = dinle | it/Ascolta = dinle | pt/Escuta = dinle | ja/聞いて = dinle
   en: «Listen to» burada "sözünü dinle" demektir. İngilizler «mom» yerine "mum" der.
   tr: İngilizce ve Almanca edat ister; Türkçede anne düz nesnedir. "Senin" de tek bir «-n-» harfidir.
   es: «Hazle caso», söz dinlemek anlamındadır. «-le», «tu mamá» sözünü önceden gösterir; anne iki kez geçer.
@@ -318,9 +320,9 @@ get-along:
   glosses: one = insan | get = gitmek
   en: Ne «get» ne «along» tek başına bu anlamı sezdirir. İngilizler "get on" der.
   tr: Almanca da "birbirini anlamak" der ama ayrı bir zamirle. Türkçede «anla-» köküne «-ş-» eklemek yeter.
-  es: Birbirinizi iyi "taşırsınız". Anlaşamıyorsanız «bien» yerine "mal" deyin.
+  es: Kelimesi kelimesine "birbirimizi iyi taşıyoruz" denir. Anlaşamıyorsanız «bien» yerine "mal" deyin.
   de: '"Anlaşmak" gibi, birbirinizi iyi anlarsınız; konu dil değil, geçimdir.'
-  fr: Birbirinizi iyi "duyarsınız". Fiil eskiden "anlamak" demekti; bu anlam "antant" kelimesinde yaşar.
+  fr: Kelimesi kelimesine "birbirimizi iyi duyuyoruz" denir. Fiil eskiden "anlamak" demekti; bu anlam "antant" kelimesinde yaşar.
   it: '"Uyum içinde gidersiniz"; ayrıca "iyi" demek gerekmez. Fiil "siamo" olursa yalnızca bir konuda hemfikirsinizdir.'
   pt: «A gente» (insanlar), tekil fiil alan gündelik "biz"dir. Anlaşmak, "kendini iyi vermek"tir.
   ja: «仲», insanların arasıdır. Cümle tam olarak "aramız iyi" demektir. Yakın arkadaşlara "nakayoshi" denir.
@@ -329,7 +331,7 @@ uncles-car:
   labels: o | olmak | artikel | benim | amca | araba
   keywords: dayı, kimin, ait, sahibi, araç, otomobil
   en: İlk «-'s», "is" kısaltmasıdır. İkincisi "-ın" eki gibi sahibi gösterir ve "the" için yer bırakmaz.
-  tr: "Türkçe sahibi de sahip olunanı da işaretler: «-ın» ve «-sı». Öteki dillerin tersine «amca-» ile dayıyı da ayırır."
+  tr: 'Türkçe sahibi de sahip olunanı da işaretler: «-ın» ve «-sı». Öteki dillerin tersine "amca" ile dayıyı da ayırır.'
   es: Türkçenin tersine önce eşya gelir; sahibi «de» ardından söylenir. İspanya'da «carro» at arabasıdır; otomobile "coche" denir.
   de: Konuşurken "meines Onkels" yerine «von» yeğlenir. İlk «das» "o" demektir; ikincisi artikeldir.
   fr: Fransızcada sahibi gösteren ek yoktur; hep «de» kullanılır. Fransızca "car" ise şehirler arası otobüstür.
@@ -340,7 +342,7 @@ became-grandmother:
   from: 57c91d
   labels: ben | olmak (hâle gelmek) | büyükanne
   keywords: anneanne, nine, torun, torunum oldu, doğum
-  glosses: into = -e
+  glosses: "into = -e | de/geworden = olmuş | fr/devenue = olmuş | it/diventata = olmuş | es/convertí = dönüştürdüm : dönüştürmek + ben"
   en: 'İngilizce, bir rolden önce «a» ister. Her yeni kuşak bir "great" ekler: "great-grandmother".'
   tr: Öteki dillerde tek bir "büyükanne" vardır. «Babaanne» ise bebeğin oğlunuzun çocuğu olduğunu da söyler.
   es: İspanyolcada "olmak" için tek bir fiil yoktur; burada bir şeye "dönüşürsünüz". Erkekler "abuelo" der.
@@ -391,7 +393,7 @@ brother-who-lives-here:
   from: 0c6c3c
   labels: ben | sahip olmak | kardeş (erkek) | -en (ki o) | yaşamak | burada
   keywords: ağabey, kardeş, akraba, aile, ziyaret, oturan
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/Ho = sahibim | ja/兄 = ağabey | ja/ここ = bura
   en: Niteleyen yan cümle «brother» kelimesini izler. «Who» onu açar ve «lives» fiilinin öznesidir; bu yüzden atılamaz.
   tr: Avrupa dillerindeki ilgi zamirinin işini «-yan» eki görür. Yan cümle, onların tersine isimden önce gelir.
   es: «Que», niteleyen yan cümleyi insanlar için de eşyalar için de açar. Burada yerine "quien" gelemez.

@@ -2,6 +2,7 @@ miss-you:
   from: 52fc0f
   labels: ben | özlemek | seni
   keywords: hasret, özlem, özlüyorum, ayrılık, uzakta
+  glosses: "fr/Tu = sen | it/manchi = eksiksin : eksik-olmak + sen"
   en: Türkçedeki gibi özleyen özne, özlenen nesnedir. Ama «miss» geçmiş zamanda değil, geniş zamandadır.
   tr: Öteki diller şimdiki zamanı kullanırken Türkçe, yerleşmiş bir duyguyu geçmiş zamanla söyler. "Ben", sondaki «-m» ekidir.
   es: Nesne «te» (seni) fiilden önce gelir. İspanya'da "te echo de menos" dendiğini duyarsınız.
@@ -36,9 +37,9 @@ very-happy:
   ja: «嬉しい» bir anlık sevinçtir ve fiil istemez. Kalıcı mutluluğa "shiawase" denir.
 dont-worry:
   from: a0ad0b
-  labels: değil | endişelenmek
+  labels: -me (olumsuzluk) | endişelenmek
   keywords: endişelenme, kaygı, dert etme, sakin ol, sorun yok, takma kafana
-  glosses: tr:do = etmek
+  glosses: tr:do = etmek | en/Don't = -me | en/worry = endişelen | es/preocupes = endişelendir | fr/inquiète = endişelendir | pt/preocupe = endişelendir | de/Mach = yap
   en: Olumsuz emir «don't» ile başlar; ardından yalın fiil gelir.
   tr: «Merak» hem kaygı hem öğrenme isteğidir; öteki diller bunları ayırır. «Et-» onu fiil yapar, olumsuzluk («-me») en sona gelir.
   es: "Olumsuz emir dilek kipiyle kurulur: «preocupes». «Te» olmasa fiil, başkasını endişelendirmek olurdu."
@@ -67,7 +68,7 @@ afraid-of-dogs:
   glosses: have = sahip | I-have = sahibim | tr:fear = korkmak
   en: Artikelsiz çoğul, genel olarak köpekler demektir. "The dogs" belli köpekler olurdu.
   tr: Birçok dilde korkuya "sahip olunur"; Türkçede bir fiil vardır ve «-den» ister. «-ar-» eki kalıcı bir özelliği gösterir.
-  es: Köpek"lere" korkunuz vardır; «les» onları önceden haber verir. "Me dan miedo los perros" da yaygındır.
+  es: Kelimesi kelimesine "köpeklere korkum var" denir; «les» (onlara) köpekleri önceden gösterir. "Me dan miedo los perros" da yaygındır.
   de: Bir şeyin "önünde" («vor») korkunuz olur. «Angst» sıradan korkudur; felsefi bir yanı yoktur.
   fr: Korku, sahip olunan bir şeydir. Genel olarak köpekler de artikel ister; «des», "de" ile "les" kaynaşmasıdır.
   it: Bütün köpekler kastedilse de artikel kullanılır. «Dei», "di" ile "i" artikelinin kaynaşmasıdır.
@@ -77,7 +78,7 @@ proud-of-you:
   from: 355ba4
   labels: ben | olmak | gururlu | ile | sen
   keywords: aferin, tebrik, övgü, iftihar, kıvanç, helal olsun
-  glosses: on = üzerine
+  glosses: on = üzerine | en/of = -den | es/de = -den | fr/de = -den | it/di = -den | pt/de = -den
   en: '«Proud» sıfatı "ile" değil, «of» ister. İsim biçimi ise "in" alır: "take pride in".'
   tr: Türkçede biri "ile" gurur duyulur («-le»); Avrupa dilleri başka edatlar seçer. «Duy-» hem işitmek hem hissetmektir.
   es: «De» ardından "tú" (sen), «ti» olur ve vurgu işareti almaz. Kadınlar "orgullosa" der.
@@ -90,7 +91,7 @@ angry-with-me:
   from: c551cd
   labels: olmak | sen | kızgın | -e (birine) | ben
   keywords: küs müsün, darıldın mı, sinirli, öfke, kavga, kızdın mı
-  glosses: are = -sin | me = ben | on = üzerine | at = -e
+  glosses: "are = -sin | me = ben | on = üzerine | at = -e | en/with = ile | it/con = ile | es/conmigo = benimle : ile + ben | pt/comigo = benimle : ile + ben"
   en: «With» burada birlikteliği değil, öfkenin hedefini gösterir. Amerikalılar çoğu kez "mad at me" der.
   tr: 'Birçok dilde biri "ile" kızgın olunur; Türkçede öfke birine yönelir: «bana». «Kızgın» aynı zamanda çok ısınmış demektir.'
   es: "\"Benimle\" her zaman tek kelimedir: «conmigo». Erkeğe \"enojado\" diye sorun. İspanya'da \"enfadada\" yeğlenir."
@@ -122,11 +123,12 @@ feel-lonely:
   fr: Türkçedeki gibi "kendini" hissedersiniz; «me» olmazsa «sens» çoğu kez kokuyu anlatır. Erkekler "seul" yazar.
   it: «Sento» tek başına çoğu kez "duyuyorum" demektir. «Mi» ile kendinizi nasıl hissettiğinizi anlatır. Erkekler "solo" der.
   pt: «Sozinha», "só" (yalnız) kelimesinin küçültme eki almış biçimidir. Erkekler "sozinho" der.
-  ja: Yalnız hissetmez, yalnız "olursunuz". «々» işareti önceki karakteri yineler; sonuç tıpkı "zaman zaman" gibidir.
+  ja: '"Hissetmek" yerine «なる» (olmak) kullanılır. «々» işareti önceki karakteri yineler; sonuç tıpkı "zaman zaman" gibidir.'
 make-me-laugh:
   from: 6a6207
   labels: sen | -tirmek | beni | gülmek
   keywords: komik, espri, şaka, mizah, kahkaha
+  glosses: ja/笑わせて = güldürüp
   en: '"-dür-" ekinin işini «make» fiili görür. Ardından gelen fiil, "you want me to laugh" cümlesinin tersine, "to" almaz.'
   tr: Avrupa dilleri "güldürmek" için iki fiil kullanır. Türkçede «gül-» köküne «-dür-» eklemek yeter.
   es: Gülen kişi «me» (beni) olduğu hâlde iki fiilin de önünde durur. «Reír» iki hecelidir.
@@ -139,11 +141,12 @@ trust-you:
   from: 7d7544
   labels: ben | güvenmek | sana
   keywords: inanmak, itimat, güven, bel bağlamak
+  glosses: es/ti = sen | it/te = sen | pt/você = sen | fr/confiance = güven
   en: «Trust» kişiyi edatsız, doğrudan alır. Bir durum bildirdiği için "I am trusting" pek denmez.
   tr: "Güven, Almancadaki gibi birine yönelir: «sana». Türkçede «güven-» hem fiil hem isimdir."
-  es: Birine değil, birin"de" güvenirsiniz; «en» atılamaz. «Confío» kelimesinde vurgu í üzerindedir.
+  es: Kelimesi kelimesine "sende güveniyorum" denir; «en» (-de) atılamaz. «Confío» kelimesinde vurgu í üzerindedir.
   de: '"Vertrauen", Türkçedeki gibi yönelme durumu ister: "dich" (seni) değil, «dir» (sana).'
-  fr: Fransızcada birine "güven yapılır". "Confier" fiili ise bir eşyayı ya da sırrı emanet etmektir.
+  fr: Kelimesi kelimesine "sana güven yapıyorum" denir. "Confier" fiili ise bir eşyayı ya da sırrı emanet etmektir.
   it: «Mi» fiilin bir parçasıdır; kendinize güvendiğinizi söylemez. Güvenilen kişi «di» ardından gelir.
   pt: Fiil «em» (-de) edatını ister. Portekiz'de arkadaşa "confio em ti" denir.
   ja: İnanmak da güvenmek de aynı fiille söylenir. Sondaki «よ», bu güvenceyi dinleyene yöneltir.
@@ -152,7 +155,7 @@ little-nervous:
   labels: ben | olmak | biraz | gergin
   keywords: heyecanlıyım, endişeli, stresli, tedirgin, kaygı
   en: «A little» tek bir zarf gibi "biraz" demektir. Burada küçüklükle ilgisi yoktur.
-  tr: 'Avrupa dilleri burada "sinir" kökünü kullanır; Türkçe ise Japonca gibi gerilmekten söz eder: «gergin-». Tatlı telaşa "heyecan" denir.'
+  tr: 'Avrupa dilleri burada "sinir" kökünü kullanır; Türkçe ise Japonca gibi gerilmekten söz eder: «gerginim». Tatlı telaşa "heyecan" denir.'
   es: «Estoy» yerine "soy" deseniz yapı olarak gergin biri olurdunuz. Kadınlar "nerviosa" der.
   de: «Etwas» genellikle "bir şey" demektir; sıfattan önce "biraz" anlamına gelebilir.
   fr: «Un» kelimesini atmayın; tek başına «peu», "pek değil" demektir. Kadınlar "nerveuse" der.
@@ -165,7 +168,7 @@ hate-waiting:
   keywords: sabırsız, kuyruk, sıra, gecikme, hiç sevmem
   glosses: do = etmek | waiting = bekleme | to = -mek
   en: «-ing» eki, "-me" gibi, fiilin nesne olmasını sağlar. "I hate to wait" de hemen hemen aynı anlamdadır.
-  tr: Avrupa dillerinde nefret edilen şey düz nesnedir. Türkçede bir şey"den" nefret edilir; mastar «beklemek-» de «-ten» alır.
+  tr: "Avrupa dillerinde nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten»."
   es: Nefret edilen iş mastarla söylenir; "esperando" denmez. «Esperar», "ummak" anlamına da gelir.
   de: «Zu warten» gelip neden nefret ettiğinizi söyleyene kadar nesnenin yerini «es» tutar.
   fr: «Déteste», nefret etmenin gündelik karşılığıdır. «Attendre» (beklemek) ardından edatsız ve eksiz gelir.
@@ -176,21 +179,22 @@ fell-in-love:
   from: b1b97f
   labels: ben | düşmek (aşka) | âşık | -e | o (kadın)
   keywords: aşk, sevdalanmak, vurulmak, tutulmak, kız arkadaş
-  glosses: her = o | en:in = içine | ja:her = o | ja:into = -e
+  glosses: her = o | en:in = içine | ja:her = o | ja:into = -e | en/with = ile
   en: Aşk, içine düşülen bir yerdir. «With» (ile), karşı tarafın da aynı şeyi hissettiği anlamına gelmez.
-  tr: Türkçede biri"ne" âşık olunur; öteki diller başka edatlar seçer. «Ona», onların tersine kadını da erkeği de gösterebilir.
+  tr: Türkçede âşık olunan kişi "-e" ekini alır; öteki diller başka edatlar seçer. «Ona», onların tersine kadını da erkeği de gösterebilir.
   es: Bütün işi, "amor" (aşk) kelimesinden türeyen dönüşlü bir fiil görür. Kişi "con" ile değil, «de» ile bağlanır.
-  de: Birinin "içine" âşık olunur. «Ver-» ön eki ile «mich», "lieben" (sevmek) fiilini âşık olmaya çevirir.
-  fr: 'Fransızcada "âşık düşülür": «amoureux» bir sıfattır. Kadınlar "tombée amoureuse" der.'
+  de: Âşık olunan kişi, aslında "içine" demek olan «in» ile söylenir. «Ver-» ön eki ile «mich», "lieben" (sevmek) fiilini âşık olmaya çevirir.
+  fr: Kelimesi kelimesine "âşık düştüm" denir; «amoureux» bir sıfattır. Kadınlar "tombée amoureuse" der.
   it: «Mi» olmasa cümle "ona âşığım" olurdu. Kadınlar "innamorata" der.
-  pt: Fiil, "tutulmak" gibi "paixão" (tutku) kelimesiyle akrabadır. Âşık olunan kişi «por» ardından gelir.
+  pt: Fiil, "paixão" (tutku) kelimesinden türer; bizdeki "tutulmak" fiilini andırır. Âşık olunan kişi «por» ardından gelir.
   ja: Gündelik söyleyiş "ondan hoşlanır oldum" gibidir. "Koi ni ochita" (aşka düştüm) şarkılara ve romanlara özgüdür.
 not-your-fault:
   from: dffd0c
   labels: o | olmak | değil | senin | suç
   keywords: kabahat, hata, suçluluk, teselli, kendini suçlama
+  glosses: not = değil
   en: «Not», "olmak" fiilini doğrudan izler; "do" gerekmez. Öteki kısaltma "it isn't" biçimidir.
-  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. Öteki dillerin tersine «suç-», yasa dışı eylemin de adıdır.'
+  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. Öteki dillerin tersine "suç", yasa dışı eylemin de adıdır.'
   es: «Culpa» kabahattir; "falta" ise eksiklik ya da faul demektir. İspanya'da daha çok "no es culpa tuya" denir.
   de: «Schuld» tek kelimede kabahat, suçluluk ve borç demektir. Çoğulu "Schulden", para borcudur.
   fr: Konuşurken bu, "c'est pas ta faute" diye kısalır. Birçok kişi "de ta faute" da der.
@@ -199,21 +203,22 @@ not-your-fault:
   ja: «せい», "yüzünden" gibi kötü bir şeyin nedenidir. İyi bir şey için "okage" (sayesinde) kullanılır.
 cannot-believe:
   from: 739215
-  labels: ben | -ebilmek | değil | inanmak | ona
+  labels: ben | -ebilmek | -me (olumsuzluk) | inanmak | ona
   keywords: inanılmaz, yok artık, şok, şaşkınlık, olamaz
+  glosses: en/can't = -emez | ja/信じられない = inanamaz
   en: «Can't», "cannot" kelimesinin kısasıdır. Bu tepki iyi habere de kötü habere de uyar.
   tr: İngilizcenin beş anlamı dört kelimeye dağıttığı cümle, Türkçede tek kelimedir. Yeterliği yalnızca «-a-» ünlüsü taşır.
   es: '«Lo» iki fiilin önünde de durabilir, ikincisine de bitişebilir: "no puedo creerlo".'
   de: «Kann», «glauben» fiilini sona yollar; geri kalan her şey iki fiilin arasında durur.
   fr: Fransızca "ona inanmayı başaramıyorum" der. «Y», "ona" demektir ve «croire» fiilinden önce gelir.
-  it: «Ci» burada "bize" değil, "ona" demektir. İtalyancada da Türkçedeki gibi bir şey"e" inanılır.
+  it: «Ci» burada "bize" değil, "ona" demektir. İtalyancada da Türkçedeki gibi "ona inanmak" denir.
   pt: Brezilyalılar yalnızca "inanmıyorum" der; ne "-ebilmek" vardır ne de nesne.
   ja: "Parçalar Türkçedeki gibi dizilir: «信じ-» (inan), «-られ-» (-ebil) ve «-ない» (-me). Çoğu kez öfkeyi de anlatır."
 need-hug:
   from: 60aed5
   labels: ben | ihtiyaç duymak | bir | sarılma
   keywords: kucaklamak, kucak, teselli, sarıl bana, şefkat
-  glosses: have = sahip | I-have = sahibim
+  glosses: "have = sahip | I-have = sahibim | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
   en: «Hug» hem isim hem fiildir; burada isim olduğunu «a» gösterir.
   tr: Avrupa dilleri "bir sarılma" ister; Türkçe fiilden yaptığı ismi «sarılmaya» diye çeker ve ihtiyacın var olduğunu söyler.
   es: «Abrazo» içinde "brazo" (kol) vardır. Arkadaşlar mesajlarını da «un abrazo» diye bitirir.
@@ -227,7 +232,7 @@ all-will-be-fine:
   labels: her şey | olmak | iyi (yolunda)
   keywords: düzelecek, yoluna girecek, teselli, geçecek, umut
   en: 'Gelecek zaman ekle değil, yardımcı bir kelimeyle kurulur: «will». «Fine» burada "mükemmel" değil, "yolunda" demektir.'
-  tr: "Birçok dil geleceği ayrı bir kelimeyle kurar; Türkçede «ol-» köküne «-acak» gelir. Onların tek kelimesi ise burada ikidir: «her şey»."
+  tr: Birçok dil geleceği ayrı bir kelimeyle kurar; Türkçede «ol-» köküne «-acak» gelir. Onlarda tek kelime olan «her şey» ise ayrı yazılır.
   es: Gelecek zamanı «va a» (-meye gidiyor) kurar. İspanya'da "todo irá bien" (her şey iyi gidecek) yeğlenir.
   de: «Wird», "olur, hâline gelir" demektir. Zaten ileriye baktığı için gelecek zaman gerekmez.
   fr: Fransızcada işler iyi "gider". «Ira», hiç benzemese de "aller" (gitmek) fiilinin gelecek zamanıdır.
@@ -238,23 +243,24 @@ thinking-of-you:
   from: c49f20
   labels: ben | düşünmek | hakkında | sen
   keywords: aklımdasın, aklımdan çıkmıyorsun, destek, özlem, yanındayım
+  glosses: de/an = -e | it/Ti = seni
   en: «Of» ile bu söz, sevgi ya da destek bildiren bir kalıptır. "About" daha uzun bir düşünmeyi sezdirir.
   tr: Avrupa dillerinin çoğu "düşünmek" fiilinden sonra edat ister. Türkçede «seni» doğrudan nesnedir.
-  es: 'Birini değil, birin"de" düşünürsünüz: «en». "Pensar de" ise biri hakkında görüş sahibi olmaktır.'
+  es: «En» (-de) gerekir; kelimesi kelimesine "sende düşünüyorum" denir. "Pensar de" ise biri hakkında görüş sahibi olmaktır.
   de: Düşünceler «an» edatıyla birine yönelir. Tek şimdiki zaman hem "düşünürüm" hem "düşünüyorum" demektir.
   fr: 'Bu fiilde kişi arkada kalır: «à toi». "Te" biçiminde fiilin önüne geçemez.'
   it: 'İtalyanca da Türkçe gibi edatsız "seni düşünüyorum" diyebilir: «ti». "Sto pensando a te" kişiyi daha çok vurgular.'
-  pt: "Birini değil, birin\"de\" düşünürsünüz: «em». Portekiz'de süren eylem başka türlü kurulur: \"estou a pensar em ti\"."
+  pt: "«Em» (-de) gerekir; kelimesi kelimesine \"sende düşünüyorum\" denir. Portekiz'de süren eylem başka türlü kurulur: \"estou a pensar em ti\"."
   ja: Kişinin kendisi değil, "ona dair şeyler" düşünülür. Düşüncenin ya da duygunun yöneldiği kişiden sonra çoğu kez «のこと» gelir.
 movie-made-cry:
   from: 31e04e
   labels: artikel | film | -tirmek | beni | ağlamak
   keywords: sinema, gözyaşı, acıklı, duygusal, dokunaklı
-  glosses: en:made = yaptı | es:made = yaptı | pt:made = yaptı
+  glosses: en:made = yaptı | es:made = yaptı | pt:made = yaptı | ja/に = tarafından
   en: Ettirgenliği de geçmişi de «made» gösterir; «cry» yalın kalır. İngilizler «movie» yerine genellikle "film" der.
   tr: Avrupa dillerinde ayrı bir fiil gerekirken «ağla-» köküne tek bir «-t-» eklemek yeter. Ardındaki «-tı» geçmiş zamandır.
   es: «Hizo», "hacer" (yapmak) fiilinin düzensiz geçmiş biçimidir. Arkadaşlar «película» yerine çoğu kez "peli" der.
-  de: Film "beni ağlamaya getirdi". «Weinen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar.
+  de: Kelimesi kelimesine "film beni ağlamaya getirdi" denir. «Weinen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar.
   fr: «Fait», mastardan önce hiçbir zaman uyum eki almaz; kadınlar da aynı biçimde yazar.
   it: Üç fiil art arda gelir; «mi» hepsinin önündedir. «Ha fatto» gündelik geçmiş zamandır.
   pt: «Fez» (yaptı) ile "fiz" (yaptım) arasında tek ünlü fark vardır. Portekiz'de "fez-me chorar" denir.
@@ -286,13 +292,13 @@ changed-mind:
   ja: Fikrinizi siz değiştirmezsiniz, o kendiliğinden değişir. Özne, zihin ya da ruh hâli anlamındaki «気» kelimesidir.
 dont-want-talk:
   from: 419a4a
-  labels: ben | değil | istemek | konuşmak
+  labels: ben | -me (olumsuzluk) | istemek | konuşmak
   keywords: anlatmak, tartışmak, beni yalnız bırak, canım istemiyor, moralim bozuk
-  glosses: to = -mek
+  glosses: to = -mek | ja/話したくない = konuşmak-istemez
   en: Olumsuzluk «talk» fiiline değil, «want» fiiline gelir. "About it" eklerseniz yalnızca o konuyu reddetmiş olursunuz.
   tr: "Sıra İngilizcenin tam tersidir: konuşmak, istemek, olumsuzluk, ben. Son üçü tek kelimededir: «istemiyorum»."
   es: «-ar» eki, "-mak" gibi mastarı gösterir. «Hablar» kelimesindeki h okunmaz.
-  de: «Will», İngilizcedeki gibi gelecek zaman değil, "istiyorum" demektir. Sonraki fiil "zu" almaz.
+  de: «Will», İngilizcedekinin tersine gelecek zaman bildirmez; "istiyorum" demektir. Sonraki fiil "zu" almaz.
   fr: «Ne» ile «pas» yalnızca «veux» fiilini sarar; mastar dışarıda kalır. "Je n'ai pas envie de parler" daha yumuşaktır.
   it: '«Non voglio» kesin bir rettir. "Non mi va di parlare" daha yumuşaktır: canım konuşmak istemiyor.'
   pt: «Conversar», karşılıklı konuşmanın gündelik fiilidir; hiç resmî değildir. "Falar" ise genel olarak konuşmaktır.
@@ -306,7 +312,7 @@ you-scared-me:
   tr: Türkçe «kork-» fiiline bir ek getirip «korkut-» yapar. Kimin korkuttuğunu ayrı bir zamir değil, sondaki «-n» söyler.
   es: «-aste» eki hem "sen"i hem geçmişi taşır. İspanya'da çoğu kez "me has asustado" denir.
   de: «Erschreckt» başkasını korkutmuş olmaktır. İrkilen kişi için "erschrocken" denir.
-  fr: Gündelik Fransızcada birine "korku yapılır". Tek kelimelik "effrayer" daha kitabidir.
+  fr: Gündelik dilde, kelimesi kelimesine "bana korku yaptın" denir. Tek kelimelik "effrayer" daha kitabidir.
   it: Bir saniye önceki korku, «hai» ile kurulan birleşik geçmişle söylenir. Kadınlar "spaventata" da diyebilir.
   pt: Fiil, "susto" (ani korku) kelimesinden gelir. Brezilyalılar yalnızca "que susto!" diye de haykırır.
   ja: Japonca, "ödüm koptu" der gibi kendi tepkinizi bildirir; korkutanı anmaz.
@@ -318,7 +324,7 @@ can-you-forgive:
   en: «Can», karşınızdakinin gönlünün buna elverip elvermediğini sorar. «Forgive», "excuse" kelimesinden çok daha ağırdır.
   tr: «Affed-», "af" ile "etmek" fiilinden oluşur. Avrupa dillerinde ayrı bir fiil olan yeterlik, ona «-ebil-» olarak eklenir.
   es: «-me» (beni) mastara bitişik yazılır. Küçük bir kusurdan sonra kısaca "¿me perdonas?" yeter.
-  de: Almancada biri"ne" affedilir; bu yüzden "mich" değil, «mir» denir. Düz nesne, işlenen kusur olurdu.
+  de: 'Affedilen kişi yönelme durumundadır: "mich" (beni) değil, «mir» (bana) denir. Düz nesne, işlenen kusur olurdu.'
   fr: Soruyu yalnızca yükselen ses belli eder. «Pardonner» gerçek bir bağışlamadır; geçerken söylenen "pardon"dan çok daha güçlüdür.
   it: '"Perdonare" fiili «-mi» alırken son ünlüsünü atar. Küçük şeyler için "scusare" kullanılır.'
   pt: Brezilya'da «me» iki fiilin arasında ayrı durur. «Perdoar» gerçek kırgınlıklar, "desculpar" küçük kusurlar içindir.
@@ -333,7 +339,7 @@ bad-mood:
   es: «Humor» burada mizah değil, ruh hâlidir. "Malo" (kötü), eril isimden önce kısalıp «mal» olur.
   de: Almancada kötü bir ruh hâline "sahip olunur"; «Laune» burada artikel almaz.
   fr: «Humeur» ruh hâli, "humour" mizahtır. Kelime dişil olduğu için, bir erkekten söz edilse de «mauvaise» dişildir.
-  it: Kişi "kötü ruh hâlinden"dir. «Cattivo», «umore» kelimesine uyar; bu yüzden Türkçedeki gibi kişinin cinsiyeti anlaşılmaz.
+  it: Kelimesi kelimesine "kötü ruh hâlindendir" denir. «Cattivo», «umore» kelimesine uyar; bu yüzden Türkçedeki gibi kişinin cinsiyeti anlaşılmaz.
   pt: «Mau» sıfat, "mal" zarftır. Brezilya'da aynı okundukları için ana dili Portekizce olanlar bile yanlış yazar.
   ja: '"Onun keyfi kötü" demeye benzer. «は» kişiyi, «が» ise onun anlatılan yanını gösterir.'
 so-lucky:
@@ -342,7 +348,7 @@ so-lucky:
   keywords: talih, kısmet, ballı, kıskandım, ne mutlu sana
   glosses: have = sahip | you-have = sahipsin
   en: Türkçedeki gibi şans, kişinin bir niteliğidir. Vurgulu «so», "very" kelimesinden daha sıcaktır.
-  tr: Birçok dilde şansa "sahip olunur". Türkçe, Fransızcadan aldığı «şans-» kelimesini «-lı-» ile sıfat, «-sın» ile cümle yapar.
+  tr: Birçok dilde şansa "sahip olunur". Türkçe, Fransızcadan aldığı "şans" kelimesini «-lı-» ile sıfat, «-sın» ile cümle yapar.
   es: İspanyolca "ne şansın var!" diye haykırır. Çoğu kez yalnızca «qué suerte» denir.
   de: «Glück» hem şans hem mutluluktur. Ona sahipseniz şanslısınız; "du bist glücklich" ise "mutlusun" demektir.
   fr: «Chance», bizdeki "şans" kelimesinin kaynağıdır ve ona sahip olunur. "Chanceux" (şanslı) daha çok Quebec'te duyulur.
@@ -353,9 +359,9 @@ regret-nothing:
   from: 9d3d82
   labels: ben | değil | pişman olmak | hiçbir şey
   keywords: pişmanlık, keşke, vicdan azabı, değdi, üzülmek
-  glosses: of = -den
+  glosses: of = -den | not = değil
   en: Standart İngilizcede tek olumsuzluk olur; bu yüzden «don't» yanına «anything» gelir. "I regret nothing" daha çarpıcıdır.
-  tr: Avrupa dilleri fiil kullanır; «pişman» ise sıfattır ve «değil-» ile olumsuz olur. "Hiçbir şey" de ayrıca olumsuz yüklem ister.
+  tr: Avrupa dilleri fiil kullanır; «pişman» ise sıfattır ve «değilim» ile olumsuz olur. "Hiçbir şey" de ayrıca olumsuz yüklem ister.
   es: Türkçedeki gibi «no» ile «nada» birbirini götürmez. «Nada» fiilden sonra geliyorsa ikisi de gereklidir.
   de: «Nichts», olumsuzluğu da "hiçbir şey"i de taşır; fiil olumlu kalır. Sondaki s olmasa yalnızca "değil" olurdu.
   fr: «Rien», "pas" kelimesinin yerini alır; burada ikisi birlikte kullanılmaz. Bu sözü Édith Piaf ünlü etmiştir.
@@ -367,7 +373,7 @@ music-calms:
   labels: müzik | sakinleştirmek | beni
   keywords: rahatlamak, huzur, şarkı, stres, dinlendirmek
   en: «Calms» ile «down» tek bir fiildir; «me» gibi bir zamir ikisinin arasına girmek zorundadır.
-  tr: "Türkçe fiili adım adım kurar: «sakin-» sıfatı «-leş-» ile fiil olur, «-tir-» ile de başkasına yaptırılır."
+  tr: 'Türkçe fiili adım adım kurar: "sakin" sıfatı «-leş-» ile fiil olur, «-tir-» ile de başkasına yaptırılır.'
   es: Genel olarak müzik de «la» artikelini alır. «Calma» tek başına "sakinleştirir" demektir.
   de: «Beruhigt», "ruhig" (sakin) sıfatından türer. «Be-» ön eki onu birine yapılan bir işe çevirir.
   fr: «Apaise», "paix" (huzur) kelimesinden türer. Genel olarak müzik kastedilse de «la» gerekir.
@@ -376,13 +382,14 @@ music-calms:
   ja: Müzik size etki eden özne olmaz. "Müzik dinleyince sakinleşirim" denir; «と» her seferinde doğan sonucu bağlar.
 nobody-understands:
   from: 658452
-  labels: kimse | değil | anlamak | beni
+  labels: hiç kimse | -me (olumsuzluk) | anlamak | beni
   keywords: hiç kimse, anlaşılmamak, yanlış anlaşılmak, yalnız, sitem
+  glosses: ja/くれない = lütfetmez
   en: Olumsuzluğun tamamını «nobody» taşır; Türkçenin tersine fiil olumlu kalır. Tekil sayıldığı için fiil «-s» alır.
   tr: «Kimse», ancak fiildeki «-mı-» ile "hiç kimse" olur. Buradaki Avrupa dillerinin çoğunda ise fiil olumlu kalır.
   es: '«Nadie» fiilden önceyse "no" gerekmez. Sona gelirse gerekir: "no me entiende nadie".'
   de: «Niemand», "jemand" (biri) kelimesinin olumsuzudur; fiil olumlu kalır. Konuşmada "keiner" de aynı ölçüde yaygındır.
-  fr: «Personne», «ne» ile "kimse" demektir ve "pas" almaz. Artikelle, "une personne" bir kişidir.
+  fr: «Personne», «ne» ile "hiç kimse" demektir ve "pas" almaz. Artikelle, "une personne" bir kişidir.
   it: 'Baştaki «nessuno» olumsuzluk için yeter. Sona gelirse "non" ister: "non mi capisce nessuno".'
   pt: «Ninguém», "alguém" (biri) kelimesinin olumsuz eşidir. Başa gelince fiil "não" almaz.
   ja: «誰も», "kimse" gibi olumsuz «-ない» ister. «くれ-», bu iyiliği size kimsenin yapmamasının kırgınlığını katar.
@@ -402,10 +409,10 @@ so-sorry:
   from: e6fd85
   labels: ben | olmak | çok | üzgün
   keywords: özür dilerim, affet, kusura bakma, pardon, pişmanım
-  glosses: does = yapar
+  glosses: does = yapar | ja/ごめん = özür | ja/ね = olur-mu
   en: Aynı sözle hem yaptığınız için özür dilersiniz hem de sizden kaynaklanmayan kötü bir habere üzüldüğünüzü söylersiniz.
   tr: «Üzgünüm» aslında yalnızca bir duyguyu bildirir; öteki dillerde bunun için ayrı bir kalıp vardır. Açık af isteği "özür dilerim"dir.
-  es: İspanyolca "onu çok hissediyorum" der. «Lo», olan şeyin yerini tutar ve kalıptan atılmaz.
+  es: Kelimesi kelimesine "onu çok hissediyorum" demektir. «Lo», olan şeyin yerini tutar ve kalıptan atılmaz.
   de: Olan şey size "üzüntü verir"; bu yüzden özne «es», siz ise «mir» (bana) olursunuz.
   fr: «Désolée» gündelik "üzgünüm" sözüdür. Erkekler "désolé" yazar; okunuş aynıdır.
   it: Olan şey "hoşunuza gitmez". «Dispiace» üzüntü bildirir; bir şeyi sevmediğinizi söylemek için kullanılmaz.

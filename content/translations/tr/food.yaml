@@ -13,8 +13,9 @@ coffee-please:
   ja: Önce istenen şey, sonra adedi söylenir. «お願いします» sipariş verirken "lütfen" yerine geçer; ayrıca "istemek" demeye gerek kalmaz.
 no-meat:
   from: 74e199
-  labels: ben | değil | yemek | et
+  labels: ben | -me (olumsuzluk) | yemek | et
   keywords: vejetaryen, vegan, etsiz, diyet, domuz, dana
+  glosses: ja/食べません = yemez
   en: "İngilizcede olumsuzluk fiile eklenmez; \"not\" kelimesini yardımcı fiil \"do\" taşır: «don't». Bu yardımcının kendi anlamı yoktur."
   tr: "Başka dillerin ayrı kelimelerle söylediğini Türkçe tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um»."
   es: «No» fiilin hemen önünde durur; «-o» eki de "ben" anlamını verir.
@@ -47,7 +48,7 @@ hungry:
   de: Almancada genellikle "açlığım var" denir. "Ich bin hungrig" (açım) da doğrudur ama daha az kullanılır.
   fr: Fransızcada açlığa sahip olunur ve artikel kullanılmaz. "Je", ünlüden önce kısalıp «j'» olur.
   it: «Ho» tek başına "sahibim, bende var" demektir. Baştaki h okunmaz.
-  pt: Brezilya'da genellikle "açlık ileyim" denir. Portekiz'de bunun yanında "tenho fome" (açlığım var) da kullanılır.
+  pt: Brezilya'da genellikle, kelimesi kelimesine "açlık ileyim" denir. Portekiz'de bunun yanında "tenho fome" (açlığım var) da kullanılır.
   ja: '"Karnım acıktı" sözündeki gibi özne karındır; Japoncada karın boşalır. Kimin karnı olduğu söylenmez.'
 table-for-two:
   from: 62b0bc
@@ -65,6 +66,7 @@ see-menu:
   from: 847735
   labels: -ebilmek | ben | görmek | artikel | menü
   keywords: yemek listesi, mönü, restoran, sipariş, garson, bakmak
+  glosses: would = geniş-zaman
   en: «May» izin ister ve "can" kelimesinden biraz daha resmîdir.
   tr: Avrupa dilleri "ben" ile "-ebilmek" anlamlarını başa koyar. Türkçede önce menü gelir; "ben" en sonda, «miyim» içindedir.
   es: İspanya'da "la carta" isteyin; orada «el menú» genellikle günün tabldotudur.
@@ -136,9 +138,9 @@ soup-delicious:
   ja: "Türkçedeki gibi geçmiş zaman eki sıfata gelir: «-かった». «です» geçmişe çekilmez, yalnızca nezaket katar."
 not-ordered:
   from: 355cf8
-  labels: ben | değil | sipariş etmek | bu
+  labels: ben | -me (olumsuzluk) | sipariş etmek | bu
   keywords: yanlış, hata, şikâyet, garson, istemedim, söylemedim
-  glosses: tr:do = etmek
+  glosses: tr:do = etmek | pt/pedi = ısmarladım | ja/頼んでいません = ısmarlamış-değil
   en: Geçmiş zamanı «didn't» taşır; bu yüzden «order» yalın biçiminde kalır.
   tr: "Türkçe burada isimden fiil kurar: «sipariş» değişmez; olumsuzluk, zaman ve kişi ekleri «etmedim» üzerinde toplanır."
   es: Yemek ısmarlamak "pedir" (istemek) fiiliyle söylenir. Vurgulu «-í» hem "ben"i hem geçmiş zamanı bildirir.
@@ -151,6 +153,7 @@ like-cheese:
   from: e81be8
   labels: sen | sevmek | peynir
   keywords: hoşlanmak, beğenmek, süt ürünü, damak tadı, kaşar
+  glosses: pt/gosta = hoşlanmak | pt/de = -den
   en: Artikelsiz «cheese» genel olarak peynir demektir. "The cheese" tabaktaki belli peynir olurdu.
   tr: '«Sever» hem hoşlanmayı hem sevgiyi anlatır; birçok dil bunları ayırır. "Sen" ise fiile değil, soru ekine gelir: «misin».'
   es: '"Hoşuna gidiyor mu?" sorusundaki gibi özne peynirdir; bu yüzden «gusta», «queso» kelimesine göre çekilir.'
@@ -163,7 +166,7 @@ pass-salt:
   from: d89a5d
   labels: uzatmak | bana | artikel | tuz
   keywords: vermek, tuzluk, sofra, baharat, karabiber
-  glosses: me = bana | take = al
+  glosses: me = bana | take = al | en/Pass = uzat | fr/Passe = uzat | pt/passa = uzat | de/Gib = ver
   en: «Me», verilen şeyden önce gelirse edat almadan "bana" demektir. Sonra gelseydi "to me" denirdi.
   tr: «-sana» eki emri samimi bir ricaya çevirir. Avrupa dillerinin söylediği "bana" ise belli olduğu için düşer.
   es: «-me» (bana) emrin sonuna bitişir; yazıdaki işaret vurguyu ilk hecede tutar.
@@ -176,6 +179,7 @@ contains-egg:
   from: b2c00c
   labels: o | içermek | yumurta
   keywords: alerji, malzeme, içindekiler, vegan, yumurtalı, yumurtasız
+  glosses: de/drin = içinde
   en: Malzeme olarak «egg» ne artikel ne çoğul eki alır.
   tr: Türkçe "içermek" demek yerine «içinde» ve «var» ile sorar. Yemeğin kendisi yalnızca iyelik ekinde görünür.
   es: Yemek, malzemelerini "taşır". Bir tarife nelerin girdiği genellikle «lleva» ile söylenir.
@@ -199,7 +203,7 @@ prefer-tea:
   ja: «より», Türkçedeki "-den" gibi daha az sevilenin ardına gelir ve karşılaştırmaya yeter. «紅茶» (siyah çay) "kızıl çay" diye yazılır.
 not-decided:
   from: c62c0a
-  labels: biz | değil | karar vermek | henüz
+  labels: biz | -me (olumsuzluk) | karar vermek | henüz
   keywords: sipariş, seçmek, garson, hazır değiliz, bir dakika, kararsız
   en: «Yet» (henüz) sona gelir ve kararın yolda olduğunu sezdirir.
   tr: Başka dillerde tek fiil yeterken Türkçede karar "verilir". "Biz" ise yalnızca sondaki «-k» harfidir.
@@ -226,6 +230,7 @@ fork-missing:
   from: 591789
   labels: bir | çatal | eksik olmak
   keywords: çatal bıçak, servis, garson, kaşık, lazım
+  glosses: es/Falta = eksiktir | de/fehlt = eksiktir | fr/manque = eksiktir | it/Manca = eksiktir | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Missing» burada sıfat gibi kullanılır. Cümleyi çevirip "we're missing a fork" da diyebilirsiniz.
   tr: Birçok dil burada "eksik olmak" anlamında bir fiil kullanır. Türkçede «eksik» sıfatı tek başına yüklem olur.
   es: «Falta» fiili genellikle öznesinden, yani eksik olan şeyden önce gelir. İki çatal için "faltan" denirdi.
@@ -233,12 +238,12 @@ fork-missing:
   fr: «Il» kimseyi göstermez; bu yüzden kaç çatal eksik olursa olsun «il manque» tekil kalır.
   it: Yeni bilgi özne olduğu için «manca» fiilinden sonra gelir. «Forchetta» küçük bir "forca", yani yabadır.
   pt: Brezilyalılar burada süreklilik bildiren «está faltando» biçimini sever ve çatalı sona koyar. Portekiz'de "falta um garfo" denir.
-  ja: Çatallar bir tane eksik gelir. «一本» çatal, kalem, şişe gibi ince uzun şeyleri sayar.
+  ja: Kelimesi kelimesine "çatal bir tane yetmiyor" denir. «一本» çatal, kalem, şişe gibi ince uzun şeyleri sayar.
 eat-outside:
   from: 325ce9
   labels: -ebilmek | biz | yemek | dışarıda
   keywords: teras, bahçe, açık hava, masa, oturmak
-  glosses: one = insan | would = geniş-zaman
+  glosses: one = insan | would = geniş-zaman | es/Podemos = -ebiliriz | it/Possiamo = -ebiliriz | ja/外 = dışarı | ja/食べられます = yiyebilir
   en: «Eat outside» açık havada yemektir. Restorana gitmek anlamındaki "dışarıda yemek" ise "eat out" olur.
   tr: '"Ye-" kökü bu ekten önce «yi-» olur. Avrupa dillerinde başta duran "biz", en sonda, «miyiz» içindedir.'
   es: Latin Amerika'da «afuera», İspanya'da "fuera" yeğlenir. Terası istemek için "en la terraza" ekleyin.
@@ -251,7 +256,7 @@ want-taste:
   from: f7ec0e
   labels: sen | istemek | tatmak | onu
   keywords: denemek, lokma, ikram, tadımlık, paylaşmak
-  glosses: en:to = -mek
+  glosses: "en:to = -mek | tr/Tadına = Tadına : tat + onun + -e"
   en: «Want» başka bir fiilden önce «to» ister. Hızlı konuşmada ikisi kaynaşıp "wanna" olur.
   tr: Avrupa dillerindeki tek fiilin yerine Türkçede «tadına bakmak» deyimi var. Tadılan şey yalnızca iyelik ekinde görünür.
   es: «-lo» (onu) mastara bitişir. "La sopa" gibi dişil bir şey için "-la" olur.
@@ -303,10 +308,10 @@ more-bread:
   labels: biraz | daha | ekmek | lütfen
   keywords: ilave, ekstra, sepet, somun, restoran
   en: «Bread» sayılamadığı için «a little» alır. Küçük ekmekleri sayarken "a few more" (birkaç tane daha) denir.
-  tr: «Biraz», «bir-» ile «-az» kelimelerinin birleşimidir; birçok dil aynı sözü iki kelimeyle yazar. Sıra İngilizcedekiyle aynıdır.
+  tr: «Biraz», "bir" ile «-az» kelimelerinin birleşimidir; birçok dil aynı sözü iki kelimeyle yazar. Sıra İngilizcedekiyle aynıdır.
   es: «Un poco» isimden önce «de» ister; «más» (daha) ikisinin arasına girer.
   de: Biraz daha isterken, başka yerde "hâlâ" demek olan «noch» kullanılır. «Bisschen» aslında "küçük ısırık" demekti.
-  fr: «Encore» aynı şeyden biraz daha ister ve başa gelir. Ekmek anlamındaki «pain» genizden söylenir; n ayrıca duyulmaz.
+  fr: Aynı şeyden biraz daha isterken «encore» başa gelir. Ekmek anlamındaki «pain» genizden söylenir; n ayrıca duyulmaz.
   it: «Po'», "poco" kelimesinin kısaltılmışıdır; bu yüzden vurgu işaretiyle değil, kesme işaretiyle biter.
   pt: «Mais» (daha), "mais um" (bir tane daha) sözündeki gibi başa gelir. «Pão» genizden söylenir.
   ja: «もう» miktardan önce "daha", başka yerde "çoktan" demektir. «パン» Portekizceden alınmıştır.
@@ -354,7 +359,7 @@ rice-cold:
   labels: benim | pilav | olmak | soğuk
   keywords: şikâyet, ısıtmak, soğumuş, garson, pirinç
   en: «Rice» sayılamayan bir isimdir, bu yüzden fiil tekildir. Pirinç de pilav da aynı kelimeyle söylenir.
-  tr: Türkçe «pilav-» ile pirinci ayırır; buradaki Avrupa dillerinde tek kelime vardır. Onların ayrı yazdığı "benim" de «-ım» ekidir.
+  tr: Türkçe "pilav" ile pirinci ayırır; buradaki Avrupa dillerinde tek kelime vardır. Onların ayrı yazdığı "benim" de «-ım» ekidir.
   es: «Está» pilavın o anki durumunu anlatır. "Es frío", soğuk yenen bir yemeği düşündürürdü.
   de: '"Benim" için «mein», "-dir" için «ist» gerekir; isim ek almaz. «Reis» hem pirinç hem pilav demektir.'
   fr: «Mon», konuşan kim olursa olsun eril «riz» kelimesine uyar. «Riz» ve «froid» kelimelerinin son harfi okunmaz.
@@ -365,6 +370,7 @@ smells-good:
   from: 4de98d
   labels: o | kokmak | güzel
   keywords: koku, mis gibi, aroma, nefis, övgü
+  glosses: pt/cheiro = koku | ja/匂い = koku
   en: Duyu fiilleri sıfat alır; bu yüzden zarf "well" değil, «good» denir.
   tr: Türkçe özne söylemeden iki kelimeyle yetinir. «Güzel» şarttır, çünkü tek başına «kokuyor» genellikle kötü kokuyu anlatır.
   es: «Rico» insan için "zengin", yemek için "lezzetli" demektir. «Huele», "oler" fiilinden gelir ve okunmayan bir h alır.
@@ -389,6 +395,7 @@ which-wine:
   from: 2d8475
   labels: hangi | şarap | olmak | tatlı | daha
   keywords: sek, karşılaştırmak, seçmek, şişe, içki
+  glosses: en/sweeter = daha-tatlı | de/süßer = daha-tatlı
   en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır. «Which» az sayıda seçenek olduğunu sezdirir.
   tr: İngilizce ve Almancanın ekle yaptığını Türkçe burada ayrı bir kelimeyle, «daha» ile yapar. «Hangi» varken soru eki gerekmez.
   es: İsimden önce "hangi" için genellikle «qué» denir; Latin Amerika'nın birçok yerinde "cuál vino" da kullanılır.
@@ -414,7 +421,7 @@ good-but-salty:
   labels: olmak (güzel) | güzel | ama | olmak (tuzlu) | çok | tuzlu
   keywords: tuz, tat, lezzet, baharat, yorum
   en: «But» virgülden sonra ikinci cümleciği açar. İkinci «it's» atılsa da anlam değişmez.
-  tr: «Ama» iki cümleciği bağlar; ikisinde de özne ya da "olmak" fiili gerekmez. «Tuzlu», «tuz-» ile «-lu» ekinden oluşur.
+  tr: «Ama» iki cümleciği bağlar; ikisinde de özne ya da "olmak" fiili gerekmez. «Tuzlu», "tuz" ile «-lu» ekinden oluşur.
   es: «Pero» bir kusur ekler; "sino" ise olumsuz bir sözü düzeltir. Bu porsiyonun tadı anlatıldığı için iki yanda da «está» vardır.
   de: «Aber» sonrasında «es ist» yinelenmez. Öteki "ama" olan "sondern" yalnızca olumsuz bir sözü düzeltir.
   fr: Tek bir «c'est», «mais» kelimesinin iki yanına da yeter. «Salé» iki hecelidir; tek heceli "sale" kirli demektir.

@@ -10,7 +10,6 @@ HON-father: HON-baba
 HON-health: HON-sağlık
 HON-help: HON-yardım
 HON-kind: HON-nazik
-HON-know-mutually: HON-tanışık
 HON-marriage: HON-evlilik
 HON-mother: HON-anne
 HON-name: HON-ad
@@ -102,7 +101,6 @@ I-think: sanırım
 I-travel: geziyorum
 I-trust: güveniyorum
 I-turn-on: açarım
-I-turned: dönüştürdüm
 I-twisted: burktum
 I-understand: anlıyorum
 I-understood: anladım
@@ -133,8 +131,6 @@ accompany: eşlik-etmek
 accord: uyum
 across: karşıya
 adore: bayılmak
-advance: ilerleyip
-after: sonra
 after-so-long: uzun-aradan-sonra
 after-table: sofra-sonrası
 again: yine
@@ -427,7 +423,6 @@ deceased: vefat-etmiş
 decide: karar-kılmak
 decided: karar-vermiş
 deep: derin
-deep-breathing-do: derin-nefes-alıp
 degree: derece
 delay: gecikme
 delighted: memnun
@@ -454,17 +449,16 @@ dizziness: baş-dönmesi
 dizzy-spells: baş-dönmeleri
 do: yard.fiil
 do-a-favor: lütfetmek
-do-not: yard.fiil-değil
+do-not: -mez
 do-your-best: gayret-et
 document: belge
 does: yard.fiil
-does-not: yard.fiil-değil
+does-not: -mez
 dog: köpek
 doing: yapma
 down: aşağı
 draws: çeker
 dried-are: kurumuş
-drink: içmek
 drink-not: içmez
 dripping: damlamakta
 drips: damlıyor
@@ -533,7 +527,6 @@ feeling: his
 feet: ayaklar
 fell: düştü
 fetch: gidip-almak
-fill: doldurmak
 find: bulmak
 finds-again: yine-bulur
 fine: güzel
@@ -599,7 +592,6 @@ give: vermek
 give-her: ver-ona
 give-me: ver-bana
 give-myself: vermek-kendime
-given: verilmiş
 given-notice: istifa-etmiş
 gives: verir
 glad: sevinçli
@@ -622,7 +614,6 @@ gone-missing: eksilmiş
 gone-year: giden-yıl
 good: iyi
 good-day: iyi-gün
-good-not: iyi-değil
 got: aldı
 got-done: hazırlandı
 got-startled: irkildi
@@ -652,8 +643,7 @@ has-arrived-not: ulaşmış-değil
 haste: acele
 have: yard.fiil
 have-made: yaptırmış
-have-not: yard.fiil-değil
-have-ordered-not: istemiş-değil
+have-not: -memiş
 have-seen-not: görmüş-değil
 having-closed: kapattırma
 having-done-how: ne-yaptım-ki
@@ -820,7 +810,6 @@ let's-seat-ourselves: oturalım
 let's-see-each-other: görüşelim
 let's-share: paylaşalım
 let's-split: bölüşelim
-let's-take: alalım
 let's-try: deneyelim
 let-escape: kaçırmak
 let-me: -eyim
@@ -880,7 +869,6 @@ meaning: anlam
 means: demektir
 medicine: ilaç
 meet: buluşma
-meet-you: tanımak-sizi
 mere: yalnızca
 met: tanımış
 midday: gün-ortası
@@ -924,7 +912,7 @@ nights: geceler
 no: hiç
 no-fee: ücretsiz
 noisy-exceeds: fazla-gürültülü
-not: değil
+not: -me
 not-exist: yok
 note-down: not-etmek
 nothing: hiçbir-şey
@@ -944,7 +932,6 @@ of-him: onun
 of-it: ondan
 of-that: bundan
 of-the: -in+artikel
-of-these: bunlardan
 of-us: bizim
 off: ayrılma
 off-make: kapatmak
@@ -1085,14 +1072,12 @@ regards: selam
 register: kaydettirmek
 regretting-not: pişman-değil
 relationship: ara
-relax: rahat-edip
 remain: kalır
 remaining: geriye
 remains: kalır
 repeat-it: yinelemek-onu
 report: bildirim
 request: rica
-rescue: kurtarıp
 resigned: istifa-etmiş
 rest: dinlen
 rest-yourself: dinlenmek
@@ -1161,7 +1146,6 @@ shut-in-was: kapatıldı
 sibling: kardeş
 sick-people-car: hasta-arabası
 side: yan
-sign-do: imza-atıp
 similar: benzer
 since: -den-beri
 single: tek
@@ -1217,7 +1201,6 @@ staying: kalmakta
 stays: durur
 steam-hot: buhar-sıcak
 stick: saplanmak
-stick-and-come: takılıp-gelip
 still: hâlâ
 stinky: pis-kokulu
 stir: kıpırdatın
@@ -1268,7 +1251,6 @@ tastes: tat-verir
 tasting-do: tadım-yapmak
 tasty: lezzetli
 taught: öğretmiş
-teach: öğretip
 tell: söyle
 ten-euro: on-avro
 tensed: gerilmiş
@@ -1288,7 +1270,6 @@ theft-report: hırsızlık-bildirimi
 their: onların
 themselves: kendilerini
 there: orada
-there-has: orada-yard.fiil
 there-is: var
 there-is-if: varsa
 there-is-not: yok
@@ -1322,7 +1303,6 @@ tire: yorulmak
 tire-exceed: fazla-yorulup
 to: -e
 to-dance: dans-etmek
-to-forget: unutmak
 to-get-to-know: tanımak
 to-go: gitmek
 to-here: buraya
@@ -1367,7 +1347,6 @@ trip: yolculuk
 try: denemek
 try-it-on: denemek-onu
 try-wear: giyip-denese
-turn: dönmek
 turn-on: açmak
 turn-on-leave: açıp-bırakma
 turned: dönüştüm
@@ -1382,7 +1361,6 @@ two-week-span: iki-hafta
 uncharged: boşalmış
 uncle's: amcanın
 unconscious: baygın
-under: altında
 under-the: altında+artikel
 understand: anlamak
 understands: anlıyor
@@ -1412,7 +1390,6 @@ waiting: beklemekte
 waits: bekliyor
 wake: uyandırmak
 wake-me: uyandırın-beni
-wake-not: uyandırmadan
 waker: uyandırıcı
 walk: yürü
 walking: yürüme
@@ -1541,7 +1518,6 @@ you-all-know: tanıyorsunuz
 you-all-met: tanıdınız
 you-all-sell: satıyorsunuz
 you-are: -sin
-you-are-lacking: eksiksin
 you-arrive: varırsın
 you-ate: yedin
 you-call: çağırırsınız
@@ -1574,6 +1550,5 @@ you-study: okuyorsun
 you-take: alıyorsunuz
 you-think: düşünüyorsunuz
 you-want: istiyorsun
-you-work: çalışıyorsunuz
 your: senin
 yourself: kendini

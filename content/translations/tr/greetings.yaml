@@ -27,7 +27,7 @@ glad-to-meet:
   from: 6c2455
   labels: memnun | tanışmak | siz
   keywords: tanışma, çok memnun oldum, müşerref oldum, sevindim, takdim
-  glosses: to = -mek | of = -den
+  glosses: "to = -mek | of = -den | en/Nice = hoş | en/you = sizinle | de/Sie = sizi | fr/vous = sizinle | pt/você = sizi | pt/conhecer = tanımak | es/conocerlo = tanımak-sizi : tanımak + sizi | it/conoscerla = tanımak-sizi : tanımak + sizi"
   en: «Meet» yalnızca ilk tanışma içindir. Aynı kişiye yeniden rastlayınca "nice to see you" deyin.
   tr: Avrupa dilleri "sizi" der; Türkçe "biz" diyerek tanışmayı tek kelimeye sığdırır. «Memnun oldum» sona gelir ve tek başına da söylenir.
   es: Kadınlar "encantada" der. «-lo» erkeğe söylenen kibar "sizi"dir; kadına "conocerla" denir.
@@ -64,7 +64,7 @@ good-night:
   from: 94c216
   labels: iyi geceler | uyumak | iyi
   keywords: yatmak, tatlı rüyalar, Allah rahatlık versin, uyku, dinlenmek
-  glosses: that = ki
+  glosses: that = ki | en/sleep = uyu | de/schlaf = uyu | fr/dors = uyu | it/dormi = uyu | pt/durma = uyu | ja/寝て = uyu
   en: İsim «good», fiil ise «well» alır; Türkçede ikisi de "iyi"dir. «Good night» hiçbir zaman karşılama selamı değildir.
   tr: 'Öteki diller "iyi uyu" diye fiil kullanır. Türkçe iki dileği de aynı kalıpla kurar: «iyi» ve çoğul bir isim.'
   es: «Que» ile dilek kipi, "dilerim" denmeden bir dilek kurar. "Que descanses" (iyi dinlen) de aynı ölçüde yaygındır.
@@ -89,7 +89,7 @@ see-you-tomorrow:
   from: a53995
   labels: görüşmek | -e kadar | yarın
   keywords: hoşça kal, veda, görüşmek üzere, yarına, bay bay
-  glosses: you = seni
+  glosses: you = seni | en/See = görmek
   en: Emir gibi görünür; aslında "I'll see you tomorrow" (seni yarın göreceğim) cümlesinin başı atılmıştır.
   tr: Birçok dil fiilsiz "yarına kadar" der. Türkçede «gör-» köküne gelen «-üş-», "birbirini" demektir; «görüşürüz» tek başına da vedadır.
   es: «Hasta» ardına herhangi bir zaman koyarak veda edebilirsiniz. Artikelle "la mañana" sabah demektir.
@@ -106,7 +106,7 @@ youre-welcome:
   en: Teşekküre verilen yanıttır; "hoş geldiniz" ile ilgisi yoktur. Samimi biçimi "no problem"dir.
   tr: Fransızca ve İtalyanca da teşekkürü «rica ederim» diye karşılar. "Bir şey değil" ise İspanyolca ve Portekizcedeki söze benzer.
   es: "\"Bir şey değil\" demeye benzer. Kolombiya ve Kosta Rika'da sık sık \"con gusto\" (zevkle) duyarsınız."
-  de: İyilik "seve seve olmuştur". "Lütfen" anlamındaki "bitte" de teşekküre yanıt olur.
+  de: Kelimesi kelimesine "seve seve oldu" demektir. "Lütfen" anlamındaki "bitte" de teşekküre yanıt olur.
   fr: Bu kalıp kelimesi kelimesine "rica ederim" demektir ve teşekkürün kibar yanıtıdır. "De rien" daha samimidir.
   it: «Prego», tam olarak "rica ederim" demektir. "Buyurun", "önce siz" ve "nasıl yardımcı olabilirim?" anlamlarına da gelir.
   pt: İyilik, "bir şey değil" diye geçiştirilir. Brezilyalılar "lafı mı olur" anlamında "imagina" da der.
@@ -115,7 +115,7 @@ excuse-me:
   from: 596881
   labels: affetmek | beni
   keywords: pardon, bakar mısınız, müsaade, özür dilerim, kusura bakmayın
-  glosses: you = siz
+  glosses: you = siz | en/Excuse = affedin | es/Disculpe = affedin | de/Entschuldigen = affedin | fr/Excusez = affedin | it/scusi = affedin | ja/すみません = affedersiniz
   en: Birini rahatsız etmeden önce bunu, sonrasında "sorry" deyin. Fiil, ismin tersine z sesiyle biter.
   tr: Avrupa dillerinin çoğu emir kipini kullanır. «Affedersiniz» ise biçimce düz bir cümledir ve "beni" demez.
   es: İçinde "culpa" (kusur) vardır; kusurun kaldırılmasını ister. Birinin yanından geçerken "con permiso" deyin.
@@ -128,11 +128,12 @@ fine-and-you:
   from: d6ee29
   labels: ben | olmak | iyi | ya | sen
   keywords: nasılsın, fena değil, senden ne haber, sağ ol, hâl hatır
+  glosses: en/and = ve | es/y = ve | de/und = ve | fr/et = ve | it/e = ve | pt/e = ve
   en: «And you» bütün soruyu geri yollar. Birçok Amerikalı «fine» yerine "I'm good" der.
   tr: 'Avrupa dilleri burada düz "ve" bağlacını kullanır. Türkçede soruyu geri çevirmek için ayrı bir kelime vardır: «ya».'
   es: «Bien» deyin; çünkü "estoy bueno" yakışıklı olduğunuz anlamına gelebilir. Arjantin'de "¿y vos?" diye sorulur.
-  de: '"Bana" iyi gider; bu yüzden soru da "du" değil, «dir» (sana) ile döner. "Ich bin gut" bir işte iyi olduğunuzu söylerdi.'
-  fr: Fransızcada iyi "gidersiniz". "Tu" fiilsiz duramaz; bu yüzden soruda «toi» kullanılır.
+  de: Kelimesi kelimesine "bana iyi gidiyor" denir; bu yüzden soru da "du" değil, «dir» (sana) ile döner. "Ich bin gut" bir işte iyi olduğunuzu söylerdi.
+  fr: Kelimesi kelimesine "iyi gidiyorum" denir. "Tu" fiilsiz duramaz; bu yüzden soruda «toi» kullanılır.
   it: Hâlinizi "stare" fiilinden gelen «sto» ile anlatırsınız. İşaretsiz «e», "-dir" değil "ve" demektir.
   pt: Konuşurken «estou» kısalıp "tô" olur. "Tudo bem?" diye sorulursa yalnızca "tudo" diyebilirsiniz.
   ja: «そっち» (senin taraf), kaba kaçabilecek bir "sen"den kurtarır. Sözü «は» ile açık bırakmak, "ya sen?" gibi soruyu geri verir.
@@ -140,7 +141,7 @@ sorry-late:
   from: 5b39f2
   labels: özür dilerim | ben | olmak | geç
   keywords: geç kaldım, özür, gecikme, beklettim, affedersiniz
-  glosses: too = fazla
+  glosses: too = fazla | fr/Désolée = üzgün
   en: Bu, "I'm sorry that I'm late" cümlesinin ilk "I'm" ve "that" kelimeleri atılmış biçimidir.
   tr: Türkçe, kusura bakılmamasını isteyerek özür diler. Birçok dilin "olmak" fiiliyle anlattığı gecikme de geçmiş zamanlı tek bir fiildir.
   es: İspanyolcada geç "varılır". Neden özür dilediğinizi «por» ile söylersiniz.
@@ -157,7 +158,7 @@ welcome-home:
   en: Bu söz misafire söylenir. «To our» olmadan "welcome home", o evde yaşayan birini karşılar.
   tr: «Evimize», İngilizcedeki üç kelimeyi ters sırayla taşır. Öteki dillerde "hoş bulduk" gibi kalıp bir yanıt yoktur.
   es: «Bienvenido» misafire uyar. Kadına "bienvenida", gruba "bienvenidos" deyin.
-  de: Misafir bir yer"e" değil, bir yer"de" hoş gelmiştir. «Bei uns zu Hause», "bizde, evde" demektir.
+  de: Almanca "evimize" değil, "evimizde" der. «Bei uns zu Hause», "bizde, evde" demektir.
   fr: «Chez» tek başına "evinde" demektir. Misafir kim olursa olsun «bienvenue» sondaki e'yi korur.
   it: «A casa nostra» sözünde iyelik sona gelir ve artikel almaz. Kadın "benvenuta" diye karşılanır.
   pt: «À» üzerindeki işaret, edatla artikelin kaynaştığını gösterir. Kadına "bem-vinda" denir.
@@ -166,7 +167,7 @@ nice-day:
   from: 0fc942
   labels: geçirmek | bir | güzel | gün
   keywords: hoşça kalın, veda, hayırlı günler, kolay gelsin, güzel bir gün
-  glosses: that = ki | you-have = sahip-olasınız | still = daha
+  glosses: that = ki | you-have = sahip-olasınız | still = daha | en/Have = geçirin | pt/Tenha = sahip-olun
   en: Biçimce emirdir ama ayrılırken söylenen bir dilektir. Olağan yanıt "you too" (size de) olur.
   tr: Öteki diller tek bir gün diler; Türkçe çoğul kullanır. Onların tersine aynı söz karşılama selamı da olur.
   es: «Que» ile dilek kipindeki «tenga» bir dilek kurar. "Bueno", eril isimden önce o'sunu yitirir.
@@ -177,7 +178,7 @@ nice-day:
   ja: Karşınızdakinden iyi bir gün "geçirmesini" istersiniz. Bu, otel görevlilerinin ve sunucuların dilidir; «を» ardında kesilebilir.
 long-time:
   from: ab8948
-  labels: uzun | zaman | değil | görmek
+  labels: uzun | zaman | -me (olumsuzluk) | görmek
   keywords: ne zamandır, nerelerdesin, hasret, eski dost, özledim, kavuşmak
   en: "Bu kalıp olağan kuralları bozar: öznesi yoktur ve fiilin önünde «no» durur."
   tr: Öteki diller yalnızca görüşülmediğini ya da zamanın geçtiğini söyler. Türkçedeki «-eme-», ikinizin de görüşmek istediğini nazikçe sezdirir.
@@ -216,7 +217,7 @@ greet-mother:
   from: 5be1b6
   labels: söylemek | selam | -e | senin | anne
   keywords: selamlar, hürmetler, saygılar, sevgiler, selamımı ilet
-  glosses: pass = ilet
+  glosses: pass = ilet | en/Say = söyle
   en: Dinleyen aracılığıyla kendi selamınızı gönderirsiniz. Bunu açıkça söylemek için "for me" (benden) ekleyin.
   tr: "İngilizcedeki üç kelime «annene» içine sığar: \"senin\" tek bir «-n-», edat da sondaki e'dir."
   es: «-le», anneyi daha adı geçmeden haber verir. Latin Amerika'da yetişkinler de «mamá» der; İspanya'da "madre" kullanılır.
@@ -242,13 +243,13 @@ take-care:
   from: edbb61
   labels: iyi bakmak | -e | kendin
   keywords: dikkat et, sağlıcakla kal, Allah'a emanet, veda, hoşça kal
-  glosses: have = sahip-ol | up = ön-ek | on = üzerine | take = al
+  glosses: have = sahip-ol | up = ön-ek | on = üzerine | take = al | pt/Se = kendine | pt/cuida = iyi-bak
   en: Tek başına «take care» hafif bir vedadır. «Of yourself» eklenince gerçek bir ilgi gösterir.
   tr: Birçok dil "özen" ismini kullanır. Türkçede «bak», hem gözle bakmak hem gözetmek demektir.
   es: Fiil nesnesini doğrudan aldığı için tek kelime yeter. Aynı kökten gelen "cuidado", "dikkat!" demektir.
   de: İlk «auf», «dich» ile giden bir edattır. İkincisi "aufpassen" fiilinin ayrılan parçasıdır.
   fr: Kelimesi kelimesine "özen al" denir. "Kendin" için yalın «toi» (sen) yeter.
-  it: İtalyancada özene "sahip olunur"; «abbi», "avere" fiilinin düzensiz emridir. Daha hafif bir veda "stammi bene"dir.
+  it: Kelimesi kelimesine "özene sahip ol" denir; «abbi», "avere" fiilinin düzensiz emridir. Daha hafif bir veda "stammi bene"dir.
   pt: «Se», "você" ile kullanılan "kendini" zamiridir; Brezilyalılar onu başa koyar. Portekiz'de "cuida-te" denir.
   ja: Karşınızdakine dikkatini bedenine, yani sağlığına vermesini söylersiniz. Tek başına «気をつけて», "dikkat et" demektir.
 may-come-in:
@@ -268,7 +269,7 @@ have-seat:
   from: 6c645a
   labels: lütfen | oturmak
   keywords: sandalye, koltuk, misafir, geçin şöyle, rahatınıza bakın
-  glosses: have = almak | you = siz | yourself = kendinizi | fr:seat = oturtun | es:seat = oturak
+  glosses: you = siz | yourself = kendinizi | fr:seat = oturtun | es:seat = yer | en/have = alın | es/Tome = alın | de/nehmen = alın
   en: «A seat» (bir koltuk) sunmak davet gibi duyulur; "sit down" ise emir gibi gelebilir.
   tr: Birçok dilde ikram da rica da aynı "lütfen" ile yapılır; Türkçede ikram için «buyurun» vardır. İki emri de «-un» kibarlaştırır.
   es: Artikelsiz "yer alırsınız". "Siéntese" (oturun) sözünden biraz daha resmîdir.
@@ -283,7 +284,7 @@ good-trip:
   keywords: yolun açık olsun, hayırlı yolculuklar, seyahat, iyi uçuşlar, tatil
   glosses: have = geçir
   en: İngilizce dileği kurmak için «have a» ister. Yalnızca "good trip?" deseniz yolculuğun nasıl geçtiğini sormuş olurdunuz.
-  tr: "Kelime eklerle büyür: «yol-», «yolcu-», «yolculuk-». Öteki dillerin tersine dilek bir de çoğul olur."
+  tr: 'Kelime eklerle büyür: "yol", "yolcu", "yolculuk". Öteki dillerin tersine dilek bir de çoğul olur: «yolculuklar».'
   es: «-aje» ile biten hemen her isim gibi «viaje» de erildir; bu yüzden "bueno" onun önünde «buen» olur.
   de: «Reise» uzunca her yolculuktur. Arabayla yola çıkana "gute Fahrt" deyin.
   fr: «Voyage» her türlü yolculuktur. Araba kullanana "bonne route" (iyi yollar) diyebilirsiniz.
@@ -294,7 +295,7 @@ get-well:
   from: 4fd44a
   labels: olmak | iyi | yakında
   keywords: geçmiş olsun, acil şifalar, hasta, şifa, hastane
-  glosses: get = olmak
+  glosses: en/Get = ol | de/Werd = ol | ja/なって = ol
   en: «Get» burada "olmak, hâline gelmek" demektir; «well» ise "sağlıklı" anlamında bir sıfattır.
   tr: İngilizce ve Almancadaki ayrı "olmak" fiilinin işini «-leş» görür. Hastaya söylenen asıl kalıp ise "geçmiş olsun"dur.
   es: Fiil, "iyileşmek" gibi "mejor" (daha iyi) kelimesinden türer. Dilek olarak "que te mejores" de duyarsınız.
@@ -356,7 +357,7 @@ write-to-me:
   from: b6301a
   labels: yazmak | bana | -ince | sen | varmak
   keywords: mesaj at, haber ver, ulaşınca, gidince, haberleşmek
-  glosses: me = bana
+  glosses: me = bana | en/Write = yaz | de/Schreib = yaz | fr/Écris = yaz | pt/escreve = yaz
   en: «When» ardından geniş zaman geleceği anlatır. İngilizler "write to me" der; telefon mesajı için "text me" kullanılır.
   tr: Avrupa dillerindeki bağlacın işini, kişi de zaman da göstermeyen «-ınca» görür. Emir başta değil, sondadır.
   es: Varış henüz gerçekleşmediği için «cuando», dilek kipindeki «llegues» biçimini alır.
@@ -396,7 +397,7 @@ yes-please:
   labels: evet | lütfen
   keywords: kabul, olur, tabii, tamam, alırım, ikram
   en: «Please» rica etmeye de ikramı kabul etmeye de yarar. Yalın bir «yes» ters duyulabilir.
-  tr: «Lütfen», İspanyolca ve Portekizcedeki karşılığı gibi "lütuf" kelimesinden gelir. İkram çoğu kez "alırım" diye de kabul edilir.
+  tr: «Lütfen», "lütuf" kelimesinden gelir; İspanyolca ve Portekizcedeki "favor" da lütuf demektir. İkram çoğu kez "alırım" diye de kabul edilir.
   es: «Sí» vurgu işaretini ister; çünkü işaretsiz "si", "eğer" demektir.
   de: Tek başına «bitte» ikramı kabul eder; tek başına "danke" ise çoğu kez geri çevirir. Daha sıcak bir evet "ja, gern"dir.
   fr: «S'il vous plaît» tam bir cümleciktir; arkadaşa "s'il te plaît" denir. "Volontiers" (seve seve) ile de kabul edebilirsiniz.
@@ -420,7 +421,7 @@ glad-you-came:
   from: 0dac05
   labels: ben | olmak | sevinçli | ki | sen | gelmek
   keywords: iyi ki geldin, hoş geldin, mutlu oldum, misafir, ziyaret
-  glosses: are = -sin
+  glosses: are = -sin | es/venido = gelmiş | de/gekommen = gelmiş | fr/venu = gelmiş | it/venuto = gelmiş | pt/vindo = gelmiş | de/bin = -im | fr/suis = -im
   en: "«That» (ki), duyguyu nedenine bağlar. Konuşurken çoğu kez atılır: \"I'm glad you came\"."
   tr: Avrupa dillerinde sona gelen yan cümle, Türkçede baştaki tek kelimedir. Bağlacın işini, fiili isimleştiren «-diğ-» görür.
   es: Beni sevindiren, gelişindir. Duygu bildiren fiilden sonra «que» atılamaz ve dilek kipindeki «hayas» gelir.

@@ -2,19 +2,20 @@ headache:
   from: cee2e8
   labels: ben | sahip olmak | baş | ağrı
   keywords: baş ağrısı, migren, ağrı kesici, aspirin, zonklamak
+  glosses: it/Ho = sahibim
   en: "İngilizce organla ağrıyı tek bir isimde birleştirir ve onu «a» ile sayar: bir baş ağrım var."
   tr: Birçok dilde özne sizsiniz ve ağrıya "sahip olursunuz". Türkçede özne baştır; siz yalnızca «-ım» ekindesiniz.
-  es: Baş "size ağrır". Kimin başı olduğunu «me» söylediği için "benim" yerine «la» artikeli kullanılır.
+  es: Kelimesi kelimesine "baş bana ağrıyor" denir. Kimin başı olduğunu «me» söylediği için "benim" yerine «la» artikeli kullanılır.
   de: «Kopf-» (baş) ile «-schmerzen» (ağrılar) tek kelimede birleşir; genellikle çoğul kullanılır.
-  fr: Fransızcada "başımda ağrı var" denir. Başka bir ağrı için yalnızca organın adını değiştirin.
+  fr: "Fransızcada \"başımda ağrı var\" denir. Başka bir ağrı için organın adını değiştirin; artikel de ona uyar: \"j'ai mal au dos\" (sırtım ağrıyor)."
   it: Türkçenin tersine önce ağrı söylenir; yerini «di» ekler.
-  pt: «Estou com» (ile birlikteyim), Brezilya'da bir şikâyeti bildirmenin olağan yoludur.
+  pt: «Estou com» (kelimesi kelimesine "ileyim"), Brezilya'da bir şikâyeti bildirmenin olağan yoludur.
   ja: Türkçedeki gibi özne baştır. «痛い» tek başına "ağrıyor" diyen bir sıfattır; «です» yalnızca nezaket katar.
 need-doctor:
   from: d49ecc
   labels: ben | ihtiyaç duymak | bir | doktor
   keywords: hekim, doktor lazım, klinik, muayene, hastayım, sağlık ocağı
-  glosses: have = sahip | I-have = sahibim | by = -e
+  glosses: "have = sahip | I-have = sahibim | by = -e | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
   en: «Need» nesnesini edatsız, doğrudan alır. «Doctor» kadın için de erkek için de aynıdır.
   tr: Birçok dilde burada bir fiil vardır; Türkçe ihtiyacın var olduğunu söyler. Gereken kişi «-a» ekini alır.
   es: «Médico», "hekim" gibi mesleğin adıdır. Seslenirken "doctor" ya da "doctora" deyin.
@@ -25,9 +26,9 @@ need-doctor:
   ja: '"Doktora görünmek istiyorum" dersiniz; isteği «-たい» verir. Kelimesi kelimesine "isha ga hitsuyō desu" daha resmî kaçar.'
 not-feel-well:
   from: ea7e4e
-  labels: ben | değil | hissetmek | iyi
+  labels: ben | -me (olumsuzluk) | hissetmek | iyi
   keywords: hastayım, rahatsızım, keyifsiz, fenayım, kötüyüm
-  glosses: pt:feeling = hissetmekte
+  glosses: "pt:feeling = hissetmekte | ja/よくない = iyi-değil : iyi + değil"
   en: «Well» burada "sağlıklı" anlamında bir sıfattır. Türkçenin tersine «feel», "kendimi" istemez.
   tr: Türkçe de birçok Avrupa dili gibi «kendimi» der. Onlarda ayrı bir kelime olan olumsuzluk ise fiilin ortasındaki «-mi-» ekidir.
   es: «Me siento» hem "hissediyorum" hem "oturuyorum" olabilir. «Bien» ile birlikte nasıl hissettiğinizi anlatır.
@@ -40,10 +41,10 @@ where-hurts:
   from: 3e535d
   labels: nere | ağrımak | siz
   keywords: ağrı, acı, sızı, doktor, neresi acıyor, yaralanma
-  glosses: your = sizin | to-you = size | does = yapar | en:does = yard.fiil | have = sahip
+  glosses: your = sizin | to-you = size | does = yapar | en:does = yard.fiil | have = sahip | en/Where = nerede | es/Dónde = nerede | de/Wo = nerede | fr/Où = nerede | it/Dove = nerede | pt/Onde = nerede
   en: Hastadan hiç söz edilmez. «It», vücudun ağrıyan yeri hangisiyse onun yerini tutar.
   tr: 'Türkçede soru kelimesi bile iyelik eki alıp özne olabilir: «nereniz». Avrupa dilleri yalnızca "nerede" diye sorar.'
-  es: Ağrı "size" olur; «le» kibar "size"dir. Çocuğa "¿dónde te duele?" diye sorulur.
+  es: Kelimesi kelimesine "size nerede ağrıyor?" denir; «le» kibar "size"dir. Çocuğa "¿dónde te duele?" diye sorulur.
   de: '"Wehtun" (acımak) fiili «tut» ve «weh» diye ikiye ayrılır. Hastadan söz edilmez; özne «es» olur.'
   fr: Özne hastadır ve ağrıya sahiptir. Yerini göstererek "j'ai mal ici" (burası ağrıyor) diye yanıtlayın.
   it: 'Ağrımak iki kelimeyle söylenir: «fa male». «Le» kibar "size"dir; çoğu kez küçük harfle de yazılır.'
@@ -129,7 +130,7 @@ twice-a-day:
   from: 9bc1c4
   labels: almak | onu | iki | kez | başına | gün
   keywords: doz, sabah akşam, ilaç, hap, kaç defa, kullanım
-  glosses: you = siz
+  glosses: you = siz | en/Take = alın | de/Nehmen = alın | fr/Prenez = alın | it/prenda = alın | pt/Tome = alın | es/Tómelo = alın-onu | ja/飲んで = içiniz
   en: «Twice» tek kelimeyle "iki kez" demektir; «a» burada "başına" anlamındadır.
   tr: "Sıra Avrupa dillerinin tersidir: önce süre («günde»), sonra sayı, en sonda fiil. İlaçtan hiç söz edilmez."
   es: «-lo» (onu) emrin sonuna bitişir; vurgu yerinde kalsın diye fiil vurgu işareti alır.
@@ -140,8 +141,9 @@ twice-a-day:
   ja: 'Sıra Türkçedeki gibidir: bir günde, iki kez. «-回», "kez" anlamındaki sayma sözüdür.'
 something-for-cough:
   from: bd1ff1
-  labels: bir şey | için | art. (artikel) | öksürük | lütfen
+  labels: bir şey | için | artikel | öksürük | lütfen
   keywords: şurup, ilaç, eczane, boğaz ağrısı, pastil
+  glosses: es/la = art. | fr/la = art. | it/la = art.
   en: «For», "için" gibi burada "geçirmek için" demektir. «Cough» kelimesinin sonundaki gh, f okunur.
   tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.
   es: "Genel olarak anılan bir şikâyet artikel alır: «la tos»."
@@ -152,8 +154,9 @@ something-for-cough:
   ja: '"Bir şey, öksürük ilacı" istersiniz; «何か» seçimi eczacıya bırakır. Ürünün adı "sekidome", yani öksürük kesicidir.'
 cannot-sleep:
   from: 5ffe08
-  labels: ben | -ebilmek | değil | uyumak | -de | gece
+  labels: ben | -ebilmek | -me (olumsuzluk) | uyumak | -de | gece
   keywords: uykusuzluk, uyku, uyanık, uykum kaçıyor, saat farkı
+  glosses: en/can't = -emez | ja/眠れません = uyuyamaz
   en: İngilizcede «at night» artikelsizdir; oysa sabah için artikelle "in the morning" denir.
   tr: Avrupa dillerindeki ayrı yeterlik fiili, «-mı-» önünde yalnızca «-ya-» olur. «Geceleri» de edat istemeden "her gece" der.
   es: «De noche» genel olarak "geceleri" demektir. "Por la noche" de olur.
@@ -192,7 +195,7 @@ breathe-deeply:
   from: 0074eb
   labels: nefes almak | derin
   keywords: soluk, solumak, akciğer, muayene, sakinleşmek
-  glosses: you = siz | in = içeri
+  glosses: you = siz | in = içeri | en/Breathe = nefes-alın | es/Respire = nefes-alın | de/Atmen = nefes-alın | fr/Respirez = nefes-alın | it/Respiri = nefes-alın | pt/Respire = nefes-alın | ja/深呼吸して = derin-nefes-alın
   en: «Breathe» fiilinin ünlüsü uzundur ve sonunda e vardır. İsim olan "breath" (nefes) kısa okunur ve e almaz.
   tr: Avrupa dillerindeki tek fiilin yerine Türkçede nefes "alınır"; «derin» de öne gelir. Emri «-ın» kibarlaştırır.
   es: «Hondo» sıfatı, "derin" gibi değişmeden zarf olur. Latin Amerika'da "respire profundo" da yaygındır.
@@ -217,7 +220,7 @@ without-prescription:
   from: 9b11dd
   labels: ben | değil | sahip olmak | reçete
   keywords: reçetesiz, eczane, ilaç, eczacı, doktor kâğıdı
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/ho = sahibim | not = değil
   en: «A» artikeli olumsuz cümlede de kalır. Reçetesiz ilaçlar "over the counter" (tezgâh üstünden) satılır.
   tr: Avrupa dilleri "sahip değilim" der. Türkçede isimdeki «-m» ile tek başına "var değil" demek olan «yok» yeter.
   es: «Receta» hem reçete hem yemek tarifidir. «No tengo» ardından artikel istemez.
@@ -230,7 +233,7 @@ quit-smoking:
   from: 83297b
   labels: ben | bırakmak | sigara içmek
   keywords: tütün, tiryaki, içmiyorum, vazgeçmek, nikotin
-  glosses: to = -mek | of = -den
+  glosses: to = -mek | of = -den | en/quit = bıraktı | ja/やめた = bıraktı
   en: «Quit» geçmişte de şimdiki zamanda da aynı görünür. Bırakılan alışkanlık «-ing» alır.
   tr: Avrupa dillerinde "sigara içmeyi" bırakırsınız ve bunun ayrı bir fiili vardır. Türkçede, Japoncadaki gibi, sigaranın kendisi bırakılır.
   es: «Dejé» tek başına "bıraktım" ya da "izin verdim" demektir. «De» ve bir fiille, o işi yapmayı bıraktığınızı anlatır.
@@ -243,7 +246,7 @@ should-rest:
   from: 949e22
   labels: sen | -meli | dinlenmek
   keywords: istirahat, uzanmak, yatmak, tavsiye, yorgun
-  glosses: side = taraf
+  glosses: side = taraf | de/ausruhen = dinlendirmek | fr/reposer = dinlendirmek
   en: «Should» emir değil, öğüt verir; sonraki fiil "to" almadan gelir.
   tr: "İngilizcedeki üç kelime, ters sırayla tek kelimeye dizilir: «dinlen-», «-meli-» ve «-sin»."
   es: «Descansar», "cansar" (yormak) fiilinin «des-» ile tersine çevrilmişidir. «Deberías», yumuşatılmış bir "zorundasın"dır.
@@ -251,7 +254,7 @@ should-rest:
   fr: 'Dinlenmek dönüşlü bir fiildir: «te reposer». İngilizce "rest" kelimesine benzeyen "rester" ise kalmak demektir.'
   it: Koşul kipi, zorunluluğu öğüde çevirir. «-ti» (kendini) mastarın sonuna bitişir.
   pt: «Deveria», "zorunda olmak" fiilinin koşul kipidir. Konuşurken yerini çoğu kez "devia" alır.
-  ja: 'Öğüt bir karşılaştırmadır: "dinlendiğin taraf iyidir". Dinlenme henüz olmasa da fiil geçmiş zamandadır.'
+  ja: Öğüt bir karşılaştırmadır; kelimesi kelimesine "dinlendiğin taraf iyidir". Dinlenme henüz olmasa da fiil geçmiş zamandadır.
 threw-up:
   from: f46fb4
   labels: ben | kusmak | bu | sabah
@@ -273,7 +276,7 @@ feel-dizzy:
   en: «Dizzy» hem odanın dönmesini hem bayılacak gibi olmayı anlatır. İkincisi için "lightheaded" da denebilir.
   tr: Birçok dil burada bir sıfat kullanır. Türkçe, İtalyanca gibi başı özne yapıp döndürür; "hissetmek" gerekmez.
   es: «Mareado», "mar" (deniz) kelimesine dayanır; deniz ya da araba tutmasını da anlatır. Kadınlar "mareada" der.
-  de: Bu cümlenin öznesi yoktur. Baş dönmesi yalnızca «mir» (bana) olur.
+  de: Bu cümlenin öznesi yoktur. Başı dönen kişi yalnızca «mir» (bana) ile gösterilir.
   fr: Çoğul «des vertiges», baş dönmesi nöbetleridir. "J'ai le vertige" ise yüksek bir balkonda söylenir.
   it: Türkçedeki gibi baş döner; ama özne «la testa» sona gelir. Bunun kime olduğunu «mi» söyler.
   pt: «Tonto», «estou» ile "başı dönen", "sou" ile "budala" demektir. Kadınlar "tonta" der.
@@ -282,10 +285,10 @@ open-mouth:
   from: 178896
   labels: açmak | sizin | artikel | ağız
   keywords: dişçi, boğaz, diş, muayene, doktor
-  glosses: your = sizin | you = siz
+  glosses: your = sizin | you = siz | en/Open = açın | es/Abra = açın | fr/Ouvrez = açın | it/Apra = açın | pt/Abra = açın | ja/開けて = açın | de/Machen = yapın
   en: İngilizce de Türkçe gibi, belli olsa bile ağzın kimin olduğunu söyler. Dişçi kısaca "open wide" (iyice açın) der.
   tr: Avrupa dillerinin çoğu artikelle yetinir; Türkçe «-ınız-» ile sahibini söyler. "Ağız" da bu sırada ikinci ünlüsünü yitirir.
-  es: Ancak kendi ağzınız olabileceği için «la» yeter. Çocuğa "abre la boca" denir.
+  es: Kendi ağzınızın kastedildiği belli olduğu için «la» yeter. Çocuğa "abre la boca" denir.
   de: Gündelik Almancada bir şey "açık yapılır"; «auf» sona gider. Yerine "zu" koyarsanız ağzınızı kapatırsınız.
   fr: "Kendi vücudunuzun bir yerini oynatırken iyelik değil, artikel kullanılır: burada «la»."
   it: «Apra» kibar, "apri" samimi emirdir. «Bocca» kelimesindeki çift c'yi "kk" diye uzatın.
@@ -320,9 +323,9 @@ wash-hands:
   from: 91905c
   labels: yıkamak | senin | artikel | eller
   keywords: sabun, temizlik, hijyen, mikrop, el yıkamak
-  glosses: yourself = kendine
+  glosses: yourself = kendine | en/Wash = yıka | de/Wasch = yıka | fr/Lave = yıka | pt/Lava = yıka | ja/洗って = yıka
   en: Emir, Türkçedeki gibi yalın fiildir. «Your» gereklidir; yalnızca levhalarda "wash hands" yazabilir.
-  tr: '«El-» üç ek alır: çoğul «-ler-», iyelik «-in-» ve belirtme «-i». Avrupa dillerinin çoğu burada "senin" demez.'
+  tr: '"El" üç ek alır: çoğul «-ler-», iyelik «-in-» ve belirtme «-i». Avrupa dillerinin çoğu burada "senin" demez.'
   es: Ellerin kimin olduğunu fiildeki «-te» söyler. «Manos», o harfine rağmen dişildir; bu yüzden «las» alır.
   de: Ellerin sahibini «dir» gösterir. "Wasch dich" deseniz "yıkan" demiş olurdunuz.
   fr: '"Te" zamiri emirden sonra «toi» olur ve "senin" demeyi gereksiz kılar.'
@@ -352,7 +355,7 @@ eyes-itch:
   es: Özne sondaki gözler olduğu için «pican» çoğuldur. Aynı fiil acı yemekler için de kullanılır.
   de: Kendinizi başa alıp "mir jucken die Augen" de diyebilirsiniz. «Jucken» kelimesindeki j, y okunur.
   fr: Konuşma dilinde şikâyet "kaşınan gözlerim var" diye anlatılır. «Yeux», "œil" (göz) kelimesinin düzensiz çoğuludur.
-  it: Gözler "bana" kaşınır. «Gli», ünlüyle başlayan eril çoğul isimlerin artikelidir.
+  it: Kelimesi kelimesine "gözler bana kaşınıyor" denir. «Gli», ünlüyle başlayan eril çoğul isimlerin artikelidir.
   pt: Brezilya'da "coçar" hem kaşınmak hem kaşımaktır. Portekiz'de "tenho comichão nos olhos" denir.
   ja: «かゆい», "kaşıntılı" anlamında bir sıfattır. Tek göz mü, iki göz mü olduğu belli değildir.
 insurance-covers:
@@ -384,7 +387,7 @@ drink-water:
   from: ca7ac5
   labels: içmek | bol | su
   keywords: sıvı, susuzluk, susamak, çok su, sıvı kaybı
-  glosses: you = siz
+  glosses: you = siz | en/Drink = içiniz | de/Trinken = içiniz | fr/Buvez = içiniz | it/Beva = içiniz | pt/Beba = içiniz | ja/飲んで = içiniz | es/Tome = alın
   en: «Plenty», yetecek kadar ve fazlası demektir. İsimden önce «of» ister.
   tr: Avrupa dillerinde başa gelen emir sondadır. «İçin» burada edat değil, fiildir; «bol» da isme edatsız bağlanır.
   es: Latin Amerika'da içecek "alınır"; İspanya'da "beba" yeğlenir. "El agua" dense de «mucha», «agua» kelimesinin dişil olduğunu gösterir.
@@ -397,6 +400,7 @@ nearest-hospital:
   from: e8d6ef
   labels: nerede | olmak | artikel | yakın | en | hastane
   keywords: acil servis, klinik, doktor, sağlık merkezi, poliklinik
+  glosses: en/nearest = en-yakın | de/nächste = en-yakın | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
   en: 'Kısa sıfatlar "en" anlamını «-est» ekiyle alır. Uzun sıfatlar ayrı bir kelime ister: "most modern".'
   tr: Birkaç dilde "daha" ile "en" aynı kelimedir; Türkçede «en» ayrıdır. Soru kelimesi de başta değil, yanıtın yerinde durur.
   es: «Más» hem "daha" hem "en" demektir. Onu "en" yapan, isimden önceki «el» artikelidir.
@@ -422,7 +426,7 @@ come-back-if-hurts:
   from: 1ae5fa
   labels: tekrar gelmek | -se | o | ağrımak
   keywords: kontrol, yeniden gelmek, ağrı, doktor, geçmezse
-  glosses: you = siz | to-you = size
+  glosses: you = siz | to-you = size | es/Vuelva = tekrar-gelin | fr/Revenez = tekrar-gelin | it/Torni = tekrar-gelin | pt/Volte = tekrar-gelin | en/Come = gelin | de/Kommen = gelin | ja/来て = gelin | ja/痛かったら = ağrılıysa | pt/doer = ağrırsa
   en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. Cümlenin iki yarısı yer değiştirebilir.
   tr: Avrupa dillerindeki "eğer" bağlacının yerinde «-sa» eki vardır. Onların tersine koşul başta, emir sondadır.
   es: İşaretsiz «si» "eğer", işaretli "sí" "evet" demektir. Ardından, gelecek için bile şimdiki zaman gelir.

@@ -28,9 +28,9 @@ take-off-shoes:
   from: 20da5f
   labels: lütfen | çıkarmak | sizin | artikel | ayakkabılar
   keywords: terlik, ayakkabı çıkarmak, misafir, giriş, antre
-  glosses: your = sizin | you = siz | yourself = kendinizden
+  glosses: your = sizin | you = siz | yourself = kendinizden | en/take = alın | en/off = üstten | de/ziehen = çekin | fr/Enlevez = çıkarın | it/tolga = çıkarın | pt/tire = çıkarın | ja/脱いで = çıkarın
   en: İngilizce de Türkçe gibi, belli olsa bile giysinin kimin olduğunu söyler; «your» atılamaz.
-  tr: "Tek kelime dört parça taşır: «ayakkabı-», çoğul «-lar-», iyelik «-ınız-» ve belirtme eki. Birçok dil sahibini söylemez."
+  tr: 'Tek kelime dört parça taşır: "ayakkabı", çoğul «-lar-», iyelik «-ınız-» ve belirtme eki. Birçok dil sahibini söylemez.'
   es: Kimin ayağından çıktığını «-se» gösterir; bu yüzden ayakkabılar iyelik değil, «los» alır.
   de: '"Ausziehen" fiili ikiye ayrılıp nesnesini arasına alır. «Sie» kibar emrin parçasıdır; ayakkabıların kimin olduğu bellidir.'
   fr: Ayakkabılar çoğul olduğu için «vos» da çoğuldur. Tek misafire de birkaç misafire de aynı söylenir.
@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: hissetmek | gibi | -de | ev
   keywords: rahat edin, misafir, rahatınıza bakın, çekinmeyin, ev sahibi
-  glosses: yourself = kendinizi | your = sizin | you = siz | as = gibi | do = yapın
+  glosses: yourself = kendinizi | your = sizin | you = siz | as = gibi | do = yapın | en/Make = yapın | de/Fühlen = hissedin | ja/くつろいで = rahat-edin
   en: Hiçbir şeyin "yapılmadığı" bir kalıptır. Misafiri rahat etmeye ve her şey için izin istememeye çağırır.
   tr: '«Evinizde», öteki dillerdeki iki üç kelimeyi taşır: ev, sizin, -de. Birçok dilin eklediği "gibi" isteğe bağlıdır.'
   es: «Siéntase», "hissedin" demektir. Tek ünlüyü değiştirip "siéntese" derseniz "oturun" demiş olursunuz.
@@ -66,9 +66,9 @@ wash-dishes:
   from: 29db73
   labels: ben | yıkamak | artikel | bulaşıklar
   keywords: bulaşık yıkamak, tabak, ev işi, mutfak, lavabo
-  glosses: do = yapmak
+  glosses: do = yapmak | en/dishes = tabaklar | es/platos = tabaklar | it/piatti = tabaklar
   en: «I'll» o anda yapılan bir tekliftir. «Dishes» (tabaklar) tencereyi, bardağı ve çatalı da kapsar.
-  tr: Birçok dil "tabaklar" der; «bulaşık-» ise yalnızca kirli kaplar içindir. «Ben», vurgu için fiilin hemen önündedir.
+  tr: Birçok dil "tabaklar" der; «bulaşıkları» ise yalnızca kirli kapları anlatır. «Ben», vurgu için fiilin hemen önündedir.
   es: «Yo» zamirini söyleyerek gönüllü olursunuz. Böyle bir teklif şimdiki zamanla yapılır.
   de: Çamaşır ve el için "waschen", bulaşık için genellikle "spülen" denir. «Geschirr», bütün yığın için tekildir.
   fr: Fransızcada bulaşık "yapılır"; tekil «vaisselle» hepsini kapsar. «Vais» yakın geleceği kurar.
@@ -81,7 +81,7 @@ lock-door:
   keywords: anahtar, kilit, kilitli, kapatmak, güvenlik
   glosses: pt:locked = kilitledi
   en: «Did» hem soruyu hem geçmişi taşır; «lock» yalın kalır.
-  tr: Birkaç dil "anahtarla kapatmak" der; Türkçe «kilit-» ismini «-le-» ile fiil yapar. «Mi» kişi ekinden sonra gelir.
+  tr: 'Birkaç dil "anahtarla kapatmak" der; Türkçe "kilit" ismini «-le-» ile fiil yapar: «kilitledin». «Mi» kişi ekinden sonra gelir.'
   es: Kilitlemek, anahtarla kapatmaktır. «Con llave» olmazsa yalnızca kapının kapalı olup olmadığını sorarsınız.
   de: Yalın "geschlossen", "kapalı" demektir. Anahtarı «ab-» ön eki çevirir.
   fr: Kilitlemenin gündelik karşılığı "fermer à clé"dir; kapı bunun ortasına girer.
@@ -105,6 +105,7 @@ take-out-trash:
   from: 887205
   labels: çıkarmak | artikel | çöp
   keywords: çöpü at, çöp kutusu, çöp poşeti, ev işi, dökmek
+  glosses: es/Saca = çıkar | fr/Sors = çıkar | ja/出して = çıkar | en/Take = al | pt/Leva = al | de/Bring = götür | it/Porta = taşı
   en: Kaç torba olursa olsun «trash» çoğul olmaz. İngiltere'de "rubbish" denir.
   tr: Birkaç dil ayrıca "dışarı" der; Türkçede yön «çık-» kökündedir. «-ar» onu ettirgen yapar.
   es: Yön, "çıkar" gibi «saca» fiilinin içindedir. Bankadan para da aynı fiille çekilir.
@@ -179,6 +180,7 @@ tidy-room:
   from: 7593a0
   labels: toplamak | senin | oda
   keywords: düzenlemek, dağınık, temizlemek, ev işi, toparlamak
+  glosses: es/Ordena = topla | fr/Range = topla | pt/Arruma = topla | ja/片付けなさい = topla | it/Metti = koy
   en: «Up» eklenince temizlik, su ve sabundan çok eşyaları yerine koymak olur.
   tr: Başka dillerde oda "düzenlenir" ya da "temizlenir"; Türkçede toplanır. "Senin" tek bir «-n-» harfidir.
   es: İşaretsiz «tu», "senin" demektir. «Cuarto» "dördüncü" de demektir; İspanya'da "habitación" yeğlenir.
@@ -191,8 +193,9 @@ under-sofa:
   from: 0ea8a5
   labels: artikel (kumanda) | kumanda | olmak | altında | artikel (kanepe) | kanepe
   keywords: koltuk, televizyon, uzaktan kumanda, kayıp, divan
+  glosses: ja/下 = alt
   en: «Remote» (uzak), "remote control" sözünün kısasıdır. Sıfat isim olmuştur.
-  tr: "Avrupa dillerindeki edatın yerinde bir isim vardır: «alt-». Japoncadaki gibi, ait olduğu şeyi izler."
+  tr: 'Avrupa dillerindeki edatın yerinde "alt" ismi vardır: «altında». Japoncadaki gibi, ait olduğu şeyi izler.'
   es: «Debajo», "de" ister; o da "el" ile kaynaşıp «del» olur. İspanya'da kumanda "el mando"dur.
   de: Almanca bir şeyin yattığını mı, durduğunu mu söylemeyi sever. «Unterm», "unter dem" sözünün konuşmadaki biçimidir.
   fr: Bizdeki "kanepe", «canapé» kelimesinden gelir. Davetlerdeki küçük lokma da adını ondan alır.
@@ -203,10 +206,11 @@ water-plants:
   from: 227949
   labels: kim | sulamak | artikel | bitkiler
   keywords: bitki, saksı, bahçe, su vermek, ev işi
+  glosses: ja/水 = su
   en: «Water» (su) ismi hiç değişmeden fiil olur. Hangisi olduğunu «will» ardındaki yeri gösterir.
-  tr: Öteki diller "bitkiler" der; Türkçede hiç açmasalar da çiçektirler. Fiil, «su-» isminden ekle türer.
+  tr: Öteki diller "bitkiler" der; Türkçede hiç açmasalar da çiçektirler. Fiil, "su" isminden ekle türer.
   es: «Regar» fiilinin "agua" (su) ile ilgisi yoktur. «Va a» gündelik gelecek zamandır.
-  de: Almanlar bitkileri "döker"; şimdiki zaman geleceği de anlatır. «Wer», "kim" demektir.
+  de: «Gießt» aslında "döker" demektir; şimdiki zaman geleceği de anlatır. «Wer», "kim" demektir.
   fr: «Arroser», su serpmektir; bizdeki "arazöz" ile akrabadır. "Islatmak" gibi, iyi haberi içkiyle kutlamak da olabilir.
   it: Vurgulu «-erà» eki, "-acak" gibi geleceği yardımcı fiilsiz kurar. «Chi», "ki" diye okunur.
   pt: «Vai» ile mastar, konuşmadaki gelecek zamandır. Tek kelimelik "regará" yazıda kalır.
@@ -242,7 +246,7 @@ neighbors-quiet:
   labels: bizim | komşular | olmak | sessiz
   keywords: sakin, gürültü, yan daire, huzurlu, apartman
   en: Amerikan konuşmasında «our» ile «are» çoğu kez aynı duyulur. «Quiet», "quite" kelimesinin tersine iki hecelidir.
-  tr: «Sessiz», «ses-» ile «-siz» ekinden oluşur. Latin kökenli dillerin tersine çoğulu yinelemez; fiil de istemez.
+  tr: «Sessiz», "ses" ile «-siz» ekinden oluşur. Latin kökenli dillerin tersine çoğulu yinelemez; fiil de istemez.
   es: «Son», her zaman nasıl olduklarını anlatır. "Quietos" ise kıpırdamadıklarını söylerdi.
   de: '«Sind» ardından sıfat ek almaz. İsimden önce alırdı: "ruhige Nachbarn".'
   fr: «Nos», «voisins» ve «calmes» çoğul s ile biter; burada üçü de okunmaz.
@@ -266,7 +270,7 @@ turn-down-music:
   from: 11acc7
   labels: kısmak | artikel | müzik
   keywords: ses, gürültü, yüksek ses, azaltmak, sessiz
-  glosses: turn = çevir
+  glosses: turn = çevir | fr/Baisse = kıs | ja/下げて = kıs | de/Mach = yap
   en: Çevrilecek düğme olmasa da «turn» denir. Aynı kalıp bir teklif için "geri çevirmek" demektir.
   tr: Avrupa dillerinde müziğin kendisi "alçaltılır". Türkçede, Japoncadaki gibi sesi söylenir; «kıs» ocak için de kullanılır.
   es: «Baja», "indir" gibi bilgisayarda da kullanılır. Meksika'da "bájale a la música" dendiğini duyarsınız.
@@ -277,14 +281,14 @@ turn-down-music:
   ja: Türkçedeki gibi kısılan, sestir. «音» karakteri "müzik" kelimesinde "on", tek başına "oto" okunur.
 nobody-home:
   from: 174fd3
-  labels: kimse | değil | olmak | -de | ev
+  labels: hiç kimse | değil | olmak | -de | ev
   keywords: hiç kimse, boş, ev boş, dışarıdalar, kapı duvar
-  glosses: has = sahip
+  glosses: has = sahip | ja/いない = yok | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Nobody» zaten olumsuzdur; standart İngilizce "not" eklemez. Amerikalılar «home» önündeki "at" edatını genellikle atar.
   tr: İngilizce ve Almancada tek olumsuz kelime yeter. «Kimse» ise olumsuz anlamını ancak «yok» ile kazanır.
   es: '"Kimse yok" sözündeki gibi iki olumsuz birbirini götürmez. «Nadie» fiilden sonraysa önüne «no» gelmelidir.'
   de: «Es», fiil ikinci sırada olabilsin diye ilk sırayı doldurur. Gerçek özne «niemand» olur.
-  fr: «Personne», «n'» ile "kimse" demektir ve "pas" yerine geçer. Artikelle "une personne" bir kişidir.
+  fr: «Personne», «n'» ile "hiç kimse" demektir ve "pas" yerine geçer. Artikelle "une personne" bir kişidir.
   it: Türkçedeki gibi hem «non» hem «nessuno» gerekir. «In casa», evin içini vurgular.
   pt: Brezilyalılar "var" için «tem» (sahiptir) kullanır. Portekiz'de "não está ninguém em casa" denir.
   ja: «誰も», "kimse" gibi olumsuz fiil ister. «いない» eşyalar için değil, insan ve hayvan için "yok"tur.
@@ -292,7 +296,7 @@ where-put:
   from: 75c0a3
   labels: nereye | -meli | ben | koymak | bunu
   keywords: yerleştirmek, bırakmak, yeri neresi, kaldırmak, toplamak
-  glosses: at = -e
+  glosses: at = -e | de/Wo = nerede | ja/どこ = nere
   en: «Should» burada zorunluluk bildirmez; "-ayım" gibi talimat ister. «Put» yanında bir yer ister.
   tr: İngilizce ve Almancadaki ayrı fiilin işini «-ayım» görür. Birçok dil "nerede" der; Türkçe yönü belirtir.
   es: Düz şimdiki zaman talimat ister. «Esto», adını söylemediğiniz bir şey için "bu"dur.
@@ -305,11 +309,12 @@ whose-socks:
   from: 8c6e4e
   labels: kim | -in | çoraplar | olmak | bunlar
   keywords: sahibi, ait, çamaşır, giysi, senin mi
+  glosses: es/estos = bu | fr/ces = bu | it/questi = bu | pt/essas = bu
   en: «Whose», ismini de kendisiyle başa çeker. "Who is" kısaltması "who's" ile aynı okunur.
   tr: Birkaç dil "kimin" için iki kelime kullanır; Türkçede «-in» yeter ve soru sonda durur. «Bu» da çoğula uymaz.
   es: "\"Kimin\" iki kelimedir ve «de» başa gelmelidir. Güney Amerika'nın çoğunda çoraba \"medias\" denir."
   de: «Das», «sind» ile bile tekil kalır. "Wem gehören die Socken" (çoraplar kime ait) de aynı ölçüde yaygındır.
-  fr: Fransızcada eşyalar sahibi"ne"dir. Yanıt "à moi" (benim) olur.
+  fr: Sahip «à» (-e) ile söylenir; kelimesi kelimesine "bu çoraplar kime?". Yanıt "à moi" (benim) olur.
   it: İtalyancada bu "kimin" için tek bir kelime yoktur. Özne çoraplar olduğu için fiil çoğuldur.
   pt: «De quem», "kimin" demektir; ardından fiil gelir. Brezilyalılar ellerindeki şeyler için bile «essas» der.
   ja: «靴下», "ayakkabı" ve "alt" karakterleriyle yazılır. Samimi soru, Türkçedeki gibi fiil istemez.
@@ -328,8 +333,9 @@ feed-cat:
   ja: Birçok kişi hayvanına, insan öğününün adı olan «ご飯» verir. Yemin düz adı "esa"dır.
 go-to-bed:
   from: 255ae1
-  labels: o | olmak | vakit | -mek için | yatmak
+  labels: dolgu özne | olmak | vakit | -mek için | yatmak
   keywords: uyku vakti, yatak, gece, geç oldu, hadi yatağa
+  glosses: en/It's = -dir | de/Es = dolgu-özne | fr/C' = dolgu-özne
   en: Uyumaya gidiyorsanız «bed» artikel almaz. "Go to the bed" yalnızca yatağın yanına yürümektir.
   tr: Avrupa dilleri fiil ve edat ister. Türkçede bütün cümle, sondaki «-i» ile bağlanan iki isimdir.
   es: Bir işin vakti "tiempo" değil, «hora» olur. «Acostarse» yatmak, "dormirse" uykuya dalmaktır.
@@ -342,6 +348,7 @@ live-upstairs:
   from: e31669
   labels: onlar | oturmak (yaşamak) | -de | artikel | üst | kat
   keywords: yukarıda, üst komşu, apartman, daire, yaşıyorlar
+  glosses: ja/上 = üst
   en: «Upstairs», üst katı oraya çıkan merdivenle adlandırır. Ne edat ne artikel ister.
   tr: Öteki diller "yaşamak" der; Türkçede bir adreste oturulur. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
   es: «Piso» binanın katı, İspanya'da daire de demektir. Kısaca "viven arriba" (yukarıda oturuyorlar) denir.
@@ -381,7 +388,7 @@ seen-glasses:
   labels: sen | görmek | benim | gözlük
   keywords: kayıp, bulamıyorum, nerede, okuma gözlüğü, aramak
   en: «Have you seen» aslında şu an nerede olduğunu sorar. Tek bir gözlük için bile «glasses» çoğuldur.
-  tr: Birçok dilde çoğul olan gözlük, Türkçede tekildir ve «göz-» kökünden türer. Ünlü uyumu buradaki her eki ü ile kurar.
+  tr: 'Birçok dilde çoğul olan gözlük, Türkçede tekildir ve "göz" kökünden türer. Ünlü uyumu buradaki her eki ü ile kurar: «gözlüğümü».'
   es: Latin Amerika'nın çoğunda burada basit geçmiş kullanılır. İspanya'da "¿has visto mis gafas?" denir.
   de: «Brille», "gözlük" gibi tekildir. Çoğul "Brillen" birkaç gözlük olurdu.
   fr: «Lunettes», kelimesi kelimesine "küçük aylar"dır. Hızlı konuşmada «tu as», "t'as" olur.
@@ -392,6 +399,7 @@ close-door-leaving:
   from: 531746
   labels: kapatmak | artikel | kapı | -ken | sen | çıkmak
   keywords: örtmek, kapıyı çek, giderken, dışarı, arkandan
+  glosses: en/Close = kapat | es/Cierra = kapat | fr/Ferme = kapat | it/Chiudi = kapat | pt/Fecha = kapat | ja/閉めて = kapat | de/Mach = yap
   en: Çıkış henüz olmasa da «when» ardından fiil geniş zamanda kalır.
   tr: Avrupa dillerindeki bağlacın yerinde «-ken» vardır ve yan cümle başa gelir. Kişi eki almaz; "sen" söylenmeden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «salgas». Yalın "sales" alışkanlık anlatırdı.'
@@ -404,7 +412,7 @@ bread-i-bought:
   from: d516ef
   labels: nerede | olmak | ekmek | -diği (ki onu) | ben | satın almak
   keywords: somun, alışveriş, mutfak, bulamıyorum, yiyecek
-  glosses: en:bought = satın-aldı | pt:bought = satın-aldım | ja:bought = satın-aldı
+  glosses: en:bought = satın-aldı | pt:bought = satın-aldım | ja:bought = satın-aldı | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir
   en: «I bought», nitelediği ismi izler. Ekmek, almanın nesnesi olduğu için bağlayıcı "that" atılabilir.
   tr: "Avrupa dillerinde ismi izleyen bütün yan cümle, Türkçede tek kelimedir: «aldığım». Bir sıfat gibi «ekmek» önünde durur."
   es: «Que», almayı ekmeğe bağlar ve atılamaz. Kimin aldığını «compré» kelimesinin eki söyler.
@@ -417,9 +425,9 @@ eat-if-hungry:
   from: bb2834
   labels: yemek | -se | sen | olmak | aç
   keywords: acıktıysan, atıştırmak, karnın açsa, buzdolabı, buyur
-  glosses: have = sahip | you-have = sahipsin
+  glosses: have = sahip | you-have = sahipsin | en/Eat = ye | es/Come = ye | de/Iss = ye | fr/Mange = ye | it/Mangia = ye | pt/Come = ye | ja/食べて = ye | en/you're = -sin | ja/空いてたら = boşsa
   en: «If» bölümü başta da sonda da olabilir. Başa gelirse ardına virgül konur.
-  tr: "İngilizcedeki dört kelime tek kelimeye sığar: «aç-», koşul «-sa-» ve kişi «-n». Koşul başta, emir sondadır."
+  tr: 'İngilizcedeki dört kelime tek kelimeye sığar: "aç", koşul «-sa-» ve kişi «-n». Koşul başta, emir sondadır.'
   es: İşaretsiz «si», "eğer" demektir; ardından düz şimdiki zaman gelir. Açlık, sahip olunan bir şeydir.
   de: «Wenn» fiilini sona yollar. Cümlecik tek başına "du hast Hunger" olurdu.
   fr: «Si», cümleciğin sırasını değiştirmez. Açlığa sahip olunur; «faim» artikel almaz.

@@ -2,7 +2,7 @@ have-reservation:
   from: 8c8c0b
   labels: ben | sahip olmak | bir | rezervasyon
   keywords: yer ayırttım, giriş, resepsiyon, oda, kayıt
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/Ho = sahibim
   en: «Reservation» oda, masa ya da uçuş için kullanılır. İngiltere'de "a booking" dendiğini de duyarsınız.
   tr: Avrupa dilleri "bir rezervasyona sahibim" der. Türkçede rezervasyon "vardır"; sahibi yalnızca «-um» ekinde görünür.
   es: «Reservación» Meksika ve Orta Amerika'da yaygındır. İspanya'da ve Güney Amerika'nın çoğunda "reserva" denir.
@@ -26,8 +26,9 @@ room-available:
   ja: «空いている» (boş duran), nitelediği ismin önüne gelen bir fiildir. Türkçedeki gibi, böyle bir odanın var olup olmadığı sorulur.
 cannot-find-key:
   from: b7be36
-  labels: ben | -ebilmek | değil | bulmak | benim | anahtar
+  labels: ben | -ebilmek | -me (olumsuzluk) | bulmak | benim | anahtar
   keywords: kayıp, kaybettim, oda kartı, kapıda kaldım, kilit
+  glosses: en/can't = -emez
   en: "Sonuçsuz arama için İngilizce de Türkçe gibi \"bulamıyorum\" der: «can't». \"I don't find my key\" yabancı kaçar."
   tr: 'Her şey iki kelimeye sığar: «bul-» ardından "yapamama" için «-amı-», zaman için «-yor-», kişi için «-um» gelir.'
   es: İspanyolca yalnızca "bulmuyorum" der. "Encontrar" fiilindeki o, vurgu alınca «-ue-» olur.
@@ -65,7 +66,7 @@ price-per-night:
   labels: ne | kadar | olmak | o | başına | gece
   keywords: fiyat, ücret, oda fiyatı, bir gece, kaç para
   en: «How much» ile «is», "ne kadar" gibi fiyat sorar. Konuşurken «per night» yerine çoğu kez "a night" denir.
-  tr: 'Avrupa dilleri "gece başına" der; Türkçe «gece-» kelimesinden bir isim türetir: «geceliği». Fiil de gerekmez.'
+  tr: 'Avrupa dilleri "gece başına" der; Türkçe "gece" kelimesinden bir isim türetir: «geceliği». Fiil de gerekmez.'
   es: «Cuánto» tek kelimeyle "ne kadar" demektir. Birim fiyat "para" ile değil, «por» ile söylenir.
   de: «Pro», "başına" demektir ve artikel almaz. Konuşurken "was kostet" (ne tutuyor) da aynı ölçüde yaygındır.
   fr: Konuşurken «combien», yanıtta fiyatın geleceği yerde kalır. «Par nuit» artikel almaz.
@@ -76,10 +77,10 @@ leave-luggage:
   from: 92bf21
   labels: -ebilmek | ben | bırakmak | benim | bavullar | burada
   keywords: bagaj, valiz, emanet, eşya, çanta, saklamak
-  glosses: would = geniş-zaman
+  glosses: would = geniş-zaman | ja/ここ = bura
   en: «Bags» bavulları da kapsar. "Luggage" aynı anlamdadır ama hiç çoğul olmaz.
   tr: 'İsim üç ek taşır: çoğul «-lar-», iyelik «-ım-» ve belirtme «-ı». Avrupa dillerinde başta duran "ben" ise en sonda, «miyim» içindedir.'
-  es: "\"Benim\" bile çoğul olur: «mis», «maletas» kelimesine uyar. Arjantin'de bavula \"valijas\" denir."
+  es: "\"Benim\" bile çoğul olur: «mis», «maletas» kelimesine uyar. Arjantin'de bavullara \"valijas\" denir."
   de: Kaç bavulunuz olursa olsun «Gepäck» tekildir. "İzin vermek" anlamına da gelen «lassen» sona gider.
   fr: Bizdeki "bagaj", «bagages» kelimesinden gelir. Fransızcada sayılabilir ve genellikle çoğuldur.
   it: Bavulların sizin olduğu bellidir; «i» artikeli yeter. Kısa «qui» fiilin hemen ardına girer.
@@ -87,9 +88,9 @@ leave-luggage:
   ja: «預け-» emanet etmektir; bankaya para yatırmak için de kullanılır. «-られます», "-ebilmek" anlamını ekler.
 no-hot-water:
   from: 40849e
-  labels: orada (kalıp) | var olmak | değil | sıcak | su
+  labels: dolgu özne | var olmak | değil | sıcak | su
   keywords: duş, soğuk, kombi, şofben, akmıyor, şikâyet
-  glosses: has = sahip
+  glosses: has = sahip | it/c' = orada | fr/y = orada | fr/Il = dolgu-özne | de/Es = dolgu-özne | not = değil
   en: «There» bir yeri göstermez, yalnızca öznenin yerini doldurur. «No» ismi olumsuz yapar; fiil "not" almaz.
   tr: 'Avrupa dilleri "var" kalıbına bir olumsuzluk ekler. Türkçede bunun için ayrı, tek bir kelime vardır: «yok».'
   es: «Hay» (var) özne istemez ve çoğulda değişmez. Musluktaki C, «caliente», yani sıcak demektir.
@@ -114,7 +115,7 @@ wake-at-seven:
   from: c8c239
   labels: uyandırmak | beni | -de | yedi | saat | lütfen
   keywords: uyandırma servisi, alarm, sabah, erken, resepsiyon, kaldırmak
-  glosses: you = siz
+  glosses: you = siz | en/Wake = uyandırın | de/Wecken = uyandırın | fr/réveiller = uyandırmak | it/svegli = uyandırın | pt/acorde = uyandırın | ja/起こして = uyandırın
   en: «At» ardından yalın sayı, "yedide" gibi saat diye anlaşılır. Otelde bu hizmete "wake-up call" denir.
   tr: İngilizcede uyanmak ile uyandırmak aynı fiildir; Türkçe «uyan-» köküne «-dır-» ekler. Edatın yerinde de «-de» vardır.
   es: «Las», söylenmeyen "horas" (saatler) yerine geçtiği için dişil ve çoğuldur.
@@ -128,7 +129,7 @@ room-noisy:
   labels: artikel | oda | olmak | fazla | gürültülü
   keywords: ses, gürültü, sessiz, şikâyet, uyuyamıyorum
   en: «Too», katlanabileceğinizden fazlası demektir ve sözü şikâyete çevirir. "Very" yalnızca odayı betimlerdi.
-  tr: Artikel de fiil de gerekmez; «gürültü-» ile «-lü» yüklemi kurar. Öteki dillerin tersine "fazla" yerine "çok" da denebilir.
+  tr: Artikel de fiil de gerekmez; "gürültü" ile «-lü» yüklemi kurar. Öteki dillerin tersine "fazla" yerine "çok" da denebilir.
   es: «Ruidosa» dişil isme uyar; «demasiado» ise burada zarftır ve o'sunu korur.
   de: «Laut» hem "yüksek sesli" hem "gürültülü" demektir. «Zu», sıfattan önce "-e" değil, "fazla" anlamındadır.
   fr: «Bruyante», "bruit" (gürültü) ile akrabadır. Dişil «-e», önündeki t'yi duyulur kılar.
@@ -202,7 +203,7 @@ change-rooms:
   from: c2f90c
   labels: ben | istemek | değiştirmek | oda
   keywords: başka oda, oda değişikliği, geçmek, taşınmak, farklı
-  glosses: like = istemek | to = -mek
+  glosses: like = istemek | to = -mek | ja/変えたい = değiştirmek-ister
   en: Değişimde iki oda olduğu için «rooms» çoğuldur. "Change the room" odayı yeniden döşemek anlamına gelebilir.
   tr: "Sıra Avrupa dillerinin tersidir: oda, değiştirmek, istemek, ben. «Değiş-» köküne gelen «-tir-» işi sizin yaptığınızı gösterir."
   es: Artikelsiz «cambiar de», birini bırakıp ötekine geçmektir. "Cambiar la habitación" odada değişiklik yapmak olabilir.
@@ -213,12 +214,13 @@ change-rooms:
   ja: «-たい» eki "istemek" demektir. Sözü «が» (ama) ile açık bırakmak, sonraki adımı kibarca görevliye bırakır.
 window-stuck:
   from: e7a9ca
-  labels: artikel | pencere | değil | açılmak
+  labels: artikel | pencere | -me (olumsuzluk) | açılmak
   keywords: sıkışmış, cam, bozuk, havalandırmak, tamir
+  glosses: es/abre = açar | fr/ouvre = açar | it/apre = açar | ja/開きません = açılmaz
   en: «Won't» burada gelecekle ilgili değildir. Pencereden, açılmayı reddediyormuş gibi söz eder.
   tr: İngilizcede açmak ile açılmak aynı fiildir; birkaç dil "kendini açmak" der. Türkçe «aç-» köküne «-ıl-» ekler.
   es: '«Se», "-ıl" ekinin işini görür: pencere "kendini açmıyor". Kimin uğraştığı önemli değildir.'
-  de: Pencere "açık gitmez". "Aufgehen" açılmak, "aufmachen" açmaktır.
+  de: Kelimesi kelimesine "pencere açık gitmiyor" denir. "Aufgehen" açılmak, "aufmachen" açmaktır.
   fr: Açılan şey "kendini açar". Dönüşlü «s'», «ne» ile «pas» arasında, fiilinin yanında kalır.
   it: «Si», «apre» fiilini "açılıyor" yapar ve pencere özne olur. Araba ya da tren penceresi "finestrino"dur.
   pt: Dönüşlü zamir gerekmez. Brezilyalılar, pencere istemiyormuş gibi "não quer abrir" da der.
@@ -229,7 +231,7 @@ paid-online:
   keywords: ön ödeme, ödeme, çevrim içi, online, rezervasyon, fatura
   glosses: en:paid = ödedi | pt:paid = ödedim | ja:paid = ödedi
   en: Amerikan İngilizcesi «already» ile basit geçmişi kullanır. İngilizler "I've already paid" demeyi yeğler.
-  tr: Birçok dilde "hatta" ödenir; Türkçede «-ten» ekiyle internetten. «Zaten», yeniden istemeye gerek olmadığını sezdirir.
+  tr: 'Birçok dil, kelimesi kelimesine "hat üzerinde" der; Türkçe ayrılma ekini kullanır: «internetten». «Zaten», yeniden istemeye gerek olmadığını sezdirir.'
   es: «Pagué» kelimesindeki okunmayan u, "pagar" fiilinin g sesini korur. "Por internet" de «en línea» kadar yaygındır.
   de: İki zarf da «habe» ile «bezahlt» arasında durur. «Schon» ile "schön" (güzel) kelimelerini karıştırmayın.
   fr: '"Dejavu" sözünden tanıdığınız «déjà», yardımcı fiille ortacın arasına girer. «En ligne», "online" çevirisidir.'
@@ -238,8 +240,9 @@ paid-online:
   ja: «ネット», "intānetto" kelimesinin kısasıdır; «で» onu araç yapar. Geçmiş zamanlı fiille «もう», "çoktan" demektir.
 dogs-allowed:
   from: 6fc523
-  labels: olmak | köpekler | izinli
+  labels: olmak | köpekler | serbest
   keywords: evcil hayvan, hayvan dostu, serbest mi, izin, yasak mı
+  glosses: fr/admis = kabul-edilmiş | it/ammessi = kabul-edilmiş
   en: Edilgen yapı, kuralı kimin koyduğunu söylemez. Artikelsiz «dogs» genel olarak köpeklerdir.
   tr: Avrupa dilleri çoğul kullanır; Türkçede tekil «köpek» bütün türü anlatır. «Kabul ediliyor» edilgendir ve kabul edeni anmaz.
   es: «Se», "olmak" fiili olmadan edilgen kurar. Özne «perros» olduğu için fiil çoğuldur.
@@ -252,6 +255,7 @@ here-is-id:
   from: 736b69
   labels: işte | olmak | benim | kimlik
   keywords: nüfus cüzdanı, kimlik kartı, pasaport, belge, buyurun, giriş
+  glosses: en/Here = burada | es/Aquí = burada | de/Hier = burada | pt/Aqui = burada
   en: «Here is» bir şey uzatırken söylenir; özne fiilden sonra gelir. «ID» iki harf olarak, "ay-di" diye okunur.
   tr: «İşte», Fransızca ve İtalyancadaki karşılığı gibi fiil istemez. Öteki dillerin ayrı yazdığı "benim" de «-im» ekidir.
   es: «Identificación» her yerde anlaşılır. Ulusal kimlik kartının "cédula" ve "DNI" gibi yerel adları vardır.
@@ -266,7 +270,7 @@ sea-view:
   keywords: denize bakan, deniz gören, balkon, oda, sahil, manzaralı
   glosses: has = sahip | on = üzerine | on-the = üzerine+art.
   en: «Sea», bir sıfat gibi eksiz olarak «view» önüne gelir. Amerikan otelleri genellikle "ocean view" diye tanıtır.
-  tr: Latin kökenli diller manzarayı denize bir edatla bağlar. Türkçede «deniz» ile «manzara-» kelimelerini «-sı» birleştirir.
+  tr: Latin kökenli diller manzarayı denize bir edatla bağlar. Türkçede «deniz» ile "manzara" kelimelerini «-sı» birleştirir.
   es: Manzara "denize"dir; «al», "a" ile "el" kaynaşmasıdır. İspanya'da çoğul "vistas" yeğlenir.
   de: «Meerblick» tek bir birleşik kelimedir ve artikel istemez. «Es», "das Zimmer" (oda) yerine geçtiği için cinsiyetsizdir.
   fr: «Elle», dişil "chambre", yani odadır. «-t-» bir anlam taşımaz; kaynaştırma harfi gibi iki ünlüyü ayırır.
@@ -275,11 +279,11 @@ sea-view:
   ja: '"Manzara" kelimesine gerek yoktur. «見えます» ile denizin görünüp görünmediğini sorarsınız.'
 do-not-disturb:
   from: 42cc76
-  labels: lütfen | değil | rahatsız etmek
+  labels: lütfen | -me (olumsuzluk) | rahatsız etmek
   keywords: kapı kartı, uyuyorum, girmeyin, mahremiyet, kat hizmetleri
-  glosses: make = etmek | one = insan
+  glosses: make = etmek | one = insan | en/disturb = rahatsız-edin | pt/perturbe = rahatsız-edin | ja/起こさないで = uyandırmayın
   en: Levhalarda «do not» açık yazılır ve nesne atılır. Sözlü olarak "please don't disturb me" dersiniz.
-  tr: Avrupa dillerindeki tek fiil, Türkçede «rahat-», «-sız» ve bir yardımcı fiille kurulur. Olumsuzluk da onun içindeki «-me-» ekidir.
+  tr: Avrupa dillerindeki tek fiil, Türkçede "rahat", «-sız» ve bir yardımcı fiille kurulur. Olumsuzluk da onun içindeki «-me-» ekidir.
   es: Levhalar mastarla emir verir. «Molestar» yalnızca rahatsız etmektir; İngilizce "molest" gibi taciz anlamı taşımaz.
   de: Duyurularda mastar kullanılır ve sona konur; böylece "sen" ile "siz" arasında seçim yapmak gerekmez.
   fr: «Prière de», duyuruların "rica olunur" sözüdür. Mastardan önce «ne» ile «pas» yan yana durur.
@@ -290,9 +294,9 @@ use-elevator:
   from: 07e6a8
   labels: lütfen | kullanmak | artikel | asansör
   keywords: asansöre binmek, yukarı, kat, merdiven, çıkmak
-  glosses: you = siz
+  glosses: you = siz | en/use = kullanın | es/Use = kullanın | pt/Use = kullanın | de/Nehmen = alın | it/Prenda = alın
   en: «Use» fiili, ismin tersine z sesiyle biter. İngiltere'de «elevator» yerine "lift" denir.
-  tr: «Asansör-», Fransızca "ascenseur" kelimesinin Türkçe yazılışıdır. Artikelin işini «-ü» eki görür.
+  tr: '"Asansör", Fransızca "ascenseur" kelimesinin Türkçe yazılışıdır. Artikelin işini «-ü» eki görür.'
   es: «Use» İngilizcedeki gibi yazılır ama iki heceyle, yazıldığı gibi okunur. Meksika'da asansöre "elevador" denir.
   de: Asansör "alınır"; «den» onun nesne olduğunu gösterir. «Aufzug», "yukarı çekiş" demektir; "Fahrstuhl" da denir.
   fr: Asansör de otobüs gibi "alınır". Bizdeki kelimenin kaynağı «ascenseur», adını yukarı çıkmaktan alır.
@@ -318,7 +322,7 @@ clean-later:
   keywords: temizlik, kat hizmetleri, oda, şimdi değil, toplamak
   glosses: would = geniş-zaman
   en: «Later», "late" (geç) ile "daha" anlamındaki «-er» ekinden oluşur; ama yalnızca "sonra" demektir. Oda söylenmeden anlaşılır.
-  tr: «Temiz-» sıfatını «-le-» fiil yapar; İngilizcede ikisi aynı kelimedir. Avrupa dilleri "daha geç", Türkçe «daha sonra» der.
+  tr: «Temizleyebilir», "temiz" sıfatından «-le-» ile türer; İngilizcede ikisi aynı kelimedir. Avrupa dilleri "daha geç", Türkçe «daha sonra» der.
   es: «Más tarde», "daha geç" demektir. Artikelle "la tarde" öğleden sonradır.
   de: «Später», "spät" (geç) kelimesine «-er» ekler. «Putzen» diş fırçalamak için de kullanılır.
   fr: «Plus» kelimesindeki s ile «tard» kelimesindeki d okunmaz. Bütün odayı temizlemeye "faire le ménage" da denir.
@@ -329,7 +333,7 @@ fill-form:
   from: 454b62
   labels: lütfen | doldurmak | bu | form
   keywords: kayıt, evrak, belge, giriş, bilgilerinizi yazın
-  glosses: you = siz
+  glosses: you = siz | en/fill = doldurun | es/Llene = doldurun | de/Füllen = doldurun | fr/remplir = doldurmak | it/Compili = doldurun | pt/Preencha = doldurun
   en: Form için Amerikalılar «fill out», İngilizler çoğu kez "fill in" der. Bu iki karşıt söz burada aynı anlamdadır.
   tr: Birkaç dil form için ayrı bir fiil ya da ek kullanır; «doldurun» bardak için de aynıdır. «Bu» ardından nesne «-u» almak zorundadır.
   es: «Llene», "doldurun" gibi tek başına yeter. İspanya'da "rellene" denir.
@@ -337,14 +341,14 @@ fill-form:
   fr: «Veuillez», görevlilerin ve levhaların resmî "lütfen"idir. Kâğıt form «formulaire» olur; "forme" biçim demektir.
   it: «Modulo» burada modül değil, formdur. «Compili» de evrak doldurmanın olağan fiilidir.
   pt: «Preencha» form ve boşluklar içindir; bardak doldurmak "encher"dir. Otelin kendi formuna çoğu kez "ficha" denir.
-  ja: Form"a" yazarsınız; bu yüzden «に» alır. «記入», "kaydetmek" ve "girmek" karakterlerini birleştirir.
+  ja: Japoncada "forma yazmak" denir; form bu yüzden «に» (-e) alır. «記入», "kaydetmek" ve "girmek" karakterlerini birleştirir.
 which-hotel:
   from: 9e9d15
   labels: hangi | otel | olmak | sen | -de
   keywords: nerede kalıyorsun, konaklama, pansiyon, kalmak, yer
   glosses: are = -sin
   en: Gündelik İngilizcede «at» sona kalır. "At which hotel" doğrudur ama arkadaş arasında resmî kaçar.
-  tr: "«Oteldesin», İngilizcedeki dört kelimenin işini görür: «otel-», edat yerine «-de-», özneyle fiil yerine «-sin»."
+  tr: '«Oteldesin», İngilizcedeki dört kelimenin işini görür: "otel", edat yerine «-de-», özneyle fiil yerine «-sin».'
   es: İsimden hemen önce "hangi", genellikle "cuál" değil «qué» olur. «Hotel» kelimesindeki h okunmaz.
   de: Zaten orada olduğunuz için «welchem» kullanılır. "In welches Hotel", "hangi otele" demek olurdu.
   fr: Samimi Fransızca düz cümle sırasını korur ve soruyu sona bırakır.
@@ -355,7 +359,7 @@ turn-on-heat:
   from: e3a54a
   labels: nasıl | ben | açmak | artikel | kalorifer
   keywords: ısıtma, ısıtıcı, petek, termostat, soğuk, kombi, yakmak
-  glosses: open = açmak | would = geniş-zaman | turn = çevirmek | on = açık
+  glosses: open = açmak | would = geniş-zaman | turn = çevirmek | on = açık | en/heat = ısı
   en: Çevrilecek bir şey olmasa da cihaz «turn on» ile açılır. Amerikalılar «the heat», İngilizler "the heating" der.
   tr: Öteki diller cihaz için ayrı bir fiil kullanır; Türkçede kalorifer de kapı gibi "açılır". «Nasıl» fiilin hemen önündedir.
   es: «Prendo», Latin Amerika'da cihaz açmanın gündelik fiilidir. İspanya'da "enciendo" ya da "pongo" denir.
@@ -393,6 +397,7 @@ checkout-time:
   from: 0594b5
   labels: -de | ne | saat | olmak | artikel | çıkış
   keywords: çıkış saati, odayı boşaltmak, ayrılmak, ne zaman, teslim
+  glosses: en/is = -dir | es/es = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | pt/é = -dir | ja/です = -dir
   en: 'İsim olan «checkout» bitişik yazılır ve burada artikel almaz. Fiil iki kelimedir: "check out".'
   tr: Birçok dil İngilizce terimi alır; Türkçe «çıkış» der. Saat "ne" ile değil "kaç" ile sorulur; edatın yerinde «-ta» vardır.
   es: Bir olayın saati "está" değil, «es» alır. Birçok otel «check-out» der; kimisi "la salida" (çıkış) kullanır.
@@ -403,7 +408,7 @@ checkout-time:
   ja: «何», «時» (saat) önünde "kaç" gibi sayının yerini alır. «です» varken "-ta" karşılığına gerek yoktur.
 air-conditioning-broken:
   from: 831141
-  labels: artikel | klima | değil | çalışmak
+  labels: artikel | klima | -me (olumsuzluk) | çalışmak
   keywords: bozuk, arıza, sıcak, soğutmuyor, tamir, havalandırma
   en: «Doesn't» hem olumsuzluğu hem üçüncü kişi ekini taşır. «Air conditioning» Amerika'da "AC", İngiltere'de "air con" diye kısalır.
   tr: Birçok dilde iki kelimelik olan cihazın adı Türkçede yalnızca «klima» olur. Olumsuzluk da fiilin ortasındaki «-mı-» ekidir.

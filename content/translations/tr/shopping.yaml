@@ -14,7 +14,7 @@ pay-by-card:
   from: 85788e
   labels: -ebilmek | ben | ödemek | ile | kart
   keywords: kredi kartı, banka kartı, temassız, ödeme, kasa, kart geçiyor mu
-  glosses: would = geniş-zaman
+  glosses: would = geniş-zaman | ja/払えます = ödeyebilir
   en: '«By» ardından ödeme aracı artikel almaz. "With" ise artikel ister: "with a card".'
   tr: Sıra İngilizcenin neredeyse tersidir. Edat da yeterlik de ek olmuştur; "ben" en sonda, «miyim» içindedir.
   es: Banka kartı «tarjeta» olur ve burada artikel almaz. "Carta" mektup, menü ya da oyun kâğıdıdır.
@@ -25,9 +25,9 @@ pay-by-card:
   ja: '«で», "-la" gibi ödeme aracını izler. Yeterlik tek bir ünlü değişimidir: "haraimasu", "haraemasu" olur.'
 like-shoes:
   from: 24b3c4
-  labels: ben | beğenmek | bunlar | ayakkabılar
+  labels: ben | beğenmek | bu | ayakkabılar
   keywords: spor ayakkabı, bot, hoşuma gitti, sevdim, güzel
-  glosses: please = hoş-gelirler | love = sevmek | liked = beğendi
+  glosses: "please = hoş-gelirler | love = sevmek | liked = beğendi | pt/desses = bunlardan : -den + bu"
   en: Özne, beğenen kişidir. Türkçenin tersine "this", çoğula uyarak «these» olur.
   tr: Yeni doğan beğeni, Portekizce ve Japoncadaki gibi geçmiş zamanla söylenir. «Bu», Avrupa dillerinin tersine çoğula uymaz.
   es: '"Hoşuma gidiyor" sözündeki gibi özne ayakkabılardır; bu yüzden «gustan» size değil, onlara uyarak çoğul olur.'
@@ -40,6 +40,7 @@ just-looking:
   from: f81e48
   labels: ben | sadece | bakmak | teşekkürler
   keywords: göz atmak, geziyorum, vitrin, bakınıyorum, tezgâhtar
+  glosses: ja/です = -dir
   en: «Just» burada "sadece" demektir ve fiilin iki parçası arasında durur.
   tr: Birkaç dilin iki kelimeyle kurduğu süren eylemi «-ıyor-» verir. «Bak-», bile isteye bakmaktır; "gör-" kendiliğinden olur.
   es: Fiilden önce «solo», "sadece" demektir; "estoy solo" ise "yalnızım" olur. Meksikalılar «mirando» yerine çoğu kez "viendo" der.
@@ -78,9 +79,9 @@ bigger-size:
   from: 655b82
   labels: siz | sahip olmak | bir | büyük | daha | beden
   keywords: bir beden büyük, numara, dar geldi, küçük geldi, kıyafet
-  glosses: you-have = sahipsiniz
+  glosses: you-have = sahipsiniz | it/Ha = sahipsiniz
   en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır; "big" bu ekten önce g'sini ikizleştirir.
-  tr: 'Avrupa dilleri satıcıya "sizde var mı" diye sorar. Türkçede sahip, giysinin kendisidir: «beden-» iyelik eki alır.'
+  tr: 'Avrupa dilleri satıcıya "sizde var mı" diye sorar. Türkçede sahip, giysinin kendisidir: «bedeni» bu yüzden iyelik eki taşır.'
   es: «Talla» giysi bedenidir. Ayakkabının "número"su, öteki şeylerin "tamaño"su olur.
   de: Almanca aynı ürünün "bir numara büyüğünü" ister. "Groß", «-er» alırken o'su ö olur.
   fr: «Taille» bel de demektir; ayakkabı numarası "pointure"dür. Bir büyük beden "la taille au-dessus" olur.
@@ -102,11 +103,11 @@ take-this-one:
   ja: «します» genellikle "yapmak"tır; «に» ardından bir seçimde karar kılmak demektir. Yemek siparişinde de kullanılır.
 no-bag:
   from: 765e29
-  labels: ben | değil | ihtiyaç duymak | poşet
+  labels: ben | -me (olumsuzluk) | ihtiyaç duymak | poşet
   keywords: torba, naylon, çanta, kasa, poşet istemiyorum
-  glosses: have = sahip
+  glosses: have = sahip | fr/besoin = ihtiyaç
   en: Sayılabilen isim, olumsuz cümlede bile «a» alır. «Bag» kâğıt, naylon ya da deri olabilir.
-  tr: Avrupa dillerinde "ben" vardır; Türkçe cümlede hiç kişi yoktur. «Poşet-», Fransızca "pochette" kelimesinden gelir.
+  tr: Avrupa dillerinde "ben" vardır; Türkçe cümlede hiç kişi yoktur. «Poşete» içindeki "poşet", Fransızca "pochette" kelimesinden gelir.
   es: Herhangi bir poşet kastedildiği için artikel gerekmez. İspanya'da eril "bolso" el çantasıdır.
   de: «Keine», olumsuzlukla "bir"i tek kelimede toplar. «Tüte» kâğıt ya da naylondur; sağlam çantaya "Tasche" denir.
   fr: «Pas», "ihtiyacı olmak" kalıbını ikiye böler. Kasada "pas besoin de sac" (poşete gerek yok) demek yeter.
@@ -130,7 +131,7 @@ return-shirt:
   from: e1f987
   labels: ben | istemek | iade etmek | bu | gömlek
   keywords: geri vermek, değişim, para iadesi, değiştirmek, kıyafet
-  glosses: like = istemek | to = -mek | OBJ = NES.
+  glosses: like = istemek | to = -mek | OBJ = NES. | ja/返品したい = iade-etmek-ister
   en: «Return» nesneyle "geri vermek", nesnesiz "geri dönmek" demektir.
   tr: "Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda."
   es: «Devolver» geri vermek, "volver" geri dönmektir. «Camisa» düğmelidir; "camiseta" tişörttür.
@@ -141,9 +142,9 @@ return-shirt:
   ja: «返品» mal iadesidir; istek «-たい» ekindedir. Sözü «が» ile açık bırakmak, "iade edecektim de" gibi ricayı yumuşatır.
 anything-cheaper:
   from: b31a66
-  labels: var olmak | orada (kalıp) | bir şey | ucuz | daha
+  labels: var olmak | dolgu özne | bir şey | ucuz | daha
   keywords: uygun fiyatlı, hesaplı, bütçe, ekonomik, indirimli
-  glosses: has = sahip
+  glosses: has = sahip | ja/の = olan | it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/es = dolgu-özne
   en: Sıfatlar genellikle isimden önce gelir; ama «anything» kelimesini izler.
   tr: 'Birçok dilde başta duran "var mı" kalıbı Türkçede sondadır: «var» ile «mı». Sıfat da "bir şey"den önce gelir.'
   es: «Hay» tek kelimeyle "var" demektir. «Algo», "bir şey" gibi soruda da düz cümlede de aynıdır.
@@ -158,7 +159,7 @@ in-blue:
   keywords: renk, başka renk, stok, mevcut, lacivert
   glosses: has = sahip
   en: Ortada gelen bir şey yoktur. «Come in», ürünün hangi renk ve bedenlerde üretildiğini anlatan mağaza sözüdür.
-  tr: 'Avrupa dilleri ürünü "mavide" sorar. Türkçe, Japonca gibi rengi ürüne mal eder: «-si» onu "mavi olanı" yapar.'
+  tr: 'Avrupa dilleri, kelimesi kelimesine "mavide var mı" diye sorar. Türkçe, Japonca gibi rengi ürüne mal eder: «-si» onu "mavi olanı" yapar.'
   es: Ürünler, İngilizcedeki gibi bir renkte "gelir". Satıcıya "¿lo tiene en azul?" diye de sorabilirsiniz.
   de: «Gibt es», "var mı" demektir; ürün «das» olur. «In» ardından renk isimleşir ve büyük harf alır.
   fr: Fransızca, ürünün mavi olarak "var olup olmadığını" sorar. «En» ardından renk, ürün ne olursa olsun eril kalır.
@@ -172,11 +173,11 @@ sell-stamps:
   glosses: some = bazı
   en: «You», dükkânın tamamıdır. Geniş zaman, genel olarak ne sattığını sorar.
   tr: "Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul»."
-  es: Çoğul «-en», dükkâna ve çalışanlarına seslenir. Pula İspanya'da "sellos", Meksika'da çoğu kez "timbres" denir.
+  es: Çoğul «-en» ile dükkânın bütün çalışanlarına seslenirsiniz. Pula İspanya'da "sellos", Meksika'da çoğu kez "timbres" denir.
   de: «Ver-» ön eki, "kaufen" (satın almak) fiilini "satmak" yapar. «Brief-» mektup demektir.
   fr: Çoğul isim «des» ister; Türkçedeki gibi yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
   it: "İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğulla seslenir: «-ete»."
-  pt: Çoğul «vocês» işletmeyi sorar. Tekil "você", satıcının kendisini sorardı.
+  pt: Çoğul «vocês» ile soruyu dükkânın bütününe sorarsınız. Tekil "você" yalnızca karşınızdaki satıcıyı kastederdi.
   ja: «-ています», "satıyor musunuz" gibi düzenli satışı sorar. Yalın "urimasu ka", "satar mısınız" demek olurdu.
 kilo-apples:
   from: b8e7f1
@@ -197,16 +198,17 @@ when-close:
   glosses: when = ne-zaman
   en: 'Soruda "at" genellikle atılır; ama yanıtta vardır: "at six" (altıda).'
   tr: 'Birçok dil "hangi saatte" der; Türkçe sayıyı sorar. Edatın yerindeki «-ta», yanıtta da kalır: "beşte".'
-  es: Saat için "tiempo" değil, her zaman «hora» denir. Çoğul «cierran» bütün çalışanlara seslenir.
+  es: Saat için "tiempo" değil, her zaman «hora» denir. Çoğul «cierran» ile bütün çalışanlara seslenirsiniz.
   de: «Wann» (ne zaman), "saat kaçta" yerine de geçer. Konuşmada "wann machen Sie zu?" da duyarsınız.
   fr: Konuşma dilinde soru sözleri sonda, yanıtın geleceği yerde kalır.
-  it: Çoğul «-ete» işletmeye seslenir. Birçok küçük dükkân öğlen de kapanır; iki saat duyabilirsiniz.
+  it: Çoğul «-ete» ile bütün çalışanlara seslenirsiniz. Birçok küçük dükkân öğlen de kapanır; size iki ayrı kapanış saati söyleyebilirler.
   pt: «Horas» soruda bile çoğuldur. Brezilyalılar özenli "a que horas" sözündeki "a"yı çoğu kez atar.
   ja: '«閉まります», "kapanır" demektir. Birinin bir şeyi kapatması başka bir fiildir: "shimemasu".'
 suits-you:
   from: 3247e2
   labels: o | renk | yakışmak | sana
   keywords: iltifat, çok yakışmış, seni açmış, kıyafet, şık
+  glosses: pt/você = sen
   en: «Suits» yakışmak, "fits" ise bedenin uymasıdır. İngilizler "colour" yazar.
   tr: 'Birçok dil "iyi durmak" ya da "iyi gitmek" der; Türkçede bunun ayrı bir fiili vardır. Renk kişiye yönelir: «sana».'
   es: Renk sizde "iyi durur". Bir giysi için «queda bien», bedeninin uyduğunu da anlatabilir.
@@ -297,7 +299,7 @@ who-is-next:
   keywords: kuyruk, sıra, sıra kimde, beklemek, gişe
   glosses: turn = sıra
   en: «Next» artikelsiz ve isimsiz, tek başına durur. «Who's», "whose" (kimin) ile aynı okunur.
-  tr: 'Başka dillerde "sonraki" denir. Türkçe kişiyi eklerle kurar: «sıra-», «-da-» ve «-ki»; soru kelimesi de sondadır.'
+  tr: 'Başka dillerde "sonraki" denir. Türkçe kişiyi eklerle kurar: "sıra", «-da-» ve «-ki»; soru kelimesi de sondadır.'
   es: "İspanyolca fiil kullanır: kim izliyor? İspanya'da kuyruğa giren \"¿quién es el último?\" (son kim?) diye sorar."
   de: «Wer», "kim" demektir. «Nächste» isim gibi kullanıldığı için artikel ve büyük harf alır.
   fr: Fransızca "sıra kimde?" diye sorar. «Le tour» sıra, "la tour" ise kuledir.
@@ -308,7 +310,7 @@ lend-euros:
   from: 011fa6
   labels: borç vermek | bana | on | avro
   keywords: ödünç, borç almak, para, nakit, avro
-  glosses: me = bana
+  glosses: me = bana | en/Lend = borç-ver | de/Leih = borç-ver | fr/Prête = borç-ver | pt/empresta = borç-ver | ja/貸して = borç-ver
   en: Borç vermek «lend», borç almak "borrow" olur. Birçok kişi cümleyi çevirip "can I borrow ten euros?" diye sorar.
   tr: Öteki dillerde para da kitap da aynı fiille ödünç verilir. Türkçe, para için "borç", kendisi geri gelecek şey için "ödünç" der.
   es: «-me» bir hece ekler; vurgu yerinde kalsın diye «préstame» işaret alır.
@@ -321,9 +323,9 @@ going-to-market:
   from: 35ac0a
   labels: ben | gitmek | -e | artikel | pazar
   keywords: çarşı, alışveriş, semt pazarı, tezgâh, manav, market
-  glosses: going = gitmekte
+  glosses: going = gitmekte | es/Voy = gidiyorum | pt/Vou = gidiyorum | ja/行って = gidip | ja/くる = gelmek
   en: «I'm going», "gidiyorum" gibi hem yolda olduğunuzu hem de çıkmak üzere olduğunuzu anlatabilir. «Market» burada pazardır.
-  tr: Avrupa dillerindeki edatla artikelin yerinde tek bir ek vardır. «Pazar-» gün adıdır da; bizim "market" ise dükkândır.
+  tr: 'Avrupa dillerindeki edatla artikelin yerinde tek bir ek vardır: «pazara». "Pazar" aynı zamanda gün adıdır; bizim "market" ise dükkândır.'
   es: '"A" ile "el" kaynaşıp «al» olur. «Voy», ortak tek harfleri olmasa da "ir" (gitmek) fiilindendir.'
   de: «Zum», "zu dem" sözünün kaynaşmışıdır. «Gehe» yürümeyi düşündürür; arabayla ya da bisikletle "fahre" dersiniz.
   fr: '"À" edatıyla "le" artikeli kaynaşıp «au» olur; tek bir o diye okunur.'
@@ -359,13 +361,14 @@ think-about-it:
   from: 75a612
   labels: ben | düşünmek | hakkında | o
   keywords: karar vermek, kararsızım, belki, emin değilim, sonra
+  glosses: de/darüber = onun-hakkında | de/nach = ön-ek | fr/y = onun-hakkında | it/Ci = onun-hakkında
   en: «Think about», bir şeyi ölçüp biçmektir. Mağazada çoğu kez, almadan çıkmanın kibar yoludur.
   tr: Avrupa dilleri neyi düşüneceğini de söyler; Türkçe bunu atar. Gelecek zaman yerine «-eyim» gelir, «biraz» da sözü yumuşatır.
   es: Bir kararı tartarken, Türkçedeki gibi edatsız "onu düşünürsünüz". "Pensar en" yalnızca aklından geçirmektir.
   de: «Darüber», "onun hakkında" demektir. «Nach», düşünmeyi "üzerinde kafa yormak" yapar.
   fr: Tek harfli «y», "onun hakkında" yerine geçer. Bir seçimi tartmak "penser" değil, «réfléchir» olur.
   it: '«Ci» "onun hakkında", «-ò» "-eceğim" demektir. "Ci penso io" sözüne dikkat: "ben hallederim" anlamına gelir.'
-  pt: '«Nisso», "em" ile "isso" kaynaşmasıdır: "onda" düşünürsünüz. Mağazada çoğu kez «vou pensar» yeter.'
+  pt: '«Nisso», "em" ile "isso" kaynaşmasıdır: kelimesi kelimesine "onda düşüneceğim" denir. Mağazada çoğu kez «vou pensar» yeter.'
   ja: «-おきます», işi ilerisi için yapma anlamını katar. Satıcı bunu genellikle kibar bir hayır diye anlar.
 handmade:
   from: 0e84f1
@@ -383,9 +386,9 @@ second-is-free:
   from: 78aafd
   labels: artikel | ikinci | olmak | bedava
   keywords: bir alana bir bedava, kampanya, ücretsiz, promosyon, indirim
-  glosses: one = olan
+  glosses: one = olan | fr/offert = hediye
   en: «One» burada sayı değildir; "ikincisi" kelimesindeki ek gibi ismin yerini tutar. «Free» hem "bedava" hem "özgür" demektir.
-  tr: «İki-», «-nci-» ile sıra sayısı olur; «-si» de artikelin işini görüp "onlardan" der. «Bedava» fiilsiz yüklem olur.
+  tr: '"İki", «-nci-» ile sıra sayısı olur; «-si» de artikelin işini görüp "onlardan" der. «Bedava» fiilsiz yüklem olur.'
   es: Bedava «gratis», boş ya da serbest ise "libre" olur. Levhalarda bu kampanya "2x1" diye geçer.
   de: Artikel, söylenmeyen ürünün cinsiyetine uyar; "der" ya da "die" de olabilir. «Gratis» yerine "kostenlos" da denir.
   fr: Mağazalar düz "gratuit" (bedava) yerine «offert» (hediye) demeyi sever. Yalnızca "satışa sunulmuş" demek değildir.
@@ -396,6 +399,7 @@ where-fitting-room:
   from: 62b06a
   labels: nerede | olmak | artikel | deneme kabini
   keywords: soyunma kabini, prova odası, denemek, kıyafet, giyinme odası
+  glosses: en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
   en: «Fitting room», giysinin olup olmadığına baktığınız yerdir. Amerikalılar "dressing room", İngilizler "changing room" da der.
   tr: İki ismi edat değil, «-i» eki bağlar. «Nerede», Avrupa dillerinin tersine sona gelir ve fiil istemez.
   es: «Probador», "probar" (denemek) fiilinden türer. Bir şeyin yeri "es" ile değil, «está» ile sorulur.

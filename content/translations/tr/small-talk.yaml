@@ -27,9 +27,9 @@ where-from:
   from: a3f391
   labels: nere | olmak | siz | -den
   keywords: ülke, memleket, uyruk, milliyet, nereden
-  glosses: are = -siniz
+  glosses: "are = -siniz | de/Woher = nereden | tr/Nerelisiniz = Nerelisiniz : nere + -li + siz"
   en: «Where» başa geçer ve edatı «from» cümlenin sonunda tek başına kalır.
-  tr: "İngilizcedeki dört kelimenin işini tek kelime görür: «nere-» yeri sorar, «-li-» kökeni, «-siniz» kişiyi bildirir."
+  tr: 'İngilizcedeki dört kelimenin işini tek kelime görür: "nere" yeri sorar, «-li-» kökeni, «-siniz» kişiyi bildirir.'
   es: Edat «dónde» önünde kalmak zorundadır. Köken "está" ile değil, her zaman «es» ile söylenir.
   de: Almanca nereden geldiğinizi sorar. «-her», «wo-» (nerede) kelimesine konuşana doğru hareket anlamı katar.
   fr: Fransızca "gelmek" fiilini kullanır; "de", «où» önünde kısalıp «d'» olur. Yanıt "je viens de" diye başlar.
@@ -38,8 +38,9 @@ where-from:
   ja: '"Memleketiniz neresi?" diye sorarsınız. «どちら» (ne taraf), "doko" (nere) kelimesinin daha nazik biçimidir.'
 three-years:
   from: 58741e
-  labels: ben | yaşamak | burada | -dır (süre) | üç | yıl
+  labels: ben | yaşamak | burada | -den beri | üç | yıl
   keywords: ne zamandır, sene, oturuyorum, ikamet, süre, beri
+  glosses: "en/for = boyunca | ja/ここ = bura | ja/三年間 = üç-yıl-boyunca : üç + yıl + boyunca"
   en: "Geçmişte başlayıp süren iş için İngilizce üç fiil kullanır: «I've been living». Türkçede \"yaşıyorum\" yeter."
   tr: Avrupa dillerindeki edatın işini «-dır» görür; fiil şimdiki zamandadır. Sayıdan sonra isim çoğul olmaz.
   es: Hâlâ burada yaşadığınız için fiil, Türkçedeki gibi şimdiki zamandadır. «Desde hace», "... öncesinden beri" demektir.
@@ -50,8 +51,9 @@ three-years:
   ja: «三年間» sayıyı, "yıl"ı ve "süre"yi tek kelimede toplar. «-でいます», "-yor" gibi süren durumu gösterir.
 dont-understand:
   from: 3e715a
-  labels: ben | değil | anlamak
+  labels: ben | -me (olumsuzluk) | anlamak
   keywords: anlamadım, kafam karıştı, anlaşılmıyor, dil, efendim
+  glosses: ja/分かりません = anlamaz
   en: «Understand» bir durum bildirir; bu yüzden tam şu anı kastetseniz de geniş zamanda kalır.
   tr: Avrupa dillerinde ayrı bir kelime olan olumsuzluk, fiilin ortasındaki «-mı-» ekidir. Bütün cümle tek kelimeye sığar.
   es: Fiil "entender"dir. Ortadaki e, vurgu aldığında «-ie-» olur.
@@ -64,7 +66,7 @@ speak-slower:
   from: b278cc
   labels: konuşmak | daha | yavaş | lütfen
   keywords: ağır ağır, tane tane, çok hızlı, yavaşlamak, anlamadım
-  glosses: you = siz
+  glosses: you = siz | en/Speak = konuşun | es/Hable = konuşun | de/Sprechen = konuşun | fr/Parlez = konuşun | it/Parli = konuşun | pt/Fale = konuşun | ja/話して = konuşun | de/langsamer = daha-yavaş
   en: «-ly» ile biten zarflar ayrı bir «more» (daha) ile karşılaştırılır. Gündelik dilde "speak slower" da duyulur.
   tr: «Yavaş» ek almadan hem sıfat hem zarf olur; birçok dil ikisini ayırır. Emir sona gelir ve «-un» ile kibarlaşır.
   es: Kibar emirde "habla", «hable» olur. Latin Amerika'nın bazı yerlerinde «despacio», "yavaş" gibi "alçak sesle" anlamına da gelir.
@@ -116,7 +118,7 @@ how-old:
   keywords: yaş, yaşın kaç, doğum günü, genç, kaç doğumlusun
   glosses: have = sahip | you-have = sahipsin | are = -sin
   en: «Old» (yaşlı) yalnızca ölçüyü adlandırır; küçük bir çocuğa da böyle sorulur.
-  tr: Başka dillerde yıllara sahip olunur ya da ne kadar yaşlı olunduğu sorulur. Türkçede bir yaş"ta" bulunulur; «kaç» sayının, «-sın» kişinin yerindedir.
+  tr: "Başka dillerde yıllara sahip olunur ya da ne kadar yaşlı olunduğu sorulur. Türkçe bulunma ekini kullanır: «yaşındasın». «Kaç» sayının yerini tutar."
   es: 'Yıllar, sahip olunan bir şeydir. Yanıtta da aynı fiil kullanılır: "tengo veinte años" (yirmi yaşındayım).'
   de: Almanca, İngilizce gibi "ne kadar yaşlısın?" diye sorar. Yanıt "ich bin zwanzig" (yirmiyim) olur.
   fr: "Yaşa sahip olunur; samimi dilde soru sona gelir. Yanıtta \"ans\" (yıl) söylenmelidir: \"j'ai vingt ans\"."
@@ -140,6 +142,7 @@ where-you-live:
   from: 24f017
   labels: nerede | sen | oturmak (yaşamak)
   keywords: ev, adres, mahalle, semt, yaşıyorsun, ikamet
+  glosses: ja/どこ = nere
   en: «Live» hem bir yerde oturmayı hem hayatta olmayı anlatır; birçok dil bu ikisini ayırır.
   tr: 'Öteki diller "yaşamak" ya da "ikamet etmek" der. Türkçe ise sandalyede oturmakla aynı fiili kullanır: «oturuyorsun».'
   es: «Dónde» soru sorduğu için vurgu işareti alır. Arjantin'de fiil "vivís" olur.
@@ -152,6 +155,7 @@ like-reading:
   from: ccb5ba
   labels: ben | sevmek | okumak
   keywords: kitap, hobi, hoşlanmak, boş zaman, ilgi alanı
+  glosses: pt/gosto = hoşlanmak | pt/de = -den
   en: «-ing», "-ma" eki gibi fiili bir uğraşın adına çevirir. "I like to read" de hemen hemen aynı anlamdadır.
   tr: «-ma-» fiili isim, «-yı» da nesne yapar; birçok dil yalın mastarla yetinir. Hoşlanmak ile sevmek için tek fiil yeter.
   es: '"Okumak hoşuma gider" sözündeki gibi özne okumaktır. Fiil bu yüzden "gusto" değil, «gusta» olur.'
@@ -164,6 +168,7 @@ play-guitar:
   from: 6b7caf
   labels: ben | çalmak | artikel | gitar
   keywords: müzik, enstrüman, çalgı, hobi, müzisyen, grup
+  glosses: en/play = oynamak | de/spiele = oynamak | fr/joue = oynamak
   en: «The» belli bir gitarı göstermez. Çalgı adları bu artikeli alabilir; spor adları hiç almaz.
   tr: İngilizce, Almanca ve Fransızcada çalgı da oyun gibi "oynanır". Türkçe ise zil ve hırsızlık için de kullandığı "çalmak" fiilini seçer.
   es: '«Toco», "dokunuyorum" anlamına da gelir. Türkçedeki gibi oyun ve spor için ayrı bir fiil vardır: "jugar".'
@@ -177,7 +182,7 @@ weekend-how:
   labels: nasıl | idi | senin | hafta | son
   keywords: cumartesi, pazar, nasıl geçti, tatil, neler yaptın
   en: «How was» bir döküm değil, kısa bir değerlendirme bekler. "Good, thanks" (iyiydi, sağ ol) tam bir yanıttır.
-  tr: Avrupa dillerinde ayrı bir fiil olan "idi", burada «-dı» ekidir ve doğrudan soru kelimesi «nasıl-» üzerine gelir.
+  tr: Avrupa dillerinde ayrı bir fiil olan "idi", burada «-dı» ekidir ve doğrudan soru kelimesi "nasıl" üzerine gelir.
   es: «Fin de semana» sözünde sıra Türkçenin tersidir; arkadaşlar kısaca "finde" der. İspanya'da söze "qué tal" ile başlamak yeğlenir.
   de: «War», "idi" demektir. Birleşik kelime, "Woche" (hafta) ile "Ende" (son) arasına bir n alır.
   fr: Samimi Fransızca önce "nasıldı" diye sorar, özneyi sonra söyler. «Week-end» İngilizceden alınmıştır.
@@ -188,7 +193,7 @@ have-cat:
   from: ac6e08
   labels: ben | sahip olmak | bir | kedi
   keywords: evcil hayvan, yavru kedi, beslemek, pisi, sahiplenmek
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/Ho = sahibim
   en: "\"Kedim var\" yerine «have» (sahip olmak) kullanılır; sayılabilen tekil isim «a» ister. İngilizler çoğu kez \"I've got a cat\" der."
   tr: Avrupa dillerinde özne siz olursunuz ve kediye "sahip olursunuz". Türkçede özne kedidir; siz yalnızca «-m» ekindesiniz.
   es: «Un gato» erkek kedi ya da genel olarak kedidir. Dişiyse "una gata" deyin.
@@ -201,7 +206,7 @@ your-number:
   from: 8d587a
   labels: vermek | bana | senin | numara
   keywords: telefon, cep, iletişim, aramak, mesaj atmak
-  glosses: me = bana | pass = uzat
+  glosses: me = bana | pass = uzat | en/Give = ver | de/Gib = ver | fr/Donne = ver
   en: Fiilin hemen ardındaki «me», edat almadan "bana" demektir. Tek başına «number», telefon numarası diye anlaşılır.
   tr: Avrupa dillerinde ayrı yazılan "senin", «numaranı» içindeki «-n-» ekidir; ardından «-ı» gelir. Emir «ver» sondadır.
   es: «-me» emre bitişik yazılır. İşaretsiz «tu» "senin", işaretli "tú" ise "sen" demektir.
@@ -214,6 +219,7 @@ know-each-other:
   from: 0a5d15
   labels: siz | tanımak | birbirini
   keywords: tanışmak, tanıştırmak, tanıdık, arkadaş, tanıştınız mı
+  glosses: ja/お知り合い = HON-tanıdık | ja/です = -dir
   en: «You» hem "sen" hem "siz"dir; birden çok kişiye sorduğunuzu yalnızca «each other» gösterir.
   tr: 'Avrupa dillerinde ayrı bir söz olan "birbirini", Türkçede tek harftir: «-ş-», "tanımak" fiilini "tanışmak" yapar.'
   es: «Se», çoğul fiille "birbirini" anlamına gelebilir. İspanya'da arkadaşlara "¿os conocéis?" diye sorulur.
@@ -221,7 +227,7 @@ know-each-other:
   fr: Kelimenin yinelenmesi hata değildir. İlk «vous» öznedir, ikincisi "birbirinizi" demektir.
   it: «Vi» "birbirinizi", «-ete» ise çoğul "siz" demektir. Aynı biçim arkadaşlara da yabancılara da söylenir.
   pt: «Vocês» çoğul "siz"dir. "Conhecer" kişileri ve yerleri tanımak, "saber" ise bilmektir.
-  ja: '"İkiniz tanışık mısınız?" diye sorarsınız. Bu isim, «知り» (tanı) ile "-ş-" ekinin işini gören «合い» parçasından oluşur.'
+  ja: Kelimesi kelimesine "ikiniz tanıdık mısınız?" diye sorarsınız. Bu isim, «知り» (tanı) ile "-ş-" ekinin işini gören «合い» parçasından oluşur.
 favorite-movie:
   from: ee89fb
   labels: ne | olmak | senin | en sevilen | film
@@ -236,7 +242,7 @@ favorite-movie:
   ja: «一番» aslında "bir numara" demektir ve "en" yerine geçer. Samimi soru, Türkçedeki gibi fiilsiz, «何» (ne) ile bitebilir.
 cannot-dance:
   from: 293274
-  labels: ben | değil | bilmek | dans etmek
+  labels: ben | -me (olumsuzluk) | bilmek | dans etmek
   keywords: dans edemem, oynamak, parti, kulüp, düğün
   glosses: to = -mek | I-know = biliyorum
   en: Beceri anlatılırken «know» ardından «how» (nasıl) gerekir. Daha kısa olan "I can't dance" de aynı şeyi söyler.
@@ -263,9 +269,9 @@ come-with-us:
   from: 83b153
   labels: gelmek | ile | biz
   keywords: katılmak, davet, birlikte, beraber, sen de gel
-  glosses: us = biz
+  glosses: us = biz | en/Come = gel | es/Ven = gel | de/Komm = gel | fr/Viens = gel | it/Vieni = gel | pt/Vem = gel | ja/おいで = gel
   en: Edattan sonra "we", «us» olur. Dinleyen size katılacağı için, Türkçedeki gibi "go" değil «come» denir.
-  tr: Avrupa dillerindeki edatın yerinde «-le» eki vardır; zamir ondan önce «bizim-» olur. Fiil de başta değil, sondadır.
+  tr: Avrupa dillerindeki edatın yerinde «-le» eki vardır; zamir ondan önce "bizim" olur. Fiil de başta değil, sondadır.
   es: «Nosotros» edattan sonra da değişmez. Yalnızca kadınlardan oluşan bir grup "nosotras" der.
   de: «Mit», «uns» olmadan da kullanılabilir. Yalnızca «komm mit», "sen de gel" demektir.
   fr: Arkadaşlar "biz" yerine çoğu kez "on" der; ama «avec» gibi bir edattan sonra «nous» gerekir.
@@ -315,9 +321,9 @@ you-are-right:
   from: 58c57d
   labels: sen | olmak | haklı
   keywords: doğru, katılıyorum, aynen, kesinlikle, hakkın var
-  glosses: have = sahip | you-have = sahipsin
+  glosses: have = sahip | you-have = sahipsin | de/recht = hak
   en: «Right» burada yalnızca sözü değil, kişiyi niteler. «You're», "your" (senin) ile aynı okunur.
-  tr: Birçok dil "hakkın var" ya da "aklın var" der. Türkçede «hak-», «-lı-» ve «-sın» tek kelimede birleşir; fiil gerekmez.
+  tr: Birçok dil "hakkın var" ya da "aklın var" der. Türkçede "hak", «-lı-» ve «-sın» tek kelimede birleşir; fiil gerekmez.
   es: Haklı olmak, akla sahip olmaktır. "Yerden göğe haklısın" demek için "tienes toda la razón" deyin.
   de: Almancada "hakkın var" denir. "Richtig" doğru yanıt içindir; yanıtı veren kişi için kullanılmaz.
   fr: 'Akla sahip olunur ve artikel kullanılmaz. Haksız olmak da böyle kurulur: "tu as tort".'
@@ -328,6 +334,7 @@ only-joking:
   from: 64df50
   labels: ben | sadece | şaka yapmak
   keywords: şakaydı, takılmak, dalga geçmek, ciddi değilim, espri
+  glosses: ja/冗談 = şaka
   en: «Only», fiilin iki parçası arasına girer. Amerikalılar çoğu kez kısaca "just kidding" der.
   tr: Birçok dilde tek fiil varken Türkçede şaka "yapılır". Onların yardımcı fiille kurduğu zamanı «-ıyordu-» ekleri verir.
   es: «Bromeando», "broma" (şaka) kelimesinden gelir. Anlatılan fıkraya ise "chiste" denir.
@@ -353,6 +360,7 @@ come-often:
   from: 3386eb
   labels: sen | gelmek | buraya | sık
   keywords: müdavim, flört, tanışma, bar, sık sık
+  glosses: ja/ここ = bura
   en: Geniş zaman alışkanlığı sorar. Bu soru aynı zamanda ünlü bir tanışma klişesidir.
   tr: 'Türkçe yönü ekle ayırır: "burada" değil, «buraya»; birçok dilde ikisi aynı kelimedir. «-ir» alışkanlığı gösterir.'
   es: Aslında "izlenmiş" demek olan «seguido», Latin Amerika'da "sık" anlamındadır. İspanya'da "a menudo" denir.
@@ -365,6 +373,7 @@ beer-on-me:
   from: 9b2be5
   labels: ben | ısmarlamak | sana | bir | bira
   keywords: içki, benden, ikram, bar, hesap benden
+  glosses: en/buy = satın-almak
   en: «'ll», o anda yapılan bir teklifi gösterir. «Buy» (satın almak) fiilinin hemen ardındaki «you», "sana" demektir.
   tr: Avrupa dilleri "satın almak", "sunmak" ya da "ödemek" der; Türkçede bu iş için "ısmarlamak" vardır. Teklifi «-yayım» eki yapar.
   es: "Birini \"davet etmek\", hesabını ödemektir. İspanya'da bir edat eklenir: \"te invito a una cerveza\"."
@@ -375,8 +384,9 @@ beer-on-me:
   ja: «おごる», tam olarak "ısmarlamak" demektir. «ビール» kelimesinin ünlüsünü uzatın; kısa "biru" binadır.
 dont-know-either:
   from: d48c8c
-  labels: ben | değil | bilmek | de
+  labels: ben | -me (olumsuzluk) | bilmek | de
   keywords: fikrim yok, bilmem, emin değilim, haberim yok, bilgim yok
+  glosses: ja/知らない = bilmez
   en: Olumsuz cümlede "too" (de) yerini «either» kelimesine bırakır; o da sonda durur.
   tr: Birçok dil olumsuz cümlede başka bir kelimeye geçer; Türkçede «de» değişmez. Ardına geleceği bir kelime gerektiği için «ben» söylenir.
   es: «Tampoco» hem olumsuzluğu hem "de" anlamını taşır. Fiilden önce gelince ayrıca "no" eklenmez.
@@ -400,7 +410,7 @@ my-name-is:
   ja: «申します» alçak gönüllü bir "demek" fiilidir; «と», "diye" gibi adı ona bağlar. Kendi adınıza asla "-san" eklemeyin.
 dont-speak-german:
   from: df4569
-  labels: ben | değil | konuşmak (dil) | Almanca
+  labels: ben | -me (olumsuzluk) | konuşmak (dil) | Almanca
   keywords: dil, konuşamıyorum, anlamıyorum, yabancıyım, Almancam yok
   en: "\"Not\", «speak» fiilini tek başına olumsuz yapamaz; yardımcı \"do\" fiiline yaslanır ve ikisi «don't» diye kısalır."
   tr: Öteki diller "konuşmuyorum" der; Türkçede bu bir tercih gibi duyulabileceği için «bilmiyorum» denir.

@@ -1,7 +1,8 @@
 what-time:
   from: 9d0cd8
-  labels: ne | saat | olmak | o
+  labels: ne | saat | olmak | dolgu özne
   keywords: zaman, saati sormak, saatiniz kaç, vakit, kol saati
+  glosses: en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | de/Wie = ne-kadar
   en: «It» hiçbir şeyi göstermez. «Time» hem saatin kaç olduğu hem de genel olarak zaman için kullanılır.
   tr: Birçok dil "hangi saat" diye sorar; Türkçe sayıyı sorar ve fiil istemez. Sıra ters olsa, "kaç saat" süreyi sorardı.
   es: Saat için "tiempo" değil, her zaman «hora» denir. Soru tekildir ama yanıtların çoğu çoğul "son las" ile başlar.
@@ -14,7 +15,7 @@ no-time:
   from: 1d2886
   labels: ben | değil | sahip olmak | vakit
   keywords: zamanım yok, meşgulüm, acelem var, yoğunum, müsait değilim
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/ho = sahibim | not = değil
   en: «Time» burada artikel almaz. "I have no time" aynı anlamdadır ama biraz daha güçlüdür.
   tr: Avrupa dilleri "sahip değilim" der. Türkçede olumsuzluğun tamamını «yok» taşır; siz yalnızca «-im» ekindesiniz.
   es: «Tiempo» süre olarak zamandır; hava durumu da demektir. Saatin gösterdiği zaman "hora"dır.
@@ -38,8 +39,9 @@ back-in-five:
   ja: '«で», gereken süreyi izler: beş dakikada. «戻る» olduğunuz yere dönmektir; eve dönmek "kaeru" olur.'
 half-past-three:
   from: 3d8dbc
-  labels: o | olmak | buçuk | geçe | üç | saat
+  labels: dolgu özne | olmak | buçuk | geçe | üç | saat
   keywords: üç otuz, 15.30, yarım, saat söylemek, öğleden sonra
+  glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/half = yarım | es/media = yarım | de/halb = yarım | fr/demie = yarım | it/mezza = yarım | pt/meia = yarım
   en: "Yarım, saatten önce söylenir: üçü yarım geçe. \"O'clock\" hiç eklenmez. Amerikalılar daha çok \"three thirty\" der."
   tr: Öteki dillerde tek bir "yarım" vardır; Türkçe sayıdan sonra «buçuk» der. Araya "ve" ya da "geçe" de girmez.
   es: '"Horas" (saatler) söylenmeden anlaşıldığı için «son» ve «las» çoğuldur. Yarım, «y» (ve) ile eklenir.'
@@ -77,12 +79,12 @@ what-day:
   from: e69aeb
   labels: ne | gün | olmak | bugün
   keywords: tarih, hangi gün, takvim, hafta, ayın kaçı
-  glosses: one = insan
+  glosses: one = insan | en/it = dolgu-özne
   en: Bu, haftanın gününü sorar. Ayın kaçı olduğunu öğrenmek için "what's the date?" deyin.
   tr: Avrupa dilleri "hangi gün" der; Türkçe günler arasından seçtirir. «Bugün» de "bu" ile "gün"ün birleşimidir.
   es: «Día», a ile bitse de erildir. Yanıt haftanın günü de olabilir, tarih de.
   de: Almanca "hangi gün" diye sorar; «-er», eril «Tag» kelimesine uyar. "Welchen Tag haben wir?" de duyulur.
-  fr: 'Fransızcada "biz" bir günüzdür; «on» konuşma dilindeki "biz"dir. Yanıt da böyledir: "on est lundi".'
+  fr: 'Kelimesi kelimesine "biz hangi günüz?" diye sorulur; «on» konuşma dilindeki "biz"dir. Yanıt da böyledir: "on est lundi".'
   it: Buna genellikle haftanın günüyle yanıt verilir. Tarih için İtalyanlar "quanti ne abbiamo?" (ayın kaçı?) diye sorar.
   pt: 'Tarihi de haftanın gününü de sorabilir. İş günleri numaralıdır: pazartesi "segunda" (ikinci), salı "terça" (üçüncü).'
   ja: '«何曜日» yalnızca haftanın gününü sorar. Ayın kaçı olduğu ayrı bir kelimeyle sorulur: "nannichi".'
@@ -90,7 +92,7 @@ wait-moment:
   from: 63b6bb
   labels: beklemek | bir | an | lütfen
   keywords: bir saniye, durun, biraz, hatta kalın, sabır
-  glosses: you = siz
+  glosses: you = siz | en/Wait = bekleyin | es/Espere = bekleyin | de/Warten = bekleyin | fr/Attendez = bekleyin | it/Aspetti = bekleyin | pt/Aguarde = bekleyin
   en: «Wait», süreden önce "for" istemez. "One moment, please" daha yumuşak bir biçimdir.
   tr: Avrupa dilleri "bir an" ister; Türkçe «bir dakika» der ve bu tek başına da yeter. Emri «-yin» kibarlaştırır.
   es: '"Esperar" hem beklemek hem ummaktır. Dostça bir "momentito", "bir dakikacık" gibi bekleyişi kısaltır.'
@@ -114,8 +116,9 @@ get-up-early:
   ja: «起きる» hem uyanmak hem kalkmaktır. «早く», "hayai" (erken) sıfatından yapılmış zarftır.
 hurry-late:
   from: e9a077
-  labels: acele etmek | o | olmak | geç
+  labels: acele etmek | dolgu özne | olmak | geç
   keywords: çabuk ol, hadi, geç kaldık, hızlı, oyalanma
+  glosses: en/it's = -dir | de/es = dolgu-özne | fr/il = dolgu-özne | ja/急いで = acele-et
   en: «Up» yön değil, ivedilik katar. «It's late» saatle, "we're late" (geç kaldık) ise sizinle ilgilidir.
   tr: Birkaç dilde acele etmek dönüşlü bir fiildir; Türkçede isimle «et» yeter. Saat de "geçtir" değil, geç "olmuştur".
   es: «Apúrate» Latin Amerika'da kullanılır; İspanya'da "date prisa" denir. «Tarde» isim olarak öğleden sonradır.
@@ -141,7 +144,7 @@ arrived-hour-ago:
   from: 16e4a5
   labels: ben | varmak | bir | saat | önce
   keywords: vardım, ulaştım, varış, bekliyorum, evvel
-  glosses: en:arrived = vardı | pt:arrived = vardım | ja:arrived = vardı
+  glosses: en:arrived = ulaştı | pt:arrived = vardım | ja:arrived = ulaştı
   en: «Ago», "önce" gibi süreden sonra gelir. «Hour» kelimesindeki h okunmadığı için "a" değil, «an» denir.
   tr: Birçok dil, "şu andan önce" için ayrı bir söz kullanır; Türkçede «önce» her durumda aynıdır. Buraya varmak da "gelmek"tir.
   es: 'İspanyolca "önce" için bir fiil kullanır: «hace» (yapar). Onu sürenin önüne koyar.'
@@ -179,9 +182,9 @@ watch-slow:
   from: e99a64
   labels: benim | saat (kol saati) | olmak | geri
   keywords: kol saati, yanlış, saat ayarı, ileri, durmuş
-  glosses: after = geri
+  glosses: after = geri | en/slow = yavaş | pt/atrasado = geri
   en: «Slow» (yavaş) saat, doğru hızda işlese bile olması gerekenden erken bir zamanı gösterir.
-  tr: Öteki diller aleti ve süreyi ayrı kelimelerle söyler; «saat-» hepsine yeter. Saat de "yavaş" olmaz, geri kalır.
+  tr: Öteki diller aleti ve süreyi ayrı kelimelerle söyler; Türkçede hepsi "saat"tir. İngilizcenin tersine «saatim» "yavaş" olmaz, geri kalır.
   es: Saat "lento" (yavaş) değil, Türkçedeki gibi «atrasado» (geri) olur. İleri giden saat "adelantado"dur.
   de: Geri kalan saat "arkadan gider"; fiil, ikiye ayrılan "nachgehen"dir. İleri giden saat için "geht vor" denir.
   fr: '"Rötar" ile akraba olan «retarde», tek başına "geri kalıyor" demektir. İleri gidiyorsa "ma montre avance" deyin.'
@@ -205,8 +208,9 @@ not-ready:
   from: f3f3cb
   labels: ben | olmak | değil | hazır | henüz
   keywords: hazırlanıyorum, bekle, bitmedi, biraz daha, hazırlık
+  glosses: not = değil
   en: «Yet» sona gelir ve durumun değişeceğini sezdirir. "Still not ready", "hâlâ hazır değil" gibi sabırsız duyulur.
-  tr: Öteki dillerde fiil de sıfat da aynı kelimeyle olumsuz olur. Türkçede sıfat için ayrı bir «değil-» vardır; kişi ekini de o alır.
+  tr: 'Öteki dillerde fiil de sıfat da aynı kelimeyle olumsuz olur. Türkçede sıfat için ayrı bir "değil" vardır; kişi ekini de o alır: «değilim».'
   es: «Listo», «estoy» ile "hazır", "soy" ile "zeki" demektir. Kadınlar "lista" der.
   de: «Noch nicht», "henüz değil" demektir. «Fertig» hem "hazır" hem "bitmiş"tir.
   fr: «Pas encore», "henüz değil" demektir ve tek başına yanıt olabilir. Kadınlar t'yi okuyarak "prête" der.
@@ -230,7 +234,7 @@ come-before-noon:
   from: 033684
   labels: gelmek | önce | öğle
   keywords: öğlen, sabah, on iki, erken, randevu
-  glosses: you = siz | of = -den | of-the = -den+artikel
+  glosses: you = siz | of = -den | of-the = -den+artikel | en/Come = gelin | es/Venga = gelin | de/Kommen = gelin | fr/Venez = gelin | it/Venga = gelin | pt/Venha = gelin | ja/来て = gelin
   en: «Noon» tam saat on ikidir ve artikel almaz. "By noon" on ikiyi de kapsardı.
   tr: «Önce», Avrupa dillerindeki edatların tersine isimden sonra gelir ve «-den» ister. Emir «gelin» de sondadır.
   es: «Antes», "-den önce" gibi "de" ister; o da "el" ile kaynaşıp «del» olur. «Venga», "venir" fiilinin kibar emridir.
@@ -245,7 +249,7 @@ talk-after-dinner:
   keywords: akşam yemeği, sohbet, görüşmek, daha sonra, akşam
   glosses: us = biz | let = hadi | one = insan | es:of = -den | pt:of = -den | of-the = -den+artikel
   en: «Let's» içindeki «'s», "is" değil "us" kısaltmasıdır. Öğün adları genellikle artikel almaz.
-  tr: Birçok dilde akşam yemeğinin ayrı bir adı vardır; Türkçede «yemek-» yeter. Öneriyi de sondaki «-alım» yapar.
+  tr: Birçok dilde akşam yemeğinin ayrı bir adı vardır; Türkçede «yemekten sonra» demek yeter. Öneriyi de sondaki «-alım» yapar.
   es: Tek bir ünlü, "hablamos" (konuşuyoruz) sözünü «hablemos» (konuşalım) yapar. «Después», isimden önce «de» ister.
   de: «Lass uns», "-alım" demektir; fiil sona kadar bekler. «Essen», "yemek" gibi sıradaki öğündür; tam adı "Abendessen" olurdu.
   fr: Arkadaşlar öneriyi «on» ve şimdiki zamanla yapar. Quebec ve Belçika'da «dîner» öğle yemeğidir.
@@ -254,9 +258,9 @@ talk-after-dinner:
   ja: '«後» bir isimdir: "yemeğin sonrasında" konuşursunuz. «話そう» kelimesindeki uzun ō, samimi "-alım"dır.'
 time-flies:
   from: ed6b16
-  labels: artikel | zaman | geçmek | ne kadar | çabuk
+  labels: artikel | zaman | geçmek | öyle | çabuk
   keywords: su gibi, akıp gidiyor, hızlı, vakit, göz açıp kapayıncaya kadar
-  glosses: by = geçip
+  glosses: by = geçip | es/Qué = ne
   en: Genel olarak zaman "the" almaz. «Fast», "çabuk" gibi zaten zarftır ve hiç "-ly" almaz.
   tr: Birçok dil "öyle çabuk" der; Türkçede «ne», «çabuk» önünde ünlem kurar. Fiil yine sonda kalır.
   es: Ünlem «qué rápido» (ne çabuk) ile açılır; bu da özneyi, «el tiempo» sözünü en sona yollar.
@@ -267,15 +271,15 @@ time-flies:
   ja: «の», "zaman geçer" sözünü "zamanın geçmesi" yapar; hızlı olan da bu geçiştir. Duyguyu «ね» taşır.
 two-days-left:
   from: 778aca
-  labels: sadece | iki | günler | kalmak
+  labels: sadece | iki | gün | kalmak
   keywords: geri sayım, son iki gün, az kaldı, son tarih, kalan
-  glosses: left = kalmış | are-lacking = eksikler | but = ancak
+  glosses: left = kalmış | are-lacking = eksiktir | but = ancak | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Left», "leave" fiilinden gelir ve "kalmış" demektir. "Sol" anlamıyla ilgisi yoktur.
   tr: Öteki diller şimdiki zamanı kullanır; Türkçe geçmişle söyler. «Gün» de sayıdan sonra çoğul olmaz.
   es: Günler fiilden sonra gelse de öznedir; «quedan» bu yüzden çoğuldur.
   de: «Es» yalnızca ilk sırayı doldurur; «bleiben», «Tage» kelimesine uyar. «Nur noch», eskiden daha çok olduğunu söyler.
   fr: «Ne» ile «que» birlikte, olumsuzluk taşımadan "sadece" demektir. Göstermelik «il» ardından «reste» tekil kalır.
-  it: Geri sayımda günler, olaya kadarki boşluğu dolduracakmış gibi "eksiktir".
+  it: 'Geri sayımda İtalyanca "kaldı" demez; kelimesi kelimesine "iki gün eksik" der: «mancano».'
   pt: Kalan günler "eksiktir". «Dois», «dias» kelimesine uyarak erildir; haftalar "duas" alırdı.
   ja: '«しか» hep olumsuzla kullanılır: iki günden başka yok. «二日» düzensiz olarak "futsuka" okunur.'
 tomorrow-holiday:
@@ -294,9 +298,9 @@ train-on-time:
   from: 63dd84
   labels: artikel | tren | varmak | zamanında
   keywords: dakik, vaktinde, rötar, gecikme, tarife, tam saatinde
-  glosses: en:arrived = vardı | es:arrived = vardı | pt:arrived = vardı | ja:arrived = vardı | de:on = ön-ek
+  glosses: en:arrived = ulaştı | es:arrived = ulaştı | pt:arrived = ulaştı | ja:arrived = ulaştı | de:on = ön-ek
   en: «On time», tarifeye uygun demektir. "In time" ise bir şeye yetişecek kadar erkendir.
-  tr: "Birçok dildeki iki üç kelimelik kalıp, Türkçede «zamanında» içindedir: «zaman-», iyelik «-ın-» ve bulunma «-da»."
+  tr: 'Birçok dildeki iki üç kelimelik kalıp, Türkçede «zamanında» içindedir: "zaman", iyelik «-ın-» ve bulunma «-da».'
   es: «A tiempo», "zamanında" gibi hem dakikliği hem yetişmeyi anlatır. Vurgulu «-ó» geçmişi gösterir; "llego", "varırım" olurdu.
   de: «Pünktlich», "Punkt" (nokta) kelimesinden gelir. "Ankommen" (varmak) fiilinin iki parçası arasında durur.
   fr: «À l'heure», "saatinde" demektir. "À temps" ise yetişecek kadar erkendir.
@@ -333,7 +337,7 @@ come-anytime:
   from: feb6b8
   labels: gelmek | ne zaman olursa | sen | istemek
   keywords: her zaman, davet, uğra, beklerim, kapım açık, ziyaret
-  glosses: that = -diği | when = ne-zaman
+  glosses: that = -diği | when = ne-zaman | en/Come = gel | es/Ven = gel | de/Komm = gel | fr/Viens = gel | it/Vieni = gel | pt/Vem = gel | ja/来て = gel
   en: «-ever», "when" kelimesini "ne zaman olursa" yapar. Ziyaret ileride olsa da «want» geniş zamanda kalır.
   tr: Avrupa dilleri bağlaç kullanır. Türkçede «-diğin», fiili «zaman» kelimesinin sıfatı yapar; emir de sona kalır.
   es: Dilek kipindeki «quieras», "ne zaman istersen" gibi zamanı açık bırakır; yalın «cuando» böylece genelleşir.
@@ -346,7 +350,7 @@ set-alarm:
   from: 0e263b
   labels: sen | kurmak | artikel | alarm
   keywords: çalar saat, uyanmak, sabah, saat kurmak, uyuyakalmak
-  glosses: es:put = koymak | pt:put = koydu
+  glosses: es:put = koymak | pt:put = koydu | de/gestellt = kurmuş | ja/かけた = kurdu
   en: Geçmişi «did» taşır. «Set» zaten gösteremezdi; çünkü geçmiş biçimi de «set» olur.
   tr: Birçok dilde alarm "konur"; Türkçede zemberekli saat gibi kurulur. "Sen" fiilde kalır; «mu» eksiz gelir.
   es: Alarm kurulmaz, "konur". «Pusiste», "poner" fiilinin düzensiz geçmiş biçimidir.
@@ -361,7 +365,7 @@ first-time:
   keywords: ilk kez, ilk defa, yeniyim, acemi, daha önce hiç
   glosses: me = ben
   en: «Time» burada zaman değil, "kez" demektir. Türkçe gibi birçok dilde bunun ayrı bir kelimesi vardır.
-  tr: 'Sahip iki kez söylenir: «benim» ve «-im». İngilizcenin tersine «sefer-», "zaman"dan ayrı bir kelimedir.'
+  tr: 'Sahip iki kez söylenir: «benim» ve «-im». İngilizcenin tersine "sefer", "zaman"dan ayrı bir kelimedir.'
   es: '"Kez" her zaman «vez» olur, "tiempo" değil. Dişildir; bu yüzden «primera» denir.'
   de: '"Kez", "Zeit" değil «Mal» olur. Aynı kelime "einmal" (bir kez) içinde de vardır.'
   fr: Fransızca genellikle "benim" yerine artikel kullanır. «Fois», "kez" demektir ve tekilde de s ile biter.
@@ -370,12 +374,13 @@ first-time:
   ja: «初めて» tek başına "ilk kez" demektir. Tanışma selamı "hajimemashite" ile akrabadır.
 almost-midnight:
   from: 52d0fe
-  labels: o | olmak | neredeyse | gece yarısı
+  labels: dolgu özne | olmak | neredeyse | gece yarısı
   keywords: geç, saat on iki, yatma vakti, az kaldı, hemen hemen
+  glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Midnight» tam saat on ikidir. "The middle of the night" daha belirsiz ve genellikle daha geç bir saattir.
   tr: Özne de fiil de gerekmez. Türkçe, İtalyanca ve Portekizce gibi geceyi yarıya böler; «neredeyse» de "nerede" kelimesinden türer.
   es: «Medianoche», "son las doce" sözünün tersine tekil «es» alır. «Ya», vaktin nasıl geçtiğini anlamadığınızı sezdirir.
-  de: Almanca «fast», "neredeyse" demektir; İngilizcedeki gibi hızla ilgisi yoktur.
+  de: Almanca «fast», "neredeyse" demektir; İngilizce "fast" (hızlı) ile karıştırmayın.
   fr: Saat "c'est" ile değil, «il est» ile söylenir. «Minuit» hem sayının hem "heures" kelimesinin yerini alır.
   it: Saatlerin çoğu çoğul "sono" alır; ama «mezzanotte» tekildir. «Quasi», gündelik "neredeyse"dir.
   pt: «Meia», «noite» kelimesine uyarak dişildir; öğle ise eril "meio-dia"dır.
@@ -386,7 +391,7 @@ until-when:
   keywords: kaç gün, ayrılış, dönüş, ziyaret, süre
   glosses: are = -siniz | yourself = kendinizi | how = ne-kadar
   en: İngilizce, yanıt olarak tarih beklese bile kalışın süresini sorar. "Until when" anlaşılır ama resmî kaçar.
-  tr: "«Kadar», Avrupa dillerindeki edatların tersine sona gelir ve «-a» ister. Soru kelimesi de iki parçalıdır: «ne zaman-»."
+  tr: '«Kadar», Avrupa dillerindeki edatların tersine sona gelir ve «-a» ister. Soru kelimesi de iki parçalıdır: "ne zaman".'
   es: Bir yerde kalmak dönüşlü "quedarse" fiilidir. «Se» olmazsa «queda», "artar" ya da "bulunur" demektir.
   de: «Bis wann» tek öge sayılır; fiil böylece yine ikinci sıradadır. Planlar için şimdiki zaman yeter.
   fr: "«Restez», \"kalıyorsunuz\" demektir. «Jusqu'à», \"-e kadar\" gibi iki parçalıdır: \"jusque\" ile \"à\"."
@@ -409,7 +414,7 @@ wait-until-back:
   from: ee79b6
   labels: beklemek | -e kadar | ben | geri dönmek
   keywords: dönünceye kadar, burada kal, gelene kadar, dur, ayrılma
-  glosses: that = ki
+  glosses: that = ki | en/Wait = bekle | es/Espera = bekle | de/Warte = bekle | fr/Attends = bekle | it/Aspetta = bekle | pt/Espera = bekle
   en: Dönüş ileride olsa da «until» ardından fiil geniş zamanda kalır. Konuşurken «until» çoğu kez "till" diye kısalır.
   tr: Yan cümle, Avrupa dillerinin tersine başa gelir ve «-ene kadar» ile biter. Bu biçim kişi göstermediği için «ben» söylenir.
   es: «Hasta» cümlecikten önce «que» ister. Dönüş henüz olmadığı için «vuelva» dilek kipindedir. Kimin döneceği belli değilse "yo" ekleyin.

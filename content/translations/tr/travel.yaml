@@ -27,7 +27,7 @@ want-ticket:
   from: a7e390
   labels: ben | istemek | satın almak | bir | bilet
   keywords: gişe, ücret, tren, rezervasyon, satın almak
-  glosses: like = istemek | to = -mek
+  glosses: like = istemek | to = -mek | ja/買いたい = satın-almak-ister
   en: «To» yalnızca iki fiili bağlar. «Ticket» tren, uçak ve gösteri bileti olduğu gibi park cezası da olabilir.
   tr: "Sıra Avrupa dillerinin tersidir: bilet başta, istemek sonda. «Almak», başka dillerin ayrı bir fiille söylediği satın almayı da karşılar."
   es: «Boleto» Meksika'da yaygındır. Yolculuk biletine Güney Amerika'nın çoğunda "pasaje", İspanya'da "billete" denir.
@@ -77,7 +77,7 @@ call-taxi:
   from: def49f
   labels: -ebilmek | siz | çağırmak | bana | bir | taksi
   keywords: araç, durak, otel, resepsiyon, taksi istemek
-  glosses: would = geniş-zaman | OBJ = NES.
+  glosses: would = geniş-zaman | OBJ = NES. | pt/mim = ben
   en: Yeterlik sorusu gibi görünür ama herkes rica olarak anlar. Amerikalılar taksiye "cab" de der.
   tr: Türkçe «çağır-» ile telefonla "aramak" fiilini ayırır; İngilizce, İspanyolca, Fransızca ve İtalyancada ikisi aynı fiildir.
   es: «Puede», kibar "usted" (siz) çekimidir. "Pedir un taxi" (taksi istemek) de denebilir.
@@ -91,7 +91,7 @@ to-airport:
   labels: -e | artikel | havalimanı | lütfen
   keywords: havaalanı, taksi, şoför, terminal, uçuş
   en: Taksi şoförüne fiil gerekmez. «To», Türkçedeki "-e" gibi yönü gösterir ama ismin önünde durur.
-  tr: Avrupa dillerinde başa gelen edatın işini «-na» eki görür. «Hava-» ile «-liman-» birleşimi de birçok dildekine benzer.
+  tr: Avrupa dillerinde başa gelen edatın işini «-na» eki görür. "Hava" ile "liman" birleşimi de birçok dildekine benzer.
   es: «Al», "a" (-e) ile "el" artikelinin kaynaşmasıdır; bu kaynaşma zorunludur.
   de: '«Zum», "zu dem" sözünün kısasıdır. Şehir adıyla başka bir edat gerekir: "nach Berlin".'
   fr: Artikel ünlüden önce kısalıp «l'» olur; bu yüzden «à» ile kaynaşıp her zamanki "au" biçimini almaz.
@@ -100,9 +100,9 @@ to-airport:
   ja: «まで», Türkçedeki "-e kadar" gibi yer adından sonra gelir ve yolun sonunu gösterir. Önüne istediğiniz yeri koyabilirsiniz.
 suitcase-not-arrived:
   from: 2dad7d
-  labels: benim | valiz | değil | varmak
+  labels: benim | valiz | -me (olumsuzluk) | varmak
   keywords: bagaj, bavul, kayıp, çanta, havalimanı, çıkmadı
-  glosses: es:arrived = vardı | pt:arrived = vardı
+  glosses: es:arrived = ulaştı | pt:arrived = ulaştı
   en: Geçmiş zaman «didn't» üzerine geçer; bu yüzden «arrive» yalın kalır.
   tr: "Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur."
   es: "Latin Amerika basit geçmişi yeğler: «llegó». İspanya'da \"no ha llegado\" denir; Arjantin'de valizin adı \"valija\"dır."
@@ -139,7 +139,7 @@ need-visa:
   from: b4341d
   labels: ben | ihtiyaç duymak | bir | vize
   keywords: giriş izni, sınır, konsolosluk, gerekli mi, vizesiz
-  glosses: have = sahip
+  glosses: "have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
   en: Bu soruyu düz cümleden ayıran tek şey baştaki «do» kelimesidir.
   tr: Birçok dil burada bir fiil kullanır; Türkçe ise ihtiyacın var olup olmadığını sorar. Gereken şey «-ye» ekini alır.
   es: Vizenin gerekip gerekmediği sorulurken artikel düşer. İspanya'da «visa» yerine "visado" denir.
@@ -165,7 +165,7 @@ change-trains:
   from: f62bb1
   labels: ben | zorunda olmak | değiştirmek | tren
   keywords: aktarmasız, bağlantı, direkt, tren değiştirmek, demiryolu
-  glosses: have = sahip | I-have = sahibim | that = ki | to = -mek
+  glosses: have = sahip | I-have = sahibim | that = ki | to = -mek | de/umsteigen = aktarma-yapmak
   en: Değişimde iki tren olduğu için «trains» çoğuldur. «Have to», zorunluluğun gündelik anlatımıdır.
   tr: Avrupa dilleri "ben"i özne yapar; Türkçede özne «yapmam», yani işin kendisidir. «Aktarma» varken trenden söz etmek gerekmez.
   es: Bir şeyi aynı türden bir başkasıyla değiştirmek «cambiar de» ile söylenir; isim tekil ve artikelsizdir.
@@ -178,9 +178,9 @@ rent-car:
   from: 104f17
   labels: biz | istemek | kiralamak | bir | araba
   keywords: kiralık araç, oto kiralama, otomobil, sürmek, ehliyet
-  glosses: like = istemek | to = -mek | wanted = istiyorduk | would-like = isterdik
+  glosses: like = istemek | to = -mek | wanted = istiyorduk | would-like = isterdik | ja/借りたい = kiralamak-ister
   en: Araba kiralamak için Amerikalılar «rent», İngilizler ise genellikle "hire" der.
-  tr: Avrupa dilleri "bir" demek zorundadır; Türkçede yalın «araba» yeter. «-la-» eki de «kira-» isminden fiil yapar.
+  tr: Avrupa dilleri "bir" demek zorundadır; Türkçede yalın «araba» yeter. «Kiralamak» da "kira" isminden «-la-» ekiyle türer.
   es: Arabaya Latin Amerika'da «auto» ya da "carro", İspanya'da "coche" denir. Meksika'da «alquilar» yerine "rentar" yeğlenir.
   de: «Mieten» yalnızca müşterinin yaptığı iştir. Kiraya veren şirket için "vermieten" gerekir.
   fr: «Louer» hem kiralamak hem kiraya vermektir. Tabelalardaki "location" konum değil, kiralama demektir.
@@ -203,7 +203,7 @@ nothing-to-declare:
   from: 316be3
   labels: ben | sahip olmak | hiçbir şey | -ecek | beyan etmek
   keywords: gümrük, sınır, vergi, havalimanı, eşya, yeşil hat
-  glosses: I-have = sahibim | do = etmek | that = ki
+  glosses: I-have = sahibim | do = etmek | that = ki | it/ho = sahibim | not = değil
   en: Olumsuzluğun tamamını «nothing» taşır; Türkçenin tersine, fiil olumlu kalır.
   tr: 'Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçe ise iyelik ekiyle «yok» kelimesini birleştirir: «şeyim yok».'
   es: Fiilden sonra «nada» varsa önünde «no» gerekir. "Hiçbir şeyim yok" sözündeki gibi, iki olumsuz birbirini götürmez.
@@ -218,7 +218,7 @@ travel-alone:
   keywords: tek başıma, kendi başıma, yolculuk, gezi, gezgin
   glosses: do = etmek
   en: «-ing» biçimi bu yolculuğu anlatır. "I travel alone" ise "yalnız seyahat ederim" gibi bir alışkanlık olurdu.
-  tr: Avrupa dillerindeki tek fiilin yerinde «seyahat» ile "etmek" var. «Yalnız», Latin kökenli dillerdeki gibi cinsiyete göre değişmez.
+  tr: Avrupa dillerindeki tek fiilin yerinde «seyahat» ile "etmek" var. «Yalnız», Latin kökenli dillerdeki karşılığının tersine cinsiyete göre değişmez.
   es: «Sola», konuşanın kadın olduğunu gösterir. Erkekler "solo" der.
   de: «Reise» hem "seyahat ediyorum" hem "seyahat ederim" demektir. «Allein» cinsiyete göre değişmez.
   fr: Kadınlar «seule», erkekler "seul" yazar. İkisi de aynı okunur.
@@ -255,7 +255,7 @@ get-off-next:
   from: 8ec62d
   labels: inmek | -de | artikel | sonraki | durak
   keywords: otobüs, tramvay, iniş, inecek var, yol tarifi
-  glosses: get = geç | off = dışına
+  glosses: get = geç | off = dışına | ja/降りて = in
   en: Otobüsten, trenden ya da uçaktan inmek «get off», arabadan inmek ise "get out of" ile söylenir.
   tr: "Avrupa dillerinde başta duran emir Türkçede sondadır ve yalın köktür: «in». Onların edatı da burada «-ta» ekidir."
   es: Türkçedeki gibi taşıttan "inilir"; binmek ise "subir" (çıkmak) olur. "Baja" fiiline «-te» eklenince vurgu işareti gerekir.
@@ -281,7 +281,7 @@ subway-faster:
   from: bae357
   labels: artikel | metro | olmak | hızlı | daha
   keywords: yeraltı treni, raylı sistem, çabuk, ulaşım, trafik
-  glosses: side = taraf
+  glosses: side = taraf | en/faster = daha-hızlı | de/schneller = daha-hızlı
   en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır. İngiltere'de «subway» genellikle yaya alt geçididir.
   tr: Türkçe her sıfatı «daha» ile karşılaştırır; İngilizce ve Almanca burada ek kullanır. «Hızlı» ise "hız" ile «-lı» ekinden oluşur.
   es: Karşılaştırmayı, "daha" gibi «más» yapar; «rápido» değişmez. Buenos Aires'te metroya "el subte" denir.
@@ -294,7 +294,7 @@ stop-here:
   from: 0b0387
   labels: durmak | burada | lütfen
   keywords: taksi, şoför, kenara çekmek, inecek var, müsait bir yerde
-  glosses: you = siz | on = ön-ek | yourself = kendinizi
+  glosses: you = siz | on = ön-ek | yourself = kendinizi | en/Stop = durun | es/Pare = durun | de/Halten = durun | fr/Arrêtez = durdurun | it/fermi = durdurun | pt/Pare = durun | ja/止めて = durdurun | ja/ここ = bura
   en: '"Dur" ile "durun" ayrımı yoktur; yalın fiil herkese söylenir. Bütün nezaket «please» kelimesine kalır.'
   tr: Emri «-un» eki kibarlaştırır; İngilizcede bu ayrım yoktur. Birçok ülkenin levhasında "stop" yazarken Türkiye'de yalın «dur-» yazar.
   es: «Pare» kibar emirdir. Güney Amerika'nın büyük bölümünde dur levhalarında da bu yazar.
@@ -307,6 +307,7 @@ exchange-money:
   from: d32ff8
   labels: nerede | -ebilmek | ben | bozdurmak | para
   keywords: döviz, döviz bürosu, nakit, banka, kur, dolar
+  glosses: ja/どこ = nere | ja/両替 = bozdurma
   en: Soru için «can», «I» zamirinin önüne geçer. «Money» sayılamadığı için artikel almaz.
   tr: Öteki dillerde parayı siz "değiştirirsiniz". Türkçede para «boz-» fiiliyle bozulur; «-dur-» eki de işi başkasının yaptığını gösterir.
   es: «Cambiar» hem değiştirmek hem bozdurmaktır. Sizi bir "casa de cambio"ya, yani döviz bürosuna yönlendirirler.
@@ -357,7 +358,7 @@ fasten-belt:
   from: 1dc0c9
   labels: lütfen | bağlamak | sizin | emniyet kemeri
   keywords: emniyet, kemer takmak, güvenlik, uçak, araba
-  glosses: your = sizin | you = siz | yourself = kendinizi | on = ön-ek | es:yourself = kendinize
+  glosses: your = sizin | you = siz | yourself = kendinizi | on = ön-ek | es:yourself = kendinize | en/fasten = bağlayın | it/Allacci = bağlayın | ja/締めて = bağlayın
   en: «Fasten» kelimesindeki t okunmaz. Amerikalılar arabada çoğu kez kısaca "buckle up" der.
   tr: «Bağla-» hem ip hem kemer için kullanılır. Birkaç dil kemerin kimin olduğunu söylemez; Türkçe bunu «kemerinizi» içinde belirtir.
   es: Kemeri "kendinize" bağlarsınız. Kimin taktığını «-se» gösterdiği için kemer yalnızca «el» artikelini alır.
@@ -382,7 +383,7 @@ out-of-gas:
   from: 13cb4f
   labels: biz | olmak | -siz kalmış | benzin
   keywords: yakıt, mazot, depo boş, benzinlik, araba, yolda kaldık
-  glosses: have = sahip | has = sahip | one = insan | en:of = -den
+  glosses: have = sahip | has = sahip | one = insan | en:of = -den | not = değil
   en: «Out of», bir şeyden hiç kalmadığını anlatır. Amerika'da «gas» gaz değil benzindir; İngilizler "petrol" der.
   tr: Avrupa dillerinde özne "biz"dir; Türkçede benzindir. Yolcular yalnızca «-imiz» ekinde görünür.
   es: «Nos quedamos sin», "-siz kaldık" demektir. Paradan şarja kadar tükenen her şey için kullanılır.

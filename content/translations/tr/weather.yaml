@@ -1,7 +1,8 @@
 raining:
   from: ee3841
-  labels: o | yağmur yağmak
+  labels: dolgu özne | yağmur yağmak
   keywords: yağmurlu, sağanak, çiseliyor, ıslak, şemsiye, yağış
+  glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | ja/雨 = yağmur
   en: «It» hiçbir şeyi göstermez. İngilizce cümle, ne olursa olsun bir özne ister.
   tr: Avrupa dillerinde tek bir fiil vardır; Türkçede, Japoncadaki gibi yağmur öznedir. İsim de fiil de «yağ-» kökündendir.
   es: Hava fiilleri hiç özne almaz; "yağmur" fiilin içindedir. Tek başına "llueve" de olur.
@@ -14,6 +15,7 @@ weather-tomorrow:
   from: f0743b
   labels: nasıl | olmak | artikel | hava | yarın
   keywords: hava durumu, tahmin, sıcaklık, meteoroloji, yağmur var mı
+  glosses: fr/il = dolgu-özne
   en: Zamanı «tomorrow» belirlediği için tahminde şimdiki zamandaki «'s» yeter.
   tr: 'Avrupa dilleri soluduğumuz havayla hava durumunu ayırır; «hava» ikisine de yeter. "Olmak" fiili gelecekte görünür: «olacak».'
   es: Latin Amerika'nın çoğunda «clima» hem iklim hem günün havasıdır. İspanya'da "¿qué tiempo hará mañana?" diye sorulur.
@@ -26,19 +28,20 @@ am-cold:
   from: b897ab
   labels: ben | olmak | çok | üşümüş
   keywords: donuyorum, soğuk, titriyorum, üşüdüm, buz gibi
-  glosses: have = sahip | I-have = sahibim
+  glosses: have = sahip | I-have = sahibim | en/cold = soğuk | es/frío = soğuk | de/kalt = soğuk | fr/froid = soğuk | it/freddo = soğuk | pt/frio = soğuk | ja/寒い = soğuk
   en: '"Üşümek" gibi ayrı bir fiil yoktur; aynı «cold» insanı, havayı ve içeceği niteler. "I have a cold" ise nezle olmaktır.'
   tr: 'Öteki diller "soğuk" kelimesine başvurur; Türkçede bunun kendi fiili vardır: «üşü-». "Soğuğum" demek mesafeli olmayı anlatırdı.'
   es: '«Frío» burada isimdir: soğuğa sahip olursunuz. Bu yüzden "muy" değil, «mucho» alır.'
   de: '"Bana soğuk" denir. "Ich bin kalt", soğuk biri olduğunuzu ya da teninizin soğuk olduğunu söylerdi.'
   fr: Soğuğa sahip olursunuz; ama o, bir sıfat gibi «très» ile pekişir. "Je suis froid" kişiliği anlatır.
   it: 'İnsan soğuğa «ho» ile sahip olur. Hava ise soğuk "yapar": "fa freddo".'
-  pt: '"Çok soğukla birlikte"siniz. «Com» kelimesini atarsanız teninizin soğuk olduğunu söylersiniz.'
+  pt: Kelimesi kelimesine "çok soğuk ileyim" denir. «Com» kelimesini atarsanız teninizin soğuk olduğunu söylersiniz.
   ja: «寒い» hem "üşüyorum" hem "hava soğuk" demektir. Dokununca soğuk olan şey "tsumetai"dir.
 hot-today:
   from: a7c4f2
-  labels: o | olmak | sıcak | bugün
+  labels: dolgu özne | olmak | sıcak | bugün
   keywords: kavurucu, bunaltıcı, sıcaklık, sıcak dalgası, yanıyoruz
+  glosses: en/It's = -dir | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: Gösterecek başka şey yoksa «it» hava diye anlaşılır. "Warm" hoş bir sıcaktır; «hot» fazla gelebilir.
   tr: "Avrupa dillerinde özne ya göstermeliktir ya da yoktur. Türkçe gerçek bir özne söyler: «hava». «Sıcak» her dereceyi kapsar."
   es: Hava "sıcak yapar"; bu yüzden «calor» isimdir. "Caliente" sıfatı çorba gibi şeyler içindir.
@@ -51,8 +54,9 @@ take-umbrella:
   from: efed70
   labels: almak | bir | şemsiye | ile | sen
   keywords: yağmur, götürmek, ıslanmak, yağmurluk, unutma
+  glosses: en/Take = al | de/Nimm = al | fr/Prends = al | pt/Leva = al
   en: Şemsiyeyi alan da siz olduğunuz hâlde İngilizce "kendinle" değil, «with you» (seninle) der.
-  tr: Birçok dil "seninle" der; Türkçede şemsiye «yanına» alınır. Çoğu dilde yağmurdan ad alan «şemsiye», Arapça "güneş"ten gelir.
+  tr: Birçok dil "seninle" der; Türkçede şemsiye «yanına» alınır. Fransızca ve Portekizcede adını yağmurdan alan «şemsiye», Arapça "şems" (güneş) kelimesinden gelir.
   es: «-te», "yanına" anlamını katar. «Paraguas» (suları durdurur), tekilde de s ile biter.
   de: «Mit», "mitnehmen" (yanına almak) fiilinin ayrılan ön ekidir ve ardından zamir istemez.
   fr: Edattan sonra "tu", «toi» olur. «Parapluie», "pluie"den, yani yağmurdan korur.
@@ -61,8 +65,9 @@ take-umbrella:
   ja: 'Götürmek, "alıp gitmek"tir. Getirmek ise "alıp gelmek" olur: "motte kite".'
 will-snow:
   from: b5c6ad
-  labels: o | kar yağmak | bu | gece
+  labels: dolgu özne | kar yağmak | bu | gece
   keywords: hava durumu, kar yağışı, tipi, kış, akşam
+  glosses: en/It = dolgu-özne | de/es = dolgu-özne | fr/Il = dolgu-özne | ja/雪 = kar
   en: '«Snow» burada fiildir; «will» onu tahmine çevirir. "Bu gece" tek kelimedir: «tonight».'
   tr: Avrupa dillerinde kar yağmanın kendi fiili vardır. Türkçede kar, yağmur ve dolu «yağ-» fiilini paylaşır; geleceği «-acak» gösterir.
   es: «Va a», gündelik gelecek zamandır. Hava durumu sunucusu tek kelimeyle "nevará" diyebilir.
@@ -85,9 +90,9 @@ sun-shining:
   ja: «日» hem güneş hem gündür; tıpkı "gün doğdu" sözündeki gibi. Samimi dilde "tette iru", «照ってる» diye kısalır.
 windy-outside:
   from: 681bdf
-  labels: o | olmak | rüzgârlı | dışarıda
+  labels: dolgu özne | olmak | rüzgârlı | dışarıda
   keywords: esiyor, rüzgar, fırtına, lodos, poyraz, esinti
-  glosses: has = sahip
+  glosses: has = sahip | en/It's = -dir | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: '«-y» eki, "-lı" gibi hava isimlerini sıfat yapar: "rainy" (yağmurlu), "sunny" (güneşli).'
   tr: Avrupa dillerinde "dışarıda" zarftır; Türkçede dışarısı özne olur. «-lı» eki de ismi yükleme çevirir.
   es: İspanyolca «viento» ismini «hace» (yapar) ile kullanır. İspanya'da «afuera» yerine "fuera" yeğlenir.
@@ -98,9 +103,9 @@ windy-outside:
   ja: '"Rüzgârlı" için gündelik bir sıfat yoktur. «外は» ile yeri belirtir, sonra rüzgârın güçlü olduğunu söylersiniz.'
 thirty-degrees:
   from: 3a5a3f
-  labels: o | olmak | otuz | derece
+  labels: dolgu özne | olmak | otuz | derece
   keywords: sıcaklık, santigrat, termometre, sıcak, 30
-  glosses: making = yapmakta
+  glosses: making = yapmakta | en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: ABD'de "Celsius" diye ekleyin. Otuz Fahrenheit, donma noktasının biraz altıdır.
   tr: Avrupa dillerinin çoğunda birim çoğul olur; «derece» tekil kalır. Özne de göstermelik değil, havanın kendisidir.
   es: Kaç derece olursa olsun «hace» tekil kalır. "Estamos a treinta grados" (otuz derecedeyiz) da denir.
@@ -132,13 +137,13 @@ rain-stopped:
   de: Geçmiş eki «-ge-», «aufgehört» kelimesinin ortasına, «auf-» ön ekiyle gövdenin arasına düşer.
   fr: Yağmur "kendini" durdurmuştur. «Pluie» dişil olduğu için «arrêtée» okunmayan bir e daha alır.
   it: "Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında yalnızca «ha smesso» demek yeter."
-  pt: Türkçedeki gibi basit geçmiş «parou» yeter. "Tem parado", durup durduğunu anlatırdı.
+  pt: Türkçedeki gibi basit geçmiş «parou» yeter. "Tem parado", son zamanlarda tekrar tekrar durduğunu anlatırdı.
   ja: '«やんだ», "dindi" gibi yağmur, rüzgâr ve gürültü içindir. Araba ya da saat başka bir fiille durur: "tomatta".'
 colder-than-yesterday:
   from: d0b2c5
-  labels: o | olmak | soğuk | daha | -den | dün
+  labels: dolgu özne | olmak | soğuk | daha | -den | dün
   keywords: serin, soğudu, sıcaklık, ayaz, karşılaştırma
-  glosses: of = -den
+  glosses: of = -den | en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/colder = daha-soğuk | de/kälter = daha-soğuk
   en: Uzun sıfatlar "more" alır; kısa sıfatlarda "daha" anlamını «-er» verir.
   tr: Avrupa dillerindeki karşılaştırma kelimesinin işini «-den» görür. Ölçüt, onların tersine sıfattan önce gelir.
   es: 'Türkçedeki gibi "daha" ayrı bir kelimedir: «más». Başka yerde "ki" demek olan «que» burada "-den"dir.'
@@ -151,7 +156,7 @@ put-on-coat:
   from: 5f7603
   labels: giymek | senin | artikel | palto
   keywords: mont, ceket, kaban, sıkı giyin, üşüme
-  glosses: put = koy | on = üstüne | pull = çek | yourself = kendine
+  glosses: put = koy | on = üstüne | pull = çek | yourself = kendine | ja/着て = giy
   en: '«On» sona da geçebilir: "put your coat on". Nesne "it" olursa geçmek zorundadır.'
   tr: 'Birçok dilde giysi "konur"; Türkçede bunun kendi fiili vardır: «giy». "Senin" de tek bir «-n-» harfidir.'
   es: «Pon-», "poner" (koymak) fiilinin kısa, düzensiz emridir. «-te» (kendine) varken paltoya «el» yeter.
@@ -162,11 +167,11 @@ put-on-coat:
   ja: «着て» omuzdan giyilen giysiler içindir. Ayakkabı ve pantolon için "haite", şapka için "kabutte" denir.
 love-fall:
   from: 171423
-  labels: ben | bayılmak (çok sevmek) | artikel | sonbahar
+  labels: ben | çok sevmek | artikel | sonbahar
   keywords: güz, mevsim, seviyorum, yapraklar, ekim
-  glosses: fall = düşüş
+  glosses: "fall = güz | tr/bayılıyorum = bayılıyorum : bayılmak + şimdiki-zaman + ben"
   en: «Fall», yaprakların düşmesinden gelen Amerikan adıdır. İngilizler "autumn" der.
-  tr: Başka diller "tapmak" ya da "büyülemek" der; Türkçede «bayıl-» kullanılır. «Sonbahar-» da adını bahardan alır.
+  tr: Başka diller "tapmak" ya da "büyülemek" der; Türkçede «bayıl-» kullanılır. «Sonbahara» içindeki "sonbahar" da adını bahardan alır.
   es: Özne mevsimdir ve sizi büyüler. «Encanta» zaten güçlüdür; "mucho" almaz.
   de: «Herbst», İngilizce "harvest" (hasat) ile akrabadır. Dört mevsim de erildir; nesne olunca «den» alır.
   fr: Eşyalar için "j'aime" çoğu kez yalnızca hoşlanmaktır; coşku «adore» ister. «Automne» kelimesindeki m okunmaz.
@@ -200,9 +205,9 @@ got-soaked:
   ja: «びしょ-», "şıpır şıpır" gibi bir yansıma olan "bishobisho" kelimesinden gelir. «になった» durum değişikliğini gösterir.
 if-rains:
   from: 8ed533
-  labels: -se | o | yağmur yağmak | ben | değil | gitmek
+  labels: -se | dolgu özne | yağmur yağmak | ben | -me (olumsuzluk) | gitmek
   keywords: iptal, plan, evde kalmak, kötü hava, yağmurlu
-  glosses: there = oraya
+  glosses: there = oraya | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | ja/雨 = yağmur | es/voy = gidiyorum | ja/行かない = gitmez
   en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. «Won't», "will not" sözünün düzensiz kısasıdır.
   tr: Avrupa dillerinde koşul ilk kelimede belli olur. Türkçede «-sa» ekiyle, ancak yan cümlenin sonunda anlaşılır.
   es: Plan için iki fiil de şimdiki zamanda kalabilir. İşaretsiz «si» "eğer", işaretlisi "evet" demektir.
@@ -240,8 +245,9 @@ look-rainbow:
   from: 5603ac
   labels: bakmak | bir | gökkuşağı
   keywords: ebemkuşağı, gökyüzü, renkler, alkım, yağmur sonrası
+  glosses: en/Look = bak | es/Mira = bak | de/Guck = bak | fr/Regarde = bak | it/Guarda = bak | pt/Olha = bak | ja/見て = bak | ja/だ = -dir
   en: «Look» yalnızca dikkat çekiyorsa "at" istemez. «-bow», ok atılan yaydır.
-  tr: Avrupa dillerinde bir yay olan şey, Türkçede kuşaktır. Çift k, «gök-» ile «-kuşağı» parçalarının buluştuğu yerdir.
+  tr: Avrupa dillerinde bir yay olan şey, Türkçede kuşaktır. Çift k, "gök" ile «-kuşağı» parçalarının buluştuğu yerdir.
   es: «Arcoíris», Yunan gökkuşağı tanrıçası İris'in yayıdır. "Arco iris" diye ayrı da yazılabilir.
   de: «Mal», "baksana" gibi emri hafif ve dostça yapar. Güneyde daha çok "schau mal" duyarsınız.
   fr: Adı "gökteki yay"dır; yağmurdan söz edilmez. Çoğulu "arcs-en-ciel" de aynı okunur.
@@ -265,6 +271,7 @@ never-seen-snow:
   from: 4b09ed
   labels: ben | hiç (asla) | görmek | artikel | kar
   keywords: ilk kez, kış, hayatımda, deneyim, daha önce
+  glosses: pt/vi = gördüm
   en: «Never», yardımcı fiille «seen» arasında durur; fiil ayrıca olumsuz olmaz. Genel olarak kar artikel almaz.
   tr: «Hiç», ancak «-me-» ile "asla" olur; İngilizce ve Almancada tek olumsuz kelime yeter. Yardımcı fiil de gerekmez.
   es: 'Fiilden önce «nunca» olumsuzluk için yeter. Sonra gelirse "no" da gerekir: "no he visto nunca".'
@@ -289,6 +296,7 @@ sun-sets:
   from: fc2bd6
   labels: ne zaman | artikel | güneş | batmak
   keywords: gün batımı, akşam, alacakaranlık, saat kaçta, günbatımı
+  glosses: de/unter = alta
   en: «Set» genellikle nesne ister; ama güneş kendiliğinden batar. Aynı iki kelime "sunset" (gün batımı) ismini kurar.
   tr: Başka dillerde güneş "yatar" ya da "kendini koyar"; Türkçede, Japoncadaki gibi batar. «Kaçta» doğrudan saati sorar.
   es: Güneş "kendini koyar". Saat sorarken «a qué hora», "cuándo" kelimesinden daha yaygındır.
@@ -311,8 +319,9 @@ summers-humid:
   ja: '«蒸し暑い», "buhar" ile "sıcak" kelimelerini birleştirir. «ここ», "bura" gibi isimdir: buranın yazı.'
 dark-early:
   from: a22756
-  labels: o | olmak (hâle gelmek) | karanlık | erken | -de | kış
+  labels: dolgu özne | olmak (hâle gelmek) | karanlık | erken | -de | kış
   keywords: akşam oluyor, gün ışığı, kısa günler, alacakaranlık, gün batımı
+  glosses: en/It = dolgu-özne | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: Sıfattan önce «gets», "olur, hâline gelir" demektir. «In winter», "the" ile de onsuz da kullanılır.
   tr: İngilizce ve Almancadaki iki kelimenin yerinde, "kara"dan türeyen tek bir fiil vardır. «Kışın» da edat değil, özel bir zaman eki alır.
   es: «-ece» eki, "oscuro" (karanlık) sıfatını "kararır" yapar. Hava fiilleri gibi öznesizdir.
@@ -323,8 +332,9 @@ dark-early:
   ja: Kış cümlenin konusudur; bu yüzden "-de" istemez. "Hayai" de "kurai" de fiilden önce «-く» ile biter.
 cannot-stand-heat:
   from: f67934
-  labels: ben | -ebilmek | değil | dayanmak | artikel | sıcak
+  labels: ben | -ebilmek | -me (olumsuzluk) | dayanmak | artikel | sıcak
   keywords: katlanamıyorum, bunaldım, çekilmez, tahammül, kavurucu
+  glosses: en/can't = -emez | ja/耐えられない = dayanamaz
   en: «Can't» ardından «stand», "dayanmak" demektir; ayakta durmakla ilgisi yoktur.
   tr: Avrupa dillerinde sıcak düz nesnedir; «dayan-» ise yönelme eki ister. Birçoğunun söylemediği "yapamama" da «-amı-» içindedir.
   es: «Soporto», "katlanırım" demektir ve "-ebilmek" istemez. Birini desteklemek "apoyar"dır.
@@ -347,8 +357,9 @@ sea-calm:
   ja: «穏やか» zamana göre değişmeyen türden bir sıfattır; geçmişi «でした» taşır. "Sakin" gibi, insan için de kullanılır.
 wear-sunscreen:
   from: a20805
-  labels: değil | unutmak | artikel | güneş | krem
+  labels: -me (olumsuzluk) | unutmak | artikel | güneş | krem
   keywords: güneş koruyucu, losyon, güneş yanığı, plaj, faktör, sürmek
+  glosses: en/Don't = -me | en/forget = unut | es/olvides = unut | de/Vergiss = unut | fr/oublie = unut | it/dimenticare = unutmak | pt/esquece = unut | ja/忘れないで = unutma
   en: "«Sunscreen» adını işinden alır: sizi güneşten perdeler. İngiltere'de çoğu kez \"sun cream\" denir."
   tr: Avrupa dillerinin çoğunda başa gelen olumsuzluk, en sondaki «-ma» ekidir. Vurgu «-ma» üzerine kayarsa kelime isim olur.
   es: Olumsuz emir dilek kipiyle kurulur; "olvida", «olvides» olur. Birçok ülkede "bloqueador" da denir.
@@ -377,16 +388,17 @@ depends-on-weather:
   glosses: of = -den | of-the = -den+artikel
   en: «Depends», "of" değil, her zaman «on» alır. "It depends" (duruma bağlı) tek başına da tam bir yanıttır.
   tr: Öteki diller fiil kullanır. «Bağlı» ise sıfattır; cümlede ne fiil vardır ne özne.
-  es: Bir şey"e" değil, bir şey"den" bağlı olunur; "de" ile "el" kaynaşıp «del» olur. İspanya'da "depende del tiempo" denir.
-  de: İş havadan "sarkar"; Latin dillerindeki fiilin kökünde de aynı imge vardır. «Vom», "von dem" sözünün kısasıdır.
+  es: Fiil "-e" değil, "de" (-den) edatını ister; o da "el" ile kaynaşıp «del» olur. İspanya'da "depende del tiempo" denir.
+  de: Kelimesi kelimesine "havadan sarkıyor" denir; Latin kökenli dillerdeki fiilin kökünde de aynı imge vardır. «Vom», "von dem" sözünün kısasıdır.
   fr: «Météo» hava tahmini, gündelik dilde de havanın kendisidir. "Du temps" da olur ama "zamana" diye anlaşılabilir.
-  it: İtalyancada bir şey"den" bağlı olunur; "da" ile "il" birleşip «dal» olur. «Tempo» kelimesinin zaman olmadığını bağlam söyler.
+  it: Fiil "da" (-den) edatını ister; o da "il" ile birleşip «dal» olur. «Tempo» kelimesinin zaman olmadığını bağlam söyler.
   pt: «Do», "de" ile "o" kaynaşmasıdır. Brezilya'nın çoğunda «depende» kelimesinin son hecesi "ci" diye okunur.
   ja: Belirleyici olan şeyin ardına «によります» koyun. "Hito ni yorimasu", "kişiye bağlı" demektir.
 think-will-rain:
   from: 9aa88f
-  labels: ben | sanmak | ki | o | yağmur yağmak
+  labels: ben | sanmak | ki | dolgu özne | yağmur yağmak
   keywords: galiba, hava durumu, tahmin, herhâlde, şemsiye, sağanak
+  glosses: en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | ja/雨 = yağmur
   en: Düşünce, «I think» sözünü doğrudan izler. Bağlaç "that" kullanılabilir ama konuşurken genellikle atılır.
   tr: Latin kökenli diller araya bir bağlaç koymak zorundadır. «Sanırım» ise "galiba" gibi cümleyi açar; ardından düz cümle gelir.
   es: Bağlaç «que» burada atılamaz. Gündelik tahminlerde «creo» (inanıyorum), "pienso" kelimesinden daha yaygındır.
@@ -399,6 +411,7 @@ sunny-but-cold:
   from: 37f79e
   labels: olmak (güneşli) | güneşli | ama | olmak (soğuk) | soğuk
   keywords: ayaz, serin, açık hava, güneş var, buz gibi
+  glosses: "en/It's = -dir : dolgu-özne + olmak | en/it's = -dir : dolgu-özne + olmak | de/Es = dolgu-özne | de/es = dolgu-özne | fr/Il = dolgu-özne | fr/il = dolgu-özne | de/ist = -dir | it/è = -dir | pt/está = -dir | ja/晴れてる = açmış"
   en: «But», her biri kendi göstermelik «it» öznesini taşıyan iki cümleyi bağlar. Kısası "it's sunny but cold" olur.
   tr: Avrupa dilleri fiili yineler. Türkçede «hava» iki yarının da öznesidir ve bir kez söylenir; «ama» virgül istemez.
   es: «Pero» karşıtlık ekler ve önüne virgül alır. Hava hem güneş hem soğuk "yapar".
@@ -409,9 +422,9 @@ sunny-but-cold:
   ja: «けど» (ama) ilk yarının sonuna yapışır; bu yüzden durak ondan önce değil, sonra gelir.
 stayed-because-snowed:
   from: d9f753
-  labels: biz | kalmak | çünkü | o | kar yağmak
+  labels: biz | kalmak | çünkü | dolgu özne | kar yağmak
   keywords: mahsur kaldık, tipi, yollar kapandı, kar yüzünden, sebep
-  glosses: en:stayed = kaldı | pt:stayed = kaldık | ja:stayed = kaldı | fr:snowed = kar-yağmış | it:snowed = kar-yağmış | one = insan | are = -iz | fell = yağdı
+  glosses: en:stayed = kaldı | pt:stayed = kaldık | ja:stayed = kaldı | fr:snowed = kar-yağmış | it:snowed = kar-yağmış | one = insan | are = -iz | fell = yağdı | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu | ja/雪 = kar
   en: '«Because», kendi öznesi olan tam bir cümlecik açar. Yalnızca isimle "because of" gerekir: "because of the snow" (kar yüzünden).'
   tr: Avrupa dillerinde neden sona gelir ve bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
   es: «Porque» ardından «nevó» tek başına bir cümleciktir. Şimdiki zamanda da aynı olan «quedamos» fiilinin geçmiş olduğunu da o gösterir.

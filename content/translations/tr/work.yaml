@@ -2,7 +2,7 @@ call-tomorrow:
   from: a3ca20
   labels: -ebilmek | sen | aramak | beni | yarın
   keywords: telefon, telefon etmek, çaldırmak, sonra, ulaşmak
-  glosses: would = geniş-zaman
+  glosses: would = geniş-zaman | ja/電話して = telefon-etmek
   en: «Could» başa gelince cümle soru olur; "can" kelimesinden daha naziktir.
   tr: 'Avrupa dillerinde başa gelen iki anlam Türkçede sondadır: yeterlik «-abil-» ekinde, "sen" ise soru ekinin üzerinde.'
   es: «Podrías» kelimesinin eki "sen" anlamını verir; «-me» (beni) mastara bitişir.
@@ -15,7 +15,7 @@ work-from-home:
   from: a1f6f4
   labels: ben | çalışmak | -den | ev
   keywords: uzaktan çalışma, ofis, iş, evde, hibrit
-  glosses: the-home-of = evinde | me = ben
+  glosses: the-home-of = evinde | me = ben | ja/仕事 = iş
   en: «Home» burada ne artikel ne de "my" (benim) alır. Geniş zaman, bunun her zamanki düzeniniz olduğunu gösterir.
   tr: "İki kelimede dört anlam vardır ve sıra İngilizcedekinin tam tersidir: ev, «-den», çalışmak, ben."
   es: Artikelsiz «casa» kendi eviniz demektir. «Trabajo» isim olarak "iş"tir ama burada "çalışıyorum" anlamındadır.
@@ -28,7 +28,7 @@ have-question:
   from: c2ff5d
   labels: ben | sahip olmak | bir | soru
   keywords: sormak, merak, bilgi almak, toplantı, bir şey soracağım
-  glosses: I-have = sahibim
+  glosses: I-have = sahibim | it/Ho = sahibim
   en: 'İngilizcede "sorum var" yerine "bir soruya sahibim" denir: «have». Soruyu sormak ise "ask" fiiliyle söylenir.'
   tr: Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçe, «-m» ekiyle "benim" der ve sorunun var olduğunu söyler.
   es: Sorduğunuz şey «pregunta» olur. İngilizce "question" kelimesine benzeyen "cuestión" ise konu, mesele demektir.
@@ -41,9 +41,10 @@ what-job:
   from: 5bed00
   labels: ne | siz | yapmak | iş
   keywords: meslek, kariyer, geçim, mesleğiniz ne, uğraş
+  glosses: "pt/trabalha = çalışmak | es/trabaja = çalışıyorsunuz : çalışmak + siz"
   en: "İlk «do» yalnızca soruyu kurar. İkincisi asıl fiildir: yapmak."
   tr: Türkçe, İtalyanca gibi doğrudan "ne iş" diye sorar; araya "için" ya da "olarak" girmez. «Ne» varken soru eki gerekmez.
-  es: Bir şey"de" çalışılır ve «en», «qué» kelimesinden önce gelmelidir. "¿A qué se dedica?" da yaygındır.
+  es: Kelimesi kelimesine "nede çalışıyorsunuz?" denir; «en», «qué» kelimesinden önce gelmelidir. "¿A qué se dedica?" da yaygındır.
   de: «Beruflich», "Beruf" (meslek) kelimesinden türemiş bir zarftır. O olmasa şu anda ne yaptığını sormuş olurdunuz.
   fr: «Comme» (olarak), soruyu işin türüne daraltır. "Dans la vie" (hayatta) ne yaptığınız da sorulur.
   it: «Che lavoro», Türkçedeki gibi "ne iş" demektir. Kibar «fa» üçüncü kişi çekimidir; arkadaşa "fai" denir.
@@ -65,7 +66,7 @@ send-file:
   from: ecffd6
   labels: göndermek | bana | artikel | dosya
   keywords: belge, ek, e-posta, iletmek, yollamak, atmak
-  glosses: me = bana
+  glosses: me = bana | en/Send = gönder | de/Schick = gönder | fr/Envoie = gönder | pt/manda = gönder | ja/送って = gönder
   en: 'Fiilin hemen ardındaki «me», edat almadan "bana" demektir. Sona geçerse edat ister: "send the file to me".'
   tr: Belli bir dosyadan söz edildiğini artikel değil, «-yı» eki gösterir. Avrupa dillerinde başta duran emir, «gönder», sondadır.
   es: «-me» (bana) emrin sonuna bitişir. Yazıdaki işaret vurguyu ilk hecede tutar.
@@ -102,8 +103,9 @@ meeting-started:
   ja: «始まりました» "başladı" demektir. Toplantıyı siz başlatsaydınız fiil "hajimemashita" olurdu.
 cannot-hear:
   from: 9a8be7
-  labels: ben | -ebilmek | değil | duymak | seni
+  labels: ben | -ebilmek | -me (olumsuzluk) | duymak | seni
   keywords: ses gelmiyor, mikrofon, sessizde, bağlantı, arama, işitmek
+  glosses: en/can't = -emez
   en: İngilizce duyu fiilleriyle "can" (-ebilmek) kullanmayı sever. «Hear» duymak, "listen" ise dinlemektir.
   tr: "İngilizce ve Almancada ayrı bir fiil olan yeterlik, Türkçede olumsuzluk eki «-mı-» önündeki tek bir ünlüdür: «-a-»."
   es: '"-ebilmek" gerekmez. "Escuchar" dinlemek diye öğretilir ama telefonda çoğu kez "oír" gibi duymak anlamına gelir.'
@@ -116,8 +118,9 @@ busy-today:
   from: 4d6c65
   labels: ben | olmak | çok | meşgul | bugün
   keywords: meşgulüm, işim çok, vaktim yok, program, koşturma
+  glosses: "tr/yoğunum = yoğunum : yoğun + ben"
   en: «Busy», "bizi" diye okunur. Türkçedeki "yoğun" gibi, kalabalık bir cadde ya da dolu bir gün için de kullanılır.
-  tr: Birçok dil "meşgul" derken Türkçe trafiğe de yakışan «yoğun-» sıfatını seçer. Özne ile fiilin yerini tek bir ek tutar.
+  tr: 'Birçok dil "meşgul" derken Türkçe trafiğe de yakışan "yoğun" sıfatını seçer. Özne ile fiilin yerini tek bir ek tutar: «yoğunum».'
   es: Yoğunluk geçici bir durum olduğu için "soy" değil, «estoy» kullanılır. Kadınlar "ocupada" der.
   de: «Heute» ortada, sıfattan önce durur. "Ich habe viel zu tun" (yapacak çok işim var) da aynı ölçüde yaygındır.
   fr: «Aujourd'hui» kesme işaretine rağmen tek kelimedir. Kadınlar "occupée" yazar; okunuş aynıdır.
@@ -128,7 +131,7 @@ take-break:
   from: 6997b0
   labels: biz | vermek (mola) | bir | mola
   keywords: ara vermek, dinlenmek, teneffüs, kahve molası, soluklanmak
-  glosses: us = biz | let = hadi | one = insan
+  glosses: "us = biz | let = hadi | one = insan | en/take = almak | es/Tomemos = alalım : almak + -elim"
   en: "«Let's» içindeki «-'s», \"is\" değil \"us\" (bizi) kısaltmasıdır. İngilizcede mola verilmez, \"alınır\": «take»."
   tr: Başka dillerde mola "alınır" ya da "yapılır"; Türkçede verilir. Öneriyi de «-elim» eki yapar.
   es: 'Öneriyi tek bir ünlü yapar: "tomamos" alıyoruz, «tomemos» alalım demektir. Mola verilmez, alınır.'
@@ -152,7 +155,7 @@ finish-by-friday:
   ja: «まで» tek başına, o güne kadar süren bir işi anlatır. «に» eklenince "en geç" anlamını kazanır.
 printer-broken:
   from: ba2e6d
-  labels: artikel | yazıcı | değil | çalışmak
+  labels: artikel | yazıcı | -me (olumsuzluk) | çalışmak
   keywords: bozuk, arıza, çıktı, yazdırmak, kâğıt sıkıştı, ofis
   en: "Türkçedeki gibi insan da makine de çalışır: «work». Üçüncü kişi eki s, «doesn't» üzerine geçer; asıl fiil yalın kalır."
   tr: Türkçede insanlar da makineler de "çalışır"; buradaki dillerin çoğu iki ayrı fiil kullanır. «Yazıcı» ise basmaktan değil, «yaz-» kökünden gelir.
@@ -186,7 +189,7 @@ seeking-job:
   fr: «Cherche» nesnesini doğrudan, edatsız alır. Gündelik dilde işe "un boulot" denir.
   it: «Sto» ile «-ando» biçimi, "-yor" gibi aramanın sürdüğünü gösterir. İş arayanlar ilana yalnızca "cerco lavoro" yazar.
   pt: «Estou» ile «procurando» birlikte "arıyorum" demektir. Portekiz'de "estou à procura de emprego" denir.
-  ja: «仕事», "iş" gibi hem çalışmayı hem çalışılan yeri karşılar. «を» onun nesne olduğunu gösterir.
+  ja: «仕事», "iş" gibi hem yapılan çalışmayı hem de kişinin görevini karşılar. «を» onun nesne olduğunu gösterir.
 forgot-password:
   from: e4de9f
   labels: ben | unutmak | benim | şifre
@@ -204,9 +207,9 @@ sign-here:
   from: d70492
   labels: imzalamak | burada | lütfen
   keywords: imza atmak, sözleşme, form, belge, evrak
-  glosses: you = siz | at = -e
+  glosses: you = siz | at = -e | en/Sign = imzalayın | es/Firme = imzalayın | de/Unterschreiben = imzalayın | fr/Signez = imzalayın | it/Firmi = imzalayın | pt/Assine = imzalayın | ja/サインして = imzalayın | ja/ここ = bura
   en: «Sign» kelimesinde g okunmaz. Attığınız imzanın adı "signature"dır; orada g duyulur.
-  tr: 'Avrupa dilleri "burada" der; Türkçe o yeri nesne yapar: «burayı». Fiil de «imza-» isminden türer.'
+  tr: 'Avrupa dilleri "burada" der; Türkçe o yeri nesne yapar: «burayı». «İmzalayın» fiili de "imza" isminden türer.'
   es: Kibar emir «-e» ile biter. "Firma" samimi emirdir; isim olarak da şirket anlamının yanında "imza" demektir.
   de: «Unterschreiben», "altına yazmak" demektir. Kibar emirde «Sie» söylenir; «bitte» araya girer.
   fr: «-ez» eki, "-in" gibi emri kibarlaştırır. «Signez» kelimesindeki gn, "banyo" kelimesindeki ny gibi okunur.
@@ -219,7 +222,7 @@ who-in-charge:
   keywords: müdür, patron, sorumlu, amir, şikâyet
   glosses: charge = sorumluluk
   en: «In charge», sorumlu olmayı anlatan bir kalıptır. Ücretle ya da şarjla ilgisi yoktur.
-  tr: Avrupa dillerinde başa gelen «kim», burada sondadır. Aradaki "olmak" fiiline de gerek yoktur; «yetki-» ile «-li» özneyi kurar.
+  tr: Avrupa dillerinde başa gelen «kim», burada sondadır. Aradaki "olmak" fiiline de gerek yoktur; "yetki" ile «-li» özneyi kurar.
   es: «El encargado», bir yerin ya da işin emanet edildiği kişidir. Kadın olduğunu biliyorsanız "la encargada" deyin.
   de: «Wer», "kim" demektir ve başa gelir. «Zuständig», o konuya bakmakla görevli kişiyi anlatır.
   fr: '"Sorumlu" sıfatı, «le» ile yönetici anlamında bir isim olur. İngilizcenin tersine a ile yazılır: «-able».'
@@ -230,7 +233,7 @@ need-more-time:
   from: 06ca01
   labels: biz | ihtiyaç duymak | daha fazla | zaman
   keywords: ek süre, vakit, uzatma, gecikme, son tarih
-  glosses: have = sahip
+  glosses: "have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacımız = ihtiyacımız : ihtiyaç + bizim"
   en: «Time» bu anlamda sayılamaz. "More times", "daha çok kez" demek olurdu.
   tr: Birçok dilde özne "biz"dir; Türkçede "ihtiyacımız" vardır. Gereken şey «-a» ekini alır.
   es: «-amos» eki "biz" yerine geçer. «Tiempo» aynı zamanda "hava durumu" demektir.
@@ -253,10 +256,11 @@ my-colleague:
   ja: «こちら» (bu taraf), bir kişiyi göstermenin kibar yoludur. "Kore" (bu) eşyalar içindir.
 off-monday:
   from: 88e650
-  labels: ben | değil | çalışmak | -de | pazartesi
+  labels: ben | -me (olumsuzluk) | çalışmak | -de | pazartesi
   keywords: izin günü, boş gün, tatil, vardiya, hafta içi
+  glosses: ja/仕事 = iş
   en: Çoğul «Mondays», "pazartesileri" gibi her haftayı anlatır. Amerikalılar «on» edatını çoğu kez atar.
-  tr: Gün adı edat ya da artikel istemez; "her hafta" anlamını «-leri» verir. Öteki dillerde çoğu kez Ay'ın günü olan pazartesi, «pazar-» ertesidir.
+  tr: Gün adı edat ya da artikel istemez; "her hafta" anlamını «-leri» verir. Birçok dilde "Ay günü" olan pazartesi, Türkçede "pazar ertesi"dir.
   es: Gün adı edat değil, artikel alır. «Lunes» çoğulda değişmez; her hafta olduğunu yalnızca «los» gösterir.
   de: «-s» eki, "-leri" gibi gün adını zarf yapar. Fiil ikinci sırada olmalıdır; bu yüzden «ich» onun arkasına geçer.
   fr: «Le lundi» tekil olsa da "her pazartesi" demektir. «Le» olmasa yalnızca bu pazartesi anlaşılırdı.
@@ -294,7 +298,7 @@ share-screen:
   keywords: görüntülü görüşme, sunum, slayt, göstermek, çevrim içi toplantı
   glosses: would = geniş-zaman | can-you = -ebilirsin
   en: «Can you» burada yeteneği sormaz, bir ricadır. «Your» (senin) atılamaz.
-  tr: «Ekran-» Fransızca "écran" kelimesinden gelir. Öteki dillerde ayrı yazılan "senin" «-ın-» ekidir; ardından nesneyi gösteren «-ı» gelir.
+  tr: '"Ekran" Fransızca "écran" kelimesinden gelir. Öteki dillerde ayrı yazılan "senin" «-ın-» ekidir; ardından nesneyi gösteren «-ı» gelir.'
   es: Vurgu işareti olmayan «tu», "senin" demektir. Sorudaki "sen" ise yalnızca «puedes» kelimesinin «-es» ekidir.
   de: «Teilen» hem paylaşmak hem bölmektir. «Bildschirm», "resim" ile "perde" kelimelerinden oluşur.
   fr: İş arkadaşları arasında düz cümle sırası korunur; soruyu yükselen ses yapar. Bizdeki "ekran", «écran» kelimesinden gelir.
@@ -318,6 +322,7 @@ she-quit:
   from: a2700b
   labels: o (kadın) | istifa etmek | artikel | geçen | ay
   keywords: işten ayrıldı, işi bıraktı, çıktı, ihbar, istifa dilekçesi
+  glosses: en/quit = istifa-etti | ja/辞めた = istifa-etti | es/pasado = geçen | pt/passado = geçen
   en: «Quit» şimdiki zamanda da geçmişte de aynıdır. «Last month», "geçen ay" gibi ne artikel ne edat alır.
   tr: Buradaki dillerin çoğu istifa edenin kadın olduğunu belli eder; Türkçede bu anlaşılmaz. «Ay» da hem takvimdeki hem gökteki aydır.
   es: «Renunció» cinsiyet göstermez; belli değilse "ella" (kadın için "o") ekleyin. İspanya'da "dejó el trabajo" yeğlenir.
@@ -380,6 +385,7 @@ like-my-job:
   from: a7843b
   labels: ben | sevmek | benim | iş
   keywords: hoşlanmak, memnunum, meslek, kariyer, keyif
+  glosses: pt/gosto = hoşlanmak | pt/do = -den+artikel
   en: Özne, seven kişidir. «Like» bir durum bildirdiği için, Türkçedeki "seviyorum"un tersine, "-ing" ekini pek almaz.
   tr: «Sev-», birçok dilin ayırdığı hoşlanmayı da aşkı da karşılar. İngilizcenin tersine duygular rahatça «-iyor-» ekini alır.
   es: '"İşim hoşuma gidiyor" sözündeki gibi özne iştir. «Gusta» size değil, «trabajo» kelimesine uyar.'
@@ -394,7 +400,7 @@ explain-why:
   keywords: sebep, niçin, izah, anlatmak, gerekçe
   glosses: would = geniş-zaman | reason = neden
   en: «Why» koca bir yan cümlenin yerini tutar. "Bana" diye eklemek için "explain me" değil, "explain to me" deyin.
-  tr: «Neden-» hem soru kelimesi hem isimdir; bu yüzden, Avrupa dillerindeki karşılığının tersine, ek alır. Fiil «açık-» sıfatından türer.
+  tr: '"Neden" hem soru kelimesi hem isimdir; bu yüzden, Avrupa dillerindeki karşılığının tersine, ek alır: «nedenini». «Açıklayabilir» fiili de "açık" sıfatından türer.'
   es: Ayrı ve vurgu işaretiyle yazılan «por qué», "neden" demektir. Bitişik ve işaretsiz yazılırsa "çünkü" olur.
   de: «Warum» ayrı bir yan cümle sayılır; bu yüzden sondaki fiili izleyebilir. «Erklären», "açıklamak" gibi "klar" (açık) sıfatından türer.
   fr: «Pourquoi», «pour-» (için) ile «-quoi» (ne) kelimelerinin birleşimidir; tıpkı "niçin" gibi.
@@ -405,7 +411,7 @@ call-when-finish:
   from: 388cec
   labels: ben (arayan) | aramak | -ince | ben (bitiren) | bitirmek
   keywords: telefon, işim bitince, sonra, iş çıkışı, haber veririm
-  glosses: future = geniş-zaman | on = ön-ek | fr:finished = bitirmiş
+  glosses: "future = geniş-zaman | on = ön-ek | fr:finished = bitirmiş | ja/終わったら = bitince : bitmek + -ince"
   en: İki eylem de gelecektedir ama yalnızca temel cümle "will" alır. «When» ardından geniş zamandaki «finish» geleceği anlatır.
   tr: Avrupa dillerindeki bağlacın yerinde «-ince» eki vardır ve yan cümle başa gelir. Kişi ile zaman yalnızca «ararım» kelimesinden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «termine». "Cuando termino" bir alışkanlığı anlatırdı.'
@@ -418,6 +424,7 @@ know-someone-here:
   from: fd8d6b
   labels: ben | tanımak | biri | -en (ki o) | çalışmak | burada
   keywords: tanıdık, çalışan, referans, şirket, bağlantı
+  glosses: ja/ここ = bura
   en: «Who», «someone» kelimesini niteleyen ve ondan sonra gelen yan cümleyi açar. «Works» fiilinin öznesi olduğu için atılamaz.
   tr: Avrupa dillerindeki ilgi zamirinin işini «-an» eki görür. «Burada çalışan» sözü, onların tersine, kişiden önce gelir.
   es: Bağlantı, insanlar için de eşyalar için de «que» ile kurulur; "quien" burada yanlış olur. «A», nesnenin bir kişi olduğunu gösterir.
