@@ -283,7 +283,7 @@ nobody-home:
   from: 174fd3
   labels: hiç kimse | değil | olmak | -de | ev
   keywords: hiç kimse, boş, ev boş, dışarıdalar, kapı duvar
-  glosses: has = sahip | ja/いない = yok | de/Es = dolgu-özne | fr/Il = dolgu-özne
+  glosses: has = sahip | ja/いない = yok | de/Es = dolgu-özne | fr/Il = dolgu
   en: «Nobody» zaten olumsuzdur; standart İngilizce "not" eklemez. Amerikalılar «home» önündeki "at" edatını genellikle atar.
   tr: İngilizce ve Almancada tek olumsuz kelime yeter. «Kimse» ise olumsuz anlamını ancak «yok» ile kazanır.
   es: '"Kimse yok" sözündeki gibi iki olumsuz birbirini götürmez. «Nadie» fiilden sonraysa önüne «no» gelmelidir.'
