@@ -66,7 +66,7 @@ show-on-map:
   from: 3317f1
   labels: zeigen | mir | auf | die | Karte
   keywords: Stadtplan, Landkarte, Standort, Route, wo, Weg
-  glosses: "me = mir | in-the = in-der | en/Show = zeigen-Sie | tr/gösterin = zeigen-Sie | fr/Montrez = zeigen-Sie | it/mostri = zeigen-Sie | pt/mostre = zeigen-Sie | it/sulla = auf-der : auf + der"
+  glosses: 'me = mir | in-the = in-der | en/Show = zeigen-Sie | tr/gösterin = zeigen-Sie | fr/Montrez = zeigen-Sie | it/mostri = zeigen-Sie | pt/mostre = zeigen-Sie | it/sulla = auf-der : auf + der'
   en: Was gezeigt werden soll, bleibt ungesagt, ein "es" fehlt. «Me» ist die Person, die es zu sehen bekommt.
   tr: Die eine Endung «-da» deckt "auf", "in" und "an" ab. «Bana» ist der unregelmäßige Dativ von "ben", ich.
   es: «-me» hängt sich an die Befehlsform. «Mapa» ist trotz des a am Ende männlich.
@@ -79,7 +79,7 @@ how-to-beach:
   from: 91e6fb
   labels: wie | ich | gelangen | zu | der | Strand
   keywords: Weg, Meer, Küste, Route, baden, Wegbeschreibung
-  glosses: "pt:arrive = komme-an | de/zum = zum : zu + dem | it/alla = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem | es/la = dem | fr/la = dem"
+  glosses: 'pt:arrive = komme-an | de/zum = zum : zu + dem | it/alla = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem | es/la = dem | fr/la = dem'
   en: «Get to» heißt "gelangen zu". Es fragt nach dem Weg, egal ob zu Fuß oder auf Rädern.
   tr: Das Ziel steht vorn, und «nasıl» bleibt beim Verb. «Plaj-» ist vom französischen "plage" entlehnt.
   es: Das Spanische fragt, wie du ankommst. Ebenso üblich ist das unpersönliche "¿cómo se llega?".
@@ -133,7 +133,7 @@ on-your-right:
   keywords: rechte Seite, rechter Hand, Seite, Lage, wo
   glosses: your = Ihre | at = an | at-the = an-der
   en: «Right» ist hier ein Nomen, wie in "zu Ihrer Rechten". Dasselbe Wort heißt auch "richtig".
-  tr: "Ein Wort ist der ganze Satz: «sağ-» (rechts), «-ınız-» (Ihr) und «-da» (auf)."
+  tr: 'Ein Wort ist der ganze Satz: «sağ-» (rechts), «-ınız-» (Ihr) und «-da» (auf).'
   es: «Su» ist das höfliche "Ihre", kann aber auch "seine" oder "ihre" heißen. Du hörst auch "a mano derecha", rechter Hand.
   de: 'Das Deutsche misst die Seite «von Ihnen» aus, mit dem Adverb «rechts». In den meisten anderen Zeilen gehört sie einem: "auf Ihrer Rechten".'
   fr: «Sur votre droite» passt zu etwas, an dem man unterwegs vorbeikommt. Sprich das t von «droite» aus.
@@ -146,7 +146,7 @@ cross-bridge:
   keywords: überqueren, Fluss, hinüber, andere Seite, Ufer
   glosses: en/Cross = überqueren-Sie | tr/geçin = überqueren-Sie | es/Cruce = überqueren-Sie | fr/Traversez = überqueren-Sie | it/Attraversi = überqueren-Sie | pt/Atravesse = überqueren-Sie
   en: «Cross» braucht keine Präposition, denn wie in "überqueren" steckt das "über" schon drin.
-  tr: "Die Objektendung übernimmt den letzten Vokal von «köprü-», und ein y trennt die beiden: «-yü»."
+  tr: 'Die Objektendung übernimmt den letzten Vokal von «köprü-», und ein y trennt die beiden: «-yü».'
   es: Das z von "cruzar" wird vor e als c geschrieben. Als Nomen ist «cruce» eine Kreuzung.
   de: Das Deutsche legt die Richtung in «über» und den Akkusativ. Alle anderen Zeilen haben ein Verb wie "überqueren".
   fr: Das Verb selbst sagt "hinüber", und die Endung «-ez» macht die Aufforderung höflich. Das t von «pont» ist stumm.
@@ -311,7 +311,7 @@ must-turn-back:
   from: b39302
   labels: wir | müssen | wenden | zurück
   keywords: umdrehen, wenden, zurückfahren, zurückgehen, falscher Weg
-  glosses: "that = zu | one = man | return = zurückkehren | the = die | fr/doit = muss | de/umkehren = umkehren : um + kehren"
+  glosses: 'that = zu | one = man | return = zurückkehren | the = die | fr/doit = muss | de/umkehren = umkehren : um + kehren'
   en: «Turn back» heißt den Weg zurücknehmen, den man gekommen ist. «Have to» klingt in diesem Sinn wie "häfta".
   tr: Das Türkische sagt "unser Zurückkehren ist nötig". Das "wir" erscheint darum als Possessivendung «-miz».
   es: «Que» macht aus "haben" "müssen". «Regresar» ist in Lateinamerika beliebt, in Spanien sagt man eher "volver".
@@ -354,7 +354,7 @@ two-kilometers:
   tr: «Uzakta» heißt "in der Ferne", und das Maß davor sagt, wie weit. Die Einheit bleibt im Singular.
   es: Das kleine «a» vor der Zahl leistet dasselbe wie "entfernt" und darf nicht fehlen.
   de: «Entfernt» folgt dem Maß, wie das englische "away". Die romanischen Sprachen setzen stattdessen eine Präposition davor.
-  fr: "Ein Ort liegt \"bei\" seiner Entfernung. Mit der Zeit geht es genauso: \"c'est à dix minutes\"."
+  fr: 'Ein Ort liegt "bei" seiner Entfernung. Mit der Zeit geht es genauso: "c''est à dix minutes".'
   it: Den k-Laut schreibt man in «chilometri» mit ch, die Abkürzung ist trotzdem "km".
   pt: Dieses «a» nennt die Entfernung und ist nicht der Artikel. In Portugal schreibt man "quilómetros", mit anderem Akzent.
   ja: «-キロ» ist kurz für Kilometer und für Kilogramm. «先» sagt, dass es so weit voraus liegt.
@@ -374,7 +374,7 @@ until-light:
   from: ae350e
   labels: weitergehen | bis | die | Ampel
   keywords: Verkehrsampel, Kreuzung, geradeaus, weiterfahren, Lichtsignal
-  glosses: "to-the = zu-der | de/zur = zur : zu + der | en/Continue = gehen-Sie-weiter | tr/edin = tun-Sie | es/Siga = gehen-Sie-weiter | fr/Continuez = gehen-Sie-weiter | it/Continui = gehen-Sie-weiter | pt/Continue = gehen-Sie-weiter"
+  glosses: 'to-the = zu-der | de/zur = zur : zu + der | en/Continue = gehen-Sie-weiter | tr/edin = tun-Sie | es/Siga = gehen-Sie-weiter | fr/Continuez = gehen-Sie-weiter | it/Continui = gehen-Sie-weiter | pt/Continue = gehen-Sie-weiter'
   en: In amerikanischen Wegbeschreibungen ist «the light» immer die Ampel. In Großbritannien sagt man "the lights".
   tr: «Kadar» folgt dem Zielpunkt und verlangt an ihm die Endung «-a», wie "bis zu". Die Ampel heißt einfach "die Lichter".
   es: «Hasta» nennt wie "bis" einen Endpunkt in Raum und Zeit. «Siga» heißt "weitergehen" und "folgen".
@@ -421,12 +421,12 @@ turn-when-see:
   fr: Das Sehen steht noch bevor, darum folgt auf «quand» das Futur «verras». Gesprochen hörst du auch "quand tu vois".
   it: Nach «quando» genügt wie bei uns das Präsens «vedi» für die Zukunft. Seine Endung sagt "du".
   pt: «Quando» verlangt den Konjunktiv Futur. «Vir» ist hier eine Form von "ver", sehen, auch wenn es wie das Verb "kommen" aussieht.
-  ja: "«-たら», sobald, beendet den ersten Teilsatz, dann folgt die Aufforderung. Die Bank ist das Subjekt: Sie kommt in Sicht."
+  ja: '«-たら», sobald, beendet den ersten Teilsatz, dann folgt die Aufforderung. Die Bank ist das Subjekt: Sie kommt in Sicht.'
 road-goes-north:
   from: 92e55a
   labels: nehmen | der (Weg) | Weg | der (welcher) | führen | Norden
   keywords: Straße, Route, nördlich, Himmelsrichtung, Kompass, Autobahn
-  glosses: "en/Take = nimm | tr/gir = tritt-ein | es/Toma = nimm | fr/Prends = nimm | it/Prendi = nimm | pt/Pega = nimm | ja/行って = geh | tr/giden = gehend : gehen + der"
+  glosses: 'en/Take = nimm | tr/gir = tritt-ein | es/Toma = nimm | fr/Prends = nimm | it/Prendi = nimm | pt/Pega = nimm | ja/行って = geh | tr/giden = gehend : gehen + der'
   en: «That» ist das Subjekt von «goes» und darf darum nicht fehlen. «North» braucht kein Wort für "nach".
   tr: Die Endung «-en» ersetzt das Relativpronomen. Die ganze Beschreibung steht vor dem Nomen, wie in "der nach Norden führende Weg".
   es: «Que» bindet eine Beschreibung an Dinge wie an Menschen. Es ändert seine Form nie und darf nicht fehlen.

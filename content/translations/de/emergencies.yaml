@@ -186,7 +186,7 @@ dont-move:
   en: «Stay» mit einem Adjektiv entspricht unserem "bleiben". Das l in «calm» ist bei den meisten stumm.
   tr: Die Verneinung «-ma-» sitzt in der Befehlsform, vor der höflichen Endung. Das Verb meint schon die kleinste Regung.
   es: Ohne «se» würdest du etwas anderes bewegen. Die Ruhe ist hier ein Nomen, wie in "Ruhe bewahren".
-  de: "Dringende Anweisungen stehen im Deutschen oft im Infinitiv: «nicht bewegen». Die anderen Zeilen nehmen zweimal eine Befehls- oder Bittform."
+  de: 'Dringende Anweisungen stehen im Deutschen oft im Infinitiv: «nicht bewegen». Die anderen Zeilen nehmen zweimal eine Befehls- oder Bittform.'
   fr: «Restez» heißt "bleiben Sie". «Calme» steht im Singular, weil die Höflichkeitsform nur eine Person anspricht.
   it: «Stia» ist die höfliche Befehlsform von "stare". Zu einer Frau sagst du "stia calma".
   pt: Mit «mexa» rührt man auch im Topf, darum ist «se» nötig. Zu einer Frau sagst du "fique calma".
@@ -212,7 +212,7 @@ car-broke-down:
   en: Mit «down» muss nichts in Stücken sein. Das Auto funktioniert einfach nicht mehr.
   tr: «Bozuldu» sagt man von Maschinen, die versagen, und von Essen, das verdirbt. Der eine Buchstabe «-m» heißt "mein".
   es: «Se me» stellt es als Missgeschick dar, wie in "mir ist das Auto kaputtgegangen". In Spanien sagt man "se me ha averiado el coche".
-  de: "Das Deutsche nennt den Zustand: Das Auto «hat» eine «Panne». Alle anderen Zeilen melden das Ereignis in der Vergangenheit."
+  de: 'Das Deutsche nennt den Zustand: Das Auto «hat» eine «Panne». Alle anderen Zeilen melden das Ereignis in der Vergangenheit.'
   fr: Eine Maschine "fällt in Panne", daher unser Wort. «Tombée» ist weiblich wie «voiture».
   it: «Macchina», Maschine, ist das Alltagswort für Auto. «Mi» zeigt, wessen Pech es ist.
   pt: In Brasilien "zerbricht" ein Auto, mit demselben Verb wie ein Glas. In Portugal sagt man "avariou".
@@ -324,7 +324,7 @@ block-card:
   from: deb953
   labels: ich | müssen | sperren | meine | Karte
   keywords: Kreditkarte, Bank, gestohlen, Betrug, Kartensperre, EC-Karte
-  glosses: "my = meine | the = die | fr:must = muss | stop = stoppen | tr:my = mein | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich"
+  glosses: 'my = meine | the = die | fr:must = muss | stop = stoppen | tr:my = mein | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich'
   en: «Need» braucht vor einem weiteren Verb «to». Für eine vorübergehende Sperre sagen Banken in den USA auch "freeze" oder "lock".
   tr: Wörtlich "mein Schließenlassen ist nötig". «-tır-» zeigt wie unser "lassen", dass es jemand anderes tut, die Bank.
   es: Auf «necesito» folgt das nächste Verb direkt. Eine Karte ist eine «tarjeta», "carta" dagegen ein Brief.
@@ -376,7 +376,7 @@ stay-with-me:
   from: 91f379
   labels: bleiben | bei | mir
   keywords: geh nicht, nicht weggehen, Angst, allein, dableiben, Gesellschaft
-  glosses: "me = mir | at = an | en/Stay = bleib | en/with = mit | tr/kal = bleib | fr/Reste = bleib | fr/avec = mit | it/Resta = bleib | it/con = mit | pt/Fica = bleib | ja/いて = sei | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir"
+  glosses: 'me = mir | at = an | en/Stay = bleib | en/with = mit | tr/kal = bleib | fr/Reste = bleib | fr/avec = mit | it/Resta = bleib | it/con = mit | pt/Fica = bleib | ja/いて = sei | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir'
   en: Zu einem Schwerverletzten gesagt, heißt das auch "bleib wach". «With» deckt "mit" und "bei" ab.
   tr: Du bittest jemanden, an deiner Seite zu bleiben. "Mein" sitzt mitten in «yanımda», zwischen "Seite" und "an".
   es: '"Con" und "mí" stehen nie nebeneinander. Sie verschmelzen zur Sonderform «conmigo».'
@@ -427,12 +427,12 @@ think-needs-help:
   from: 0dd865
   labels: ich | glauben | dass | er | brauchen | Hilfe
   keywords: helfen, Notfall, in Not, Erste Hilfe, unwohl, Passant
-  glosses: "it:has = habe | tr/ihtiyacı = Bedarf-dessen : Bedarf + dessen | fr/besoin = Bedarf | it/bisogno = Bedarf"
+  glosses: 'it:has = habe | tr/ihtiyacı = Bedarf-dessen : Bedarf + dessen | fr/besoin = Bedarf | it/bisogno = Bedarf'
   en: «That» verbindet nur die Teilsätze und fällt gesprochen oft weg. Anders als nach "dass" ändert sich die Wortstellung nicht.
   tr: «Sanırım» eröffnet einen gewöhnlichen Satz, ohne Bindewort. Der Rest sagt, dass sein oder ihr Bedarf an Hilfe existiert.
   es: «Que» fällt nicht weg wie unser "dass". Für eine Meinung steht meist «creo», ich glaube, und «necesita» passt auch zu einer Frau.
   de: «Dass» schickt «braucht» ans Ende, hinter die «Hilfe». Englisch und die romanischen Sprachen stellen im Nebensatz nichts um.
-  fr: "\"Que\" darf nicht fehlen und wird vor einem Vokal zu «qu'». Brauchen heißt \"Bedarf haben an\"."
+  fr: '"Que" darf nicht fehlen und wird vor einem Vokal zu «qu''». Brauchen heißt "Bedarf haben an".'
   it: Eine Meinung nach «credo che» steht im Konjunktiv, darum wird "ha" zu «abbia». Der Satz passt auch zu einer Frau.
   pt: Mit «acho que», wörtlich "ich finde, dass", äußert man im Alltag eine Meinung. «Que» fällt nie weg.
   ja: Der Gedanke kommt zuerst, «と» schließt ihn, und "denken" steht zuletzt. Nur dieses Verb ist höflich, davor bleibt das einfache «だ».

@@ -52,7 +52,7 @@ live-in-condo:
   from: 5d0990
   labels: ich | wohnen | in | eine | Eigentumswohnung
   keywords: Wohnung, Apartment, Zuhause, Wohnanlage, Immobilie, wohnen
-  glosses: "live-ing-I = wohne-ich | pt/num = in-einer : in + einer"
+  glosses: 'live-ing-I = wohne-ich | pt/num = in-einer : in + einer'
   en: «Condo» ist kurz für "condominium", eine Eigentumswohnung. In Großbritannien heißt die Wohnung "flat".
   tr: Das Verb für wohnen heißt auch "sitzen". «Daire-» ist jede Wohnung, gekauft oder gemietet, und auch ein Kreis.
   es: «Departamento» sieht aus wie das englische "department", Abteilung, ist in weiten Teilen Lateinamerikas aber eine Wohnung. In Spanien sagt man "piso".
@@ -181,7 +181,7 @@ folder-on-table:
   from: 57d60d
   labels: die (Mappe) | Mappe | sein | auf | der (Tisch) | Tisch
   keywords: Ordner, Hefter, Schreibtisch, Unterlagen, Dokumente, Akte
-  glosses: "it/sul = auf-dem : auf + dem | pt/na = auf-dem : auf + dem"
+  glosses: 'it/sul = auf-dem : auf + dem | pt/na = auf-dem : auf + dem'
   en: Der «folder» ist nach seiner Falte benannt. Ein "carpet" ist ein Teppich, anders als die spanische "carpeta".
   tr: '"Auf" ist hier ein Nomen: Die Mappe ist an der Oberseite des Tisches. «Dosya» kommt vom französischen "dossier".'
   es: «Carpeta» sieht aus wie das englische "carpet", Teppich, ist aber eine Mappe. Ein Teppich ist eine "alfombra".
@@ -297,7 +297,7 @@ butter-in-fridge:
   from: 4714a4
   labels: die (Butter) | Butter | sein | in | der (Kühlschrank) | Kühlschrank
   keywords: Küche, Frühstück, Milchprodukte, Eisschrank, kühlen, Margarine
-  glosses: "de/im = im : in + dem | it/nel = in-dem : in + dem | pt/na = in-dem : in + dem"
+  glosses: 'de/im = im : in + dem | it/nel = in-dem : in + dem | pt/na = in-dem : in + dem'
   en: «Fridge» ist aus "refrigerator" gekürzt und bekommt dabei ein d, das dem langen Wort fehlt.
   tr: Der Kühlschrank ist ein Eisschrank, von «buz-», Eis. Die Endung «-nda» heißt "in", und ein Verb ist nicht nötig.
   es: «Refri» ist mexikanisch für "refrigerador", in Spanien sagt man "nevera". Ein spanischer "burro" ist ein Esel.
@@ -312,7 +312,7 @@ brought-snack:
   keywords: Imbiss, Happen, Proviant, Knabberzeug, Jause, Zwischenmahlzeit
   glosses: en:brought = brachte | pt:brought = brachte | have = habe
   en: «Brought», von "bring", trennt nur ein Buchstabe von "bought", kaufte. Einen «snack» isst man zwischendurch, anders als den "lunch".
-  tr: "«-lık» nennt, wozu etwas dient: «Atıştırmalık» ist etwas zum Knabbern. Das bloße Nomen lässt die Menge offen."
+  tr: '«-lık» nennt, wozu etwas dient: «Atıştırmalık» ist etwas zum Knabbern. Das bloße Nomen lässt die Menge offen.'
   es: In Mexiko ist ein «bocadillo» ein Häppchen, in Spanien ein belegtes Baguette. «Traje» ist auch das Nomen "Anzug".
   de: «Mit-» ergänzt, was andere Sprachen hier ungesagt lassen. Das «-ge-» des Partizips schlüpft dahinter, mitten ins Wort.
   fr: Ein «en-cas» ist Essen "für den Fall", dass du Hunger bekommst. "Un snack" ist in Frankreich oft eine Imbissbude.
@@ -386,7 +386,7 @@ attended-class:
   from: 5ee631
   labels: ich | teilnehmen | an | der | Unterricht
   keywords: Kurs, Vorlesung, Schule, Unterrichtsstunde, anwesend, besuchen
-  glosses: "en:attended = besuchte | pt:attended = nahm-teil | have = habe | de/am = am : an + dem | fr/au = an-dem : an + dem | it/alla = an-dem : an + dem | pt/à = an-dem : an + dem"
+  glosses: 'en:attended = besuchte | pt:attended = nahm-teil | have = habe | de/am = am : an + dem | fr/au = an-dem : an + dem | it/alla = an-dem : an + dem | pt/à = an-dem : an + dem'
   en: «Attended» braucht hier keine Präposition. "Attend to" heißt sich um etwas kümmern, "assist" heißt helfen.
   tr: Man schließt sich "dem" Unterricht an, mit der Dativendung «-e». Dasselbe Verb heißt auch jemandem zustimmen.
   es: «Asistí» sieht aus wie das deutsche "assistieren" und das englische "assist", heißt hier aber "ich nahm teil". Helfen ist meist "ayudar".
@@ -412,7 +412,7 @@ if-boss-comes:
   from: 2b7111
   labels: Bescheid sagen | mir | falls | der | Chef | kommen
   keywords: Vorgesetzter, Boss, warnen, informieren, Chefin, benachrichtigen
-  glosses: "en/Tell = sag | tr/söyle = sag | ja/教えて = sag | fr/moi = mich | pt/Me = mich | es/Avísame = informier-mich : informieren + mich | it/Avvisami = informier-mich : informieren + mich"
+  glosses: 'en/Tell = sag | tr/söyle = sag | ja/教えて = sag | fr/moi = mich | pt/Me = mich | es/Avísame = informier-mich : informieren + mich | it/Avvisami = informier-mich : informieren + mich'
   en: Nach «if» steht das Präsens «comes» für die Zukunft. Der Chef heißt «boss», denn ein englischer "chef" ist ein Koch.
   tr: «Patron» sieht aus wie der Patron im Deutschen und Englischen, ein Schutzherr oder Gönner, ist aber der Chef. Die Endung «-se» heißt "falls", ihr Teilsatz steht vorn.
   es: «Si» ohne Akzent heißt "falls", "sí" heißt "ja". In diesem Teilsatz darf das Subjekt «el jefe» dem Verb folgen.
@@ -425,7 +425,7 @@ think-he-is-injured:
   from: ac8d85
   labels: ich | glauben | dass | er | sein | verletzt
   keywords: Verletzung, verwundet, Unfall, Wunde, Erste Hilfe, vermuten
-  glosses: "it:is = sei | tr/olduğunu = Sein-dessen-OBJ : sein + dass + dessen + OBJ"
+  glosses: 'it:is = sei | tr/olduğunu = Sein-dessen-OBJ : sein + dass + dessen + OBJ'
   en: «That» verbindet die Teilsätze und fällt gesprochen oft weg. «Injured» meint den Körper, das französische "injurié" heißt "beleidigt".
   tr: 'Der Gedanke kommt zuerst, und «-duğ-» macht ihn zum Nomen: "sein Verletztsein". In Eile sagt man "sanırım yaralı".'
   es: «Que», dass, bleibt auch bei schnellem Sprechen. Auf «creo que» folgt das normale «está», auf "no creo que" der Subjuntivo.

@@ -54,7 +54,7 @@ live-with-parents:
   from: 8a9a1e
   labels: ich | wohnen | bei | meine | Eltern
   keywords: zu Hause, Mutter, Vater, Mama, Papa, Elternhaus
-  glosses: "my = meine | the = die | en/with = mit | es/con = mit | it/con = mit | pt/com = mit | ja/と = mit | tr/Ailemle = Familie-meine-mit : Familie + meine + mit"
+  glosses: 'my = meine | the = die | en/with = mit | es/con = mit | it/con = mit | pt/com = mit | ja/と = mit | tr/Ailemle = Familie-meine-mit : Familie + meine + mit'
   en: Das einfache «live» stellt es als Dauerzustand dar. "I'm living with my parents" klingt nach Übergang. Für "bei" steht «with».
   tr: Man sagt "meine Familie" und meint die Eltern. «-m-» (mein) und «-le» (mit) sind beide Endungen am Nomen.
   es: Der Plural von "Vater" meint beide Eltern. In Lateinamerika ist "mis papás" ebenso üblich.
@@ -130,7 +130,7 @@ husband-cooks:
   from: f46a6b
   labels: mein | Ehemann | kochen | gut
   keywords: Ehemann, Partner, Küche, Essen, Koch, kochen
-  en: "Beim Verb wird das Adjektiv \"good\" zu «well». Gern nimmt man auch ein Nomen: \"he's a good cook\"."
+  en: 'Beim Verb wird das Adjektiv "good" zu «well». Gern nimmt man auch ein Nomen: "he''s a good cook".'
   tr: Kochen heißt "Essen machen". Die Endung «-ar» zeigt eine Gewohnheit oder Fertigkeit, nicht, was er gerade tut.
   es: «Cocina» heißt "kocht" und "Küche". In Spanien ist "marido" üblicher als «esposo».
   de: «Mann» genügt im Deutschen auch für den Ehemann, alle anderen Zeilen haben ein eigenes Wort. «Gut» dient unverändert als Adverb.
@@ -424,7 +424,7 @@ mom-says-coming:
   labels: Mama | sagen | dass | sie | kommen
   keywords: Mutter, Mutti, unterwegs, ausrichten, Nachricht, gesagt
   glosses: the = die | come-that-will-her-OBJ = Kommen-ihr-OBJ | her = ihr
-  en: "«That» leitet ohne Komma das Gesagte ein. Gesprochen fällt es oft weg: \"Mom says she's coming\"."
+  en: '«That» leitet ohne Komma das Gesagte ein. Gesprochen fällt es oft weg: "Mom says she''s coming".'
   tr: Was sie sagt, wird ein Wort, "ihr künftiges Kommen", und steht vor «söylüyor». «-eceğ-» leistet "dass" und "wird" zugleich.
   es: «Que» darf nicht wegfallen, anders als unser "dass". «Viene» braucht kein Pronomen, denn es geht weiter um «mamá».
   de: Vor «dass» ist das Komma Pflicht, Englisch und die romanischen Sprachen setzen keins. Auch das «sie» sparen sich Spanisch und Italienisch.

@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: ich | vermissen | dich
   keywords: Sehnsucht, fehlen, du fehlst mir, Fernbeziehung, vermissen
-  glosses: "fr:are-lacking = fehlst | fr/Tu = du | it/manchi = du-fehlst : fehlen + du"
+  glosses: 'fr:are-lacking = fehlst | fr/Tu = du | it/manchi = du-fehlst : fehlen + du'
   en: Wer die Abwesenheit spürt, ist das Subjekt, wie bei "vermissen". Dasselbe Verb «miss» heißt auch "verpassen".
   tr: Für ein Gefühl, das schon eingesetzt hat, nimmt das Türkische die Vergangenheit. Das «-m» am Ende heißt "ich".
   es: Das Objekt «te» steht vor dem Verb. In Spanien hörst du "te echo de menos".
@@ -66,7 +66,7 @@ afraid-of-dogs:
   from: 2ae56c
   labels: ich | sein | ängstlich | vor | Hunde
   keywords: Hund, fürchten, Furcht, Phobie, Tiere, ängstlich
-  glosses: "fear = Furcht | have = habe | the = die | of-the = von-den | en/of = von | pt/de = von | tr/korkarım = fürchte-ich : fürchten + gewöhnlich + ich"
+  glosses: 'fear = Furcht | have = habe | the = die | of-the = von-den | en/of = von | pt/de = von | tr/korkarım = fürchte-ich : fürchten + gewöhnlich + ich'
   en: Angst hat man im Englischen nicht, man ist «afraid». Der Plural ohne Artikel meint Hunde allgemein, "the dogs" wären bestimmte.
   tr: Man fürchtet sich "von" etwas, darum bekommen die Hunde «-den». Das «-ar-» im Verb zeigt eine dauerhafte Eigenschaft.
   es: Du hast Angst "zu" den Hunden, und «les» kündigt sie vorab an. Üblich ist auch "me dan miedo los perros".
@@ -79,7 +79,7 @@ proud-of-you:
   from: 355ba4
   labels: ich | sein | stolz | auf | dich
   keywords: Lob, gut gemacht, loben, Glückwunsch, Anerkennung
-  glosses: "en/of = von | en/you = dir | es/de = von | es/ti = dir | fr/de = von | fr/toi = dir | it/di = von | it/te = dir | pt/de = von | pt/você = dir | tr/Seninle = dir-mit : dir + mit"
+  glosses: 'en/of = von | en/you = dir | es/de = von | es/ti = dir | fr/de = von | fr/toi = dir | it/di = von | it/te = dir | pt/de = von | pt/você = dir | tr/Seninle = dir-mit : dir + mit'
   en: Stolz ist man nicht "auf", sondern «of», von. Das Nomen verlangt dagegen "in", wie in "take pride in".
   tr: Man empfindet Stolz "mit" jemandem, daher «-le». Das Verb «duy-» heißt auch "hören".
   es: Nach «de» wird "tú" zu «ti», ohne Akzent. Eine Frau sagt "orgullosa".
@@ -92,7 +92,7 @@ angry-with-me:
   from: c551cd
   labels: sein | du | wütend | auf | mich
   keywords: böse, wütend, verärgert, Streit, beleidigt, Ärger
-  glosses: "are = bist | Q-you = Q-du | en:me = mir | it:me = mir | at = auf | en/with = mit | it/con = mit | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir"
+  glosses: 'are = bist | Q-you = Q-du | en:me = mir | it:me = mir | at = auf | en/with = mit | it/con = mit | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir'
   en: «With» nennt hier das Ziel des Ärgers, keinen Begleiter. In den USA sagt man oft "mad at me".
   tr: Wie in "bist du mir böse" steht der Dativ, darum wird "ben" zu «bana». «Kızgın» beschreibt auch glühendes Metall.
   es: '"Mit mir" ist im Spanischen immer das eine Wort «conmigo». Einen Mann fragst du mit "enojado". In Spanien sagt man lieber "enfadada".'
@@ -130,7 +130,7 @@ make-me-laugh:
   from: 6a6207
   labels: du | bringen (zu etwas) | mich | lachen
   keywords: lustig, witzig, Witz, Humor, komisch
-  glosses: "en/make = machst | fr/fais = machst | pt/faz = machst | es/haces = du-machst : machen + du | it/fai = du-machst : machen + du | ja/笑わせて = lachen-lassen : lachen + lassen | tr/güldürüyorsun = lachen-lässt-du : lachen + lassen + gerade + du"
+  glosses: 'en/make = machst | fr/fais = machst | pt/faz = machst | es/haces = du-machst : machen + du | it/fai = du-machst : machen + du | ja/笑わせて = lachen-lassen : lachen + lassen | tr/güldürüyorsun = lachen-lässt-du : lachen + lassen + gerade + du'
   en: Das Englische sagt "du machst mich lachen". Nach «make» steht das zweite Verb ohne "to", anders als in "you want me to laugh".
   tr: 'Das "bringen" ist hier ein Suffix: «-dür-» an «gül-», lachen, ergibt "zum Lachen bringen".'
   es: «Me» ist die Person, die lacht, steht aber vor beiden Verben. «Reír» hat zwei Silben.
@@ -195,7 +195,7 @@ not-your-fault:
   labels: es | sein | nicht | deine | Schuld
   keywords: schuldig, Fehler, Vorwurf, nichts dafür können, trösten
   glosses: your = deine
-  en: "«Not» folgt direkt auf das Verb \"be\", ganz ohne \"do\". Man kann auch anders kürzen: \"it isn't\"."
+  en: '«Not» folgt direkt auf das Verb "be", ganz ohne "do". Man kann auch anders kürzen: "it isn''t".'
   tr: '"Dein" steht hier doppelt, als «senin» und als Endung «-un». «Suç-» ist auch das Wort für Straftat.'
   es: «Culpa» ist die Schuld, "falta" dagegen ein Mangel oder ein Foul. In Spanien sagt man eher "no es culpa tuya".
   de: «Schuld» deckt Verschulden, Schuldgefühl und im Plural Geldschulden ab. Das Englische braucht dafür drei Wörter.
@@ -220,7 +220,7 @@ need-hug:
   from: 60aed5
   labels: ich | brauchen | eine | Umarmung
   keywords: umarmen, drücken, kuscheln, Trost, in den Arm nehmen
-  glosses: "have = habe | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
+  glosses: 'have = habe | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein'
   en: «Hug» ist Nomen und Verb zugleich. Hier zeigt «a», dass das Nomen gemeint ist.
   tr: Das Türkische sagt "mein Bedarf an Umarmen existiert". Das ç von "ihtiyaç" wird vor der Endung zu c.
   es: In «abrazo» steckt "brazo", Arm, wie in "Umarmung". Mit «un abrazo» beenden Freunde auch eine Nachricht.
@@ -259,7 +259,7 @@ movie-made-cry:
   from: 31e04e
   labels: der | Film | bringen (zu etwas) | mich | weinen
   keywords: Tränen, traurig, rührend, Kino, heulen, bewegend
-  glosses: "en:made = machte | es:made = machte | pt:made = machte | that = jener | cry-was-made = weinen-musste | tr/ağlattı = weinen-ließ : weinen + lassen + Vergangenheit"
+  glosses: 'en:made = machte | es:made = machte | pt:made = machte | that = jener | cry-was-made = weinen-musste | tr/ağlattı = weinen-ließ : weinen + lassen + Vergangenheit'
   en: 'Der Film "machte mich weinen": Nur «made» zeigt die Vergangenheit, «cry» bleibt in der Grundform. Britisch heißt es meist "film".'
   tr: Ein einziger Buchstabe, «-t-», macht aus «ağla-», weinen, "zum Weinen bringen". Das «-tı» danach ist die Vergangenheit.
   es: «Hizo» ist die unregelmäßige Vergangenheit von "hacer", machen. Unter Freunden wird «película» oft zu "peli".
@@ -310,7 +310,7 @@ you-scared-me:
   labels: du | erschrecken | mich
   keywords: Schreck, erschrocken, Angst, erschrecken, Überraschung
   glosses: have = hast | en:scared = erschrecktest | pt:scared = erschreckte
-  en: "«Scared» ist hier eine vergangene Handlung, ein plötzlicher Schreck. In \"I'm scared\" nennt dasselbe Wort einen Zustand: Ich habe Angst."
+  en: '«Scared» ist hier eine vergangene Handlung, ein plötzlicher Schreck. In "I''m scared" nennt dasselbe Wort einen Zustand: Ich habe Angst.'
   tr: «Korkut-» ist «kork-», sich fürchten, mit einem Suffix fürs Bewirken. Der letzte Buchstabe, «-n», sagt, wer es war.
   es: Die Endung «-aste» enthält "du" und die Vergangenheit. In Spanien sagt man oft "me has asustado".
   de: Das Deutsche trennt «erschreckt» für den Verursacher von "erschrocken" für den Betroffenen. Das englische "scared" ist beides.
@@ -335,7 +335,7 @@ bad-mood:
   from: cbc225
   labels: er | sein | in | schlecht | Laune
   keywords: mürrisch, gereizt, Stimmung, grantig, schlecht gelaunt, launisch
-  glosses: "a = einer | tr/Morali = Stimmung-seine : Stimmung + seine"
+  glosses: 'a = einer | tr/Morali = Stimmung-seine : Stimmung + seine'
   en: Laune hat man nicht, man ist «in» ihr wie an einem Ort. Der Artikel «a» muss dabeistehen.
   tr: Seine Stimmung ist "kaputt", mit demselben Wort wie bei Maschinen. Die Endung «-i» kann "seine" oder "ihre" heißen.
   es: «Humor» ist hier die Laune, nicht der Humor. "Malo" wird vor einem männlichen Nomen zu «mal» gekürzt.
@@ -375,7 +375,7 @@ music-calms:
   keywords: entspannen, Ruhe, Lieder, Stress, abschalten, Entspannung
   glosses: the = die
   en: «Calms» und «down» bilden ein Verb, ähnlich unseren trennbaren Verben. Ein Pronomen wie «me» muss dazwischen stehen.
-  tr: "Das Verb baut sich stufenweise auf: «sakin-» (ruhig), «-leş-» (werden) und «-tir-» (lassen)."
+  tr: 'Das Verb baut sich stufenweise auf: «sakin-» (ruhig), «-leş-» (werden) und «-tir-» (lassen).'
   es: Auch Musik im Allgemeinen bekommt den Artikel «la». «Calma» kommt ohne Vorsilbe und ohne Zusatz aus.
   de: Die Vorsilbe «be-» macht aus "ruhig" etwas, das man mit jemandem tut. Das Türkische erreicht dasselbe mit zwei Suffixen.
   fr: In «apaise» steckt "paix", Frieden. Das Französische braucht «la», auch wenn alle Musik gemeint ist.

@@ -88,7 +88,7 @@ peanut-allergy:
   from: 526430
   labels: ich | sein | allergisch | gegen | Erdnüsse
   keywords: Allergie, Nüsse, Erdnuss, Unverträglichkeit, Nussallergie
-  glosses: "fr:to-the = zu-den | it:to-the = zu-den | en/to = zu | pt/a = zu | tr/fıstığına = Nuss-zu : Nuss + zu"
+  glosses: 'fr:to-the = zu-den | it:to-the = zu-den | en/to = zu | pt/a = zu | tr/fıstığına = Nuss-zu : Nuss + zu'
   en: Auf «allergic» folgt immer «to», nicht das Wort für "gegen". Der Plural steht, weil Erdnüsse allgemein gemeint sind.
   tr: Du sagst, dass deine Allergie existiert. Lass «yer», Erde, nicht weg, denn "fıstık" allein kann auch die Pistazie sein.
   es: Ein Mann sagt "alérgico". «Maní» heißt in Mexiko "cacahuate" und in Spanien "cacahuete".
@@ -178,7 +178,7 @@ contains-egg:
   from: b2c00c
   labels: es | enthalten | Ei
   keywords: Allergie, Zutaten, vegan, Eier, enthält, Inhaltsstoffe
-  glosses: "some = einige | tr/İçinde = Inneres-dessen-in : Inneres + dessen + in"
+  glosses: 'some = einige | tr/İçinde = Inneres-dessen-in : Inneres + dessen + in'
   en: Als Zutat braucht «egg» weder Artikel noch Plural, genau wie unser "Ei".
   tr: Du fragst, ob in seinem Inneren Ei existiert. Die Antwort lautet «var», gibt es, oder "yok", gibt es nicht.
   es: Ein Gericht "trägt" seine Zutaten. «Lleva» ist das übliche Verb für das, was in ein Rezept gehört.
@@ -192,7 +192,7 @@ prefer-tea:
   labels: ich | vorziehen | Tee | statt | Kaffee
   keywords: bevorzugen, vorziehen, Vorliebe, Getränk, mögen, Lieblingsgetränk
   en: «Prefer» vergleicht zwei Nomen mit «to», nicht mit "than", dem üblichen Wort für "als".
-  tr: "Die Endungen zeigen, welches Getränk gewinnt: Der Favorit trägt die Objektendung «-ı», das andere die Dativendung «-ye». So auch: den Tee dem Kaffee vorziehen."
+  tr: 'Die Endungen zeigen, welches Getränk gewinnt: Der Favorit trägt die Objektendung «-ı», das andere die Dativendung «-ye». So auch: den Tee dem Kaffee vorziehen.'
   es: Beide Getränke haben einen Artikel, der zweite steckt in «al». Der Akzent unterscheidet «té» von "te", dich.
   de: Im Alltag drückt das Deutsche eine Vorliebe mit dem Adverb «lieber» aus. Englisch und die romanischen Sprachen nehmen ein Verb wie "vorziehen".
   fr: «Au» ist "à" plus "le". Ohne das Verb klänge "thé au café" nach Tee mit Kaffeegeschmack.
@@ -229,7 +229,7 @@ fork-missing:
   labels: eine | Gabel | fehlen
   keywords: Besteck, Gedeck, Kellner, brauchen, fehlen, Messer
   glosses: es/Falta = fehlt | fr/manque = fehlt | it/Manca = fehlt
-  en: "Für \"fehlen\" braucht das Englische zwei Wörter, «missing» ist hier ein Adjektiv. Umgedreht geht es auch: \"we're missing a fork\"."
+  en: 'Für "fehlen" braucht das Englische zwei Wörter, «missing» ist hier ein Adjektiv. Umgedreht geht es auch: "we''re missing a fork".'
   tr: «Eksik» sagt, dass etwas nicht vollzählig ist, und braucht kein Verb. "Kayıp" hieße, die Gabel sei verloren gegangen.
   es: Das Verb «falta» steht meist vor dem, was fehlt, also vor seinem Subjekt. Bei zwei Gabeln hieße es "faltan".
   de: «Es» füllt nur den ersten Platz und verschwindet in "eine Gabel fehlt". Spanisch und Italienisch beginnen einfach mit dem Verb.
@@ -254,7 +254,7 @@ want-taste:
   from: f7ec0e
   labels: du | wollen | probieren | es
   keywords: kosten, Bissen, Kostprobe, anbieten, versuchen
-  glosses: "Q-you = Q-du | tr/Tadına = Geschmack-dessen-zu : Geschmack + dessen + zu"
+  glosses: 'Q-you = Q-du | tr/Tadına = Geschmack-dessen-zu : Geschmack + dessen + zu'
   en: Anders als "wollen" braucht «want» vor einem weiteren Verb «to». Schnell gesprochen wird daraus "wanna".
   tr: Etwas probieren heißt "auf seinen Geschmack schauen". Die Speise selbst taucht nur als Besitzendung auf.
   es: «-lo» hängt sich an den Infinitiv. Bei etwas Weiblichem, etwa "la sopa", wird es zu "-la".
@@ -285,7 +285,7 @@ cook-tonight:
   tr: Kochen heißt "das Essen machen". «Ben» steht direkt vor dem Verb, auf dem betonten Platz, und sagt, wer es übernimmt.
   es: Am Satzende betont «yo», dass du kochst und niemand sonst. Für heute Abend genügt das Präsens.
   de: Das Deutsche sagt «heute Abend», wo viele Sprachen "diesen Abend" oder "diese Nacht" sagen. "Heute Nacht" wäre bei uns zum Kochen zu spät.
-  fr: "\"Je\" lässt sich nicht mit der Stimme betonen. Wer sich anbietet, nimmt darum den Rahmen «c'est moi qui», ich bin es, der."
+  fr: '"Je" lässt sich nicht mit der Stimme betonen. Wer sich anbietet, nimmt darum den Rahmen «c''est moi qui», ich bin es, der.'
   it: «Sta-» ist ein verkürztes "questa", diese. «Io» hinter dem Verb bedeutet "überlass das mir".
   pt: Heute Abend heißt "heute in der Nacht". «Noite» beginnt mit der Dämmerung, denn ein Alltagswort für den Abend gibt es nicht.
   ja: «私が» hebt hervor, dass du es übernimmst. «作る» heißt nur "machen", das Abendessen wird mitgedacht.
@@ -320,7 +320,7 @@ how-to-eat:
   keywords: Gericht, Tischmanieren, Etikette, Stäbchen, Spezialität, essen
   glosses: one = man
   en: Dieses «you» meint nicht das Gegenüber, sondern entspricht unserem "man".
-  tr: "Das «-n-» in «yenir» bildet das Passiv: Du fragst, wie das gegessen wird."
+  tr: 'Das «-n-» in «yenir» bildet das Passiv: Du fragst, wie das gegessen wird.'
   es: «Se» nimmt den Esser aus dem Satz, ähnlich wie "man". Der Akzent unterscheidet «cómo», wie, von "como", ich esse.
   de: Mit «man» hat das Deutsche ein eigenes Pronomen für alle und jeden. Das Englische sagt hier "du", das Türkische nimmt das Passiv.
   fr: Gefragt wird, wie es "sich isst". So spricht man im Französischen meist darüber, wie etwas üblicherweise gemacht wird.

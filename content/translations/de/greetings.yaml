@@ -132,7 +132,7 @@ fine-and-you:
   en: «And you» gibt die ganze Frage zurück. In den USA sagen viele "I'm good" statt «fine».
   tr: «Ya» gibt eine Frage zurück. Das gewöhnliche "und", nämlich "ve", ginge hier nicht.
   es: Nimm «bien», denn "estoy bueno" kann heißen, dass du gut aussiehst. In Argentinien fragt man "¿y vos?" zurück.
-  de: "Weil es «mir» gut geht, steht auch die Rückfrage im Dativ: «dir». In allen anderen Zeilen ist die Person das Subjekt."
+  de: 'Weil es «mir» gut geht, steht auch die Rückfrage im Dativ: «dir». In allen anderen Zeilen ist die Person das Subjekt.'
   fr: Im Französischen gehst du selbst gut, ohne "es". "Tu" kann nicht ohne Verb stehen, darum fragt man mit «toi».
   it: Fürs Befinden steht «sto», von "stare". Ohne Akzent heißt «e» "und", nicht "ist".
   pt: Gesprochen schrumpft «estou» zu "tô". Auf die Frage "tudo bem?" genügt als Antwort "tudo".
@@ -154,7 +154,7 @@ welcome-home:
   from: 705781
   labels: willkommen | in | unser | Zuhause
   keywords: Haus, Gast, Gastgeber, Besuch, hereinspaziert, Wohnung
-  glosses: "at = bei | en/to = zu | es/a = zu | ja/へ = zu | tr/Evimize = Haus-unser-zu : Haus + unser + zu"
+  glosses: 'at = bei | en/to = zu | es/a = zu | ja/へ = zu | tr/Evimize = Haus-unser-zu : Haus + unser + zu'
   en: So begrüßt man Gäste. Ohne «to our» gilt "welcome home" jemandem, der dort wohnt.
   tr: '«Evimize» ist "zu unserem Haus" in umgekehrter Reihenfolge. Der Gast hat eine feste Antwort: "hoş bulduk", wir fanden es angenehm.'
   es: «Bienvenido» richtet sich nach dem Gast. Zu einer Frau sagst du "bienvenida", zu einer Gruppe "bienvenidos".
@@ -180,7 +180,7 @@ long-time:
   from: ab8948
   labels: lang | Zeit | nicht | sehen
   keywords: ewig, lange her, Wiedersehen, alter Freund, Ewigkeit
-  en: "Diese feste Wendung bricht die üblichen Regeln: Sie hat kein Subjekt, und «no» steht vor einem Verb."
+  en: 'Diese feste Wendung bricht die üblichen Regeln: Sie hat kein Subjekt, und «no» steht vor einem Verb.'
   tr: «-eme-» heißt "nicht können" und unterstellt freundlich, dass ihr euch beide treffen wolltet.
   es: Das Spanische sagt "so viel Zeit, ohne dich zu sehen". Nach «sin» steht das Verb im Infinitiv.
   de: Vom ganzen Satz bleibt nur das Partizip, ohne "wir haben uns". «Lange» genügt, wo die meisten anderen das Wort "Zeit" brauchen.
@@ -424,7 +424,7 @@ glad-you-came:
   labels: ich | sein | froh | dass | du | kommen
   keywords: freuen, schön, willkommen, Gast, Besuch, Freude
   glosses: came = kamst | are = seist | es:have = habest | pt:have = habest | you-have = du-habest | es/venido = gekommen | fr/venu = gekommen | it/venuto = gekommen | pt/vindo = gekommen | fr/suis = bin
-  en: "«That» verbindet das Gefühl mit seinem Grund, ohne Komma. Gesprochen fällt es oft weg: \"I'm glad you came\"."
+  en: '«That» verbindet das Gefühl mit seinem Grund, ohne Komma. Gesprochen fällt es oft weg: "I''m glad you came".'
   tr: 'Der Grund kommt zuerst, in einem Wort. «-diğ-» ersetzt "dass", indem es das Verb zum Nomen macht: "dein Gekommensein".'
   es: Dein Kommen freut mich. Nach einem Gefühl darf «que» nicht fehlen und verlangt den Subjuntivo «hayas».
   de: «Dass» schickt «bist» ganz ans Ende. Es bleibt im Indikativ, wo alle vier romanischen Sprachen nach einem Gefühl den Konjunktiv nehmen.

@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: ich | brauchen | ein | Arzt
   keywords: Doktor, Ärztin, Hausarzt, Praxis, krank, ärztliche Hilfe
-  glosses: "have = habe | by = von | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
+  glosses: 'have = habe | by = von | fr/besoin = Bedarf | it/bisogno = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein'
   en: «Need» nimmt sein Objekt direkt, wie "brauchen". «Doctor» ist das normale Wort für Arzt und Ärztin.
   tr: Das Türkische sagt, dass dein Bedarf existiert. Was du brauchst, trägt die Dativendung «-a».
   es: «Médico» nennt den Beruf. Als Anrede sagst du "doctor" oder "doctora".
@@ -80,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: ich | sich holen | eine | Erkältung
   keywords: Erkältung, Schnupfen, Grippe, krank, niesen, verkühlt
-  glosses: "en:caught = fing | have = habe | the = die | tr/Soğuk = Kälte | pt/Peguei = ich-fing : fangen + ich"
+  glosses: 'en:caught = fing | have = habe | the = die | tr/Soğuk = Kälte | pt/Peguei = ich-fing : fangen + ich'
   en: Mit «a» ist «cold» die Krankheit, und man "fängt" sie. "I got cold" hieße nur, dass dir kalt wurde.
   tr: Man "nimmt Kälte", mit demselben «soğuk» wie beim Wetter. Bei Schnupfen sagt man "nezle oldum".
   es: Ein reflexives Verb, "resfriarse", entspricht genau "sich erkälten". Die Krankheit selbst ist "un resfriado".

@@ -41,7 +41,7 @@ make-yourself-home:
   from: c66d39
   labels: sich fühlen | wie | in | Zuhause
   keywords: willkommen, Gast, bequem machen, entspannen, Gastgeber, daheim
-  glosses: "your = Ihr | as = wie | you = Ihnen | en/Make = machen-Sie | tr/hissedin = fühlen-Sie | fr/Faites = machen-Sie | it/Faccia = machen-Sie | fr/chez = bei : bei + Zuhause"
+  glosses: 'your = Ihr | as = wie | you = Ihnen | en/Make = machen-Sie | tr/hissedin = fühlen-Sie | fr/Faites = machen-Sie | it/Faccia = machen-Sie | fr/chez = bei : bei + Zuhause'
   en: Eine feste Wendung, in der nichts gemacht wird. Sie lädt den Gast ein, sich zu entspannen und nicht mehr um Erlaubnis zu fragen.
   tr: '«Evinizde» ist eine ganze Wortgruppe in einem Wort: "Haus", "Ihr", "in". Oft folgt noch "gibi", wie.'
   es: «Siéntase» heißt "fühlen Sie sich". Mit einem anderen Vokal, "siéntese", sagst du "setzen Sie sich".
@@ -92,7 +92,7 @@ take-shower:
   from: c37db1
   labels: ich | müssen | nehmen | eine | Dusche
   keywords: Dusche, waschen, Bad, baden, frisch machen, Badezimmer
-  glosses: "fr:must = muss | do = machen | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich"
+  glosses: 'fr:must = muss | do = machen | en/need = brauche | es/Necesito = ich-brauche : brauchen + ich | pt/Preciso = ich-brauche : brauchen + ich'
   en: «Need» braucht vor einem weiteren Verb «to». In den USA "nimmt" man eine Dusche mit «take», in Großbritannien "hat" man sie oft.
   tr: Das Türkische sagt "mein Duschenehmen ist nötig", mit "mein" im «-m» von «almam». «Duş» kommt wie "Dusche" vom französischen "douche".
   es: Du "gibst dir" eine Dusche. In weiten Teilen Lateinamerikas heißt "necesito bañarme" dasselbe, ganz ohne Wanne.
@@ -194,7 +194,7 @@ under-sofa:
   from: 0ea8a5
   labels: die (Fernbedienung) | Fernbedienung | sein | unter | das (Sofa) | Sofa
   keywords: Couch, Fernseher, darunter, verloren, suchen, liegen
-  glosses: "you-know = doch | de/unterm = unterm : unter + dem"
+  glosses: 'you-know = doch | de/unterm = unterm : unter + dem'
   en: «Remote», fern, ist kurz für "remote control". Das Adjektiv ist zum Nomen geworden.
   tr: Das Türkische sagt "an der Unterseite des Sofas". «Alt-» ist ein Nomen und folgt dem, wozu es gehört.
   es: «Debajo» braucht "de", das mit "el" zu «del» verschmilzt. In Spanien heißt die Fernbedienung "el mando".
@@ -322,7 +322,7 @@ feed-cat:
   from: 379dc8
   labels: ich | schon | füttern | zu | die | Katze
   keywords: Haustier, Futter, füttern, Kater, Fressen, Napf
-  glosses: "en:fed = fütterte | to-it = ihr | given = gegeben | have = habe | es/al = zu-der : zu + der | it/al = zu-der : zu + der"
+  glosses: 'en:fed = fütterte | to-it = ihr | given = gegeben | have = habe | es/al = zu-der : zu + der | it/al = zu-der : zu + der'
   en: In den USA steht «already» ohne Weiteres mit der einfachen Vergangenheit. Britisch sagt man lieber "I've already fed".
   tr: «Mama» ist Futter für Haustiere und Nahrung für Babys. «Bile» heißt sonst "sogar", nach einem Verb in der Vergangenheit aber "schon".
   es: Füttern heißt "zu essen geben". «Le» kündigt die Katze an, bevor sie genannt wird.
@@ -348,7 +348,7 @@ live-upstairs:
   from: e31669
   labels: sie | wohnen | in | der | oberer | Stock
   keywords: oben, Etage, Nachbarn, Obergeschoss, Wohnung, Stockwerk
-  glosses: "at-the = in-dem | de/im = im : in + dem"
+  glosses: 'at-the = in-dem | de/im = im : in + dem'
   en: «Upstairs», "die Treppe hinauf", benennt den Stock nach dem Weg dorthin. Es braucht weder Präposition noch Artikel.
   tr: Irgendwo wohnen heißt dort "sitzen". Die Endung «-lar», der Plural der Nomen, bedeutet hier "sie".
   es: «Piso» ist ein Stockwerk, in Spanien auch eine Wohnung. Kurz sagt man "viven arriba".

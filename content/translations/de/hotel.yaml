@@ -187,7 +187,7 @@ separate-beds:
   fr: Das Nomen im Plural braucht «des» davor. Auf Buchungsseiten heißen sie "lits jumeaux", Zwillingsbetten.
   it: «Letti» und «separati» zeigen beide den Plural mit «-i». Ein Zimmer mit Doppelbett ist eine "matrimoniale".
   pt: «Preferimos» lautet in Gegenwart und Vergangenheit gleich. Einzelbetten sind "camas de solteiro", Junggesellenbetten.
-  ja: "Du nennst deine Wahl, indem du sie gut findest: «がいい». Das Zeichen «々» wiederholt das vorige."
+  ja: 'Du nennst deine Wahl, indem du sie gut findest: «がいい». Das Zeichen «々» wiederholt das vorige.'
 sheets-dirty:
   from: 1a7dad
   labels: die | Laken | sein | schmutzig

@@ -320,7 +320,7 @@ going-to-market:
   from: 35ac0a
   labels: ich | gehen | zu | der | Markt
   keywords: einkaufen, Wochenmarkt, Basar, Besorgungen, Stände, Lebensmittel
-  glosses: "going = gehend | es/Voy = ich-gehe | pt/Vou = ich-gehe | es/al = zu-dem : zu + dem | de/zum = zum : zu + dem | fr/au = zu-dem : zu + dem | it/al = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem"
+  glosses: 'going = gehend | es/Voy = ich-gehe | pt/Vou = ich-gehe | es/al = zu-dem : zu + dem | de/zum = zum : zu + dem | fr/au = zu-dem : zu + dem | it/al = zu-dem : zu + dem | pt/à = zu-dem : zu + dem | en/the = dem'
   en: «I'm going» kann heißen, dass du unterwegs bist oder erst gleich losgehst.
   tr: «Pazar-» ist der Markt im Freien, unser "Basar", und auch der Sonntag. Ein türkischer "market" ist ein Lebensmittelladen.
   es: '"A" und "el" verschmelzen zu «al», wie unser "zum". «Voy» gehört zum Verb "ir", obwohl sie keinen Buchstaben teilen.'

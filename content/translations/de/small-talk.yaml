@@ -119,7 +119,7 @@ how-old:
   tr: Man ist "in" einem Alter. Für die Antwort setzt du eine Zahl an die Stelle von «kaç» und änderst «-sın» zu "-yım".
   es: 'Jahre hat man. Die volle Antwort nimmt dasselbe Verb: "tengo veinte años".'
   de: Im Deutschen ist man «alt», Wort für Wort wie im Englischen. In den romanischen Sprachen "hat" man Jahre oder ein Alter.
-  fr: "Man hat ein Alter, und lockeres Französisch fragt am Satzende danach. In der Antwort muss \"ans\" stehen: \"j'ai vingt ans\"."
+  fr: 'Man hat ein Alter, und lockeres Französisch fragt am Satzende danach. In der Antwort muss "ans" stehen: "j''ai vingt ans".'
   it: Das Italienische fragt, wie viele Jahre du hast. Halte das Doppel-n von «anni» deutlich lang.
   pt: Für das Alter steht «tem», haben. Du kannst auch "qual é a sua idade?" fragen, was ist dein Alter?
   ja: «-歳» ist das Zählwort für Lebensjahre, und «何-» steht an der Stelle der Zahl. Höflich heißt es "oikutsu desu ka".
@@ -208,7 +208,7 @@ your-number:
   es: «-me» wird mit der Befehlsform zusammengeschrieben. «Tu» ohne Akzent heißt "dein", "tú" heißt "du".
   de: Das Deutsche trennt «Nummer» und "Zahl", wie das Französische. Englisch, Spanisch und Italienisch haben ein Wort für beides.
   fr: Nach der Befehlsform wird "me" zu «moi» und hängt am Bindestrich. «Numéro» ist die Nummer, "nombre" die Anzahl.
-  it: "Die kurze Befehlsform \"da'\" verdoppelt das m von «-mi». Das Possessivpronomen kommt mit Artikel: «il tuo»."
+  it: 'Die kurze Befehlsform "da''" verdoppelt das m von «-mi». Das Possessivpronomen kommt mit Artikel: «il tuo».'
   pt: Du bittest darum, dir die Nummer zu "reichen". In Brasilien beginnt man gesprochen mit «me», in Portugal heißt es "dá-me".
   ja: Eine Information gibt man nicht, man teilt sie mit. «教えて» kommt von dem Verb, das auch "lehren" heißt.
 know-each-other:
@@ -241,7 +241,7 @@ cannot-dance:
   labels: ich | nicht | können (gelernt haben) | tanzen
   keywords: Tanz, Party, Disco, Club, Nichttänzer
   glosses: I-know = ich-weiß | fr:know = weiß | know-how-not-ing-I = weiß-nicht-ich | tr/Dans = Tanz | pt/sei = weiß
-  en: "Für eine Fertigkeit braucht «know» ein «how»: wissen, wie. Das kürzere \"I can't dance\" sagt dasselbe."
+  en: 'Für eine Fertigkeit braucht «know» ein «how»: wissen, wie. Das kürzere "I can''t dance" sagt dasselbe.'
   tr: Tanzen heißt "Tanz machen". «Etmeyi» macht daraus ein Nomen, nämlich das, was du nicht weißt.
   es: «Sé», ich weiß, mit Infinitiv meint Gelerntes. "No puedo bailar" hieße, dass dich etwas daran hindert.
   de: «Kann» lässt offen, ob du es nie gelernt hast oder gerade verhindert bist. Die romanischen Sprachen nehmen für Gelerntes "wissen".
@@ -369,7 +369,7 @@ beer-on-me:
   labels: ich | ausgeben | dir | ein | Bier
   keywords: einladen, spendieren, Runde, Kneipe, Getränk, ausgeben
   glosses: fr:offer = biete-an | en/buy = kaufen
-  en: "«'ll» macht ein spontanes Angebot. «You» direkt nach «buy» heißt \"dir\": Man kauft dir das Bier."
+  en: '«''ll» macht ein spontanes Angebot. «You» direkt nach «buy» heißt "dir": Man kauft dir das Bier.'
   tr: '"Ismarlamak" heißt etwas bestellen und für jemanden bezahlen. Die Endung «-yayım» bietet es an, wie "lass mich".'
   es: 'Wer "einlädt", bezahlt, wie bei uns. In Spanien kommt eine Präposition dazu: "te invito a una cerveza".'
   de: '"Ausgeben" zerfällt, und «aus» wartet bis zum Schluss. Andere Sprachen "kaufen", "zahlen" oder "bieten" dir das Bier.'
@@ -407,7 +407,7 @@ dont-speak-german:
   from: df4569
   labels: ich | nicht | sprechen | Deutsch
   keywords: Sprache, reden, verstehen, Ausländer, Deutschkenntnisse
-  en: "\"Not\" kann «speak» nicht allein verneinen. Es stützt sich auf das Hilfsverb \"do\", und beide werden zu «don't»."
+  en: '"Not" kann «speak» nicht allein verneinen. Es stützt sich auf das Hilfsverb "do", und beide werden zu «don''t».'
   tr: Du sagst, dass du die Sprache nicht "weißt". "Konuşmuyorum", ich spreche nicht, könnte nach Absicht klingen.
   es: «No» steht direkt vor dem Verb. Das h von «hablo» ist stumm, und «alemán» wird kleingeschrieben.
   de: Das Deutsche verneint mit «kein» das Nomen. Alle anderen Zeilen verneinen das Verb.
@@ -419,7 +419,7 @@ say-in-english:
   from: 80e452
   labels: wie | sagen | das | auf | Englisch
   keywords: übersetzen, Übersetzung, Wort, Vokabel, heißen
-  glosses: "one = man | en/in = in | es/en = in | fr/en = in | it/in = in | pt/em = in | tr/İngilizcede = Englisch-in : Englisch + in"
+  glosses: 'one = man | en/in = in | es/en = in | fr/en = in | it/in = in | pt/em = in | tr/İngilizcede = Englisch-in : Englisch + in'
   en: «You» meint hier nicht das Gegenüber, sondern "man". Zu «say» gehört in dieser Frage «how», nicht "what".
   tr: Das «-n-» in «söylenir» macht daraus "wird gesagt", niemand wird genannt. «Nasıl» steht direkt vor dem Verb.
   es: «Se dice», "sagt sich", entspricht "sagt man". Setze statt «esto» das Wort ein, das du suchst.

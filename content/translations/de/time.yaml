@@ -42,10 +42,10 @@ half-past-three:
   labels: es | sein | halb | nach | drei | Uhr
   keywords: 15:30, 3:30, dreißig, Uhrzeit, Nachmittag, fünfzehn Uhr dreißig
   glosses: the = die
-  en: "Das Englische zählt von der vergangenen Stunde: «half past three» ist halb vier. \"O'clock\" kommt nie dazu, in den USA sagt man öfter \"three thirty\"."
+  en: 'Das Englische zählt von der vergangenen Stunde: «half past three» ist halb vier. "O''clock" kommt nie dazu, in den USA sagt man öfter "three thirty".'
   tr: '"Drei einhalb" ist unser halb vier. «Buçuk» ist das "halb" nach einer Zahl, eine Hälfte allein heißt "yarım".'
   es: '"Drei und halb" ist unser halb vier. «Son» und «las» stehen im Plural, weil "horas" mitgedacht wird, und «y» hängt die halbe Stunde an.'
-  de: "Das Deutsche zählt auf die nächste Stunde zu: «halb vier». Alle anderen sieben Sprachen nennen die Drei."
+  de: 'Das Deutsche zählt auf die nächste Stunde zu: «halb vier». Alle anderen sieben Sprachen nennen die Drei.'
   fr: '"Drei Uhr und halb" ist unser halb vier, und «heures» darf nicht fehlen. Im Fahrplan steht nachmittags "quinze heures trente".'
   it: «Le» steht für "le ore", die Stunden, darum ist das Verb im Plural. "E mezzo" ist so richtig wie «e mezza». Gezählt wird von der Drei aus.
   pt: Vor der Stunde steht kein Artikel. «Meia» ist kurz für "meia hora", eine halbe Stunde, die zur Drei dazukommt.
@@ -368,7 +368,7 @@ first-time:
   es: Ein Mal ist eine «vez», niemals "tiempo". Das Wort ist weiblich, daher «primera».
   de: Das Deutsche trennt «Mal» und "Zeit", wie die romanischen Sprachen. Dem Englischen genügt "time" für beides.
   fr: Das Französische sagt meist "das" erste Mal. «Fois» hat sein s auch im Singular.
-  it: "«Volta», ursprünglich eine Wendung, zählt die Male. Es eröffnet auch Märchen: \"c'era una volta\", es war einmal."
+  it: '«Volta», ursprünglich eine Wendung, zählt die Male. Es eröffnet auch Märchen: "c''era una volta", es war einmal.'
   pt: «Vez» heißt auch, dass jemand an der Reihe ist. Ohne «primeira» sagst du "ich bin dran".
   ja: «初めて» heißt allein schon "zum ersten Mal", ohne ein Wort für "Mal". Es ist mit dem Gruß "hajimemashite" verwandt.
 almost-midnight:

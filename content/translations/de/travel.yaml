@@ -18,7 +18,7 @@ lost-passport:
   en: Das Englische muss sagen, wem der Pass gehört, auch wenn es klar ist. «Lost» ist die unregelmäßige Vergangenheit von "lose".
   tr: 'Du kommst zweimal vor, beide Male als Endung: «-um-» am Nomen heißt "mein", «-m» am Verb "ich".'
   es: Das betonte «-í» steht für "ich" und die Vergangenheit. "Se me perdió el pasaporte" klingt weniger nach eigener Schuld.
-  de: "Das Perfekt bildet eine Klammer: «Habe» steht an zweiter Stelle, «verloren» ganz am Ende. Französisch und Italienisch lassen beide Teile hier beisammen."
+  de: 'Das Perfekt bildet eine Klammer: «Habe» steht an zweiter Stelle, «verloren» ganz am Ende. Französisch und Italienisch lassen beide Teile hier beisammen.'
   fr: «Ai perdu» ist gebaut wie "habe verloren", bleibt aber beisammen. «Mon» ist männlich wie der Pass, egal wem er gehört.
   it: Ist der Besitzer klar, nimmt das Italienische nur den Artikel «il» und lässt "mein" weg.
   pt: 'Die einfache Vergangenheit «perdi» passt auch für etwas, das eben erst passiert ist. In Portugal kommt ein Artikel dazu: "o meu passaporte".'
@@ -141,7 +141,7 @@ need-visa:
   from: b4341d
   labels: ich | brauchen | ein | Visum
   keywords: Visa, Einreise, Grenze, Botschaft, Genehmigung, benötigen
-  glosses: "have = habe | fr/besoin = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein"
+  glosses: 'have = habe | fr/besoin = Bedarf | tr/ihtiyacım = Bedarf-mein : Bedarf + mein'
   en: Nur «do» am Anfang unterscheidet diese Frage von der Aussage. Das Vollverb selbst darf nicht nach vorn.
   tr: Das Türkische fragt, ob dein Bedarf existiert. Was du brauchst, trägt die Dativendung «-ye».
   es: Der Artikel fällt weg, wenn es darum geht, ob man überhaupt eins braucht. In Spanien sagt man "visado".
@@ -154,7 +154,7 @@ bus-downtown:
   from: 32d770
   labels: dieser | Bus | fahren | zu | das | Zentrum
   keywords: Innenstadt, Stadtmitte, Stadtzentrum, Linie, Nahverkehr, City
-  glosses: "es/al = zu-dem : zu + dem | fr/au = zu-dem : zu + dem | pt/o = dem"
+  glosses: 'es/al = zu-dem : zu + dem | fr/au = zu-dem : zu + dem | pt/o = dem'
   en: «Downtown» steht wie "home" ohne "to" und ohne Artikel. In Großbritannien sagt man "to the city centre".
   tr: «Gider» ist die Zeitform für das, was regelmäßig geschieht, und passt so zur Buslinie. Das «-e» von «merkeze» heißt "zu".
   es: «Autobús» versteht man überall. In Mexiko sagt man auch "camión", in Argentinien "colectivo" und auf Kuba "guagua".
@@ -256,7 +256,7 @@ get-off-next:
   from: 8ec62d
   labels: aussteigen | an | die | nächste | Haltestelle
   keywords: Bus, Straßenbahn, aussteigen, Station, Tram, Ausstieg
-  glosses: "get = geh | descend = steig-ab | tr/in = steig-ab | ja/降りて = steig-ab | fr/au = an-der : an + der | it/alla = an-der : an + der | pt/no = in-dem : in + dem"
+  glosses: 'get = geh | descend = steig-ab | tr/in = steig-ab | ja/降りて = steig-ab | fr/au = an-der : an + der | it/alla = an-der : an + der | pt/no = in-dem : in + dem'
   en: Für Bus, Zug und Flugzeug heißt aussteigen «get off», fürs Auto aber "get out of".
   tr: Der bloße Stamm «in», "steig ab", ist die Du-Befehlsform. Die Endung für "an" lautet hier «-ta», weil sie auf ein k folgt.
   es: Aussteigen heißt hinuntergehen, einsteigen "subir", hinaufgehen. Mit angehängtem «-te» braucht "baja" einen Akzent.

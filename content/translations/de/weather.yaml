@@ -117,7 +117,7 @@ storm-coming:
   from: 10873f
   labels: ein | Unwetter | kommen
   keywords: Gewitter, Sturm, Donner, Blitz, Orkan, Warnung
-  en: "«Storm» ist mehr als unser Sturm: Es deckt Wind, Regen, Gewitter und Schnee ab. «Is coming» sagt, dass er schon unterwegs ist."
+  en: '«Storm» ist mehr als unser Sturm: Es deckt Wind, Regen, Gewitter und Schnee ab. «Is coming» sagt, dass er schon unterwegs ist.'
   tr: «Fırtına» meint vor allem heftigen Wind. "Bir", ein, darf fehlen, wenn du nur die Art des Ereignisses nennst.
   es: Was neu auftritt, folgt meist seinem Verb. «Tormenta» ist ein Unwetter, "tormento" eine Qual.
   de: «Un-» macht aus dem Wetter ein schlimmes, und es «zieht» auf. In den anderen Zeilen "kommt" es einfach.
@@ -257,7 +257,7 @@ sit-in-shade:
   labels: wir | sich setzen | in | der | Schatten
   keywords: schattig, Sonne, heiß, abkühlen, ausruhen, hinsetzen
   glosses: "seat = setzen | at = an | it/all' = an-dem : an + dem | pt/na = in-dem : in + dem"
-  en: "Das «'s» ist kurz für \"us\". Unser \"Schatten\" ist zweierlei: «shade» schützt vor der Sonne, \"shadow\" ist der Umriss, den etwas wirft."
+  en: 'Das «''s» ist kurz für "us". Unser "Schatten" ist zweierlei: «shade» schützt vor der Sonne, "shadow" ist der Umriss, den etwas wirft.'
   tr: 'Endungen leisten die ganze Verknüpfung: «-de» heißt "in", «-alım» "lass uns".'
   es: Die Form "sentemos" verliert ihr letztes s, wenn «-nos», uns, dazukommt. Von «sombra» kommt der Sombrero.
   de: Der Akkusativ «den» zeigt die Bewegung, "im Schatten" wäre der Ort. Englisch und die romanischen Sprachen machen hier keinen Unterschied.
@@ -384,7 +384,7 @@ depends-on-weather:
   from: 988bda
   labels: es | abhängen | von | das | Wetter
   keywords: kommt darauf an, vielleicht, Vorhersage, wetterabhängig, je nachdem, Pläne
-  glosses: "to = an | from-the = von-dem | en/on = auf | de/vom = vom : von + dem"
+  glosses: 'to = an | from-the = von-dem | en/on = auf | de/vom = vom : von + dem'
   en: Zu «depends» gehört «on», niemals "of" oder "from". "It depends" ist auch allein eine ganze Antwort.
   tr: Der Plan ist ans Wetter "gebunden". «Bağlı» ist ein Adjektiv, der Satz hat also kein Verb.
   es: Etwas hängt wie bei uns "von" etwas ab, und "de" plus "el" muss zu «del» verschmelzen. In Spanien sagt man "depende del tiempo".
@@ -403,7 +403,7 @@ think-will-rain:
   es: Das Bindewort «que» darf hier nicht fehlen. Für Vermutungen nimmt man wie bei uns öfter «creo», ich glaube, als "pienso".
   de: Ein Komma genügt als Verbindung, und «wird» bleibt an zweiter Stelle. Die romanischen Sprachen setzen hier ihr "dass".
   fr: Das Bindewort "que" darf nicht fehlen, schrumpft vor einem Vokal aber zu «qu'». «Va» bildet die nahe Zukunft.
-  it: "Auf «penso che» folgt meist der Konjunktiv. Eine Vorhersage darf aber im einfachen Futur stehen: «pioverà»."
+  it: 'Auf «penso che» folgt meist der Konjunktiv. Eine Vorhersage darf aber im einfachen Futur stehen: «pioverà».'
   pt: «Acho que» ist das alltägliche "ich glaube", vom Verb "achar", finden. Das Bindewort «que» muss bleiben.
   ja: Der Gedanke kommt zuerst, «と» schließt ihn wie ein Anführungszeichen, und "denken" steht zuletzt. Nur dieses letzte Verb ist höflich.
 sunny-but-cold:
@@ -427,7 +427,7 @@ stayed-because-snowed:
   en: «Because» leitet einen ganzen Teilsatz mit eigenem Subjekt ein. Vor einem bloßen Nomen steht "because of", wegen.
   tr: 'Der Grund kommt zuerst, und «için» schließt ihn ab. Wörtlich: "Für das Fallen des Schnees blieben wir."'
   es: Nach «porque» ist «nevó» allein ein ganzer Teilsatz. Es zeigt auch, dass «quedamos», im Präsens gleichlautend, hier Vergangenheit ist.
-  de: "Das Deutsche mischt ohne Weiteres Perfekt und Präteritum: «sind geblieben», «schneite». Französisch und Italienisch nehmen zweimal das Perfekt."
+  de: 'Das Deutsche mischt ohne Weiteres Perfekt und Präteritum: «sind geblieben», «schneite». Französisch und Italienisch nehmen zweimal das Perfekt.'
   fr: '"Parce que" verliert vor «il» seinen letzten Vokal. «On» ist das alltägliche "wir" und steht mit dem Singular «est».'
   it: «Perché» nennt den Grund, und dasselbe Wort fragt "warum". Eine Gruppe von Frauen sagt "rimaste".
   pt: Nach «porque» ist «nevou» allein ein ganzer Teilsatz. In Brasilien heißt «ficamos» "wir bleiben" und "wir blieben".

@@ -41,7 +41,7 @@ what-job:
   from: 5bed00
   labels: was | Sie | machen | Arbeit
   keywords: Beruf, Job, Arbeit, Tätigkeit, arbeiten, Karriere
-  glosses: "the = das | es/trabaja = Sie-arbeiten : arbeiten + Sie | pt/trabalha = arbeiten"
+  glosses: 'the = das | es/trabaja = Sie-arbeiten : arbeiten + Sie | pt/trabalha = arbeiten'
   en: Das erste «do» bildet nur die Frage. Das zweite ist das eigentliche Verb, "machen".
   tr: Das Türkische fragt, "welche Arbeit" man macht. Beim Fragewort «ne» kommt keine Fragepartikel dazu.
   es: Man arbeitet "in" etwas, und «en» muss vor «qué» stehen. Üblich ist auch "¿a qué se dedica?".
@@ -94,7 +94,7 @@ meeting-started:
   labels: die | Besprechung | anfangen
   keywords: Meeting, Sitzung, begonnen, beginnen, Konferenz, zu spät
   glosses: en:started = begonnen | fr:started = begonnen | it:started = begonnen
-  en: "«Has started» verbindet die Vergangenheit mit der Gegenwart: Die Besprechung läuft jetzt. Unser Perfekt sagt das nicht immer."
+  en: '«Has started» verbindet die Vergangenheit mit der Gegenwart: Die Besprechung läuft jetzt. Unser Perfekt sagt das nicht immer.'
   tr: «-dı» deckt "begann" und "hat begonnen" ab. «Toplantı» kommt von "toplanmak", sich versammeln.
   es: «Ya» mit der einfachen Vergangenheit steht für "hat angefangen". Bei solchen Neuigkeiten folgt das Subjekt oft dem Verb.
   de: Die «Besprechung» ist nach dem Sprechen benannt. Türkisch und die romanischen Sprachen benennen sie nach dem Zusammenkommen.
@@ -130,7 +130,7 @@ take-break:
   from: 6997b0
   labels: wir | machen | eine | Pause
   keywords: Kaffeepause, ausruhen, verschnaufen, Erholung, Unterbrechung
-  glosses: "one = man | en/take = nehmen | es/Tomemos = nehmen-wir : nehmen + lass-uns"
+  glosses: 'one = man | en/take = nehmen | es/Tomemos = nehmen-wir : nehmen + lass-uns'
   en: Das «-'s» von «let's» steht für "us", uns. Eine Pause macht man nicht, man "nimmt" sie mit «take».
   tr: Im Türkischen "gibt" man eine Pause. Die Endung «-elim» bedeutet "lass uns".
   es: 'Ein einziger Vokal macht den Vorschlag: "Tomamos" heißt "wir nehmen", «tomemos» "lass uns nehmen".'
@@ -232,7 +232,7 @@ need-more-time:
   from: 06ca01
   labels: wir | brauchen | mehr | Zeit
   keywords: Frist, Verlängerung, Aufschub, Verzögerung, länger, benötigen
-  glosses: "fr/besoin = Bedarf | tr/ihtiyacımız = Bedarf-unser : Bedarf + unser"
+  glosses: 'fr/besoin = Bedarf | tr/ihtiyacımız = Bedarf-unser : Bedarf + unser'
   en: «Time» ist in diesem Sinn nicht zählbar. "More times" hieße "mehr Male".
   tr: Das Türkische sagt, dass "unser Bedarf" existiert. Was gebraucht wird, trägt die Dativendung «-a».
   es: Die Endung «-amos» ersetzt das "wir". «Tiempo» ist auch das Wort für Wetter.
@@ -266,7 +266,7 @@ off-monday:
   fr: «Le lundi» heißt trotz des Singulars "montags". Ohne «le» wäre nur dieser Montag gemeint.
   it: Der Artikel «il» macht daraus "montags". «Lunedì» ist der Tag des Mondes, "luna", genau wie unser Montag.
   pt: Der Montag ist der "zweite" Tag, vollständig "segunda-feira". «Às» verschmilzt "an" mit dem Artikel im Plural.
-  ja: "Das Japanische sagt: Was den Montag betrifft, gibt es keine Arbeit. Ob einer gemeint ist oder alle, zeigt der Zusammenhang."
+  ja: 'Das Japanische sagt: Was den Montag betrifft, gibt es keine Arbeit. Ob einer gemeint ist oder alle, zeigt der Zusammenhang.'
 good-idea:
   from: 6af604
   labels: das | sein | eine | gut | Idee

@@ -67,7 +67,7 @@ show-on-map:
   from: 3317f1
   labels: mostrar | me | en | el | mapa
   keywords: señalar, indicar, enseñar, ubicación, plano, ruta
-  glosses: "you = usted | it = lo | en/Show = muestre | tr/gösterin = muestre | de/Zeigen = muestre | fr/Montrez = muestre | it/mostri = muestre | pt/mostre = muestre | ja/教えて = enseñe"
+  glosses: 'you = usted | it = lo | en/Show = muestre | tr/gösterin = muestre | de/Zeigen = muestre | fr/Montrez = muestre | it/mostri = muestre | pt/mostre = muestre | ja/教えて = enseñe'
   en: Lo que hay que mostrar no se dice. «Me» va suelto, y es quien lo va a ver.
   tr: Una sola terminación, «-da», cubre lo mismo que nuestro "en". «Bana» es la forma irregular "a mí" de "ben", yo.
   es: «-me» se pega a la orden aunque sea de usted; el italiano y el portugués de Brasil lo ponen delante. El «mapa» italiano, "mappa", es femenino.
@@ -80,7 +80,7 @@ how-to-beach:
   from: 91e6fb
   labels: cómo | yo | llegar | a | la | playa
   keywords: camino, ruta, mar, costa, llegar, ir
-  glosses: "come = vengo | good = bien | tr/giderim = voy-yo : ir + en-general + yo"
+  glosses: 'come = vengo | good = bien | tr/giderim = voy-yo : ir + en-general + yo'
   en: «Get to» significa "llegar a". Pregunta por la ruta, sea a pie o sobre ruedas.
   tr: El destino va primero, y «nasıl» se queda junto al verbo. «Plaj-» viene del francés "plage".
   es: Con «llego», el español piensa en la llegada, como el italiano y el portugués. El turco y el francés preguntan cómo "ir".
@@ -132,9 +132,9 @@ on-your-right:
   from: fc3d31
   labels: eso | estar | a | su | derecha
   keywords: lado, mano derecha, ubicación, dónde, queda
-  glosses: "your = su | it-is = ello-está | is = está | at-the = a-la | you = usted | tr/Sağınızda = derecha-su-en : derecha + su + en"
+  glosses: 'your = su | it-is = ello-está | is = está | at-the = a-la | you = usted | tr/Sağınızda = derecha-su-en : derecha + su + en'
   en: «Right» es aquí un sustantivo, el lado derecho. La misma palabra también significa "correcto".
-  tr: "Una palabra es toda la frase: «sağ-» (derecha), «-ınız-» (su) y «-da» (en)."
+  tr: 'Una palabra es toda la frase: «sağ-» (derecha), «-ınız-» (su) y «-da» (en).'
   es: «Su» puede ser de usted, de él o de ella, cosa que el inglés aclara. No lleva el artículo que le ponen el italiano y el portugués.
   de: '«Rechts» por sí solo es "a la derecha". El lado no es "suyo": se mide desde usted, «von Ihnen».'
   fr: «Sur votre droite» va bien para algo que verás de camino. Pronuncia la t de «droite».
@@ -147,7 +147,7 @@ cross-bridge:
   keywords: atravesar, río, pasar, otro lado, cruzar
   glosses: you = usted | go = vaya | en/Cross = cruce | tr/geçin = cruce | fr/Traversez = cruce | it/Attraversi = cruce | pt/Atravesse = cruce | ja/渡って = cruce
   en: «Cross» no necesita preposición, igual que "cruzar".
-  tr: "La terminación de objeto copia la última vocal de «köprü-», y una y separa a las dos: «-yü»."
+  tr: 'La terminación de objeto copia la última vocal de «köprü-», y una y separa a las dos: «-yü».'
   es: «Cruce» lleva la dirección dentro del verbo, mientras que el alemán dice "vaya sobre". El puente es femenino en portugués.
   de: «Über die» indica movimiento de un lado a otro. "Über der Brücke" sería algún lugar por encima del puente.
   fr: El verbo es "atravesar", y su terminación «-ez» vuelve cortés la orden. La t de «pont» es muda.
@@ -199,7 +199,7 @@ which-exit:
   keywords: estación, metro, subte, salir, puerta
   glosses: must = debo | it:must = deber
   en: '«Which» elige entre opciones conocidas y arrastra a «exit» al principio. Ojo: es "salida", no "éxito".'
-  tr: "En turco la salida no se toma: se usa. Con «hangi» en la frase, no hace falta partícula interrogativa."
+  tr: 'En turco la salida no se toma: se usa. Con «hangi» en la frase, no hace falta partícula interrogativa.'
   es: Ante un sustantivo, el español suele preguntar con «qué», donde el inglés, el italiano y el portugués usan su "cuál".
   de: Un «Ausgang» es una salida para peatones. En la autopista es una "Ausfahrt".
   fr: «Quelle» es femenino por «sortie», sustantivo formado con "sortir", salir.
@@ -236,7 +236,7 @@ across-from-bank:
   from: 05d23a
   labels: eso | estar | enfrente | de | el | banco
   keywords: frente a, al otro lado, cruzando, delante, ubicación
-  glosses: "it-is = ello-está | is = está | it/alla = al"
+  glosses: 'it-is = ello-está | is = está | it/alla = al'
   en: «Across» es "al otro lado", y la calle de por medio no se nombra. Los británicos dicen "opposite the bank".
   tr: El banco tiene un lado opuesto, y ahí está el lugar. No pierdas la última a de «banka-», porque "bank" es un banco para sentarse.
   es: «Enfrente» es una sola palabra, donde el francés, el italiano y el portugués usan dos. «Del» funde preposición y artículo.
@@ -244,7 +244,7 @@ across-from-bank:
   fr: «En face de» es cara a cara. Justo delante, en la misma acera, es "devant".
   it: Se está enfrente "a" un lugar, como en "frente a". A solas, «fronte» es la frente. El banco es femenino, «banca».
   pt: «Em frente» puede ser enfrente o justo delante. Añade "do outro lado da rua" para aclarar que es al otro lado de la calle.
-  ja: "«向かい» es un sustantivo: el lugar que mira hacia algo. «の» lo une al punto de referencia, que va primero."
+  ja: '«向かい» es un sustantivo: el lugar que mira hacia algo. «の» lo une al punto de referencia, que va primero.'
 write-address:
   from: 112cc6
   labels: poder | usted | escribir | la | dirección | me
@@ -356,7 +356,7 @@ two-kilometers:
   tr: «Uzakta» es "a distancia", y la medida que va delante dice cuánta. La unidad queda en singular.
   es: La pequeña «a» marca la distancia antes del número. El inglés, el turco y el alemán lo hacen con una palabra detrás.
   de: «Kilometer» no lleva terminación de plural. «Entfernt» viene de "fern", lejos, y sigue a la medida.
-  fr: "Un lugar está \"a\" cierta distancia, como en español. Con el tiempo es igual: \"c'est à dix minutes\"."
+  fr: 'Un lugar está "a" cierta distancia, como en español. Con el tiempo es igual: "c''est à dix minutes".'
   it: El italiano escribe con ch el sonido k de «chilometri», aunque la abreviatura sigue siendo "km".
   pt: Esta «a» marca la distancia y no es el artículo. En Portugal se escribe "quilómetros", con otro acento.
   ja: «-キロ» abrevia tanto kilómetros como kilogramos. «先» lo sitúa a esa distancia hacia adelante.
@@ -377,7 +377,7 @@ until-light:
   from: ae350e
   labels: seguir | hasta | el | semáforo
   keywords: continuar, derecho, luz, cruce, avanzar, recto
-  glosses: "you = usted | go = vaya | do = haga | en/Continue = siga | en/the = la | fr/Continuez = siga | it/Continui = siga | pt/Continue = siga | ja/進んで = avance | de/zur = al"
+  glosses: 'you = usted | go = vaya | do = haga | en/Continue = siga | en/the = la | fr/Continuez = siga | it/Continui = siga | pt/Continue = siga | ja/進んで = avance | de/zur = al'
   en: En las indicaciones de Estados Unidos, «the light», la luz, es siempre el semáforo. Los británicos dicen "the lights".
   tr: «Kadar» sigue al punto de referencia y le exige la terminación «-a». El semáforo es simplemente "las luces".
   es: «Hasta» va sola, mientras que el alemán, el francés y el italiano añaden una "a". «Siga» es continuar y también ir detrás de alguien.

@@ -314,7 +314,7 @@ cannot-swim:
   labels: el | niño | poder | no | nadar
   keywords: se ahoga, salvavidas, piscina, agua, playa, ahogarse
   glosses: that = aquel
-  en: "«Can't» vale por \"no sabe\" y por \"no puede\": lo que nunca se aprendió y lo que ahora es imposible."
+  en: '«Can''t» vale por "no sabe" y por "no puede": lo que nunca se aprendió y lo que ahora es imposible.'
   tr: El niño no sabe el nadar. El «-me» de «yüzme» forma un sustantivo, y la negación es «-mi-».
   es: Una habilidad se «sabe», como en las lenguas hermanas y en turco. El inglés, el alemán y el japonés dicen "no puede".
   de: «Kind» es neutro, sea niño o niña. Para habilidades, el alemán usa «kann», puede, y nunca "weiß", sabe.
@@ -430,12 +430,12 @@ think-needs-help:
   from: 0dd865
   labels: yo | creer | que | él | necesitar | ayuda
   keywords: auxilio, asistencia, se siente mal, apuros, primeros auxilios
-  glosses: "fr:has = tiene | it:has = tenga | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacı = necesidad-su : necesidad + su"
+  glosses: 'fr:has = tiene | it:has = tenga | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacı = necesidad-su : necesidad + su'
   en: «That» solo une las dos oraciones, y al hablar suele omitirse. El orden tras él no cambia.
   tr: «Sanırım» abre una frase corriente, sin nexo. El resto dice que su necesidad de ayuda existe, sea de él o de ella.
   es: «Que» no se omite, como sí ocurre en inglés. Tras «creo» va el indicativo «necesita», donde el italiano pide subjuntivo.
   de: '«Dass» manda «braucht» al final. Al hablar suele omitirse, y queda el orden normal: "ich glaube, er braucht Hilfe".'
-  fr: "\"Que\" no se omite, y se reduce a «qu'» ante vocal. Necesitar es \"tener necesidad de\"."
+  fr: '"Que" no se omite, y se reduce a «qu''» ante vocal. Necesitar es "tener necesidad de".'
   it: A diferencia de "creo que", «credo che» pide subjuntivo, así que "ha" pasa a «abbia». La frase vale también para una mujer.
   pt: «Acho que», literalmente "hallo que", es la forma cotidiana de opinar, y «que» nunca se omite.
   ja: Lo pensado va primero, «と» lo cierra, y "creo" va al final. Solo ese último verbo es cortés, así que la oración conserva el llano «だ».

@@ -54,7 +54,7 @@ live-with-parents:
   from: 8a9a1e
   labels: yo | vivir | con | mis | padres
   keywords: papás, mamá, papá, casa, familia, viejos
-  glosses: "my = mis | the = los | at = en-casa-de | tr/Ailemle = familia-mi-con : familia + mi + con"
+  glosses: 'my = mis | the = los | at = en-casa-de | tr/Ailemle = familia-mi-con : familia + mi + con'
   en: El presente simple «live» lo presenta como algo estable. "I'm living with my parents" sugiere que es temporal.
   tr: Se dice "mi familia" por los padres. «-m-» (mi) y «-le» (con) son terminaciones del sustantivo.
   es: El español nombra a ambos con el plural de "padre", como el portugués. El inglés, el alemán y el italiano tienen una palabra aparte.
@@ -120,9 +120,9 @@ expecting-baby:
   labels: nosotros | esperar | un | bebé
   keywords: embarazada, embarazo, hijo, nacimiento, encinta
   glosses: are = estamos
-  en: "A un bebé no se lo espera con \"wait\" ni con \"hope\". «We're expecting» basta: sin objeto, todos entienden que es un bebé."
+  en: 'A un bebé no se lo espera con "wait" ni con "hope". «We''re expecting» basta: sin objeto, todos entienden que es un bebé.'
   tr: El sustantivo solo va justo antes del verbo, sin "un". La terminación «-uz» lo vuelve noticia de ambos padres.
-  es: "«Esperando» cubre tres verbos del inglés: aguardar, desear y contar con algo. El japonés ni nombra a los padres del «bebé»."
+  es: '«Esperando» cubre tres verbos del inglés: aguardar, desear y contar con algo. El japonés ni nombra a los padres del «bebé».'
   de: El prefijo «er-» convierte "warten", aguardar, en esperar algo previsto. También es común "wir bekommen ein Baby", recibimos un bebé.
   fr: El francés usa el mismo verbo que para esperar el autobús. La s de «nous» se le une, sonora.
   it: El masculino «bambino» vale para ambos sexos mientras no se sepa. Para una niña, di "una bambina".
@@ -132,7 +132,7 @@ husband-cooks:
   from: f46a6b
   labels: mi | esposo | cocinar | bien
   keywords: marido, pareja, cocinero, comida, guisar, sazón
-  en: "El adjetivo \"good\" pasa a «well» con un verbo, como \"bueno\" a \"bien\". También gusta un sustantivo: \"he's a good cook\"."
+  en: 'El adjetivo "good" pasa a «well» con un verbo, como "bueno" a "bien". También gusta un sustantivo: "he''s a good cook".'
   tr: Cocinar es "hacer comida". La terminación «-ar» marca un hábito o una habilidad, no lo que hace ahora.
   es: «Cocina» es verbo y lugar, como en francés, italiano y portugués. El inglés y el alemán usan dos palabras.
   de: Tu esposo es simplemente "mi hombre". «Gut» sirve para "bueno" y "bien".
@@ -429,7 +429,7 @@ mom-says-coming:
   labels: mamá | decir | que | ella | venir
   keywords: madre, en camino, recado, dijo, avisar, llegar
   glosses: she-is = ella-está | is = está | the = la | her = su
-  en: "«That» introduce lo dicho, y al hablar suele omitirse: \"Mom says she's coming\". Lo que no se omite es el sujeto."
+  en: '«That» introduce lo dicho, y al hablar suele omitirse: "Mom says she''s coming". Lo que no se omite es el sujeto.'
   tr: Lo que dice se vuelve una palabra, "su futura venida", antes de «söylüyor». «-eceğ-» hace de "que" y de futuro a la vez.
   es: «Que» no se puede omitir, como sí ocurre en inglés. En cambio, «Viene» no necesita pronombre, porque sigue hablando de «mamá».
   de: «Dass» lleva coma delante y manda su verbo al final. Con una sola s, "das" es un artículo o "eso".

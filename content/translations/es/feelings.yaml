@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: yo | extrañar | te
   keywords: echar de menos, hacer falta, nostalgia, lejos, distancia
-  glosses: "fr/Tu = tú | it/manchi = faltas : faltar + tú"
+  glosses: 'fr/Tu = tú | it/manchi = faltas : faltar + tú'
   en: El sujeto es quien siente la ausencia, como en "te extraño", pero el objeto «you» va después del verbo.
   tr: El turco usa el pasado para un sentimiento que ya se instaló. La «-m» final es "yo".
   es: «Te» es el objeto, y el sujeto es quien extraña. El francés y el italiano lo dicen al revés, como nuestro "me haces falta".
@@ -217,12 +217,12 @@ cannot-believe:
   fr: El francés dice "no llego a creerlo". «Y» equivale a "à" más la noticia, y va antes de «croire».
   it: «Ci» no significa aquí "nos". Equivale a "a" más la noticia, porque en italiano se cree "a" algo.
   pt: En Brasil se exclama solo "no creo", sin "poder" ni objeto. «Acredito» es el "creo" de todos los días.
-  ja: "Las piezas se apilan: «信じ-» (creer), «-られ-» (poder) y «-ない» (no). A menudo expresa indignación."
+  ja: 'Las piezas se apilan: «信じ-» (creer), «-られ-» (poder) y «-ない» (no). A menudo expresa indignación.'
 need-hug:
   from: 60aed5
   labels: yo | necesitar | un | abrazo
   keywords: abrazar, abrázame, apapacho, consuelo, cariño
-  glosses: "have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
+  glosses: 'have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi'
   en: «Hug» es sustantivo y verbo, y «a» muestra que aquí es el sustantivo.
   tr: El turco dice "mi necesidad de abrazar existe". La ç de "ihtiyaç" se suaviza en c ante la terminación.
   es: «Abrazo» lleva dentro "brazo", igual que en alemán, italiano y portugués. «Necesito» va sin el "de" que piden las lenguas hermanas.
@@ -295,7 +295,7 @@ changed-mind:
   fr: El francés también cambia "de opinión", sin posesivo. «Avis» es aquí opinión, no aviso.
   it: El italiano simplemente "cambia idea", sin "de", artículo ni posesivo.
   pt: 'Uno "muda" de idea: "mudar" es el verbo corriente para cambiar. Con «de» no hay lugar para "mi".'
-  ja: "No cambias de opinión: ella cambia sola. El sujeto es «気», mente o ánimo."
+  ja: 'No cambias de opinión: ella cambia sola. El sujeto es «気», mente o ánimo.'
 dont-want-talk:
   from: 419a4a
   labels: yo | no | querer | hablar
@@ -313,7 +313,7 @@ you-scared-me:
   labels: tú | asustar | me
   keywords: susto, espantar, sobresalto, miedo, sorpresa
   glosses: en:scared = asustaste | pt:scared = asustó
-  en: "Aquí «scared» es una acción pasada, un susto. En \"I'm scared\", la misma palabra nombra un estado: tengo miedo."
+  en: 'Aquí «scared» es una acción pasada, un susto. En "I''m scared", la misma palabra nombra un estado: tengo miedo.'
   tr: «Korkut-» es «kork-», temer, con un sufijo que significa "hacer". La última letra, «-n», dice quién lo hizo.
   es: «-aste» reúne "tú" y el pasado, mientras que el alemán, el francés y el italiano usan un auxiliar. En España se oye "me has asustado".
   de: «Erschreckt» es lo que le hiciste a otro. Quien se lleva el susto está "erschrocken".
@@ -379,7 +379,7 @@ music-calms:
   keywords: relajar, tranquilizar, canciones, estrés, relajarse
   glosses: the = la
   en: «Calms» y «down» forman un solo verbo, y un pronombre como «me» tiene que ir entre los dos.
-  tr: "El verbo se construye por pasos: «sakin-» (tranquilo), «-leş-» (volverse) y «-tir-» (hacer)."
+  tr: 'El verbo se construye por pasos: «sakin-» (tranquilo), «-leş-» (volverse) y «-tir-» (hacer).'
   es: La música en general lleva «la», como en francés e italiano. El inglés, el alemán y aquí el portugués no ponen artículo.
   de: «Beruhigt» se forma con "ruhig", tranquilo. El prefijo «be-» lo vuelve algo que se le hace a alguien.
   fr: «Apaise» viene de "paix", paz, como "apaciguar". El francés necesita «la» para la música en general, igual que nosotros.

@@ -15,12 +15,12 @@ no-meat:
   from: 74e199
   labels: yo | no | comer | carne
   keywords: vegetariano, vegetariana, vegano, dieta, res, cerdo
-  en: "El inglés no puede negar este verbo directamente: necesita el auxiliar \"do\", que se une a \"not\" en «don't» y no aporta significado."
+  en: 'El inglés no puede negar este verbo directamente: necesita el auxiliar "do", que se une a "not" en «don''t» y no aporta significado.'
   tr: Una sola palabra reúne «ye-» (comer), «-mi-» (no), «-yor-» (acción en curso) y «-um» (yo).
   es: Basta un «No» delante del verbo, sin auxiliar como en inglés ni segunda negación como en francés. La «-o» ya dice "yo".
   de: 'El alemán niega el sustantivo con «kein», no el verbo: algo como "como ninguna carne".'
   fr: «Ne» y «pas» rodean al verbo, y al hablar suele caerse «ne». Tras una negación, "de la" se reduce a «de».
-  it: "Igual que en español: «Non» va antes del verbo, cuya terminación hace innecesario el pronombre."
+  it: 'Igual que en español: «Non» va antes del verbo, cuya terminación hace innecesario el pronombre.'
   pt: «Não» va antes del verbo. En Brasil, «carne» suele entenderse como carne roja, así que menciona también el pollo.
   ja: La terminación «-ません» es un "no" cortés. «は» separa la carne de las cosas que sí comes.
 bring-check:
@@ -233,7 +233,7 @@ fork-missing:
   labels: un | tenedor | faltar
   keywords: cubiertos, utensilios, mesero, necesitar, trinche
   glosses: is = está
-  en: "«Missing» funciona aquí como adjetivo: el tenedor \"está ausente\". También se dice \"we're missing a fork\", con \"nosotros\" como sujeto."
+  en: '«Missing» funciona aquí como adjetivo: el tenedor "está ausente". También se dice "we''re missing a fork", con "nosotros" como sujeto.'
   tr: «Eksik» dice que un conjunto está incompleto, y no necesita verbo. "Kayıp" significaría que el tenedor se perdió.
   es: «Falta» abre la frase y el sujeto va detrás. Para hacer eso, el francés y el alemán necesitan un pronombre de relleno.
   de: '«Es» solo ocupa el primer lugar. Desaparece si empiezas por el tenedor: "eine Gabel fehlt".'
@@ -258,7 +258,7 @@ want-taste:
   from: f7ec0e
   labels: tú | querer | probar | lo
   keywords: bocado, probadita, degustar, ofrecer, convidar
-  glosses: "Q-you = Q-tú | tr/Tadına = sabor-su-a : sabor + su + a"
+  glosses: 'Q-you = Q-tú | tr/Tadına = sabor-su-a : sabor + su + a'
   en: «Want» necesita «to» ante otro verbo. Al hablar rápido, los dos se funden en "wanna".
   tr: Probar algo es "mirar su sabor". La cosa solo aparece como la terminación que significa "su".
   es: «-lo» se pega al infinitivo, como en italiano. El alemán, el francés y el portugués aquí ni mencionan lo que se prueba.

@@ -29,7 +29,7 @@ glad-to-meet:
   keywords: mucho gusto, placer, encantada, presentación, presentarse
   en: «Meet» es solo para la primera vez. Cuando vuelvas a ver a la persona, di "nice to see you".
   tr: Una palabra larga dice "que nos hayamos conocido", y tú te "pusiste" contento. «Memnun oldum» se dice a menudo solo.
-  es: "Aquí se marcan dos géneros: «Encantado», el de quien habla, y «-lo», el de quien escucha. El inglés y el alemán no marcan ninguno."
+  es: 'Aquí se marcan dos géneros: «Encantado», el de quien habla, y «-lo», el de quien escucha. El inglés y el alemán no marcan ninguno.'
   de: Conocer a alguien es "aprender a conocerlo". El «-zu-» del infinitivo va en medio del verbo.
   fr: «Vous» va antes del infinitivo. Una mujer escribe "ravie", y la versión de una palabra es "enchanté".
   it: «-la» es el "usted" para mujeres y también para hombres. «Piacere» se dice a menudo solo, al dar la mano.
@@ -39,10 +39,10 @@ good-morning:
   from: 1d9f47
   labels: buena | mañana | todos
   keywords: buen día, hola, saludo, grupo, mañana
-  glosses: "fr/Bonjour = buen-día : buen + día | it/Buongiorno = buen-día : buen + día | pt/Bom = buen"
+  glosses: 'fr/Bonjour = buen-día : buen + día | it/Buongiorno = buen-día : buen + día | pt/Bom = buen'
   en: Es "buena mañana", y sirve hasta el mediodía. Los saludados se nombran tras una coma, sin "a".
   tr: «Günaydın» une "día" y "claro". Los saludados van primero, con «-e» para "a".
-  es: "Solo el español saluda aquí en plural: «Buenos días». El inglés y el alemán desean una buena mañana."
+  es: 'Solo el español saluda aquí en plural: «Buenos días». El inglés y el alemán desean una buena mañana.'
   de: «Zusammen», "juntos", saluda a todo un grupo a la vez. «Guten» es una forma de objeto, resto de un "les deseo".
   fr: En Francia no hay un saludo aparte para la mañana, así que «bonjour» dura hasta el anochecer. Aquí la s de «tous» suena.
   it: «Buongiorno» es "buen día" en una palabra, y sirve hasta la tarde. Un grupo de mujeres es "tutte".
@@ -52,7 +52,7 @@ good-evening:
   from: 76b88d
   labels: buena | noche
   keywords: hola, saludo, buenas tardes, anochecer, llegar
-  glosses: "tr/İyi = buenas | ja/こんばんは = esta-noche-TOPIC : esta + noche + TOPIC"
+  glosses: 'tr/İyi = buenas | ja/こんばんは = esta-noche-TOPIC : esta + noche + TOPIC'
   en: Es un saludo más bien formal, para llegar. "Good night" es solo para irse o acostarse.
   tr: Los deseos turcos suelen ir en plural, con «-lar», como los nuestros. Este sirve al llegar y al irse.
   es: «Buenas noches» sirve para llegar y para irse a dormir. El inglés, el alemán, el francés y el italiano tienen una fórmula para cada cosa.
@@ -144,7 +144,7 @@ sorry-late:
   labels: perdón | yo | estar | tarde
   keywords: disculpa, retraso, demora, tardanza, atrasado, lo siento
   glosses: am = estoy | too = demasiado | pt/atrasada = atrasada
-  en: "En inglés no se llega tarde: se \"está\" tarde. Es \"I'm sorry that I'm late\" sin el primer \"I'm\" ni el \"that\"."
+  en: 'En inglés no se llega tarde: se "está" tarde. Es "I''m sorry that I''m late" sin el primer "I''m" ni el "that".'
   tr: La disculpa significa "no mire la falta". Llegar tarde es un solo verbo, aquí en pasado.
   es: En español se llega «tarde», mientras que en inglés y alemán se "está" tarde. Tras «Por» basta un infinitivo, sin nombrarte.
   de: No llegar a la hora acordada es «zu spät», "demasiado tarde", aunque sea por dos minutos.
@@ -183,7 +183,7 @@ long-time:
   labels: largo | tiempo | no | ver
   keywords: cuánto tiempo, hace mucho, reencuentro, qué milagro, años
   glosses: no = no | it/Da = desde | it/ci = nos
-  en: "Esta frase hecha rompe las reglas del inglés: no tiene sujeto y pone «no» ante un verbo."
+  en: 'Esta frase hecha rompe las reglas del inglés: no tiene sujeto y pone «no» ante un verbo.'
   tr: «-eme-» significa "no poder", lo que sugiere amablemente que los dos querían verse.
   es: El español lo dice con «sin» y un infinitivo, sin conjugar nada. El turco y el italiano arman una oración completa.
   de: Es un recorte de "wir haben uns lange nicht gesehen". «Lange» por sí solo significa "por mucho tiempo".
@@ -226,7 +226,7 @@ greet-mother:
   tr: En «annene», una sola letra, «-n-», es "tu", y la última e es "a".
   es: «-le» anuncia a la madre antes de nombrarla, cosa que ningún otro de estos idiomas hace. En España, un adulto dice "madre" en vez de «mamá».
   de: Basta un verbo, "saludar", con la madre como objeto directo y sin "a". A menudo se añade "von mir", de mi parte.
-  fr: "«Bonjour» se vuelve sustantivo: algo que el otro pasa de tu parte."
+  fr: '«Bonjour» se vuelve sustantivo: algo que el otro pasa de tu parte.'
   it: «-mi» significa aquí "de mi parte", como en "salúdame a tu madre". Un familiar en singular lleva «tua» sin artículo.
   pt: En Brasil mandan "un hola" o, a menudo, "um beijo", un beso. «Pra» es la forma hablada de "para".
   ja: El respetuoso «お母さん» se entiende como la madre de quien escucha. También puedes terminar en «よろしく».
@@ -429,7 +429,7 @@ glad-you-came:
   labels: yo | estar | contento | que | tú | venir
   keywords: qué bueno, feliz, gusto, bienvenido, visita, viniste
   glosses: came = viniste | de:are = eres | are = seas | de/bin = estoy | fr/suis = estoy | de/gekommen = venido | fr/venu = venido | it/venuto = venido | pt/vindo = venido | pt/tenha = hayas
-  en: "«That» une el sentimiento con su causa, en pasado simple y sin subjuntivo. Al hablar suele omitirse: \"I'm glad you came\"."
+  en: '«That» une el sentimiento con su causa, en pasado simple y sin subjuntivo. Al hablar suele omitirse: "I''m glad you came".'
   tr: 'La causa va primero, en una palabra. «-diğ-» hace de "que" al volver sustantivo el verbo: "tu haber venido".'
   es: Tras un sentimiento, «que» pide el subjuntivo «hayas», como en las lenguas hermanas. Solo en español el sujeto es aquí el hecho que alegra.
   de: «Dass» manda el auxiliar «bist» hasta el final, sin subjuntivo. Un anfitrión suele empezar con "schön, dass", qué bueno que.

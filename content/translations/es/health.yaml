@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: yo | necesitar | un | médico
   keywords: doctor, doctora, clínica, enfermo, consulta, atención médica
-  glosses: "have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
+  glosses: 'have = tener | I-have = tengo | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi'
   en: «Need» lleva su objeto directamente, como "necesitar". «Doctor» sirve para hombres y mujeres.
   tr: El turco dice que tu necesidad existe. Lo que necesitas lleva la terminación «-a», "a".
   es: «Necesito» va directo a su objeto, sin el "de" del francés, el italiano y el portugués. «Médico» es la profesión, y "doctor", el trato.
@@ -108,7 +108,7 @@ am-pregnant:
   glosses: am = estoy
   en: «Pregnant» es la palabra normal, y no suena como "preñada". "I'm expecting" es una forma más delicada de dar la noticia.
   tr: La terminación «-yim» convierte el adjetivo en una frase completa. Su y separa dos vocales.
-  es: "«Embarazada» confunde a los extranjeros: sus parientes en inglés, francés e italiano hablan de vergüenza. Como estado, lleva «estoy»."
+  es: '«Embarazada» confunde a los extranjeros: sus parientes en inglés, francés e italiano hablan de vergüenza. Como estado, lleva «estoy».'
   de: «Schwanger» no tiene terminación femenina, porque un adjetivo usado con «bin» nunca cambia.
   fr: «Enceinte», como "encinta", es la palabra normal. Como sustantivo es "recinto" o "altavoz", pero nunca tras «je suis».
   it: «Incinta» es la palabra normal; "imbarazzata" es avergonzada. La versión tierna es "sono in dolce attesa", en la dulce espera.
@@ -228,7 +228,7 @@ without-prescription:
   es: «Receta» vale para el médico y para la cocina, que el inglés y el francés separan. Va sin el artículo del inglés y el italiano.
   de: «Kein» equivale a "ninguna". Un «Rezept» es una receta médica o de cocina, como en español.
   fr: Tras una negación, "une" cede su lugar a «d'». El papel del médico es una «ordonnance»; "recette" es la de cocina.
-  it: "El italiano dice «la ricetta», con artículo: la que exige este medicamento. También es la de cocina."
+  it: 'El italiano dice «la ricetta», con artículo: la que exige este medicamento. También es la de cocina.'
   pt: «Receita» también es la de cocina y, además, los ingresos. Di "receita médica" si hay dudas.
   ja: Tener algo contigo es estar sosteniéndolo. En una frase negativa, «は» suele reemplazar a la marca de objeto.
 quit-smoking:

@@ -243,7 +243,7 @@ house-garden:
   fr: «A» sin acento es el verbo "tiene". Con acento, "à" es la preposición.
   it: Un «giardino» tiene pasto y flores. Un huerto tiene su propia palabra, "orto".
   pt: La «a» inicial es "la", y «um», "un". El patio trasero es un "quintal".
-  ja: "La casa no posee nada: simplemente hay un jardín en ella. Las partículas «には» suenan, por casualidad, como «庭»."
+  ja: 'La casa no posee nada: simplemente hay un jardín en ella. Las partículas «には» suenan, por casualidad, como «庭».'
 neighbors-quiet:
   from: 360cb2
   labels: nuestros | vecinos | ser | tranquilos

@@ -10,7 +10,7 @@ have-reservation:
   fr: «-tion» suena casi "sión", con vocal nasal. Añade "au nom de" para decir a nombre de quién.
   it: «Prenotazione» es anotar por adelantado. El verbo para reservar es "prenotare".
   pt: El sustantivo es solo «reserva». En casi todo Brasil, su primera r suena como una j suave.
-  ja: "Una reserva no se tiene: se hace. «しています» dice que se hizo y sigue en pie."
+  ja: 'Una reserva no se tiene: se hace. «しています» dice que se hizo y sigue en pie.'
 room-available:
   from: 3b223c
   labels: usted | tener | una | habitación | disponible
@@ -363,7 +363,7 @@ turn-on-heat:
   from: e3a54a
   labels: cómo | yo | prender | la | calefacción
   keywords: encender, calefactor, radiador, termostato, frío, estufa
-  glosses: "make = hago | de:on = encendido | en/on = encendido | en/the = el | pt/o = el | tr/açarım = abro-yo : abrir + en-general + yo"
+  glosses: 'make = hago | de:on = encendido | en/on = encendido | en/the = el | pt/o = el | tr/açarım = abro-yo : abrir + en-general + yo'
   en: Un aparato se prende con «turn on», aunque no haya nada que girar. En Estados Unidos es «the heat», y en el Reino Unido, "the heating".
   tr: En turco la calefacción, las luces y la tele se "abren". «Nasıl» va justo antes del verbo.
   es: «Prendo» es un solo verbo, donde el inglés y el alemán usan dos palabras. Sus parientes del francés y el italiano significan "tomar".

@@ -324,7 +324,7 @@ going-to-market:
   from: 35ac0a
   labels: yo | ir | a | el | mercado
   keywords: compras, mandado, feria, tianguis, puestos, súper
-  glosses: "am = estoy | going = yendo | pt/Vou = voy | pt/à = a-la : a + la"
+  glosses: 'am = estoy | going = yendo | pt/Vou = voy | pt/à = a-la : a + la'
   en: «I'm going» puede ser que vas en camino o que estás por salir, igual que "voy".
   tr: «Pazar-» es un mercado al aire libre, y también el domingo. Un "market" turco es una tienda de comestibles.
   es: «Voy» basta, donde el inglés dice "estoy yendo". «Al» funde dos palabras, como en alemán, francés, italiano y portugués.

@@ -40,7 +40,7 @@ three-years:
   from: 58741e
   labels: yo | vivir | aquí | desde hace | tres | años
   keywords: cuánto tiempo, llevar, residente, residir, duración
-  glosses: "been = estado | from = desde | en/for = por | ja/三年間 = tres-años-lapso : tres + años + lapso"
+  glosses: 'been = estado | from = desde | en/for = por | ja/三年間 = tres-años-lapso : tres + años + lapso'
   en: Para algo que empezó antes y sigue, el inglés usa tres formas verbales, "he estado viviendo". El presente no sirve aquí.
   tr: «-dır» significa "desde hace", y el verbo va en presente. Tras un número, el sustantivo queda en singular.
   es: El verbo va en presente porque sigues aquí; el inglés exige un tiempo compuesto. «Desde hace» son dos palabras donde otros usan una.
@@ -122,7 +122,7 @@ how-old:
   tr: Se está "en" una edad. Para responder, pon un número en lugar de «kaç» y cambia «-sın» por "-yım".
   es: En español los «años» se tienen, como en italiano y portugués. En inglés y en alemán se pregunta "qué tan viejo eres".
   de: 'En alemán la edad no se tiene, se es: "qué tan viejo eres". La respuesta es "ich bin zwanzig", soy veinte.'
-  fr: "La edad se tiene, y el francés informal la pregunta al final. La respuesta debe incluir \"ans\": \"j'ai vingt ans\"."
+  fr: 'La edad se tiene, y el francés informal la pregunta al final. La respuesta debe incluir "ans": "j''ai vingt ans".'
   it: El italiano pregunta cuántos años tienes, como nosotros. Alarga bien la doble n de «anni».
   pt: La edad va con «tem», "tiene". También puedes preguntar "qual é a sua idade?", ¿cuál es tu edad?
   ja: «-歳» es el contador de los años de edad, y «何-» ocupa el lugar del número. Una versión cortés es "oikutsu desu ka".
@@ -212,7 +212,7 @@ your-number:
   es: «-me» se pega al imperativo, como en italiano, pero «Tu» va sin el artículo que el italiano le pone.
   de: El verbo "geben" cambia de vocal en el imperativo «gib». Una «Nummer» identifica algo, mientras que una "Zahl" cuenta.
   fr: Tras un imperativo, "me" pasa a «moi» y se une con guion. Una cantidad no es un «numéro», sino un "nombre".
-  it: "El imperativo corto \"da'\" dobla la m de «-mi». El posesivo lleva artículo: «il tuo»."
+  it: 'El imperativo corto "da''" dobla la m de «-mi». El posesivo lleva artículo: «il tuo».'
   pt: Pides que te pasen el número. El habla de Brasil empieza con «me», mientras que en Portugal dicen "dá-me".
   ja: 'La información no se da: se dice. «教えて» viene del verbo que también significa "enseñar".'
 know-each-other:
@@ -323,7 +323,7 @@ you-are-right:
   labels: tú | estar | en lo cierto
   keywords: de acuerdo, correcto, cierto, verdad, exacto
   glosses: have = tener | you-have = tienes | en:you-are = tú-estás | de/recht = razón | ja/その = ese
-  en: "La razón no se tiene: «Right», correcto, describe a la persona. «You're» suena igual que \"your\", tu."
+  en: 'La razón no se tiene: «Right», correcto, describe a la persona. «You''re» suena igual que "your", tu.'
   tr: «Hak-» es un derecho, «-lı-» significa "que tiene" y «-sın» dice "tú". No hace falta un verbo aparte.
   es: En español la «razón» se tiene, como en francés, italiano y portugués. El inglés y el turco usan un adjetivo.
   de: En alemán se "tiene" «recht», como nosotros tenemos razón. "Richtig" se dice de una respuesta correcta, no de quien la da.
@@ -374,7 +374,7 @@ beer-on-me:
   labels: yo | invitar | te | una | cerveza
   keywords: trago, convidar, ronda, bar, chela, yo pago
   glosses: give = doy | en/buy = comprar
-  en: "En inglés no se invita: se \"compra\". «'ll» hace un ofrecimiento en el momento, y «You» tras «buy» significa \"para ti\"."
+  en: 'En inglés no se invita: se "compra". «''ll» hace un ofrecimiento en el momento, y «You» tras «buy» significa "para ti".'
   tr: El verbo "ısmarlamak" es pedir algo y pagárselo a otro. Su terminación «-yayım» ofrece, como "déjame".
   es: En español, «invito» ya dice quién paga. El inglés "compra" la cerveza, el francés la "ofrece" y el portugués la "paga".
   de: Invitar algo es "darlo hacia afuera". El verbo "ausgeben" se parte, y «aus» espera hasta el final.
@@ -386,7 +386,7 @@ dont-know-either:
   from: d48c8c
   labels: yo | no | saber | tampoco
   keywords: ni idea, quién sabe, no sé, saber, duda
-  glosses: "it = lo | es/tampoco = tampoco : no + también | it/so = sé"
+  glosses: 'it = lo | es/tampoco = tampoco : no + también | it/so = sé'
   en: En una frase negativa, "too" (también) cede su lugar a «either», que va al final y no niega por sí solo.
   tr: «Ben» se dice porque «de», "también", tiene que seguir a la palabra a la que se refiere. Este «de» siempre va separado.
   es: «Tampoco» reúne "también" y "no" en una palabra. El alemán y el portugués las dicen por separado.
@@ -412,7 +412,7 @@ dont-speak-german:
   from: df4569
   labels: yo | no | hablar | alemán
   keywords: idioma, lengua, entender, extranjero, hablar, saber
-  en: "\"Not\" no puede negar a «speak» por sí solo, así que se apoya en el auxiliar \"do\", y los dos se contraen en «don't»."
+  en: '"Not" no puede negar a «speak» por sí solo, así que se apoya en el auxiliar "do", y los dos se contraen en «don''t».'
   tr: Dices que no sabes el idioma. "Konuşmuyorum", no estoy hablando, podría sonar a decisión tuya.
   es: «No» va justo antes del verbo, sin el auxiliar del inglés ni la segunda negación del francés. «Hablo» ya dice "yo".
   de: 'El alemán pone la negación en el sustantivo: hablas "ningún alemán". «Kein» ocupa el lugar de "nicht".'

@@ -248,7 +248,7 @@ talk-after-dinner:
   from: f832b5
   labels: nosotros | hablar | después | la | cena
   keywords: luego, platicar, conversar, charlar, noche, cenar
-  glosses: "pt/Vamos = vamos | de/Lass = deja | pt/do = de-la"
+  glosses: 'pt/Vamos = vamos | de/Lass = deja | pt/do = de-la'
   en: El «'s» de «let's» es "us", nos. Los nombres de las comidas suelen ir sin artículo.
   tr: «-alım» sirve para proponer. «Yemek-» es cualquier comida, y solo se añade "akşam", noche, si no está claro cuál.
   es: Una vocal convierte "hablamos" en «hablemos»; el italiano no cambia nada. «Después» necesita «de», como en portugués.
@@ -369,7 +369,7 @@ first-time:
   es: El español separa «vez» de "tiempo", que en inglés son una palabra. El posesivo va sin el artículo del italiano y el portugués.
   de: Una vez es un «Mal», no "Zeit", tiempo. La misma palabra está dentro de "einmal", una vez.
   fr: El francés suele decir "la" primera vez. «Fois» es "vez", y lleva su s incluso en singular.
-  it: "«Volta», en su origen \"vuelta\", es la vez. También abre los cuentos: \"c'era una volta\", había una vez."
+  it: '«Volta», en su origen "vuelta", es la vez. También abre los cuentos: "c''era una volta", había una vez.'
   pt: «Vez» es también el turno. Si omites «primeira», estás diciendo "me toca".
   ja: «初めて» a solas significa "por primera vez", sin palabra para "vez". Es pariente del saludo "hajimemashite".
 almost-midnight:
@@ -431,7 +431,7 @@ come-if-time:
   tr: '"Si" es la terminación «-sa», y su oración va primero. Literalmente "si mi tiempo llega a haber, vendré".'
   es: Para ir adonde está el otro, el español dice «iré», como el portugués y el japonés. Los demás dicen "vendré".
   de: «Wenn» manda «habe» al final de su oración. También puede ser "cuando", mientras que "falls" es solo "si".
-  fr: "Ir adonde está el otro es \"venir\": «Viendrai». La condición con «si» queda en presente: «j'ai», nunca \"j'aurai\"."
+  fr: 'Ir adonde está el otro es "venir": «Viendrai». La condición con «si» queda en presente: «j''ai», nunca "j''aurai".'
   it: Se dice "vengo" donde diríamos "voy". Al hablar va el presente a ambos lados de «se», pero también vale "verrò se avrò tempo".
   pt: «Se» lleva el futuro de subjuntivo «tiver» para lo que aún puede pasar. Se dice «vou», voy, como en español.
   ja: '"Si" es la terminación «-たら», y su oración va primero. Moverse hacia el otro es «行く», "ir", como en español.'

@@ -68,7 +68,7 @@ missed-flight:
   glosses: en:missed = perdimos | pt:lost = perdimos
   en: Un vuelo no se pierde con "lose", como las llaves. Se usa «missed», el mismo verbo que para extrañar a alguien.
   tr: Dejas escapar el avión. La k final de "uçak" se suaviza en ğ ante la terminación «-ımız-», "nuestro".
-  es: "El español pierde un vuelo igual que unas llaves; el inglés, el alemán y el francés usan otro verbo. Basta «el»: ya se sabe de quién era."
+  es: 'El español pierde un vuelo igual que unas llaves; el inglés, el alemán y el francés usan otro verbo. Basta «el»: ya se sabe de quién era.'
   de: «Verpasst» es para vuelos, trenes y oportunidades. Perder un objeto lleva otro verbo, "verlieren".
   fr: «Raté» también se dice de un examen reprobado. «Vol» significa tanto "vuelo" como "robo".
   it: El vuelo al que no llegaste está «perso», perdido, como en español. El auxiliar «abbiamo» indica quién lo perdió.
@@ -142,7 +142,7 @@ need-visa:
   from: b4341d
   labels: yo | necesitar | una | visa
   keywords: visado, permiso, entrada, frontera, embajada, migración
-  glosses: "have = tengo | fr/besoin = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi"
+  glosses: 'have = tengo | fr/besoin = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi'
   en: El «Do» inicial es lo único que separa esta pregunta de la afirmación.
   tr: El turco pregunta si tu necesidad existe. Lo que necesitas lleva la terminación «-ye», "a".
   es: «Visa» va sin artículo porque se pregunta si hace falta o no; el inglés, el alemán y el francés sí lo ponen. En España es "visado".
@@ -349,7 +349,7 @@ just-landed:
   labels: nosotros | recién | aterrizar
   keywords: llegar, llegamos, avión, aeropuerto, vuelo, aterrizaje
   glosses: en:landed = aterrizamos | finish = acabar | de:are = somos | we-are = somos | the = la | finished = acabó | arrived = llegamos
-  en: "\"Acabar de\" se dice con el adverbio «just» y el verbo en pasado. En el Reino Unido se prefiere \"we've just landed\"."
+  en: '"Acabar de" se dice con el adverbio «just» y el verbo en pasado. En el Reino Unido se prefiere "we''ve just landed".'
   tr: «Az önce» es "poco antes". El mismo verbo sirve para el avión que aterriza y para el pasajero que se baja.
   es: «Acabamos de» dice con un verbo en presente lo que el inglés, el alemán y el italiano dicen con un adverbio y un pasado.
   de: Con un pasado, «gerade» significa "recién". Con el presente, "en este momento".
@@ -415,7 +415,7 @@ which-platform:
   keywords: tren, vía, plataforma, estación, salida
   en: «From» (de) se queda al final, lejos de su sustantivo. Empezar con "from which platform" es correcto, pero formal.
   tr: '"De" es la terminación «-dan». Como ya pregunta «hangi», no hace falta partícula interrogativa.'
-  es: "«De» abre la pregunta, mientras que el inglés lo deja al final. El tren ni se nombra: basta «sale»."
+  es: '«De» abre la pregunta, mientras que el inglés lo deja al final. El tren ni se nombra: basta «sale».'
   de: Se pregunta por el «Gleis», la vía. El tren es «er» porque "Zug" es masculino, y «ab» es la parte separada de "abfahren".
   fr: «De» encabeza la pregunta, e «il», el tren, sigue a su verbo. Los tableros muestran la "voie", la vía.
   it: «Da» debe quedarse delante de «quale binario». Un «binario» es en rigor la vía, llamada así por su par de rieles.

@@ -197,7 +197,7 @@ got-soaked:
   from: 2645de
   labels: yo | quedar | del todo | empapado
   keywords: mojado, mojarse, lluvia, aguacero, hecho sopa
-  glosses: "got = quedé | I-got = quedé | all = todo | fr:am = estoy | I-am = soy | become = vuelto | into = en | ja/なった = me-volví | tr/oldum = me-volví : volverse + pasado + yo"
+  glosses: 'got = quedé | I-got = quedé | all = todo | fr:am = estoy | I-am = soy | become = vuelto | into = en | ja/なった = me-volví | tr/oldum = me-volví : volverse + pasado + yo'
   en: «Got» significa aquí "quedé". No se recibe nada.
   tr: «Sırılsıklam» ya significa mojado hasta los huesos. También puedes estar "sırılsıklam âşık", perdidamente enamorado.
   es: «Quedé» dice el estado en que terminaste, como en portugués. El francés solo da el resultado, y el italiano usa un reflexivo.
@@ -265,7 +265,7 @@ sit-in-shade:
   glosses: at = a | at-the = a-la | de:seat = sentemos | pt/Vamos = vamos
   en: El «'s» es "us", nos. «Shade» es la sombra que te protege del sol, y "shadow", la silueta que algo proyecta.
   tr: Las terminaciones hacen todo el enlace. «-de» es "en", y «-alım» sirve para proponer.
-  es: "«-nos» se pega al verbo y le quita su s final. «Sombra» cubre dos palabras inglesas: el refugio del sol y la silueta."
+  es: '«-nos» se pega al verbo y le quita su s final. «Sombra» cubre dos palabras inglesas: el refugio del sol y la silueta.'
   de: Sentarse es un movimiento, así que «in» lleva «den» y significa "hacia". Ya sentado, estás "im Schatten".
   fr: «À l'ombre» es a la sombra. "Dans l'ombre" es en las sombras, sin ser visto.
   it: «-iamo-» hace la propuesta y «-ci» añade "nos". «All'» es "a" y "la" fundidas ante vocal.
@@ -403,7 +403,7 @@ think-will-rain:
   from: 9aa88f
   labels: yo | creer | que | ello | llover
   keywords: pronóstico, parece, lluvia, probablemente, paraguas
-  glosses: "tr/yağmur = lluvia | ja/雨 = lluvia | en/think = pensar | fr/pense = pensar | it/Penso = pienso : pensar + yo"
+  glosses: 'tr/yağmur = lluvia | ja/雨 = lluvia | en/think = pensar | fr/pense = pensar | it/Penso = pienso : pensar + yo'
   en: Lo pensado sigue directamente a «I think». El nexo "that" (que) es posible, pero al hablar suele omitirse.
   tr: «Sanırım» funciona como "probablemente". Puede abrir la frase, y sigue una afirmación sin ningún nexo.
   es: «Que» no se puede omitir, como sí ocurre en inglés y alemán. Para suponer decimos «creo», donde el inglés, el francés y el italiano "piensan".

@@ -41,7 +41,7 @@ what-job:
   from: 5bed00
   labels: qué | usted | hacer | trabajo
   keywords: profesión, ocupación, oficio, dedicarse, empleo, trabajar
-  glosses: "es/trabaja = trabaja : trabajar + usted | pt/trabalha = trabaja | pt/o = lo"
+  glosses: 'es/trabaja = trabaja : trabajar + usted | pt/trabalha = trabaja | pt/o = lo'
   en: El primer «do» solo arma la pregunta. El segundo es el verbo de verdad, "hacer".
   tr: El turco pregunta "qué trabajo" haces. Con el interrogativo «ne» no se añade partícula de pregunta.
   es: En español se trabaja «en» algo; en portugués, "con" algo, y en turco o italiano se "hace" un trabajo.
@@ -234,7 +234,7 @@ need-more-time:
   from: 06ca01
   labels: nosotros | necesitar | más | tiempo
   keywords: plazo, prórroga, extensión, retraso, demora
-  glosses: "have = tenemos | fr/besoin = necesidad | tr/ihtiyacımız = necesidad-nuestra : necesidad + nuestra"
+  glosses: 'have = tenemos | fr/besoin = necesidad | tr/ihtiyacımız = necesidad-nuestra : necesidad + nuestra'
   en: En este sentido, «Time» es incontable. "More times" significaría "más veces".
   tr: El turco dice que "nuestra necesidad" existe. Lo que se necesita lleva la terminación «-a», "a".
   es: «-amos» ya dice "nosotros". «Tiempo» sirve también para el estado del cielo, algo que el inglés y el alemán nombran aparte.

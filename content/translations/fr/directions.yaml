@@ -44,7 +44,7 @@ am-lost:
   en: «Lost» est l'état où vous êtes. Ôtez le «'m», et "I lost" signifie que vous avez perdu la partie.
   tr: Le turc rapporte l'événement, "je me suis perdu". Le même verbe sert quand vos clés disparaissent.
   es: 'Une femme dit "perdida". Tout aussi courant : "me perdí", je me suis perdu.'
-  de: "«Ver-» marque une action qui tourne mal : vous vous êtes égaré en marchant. En voiture, c'est \"verfahren\"."
+  de: '«Ver-» marque une action qui tourne mal : vous vous êtes égaré en marchant. En voiture, c''est "verfahren".'
   fr: Avec «suis perdu», le français décrit un état, comme l'anglais. L'allemand, l'italien et le turc racontent ici l'événement.
   it: L'italien dit "je me suis perdu", avec l'auxiliaire être, comme nous. Une femme dit "persa".
   pt: À l'oral, «estou» se réduit souvent à "tô". Une femme dit "perdida".
@@ -56,7 +56,7 @@ go-straight:
   glosses: en/Go = allez | tr/gidin = allez | de/Gehen = allez | it/Vada = allez
   en: «Ahead» ne fait que renforcer «straight» et peut s'omettre. Les Britanniques disent souvent "straight on".
   tr: «-düz» signifie droit. En redoubler le début, «düm-», le renforce en "tout droit".
-  es: "Écoutez la dernière voyelle : «derecho», c'est tout droit, mais \"a la derecha\", à droite. L'Espagne dit \"todo recto\"."
+  es: 'Écoutez la dernière voyelle : «derecho», c''est tout droit, mais "a la derecha", à droite. L''Espagne dit "todo recto".'
   de: «Gehen» suppose que l'autre est à pied. À un conducteur, dites "fahren Sie geradeaus".
   fr: Un seul son sépare «droit» de "droite", piège que l'espagnol connaît aussi. «Allez» vaut à pied comme en voiture, contrairement à l'allemand.
   it: «Sempre», "toujours", vous dit de continuer sans tourner. «Vada» est l'impératif de politesse de "andare".
@@ -79,7 +79,7 @@ how-to-beach:
   from: 91e6fb
   labels: comment | je | arriver | à | la | plage
   keywords: chemin, itinéraire, mer, bord de mer, côte, se rendre
-  glosses: "do = aux. | tr/giderim = vais-je : aller + présent + je"
+  glosses: 'do = aux. | tr/giderim = vais-je : aller + présent + je'
   en: «Get to» signifie arriver à. On demande l'itinéraire, à pied ou en véhicule.
   tr: La destination vient en tête, et «nasıl» reste près du verbe. «Plaj-» est emprunté à notre "plage".
   es: L'espagnol demande comment on arrive. L'impersonnel "¿cómo se llega?" est tout aussi courant.
@@ -92,13 +92,13 @@ can-walk:
   from: a42789
   labels: pouvoir | je | aller | à pied
   keywords: marcher, marche, près, loin, distance, piéton
-  glosses: "get = arriver | tr/gidebilir = aller-pouvoir : aller + pouvoir + présent"
+  glosses: 'get = arriver | tr/gidebilir = aller-pouvoir : aller + pouvoir + présent'
   en: 'On dit "by bus" et "by car", mais «on foot», sans pluriel ni article. En plus court : "can I walk there?".'
   tr: '«-yerek» est notre gérondif : on y va en marchant. La terminaison de "je" se pose sur la particule interrogative.'
   es: Les véhicules prennent "en", mais la marche est «a pie», comme chez nous. Beaucoup de Latino-Américains disent "ir caminando".
-  de: "«Gehen» suggère déjà la marche, et «zu Fuß» insiste : ni bus ni taxi."
+  de: '«Gehen» suggère déjà la marche, et «zu Fuß» insiste : ni bus ni taxi.'
   fr: «Aller» réclame une destination, que le petit «y» représente. Les autres langues romanes s'en passent.
-  it: "L'italien va sur ses deux pieds : «piedi» est un pluriel. \"In piedi\" signifie debout."
+  it: 'L''italien va sur ses deux pieds : «piedi» est un pluriel. "In piedi" signifie debout.'
   pt: Les véhicules prennent "de", mais les pieds «a». Les Brésiliens demandent souvent "dá para ir a pé?", c'est faisable à pied ?
   ja: Une voyelle ajoute "pouvoir" et change "ikimasu" en "ikemasu". «歩いて», en marchant, dit comment on y va.
 atm-nearby:
@@ -131,11 +131,11 @@ on-your-right:
   from: fc3d31
   labels: ce | être | sur | votre | droite
   keywords: à droite, côté, main droite, emplacement, où, direction
-  glosses: "your = votre | tr/Sağınızda = droite-votre-à : droite + votre + à"
+  glosses: 'your = votre | tr/Sağınızda = droite-votre-à : droite + votre + à'
   en: «Right» est ici un nom, pour le côté droit. Le même mot signifie aussi "exact".
-  tr: "Un seul mot fait toute la phrase : «sağ-» (droite), «-ınız-» (votre) et «-da» (sur)."
+  tr: 'Un seul mot fait toute la phrase : «sağ-» (droite), «-ınız-» (votre) et «-da» (sur).'
   es: «Su» est le "votre" de politesse, mais peut aussi signifier "sa". Vous entendrez aussi "a mano derecha".
-  de: "«Rechts» seul signifie \"à droite\". Le côté n'est pas le vôtre : il se mesure à partir de vous, «von Ihnen»."
+  de: '«Rechts» seul signifie "à droite". Le côté n''est pas le vôtre : il se mesure à partir de vous, «von Ihnen».'
   fr: Avec «sur votre droite», le français pose la chose sur un côté, comme l'anglais. Les autres langues romanes disent "à".
   it: 'Le possessif amène un article avec lui : le simple "a destra" devient «alla Sua destra».'
   pt: «Sua» s'accorde avec «direita», quel que soit l'interlocuteur. Comme chez nous, le masculin "direito" est le droit.
@@ -159,7 +159,7 @@ behind-church:
   keywords: arrière, cathédrale, chapelle, repère, emplacement, au dos
   glosses: of-the = de-la | back = arrière
   en: «Behind» tient en un mot, contrairement à "in front of", devant.
-  tr: "La position est un nom que possède le repère : le lieu est \"à l'arrière de l'église\"."
+  tr: 'La position est un nom que possède le repère : le lieu est "à l''arrière de l''église".'
   es: «Detrás» exige «de» devant le repère. Beaucoup de Latino-Américains disent "atrás de".
   de: «Kirche» est féminin, mais "die" devient «der» quand on dit où se trouve quelque chose.
   fr: «Derrière» prend son nom directement. L'espagnol et le portugais ajoutent "de".
@@ -174,7 +174,7 @@ follow-me:
   en: Après le verbe, "I" devient «me». Le personnel dit souvent plutôt "right this way", par ici.
   tr: Le nom «takip» et l'auxiliaire «edin» forment un seul verbe. Il sert aussi pour suivre quelqu'un en ligne.
   es: Avec «-me», le mot s'allonge et gagne un accent écrit, pour rester accentué sur la première syllabe.
-  de: "En allemand, on suit \"à\" quelqu'un : c'est donc «mir», jamais \"mich\"."
+  de: 'En allemand, on suit "à" quelqu''un : c''est donc «mir», jamais "mich".'
   fr: «Moi» suit l'impératif, attaché par un trait d'union. L'italien et le portugais placent ici le pronom devant.
   it: «Prego» sert à inviter ou à offrir, comme "je vous en prie". "Per favore" sert à demander un service.
   pt: Le personnel vous prie de l'accompagner, ce qui est plus doux que "me siga", suivez-moi.
@@ -186,7 +186,7 @@ not-from-here:
   en: «Not» suit "am" sans auxiliaire. C'est la façon habituelle de dire qu'on ne peut pas indiquer le chemin.
   tr: «-lı» désigne l'habitant d'un lieu, comme dans "Ankaralı". Il s'ajoute ici au mot "ici" lui-même.
   es: L'origine fait partie de ce que l'on est, d'où «soy». "No estoy aquí" signifierait "je ne suis pas ici".
-  de: "Avec «hier», l'origine prend «von». Avec une ville ou un pays, elle prend \"aus\" : \"aus Berlin\"."
+  de: 'Avec «hier», l''origine prend «von». Avec une ville ou un pays, elle prend "aus" : "aus Berlin".'
   fr: Le même «suis» dit l'origine et le lieu où l'on est, que l'espagnol et le portugais distinguent par deux verbes.
   it: On est "de" sa ville, avec «di». Venir de quelque part prend "da".
   pt: «Sou» est le "je suis" des faits durables, comme l'origine. Le d de «daqui» est tout ce qui reste de "de".
@@ -247,7 +247,7 @@ write-address:
   from: 112cc6
   labels: pouvoir | vous | écrire | la | adresse | me
   keywords: noter, rue, papier, stylo, taxi, coordonnées
-  glosses: "en/me = moi | pt/mim = moi | tr/yazabilir = écrire-pouvoir : écrire + pouvoir + présent"
+  glosses: 'en/me = moi | pt/mim = moi | tr/yazabilir = écrire-pouvoir : écrire + pouvoir + présent'
   en: «For me» en fait un service. Le w de «write» est muet, et «address» prend deux d.
   tr: Sans «-abil-», on obtient "yazar mısınız", écririez-vous, tout aussi poli.
   es: «Dirección» est une adresse aussi bien qu'une direction. Pour un itinéraire, demandez des "indicaciones".
@@ -319,7 +319,7 @@ must-turn-back:
   fr: Avec «faire demi-tour», le français met l'action dans un nom. Les autres langues ont un verbe pour tourner ou revenir.
   it: «Tornare» ressemble à "tourner", mais signifie revenir. Tourner au coin d'une rue se dit "girare".
   pt: «Voltar» seul signifie retourner et revenir. «Tem que» est le "devoir" de tous les jours.
-  ja: "La phrase s'arrête à \"si l'on ne fait pas demi-tour\". À l'interlocuteur de compléter : \"ça n'ira pas\"."
+  ja: 'La phrase s''arrête à "si l''on ne fait pas demi-tour". À l''interlocuteur de compléter : "ça n''ira pas".'
 meet-at-entrance:
   from: e0db99
   labels: nous | se retrouver | à | la | entrée
@@ -355,7 +355,7 @@ two-kilometers:
   de: «Kilometer» n'a pas de marque du pluriel. «Entfernt» vient de "fern", loin, et suit la mesure.
   fr: Un simple «à», devant la mesure, dit la distance. L'anglais, l'allemand et le turc ajoutent un mot après elle.
   it: L'italien écrit le son k avec ch dans «chilometri», mais l'abréviation reste "km".
-  pt: "Ce «a» marque la distance : ce n'est pas l'article. Le Portugal écrit \"quilómetros\", avec un autre accent."
+  pt: 'Ce «a» marque la distance : ce n''est pas l''article. Le Portugal écrit "quilómetros", avec un autre accent.'
   ja: «-キロ» abrège à la fois kilomètre et kilogramme. «先» place le lieu à cette distance devant vous.
 ask-someone:
   from: e64aec
@@ -363,7 +363,7 @@ ask-someone:
   keywords: se renseigner, aide, perdu, passant, chemin, question
   glosses: de/Lass = laisse | pt/Vamos = allons
   en: La personne suit «ask» sans préposition. "Ask for someone" signifierait que vous demandez à la voir.
-  tr: "Une question va à quelqu'un : «biri-» prend donc «-ne». Le mot \"quelqu'un\" vient de \"bir\", un."
+  tr: 'Une question va à quelqu''un : «biri-» prend donc «-ne». Le mot "quelqu''un" vient de "bir", un.'
   es: «-le» annonce la personne avant que «a alguien» la nomme. Pour demander une chose, il faut un autre verbe, "pedir".
   de: «Lass uns» s'adresse à un ami, et "lasst uns" à plusieurs. Le «-en» de «jemanden» marque un complément direct.
   fr: «Demandons» sert à questionner comme à réclamer, ce que l'espagnol, l'allemand et le portugais disent avec deux verbes.
@@ -415,13 +415,13 @@ turn-when-see:
   keywords: repère, coin, virage, conduire, itinéraire, apercevoir
   glosses: bend = vire | off = de-côté | es:you-see = tu-voies | en/Turn = tourne | tr/dön = tourne | es/Gira = tourne | it/Gira = tourne | pt/Vira = tourne | pt/vir = verras | ja/曲がって = tourne
   en: On ne voit pas encore la banque, mais «when» prend le présent «see», jamais le futur.
-  tr: "\"Quand\" est la terminaison «-ünce», qui n'indique pas la personne. Sa proposition vient d'abord, et l'impératif à la fin."
-  es: "Tu n'as pas encore vu la banque : «cuando» prend donc le subjonctif «veas» au lieu de \"ves\"."
+  tr: '"Quand" est la terminaison «-ünce», qui n''indique pas la personne. Sa proposition vient d''abord, et l''impératif à la fin.'
+  es: 'Tu n''as pas encore vu la banque : «cuando» prend donc le subjonctif «veas» au lieu de "ves".'
   de: «Wenn» renvoie «siehst» à la fin de sa proposition. «Ab», la particule du verbe, ferme la principale.
   fr: Seul le français met ici un futur de l'indicatif, «verras», après «quand». Ses voisins emploient le présent ou un subjonctif.
   it: Après «quando», le simple présent «vedi» suffit pour l'avenir, et sa terminaison dit "tu".
   pt: «Quando» prend le subjonctif futur. «Vir» est ici une forme de "ver", voir, bien qu'identique au verbe "venir".
-  ja: "«-たら», \"une fois que\", clôt la première proposition, et la consigne suit. La banque est le sujet : c'est elle qui apparaît."
+  ja: '«-たら», "une fois que", clôt la première proposition, et la consigne suit. La banque est le sujet : c''est elle qui apparaît.'
 road-goes-north:
   from: 92e55a
   labels: prendre | la | route | qui | aller | nord

@@ -4,7 +4,7 @@ help-me:
   keywords: au secours, à l'aide, SOS, urgence, danger, secours
   glosses: do = faites | en/help = aidez | en/me = moi | tr/yardım = aide | de/helfen = aidez | it/aiuti = aidez | pt/ajude = aidez
   en: Le verbe nu sert d'impératif. En cas de vrai danger, criez simplement «help».
-  tr: "On \"fait aide à\" quelqu'un : \"moi\" est donc «bana». En cas de vrai danger, on crie \"imdat\"."
+  tr: 'On "fait aide à" quelqu''un : "moi" est donc «bana». En cas de vrai danger, on crie "imdat".'
   es: «-me» s'attache à l'impératif. Pour appeler quiconque peut entendre, criez "¡auxilio!" ou "¡socorro!".
   de: «Helfen» prend «mir», "à moi", et jamais "mich". Le cri en un mot est "Hilfe".
   fr: «Moi» suit l'impératif, alors que l'italien et le portugais placent ici le pronom devant. En allemand et en turc, on aide "à" quelqu'un.
@@ -18,7 +18,7 @@ call-ambulance:
   glosses: an = une | en/Call = appelez | tr/çağırın = appelez | es/Llame = appelez | de/Rufen = appelez | it/Chiami = appelez | pt/Chame = appelez
   en: L'article est «an», parce qu'une voyelle suit. Les Américains disent souvent simplement "call 911".
   tr: «Çağırın», c'est appeler pour faire venir, et non pour bavarder. Le nom nu qui précède se passe d'article.
-  es: "Ce «a» marque qui l'on appelle : ce n'est pas un article. À une foule, dites \"llamen\"."
+  es: 'Ce «a» marque qui l''on appelle : ce n''est pas un article. À une foule, dites "llamen".'
   de: Un «Krankenwagen» est une voiture pour les malades. L'allemand "Ambulanz" désigne d'ordinaire un service de consultations.
   fr: «Appelez» convient à un inconnu comme à toute une foule. Les autres langues romanes changent alors de forme.
   it: L'apostrophe de «un'» montre que le nom est féminin. À une foule, dites "chiamate".
@@ -173,7 +173,7 @@ bleeding-a-lot:
   es: «Sangrando» vient de "sangre", le sang. La phrase est identique pour un homme et une femme.
   de: On saigne «stark», "fort", comme il pleut fort. La terminaison «-et» montre que «sie» signifie "elle", et non "ils".
   fr: «Elle» dit qu'il s'agit d'une femme, ce que taisent l'espagnol, l'italien, le turc et le japonais.
-  it: "L'italien parle d'ordinaire de perdre du sang : «molto» porte donc sur le nom. Le verbe simple est \"sanguinare\"."
+  it: 'L''italien parle d''ordinaire de perdre du sang : «molto» porte donc sur le nom. Le verbe simple est "sanguinare".'
   pt: «Muito» signifie "beaucoup" après un verbe, et "très" devant un adjectif. Le Portugal dit "está a sangrar".
   ja: Le sang est le sujet, et il sort. Un médecin emploierait le nom "shukketsu".
 dont-move:
@@ -245,7 +245,7 @@ being-followed:
   labels: un | homme | suivre | me
   keywords: suivie, harcèlement, poursuivre, peur, danger, inconnu
   en: «Is following» dit que cela se passe maintenant. "Follows me" serait une habitude, ou un abonnement sur les réseaux.
-  tr: "Le nom «takip» a besoin de l'auxiliaire «ediyor» pour servir de verbe. «Adam» signifie simplement \"homme\" : ce n'est pas un prénom."
+  tr: 'Le nom «takip» a besoin de l''auxiliaire «ediyor» pour servir de verbe. «Adam» signifie simplement "homme" : ce n''est pas un prénom.'
   es: «Me» peut précéder les deux verbes ou se souder au dernier, "siguiéndome", mais jamais se placer entre eux.
   de: Le préfixe «ver-» fait de la filature une menace, comme dans "poursuivre". Le simple "folgt mir" peut être inoffensif.
   fr: Le simple présent «suit» dit que c'est en cours. L'anglais et les autres langues romanes emploient ici deux verbes.
@@ -256,7 +256,7 @@ stuck-in-elevator:
   from: f9435c
   labels: je | être | coincé | dans | le | ascenseur
   keywords: bloqué, enfermé, panne, alarme, cabine, coincée
-  glosses: "ja/閉じ込められました = enfermé-ai-été : enfermer + ai-été"
+  glosses: 'ja/閉じ込められました = enfermé-ai-été : enfermer + ai-été'
   en: «Stuck» vient du verbe "stick", comme si vous y étiez collé. Au Royaume-Uni, on est coincé dans le "lift".
   tr: Le turc dit simplement "je suis resté dans l'ascenseur", et chacun comprend que ce n'était pas par choix.
   es: «Atrapado» signifie pris au piège, et une femme dit "atrapada". Au Mexique, l'ascenseur est "el elevador".
@@ -285,7 +285,7 @@ want-lawyer:
   en: Le brusque «want» convient ici, car vous réclamez un droit. Les Américains disent aussi "attorney".
   tr: Un nom nu devant le verbe désigne n'importe quel avocat. "Avukatımı" demanderait le vôtre.
   es: N'ajoutez pas "a" devant «un». "Quiero a un abogado" peut signifier que vous en aimez un.
-  de: "«Will» signifie \"veux\" : ce n'est pas un futur. Il est plus ferme que le poli \"möchte\" habituel."
+  de: '«Will» signifie "veux" : ce n''est pas un futur. Il est plus ferme que le poli "möchte" habituel.'
   fr: «Veux» exige, là où le japonais demande poliment. Et seul le français appelle «avocat» l'homme de loi comme le fruit.
   it: «Avvocato» prend deux v. Avec un seul v et un d, "avocado" est le fruit.
   pt: Les Brésiliens glissent une voyelle brève après le premier d de «advogado», ce qui lui fait cinq syllabes.
@@ -297,7 +297,7 @@ battery-dead:
   glosses: my = ma | the = la | dead = morte | uncharged = déchargée
   en: Une batterie «dead», morte, peut n'avoir besoin que d'une recharge. Au Royaume-Uni, elle est souvent "flat", à plat.
   tr: Ce qui s'épuise, c'est votre «şarj-», mot pris à notre "charge". La batterie elle-même est "batarya" ou "pil".
-  es: "La batterie \"s'est finie à moi\" : ce n'est la faute de personne. Comme chez nous, «batería» est aussi l'instrument."
+  es: 'La batterie "s''est finie à moi" : ce n''est la faute de personne. Comme chez nous, «batería» est aussi l''instrument.'
   de: La batterie rechargeable d'un téléphone est un «Akku». Une "Batterie" est une pile, ou la batterie d'une voiture.
   fr: En français, la batterie est «à plat», comme un pneu. Elle est morte en anglais, vide en allemand et finie en portugais.
   it: '"Carica" signifie chargée, et le s initial de «scarica» inverse le sens, comme notre "dé-".'
@@ -328,13 +328,13 @@ block-card:
   fr: Avec «bloquer», on dit le faire soi-même. L'allemand et le turc précisent qu'on le fait faire.
   it: '«Devo» est notre "je dois". «Carta» désigne aussi le papier : vous pouvez donc ajouter "di credito".'
   pt: Au Brésil, «preciso» prend "de" devant un nom, mais d'ordinaire pas devant un verbe. «Cartão» est masculin.
-  ja: "Le japonais bâtit \"devoir\" avec deux négations : si l'on n'arrête pas la carte, cela ne va pas."
+  ja: 'Le japonais bâtit "devoir" avec deux négations : si l''on n''arrête pas la carte, cela ne va pas.'
 saw-nothing:
   from: e4f1c7
   labels: je | pas | voir | rien
   keywords: témoin, police, déposition, témoignage, remarquer, voir
   glosses: en/anything = quoi-que-ce-soit
-  en: "L'anglais standard n'admet qu'une négation : «didn't» va donc avec «anything», quoi que ce soit. \"I saw nothing\" est plus appuyé."
+  en: 'L''anglais standard n''admet qu''une négation : «didn''t» va donc avec «anything», quoi que ce soit. "I saw nothing" est plus appuyé.'
   tr: «Hiçbir şey» signifie "pas une seule chose", et le verbe doit quand même porter sa négation, «-me-».
   es: «No» et «nada» s'épaulent, comme "ne" et "rien". Les deux lettres de «vi» contiennent "je", "voir" et le passé.
   de: «Nichts» est la seule négation nécessaire. Sans son s final, "nicht" signifie simplement "pas".
@@ -412,11 +412,11 @@ watch-out:
   glosses: do = fais | watch = veille
   en: '«Out» change regarder en avertissement, sans indiquer de direction. Ajoutez "for" pour nommer le danger : "watch out for the car".'
   tr: On dit "fais attention", comme chez nous. «Dikkat» seul se crie aussi, et figure sur les panneaux de danger.
-  es: "Le nom «cuidado», \"soin\", fait tout l'avertissement. Ajoutez \"con\" pour nommer le danger : \"cuidado con el perro\"."
+  es: 'Le nom «cuidado», "soin", fait tout l''avertissement. Ajoutez "con" pour nommer le danger : "cuidado con el perro".'
   de: Le verbe "aufpassen", faire attention, se coupe en deux à l'impératif. Le nom "Vorsicht", prudence, peut se crier à n'importe qui.
   fr: "«Attention» est un nom : il évite de choisir entre tu et vous. L'anglais et l'allemand donnent un ordre, et l'italien accorde un adjectif."
   it: '«Attento» est un adjectif : une femme entend "attenta", et un groupe "attenti". Le nom "attenzione" convient à tous.'
-  pt: "«Cuidado» est le nom \"soin\", et ne varie donc pas selon l'interlocuteur. Les Brésiliens montrent aussi le danger : \"olha o carro!\"."
+  pt: '«Cuidado» est le nom "soin", et ne varie donc pas selon l''interlocuteur. Les Brésiliens montrent aussi le danger : "olha o carro!".'
   ja: Le japonais crie l'adjectif "dangereux" au lieu d'un ordre. "Ki o tsukete", fais attention, est un conseil donné à l'avance.
 think-needs-help:
   from: 0dd865
@@ -426,8 +426,8 @@ think-needs-help:
   en: «That» ne fait que relier les deux propositions, et l'oral l'omet souvent. L'ordre des mots ne change pas après lui.
   tr: «Sanırım» ouvre une phrase ordinaire, sans mot de liaison. La suite dit que son besoin d'aide existe, à lui ou à elle.
   es: Comme chez nous, «que» ne s'omet pas. Un avis prend d'ordinaire «creo», je crois, et «necesita» convient aussi à une femme.
-  de: "«Dass» renvoie «braucht» à la fin. L'oral l'omet souvent et garde l'ordre habituel : \"ich glaube, er braucht Hilfe\"."
+  de: '«Dass» renvoie «braucht» à la fin. L''oral l''omet souvent et garde l''ordre habituel : "ich glaube, er braucht Hilfe".'
   fr: Après «crois», le français garde l'indicatif, là où l'italien passe au subjonctif. «Il» précise un genre que l'espagnol, l'italien et le turc taisent.
-  it: "Contrairement à nous, l'italien met le subjonctif après «credo che» : \"ha\" devient «abbia». La phrase convient aussi à une femme."
+  it: 'Contrairement à nous, l''italien met le subjonctif après «credo che» : "ha" devient «abbia». La phrase convient aussi à une femme.'
   pt: «Acho que», littéralement "je trouve que", est la façon courante de donner un avis, et «que» ne s'omet jamais.
-  ja: "La pensée vient d'abord, «と» la ferme, et \"penser\" termine. Seul ce dernier verbe est poli : la proposition garde le simple «だ»."
+  ja: 'La pensée vient d''abord, «と» la ferme, et "penser" termine. Seul ce dernier verbe est poli : la proposition garde le simple «だ».'

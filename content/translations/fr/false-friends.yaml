@@ -2,7 +2,7 @@ embarrassed:
   from: ffda3a
   labels: je | être | gênée
   keywords: embarrassé, honte, mal à l'aise, confus, embarazada, gêné
-  en: "«Embarrassed» est proche de notre \"embarrassée\". Le piège est pour les hispanophones : l'espagnol \"embarazada\" signifie enceinte."
+  en: '«Embarrassed» est proche de notre "embarrassée". Le piège est pour les hispanophones : l''espagnol "embarazada" signifie enceinte.'
   tr: Un seul verbe, au passé, dit que le sentiment vous a gagné. Il est identique pour les deux genres.
   es: La situation vous donne de la «vergüenza», de la honte. Une femme peut aussi dire "estoy avergonzada", mais jamais "embarazada", qui signifie enceinte.
   de: La situation vous est gênante. «Peinlich» évoque l'anglais "painful", douloureux, ou notre "pénible", mais parle de honte.
@@ -21,7 +21,7 @@ this-is-poison:
   de: «Gift» ressemble à l'anglais "gift", cadeau, mais signifie poison. Un cadeau est un "Geschenk".
   fr: Seul le français met ici un partitif, «du». Et un seul son sépare «poison» de "poisson", piège redouté des étrangers.
   it: Pour interdire quelque chose à un ami, on emploie «non» et l'infinitif. Le complément «-lo» s'y accroche.
-  pt: "On touche \"dans\" une chose : \"em\" et \"isso\" se fondent en «nisso». L'écrit soigné dit \"não toque\"."
+  pt: 'On touche "dans" une chose : "em" et "isso" se fondent en «nisso». L''écrit soigné dit "não toque".'
   ja: La terminaison «-ないで» demande de ne pas agir, et «よ» appuie l'avertissement. La chose n'est jamais nommée.
 water-is-hot:
   from: 512ce6
@@ -76,8 +76,8 @@ bookstore-closed:
   from: d64704
   labels: la | librairie | être | fermée
   keywords: livres, bibliothèque, libraire, horaires, fermeture, magasin
-  en: "Un «bookstore» vend les livres. Attention à l'anglais \"library\" : c'est la bibliothèque, qui les prête."
-  tr: "Le suffixe «-çı» nomme un métier : «kitapçı» est à la fois le libraire et sa boutique."
+  en: 'Un «bookstore» vend les livres. Attention à l''anglais "library" : c''est la bibliothèque, qui les prête.'
+  tr: 'Le suffixe «-çı» nomme un métier : «kitapçı» est à la fois le libraire et sa boutique.'
   es: «Librería» est bien notre librairie, mais les anglophones la prennent pour "library", la bibliothèque. Celle-ci est la "biblioteca".
   de: «-handlung» est ici un commerce, bien que le mot seul signifie "action" ou "intrigue". Une bibliothèque est une "Bücherei".
   fr: '«Librairie» trompe les anglophones, qui y voient "library". Le piège vaut dans les deux sens : ce mot anglais désigne la bibliothèque.'
@@ -118,8 +118,8 @@ relatives-coming:
   en: «Relatives» englobe tantes, oncles et cousins. L'anglais réserve "parents" au père et à la mère.
   tr: Le pluriel «-lar-» précède «-ım», "mes". Une fois le sujet au pluriel, le verbe peut rester au singulier.
   es: «Parientes» ressemble au français "parents", mais désigne la famille élargie. Père et mère sont les "padres". Pour une arrivée, le verbe vient souvent en tête.
-  de: "«Verwandten» est l'adjectif \"apparenté\" employé comme nom : il garde donc les terminaisons d'un adjectif."
-  fr: "\"Mes parents\" ferait penser au père et à la mère, d'où «famille», au singulier. Les autres langues ont un mot à part pour la parenté."
+  de: '«Verwandten» est l''adjectif "apparenté" employé comme nom : il garde donc les terminaisons d''un adjectif.'
+  fr: '"Mes parents" ferait penser au père et à la mère, d''où «famille», au singulier. Les autres langues ont un mot à part pour la parenté.'
   it: «Parenti» ressemble au français "parents", mais désigne la famille élargie. Père et mère sont les "genitori".
   pt: «Parentes» ressemble au français "parents", mais désigne la famille élargie. Vos parents sont vos "pais", pluriel de "père".
   ja: «親戚» peut désigner un proche ou vingt. «んだ» présente la nouvelle comme une explication, par exemple de votre emploi du temps chargé.
@@ -133,7 +133,7 @@ tastes-weird:
   es: «Sabe» signifie à la fois "sait" et "a un goût". «Raro» veut plus souvent dire bizarre que rare.
   de: «Komisch» ressemble au français "comique", mais signifie surtout bizarre dans la langue courante, comme notre "drôle de".
   fr: En France, un aliment «a un goût», et c'est le mangeur qui goûte. L'anglais, l'espagnol et l'allemand ont un verbe pour l'aliment.
-  it: "«Latte» fait penser au \"latte\" des cafés anglais et français, mais ce n'est que du lait. Commandez-en un en Italie : il arrive sans café."
+  it: '«Latte» fait penser au "latte" des cafés anglais et français, mais ce n''est que du lait. Commandez-en un en Italie : il arrive sans café.'
   pt: «Esquisito» ressemble au français "exquis", mais signifie bizarre. Pour vanter un plat, dites "delicioso".
   ja: En japonais, un goût "se fait", comme les odeurs et les bruits. À l'oral, une pause remplace "wa" après le lait.
 any-outlet:
@@ -202,7 +202,7 @@ grew-up-farm:
   from: 398081
   labels: je | grandir | dans | une | ferme
   keywords: enfance, campagne, élevé, agriculture, exploitation, paysan
-  glosses: "en/on = sur | de/auf = sur | tr/çiftlikte = ferme-à : ferme + à"
+  glosses: 'en/on = sur | de/auf = sur | tr/çiftlikte = ferme-à : ferme + à'
   en: 'Les plantes poussent, "grow", mais les enfants grandissent avec «up». La ferme est vue comme un terrain : on vit donc «on», dessus.'
   tr: «Çiftlik-» vient de "çift", une paire, comme celle des bœufs de labour. Après k, la terminaison "-de" durcit en «-te».
   es: Un seul verbe signifie pousser et grandir. «Granja» est apparenté à notre "grange", mais désigne toute la ferme.
@@ -215,7 +215,7 @@ intend-to-return:
   from: d7792d
   labels: je | compter | revenir
   keywords: retour, projet, intention, prévoir, retourner, prétendre
-  glosses: "back = de-retour | to = de | es/Pienso = je-pense : penser + je"
+  glosses: 'back = de-retour | to = de | es/Pienso = je-pense : penser + je'
   en: «Intend» annonce un vrai projet. L'anglais "pretend", qui tente les lusophones, signifie faire semblant.
   tr: Un projet est une chose à laquelle on pense. Le retour devient un nom avec «-me-», et un complément avec «-yi».
   es: Juste devant un infinitif, «pienso» signifie "je compte". Avec "en" entre les deux, ce n'est qu'une pensée.
@@ -228,7 +228,7 @@ cheated-on-test:
   from: d0f3a9
   labels: il | tricher | à | le | examen
   keywords: copier, contrôle, antisèche, école, élève, fraude
-  glosses: "at-the = au | en/on = sur | es/Copió = il-a-copié : copier + il | pt/colou = a-collé"
+  glosses: 'at-the = au | en/on = sur | es/Copió = il-a-copié : copier + il | pt/colou = a-collé'
   en: Les Américains trichent «on» un examen, et les Britanniques souvent "in". Avec une personne, "cheat on" signifie la tromper.
   tr: Tricher à l'école, c'est "tirer une copie", même avec des antisèches. Le verbe conviendrait aussi pour "elle".
   es: À l'école, «copió» suffit pour dire "a triché". Au jeu, ce serait "hizo trampa", a fait un piège.
@@ -258,7 +258,7 @@ waiting-for-bus:
   tr: Le «-ü» final de «otobüsü» désigne un bus précis. Sans lui, vous attendez n'importe quel bus.
   es: «Esperando» signifie attendre et espérer. L'espagnol "atender", c'est s'occuper d'un client.
   de: N'oubliez pas «auf». Sans lui, «warte» signifie que vous faites l'entretien du bus.
-  fr: "«Attends» trompe les anglophones : l'anglais \"attend\" signifie assister à. Et le verbe se passe de la préposition qu'exigent l'anglais et l'allemand."
+  fr: '«Attends» trompe les anglophones : l''anglais "attend" signifie assister à. Et le verbe se passe de la préposition qu''exigent l''anglais et l''allemand.'
   it: «Aspettando» se construit sans préposition, comme "attendre". Pronominal, dans "mi aspetto", il signifie s'attendre à.
   pt: «Ônibus» garde presque tout le vieux mot "omnibus". Le Portugal dit "autocarro".
   ja: «待ってる» est "matte iru" sans son i, comme souvent entre amis. «バス» transcrit aussi l'anglais "bath", le bain.
@@ -304,7 +304,7 @@ brought-snack:
   labels: je | apporter | un | en-cas
   keywords: goûter, collation, casse-croûte, grignoter, pique-nique, snack
   en: «Brought», de "bring", n'a qu'une lettre de plus que "bought", acheté. Un «snack» est un en-cas, pas le lieu où on l'achète.
-  tr: "«-lık» dit à quoi sert une chose : «atıştırmalık» est de quoi grignoter. Le nom nu ne précise pas la quantité."
+  tr: '«-lık» dit à quoi sert une chose : «atıştırmalık» est de quoi grignoter. Le nom nu ne précise pas la quantité.'
   es: Au Mexique, un «bocadillo» est une bouchée ; en Espagne, un sandwich de baguette. «Traje» est aussi un nom, le costume.
   de: «Mit-» ajoute "avec moi", et le «-ge-» du participe passé se glisse derrière lui.
   fr: "L'«en-cas» est une locution devenue nom : on le garde en cas de faim. L'allemand, lui, a simplement pris le mot anglais."
@@ -342,11 +342,11 @@ long-day:
   labels: quelle | une | longue | journée
   keywords: fatigué, épuisant, interminable, jour, crevé, dure journée
   en: Avec «a», «what» s'exclame au lieu d'interroger. L'anglais "journey", jadis une journée de route, désigne aujourd'hui tout voyage.
-  tr: "«Bir» se place entre l'adjectif et le nom : l'ordre est donc \"longue une journée\"."
+  tr: '«Bir» se place entre l''adjectif et le nom : l''ordre est donc "longue une journée".'
   es: «Largo» ressemble au français "large", mais signifie long. Dans une exclamation, «tan» relie le nom à son adjectif.
   de: «Was für ein» est la formule figée pour "quel". Son «für» a perdu le sens de "pour".
-  fr: "«Journée» trompe les anglophones : l'anglais \"journey\" est un voyage. Seul l'italien distingue ici comme nous le jour et la journée."
-  it: "«Giornata» et \"giorno\" se distinguent comme journée et jour : l'une se vit, l'autre se compte."
+  fr: '«Journée» trompe les anglophones : l''anglais "journey" est un voyage. Seul l''italien distingue ici comme nous le jour et la journée.'
+  it: '«Giornata» et "giorno" se distinguent comme journée et jour : l''une se vit, l''autre se compte.'
   pt: «Dia» finit par -a, mais il est masculin, d'où «longo». Le portugais "largo" signifie bien large.
   ja: «一日» se lit "ichinichi" pour une journée entière, mais "tsuitachi" pour le premier du mois.
 glass-empty:
@@ -393,7 +393,7 @@ cries-because-sensitive:
   keywords: émotive, larmes, susceptible, sentiments, fragile, hypersensible
   glosses: her = son
   en: La proposition après «because» a son propre sujet. Sensible se dit «sensitive» ; l'anglais "sensible" signifie sensé.
-  tr: "La raison vient d'abord et finit par «için», \"pour\". «Olduğu» en fait un nom : elle pleure \"pour son fait d'être sensible\"."
+  tr: 'La raison vient d''abord et finit par «için», "pour". «Olduğu» en fait un nom : elle pleure "pour son fait d''être sensible".'
   es: «Sensible» a le sens français, et non celui de l'anglais "sensible", sensé. «Porque», parce que, s'écrit en un mot, à la différence de "por qué".
   de: «Sensibel» a le sens français, et non celui de l'anglais "sensible", sensé. «Weil» renvoie le verbe «ist» à la fin de sa proposition.
   fr: "«Sensible» trompe les anglophones : en anglais, le même mot signifie sensé. Le français répète «elle», que l'espagnol et l'italien ne disent jamais ici."
@@ -417,12 +417,12 @@ think-he-is-injured:
   from: ac8d85
   labels: je | croire | que | il | être | blessé
   keywords: blessure, accident, penser, mal, secours, victime
-  glosses: "it:is = soit | es/Creo = je-crois | it/Credo = je-crois | tr/düşünüyorum = pense-je : penser + en-cours + je"
+  glosses: 'it:is = soit | es/Creo = je-crois | it/Credo = je-crois | tr/düşünüyorum = pense-je : penser + en-cours + je'
   en: «That» relie les deux propositions, et l'oral l'omet souvent. «Injured» signifie blessé, et non injurié.
   tr: La pensée vient d'abord, et «-duğ-» en fait un nom, "son fait d'être blessé". Dans l'urgence, on dit "sanırım yaralı".
   es: L'espagnol garde «que», même en parlant vite. Comme chez nous, «creo que» prend l'indicatif, «está», et "no creo que" le subjonctif.
-  de: "«Dass» renvoie «ist» à la fin. Omettez-le, et l'ordre habituel revient : \"ich glaube, er ist verletzt\"."
+  de: '«Dass» renvoie «ist» à la fin. Omettez-le, et l''ordre habituel revient : "ich glaube, er ist verletzt".'
   fr: «Blessé» trompe les anglophones, qui y voient "blessed", béni. Et «qu'» est obligatoire, alors que l'anglais et l'allemand peuvent l'omettre.
-  it: "Après «credo che», \"je crois que\", l'italien met le subjonctif, contrairement à nous : \"è\" devient «sia»."
+  it: 'Après «credo che», "je crois que", l''italien met le subjonctif, contrairement à nous : "è" devient «sia».'
   pt: «Acho que» est le "je crois que" courant, et son «que» ne s'omet pas. Pour une blessure grave, dites "ferido".
   ja: La pensée vient d'abord, et «と» la ferme comme un guillemet parlé. «思います», "je pense", termine la phrase.

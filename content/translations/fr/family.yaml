@@ -23,7 +23,7 @@ my-wife:
   fr: Le possessif suffit à faire de «femme» une épouse, comme en allemand. L'anglais et l'italien ont un mot à part.
   it: «Mia» demande d'ordinaire "la" devant lui, mais perd l'article avec un proche parent au singulier.
   pt: «Esta», «a» et «minha» sont tous au féminin. "Minha mulher", ma femme, est tout aussi courant.
-  ja: "«妻» désigne votre propre épouse : \"ma\" est donc inutile. Celle d'un autre est \"okusan\"."
+  ja: '«妻» désigne votre propre épouse : "ma" est donc inutile. Celle d''un autre est "okusan".'
 two-sisters:
   from: 9bd22c
   labels: je | avoir | deux | sœurs
@@ -100,7 +100,7 @@ brother-taller:
   fr: Pour la taille, le français dit «grand», comme l'allemand. Les autres langues romanes disent "haut", et le turc "long".
   it: Devant un pronom, notre "que" se dit «di». "Più grande" signifierait d'ordinaire qu'il est plus âgé.
   pt: «Alto» signifie grand, haut, et aussi fort pour un son. La comparaison prend «que» ou le plus complet "do que".
-  ja: "L'adjectif ne change pas : «より» compare à lui seul. «兄» est un frère aîné, et un cadet est \"otōto\"."
+  ja: 'L''adjectif ne change pas : «より» compare à lui seul. «兄» est un frère aîné, et un cadet est "otōto".'
 only-child:
   from: dc57ce
   labels: je | être | unique | enfant
@@ -130,7 +130,7 @@ husband-cooks:
   from: f46a6b
   labels: mon | mari | cuisiner | bien
   keywords: époux, conjoint, faire la cuisine, cordon-bleu, cuisinier, repas
-  en: "L'adjectif \"good\" devient «well» pour décrire un verbe, comme bon devient bien. L'anglais aime aussi un nom : \"he's a good cook\"."
+  en: 'L''adjectif "good" devient «well» pour décrire un verbe, comme bon devient bien. L''anglais aime aussi un nom : "he''s a good cook".'
   tr: Cuisiner, c'est faire à manger. La terminaison «-ar» marque une habitude ou un talent, et non ce qu'il fait en ce moment.
   es: Comme "cuisine", «cocina» est à la fois le verbe et la pièce. En Espagne, "marido" est plus courant que «esposo».
   de: Votre mari est simplement "mon homme". «Gut» sert pour "bon" comme pour "bien".
@@ -145,7 +145,7 @@ marry-in-june:
   glosses: are = sommes
   en: La forme en "-ing" sert à un avenir déjà organisé. «Getting» marque le passage à l'état de marié.
   tr: "«Evlen-» vient de «ev-», la maison : se marier, c'est fonder un foyer."
-  es: "«Nos casamos» est aussi le passé : seul le contexte dit si ce mois de juin est à venir ou écoulé."
+  es: '«Nos casamos» est aussi le passé : seul le contexte dit si ce mois de juin est à venir ou écoulé.'
   de: «Heiraten» n'est pas pronominal. Les mois prennent un article, caché ici dans «im».
   fr: «On» dit "nous" avec un verbe au singulier. «Se» est indispensable, alors que l'anglais et l'allemand s'en passent.
   it: Un projet arrêté se dit au présent. Les mois suivent d'ordinaire «a», et n'ont pas de majuscule.
@@ -163,7 +163,7 @@ grandma-taught:
   fr: «Appris» sert au maître comme à l'élève. Toutes les autres langues ont un verbe pour chacun.
   it: La grand-mère est l'information nouvelle, et vient donc à la fin. Devant un autre pronom, "mi" devient «me».
   pt: «Avó», avec un o ouvert, est la grand-mère. Avec un o fermé, "avô" est le grand-père.
-  ja: "«教わった» signifie \"ai reçu l'enseignement\" : l'élève est le sujet sous-entendu. Gardez le a long, car \"obachan\" est une tante."
+  ja: '«教わった» signifie "ai reçu l''enseignement" : l''élève est le sujet sous-entendu. Gardez le a long, car "obachan" est une tante.'
 father-retired:
   from: 0cebd0
   labels: mon | père | être | retraité
@@ -173,7 +173,7 @@ father-retired:
   es: «Jubilado» est parent de "jubilé". Peut-être jubile-t-il aussi, mais le mot signifie seulement retraité.
   de: Il est "en pension". «Rente» ressemble à notre "rente", mais désigne la pension de retraite.
   fr: Avec «à la retraite», le français en fait un lieu, comme l'allemand et l'italien. L'anglais et l'espagnol emploient un adjectif.
-  it: "«In pensione» signifie à la retraite, et non en pension. Prendre sa retraite, c'est y aller : \"andare in pensione\"."
+  it: '«In pensione» signifie à la retraite, et non en pension. Prendre sa retraite, c''est y aller : "andare in pensione".'
   pt: «É» traite «aposentado» comme un métier. Au Portugal, un retraité est "reformado".
   ja: Devant des tiers, votre propre père est le simple «父». À la maison, vous l'appelleriez "otōsan".
 how-met:
@@ -181,7 +181,7 @@ how-met:
   labels: comment | vous | deux | se rencontrer
   keywords: couple, rencontre, se rencontrer, histoire d'amour, relation, connaissance
   glosses: did = aux.passé | have = avez | you-are = êtes | are = êtes | how-doing = comment | two-people = les-deux
-  en: "«You» n'a pas de pluriel : «two» montre donc que vous parlez au couple. \"L'un l'autre\" est sous-entendu."
+  en: '«You» n''a pas de pluriel : «two» montre donc que vous parlez au couple. "L''un l''autre" est sous-entendu.'
   tr: «Tanı-» signifie "connaître", et «-ş-» ajoute "l'un l'autre". La terminaison «-nız» est ici un vrai pluriel, pas une politesse.
   es: À ce temps du passé, "connaître" signifie se rencontrer pour la première fois. L'Espagne demande à des amis "¿cómo os conocisteis?".
   de: Se rencontrer pour la première fois, c'est "apprendre à connaître". «Ihr» est le "vous" de plusieurs amis.
@@ -223,10 +223,10 @@ who-is-oldest:
   tr: L'aîné est le plus grand. «En» met tout adjectif au superlatif, et le «-ü» final ajoute "d'entre eux".
   es: «Mayor» signifie "plus âgé", et «el» en fait l'aîné. Entre sœurs, demandez "la mayor".
   de: L'adjectif "alt" gagne un tréma, et une majuscule parce qu'il sert de nom. Entre sœurs, remplacez «der» par "die".
-  fr: "Le français a un nom pour le premier-né, «aîné». Les autres lignes passent par une comparaison : le plus vieux, le plus grand, le plus haut."
+  fr: 'Le français a un nom pour le premier-né, «aîné». Les autres lignes passent par une comparaison : le plus vieux, le plus grand, le plus haut.'
   it: Entre frères et sœurs, «grande» parle d'âge. «Più» signifie "plus", et l'article en fait un superlatif.
   pt: «Mais velho», plus vieux, se dit même d'un petit enfant. Au Brésil, le benjamin a son propre nom, "caçula".
-  ja: "Frères et sœurs se rangent de haut en bas : l'aîné est donc le \"numéro un en haut\"."
+  ja: 'Frères et sœurs se rangent de haut en bas : l''aîné est donc le "numéro un en haut".'
 grandfather-died:
   from: 1bf639
   labels: mon | grand-père | décéder
@@ -247,7 +247,7 @@ they-divorced:
   en: «Last year» ne prend ni article ni préposition. "In the last year" désignerait les douze derniers mois.
   tr: Le verbe vient de «boş-», vide ou libre. «-lar», le pluriel des noms, signifie ici "ils".
   es: Le verbe est pronominal, avec «se». L'an dernier est "l'an passé", article compris.
-  de: "C'est un tribunal qui prononce le divorce : le couple \"a été séparé\". On dit aussi \"sich scheiden lassen\", se faire séparer."
+  de: 'C''est un tribunal qui prononce le divorce : le couple "a été séparé". On dit aussi "sich scheiden lassen", se faire séparer.'
   fr: "Le français se marie, mais divorce sans pronom : «ont divorcé». L'espagnol et le portugais gardent le pronom pour les deux."
   it: «Hanno» et «anno» se prononcent exactement pareil. Seul le h muet distingue "ils ont" de "an".
   pt: «Eles» couvre un homme et une femme ensemble. Les Brésiliens disent souvent simplement "se separaram", ils se sont séparés.
@@ -323,7 +323,7 @@ get-along:
   keywords: entente, relation, proches, complices, amis, s'entendre
   glosses: get = avançons | along = ensemble | the = la
   en: Ni «get» ni «along» ne laissent deviner le sens à eux seuls. Les Britanniques disent "get on".
-  tr: "«Anla-» signifie \"comprendre\", et «-ş-» le rend réciproque : bien s'entendre, c'est se comprendre."
+  tr: '«Anla-» signifie "comprendre", et «-ş-» le rend réciproque : bien s''entendre, c''est se comprendre.'
   es: On "se porte" bien l'un l'autre, sans rapport avec la santé. Remplacez «bien» par "mal" si vous ne vous entendez pas.
   de: Littéralement, on se comprend bien, mais il s'agit de sympathie, pas de langue.
   fr: "«S'entend» garde le vieux sens d'entendre : comprendre. L'allemand et le turc disent justement qu'on se comprend."
@@ -346,10 +346,10 @@ became-grandmother:
   from: 57c91d
   labels: je | devenir | grand-mère
   keywords: mamie, petit-enfant, petit-fils, petite-fille, naissance, grands-parents
-  glosses: "became = suis-devenue | a = une | tr/oldum = devenue-suis-je | es/convertí = suis-convertie : convertir + je | es/en = en | de/geworden = devenue | it/diventata = devenue | ja/に = en"
-  en: "L'anglais exige «a» devant un rôle. Chaque génération de plus ajoute un \"great\", comme notre \"arrière\" : \"great-grandmother\"."
+  glosses: 'became = suis-devenue | a = une | tr/oldum = devenue-suis-je | es/convertí = suis-convertie : convertir + je | es/en = en | de/geworden = devenue | it/diventata = devenue | ja/に = en'
+  en: 'L''anglais exige «a» devant un rôle. Chaque génération de plus ajoute un "great", comme notre "arrière" : "great-grandmother".'
   tr: «Babaanne», la mère du père, montre que le bébé est celui de votre fils. Avec celui d'une fille, vous devenez "anneanne".
-  es: "L'espagnol n'a pas de verbe unique pour \"devenir\" : ici, on se convertit en quelque chose. Un homme dit \"abuelo\"."
+  es: 'L''espagnol n''a pas de verbe unique pour "devenir" : ici, on se convertit en quelque chose. Un homme dit "abuelo".'
   de: «Oma» est courant même avec des inconnus, et un homme devient "Opa". «Bin» et «geworden» encadrent le nouveau rôle.
   fr: «Devenue» suffit, là où l'espagnol doit dire qu'on se convertit. Et «grand-mère» ne précise pas de quel côté, contrairement au turc.
   it: Avec «sono», le participe s'accorde, comme chez nous. Un homme dit "sono diventato nonno".
@@ -385,7 +385,7 @@ marry-me:
   keywords: demande en mariage, fiançailles, mariage, se marier, bague, amour
   glosses: will = veux | Q-you = Q-tu | en/marry = épouser | de/heiraten = épouser | it/sposare = épouser
   en: «Will» garde ici son vieux sens de vouloir. «Marry» prend la personne directement, comme "épouser".
-  tr: "On se marie \"avec\" quelqu'un. «-ir» suivi de «misin» fait une demande : pas besoin du verbe vouloir."
+  tr: 'On se marie "avec" quelqu''un. «-ir» suivi de «misin» fait une demande : pas besoin du verbe vouloir.'
   es: On se marie avec quelqu'un. "Con" et "mí" se fondent toujours en «conmigo».
   de: «Willst» demande ce que tu veux, sans parler du futur. À l'autel, on répond "ja, ich will".
   fr: 'Le français a deux verbes : «épouser», direct comme en anglais et en allemand, et "se marier avec", construit comme en espagnol.'
@@ -423,7 +423,7 @@ mom-says-coming:
   labels: maman | dire | que | elle | venir
   keywords: mère, en route, message, arrive, prévenir, venir
   glosses: the = la | her = son
-  en: "«That» introduit les paroles rapportées, et l'oral l'omet souvent : \"Mom says she's coming\"."
+  en: '«That» introduit les paroles rapportées, et l''oral l''omet souvent : "Mom says she''s coming".'
   tr: Ce qu'elle dit devient un seul mot, "sa future venue", placé avant «söylüyor». «-eceğ-» fait à la fois "que" et le futur.
   es: Comme en français, «que» ne peut pas s'omettre. «Viene» se passe de pronom, puisqu'il s'agit toujours de «mamá».
   de: «Dass» suit une virgule et renvoie son verbe à la fin. Avec un seul s, "das" est l'article ou le démonstratif.

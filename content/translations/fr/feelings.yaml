@@ -8,7 +8,7 @@ miss-you:
   es: Le sujet est "je", et «te» est l'absent, à l'inverse du français. En Espagne, vous entendrez "te echo de menos".
   de: Ici, le sujet est celui qui ressent le manque. Tout aussi courant, "du fehlst mir" se construit comme "tu me manques".
   fr: Le français fait de l'absent le sujet, comme l'italien. En anglais, en espagnol ou en turc, le sujet est celui qui souffre de l'absence.
-  it: "Comme en français, l'absent est le sujet : la terminaison de «manchi» signifie \"tu\"."
+  it: 'Comme en français, l''absent est le sujet : la terminaison de «manchi» signifie "tu".'
   pt: On ressent l'absence de quelqu'un. L'idée se répartit entre «sinto» et «falta», avec "ta" au milieu.
   ja: Le japonais dit "envie de voir" et laisse le contexte désigner les deux personnes.
 love-you:
@@ -19,9 +19,9 @@ love-you:
   tr: «Seni», "te", vient en premier, et "je" en dernier, dans la terminaison «-um». L'amour prend la forme progressive «-iyor-».
   es: «Te amo» dit l'amour profond. "Te quiero", plus léger, convient aussi aux amis, et c'est ce que disent surtout les couples en Espagne.
   de: On le réserve surtout à la personne aimée. Famille et amis entendent plutôt "ich hab dich lieb".
-  fr: "«T'» précède le verbe, alors que l'anglais et l'allemand le placent après. Curiosité du français : ajouter \"bien\" affaiblit la déclaration."
+  fr: '«T''» précède le verbe, alors que l''anglais et l''allemand le placent après. Curiosité du français : ajouter "bien" affaiblit la déclaration.'
   it: «Ti amo» est amoureux. À la famille et aux amis, les Italiens disent "ti voglio bene", "je te veux du bien".
-  pt: "Les Brésiliens emploient «te» même avec ceux qu'ils appellent \"você\". Le Portugal le place après le verbe : \"amo-te\"."
+  pt: 'Les Brésiliens emploient «te» même avec ceux qu''ils appellent "você". Le Portugal le place après le verbe : "amo-te".'
   ja: Aucune des deux personnes n'est nommée. Le mot est grave et se dit peu ; les couples préfèrent "daisuki", aimer beaucoup.
 very-happy:
   from: 784304
@@ -44,7 +44,7 @@ dont-worry:
   tr: «Merak» signifie à la fois "souci" et "curiosité". L'auxiliaire «et-» en fait un verbe, et «-me» l'interdit.
   es: L'ordre négatif prend le subjonctif, ici «preocupes». Sans «te», le verbe signifie inquiéter quelqu'un d'autre.
   de: On se fait des soucis, comme en français. La phrase se réduit souvent à "keine Sorge".
-  fr: "Entre amis, «ne» et «pas» peuvent tomber tous les deux : \"t'inquiète\" reste négatif sans aucun mot de négation."
+  fr: 'Entre amis, «ne» et «pas» peuvent tomber tous les deux : "t''inquiète" reste négatif sans aucun mot de négation.'
   it: Pour interdire quelque chose à un ami, on emploie «non» et l'infinitif. "Non preoccuparti" est tout aussi correct.
   pt: «Se» est le pronom réfléchi qui va avec "você". Au Portugal, un ami dit "não te preocupes".
   ja: La terminaison «-ないで» demande de ne pas faire quelque chose. Ajoutez "kudasai" pour être poli.
@@ -78,22 +78,22 @@ proud-of-you:
   from: 355ba4
   labels: je | être | fier | de | toi
   keywords: fierté, bravo, félicitations, compliment, fière, admirer
-  en: "L'adjectif «proud» prend «of», mais le nom correspondant prend \"in\" : \"take pride in\"."
+  en: 'L''adjectif «proud» prend «of», mais le nom correspondant prend "in" : "take pride in".'
   tr: On ressent de la fierté "avec" quelqu'un, d'où «-le». Le verbe «duy-» signifie aussi "entendre".
   es: «Orgulloso» veut dire fier, sans le reproche de notre "orgueilleux". Une femme dit "orgullosa". Après «de», "tú" devient «ti», sans accent.
   de: En allemand, on est fier "sur" quelqu'un, et «auf» prend ici l'accusatif «dich».
   fr: «Fier» et "fière" se prononcent pareil, alors que les autres langues romanes font entendre le genre. Après «de», "tu" devient «toi».
-  it: "«Fiero» est le cousin de notre \"fier\", mais son féminin s'entend : une femme dit \"fiera\"."
+  it: '«Fiero» est le cousin de notre "fier", mais son féminin s''entend : une femme dit "fiera".'
   pt: «Orgulhoso» veut dire ici fier, et une femme dit "orgulhosa". Tout le monde peut dire "tenho orgulho de você", "j'ai fierté de toi".
   ja: On considère la personne comme sa fierté. C'est solennel ; l'éloge de tous les jours est "yoku ganbatta ne", tu t'es donné du mal.
 angry-with-me:
   from: c551cd
   labels: être | tu | fâchée | contre | moi
   keywords: colère, énervé, en vouloir, vexé, dispute, bouder
-  glosses: "Q-you = Q-tu | are = es | me = moi | en/with = avec | it/con = avec | es/conmigo = avec-moi : avec + moi | pt/comigo = avec-moi : avec + moi"
+  glosses: 'Q-you = Q-tu | are = es | me = moi | en/with = avec | it/con = avec | es/conmigo = avec-moi : avec + moi | pt/comigo = avec-moi : avec + moi'
   en: «With», d'ordinaire "avec", marque ici la cible de la colère. Les Américains disent souvent "mad at me".
-  tr: "La colère va \"à\" quelqu'un : \"ben\" devient donc «bana». «Kızgın» se dit aussi du métal chauffé au rouge."
-  es: "\"Avec moi\" se dit toujours en un mot, «conmigo». À un homme, dites \"enojado\". L'Espagne préfère \"enfadada\"."
+  tr: 'La colère va "à" quelqu''un : "ben" devient donc «bana». «Kızgın» se dit aussi du métal chauffé au rouge.'
+  es: '"Avec moi" se dit toujours en un mot, «conmigo». À un homme, dites "enojado". L''Espagne préfère "enfadada".'
   de: En allemand courant, une personne fâchée est «sauer», "acide". "Wütend" voudrait dire furieux.
   fr: En français, la colère va «contre» quelqu'un. L'anglais et les autres langues romanes disent "avec".
   it: «Arrabbiata» est aussi le nom de la sauce piquante pour les pâtes. À un homme, dites "arrabbiato".
@@ -119,7 +119,7 @@ feel-lonely:
   en: L'anglais distingue «lonely», le sentiment de solitude, de "alone", le fait d'être seul. «Feel» n'est pas pronominal.
   tr: «Yalnız» signifie "seul", dans les deux sens, et aussi "seulement". On se sent, «kendimi», mais la langue familière peut omettre ce mot.
   es: Comme en français, «sola» dit un simple fait, et «me siento» en fait un sentiment. Un homme dit "solo".
-  de: "Avec «manchmal» en première place, le verbe doit suivre aussitôt : «ich» passe donc derrière lui."
+  de: 'Avec «manchmal» en première place, le verbe doit suivre aussitôt : «ich» passe donc derrière lui.'
   fr: «Seule» dit le fait comme le sentiment, que l'anglais et l'allemand distinguent. Et sans «me», «sens» parlerait souvent d'odeur.
   it: «Sento» seul signifie souvent "j'entends". Avec «mi», il dit comment on se sent. Un homme dit "solo".
   pt: «Sozinha» est "só", seul, avec un diminutif. Un homme dit "sozinho".
@@ -143,7 +143,7 @@ trust-you:
   keywords: croire, se fier, compter sur, foi, avoir confiance, fiable
   glosses: es/Confío = je-me-fie | es/ti = toi | it/te = toi | pt/você = toi
   en: «Trust» est un seul verbe, suivi directement de la personne. Comme il désigne un état, l'anglais évite "I am trusting".
-  tr: "La confiance va \"à\" quelqu'un : \"sen\" devient donc «sana». «Güven-» est aussi le nom de la confiance."
+  tr: 'La confiance va "à" quelqu''un : "sen" devient donc «sana». «Güven-» est aussi le nom de la confiance.'
   es: On a confiance "en" quelqu'un, et «en» est obligatoire. «Confío» porte l'accent sur le í.
   de: 'Le verbe "vertrauen" veut le datif : la personne est donc «dir», jamais "dich".'
   fr: Le français a besoin d'un verbe et d'un nom, «fais confiance». Toutes les autres lignes ont un verbe pour cela.
@@ -168,13 +168,13 @@ hate-waiting:
   keywords: impatient, queue, file d'attente, retard, avoir horreur, patienter
   glosses: waiting = attendre | it = le | to = de
   en: La terminaison «-ing» permet à un verbe de servir de complément. "I hate to wait" a presque le même sens.
-  tr: "On déteste \"de\" quelque chose : l'infinitif «beklemek-» prend donc la terminaison «-ten»."
+  tr: 'On déteste "de" quelque chose : l''infinitif «beklemek-» prend donc la terminaison «-ten».'
   es: Comme en français, ce que l'on déteste faire est à l'infinitif. «Esperar» signifie aussi "espérer".
   de: «Es» garde la place du complément, jusqu'à ce que «zu warten» vienne dire ce que l'on déteste.
   fr: «Attendre» suit «déteste» sans mot de liaison, là où l'allemand ajoute "zu". Le français sépare aussi attendre et espérer, que l'espagnol confond.
   it: L'infinitif suit sans mot de liaison. «Odio» est aussi le nom "haine".
   pt: 'Le verbe est "odiar", mais il gagne un e quand le radical est accentué : «odeio».'
-  ja: "«の» change \"attendre\" en nom. «大嫌い» est un adjectif : l'attente est donc le sujet, et non le complément."
+  ja: '«の» change "attendre" en nom. «大嫌い» est un adjectif : l''attente est donc le sujet, et non le complément.'
 fell-in-love:
   from: b1b97f
   labels: je | tomber | amoureux | de | elle
@@ -207,10 +207,10 @@ cannot-believe:
   keywords: incroyable, pas possible, surprise, choqué, stupéfait, sans blague
   en: «Can't» est la contraction de "cannot". L'exclamation convient aux bonnes comme aux mauvaises nouvelles.
   tr: La seule voyelle «-a-» porte l'idée de pouvoir. Sans elle, "inanmıyorum" signifie "je ne crois pas".
-  es: "«Lo» peut précéder les deux verbes ou s'attacher au second : \"no puedo creerlo\"."
+  es: '«Lo» peut précéder les deux verbes ou s''attacher au second : "no puedo creerlo".'
   de: «Kann» renvoie «glauben» à la fin, et tout le reste se loge entre les deux verbes.
   fr: Le français parle d'y arriver, là où la plupart des autres disent pouvoir. «Y» reprend la nouvelle avec son "à", comme l'italien "ci".
-  it: "«Ci» ne signifie pas ici \"nous\" : c'est notre \"y\", car l'italien croit \"à\" quelque chose."
+  it: '«Ci» ne signifie pas ici "nous" : c''est notre "y", car l''italien croit "à" quelque chose.'
   pt: Les Brésiliens s'exclament simplement "je ne crois pas", sans "pouvoir" ni complément.
   ja: "Les éléments s'empilent : «信じ-» (croire), «-られ-» (pouvoir) et «-ない» (pas). Cela exprime souvent l'indignation."
 need-hug:
@@ -233,11 +233,11 @@ all-will-be-fine:
   en: Le futur demande un auxiliaire, «will». Pour réconforter, «fine» signifie "bien", et non "fin" ou "excellent".
   tr: Le futur est la terminaison «-acak», sur «ol-», être ou devenir. «Her şey» s'écrit toujours en deux mots.
   es: «Va a» forme le futur, comme notre futur proche. L'Espagne préfère "todo irá bien", tout ira bien.
-  de: "«Wird» signifie \"devient\". Il regarde déjà vers l'avenir : pas besoin de futur."
+  de: '«Wird» signifie "devient". Il regarde déjà vers l''avenir : pas besoin de futur.'
   fr: En français, les choses vont bien, comme en italien et en japonais ; en anglais, elles sont bien. «Ira» porte le futur sans auxiliaire.
   it: Le verbe vient d'abord, puis son sujet «tutto». Comme en français, les choses "iront" bien.
   pt: «Ficar», c'est se retrouver dans un état, et «vai» le met au futur. Le sujet «tudo» suit les deux.
-  ja: "Le japonais n'a pas de futur : le simple «いく», \"aller\", suffit à prédire. «よ» ajoute de l'assurance."
+  ja: 'Le japonais n''a pas de futur : le simple «いく», "aller", suffit à prédire. «よ» ajoute de l''assurance.'
 thinking-of-you:
   from: c49f20
   labels: je | penser | à | toi
@@ -249,7 +249,7 @@ thinking-of-you:
   de: Les pensées vont «an», à quelqu'un. Comme en français, le simple présent suffit pour une action en cours.
   fr: Avec ce verbe, la personne reste derrière, «à toi». L'italien peut la placer devant, comme si l'on disait "je te pense".
   it: L'italien peut "penser quelqu'un" directement, avec «ti». "Sto pensando a te" insiste davantage sur la personne.
-  pt: "On pense \"en\" quelqu'un. Le Portugal construit autrement l'action en cours : \"estou a pensar em ti\"."
+  pt: 'On pense "en" quelqu''un. Le Portugal construit autrement l''action en cours : "estou a pensar em ti".'
   ja: On pense aux "choses de" quelqu'un. «のこと» suit souvent la personne qui est l'objet de pensées ou de sentiments.
 movie-made-cry:
   from: 31e04e
@@ -297,7 +297,7 @@ dont-want-talk:
   en: La négation porte sur «want», pas sur «talk». Avec "about it", vous ne refuseriez qu'un seul sujet.
   tr: "L'ordre est presque l'inverse du nôtre : parler, vouloir, pas, je."
   es: La terminaison «-ar» marque l'infinitif, comme notre "-er". Le h de «hablar» est muet.
-  de: "«Will» signifie \"veux\" : ce n'est pas le futur anglais. Le verbe suivant se passe de \"zu\"."
+  de: '«Will» signifie "veux" : ce n''est pas le futur anglais. Le verbe suivant se passe de "zu".'
   fr: «Ne» et «pas» n'encadrent que «veux», et l'infinitif reste dehors. Les autres langues nient avec un seul élément.
   it: «Non voglio» est un refus ferme. "Non mi va di parlare" dit plus doucement que vous n'en avez pas envie.
   pt: «Conversar» est le verbe courant pour discuter, sans le ton soutenu de "converser". "Falar" signifie parler.
@@ -318,11 +318,11 @@ can-you-forgive:
   from: 71a5c5
   labels: pouvoir | tu | pardonner | me
   keywords: pardon, excuses, désolé, s'excuser, se réconcilier, regret
-  glosses: "Q-you = Q-tu | can-you = peux-tu | tr/affedebilir = pardonner-pouvoir : pardonner + pouvoir + présent"
+  glosses: 'Q-you = Q-tu | can-you = peux-tu | tr/affedebilir = pardonner-pouvoir : pardonner + pouvoir + présent'
   en: «Can» demande si l'autre en trouvera la force. «Forgive» pèse bien plus lourd que "excuse".
   tr: «Affed-» réunit "af", le pardon, et l'auxiliaire "et", faire. Son t s'adoucit en d devant «-ebil-», "pouvoir".
   es: «-me» s'écrit collé à l'infinitif. Après une petite maladresse, "¿me perdonas?" suffit.
-  de: "Comme en français, on pardonne \"à\" quelqu'un : «mir», et non \"mich\". L'offense serait le complément direct."
+  de: 'Comme en français, on pardonne "à" quelqu''un : «mir», et non "mich". L''offense serait le complément direct.'
   fr: Seule l'intonation marque la question. «Me» précède «pardonner», alors que l'espagnol et l'italien l'accrochent à la fin.
   it: '"Perdonare" perd sa dernière voyelle pour recevoir «-mi». Pour les petites choses, les Italiens emploient "scusare".'
   pt: Le Brésil place «me» entre les deux verbes, comme nous. «Perdoar» sert aux vraies blessures, et "desculpar" aux maladresses.
@@ -358,7 +358,7 @@ regret-nothing:
   labels: je | pas | regretter | rien
   keywords: regret, remords, se repentir, assumer, aucun regret, valoir la peine
   glosses: en/anything = quoi-que-ce-soit
-  en: "L'anglais standard ne nie qu'une fois : «don't» appelle donc «anything», quoi que ce soit. \"I regret nothing\" est plus théâtral."
+  en: 'L''anglais standard ne nie qu''une fois : «don''t» appelle donc «anything», quoi que ce soit. "I regret nothing" est plus théâtral.'
   tr: '«Pişman» est un adjectif : on le nie avec «değil-», et non par une terminaison verbale. On est repentant "de" quelque chose.'
   es: «No» et «nada» vont ensemble, comme "ne" et "rien". Quand «nada» suit le verbe, les deux sont obligatoires.
   de: «Nichts» dit à lui seul "ne… rien". Sans son s final, ce serait simplement "pas".
@@ -372,7 +372,7 @@ music-calms:
   keywords: détendre, calmer, relaxer, chanson, stress, apaiser
   glosses: the = la
   en: «Calms» et «down» forment un seul verbe, et un pronom comme «me» doit se placer entre les deux.
-  tr: "Le verbe se bâtit par étapes : «sakin-» (calme), «-leş-» (devenir) et «-tir-» (faire)."
+  tr: 'Le verbe se bâtit par étapes : «sakin-» (calme), «-leş-» (devenir) et «-tir-» (faire).'
   es: Comme en français, la musique en général prend l'article «la», et «me» précède «calma».
   de: «Beruhigt» vient de "ruhig", calme. Le préfixe «be-» en fait une action exercée sur quelqu'un.
   fr: Le français exige «la» même pour la musique en général. L'anglais, l'allemand et le portugais du Brésil s'en passent.
@@ -385,7 +385,7 @@ nobody-understands:
   keywords: incompris, frustré, seul, écouter, comprendre, solitude
   en: «Nobody» porte toute la négation, sans équivalent de "ne". Il compte comme un singulier, d'où le «-s».
   tr: «Kimse» signifie en fait "quiconque". Il ne devient "personne" qu'avec la négation «-mı-» du verbe.
-  es: "Devant le verbe, «nadie» se passe de \"no\". Placé à la fin, il l'exige : \"no me entiende nadie\"."
+  es: 'Devant le verbe, «nadie» se passe de "no". Placé à la fin, il l''exige : "no me entiende nadie".'
   de: «Niemand» est le négatif de "jemand", quelqu'un. Dans la conversation, "keiner" est tout aussi courant.
   fr: Même en tête, «personne» garde «ne». L'espagnol, l'italien et le portugais perdent alors leur négation.
   it: 'En tête, «nessuno» suffit à nier. À la fin, il lui faut "non" : "non mi capisce nessuno".'
@@ -398,7 +398,7 @@ hope-she-comes:
   glosses: es:she-comes = elle-vienne | it:comes = vienne | pt:comes = vienne
   en: Après «hope», le présent peut viser l'avenir. "That", notre "que", est d'ordinaire omis.
   tr: «Umarım» ouvre la phrase un peu comme "pourvu que". «Gelir» n'a pas de terminaison de personne, et vaut pour lui, elle ou une chose.
-  es: "Contrairement au français, l'espoir veut le subjonctif : \"viene\" devient «venga». Ajoutez \"ella\" si l'on ne sait pas de qui il s'agit."
+  es: 'Contrairement au français, l''espoir veut le subjonctif : "viene" devient «venga». Ajoutez "ella" si l''on ne sait pas de qui il s''agit.'
   de: L'oral omet souvent "dass", mais la virgule reste. «Kommt» montre que «sie» signifie "elle", et non "ils".
   fr: Après «espère», le français met un simple futur, «viendra». L'espagnol, l'italien et le portugais exigent le subjonctif.
   it: '«Spero che» appelle le subjonctif «venga». Cette forme vaut pour je, tu, il et elle : ajoutez "lei" en cas de doute.'

@@ -3,7 +3,7 @@ coffee-please:
   labels: je | vouloir | un | café | s'il vous plaît
   keywords: commander, boisson, expresso, petit noir, bar, petit déjeuner
   en: L'anglais adoucit la demande avec «'d like», abrégé de "would like", j'aimerais. "I want", je veux, paraît brusque.
-  tr: "On commande avec «alayım», \"que je prenne\", placé après ce que l'on veut. Tout aussi courant : \"alabilir miyim?\", puis-je prendre ?"
+  tr: 'On commande avec «alayım», "que je prenne", placé après ce que l''on veut. Tout aussi courant : "alabilir miyim?", puis-je prendre ?'
   es: «Quisiera» est une forme adoucie de "vouloir", comme notre "je voudrais". La forme du verbe remplace le pronom.
   de: L'allemand commande avec «hätte gern», "aurais volontiers". «Einen» signale que le café est complément d'objet.
   fr: La politesse passe par le conditionnel «voudrais». «S'il vous plaît» est toute une proposition figée, là où l'anglais ou le turc n'ont qu'un mot.
@@ -20,20 +20,20 @@ no-meat:
   de: L'allemand nie le nom avec «kein» plutôt que le verbe, un peu comme notre "pas de".
   fr: Seul ici, le français encadre le verbe de deux mots, «ne» et «pas», même si l'oral perd souvent le premier. La négation réduit aussi "de la" à «de».
   it: «Non» précède le verbe, sans équivalent de "pas". La terminaison rend le pronom inutile.
-  pt: "«Não» précède le verbe. Au Brésil, «carne» désigne souvent la viande rouge : précisez aussi pour le poulet."
+  pt: '«Não» précède le verbe. Au Brésil, «carne» désigne souvent la viande rouge : précisez aussi pour le poulet.'
   ja: La terminaison «-ません» est une négation polie. «は» met la viande à part de ce que vous mangez.
 bring-check:
   from: e54da5
   labels: pouvoir | vous | apporter | me | la | addition
   keywords: payer, note, régler, facture, restaurant, serveur
-  glosses: "ja:HON-check = HON-note | tr/getirebilir = apporter-pouvoir : apporter + pouvoir + présent"
+  glosses: 'ja:HON-check = HON-note | tr/getirebilir = apporter-pouvoir : apporter + pouvoir + présent'
   en: Demander si l'on peut sert de requête, comme en français. L'addition se dit «check» aux États-Unis et "bill" au Royaume-Uni.
   tr: Le suffixe «-ebil-» signifie "pouvoir". Le p de "hesap" devient b devant la terminaison qui marque un objet défini.
   es: '«Me» passe devant les deux verbes, et «puede» est la forme de "usted", le vous de politesse. En plus court : "la cuenta, por favor".'
   de: '«Können» ouvre la question et renvoie «bringen» tout à la fin. En plus court : "Zahlen, bitte".'
   fr: Le français réserve «l'addition» au restaurant et dit "la note" à l'hôtel. L'allemand ou l'italien gardent le même mot pour les deux.
   it: «Può» est une troisième personne qui sert à vouvoyer. L'addition arrive rarement avant qu'on la demande.
-  pt: "L'ordre est celui d'une affirmation : l'intonation fait la question. «A» est l'article \"la\", et non la préposition \"à\"."
+  pt: 'L''ordre est celui d''une affirmation : l''intonation fait la question. «A» est l''article "la", et non la préposition "à".'
   ja: On demande si l'on peut solliciter l'addition. Personne ne parle de l'apporter, et l'on paie souvent à la caisse, près de la porte.
 hungry:
   from: adc4a0
@@ -58,13 +58,13 @@ table-for-two:
   de: «Einen» est la forme du complément d'objet, car un verbe comme "nous voudrions" est sous-entendu.
   fr: «Une» s'accorde avec «table», féminin ici mais masculin en allemand. L'anglais, le turc et le japonais ne donnent pas de genre aux noms.
   it: La table que l'on réserve est «tavolo», au masculin. Le féminin "tavola" désigne la table dressée pour le repas.
-  pt: "Le nombre deux s'accorde en genre : «dois» ici, mais \"duas\" si vous ajoutez le féminin \"pessoas\", personnes."
+  pt: 'Le nombre deux s''accorde en genre : «dois» ici, mais "duas" si vous ajoutez le féminin "pessoas", personnes.'
   ja: On indique seulement combien on est. «二人» est un mot à part pour deux personnes, qui se lit "futari".
 see-menu:
   from: 847735
   labels: pouvoir | je | voir | la | carte
   keywords: menu, restaurant, commander, plats, serveur, consulter
-  glosses: "tr/görebilir = voir-pouvoir : voir + pouvoir + présent"
+  glosses: 'tr/görebilir = voir-pouvoir : voir + pouvoir + présent'
   en: «May» demande la permission, de façon un peu plus soutenue que "can". «Menu» désigne toute la carte.
   tr: La carte vient en premier et "je" en dernier, comme terminaison de la particule interrogative «miyim».
   es: En Espagne, demandez "la carta", car «el menú» y désigne d'ordinaire le menu du jour.
@@ -77,12 +77,12 @@ what-recommend:
   from: fde922
   labels: quoi | vous | recommander
   keywords: conseiller, suggestion, spécialité, plat du jour, conseil, restaurant
-  glosses: "do = aux. | tr/önerirsiniz = conseilleriez-vous : recommander + présent + vous"
+  glosses: 'do = aux. | tr/önerirsiniz = conseilleriez-vous : recommander + présent + vous'
   en: «What», le complément, passe en tête, suivi de l'auxiliaire «do», qui ne se traduit pas.
-  tr: "Le temps en «-ir-» sert aux habitudes et aux questions polies : c'est presque \"que conseilleriez-vous ?\"."
+  tr: 'Le temps en «-ir-» sert aux habitudes et aux questions polies : c''est presque "que conseilleriez-vous ?".'
   es: Le e de "recomendar" devient ie sous l'accent. Beaucoup ajoutent "me" avant le verbe, comme dans "que me conseillez-vous ?".
   de: "Le verbe suit aussitôt le mot interrogatif, puis vient le sujet : c'est l'ordre du français soigné."
-  fr: "Après «que», verbe et sujet s'inversent, comme en allemand. L'oral laisse volontiers le mot interrogatif à la fin : \"vous recommandez quoi ?\"."
+  fr: 'Après «que», verbe et sujet s''inversent, comme en allemand. L''oral laisse volontiers le mot interrogatif à la fin : "vous recommandez quoi ?".'
   it: «Cosa» est aussi le nom "chose". Comme mot interrogatif, c'est l'abrégé de "che cosa".
   pt: Les deux mots «o que» signifient ensemble "qu'est-ce que". Sujet et verbe gardent ensuite leur ordre habituel.
   ja: 'Le japonais passe par un nom : "quelle est la suggestion ?". Cherchez aussi «おすすめ» sur les cartes.'
@@ -122,12 +122,12 @@ water-no-ice:
   fr: Seul ici, le français exige un partitif, «de l'», devant l'eau. Il compte aussi les «glaçons», quand les autres parlent de glace en général.
   it: Le gh de «ghiaccio» est un g dur. On vous demandera sans doute "naturale o frizzante?", plate ou gazeuse ?
   pt: Une eau «sem gelo» peut tout de même arriver bien fraîche, "gelada". Pour la température ambiante, demandez "natural".
-  ja: "«なし» suit ce dont on ne veut pas. «お水» ne désigne que l'eau froide : l'eau chaude a son propre mot, \"oyu\"."
+  ja: '«なし» suit ce dont on ne veut pas. «お水» ne désigne que l''eau froide : l''eau chaude a son propre mot, "oyu".'
 soup-delicious:
   from: 781703
   labels: la | soupe | être | délicieuse
   keywords: bon, excellent, compliment, potage, savoureux, régal
-  en: "«Delicious» veut déjà dire \"très bon\" : on le renforce avec \"absolutely\" plutôt qu'avec \"very\"."
+  en: '«Delicious» veut déjà dire "très bon" : on le renforce avec "absolutely" plutôt qu''avec "very".'
   tr: La terminaison «-ti» signifie "était" et s'attache directement à l'adjectif.
   es: Pour le goût d'une assiette précise, on dit «estaba», de "estar". "Era" décrirait la soupe telle qu'elle était toujours.
   de: Après «war», l'adjectif ne s'accorde pas. «Köstlich» est un grand compliment ; le mot de tous les jours est "lecker".
@@ -219,7 +219,7 @@ same-for-me:
   tr: «Ben de», c'est "moi aussi". La terminaison «-dan», de, demande un plat de la même sorte, et non cette assiette-là.
   es: «Para mí» commande sans aucun verbe. Le neutre «lo» fait de «mismo» "la même chose".
   de: «Das Gleiche» est un autre exemplaire du même plat. En toute rigueur, "dasselbe" serait la portion même de votre ami.
-  fr: "Le français commande au futur proche, avec «vais». Faute d'article neutre comme l'espagnol \"lo\", il ajoute un nom : «la même chose»."
+  fr: 'Le français commande au futur proche, avec «vais». Faute d''article neutre comme l''espagnol "lo", il ajoute un nom : «la même chose».'
   it: 'Le simple présent suffit à commander. Encore plus court : "lo stesso per me".'
   pt: Les Brésiliens commandent avec «vou querer», littéralement "je vais vouloir".
   ja: «にします» annonce votre choix. «私» est exprimé ici, car «も», aussi, doit suivre un mot.
@@ -228,19 +228,19 @@ fork-missing:
   labels: une | fourchette | manquer
   keywords: couverts, couteau, cuillère, serveur, manquer, besoin
   glosses: es/Falta = manque | de/fehlt = manque | it/Manca = manque
-  en: "«Missing» sert ici d'adjectif : une fourchette est manquante. On peut aussi retourner la phrase : \"we're missing a fork\"."
+  en: '«Missing» sert ici d''adjectif : une fourchette est manquante. On peut aussi retourner la phrase : "we''re missing a fork".'
   tr: «Eksik» dit qu'un ensemble est incomplet, sans aucun verbe. "Kayıp" signifierait que la fourchette est perdue.
   es: «Falta» précède d'ordinaire la chose qui manque, qui est son sujet. Pour deux fourchettes, on dirait donc "faltan".
-  de: "«Es» ne fait qu'occuper la première place. Il disparaît si l'on commence par la fourchette : \"eine Gabel fehlt\"."
+  de: '«Es» ne fait qu''occuper la première place. Il disparaît si l''on commence par la fourchette : "eine Gabel fehlt".'
   fr: «Il» ne désigne personne, et «il manque» reste au singulier même pour dix fourchettes. L'espagnol et l'italien accorderaient le verbe.
   it: Le sujet suit «manca», car il apporte l'information nouvelle. Une «forchetta» est une petite "forca", une fourche.
   pt: Les Brésiliens aiment ici la forme progressive «está faltando», avec la fourchette à la fin. Le Portugal dit "falta um garfo".
-  ja: "Les fourchettes ne suffisent pas, à une près. «一本» compte les objets longs et fins : fourchettes, stylos, bouteilles."
+  ja: 'Les fourchettes ne suffisent pas, à une près. «一本» compte les objets longs et fins : fourchettes, stylos, bouteilles.'
 eat-outside:
   from: 325ce9
   labels: pouvoir | nous | manger | dehors
   keywords: terrasse, extérieur, plein air, jardin, table, déjeuner
-  glosses: "the = la | tr/yiyebilir = manger-pouvoir : manger + pouvoir + présent"
+  glosses: 'the = la | tr/yiyebilir = manger-pouvoir : manger + pouvoir + présent'
   en: «Eat outside», c'est manger en plein air. "Eat out", c'est aller au restaurant.
   tr: La racine "ye-", manger, devient «yi-» devant ce suffixe. "Nous" est la terminaison de «miyiz».
   es: L'Amérique latine préfère «afuera» et l'Espagne "fuera". Ajoutez "en la terraza" pour demander la terrasse.
@@ -248,7 +248,7 @@ eat-outside:
   fr: «On» veut dire "nous" avec un verbe au singulier. Seul le portugais fait de même ici, avec "a gente".
   it: Au restaurant, c'est demander une table en terrasse. Dit à la maison, «mangiare fuori» signifie sortir au restaurant.
   pt: «A gente», littéralement "les gens", est le "on" des Brésiliens. Sans «lá», vous proposeriez d'aller au restaurant.
-  ja: "La terminaison «-られます» signifie \"pouvoir\". «外» est un nom : il lui faut «で» pour devenir le lieu de l'action."
+  ja: 'La terminaison «-られます» signifie "pouvoir". «外» est un nom : il lui faut «で» pour devenir le lieu de l''action.'
 want-taste:
   from: f7ec0e
   labels: tu | vouloir | goûter | le
@@ -273,7 +273,7 @@ ate-too-much:
   de: À l'oral, l'allemand raconte le passé avec «habe» et un participe. La quantité se place entre les deux, comme en français.
   fr: «Trop» se glisse avant le participe, comme en allemand. L'anglais, l'espagnol et l'italien le placent après tout le verbe.
   it: «Troppo» s'emploie comme notre "trop", mais il suit le verbe entier, participe compris.
-  pt: "«Demais» suit le mot qu'il précise. Il sert aussi d'éloge : \"bom demais\", trop bon."
+  pt: '«Demais» suit le mot qu''il précise. Il sert aussi d''éloge : "bom demais", trop bon.'
   ja: «-すぎた» vient d'un verbe qui signifie dépasser. Ajoutez-le au radical d'un verbe pour dire que vous avez exagéré.
 cook-tonight:
   from: cb2ccb
@@ -284,10 +284,10 @@ cook-tonight:
   tr: Cuisiner, c'est faire le repas. «Ben» se tient juste avant le verbe, à la place d'insistance, pour dire qui s'en charge.
   es: Placé à la fin, «yo» vaut notre "c'est moi qui". Le présent suffit pour parler de ce soir.
   de: L'allemand dit "aujourd'hui soir". Avec "heute Nacht", vous cuisineriez pendant que tout le monde dort.
-  fr: "Le français ne peut pas appuyer sur \"je\" : il lui faut le tour «c'est moi qui». L'espagnol et l'italien mettent simplement le pronom à la fin."
+  fr: 'Le français ne peut pas appuyer sur "je" : il lui faut le tour «c''est moi qui». L''espagnol et l''italien mettent simplement le pronom à la fin.'
   it: «Sta-» est un abrégé de "questa", cette. Après le verbe, «io» signifie "c'est moi qui m'en charge".
   pt: Ce soir se dit "aujourd'hui à la nuit". «Noite» commence au crépuscule, faute de mot courant pour le soir.
-  ja: "«私が» vous désigne comme la personne qui s'en charge. «作る» signifie seulement \"faire\" : le dîner est sous-entendu."
+  ja: '«私が» vous désigne comme la personne qui s''en charge. «作る» signifie seulement "faire" : le dîner est sous-entendu.'
 never-drink:
   from: f2249e
   labels: je | jamais | boire | alcool
@@ -310,7 +310,7 @@ more-bread:
   es: «Un poco» demande «de» devant un nom, et «más» se glisse entre les deux.
   de: Pour en redemander, on dit «noch», comme notre "encore". «Bisschen» désignait à l'origine une petite bouchée.
   fr: «Encore» vient en tête et exprime ici la quantité, pas le temps. L'anglais a deux mots pour cela, "more" et "still".
-  it: "«Po'» est \"poco\" raccourci : il finit donc par une apostrophe, et non par un accent."
+  it: '«Po''» est "poco" raccourci : il finit donc par une apostrophe, et non par un accent.'
   pt: «Mais» signifie "plus", et non "mais". Il ouvre la demande, comme dans "mais um", un de plus. «Pão» se prononce du nez.
   ja: «もう» signifie "de plus" devant une quantité, et ailleurs "déjà". «パン» vient du portugais, pas du français.
 how-to-eat:
@@ -319,7 +319,7 @@ how-to-eat:
   keywords: plat, bonnes manières, baguettes, spécialité, déguster, manger
   glosses: do = aux. | one = on
   en: Ce «you» ne désigne pas votre interlocuteur, mais les gens en général, comme notre "on".
-  tr: "Le «-n-» de «yenir» en fait un passif : on demande comment ceci est mangé."
+  tr: 'Le «-n-» de «yenir» en fait un passif : on demande comment ceci est mangé.'
   es: «Se» efface de la phrase celui qui mange. L'accent distingue «cómo», comment, de "como", je mange.
   de: «Man» est notre "on". «Isst» se prononce exactement comme "ist", est.
   fr: Avec «se mange», le plat devient sujet et personne ne mange. L'anglais et l'allemand gardent un mangeur anonyme, "you" ou "man".
@@ -348,7 +348,7 @@ share-dessert:
   tr: La terminaison «-alım» vaut notre impératif en "-ons". «Tatlı» est simplement l'adjectif "sucré" employé comme nom.
   es: 'Une seule voyelle exprime la suggestion : "compartimos" veut dire nous partageons, et «compartamos», partageons.'
   de: «Lass uns», "laisse-nous", introduit une suggestion, et le verbe principal va à la fin. «Nachtisch» réunit "nach" (après) et "Tisch" (table).
-  fr: "Ôter le pronom suffit à proposer : «-ons» dit tout. L'anglais et l'allemand ajoutent ici un verbe, \"let\" ou \"lass\"."
+  fr: 'Ôter le pronom suffit à proposer : «-ons» dit tout. L''anglais et l''allemand ajoutent ici un verbe, "let" ou "lass".'
   it: «Dividiamo» signifie à la fois "nous partageons" et "partageons". Le ton et la situation tranchent.
   pt: «Vamos» devant un infinitif sert à proposer. En espagnol, "sobremesa" n'est pas le dessert, mais la conversation qui suit le repas.
   ja: La terminaison «-よう» vaut notre impératif en "-ons". «デザート» et «シェア» sont tous deux empruntés à l'anglais.
@@ -361,7 +361,7 @@ rice-cold:
   es: «Está» décrit l'état du riz. "Es frío" évoquerait un plat qui se mange froid.
   de: La phrase suit le français mot pour mot. Attention, «kalt» veut dire froid, et le ei de «Reis» se prononce "aï".
   fr: «Mon» s'accorde avec «riz», quel que soit le possesseur. Un seul mot sert au riz cru et cuit, que le turc et le japonais distinguent.
-  it: "L'italien met un article devant le possessif : «il mio», c'est \"le mon\"."
+  it: 'L''italien met un article devant le possessif : «il mio», c''est "le mon".'
   pt: Un plat qui a refroidi est «frio» ; rafraîchi exprès, il est "gelado". Le Portugal commence par "o meu".
   ja: «冷めています» se dit d'une chose chaude qui a refroidi. «ご飯» est le riz cuit, et aussi n'importe quel repas.
 smells-good:
@@ -374,7 +374,7 @@ smells-good:
   es: «Rico» veut dire riche pour une personne et bon pour un plat. «Huele» vient de "oler" et gagne un h muet.
   de: «Riecht» est neutre et a besoin de «gut». Le verbe "duften" signifie à lui seul sentir bon.
   fr: «Sent» sert à l'odorat comme aux sensations, que l'anglais sépare en "smell" et "feel". L'italien, le portugais et le japonais se passent ici de verbe.
-  it: "Les Italiens s'exclament avec un nom : \"quel bon parfum !\". «Profumo» convient à une sauce comme à un flacon."
+  it: 'Les Italiens s''exclament avec un nom : "quel bon parfum !". «Profumo» convient à une sauce comme à un flacon.'
   pt: «Que» et un nom font une exclamation, sans verbe ni article. L'adjectif vient en dernier.
   ja: Un adjectif et un nom font toute la remarque. Une mauvaise odeur a son propre mot, "kusai".
 already-eaten:
@@ -426,4 +426,4 @@ good-but-salty:
   fr: Un seul «c'est» sert aux deux côtés de «mais». Le français n'a qu'un "mais", là où l'espagnol et l'allemand en distinguent deux.
   it: «Ma» ouvre la seconde proposition ; à l'oral, on dit aussi "però". Aucun des deux «è» n'a besoin de "ce".
   pt: «Mas», mais, ouvre la seconde proposition. Beaucoup de Brésiliens le prononcent comme "mais", qui signifie plus.
-  ja: "«けど», \"mais\", ferme la première proposition au lieu d'ouvrir la seconde : la pause vient donc après lui."
+  ja: '«けど», "mais", ferme la première proposition au lieu d''ouvrir la seconde : la pause vient donc après lui.'

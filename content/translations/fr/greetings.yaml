@@ -5,7 +5,7 @@ how-are-you:
   glosses: are = êtes | you-are = vous-êtes | to-you = à-vous | it = ça
   en: C'est une salutation plus qu'une question. On attend un bref "fine, thanks".
   tr: La terminaison du vous de politesse, «-sınız», s'attache directement à "comment". À un ami, dites "nasılsın".
-  es: "Le point d'interrogation renversé n'ouvre que la partie qui interroge. Pour un ami, ajoutez un s : \"¿cómo estás?\"."
+  es: 'Le point d''interrogation renversé n''ouvre que la partie qui interroge. Pour un ami, ajoutez un s : "¿cómo estás?".'
   de: "L'allemand demande comment ça va pour vous. C'est une vraie question : attendez-vous à une vraie réponse."
   fr: Le français demande comment vous «allez», là où l'anglais et les autres langues romanes demandent comment vous êtes.
   it: La santé se dit avec "stare", et non "essere". «Salve» est un bonjour sûr pour qui vous ne salueriez pas d'un "ciao".
@@ -60,7 +60,7 @@ good-evening:
   de: On l'emploie à partir de six heures environ. Dit vite, il se réduit à "'n Abend".
   fr: «Bonsoir» soude ses deux mots, comme en italien. Le français le distingue de "bonne nuit", ce que ne font ni l'espagnol ni le portugais.
   it: «Buona-» s'accorde avec le féminin «-sera». Dans bien des régions, on l'emploie dès le début de l'après-midi.
-  pt: "«Noite» couvre le soir et la nuit : les mêmes mots saluent un serveur et envoient un enfant au lit."
+  pt: '«Noite» couvre le soir et la nuit : les mêmes mots saluent un serveur et envoient un enfant au lit.'
   ja: C'est une phrase inachevée, "quant à ce soir". Le dernier signe est l'ancienne particule du thème, et se lit donc "wa".
 good-night:
   from: 94c216
@@ -73,19 +73,19 @@ good-night:
   de: Un seul mot dit "bon" et "bien". Il prend une terminaison devant le nom, «gute», et aucune après le verbe.
   fr: Le français garde «bonne nuit» pour le coucher. En espagnol et en portugais, les mêmes mots servent aussi à dire bonsoir.
   it: En famille et entre amis, «buonanotte» se réduit souvent à "notte". On ajoute parfois "sogni d'oro", rêves d'or.
-  pt: "«Boa noite» peut aussi être un bonsoir : «durma bem» montre que l'on va se coucher. Le parler détendu dit \"dorme bem\"."
+  pt: '«Boa noite» peut aussi être un bonsoir : «durma bem» montre que l''on va se coucher. Le parler détendu dit "dorme bem".'
   ja: «おやすみ» invite au repos sans nommer la nuit. «ゆっくり», "lentement", signifie ici longtemps et tranquillement.
 goodbye:
   from: d84412
   labels: au revoir
   keywords: salut, adieu, partir, à bientôt, ciao, prendre congé
   glosses: tr/kalın = restez
-  en: "«Goodbye» est un \"God be with you\" usé par le temps : que Dieu soit avec vous. Au quotidien, il s'use encore en \"bye\"."
-  tr: "C'est celui qui part qui le dit : \"restez agréablement\". Celui qui reste répond \"güle güle\"."
+  en: '«Goodbye» est un "God be with you" usé par le temps : que Dieu soit avec vous. Au quotidien, il s''use encore en "bye".'
+  tr: 'C''est celui qui part qui le dit : "restez agréablement". Celui qui reste répond "güle güle".'
   es: 'Il vient de "a Dios", à Dieu, sans être définitif comme notre adieu. Plus léger : "hasta luego" ou "chao".'
   de: Comme en français, on souhaite se revoir. Au téléphone, cela devient "auf Wiederhören", au plaisir de se réentendre.
   fr: «Revoir» annonce la prochaine rencontre, comme en allemand et en italien. L'anglais et l'espagnol, eux, vous confient à Dieu.
-  it: "Le mot réunit «a-» (à), «-ri-» (re-), «-veder-» (voir) et «-ci» (nous) : à nous revoir."
+  it: 'Le mot réunit «a-» (à), «-ri-» (re-), «-veder-» (voir) et «-ci» (nous) : à nous revoir.'
   pt: On peut le dire sans projet de se revoir bientôt. "Tchau" est plus détendu, et au Brésil "adeus" semble définitif.
   ja: À l'origine, cela signifiait "s'il en est ainsi". Comme il peut sembler définitif, on quitte le travail avec "shitsurei shimasu".
 see-you-tomorrow:
@@ -120,11 +120,11 @@ excuse-me:
   keywords: pardon, désolé, s'il vous plaît, déranger, passer, interpeller
   glosses: en/Excuse = excusez | en/me = moi | es/Disculpe = excusez | de/Entschuldigen = excusez | it/scusi = excusez | ja/すみません = pardon
   en: On le dit avant de déranger, et "sorry" après. Le verbe finit par le son z, contrairement au nom.
-  tr: "Par sa forme, c'est une affirmation : \"vous pardonnez\". Pour appeler un serveur, on dit \"bakar mısınız?\", regarderiez-vous ?"
+  tr: 'Par sa forme, c''est une affirmation : "vous pardonnez". Pour appeler un serveur, on dit "bakar mısınız?", regarderiez-vous ?'
   es: On y reconnaît "culpa", la faute, dont on demande à être disculpé. Pour se frayer un passage, dites plutôt "con permiso".
   de: L'impératif de politesse garde son «Sie». Ajoutez "mich", et vous demandez la permission de vous absenter.
   fr: Le français précise «moi», comme l'anglais et l'italien. L'espagnol et l'allemand laissent deviner qui il faut excuser.
-  it: "À l'impératif de politesse, «mi» vient en tête. Pour un ami, il passe à la fin : \"scusami\"."
+  it: 'À l''impératif de politesse, «mi» vient en tête. Pour un ami, il passe à la fin : "scusami".'
   pt: On demande la permission d'interrompre ou de passer. Pour s'excuser de ce qu'on a fait, dites "desculpe".
   ja: Un seul mot sert à appeler un serveur, à s'excuser et à remercier quelqu'un de sa peine. Par sa forme, c'est un verbe négatif.
 fine-and-you:
@@ -184,7 +184,7 @@ long-time:
   labels: long | temps | pas | voir
   keywords: un bail, une éternité, retrouvailles, vieil ami, revoir, depuis le temps
   glosses: from = depuis
-  en: "Cette formule figée viole les règles habituelles : pas de sujet, et «no» devant un verbe."
+  en: 'Cette formule figée viole les règles habituelles : pas de sujet, et «no» devant un verbe.'
   tr: «-eme-» signifie "ne pas avoir pu", ce qui suggère gentiment que vous vouliez tous deux vous voir.
   es: L'espagnol dit "tant de temps sans te voir". Après «sin», le verbe est à l'infinitif, comme après "sans".
   de: C'est l'abrégé de "wir haben uns lange nicht gesehen". «Lange» seul signifie "longtemps".
@@ -201,7 +201,7 @@ happy-birthday:
   es: «Cumpleaños» est le jour où l'on accomplit ses années, et garde son s au singulier. Entre amis, on abrège en "cumple".
   de: 'On souhaite "tout le bien" pour ce jour. Ne le dites jamais en avance : cela passe pour porter malheur.'
   fr: «Anniversaire» sert à toutes les dates, comme en portugais. L'anglais, l'espagnol et l'italien ont un mot à part pour celle de la naissance.
-  it: "«Compleanno» est l'accomplissement d'une année. Tout aussi courant : \"tanti auguri\", tous mes vœux."
+  it: '«Compleanno» est l''accomplissement d''une année. Tout aussi courant : "tanti auguri", tous mes vœux.'
   pt: «Aniversário» est d'abord celui de la naissance, comme chez nous. On dit aussi "parabéns", félicitations.
   ja: On nomme l'occasion, puis on félicite. Le même «おめでとう» sert aux mariages et aux examens réussis.
 thanks-for-help:
@@ -210,7 +210,7 @@ thanks-for-help:
   keywords: remercier, reconnaissant, service, coup de main, assistance, aider
   glosses: your = votre | obliged = obligée | for-the = pour-la
   en: «Thank you» a perdu son "je" et forme un bloc. «For» en donne la raison.
-  tr: "«İçin» signifie \"pour\", mais suit son nom : la phrase va donc de l'aide au merci."
+  tr: '«İçin» signifie "pour", mais suit son nom : la phrase va donc de l''aide au merci.'
   es: Ce dont on remercie prend «por», le "pour" de la cause, et non "para". «Su» est le "votre" de politesse.
   de: La majuscule de «Ihre» compte. Avec une minuscule, vous remercieriez pour son aide à elle, ou pour la leur.
   fr: «Votre» est une deuxième personne du pluriel. L'espagnol, l'italien et l'allemand empruntent pour la politesse un possessif de troisième personne.
@@ -253,14 +253,14 @@ take-care:
   es: 'Le verbe prend son complément directement : un seul mot suffit. "Cuidado", de la même racine, signifie "attention".'
   de: Le premier «auf» est une préposition qui va avec «dich». Le second est la partie détachée de "aufpassen".
   fr: Le français suit l'anglais mot pour mot, mais se contente de «toi» là où celui-ci dit "toi-même".
-  it: "L'italien \"a\" soin, et «abbi» est l'impératif irrégulier de \"avere\". Plus léger : \"stammi bene\"."
+  it: 'L''italien "a" soin, et «abbi» est l''impératif irrégulier de "avere". Plus léger : "stammi bene".'
   pt: «Se» est le pronom réfléchi qui va avec "você", et les Brésiliens le mettent en tête. Le Portugal dit "cuida-te".
   ja: On dit à l'autre d'attacher son esprit à son corps, c'est-à-dire à sa santé. «気をつけて» seul signifie "fais attention".
 may-come-in:
   from: 3467db
   labels: pouvoir | je | entrer
   keywords: frapper, porte, permission, déranger, rentrer, puis-je
-  glosses: "in = dedans | tr/Girebilir = entrer-pouvoir : entrer + pouvoir + présent"
+  glosses: 'in = dedans | tr/Girebilir = entrer-pouvoir : entrer + pouvoir + présent'
   en: L'anglais dit «come», venir, et non "go", car il adopte le point de vue de la personne à l'intérieur.
   tr: La racine «gir-» signifie déjà entrer. «-ebil-» exprime la permission comme la capacité.
   es: À une porte, l'espagnol préfère «pasar» à "entrar". On vous répond "pase" ou "adelante".
@@ -268,7 +268,7 @@ may-come-in:
   fr: «Entrer» contient la direction, là où l'anglais et l'allemand l'ajoutent au verbe venir. L'intonation suffit à interroger.
   it: «Entrare» s'emploie comme notre "entrer". En passant le seuil d'une maison, les Italiens disent aussi "permesso?", même invités.
   pt: 'La réponse reprend le verbe au lieu de dire oui : vous entendrez "pode", vous pouvez.'
-  ja: "La permission se demande ainsi : \"est-ce bien, même si j'entre ?\". En entrant, dites \"shitsurei shimasu\"."
+  ja: 'La permission se demande ainsi : "est-ce bien, même si j''entre ?". En entrant, dites "shitsurei shimasu".'
 have-seat:
   from: 6c645a
   labels: je vous en prie | s'asseoir
@@ -313,7 +313,7 @@ new-year:
   labels: heureux | nouveau | an
   keywords: nouvel an, meilleurs vœux, janvier, réveillon, fêtes, minuit
   en: La fête prend des majuscules. Le jour s'appelle "New Year's", mais le souhait n'a pas de s.
-  tr: "C'est une phrase entière, \"que votre nouvelle année soit bénie\". En plus court : \"mutlu yıllar\", heureuses années."
+  tr: 'C''est une phrase entière, "que votre nouvelle année soit bénie". En plus court : "mutlu yıllar", heureuses années.'
   es: Un adjectif se tient de chaque côté du nom. Gardez le tilde de «año», car sans lui le mot signifie "anus".
   de: On le dit à partir de minuit. Les jours précédents, les Allemands se souhaitent "guten Rutsch", une bonne glissade.
   fr: Le français souhaite une «bonne année» tout court. Toutes les autres lignes précisent qu'elle est nouvelle.
@@ -324,7 +324,7 @@ good-luck:
   from: c4d680
   labels: bonne chance | pour | le | examen
   keywords: bon courage, contrôle, concours, réussite, croiser les doigts, bac
-  glosses: "good = bonne | in-the = dans-la | en/on = sur | tr/Sınavda = examen-à : examen + à"
+  glosses: 'good = bonne | in-the = dans-la | en/on = sur | tr/Sınavda = examen-à : examen + à'
   en: Les Américains souhaitent bonne chance «on» un examen ; les Britanniques disent souvent "in" ou "with".
   tr: On souhaite une chance abondante, et «şans» est notre "chance". Les professeurs disent plutôt "başarılar", des succès.
   es: «En» signifie à la fois "dans" et "sur". Entre amis, on omet souvent «buena» pour ne souhaiter que «suerte».
@@ -416,11 +416,11 @@ no-thank-you:
   keywords: refuser, décliner, pas intéressé, sans façon, ça ira, offre
   glosses: obliged = obligée
   en: On remercie pour l'offre que l'on décline. "No, thanks" est plus familier.
-  tr: "«Hayır» peut sembler brusque : on refuse donc souvent avec le seul «teşekkür ederim», la main sur la poitrine."
+  tr: '«Hayır» peut sembler brusque : on refuse donc souvent avec le seul «teşekkür ederim», la main sur la poitrine.'
   es: «No» signifie à la fois "non" et "ne… pas". En réponse à une offre, «gracias» seul passe souvent pour un refus.
   de: «Nein» n'est que la réponse "non". Devant un nom, comme dans "pas de sucre", le mot est "kein".
   fr: Le français réserve «non» à la réponse. En espagnol et en portugais, le même mot sert aussi à nier un verbe.
-  it: "«Grazie» suit un oui comme un non : c'est le premier mot qui décide. Devant un verbe, la négation est \"non\"."
+  it: '«Grazie» suit un oui comme un non : c''est le premier mot qui décide. Devant un verbe, la négation est "non".'
   pt: «Não» signifie à la fois "non" et "ne… pas". Une femme dit «obrigada», et un homme "obrigado".
   ja: On refuse en disant que tout va bien ainsi. «結構です» est ferme, et "daijōbu desu" plus doux.
 glad-you-came:
@@ -428,7 +428,7 @@ glad-you-came:
   labels: je | être | content | que | tu | venir
   keywords: heureux, ravi, bienvenue, invité, visite, plaisir
   glosses: came = es-venu | you-have = tu-aies | de:are = es | it:are = sois | pt:have = aies | es/venido = venu | de/gekommen = venu | de/bin = suis | it/venuto = venu | pt/vindo = venu
-  en: "«That» relie le sentiment à sa raison, sans subjonctif. L'oral l'omet souvent : \"I'm glad you came\"."
+  en: '«That» relie le sentiment à sa raison, sans subjonctif. L''oral l''omet souvent : "I''m glad you came".'
   tr: La raison vient d'abord, en un mot. «-diğ-» joue le rôle de "que" en changeant le verbe en nom, "ta venue".
   es: C'est ta venue qui me réjouit. Après un sentiment, «que» prend le subjonctif, «hayas», comme en français.
   de: «Dass» renvoie l'auxiliaire «bist» tout à la fin. Un hôte commence souvent par un simple "schön, dass", c'est bien que.

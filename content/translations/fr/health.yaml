@@ -83,7 +83,7 @@ caught-cold:
   en: Avec «a», «cold» est le rhume. "I got cold" ne parlerait que de température.
   tr: On "prend froid", avec le même «soğuk» que pour la météo. Pour un nez qui coule, on dit "nezle oldum".
   es: Un seul verbe pronominal, "resfriarse", signifie s'enrhumer. La maladie elle-même est "un resfriado".
-  de: "On n'attrape rien. «Erkältet» vient de \"kalt\", froid : on s'est refroidi."
+  de: 'On n''attrape rien. «Erkältet» vient de "kalt", froid : on s''est refroidi.'
   fr: Comme l'anglais, le français a «attrapé» sa maladie. Mais «rhume» ne doit rien au froid, qui donne leur mot à la plupart des autres lignes.
   it: Les Italiens prennent d'ordinaire "le" rhume, avec «il». Dans «raffreddore», on reconnaît "freddo", froid.
   pt: Les Brésiliens disent aussi «peguei» pour un bus. Au Portugal, un rhume est "uma constipação", sans rapport avec la digestion.
@@ -136,7 +136,7 @@ twice-a-day:
   es: «-lo» se soude à l'impératif, qui prend alors un accent écrit pour garder son accent tonique.
   de: Ajoutez «-mal» à un nombre pour compter les fois. La notice dira "zweimal täglich", deux fois par jour.
   fr: À l'impératif, «le» suit le verbe, même au vouvoiement, où l'italien le met devant. «Par jour» se passe d'article.
-  it: "À l'impératif de politesse, «lo» précède le verbe. Pour un ami, il passe à la fin : \"prendilo\"."
+  it: 'À l''impératif de politesse, «lo» précède le verbe. Pour un ami, il passe à la fin : "prendilo".'
   pt: Le nombre deux a un féminin, «duas», accordé avec «vezes». Le médicament reste sous-entendu.
   ja: 'La durée précède le compte : "en un jour, deux fois". «-回» sert à compter les fois.'
 something-for-cough:
@@ -188,8 +188,8 @@ twisted-ankle:
   es: Comme en français, «me» dit à qui est la cheville, qui prend un simple «el».
   de: «Mir» désigne le possesseur, et le verbe principal attend la fin. Pour le faux pas lui-même, dites "ich bin umgeknickt".
   fr: «Me» tient lieu de possessif, là où l'anglais dit "ma cheville". Il entraîne l'auxiliaire «suis», alors que l'allemand garde avoir.
-  it: "«Mi» tient lieu de possessif et appelle l'auxiliaire «sono», comme chez nous. Mais une femme accorde : \"slogata\"."
-  pt: "L'article «o» suffit, sans pronom : on suppose que la cheville est la vôtre. Beaucoup disent simplement \"torci o pé\", le pied."
+  it: '«Mi» tient lieu de possessif et appelle l''auxiliaire «sono», comme chez nous. Mais une femme accorde : "slogata".'
+  pt: 'L''article «o» suffit, sans pronom : on suppose que la cheville est la vôtre. Beaucoup disent simplement "torci o pé", le pied.'
   ja: La cheville est le "cou du pied". De même, le poignet est "tekubi", le cou de la main.
 breathe-deeply:
   from: 0074eb
@@ -254,7 +254,7 @@ should-rest:
   fr: Le conditionnel «devrais» change l'obligation en conseil. Le verbe est pronominal, contrairement à l'anglais, à l'espagnol et au portugais.
   it: Le conditionnel adoucit "devoir", comme en français. «-ti», "te", s'accroche à la fin de l'infinitif.
   pt: «Deveria» est le conditionnel de "devoir". Dans la conversation, il est souvent remplacé par "devia".
-  ja: "Le conseil est une comparaison : \"le côté où tu t'es reposé est bon\". Le verbe est au passé, bien que le repos reste à venir."
+  ja: 'Le conseil est une comparaison : "le côté où tu t''es reposé est bon". Le verbe est au passé, bien que le repos reste à venir.'
 threw-up:
   from: f46fb4
   labels: je | vomir | ce | matin
@@ -298,12 +298,12 @@ bee-stung:
   labels: une | abeille | piquer | me
   keywords: piqûre, guêpe, insecte, dard, allergie, enflé
   en: «Stung» est le passé de "sting". En anglais, les abeilles piquent, mais les moustiques mordent.
-  tr: "Peu importe quelle abeille : «arı» reste donc nu, juste avant le verbe et après «beni»."
+  tr: 'Peu importe quelle abeille : «arı» reste donc nu, juste avant le verbe et après «beni».'
   es: "L'abeille est l'information nouvelle : elle vient en dernier, bien qu'elle soit sujet. Le même verbe sert aux moustiques."
   de: La victime peut venir en tête, car la forme «mich» la désigne déjà comme complément.
   fr: Le français garde le sujet, «une abeille», en tête. L'espagnol, l'italien, l'allemand et le turc commencent par la victime.
   it: «Ape», l'abeille, se prononce en deux syllabes. Le mot est féminin, d'où l'apostrophe de «un'».
-  pt: "Le Brésil place «me» devant le verbe. Le Portugal l'attache à la fin : \"picou-me\"."
+  pt: 'Le Brésil place «me» devant le verbe. Le Portugal l''attache à la fin : "picou-me".'
   ja: Les mésaventures se racontent du côté de la victime, au passif. «に» désigne le coupable, et «ハチ» vaut aussi pour les guêpes.
 am-diabetic:
   from: 4afe26
@@ -314,7 +314,7 @@ am-diabetic:
   es: Un état durable prend «soy» plutôt que "estoy". Une femme dit "diabética".
   de: L'allemand emploie un nom sans article, comme pour les métiers. Une femme dit "Diabetikerin".
   fr: «Diabétique» ne révèle pas le genre, contrairement à l'allemand et aux autres langues romanes.
-  it: "Une femme dit \"diabetica\". Pour nommer la maladie, ajoutez l'article : \"ho il diabete\"."
+  it: 'Une femme dit "diabetica". Pour nommer la maladie, ajoutez l''article : "ho il diabete".'
   pt: «Sou» marque un état durable, alors qu'une maladie passagère prend "estou". Une femme dit "diabética".
   ja: Il suffit de nommer la maladie et d'ajouter «です». Ses trois caractères signifient "sucre", "urine" et "maladie".
 wash-hands:
@@ -323,7 +323,7 @@ wash-hands:
   keywords: savon, propre, hygiène, microbes, lavabo, se laver
   glosses: your = tes | yourself = toi | en/Wash = lave | tr/yıka = lave | de/Wasch = lave | pt/Lava = lave | ja/洗って = lave
   en: L'impératif est le verbe nu. «Your» est nécessaire, sauf sur les panneaux, où l'on peut lire "wash hands".
-  tr: "Trois terminaisons suivent «el-», la main : «-ler-» pour le pluriel, «-in-» pour \"ton\" et «-i» pour l'objet."
+  tr: 'Trois terminaisons suivent «el-», la main : «-ler-» pour le pluriel, «-in-» pour "ton" et «-i» pour l''objet.'
   es: «-te», sur le verbe, dit à qui sont les mains. «Manos» est féminin malgré son o, d'où «las».
   de: «Dir» désigne le possesseur des mains. "Wasch dich" demanderait de se laver tout entier.
   fr: «Toi» dit à qui sont les mains et remplace le possessif, qu'exigent l'anglais et le turc.
@@ -336,7 +336,7 @@ hurts-walking:
   keywords: douleur, jambe, pied, genou, boiter, marcher
   glosses: at-the = au | walking = marcher
   en: «When» signifie ici "chaque fois que". «It» vous dispense de nommer l'endroit douloureux.
-  tr: "La terminaison «-yünce» signifie \"quand\". Elle n'indique pas la personne : celui qui marche est sous-entendu."
+  tr: 'La terminaison «-yünce» signifie "quand". Elle n''indique pas la personne : celui qui marche est sous-entendu.'
   es: «Al» devant un infinitif équivaut à "en marchant". Vous n'apparaissez que dans «me», celui qui a mal.
   de: Ici, «wenn» signifie "chaque fois que". «Laufe» peut vouloir dire courir, mais signifie souvent marcher dans la langue courante.
   fr: Il faut au français deux sujets, «ça» et «je». L'italien se passe des deux, et le japonais aussi.
@@ -374,14 +374,14 @@ broke-arm:
   labels: elle | casser | son | le | bras
   keywords: fracture, os, plâtre, blessure, accident, se casser
   glosses: her = son
-  en: "«She» est sujet, sans pronom réfléchi. «Her» dit que le bras est le sien : le possessif anglais suit le genre du possesseur."
-  tr: "Rien n'indique le genre : c'est aussi \"il s'est cassé le bras\". La troisième personne n'ajoute aucune terminaison à «kırdı»."
+  en: '«She» est sujet, sans pronom réfléchi. «Her» dit que le bras est le sien : le possessif anglais suit le genre du possesseur.'
+  tr: 'Rien n''indique le genre : c''est aussi "il s''est cassé le bras". La troisième personne n''ajoute aucune terminaison à «kırdı».'
   es: Avec «se», le bras est le sien. Avec "le", elle aurait cassé celui d'un autre.
   de: «Sich» montre que le bras est le sien, et l'auxiliaire reste avoir. «Hat» indique que «sie» signifie "elle", et non "ils".
   fr: «S'» tient lieu de possessif. «Cassé» ne s'accorde pas, car le complément suit, alors que l'italien accorde ici avec le sujet.
-  it: "Seul le «-a» de «rotta» montre qu'il s'agit d'une femme : l'italien accorde là où nous ne le faisons pas. Pour un homme, \"si è rotto\"."
+  it: 'Seul le «-a» de «rotta» montre qu''il s''agit d''une femme : l''italien accorde là où nous ne le faisons pas. Pour un homme, "si è rotto".'
   pt: Avec le simple «o», on comprend que le bras est le sien. Le Portugal dit "partiu o braço".
-  ja: "«骨折» s'écrit \"os\" plus \"casser\". «彼女» peut aussi signifier \"petite amie\" : on emploie donc souvent un nom."
+  ja: '«骨折» s''écrit "os" plus "casser". «彼女» peut aussi signifier "petite amie" : on emploie donc souvent un nom.'
 drink-water:
   from: ca7ac5
   labels: boire | beaucoup | eau
@@ -412,7 +412,7 @@ tooth-hurts:
   from: d1c8af
   labels: ma | une | dent | faire mal
   keywords: dentiste, rage de dents, carie, douleur, molaire, dentaire
-  en: "L'anglais dit «my tooth», ma dent, même si vous en avez beaucoup. Le pluriel est irrégulier : \"teeth\"."
+  en: 'L''anglais dit «my tooth», ma dent, même si vous en avez beaucoup. Le pluriel est irrégulier : "teeth".'
   tr: La terminaison «-im» signifie "ma". Gardez le point du premier i, car "dış" veut dire "extérieur".
   es: La dent est le sujet, mais vient à la fin, et «me» dit à qui elle est. Une molaire est "una muela".
   de: Le verbe "wehtun" se coupe en «tut» et «weh». Pour un mal de dents en général, dites "ich habe Zahnschmerzen".
@@ -426,7 +426,7 @@ come-back-if-hurts:
   keywords: repasser, contrôle, douleur, médecin, suivi, revenir
   glosses: back = de-retour | to-you = à-vous | de:come = venez | tr:come = venez | en:come = venez | es/Vuelva = revenez | it/Torni = revenez | pt/Volte = revenez
   en: Après «if», le verbe reste au présent, même pour l'avenir. Les deux moitiés peuvent changer de place.
-  tr: "\"Si\" est la terminaison «-sa» du verbe. La condition vient d'abord, et l'impératif à la fin."
+  tr: '"Si" est la terminaison «-sa» du verbe. La condition vient d''abord, et l''impératif à la fin.'
   es: «Si» sans accent pose la condition ; "sí" avec accent signifie "oui". Le présent le suit, même pour l'avenir.
   de: «Wenn» renvoie son verbe à la fin, où «wehtut» reste d'un seul tenant. Seule, la proposition serait "es tut weh".
   fr: Un simple préfixe, «re-», dit le retour, là où l'anglais et l'allemand ajoutent un mot. Après «si», le présent vaut pour l'avenir.

@@ -15,7 +15,7 @@ turn-off-light:
   from: f46677
   labels: pouvoir | tu | éteindre | la | lumière
   keywords: lampe, interrupteur, noir, coucher, couper, éclairage
-  glosses: "off = éteint | Q-you = Q-tu | can-you = peux-tu | tr/kapatabilir = fermer-pouvoir : fermer + pouvoir + présent"
+  glosses: 'off = éteint | Q-you = Q-tu | can-you = peux-tu | tr/kapatabilir = fermer-pouvoir : fermer + pouvoir + présent'
   en: 'Les deux parties de «turn off» peuvent se séparer : "turn the light off" est tout aussi correct.'
   tr: La lumière se ferme, comme une porte. La terminaison d'objet de «ışığı» désigne une lumière précise.
   es: Comme "éteindre", «apagar» sert à une bougie, à un feu et à tout appareil électrique.
@@ -34,7 +34,7 @@ take-off-shoes:
   es: "Le pronom «-se», soudé au verbe, montre à qui sont les chaussures : l'article «los» suffit donc, sans possessif."
   de: Le verbe "ausziehen" se coupe en deux autour de son complément. «Sie» fait partie de l'impératif de politesse, et le possesseur va de soi.
   fr: Le français précise «vos», comme l'anglais et le turc. L'allemand et les autres langues romanes se contentent de l'article.
-  it: "À l'impératif de politesse, «si» précède le verbe. Pour un ami, le pronom passe à la fin : \"togliti le scarpe\"."
+  it: 'À l''impératif de politesse, «si» précède le verbe. Pour un ami, le pronom passe à la fin : "togliti le scarpe".'
   pt: L'article «os» suffit, car personne ne penserait aux chaussures d'un autre.
   ja: «脱いで» ne sert qu'à ce que l'on porte. Dans une maison japonaise, on se déchausse juste après la porte d'entrée.
 make-yourself-home:
@@ -145,7 +145,7 @@ someone-knocking:
   glosses: the = la | on-the = sur-la
   en: La porte va de soi. Le premier k de «knocking» est muet.
   tr: «Çalıyor» vaut pour frapper et pour sonner. Il signifie aussi jouer d'un instrument, et même voler.
-  es: "«Tocando» signifie d'ordinaire toucher : on nomme donc la porte pour dire frapper. L'Espagne dit \"llaman a la puerta\"."
+  es: '«Tocando» signifie d''ordinaire toucher : on nomme donc la porte pour dire frapper. L''Espagne dit "llaman a la puerta".'
   de: '«Da» désigne le bruit et repousse le sujet derrière le verbe. Encore plus court : "es klopft", on frappe.'
   fr: «Frappe» est le verbe de tous les coups, que «à la porte» précise. L'anglais, l'allemand et l'italien ont un verbe qui s'en passe.
   it: «Bussando» suppose déjà une porte. «Sta» et la terminaison «-ando» montrent que cela se passe en ce moment.
@@ -173,7 +173,7 @@ faucet-leaks:
   es: Dans une bonne part de l'Amérique latine, un robinet est une «llave», une clé. L'Espagne dit "grifo", et l'Argentine "canilla".
   de: Un robinet est littéralement un "coq à eau". Le simple présent «tropft» suffit, comme en français.
   fr: En français, c'est le robinet qui «goutte». En japonais, c'est l'eau, et le robinet turc la fait goutter.
-  it: "«Gocciola» vient de \"goccia\", la goutte. Vous entendrez aussi \"perde\" : le robinet perd de l'eau."
+  it: '«Gocciola» vient de "goccia", la goutte. Vous entendrez aussi "perde" : le robinet perd de l''eau.'
   pt: Une goutte est un "pingo", d'où «pingando». Le Portugal dit "está a pingar".
   ja: C'est l'eau qui goutte, pas le robinet. «蛇口» s'écrit avec les signes "serpent" et "bouche".
 tidy-room:
@@ -200,7 +200,7 @@ under-sofa:
   fr: «Sous» prend son nom directement, là où l'espagnol et le portugais ajoutent "de". Le turc nous a emprunté «canapé».
   it: Contrairement à "su" et "in", «sotto» ne se fond pas avec l'article. «Tele-» signifie "loin", comme dans "telefono".
   pt: Ce qui se déplace prend «está». Au Portugal, la télécommande est "o comando".
-  ja: "«リモコン» abrège l'anglais \"remote control\". «下» est un nom : l'espace sous le canapé."
+  ja: '«リモコン» abrège l''anglais "remote control". «下» est un nom : l''espace sous le canapé.'
 water-plants:
   from: 227949
   labels: qui | arroser | les | plantes
@@ -233,12 +233,12 @@ house-garden:
   keywords: pelouse, cour, terrain, extérieur, propriété, potager
   en: Pour un Américain, un «garden» est l'endroit où poussent fleurs ou légumes. La pelouse autour d'une maison est un "yard".
   tr: Le turc n'a pas de verbe avoir courant. Il dit qu'un jardin de la maison existe.
-  es: "Après «tiene», un équipement courant se passe d'article. \"Un\" revient si on le décrit : \"un jardín grande\"."
+  es: 'Après «tiene», un équipement courant se passe d''article. "Un" revient si on le décrit : "un jardín grande".'
   de: «Garten» est masculin, et prend donc «einen» comme complément. Il englobe la pelouse et les plates-bandes.
   fr: Avec «a», une maison peut posséder quelque chose. Le turc et le japonais disent seulement que le jardin existe.
   it: Un «giardino» a de l'herbe et des fleurs. Le potager a son propre mot, "orto".
   pt: Le «a» initial est l'article "la", et le verbe avoir est «tem». Un jardin derrière la maison est un "quintal".
-  ja: "La maison ne possède rien : un jardin y existe, tout simplement. Les particules «には» se prononcent par hasard comme «庭»."
+  ja: 'La maison ne possède rien : un jardin y existe, tout simplement. Les particules «には» se prononcent par hasard comme «庭».'
 neighbors-quiet:
   from: 360cb2
   labels: nos | voisins | être | calmes
@@ -247,16 +247,16 @@ neighbors-quiet:
   en: «Our» et «are» se prononcent souvent pareil aux États-Unis. «Quiet» a deux syllabes, contrairement à "quite".
   tr: «Sessiz» réunit «ses-» (bruit) et «-siz» (sans). Il n'a pas besoin de répéter le pluriel.
   es: «Son» décrit comment ils sont toujours. Le mot "quietos" signifierait qu'ils ne bougent pas.
-  de: "Après «sind», l'adjectif ne prend pas de terminaison. Devant le nom, il en prendrait une : \"ruhige Nachbarn\"."
+  de: 'Après «sind», l''adjectif ne prend pas de terminaison. Devant le nom, il en prendrait une : "ruhige Nachbarn".'
   fr: «Nos», «voisins» et «calmes» finissent tous par un s muet. En espagnol et en portugais, chacun de ces s se prononce.
-  it: "«Vicini» est aussi l'adjectif \"proches\" : vos voisins sont les proches."
+  it: '«Vicini» est aussi l''adjectif "proches" : vos voisins sont les proches.'
   pt: «Tranquilos» dit qu'ils ne causent pas d'ennuis. Le Portugal commencerait par un article, "os nossos".
   ja: «うち», "chez nous", est la façon dont un foyer dit "nous". «隣» signifie "à côté", habillé de «お-» et de «-さん».
 use-kitchen:
   from: 5437ec
   labels: pouvoir | je | utiliser | la | cuisine
   keywords: cuisiner, permission, cuisinière, auberge, se servir, faire à manger
-  glosses: "tr/kullanabilir = utiliser-pouvoir : utiliser + pouvoir + présent"
+  glosses: 'tr/kullanabilir = utiliser-pouvoir : utiliser + pouvoir + présent'
   en: «May» demande la permission de façon un peu plus soutenue que "can". «Kitchen» est la pièce ; "cuisine" ne désigne en anglais que l'art.
   tr: Le k de "mutfak" s'adoucit en ğ devant la terminaison d'objet. "Je" est porté par la particule «miyim».
   es: «Puedo» exprime la permission comme la capacité. Dans bien des pays, «cocina» est aussi la cuisinière.
@@ -283,7 +283,7 @@ nobody-home:
   labels: personne | ne pas | être | à | maison
   keywords: absent, vide, sortis, chez nous, domicile, partis
   glosses: there = y
-  en: "«Nobody» est déjà négatif : l'anglais standard n'ajoute rien. Les Américains omettent d'ordinaire \"at\" devant «home»."
+  en: '«Nobody» est déjà négatif : l''anglais standard n''ajoute rien. Les Américains omettent d''ordinaire "at" devant «home».'
   tr: «Yok» dit "il n'y a pas" en un seul mot. C'est lui qui donne à «kimse» le sens de "personne".
   es: Les deux négations vont ensemble, comme "ne" et "personne". Quand «nadie» suit le verbe, «no» doit le précéder.
   de: «Es» ne fait qu'occuper la première place, pour que le verbe vienne en deuxième. Le vrai sujet est «niemand».
@@ -354,8 +354,8 @@ live-upstairs:
   de: On habite "dans" un «Stock», qui est aussi un bâton. Ce «sie» signifie "ils", bien qu'il se prononce comme le vous de politesse.
   fr: Une seule voyelle sépare «au-dessus» de son contraire, piège redouté des étrangers. Le pluriel de «habitent» ne s'entend que par la liaison.
   it: «Piano» est un étage, et signifie aussi "lentement" et "doucement". En dessous se dit "di sotto".
-  pt: "«Andar» est à la fois un étage et le verbe marcher. «No» signifie \"dans le\" : ce n'est pas une négation."
-  ja: "«上» est un nom : «の» le relie donc à «階». Sans «彼らは», on comprendrait sans doute \"j'habite au-dessus\"."
+  pt: '«Andar» est à la fois un étage et le verbe marcher. «No» signifie "dans le" : ce n''est pas une négation.'
+  ja: '«上» est un nom : «の» le relie donc à «階». Sans «彼らは», on comprendrait sans doute "j''habite au-dessus".'
 oven-on:
   from: 5da2b0
   labels: je | laisser | le | four | allumé
@@ -366,7 +366,7 @@ oven-on:
   es: Comme chez nous, même un four électrique est "allumé". Beaucoup de Latino-Américains disent plutôt "prendido".
   de: «An-» (allumé) et «-gelassen» (laissé) forment un seul mot, à la fin. Pour un moteur, le même mot signifie "démarré".
   fr: «Allumé» garde l'image de la flamme, comme en espagnol et en italien. Le turc dit ouvert, et le portugais branché.
-  it: "«Acceso» s'accorde avec le four : une lumière serait \"accesa\". Avec deux s, \"accesso\" signifie accès."
+  it: '«Acceso» s''accorde avec le four : une lumière serait "accesa". Avec deux s, "accesso" signifie accès.'
   pt: Un appareil allumé est "branché". Le même verbe, "ligar", sert à téléphoner.
   ja: «-っぱなし» signifie qu'on a fait une chose et qu'on l'a négligemment laissée ainsi. «だった» montre que vous venez de vous en souvenir.
 painted-walls:
@@ -400,7 +400,7 @@ close-door-leaving:
   keywords: en partant, sortir, refermer, derrière toi, claquer, sortie
   glosses: es:you-leave = tu-sortes | make = fais | go = vas | en/Close = ferme | tr/kapat = ferme | es/Cierra = ferme | it/Chiudi = ferme | pt/Fecha = ferme | ja/閉めて = ferme
   en: Après «when», le verbe reste au présent, bien que le départ soit à venir.
-  tr: "La terminaison «-ken» signifie \"quand\" ou \"en\", et sa proposition vient d'abord. Elle n'indique pas la personne : \"tu\" est sous-entendu."
+  tr: 'La terminaison «-ken» signifie "quand" ou "en", et sa proposition vient d''abord. Elle n''indique pas la personne : "tu" est sous-entendu.'
   es: Quand «cuando» vise l'avenir, le verbe est au subjonctif, «salgas». Le simple "sales" décrirait une habitude.
   de: «Zu» ferme la principale, et une virgule doit précéder «wenn». Ce même mot signifie "quand" et "si".
   fr: Après «quand», le présent «pars» suffit pour l'avenir. L'espagnol et le portugais exigent un subjonctif.
@@ -430,6 +430,6 @@ eat-if-hungry:
   es: «Si» sans accent pose la condition, suivi du simple présent. Comme chez nous, on a faim.
   de: «Wenn» renvoie son verbe à la fin. Seule, la proposition serait "du hast Hunger".
   fr: «Si» ne change rien à l'ordre des mots, contrairement à l'allemand. Le turc dit «si tu as faim» en un seul mot.
-  it: "Notre \"si\" se dit «se», et \"sì\" signifie oui. La condition peut aussi venir d'abord : \"se hai fame, mangia\"."
+  it: 'Notre "si" se dit «se», et "sì" signifie oui. La condition peut aussi venir d''abord : "se hai fame, mangia".'
   pt: Après «se», "está" devient «estiver», la forme de ce qui peut se révéler vrai. Avoir faim, c'est être "avec faim".
   ja: La terminaison «-たら» signifie "si" et clôt la condition, qui vient d'abord. Avoir faim, c'est avoir le ventre vide.

@@ -6,7 +6,7 @@ have-reservation:
   en: «Reservation» vaut pour une chambre, une table ou un vol. Au Royaume-Uni, vous entendrez aussi "a booking".
   tr: Avoir se dit "ma réservation existe". Le possesseur n'apparaît que dans la terminaison «-um».
   es: «Reservación» est habituel au Mexique et en Amérique centrale. L'Espagne et une bonne part de l'Amérique du Sud disent "reserva".
-  de: "Les noms en «-ung» sont féminins, d'où «eine». Tout aussi courant : \"ich habe reserviert\", j'ai réservé."
+  de: 'Les noms en «-ung» sont féminins, d''où «eine». Tout aussi courant : "ich habe reserviert", j''ai réservé.'
   fr: Avec «j'ai», la réservation est une chose que l'on possède. Le turc dit qu'elle existe, et le japonais qu'on l'a faite.
   it: Une «prenotazione» est ce que l'on note à l'avance. Réserver se dit "prenotare".
   pt: Le nom est simplement «reserva», sans longue terminaison. Dans presque tout le Brésil, son premier r est un souffle, comme un h anglais.
@@ -72,16 +72,16 @@ price-per-night:
   es: «Cuánto» est notre "combien". Un tarif prend «por», jamais "para".
   de: «Pro» signifie "par" et se passe d'article. À l'oral, "was kostet", que coûte, est tout aussi courant.
   fr: À l'oral, «combien» reste à la place qu'aura le prix dans la réponse. Les autres langues d'Europe le mettent ici en tête.
-  it: "L'italien a bien le mot \"per\", mais un tarif à la nuit prend d'ordinaire «a» : «a notte»."
+  it: 'L''italien a bien le mot "per", mais un tarif à la nuit prend d''ordinaire «a» : «a notte».'
   pt: «Quanto» est notre "combien". La réponse parlera peut-être de la "diária", car les hôtels brésiliens comptent à la journée.
   ja: «泊» compte les nuitées. Il suffit de poser "une nuit" à côté de «いくら» pour dire "par nuit".
 leave-luggage:
   from: 92bf21
   labels: pouvoir | je | laisser | mes | bagages | ici
   keywords: valise, consigne, déposer, garder, sac, bagagerie
-  glosses: "my = mes | the = les | tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent"
+  glosses: 'my = mes | the = les | tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent'
   en: «Bags» englobe les valises. "Luggage" a le même sens, mais ne se met jamais au pluriel.
-  tr: "Le nom empile trois terminaisons : «-lar-» pour le pluriel, «-ım-» pour \"mes\" et «-ı» pour l'objet. \"Je\" arrive en dernier, dans «miyim»."
+  tr: 'Le nom empile trois terminaisons : «-lar-» pour le pluriel, «-ım-» pour "mes" et «-ı» pour l''objet. "Je" arrive en dernier, dans «miyim».'
   es: «Mis» s'accorde au pluriel avec «maletas», comme "mes". En Argentine, les valises sont des "valijas".
   de: «Gepäck» est au singulier, quel que soit le nombre de sacs. «Lassen», laisser, va à la fin.
   fr: «Bagages» se compte et se met au pluriel. L'allemand "Gepäck" et l'anglais "luggage" restent au singulier.
@@ -107,7 +107,7 @@ another-towel:
   keywords: supplémentaire, linge, salle de bains, douche, drap de bain, ménage
   glosses: a = une | one = une | is-needed = sert | de:more = encore
   en: «Another» soude "an" et "other". Comme "une autre", il peut désigner une de plus ou une différente.
-  tr: "«Bir» et «daha» encadrent le nom pour dire \"une de plus\". «Lazım» n'est pas un verbe : la serviette est \"nécessaire à moi\"."
+  tr: '«Bir» et «daha» encadrent le nom pour dire "une de plus". «Lazım» n''est pas un verbe : la serviette est "nécessaire à moi".'
   es: «Otra» seul signifie "une autre". Le faire précéder de "una" est une faute classique des débutants.
   de: «Noch ein» en demande une de plus, et "ein anderes" une différente. «Handtuch», "linge à main", est une serviette de toute taille.
   fr: Dans «il me faut», le sujet «il» est vide. Et «serviette» sert au bain comme à table, ce que les autres langues d'Europe distinguent.
@@ -124,7 +124,7 @@ wake-at-seven:
   es: «Las» est au féminin pluriel, car il représente "horas", les heures, sous-entendu.
   de: L'heure prend «um», qui signifie ailleurs "autour", mais qui est ici précis. Un réveil est un "Wecker".
   fr: «Merci de» demande en remerciant d'avance. «Heures» est obligatoire, alors que l'anglais et les autres langues romanes l'omettent.
-  it: "«Mi» précède l'impératif de politesse. Pour un ami, il passerait à la fin : \"svegliami\"."
+  it: '«Mi» précède l''impératif de politesse. Pour un ami, il passerait à la fin : "svegliami".'
   pt: L'accent de «às» montre que "à" et "les" ont fusionné. «Acorde» parle de réveil, pas d'accord.
   ja: Sept se dit souvent "nana", mais devant «時», c'est normalement "shichi". Le réveil par téléphone est un "mōningu kōru".
 room-noisy:
@@ -137,8 +137,8 @@ room-noisy:
   de: «Laut» signifie à la fois "fort" et "bruyant". Devant un adjectif, «zu» veut dire "trop", et non "à".
   fr: «Trop» est un mot à part, placé avant l'adjectif. Le portugais le met après, et le japonais en fait une terminaison.
   it: «Rumorosa» vient de "rumore", qui est le bruit, pas la rumeur.
-  pt: "«Demais» suit l'adjectif qu'il renforce. Après un mot agréable, il peut être un éloge : \"bom demais\", trop bon."
-  ja: "\"Trop\" est un verbe, «-すぎます», dépasser. Il s'attache au radical de \"urusai\", bruyant."
+  pt: '«Demais» suit l''adjectif qu''il renforce. Après un mot agréable, il peut être un éloge : "bom demais", trop bon.'
+  ja: '"Trop" est un verbe, «-すぎます», dépasser. Il s''attache au radical de "urusai", bruyant.'
 leaving-tomorrow:
   from: 5573a4
   labels: nous | partir | demain
@@ -156,7 +156,7 @@ one-more-night:
   from: 0a4bc9
   labels: pouvoir | je | rester | une | de plus | nuit
   keywords: prolonger, supplémentaire, séjour, plus longtemps, réservation, nuitée
-  glosses: "tr/kalabilir = rester-pouvoir : rester + pouvoir + présent"
+  glosses: 'tr/kalabilir = rester-pouvoir : rester + pouvoir + présent'
   en: «More» se place entre le nombre et le nom. «Stay» se passe de "for" devant une durée.
   tr: «Daha» suit ce dont on veut davantage. «-abil-» demande la permission aussi bien que la capacité.
   es: Rester est pronominal, d'où «-me». «Más» suit le nom, sans "de".
@@ -164,7 +164,7 @@ one-more-night:
   fr: «De plus» suit le nom, comme en espagnol et en italien. L'allemand et le portugais placent ce mot avant le nombre.
   it: «In più» est notre "de plus", et suit le nom. «Restare» signifie bien rester ; se reposer se dit "riposare".
   pt: '«Mais» précède le nombre : "plus une nuit". «Ficar» signifie aussi devenir et se trouver.'
-  ja: "«一泊» désigne déjà un séjour d'une nuit : on demande seulement si l'on peut en \"faire\" un de plus."
+  ja: '«一泊» désigne déjà un séjour d''une nuit : on demande seulement si l''on peut en "faire" un de plus.'
 which-floor:
   from: c23202
   labels: quel | étage | être | la | piscine | à
@@ -240,7 +240,7 @@ paid-online:
   de: Les deux adverbes se placent entre «habe» et «bezahlt». Ne confondez pas «schon» avec "schön", beau.
   fr: «Déjà» se glisse entre auxiliaire et participe. Le français traduit l'anglais par «en ligne», là où l'allemand et l'italien l'empruntent.
   it: «Già» sépare les deux parties du passé composé, comme "déjà". L'italien emprunte «online» tel quel.
-  pt: "«Pela» fond \"por\" et \"a\" : on a payé \"par l'Internet\". «Já» et un passé en un mot valent \"j'ai déjà\"."
+  pt: '«Pela» fond "por" et "a" : on a payé "par l''Internet". «Já» et un passé en un mot valent "j''ai déjà".'
   ja: «ネット» abrège "intānetto", et «で» en fait le moyen. Avec un verbe au passé, «もう» signifie "déjà".
 dogs-allowed:
   from: 6fc523
@@ -264,7 +264,7 @@ here-is-id:
   tr: «İşte» présente sans verbe, comme "voici" ; à un agent, on dit souvent plutôt "buyurun". Le dernier k de "kimlik" s'adoucit devant «-im».
   es: «Identificación» se comprend partout. La carte nationale a des noms locaux, comme "cédula" et "DNI".
   de: «Ausweis» désigne toute carte d'identité. La carte nationale est le "Personalausweis", et le passeport, le "Reisepass".
-  fr: "«Voici», né de \"vois ci\", dit en un mot ce que l'anglais et l'allemand disent en deux : \"ici est\"."
+  fr: '«Voici», né de "vois ci", dit en un mot ce que l''anglais et l''allemand disent en deux : "ici est".'
   it: Comme "voici", «ecco» présente sans verbe. Quand un employé demande un «documento», il veut une pièce d'identité.
   pt: «Documento» seul se comprend comme une pièce d'identité. Les Brésiliens appellent souvent leur carte le "RG".
   ja: «こちら» présente poliment ce que vous tendez. «身分証» signifie littéralement "preuve de statut".
@@ -324,7 +324,7 @@ clean-later:
   from: ae5f4d
   labels: pouvoir | vous | nettoyer | tard | plus
   keywords: ménage, femme de chambre, chambre, pas maintenant, repasser, ranger
-  glosses: "tr/temizleyebilir = nettoyer-pouvoir : nettoyer + pouvoir + présent"
+  glosses: 'tr/temizleyebilir = nettoyer-pouvoir : nettoyer + pouvoir + présent'
   en: «Later» est "late", tard, avec «-er» pour "plus". La chambre est sous-entendue.
   tr: «Temiz-» est l'adjectif "propre", et «-le-» en fait un verbe. «Daha sonra» signifie littéralement "plus après".
   es: «Más tarde» est notre "plus tard", mot pour mot. Avec l'article, "la tarde" est l'après-midi.
@@ -352,7 +352,7 @@ which-hotel:
   keywords: loger, séjourner, hébergement, où, descendre, dormir
   glosses: are = es | what = quel
   en: L'anglais courant laisse «at» à la fin. "At which hotel" est correct, mais guindé entre amis.
-  tr: "«Oteldesin» est une phrase entière, \"tu es à l'hôtel\" : «otel-», «-de-» pour \"à\" et «-sin» pour \"tu\"."
+  tr: '«Oteldesin» est une phrase entière, "tu es à l''hôtel" : «otel-», «-de-» pour "à" et «-sin» pour "tu".'
   es: Juste devant un nom, "quel" se dit d'ordinaire «qué» plutôt que "cuál". Le h de «hotel» est muet.
   de: «Welchem» est au datif, parce que tu y es déjà. "In welches Hotel" demanderait où tu vas.
   fr: Le français familier garde l'ordre de l'affirmation et laisse «dans quel hôtel» à la fin. Toutes les autres lignes commencent par là.
@@ -363,10 +363,10 @@ turn-on-heat:
   from: e3a54a
   labels: comment | je | allumer | le | chauffage
   keywords: radiateur, thermostat, froid, chauffer, mettre en marche, température
-  glosses: "do = aux. | en:on = en-marche | de:on = en-marche | how-doing = comment | tr/açarım = ouvre-je : ouvrir + présent + je"
+  glosses: 'do = aux. | en:on = en-marche | de:on = en-marche | how-doing = comment | tr/açarım = ouvre-je : ouvrir + présent + je'
   en: On dit «turn on» même quand il n'y a rien à tourner. Les Américains disent «the heat», et les Britanniques "the heating".
   tr: En turc, on "ouvre" le chauffage, la lumière et la télévision. «Nasıl» se place juste avant le verbe.
-  es: "«Prendo» ne signifie pas ici \"je prends\" : c'est le verbe allumer courant en Amérique latine. L'Espagne dit \"enciendo\" ou \"pongo\"."
+  es: '«Prendo» ne signifie pas ici "je prends" : c''est le verbe allumer courant en Amérique latine. L''Espagne dit "enciendo" ou "pongo".'
   de: On le "fait en marche", et «an» vient à la fin. Terminez par "aus" pour demander comment l'éteindre.
   fr: «Comment» et un infinitif suffisent, sans sujet. Les autres langues d'Europe demandent ici comment "je" l'allume.
   it: Comme "allumer", «accendo» sert pour un feu et pour un appareil. Au cœur de «riscaldamento», on trouve "caldo", chaud.
@@ -384,7 +384,7 @@ must-cancel:
   fr: «Dois» prend l'infinitif directement, là où l'anglais et l'espagnol passent par avoir. «Annuler» sert à tout, contrairement au verbe allemand.
   it: «Disdire», c'est "dédire" une réservation. Le verbe "cancellare" signifie aussi effacer.
   pt: «Preciso», "j'ai besoin", est un "je dois" courant à l'oral au Brésil. "Devo cancelar" pourrait signifier que vous allez sans doute annuler.
-  ja: "Deux négations font \"devoir\" : si l'on n'annule pas, cela ne va pas. «キャンセル» vient de l'anglais \"cancel\"."
+  ja: 'Deux négations font "devoir" : si l''on n''annule pas, cela ne va pas. «キャンセル» vient de l''anglais "cancel".'
 bed-comfortable:
   from: 7a4e1c
   labels: ce | lit | être | tellement | confortable

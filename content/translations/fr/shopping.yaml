@@ -10,13 +10,13 @@ how-much:
   fr: Le français parlé garde «ça» devant le verbe. L'allemand et les autres langues romanes placent ici le sujet à la fin.
   it: Le sujet «questo» suit le verbe. Pour le total à la caisse, demandez "quant'è?".
   pt: Les Brésiliens disent «isso» même pour ce qu'ils ont en main. Le Portugal garde "isto" pour cela.
-  ja: "«いくら» interroge déjà sur le prix : pas besoin du verbe coûter. «これ» désigne une chose proche de vous."
+  ja: '«いくら» interroge déjà sur le prix : pas besoin du verbe coûter. «これ» désigne une chose proche de vous.'
 pay-by-card:
   from: 85788e
   labels: pouvoir | je | payer | par | carte
   keywords: carte bancaire, carte bleue, CB, sans contact, paiement, caisse
-  glosses: "the = la | tr/ödeyebilir = payer-pouvoir : payer + pouvoir + présent"
-  en: "Après «by», le moyen ne prend pas d'article, comme après \"par\". \"With\" en exige un : \"with a card\"."
+  glosses: 'the = la | tr/ödeyebilir = payer-pouvoir : payer + pouvoir + présent'
+  en: 'Après «by», le moyen ne prend pas d''article, comme après "par". "With" en exige un : "with a card".'
   tr: L'ordre français est presque inversé. "Par" et "pouvoir" sont des suffixes, et "je" vient en dernier, sur la particule «miyim».
   es: Une carte bancaire est une «tarjeta», ici sans article. "Carta" est une lettre, un menu ou une carte à jouer.
   de: «Zahlen» attend la fin. Avec un tréma, "zählen" signifie compter.
@@ -36,7 +36,7 @@ like-shoes:
   fr: Curieusement, «bien» affaiblit «aime» au lieu de le renforcer. L'espagnol, l'italien et l'allemand disent ici que les chaussures plaisent.
   it: Les chaussures sont le sujet, d'où le pluriel «piacciono». Pour une seule chose, ce serait "mi piace".
   pt: Une première impression se dit au passé. Le verbe exige "de", qui se fond avec "esses" en «desses».
-  ja: "Les chaussures sont \"entrées dans votre esprit\" : c'est ainsi que l'on dit qu'une chose plaît. «靴» n'a pas de pluriel."
+  ja: 'Les chaussures sont "entrées dans votre esprit" : c''est ainsi que l''on dit qu''une chose plaît. «靴» n''a pas de pluriel.'
 just-looking:
   from: f81e48
   labels: je | juste | regarder | merci
@@ -54,7 +54,7 @@ try-on:
   from: 87cfc7
   labels: pouvoir | je | essayer | le
   keywords: vêtement, cabine, essayage, taille, enfiler, habits
-  glosses: "tr/Deneyebilir = essayer-pouvoir : essayer + pouvoir + présent"
+  glosses: 'tr/Deneyebilir = essayer-pouvoir : essayer + pouvoir + présent'
   en: «On» précise qu'il s'agit d'un vêtement, et «it» doit se placer au milieu. "Try on it" est fautif.
   tr: «Dene-» vaut pour toute sorte d'essai. Le vêtement que vous avez en main tient lieu de complément.
   es: «Me» fait de «probar», essayer ou goûter, un essayage. Dites "la" pour un nom féminin, comme "camisa".
@@ -62,7 +62,7 @@ try-on:
   fr: Devant «essayer», "le" et "la" deviennent tous deux «l'». L'espagnol et l'italien obligent, eux, à connaître le genre du vêtement.
   it: Le pronom «-lo» s'accroche à l'infinitif et s'accorde avec le vêtement. Pour une jupe, dites "provarla" ; pour des chaussures, "provarle".
   pt: «Experimentar» est le verbe courant pour essayer un vêtement ou goûter un plat. Les Brésiliens omettent un "le" évident.
-  ja: "On demande la permission ainsi : \"est-ce bien, même si je l'essaie ?\". «試着» réunit les caractères \"essayer\" et \"porter\"."
+  ja: 'On demande la permission ainsi : "est-ce bien, même si je l''essaie ?". «試着» réunit les caractères "essayer" et "porter".'
 too-expensive:
   from: 869041
   labels: ce | être | trop | cher | pour | moi
@@ -88,7 +88,7 @@ bigger-size:
   fr: «Plus grande» suit le nom, en deux mots. L'anglais et l'allemand n'en ont qu'un, avec une terminaison, et le portugais un mot irrégulier.
   it: «Ha» est le "vous avez" de politesse. Comme en français, "plus grande" tient en deux mots, après le nom.
   pt: «Maior» est le comparatif irrégulier de "grande". "Mais grande" passe pour une faute.
-  ja: "Les adjectifs n'ont pas de comparatif : «もっと» ajoute \"plus\". On demande si la taille existe, et non qui l'a."
+  ja: 'Les adjectifs n''ont pas de comparatif : «もっと» ajoute "plus". On demande si la taille existe, et non qui l''a.'
 take-this-one:
   from: e74d54
   labels: je | prendre | celui-ci
@@ -118,7 +118,7 @@ give-receipt:
   from: a23826
   labels: pouvoir | je | avoir | le | reçu
   keywords: ticket de caisse, facture, justificatif, preuve d'achat, caisse, note
-  glosses: "en:could = pourrais | de:could = pourrais | it:could = pourrais | could-you = pourriez-vous | tr/alabilir = prendre-pouvoir : prendre + pouvoir + présent"
+  glosses: 'en:could = pourrais | de:could = pourrais | it:could = pourrais | could-you = pourriez-vous | tr/alabilir = prendre-pouvoir : prendre + pouvoir + présent'
   en: «Could I have» est bien plus doux que "give me". Le p de «receipt» est muet.
   tr: On demande si l'on peut le prendre, et "je" est porté par la particule «miyim». La terminaison d'objet «-i» désigne un ticket précis.
   es: L'espagnol demande si l'autre pourrait le donner. "¿Podría tener...?", calqué sur "pourrais-je avoir", trahit l'étranger.
@@ -194,8 +194,8 @@ when-close:
   labels: à | quelle | heure | vous | fermer
   keywords: horaires, fermeture, ouvert jusqu'à, quand, heures d'ouverture, fermer
   glosses: do = aux.
-  en: "La question omet d'ordinaire \"at\", à, que la réponse rétablit : \"at six\"."
-  tr: "Le turc demande \"à combien d'heures\". «-ta» signifie \"à\", et la réponse le prend aussi : \"beşte\", à cinq heures."
+  en: 'La question omet d''ordinaire "at", à, que la réponse rétablit : "at six".'
+  tr: 'Le turc demande "à combien d''heures". «-ta» signifie "à", et la réponse le prend aussi : "beşte", à cinq heures.'
   es: L'heure de l'horloge est «hora», jamais "tiempo". Le pluriel «cierran» s'adresse à tout le personnel.
   de: «Wann», quand, suffit pour "à quelle heure". Dans la conversation, vous entendrez aussi "wann machen Sie zu?".
   fr: Le français parlé laisse «à quelle heure» à la fin, à la place de la réponse. Toutes les autres lignes commencent par là.
@@ -214,13 +214,13 @@ suits-you:
   fr: En français, une couleur «va bien». En espagnol et en italien, elle reste bien, et en allemand, elle se tient debout.
   it: «Ti sta bene» est un compliment sur une tenue. Après une mésaventure, les mêmes mots signifient "bien fait pour toi".
   pt: La couleur "s'assortit avec" toi, comme un vêtement avec un autre. «Cor» est féminin, d'où «essa».
-  ja: "«その» désigne ce qui est près de l'interlocuteur : \"te\" va donc de soi. Dans la langue familière, une pause remplace la particule."
+  ja: '«その» désigne ce qui est près de l''interlocuteur : "te" va donc de soi. Dans la langue familière, une pause remplace la particule.'
 cash-only:
   from: 9914ce
   labels: nous | seulement | accepter | espèces
   keywords: liquide, cash, pas de carte, paiement, payer, billets
   en: «Only» précède le verbe, bien qu'il porte sur «cash». Les panneaux abrègent en "cash only".
-  tr: "\"Accepter\" est ici le nom «kabul» suivi d'un auxiliaire. La terminaison «-uz» signifie \"nous\"."
+  tr: '"Accepter" est ici le nom «kabul» suivi d''un auxiliaire. La terminaison «-uz» signifie "nous".'
   es: Comme nom, «efectivo» désigne les espèces, et non un effectif. Payer en espèces se dit "pagar en efectivo".
   de: «Bargeld» est littéralement de "l'argent nu", sans rapport avec les bars. Les panneaux disent "nur Barzahlung".
   fr: «N'» et «que» disent "seulement" avec l'allure d'une négation. Les étrangers peuvent y entendre un refus des espèces.
@@ -231,13 +231,13 @@ wrap-it:
   from: ebc84e
   labels: pouvoir | vous | emballer | le
   keywords: paquet cadeau, cadeau, papier cadeau, emballage, envelopper, offrir
-  glosses: "tr/yapabilir = faire-pouvoir : faire + pouvoir + présent"
+  glosses: 'tr/yapabilir = faire-pouvoir : faire + pouvoir + présent'
   en: Le w de «wrap» est muet. Pour être sûr d'avoir papier et ruban, dites "gift-wrap".
   tr: On demande de "faire un paquet". Au restaurant, les mêmes mots font emballer votre plat pour l'emporter.
   es: «-lo» s'attache à l'infinitif, et devient "-la" pour un objet féminin. Ajoutez "para regalo" pour un paquet cadeau.
   de: «Einpacken» peut signifier simplement mettre en sac. Faites-le précéder de "als Geschenk" pour un paquet cadeau.
   fr: «L'» précède l'infinitif, alors que l'espagnol et l'italien l'accrochent derrière. Le turc, le portugais et le japonais l'omettent.
-  it: "Le verbe vient de \"carta\", le papier : c'est littéralement \"le mettre en papier\"."
+  it: 'Le verbe vient de "carta", le papier : c''est littéralement "le mettre en papier".'
   pt: Au Brésil, l'oral omet le complément, et "embrulhá-lo" fait livresque. Ajoutez "para presente" si c'est un cadeau.
   ja: C'est celui qui parle qui "peut", et non le vendeur. «もらえます» demande si l'on peut recevoir le service de l'emballage.
 bought-yesterday:
@@ -256,7 +256,7 @@ give-discount:
   from: 9b4f5c
   labels: pouvoir | vous | donner | me | une | remise
   keywords: réduction, remise, rabais, marchander, négocier, moins cher
-  glosses: "tr/yapabilir = faire-pouvoir : faire + pouvoir + présent"
+  glosses: 'tr/yapabilir = faire-pouvoir : faire + pouvoir + présent'
   en: «Give» prend deux compléments à la suite, la personne puis la chose, sans préposition.
   tr: Une remise se "fait". «İndirim» est littéralement une baisse, et c'est aussi le mot des affiches de soldes.
   es: Comme chez nous, le vendeur vous "fait" une remise. Au marché, on peut aussi demander "una rebaja".
@@ -282,12 +282,12 @@ sold-out:
   labels: tout | être | épuisé
   keywords: rupture de stock, vendu, plus rien, indisponible, complet, en rupture
   en: «Out» ajoute "jusqu'au dernier", comme dans "run out". «Sold» signifie vendu, et non soldé.
-  tr: "Le turc rapporte un événement : \"tout s'est épuisé\". «Tükendi» est aussi la mention des articles en rupture sur Internet."
+  tr: 'Le turc rapporte un événement : "tout s''est épuisé". «Tükendi» est aussi la mention des articles en rupture sur Internet.'
   es: Comme "épuisé", «agotado» se dit d'un stock et d'une personne.
   de: «Aus-» ajoute "jusqu'au bout" devant "vendu". L'anglais a les mêmes éléments, dans l'ordre inverse.
   fr: «Épuisé» voit le stock comme un puits à sec, image proche de l'espagnol et du portugais. L'anglais et l'allemand parlent de vente.
   it: Le verbe précède son sujet. «Tutto esaurito» est aussi le "complet" d'un théâtre ou d'un hôtel.
-  pt: "«Esgotado» vient de \"gota\", la goutte : le stock est vidé jusqu'à la dernière. «Tudo» suit volontiers le verbe."
+  pt: '«Esgotado» vient de "gota", la goutte : le stock est vidé jusqu''à la dernière. «Tudo» suit volontiers le verbe.'
   ja: «売り切れ» est un nom formé de "vendre" et "s'épuiser". Il s'allume sur les distributeurs quand une boisson manque.
 who-is-next:
   from: 8e6da0
@@ -295,7 +295,7 @@ who-is-next:
   keywords: suivant, file d'attente, queue, guichet, prochain, attendre
   en: «Next» s'emploie seul, sans article ni nom. «Who's» se prononce exactement comme "whose".
   tr: «Sıradaki» réunit «sıra-» (file), «-da-» (dans) et «-ki» (celui). Les employés lancent souvent ce mot tout seul.
-  es: "L'espagnol emploie un verbe : \"qui suit ?\". En Espagne, en arrivant dans une file, on demande \"¿quién es el último?\", qui est le dernier."
+  es: 'L''espagnol emploie un verbe : "qui suit ?". En Espagne, en arrivant dans une file, on demande "¿quién es el último?", qui est le dernier.'
   de: «Wer» signifie "qui". «Nächste» sert de nom, et prend donc un article et une majuscule.
   fr: Le français demande à qui appartient «le tour». Les autres lignes demandent qui est le suivant, ou qui suit.
   it: «Prossimo» a besoin de son article. Au comptoir, vous entendrez aussi "a chi tocca?", à qui le tour ?
@@ -306,7 +306,7 @@ lend-euros:
   labels: prêter | moi | dix | euros
   keywords: emprunter, prêt, argent, avancer, dépanner, rembourser
   glosses: en/Lend = prête | en/me = moi | tr/ver = donne | de/Leih = prête | pt/empresta = prête | ja/貸して = prête
-  en: "«Lend», c'est prêter, et \"borrow\", emprunter. Beaucoup retourneraient la phrase : \"can I borrow ten euros?\"."
+  en: '«Lend», c''est prêter, et "borrow", emprunter. Beaucoup retourneraient la phrase : "can I borrow ten euros?".'
   tr: Prêter de l'argent, c'est "donner une dette". Ce qui revient tel quel, comme un livre, se prête avec "ödünç".
   es: "«-me» ajoute une syllabe : «préstame» gagne donc un accent écrit pour garder l'accent tonique en place."
   de: «Euro» reste au singulier après un nombre. "Leihen" signifie prêter et emprunter, et le pronom indique lequel.
@@ -332,12 +332,12 @@ pants-tight:
   labels: ce | pantalon | être | serré
   keywords: jean, trop petit, taille, étroit, moulant, juste
   glosses: are = sont
-  en: "Un seul vêtement est au pluriel d'un bout à l'autre. Au Royaume-Uni, «pants» désigne le slip : dites \"trousers\"."
+  en: 'Un seul vêtement est au pluriel d''un bout à l''autre. Au Royaume-Uni, «pants» désigne le slip : dites "trousers".'
   tr: Seul l'ordre des mots fait la phrase. Avec «dar» avant «pantolon», on n'aurait que "ce pantalon serré".
   es: «Me queda» dit comment un vêtement vous va. Un seul pantalon peut être «pantalón» ou "pantalones".
   de: Un pantalon est une «Hose», au singulier et au féminin. Rien à voir avec l'anglais "hose", le tuyau, qui se dit "Schlauch".
   fr: «Pantalon» est un singulier, là où l'anglais et l'italien comptent les deux jambes. Le turc a emprunté le mot français.
-  it: "Un seul pantalon est un pluriel : «questi» et «stretti» prennent donc tous deux le «-i» du pluriel."
+  it: 'Un seul pantalon est un pluriel : «questi» et «stretti» prennent donc tous deux le «-i» du pluriel.'
   pt: Un accent distingue «esta», cette, de «está», est. «Calça» est au singulier au Brésil ; le Portugal dit "calças".
   ja: «きつい» signifie à lui seul "être serré", et se dit aussi d'un travail pénible. Les magasins appellent souvent le «ズボン» "pantsu".
 spent-all:
@@ -350,7 +350,7 @@ spent-all:
   es: Le verbe "gastar" sert à l'argent ; le temps se passe avec "pasar". Une bonne part de l'Amérique latine dit "plata", argent, comme nous.
   de: Dépenser, c'est "donner dehors". Le «-ge-» du participe se glisse entre «aus-» et le verbe.
   fr: «Argent» nomme aussi le métal, que l'anglais et l'allemand désignent par un autre mot. Et l'on ne dépense pas son temps, contrairement à l'anglais.
-  it: "L'argent est un pluriel en italien, comme \"les sous\" : «tutti», «i» et «miei» le sont donc aussi."
+  it: 'L''argent est un pluriel en italien, comme "les sous" : «tutti», «i» et «miei» le sont donc aussi.'
   pt: «Todo» accompagne un nom et amène d'ordinaire l'article «o». Sans nom, on dit "gastei tudo".
   ja: L'argent est simplement "utilisé". La terminaison «-ちゃった» ajoute qu'il est parti et que vous le regrettez un peu.
 think-about-it:
@@ -376,7 +376,7 @@ handmade:
   es: «Hecha» s'accorde avec le féminin «alfombra», mot venu de l'arabe. «Está» le présente comme le résultat du travail.
   de: Le mot composé a les éléments de "fait main", dans l'ordre inverse. Un marchand dira peut-être "handgeknüpft", noué main.
   fr: «Fait main» se passe de la préposition que gardent les autres langues romanes. L'anglais et l'allemand mettent la main en premier.
-  it: "«A mano» ne prend pas d'article. «Fatto» s'accorde avec l'objet : un sac, \"borsa\", serait \"fatta a mano\"."
+  it: '«A mano» ne prend pas d''article. «Fatto» s''accorde avec l''objet : un sac, "borsa", serait "fatta a mano".'
   pt: «Feito» est le participe irrégulier de "fazer". Un «tapete» est un tapis ; au Brésil, "carpete" désigne la moquette.
   ja: Dans ce composé, "tsukuri", fabrication, s'adoucit en "zukuri". «手作り» se dit aussi d'un plat fait maison.
 second-is-free:
@@ -409,7 +409,7 @@ pretty-but-small:
   labels: ce | être (joli) | joli | mais | être (petit) | petit
   keywords: mignon, beau, taille, serré, vêtement, étroit
   glosses: it = ce | es/Es = est | es/es = est | de/ist = est | it/È = est | it/è = est | pt/É = est | pt/é = est
-  en: "Après «but», une proposition entière a son propre sujet, d'où deux «it's». On peut aussi omettre le second : \"it's pretty but small\"."
+  en: 'Après «but», une proposition entière a son propre sujet, d''où deux «it''s». On peut aussi omettre le second : "it''s pretty but small".'
   tr: Chaque adjectif est une proposition entière, sans "c'est". «Ama» se tient entre les deux, sans virgule.
   es: «Pero» ajoute une réserve. L'autre "mais", "sino", corrige une négation, comme dans "pas grand, mais petit".
   de: Inutile de répéter «es ist» après «aber». La virgule devant «aber» reste pourtant obligatoire.

@@ -8,9 +8,9 @@ your-name:
   es: Comme en français, on demande comment vous vous appelez. À un enfant ou à un égal, dites "¿cómo te llamas?".
   de: «Heißen» dit "s'appeler" sans pronom réfléchi. Le «Sie» de politesse prend toujours une majuscule.
   fr: Le français dit «vous» deux fois, comme pronom réfléchi puis comme sujet. L'espagnol et l'italien ne gardent que le premier.
-  it: "Le vouvoiement emprunte la troisième personne : la phrase peut donc aussi signifier \"comment s'appelle-t-il ?\"."
+  it: 'Le vouvoiement emprunte la troisième personne : la phrase peut donc aussi signifier "comment s''appelle-t-il ?".'
   pt: Le portugais demande "quel est", et met souvent un article devant le possessif.
-  ja: "Le préfixe de respect «お-» montre qu'il s'agit du nom de l'interlocuteur : \"votre\" est donc omis. «か» marque la question."
+  ja: 'Le préfixe de respect «お-» montre qu''il s''agit du nom de l''interlocuteur : "votre" est donc omis. «か» marque la question.'
 speak-english:
   from: ca6df7
   labels: vous | parler | anglais
@@ -30,21 +30,21 @@ where-from:
   keywords: pays, nationalité, origine, ville natale, originaire, venir
   glosses: are = êtes
   en: «Where» passe en tête et laisse sa préposition «from», de, seule à la fin.
-  tr: "Un seul mot demande tout : «nere-» (où), «-li-» (de) et «-siniz» (vous). On répond par exemple \"İzmirliyim\", je suis d'Izmir."
+  tr: 'Un seul mot demande tout : «nere-» (où), «-li-» (de) et «-siniz» (vous). On répond par exemple "İzmirliyim", je suis d''Izmir.'
   es: Comme en français, la préposition reste devant «dónde». L'origine prend «es», jamais "está".
   de: L'allemand demande d'où vous venez. À «wo-», "où", «-her» ajoute un mouvement vers celui qui parle.
   fr: Le français demande l'origine avec «venez», comme l'allemand. L'anglais et les autres langues romanes emploient le verbe être.
-  it: "On est \"de\" quelque part, et la réponse nomme d'ordinaire une ville : \"sono di Roma\". «Lei» est le vous de politesse."
+  it: 'On est "de" quelque part, et la réponse nomme d''ordinaire une ville : "sono di Roma". «Lei» est le vous de politesse.'
   pt: «De onde» ouvre la question d'un bloc, et au Brésil le sujet reste devant le verbe.
   ja: On demande où est l'origine de la personne. «どちら», littéralement "de quel côté", est plus courtois que "doko" (où).
 three-years:
   from: 58741e
   labels: je | habiter | ici | depuis | trois | ans
   keywords: vivre, combien de temps, résider, expatrié, durée, années
-  glosses: "en/for = pendant | ja/三年間 = trois-ans-durant : trois + ans + durant"
+  glosses: 'en/for = pendant | ja/三年間 = trois-ans-durant : trois + ans + durant'
   en: Là où nous mettons un présent, l'anglais emploie trois mots verbaux pour ce qui a commencé dans le passé et dure encore.
   tr: «-dır» signifie "depuis", et le verbe est au présent. Après un nombre, le nom reste au singulier.
-  es: "Vous habitez toujours ici : le verbe est donc au présent. «Desde hace», c'est \"depuis il y a\"."
+  es: 'Vous habitez toujours ici : le verbe est donc au présent. «Desde hace», c''est "depuis il y a".'
   de: L'allemand met le présent avec «seit», comme nous avec "depuis". Le temps précède d'ordinaire le lieu.
   fr: Un simple présent et «depuis» disent que cela dure encore. L'anglais a besoin pour cela d'un temps composé.
   it: Le présent avec «da» fonctionne comme notre présent avec "depuis".
@@ -54,7 +54,7 @@ dont-understand:
   from: 3e715a
   labels: je | pas | comprendre
   keywords: compris, perdu, suivre, pas clair, pardon, comprendre
-  en: "«Understand» désigne un état : il reste au présent simple, même pour parler de cet instant précis."
+  en: '«Understand» désigne un état : il reste au présent simple, même pour parler de cet instant précis.'
   tr: La négation est «-mı-», au milieu du mot. Si une seule remarque vous a échappé, employez le passé, "anlamadım".
   es: Le verbe "entender" signifie comprendre, et non entendre. Son e central devient «-ie-» chaque fois qu'il est accentué.
   de: «Nicht» suit le verbe, comme notre "pas". Pour un point précis, dites "das verstehe ich nicht".
@@ -69,7 +69,7 @@ speak-slower:
   glosses: en/Speak = parlez | tr/konuşun = parlez | es/Hable = parlez | de/Sprechen = parlez | it/Parli = parlez | pt/Fale = parlez
   en: Les adverbes en «-ly», notre "-ment", se comparent avec un «more» à part. En langage familier, on entend aussi "speak slower".
   tr: «Yavaş» signifie à la fois "lent" et "lentement". L'impératif vient à la fin, et «-un» le rend poli.
-  es: "L'impératif de politesse change le a de \"habla\" en e : «hable». Dans certains pays d'Amérique latine, «despacio» signifie aussi \"à voix basse\"."
+  es: 'L''impératif de politesse change le a de "habla" en e : «hable». Dans certains pays d''Amérique latine, «despacio» signifie aussi "à voix basse".'
   de: L'allemand compare avec la terminaison «-er», quelle que soit la longueur du mot. L'impératif de politesse garde son «Sie».
   fr: «-ment» fait d'un adjectif un adverbe, comme l'anglais "-ly". L'allemand et le turc gardent l'adjectif tel quel.
   it: «Parli» est l'impératif de politesse ; à un ami, on dit "parla". On dit aussi "più piano", qui peut également signifier "moins fort".
@@ -92,10 +92,10 @@ can-repeat:
   from: 15487d
   labels: pouvoir | vous | répéter | cela
   keywords: redire, encore une fois, pardon, pas entendu, comment, reprendre
-  glosses: "it = le | tr/edebilir = faire-pouvoir : faire + pouvoir + présent"
+  glosses: 'it = le | tr/edebilir = faire-pouvoir : faire + pouvoir + présent'
   en: «That» renvoie à ce qui vient d'être dit. On semble interroger sur une capacité, mais c'est une demande.
   tr: «Tekrar» devient un verbe grâce à "etmek", faire. Cet auxiliaire prend «-ebil-», "pouvoir".
-  es: "Le complément «-lo» s'écrit collé à l'infinitif. Il peut aussi venir en tête : \"¿lo puede repetir?\"."
+  es: 'Le complément «-lo» s''écrit collé à l''infinitif. Il peut aussi venir en tête : "¿lo puede repetir?".'
   de: «Können» renvoie le verbe principal à la fin. «Wiederholen» réunit «wieder-» (de nouveau) et «-holen» (aller chercher).
   fr: «Répéter» se passe de complément quand on sait ce qui vous a échappé. L'anglais, l'espagnol et l'allemand en ajoutent un.
   it: Deux mots suffisent. «Può» contient le vous de politesse ; à un ami, on dit "puoi".
@@ -133,11 +133,11 @@ born-in-canada:
   glosses: "was = fus | tr/Kanada'da = Canada-à : Canada + à | ja/で = à | es/en = dans"
   en: «Was born» est un passif, du verbe "bear", porter. L'anglais n'a pas de verbe actif simple comme "naître".
   tr: Une apostrophe sépare le nom propre de sa terminaison, ici «-da», "à". Le même verbe sert au soleil qui se lève.
-  es: "\"Nacer\" est un verbe actif ordinaire, ici au passé simple. «Canadá» porte l'accent sur la dernière syllabe."
+  es: '"Nacer" est un verbe actif ordinaire, ici au passé simple. «Canadá» porte l''accent sur la dernière syllabe.'
   de: On "est né", et «bin» et «geboren» encadrent le lieu. "Wurde geboren" est courant aussi, et c'est la forme habituelle avec une date.
-  fr: "Le genre du pays décide de la préposition : «au Canada», mais \"en France\". L'anglais, l'espagnol et l'italien ne font pas cette différence."
-  it: "Ce passé se forme avec être : «nata» s'accorde donc, et cela s'entend. Un homme dit \"nato\"."
-  pt: "La plupart des pays prennent un article. «No» fond \"em\" (dans) et \"o\" (le) : ce n'est pas une négation."
+  fr: 'Le genre du pays décide de la préposition : «au Canada», mais "en France". L''anglais, l''espagnol et l''italien ne font pas cette différence.'
+  it: 'Ce passé se forme avec être : «nata» s''accorde donc, et cela s''entend. Un homme dit "nato".'
+  pt: 'La plupart des pays prennent un article. «No» fond "em" (dans) et "o" (le) : ce n''est pas une négation.'
   ja: «で» suit le lieu où se produit un événement. Les noms étrangers comme «カナダ» s'écrivent en katakana.
 where-you-live:
   from: 24f017
@@ -172,7 +172,7 @@ play-guitar:
   tr: Le verbe "çalmak" signifie jouer d'un instrument, sonner, et aussi voler. Pour les jeux, on dit "oynamak".
   es: «Toco» signifie aussi "je touche". L'autre verbe jouer, "jugar", sert aux jeux et aux sports.
   de: L'instrument ne prend ni article ni préposition. «Spiele» sert à la musique, aux jeux et au théâtre.
-  fr: "Le français distingue par la préposition : on joue «de» la guitare, mais au football. Les autres langues romanes changent de verbe."
+  fr: 'Le français distingue par la préposition : on joue «de» la guitare, mais au football. Les autres langues romanes changent de verbe.'
   it: On fait sonner un instrument. «Suono» est aussi le nom "son", et pour les jeux on dit "giocare".
   pt: Au Brésil, «violão» est la guitare acoustique, pas le violon, et "guitarra" l'électrique. «Toco» signifie aussi "je touche".
   ja: Le verbe dépend de l'instrument. «弾く» sert aux cordes et aux claviers ; on souffle une flûte et l'on frappe un tambour.
@@ -181,12 +181,12 @@ weekend-how:
   labels: comment | était | ton | semaine | fin
   keywords: samedi, dimanche, lundi, fin de semaine, weekend, se passer
   en: «How was» demande une impression plutôt qu'un récit. "Good, thanks" est une réponse complète.
-  tr: "\"Était\" n'est qu'une terminaison, «-dı», attachée directement au mot interrogatif «nasıl-»."
+  tr: '"Était" n''est qu''une terminaison, «-dı», attachée directement au mot interrogatif «nasıl-».'
   es: Le week-end est la "fin de semaine", que les amis abrègent en "finde". L'Espagne préfère commencer par "qué tal".
   de: «War» signifie simplement "était". Le mot composé unit "Woche" et "Ende" par un n de liaison.
   fr: Le français familier dit d'abord «c'était comment» et ne nomme le sujet qu'après. Comme l'italien, il emprunte «week-end» à l'anglais.
   it: L'italien demande comment le week-end est allé, sans préciser lequel. Le terme italien est "fine settimana".
-  pt: "«Foi» est le passé d'être comme d'aller : c'est à la fois \"comment a été\" et \"comment est allé\"."
+  pt: '«Foi» est le passé d''être comme d''aller : c''est à la fois "comment a été" et "comment est allé".'
   ja: «週末» s'écrit avec les caractères "semaine" et "fin". «だった» est la forme familière de "deshita", était.
 have-cat:
   from: ac6e08
@@ -209,9 +209,9 @@ your-number:
   en: «Me» se passe de préposition juste après le verbe. «Number» tout court se comprend comme un numéro de téléphone.
   tr: «Numaranı» empile «-n-» (ton) et la terminaison d'objet «-ı». Le radical nu «ver» est l'impératif familier.
   es: «-me» s'écrit collé à l'impératif. «Tu» sans accent signifie "ton" ; le pronom est "tú".
-  de: "\"Geben\" change de voyelle à l'impératif : «gib». Une «Nummer» identifie et une \"Zahl\" compte, comme numéro et nombre."
+  de: '"Geben" change de voyelle à l''impératif : «gib». Une «Nummer» identifie et une "Zahl" compte, comme numéro et nombre.'
   fr: Le français distingue «numéro» et nombre, quand l'anglais, l'espagnol et l'italien n'ont qu'un mot. À l'impératif, "me" devient «moi».
-  it: "L'impératif court \"da'\" double le m de «-mi». Le possessif s'accompagne d'un article : «il tuo»."
+  it: 'L''impératif court "da''" double le m de «-mi». Le possessif s''accompagne d''un article : «il tuo».'
   pt: On demande à l'autre de passer son numéro. Au Brésil, l'oral commence par «me» ; le Portugal dit "dá-me".
   ja: Une information ne se donne pas, elle s'indique. «教えて» vient du verbe qui signifie aussi "enseigner".
 know-each-other:
@@ -246,7 +246,7 @@ cannot-dance:
   keywords: danse, fête, soirée, boîte, piste, incapable
   glosses: I-know = je-sais | tr/Dans = danse
   en: Pour un savoir-faire, il faut «how», comment, après «know». Plus court, "I can't dance" dit la même chose.
-  tr: "Danser, c'est \"faire danse\". «Etmeyi» change cela en nom : la chose que vous ne savez pas."
+  tr: 'Danser, c''est "faire danse". «Etmeyi» change cela en nom : la chose que vous ne savez pas.'
   es: «Sé» et un infinitif disent le savoir-faire, comme en français. "No puedo bailar" signifierait que quelque chose vous en empêche.
   de: L'allemand emploie «kann», pouvoir, même pour ce qui s'apprend. Vous n'avez donc jamais appris, ou vous ne pouvez pas en ce moment.
   fr: Le français distingue savoir et pouvoir danser, ce que ne fait pas l'allemand. «Sais» précède l'infinitif sans le "comment" de l'anglais.
@@ -258,7 +258,7 @@ city-beautiful:
   labels: cette | ville | être | belle
   keywords: joli, magnifique, superbe, beau, compliment, visite
   en: Ni «this» ni «beautiful» ne s'accordent en genre, car les noms anglais n'en ont pas.
-  tr: "Pas besoin du verbe être. «Güzel» seul peut n'être qu'un tiède \"pas mal\" : le vrai éloge prend «çok»."
+  tr: 'Pas besoin du verbe être. «Güzel» seul peut n''être qu''un tiède "pas mal" : le vrai éloge prend «çok».'
   es: Les noms en «-dad» sont féminins, d'où «esta» et «hermosa». «Es» présente la beauté comme une qualité durable.
   de: «Wunder-» (merveille) renforce «-schön», qui seul peut signifier simplement "joli". Après «ist», l'adjectif ne s'accorde pas.
   fr: «Belle» s'accorde avec «ville», même après le verbe, contrairement à l'allemand. Un seul nom couvre les "town" et "city" de l'anglais.
@@ -296,11 +296,11 @@ what-studying:
   keywords: études, université, fac, filière, étudiant, diplôme
   glosses: are = es
   en: «You» coupe le verbe en deux. Posée à un étudiant, la question porte sur sa filière, pas sur ses devoirs du soir.
-  tr: "À l'université, on \"lit\" une matière : la même question peut donc signifier \"qu'est-ce que tu lis ?\"."
+  tr: 'À l''université, on "lit" une matière : la même question peut donc signifier "qu''est-ce que tu lis ?".'
   es: Le simple présent interroge sur la filière. L'espagnol met un e devant st en début de mot, d'où «estudias».
   de: «Studierst» ne vaut que pour l'enseignement supérieur. Pour les devoirs et les révisions, on dit "lernen".
   fr: Avec «est-ce que», «tu étudies» garde son ordre habituel. Il faut ainsi quatre petits mots là où l'espagnol dit "qué".
-  it: "Le radical de \"studiare\" finit déjà par i : «studi» n'en ajoute pas un second pour \"tu\"."
+  it: 'Le radical de "studiare" finit déjà par i : «studi» n''en ajoute pas un second pour "tu".'
   pt: '«O que» est un "quoi" en deux mots. Dans la conversation, il peut aller à la fin, comme chez nous : "você estuda o quê?".'
   ja: «何» prend «を» comme tout complément d'objet. Le «の» final montre que vous êtes curieux d'en savoir plus.
 used-to-soccer:
@@ -320,8 +320,8 @@ you-are-right:
   from: 58c57d
   labels: tu | être | dans le vrai
   keywords: d'accord, exact, c'est vrai, exactement, juste, tout à fait
-  glosses: "de/recht = droit | tr/Haklısın = ayant-droit-tu : ayant-droit + tu"
-  en: "En anglais, on n'a pas raison : on est «right», dans le vrai. «You're» se prononce comme \"your\"."
+  glosses: 'de/recht = droit | tr/Haklısın = ayant-droit-tu : ayant-droit + tu'
+  en: 'En anglais, on n''a pas raison : on est «right», dans le vrai. «You''re» se prononce comme "your".'
   tr: «Hak-» est le droit, «-lı-» signifie "qui a", et «-sın» dit "tu". Pas besoin de verbe à part.
   es: Comme en français, on a raison. Pour approuver avec force, dites "tienes toda la razón", tu as toute la raison.
   de: En allemand, on "a droit". "Richtig" se dit d'une réponse juste, pas de la personne qui la donne.
@@ -367,15 +367,15 @@ come-often:
   fr: «Souvent» suit aussitôt le verbe. Le même «ici» sert au lieu où l'on est et à celui où l'on vient, que l'allemand et le turc distinguent.
   it: «Spesso» suit d'ordinaire directement le verbe. Comme adjectif, le même mot signifie "épais".
   pt: La formule emploie «sempre», "toujours", au sens de "régulièrement". Au Brésil aussi, c'est une phrase de drague.
-  ja: "«よく» signifie à la fois \"bien\" et \"souvent\". Deux particules s'empilent : «に» pour la destination et «は» pour le thème."
+  ja: '«よく» signifie à la fois "bien" et "souvent". Deux particules s''empilent : «に» pour la destination et «は» pour le thème.'
 beer-on-me:
   from: 9b2be5
   labels: je | offrir | te | une | bière
   keywords: verre, tournée, inviter, payer un coup, bar, demi
   glosses: en/buy = acheter
   en: «'ll» fait une offre sur le moment. On "achète" la bière, et «you», juste après «buy», signifie "pour toi".
-  tr: "\"Ismarlamak\", c'est commander quelque chose et payer pour un autre. La terminaison «-yayım» fait l'offre, comme \"laisse-moi\"."
-  es: "Inviter quelqu'un, c'est payer pour lui. L'Espagne ajoute une préposition : \"te invito a una cerveza\"."
+  tr: '"Ismarlamak", c''est commander quelque chose et payer pour un autre. La terminaison «-yayım» fait l''offre, comme "laisse-moi".'
+  es: 'Inviter quelqu''un, c''est payer pour lui. L''Espagne ajoute une préposition : "te invito a una cerveza".'
   de: Offrir un verre, c'est le "donner dehors". Le verbe "ausgeben" se coupe en deux, et «aus» attend la fin.
   fr: Le français «offre» la bière comme un cadeau, tout comme l'italien. L'anglais l'achète, et le portugais la paie.
   it: Comme en français, on offre un verre. À la caisse, "offro io" signifie "c'est pour moi".
@@ -385,7 +385,7 @@ dont-know-either:
   from: d48c8c
   labels: je | pas | savoir | non plus
   keywords: aucune idée, moi non plus, ignorer, incertain, savoir, pas sûr
-  glosses: "it = le | es/Yo = moi | es/tampoco = non-plus : pas + aussi | it/io = moi | it/so = sais | ja/私 = moi"
+  glosses: 'it = le | es/Yo = moi | es/tampoco = non-plus : pas + aussi | it/io = moi | it/so = sais | ja/私 = moi'
   en: Dans une phrase négative, "too" cède la place à «either», à la fin, comme "aussi" à "non plus".
   tr: «Ben» est exprimé parce que «de», "aussi", doit suivre le mot qu'il concerne. Ce «de» s'écrit toujours à part.
   es: «Tampoco» dit "non plus" en un mot. Quand il précède le verbe, on n'ajoute pas "no".
@@ -411,10 +411,10 @@ dont-speak-german:
   from: df4569
   labels: je | pas | parler | allemand
   keywords: langue, comprendre, étranger, Allemagne, germanophone, parler
-  en: "\"Not\" ne peut pas nier «speak» tout seul : il s'appuie sur l'auxiliaire \"do\", et les deux se contractent en «don't»."
+  en: '"Not" ne peut pas nier «speak» tout seul : il s''appuie sur l''auxiliaire "do", et les deux se contractent en «don''t».'
   tr: On dit qu'on ne sait pas la langue. "Konuşmuyorum", je ne parle pas, pourrait passer pour un choix.
   es: «No» précède directement le verbe, sans équivalent de "pas". Le h de «hablo» est muet, et «alemán» n'a pas de majuscule.
-  de: "L'allemand fait porter la négation sur le nom : on parle \"aucun allemand\". «Kein» remplace \"nicht\"."
+  de: 'L''allemand fait porter la négation sur le nom : on parle "aucun allemand". «Kein» remplace "nicht".'
   fr: «Ne» et «pas» encadrent le verbe. Après «parle», la langue se passe d'article, alors que le français en exige un presque partout.
   it: Le pays est la "Germania", mais sa langue est le «tedesco», lointain parent de "Deutsch" et de notre "tudesque".
   pt: '«Não» signifie à la fois "non" et "ne… pas", et précède le verbe. Il rime avec «alemão» : tous deux finissent par la nasale «-ão».'

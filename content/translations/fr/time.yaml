@@ -9,7 +9,7 @@ what-time:
   de: L'allemand demande à quel point il est tard, même tôt le matin. "Wie viel Uhr ist es?" convient aussi.
   fr: «Il» ne désigne personne, mais le français l'exige, comme l'anglais et l'allemand. Les autres langues romanes s'en passent.
   it: L'italien demande au pluriel quelles heures elles sont. Le singulier "che ora è?" est correct aussi.
-  pt: "Les heures sont le sujet, d'où le pluriel «são». À une heure, la réponse passe au singulier : \"é uma hora\"."
+  pt: 'Les heures sont le sujet, d''où le pluriel «são». À une heure, la réponse passe au singulier : "é uma hora".'
   ja: La question s'ouvre d'ordinaire par «今», "maintenant". Remplacez «何-» par un nombre, et vous avez l'heure.
 no-time:
   from: 1d2886
@@ -113,7 +113,7 @@ get-up-early:
   de: Le verbe "aufstehen", se mettre debout, se coupe en deux, et les deux adverbes tiennent entre «stehe» et «auf».
   fr: «Toujours» doit suivre le verbe. L'anglais, l'espagnol et le portugais le placent ici devant.
   it: «Presto» signifie ici "tôt", et ailleurs "bientôt" ou "vite". Sans «mi», «alzo» lève autre chose.
-  pt: "Au Brésil, l'oral omet souvent le pronom réfléchi de «levanto». Le Portugal le garde : \"levanto-me sempre cedo\"."
+  pt: 'Au Brésil, l''oral omet souvent le pronom réfléchi de «levanto». Le Portugal le garde : "levanto-me sempre cedo".'
   ja: «起きる» signifie à la fois se réveiller et se lever. «早く» est l'adverbe tiré de "hayai", tôt.
 hurry-late:
   from: e9a077
@@ -123,7 +123,7 @@ hurry-late:
   en: «Up» ajoute l'urgence, pas une direction. «It's late» parle de l'heure, et "we're late" de votre retard.
   tr: On "fait hâte", parce qu'il "est devenu tard". «Et» est l'impératif de "etmek", faire.
   es: «Apúrate» est latino-américain, et l'Espagne dit "date prisa". Comme nom, «tarde» est l'après-midi.
-  de: "En allemand aussi, on se dépêche : «dich» ne peut pas s'omettre. À plusieurs amis, on dit \"beeilt euch\"."
+  de: 'En allemand aussi, on se dépêche : «dich» ne peut pas s''omettre. À plusieurs amis, on dit "beeilt euch".'
   fr: «Dépêche-toi» est pronominal, contrairement à l'anglais. Le français sépare «tard» de "en retard", que l'anglais confond.
   it: Le pronom «-ti» se soude à l'impératif, et l'accent reste sur la première syllabe de «sbrigati».
   pt: «Anda logo», "marche tout de suite", presse quelqu'un quoi qu'il fasse. Le Portugal dit "despacha-te".
@@ -172,13 +172,13 @@ birthday-in-may:
   labels: mon | anniversaire | être | en | mai
   keywords: né, mois, date de naissance, fête, fêter, naissance
   en: 'Un mois prend «in» et une majuscule, mais une date précise prend "on" : "on May third".'
-  tr: "\"Mon\" s'ajoute à la seconde moitié de \"naissance jour\". Après s, la terminaison \"-da\", \"en\", durcit en «-ta»."
+  tr: '"Mon" s''ajoute à la seconde moitié de "naissance jour". Après s, la terminaison "-da", "en", durcit en «-ta».'
   es: «Cumpleaños» signifie littéralement "accomplit-années". Il finit par s, mais il est ici au singulier.
   de: En allemand, on "a anniversaire", sans article. Le mois, lui, en prend un, caché dans «im».
   fr: «Anniversaire» ne nomme pas la naissance, contrairement aux mots anglais, allemand, turc et japonais.
   it: Les mois prennent souvent «a». Les Italiens disent aussi "compio gli anni a maggio", j'accomplis mes années en mai.
   pt: «Aniversário» est d'abord celui de la naissance. Au Portugal, on dit souvent "faço anos", je fais des années.
-  ja: "Les mois sont numérotés : «五月» est le \"mois cinq\". L'anniversaire est simplement mai, sans \"en\"."
+  ja: 'Les mois sont numérotés : «五月» est le "mois cinq". L''anniversaire est simplement mai, sans "en".'
 watch-slow:
   from: e99a64
   labels: ma | montre | être | en retard
@@ -224,7 +224,7 @@ since-when:
   glosses: what = quel | have = as
   en: Un état né dans le passé prend «have» et «known», et non le présent. «Since when» marque la surprise ; "how long" est neutre.
   tr: «Beri», "depuis", suit son groupe et lui impose la terminaison «-dan». "Quand" se dit littéralement "quel temps".
-  es: "Tu le sais toujours : «sabes» est donc au présent, comme en français. «Lo» représente la nouvelle."
+  es: 'Tu le sais toujours : «sabes» est donc au présent, comme en français. «Lo» représente la nouvelle.'
   de: «Seit» va avec le présent, comme "depuis". Le "quand" des questions est «wann», jamais "wenn".
   fr: Le français familier affirme, puis ajoute «depuis quand» à la fin. Toutes les autres lignes commencent par là.
   it: «Da» et un présent vont du passé jusqu'à maintenant, comme "depuis". «Lo», "le", précède le verbe.
@@ -255,7 +255,7 @@ talk-after-dinner:
   fr: «On» et un présent suffisent à proposer. Le français est seul ici à rappeler le sujet de la discussion, avec «en».
   it: «Parliamo» signifie à la fois "nous parlons" et "parlons". «Dopo cena» est une locution sans article.
   pt: «Vamos», littéralement "allons", exprime une suggestion. Comme "dîner", «jantar» est à la fois le nom et le verbe.
-  ja: "«後» est un nom : on parle \"à l'après du dîner\". Le ō long de «話そう» exprime une suggestion familière."
+  ja: '«後» est un nom : on parle "à l''après du dîner". Le ō long de «話そう» exprime une suggestion familière.'
 time-flies:
   from: ed6b16
   labels: le | temps | passer | si | vite
@@ -303,7 +303,7 @@ train-on-time:
   es: «A tiempo» couvre nos "à l'heure" et "à temps". Le «-ó» accentué marque le passé ; "llego" signifierait "j'arrive".
   de: «Pünktlich» vient de "Punkt", le point, comme "ponctuel". Il se place entre les deux moitiés de "ankommen", arriver.
   fr: Le français distingue «à l'heure» de "à temps", ce que ne fait pas l'espagnol. «Arrivé» prend l'auxiliaire être, comme en italien.
-  it: "«Orario» est l'horaire : le train est \"dans l'horaire\". En retard, il est \"in ritardo\"."
+  it: '«Orario» est l''horaire : le train est "dans l''horaire". En retard, il est "in ritardo".'
   pt: «No horário», c'est "dans l'horaire". Au Portugal, un train est un "comboio" et arrive "a horas".
   ja: Après un nom, «-通り» signifie "conformément à", ici à l'heure fixée. «電車» est littéralement un "véhicule électrique".
 slept-all-day:
@@ -368,7 +368,7 @@ first-time:
   es: Une fois est une «vez», jamais "tiempo". Le mot est féminin, d'où «primera».
   de: Une fois est un «Mal», et non "Zeit". On retrouve le mot dans "einmal", une fois.
   fr: Le français dit «la première fois», sans préciser pour qui. L'anglais et les autres langues romanes ajoutent "ma".
-  it: "«Volta», à l'origine un tour, compte les fois. Il ouvre aussi les contes : \"c'era una volta\"."
+  it: '«Volta», à l''origine un tour, compte les fois. Il ouvre aussi les contes : "c''era una volta".'
   pt: «Vez» est aussi le tour. Ôtez «primeira», et vous dites "c'est mon tour".
   ja: «初めて» signifie à lui seul "pour la première fois". Il est apparenté à la salutation "hajimemashite".
 almost-midnight:
@@ -392,7 +392,7 @@ until-when:
   en: L'anglais demande la durée du séjour, même s'il attend une date. "Until when" se comprend, mais paraît raide.
   tr: «Kadar» signifie "jusque" quand le mot précédent finit par «-a», "à". «Ne zaman-», c'est "quel temps".
   es: Rester quelque part est le pronominal "quedarse". Sans «se», «queda» signifie "il reste" ou "se trouve".
-  de: "«Bis wann» compte pour un seul élément : le verbe est donc bien en deuxième place. Le présent vaut pour les projets."
+  de: '«Bis wann» compte pour un seul élément : le verbe est donc bien en deuxième place. Le présent vaut pour les projets.'
   fr: «Jusqu'à» unit deux prépositions, comme l'italien et le turc. L'anglais, lui, demande plutôt combien de temps.
   it: Un visiteur "s'arrête" quelque part, avec le pronominal «si ferma». "Jusqu'à" tient en deux mots, «fino a».
   pt: Le présent «fica» vaut pour un projet. «Até» est le même "jusqu'à" que dans l'au revoir "até logo".
@@ -428,10 +428,10 @@ come-if-time:
   labels: je (venir) | venir | si | je (avoir) | avoir | temps
   keywords: peut-être, invitation, passer, occupé, ça dépend, disponible
   en: Seule la principale prend "will". Après «if», le présent «have» vaut pour l'avenir, comme après "si".
-  tr: "\"Si\" est la terminaison «-sa», et sa proposition vient d'abord. Littéralement \"si mon temps advient, je viendrai\"."
+  tr: '"Si" est la terminaison «-sa», et sa proposition vient d''abord. Littéralement "si mon temps advient, je viendrai".'
   es: «Si» prend ici le présent, jamais le futur. En espagnol, se rendre chez l'interlocuteur, c'est "aller", d'où «iré».
   de: «Wenn» renvoie «habe» à la fin de sa proposition. Il peut aussi signifier "quand", tandis que "falls" veut seulement dire "si".
   fr: Avec «viendrai», on adopte le point de vue de l'interlocuteur. L'espagnol, le portugais et le japonais disent ici qu'ils iront.
-  it: "L'oral met le présent des deux côtés de «se». Contrairement à nous, l'italien permet aussi deux futurs : \"verrò se avrò tempo\"."
+  it: 'L''oral met le présent des deux côtés de «se». Contrairement à nous, l''italien permet aussi deux futurs : "verrò se avrò tempo".'
   pt: «Se» prend le subjonctif futur «tiver» pour ce qui peut arriver. Se rendre chez l'interlocuteur, c'est "aller", d'où «vou».
-  ja: "\"Si\" est la terminaison «-たら», et sa proposition vient d'abord. Se rendre chez l'interlocuteur, c'est «行く», \"aller\"."
+  ja: '"Si" est la terminaison «-たら», et sa proposition vient d''abord. Se rendre chez l''interlocuteur, c''est «行く», "aller".'

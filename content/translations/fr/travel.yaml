@@ -20,7 +20,7 @@ lost-passport:
   de: Le passé de l'oral a deux parties, comme le nôtre, mais «habe» vient en deuxième place et «verloren» attend tout à la fin.
   fr: «Ai perdu» couvre deux temps que l'anglais distingue, "lost" et "have lost". Le français précise «mon», là où l'italien se contente de l'article.
   it: Quand le possesseur est évident, l'italien emploie le simple article «il» au lieu de "mon".
-  pt: "Le passé en un mot «perdi» sert aussi pour ce qui vient d'arriver. Le Portugal ajoute un article : \"o meu passaporte\"."
+  pt: 'Le passé en un mot «perdi» sert aussi pour ce qui vient d''arriver. Le Portugal ajoute un article : "o meu passaporte".'
   ja: Ni "je" ni "mon" ne sont dits. Si vous ne nommez personne d'autre, la perte comme le passeport sont les vôtres.
 want-ticket:
   from: a7e390
@@ -51,7 +51,7 @@ seat-free:
   from: 1dfc88
   labels: être | cette | place | libre
   keywords: siège, occupé, pris, s'asseoir, disponible, fauteuil
-  en: "«Free» signifie ici libre, et non gratuit. Beaucoup demandent l'inverse : \"is this seat taken?\", cette place est-elle prise ?"
+  en: '«Free» signifie ici libre, et non gratuit. Beaucoup demandent l''inverse : "is this seat taken?", cette place est-elle prise ?'
   tr: Le turc demande si la place est vide. La particule interrogative «mu» règle sa voyelle sur le o de «boş».
   es: Être libre est un état passager, d'où «está». Gratuit se dit avec un autre mot, "gratis".
   de: «Platz» est un siège, de l'espace ou une place publique, comme en français. Dans le train, on abrège souvent en "ist hier noch frei?".
@@ -75,7 +75,7 @@ call-taxi:
   from: def49f
   labels: pouvoir | vous | appeler | me | un | taxi
   keywords: commander, chauffeur, course, VTC, hôtel, réception
-  glosses: "pt/mim = moi | tr/çağırabilir = appeler-pouvoir : appeler + pouvoir + présent"
+  glosses: 'pt/mim = moi | tr/çağırabilir = appeler-pouvoir : appeler + pouvoir + présent'
   en: On semble demander si c'est possible, mais chacun y entend une requête. Les Américains disent aussi "cab".
   tr: «Çağır-», c'est appeler quelqu'un pour qu'il vienne. Appeler pour parler au téléphone se dit "aramak".
   es: «Puede» est la forme de "usted", le vous de politesse. On peut aussi "pedir un taxi", en demander un.
@@ -132,7 +132,7 @@ stay-two-weeks:
   de: Le présent suffit pour un projet arrêté. L'allemand n'a pas besoin ici du futur.
   fr: «Vais» fait un futur avec le verbe aller, comme en portugais. Et nos "quinze jours" sont pour un Allemand "vierzehn Tage", quatorze.
   it: La terminaison accentuée «-ò», sur le radical du futur «rester-», dit "je resterai" en un mot.
-  pt: "Le nombre deux s'accorde en genre : «duas» avec le féminin «semanas», mais \"dois dias\"."
+  pt: 'Le nombre deux s''accorde en genre : «duas» avec le féminin «semanas», mais "dois dias".'
   ja: "Le japonais n'a pas de futur : «-します» vaut aussi pour les projets. Une durée ne prend pas de particule."
 need-visa:
   from: b4341d
@@ -191,7 +191,7 @@ flight-canceled:
   labels: le | vol | annuler
   keywords: annulation, avion, supprimé, aéroport, compagnie aérienne, grève
   glosses: was = fut
-  en: "Le passif avec «was» ne dit pas qui a annulé. L'orthographe britannique double le l : \"cancelled\"."
+  en: 'Le passif avec «was» ne dit pas qui a annulé. L''orthographe britannique double le l : "cancelled".'
   tr: Le nom «iptal» a besoin d'un auxiliaire, que le «-il-» met au passif.
   es: L'oral préfère un "ils" anonyme au passif, comme notre "on". "El vuelo fue cancelado" fait annonce officielle.
   de: Le passif se construit avec «wurde», "devint". «Gestrichen» signifie rayé, comme d'une liste.
@@ -229,7 +229,7 @@ take-our-photo:
   from: c3e15a
   labels: pouvoir | vous | prendre | notre | photo
   keywords: photographier, appareil, portrait, souvenir, selfie, cliché
-  glosses: "a = une | tr/çekebilir = prendre-pouvoir : prendre + pouvoir + présent"
+  glosses: 'a = une | tr/çekebilir = prendre-pouvoir : prendre + pouvoir + présent'
   en: «Our picture» est une photo qui nous montre, et non une photo qui nous appartient.
   tr: Le verbe pour photographier, «çek-», signifie aussi "tirer". Ceux qui posent figurent dans la terminaison «-ımız-», "notre".
   es: «Nos» passe devant les deux verbes. En Espagne, le verbe habituel est "hacer" ou "sacar".
@@ -263,7 +263,7 @@ get-off-next:
   fr: «Au» fond "à" et "le" en un mot. Le seul verbe «descends» suffit, là où l'anglais et l'allemand ajoutent une particule.
   it: «Fermata» vient de "fermare", qui signifie arrêter et non fermer. Dans un bus bondé, on dit juste «alla prossima».
   pt: Au Brésil, un arrêt de bus est un «ponto», un point. Au Portugal, c'est une "paragem".
-  ja: "«次» est un nom : «の» le relie donc à l'arrêt. Un «停留所» sert aux bus et aux tramways ; les trains s'arrêtent à une \"eki\"."
+  ja: '«次» est un nom : «の» le relie donc à l''arrêt. Un «停留所» sert aux bus et aux tramways ; les trains s''arrêtent à une "eki".'
 been-to-japan:
   from: 7a4d1a
   labels: tu | déjà | aller | à | Japon
@@ -273,7 +273,7 @@ been-to-japan:
   tr: Une apostrophe sépare un nom propre de sa terminaison. «Hiç» signifie "déjà" dans une question et "jamais" avec une négation.
   es: «Alguna vez», "quelque fois", joue le rôle de notre "déjà". On demande aussi "has estado en", as-tu été à.
   de: L'allemand demande si tu y étais déjà une fois. «Schon mal» est plus détendu que "jemals".
-  fr: "Le français donne un article aux pays, et leur genre décide de la préposition : «au Japon», mais \"en Chine\". L'italien dit \"in\" pour les deux."
+  fr: 'Le français donne un article aux pays, et leur genre décide de la préposition : «au Japon», mais "en Chine". L''italien dit "in" pour les deux.'
   it: «Mai» signifie ici "déjà", mais seul, en réponse, il veut dire "jamais". À une femme, dites "stata".
   pt: «Já» avec le passé interroge sur toute votre vie. Pour dire oui, répondez simplement «já».
   ja: Un verbe au passé suivi de «ことある» demande si cette expérience existe dans votre vie.
@@ -299,7 +299,7 @@ stop-here:
   es: «Pare» est l'impératif de politesse. C'est aussi le mot des panneaux stop dans une bonne part de l'Amérique du Sud.
   de: L'impératif de politesse garde «Sie». «Bitte» se glisse au milieu, entre les deux moitiés de "anhalten".
   fr: Dans «arrêtez-vous», le chauffeur s'arrête lui-même, comme en italien. L'anglais et l'espagnol n'ont pas besoin de ce pronom.
-  it: "Le pronom réfléchi «si» précède l'impératif de politesse. Pour un ami, il passe à la fin : \"fermati\"."
+  it: 'Le pronom réfléchi «si» précède l''impératif de politesse. Pour un ami, il passe à la fin : "fermati".'
   pt: «Pare» est l'ordre tout simple. En taxi, les Brésiliens l'adoucissent souvent en "pode parar aqui", vous pouvez vous arrêter ici.
   ja: «止めて» signifie arrêter quelque chose, ici la voiture. Pour demander à un piéton de s'arrêter, on dit "tomatte".
 exchange-money:
@@ -308,7 +308,7 @@ exchange-money:
   keywords: devises, bureau de change, banque, espèces, euros, dollars
   glosses: the = les | it/soldi = sous
   en: «Can» passe devant «I» pour interroger. «Money» est l'argent, pas la monnaie, et ne prend aucun article.
-  tr: "La racine «boz-» signifie \"casser\" : on fait casser son argent. «-dur-» montre qu'un autre le fait pour vous."
+  tr: 'La racine «boz-» signifie "casser" : on fait casser son argent. «-dur-» montre qu''un autre le fait pour vous.'
   es: «Cambiar» signifie changer comme échanger. On vous indiquera une "casa de cambio".
   de: L'argent précède son verbe. «Geld wechseln» signifie aussi faire de la monnaie.
   fr: Seul le français met ici un partitif, «de l'argent». L'italien dit "les sous", et les autres langues laissent le nom sans article.
@@ -325,7 +325,7 @@ backpack-mine:
   es: «Mía» s'accorde au féminin avec «mochila», même si le propriétaire est un homme.
   de: L'allemand parlé dit "le sac là" pour "ce sac-là", et ce sac vous appartient.
   fr: Le premier «à» dit la sorte de sac, le second son propriétaire. «Ce» ne précise pas la distance, contrairement à l'anglais "this" ou "that".
-  it: "\"Quel\" s'allonge en «quello» devant un z. «Mio» signifie à la fois \"mon\" et \"à moi\"."
+  it: '"Quel" s''allonge en «quello» devant un z. «Mio» signifie à la fois "mon" et "à moi".'
   pt: «Aquela» désigne ce qui est loin de vous deux. Si le sac est près de votre interlocuteur, dites "essa".
   ja: «の» après "je" donne "le mien". «リュック» est l'abrégé de l'allemand "Rucksack".
 packed-bags:
@@ -348,7 +348,7 @@ just-landed:
   glosses: the = la | are = sommes | finished = a-fini
   en: Là où nous disons "venir de", l'anglais met l'adverbe «just» et un passé. Les Britanniques préfèrent "we've just landed".
   tr: «Az önce», c'est "un peu avant". Le même verbe sert à l'avion qui atterrit et au passager qui descend.
-  es: "Notre \"venir de\" se dit avec un autre verbe au présent : \"nous finissons d'atterrir\". «Aterrizar» vient de \"tierra\", terre."
+  es: 'Notre "venir de" se dit avec un autre verbe au présent : "nous finissons d''atterrir". «Aterrizar» vient de "tierra", terre.'
   de: Avec un passé, «gerade» correspond à "venir de". Avec un présent, il correspond à "être en train de".
   fr: Le français dit le passé tout proche avec un verbe de mouvement, «vient», au présent. L'anglais, l'allemand et l'italien emploient un adverbe.
   it: «Appena», à peine, se place entre l'auxiliaire et le participe. Un groupe de femmes dirait "atterrate".
@@ -379,7 +379,7 @@ what-to-visit:
   fr: Le français réserve «visiter» aux lieux et rend visite aux gens. L'anglais et l'espagnol ont un seul verbe pour les deux.
   it: Faites durer le double m de «dovremmo». Avec un seul m, "dovremo" signifie nous devrons.
   pt: Le mot interrogatif est la paire «o que». Pour une première visite, les Brésiliens disent aussi "conhecer", connaître.
-  ja: "On demande conseil ainsi : \"c'est bien si l'on visite où ?\". La réponse étant un lieu, le mot interrogatif est «どこ»."
+  ja: 'On demande conseil ainsi : "c''est bien si l''on visite où ?". La réponse étant un lieu, le mot interrogatif est «どこ».'
 out-of-gas:
   from: 13cb4f
   labels: nous | être | à court de | essence

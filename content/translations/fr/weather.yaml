@@ -3,7 +3,7 @@ raining:
   labels: il | pleuvoir
   keywords: pluie, averse, bruine, mouillé, parapluie, pleuvoir
   glosses: tr/Yağmur = pluie | ja/雨 = pluie | en/It's = il-est
-  en: "Comme notre \"il\", «it» ne désigne rien : une phrase anglaise a simplement besoin d'un sujet."
+  en: 'Comme notre "il", «it» ne désigne rien : une phrase anglaise a simplement besoin d''un sujet.'
   tr: La pluie elle-même est le sujet, et le nom et le verbe ont la même racine, «yağ-».
   es: Les verbes de météo ne prennent aucun sujet. "Llueve" tout seul convient aussi.
   de: L'allemand exige le sujet vide «es». Un seul présent sert à l'habitude et à l'instant, comme en français.
@@ -43,7 +43,7 @@ hot-today:
   glosses: en/It's = il-est
   en: Faute d'autre chose à désigner, «it» se comprend comme le temps. "Warm" est agréable, tandis que «hot» peut être excessif.
   tr: Le turc nomme un vrai sujet, «hava», le temps. «Sıcak» va de la douce chaleur à la canicule.
-  es: "Le temps \"fait chaleur\" : «calor» est un nom. L'adjectif \"caliente\" sert à des choses comme la soupe."
+  es: 'Le temps "fait chaleur" : «calor» est un nom. L''adjectif "caliente" sert à des choses comme la soupe.'
   de: Avec «heute» en tête, «es» passe derrière le verbe. Le ß de «heiß» est un s dur.
   fr: En français, «il fait» chaud, comme en espagnol et en italien. L'anglais et l'allemand emploient le verbe être.
   it: «Caldo» signifie chaud, malgré sa ressemblance avec l'anglais "cold". Le verbe est «fa», "fait", sans sujet.
@@ -70,7 +70,7 @@ will-snow:
   en: «Snow» est ici un verbe, et «will» en fait une prévision. «Tonight» couvre nos "ce soir" et "cette nuit".
   tr: "Neige, pluie et grêle partagent le verbe «yağ-» : c'est le nom qui dit ce qui tombe. «-acak» marque le futur."
   es: «Va a», notre futur proche, est le futur de tous les jours. Un présentateur dirait peut-être "nevará", en un mot.
-  de: "Cette nuit se dit \"aujourd'hui nuit\". «Heute Nacht» peut aussi désigner la nuit dernière : c'est le verbe qui tranche."
+  de: 'Cette nuit se dit "aujourd''hui nuit". «Heute Nacht» peut aussi désigner la nuit dernière : c''est le verbe qui tranche.'
   fr: Le français sépare «cette nuit» de "ce soir". L'anglais, l'espagnol et le portugais ont une seule expression pour les deux.
   it: Le futur est dans la terminaison «-erà». Le h qui la précède ne sert qu'à garder dur le c de "nevicare".
   pt: Cette nuit se dit "aujourd'hui à la nuit". «Vai» forme le futur, suivi directement de l'infinitif, comme chez nous.
@@ -80,11 +80,11 @@ sun-shining:
   labels: le | soleil | briller
   keywords: beau temps, ensoleillé, il fait beau, lumineux, dégagé, briller
   en: «Is shining» parle de cet instant. "The sun shines" énoncerait une vérité générale.
-  tr: "Le radical \"parla-\" change sa dernière voyelle devant «-yor». Quand le soleil paraît, il \"s'ouvre\" : \"güneş açtı\"."
+  tr: 'Le radical "parla-" change sa dernière voyelle devant «-yor». Quand le soleil paraît, il "s''ouvre" : "güneş açtı".'
   es: Le verbe peut venir en tête quand on décrit une scène. Pour dire simplement qu'il fait beau, on dit "hace sol".
   de: En allemand, le soleil est féminin et la lune masculine. «Scheint» signifie aussi "semble".
   fr: Le français garde «le soleil» devant son verbe. L'espagnol et l'italien commencent ici par le verbe.
-  it: "Le sujet suit le verbe quand tout l'événement est la nouvelle. Plus simple : \"c'è il sole\", il y a le soleil."
+  it: 'Le sujet suit le verbe quand tout l''événement est la nouvelle. Plus simple : "c''è il sole", il y a le soleil.'
   pt: Avec «está», la forme en «-ndo» vaut "être en train de". Au Brésil, le l de «sol» se prononce "ou".
   ja: «日» désigne à la fois le soleil et le jour. La langue familière abrège "tette iru" en «照ってる».
 windy-outside:
@@ -110,7 +110,7 @@ thirty-degrees:
   es: «Hace» reste au singulier, comme "il fait". On dit aussi "estamos a treinta grados", nous sommes à trente degrés.
   de: Le verbe s'accorde au pluriel avec le nombre, mais «Grad», unité de mesure, reste au singulier.
   fr: «Il fait» reste au singulier, quel que soit le nombre. L'allemand et l'italien mettent ici le verbe au pluriel.
-  it: "L'italien compte les degrés comme des objets : \"il y en a trente\"."
+  it: 'L''italien compte les degrés comme des objets : "il y en a trente".'
   pt: 'Le temps "est en train de faire" trente degrés. Le Portugal emploie un verbe au pluriel : "estão trinta graus".'
   ja: «三十» signifie "trois dizaines". «気温» ne vaut que pour l'air ; la température du corps est "taion".
 storm-coming:
@@ -156,7 +156,7 @@ put-on-coat:
   labels: mettre | ton | le | manteau
   keywords: veste, blouson, s'habiller, se couvrir, froid, enfiler
   glosses: put = mets | yourself = toi | pull = tire | tr/giy = mets | ja/着て = mets
-  en: "«On» peut aussi passer à la fin : \"put your coat on\". Avec le pronom \"it\", c'est obligatoire."
+  en: '«On» peut aussi passer à la fin : "put your coat on". Avec le pronom "it", c''est obligatoire.'
   tr: Après une voyelle, "ton" est la seule lettre «-n-». «Giy» signifie à la fois mettre et porter.
   es: «Pon-» est l'impératif court et irrégulier de "poner", mettre. Avec «-te», "sur toi", le manteau se contente de «el».
   de: On tire un vêtement sur soi, et seul le dernier mot le dit. Avec "aus" à la place de «an», on l'enlève.
@@ -172,7 +172,7 @@ love-fall:
   en: «Fall», la chute des feuilles, est le nom américain habituel. Les Britanniques disent "autumn".
   tr: «Bayıl-» signifie aussi s'évanouir, et ce que l'on adore prend la terminaison "à". «Sonbahar-» est littéralement le "dernier printemps".
   es: La saison est le sujet, et elle vous enchante. «Encanta» est déjà fort, et ne prend donc pas "mucho".
-  de: "«Herbst» est parent de l'anglais \"harvest\", la récolte. Les quatre saisons sont masculines : comme complément, il prend donc «den»."
+  de: '«Herbst» est parent de l''anglais "harvest", la récolte. Les quatre saisons sont masculines : comme complément, il prend donc «den».'
   fr: Pour une chose, "aimer" ne dit qu'un goût, et l'enthousiasme demande «adore». L'anglais et l'allemand gardent leur verbe de l'amour.
   it: «Adoro» est un enthousiasme de tous les jours, comme "j'adore". La saison ne peut pas se passer ici de son article.
   pt: «Adoro» prend son complément directement, contrairement au plus tiède "gosto de". Au Brésil, cette saison va de mars à juin.
@@ -208,9 +208,9 @@ if-rains:
   keywords: annuler, pluie, rester à la maison, mauvais temps, sortie, projet
   glosses: will-not = futur-pas | there = y | tr/Yağmur = pluie | ja/雨 = pluie | es/voy = je-vais
   en: Après «if», le verbe reste au présent, comme après "si". «Won't» est la contraction irrégulière de "will not".
-  tr: "La terminaison «-sa» signifie \"si\" : la condition n'apparaît donc qu'à la fin de sa proposition."
+  tr: 'La terminaison «-sa» signifie "si" : la condition n''apparaît donc qu''à la fin de sa proposition.'
   es: Pour un projet, les deux verbes peuvent rester au présent. «Si» sans accent pose la condition ; avec accent, il signifie "oui".
-  de: "Toute la proposition en «wenn» occupe la première place : «gehe» vient ensuite, et deux verbes se touchent à la virgule."
+  de: 'Toute la proposition en «wenn» occupe la première place : «gehe» vient ensuite, et deux verbes se touchent à la virgule.'
   fr: Le français met un vrai futur, «irai», là où l'allemand et les autres langues romanes gardent le présent. Devant ce futur, le "y" de "j'y vais" tombe.
   it: L'italien aime dire où l'on ne va pas, et ajoute «ci», notre "y". Le présent vaut pour l'avenir.
   pt: «Chover» ressemble à l'infinitif, mais c'est le subjonctif futur, employé après «se» pour ce qui peut arriver.
@@ -262,8 +262,8 @@ sit-in-shade:
   en: Le «'s» abrège "us", nous. «Shade» est l'ombre qui abrite du soleil, et "shadow" celle que projette un objet.
   tr: Les terminaisons font tous les liens. «-de» signifie "dans", et «-alım» exprime une suggestion.
   es: La forme "sentemos" perd son dernier s quand on lui attache «-nos», nous. «Sombra» a donné "sombrero".
-  de: "S'asseoir est un mouvement : «in» prend donc «den». Une fois assis, on est \"im Schatten\"."
-  fr: "La préposition change le sens : «à l'ombre» abrite, et \"dans l'ombre\" cache. L'anglais a pour cela deux noms."
+  de: 'S''asseoir est un mouvement : «in» prend donc «den». Une fois assis, on est "im Schatten".'
+  fr: 'La préposition change le sens : «à l''ombre» abrite, et "dans l''ombre" cache. L''anglais a pour cela deux noms.'
   it: «-iamo-» exprime une suggestion, et «-ci» ajoute "nous". «All'» fond "a" et "la" devant une voyelle.
   pt: «Vamos», "allons", sert couramment à proposer. «Na» fond "em" et "a".
   ja: Le ō long à la fin de «座ろう» en fait une suggestion. «日陰» s'écrit "soleil" plus "ombre".
@@ -316,7 +316,7 @@ summers-humid:
   fr: Une généralité exige «les», dont l'anglais se passe. «Humides» ne dit rien de la chaleur, contrairement aux mots allemand et japonais.
   it: «Estati» finit par i, mais il est féminin, comme le montrent «le» et «umide». La chaleur moite a son propre nom, "afa".
   pt: Le singulier "verão" devient «verões» au pluriel. Le Portugal écrit "húmidos", avec un h muet.
-  ja: "«蒸し暑い» réunit \"vapeur\" et \"chaud\". «ここ» sert de nom : on dit donc \"l'été d'ici\"."
+  ja: '«蒸し暑い» réunit "vapeur" et "chaud". «ここ» sert de nom : on dit donc "l''été d''ici".'
 dark-early:
   from: a22756
   labels: il | devenir | sombre | tôt | en | hiver
@@ -352,15 +352,15 @@ sea-calm:
   fr: «Mer» est féminin, alors que ses cousins romans sont ici masculins, et le mot allemand neutre.
   it: Le e de «mare» cache son genre, mais «il» et «calmo» montrent qu'il est masculin. Une mer agitée est "mosso", remuée.
   pt: «Estava» décrit la mer ce jour-là. "Era calmo" dirait qu'elle était toujours calme à cet endroit.
-  ja: "«穏やか» est de ces adjectifs qui ne se conjuguent pas : «でした» porte donc le passé. Il convient aussi à une personne douce."
+  ja: '«穏やか» est de ces adjectifs qui ne se conjuguent pas : «でした» porte donc le passé. Il convient aussi à une personne douce.'
 wear-sunscreen:
   from: a20805
   labels: pas | oublier | la | soleil | crème
   keywords: écran total, protection, coup de soleil, plage, indice, bronzer
   glosses: en/the = le | tr/unutma = oublie-pas | es/olvides = oublie | es/el = le | de/Vergiss = oublie | pt/esquece = oublie | pt/o = le | ja/忘れないで = oublie-pas
-  en: "«Sunscreen» dit ce qu'il fait : écran au soleil. Au Royaume-Uni, c'est souvent \"sun cream\"."
+  en: '«Sunscreen» dit ce qu''il fait : écran au soleil. Au Royaume-Uni, c''est souvent "sun cream".'
   tr: Avec l'accent juste avant «-ma», cette terminaison interdit. Accentuez «-ma» lui-même, et le mot devient le nom "l'oubli".
-  es: "L'ordre négatif prend le subjonctif : \"olvida\" devient «olvides». Bien des pays disent aussi \"bloqueador\"."
+  es: 'L''ordre négatif prend le subjonctif : "olvida" devient «olvides». Bien des pays disent aussi "bloqueador".'
   de: '«Nicht» vient tout à la fin : jusque-là, on entend "oublie la crème solaire".'
   fr: Le soleil devient un adjectif, «solaire», après le nom. L'anglais, l'allemand et le turc placent devant lui le nom du soleil.
   it: Pour interdire quelque chose à un ami, l'italien emploie «non» et l'infinitif.
@@ -372,7 +372,7 @@ see-stars:
   keywords: nuit, ciel étoilé, dégagé, constellations, observer, visible
   glosses: one = on | es/ven = voient | it/vedono = voient
   en: Ce «you» désigne n'importe qui, comme "on". L'anglais aime ajouter «can» aux verbes voir et entendre.
-  tr: "Les étoiles sont le sujet. Ajouté à «gör-», voir, «-ün-» donne \"être visible\" : aucun observateur n'est nommé."
+  tr: 'Les étoiles sont le sujet. Ajouté à «gör-», voir, «-ün-» donne "être visible" : aucun observateur n''est nommé.'
   es: «Se ven» signifie "se voient". Le verbe est au pluriel, car les étoiles en sont le sujet.
   de: «Man» est notre "on". Avec deux n et une majuscule, "Mann" est un homme.
   fr: «On voit» se passe du verbe pouvoir, qu'ajoutent l'anglais et l'allemand. L'espagnol et l'italien disent que les étoiles se voient.
@@ -385,7 +385,7 @@ depends-on-weather:
   keywords: temps, peut-être, prévisions, projets, conditions, selon
   glosses: it:from-the = du | en/on = sur
   en: «Depends» va avec «on», sur, et jamais avec "of", de. "It depends" est aussi une réponse complète.
-  tr: "Le projet est \"lié au\" temps. «Bağlı» est un adjectif : la phrase n'a donc pas de verbe."
+  tr: 'Le projet est "lié au" temps. «Bağlı» est un adjectif : la phrase n''a donc pas de verbe.'
   es: Comme chez nous, cela dépend "de", et "de" plus "el" donne obligatoirement «del». L'Espagne dit "depende del tiempo".
   de: Cela "pend du" temps, la même image que dans la racine latine de "dépendre". «Vom» est la contraction de "von dem".
   fr: «Météo» évite le double sens de "temps", que l'italien et le portugais gardent ici. Le français a aussi besoin du sujet «ça».
@@ -410,14 +410,14 @@ sunny-but-cold:
   labels: être (ensoleillé) | ensoleillé | mais | être (froid) | froid
   keywords: soleil, frais, ensoleillé, froid sec, glacial, beau temps
   glosses: de/ist = est | it/C' = y | it/è = est | pt/está = est | en/It's = il-est | en/it's = il-est
-  en: "«But» relie deux phrases entières, chacune avec son «it» vide. En plus court : \"it's sunny but cold\"."
+  en: '«But» relie deux phrases entières, chacune avec son «it» vide. En plus court : "it''s sunny but cold".'
   tr: «Hava» est le sujet des deux moitiés, et ne se dit qu'une fois. «Ama» se tient entre elles, sans virgule.
   es: «Pero» ajoute un contraste et suit une virgule. Le temps "fait" à la fois soleil et froid.
   de: "«Aber» ne touche pas à l'ordre des mots : «es ist» reste identique dans les deux moitiés. Le second s'omet souvent."
   fr: «Il fait beau» dit le soleil sans le nommer. L'anglais, l'allemand, le turc et les autres langues romanes le nomment.
-  it: "Les deux moitiés, de part et d'autre de «ma», ont des verbes différents : \"il y a\" le soleil, mais \"il fait\" froid."
-  pt: "«Mas» est notre \"mais\". Beaucoup de Brésiliens le prononcent comme \"mais\", plus : seule l'orthographe les distingue alors."
-  ja: "«けど», \"mais\", s'accroche à la fin de la première moitié : la pause vient donc après lui, et non avant."
+  it: 'Les deux moitiés, de part et d''autre de «ma», ont des verbes différents : "il y a" le soleil, mais "il fait" froid.'
+  pt: '«Mas» est notre "mais". Beaucoup de Brésiliens le prononcent comme "mais", plus : seule l''orthographe les distingue alors.'
+  ja: '«けど», "mais", s''accroche à la fin de la première moitié : la pause vient donc après lui, et non avant.'
 stayed-because-snowed:
   from: d9f753
   labels: nous | rester | parce que | il | neiger

@@ -2,7 +2,7 @@ call-tomorrow:
   from: a3ca20
   labels: pouvoir | tu | appeler | me | demain
   keywords: téléphoner, coup de fil, rappeler, joindre, téléphone, contacter
-  glosses: "Q-you = Q-tu | en:could = pourrais | de:could = pourrais | es:could = pourrais | it:could = pourrais | tr/arayabilir = appeler-pouvoir : appeler + pouvoir + présent"
+  glosses: 'Q-you = Q-tu | en:could = pourrais | de:could = pourrais | es:could = pourrais | it:could = pourrais | tr/arayabilir = appeler-pouvoir : appeler + pouvoir + présent'
   en: «Could» en tête fait la question, avec plus de douceur que "can". «Me» suit le verbe.
   tr: Le suffixe «-abil-» signifie "pouvoir". La particule interrogative s'écrit à part et reçoit la terminaison de "tu".
   es: La terminaison de «podrías» dit "tu", et «-me» s'attache à la fin de l'infinitif.
@@ -41,12 +41,12 @@ what-job:
   from: 5bed00
   labels: quoi | vous | faire | travail
   keywords: métier, profession, emploi, boulot, dans la vie, carrière
-  glosses: "do = aux. | es/trabaja = travaillez : travailler + vous | pt/trabalha = travaille"
+  glosses: 'do = aux. | es/trabaja = travaillez : travailler + vous | pt/trabalha = travaille'
   en: Le premier «do» ne sert qu'à construire la question. Le second est le vrai verbe, faire.
   tr: Le turc demande "quel travail" vous faites. Avec le mot interrogatif «ne», on n'ajoute pas de particule.
   es: On travaille "dans" quelque chose, et «en» doit précéder «qué». On entend aussi "¿a qué se dedica?".
   de: «Beruflich» est un adverbe tiré de "Beruf", le métier. Sans lui, vous demanderiez ce que la personne fait en ce moment.
-  fr: "«Que» et «comme travail» se tiennent aux deux bouts de la question. L'italien et le turc les réunissent : \"quel travail\"."
+  fr: '«Que» et «comme travail» se tiennent aux deux bouts de la question. L''italien et le turc les réunissent : "quel travail".'
   it: «Che lavoro», c'est "quel travail". Le «fa» de politesse est une troisième personne ; à un ami, on dit "fai".
   pt: Les Brésiliens demandent "avec quoi" vous travaillez. En fin de phrase, «quê» est accentué et prend un circonflexe.
   ja: Le japonais demande quel est le travail. Le préfixe de respect «お-» montre que c'est celui de l'interlocuteur.
@@ -58,7 +58,7 @@ am-teacher:
   en: L'anglais exige «a» devant un métier. «Teacher» est identique pour une femme et un homme.
   tr: La terminaison «-im» change le nom en phrase. Accentuez-la, et le mot signifie "mon professeur".
   es: Un métier ne prend pas d'article, et un homme dit "profesor". À l'école primaire, c'est d'ordinaire une "maestra".
-  de: "La terminaison «-in» marque le féminin : un homme dit \"Lehrer\". Comme en français, pas d'article devant le métier."
+  de: 'La terminaison «-in» marque le féminin : un homme dit "Lehrer". Comme en français, pas d''article devant le métier.'
   fr: Le métier suit «suis» sans article, là où l'anglais en exige un. «Enseignante» révèle le genre, que l'anglais, le turc et le japonais taisent.
   it: «Insegnante» est identique pour une femme et un homme. On dit aussi "faccio l'insegnante", "je fais l'enseignante".
   pt: Une «professora» peut enseigner à tous les niveaux, de la maternelle à l'université. Un homme dit "professor".
@@ -112,7 +112,7 @@ cannot-hear:
   fr: Le français se passe de "pouvoir", qu'ajoutent l'anglais et l'allemand. «Ne» et «pas» encadrent le verbe avec son complément «t'».
   it: «Sento» signifie aussi "je sens". Au téléphone, il s'agit d'entendre, et "pouvoir" est inutile.
   pt: «Consigo», c'est réussir à faire quelque chose. "Não posso" laisserait entendre que le moment est mal choisi.
-  ja: "La voix est le sujet. «聞こえない» dit qu'elle n'est pas audible : \"pouvoir\" est compris dans le sens du verbe."
+  ja: 'La voix est le sujet. «聞こえない» dit qu''elle n''est pas audible : "pouvoir" est compris dans le sens du verbe.'
 busy-today:
   from: 4d6c65
   labels: je | être | très | occupé | aujourd'hui
@@ -120,7 +120,7 @@ busy-today:
   en: Le u de «busy» se prononce comme un i. Le mot décrit aussi une rue animée ou une journée chargée.
   tr: «Yoğun-» signifie "dense", et se dit de la circulation comme des gens à la journée bien remplie.
   es: 'Être occupé est un état passager : il faut «estoy», et non "soy". Une femme dit "ocupada".'
-  de: "«Heute» se place au milieu, avant l'adjectif. Tout aussi courant : \"ich habe viel zu tun\", j'ai beaucoup à faire."
+  de: '«Heute» se place au milieu, avant l''adjectif. Tout aussi courant : "ich habe viel zu tun", j''ai beaucoup à faire.'
   fr: «Aujourd'hui» cache toute une locution, "au jour d'hui". Son "hui" est le cousin de l'espagnol "hoy" et de l'italien "oggi".
   it: «Impegnato» dit que vous avez des "impegni", des engagements. Une femme dit "impegnata".
   pt: Dans le parler brésilien, «estou» se réduit à "tô". Une femme dit "ocupada", mais «muito» ne change pas.
@@ -137,12 +137,12 @@ take-break:
   fr: Le français propose par une question avec «on». Les autres langues emploient ici une forme d'invitation, comme notre "faisons".
   it: «Facciamo» signifie à la fois "nous faisons" et "faisons". Seuls la situation et le ton les distinguent.
   pt: Devant un verbe, «vamos», littéralement "allons", sert à proposer. Personne n'a besoin d'aller nulle part.
-  ja: "On \"fait\" une pause. La forme «しよう» invite l'autre à se joindre à vous : inutile de dire \"nous\"."
+  ja: 'On "fait" une pause. La forme «しよう» invite l''autre à se joindre à vous : inutile de dire "nous".'
 finish-by-friday:
   from: ae4e7f
   labels: je | finir | le | d'ici | vendredi
   keywords: délai, échéance, date limite, terminer, prêt, au plus tard
-  en: "«By» fixe une limite : vendredi au plus tard. \"Until\" décrirait ce qui dure jusqu'à vendredi."
+  en: '«By» fixe une limite : vendredi au plus tard. "Until" décrirait ce qui dure jusqu''à vendredi.'
   tr: «Kadar» suit son nom, qui prend «-ya». La forme en «-ir-» du verbe est celle des promesses.
   es: Une échéance prend «para», "pour". Le jour a besoin d'un article et s'écrit sans majuscule.
   de: «Mache» et «fertig» signifient ensemble "finir". Le présent suffit, car «bis Freitag» indique l'avenir.
@@ -167,7 +167,7 @@ agree-with-you:
   labels: je | être d'accord | avec | vous
   keywords: avis, opinion, approuver, exactement, tout à fait, raison
   glosses: to-you = à-vous | ja/私 = moi
-  en: "«Agree» est un verbe à part entière : ne mettez pas \"am\" devant, comme y pousse \"je suis d'accord\"."
+  en: '«Agree» est un verbe à part entière : ne mettez pas "am" devant, comme y pousse "je suis d''accord".'
   tr: Être d'accord, c'est se joindre à quelqu'un. La terminaison «-e», "à", joue le rôle de "avec".
   es: Il faut trois mots, "je suis d'accord", tout comme en français. Seul, «de acuerdo» signifie aussi "d'accord".
   de: Le verbe "zustimmen" se coupe en deux autour de la personne. «Ihnen», datif du "Sie" de politesse, se passe de "avec".
@@ -205,7 +205,7 @@ sign-here:
   keywords: signature, contrat, formulaire, document, parapher, papiers
   glosses: en/Sign = signez | tr/imzalayın = signez | es/Firme = signez | de/Unterschreiben = signez | it/Firmi = signez | pt/Assine = signez
   en: Le g de «sign» est muet. Il s'entend en revanche dans "signature".
-  tr: "«Burayı» est \"cet endroit\" en complément d'objet : on signe l'endroit. Le verbe vient de «imza-», signature."
+  tr: '«Burayı» est "cet endroit" en complément d''objet : on signe l''endroit. Le verbe vient de «imza-», signature.'
   es: L'impératif de politesse finit par «-e». "Firma" est l'impératif familier, et aussi la signature.
   de: Signer, c'est écrire dessous. L'impératif de politesse garde «Sie», et «bitte» se glisse au milieu.
   fr: Le «-ez» de politesse est une deuxième personne du pluriel, comme en turc. L'espagnol et l'italien vouvoient à la troisième personne.
@@ -222,14 +222,14 @@ who-in-charge:
   de: «Wer» signifie "qui". «Zuständig» qualifie la personne dont c'est le rôle de traiter l'affaire.
   fr: «Le» suffit à faire de l'adjectif «responsable» un nom, comme en italien et en portugais. L'allemand garde un simple adjectif.
   it: «Chi» se prononce comme notre "qui". «Responsabile» est aussi un titre, celui du chef d'une équipe ou d'un service.
-  pt: "Pour une femme, seul l'article change : \"a responsável\". Le mot désigne aussi le tuteur d'un enfant."
+  pt: 'Pour une femme, seul l''article change : "a responsável". Le mot désigne aussi le tuteur d''un enfant.'
   ja: «どなた» est la forme courtoise de "dare", qui. «責任者» réunit "responsabilité" et "personne".
 need-more-time:
   from: 06ca01
   labels: nous | avoir besoin | plus | temps
   keywords: délai, prolongation, retard, échéance, davantage, falloir
   glosses: is-needed = sert
-  en: "En ce sens, «time» ne se compte pas : \"more times\" voudrait dire plus de fois. Aucun \"de\" n'est nécessaire."
+  en: 'En ce sens, «time» ne se compte pas : "more times" voudrait dire plus de fois. Aucun "de" n''est nécessaire.'
   tr: Le turc dit que "notre besoin" existe. La chose nécessaire prend la terminaison «-a», "à".
   es: La terminaison «-amos» remplace "nous". Comme en français, «tiempo» désigne aussi le temps qu'il fait.
   de: «Brauchen» prend son complément sans "de". «Mehr» ne reçoit jamais de terminaison, quel que soit le nom qui suit.
@@ -279,9 +279,9 @@ my-mistake:
   from: 234e18
   labels: je | faire | une | erreur
   keywords: se tromper, faute, bêtise, désolé, excuses, gaffe
-  en: "L'anglais a deux verbes faire, \"make\" et \"do\". Une erreur prend toujours le premier : «made»."
+  en: 'L''anglais a deux verbes faire, "make" et "do". Une erreur prend toujours le premier : «made».'
   tr: «Yap-» couvre tous les sens de "faire". La terminaison du passé est «-tı-» et non "-dı-", car elle suit un p.
-  es: "Une erreur se commet plutôt qu'elle ne se fait. Tout aussi courant : \"me equivoqué\", je me suis trompé."
+  es: 'Une erreur se commet plutôt qu''elle ne se fait. Tout aussi courant : "me equivoqué", je me suis trompé.'
   de: «Habe» et «gemacht» encadrent le complément. «Fehler» désigne toute erreur ou faute, même minime.
   fr: Le français distingue «erreur», assez neutre, de "faute", qui blâme. L'allemand dit "Fehler" pour les deux.
   it: «Fatto» est le participe irrégulier de "fare". Plus court, "ho sbagliato" dit la même chose avec un seul verbe.
@@ -291,7 +291,7 @@ share-screen:
   from: 9cf136
   labels: pouvoir | tu | partager | ton | écran
   keywords: visio, visioconférence, présentation, diapositives, montrer, réunion en ligne
-  glosses: "Q-you = Q-tu | can-you = peux-tu | tr/paylaşabilir = partager-pouvoir : partager + pouvoir + présent"
+  glosses: 'Q-you = Q-tu | can-you = peux-tu | tr/paylaşabilir = partager-pouvoir : partager + pouvoir + présent'
   en: «Can you» est ici une demande, pas une question sur vos capacités. «Your» ne peut pas être omis.
   tr: «Ekran-» vient du français "écran". Il prend «-ın-» pour "ton", puis «-ı» pour marquer l'objet.
   es: «Tu» sans accent signifie "ton". Le "tu" de la question n'est que le «-es» de «puedes».
@@ -304,12 +304,12 @@ leave-message:
   from: 78db6b
   labels: pouvoir | je | laisser | un | message
   keywords: téléphone, répondeur, messagerie, commission, appel, secrétariat
-  glosses: "tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent"
+  glosses: 'tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent'
   en: Celui qui appelle demande à laisser un message, «leave» ; celui qui répond propose de le prendre, "take".
   tr: Le "je" vient tout à la fin, attaché à la particule interrogative dans «miyim». «Mesaj» n'a pas besoin d'article.
   es: «Dejar», c'est laisser, tandis que sortir se dit "salir". Un message à transmettre est aussi un "recado".
   de: «Hinterlassen» réunit "derrière" et "laisser". Au pluriel, «Nachricht» désigne aussi les informations.
-  fr: "\"Je peux\" devient «puis-je» à l'inversion. En anglais et en allemand, le verbe passe devant sans changer de forme."
+  fr: '"Je peux" devient «puis-je» à l''inversion. En anglais et en allemand, le verbe passe devant sans changer de forme.'
   it: «Posso» exprime la capacité comme la permission. Le sci de «lasciare» se prononce comme notre ch.
   pt: Un «recado» est un message à transmettre. Un texto est une "mensagem".
   ja: On demande si l'on peut solliciter un «伝言», des mots transmis. On ne "laisse" rien, car c'est un service que rend l'interlocuteur.
@@ -320,9 +320,9 @@ she-quit:
   glosses: en/quit = a-démissionné | ja/辞めた = a-démissionné
   en: «Quit» est identique au présent et au passé. «Last month» ne prend ni article ni préposition.
   tr: Rien ne dit ici si c'est une femme ou un homme qui a démissionné. «Ay» signifie à la fois "mois" et "lune".
-  es: "«Renunció» vaut pour \"il\" comme pour \"elle\" : ajoutez \"ella\" en cas de doute. L'Espagne préfère \"dejó el trabajo\"."
+  es: '«Renunció» vaut pour "il" comme pour "elle" : ajoutez "ella" en cas de doute. L''Espagne préfère "dejó el trabajo".'
   de: Le singulier «hat» montre que «sie» signifie "elle". Un employeur qui licencie emploie le même verbe.
-  fr: "La place de «dernier» change le sens : comparez avec \"le dernier mois\". L'anglais obtient la même nuance en ôtant ou en ajoutant l'article."
+  fr: 'La place de «dernier» change le sens : comparez avec "le dernier mois". L''anglais obtient la même nuance en ôtant ou en ajoutant l''article.'
   it: Démissionner, c'est se licencier soi-même. Le «-a» final de «licenziata» est le seul indice qu'il s'agit d'une femme.
   pt: Sans «se», elle aurait licencié quelqu'un d'autre. Les Brésiliens disent aussi "pediu demissão", "elle a demandé son renvoi".
   ja: '«先月» est un seul mot, "mois précédent". «彼女» peut aussi signifier "petite amie" : on emploie donc souvent le nom de la personne.'
@@ -335,7 +335,7 @@ earns-more:
   tr: C'est la terminaison «-den», "de", qui joue le rôle de "que". «O» peut signifier "il", "elle" ou "cela".
   es: Après «que», l'espagnol met «yo», "je", et jamais "mí". Comme "gagne", «gana» se dit aussi d'une victoire.
   de: «Verdient» signifie aussi "mérite". Après «als» vient «ich», et non "mich", car on compare deux sujets.
-  fr: "\"Je\" ne peut pas vivre sans verbe, d'où «moi» après «que». L'espagnol, l'allemand et le portugais gardent le pronom sujet."
+  fr: '"Je" ne peut pas vivre sans verbe, d''où «moi» après «que». L''espagnol, l''allemand et le portugais gardent le pronom sujet.'
   it: Devant un pronom, notre "que" se dit «di», d'ordinaire "de". «Lui» est exprimé ici, car il s'oppose à «me».
   pt: «Do que» signifie "que", et l'oral le réduit souvent à «que». «Ganha» sert aussi pour une victoire et pour un cadeau reçu.
   ja: «より», "que", suit la personne à qui on le compare. Il fait seul la comparaison, sans mot pour "plus".
@@ -349,7 +349,7 @@ what-you-think:
   es: «Opina» est un verbe courant pour avoir un avis. «Usted» le suit et écarte "il" ou "elle".
   de: «Meinen», c'est avoir un avis, et «dazu» renvoie au sujet discuté. "Was meinen Sie damit?" demande ce que l'on veut dire.
   fr: Le petit «en» rappelle le sujet discuté, comme l'italien "ne". L'anglais, l'espagnol et le portugais le laissent sous-entendu.
-  it: "«Ne» n'est pas une négation : c'est notre \"en\". Il demande un avis sur ce qui vient d'être dit."
+  it: '«Ne» n''est pas une négation : c''est notre "en". Il demande un avis sur ce qui vient d''être dit.'
   pt: Les avis prennent «acha», qui signifie aussi "trouve". "Pensar" désigne plutôt l'acte de réfléchir.
   ja: Le japonais demande «どう», "comment", vous pensez. Le mot "quoi" ne sert pas à demander un avis.
 client-waiting:
@@ -371,7 +371,7 @@ postpone-meeting:
   glosses: pt/Vamos = allons
   en: «Postpone» déplace toujours à plus tard. Au bureau, on dit aussi "push back", repousser.
   tr: «Ertele-» est apparenté à "ertesi", le jour ou la semaine d'après. La terminaison «-yelim» propose de le faire ensemble.
-  es: "\"Posponer\" se conjugue comme \"poner\", mettre, d'où un g irrégulier à l'impératif. \"Aplazar\" a le même sens."
+  es: '"Posponer" se conjugue comme "poner", mettre, d''où un g irrégulier à l''impératif. "Aplazar" a le même sens.'
   de: Placer le verbe avant «wir» exprime une suggestion. «Verschieben» se dit aussi d'un meuble que l'on fait glisser.
   fr: Ôter "nous" suffit à faire de «reportons» une suggestion. L'allemand garde le pronom et le place après le verbe.
   it: Le verbe réunit «ri-», "re-", et "mandare", envoyer. On renvoie la réunion à un autre jour.
@@ -384,16 +384,16 @@ like-my-job:
   en: Celui qui aime est le sujet, comme en français. «Like» désigne un état et prend donc rarement "-ing".
   tr: «Sev-» couvre le goût et l'amour, comme "aimer". Le turc met volontiers un sentiment à la forme progressive en «-iyor-».
   es: "Le travail est le sujet : il vous plaît. «Gusta» s'accorde avec «trabajo», pas avec vous."
-  de: "«Mag» s'emploie pour les choses et les gens. Pour aimer faire, on dit \"gern\" : \"ich arbeite gern\"."
+  de: '«Mag» s''emploie pour les choses et les gens. Pour aimer faire, on dit "gern" : "ich arbeite gern".'
   fr: Avec «aime», c'est la personne qui est sujet. L'espagnol et l'italien retournent la phrase, comme dans "mon travail me plaît".
   it: «Piace» signifie "plaît", et son sujet, le travail, vient en dernier. Pour plusieurs choses, il devient "piacciono".
   pt: Vous êtes le sujet, contrairement à l'espagnol "gustar". Le verbe exige "de", qui se fond avec l'article en «do».
-  ja: "«好き» est un adjectif : ce que l'on aime prend donc «が». «自分の» signifie \"son propre\"."
+  ja: '«好き» est un adjectif : ce que l''on aime prend donc «が». «自分の» signifie "son propre".'
 explain-why:
   from: 3d49b9
   labels: pouvoir | vous | expliquer | pourquoi
   keywords: raison, explication, motif, cause, comprendre, préciser
-  glosses: "tr/açıklayabilir = expliquer-pouvoir : expliquer + pouvoir + présent"
+  glosses: 'tr/açıklayabilir = expliquer-pouvoir : expliquer + pouvoir + présent'
   en: «Why» remplace toute une proposition. Pour "m'expliquer", dites "explain to me", jamais "explain me".
   tr: «Neden-» signifie "pourquoi" et "raison", et peut donc prendre les terminaisons d'un nom. Le verbe vient de «açık-», ouvert ou clair.
   es: «Por qué», en deux mots et avec accent, signifie "pourquoi". En un mot et sans accent, c'est "parce que".
@@ -407,7 +407,7 @@ call-when-finish:
   labels: je (appeler) | appeler | quand | je (finir) | finir
   keywords: téléphoner, coup de fil, terminer, plus tard, après le travail, rappeler
   en: Les deux actions sont à venir, mais seule la principale est au futur. Après «when», c'est le présent «finish» qui en tient lieu.
-  tr: "La terminaison «-ince» signifie \"quand\", et sa proposition vient d'abord. Elle n'indique ni personne ni temps : on les déduit de «ararım»."
+  tr: 'La terminaison «-ince» signifie "quand", et sa proposition vient d''abord. Elle n''indique ni personne ni temps : on les déduit de «ararım».'
   es: Quand «cuando» vise l'avenir, son verbe est au subjonctif, «termine», et non au futur. "Cuando termino" décrirait une habitude.
   de: «Wenn» renvoie le verbe «bin» à la fin de sa proposition. Il signifie "quand" et "si", tandis que "wann" demande à quel moment.
   fr: Le français garde le futur après «quand», et même un futur antérieur, «j'aurai fini». Aucune autre ligne ne met ce verbe au futur de l'indicatif.

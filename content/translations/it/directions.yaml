@@ -43,11 +43,11 @@ am-lost:
   keywords: smarrito, perdersi, persa, aiuto, strada, dove sono
   glosses: it:am = essere
   en: «Lost» è lo stato in cui ti trovi, senza riflessivo. Togli «'m», e "I lost" significa che sei stato sconfitto.
-  tr: "Come noi, il turco riferisce l'evento: \"mi sono perso\". Lo stesso verbo si usa quando spariscono le chiavi."
+  tr: 'Come noi, il turco riferisce l''evento: "mi sono perso". Lo stesso verbo si usa quando spariscono le chiavi.'
   es: Una donna dice "perdida". Altrettanto comune è "me perdí", mi sono perso.
-  de: "«Ver-» indica un'azione andata storta: camminando sei finito fuori strada. In auto è \"verfahren\"."
+  de: '«Ver-» indica un''azione andata storta: camminando sei finito fuori strada. In auto è "verfahren".'
   fr: Con «suis» ti sei perso, mentre "j'ai perdu" significa che hai perso una partita. Una donna scrive "perdue".
-  it: "Noi raccontiamo l'evento, con un riflessivo al passato. Inglese, spagnolo, francese e portoghese qui descrivono lo stato: \"sono perso\"."
+  it: 'Noi raccontiamo l''evento, con un riflessivo al passato. Inglese, spagnolo, francese e portoghese qui descrivono lo stato: "sono perso".'
   pt: Nel parlato «estou» si riduce spesso a "tô". Una donna dice "perdida".
   ja: «道に» chiarisce che hai perso la strada. Da solo, il verbo può voler dire che non sapevi deciderti.
 go-straight:
@@ -57,7 +57,7 @@ go-straight:
   glosses: you = Lei
   en: «Ahead» rafforza soltanto «straight» e si può omettere. I britannici dicono spesso "straight on".
   tr: «-düz» è dritto. Ripeterne l'inizio in «düm-» lo rafforza, come "dritto dritto".
-  es: "Ascolta l'ultima vocale: «derecho» è dritto, ma \"a la derecha\" è a destra. In Spagna si dice \"todo recto\"."
+  es: 'Ascolta l''ultima vocale: «derecho» è dritto, ma "a la derecha" è a destra. In Spagna si dice "todo recto".'
   de: «Gehen» presuppone che l'altro sia a piedi. A chi guida di' "fahren Sie geradeaus".
   fr: La t di «droit» è muta. Se la senti, come in "à droite", ti stanno mandando a destra.
   it: Noi rafforziamo con «sempre», il francese con "tutto". E il nostro "dritto" non si confonde con "destra", come invece capita in spagnolo e francese.
@@ -176,7 +176,7 @@ follow-me:
   tr: Il nome «takip» e il verbo «edin», faccia, formano un verbo solo. Si usa anche per seguire qualcuno online.
   es: Con «-me» la parola si allunga, quindi prende l'accento scritto per tenere la voce sulla prima sillaba.
   de: In tedesco si segue "a" qualcuno, quindi «mir» e mai "mich".
-  fr: "Il pronome segue l'imperativo, legato da un trattino. In un'affermazione viene prima: \"vous me suivez\"."
+  fr: 'Il pronome segue l''imperativo, legato da un trattino. In un''affermazione viene prima: "vous me suivez".'
   it: Noi distinguiamo «prego», che invita, da "per favore", che chiede. Inglese, spagnolo e tedesco qui usano la stessa formula per entrambi.
   pt: Il personale ti chiede di accompagnarlo, più garbato di "me siga", mi segua.
   ja: Chiedi all'altro di starti attaccato e venire. «-きて», venire, indica già chi parla.
@@ -199,7 +199,7 @@ which-exit:
   glosses: fr:must = devo | what = che
   en: «Which» sceglie in un insieme noto, e si porta «exit» in testa alla domanda.
   tr: "In turco un'uscita non si prende: si usa. Con «hangi» nella frase la particella interrogativa non serve."
-  es: "Subito prima di un nome \"quale\" è di solito «qué». Attento: \"salida\" è l'uscita, non una salita."
+  es: 'Subito prima di un nome "quale" è di solito «qué». Attento: "salida" è l''uscita, non una salita.'
   de: Un «Ausgang» è un'uscita per chi va a piedi. In autostrada è una "Ausfahrt".
   fr: «Quelle» significa "quale", al femminile come «sortie», nome ricavato da "sortir", uscire.
   it: In una domanda «devo» chiede solo un consiglio, dove l'inglese ha un verbo apposta. E «uscita» vale a piedi e in auto, che il tedesco distingue.
@@ -311,7 +311,7 @@ must-turn-back:
   from: b39302
   labels: noi | dovere | girare | indietro
   keywords: inversione, ritornare, dietrofront, strada sbagliata, girarsi
-  glosses: "that = che | one = si | the = la | return = tornare | tr/dönmemiz = tornare-nostro : tornare + nostro | de/umkehren = indietro-voltare : indietro + voltare"
+  glosses: 'that = che | one = si | the = la | return = tornare | tr/dönmemiz = tornare-nostro : tornare + nostro | de/umkehren = indietro-voltare : indietro + voltare'
   en: «Turn back», alla lettera "girare indietro", è tornare per dove sei venuto. In questo senso «have to» si pronuncia "hafta".
   tr: Il turco dice "il nostro tornare indietro è necessario", quindi "noi" compare nel possessivo «-miz».
   es: «Que» trasforma l'avere in dovere. «Regresar» piace all'America Latina, mentre la Spagna tende a dire "volver".
@@ -354,7 +354,7 @@ two-kilometers:
   tr: «Uzakta» è "a distanza", e la misura davanti dice quanta. L'unità resta al singolare.
   es: Come da noi, è la piccola «a» davanti al numero a indicare la distanza, e non si può omettere.
   de: «Kilometer» non cambia al plurale. «Entfernt», distante, viene da "fern", lontano, e segue la misura.
-  fr: "Come da noi, un posto è \"a\" una certa distanza. Lo stesso vale per il tempo: \"c'est à dix minutes\"."
+  fr: 'Come da noi, un posto è "a" una certa distanza. Lo stesso vale per il tempo: "c''est à dix minutes".'
   it: Ci basta "a" prima della misura, dove inglese e tedesco aggiungono una parola dopo. E scriviamo «chilometri» con ch, dove molti hanno la k.
   pt: Questa «a» indica la distanza e non è l'articolo. In Portogallo si scrive "quilómetros", con un altro accento.
   ja: «-キロ» accorcia sia i chilometri sia i chilogrammi. «先» lo colloca più avanti di tanto.
@@ -415,7 +415,7 @@ turn-when-see:
   keywords: svoltare, angolo, punto di riferimento, guidare, percorso
   glosses: you-see = tu-veda | bend = piega
   en: Il vedere è ancora da venire, ma «when» vuole il presente «see», mai "will see".
-  tr: "\"Quando\" è il suffisso «-ünce», che non indica la persona. La sua frase viene prima, l'imperativo in fondo."
+  tr: '"Quando" è il suffisso «-ünce», che non indica la persona. La sua frase viene prima, l''imperativo in fondo.'
   es: La banca non l'hai ancora vista, quindi «cuando» vuole il congiuntivo «veas» invece di "ves".
   de: «Wenn» manda «siehst» in fondo alla sua frase. «Ab» chiude l'imperativo prima che quella frase cominci.
   fr: Il vedere è ancora da venire, quindi «quand» vuole il futuro «verras», vedrai. Nel parlato sentirai anche "quand tu vois".

@@ -71,7 +71,7 @@ house-on-fire:
   tr: Basta un verbo, che si usa anche per una lampada accesa. Il grido d'allarme è "yangın var".
   es: Queste «llamas» sono fiamme, non animali. Per dare l'allarme grida "¡fuego!".
   de: Basta il presente «brennt», brucia. L'allarme abituale è "Feuer" o "es brennt".
-  fr: "La casa è \"in\" fuoco. Il grido d'allarme ha un'altra preposizione: \"au feu\", come il nostro \"al fuoco\"."
+  fr: 'La casa è "in" fuoco. Il grido d''allarme ha un''altra preposizione: "au feu", come il nostro "al fuoco".'
   it: Da noi una casa "va" «a fuoco». Inglese, spagnolo e francese usano "essere", e a tedesco e turco basta "brucia".
   pt: In Brasile una casa "sta prendendo fuoco" per tutto il tempo in cui brucia. In Portogallo si dice "está a arder".
   ja: «火事» è un incendio che fa danni, mai un falò. Il grido d'allarme è "kaji da".
@@ -378,7 +378,7 @@ stay-with-me:
   glosses: by = presso | be = sta'
   en: Detto a chi è ferito gravemente, significa anche "resta cosciente".
   tr: Chiedi a qualcuno di restare al tuo fianco. "Mio" sta in mezzo a «yanımda», tra "fianco" e "a".
-  es: "\"Con\" e \"mí\" non stanno mai fianco a fianco. Si fondono nella forma speciale «conmigo», come l'antico \"meco\"."
+  es: '"Con" e "mí" non stanno mai fianco a fianco. Si fondono nella forma speciale «conmigo», come l''antico "meco".'
   de: «Bei» è per stare vicino a qualcuno. "Mit" è per fare qualcosa insieme.
   fr: «Reste» è proprio "resta". Dopo una preposizione "me" è sempre «moi».
   it: Dopo una preposizione usiamo il tonico «me», staccato. Spagnolo e portoghese fondono "con" e "me" in una parola.
@@ -416,7 +416,7 @@ watch-out:
   glosses: watch = guarda | de:watch = bada | do = fa'
   en: '«Out» trasforma il guardare in un avvertimento, e non indica una direzione. Per nominare il pericolo aggiungi "for": "watch out for the car".'
   tr: Come da noi, dici di "fare attenzione". Anche «dikkat» da solo si può gridare, ed è la scritta dei cartelli di pericolo.
-  es: "Il nome «cuidado», cura, è tutto l'avvertimento. Per nominare il pericolo aggiungi \"con\": \"cuidado con el perro\"."
+  es: 'Il nome «cuidado», cura, è tutto l''avvertimento. Per nominare il pericolo aggiungi "con": "cuidado con el perro".'
   de: Il verbo "aufpassen", fare attenzione, all'imperativo si spezza. Il nome "Vorsicht", prudenza, si può gridare a chiunque.
   fr: Come "attenzione", «attention» da solo avverte di un pericolo. Essendo un nome, va bene con amici e sconosciuti.
   it: «Attento» è un aggettivo, quindi cambia con chi ascolta. Spagnolo, francese e portoghese gridano un nome, uguale per tutti.
@@ -430,8 +430,8 @@ think-needs-help:
   en: «That» lega soltanto le due frasi, e nel parlato spesso cade. Dopo non c'è congiuntivo, e l'ordine non cambia.
   tr: «Sanırım» apre una frase normale, senza "che". Il resto dice che esiste il suo bisogno di aiuto, di lui o di lei.
   es: A differenza che da noi, dopo «creo» e «que» va l'indicativo. «Necesita» va bene anche per una donna.
-  de: "«Dass» manda «braucht» in fondo. Il parlato spesso lo omette e tiene l'ordine solito: \"ich glaube, er braucht Hilfe\"."
-  fr: "\"Que\" non si può omettere, e davanti a vocale si riduce a «qu'». Segue l'indicativo, non il nostro congiuntivo."
+  de: '«Dass» manda «braucht» in fondo. Il parlato spesso lo omette e tiene l''ordine solito: "ich glaube, er braucht Hilfe".'
+  fr: '"Que" non si può omettere, e davanti a vocale si riduce a «qu''». Segue l''indicativo, non il nostro congiuntivo.'
   it: Dopo «credo che» usiamo il congiuntivo «abbia», dove spagnolo, francese e portoghese tengono l'indicativo. E non diciamo se è un lui o una lei.
   pt: «Acho que», alla lettera "trovo che", è il modo quotidiano di dare un parere. «Que» non si omette mai, e segue l'indicativo.
   ja: Prima viene il pensiero, «と» lo chiude, e "pensare" va in fondo. Solo quest'ultimo verbo è cortese, quindi la frase tiene il semplice «だ».

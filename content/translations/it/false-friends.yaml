@@ -8,7 +8,7 @@ embarrassed:
   es: La situazione ti dà «vergüenza», vergogna. Una donna può dire anche "estoy avergonzada", ma mai "embarazada", che significa "incinta".
   de: È la situazione a essere imbarazzante per te. «Peinlich» ricorda l'inglese "painful", doloroso, ma riguarda la vergogna.
   fr: «Gênée» è la parola di tutti i giorni. Un uomo scrive "gêné", che suona uguale.
-  it: "«Imbarazzata» fa sorridere chi parla spagnolo: per loro \"embarazada\" è una donna incinta. L'inglese \"embarrassed\" ha invece il nostro senso."
+  it: '«Imbarazzata» fa sorridere chi parla spagnolo: per loro "embarazada" è una donna incinta. L''inglese "embarrassed" ha invece il nostro senso.'
   pt: Si sta «com vergonha», "con vergogna", uomini e donne. In Brasile "embaraçado" spesso significa "aggrovigliato".
   ja: Un solo aggettivo vale "imbarazzato" e "imbarazzante". Chi parla è sottinteso.
 this-is-poison:
@@ -31,7 +31,7 @@ water-is-hot:
   en: Il contrario di «hot» è "cold", freddo, che somiglia pericolosamente al nostro "caldo".
   tr: È solo l'ordine a farne una frase. Scambia le parole, "sıcak su", e hai "acqua calda".
   es: «Agua» è femminile ma vuole «el», perché comincia con una a accentata. In spagnolo "caldo" è il brodo.
-  de: "«Heiß» è per l'acqua che scotta; quella del rubinetto è di solito \"warmes Wasser\". Attenzione: \"kalt\" significa freddo."
+  de: '«Heiß» è per l''acqua che scotta; quella del rubinetto è di solito "warmes Wasser". Attenzione: "kalt" significa freddo.'
   fr: «Chaude» copre dal tiepido al bollente, come "calda". Sui rubinetti C e F hanno lo stesso senso che da noi.
   it: '«Calda» inganna chi parla inglese o tedesco: ricorda "cold" e "kalt", che significano "freddo".'
   pt: «Está» dice com'è l'acqua adesso. "É quente" descriverebbe un'acqua sempre calda, come quella termale.
@@ -137,7 +137,7 @@ tastes-weird:
   es: «Sabe», come il nostro "sa", vale sia per sapere sia per i sapori. «Raro» significa più spesso "strano" che "raro".
   de: «Komisch» ricorda "comico" e l'inglese "comic", ma nel parlato significa per lo più "strano".
   fr: Come da noi il cibo ha un sapore, e "goûter" è ciò che fa chi assaggia. «Bizarre» è il normale "strano", più lieve di "bizzarro".
-  it: "In inglese «latte» è un caffellatte: chi lo ordina in Italia resta sorpreso davanti a un bicchiere di solo latte."
+  it: 'In inglese «latte» è un caffellatte: chi lo ordina in Italia resta sorpreso davanti a un bicchiere di solo latte.'
   pt: «Esquisito» sembra il nostro "squisito" e l'inglese "exquisite", ma significa "strano". Per lodare un cibo di' "delicioso".
   ja: In giapponese un sapore "fa", come gli odori e i suoni. Nel parlato, dopo il latte una pausa sostituisce "wa".
 any-outlet:
@@ -226,13 +226,13 @@ intend-to-return:
   de: Il progetto lo "hai davanti". Lo «-zu-», il nostro "di", si infila dentro il verbo "wiederkommen".
   fr: «Compte» davanti a un infinito è il nostro "conto di". "Prétendre" significa di solito sostenere, affermare.
   it: Usiamo "avere" più un nome, dove altri hanno un verbo. «Tornare» ricorda l'inglese "turn", girare, ma non ne ha il senso.
-  pt: "«Pretendo» significa \"ho intenzione di\": non è il nostro \"pretendo\" né l'inglese \"pretend\", fingere. Pretendere è \"exigir\"."
+  pt: '«Pretendo» significa "ho intenzione di": non è il nostro "pretendo" né l''inglese "pretend", fingere. Pretendere è "exigir".'
   ja: L'intenzione è il nome «つもり», messo dopo il progetto. «-くる» aggiunge che il ritorno è verso qui.
 cheated-on-test:
   from: d0f3a9
   labels: lui | copiare | a | il | esame
   keywords: compito in classe, verifica, barare, scuola, bigliettini, studente
-  glosses: "en:cheated = barò | pt:cheated = incollò | in-the = nella | it:has = avere | es/Copió = copiò : copiare + lui"
+  glosses: 'en:cheated = barò | pt:cheated = incollò | in-the = nella | it:has = avere | es/Copió = copiò : copiare + lui'
   en: Gli americani barano «on» un esame, i britannici spesso "in". Con una persona, "cheat on" significa tradirla.
   tr: Copiare a scuola è "tirare una copia", anche se usi i bigliettini. Il verbo andrebbe bene pure per una lei.
   es: Come da noi, a scuola basta «copió». In un gioco sarebbe "hizo trampa", ha fatto trappola.
@@ -297,10 +297,10 @@ butter-in-fridge:
   keywords: frigorifero, cucina, colazione, latticini, asino
   en: «Fridge» accorcia "refrigerator", e acquista una d che la parola lunga non ha.
   tr: Il frigo è un "armadio del ghiaccio", da «buz-», ghiaccio. La desinenza «-nda» dice "in", e il verbo non serve.
-  es: "«Refri» è il \"refrigerador\" in Messico; la Spagna dice \"nevera\". Non chiedere \"burro\": in spagnolo è l'asino."
+  es: '«Refri» è il "refrigerador" in Messico; la Spagna dice "nevera". Non chiedere "burro": in spagnolo è l''asino.'
   de: «Butter» si scrive come in inglese, ed è femminile. «Im» racchiude "in" e "dem" in due lettere, come "nel".
   fr: Come da noi, in casa tutti dicono «frigo». "Réfrigérateur" è da catalogo.
-  it: "«Burro» fa ridere chi parla spagnolo o portoghese: per loro è un asino. Con quel senso è passato anche in inglese."
+  it: '«Burro» fa ridere chi parla spagnolo o portoghese: per loro è un asino. Con quel senso è passato anche in inglese.'
   pt: «Geladeira» viene da "gelar", raffreddare. Il Portogallo dice "frigorífico", che in Brasile è uno stabilimento di carni.
   ja: «ある» colloca le cose, mentre persone e animali vogliono "iru". Raddoppia la t di «バター» e ottieni un battitore di baseball.
 brought-snack:
@@ -309,7 +309,7 @@ brought-snack:
   keywords: merenda, snack, stuzzichino, picnic, da mangiare
   glosses: en:brought = ho-portato | pt:brought = ho-portato
   en: «Brought», da "bring", è a una lettera da "bought", comprato. Uno «snack» si mangia tra i pasti, a differenza del "lunch".
-  tr: "«-lık» indica a che cosa serve un oggetto: «atıştırmalık» è roba da sgranocchiare. Il nome nudo non precisa la quantità."
+  tr: '«-lık» indica a che cosa serve un oggetto: «atıştırmalık» è roba da sgranocchiare. Il nome nudo non precisa la quantità.'
   es: In Messico un «bocadillo» è uno stuzzichino, in Spagna un panino. «Traje» è anche un nome, "abito".
   de: «Mit-» aggiunge "con me", e il «-ge-» del participio gli si infila dietro.
   fr: Un «en-cas» è il cibo tenuto "in caso" venga fame. In Francia "un snack" è spesso una tavola calda.
@@ -426,7 +426,7 @@ think-he-is-injured:
   en: «That» lega le due frasi, e nel parlato spesso cade. «Injured» significa "ferito", non "ingiuriato".
   tr: 'Il pensiero viene prima, e «-duğ-» ne fa un nome: "il suo essere ferito". Nella fretta si dice "sanırım yaralı".'
   es: A differenza che da noi, «creo que» vuole l'indicativo «está». Il congiuntivo arriva solo con "no creo que".
-  de: "«Dass» manda «ist» in fondo. Se lo ometti torna l'ordine solito: \"ich glaube, er ist verletzt\"."
+  de: '«Dass» manda «ist» in fondo. Se lo ometti torna l''ordine solito: "ich glaube, er ist verletzt".'
   fr: «Blessé» ricorda l'inglese "blessed", benedetto, ma significa "ferito". Dopo «qu'» qui c'è l'indicativo, non il nostro congiuntivo.
   it: Dopo «credo che» usiamo il congiuntivo «sia». Spagnolo, francese e portoghese qui tengono l'indicativo.
   pt: «Acho que» è il "credo che" di tutti i giorni, con l'indicativo, e «que» non si omette. Per una ferita seria di' "ferido".

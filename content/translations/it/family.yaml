@@ -67,7 +67,7 @@ daughter-five:
   labels: mia | figlia | essere | cinque | anni
   keywords: età, bambina, bimba, figlio, quanti anni
   glosses: my = mia
-  en: "In inglese l'età non si ha: si è, e basta il numero. Se aggiungi \"years\" devi aggiungere anche \"old\"."
+  en: 'In inglese l''età non si ha: si è, e basta il numero. Se aggiungi "years" devi aggiungere anche "old".'
   tr: Lei è "all'età cinque". «Yaş-» conta gli anni di vita, mentre quelli del calendario sono "yıl".
   es: Come da noi, l'età si ha. Non dimenticare la tilde su «años», perché senza la parola è volgare.
   de: In tedesco si "è" la propria età, e "Jahre alt", anni vecchia, si può omettere.
@@ -130,7 +130,7 @@ husband-cooks:
   from: f46a6b
   labels: mio | marito | cucinare | bene
   keywords: cuoco, cucinare, fornelli, bravo, coniuge, compagno
-  en: "Come da noi, per descrivere un verbo \"good\" diventa «well». L'inglese qui ama anche un nome: \"he's a good cook\"."
+  en: 'Come da noi, per descrivere un verbo "good" diventa «well». L''inglese qui ama anche un nome: "he''s a good cook".'
   tr: Cucinare è "fare cibo". La desinenza «-ar» indica un'abitudine o un'abilità, non ciò che sta facendo ora.
   es: Come "cucina", «cocina» è sia il verbo sia la stanza. In Spagna "marido" è più comune di «esposo».
   de: Tuo marito è semplicemente "il mio uomo". «Gut» vale sia "buono" sia "bene".
@@ -347,7 +347,7 @@ became-grandmother:
   from: 57c91d
   labels: io | diventare | nonna
   keywords: nipote, nipotino, nonno, nascita, nonni
-  glosses: "became = divenni | a = una | become-ed-I = diventata-sono | it:am = essere | de/geworden = diventata | fr/devenue = diventata | es/convertí = convertii : convertire + io"
+  glosses: 'became = divenni | a = una | become-ed-I = diventata-sono | it:am = essere | de/geworden = diventata | fr/devenue = diventata | es/convertí = convertii : convertire + io'
   en: Davanti a un ruolo l'inglese vuole «a». Ogni generazione in più aggiunge un "great", come in "great-grandmother", bisnonna.
   tr: «Babaanne», madre del padre, mostra che il bambino è di tuo figlio. Con quello di una figlia diventi "anneanne".
   es: Lo spagnolo non ha un unico verbo per "diventare", e qui ti "converti" in qualcosa. Un uomo dice "abuelo".
@@ -423,11 +423,11 @@ mom-says-coming:
   labels: mamma | dire | che | lei | venire
   keywords: madre, sta arrivando, messaggio, ha detto, arriva
   glosses: she-comes = viene | her = suo | come-that-will-her-OBJ = futuro-venire-suo-OBJ
-  en: "«That» introduce ciò che è stato detto, e a differenza del nostro \"che\" nel parlato spesso cade: \"Mom says she's coming\"."
+  en: '«That» introduce ciò che è stato detto, e a differenza del nostro "che" nel parlato spesso cade: "Mom says she''s coming".'
   tr: Ciò che dice diventa una parola, "il suo futuro venire", messa prima di «söylüyor». «-eceğ-» fa le veci di "che" e del futuro.
   es: Come da noi, «que» non si può omettere. «Viene» non ha bisogno di pronome, perché si parla ancora di «mamá».
   de: «Dass» vuole una virgola prima e manda il suo verbo in fondo. Con una sola s, "das" è l'articolo o "quello".
-  fr: "\"Que\" non si può omettere, e si riduce a «qu'» davanti alla vocale di «elle»."
+  fr: '"Que" non si può omettere, e si riduce a «qu''» davanti alla vocale di «elle».'
   it: Dopo «che» non ripetiamo il soggetto, come invece fanno inglese, tedesco e francese. E alla mamma diamo l'articolo.
   pt: Dopo «diz», «que» è obbligatorio. I brasiliani di solito dicono i pronomi, ma "ela" può cadere se i due verbi hanno lo stesso soggetto.
   ja: Ciò che è stato detto viene prima, chiuso da «って», una paroletta colloquiale che vale "che". Il verbo "dire" va in fondo.

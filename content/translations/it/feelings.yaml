@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: io | sentire la mancanza | te
   keywords: nostalgia, mancanza, lontano, lontananza, mancare
-  glosses: "your = tua | fr/Tu = tu | it/manchi = manchi : mancare + tu | es/extraño = sento-mancanza | tr/özledim = sentito-mancanza-ho"
+  glosses: 'your = tua | fr/Tu = tu | it/manchi = manchi : mancare + tu | es/extraño = sento-mancanza | tr/özledim = sentito-mancanza-ho'
   en: Al contrario di "mi manchi", il soggetto è chi sente la mancanza, e la persona assente è l'oggetto.
   tr: 'Il turco usa il passato per un sentimento ormai nato. La «-m» finale è "io": il soggetto è chi sente la mancanza.'
   es: Il soggetto sono io, e l'oggetto «te» precede il verbo. In Spagna sentirai "te echo de menos".
@@ -19,7 +19,7 @@ love-you:
   tr: «Seni», te, viene per primo, e "io" per ultimo, nella desinenza «-um». L'amore prende la forma progressiva «-iyor-».
   es: «Te amo» è per l'amore profondo. "Te quiero" è più leggero e va bene anche tra amici, e in Spagna le coppie dicono per lo più così.
   de: Per lo più si riserva al partner. A parenti e amici si dice "ich hab dich lieb", come "ti voglio bene".
-  fr: "L'oggetto «t'» precede il verbo. Aggiungere \"bien\" lo indebolisce: diventa \"mi sei simpatico\"."
+  fr: 'L''oggetto «t''» precede il verbo. Aggiungere "bien" lo indebolisce: diventa "mi sei simpatico".'
   it: Noi riserviamo «ti amo» alla coppia, e per gli altri abbiamo "ti voglio bene". L'inglese usa la stessa frase per tutti.
   pt: 'I brasiliani usano «te» anche con chi chiamano "você". In Portogallo va dopo il verbo: "amo-te".'
   ja: 'Nessuno dei due è nominato. È una parola solenne e rara: le coppie usano più spesso "daisuki", mi piaci tanto.'
@@ -56,7 +56,7 @@ why-sad:
   tr: «Neden» è alla lettera "da che cosa". La desinenza «-sün» trasforma l'aggettivo in "sei triste".
   es: Il perché della domanda si scrive in due parole, con l'accento. Unito e senza accento, "porque" è quello della risposta.
   de: Il verbo sta al secondo posto, subito dopo «warum». Altrettanto comune per chiedere perché è "wieso".
-  fr: "Tra amici, dopo «pourquoi» resta l'ordine dell'affermazione. Il francese curato inverte: \"es-tu\"."
+  fr: 'Tra amici, dopo «pourquoi» resta l''ordine dell''affermazione. Il francese curato inverte: "es-tu".'
   it: Con «perché» possiamo cominciare sia la domanda sia la risposta. Inglese, tedesco e francese hanno due parole diverse.
   pt: In Brasile si scrive «por que» in due parole nella domanda, e "porque" in una nella risposta.
   ja: «悲しい» significa già "è triste". Il «の» finale ne fa una garbata richiesta di spiegazione.
@@ -172,7 +172,7 @@ hate-waiting:
   de: «Es» tiene il posto dell'oggetto finché «zu warten» non arriva a dire che cosa odi.
   fr: «Déteste» è l'"odio" di tutti i giorni. «Attendre» è il normale "aspettare", senza il tono formale del nostro "attendere".
   it: Dopo «odio» l'infinito segue senza nulla in mezzo. Il tedesco aggiunge due parolette, e il giapponese deve farne un nome.
-  pt: "Il verbo è \"odiar\", ma acquista una e quando l'accento cade sulla radice: «odeio»."
+  pt: 'Il verbo è "odiar", ma acquista una e quando l''accento cade sulla radice: «odeio».'
   ja: «の» trasforma "aspettare" in un nome. «大嫌い» è un aggettivo, quindi l'attesa è il soggetto e non l'oggetto.
 fell-in-love:
   from: b1b97f
@@ -207,12 +207,12 @@ cannot-believe:
   glosses: manage = riesco
   en: «Can't» è la forma breve di "cannot". L'esclamazione va bene per le notizie belle e per quelle brutte.
   tr: '"Potere" sta tutto nella vocale «-a-». Senza, "inanmıyorum" è "non credo".'
-  es: "Al posto del nostro \"ci\" c'è «lo». Può precedere entrambi i verbi o attaccarsi al secondo: \"no puedo creerlo\"."
+  es: 'Al posto del nostro "ci" c''è «lo». Può precedere entrambi i verbi o attaccarsi al secondo: "no puedo creerlo".'
   de: «Kann» manda «glauben» in fondo, e tutto il resto sta tra i due verbi.
   fr: Il francese dice "non riesco a crederci". «Y» è il nostro "ci", e precede «croire».
   it: Noi crediamo "a" una cosa, perciò usiamo «ci», come il francese "y". Inglese, spagnolo e tedesco hanno un oggetto diretto.
   pt: I brasiliani esclamano semplicemente "non credo", senza "potere" e senza oggetto.
-  ja: "I pezzi si accumulano: «信じ-» (credere), «-られ-» (potere) e «-ない» (non). Spesso esprime indignazione."
+  ja: 'I pezzi si accumulano: «信じ-» (credere), «-られ-» (potere) e «-ない» (non). Spesso esprime indignazione.'
 need-hug:
   from: 60aed5
   labels: io | aver bisogno | un | abbraccio
@@ -290,15 +290,15 @@ changed-mind:
   fr: Il francese cambia "di parere", senza possessivo. «Avis» è il parere, come in "a mio avviso"; un consiglio è "conseil".
   it: Noi cambiamo idea senza articolo, possessivo né preposizione. Inglese e tedesco aggiungono "mia", spagnolo e francese "di".
   pt: Si cambia "di idea", come "mudar de casa" è cambiare casa. «De» non lascia posto al possessivo.
-  ja: "Non sei tu a cambiare idea: è lei che cambia da sola. Il soggetto è «気», mente o umore."
+  ja: 'Non sei tu a cambiare idea: è lei che cambia da sola. Il soggetto è «気», mente o umore.'
 dont-want-talk:
   from: 419a4a
   labels: io | non | volere | parlare
   keywords: discutere, lasciami stare, non mi va, parlarne, silenzio
   en: La negazione va su «want», non su «talk». Aggiungendo "about it" rifiuteresti un solo argomento.
-  tr: "L'ordine è quasi il nostro a rovescio: \"parlare, volere, non, io\"."
+  tr: 'L''ordine è quasi il nostro a rovescio: "parlare, volere, non, io".'
   es: 'Tutto come in italiano: «-ar» è il nostro "-are". La h di «hablar» è muta.'
-  de: "«Will» significa \"voglio\": non è il futuro inglese. L'infinito lo segue senza \"zu\"."
+  de: '«Will» significa "voglio": non è il futuro inglese. L''infinito lo segue senza "zu".'
   fr: «Ne» e «pas» racchiudono solo «veux», e l'infinito resta fuori. "Je n'ai pas envie de parler" è più morbido, come "non mi va".
   it: «Non voglio» fa a meno di pronome e ausiliare, che l'inglese richiede. Il giapponese mette tutta la frase in una parola.
   pt: «Conversar» è il verbo di tutti i giorni per parlarsi, per nulla formale. "Falar" è parlare in generale.
@@ -340,7 +340,7 @@ bad-mood:
   fr: «Humeur» è l'umore, "humour" l'umorismo. È femminile, quindi lo è anche «mauvaise», pure se si parla di un uomo.
   it: La nostra frase non dice se è un lui o una lei, perché «cattivo» si accorda con «umore». Inglese, tedesco e francese devono dirlo.
   pt: «Mau» è "cattivo" e "mal" è "male". In Brasile suonano uguali, e perfino i madrelingua li confondono scrivendo.
-  ja: "Alla lettera: \"quanto a lui, l'umore è cattivo\". «は» indica la persona e «が» l'aspetto di lui che si descrive."
+  ja: 'Alla lettera: "quanto a lui, l''umore è cattivo". «は» indica la persona e «が» l''aspetto di lui che si descrive.'
 so-lucky:
   from: fabe0b
   labels: tu | essere | così | fortunato
@@ -373,7 +373,7 @@ music-calms:
   keywords: rilassare, rilassante, canzoni, stress, tranquillizzare
   glosses: the = la
   en: «Calms» e «down» formano un solo verbo, e un pronome come «me» deve stare in mezzo. La musica in generale non ha articolo.
-  tr: "Il verbo è costruito a gradini: «sakin-» (calmo), «-leş-» (diventare) e «-tir-» (fare)."
+  tr: 'Il verbo è costruito a gradini: «sakin-» (calmo), «-leş-» (diventare) e «-tir-» (fare).'
   es: Come da noi, la musica in generale vuole l'articolo «la». «Calma» è uguale al nostro verbo.
   de: «Beruhigt» viene da "ruhig", calmo. Il prefisso «be-» ne fa un'azione rivolta a qualcuno.
   fr: «Apaise» viene da "paix", pace. Come da noi, «la» serve anche quando si intende tutta la musica.

@@ -6,7 +6,7 @@ coffee-please:
   tr: Si ordina con «alayım», "che io prenda", messo dopo ciò che vuoi. Altrettanto comune è "alabilir miyim?", posso prendere?
   es: «Quisiera» è un congiuntivo imperfetto, "volessi", ma ammorbidisce la richiesta come il nostro "vorrei". Il pronome non serve.
   de: In tedesco si ordina con «hätte gern», "avrei volentieri". «Einen» segnala che il caffè è il complemento oggetto.
-  fr: "Il condizionale «voudrais» rende cortese la richiesta, come \"vorrei\". \"Per favore\" è un'intera frase cristallizzata: \"se vi piace\"."
+  fr: 'Il condizionale «voudrais» rende cortese la richiesta, come "vorrei". "Per favore" è un''intera frase cristallizzata: "se vi piace".'
   it: «Vorrei» racchiude persona, condizionale e verbo, dove l'inglese usa tre parole. E da noi «un caffè» è un espresso, cosa che all'estero non è scontata.
   pt: L'imperfetto «queria» ammorbidisce la richiesta, come il nostro "volevo un caffè". I brasiliani esprimono spesso il pronome «eu».
   ja: Prima si dice la cosa, poi la quantità. «お願いします» è il "per favore" delle ordinazioni, e con questo non serve un verbo per "volere".
@@ -33,14 +33,14 @@ bring-check:
   de: «Können» apre la domanda e manda «bringen» in fondo alla frase. In breve si dice "Zahlen, bitte".
   fr: Al ristorante si chiede «l'addition», cioè la somma. Il conto dell'albergo è "la note".
   it: «Può» è una terza persona usata per cortesia, come in spagnolo. Il francese e il turco ricorrono invece al "voi".
-  pt: "L'ordine è quello di un'affermazione: la domanda la fa la voce. «A» è l'articolo \"la\", non una preposizione."
+  pt: 'L''ordine è quello di un''affermazione: la domanda la fa la voce. «A» è l''articolo "la", non una preposizione.'
   ja: Domandi se puoi richiedere il conto. Di portarlo non si parla, e spesso si paga alla cassa vicino all'uscita.
 hungry:
   from: adc4a0
   labels: io | essere | affamato
   keywords: appetito, mangiare, cibo, affamato, languorino
   glosses: have = ho | es:have = avere | it:have = avere
-  en: "In inglese la fame non si ha: si è affamati, quindi servono il verbo essere e un aggettivo."
+  en: 'In inglese la fame non si ha: si è affamati, quindi servono il verbo essere e un aggettivo.'
   tr: Un solo verbo significa "diventare affamato". Il passato indica che è già successo.
   es: La fame si ha, come da noi, ma il verbo è "tener". Lo stesso vale per sete, freddo e paura.
   de: Anche in tedesco di solito la fame si ha. "Ich bin hungrig", sono affamato, è corretto ma meno comune.
@@ -107,7 +107,7 @@ is-spicy:
   es: «Picante» si dice del peperoncino, "caliente" della temperatura. Puoi anche chiedere solo "¿pica?", pizzica?
   de: «Scharf» è piccante per un cibo e affilato per un coltello. «Gericht» significa anche tribunale.
   fr: Il francese curato nomina il piatto e poi lo riprende con «il» dopo il verbo. Per il solo peperoncino di' "piquant".
-  it: "A fare la domanda è solo la voce: inglese e tedesco spostano il verbo. E «piccante» non si confonde con \"caldo\", come invece capita all'inglese \"hot\"."
+  it: 'A fare la domanda è solo la voce: inglese e tedesco spostano il verbo. E «piccante» non si confonde con "caldo", come invece capita all''inglese "hot".'
   pt: «Apimentado» viene da "pimenta", che indica sia il pepe sia il peperoncino. In Portogallo si preferisce "picante".
   ja: «辛い» da solo significa già "è piccante". La stessa grafia si può leggere "tsurai", duro da sopportare.
 water-no-ice:
@@ -121,7 +121,7 @@ water-no-ice:
   fr: «De l'» è il nostro "dell'", ma qui è necessario. Il ghiaccio nelle bibite si chiama «glaçons», mentre "une glace" è un gelato.
   it: «Senza» è una parola a sé e precede «ghiaccio». Il turco ne fa un suffisso e il giapponese lo mette dopo il nome.
   pt: L'acqua «sem gelo» può comunque arrivare fredda, "gelada". Se chiedi "natural", la avrai a temperatura ambiente.
-  ja: "«なし» segue ciò che non vuoi. «お水» è solo l'acqua fredda: quella calda ha un nome suo, \"oyu\"."
+  ja: '«なし» segue ciò che non vuoi. «お水» è solo l''acqua fredda: quella calda ha un nome suo, "oyu".'
 soup-delicious:
   from: 781703
   labels: la | zuppa | essere | squisita
@@ -147,7 +147,7 @@ not-ordered:
   fr: La negazione racchiude l'ausiliare «ai», non il participio. In «commandé» non c'è nulla di autoritario.
   it: Il passato richiede due parole, «ho ordinato», e «non» le precede entrambe. A spagnolo e portoghese qui ne basta una.
   pt: I brasiliani dicono «isso», a rigore "codesto", anche per il piatto che hanno davanti.
-  ja: "«-いません» descrive come stanno le cose: non risulta ordinato. «は» distingue questo piatto dagli altri."
+  ja: '«-いません» descrive come stanno le cose: non risulta ordinato. «は» distingue questo piatto dagli altri.'
 like-cheese:
   from: e81be8
   labels: tu | apprezzare | formaggio
@@ -171,7 +171,7 @@ pass-salt:
   es: «-me» si attacca all'imperativo, come da noi, e l'accento scritto mostra che la voce resta sulla prima sillaba.
   de: «Mal», alla lettera "una volta", smussa l'ordine, come il nostro "un po'" in "dammi un po' il sale".
   fr: Dopo un imperativo "me" diventa «moi» e si lega al verbo con un trattino.
-  it: "Con il tu, «-mi» si salda all'imperativo, mentre inglese e tedesco lo tengono staccato. Con il Lei passa davanti: \"mi passi il sale\"."
+  it: 'Con il tu, «-mi» si salda all''imperativo, mentre inglese e tedesco lo tengono staccato. Con il Lei passa davanti: "mi passi il sale".'
   pt: Nel brasiliano parlato la frase può tranquillamente cominciare con «me». In Portogallo si dice "passa-me o sal".
   ja: "Chiedi all'altro di prendere il sale: che te lo passi è sottinteso. Nel parlato informale la particella dell'oggetto cade."
 contains-egg:
@@ -185,7 +185,7 @@ contains-egg:
   de: «Da» e «drin» significano "lì dentro", e nel parlato si dividono attorno all'uovo. Sulle etichette trovi il formale "enthält".
   fr: «Est-ce que» annuncia una domanda senza cambiare l'ordine. In «œufs» la f è muta, mentre al singolare si pronuncia.
   it: «Uova» è maschile al singolare e femminile al plurale, una stranezza ereditata dal neutro latino. Spagnolo e portoghese qui usano il singolare.
-  pt: "Una ricetta \"porta\" i suoi ingredienti: «leva» non significa \"toglie\". Sulle confezioni c'è scritto \"contém\"."
+  pt: 'Una ricetta "porta" i suoi ingredienti: «leva» non significa "toglie". Sulle confezioni c''è scritto "contém".'
   ja: La frase parla dell'uovo, non del piatto. «入っています» dice che è entrato ed è ancora lì.
 prefer-tea:
   from: 5df1ee
@@ -229,7 +229,7 @@ fork-missing:
   labels: una | forchetta | mancare
   keywords: posate, coperto, cameriere, coltello, cucchiaio
   glosses: en:missing = mancante | pt:is = sta
-  en: "Qui «missing» fa da aggettivo: \"è mancante\". Puoi anche rovesciare la frase e dire \"we're missing a fork\"."
+  en: 'Qui «missing» fa da aggettivo: "è mancante". Puoi anche rovesciare la frase e dire "we''re missing a fork".'
   tr: «Eksik» dice che un insieme è incompleto e non ha bisogno di verbo. "Kayıp" vorrebbe dire che la forchetta è andata persa.
   es: Come "manca", «falta» di solito precede ciò che manca, che è il suo soggetto. Con due forchette sarebbe "faltan".
   de: '«Es» serve solo a occupare il primo posto. Sparisce se cominci dalla forchetta: "eine Gabel fehlt".'
@@ -267,7 +267,7 @@ ate-too-much:
   from: 461ece
   labels: io | mangiare | troppo
   keywords: sazio, pieno, abbuffata, pancia, esagerare
-  glosses: "too = troppo | ate = ho-mangiato | de:have = ho | fr:have = ho | ja/食べすぎた = mangiato-troppo : mangiare + eccedere"
+  glosses: 'too = troppo | ate = ho-mangiato | de:have = ho | fr:have = ho | ja/食べすぎた = mangiato-troppo : mangiare + eccedere'
   en: '«Ate» è il passato irregolare di "eat". In questo senso «too» non può seguirlo da solo: serve anche «much».'
   tr: L'idea dell'eccesso sta in «fazla». «Çok» da solo può voler dire sia "molto" sia "troppo".
   es: «Demasiado» è il nostro "troppo". L'America Latina usa il passato semplice anche appena finito il pasto; la Spagna direbbe "he comido demasiado".
@@ -319,7 +319,7 @@ how-to-eat:
   keywords: piatto, galateo, buone maniere, bacchette, cucina tipica
   glosses: en:do = aus. | one = si
   en: Questo «you» non è chi ascolta ma la gente in generale, come il nostro "si".
-  tr: "La «-n-» di «yenir» lo rende passivo: chiedi come viene mangiato."
+  tr: 'La «-n-» di «yenir» lo rende passivo: chiedi come viene mangiato.'
   es: «Se» toglie dalla frase chi mangia, come il nostro "si". L'accento distingue «cómo», come, da "como", mangio.
   de: «Man» indica la gente in generale, come il nostro "si". «Isst» suona proprio come "ist", è.
   fr: Anche il francese chiede come "si mangia", ma il soggetto «ça» precede il verbo. È il modo abituale di dire come si fa una cosa.
@@ -343,13 +343,13 @@ share-dessert:
   labels: noi | dividere | un | dolce
   keywords: dessert, torta, a metà, condividere, ristorante
   en: Qui «'s» sta per "us", noi, non per "is". «Dessert» ha due s, a differenza di "desert", il deserto.
-  tr: "La desinenza «-alım» serve a proporre: \"facciamo\". «Tatlı» è l'aggettivo \"dolce\" usato come nome, proprio come da noi."
+  tr: 'La desinenza «-alım» serve a proporre: "facciamo". «Tatlı» è l''aggettivo "dolce" usato come nome, proprio come da noi.'
   es: 'La proposta sta in una vocale: "compartimos" è "noi dividiamo", «compartamos» è "dividiamo!".'
   de: «Lass uns», alla lettera "lasciaci", introduce una proposta e manda il verbo in fondo. «Nachtisch» è "nach" (dopo) più "Tisch" (tavola).
   fr: Come da noi, la forma del "noi" senza pronome esprime una proposta. La e prima di «-ons» mantiene dolce la g.
   it: "«Dividiamo» è sia un'affermazione sia una proposta: lo decide il tono. Spagnolo e turco hanno due forme diverse."
   pt: «Vamos» davanti a un infinito esprime una proposta. In spagnolo "sobremesa" non è il dolce, ma le chiacchiere dopo il pasto.
-  ja: "La desinenza «-よう» serve a proporre: \"facciamo\". Sia «デザート» sia «シェア» vengono dall'inglese."
+  ja: 'La desinenza «-よう» serve a proporre: "facciamo". Sia «デザート» sia «シェア» vengono dall''inglese.'
 rice-cold:
   from: e5e29c
   labels: mio | riso | essere | freddo
@@ -367,7 +367,7 @@ smells-good:
   labels: quello | odorare | buono
   keywords: odore, aroma, profumino, profumare, cucina, complimento
   glosses: what = che | pt/cheiro = odore | ja/匂い = odore
-  en: "Dove noi usiamo un nome, l'inglese usa un verbo. I verbi dei sensi vogliono un aggettivo: «good», non \"well\"."
+  en: 'Dove noi usiamo un nome, l''inglese usa un verbo. I verbi dei sensi vogliono un aggettivo: «good», non "well".'
   tr: Non tralasciare «güzel», perché «kokuyor» da solo di solito significa che qualcosa puzza.
   es: «Rico» è "ricco" per le persone e "buono" per il cibo. «Huele» viene da "oler" e acquista una h muta.
   de: «Riecht» è neutro e ha bisogno di «gut». Il verbo "duften" significa già da solo "profumare".

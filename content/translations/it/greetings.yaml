@@ -10,7 +10,7 @@ how-are-you:
   fr: Il francese chiede come "andate". «Bonjour» è d'obbligo prima di ogni altra cosa, anche in un negozio.
   it: Per la salute usiamo "stare", dove l'inglese ha "essere" e il francese "andare". «Salve» è una via di mezzo tra "ciao" e "buongiorno".
   pt: In questa domanda il soggetto resta prima del verbo. Tra amici i brasiliani dicono "oi, tudo bem?".
-  ja: "È una domanda da sì o no: \"sta bene?\". Si fa a chi non vedi da un po', non tutti i giorni."
+  ja: 'È una domanda da sì o no: "sta bene?". Si fa a chi non vedi da un po'', non tutti i giorni.'
 thanks:
   from: e778ee
   labels: grazie
@@ -61,7 +61,7 @@ good-evening:
   fr: «Bonsoir» si dice soprattutto arrivando. Andando via augura "bonne soirée", buona serata.
   it: «Buona-» si accorda con «-sera». In molte regioni lo diciamo già nel primo pomeriggio, ore prima di inglesi e tedeschi.
   pt: «Noite» copre sera e notte, quindi con le stesse parole si saluta un cameriere e si manda a letto un bambino.
-  ja: "È una frase lasciata a metà: \"quanto a stasera\". L'ultimo segno è la vecchia particella del tema, perciò si legge \"wa\"."
+  ja: 'È una frase lasciata a metà: "quanto a stasera". L''ultimo segno è la vecchia particella del tema, perciò si legge "wa".'
 good-night:
   from: 94c216
   labels: buonanotte | dormire | bene
@@ -85,7 +85,7 @@ goodbye:
   es: Viene da "a Dios", come "addio", ma è un saluto normale. Per un congedo più leggero si dice "hasta luego" o "chao".
   de: Come "arrivederci", guarda al momento di rivedersi. Al telefono diventa "auf Wiederhören", a risentirci.
   fr: «Revoir» è "rivedere", come nel nostro saluto. "Adieu" è l'addio per sempre.
-  it: "In una parola mettiamo quattro pezzi: «a-», «-ri-», «-veder-» e «-ci». Francese e tedesco dicono lo stesso in due parole."
+  it: 'In una parola mettiamo quattro pezzi: «a-», «-ri-», «-veder-» e «-ci». Francese e tedesco dicono lo stesso in due parole.'
   pt: Puoi dirlo anche senza pensare di rivedervi presto. "Tchau", dal nostro "ciao", è più informale, e in Brasile "adeus" suona definitivo.
   ja: In origine significava "se è così". Può suonare definitivo, perciò al lavoro ci si congeda con "shitsurei shimasu".
 see-you-tomorrow:
@@ -120,7 +120,7 @@ excuse-me:
   keywords: scusa, scusami, permesso, senta, disturbo, attenzione
   glosses: you = Lei | en/Excuse = scusi | es/Disculpe = scusi | de/Entschuldigen = scusi | fr/Excusez = scusate | ja/すみません = scusi
   en: Si dice prima di disturbare qualcuno; dopo si dice "sorry". Il verbo finisce con una s sonora, a differenza del nome.
-  tr: "Nella forma è un'affermazione: \"Lei perdona\". Per chiamare un cameriere si dice \"bakar mısınız?\", guarderebbe?"
+  tr: 'Nella forma è un''affermazione: "Lei perdona". Per chiamare un cameriere si dice "bakar mısınız?", guarderebbe?'
   es: Contiene "culpa", colpa, e chiede che venga tolta. Per farti largo di' invece "con permiso".
   de: L'imperativo di cortesia conserva «Sie». Se aggiungi "mich", chiedi il permesso di allontanarti.
   fr: La desinenza «-ez» lo rende cortese; a un amico si dice "excuse-moi". Prima di chiedere qualcosa aggiungi "bonjour".
@@ -147,7 +147,7 @@ sorry-late:
   glosses: too = troppo | es/tarde = tardi | de/spät = tardi | fr/Désolée = dispiaciuta
   en: È "I'm sorry that I'm late", mi dispiace di essere in ritardo, senza il primo "I'm" e senza "that".
   tr: La scusa significa "non guardi il difetto". Essere in ritardo è un solo verbo, qui al passato.
-  es: "In spagnolo non si è in ritardo: si arriva tardi. «Por» introduce ciò di cui ti scusi."
+  es: 'In spagnolo non si è in ritardo: si arriva tardi. «Por» introduce ciò di cui ti scusi.'
   de: Mancare l'ora stabilita è «zu spät», "troppo tardi", anche per due minuti.
   fr: Come da noi, una persona è «en retard», mentre "tard" è l'ora tarda. Un uomo scrive "désolé", che suona uguale.
   it: Noi siamo "in ritardo", con un nome, come i francesi; l'inglese usa un aggettivo. E «scusi» cambia con chi ascolta, a differenza di "sorry".
@@ -160,7 +160,7 @@ welcome-home:
   glosses: our = nostra | us = noi | to-the = alla | de:at = presso | de/zu = a
   en: Così si accoglie un ospite. Senza «to our», "welcome home" è il "bentornato" per chi ci abita.
   tr: «Evimize» è "casa-nostra-a". L'ospite ha una risposta fissa, "hoş bulduk", l'abbiamo trovata gradevole.
-  es: "Come da noi, «bienvenido» si accorda con l'ospite: \"bienvenida\" a una donna, \"bienvenidos\" a un gruppo."
+  es: 'Come da noi, «bienvenido» si accorda con l''ospite: "bienvenida" a una donna, "bienvenidos" a un gruppo.'
   de: Gli ospiti sono benvenuti "presso" qualcuno. «Bei uns zu Hause» è "da noi a casa".
   fr: «Chez» da solo significa "a casa di", come il "da" di "da noi". «Bienvenue» tiene la e finale chiunque sia l'ospite.
   it: In «a casa nostra» mettiamo il possessivo dopo il nome. Inglese, spagnolo e portoghese lo mettono prima.
@@ -184,7 +184,7 @@ long-time:
   labels: lungo | tempo | non | vedere
   keywords: secoli, una vita, rivedersi, vecchio amico, chi si rivede
   glosses: no = niente
-  en: "Questa frase fatta viola le regole solite: non ha soggetto e mette «no» davanti a un verbo."
+  en: 'Questa frase fatta viola le regole solite: non ha soggetto e mette «no» davanti a un verbo.'
   tr: «-eme-» significa "non abbiamo potuto", e lascia gentilmente intendere che entrambi volevate vedervi.
   es: Lo spagnolo dice "tanto tempo senza vederti". Dopo «sin» il verbo va all'infinito, come dopo "senza".
   de: È la forma ridotta di "wir haben uns lange nicht gesehen". «Lange» da solo significa "da molto tempo".
@@ -222,7 +222,7 @@ greet-mother:
   labels: dire | ciao | a | tua | madre
   keywords: saluti, salutare, mamma, un bacio, da parte mia
   glosses: your = tua | pass = passa
-  en: "Alla lettera \"di' ciao a\": mandi il tuo saluto tramite chi ascolta. Aggiungi \"for me\" per rendere il nostro \"-mi\"."
+  en: 'Alla lettera "di'' ciao a": mandi il tuo saluto tramite chi ascolta. Aggiungi "for me" per rendere il nostro "-mi".'
   tr: In «annene» la sola lettera «-n-» è "tua", e l'ultima e è "a".
   es: «-le» anticipa la madre prima che sia nominata. In America Latina gli adulti dicono «mamá» dove la Spagna dice "madre".
   de: Come da noi basta un verbo, con la madre come oggetto diretto. Spesso si aggiunge "von mir", da parte mia.
@@ -268,7 +268,7 @@ may-come-in:
   fr: Il tono che sale ne fa una domanda, ed è abbastanza cortese. "Puis-je entrer" è più formale.
   it: «Entrare» contiene già la direzione, mentre inglese e tedesco aggiungono "dentro" a "venire".
   pt: La risposta ripete il verbo anziché dire sì, quindi sentirai "pode", può.
-  ja: "Il permesso si chiede così: \"va bene anche se entro?\". Entrando di' \"shitsurei shimasu\"."
+  ja: 'Il permesso si chiede così: "va bene anche se entro?". Entrando di'' "shitsurei shimasu".'
 have-seat:
   from: 6c645a
   labels: prego | sedersi
@@ -315,7 +315,7 @@ new-year:
   glosses: good = buono
   en: La festa vuole le maiuscole. Il giorno è "New Year's", ma l'augurio non ha la s.
   tr: 'È una frase intera: "che il Suo anno nuovo sia felice". La forma breve è "mutlu yıllar", anni felici.'
-  es: "Come da noi, c'è un aggettivo per lato. Non dimenticare la tilde su «año»: senza, la parola significa \"ano\"."
+  es: 'Come da noi, c''è un aggettivo per lato. Non dimenticare la tilde su «año»: senza, la parola significa "ano".'
   de: Si dice da mezzanotte in poi. Nei giorni precedenti i tedeschi si augurano "guten Rutsch", buona scivolata.
   fr: Il francese augura solo un buon anno, e continua a farlo per tutto gennaio. Spesso segue "et bonne santé", e buona salute.
   it: Mettiamo un aggettivo per lato attorno ad «anno», come spagnolo e portoghese. Inglese e tedesco li mettono entrambi prima.
@@ -339,7 +339,7 @@ very-kind:
   labels: Lei | essere | molto | gentile
   keywords: gentilissimo, cortese, grazie, premuroso, complimento
   glosses: are = è | fr:are = siete | en/You're = Lei-è
-  en: "Spesso sostituisce \"thank you\". «You're» suona come \"your\" ma sta per \"you are\". Attenzione: \"gentle\" significa \"delicato\"."
+  en: 'Spesso sostituisce "thank you". «You''re» suona come "your" ma sta per "you are". Attenzione: "gentle" significa "delicato".'
   tr: La desinenza «-siniz» trasforma l'aggettivo in una frase intera. È uguale per un uomo e per una donna.
   es: «Usted» vuole la terza persona, come il nostro Lei. «Muy amable» da solo è un modo comune di ringraziare.
   de: «Freundlich» vale sia "cordiale" sia "gentile". Il «Sie» di cortesia vuole il verbo al plurale.
@@ -428,7 +428,7 @@ glad-you-came:
   labels: io | essere | contento | che | tu | venire
   keywords: felice, contenta, che bello, benvenuto, ospite, visita
   glosses: came = venisti | you-have = abbia | fr:are = sia | pt:have = abbia | es/venido = venuto | de/gekommen = venuto | fr/venu = venuto | pt/vindo = venuto | de/bin = sono | fr/suis = sono
-  en: "«That» lega il sentimento al suo motivo, senza congiuntivo. Nel parlato spesso cade: \"I'm glad you came\"."
+  en: '«That» lega il sentimento al suo motivo, senza congiuntivo. Nel parlato spesso cade: "I''m glad you came".'
   tr: 'Il motivo viene prima, in una parola. «-diğ-» fa le veci di "che" trasformando il verbo in un nome: "il tuo essere venuto".'
   es: È la tua venuta a rallegrarmi. Come da noi, dopo un sentimento «que» vuole il congiuntivo, ma l'ausiliare «hayas» è "avere".
   de: «Dass» manda l'ausiliare «bist» in fondo. Chi ospita comincia spesso con il solo "schön, dass", che bello che.

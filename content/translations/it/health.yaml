@@ -60,7 +60,7 @@ pharmacy-open:
   es: Essere aperti è uno stato passeggero, quindi il verbo è «está». «Abierta» si accorda con il nome che segue.
   de: Le medicine si vendono nella «Apotheke». La "Drogerie" ha cosmetici e vitamine, ma non farmaci con ricetta.
   fr: La domanda formale nomina prima il soggetto, poi lo riprende con «elle» dopo il verbo.
-  it: "Le parole sono quelle dell'affermazione: domanda solo la voce. Spagnolo e portoghese hanno la nostra «farmacia», ma con l'accento su \"ma\"."
+  it: 'Le parole sono quelle dell''affermazione: domanda solo la voce. Spagnolo e portoghese hanno la nostra «farmacia», ma con l''accento su "ma".'
   pt: La prima parola, «a», è l'articolo "la". In Brasile molte farmacie hanno l'insegna "drogaria".
   ja: «開いています» è una forma verbale. Dice che il negozio ha aperto e così è rimasto.
 son-fever:
@@ -190,7 +190,7 @@ twisted-ankle:
   de: «Mir» indica il proprietario, e il participio aspetta in fondo. Per la storta in sé di' "ich bin umgeknickt".
   fr: Come da noi, il riflessivo forma il passato con «suis». Ma «tordu» non cambia per una donna, perché l'oggetto lo segue.
   it: «Mi» fa le veci del "mia" inglese e impone l'ausiliare «sono». Anche il tedesco usa il pronome, ma con "avere".
-  pt: "Basta l'articolo «o», senza riflessivo: si intende che la caviglia è tua. Molti dicono solo \"torci o pé\", il piede."
+  pt: 'Basta l''articolo «o», senza riflessivo: si intende che la caviglia è tua. Molti dicono solo "torci o pé", il piede.'
   ja: La caviglia è il "collo del piede". Allo stesso modo il polso è "tekubi", il collo della mano.
 breathe-deeply:
   from: 0074eb
@@ -241,7 +241,7 @@ quit-smoking:
   es: «Dejé» da solo significa "lasciai". Con «de» e un verbo significa "ho smesso".
   de: «Aufgehört» contiene il verbo "hören", sentire, ma con «auf-» significa "smesso".
   fr: «De» lega "smettere" al verbo seguente, come il nostro "di". "Quitter" si usa per lasciare luoghi e persone.
-  it: "«Smesso» si lega all'infinito con «di», come nelle altre lingue romanze. Turco e giapponese non dicono \"fumare\": lasciano la sigaretta."
+  it: '«Smesso» si lega all''infinito con «di», come nelle altre lingue romanze. Turco e giapponese non dicono "fumare": lasciano la sigaretta.'
   pt: La preposizione conta. Con "para" al posto di «de» ti saresti fermato per fumare.
   ja: Si smette la cosa, non l'azione. «タバコ», preso dal portoghese, è la parola comune per le sigarette.
 should-rest:
@@ -327,7 +327,7 @@ wash-hands:
   keywords: sapone, lavarsi, igiene, germi, pulire
   glosses: your = tue | yourself = ti | en/Wash = lava | tr/yıka = lava | de/Wasch = lava | fr/Lave = lava | pt/Lava = lava
   en: L'imperativo è la semplice forma base. Al posto del nostro "ti" serve «your», tranne sui cartelli, dove può bastare "wash hands".
-  tr: "«El-», mano, è seguito da tre suffissi: «-ler-» per il plurale, «-in-» per \"tuo\" e «-i» per l'oggetto."
+  tr: '«El-», mano, è seguito da tre suffissi: «-ler-» per il plurale, «-in-» per "tuo" e «-i» per l''oggetto.'
   es: Come da noi, «-te» sul verbo dice di chi sono le mani. «Manos» è femminile nonostante la o, quindi vuole «las».
   de: «Dir», a te, indica il proprietario delle mani. "Wasch dich" inviterebbe a lavarsi tutto.
   fr: Dopo un imperativo il pronome "te" diventa «toi», e come da noi rende inutile il possessivo.
@@ -383,7 +383,7 @@ broke-arm:
   es: Come da noi, «se» dice che il braccio è il suo. Con "le" al suo posto avrebbe rotto quello di un altro.
   de: «Sich» mostra che il braccio è suo, ma l'ausiliare è "avere". «Hat» ti dice che «sie» è "lei" e non "loro".
   fr: A differenza di "rotta", «cassé» non va al femminile, perché la cosa rotta è il braccio, nominato dopo. In «bras» la s è muta.
-  it: "Solo la «-a» di «rotta» dice che è una donna: noi accordiamo con il soggetto. Il francese qui non accorda, e usa il pronome."
+  it: 'Solo la «-a» di «rotta» dice che è una donna: noi accordiamo con il soggetto. Il francese qui non accorda, e usa il pronome.'
   pt: Con il semplice «o», senza riflessivo, si intende che il braccio è suo. In Portogallo si dice "partiu o braço".
   ja: «骨折» si scrive "osso" più "rompere". «彼女» può significare anche "fidanzata", perciò spesso si usa il nome.
 drink-water:
@@ -431,8 +431,8 @@ come-back-if-hurts:
   keywords: ritornare, controllo, dolore, visita, medico
   glosses: back = indietro | to-you = a-Lei | you = Lei | pt/doer = farà-male | pt/Volte = torni | es/Vuelva = torni | en/Come = venga | tr/gelin = venga | de/Kommen = venga | fr/Revenez = tornate
   en: Dopo «if» il verbo resta al presente anche per il futuro. Le due metà della frase si possono scambiare.
-  tr: "\"Se\" è il suffisso «-sa» sul verbo. Prima viene la condizione, in fondo l'imperativo."
-  es: "Attenzione: «si» è il nostro \"se\", mentre \"sí\" con l'accento è \"sì\". Lo segue il presente, anche per il futuro."
+  tr: '"Se" è il suffisso «-sa» sul verbo. Prima viene la condizione, in fondo l''imperativo.'
+  es: 'Attenzione: «si» è il nostro "se", mentre "sí" con l''accento è "sì". Lo segue il presente, anche per il futuro.'
   de: «Wenn» manda il suo verbo in fondo, quindi «wehtut» resta in un pezzo solo. Da sola la frase sarebbe "es tut weh".
   fr: Quando «si» pone una condizione vuole il presente, mai il futuro. «Re-» aggiunge "di nuovo" a «-venez», venga.
   it: Ci basta «torni», dove inglese e tedesco usano "venire" più un avverbio. La frase con «se» può stare dopo; turco e giapponese la mettono prima.

@@ -35,7 +35,7 @@ take-off-shoes:
   de: Il verbo "ausziehen" si spezza attorno all'oggetto. «Sie» fa parte dell'imperativo di cortesia, e di chi siano le scarpe è ovvio.
   fr: Il francese usa il possessivo «vos» dove noi abbiamo "si". È uguale per un ospite o per tanti.
   it: È «si» a dire di chi sono le scarpe, dove inglese e francese usano il possessivo. Con il Lei precede il verbo, con il tu lo segue.
-  pt: "Basta l'articolo «os», senza riflessivo: nessuno penserebbe alle scarpe di un altro. \"Tirar\" qui è togliere."
+  pt: 'Basta l''articolo «os», senza riflessivo: nessuno penserebbe alle scarpe di un altro. "Tirar" qui è togliere.'
   ja: «脱いで» vale solo per ciò che si indossa. In una casa giapponese le scarpe si tolgono appena dentro la porta.
 make-yourself-home:
   from: c66d39
@@ -43,7 +43,7 @@ make-yourself-home:
   keywords: accomodarsi, benvenuto, ospite, comodo, a proprio agio
   glosses: your = Sua | you = voi | de:you = Lei | do = fate | en/yourself = sé-stesso | en/Make = faccia | de/Fühlen = senta | tr/hissedin = senta
   en: Una frase fatta, alla lettera "fa' te stesso a casa". Invita l'ospite a rilassarsi e a non chiedere più permesso.
-  tr: "«Evinizde» è un'intera espressione in una parola: \"casa\", \"Sua\", \"a\". Spesso si aggiunge dopo \"gibi\", come."
+  tr: '«Evinizde» è un''intera espressione in una parola: "casa", "Sua", "a". Spesso si aggiunge dopo "gibi", come.'
   es: «Siéntase» significa "si senta". Cambia una vocale, "siéntese", e hai detto "si sieda".
   de: In tedesco "ci si sente", con «sich», come a casa. «Zu» di solito indica il moto, ma in «zu Hause» lo stato.
   fr: La paroletta «chez» significa "a casa di", quindi non serve un nome per la casa.
@@ -187,7 +187,7 @@ tidy-room:
   tr: Riordinare una stanza è "raccoglierla". La sola lettera «-n-» significa "tua".
   es: «Tu» senza accento è "tua". «Cuarto» significa anche "quarto", e la Spagna preferisce "habitación".
   de: Non perdere «auf» in fondo. Senza, stai ordinando di sgomberare la stanza.
-  fr: "\"Ranger\" è mettere in ordine, in un solo verbo. «Ta» è femminile come «chambre», e non vuole l'articolo."
+  fr: '"Ranger" è mettere in ordine, in un solo verbo. «Ta» è femminile come «chambre», e non vuole l''articolo.'
   it: Usiamo tre parole dove spagnolo e francese hanno un verbo, e a «tua» serve l'articolo. Per un inglese «camera» è una macchina fotografica.
   pt: Con il verbo "arrumar" si riordina una stanza, si fa il letto e si prepara la valigia. In Brasile può significare anche "riparare".
   ja: «-なさい» è l'imperativo di genitori e insegnanti. Non usarlo mai con un superiore.
@@ -240,7 +240,7 @@ house-garden:
   fr: «A» senza accento è il nostro "ha". Con l'accento, "à" è la preposizione.
   it: Per noi la casa "ha" un «giardino», mentre in turco e in giapponese il giardino "esiste". E lo distinguiamo dall'orto, a differenza dell'inglese.
   pt: La «a» iniziale è l'articolo "la", e «um» è "un". Il cortile sul retro è il "quintal".
-  ja: "La casa non possiede nulla: un giardino semplicemente esiste lì. Le particelle «には» suonano per caso come «庭»."
+  ja: 'La casa non possiede nulla: un giardino semplicemente esiste lì. Le particelle «には» suonano per caso come «庭».'
 neighbors-quiet:
   from: 360cb2
   labels: nostri | vicini | essere | tranquilli
@@ -252,7 +252,7 @@ neighbors-quiet:
   de: Dopo «sind» l'aggettivo non prende desinenza. Prima del nome sì, come in "ruhige Nachbarn".
   fr: «Nos», «voisins» e «calmes» finiscono tutti con la s del plurale, e qui nessuna delle tre si pronuncia.
   it: I nostri «vicini» sono semplicemente l'aggettivo "vicino" usato come nome. E il plurale si sente su ogni parola, mentre in francese resta per lo più muto.
-  pt: "«Tranquilos» dice che non danno fastidio. In Portogallo si comincerebbe con l'articolo, come da noi: \"os nossos\"."
+  pt: '«Tranquilos» dice che non danno fastidio. In Portogallo si comincerebbe con l''articolo, come da noi: "os nossos".'
   ja: «うち», casa, è il modo in cui una famiglia dice "noi". «隣» è "la porta accanto", ingentilito da «お-» e «-さん».
 use-kitchen:
   from: 5437ec

@@ -55,7 +55,7 @@ wifi-password:
   keywords: wi-fi, internet, codice, rete, connessione, connettersi
   glosses: fr/le = il | ja/何 = che-cosa
   en: Due nomi stanno fianco a fianco senza nulla che li leghi. L'ultimo, «password», è ciò che vuoi.
-  tr: "La desinenza «-si» lega i due nomi: \"Wi-Fi password-sua\". «-dir» è un \"è\" un po' formale."
+  tr: 'La desinenza «-si» lega i due nomi: "Wi-Fi password-sua". «-dir» è un "è" un po'' formale.'
   es: Per avere un'informazione chiedi «cuál», come "qual è". "Qué es" chiederebbe la definizione di password.
   de: Il tedesco chiede "come" è una password, un nome o un numero. Il wifi si chiama «WLAN», pronunciato "ve-làn".
   fr: «Code» è un sostituto breve e comune di "mot de passe". «Wifi» si pronuncia "uifì".
@@ -81,7 +81,7 @@ leave-luggage:
   keywords: valigie, valigia, deposito, deposito bagagli, borse
   glosses: my = miei | de:my = mio | es:my = mie | pt:my = mie | de/Gepäck = bagaglio | es/maletas = valigie | pt/malas = valigie
   en: «Bags» comprende anche le valigie. "Luggage" significa lo stesso ma non ha mai il plurale.
-  tr: "Il nome somma tre suffissi: «-lar-» per il plurale, «-ım-» per \"mio\" e «-ı» per l'oggetto. \"Io\" arriva per ultimo, in «miyim»."
+  tr: 'Il nome somma tre suffissi: «-lar-» per il plurale, «-ım-» per "mio" e «-ı» per l''oggetto. "Io" arriva per ultimo, in «miyim».'
   es: «Mis» va al plurale come «maletas», ma non cambia con il genere. In Argentina le valigie sono "valijas".
   de: «Gepäck» è singolare, per quante borse tu abbia. «Lassen», che come "lasciare" vale anche permettere, va in fondo.
   fr: Come "bagagli", «bagages» è di solito plurale. Il francese però dice di chi sono.
@@ -95,7 +95,7 @@ no-hot-water:
   glosses: no = nessuna | ja/お湯 = acqua-calda
   en: «There» non indica un luogo e occupa solo il posto del soggetto. «No» nega il nome, quindi al verbo non serve "not".
   tr: «Yok» è "non c'è" in una parola sola. Il suo contrario è "var".
-  es: "«Hay» non cambia al plurale: vale \"c'è\" e \"ci sono\". Sul rubinetto la C sta per «caliente»."
+  es: '«Hay» non cambia al plurale: vale "c''è" e "ci sono". Sul rubinetto la C sta per «caliente».'
   de: «Es gibt», "esso dà", significa "c'è". L'acqua calda del rubinetto è "warm"; "kalt" è quella fredda.
   fr: Nella formula "il y a" la negazione racchiude «y a». Il parlato veloce riduce l'inizio a «y a pas».
   it: «C'è» usa "essere", come l'inglese, mentre francese e portoghese usano "avere". «Calda» inganna inglesi e tedeschi, che pensano a "cold" e "kalt".
@@ -107,7 +107,7 @@ another-towel:
   keywords: telo, in più, pulizie, bagno, doccia, salvietta
   glosses: one-flat-thing = un-pezzo | ja:necessary = serve
   en: «Another» è "an" e "other" scritti uniti. Come "un altro", può essere uno in più o uno diverso.
-  tr: "«Bir» e «daha» circondano il nome per dire \"uno in più\". «Lazım» non è un verbo: l'asciugamano è \"necessario a me\"."
+  tr: '«Bir» e «daha» circondano il nome per dire "uno in più". «Lazım» non è un verbo: l''asciugamano è "necessario a me".'
   es: «Otra» da sola significa "un'altra". Metterci davanti "una", come faremmo noi, è un errore classico.
   de: «Noch ein» ne chiede uno in più, "ein anderes" uno in cambio. «Handtuch», "panno per le mani", è un asciugamano di ogni misura.
   fr: «Il me faut» è "mi occorre", con un «il» vuoto. «Serviette» è sia l'asciugamano sia il tovagliolo.
@@ -137,7 +137,7 @@ room-noisy:
   es: «Ruidosa» si accorda con il nome femminile, ma «demasiado» qui è avverbio e tiene la o, come "troppo".
   de: «Laut» vale sia "forte" sia "rumoroso". Davanti a un aggettivo «zu» significa "troppo", non "a".
   fr: «Bruyante» è parente di "bruit", rumore. La «-e» del femminile fa sentire la t che la precede.
-  it: "«Rumorosa» inganna gli stranieri: in inglese e spagnolo \"rumor\" è soprattutto una diceria. Il nostro \"troppo\" precede l'aggettivo, in portoghese lo segue."
+  it: '«Rumorosa» inganna gli stranieri: in inglese e spagnolo "rumor" è soprattutto una diceria. Il nostro "troppo" precede l''aggettivo, in portoghese lo segue.'
   pt: «Demais» segue l'aggettivo che rafforza. Dopo una parola positiva può essere un elogio, come in "bom demais".
   ja: '"Troppo" è un verbo, «-すぎます», eccede. Si attacca al tema di "urusai", rumoroso.'
 leaving-tomorrow:
@@ -221,7 +221,7 @@ window-stuck:
   labels: la | finestra | non | aprirsi
   keywords: bloccata, incastrata, rotta, aria, aprire, riparare
   glosses: open = aperto
-  en: "Qui «won't» non riguarda il futuro. Parla della finestra come se si rifiutasse: \"non vuole aprirsi\"."
+  en: 'Qui «won''t» non riguarda il futuro. Parla della finestra come se si rifiutasse: "non vuole aprirsi".'
   tr: «Aç-» è aprire qualcosa. Il passivo «-ıl-» fa della finestra la cosa che viene aperta, o che qui non lo viene.
   es: Con «se» la finestra "non si apre", proprio come da noi. Chi ci stia provando non importa.
   de: La finestra "non va aperta", cioè non si apre. "Aufgehen" è ciò che fa lei, "aufmachen" ciò che fai tu.
@@ -353,7 +353,7 @@ which-hotel:
   tr: «Oteldesin» è una frase intera, "sei in albergo", fatta di «otel-», «-de-» per "in" e «-sin» per "tu".
   es: Subito prima di un nome si usa di solito «qué», come il nostro "che", anziché "cuál". La h di «hotel» è muta.
   de: «Welchem» è dativo perché sei già lì. "In welches Hotel" chiederebbe dove sei diretto.
-  fr: "Il francese colloquiale tiene l'ordine dell'affermazione e mette la domanda in fondo: \"sei in quale albergo?\"."
+  fr: 'Il francese colloquiale tiene l''ordine dell''affermazione e mette la domanda in fondo: "sei in quale albergo?".'
   it: Con «albergo» abbiamo una parola nostra, dove tutte le altre lingue qui usano "hotel". E «sei» chiude la domanda, senza pronome.
   pt: «Você» resta prima del verbo anche in una domanda. In Brasile la l finale di «hotel» suona come una u.
   ja: «泊まってる» è "stai pernottando", con la i di "-te iru" caduta nel parlato. Il «の» finale fa una domanda amichevole.

@@ -35,7 +35,7 @@ like-shoes:
   fr: Il soggetto sei tu, e «bien» attenua «aime» in un semplice "mi piacciono". Se le adori, di' "j'adore".
   it: «Piacciono» si accorda con le scarpe, come in spagnolo e in tedesco. In inglese, francese e portoghese il soggetto è la persona.
   pt: Una prima impressione vuole il passato. Il verbo richiede "de", che si fonde con "esses" in «desses».
-  ja: "Le scarpe \"ti sono entrate nell'animo\": si dice così quando qualcosa ti conquista. «靴» non ha plurale."
+  ja: 'Le scarpe "ti sono entrate nell''animo": si dice così quando qualcosa ti conquista. «靴» non ha plurale.'
 just-looking:
   from: f81e48
   labels: io | solo | guardare | grazie
@@ -59,7 +59,7 @@ try-on:
   es: «Me» fa di «probar», provare o assaggiare, un "provarsi". Usa "la" per un capo femminile come "camisa".
   de: Il prefisso «an-» significa "addosso", e dopo «kann» resta attaccato. Il semplice "probieren" è provare in generale, o assaggiare.
   fr: «Essayer» basta da solo. Davanti alla sua vocale sia "le" sia "la" diventano «l'», quindi il genere del capo non conta.
-  it: "Il nostro «-lo» si attacca all'infinito e cambia con il capo: \"provarla\", \"provarle\". Turco, portoghese e giapponese qui tacciono l'oggetto."
+  it: 'Il nostro «-lo» si attacca all''infinito e cambia con il capo: "provarla", "provarle". Turco, portoghese e giapponese qui tacciono l''oggetto.'
   pt: «Experimentar» è il verbo comune per provare abiti o cibi. I brasiliani omettono il "lo" quando è ovvio.
   ja: 'Il permesso si chiede così: "va bene anche se lo provo?". «試着» unisce i caratteri di "provare" e "indossare".'
 too-expensive:
@@ -71,7 +71,7 @@ too-expensive:
   es: «Mí», me, ha un accento che lo distingue da "mi", mio. Con la doppia r, «caro» diventerebbe un'auto.
   de: Il dativo «mir» dice da solo "per me". Con «zu» indica di chi è il limite superato.
   fr: Come "caro", «cher» vale per i prezzi e in apertura di lettera. Dopo «c'est» resta maschile per qualsiasi oggetto.
-  it: "A «è» non serve un soggetto, ma l'aggettivo ne rivela il genere: \"cara\" per una borsa. In inglese, tedesco e francese qui non cambierebbe."
+  it: 'A «è» non serve un soggetto, ma l''aggettivo ne rivela il genere: "cara" per una borsa. In inglese, tedesco e francese qui non cambierebbe.'
   pt: Qui "troppo" viene dopo "caro". Dopo «para», "me" si dice «mim».
   ja: «高-» è sia "alto" sia "caro". Il suffisso «-すぎます», eccede, ne fa un verbo.
 bigger-size:
@@ -193,7 +193,7 @@ when-close:
   labels: a | che | ora | voi | chiudere
   keywords: orario, chiusura, quando, aperto fino a, negozio
   glosses: do = aus.
-  en: "La domanda di solito omette \"at\", il nostro \"a\", che però c'è nella risposta: \"at six\"."
+  en: 'La domanda di solito omette "at", il nostro "a", che però c''è nella risposta: "at six".'
   tr: 'Il turco chiede "a ore quante". «-ta» è "a", e lo prende anche la risposta: "beşte", alle cinque.'
   es: Come da noi, quella dell'orologio è la «hora», mai il "tiempo". Il plurale «cierran» si rivolge a tutto il personale.
   de: «Wann», quando, vale anche "a che ora". Parlando sentirai pure "wann machen Sie zu?".
@@ -223,7 +223,7 @@ cash-only:
   tr: Qui "accettare" è il nome «kabul» con un verbo di appoggio. La desinenza «-uz» è "noi".
   es: Come nome, «efectivo» significa contanti, non "effettivo". Pagare in contanti è "pagar en efectivo".
   de: «Bargeld» è alla lettera "denaro nudo", e non c'entra con i bar. Sui cartelli si legge "nur Barzahlung".
-  fr: "«N'» con «que» significa \"solo\", come \"non accettiamo che\": i contanti non sono rifiutati. «Espèces» significa anche \"specie\"."
+  fr: '«N''» con «que» significa "solo", come "non accettiamo che": i contanti non sono rifiutati. «Espèces» significa anche "specie".'
   it: Mettiamo «solo» subito prima di ciò che limita, «contanti». Inglese, spagnolo e portoghese lo mettono prima del verbo.
   pt: «Dinheiro» è semplicemente "denaro", ma alla cassa indica banconote e monete.
   ja: 'Il negozio constata un fatto: "il pagamento è solo in contanti". «のみ» è il gemello formale del quotidiano "dake".'
@@ -260,7 +260,7 @@ give-discount:
   en: Uno sconto si "dà". «Give» regge due oggetti di fila, prima la persona e poi la cosa, senza "to".
   tr: Come da noi, lo sconto si fa. «İndirim» è alla lettera un abbassamento, ed è anche la scritta dei saldi.
   es: Come da noi, il venditore ti "fa" uno sconto. Al mercato puoi chiedere anche "una rebaja".
-  de: "Lo sconto, «Rabatt», non si fa: si dà. Il destinatario «mir» precede la cosa data."
+  de: 'Lo sconto, «Rabatt», non si fa: si dà. Il destinatario «mir» precede la cosa data.'
   fr: '"Fare un prezzo" a qualcuno è abbassarlo. La parola formale per sconto è "réduction".'
   it: Noi uno sconto lo "facciamo", come spagnoli e turchi. Inglese, tedesco e portoghese lo "danno".
   pt: I brasiliani addolciscono spesso «desconto» in "descontinho". Di solito lo si ottiene pagando "à vista", tutto subito.
@@ -283,12 +283,12 @@ sold-out:
   labels: tutto | essere | esaurito
   keywords: finito, terminato, non disponibile, scorte, venduto
   en: «Out» aggiunge "finché non ne resta più", come in "run out", finire.
-  tr: "Il turco riferisce un evento: \"è finito tutto\". «Tükendi» è anche l'etichetta degli articoli esauriti online."
+  tr: 'Il turco riferisce un evento: "è finito tutto". «Tükendi» è anche l''etichetta degli articoli esauriti online.'
   es: «Agotado» si dice della merce finita. Detto di una persona significa "sfinito".
   de: È "venduto fino in fondo", come l'inglese "sold out", ma «aus-», fuori, viene per primo.
   fr: «Épuisé» viene da "puits", pozzo, come se fosse prosciugato. Uno spettacolo esaurito è "complet".
   it: Mettiamo il verbo prima del soggetto, come il portoghese. E «tutto esaurito» vale anche per teatri e alberghi, dove il francese cambia parola.
-  pt: "«Esgotado» viene da \"gota\", goccia: la merce è finita fino all'ultima. Come da noi, «tudo» segue volentieri il verbo."
+  pt: '«Esgotado» viene da "gota", goccia: la merce è finita fino all''ultima. Come da noi, «tudo» segue volentieri il verbo.'
   ja: «売り切れ» è un nome fatto di "vendere" ed "esaurirsi". Si illumina sui distributori quando una bibita è finita.
 who-is-next:
   from: 8e6da0
@@ -411,7 +411,7 @@ pretty-but-small:
   labels: esso | essere (carino) | carino | ma | essere (piccolo) | piccolo
   keywords: bello, taglia, stretto, vestiti, misura, grazioso
   glosses: es/Es = è | es/es = è | de/ist = è | fr/est = è | pt/É = è | pt/é = è
-  en: "Una frase intera dopo «but» vuole un soggetto suo, quindi «it's» compare due volte. Puoi anche togliere il secondo: \"it's pretty but small\"."
+  en: 'Una frase intera dopo «but» vuole un soggetto suo, quindi «it''s» compare due volte. Puoi anche togliere il secondo: "it''s pretty but small".'
   tr: Ogni aggettivo è una frase intera, senza "è". «Ama» sta in mezzo e non vuole la virgola.
   es: «Pero» aggiunge un difetto, come "però". L'altro "ma", "sino", corregge una negazione, come "bensì".
   de: Dopo «aber» non occorre ripetere «es ist». La virgola prima di «aber» è comunque obbligatoria.

@@ -21,7 +21,7 @@ speak-english:
   es: La desinenza «-a» è quella di "usted", il nostro Lei, che quindi si può tacere. I nomi delle lingue vanno in minuscolo, come da noi.
   de: Per domandare basta mettere il verbo in testa. Il pronome «Sie» non si può omettere.
   fr: Verbo e soggetto si scambiano di posto e prendono un trattino. Nel parlato informale sentirai "vous parlez anglais ?".
-  it: "Con «parla» non ci servono né pronome né ausiliare: la domanda la fa solo la voce. Inglese e tedesco devono cambiare la frase."
+  it: 'Con «parla» non ci servono né pronome né ausiliare: la domanda la fa solo la voce. Inglese e tedesco devono cambiare la frase.'
   pt: L'ordine resta quello dell'affermazione. «Você» vale spesso "tu", ma vuole il verbo alla terza persona, come il nostro Lei.
   ja: «話せます» è la forma del verbo che significa "potere", quindi chiedi della capacità. Il suffisso «-語» indica il nome di una lingua.
 where-from:
@@ -93,7 +93,7 @@ can-repeat:
   glosses: it = lo
   en: «That» rimanda a ciò che è appena stato detto. Noi l'oggetto lo tacciamo, l'inglese di solito lo esprime.
   tr: «Tekrar» diventa un verbo con l'aiuto di "etmek", fare. È questo a prendere «-ebil-», potere.
-  es: "L'oggetto «-lo» si attacca all'infinito. Come da noi può anche andare in testa: \"¿lo puede repetir?\"."
+  es: 'L''oggetto «-lo» si attacca all''infinito. Come da noi può anche andare in testa: "¿lo puede repetir?".'
   de: «Können» manda in fondo il verbo principale. «Wiederholen» è fatto di «wieder-» (di nuovo) e «-holen» (andare a prendere).
   fr: «Répéter» non ha bisogno di oggetto quando è chiaro che cosa ti è sfuggito. Basta anche un semplice "pardon ?".
   it: "Ci bastano due parole: «può» contiene il Lei e l'oggetto è sottinteso. A inglese e tedesco ne servono quattro."
@@ -121,7 +121,7 @@ how-old:
   tr: Si è "a" un'età. Per rispondere metti un numero al posto di «kaç» e cambia «-sın» in "-yım".
   es: 'Come da noi, gli anni si hanno. La risposta completa usa lo stesso verbo: "tengo veinte años".'
   de: In tedesco l'età è qualcosa che si è, come in inglese. La risposta è "ich bin zwanzig", "sono venti".
-  fr: "L'età si ha, e il francese colloquiale la chiede in fondo. Nella risposta ci vuole \"ans\": \"j'ai vingt ans\"."
+  fr: 'L''età si ha, e il francese colloquiale la chiede in fondo. Nella risposta ci vuole "ans": "j''ai vingt ans".'
   it: Per noi gli «anni» si hanno, come in spagnolo e portoghese. Inglese e tedesco chiedono invece quanto sei vecchio.
   pt: L'età vuole «tem», avere. Puoi chiedere anche "qual é a sua idade?", qual è la tua età?
   ja: «-歳» è il classificatore degli anni di età, e «何-» occupa il posto del numero. La versione cortese è "oikutsu desu ka".
@@ -136,7 +136,7 @@ born-in-canada:
   de: Come da noi si "è" nati, ma «bin» e «geboren» racchiudono il luogo. È comune anche "wurde geboren", la forma abituale con una data.
   fr: «Canada» è maschile e vuole «au», mentre i paesi femminili vogliono "en". Un uomo scrive "né".
   it: Con l'ausiliare essere, «nata» rivela che parla una donna. Il passato semplice di spagnolo e portoghese non lo dice.
-  pt: "Quasi tutti i paesi vogliono l'articolo. «No» è \"em\" (in) fuso con \"o\" (il), come \"nel\": non è una negazione."
+  pt: 'Quasi tutti i paesi vogliono l''articolo. «No» è "em" (in) fuso con "o" (il), come "nel": non è una negazione.'
   ja: «で» segue il luogo in cui avviene un fatto. I nomi stranieri come «カナダ» si scrivono in katakana.
 where-you-live:
   from: 24f017
@@ -181,7 +181,7 @@ weekend-how:
   keywords: fine settimana, sabato, domenica, lunedì, giorni liberi
   glosses: es:was = fu | pt:was = fu
   en: «How was», "com'era", chiede un giudizio più che un resoconto. "Good, thanks" è una risposta completa.
-  tr: "\"Era\" è solo una desinenza, «-dı», che si attacca direttamente all'interrogativo «nasıl-»."
+  tr: '"Era" è solo una desinenza, «-dı», che si attacca direttamente all''interrogativo «nasıl-».'
   es: Il weekend è la "fine di settimana", che gli amici accorciano in "finde". La Spagna preferisce cominciare con "qué tal".
   de: «War» significa "era" o "è stato". Il composto unisce "Woche", settimana, ed "Ende", fine, con una n di raccordo.
   fr: Il francese colloquiale chiede "era come" e nomina il soggetto dopo. Anche qui «week-end» è preso dall'inglese.
@@ -212,7 +212,7 @@ your-number:
   fr: Dopo un imperativo "me" diventa «moi», legato da un trattino. Una quantità sarebbe un "nombre", non un «numéro».
   it: L'imperativo breve raddoppia la m di «-mi», cosa che lo spagnolo non fa. E in «il tuo» aggiungiamo un articolo che le altre lingue qui non hanno.
   pt: Chiedi che ti passino il numero. Il brasiliano parlato comincia con «me», mentre in Portogallo si dice "dá-me".
-  ja: "Un'informazione non si dà: si comunica. «教えて» viene dal verbo che significa anche \"insegnare\"."
+  ja: 'Un''informazione non si dà: si comunica. «教えて» viene dal verbo che significa anche "insegnare".'
 know-each-other:
   from: 0a5d15
   labels: voi | conoscere | a vicenda
@@ -320,7 +320,7 @@ you-are-right:
   from: 58c57d
   labels: tu | essere | nel giusto
   keywords: d'accordo, giusto, vero, esatto, concordo
-  en: "In inglese la ragione non si ha: si è «right», giusti. «You're» suona uguale a \"your\", tuo."
+  en: 'In inglese la ragione non si ha: si è «right», giusti. «You''re» suona uguale a "your", tuo.'
   tr: «Hak-» è il diritto, «-lı-» significa "che ha" e «-sın» dice "tu". Non serve un verbo a sé.
   es: Come da noi, la ragione si ha. Per un accordo pieno di' "tienes toda la razón", hai tutta la ragione.
   de: Anche in tedesco si "ha" ragione. "Richtig" si dice di una risposta esatta, non di chi la dà.
@@ -346,11 +346,11 @@ how-pronounce:
   labels: come | esso | pronunciare
   keywords: pronunciare, si dice, si legge, accento, suono
   glosses: one = si
-  en: "Dove noi usiamo \"si\", l'inglese ha un passivo. Il nome corrispondente perde una o: \"pronunciation\"."
+  en: 'Dove noi usiamo "si", l''inglese ha un passivo. Il nome corrispondente perde una o: "pronunciation".'
   tr: Di una parola scritta si chiede come "viene letta", con «-n-» a segnare il passivo. Il verbo formale è "telaffuz etmek".
   es: '«Se» funziona come il nostro "si": è il modo abituale di dire che cosa si fa senza nominare chi lo fa.'
   de: Pronunciare è "parlare fuori", e «aus» si stacca e va in fondo. «Man» è il nostro "si".
-  fr: "Come da noi, «se prononce» sostituisce un passivo. Ma serve un soggetto: «ça» è la parola che stai indicando."
+  fr: 'Come da noi, «se prononce» sostituisce un passivo. Ma serve un soggetto: «ça» è la parola che stai indicando.'
   it: «Si» lascia senza nome chi parla, e non ci serve altro soggetto. Inglese e turco usano un passivo.
   pt: L'interrogativo attira «se» davanti al verbo. In «pronuncia» l'accento cade sulla i, perché "pronúncia" è il nome.
   ja: «発音» si scrive "emettere suono", e «します» ne fa un verbo. Di un kanji si chiede come si legge, con "yomimasu".
@@ -372,7 +372,7 @@ beer-on-me:
   labels: io | offrire | ti | una | birra
   keywords: pago io, da bere, giro, pub, bar, offrire
   glosses: give = do | fr:offer = offro | en/buy = comprare
-  en: "Da bere non si \"offre\": si \"compra\". «'ll» esprime una proposta sul momento, e «you» dopo «buy» significa \"per te\"."
+  en: 'Da bere non si "offre": si "compra". «''ll» esprime una proposta sul momento, e «you» dopo «buy» significa "per te".'
   tr: Il verbo "ısmarlamak" è ordinare qualcosa e pagarlo a qualcuno. La desinenza «-yayım» propone, come "lascia che io".
   es: '"Invitare" qualcuno è pagare per lui. In Spagna si aggiunge una preposizione: "te invito a una cerveza".'
   de: Offrire è "dare fuori". Il verbo "ausgeben" si spezza, e «aus» aspetta in fondo.
@@ -384,7 +384,7 @@ dont-know-either:
   from: d48c8c
   labels: io | non | sapere | neanche
   keywords: nemmeno io, neppure, boh, non ne ho idea, chissà
-  glosses: "es/tampoco = neanche : non + anche"
+  glosses: 'es/tampoco = neanche : non + anche'
   en: In una frase negativa "too", anche, lascia il posto a «either», che sta in fondo.
   tr: «Ben» si dice perché «de», anche, deve seguire la parola a cui si riferisce. Questo «de» si scrive sempre staccato.
   es: «Tampoco» è il nostro "neanche". Quando precede il verbo non si aggiunge "no".
@@ -398,7 +398,7 @@ my-name-is:
   labels: mio | nome | essere | Ana
   keywords: presentarsi, presentazione, chiamarsi, nome, piacere
   glosses: en/is = è | pt/é = è | fr/appelle = chiamo
-  en: "In inglese il soggetto è «name»: \"il mio nome è\", con «is». In un contesto informale basta \"I'm Ana\"."
+  en: 'In inglese il soggetto è «name»: "il mio nome è", con «is». In un contesto informale basta "I''m Ana".'
   tr: La desinenza «-ım» significa "mio", e non serve una parola per "è". Metti davanti "benim" per sottolineare che il nome è il tuo.
   es: Proprio come "mi chiamo". Anche "mi nombre es Ana" è corretto, ma più formale.
   de: «Heiße» dice "mi chiamo" in una parola, senza riflessivo. Con il cognome è comune anche "mein Name ist".
@@ -410,7 +410,7 @@ dont-speak-german:
   from: df4569
   labels: io | non | parlare | tedesco
   keywords: lingua, Germania, capire, straniero, non so
-  en: "\"Not\" non può negare «speak» da solo, quindi si appoggia all'ausiliare \"do\", e i due si contraggono in «don't»."
+  en: '"Not" non può negare «speak» da solo, quindi si appoggia all''ausiliare "do", e i due si contraggono in «don''t».'
   tr: Dici che la lingua non la sai. "Konuşmuyorum", non parlo, potrebbe sembrare una scelta.
   es: «No» va subito prima del verbo, come "non". La h di «hablo» è muta, e «alemán» è il tedesco.
   de: 'Il tedesco mette la negazione sul nome: parli "nessun tedesco". «Kein» prende il posto di "nicht".'

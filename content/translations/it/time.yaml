@@ -41,7 +41,7 @@ half-past-three:
   labels: esso | essere | mezza | dopo | tre | ora
   keywords: tre e trenta, 15:30, orologio, orario, pomeriggio, mezzo
   glosses: are = sono | the = le
-  en: "La mezza precede l'ora: \"mezza dopo le tre\". Non si aggiunge mai \"o'clock\", e gli americani dicono più spesso \"three thirty\"."
+  en: 'La mezza precede l''ora: "mezza dopo le tre". Non si aggiunge mai "o''clock", e gli americani dicono più spesso "three thirty".'
   tr: «Buçuk» è il "mezzo" che segue un numero. Un mezzo da solo è "yarım".
   es: Come da noi, «son» e «las» sono plurali perché "horas" è sottinteso. La mezza si aggiunge con «y».
   de: "Il tedesco conta verso l'ora successiva. «Halb vier» è a metà strada per le quattro: le tre e mezza."
@@ -134,7 +134,7 @@ starts-at-eight:
   glosses: the = le | show = spettacolo | at-the = alle
   en: Un evento in programma vuole il presente semplice, anche se è futuro. L'ora non ha articolo, e "o'clock" è facoltativo.
   tr: «-de» significa "a" per le ore come per i luoghi. Davanti al numero puoi mettere "saat", ora.
-  es: "Come da noi le ore vogliono il femminile plurale «las», per \"las horas\". Solo l'una è singolare: \"a la una\"."
+  es: 'Come da noi le ore vogliono il femminile plurale «las», per "las horas". Solo l''una è singolare: "a la una".'
   de: Con gli orari «um» significa "alle", anche se altrove è "intorno". «Uhr» è la parola per orologio.
   fr: Dopo il numero serve sempre «heures». La locandina di uno spettacolo serale direbbe "20 h".
   it: «Alle» è plurale perché sottintende "ore", come in spagnolo e portoghese. Il francese deve dire la parola.
@@ -289,7 +289,7 @@ tomorrow-holiday:
   es: 'Attento: «feriado» è festivo, il contrario del nostro "feriale". In Spagna e in Colombia si dice "festivo".'
   de: Il «Feiertag» è un "giorno di festa", quando quasi tutti i negozi chiudono. Le tue ferie sono "Urlaub".
   fr: «Férié» significa festivo, il contrario del nostro "feriale". Il parlato nomina il giorno e poi lo riprende con «c'est».
-  it: "Ci basta togliere l'articolo: «è festa» è un giorno festivo, \"una festa\" un party. Inglese, tedesco e francese qui l'articolo lo mettono."
+  it: 'Ci basta togliere l''articolo: «è festa» è un giorno festivo, "una festa" un party. Inglese, tedesco e francese qui l''articolo lo mettono.'
   pt: «Feriado» è un giorno festivo, non feriale, mentre "férias" sono le vacanze. L'articolo non si usa.
   ja: «祝日» è una festa nazionale. Il carattere «日», giorno, qui compare due volte e si legge ogni volta in modo diverso.
 train-on-time:
@@ -429,7 +429,7 @@ come-if-time:
   tr: '"Se" è il suffisso «-sa», e la sua frase viene prima. Alla lettera "se il mio tempo ci sarà, verrò".'
   es: Qui «si» vuole il presente, mai il futuro. In spagnolo muoversi verso chi ascolta è "andare", non "venire", da cui «iré».
   de: «Wenn» manda «habe» in fondo alla sua frase. Può significare anche "quando", mentre "falls" è solo "se".
-  fr: "«Viendrai» è futuro, ma a differenza che da noi la condizione con «si» resta al presente: «j'ai», mai \"j'aurai\"."
+  fr: '«Viendrai» è futuro, ma a differenza che da noi la condizione con «si» resta al presente: «j''ai», mai "j''aurai".'
   it: Ai due lati di «se» possiamo usare due presenti o due futuri. Inglese, spagnolo e francese vietano il futuro nella condizione.
   pt: «Se» vuole il congiuntivo futuro «tiver» per ciò che può ancora accadere. Muoversi verso chi ascolta è "andare", da cui «vou».
   ja: '"Se" è il suffisso «-たら», e la sua frase viene prima. Muoversi verso chi ascolta è «行く», andare, non "venire".'

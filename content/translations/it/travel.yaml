@@ -21,7 +21,7 @@ lost-passport:
   de: Il passato del parlato è in due parti, come il nostro, ma «habe» sta al secondo posto e «verloren» aspetta in fondo.
   fr: «Ai perdu» corrisponde a "ho perso". Il francese però esplicita «mon», mio, dove a noi basta l'articolo.
   it: Quando il proprietario è ovvio ci basta l'articolo «il». Inglese, francese e tedesco qui dicono "mio".
-  pt: "Il passato semplice «perdi» vale anche per un fatto appena accaduto. In Portogallo si aggiunge l'articolo: \"o meu passaporte\"."
+  pt: 'Il passato semplice «perdi» vale anche per un fatto appena accaduto. In Portogallo si aggiunge l''articolo: "o meu passaporte".'
   ja: Non si dice né "io" né "mio". Se non nomini altri, si intende che il passaporto è tuo e l'hai perso tu.
 want-ticket:
   from: a7e390
@@ -92,7 +92,7 @@ to-airport:
   en: Con un tassista il verbo non serve. «To» indica il moto a luogo; per dire che sei in aeroporto useresti "at".
   tr: La direzione è data dalla desinenza «-na». Il nome unisce «hava-», aria, e «-liman-», porto.
   es: '«Al» fonde "a" ed "el", ed è obbligatorio. Lo spagnolo ha solo due preposizioni articolate: questa e "del".'
-  de: "«Zum» è la contrazione di \"zu dem\". Con una città serve un'altra preposizione: \"nach Berlin\"."
+  de: '«Zum» è la contrazione di "zu dem". Con una città serve un''altra preposizione: "nach Berlin".'
   fr: Davanti a vocale l'articolo si riduce a «l'», e quindi non si fonde con «à» nel solito "au".
   it: «All'» fonde preposizione e articolo anche davanti a vocale, dove il francese li tiene separati. Il turco usa una desinenza.
   pt: Nel brasiliano di tutti i giorni «para o» si riduce a "pro".
@@ -145,7 +145,7 @@ need-visa:
   tr: Il turco chiede se il tuo bisogno esiste. La cosa che serve prende la desinenza «-ye», "a".
   es: L'articolo cade quando la questione è se il visto serva o no. In Spagna si dice "visado".
   de: Per domandare, il verbo va in testa. «Visum» conserva il singolare latino, e il plurale è "Visa".
-  fr: "In francese si \"ha bisogno di\" qualcosa. «Ai-je» è formale: parlando si comincia con \"est-ce que j'ai\"."
+  fr: 'In francese si "ha bisogno di" qualcosa. «Ai-je» è formale: parlando si comincia con "est-ce que j''ai".'
   it: Con «serve» il soggetto è il visto, e tu sei solo «mi». In inglese, spagnolo, tedesco, francese e portoghese il soggetto sei tu.
   pt: «Preciso» significa "ho bisogno" e vuole «de» davanti a un nome. «Visto», come da noi, è anche il participio di "vedere".
   ja: Chiedi se un visto è necessario. Il giapponese non ha un suono v suo, quindi "visa" diventa «ビザ», "biza".
@@ -196,7 +196,7 @@ flight-canceled:
   tr: Il nome «iptal» ha bisogno di un verbo di appoggio, e il suffisso «-il-» dentro quel verbo lo rende passivo.
   es: Nel parlato si preferisce un "loro" generico, come in "hanno cancellato". "El vuelo fue cancelado" suona come un annuncio.
   de: Il passivo si forma con «wurde», "divenne". «Gestrichen» significa depennato, come da una lista.
-  fr: "Anche qui servono tre parole, ma l'ausiliare è avere: \"ha stato\". Sul tabellone compare solo l'ultima, «annulé»."
+  fr: 'Anche qui servono tre parole, ma l''ausiliare è avere: "ha stato". Sul tabellone compare solo l''ultima, «annulé».'
   it: Per dire «è stato» usiamo "essere" come ausiliare di sé stesso. Il francese ricorre ad "avere", mentre a inglese e portoghese qui basta "fu".
   pt: Qui «foi» è "fu", ma la stessa identica forma significa anche "andò".
   ja: Il volo "è diventato" una cancellazione, senza colpevoli. «欠航» si usa solo per aerei e navi.
@@ -333,7 +333,7 @@ packed-bags:
   keywords: valigia, bagagli, preparare, pronto, partenza
   glosses: did = aus. | your = tue | the = le | de:have = hai | fr:have = hai | pt/arrumou = hai-sistemato
   en: «Bags» indica le valigie e ogni altro bagaglio. «Did» fa la domanda e insieme segna il passato.
-  tr: "In turco la valigia si \"raccoglie\". Il nome accumula tre suffissi: «-lar-» (plurale), «-ın-» (tuo) e quello dell'oggetto."
+  tr: 'In turco la valigia si "raccoglie". Il nome accumula tre suffissi: «-lar-» (plurale), «-ın-» (tuo) e quello dell''oggetto.'
   es: Come da noi, le valigie si fanno. E poi si disfano, con "deshacer".
   de: «Koffer» è uguale al singolare e al plurale. Solo «deine», al posto di "deinen", mostra che sono più d'una.
   fr: 'Anche in francese le valigie si fanno, con "faire". Ma si dice di chi sono: «tes» è "le tue".'
@@ -377,7 +377,7 @@ what-to-visit:
   fr: «Visiter» si usa per i luoghi. Per le persone si dice "rendre visite à" o "aller voir".
   it: In «dovremmo» una sola m in più separa il consiglio dal futuro "dovremo". Per chi non ha le doppie è una differenza difficile da sentire.
   pt: L'interrogativo è la coppia «o que». Per una prima visita i brasiliani usano anche "conhecer", conoscere.
-  ja: "Il consiglio si chiede così: \"va bene se visitiamo dove?\". Poiché la risposta è un luogo, l'interrogativo è «どこ»."
+  ja: 'Il consiglio si chiede così: "va bene se visitiamo dove?". Poiché la risposta è un luogo, l''interrogativo è «どこ».'
 out-of-gas:
   from: 13cb4f
   labels: noi | essere | senza | benzina

@@ -16,7 +16,7 @@ weather-tomorrow:
   labels: come | essere | il | tempo | domani
   keywords: previsioni, meteo, temperatura, bollettino, clima
   glosses: what = che | es:will-be = starà | be = stare
-  en: "Per una previsione basta il presente «'s», perché il momento lo dà «tomorrow». Il tempo non \"fa\": \"è\"."
+  en: 'Per una previsione basta il presente «''s», perché il momento lo dà «tomorrow». Il tempo non "fa": "è".'
   tr: «Hava» è sia "aria" sia "tempo". Al presente "essere" non ha bisogno di una parola, ma al futuro compare come «olacak».
   es: In buona parte dell'America Latina «clima» è anche il tempo di un giorno. In Spagna si chiede "¿qué tiempo hará mañana?".
   de: Il tedesco chiede come "diventa" il tempo. «Wird» indica il futuro senza un secondo verbo.
@@ -80,7 +80,7 @@ sun-shining:
   keywords: soleggiato, bel tempo, sereno, bella giornata, brillare
   glosses: pt:is = sta
   en: «Is shining» riguarda questo momento. "The sun shines" enuncerebbe un fatto generale.
-  tr: "Il tema \"parla-\" cambia l'ultima vocale davanti a «-yor». Quando il sole esce, \"apre\": \"güneş açtı\"."
+  tr: 'Il tema "parla-" cambia l''ultima vocale davanti a «-yor». Quando il sole esce, "apre": "güneş açtı".'
   es: Come da noi, descrivendo una scena il verbo può stare in testa. Per "c'è il sole" si dice "hace sol".
   de: In tedesco il sole è femminile e la luna maschile. «Scheint» significa anche "sembra".
   fr: La ll di «brille» e la fine di «soleil» suonano come la i di "ieri". Per una giornata di sole basta anche "il fait beau".
@@ -155,7 +155,7 @@ put-on-coat:
   labels: mettere | tuo | il | cappotto
   keywords: giacca, giubbotto, coprirsi, indossare, freddo, vestirsi
   glosses: put = metti | yourself = ti | on = addosso | pull = tira
-  en: "«On», addosso, può anche andare in fondo: \"put your coat on\". Con l'oggetto \"it\" deve farlo."
+  en: '«On», addosso, può anche andare in fondo: "put your coat on". Con l''oggetto "it" deve farlo.'
   tr: Dopo una vocale "tuo" è la sola lettera «-n-». «Giy» significa sia "mettere" sia "indossare".
   es: «Pon-» è l'imperativo breve e irregolare di "poner", mettere. Con «-te», come da noi, al cappotto basta «el».
   de: I vestiti si "tirano addosso", e lo dice solo l'ultima parola. Con "aus" al posto di «an» il cappotto si toglie.
@@ -258,7 +258,7 @@ sit-in-shade:
   labels: noi | sedersi | a | la | ombra
   keywords: sole, caldo, fresco, riparo, riposare, sedersi
   glosses: seat = sedere
-  en: "«'s» sta per \"us\", noi. «Shade» è il riparo dal sole, mentre \"shadow\" è la sagoma proiettata: per noi sono entrambe ombra."
+  en: '«''s» sta per "us", noi. «Shade» è il riparo dal sole, mentre "shadow" è la sagoma proiettata: per noi sono entrambe ombra.'
   tr: Tutti i legami li fanno le desinenze. «-de» è "in", e «-alım» esprime una proposta.
   es: La forma "sentemos" perde l'ultima s quando si attacca «-nos», ci. Da «sombra» viene "sombrero".
   de: Sedersi è un movimento, quindi «in» vuole l'accusativo «den». Una volta seduti si è "im Schatten".
@@ -400,7 +400,7 @@ think-will-rain:
   tr: «Sanırım» funziona come "probabilmente". Può aprire la frase, e segue una normale affermazione, senza "che".
   es: Qui «que» non si può omettere. Per le supposizioni di ogni giorno si usa «creo» più spesso di "pienso".
   de: 'Con la sola virgola a fare da legame, «wird» resta al secondo posto. Aggiungere "dass" lo manda in fondo: "dass es regnen wird".'
-  fr: "\"Que\" non si può omettere, ma davanti a vocale si riduce a «qu'». «Va» forma il futuro vicino."
+  fr: '"Que" non si può omettere, ma davanti a vocale si riduce a «qu''». «Va» forma il futuro vicino.'
   it: «Penso che» di solito vuole il congiuntivo, ma per una previsione usiamo il futuro «pioverà». Le altre lingue romanze qui ricorrono ad "andare".
   pt: «Acho que» è il "penso che" di tutti i giorni, dal verbo "achar", trovare. Il «que» deve restare.
   ja: Prima viene il pensiero, «と» lo chiude come delle virgolette, e "pensare" va in fondo. Solo quest'ultimo verbo è in forma cortese.
@@ -414,7 +414,7 @@ sunny-but-cold:
   es: «Pero» aggiunge un contrasto e vuole una virgola prima. Il tempo "fa" sia il sole sia il freddo.
   de: «Aber» non tocca l'ordine delle parole, quindi «es ist» è uguale nelle due metà. Il secondo spesso si omette.
   fr: «Mais» unisce due frasi intere senza cambiarne l'ordine. «Il fait beau» è il modo abituale di dire che c'è il sole.
-  it: "Ai due lati di «ma» ci servono due verbi: il sole \"c'è\", il freddo \"fa\". Inglese, tedesco, spagnolo e francese ripetono lo stesso."
+  it: 'Ai due lati di «ma» ci servono due verbi: il sole "c''è", il freddo "fa". Inglese, tedesco, spagnolo e francese ripetono lo stesso.'
   pt: «Mas» è "ma". Molti brasiliani lo pronunciano proprio come "mais", più, quindi li distingue solo la grafia.
   ja: «けど», "ma", resta attaccato alla fine della prima metà, quindi la pausa viene dopo anziché prima.
 stayed-because-snowed:
@@ -426,7 +426,7 @@ stayed-because-snowed:
   tr: 'Il motivo viene prima, e «için» lo chiude. Alla lettera: "per il cadere della neve, siamo rimasti".'
   es: Dopo «porque» il verbo «nevó» è da solo una frase intera. Mostra anche che «quedamos», uguale al presente, qui è un passato.
   de: «Weil» manda il suo verbo in fondo alla frase. Nel parlato sentirai anche "weil es geschneit hat".
-  fr: "\"Parce que\" perde l'ultima vocale davanti a «il». «On» è il \"noi\" di tutti i giorni, e vuole il singolare «est»."
+  fr: '"Parce que" perde l''ultima vocale davanti a «il». «On» è il "noi" di tutti i giorni, e vuole il singolare «est».'
   it: Il nostro «perché» sia spiega sia domanda. E usiamo due passati composti, dove a inglese, spagnolo e portoghese bastano due verbi semplici.
   pt: Dopo «porque» il verbo «nevou» è da solo una frase intera. In Brasile «ficamos» è sia "restiamo" sia "siamo rimasti".
   ja: Il motivo viene prima, chiuso da «ので», perché. Suona più morbido e cortese di "kara".

@@ -33,14 +33,14 @@ have-question:
   es: La domanda è una «pregunta». "Cuestión" è invece una questione, un problema.
   de: Parola per parola come in italiano, più il pronome. Per essere meno diretto, cambia «habe» in "hätte", avrei.
   fr: «Question» è una semplice domanda, e qu si legge k. Fare una domanda è "poser une question".
-  it: "La nostra «domanda» inganna gli stranieri: l'inglese \"demand\" è una pretesa. E «ho» non ha bisogno del pronome."
+  it: 'La nostra «domanda» inganna gli stranieri: l''inglese "demand" è una pretesa. E «ho» non ha bisogno del pronome.'
   pt: «Pergunta» è una domanda qualsiasi. Se qualcosa non è chiaro, i brasiliani dicono spesso di avere "uma dúvida", un dubbio.
   ja: Il soggetto è la domanda, che semplicemente esiste. «質問» non dice se ne hai una o più d'una.
 what-job:
   from: 5bed00
   labels: che cosa | Lei | fare | lavoro
   keywords: mestiere, professione, occupazione, impiego, occuparsi
-  glosses: "do = aus. | pt/trabalha = lavora | es/trabaja = lavora : lavorare + Lei"
+  glosses: 'do = aus. | pt/trabalha = lavora | es/trabaja = lavora : lavorare + Lei'
   en: Il primo «do» serve solo a costruire la domanda. Il secondo è il verbo vero, "fare".
   tr: Come noi, il turco chiede "che lavoro" fai. Con l'interrogativo «ne» non si aggiunge la particella interrogativa.
   es: Si lavora "in" qualcosa, ed «en» deve precedere «qué». È comune anche "¿a qué se dedica?".
@@ -92,7 +92,7 @@ meeting-started:
   labels: la | riunione | iniziare
   keywords: cominciata, cominciare, meeting, ritardo, incontro, in corso
   glosses: tr:started = iniziò | es:started = iniziò | pt:started = iniziò | ja:started = iniziò
-  en: "«Has started» lega il passato al presente: la riunione è in corso. L'ausiliare è sempre \"avere\"."
+  en: '«Has started» lega il passato al presente: la riunione è in corso. L''ausiliare è sempre "avere".'
   tr: «-dı» vale sia "iniziò" sia "è iniziata". «Toplantı» viene da "toplanmak", riunirsi.
   es: «Ya» con il passato semplice fa le veci di "è iniziata". In notizie come questa il soggetto segue spesso il verbo.
   de: La «Besprechung» è un discutere, da "sprechen", parlare. In molti uffici si dice semplicemente "das Meeting".
@@ -128,8 +128,8 @@ take-break:
   from: 6997b0
   labels: noi | fare | una | pausa
   keywords: riposo, intervallo, caffè, staccare, sosta
-  glosses: "one = si | en/take = prendere | es/Tomemos = prendiamo : prendere + noi-esort."
-  en: "La «-'s» di «let's» sta per \"us\", noi, non per \"is\". Una pausa non si fa: si prende, con «take»."
+  glosses: 'one = si | en/take = prendere | es/Tomemos = prendiamo : prendere + noi-esort.'
+  en: 'La «-''s» di «let''s» sta per "us", noi, non per "is". Una pausa non si fa: si prende, con «take».'
   tr: 'In turco una pausa non si fa: si "dà". La desinenza «-elim» serve a proporre.'
   es: 'La proposta sta in una vocale: "tomamos" è "noi prendiamo", «tomemos» è "prendiamo!".'
   de: Anche qui la pausa si fa, ma il verbo va in fondo. «Lass» si rivolge a un amico; a più amici dici "lasst".
@@ -223,7 +223,7 @@ who-in-charge:
   de: «Wer» significa "chi", anche se ricorda l'inglese "where". «Zuständig» descrive chi ha il compito di occuparsi della faccenda.
   fr: Come da noi, con «le» l'aggettivo diventa un nome per chi dirige. Il nostro "-abile" qui è «-able».
   it: Con l'articolo facciamo dell'aggettivo «responsabile» un nome, come francese e portoghese. «Chi» si legge proprio come il francese "qui".
-  pt: "Per una donna cambia solo l'articolo: \"a responsável\". La parola indica anche chi ha la tutela di un minore."
+  pt: 'Per una donna cambia solo l''articolo: "a responsável". La parola indica anche chi ha la tutela di un minore.'
   ja: «どなた» è la forma cortese di "dare", chi. «責任者» unisce "responsabilità" e "persona".
 need-more-time:
   from: 06ca01

@@ -323,7 +323,7 @@ only-joking:
   from: 64df50
   labels: 私 | ただ | 冗談を言う
   keywords: じょうだん, ジョーク, うそ, からかう, なんちゃって, ふざける
-  glosses: "made = した | tr/şaka = 冗談 | tr/yapıyordum = し-てい-た-私 : する + ている + 過去 + 私"
+  glosses: 'made = した | tr/şaka = 冗談 | tr/yapıyordum = し-てい-た-私 : する + ている + 過去 + 私'
   en: «Only» は2つの動詞の間に入ります。アメリカでは短く "just kidding" ともよく言います。
   tr: 「冗談をする」と言います。«-ıyordu-» は「ていた」と同じく、継続と過去を重ねた形です。
   es: «Bromeando» は "broma"（からかい、いたずら）からできています。語って聞かせる笑い話は "chiste" です。
@@ -373,7 +373,7 @@ dont-know-either:
   from: d48c8c
   labels: 私 | ない | 知っている | も
   keywords: わからない, しらない, さあ, 見当もつかない, けんとうもつかない, 同じく, おなじく
-  glosses: "too = も | es/tampoco = も-ない : ない + も | fr/non plus = も-ない"
+  glosses: 'too = も | es/tampoco = も-ない : ない + も | fr/non plus = も-ない'
   en: 否定文の「も」は "too" ではなく «either» で、文末に置きます。
   tr: «de» は「も」と同じく前の語に付くので、«Ben» を省けません。この «de» は必ず離して書きます。
   es: «Tampoco» は1語で「も〜ない」です。動詞の前に置くときは "no" を付けません。
@@ -398,7 +398,7 @@ dont-speak-german:
   from: df4569
   labels: 私 | ない | 話す | ドイツ語
   keywords: 言葉, ことば, しゃべれない, 通じない, つうじない, 外国語, がいこくご, はなせません
-  en: "\"Not\" だけでは «speak» を否定できないので、助動詞 \"do\" の力を借り、2語が «don't» に縮みます。"
+  en: '"Not" だけでは «speak» を否定できないので、助動詞 "do" の力を借り、2語が «don''t» に縮みます。'
   tr: その言語を「知らない」と言います。"Konuşmuyorum"（話していない）では、あえて話さないように聞こえかねません。
   es: «No» は助動詞なしで、動詞の直前に置きます。«hablo» の h は読まず、«alemán» は大文字にしません。
   de: 名詞のほうを否定して「ゼロのドイツ語を話す」と言います。"nicht" の代わりに «Kein» を使います。

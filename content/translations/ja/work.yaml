@@ -38,7 +38,7 @@ what-job:
   from: 5bed00
   labels: 何 | あなた | する | 仕事
   keywords: 職業, しょくぎょう, しごと, 職種, しょくしゅ, 勤め先, つとめさき, 働く, はたらく
-  glosses: "es/trabaja = あなた-働く : 働く + あなた | pt/trabalha = 働く | en:do = 助動詞"
+  glosses: 'es/trabaja = あなた-働く : 働く + あなた | pt/trabalha = 働く | en:do = 助動詞'
   en: 最初の «do» は疑問文を作るだけの助動詞で、2つ目が「する」という本動詞です。
   tr: 「何の仕事をしていますか」と尋ねます。疑問詞 «ne» があるので、「か」にあたる助詞は付けません。
   es: 「何において働くか」と尋ね、«en» は必ず «qué» の前に置きます。"¿a qué se dedica?" もよく使います。
@@ -124,7 +124,7 @@ take-break:
   from: 6997b0
   labels: 私たち | 取る | 不定冠詞 | 休憩
   keywords: きゅうけい, 一休み, ひとやすみ, 休む, やすむ, 一息, ひといき, 一服, いっぷく
-  glosses: "de/machen = する | fr/fait = する | pt/fazer = する | it/Facciamo = しよう : する + しよう"
+  glosses: 'de/machen = する | fr/fait = する | pt/fazer = する | it/Facciamo = しよう : する + しよう'
   en: «let's» の «-'s» は "is" ではなく "us" です。休憩には、日本語と同じく «take»（取る）を使います。
   tr: 休憩は「取る」ではなく「与える」と言います。語尾の «-elim» が「〜しよう」です。
   es: 母音1つで誘いになります。"Tomamos" は「私たちは取る」、«tomemos» は「取ろう」です。

@@ -20,7 +20,7 @@ turn-left:
   tr: Você vira "da" esquina, «-den», "para" a esquerda, «-a». O verbo espera até o fim.
   es: «Esquina» é a da rua, como em português. O canto de uma sala é "rincón", e "canto" é sobretudo o de cantar.
   de: O verbo "abbiegen", dobrar, se divide e guarda o lugar e a direção entre as suas metades.
-  fr: "«À gauche» não tem artigo: o acento não é crase. «Coin» é esquina e também canto."
+  fr: '«À gauche» não tem artigo: o acento não é crase. «Coin» é esquina e também canto.'
   it: «Giri» é o imperativo cortês; a um amigo se diz "gira". «Sinistra» é só a esquerda, e «angolo» é esquina e ângulo.
   pt: Duas palavrinhas escondem artigos, «à» e «na». O espanhol diz tudo separado, e o inglês nem usa preposição antes da direção.
   ja: Com verbo de movimento, «を» marca o lugar por onde se passa, e não um objeto.
@@ -41,7 +41,7 @@ am-lost:
   from: 07a976
   labels: eu | estar | perdido
   keywords: me perdi, perdida, ajuda, caminho, mapa, onde estou
-  glosses: "have = tenho | strayed = perdi-me | it/sono = sou : eu + ser"
+  glosses: 'have = tenho | strayed = perdi-me | it/sono = sou : eu + ser'
   en: «Lost» é o estado em que você está. Sem o «'m», "I lost" significa que você foi derrotado.
   tr: O turco relata o acontecimento, "eu me perdi". O mesmo verbo serve para chaves que somem.
   es: É igual ao nosso, e uma mulher diz "perdida". Também é comum "me perdí".
@@ -152,7 +152,7 @@ cross-bridge:
   de: «Über die» indica movimento de um lado a outro. "Über der Brücke" seria em algum lugar acima da ponte.
   fr: A terminação «-ez» deixa a ordem cortês. «Pont» é masculino, e o t é mudo.
   it: O verbo é parente de "attraverso", através. «Ponte» é masculino e também nomeia o feriadão emendado.
-  pt: "Só para nós «a ponte» é feminina entre as línguas latinas: em espanhol, francês e italiano, é masculina."
+  pt: 'Só para nós «a ponte» é feminina entre as línguas latinas: em espanhol, francês e italiano, é masculina.'
   ja: «橋» e os pauzinhos de comer são ambos "hashi". Na fala, só o tom os distingue.
 behind-church:
   from: bfb912
@@ -355,7 +355,7 @@ two-kilometers:
   tr: «Uzakta» é "à distância", e a medida na frente diz quanta. A unidade fica no singular.
   es: O pequeno «a» antes do número marca a distância, como em português, e não pode cair.
   de: «Kilometer» não tem terminação de plural. «Entfernt» vem de "fern", longe, e segue a medida.
-  fr: "Um lugar fica \"a\" sua distância, como em português. Com o tempo é igual: \"c'est à dix minutes\"."
+  fr: 'Um lugar fica "a" sua distância, como em português. Com o tempo é igual: "c''est à dix minutes".'
   it: O italiano escreve o som de k com ch em «chilometri», embora a abreviatura continue "km".
   pt: Marcamos a distância com um «a» antes da medida. Inglês, alemão, turco e japonês põem uma palavra depois dela.
   ja: «-キロ» é a forma curta de quilômetro e de quilograma. «先» põe o lugar a essa distância à frente.

@@ -158,7 +158,7 @@ he-fainted:
   from: 0343c9
   labels: ele | de repente | desmaiar
   keywords: desmaio, inconsciente, desacordado, apagou, caiu, passou mal
-  glosses: "fr:fainted = desmaiado | it:fainted = desmaiado | lost = perdeu | became = ficou | it/È = ele-é : ele + ser"
+  glosses: 'fr:fainted = desmaiado | it:fainted = desmaiado | lost = perdeu | became = ficou | it/È = ele-é : ele + ser'
   en: «Suddenly» pode vir no começo, no fim ou antes do verbo. Na conversa, diz-se muito "passed out", apagou.
   tr: Sem terminação de pessoa, o verbo fala dele ou dela. Dito com uma coisa, como em "buna bayıldı", significa que ele a adorou.
   es: Desmaiar é reflexivo em espanhol, ao contrário do nosso. A frase serve também para uma mulher.
@@ -197,7 +197,7 @@ what-happened:
   from: 8647aa
   labels: o que | acontecer | com | você
   keywords: houve, problema, machucou, tudo bem, ocorreu
-  glosses: "de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | fr/il = suj.-vazio | en/to = a | es/le = lhe : a + você | de/Ihnen = lhe : a + você | it/Le = lhe : a + você | fr/vous = lhe : a + você | tr/Size = você-a : você + a"
+  glosses: 'de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | fr/il = suj.-vazio | en/to = a | es/le = lhe : a + você | de/Ihnen = lhe : a + você | it/Le = lhe : a + você | fr/vous = lhe : a + você | tr/Size = você-a : você + a'
   en: «What» é o sujeito, por isso esta pergunta dispensa "did".
   tr: «Ne» fica logo antes do verbo. Na fala, «ne oldu» se emenda em "n'oldu".
   es: As coisas "passam" a você. «Le» é o "lhe" cortês, e também poderia ser "a ele" ou "a ela".
@@ -315,7 +315,7 @@ cannot-swim:
   labels: a | criança | saber | não | nadar
   keywords: afogando, afogamento, salva-vidas, piscina, água, praia
   glosses: "that = aquela | en/can't = poder-não : poder + não | de/kann = pode | ja/泳げません = nadar-poder-não : nadar + poder + não"
-  en: "«Can't» vale por \"não sabe\" e \"não consegue\": a habilidade nunca aprendida e o que é impossível agora."
+  en: '«Can''t» vale por "não sabe" e "não consegue": a habilidade nunca aprendida e o que é impossível agora.'
   tr: A criança não sabe natação. O «-me» de «yüzme» forma um substantivo, e a negação é «-mi-».
   es: Uma habilidade aprendida pede «sabe», como em português. Para uma menina, diga "la niña".
   de: «Kind» é neutro, seja menino, seja menina. O alemão usa «kann», pode, para habilidades, nunca "weiß", sabe.
@@ -340,7 +340,7 @@ saw-nothing:
   from: e4f1c7
   labels: eu | não | ver | nada
   keywords: testemunha, polícia, depoimento, presenciei, enxerguei
-  glosses: "de:have = tenho | fr:have = tenho | any = nenhuma | de/nichts = nada : não + algo"
+  glosses: 'de:have = tenho | fr:have = tenho | any = nenhuma | de/nichts = nada : não + algo'
   en: O inglês padrão admite uma negação só, por isso «didn't» faz par com «anything». "I saw nothing" é mais enfático.
   tr: «Hiçbir şey» é "coisa nenhuma", e o verbo ainda precisa da sua própria negação, «-me-», como em português.
   es: 'É a nossa frase: «no» e «nada» se reforçam. As duas letras de «vi» contêm "eu", "ver" e o passado.'
@@ -431,12 +431,12 @@ think-needs-help:
   from: 0dd865
   labels: eu | achar | que | ele | precisar | ajuda
   keywords: socorro, passando mal, apuros, primeiros socorros, auxílio
-  glosses: "it:has = tenha | I-think = creio | tr/ihtiyacı = necessidade-dele : necessidade + dele | fr/besoin = necessidade | it/bisogno = necessidade | en/think = acho | de/glaube = acho | fr/crois = acho | ja/思います = acho"
+  glosses: 'it:has = tenha | I-think = creio | tr/ihtiyacı = necessidade-dele : necessidade + dele | fr/besoin = necessidade | it/bisogno = necessidade | en/think = acho | de/glaube = acho | fr/crois = acho | ja/思います = acho'
   en: «That» só liga as duas orações e muitas vezes cai na fala. A ordem depois dele não muda.
   tr: «Sanırım» abre uma frase comum, sem conectivo. O resto diz que existe a necessidade de ajuda dele, ou dela.
   es: «Que» não cai, como em português. A opinião costuma usar «creo», "creio", e «necesita» serve também para uma mulher.
   de: '«Dass» manda «braucht» para o fim. A fala muitas vezes o omite e mantém a ordem normal: "ich glaube, er braucht Hilfe".'
-  fr: "\"Que\" não pode ser omitido e se reduz a «qu'» antes de vogal. Precisar é \"ter necessidade de\"."
+  fr: '"Que" não pode ser omitido e se reduz a «qu''» antes de vogal. Precisar é "ter necessidade de".'
   it: A opinião depois de «credo che» pede o subjuntivo, por isso "ha" vira «abbia». A frase serve também para uma mulher.
   pt: Opinamos com «acho que», do verbo de encontrar, onde outros "creem". Depois de «que» vem o indicativo, e não o subjuntivo do italiano.
   ja: O pensamento vem primeiro, «と» o fecha, e "acho" vai para o fim. Só esse último verbo é cortês, por isso a oração mantém o simples «だ».

@@ -165,7 +165,7 @@ forgot-swimsuit:
   de: «Badeanzug» é o maiô inteiro. A sunga ou o calção é "Badehose", "calça de banho".
   fr: «Maillot», origem do nosso maiô, também é camisa de time. Longe da piscina, acrescente "de bain".
   it: «Costume» parece o inglês "costume", fantasia, e o nosso costume, mas na praia é o traje de banho. Basta o artigo, pois é claro que é seu.
-  pt: "O nosso «maiô» veio do francês, como o do turco, mas encolheu de sentido: é só a peça inteira, e lá é qualquer traje de banho."
+  pt: 'O nosso «maiô» veio do francês, como o do turco, mas encolheu de sentido: é só a peça inteira, e lá é qualquer traje de banho.'
   ja: «水着» é "água" mais "vestir", para homem ou mulher. Como em português, «忘れた» serve para não lembrar e para deixar para trás.
 no-change:
   from: ef78e6
@@ -210,7 +210,7 @@ grew-up-farm:
   from: 398081
   labels: eu | crescer | em | uma | fazenda
   keywords: infância, roça, sítio, interior, campo, quinta
-  glosses: "am = sou | have = tenho | grew-up = cresci | it/Sono = sou : eu + ser"
+  glosses: 'am = sou | have = tenho | grew-up = cresci | it/Sono = sou : eu + ser'
   en: Plantas só crescem, mas crianças crescem «up», para cima. A fazenda é vista como terra, por isso se vive «on», sobre ela.
   tr: «Çiftlik-» vem de "çift", par, como o dos bois de arado. Depois de k, a terminação "-de" endurece para «-te».
   es: «Granja» é qualquer fazenda pequena ou sítio, e não só a de galinhas. Uma fazenda grande é "hacienda".
@@ -236,7 +236,7 @@ cheated-on-test:
   from: d0f3a9
   labels: ele | colar | em | a | prova
   keywords: cola, exame, teste, copiar, escola, trapacear
-  glosses: "en:cheated = trapaceou | es/Copió = copiou : copiar + ele | it/Ha = tem : ele + ter"
+  glosses: 'en:cheated = trapaceou | es/Copió = copiou : copiar + ele | it/Ha = tem : ele + ter'
   en: Os americanos colam «on» uma prova, e os britânicos, muitas vezes "in". Com uma pessoa, "cheat on" é trair.
   tr: Colar é "puxar uma cópia", mesmo com anotações escondidas. O verbo serviria igualmente para "ela".
   es: Na escola, «copió» sozinho significa "colou". Em um jogo seria "hizo trampa", trapaceou.

@@ -15,7 +15,7 @@ my-wife:
   from: c4eaca
   labels: esta | ser | minha | esposa
   keywords: mulher, apresentar, cônjuge, companheira, casado
-  glosses: "my = minha | tr/eşim = cônjuge-meu : cônjuge + meu"
+  glosses: 'my = minha | tr/eşim = cônjuge-meu : cônjuge + meu'
   en: A apresentação começa com «this», que não tem gênero, e não com "she".
   tr: «Eşim» é "meu cônjuge", para esposa ou marido. "Karım" é só "minha mulher" e é menos formal.
   es: A Espanha diz muito "mi mujer". O plural de «esposa» também significa "algemas".
@@ -41,7 +41,7 @@ not-married:
   from: 57ef37
   labels: eu | ser | não | casada
   keywords: solteiro, solteira, estado civil, marido, casado
-  glosses: "en:I-am = eu-sou | it:I-am = sou | am = sou | be = estar | es/estoy = estou : estar + eu"
+  glosses: 'en:I-am = eu-sou | it:I-am = sou | am = sou | be = estar | es/estoy = estou : estar + eu'
   en: «Not» vem logo depois de "am". O verbo "be" dispensa o auxiliar "do" na negação.
   tr: «Evli» é, literalmente, "com casa". Adjetivos se negam com «değil-», que recebe a terminação de "eu".
   es: O espanhol costuma dizer «estoy» «casada», embora também se ouça "soy". Um homem diz "casado".
@@ -54,7 +54,7 @@ live-with-parents:
   from: 8a9a1e
   labels: eu | morar | com | meus | pais
   keywords: casa, mãe, pai, família, vivo
-  glosses: "my = meus | the = os | at = junto-a | en/live = moro | de/wohne = moro | fr/habite = moro | tr/Ailemle = família-minha-com : família + minha + com"
+  glosses: 'my = meus | the = os | at = junto-a | en/live = moro | de/wohne = moro | fr/habite = moro | tr/Ailemle = família-minha-com : família + minha + com'
   en: «Parents» são os pais, e não os parentes. O simples «live» mostra algo estável; "I'm living" sugere que é temporário.
   tr: Diz-se "minha família" para os pais. Tanto «-m-» (minha) quanto «-le» (com) são terminações do substantivo.
   es: 'Como em português, o plural de "pai" inclui a mãe: "padres" não são sacerdotes aqui. Na América Latina, "mis papás" é igualmente comum.'
@@ -80,7 +80,7 @@ look-like-father:
   from: 474124
   labels: você | parecer-se | com | seu | pai
   keywords: parecido, a cara do pai, puxou, semelhante, igual
-  glosses: "look = parece | like = como | tr/Babana = pai-seu-a : pai + seu + a | es/a = a | fr/à = a | it/a = a | ja/に = a | de/deinem = ao-seu : seu + a | fr/ressembles = assemelha-se"
+  glosses: 'look = parece | like = como | tr/Babana = pai-seu-a : pai + seu + a | es/a = a | fr/à = a | it/a = a | ja/に = a | de/deinem = ao-seu : seu + a | fr/ressembles = assemelha-se'
   en: «Look like» fala só da aparência. "You take after your father", você puxou ao seu pai, inclui o caráter.
   tr: Em turco se parece "a" alguém. Em «babana», as duas últimas letras significam "seu" e "a".
   es: «Pareces» sozinho é "você parece". O reflexivo «te» e o «a», onde dizemos "com", dão a ideia de semelhança.
@@ -120,7 +120,7 @@ expecting-baby:
   labels: nós | esperar | um | bebê
   keywords: grávida, gravidez, neném, nascimento, filho
   glosses: "pt:are = estar | en/We're = estamos : nós + estar | es/Estamos = estamos : estar + nós | de/erwarten = esperamos"
-  en: "«We're expecting» já basta: sem objeto, todos entendem que é um bebê. \"Waiting\" seria só aguardar."
+  en: '«We''re expecting» já basta: sem objeto, todos entendem que é um bebê. "Waiting" seria só aguardar.'
   tr: O substantivo puro fica logo antes do verbo, sem "um". A terminação «-uz» faz disso notícia dos dois pais.
   es: «Esperando» tem todos os sentidos do nosso. Ponha a tônica no fim de «bebé», pois "bebe" é do verbo beber.
   de: O prefixo «er-» transforma "warten", aguardar, em esperar algo previsto. Também é comum "wir bekommen ein Baby", vamos ganhar um.
@@ -132,7 +132,7 @@ husband-cooks:
   from: f46a6b
   labels: meu | marido | cozinhar | bem
   keywords: esposo, cozinheiro, comida, companheiro, cozinhar
-  en: "O adjetivo \"good\" vira «well» para descrever um verbo. O inglês também gosta de um substantivo aqui: \"he's a good cook\"."
+  en: 'O adjetivo "good" vira «well» para descrever um verbo. O inglês também gosta de um substantivo aqui: "he''s a good cook".'
   tr: Cozinhar é fazer comida. A terminação «-ar» marca hábito ou habilidade, e não o que ele faz agora.
   es: «Cocina» é o verbo e o cômodo, como "cozinha". Na Espanha, "marido" é mais usual que «esposo».
   de: O marido é simplesmente "meu homem". «Gut» serve para "bom" e "bem".
@@ -183,7 +183,7 @@ how-met:
   from: 44b05a
   labels: como | vocês | dois | conhecer-se
   keywords: casal, namoro, história de amor, relacionamento, encontro
-  glosses: "each-other = se | have = têm | are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se | how-doing = como | two-people = os-dois | it/siete = são : vocês + ser"
+  glosses: 'each-other = se | have = têm | are = são | fr:met = conhecidos | it:met = conhecidos | ja:met = conheceram-se | how-doing = como | two-people = os-dois | it/siete = são : vocês + ser'
   en: «You» não tem plural, por isso «two» mostra que você fala do casal. O "se" fica subentendido.
   tr: «Tanı-» é "conhecer", e «-ş-» acrescenta "um ao outro". A terminação «-nız» aqui é plural de verdade, e não cortesia.
   es: Neste passado, "conhecer" é ver pela primeira vez, como em português. A Espanha pergunta a amigos "¿cómo os conocisteis?".
@@ -428,7 +428,7 @@ mom-says-coming:
   labels: mamãe | dizer | que | ela | vir
   keywords: mãe, a caminho, recado, disse, falou
   glosses: "she-comes = vem | the = a | en/she's = ela-está : ela + estar | ja/来る = vem"
-  en: "«That» introduz o que foi dito, e a fala muitas vezes o omite: \"Mom says she's coming\"."
+  en: '«That» introduz o que foi dito, e a fala muitas vezes o omite: "Mom says she''s coming".'
   tr: O que ela diz vira uma palavra, "a futura vinda dela", posta antes de «söylüyor». «-eceğ-» faz o papel de "que" e do futuro.
   es: Como em português, «que» não pode cair. «Viene» dispensa pronome, pois ainda se fala de «mamá».
   de: «Dass» pede vírgula antes e manda o verbo para o fim. Com um s só, "das" é o artigo ou "isso".

@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: eu | sentir falta | você
   keywords: saudade, saudades, longe, distância, ausência
-  glosses: "pt/Sinto = Sinto : sentir + eu | en/miss = sinto-falta | de/vermisse = sinto-falta | fr/manques = falta"
+  glosses: 'pt/Sinto = Sinto : sentir + eu | en/miss = sinto-falta | de/vermisse = sinto-falta | fr/manques = falta'
   en: Um verbo só, «miss», diz "sentir falta". O sujeito é quem sente, e o objeto é a pessoa ausente.
   tr: O turco usa o passado para um sentimento que já se instalou. O «-m» final é "eu".
   es: «Extraño» é "sinto falta", e não "estranho". O objeto «te» vem antes do verbo. Na Espanha se ouve "te echo de menos".
@@ -181,7 +181,7 @@ fell-in-love:
   from: b1b97f
   labels: eu | ficar | apaixonado | por | ela
   keywords: paixão, amor, apaixonar, romance, namorada, gamado
-  glosses: "fell = caí | love = amor | am = sou | de:have = tenho | it/sono = sou : eu + ser"
+  glosses: 'fell = caí | love = amor | am = sou | de:have = tenho | it/sono = sou : eu + ser'
   en: O amor é um lugar em que se cai. «With», "com", não quer dizer que ela sinta o mesmo.
   tr: Você fica apaixonado "a" alguém. «Ona» não tem gênero, então também poderia ser "a ele".
   es: Um verbo reflexivo, tirado de "amor", faz tudo. Ele pede «de», e não "por", e não significa namorar.
@@ -215,12 +215,12 @@ cannot-believe:
   fr: O francês diz "não consigo acreditar nisso". «Y» vale por "à" mais a notícia e vem antes de «croire».
   it: «Ci» aqui não é "nos". Vale por "a" mais a notícia, pois em italiano se acredita "a" algo.
   pt: Exclamamos só «não acredito», sem objeto. Todas as outras línguas acrescentam um "poder" ou "conseguir".
-  ja: "As peças se empilham: «信じ-» (acreditar), «-られ-» (poder) e «-ない» (não). Muitas vezes expressa indignação."
+  ja: 'As peças se empilham: «信じ-» (acreditar), «-られ-» (poder) e «-ない» (não). Muitas vezes expressa indignação.'
 need-hug:
   from: 60aed5
   labels: eu | precisar | um | abraço
   keywords: abraçar, carinho, colo, consolo, aconchego
-  glosses: "fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso | ja/ほしい = quero"
+  glosses: 'fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso | ja/ほしい = quero'
   en: «Hug» é substantivo e verbo, e «a» mostra que aqui é o substantivo.
   tr: O turco diz "minha necessidade de abraçar existe". O ç de "ihtiyaç" vira c antes da terminação.
   es: «Abrazo» contém "brazo", braço. Como no Brasil, os amigos fecham uma mensagem com «un abrazo».
@@ -293,7 +293,7 @@ changed-mind:
   fr: Como nós, o francês muda "de opinião", sem possessivo. «Avis» aqui é opinião, e não aviso.
   it: O italiano simplesmente "muda ideia", sem "de", sem artigo e sem possessivo.
   pt: Mudamos «de» ideia, sem possessivo, como espanhol e francês. Inglês, alemão e turco mudam "a minha".
-  ja: "Não é você que muda de ideia: ela muda sozinha. «気», mente ou ânimo, é o sujeito."
+  ja: 'Não é você que muda de ideia: ela muda sozinha. «気», mente ou ânimo, é o sujeito.'
 dont-want-talk:
   from: 419a4a
   labels: eu | não | querer | conversar
@@ -363,7 +363,7 @@ regret-nothing:
   from: 9d3d82
   labels: eu | não | arrepender-se | nada
   keywords: arrependimento, remorso, lamento, valeu a pena, arrependido
-  glosses: "de/bereue = lamento | fr/regrette = lamento | tr/Hiçbir = nenhuma | de/nichts = nada : não + algo"
+  glosses: 'de/bereue = lamento | fr/regrette = lamento | tr/Hiçbir = nenhuma | de/nichts = nada : não + algo'
   en: O inglês padrão nega uma vez só, por isso «don't» pede «anything», "qualquer coisa". "I regret nothing" é mais dramático.
   tr: «Pişman» é adjetivo, por isso se nega com «değil-», e não com terminação verbal. Como nós, fica-se arrependido "de" algo.
   es: «No» e «nada» não se anulam, como em português. Quando «nada» vem depois do verbo, os dois são obrigatórios.
@@ -378,7 +378,7 @@ music-calms:
   keywords: relaxar, tranquiliza, canção, estresse, calma
   glosses: the = a | ja/落ち着きます = acalmo-me
   en: «Calms» e «down» formam um só verbo, e um pronome como «me» tem de ficar entre os dois.
-  tr: "O verbo se constrói em etapas: «sakin-» (calmo), «-leş-» (ficar) e «-tir-» (fazer)."
+  tr: 'O verbo se constrói em etapas: «sakin-» (calmo), «-leş-» (ficar) e «-tir-» (fazer).'
   es: A música em geral exige o artigo «la». «Calma» aqui é o verbo, sem o a inicial de "acalma".
   de: «Beruhigt» vem de "ruhig", calmo. O prefixo «be-» faz disso algo que se causa em alguém.
   fr: «Apaise» vem de "paix", paz, como "apaziguar". O francês precisa de «la» mesmo falando de toda música.

@@ -56,7 +56,7 @@ table-for-two:
   glosses: ja/で = para
   en: Não é preciso verbo, e «two» vale por "duas pessoas". O número não tem feminino.
   tr: A terminação «-lik» transforma "duas pessoas" em adjetivo, algo como "uma mesa de dois lugares". «Bir» vem depois dele.
-  es: "Como em português, «para» indica quem vai usar a coisa. Já «dos» não tem feminino: serve para dois e para duas."
+  es: 'Como em português, «para» indica quem vai usar a coisa. Já «dos» não tem feminino: serve para dois e para duas.'
   de: «Einen» é a forma de objeto, porque fica subentendido um verbo como "gostaríamos de".
   fr: «Table» é feminino, por isso leva «une». Na porta também se diz "nous sommes deux", somos dois.
   it: A mesa que se reserva é o masculino «tavolo». O feminino "tavola" é a mesa posta para a refeição.
@@ -149,7 +149,7 @@ not-ordered:
   tr: «Sipariş» é um substantivo. O verbo "fazer" vem depois e recebe as terminações de "não", de passado e de "eu".
   es: Comida se pede com "pedir", como em português. O «-í» tônico, que aqui leva acento, diz "eu" e passado.
   de: «Das» vem primeiro para destacar o prato que você não pediu. O verbo tem de ficar em segundo lugar, então «ich» passa para trás dele.
-  fr: "A negação abraça o auxiliar «ai», e não o verbo principal. «Commandé» não tem nada de mandão: é o verbo normal para pedir comida."
+  fr: 'A negação abraça o auxiliar «ai», e não o verbo principal. «Commandé» não tem nada de mandão: é o verbo normal para pedir comida.'
   it: O passado leva duas palavras, «ho ordinato», e equivale a "pedi", não a "tenho pedido". «Non» fica antes das duas.
   pt: No Brasil dizemos «isso» até para o prato bem à nossa frente. Espanhol e italiano usam aqui o equivalente de "isto".
   ja: '«-いません» descreve como as coisas estão: "não está pedido". «は» destaca este prato dos outros.'
@@ -236,7 +236,7 @@ fork-missing:
   labels: um | garfo | faltar
   keywords: talher, talheres, garçom, faltar, mesa
   glosses: is = está | de/Es = suj.-vazio | fr/Il = suj.-vazio | es/Falta = falta | de/fehlt = falta | fr/manque = falta | it/Manca = falta
-  en: "«Missing» funciona aqui como adjetivo, e o garfo vem primeiro. Também se pode inverter: \"we're missing a fork\"."
+  en: '«Missing» funciona aqui como adjetivo, e o garfo vem primeiro. Também se pode inverter: "we''re missing a fork".'
   tr: «Eksik» diz que um conjunto está incompleto e dispensa verbo. "Kayıp" significaria que o garfo se perdeu.
   es: «Falta» costuma vir antes do que falta, que é o sujeito, como em português. Com dois garfos seria "faltan".
   de: '«Es» só ocupa a primeira posição. Ele some se você começar pelo garfo: "eine Gabel fehlt".'
@@ -261,7 +261,7 @@ want-taste:
   from: f7ec0e
   labels: você | querer | provar | isso
   keywords: experimentar, mordida, pedaço, degustar, oferecer
-  glosses: "do = aux. | de/Willst = quer | fr/veux = quer | tr/Tadına = gosto-seu-a : gosto + seu + a | it/assaggiarlo = prová-lo"
+  glosses: 'do = aux. | de/Willst = quer | fr/veux = quer | tr/Tadına = gosto-seu-a : gosto + seu + a | it/assaggiarlo = prová-lo'
   en: «Want» pede «to» antes de outro verbo. Na fala rápida, os dois se fundem em "wanna".
   tr: Provar algo é "olhar para o gosto dele". A coisa só aparece como a terminação de "dele".
   es: «-lo» se prende ao infinitivo, sem hífen e sem derrubar o r. Vira "-la" para algo feminino, como "la sopa".
@@ -327,7 +327,7 @@ how-to-eat:
   keywords: etiqueta, modos, hashi, pauzinhos, comida típica, jeito
   glosses: do = aux. | one = a-gente | en/you = a-gente | ja/食べます = come
   en: Este «you» não é quem ouve, mas as pessoas em geral, como o nosso "se".
-  tr: "O «-n-» de «yenir» forma a voz passiva: você pergunta como isto é comido."
+  tr: 'O «-n-» de «yenir» forma a voz passiva: você pergunta como isto é comido.'
   es: «Se» tira da frase quem come, como em português. O acento distingue o interrogativo «cómo» de "como", eu como.
   de: «Man» são as pessoas em geral, como o nosso "se". «Isst» soa exatamente como "ist", é.
   fr: O francês também pergunta como isso "se come", o jeito usual de falar de como algo costuma ser feito.
@@ -416,7 +416,7 @@ glass-red-wine:
   from: 87d44e
   labels: uma | taça | tinto | vinho | por favor
   keywords: copo, bebida, bar, pedir, cálice, restaurante
-  glosses: "en/red = vermelho | tr/kırmızı = vermelho | fr/rouge = vermelho | it/rosso = vermelho | de/Rotwein = vermelho-vinho : vermelho + vinho | ja/赤ワイン = vermelho-vinho : vermelho + vinho"
+  glosses: 'en/red = vermelho | tr/kırmızı = vermelho | fr/rouge = vermelho | it/rosso = vermelho | de/Rotwein = vermelho-vinho : vermelho + vinho | ja/赤ワイン = vermelho-vinho : vermelho + vinho'
   en: «Of» liga a taça ao conteúdo, e o vinho tinto é "vermelho", «red». "Wine glass" é só a taça vazia.
   tr: A medida fica logo antes da bebida, sem "de". «Kadeh» é para vinho; água e chá vêm em um "bardak".
   es: 'O vinho é «tinto», como o nosso. Cuidado: «copa» é a taça, "vaso" é o copo e "taza" é a xícara.'

@@ -184,7 +184,7 @@ long-time:
   labels: muito | tempo | não | ver
   keywords: sumido, faz tempo, reencontro, saudade, há séculos
   glosses: no = não | that = isso
-  en: "Esta expressão fixa quebra as regras: não tem sujeito e põe «no» antes de um verbo."
+  en: 'Esta expressão fixa quebra as regras: não tem sujeito e põe «no» antes de um verbo.'
   tr: «-eme-» significa "não pudemos", o que sugere, com gentileza, que os dois queriam se ver.
   es: O espanhol diz "tanto tempo sem te ver". Depois de «sin» vem o infinitivo, com o pronome colado.
   de: É o que sobra de "wir haben uns lange nicht gesehen". «Lange» sozinho significa "por muito tempo".
@@ -299,7 +299,7 @@ get-well:
   from: 4fd44a
   labels: ficar | bom | logo
   keywords: melhoras, doente, recuperação, sare, hospital, saúde
-  glosses: "get = fique | es/Mejórate = melhore-se : ficar + melhor | pt/Melhore = Melhore : ficar + melhor | de/Werd = fique | ja/なって = fique | tr/iyileş = bom-fique"
+  glosses: 'get = fique | es/Mejórate = melhore-se : ficar + melhor | pt/Melhore = Melhore : ficar + melhor | de/Werd = fique | ja/なって = fique | tr/iyileş = bom-fique'
   en: Aqui «get» significa "ficar", e «well» é um adjetivo, "saudável".
   tr: «-leş» transforma "bom" em "ficar bom". A frase fixa para qualquer doente é "geçmiş olsun", que seja passado.
   es: 'O verbo vem de "mejor" e leva pronome, ao contrário do nosso. Também se ouve como voto: "que te mejores".'
@@ -427,7 +427,7 @@ glad-you-came:
   labels: eu | estar | feliz | que | você | vir
   keywords: que bom, contente, visita, bem-vindo, veio, alegria
   glosses: de:are = é | fr:are = seja | it:are = seja | you-have = tenha | become = ficar | de/bin = estou | fr/suis = estou | es/venido = vindo | de/gekommen = vindo | fr/venu = vindo | it/venuto = vindo
-  en: "«That» liga o sentimento ao motivo, sem subjuntivo. Na fala, muitas vezes cai: \"I'm glad you came\"."
+  en: '«That» liga o sentimento ao motivo, sem subjuntivo. Na fala, muitas vezes cai: "I''m glad you came".'
   tr: O motivo vem primeiro, em uma palavra. «-diğ-» faz o papel de "que" ao transformar o verbo em substantivo, "o seu ter vindo".
   es: É a sua vinda que me alegra. Depois de um sentimento, «que» pede o subjuntivo «hayas», com "haver" no lugar do nosso "ter".
   de: «Dass» manda o auxiliar «bist» lá para o fim. O anfitrião muitas vezes começa só com "schön, dass", que bom que.

@@ -2,7 +2,7 @@ headache:
   from: cee2e8
   labels: eu | ter | cabeça | dor
   keywords: enxaqueca, doendo, analgésico, aspirina, cefaleia
-  glosses: "a = uma | my = minha | the = a | it/Ho = tenho | pt/Estou = Estou : estar + eu | en/have = tenho | de/habe = tenho | fr/ai = tenho"
+  glosses: 'a = uma | my = minha | the = a | it/Ho = tenho | pt/Estou = Estou : estar + eu | en/have = tenho | de/habe = tenho | fr/ai = tenho'
   en: O inglês junta a parte do corpo e a dor em um substantivo só, e o conta com «a».
   tr: O sujeito é a cabeça. Você aparece só como a terminação «-ım», "minha".
   es: A cabeça dói a você. «Me» já diz de quem ela é, por isso o espanhol usa «la», e não "minha".
@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: eu | precisar | um | médico
   keywords: doutor, clínico, atendimento, clínica, doente, consulta
-  glosses: "fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso"
+  glosses: 'fr:have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | it/bisogno = necessidade | en/need = preciso | de/brauche = preciso'
   en: «Need» se liga direto ao objeto, sem o nosso "de". «Doctor» serve para homem e mulher.
   tr: O turco diz que a sua necessidade existe. Aquilo de que você precisa leva a terminação «-a», "a".
   es: «Médico» é o nome da profissão, e o verbo dispensa o "de". Para se dirigir a um, diga "doctor" ou "doctora".
@@ -28,7 +28,7 @@ not-feel-well:
   from: ea7e4e
   labels: eu | não | sentir-se | bem
   keywords: passando mal, doente, indisposto, mal-estar, enjoado
-  glosses: "pt/estou = estou : estar + eu | de/fühle = sinto | fr/sens = sinto"
+  glosses: 'pt/estou = estou : estar + eu | de/fühle = sinto | fr/sens = sinto'
   en: 'Aqui «well» é um adjetivo, "saudável". «Feel» não é reflexivo: dispensa o nosso "me".'
   tr: Você sente «kendimi», "a mim mesmo", de certo jeito. O "não" é o pequeno «-mi-» no meio do verbo.
   es: «Me siento» pode ser "me sinto" ou "me sento". Ao lado de «bien», fala de como você se sente.
@@ -170,7 +170,7 @@ feel-better:
   from: a855d8
   labels: eu | sentir-se | melhor | hoje
   keywords: melhorei, melhorando, recuperado, recuperação, bem, sarei
-  glosses: "it/sto = estou : estar + eu | pt/estou = estou : estar + eu | de/es = suj.-vazio | en/feel = sinto | fr/sens = sinto"
+  glosses: 'it/sto = estou : estar + eu | pt/estou = estou : estar + eu | de/es = suj.-vazio | en/feel = sinto | fr/sens = sinto'
   en: «Better» é o comparativo irregular de "well", como "melhor" é o de "bem". Pode ser melhorando ou já curado.
   tr: Não há palavra especial para "melhor". «Daha», "mais", simplesmente vem antes de «iyi».
   es: «Mejor» já contém a ideia de "mais", por isso nunca leva "más".
@@ -183,7 +183,7 @@ twisted-ankle:
   from: 1d951f
   labels: eu | torcer | meu | o | tornozelo
   keywords: entorse, torção, pé, machuquei, inchado, lesão
-  glosses: "en:twisted = torci | ja:twisted = torci | am = sou | de:have = tenho | it/sono = sou : eu + ser"
+  glosses: 'en:twisted = torci | ja:twisted = torci | am = sou | de:have = tenho | it/sono = sou : eu + ser'
   en: O inglês faz questão de «my» com partes do corpo. "The ankle" soaria como o de outra pessoa.
   tr: O tornozelo é o "pulso do pé". O k de "bilek" vira ğ antes da terminação de "meu".
   es: «Me» mostra de quem é o tornozelo, que por isso leva só «el».
@@ -273,7 +273,7 @@ feel-dizzy:
   from: 628259
   labels: eu | sentir-se | tonto
   keywords: tontura, vertigem, zonzo, desmaio, girando, tonta
-  glosses: "does = faz | my = minha | the = a | have = tenho | some = umas | pt/Estou = Estou : estar + eu | en/feel = sinto-me"
+  glosses: 'does = faz | my = minha | the = a | have = tenho | some = umas | pt/Estou = Estou : estar + eu | en/feel = sinto-me'
   en: «Dizzy» abrange a sala girando e a sensação de desmaio. Para a segunda, dá para dizer "lightheaded".
   tr: O turco diz "minha cabeça está girando". O sujeito é a cabeça, então não é preciso o verbo sentir.
   es: «Mareado» vem de "mar" e vale também para enjoo de barco ou carro; "tonto" em espanhol é bobo. Uma mulher diz "mareada".
@@ -377,7 +377,7 @@ broke-arm:
   from: 6e4c36
   labels: ela | quebrar | dela | o | braço
   keywords: fratura, fraturou, osso, gesso, acidente, partiu
-  glosses: "her = dela | it/è = ela-é : ela + ser"
+  glosses: 'her = dela | it/è = ela-é : ela + ser'
   en: «She» é o sujeito, embora tenha sido um acidente. O inglês exige «her», "dela", onde basta o nosso artigo.
   tr: Nada aqui mostra o gênero, então também é "ele quebrou o braço". A terceira pessoa não acrescenta terminação a «kırdı».
   es: «Se» faz com que o braço seja dela. Com "le" no lugar, ela quebrou o de outra pessoa.

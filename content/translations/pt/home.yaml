@@ -119,7 +119,7 @@ moved-last-week:
   from: 6ba4a1
   labels: nós | mudar-se | a | passada | semana
   keywords: mudança, casa nova, apartamento, endereço, mudei
-  glosses: "en:moved = mudamos | one = a-gente | are = somos | past = passada | moved-house = mudamo-nos | tr/taşındık = mudamo-nos : mudar-se + passado + nós"
+  glosses: 'en:moved = mudamos | one = a-gente | are = somos | past = passada | moved-house = mudamo-nos | tr/taşındık = mudamo-nos : mudar-se + passado + nós'
   en: «Moved» sozinho se entende como mudar de casa. "The last week", com artigo, seria a última semana.
   tr: O verbo vem de «taşı-», carregar, então vocês se carregam para uma casa nova. «-k» é "nós".
   es: «Nos mudamos» é igual no presente e no passado, como o nosso. Só «la semana pasada», sem preposição, decide.
@@ -242,7 +242,7 @@ house-garden:
   fr: «A» sem acento é o verbo "tem". Com acento, "à" é a preposição.
   it: «Giardino» tem grama e flores. A horta tem palavra própria, "orto".
   pt: Para nós «a» casa tem «um» jardim, como nas outras línguas europeias. Em turco e em japonês, ele apenas "existe".
-  ja: "A casa não possui nada: um jardim simplesmente existe nela. As partículas «には» por acaso soam como «庭»."
+  ja: 'A casa não possui nada: um jardim simplesmente existe nela. As partículas «には» por acaso soam como «庭».'
 neighbors-quiet:
   from: 360cb2
   labels: nossos | vizinhos | ser | tranquilos

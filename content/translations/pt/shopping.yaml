@@ -254,7 +254,7 @@ bought-yesterday:
   es: A frase abre com o objeto, «lo», que o espanhol não omite. O «-é» tônico contém "eu" e o passado.
   de: O alemão falado usa o tempo composto mesmo com «gestern». As duas partes cercam o resto da frase.
   fr: «L'» esconde o gênero da peça, mas o verbo o mostra na escrita. Para peça feminina, escreva "achetée".
-  it: "\"Lo\" se reduz a «l'» antes de «ho», cujo h é mudo. Para peça feminina, o particípio vira \"comprata\"."
+  it: '"Lo" se reduz a «l''» antes de «ho», cujo h é mudo. Para peça feminina, o particípio vira "comprata".'
   pt: 'No Brasil pulamos o objeto quando a coisa está à vista, como o japonês. As outras línguas o dizem, assim como Portugal: "comprei-o".'
   ja: Uma palavra de tempo e um verbo formam a frase inteira. «昨日» não leva partícula, e «-ました» é o passado cortês.
 give-discount:
@@ -364,7 +364,7 @@ think-about-it:
   from: 75a612
   labels: eu | pensar | em | isso
   keywords: considerar, decidir, talvez, volto depois, indeciso
-  glosses: "that = isso | fr:go = vou | fr/y = nisso | it/Ci = nisso | it/penserò = pensarei : pensar + eu | de/denke = penso | de/nach = atrás"
+  glosses: 'that = isso | fr:go = vou | fr/y = nisso | it/Ci = nisso | it/penserò = pensarei : pensar + eu | de/denke = penso | de/nach = atrás'
   en: «Think about» é considerar algo. Na loja, costuma ser um jeito educado de sair sem comprar, como no Brasil.
   tr: A terminação «-eyim» significa "deixa eu". «Biraz» suaviza, e aquilo em que você vai pensar fica implícito.
   es: Para pesar uma decisão, você "a pensa", sem preposição. "Pensar en" é só ter algo na cabeça.

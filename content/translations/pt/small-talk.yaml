@@ -119,11 +119,11 @@ how-old:
   labels: quão | velho | ser | você
   keywords: idade, aniversário, novo, velho, nasceu
   glosses: are = é | fr:have = tem
-  en: "Em inglês não se têm anos: pergunta-se quão velho se é. «Old» só nomeia a escala, e serve até para uma criança."
+  en: 'Em inglês não se têm anos: pergunta-se quão velho se é. «Old» só nomeia a escala, e serve até para uma criança.'
   tr: Você está "em" uma idade. Para responder, ponha um número no lugar de «kaç» e troque «-sın» por "-yım".
   es: 'Como em português, os anos se têm. A resposta usa o mesmo verbo: "tengo veinte años".'
   de: Em alemão a idade é algo que se é, e não que se tem. A resposta é "ich bin zwanzig", sou vinte.
-  fr: "Você tem uma idade, e o francês informal pergunta por ela no fim. A resposta exige \"ans\": \"j'ai vingt ans\"."
+  fr: 'Você tem uma idade, e o francês informal pergunta por ela no fim. A resposta exige "ans": "j''ai vingt ans".'
   it: O italiano pergunta quantos anos você tem, como nós. Segure bem o n duplo de «anni».
   pt: Para nós a idade é algo que se «tem», como nas outras línguas latinas. Em inglês e alemão, é algo que se "é".
   ja: «-歳» é o contador de anos de idade, e «何-» ocupa o lugar do número. Uma versão cortês é "oikutsu desu ka".
@@ -131,7 +131,7 @@ born-in-canada:
   from: ab5841
   labels: eu | nascer | em | Canadá
   keywords: naturalidade, nascimento, canadense, nacionalidade, origem
-  glosses: "was = fui | am = sou | fr:born = nascida | it:born = nascida | was-born = nasci | it/Sono = sou : eu + ser"
+  glosses: 'was = fui | am = sou | fr:born = nascida | it:born = nascida | was-born = nasci | it/Sono = sou : eu + ser'
   en: «Was born» é uma passiva, "fui parido", do verbo "bear". O inglês não tem um verbo simples como "nascer".
   tr: O apóstrofo separa o nome da terminação, aqui «-da», "em". Como em português, o mesmo verbo serve para o sol que nasce.
   es: '"Nacer" é um verbo comum, como o nosso, mas sem o s. «Canadá» aqui dispensa o artigo.'
@@ -339,7 +339,7 @@ only-joking:
   from: 64df50
   labels: eu | só | brincar
   keywords: brincadeira, piada, zoeira, não é sério, humor
-  glosses: "de:have = tenho | es/estaba = estava : estar + eu | it/Stavo = estava : estar + eu | tr/şaka = brincadeira | ja/冗談 = brincadeira"
+  glosses: 'de:have = tenho | es/estaba = estava : estar + eu | it/Stavo = estava : estar + eu | tr/şaka = brincadeira | ja/冗談 = brincadeira'
   en: «Only» se encaixa entre as duas formas verbais. Os americanos costumam encurtar tudo para "just kidding".
   tr: Você "faz brincadeira". «-ıyordu-» empilha a marca de ação em curso e a de passado, como "estava fazendo".
   es: «Bromeando» vem de "broma", brincadeira; "brincar" em espanhol é pular. A piada que se conta é um "chiste".
@@ -391,7 +391,7 @@ dont-know-either:
   from: d48c8c
   labels: eu | não | saber | também
   keywords: nem eu, sei lá, nem ideia, tampouco, desconheço
-  glosses: "es/tampoco = tampouco : não + também | es/sé = sei | de/weiß = sei | fr/sais = sei | it/so = sei | en/either = tampouco | fr/non plus = tampouco"
+  glosses: 'es/tampoco = tampouco : não + também | es/sé = sei | de/weiß = sei | fr/sais = sei | it/so = sei | en/either = tampouco | fr/non plus = tampouco'
   en: Em frase negativa, "too", também, dá lugar a «either», que fica no fim.
   tr: «Ben» aparece porque «de», "também", tem de seguir a palavra a que se refere. Este «de» se escreve sempre separado.
   es: «Tampoco» é o nosso "também não" e se usa todo dia. Antes do verbo, dispensa o "no".
@@ -418,7 +418,7 @@ dont-speak-german:
   labels: eu | não | falar | alemão
   keywords: idioma, língua, entendo, estrangeiro, não sei
   glosses: de/spreche = falo | fr/parle = falo
-  en: "\"Not\" não consegue negar «speak» sozinho, então se apoia no auxiliar \"do\", e os dois se contraem em «don't»."
+  en: '"Not" não consegue negar «speak» sozinho, então se apoia no auxiliar "do", e os dois se contraem em «don''t».'
   tr: Você diz que não sabe a língua. "Konuşmuyorum", não estou falando, poderia soar como uma escolha.
   es: «No» vem logo antes do verbo, como em português. O h de «hablo» é mudo, e «alemán» se escreve com minúscula.
   de: O alemão põe a negação no substantivo, então você fala "nenhum alemão". «Kein» toma o lugar de "nicht".

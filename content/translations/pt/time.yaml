@@ -67,7 +67,7 @@ free-saturday:
   from: d1db6f
   labels: estar | você | livre | em | sábado
   keywords: disponível, fim de semana, planos, convite, compromisso, ocupado
-  glosses: "have = tem | ja/空いてる = vago-está : vago + estar"
+  glosses: 'have = tem | ja/空いてる = vago-está : vago + estar'
   en: Os dias levam «on», que os americanos muitas vezes omitem. «Free» aqui é sem compromissos.
   tr: Entre amigos se pergunta se você está «boş», "vazio". O dia dispensa terminação, e seu nome significa "o dia depois da sexta".
   es: 'O dia leva o artigo «el» e nenhuma preposição: nada de "en el". "Los sábados" seria todo sábado.'
@@ -145,7 +145,7 @@ arrived-hour-ago:
   from: 16e4a5
   labels: eu | chegar | uma | hora | há
   keywords: faz uma hora, atrás, chegada, esperando, vim
-  glosses: "en:arrived = cheguei | ja:arrived = cheguei | arrived = chegada | an = uma | am = sou | one = uma | it/Sono = sou : eu + ser"
+  glosses: 'en:arrived = cheguei | ja:arrived = cheguei | arrived = chegada | an = uma | am = sou | one = uma | it/Sono = sou : eu + ser'
   en: «Ago» vem depois da duração, como o nosso "atrás". É «an», e não "a", porque o h de «hour» é mudo.
   tr: «Önce» é "antes" e também "atrás". Chegar aonde você está agora é simplesmente vir.
   es: O espanhol usa o verbo «hace», como o nosso "faz", antes da duração. "Hay" não serve aqui.
@@ -369,7 +369,7 @@ first-time:
   es: «Vez» é igual à nossa e é feminina, daí «primera». Não há artigo antes do possessivo.
   de: Uma vez é «Mal», e não "Zeit". A mesma palavra está em "einmal", uma vez.
   fr: O francês costuma dizer "a" primeira vez, sem possessivo. «Fois» tem s até no singular.
-  it: "«Volta» é \"vez\", e não retorno. Também abre os contos de fadas: \"c'era una volta\"."
+  it: '«Volta» é "vez", e não retorno. Também abre os contos de fadas: "c''era una volta".'
   pt: Separamos «vez» de "tempo", que o inglês junta. E, sem «primeira», a mesma palavra vira o lugar na fila.
   ja: «初めて» sozinho significa "pela primeira vez", sem palavra para "vez". É parente do cumprimento "hajimemashite".
 almost-midnight:
@@ -432,7 +432,7 @@ come-if-time:
   tr: '"Se" é a terminação «-sa», e sua oração vem primeiro. Literalmente, "se meu tempo houver, virei".'
   es: «Si» pede aqui o presente, onde dizemos "tiver". Como em português, mover-se até quem ouve é ir, daí «iré».
   de: «Wenn» manda «habe» para o fim da oração. Também pode significar "quando", enquanto "falls" é só "se".
-  fr: "«Viendrai», \"virei\", é futuro, mas a condição com «si» fica no presente: «j'ai», nunca \"j'aurai\"."
+  fr: '«Viendrai», "virei", é futuro, mas a condição com «si» fica no presente: «j''ai», nunca "j''aurai".'
   it: 'A fala usa o presente dos dois lados de «se». O italiano também admite o futuro nos dois: "verrò se avrò tempo".'
   pt: «Se» pede o futuro do subjuntivo, «tiver», que só nós usamos. E dizemos «vou», onde inglês, alemão, francês e italiano dizem "venho".
   ja: '"Se" é a terminação «-たら», e sua oração vem primeiro. Mover-se até quem ouve é «行く», "ir", como em português.'

@@ -142,7 +142,7 @@ need-visa:
   from: b4341d
   labels: eu | precisar | um | visto
   keywords: entrada, autorização, fronteira, consulado, imigração, precisar
-  glosses: "do = aux. | have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | de/Brauche = preciso"
+  glosses: 'do = aux. | have = tenho | tr/ihtiyacım = necessidade-minha : necessidade + minha | fr/besoin = necessidade | de/Brauche = preciso'
   en: O «do» no início é tudo o que separa esta pergunta da afirmação. «Need» não pede preposição.
   tr: O turco pergunta se a sua necessidade existe. A coisa necessária leva a terminação «-ye», "a".
   es: O artigo cai quando a questão é se você precisa ou não, e «necesito» dispensa o nosso "de". A Espanha diz "visado".
@@ -271,7 +271,7 @@ been-to-japan:
   from: 7a4d1a
   labels: você | alguma vez | ir | a | Japão
   keywords: visitou, conhece, exterior, viagem, experiência, esteve
-  glosses: "been = estado | some = alguma | time = vez | are = é | en:have = tem | it/Sei = é : você + ser"
+  glosses: 'been = estado | some = alguma | time = vez | are = é | en:have = tem | it/Sei = é : você + ser'
   en: «Been to» diz que você foi e voltou. "Gone to" sugeriria que ainda está lá.
   tr: O apóstrofo separa o nome próprio da terminação. «Hiç» é "alguma vez" na pergunta e "nunca" com negação.
   es: «Alguna vez» faz o papel do nosso "já". Também se pergunta com "has estado en", você já esteve em.
@@ -348,7 +348,7 @@ just-landed:
   from: b66022
   labels: nós | agora há pouco | pousar
   keywords: aterrissar, aterrar, chegamos, avião, aeroporto, pouso
-  glosses: "en:landed = pousamos | one = a-gente | are = somos | arrived = chegamos | it/Siamo = somos : nós + ser"
+  glosses: 'en:landed = pousamos | one = a-gente | are = somos | arrived = chegamos | it/Siamo = somos : nós + ser'
   en: O nosso "acabar de" é um advérbio, «just». Os americanos o usam com o passado simples; os britânicos preferem "we've just landed".
   tr: «Az önce» é "pouco antes". O mesmo verbo serve para o avião que pousa e o passageiro que desce.
   es: 'É o nosso "acabar de", mas «acabamos» está no presente: diz-se "acabo de" onde dizemos "acabei de". «Aterrizar» vem de "tierra".'

@@ -165,7 +165,7 @@ put-on-coat:
   de: A roupa se "puxa", e só a última palavra diz em que sentido. Com "aus" no lugar de «an», o casaco sai.
   fr: «Mets» é simplesmente "põe". Ao contrário de nós, o francês diz de quem é o casaco.
   it: Você põe o casaco em si, «-ti», então não precisa dizer que ele é seu.
-  pt: "«Põe» dispensa tudo: o possessivo do inglês, do alemão e do francês, e o pronome do espanhol e do italiano."
+  pt: '«Põe» dispensa tudo: o possessivo do inglês, do alemão e do francês, e o pronome do espanhol e do italiano.'
   ja: «着て» é para roupas que pendem dos ombros. Sapatos e calças pedem "haite", e chapéus, "kabutte".
 love-fall:
   from: 171423
@@ -197,7 +197,7 @@ got-soaked:
   from: 2645de
   labels: eu | ficar | completamente | ensopado
   keywords: molhado, encharcado, chuva, toró, ensopada
-  glosses: "got = fiquei | all = todo | became = fiquei | it/sono = sou : eu + ser | de/bin = sou | de/geworden = ficado"
+  glosses: 'got = fiquei | all = todo | became = fiquei | it/sono = sou : eu + ser | de/bin = sou | de/geworden = ficado'
   en: «Got» aqui significa "fiquei". Nada foi recebido.
   tr: «Sırılsıklam» já significa molhado até os ossos. Também dá para estar "sırılsıklam âşık", perdidamente apaixonado.
   es: «Quedé» é "fiquei", sem pronome. Uma mulher diz "toda empapada", mudando as duas palavras.
@@ -263,7 +263,7 @@ sit-in-shade:
   labels: nós | sentar | em | a | sombra
   keywords: sol, calor, refrescar, descansar, fresco
   glosses: es:seat = sentar | de:seat = sentemos | fr:seat = sentar | it:seat = sentar | at = a | at-the = à
-  en: "O «'s» é \"us\" encurtado. A nossa sombra se divide em duas: «shade» é o abrigo do sol, e \"shadow\", a silhueta."
+  en: 'O «''s» é "us" encurtado. A nossa sombra se divide em duas: «shade» é o abrigo do sol, e "shadow", a silhueta.'
   tr: As terminações fazem todas as ligações. «-de» é "em", e «-alım» é "vamos".
   es: '"Sentemos" perde o s final quando recebe «-nos», como em "sentemo-nos". «Sombra» é a raiz de "sombrero".'
   de: Sentar-se é movimento, por isso «in» leva «den» e significa "para dentro de". Já sentado, você está "im Schatten".
@@ -430,7 +430,7 @@ stayed-because-snowed:
   from: d9f753
   labels: nós | ficar | porque | suj. vazio | nevar
   keywords: neve, presos, nevasca, ilhados, motivo
-  glosses: "en:stayed = ficamos | ja:stayed = ficamos | for = por | one = a-gente | are = somos | fr:snowed = nevado | it:snowed = nevado | tr/Kar = neve | it/Siamo = somos : nós + ser | ja/雪 = neve | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio"
+  glosses: 'en:stayed = ficamos | ja:stayed = ficamos | for = por | one = a-gente | are = somos | fr:snowed = nevado | it:snowed = nevado | tr/Kar = neve | it/Siamo = somos : nós + ser | ja/雪 = neve | en/it = suj.-vazio | de/es = suj.-vazio | fr/il = suj.-vazio'
   en: '«Because» introduz uma oração com sujeito próprio. Um substantivo sozinho pede "because of": "because of the snow".'
   tr: O motivo vem primeiro, e «için» o fecha. Lê-se "pelo cair da neve, ficamos".
   es: Depois de «porque», «nevó» é uma oração inteira. Ele mostra também que «quedamos», igual no presente, está no passado.

@@ -41,7 +41,7 @@ what-job:
   from: 5bed00
   labels: o que | você | fazer | trabalho
   keywords: profissão, ocupação, emprego, carreira, faz da vida
-  glosses: "do = aux. | es/trabaja = trabalha : trabalhar + você | tr/Ne = que | it/Che = que | de/machen = faz | fr/faites = faz"
+  glosses: 'do = aux. | es/trabaja = trabalha : trabalhar + você | tr/Ne = que | it/Che = que | de/machen = faz | fr/faites = faz'
   en: O primeiro «do» só monta a pergunta. O segundo é o verbo de verdade, "fazer".
   tr: O turco pergunta "que trabalho" você faz. Com o interrogativo «ne», não se acrescenta partícula de pergunta.
   es: Trabalha-se "em" algo, e não "com", e «en» tem de vir antes de «qué». Também é comum "¿a qué se dedica?".
@@ -106,12 +106,12 @@ cannot-hear:
   from: 9a8be7
   labels: eu | poder | não | ouvir | você
   keywords: escutar, mudo, áudio, som, ligação, microfone
-  glosses: "pt/consigo = consigo : conseguir + eu | de/kann = posso | fr/entends = ouço"
+  glosses: 'pt/consigo = consigo : conseguir + eu | de/kann = posso | fr/entends = ouço'
   en: O inglês gosta de "can" com verbos dos sentidos. «Hear» é perceber um som; "listen" é escutar com atenção.
   tr: Uma única vogal, «-a-», antes da negação «-mı-» transforma "não ouço" em "não consigo ouvir".
   es: Não é preciso "conseguir". "Escuchar" é ouvir com atenção, mas em uma ligação costuma valer o mesmo que "oír".
   de: «Kann» ocupa o segundo lugar e manda «hören» para o fim, com «nicht» logo antes.
-  fr: "O francês diz só \"não te ouço\": «entends» é ouvir, não entender. «Ne» e «pas» cercam o objeto «t'» junto com o verbo."
+  fr: 'O francês diz só "não te ouço": «entends» é ouvir, não entender. «Ne» e «pas» cercam o objeto «t''» junto com o verbo.'
   it: «Sento» é "sinto", mas também "ouço". Em uma ligação trata-se de ouvir, e não é preciso "conseguir".
   pt: Separamos «consigo», dar conta, de "posso", ter permissão ou ocasião. Inglês e alemão usam um verbo só para os dois.
   ja: O sujeito é a voz. «聞こえない» diz que ela não é audível, então o "conseguir" já está no sentido do verbo.
@@ -132,7 +132,7 @@ take-break:
   labels: nós | fazer | uma | pausa
   keywords: intervalo, descanso, descansar, cafezinho, parar
   glosses: "let = deixe | one = a-gente | en/Let's = deixe-nos : deixar + nos | es/Tomemos = tomemos : tomar + vamos"
-  en: "O «-'s» de «let's» é \"us\", nos. Em inglês a pausa não se faz: pega-se, com «take»."
+  en: 'O «-''s» de «let''s» é "us", nos. Em inglês a pausa não se faz: pega-se, com «take».'
   tr: Em turco se "dá" uma pausa, como nós damos um tempo. A terminação «-elim» significa "vamos".
   es: 'Uma vogal faz a sugestão: "tomamos" é a afirmação, e «tomemos» é "vamos tomar".'
   de: Faz-se uma pausa, e o verbo vem por último. «Lass» fala a um amigo; a vários se diz "lasst".
@@ -151,7 +151,7 @@ finish-by-friday:
   de: «Mache» e «fertig», juntos, significam "terminar". O presente basta, pois «bis Freitag» aponta para o futuro.
   fr: «D'ici», "daqui", mede o tempo entre agora e o prazo. O objeto «le» vem antes do verbo.
   it: «Entro» é a palavra dos prazos, e a própria sexta ainda conta. O «-ò» tônico diz "eu" e futuro.
-  pt: "Só nós numeramos os dias: «sexta» é o sexto, a contar do domingo. Em espanhol, francês e italiano, ela é o dia de Vênus."
+  pt: 'Só nós numeramos os dias: «sexta» é o sexto, a contar do domingo. Em espanhol, francês e italiano, ela é o dia de Vênus.'
   ja: «まで» sozinho é o "até" de duração. Com «に», passa a marcar um prazo.
 printer-broken:
   from: ba2e6d
@@ -169,7 +169,7 @@ agree-with-you:
   from: bcb804
   labels: eu | concordar | com | você
   keywords: de acordo, razão, opinião, exatamente, concordar
-  glosses: "agree = concordo | es/Estoy = eu-estou : estar + eu | it/Sono = eu-estou : eu + estar | en/agree = concordo"
+  glosses: 'agree = concordo | es/Estoy = eu-estou : estar + eu | it/Sono = eu-estou : eu + estar | en/agree = concordo'
   en: «Agree» é um verbo pleno, como "concordar", por isso não leva "am" antes.
   tr: Concordar é juntar-se a alguém. A terminação «-e», "a", faz o papel de "com".
   es: 'São três palavras para concordar: "estou de acordo". Sozinho, «de acuerdo» significa "está bem".'
@@ -234,7 +234,7 @@ need-more-time:
   from: 06ca01
   labels: nós | precisar | mais | tempo
   keywords: prazo, prorrogação, adiar, atraso, precisar
-  glosses: "have = temos | tr/ihtiyacımız = necessidade-nossa : necessidade + nossa | fr/besoin = necessidade | en/need = precisamos | de/brauchen = precisamos"
+  glosses: 'have = temos | tr/ihtiyacımız = necessidade-nossa : necessidade + nossa | fr/besoin = necessidade | en/need = precisamos | de/brauchen = precisamos'
   en: «Time» é incontável neste sentido. "More times" significaria "mais vezes".
   tr: O turco diz que a "nossa necessidade" existe. A coisa necessária leva a terminação «-a», "a".
   es: A terminação «-amos» faz as vezes de "nós". Ao contrário de "precisar", «necesitamos» não pede "de".
@@ -325,7 +325,7 @@ she-quit:
   from: a2700b
   labels: ela | demitir-se | o | passado | mês
   keywords: demissão, pediu as contas, saiu, emprego, aviso prévio
-  glosses: "did = fez | it/è = ela-é : ser + ela | en/quit = demitiu-se | ja/辞めた = demitiu-se"
+  glosses: 'did = fez | it/è = ela-é : ser + ela | en/quit = demitiu-se | ja/辞めた = demitiu-se'
   en: «Quit» é igual no presente e no passado. «Last month» não leva artigo nem preposição.
   tr: Nada aqui diz se quem se demitiu foi mulher ou homem. «Ay» é tanto "mês" quanto "lua".
   es: «Renunció» serve para qualquer emprego e para ele ou ela; na dúvida, acrescente "ella". A Espanha prefere "dejó el trabajo".
@@ -367,7 +367,7 @@ client-waiting:
   glosses: is = está
   en: «Client» é quem paga por um serviço profissional. Quem compra em loja é "customer".
   tr: «-iyor» mostra que a espera acontece agora. Com "ele" ou "ela" como sujeito, o verbo não leva terminação de pessoa.
-  es: "Tudo como em português: «esperando» vale para a espera e para a esperança, e «-ando» é o gerúndio."
+  es: 'Tudo como em português: «esperando» vale para a espera e para a esperança, e «-ando» é o gerúndio.'
   de: O alemão não tem a forma "está esperando", então «wartet» dá conta dela. Uma mulher é "die Kundin".
   fr: «Attend» significa "espera", e não "atende". O d final é mudo, como o t de «client».
   it: A ação em curso leva «sta», e não "è". «Aspettando» é só aguardar; ter esperança é "sperare".

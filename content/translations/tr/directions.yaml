@@ -32,7 +32,7 @@ far-from-here:
   tr: Avrupa dillerindeki edatın yerinde, "bura" kelimesine gelen «-dan» vardır. Özne de fiil de gerekmez.
   es: «Queda», "uzakta mı kalıyor?" sorusundaki gibi "kalır" demektir ve yer bildirir. "Está" da olur.
   de: «Weit» burada uzaklığı ölçer. İngilizce "wide" kelimesine benzese de geniş bir cadde için "breit" denir.
-  fr: "\"Ce\" de \"de\" de ünlüden önce e'sini yitirir; böylece beş kelime üç kelime gibi söylenir."
+  fr: '"Ce" de "de" de ünlüden önce e''sini yitirir; böylece beş kelime üç kelime gibi söylenir.'
   it: Uzaklık "di" ile değil, «da» (-den) ile ölçülür. İstasyon gibi dişil bir yer için "lontana" diye sorun.
   pt: '«Daqui», "buradan" gibi tek kelimedir: "de" ile "aqui" kaynaşmıştır. «Longe» uzak, "longo" uzun demektir.'
   ja: «から», "-dan" gibi başlangıç noktasını izler. «遠い» tek başına yüklem olur.
@@ -55,7 +55,7 @@ go-straight:
   glosses: you = siz | all = tam | en/Go = gidin | de/Gehen = gidin | fr/Allez = gidin | it/Vada = gidin | ja/行って = gidin
   en: «Ahead» yalnızca «straight» kelimesini pekiştirir ve atılabilir. İngilizler çoğu kez "straight on" der.
   tr: Başka diller pekiştirmek için ayrı bir kelime ekler. Türkçe «-düz» kelimesinin başını «düm-» diye yineler.
-  es: "Son ünlüye dikkat edin: «derecho» düz, \"a la derecha\" sağa demektir. İspanya'da \"todo recto\" denir."
+  es: 'Son ünlüye dikkat edin: «derecho» düz, "a la derecha" sağa demektir. İspanya''da "todo recto" denir.'
   de: «Gehen», dinleyenin yürüdüğünü varsayar. Sürücüye "fahren Sie geradeaus" deyin.
   fr: «Droit» kelimesindeki t okunmaz. "À droite" sözündeki gibi t duyuyorsanız sizi sağa gönderiyorlardır.
   it: «Sempre» (hep), sapmadan devam etmenizi söyler. «Vada», "andare" fiilinin kibar emridir.
@@ -124,7 +124,7 @@ second-street:
   de: «Zweite», "zwei" (iki) ile "-inci" karşılığı «-te» ekinden oluşur. «Straße» kelimesindeki ß, uzun ünlüden sonra gelen s'dir.
   fr: «Deuxième», "deux" (iki) ile «-ième» ekinden oluşur. Çoğu sıfatın tersine isimden önce gelir.
   it: «Strada» genel kelimedir; adreslerde "via" kullanılır. Ara sokağa "traversa" da denir.
-  pt: "\"Kapmak\" anlamına da gelen «pegue», Brezilya'da sokak ve otobüs için kullanılır. Tek başına «segunda» pazartesidir."
+  pt: '"Kapmak" anlamına da gelen «pegue», Brezilya''da sokak ve otobüs için kullanılır. Tek başına «segunda» pazartesidir.'
   ja: Sokaklar, ince uzun şeylerin sayma sözü «-本-» ile sayılır. «-目», "-inci" ekinin işini görür.
 on-your-right:
   from: fc3d31
@@ -150,7 +150,7 @@ cross-bridge:
   de: «Über die», karşıya geçişi gösterir. "Über der Brücke" köprünün yukarısında bir yer olurdu.
   fr: '"Karşıya" anlamı fiilin içindedir; «-ez» eki emri kibarlaştırır. «Pont» kelimesindeki t okunmaz.'
   it: Fiil, "attraverso" (içinden, bir uçtan bir uca) ile akrabadır. «Ponte», iki tatili birleştiren köprü izni de demektir.
-  pt: "Köprü İspanyolca, Fransızca ve İtalyancada eril, Portekizcede ise dişildir: «a ponte»."
+  pt: 'Köprü İspanyolca, Fransızca ve İtalyancada eril, Portekizcede ise dişildir: «a ponte».'
   ja: «橋» de yemek çubuğu da "hashi" okunur. Konuşmada ikisini yalnızca ses perdesi ayırır.
 behind-church:
   from: bfb912
@@ -158,7 +158,7 @@ behind-church:
   keywords: arka taraf, gerisinde, katedral, konum, ardında
   glosses: back = arka
   en: «Behind» tek kelimedir; karşıtı "in front of" (önünde) sözünün tersine "of" almaz.
-  tr: "Avrupa dillerindeki edatın yerinde, Japoncadaki gibi bir isim tamlaması vardır: «kilisenin arkasında»."
+  tr: 'Avrupa dillerindeki edatın yerinde, Japoncadaki gibi bir isim tamlaması vardır: «kilisenin arkasında».'
   es: «Detrás», yer adından önce «de» ister; tıpkı "-in arkasında" gibi. Birçok Latin Amerikalı "atrás de" der.
   de: «Kirche» dişildir; ama bir şeyin nerede olduğu söylenirken "die", «der» olur.
   fr: «Derrière» ismini "de" olmadan, doğrudan alır. İsim olarak "popo" demektir.
@@ -182,7 +182,7 @@ not-from-here:
   from: 2cf5be
   labels: ben | olmak | değil | -den | bura
   keywords: yabancıyım, turist, yabancısıyım, bilmiyorum, yerli
-  glosses: "tr/Buralı = Buralı : bura + -lı | not = değil"
+  glosses: 'tr/Buralı = Buralı : bura + -lı | not = değil'
   en: «Not», "am" fiilini yardımcı fiil olmadan izler. Yol tarif edemeyeceğinizi söylemenin olağan yolu budur.
   tr: Avrupa dilleri "buradan değilim" der. Türkçe, "Ankaralı" kelimesindeki «-lı» ekini doğrudan "bura"ya getirir.
   es: Köken kimliğin parçasıdır; bu yüzden «soy» alır. "No estoy aquí", "burada değilim" demek olurdu.
@@ -235,13 +235,13 @@ across-from-bank:
   labels: o | olmak | karşısında | -den | artikel | banka
   keywords: karşı taraf, tam karşısı, yolun karşısı, önünde, konum
   en: Aradaki caddeden söz edilmez. İngilizler "opposite the bank" der.
-  tr: "Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «bankanın karşısında»."
+  tr: 'Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «bankanın karşısında».'
   es: «Enfrente», genellikle yolun öbür yanında, "karşıda" demektir. «Del», "de" ile "el" kaynaşmasıdır.
   de: «Gegenüber», "karşı" ile "üzerinden" kelimelerini birleştirir. Konuşurken çoğu kez «von» eklenir; özenli yazıda atılır.
   fr: «En face de», yüz yüze demektir. Aynı kaldırımda, hemen önünde ise "devant" denir.
   it: 'İtalyanca "bankanın karşısında" değil, "bankaya karşı" der: «alla». «Fronte» tek başına alın demektir.'
   pt: «Em frente» karşısında da olabilir, hemen önünde de. Yolun karşısı olduğunu belirtmek için "do outro lado da rua" ekleyin.
-  ja: "Kuruluş Türkçedeki gibidir: «向かい» (karşı) bir isimdir; «の» onu önce söylenen yere bağlar."
+  ja: 'Kuruluş Türkçedeki gibidir: «向かい» (karşı) bir isimdir; «の» onu önce söylenen yere bağlar.'
 write-address:
   from: 112cc6
   labels: -ebilmek | siz | yazmak | artikel | adres | bana
@@ -302,7 +302,7 @@ shortest-way:
   en: '«-est» eki "en" demektir. «The shortest», «way» yinelenmeden tek başına durabilir: en kısası.'
   tr: Birçok dil "en" için artikele ya da eke başvurur; Türkçede «en» yeter. Soru kelimesi de başta değil, sondadır.
   es: İspanyolcada ayrı bir "en" yoktur. «El» artikeli, «más corto» (daha kısa) sözünü "en kısa" yapar.
-  de: "\"Kurz\" sıfatı «-este» ekini alırken u'su da ü olur."
+  de: '"Kurz" sıfatı «-este» ekini alırken u''su da ü olur.'
   fr: Artikel iki kez gelir. «Plus court» (daha kısa) sözünü "en kısa" yapan, ikinci «le» kelimesidir.
   it: «Qual è» kesme işaretsiz yazılır. «Più» kelimesini "en" yapmak için tek bir «la» artikeli yeter.
   pt: «Mais» hem "daha" hem "en" demektir. «Curto» uzunluk içindir; kısa boylu birine "baixo" denir.
@@ -327,7 +327,7 @@ meet-at-entrance:
   glosses: us = biz | let = hadi | one = insan
   en: «Let's» içindeki «'s», "us" kısaltmasıdır. «Meet» ayrıca "birbirimizi" demeyi gerektirmez.
   tr: Birçok dilin ayrı kelimeyle söylediği "birbirini", «bul-» köküne gelen «-uş-» ekidir. Öneriyi de «-alım» yapar.
-  es: "Düz bir cümle planı kesinleştirir: girişte görüşürüz. «Entrada» giriş bileti de demektir."
+  es: 'Düz bir cümle planı kesinleştirir: girişte görüşürüz. «Entrada» giriş bileti de demektir.'
   de: Fiili «wir» önüne almak "-alım" anlamını verir. «Am», "an dem" sözünün kısasıdır.
   fr: Sözleşen arkadaşlar, "buluşmak" fiilindeki gibi birbirini "bulur". "Se rencontrer" daha çok tanışmak ya da rastlaşmaktır.
   it: «Vediamo-» "görelim" demektir; «-ci» onu "görüşelim" yapar. Düz cümlede "ci vediamo" denir.
@@ -354,7 +354,7 @@ two-kilometers:
   tr: Özne de fiil de gerekmez; ölçü «uzakta» kelimesinin önüne gelir. Birçok dilin tersine birim tekil kalır.
   es: Sayıdan önceki küçük «a», "uzakta" işini görür ve atılamaz.
   de: «Kilometer», Türkçedeki gibi çoğul eki almaz. «Entfernt», "fern" (uzak) kelimesinden türer ve ölçüyü izler.
-  fr: "Uzaklık «à» (-de) ile söylenir; kelimesi kelimesine \"iki kilometrede\". Süre de böyle söylenir: \"c'est à dix minutes\" (on dakikalık yolda)."
+  fr: 'Uzaklık «à» (-de) ile söylenir; kelimesi kelimesine "iki kilometrede". Süre de böyle söylenir: "c''est à dix minutes" (on dakikalık yolda).'
   it: «Chilometri» kelimesinde k sesi ch ile yazılır; ama kısaltması yine "km"dir.
   pt: Bu «a» artikel değildir; mesafeyi gösterir. Portekiz'de başka bir işaretle "quilómetros" yazılır.
   ja: «-キロ» hem kilometrenin hem kilogramın kısasıdır. «先», o kadar ileride olduğunu söyler.

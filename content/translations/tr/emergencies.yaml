@@ -4,7 +4,7 @@ help-me:
   keywords: imdat, acil, kurtarın, tehlike, yetişin
   glosses: me = bana | you = siz | en/help = yardım-edin | de/helfen = yardım-edin | fr/Aidez = yardım-edin | it/aiuti = yardım-edin | pt/ajude = yardım-edin | ja/助けて = kurtarın
   en: Yalın fiil emirdir. Gerçek bir tehlikede yalnızca «help» (imdat) diye bağırın.
-  tr: "Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana»."
+  tr: 'Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana».'
   es: «-me» emre bitişir. Çevredekilere "imdat" demek için "¡auxilio!" ya da "¡socorro!" diye bağırın.
   de: «Helfen», Türkçedeki gibi "mich" değil, «mir» (bana) alır. "İmdat" karşılığı "Hilfe"dir.
   fr: Emirden sonra "me", «moi» olur ve kısa çizgiyi izler. Tehlikede "au secours" (imdat) diye bağırın.
@@ -20,7 +20,7 @@ call-ambulance:
   tr: Birkaç dilde aramak ile çağırmak aynı fiildir; «çağırın» gelmesini ister. Yalın isim de "bir" istemez.
   es: Bu «a» artikel değildir; çağrılanı gösterir. Kalabalığa "llamen" deyin.
   de: «Krankenwagen» hasta arabasıdır. Almanca "Ambulanz" ise genellikle polikliniktir.
-  fr: "«Appelez» tek bir yabancıya da kalabalığa da uyar. Fransa'da çoğu kez servisin adı söylenir: \"le SAMU\"."
+  fr: '«Appelez» tek bir yabancıya da kalabalığa da uyar. Fransa''da çoğu kez servisin adı söylenir: "le SAMU".'
   it: «Un'» kelimesindeki kesme işareti ismin dişil olduğunu gösterir. Kalabalığa "chiamate" deyin.
   pt: '«Chame», "çağırın" demektir. Numara çevirmek başka bir fiildir: "ligar".'
   ja: «救急車», "kurtarma", "acil" ve "araç" ile yazılır. Kriz anında bile yabancıya «ください» denir.
@@ -42,7 +42,7 @@ cannot-breathe:
   labels: ben | -ebilmek | -me (olumsuzluk) | nefes almak
   keywords: boğuluyorum, astım, nefes darlığı, soluk, hava
   glosses: en/can't = -emez
-  en: "\"Can\" fiilinin \"-ing\" biçimi yoktur; «can't» tam şu anı da anlatır. «Breathe» fiilinin ünlüsü, \"breath\" isminin tersine uzundur."
+  en: '"Can" fiilinin "-ing" biçimi yoktur; «can''t» tam şu anı da anlatır. «Breathe» fiilinin ünlüsü, "breath" isminin tersine uzundur.'
   tr: Çoğu dildeki tek fiilin yerine Türkçede nefes "alınır". Yeterlik de «-mı-» önündeki tek bir «-a-» ünlüsüdür.
   es: «No» iki fiilin de önüne gelir. Yalnızca nefesiniz daralıyorsa "me falta el aire" deyin.
   de: Almanlar, kelimesi kelimesine "hava almıyorum" der. "Ich kann nicht atmen" (nefes alamıyorum) da anlaşılır.
@@ -148,7 +148,7 @@ police-on-way:
   tr: Artikel, fiil ve edat yerine "yol" ile «-da» yeter. «Polis» hem teşkilat hem tek bir memur olabilir.
   es: «La policía» teşkilattır ve tekil fiil alır. "El policía" tek bir erkek memurdur.
   de: «Die» burada çoğul değil, dişil tekildir; fiil bu yüzden «ist» olur. «Unterwegs», "Weg" (yol) kelimesinden türer.
-  fr: "«En route», tam olarak \"yolda\" demektir. Fransa'nın kırsalında gelenler, bizdeki gibi jandarmadır: \"les gendarmes\"."
+  fr: '«En route», tam olarak "yolda" demektir. Fransa''nın kırsalında gelenler, bizdeki gibi jandarmadır: "les gendarmes".'
   it: İtalyanca yola değil, varışa bakar. İstasyonlar treni de aynı «in arrivo» sözüyle duyurur.
   pt: İlk «a» artikel, ikincisi edattır. "No caminho", "yol üstünde" demek olurdu.
   ja: Fiil, bir yere yönelmek demektir. Buraya yöneldiklerini söylemeye gerek yoktur.
@@ -185,7 +185,7 @@ dont-move:
   en: Sıfatla «stay», "öyle kalmak" demektir. Çoğu kişi «calm» kelimesindeki l'yi okumaz.
   tr: Avrupa dillerinde başa gelen olumsuzluk, emrin içindeki «-ma-» ekidir. Birçok dilde sakin "kalınır"; Türkçede sakin olunur.
   es: «Se» olmasa başka bir şeyi kıpırdatırdınız. Sükûnet burada isimdir ve "korunur".
-  de: "Acil talimatlarda çoğu kez yalın mastar kullanılır: «nicht bewegen». İkinci yarı tam bir kibar emirdir."
+  de: 'Acil talimatlarda çoğu kez yalın mastar kullanılır: «nicht bewegen». İkinci yarı tam bir kibar emirdir.'
   fr: «Restez», "kalın" demektir. Kibar biçim tek kişiye seslendiği için «calme» tekildir.
   it: «Stia», "stare" fiilinin kibar emridir. Kadına "stia calma" deyin.
   pt: «Mexa» tencere karıştırmak da olabilir; bu yüzden «se» gerekir. Kadına "fique calma" deyin.
@@ -235,7 +235,7 @@ leave-building:
   keywords: tahliye, boşaltın, dışarı, yangın alarmı, kaçın, çıkış
   glosses: you = siz | en/Leave = terk-edin | es/Salga = çıkın | de/Verlassen = terk-edin | it/Esca = çıkın | pt/Saia = çıkın | ja/出て = çıkın
   en: «Leave», "terk etmek" gibi yeri edatsız alır. Emrin sonundaki «now» ivedilik katar.
-  tr: "Sıra Avrupa dillerinin tersidir: emir sondadır. Edatla artikelin yerinde yalnızca «-dan» vardır."
+  tr: 'Sıra Avrupa dillerinin tersidir: emir sondadır. Edatla artikelin yerinde yalnızca «-dan» vardır.'
   es: «Salga», yerden önce "de" (-den) ister. Çıkışın üstünde, aynı kökten gelen "salida" yazısını arayın.
   de: «Verlassen», "terk etmek" gibi düz nesne alır. «Sofort» (derhâl), "jetzt" (şimdi) kelimesinden daha güçlüdür.
   fr: «Du», "de" ile "le" kaynaşmasıdır. Çıkış levhalarındaki "sortie" de bu fiilden türer.
@@ -274,7 +274,7 @@ contact-embassy:
   glosses: you = siz | in = -e | en/Contact = temasa-geçin | de/Kontaktieren = temasa-geçin | fr/Contactez = temasa-geçin | it/Contatti = temasa-geçin | pt/contato = temas | ja/連絡して = temasa-geçin | pt/Entre = girin
   en: '«Contact» fiili edat almaz; isim olunca alır: "get in contact with".'
   tr: 'İlk kelime beş parçadan oluşur: "büyük", "elçi", «-liğ-», iyelik «-im-» ve «-le». Avrupa dilleri son ikisini ayrı yazar.'
-  es: "Latin Amerika'da bir kuruma ulaşmak dönüşlü fiille söylenir: «comuníquese». İspanya'da \"póngase en contacto\" yeğlenir."
+  es: 'Latin Amerika''da bir kuruma ulaşmak dönüşlü fiille söylenir: «comuníquese». İspanya''da "póngase en contacto" yeğlenir.'
   de: «Botschaft» hem büyükelçilik hem mesaj demektir.
   fr: «Ambassade» dişildir; ama "ma", ünlüden önce «mon» olur.
   it: «Contatti» burada kibar emirdir. Aynı kelime telefonunuzdaki "kişiler" de demektir.
@@ -297,7 +297,7 @@ battery-dead:
   labels: benim | batarya | olmak | bitmiş
   keywords: pil, batarya, telefon, şarj aleti, kapandı
   en: «Dead» (ölü) bataryanın yalnızca şarja ihtiyacı olabilir. İngiltere'de çoğu kez "flat" denir.
-  tr: "Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi şarj biter: «şarjım». Kelime Fransızcadan alınmıştır."
+  tr: 'Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi şarj biter: «şarjım». Kelime Fransızcadan alınmıştır.'
   es: Kelimesi kelimesine "batarya bana bitti" denir; yani kimsenin suçu yoktur. «Batería» bateri de demektir.
   de: Telefondaki şarjlı pil «Akku» olur. "Batterie" ise tek kullanımlık pil ya da araba aküsüdür.
   fr: «À plat», inik lastiği ya da bitkin insanı da anlatır. Telefon için çoğu kez "je n'ai plus de batterie" denir.
@@ -424,12 +424,12 @@ think-needs-help:
   from: 0dd865
   labels: ben | sanmak | ki | o (erkek) | ihtiyaç duymak | yardım
   keywords: fenalaştı, iyi değil, başı dertte, ilk yardım, galiba
-  glosses: "has = sahip | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacı = ihtiyacı : ihtiyaç + onun"
+  glosses: 'has = sahip | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacı = ihtiyacı : ihtiyaç + onun'
   en: «That» yalnızca iki cümleciği bağlar ve konuşurken çoğu kez atılır. Ardındaki sıra değişmez.
   tr: Öteki diller bağlaç kullanır; «sanırım» ardından düz cümle gelir. Kişi yalnızca, cinsiyet göstermeyen iyelik ekindedir.
   es: «Que» (ki) atılmaz. Görüş genellikle «creo» (inanıyorum) ile söylenir; «necesita» bir kadına da uyar.
   de: '«Dass», «braucht» fiilini sona yollar. Konuşurken çoğu kez atılır ve olağan sıra kalır: "ich glaube, er braucht Hilfe".'
-  fr: "\"Que\" atılamaz; ünlüden önce «qu'» olur. Türkçedeki gibi \"ihtiyacı var\" denir."
+  fr: '"Que" atılamaz; ünlüden önce «qu''» olur. Türkçedeki gibi "ihtiyacı var" denir.'
   it: «Credo che» ardından görüş dilek kipine girer; "ha", «abbia» olur. Cümle bir kadına da uyar.
   pt: Aslında "buluyorum ki" demek olan «acho que», görüş bildirmenin gündelik yoludur; «que» hiç atılmaz.
   ja: Düşünce başa gelir; «と», "diye" gibi onu kapatır. Yalnızca sondaki fiil kibardır; yan cümlede yalın «だ» kalır.

@@ -202,7 +202,7 @@ grew-up-farm:
   keywords: çocukluk, köy, kırsal, yetişmek, tarla
   glosses: ja:grew-up = büyüdü
   en: Bitkiler için "grow" yeter; çocuklar için «up» eklenir. Çiftlik arazi sayıldığından onun «on» (üzerinde) yaşanır.
-  tr: "\"Çiftlik\", sabana koşulan bir çift öküzden ad alır. Avrupa dillerindeki edatın yerinde, k'den sonra sertleşen «-te» vardır."
+  tr: '"Çiftlik", sabana koşulan bir çift öküzden ad alır. Avrupa dillerindeki edatın yerinde, k''den sonra sertleşen «-te» vardır.'
   es: Türkçedeki gibi bitki de çocuk da aynı fiille büyür. «Granja», "grano" (tahıl) kelimesiyle akrabadır.
   de: '"Bauernhof" kelimesinin kısası olan «Hof», avlu ya da saray da demektir. Durum değişikliği, geçmiş zamanı «bin» ile kurar.'
   fr: «Grandi», "büyümek" gibi "grand" (büyük) sıfatıyla akrabadır. «Ferme» "sıkı" da demektir; firma ise "firme" olur.
@@ -239,7 +239,7 @@ building-old:
   from: 3fa7ad
   labels: bizim | bina | olmak | eski
   keywords: bina, daire, ev, yapı, tarihî
-  glosses: "tr/Apartmanımız = Apartmanımız : apartman + bizim"
+  glosses: 'tr/Apartmanımız = Apartmanımız : apartman + bizim'
   en: «Building» binanın tamamıdır; "apartment" ise bizdeki apartman değil, tek bir dairedir. «Old» hem "eski" hem "yaşlı" demektir.
   tr: «Apartmanımız» içindeki "apartman", İngilizce "apartment" (daire) ile karıştırılır. Türkçede binanın tamamı, İngilizcede ise tek bir konuttur.
   es: «Edificio» her türlü binadır. «Viejo» yıpranmışlığı sezdirir; "antiguo" ise övgü olabilir.
@@ -277,7 +277,7 @@ spring-soon:
   labels: artikel | bahar | gelmek | yakında
   keywords: ilkbahar, mevsim, hava, az kaldı, cemre
   en: Mevsim adları "the" olmadan da kullanılır. «Spring» yay, sıçrayış ve pınar anlamlarına da gelir.
-  tr: "«Yakında» hem zaman hem yer bildirir; Avrupa dilleri bunları ayırır. Türkçede güz de bir «bahar» sayılır: sonbahar."
+  tr: '«Yakında» hem zaman hem yer bildirir; Avrupa dilleri bunları ayırır. Türkçede güz de bir «bahar» sayılır: sonbahar.'
   es: «Pronto» burada acelesiz bir "yakında"dır. İngilizceye geçen aynı kelime ise "derhâl" demektir.
   de: «Bald», İngilizce "bald" (kel) sanılır ama "yakında" demektir. Saçsız birine "kahl" denir.
   fr: «Bientôt» bitişik yazılır. Ayrı yazılan "bien tôt", "pek erken" demektir.
@@ -376,7 +376,7 @@ attended-class:
   keywords: kurs, okul, derse girmek, yoklama, sınıf
   glosses: en:attended = katıldı | pt:attended = katıldım
   en: «Attended» burada edat almaz. "Attend to" bir işle ilgilenmek, "assist" ise yardım etmektir.
-  tr: "Türkçe de Latin kökenli diller gibi derse yönelir: «-e». Aynı fiil, öteki dillerin tersine, bir görüşü paylaşmayı da anlatır."
+  tr: 'Türkçe de Latin kökenli diller gibi derse yönelir: «-e». Aynı fiil, öteki dillerin tersine, bir görüşü paylaşmayı da anlatır.'
   es: «Asistí», İngilizce "assist" (yardım etmek) ya da bizdeki "asist" sanılır; burada "katıldım" demektir. Yardım etmek "ayudar"dır.
   de: «Teilgenommen», "pay almış" demektir. "Klasse" ders değil, öğrencilerin oluşturduğu sınıftır.
   fr: «Assisté», İngilizce "assisted" (yardım etti) sanılır; ama «au» içindeki "à" ile "katıldı" demektir. "À" yoksa gerçekten yardımı anlatır.

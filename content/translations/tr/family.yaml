@@ -55,7 +55,7 @@ live-with-parents:
   keywords: anne, baba, ebeveyn, aile evi, annemlerle, oturuyorum
   en: Geniş zamandaki «live» bunu yerleşik bir düzen olarak sunar. "I'm living with my parents" geçici olduğunu sezdirir.
   tr: Öteki dillerde anne baba için tek bir kelime vardır; Türkçe "aile" der. "Benim" («-m-») de edat («-le») da ektir.
-  es: "\"Baba\" kelimesinin çoğulu anne babayı anlatır. Latin Amerika'da \"mis papás\" da aynı ölçüde yaygındır."
+  es: '"Baba" kelimesinin çoğulu anne babayı anlatır. Latin Amerika''da "mis papás" da aynı ölçüde yaygındır.'
   de: '«Bei», evin onların olduğunu söyler: yanlarında. "Mit", evi eşit olarak paylaştığınızı düşündürürdü.'
   fr: «Chez», "evinde" anlamını küçük bir kelimeye sığdırır.
   it: Konuşurken «genitori» çoğu kez atılır; çünkü «i miei» zaten "bizimkiler" demektir.
@@ -95,7 +95,7 @@ brother-taller:
   en: Kısa sıfatlar «-er» ile karşılaştırılır. «Than me» gündelik, "than I" resmîdir.
   tr: Karşılaştırmaya «-den» yeter; "daha" bile gerekmez. Avrupa dillerinin tersine «abim», kardeşin büyük olduğunu da söyler.
   es: «Más», "daha" demektir. «Que» ardından "mí" değil, her zaman yalın «yo» gelir.
-  de: "\"Groß\" hem \"büyük\" hem \"uzun boylu\" demektir. «Größer» biçiminde «-er» alırken o'su ö olur."
+  de: '"Groß" hem "büyük" hem "uzun boylu" demektir. «Größer» biçiminde «-er» alırken o''su ö olur.'
   fr: «Grand» fiilden sonra boyu anlatır. İsimden önce, "mon grand frère" sözündeki gibi, "abim" demek olur.
   it: Zamirden önce "-den", «di» olur. "Più grande" genellikle yaşça büyük olduğunu söylerdi.
   pt: «Alto» uzun, yüksek ve yüksek sesli demektir. "-den" için «que» ya da daha uzun "do que" kullanılır.
@@ -128,7 +128,7 @@ husband-cooks:
   from: f46a6b
   labels: benim | koca | yemek yapmak | iyi
   keywords: eşim, mutfak, aşçı, pişirmek, eli lezzetli
-  en: "\"Good\" sıfatı, fiili nitelerken «well» olur. İngilizce burada ismi de sever: \"he's a good cook\" (iyi aşçıdır)."
+  en: '"Good" sıfatı, fiili nitelerken «well» olur. İngilizce burada ismi de sever: "he''s a good cook" (iyi aşçıdır).'
   tr: Avrupa dillerindeki tek fiilin yerine Türkçede yemek "yapılır". «-ar» eki şu anı değil, alışkanlığı ve beceriyi anlatır.
   es: «Cocina» hem "yemek yapar" hem "mutfak" demektir. İspanya'da "marido", «esposo» kelimesinden daha yaygındır.
   de: Kocanız yalnızca "adamım"dır. «Gut», "iyi" gibi hem sıfat hem zarftır.
@@ -154,7 +154,7 @@ grandma-taught:
   labels: benim | büyükanne | öğretmek | bana | bunu
   keywords: babaanne, nine, büyükanne, öğrendim, tarif, gelenek
   glosses: me = bana | en:taught = öğretti | es:taught = öğretti | pt:taught = öğretti | by = -den
-  en: "«Taught» edatsız olarak art arda iki nesne alır: önce öğreneni, sonra öğretileni."
+  en: '«Taught» edatsız olarak art arda iki nesne alır: önce öğreneni, sonra öğretileni.'
   tr: Öteki dillerde tek bir "büyükanne" vardır; «anneannem» hangi taraftan olduğunu da söyler. Fiilin önünde durduğu için vurgu ondadır.
   es: «Enseñó» hem "öğretti" hem "gösterdi" demektir. Vurgu kayarsa "enseño", "öğretirim" olur.
   de: Türkçedeki gibi cümleyi nesne «das» açar; özne geç gelir. «Beigebracht», konuşmada "gelehrt" kelimesinden çok daha yaygındır.
@@ -185,7 +185,7 @@ how-met:
   de: Tanışmak, "tanımayı öğrenmek"tir. «Ihr», iki ya da daha çok arkadaşa söylenen "siz"dir.
   fr: Samimi konuşmada soru kelimesi sona gelebilir. İlk «vous» çifttir; ikincisi "birbirinizi" demektir.
   it: «Vi», "-ş-" eki gibi işi karşılıklı yapar; böyle fiiller geçmişi "olmak" ile kurar. İki kadın için "conosciute" deyin.
-  pt: "\"Você\" zamiri, düz bir çoğul s'si alıp «vocês» olur. «Conheceram» tanışmaktır; buluşmak \"encontrar\" olur."
+  pt: '"Você" zamiri, düz bir çoğul s''si alıp «vocês» olur. «Conheceram» tanışmaktır; buluşmak "encontrar" olur.'
   ja: «二人» (iki kişi), "siz" yerine geçer. «知り合った», "tanımak" ile "-ş-" ekinin işini gören bir fiili birleştirir.
 baby-sleeping:
   from: 55b3b3
@@ -219,10 +219,10 @@ who-is-oldest:
   en: «-est» eki "en" demektir. Aile içinde "eldest" dendiğini de duyabilirsiniz.
   tr: Birçok dil "en yaşlı" der; Türkçe, İtalyanca gibi büyüklükten söz eder. «En» yeter; sondaki «-ü» "içlerinden" anlamını katar.
   es: «Mayor», "daha büyük" demektir; «el» onu "en büyük" yapar. Kız kardeşler arasında "la mayor" diye sorun.
-  de: "\"Alt\" sıfatının a'sı ä olur; isim gibi kullanıldığı için büyük harf alır. Kız kardeşler için «der» yerine \"die\" deyin."
+  de: '"Alt" sıfatının a''sı ä olur; isim gibi kullanıldığı için büyük harf alır. Kız kardeşler için «der» yerine "die" deyin.'
   fr: 'Fransızcada ilk çocuğun ayrı bir adı vardır: «aîné». En küçüğün de vardır: "benjamin".'
   it: Kardeşler arasında «grande», "büyük" gibi yaşı anlatır. «Più», "daha" demektir; önündeki artikel onu "en" yapar.
-  pt: "«Mais velho» (en yaşlı), küçük bir çocuk için bile söylenir. Brezilya'da en küçüğün özel bir adı vardır: \"caçula\"."
+  pt: '«Mais velho» (en yaşlı), küçük bir çocuk için bile söylenir. Brezilya''da en küçüğün özel bir adı vardır: "caçula".'
   ja: Kardeşler yukarıdan aşağıya sıralanır; en büyüğü "en üstteki"dir.
 grandfather-died:
   from: 1bf639
@@ -342,7 +342,7 @@ became-grandmother:
   from: 57c91d
   labels: ben | olmak (hâle gelmek) | büyükanne
   keywords: anneanne, nine, torun, torunum oldu, doğum
-  glosses: "into = -e | de/geworden = olmuş | fr/devenue = olmuş | it/diventata = olmuş | es/convertí = dönüştürdüm : dönüştürmek + ben"
+  glosses: 'into = -e | de/geworden = olmuş | fr/devenue = olmuş | it/diventata = olmuş | es/convertí = dönüştürdüm : dönüştürmek + ben'
   en: 'İngilizce, bir rolden önce «a» ister. Her yeni kuşak bir "great" ekler: "great-grandmother".'
   tr: Öteki dillerde tek bir "büyükanne" vardır. «Babaanne» ise bebeğin oğlunuzun çocuğu olduğunu da söyler.
   es: İspanyolcada "olmak" için tek bir fiil yoktur; burada bir şeye "dönüşürsünüz". Erkekler "abuelo" der.
@@ -420,7 +420,7 @@ mom-says-coming:
   labels: annem | söylemek | ki | o (kadın) | gelmek
   keywords: anne, yolda, haber, dedi, geliyormuş
   glosses: her = onun
-  en: "«That» söyleneni açar; konuşurken çoğu kez atılır: \"Mom says she's coming\"."
+  en: '«That» söyleneni açar; konuşurken çoğu kez atılır: "Mom says she''s coming".'
   tr: Avrupa dillerindeki bütün yan cümle, «söylüyor» önünde tek kelime olur. «-eceğ-» hem bağlacın hem gelecek zamanın işini görür.
   es: «Que» (ki) atılamaz. Hâlâ «mamá» anlatıldığı için «viene» zamir istemez.
   de: «Dass» önüne virgül alır ve fiilini sona yollar. Tek s ile "das" artikel ya da "şu" demektir.

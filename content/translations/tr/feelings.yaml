@@ -2,7 +2,7 @@ miss-you:
   from: 52fc0f
   labels: ben | özlemek | seni
   keywords: hasret, özlem, özlüyorum, ayrılık, uzakta
-  glosses: "fr/Tu = sen | it/manchi = eksiksin : eksik-olmak + sen"
+  glosses: 'fr/Tu = sen | it/manchi = eksiksin : eksik-olmak + sen'
   en: Türkçedeki gibi özleyen özne, özlenen nesnedir. Ama «miss» geçmiş zamanda değil, geniş zamandadır.
   tr: Öteki diller şimdiki zamanı kullanırken Türkçe, yerleşmiş bir duyguyu geçmiş zamanla söyler. "Ben", sondaki «-m» ekidir.
   es: Nesne «te» (seni) fiilden önce gelir. İspanya'da "te echo de menos" dendiğini duyarsınız.
@@ -19,9 +19,9 @@ love-you:
   tr: 'Sıra İngilizcenin tersidir: «seni» başta, "ben" («-um») sonda. Sevgi, süren eylemlerin eki «-iyor-» ile söylenir.'
   es: «Te amo» derin bir aşkı anlatır. "Te quiero" daha hafiftir, arkadaşlara da söylenir; İspanya'da çiftler çoğunlukla bunu kullanır.
   de: Bu söz daha çok sevgiliye saklanır. Aileye ve arkadaşlara genellikle "ich hab dich lieb" denir.
-  fr: "Nesne «t'» (seni) fiilden önce gelir. \"Bien\" eklerseniz anlam zayıflar: senden hoşlanıyorum."
+  fr: 'Nesne «t''» (seni) fiilden önce gelir. "Bien" eklerseniz anlam zayıflar: senden hoşlanıyorum.'
   it: «Ti amo» romantiktir. İtalyanlar aileye ve arkadaşlara "ti voglio bene" (iyiliğini istiyorum) der.
-  pt: "Brezilyalılar \"você\" dedikleri kişiye de «te» der. Portekiz'de zamir fiilden sonra gelir: \"amo-te\"."
+  pt: 'Brezilyalılar "você" dedikleri kişiye de «te» der. Portekiz''de zamir fiilden sonra gelir: "amo-te".'
   ja: İki kişi de anılmaz. Bu ağır bir sözdür ve az söylenir; çiftler daha çok "daisuki" (çok hoşlanıyorum) der.
 very-happy:
   from: 784304
@@ -42,7 +42,7 @@ dont-worry:
   glosses: tr:do = etmek | en/Don't = -me | en/worry = endişelen | es/preocupes = endişelendir | fr/inquiète = endişelendir | pt/preocupe = endişelendir | de/Mach = yap
   en: Olumsuz emir «don't» ile başlar; ardından yalın fiil gelir.
   tr: «Merak» hem kaygı hem öğrenme isteğidir; öteki diller bunları ayırır. «Et-» onu fiil yapar, olumsuzluk («-me») en sona gelir.
-  es: "Olumsuz emir dilek kipiyle kurulur: «preocupes». «Te» olmasa fiil, başkasını endişelendirmek olurdu."
+  es: 'Olumsuz emir dilek kipiyle kurulur: «preocupes». «Te» olmasa fiil, başkasını endişelendirmek olurdu.'
   de: Kaygıyı insan kendine "yapar"; "kendine dert etme" demeye benzer. Çoğu kez "keine Sorge" diye kısaltılır.
   fr: Arkadaşlar çoğu kez hem «ne» hem «pas» kelimesini atar. Geriye kalan "t'inquiète" yine "merak etme" demektir.
   it: Arkadaşa "yapma" demek için «non» ile mastar kullanılır. "Non preoccuparti" de aynı ölçüde doğrudur.
@@ -91,10 +91,10 @@ angry-with-me:
   from: c551cd
   labels: olmak | sen | kızgın | -e (birine) | ben
   keywords: küs müsün, darıldın mı, sinirli, öfke, kavga, kızdın mı
-  glosses: "are = -sin | me = ben | on = üzerine | at = -e | en/with = ile | it/con = ile | es/conmigo = benimle : ile + ben | pt/comigo = benimle : ile + ben"
+  glosses: 'are = -sin | me = ben | on = üzerine | at = -e | en/with = ile | it/con = ile | es/conmigo = benimle : ile + ben | pt/comigo = benimle : ile + ben'
   en: «With» burada birlikteliği değil, öfkenin hedefini gösterir. Amerikalılar çoğu kez "mad at me" der.
   tr: 'Birçok dilde biri "ile" kızgın olunur; Türkçede öfke birine yönelir: «bana». «Kızgın» aynı zamanda çok ısınmış demektir.'
-  es: "\"Benimle\" her zaman tek kelimedir: «conmigo». Erkeğe \"enojado\" diye sorun. İspanya'da \"enfadada\" yeğlenir."
+  es: '"Benimle" her zaman tek kelimedir: «conmigo». Erkeğe "enojado" diye sorun. İspanya''da "enfadada" yeğlenir.'
   de: Gündelik Almancada kızgın kişi «sauer», yani ekşidir. "Wütend" ise öfkeden deliye dönmüş demektir.
   fr: Öfke birine «contre» (karşı) duyulur. "Avec" ile söylenirse küs olduğunuz anlaşılır. Erkek için "fâché" yazılır.
   it: «Arrabbiata», acı makarna sosunun da adıdır. Erkeğe "arrabbiato" diye sorun.
@@ -143,7 +143,7 @@ trust-you:
   keywords: inanmak, itimat, güven, bel bağlamak
   glosses: es/ti = sen | it/te = sen | pt/você = sen | fr/confiance = güven
   en: «Trust» kişiyi edatsız, doğrudan alır. Bir durum bildirdiği için "I am trusting" pek denmez.
-  tr: "Güven, Almancadaki gibi birine yönelir: «sana». Türkçede «güven-» hem fiil hem isimdir."
+  tr: 'Güven, Almancadaki gibi birine yönelir: «sana». Türkçede «güven-» hem fiil hem isimdir.'
   es: Kelimesi kelimesine "sende güveniyorum" denir; «en» (-de) atılamaz. «Confío» kelimesinde vurgu í üzerindedir.
   de: '"Vertrauen", Türkçedeki gibi yönelme durumu ister: "dich" (seni) değil, «dir» (sana).'
   fr: Kelimesi kelimesine "sana güven yapıyorum" denir. "Confier" fiili ise bir eşyayı ya da sırrı emanet etmektir.
@@ -168,7 +168,7 @@ hate-waiting:
   keywords: sabırsız, kuyruk, sıra, gecikme, hiç sevmem
   glosses: do = etmek | waiting = bekleme | to = -mek
   en: «-ing» eki, "-me" gibi, fiilin nesne olmasını sağlar. "I hate to wait" de hemen hemen aynı anlamdadır.
-  tr: "Avrupa dillerinde nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten»."
+  tr: 'Avrupa dillerinde nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten».'
   es: Nefret edilen iş mastarla söylenir; "esperando" denmez. «Esperar», "ummak" anlamına da gelir.
   de: «Zu warten» gelip neden nefret ettiğinizi söyleyene kadar nesnenin yerini «es» tutar.
   fr: «Déteste», nefret etmenin gündelik karşılığıdır. «Attendre» (beklemek) ardından edatsız ve eksiz gelir.
@@ -213,12 +213,12 @@ cannot-believe:
   fr: Fransızca "ona inanmayı başaramıyorum" der. «Y», "ona" demektir ve «croire» fiilinden önce gelir.
   it: «Ci» burada "bize" değil, "ona" demektir. İtalyancada da Türkçedeki gibi "ona inanmak" denir.
   pt: Brezilyalılar yalnızca "inanmıyorum" der; ne "-ebilmek" vardır ne de nesne.
-  ja: "Parçalar Türkçedeki gibi dizilir: «信じ-» (inan), «-られ-» (-ebil) ve «-ない» (-me). Çoğu kez öfkeyi de anlatır."
+  ja: 'Parçalar Türkçedeki gibi dizilir: «信じ-» (inan), «-られ-» (-ebil) ve «-ない» (-me). Çoğu kez öfkeyi de anlatır.'
 need-hug:
   from: 60aed5
   labels: ben | ihtiyaç duymak | bir | sarılma
   keywords: kucaklamak, kucak, teselli, sarıl bana, şefkat
-  glosses: "have = sahip | I-have = sahibim | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
+  glosses: 'have = sahip | I-have = sahibim | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: «Hug» hem isim hem fiildir; burada isim olduğunu «a» gösterir.
   tr: Avrupa dilleri "bir sarılma" ister; Türkçe fiilden yaptığı ismi «sarılmaya» diye çeker ve ihtiyacın var olduğunu söyler.
   es: «Abrazo» içinde "brazo" (kol) vardır. Arkadaşlar mesajlarını da «un abrazo» diye bitirir.
@@ -250,7 +250,7 @@ thinking-of-you:
   de: Düşünceler «an» edatıyla birine yönelir. Tek şimdiki zaman hem "düşünürüm" hem "düşünüyorum" demektir.
   fr: 'Bu fiilde kişi arkada kalır: «à toi». "Te" biçiminde fiilin önüne geçemez.'
   it: 'İtalyanca da Türkçe gibi edatsız "seni düşünüyorum" diyebilir: «ti». "Sto pensando a te" kişiyi daha çok vurgular.'
-  pt: "«Em» (-de) gerekir; kelimesi kelimesine \"sende düşünüyorum\" denir. Portekiz'de süren eylem başka türlü kurulur: \"estou a pensar em ti\"."
+  pt: '«Em» (-de) gerekir; kelimesi kelimesine "sende düşünüyorum" denir. Portekiz''de süren eylem başka türlü kurulur: "estou a pensar em ti".'
   ja: Kişinin kendisi değil, "ona dair şeyler" düşünülür. Düşüncenin ya da duygunun yöneldiği kişiden sonra çoğu kez «のこと» gelir.
 movie-made-cry:
   from: 31e04e
@@ -296,7 +296,7 @@ dont-want-talk:
   keywords: anlatmak, tartışmak, beni yalnız bırak, canım istemiyor, moralim bozuk
   glosses: to = -mek | ja/話したくない = konuşmak-istemez
   en: Olumsuzluk «talk» fiiline değil, «want» fiiline gelir. "About it" eklerseniz yalnızca o konuyu reddetmiş olursunuz.
-  tr: "Sıra İngilizcenin tam tersidir: konuşmak, istemek, olumsuzluk, ben. Son üçü tek kelimededir: «istemiyorum»."
+  tr: 'Sıra İngilizcenin tam tersidir: konuşmak, istemek, olumsuzluk, ben. Son üçü tek kelimededir: «istemiyorum».'
   es: «-ar» eki, "-mak" gibi mastarı gösterir. «Hablar» kelimesindeki h okunmaz.
   de: «Will», İngilizcedekinin tersine gelecek zaman bildirmez; "istiyorum" demektir. Sonraki fiil "zu" almaz.
   fr: «Ne» ile «pas» yalnızca «veux» fiilini sarar; mastar dışarıda kalır. "Je n'ai pas envie de parler" daha yumuşaktır.
@@ -308,7 +308,7 @@ you-scared-me:
   labels: sen | korkutmak | beni
   keywords: ödüm koptu, irkilmek, ürkmek, korku, yüreğim ağzıma geldi
   glosses: en:scared = korkuttu | pt:scared = korkuttu
-  en: "«Scared» burada geçmişteki bir eylemdir: korkuttun. \"I'm scared\" (korkuyorum) sözünde aynı kelime bir durumu anlatır."
+  en: '«Scared» burada geçmişteki bir eylemdir: korkuttun. "I''m scared" (korkuyorum) sözünde aynı kelime bir durumu anlatır.'
   tr: Türkçe «kork-» fiiline bir ek getirip «korkut-» yapar. Kimin korkuttuğunu ayrı bir zamir değil, sondaki «-n» söyler.
   es: «-aste» eki hem "sen"i hem geçmişi taşır. İspanya'da çoğu kez "me has asustado" denir.
   de: «Erschreckt» başkasını korkutmuş olmaktır. İrkilen kişi için "erschrocken" denir.
@@ -429,5 +429,5 @@ crying-because-happy:
   de: «Weil», «bin» fiilini yan cümlenin sonuna yollar; önüne burada her zaman virgül konur.
   fr: «Parce que» iki kelime yazılır ama tek kelime gibi çalışır; ardından sıra değişmez. Erkekler "heureux" der.
   it: «Perché» burada "çünkü" demektir; aynı kelime "neden" diye de sorar. Her fiil "ben"i kendi başına gösterir.
-  pt: "«Porque» neden bildirirken bitişik yazılır. Brezilya'da \"neden\" sorusu iki kelimedir: \"por que\"."
+  pt: '«Porque» neden bildirirken bitişik yazılır. Brezilya''da "neden" sorusu iki kelimedir: "por que".'
   ja: Türkçedeki gibi neden başa gelir ve «から» (için) ile kapanır. Sondaki «の», cümleyi bir açıklama olarak sunar.

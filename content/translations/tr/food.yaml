@@ -16,8 +16,8 @@ no-meat:
   labels: ben | -me (olumsuzluk) | yemek | et
   keywords: vejetaryen, vegan, etsiz, diyet, domuz, dana
   glosses: ja/食べません = yemez
-  en: "İngilizcede olumsuzluk fiile eklenmez; \"not\" kelimesini yardımcı fiil \"do\" taşır: «don't». Bu yardımcının kendi anlamı yoktur."
-  tr: "Başka dillerin ayrı kelimelerle söylediğini Türkçe tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um»."
+  en: 'İngilizcede olumsuzluk fiile eklenmez; "not" kelimesini yardımcı fiil "do" taşır: «don''t». Bu yardımcının kendi anlamı yoktur.'
+  tr: 'Başka dillerin ayrı kelimelerle söylediğini Türkçe tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um».'
   es: «No» fiilin hemen önünde durur; «-o» eki de "ben" anlamını verir.
   de: Almanca burada fiili değil, «kein» ile ismi olumsuz yapar. Fiil olumlu biçimde kalır.
   fr: «Ne» ile «pas» fiili iki yandan sarar; konuşurken «ne» çoğu kez düşer. Olumsuz cümlede "de la" kısalıp «de» olur.
@@ -44,7 +44,7 @@ hungry:
   glosses: have = sahip | I-have = sahibim
   en: 'İngilizce "acıkmak" gibi bir fiil yerine sıfat kullanır: «hungry» (aç). Cümle "açım" demeye benzer.'
   tr: Birçok dil "açım" ya da "açlığım var" derken Türkçe tek fiille yetinir. «Acıktım» geçmiş zamandadır ama şu anki durumu anlatır.
-  es: "Açlık, sahip olunan bir şeydir: açlığım var. Susuzluk, üşüme ve korku da böyle söylenir."
+  es: 'Açlık, sahip olunan bir şeydir: açlığım var. Susuzluk, üşüme ve korku da böyle söylenir.'
   de: Almancada genellikle "açlığım var" denir. "Ich bin hungrig" (açım) da doğrudur ama daha az kullanılır.
   fr: Fransızcada açlığa sahip olunur ve artikel kullanılmaz. "Je", ünlüden önce kısalıp «j'» olur.
   it: «Ho» tek başına "sahibim, bende var" demektir. Baştaki h okunmaz.
@@ -87,7 +87,7 @@ what-recommend:
   fr: «Que» kelimesinden sonra fiil ile özne yer değiştirir. Rahat konuşmada "vous recommandez quoi" duyarsınız.
   it: «Cosa» aynı zamanda "şey" demektir. Soru kelimesi olarak "che cosa" sözünün kısasıdır.
   pt: «O que» iki kelimedir ama birlikte "ne" demektir. Ardından özne ile fiil olağan sırayla gelir.
-  ja: "Japonca soruyu isimle sorar: öneri nedir? «おすすめ» kelimesini menülerde de görebilirsiniz."
+  ja: 'Japonca soruyu isimle sorar: öneri nedir? «おすすめ» kelimesini menülerde de görebilirsiniz.'
 peanut-allergy:
   from: 526430
   labels: ben | olmak | alerjik | -e | yer fıstığı
@@ -99,7 +99,7 @@ peanut-allergy:
   fr: «Aux», "à" ile "les" kelimelerinin kaynaşmasıdır. Gıda etiketlerinde "arachide" kelimesini de arayın.
   it: Erkekler "allergico" der. «Alle», "a" (-e) edatıyla "le" artikelini tek kelimede birleştirir.
   pt: «Amendoim» tekil kalır; "amêndoa" (badem) ile karıştırmayın. Erkekler "alérgico" der.
-  ja: "İki isim eksiz, yan yana gelir: yer fıstığı alerjisi. «アレルギー» Almancadan alındığı için g ile okunur."
+  ja: 'İki isim eksiz, yan yana gelir: yer fıstığı alerjisi. «アレルギー» Almancadan alındığı için g ile okunur.'
 is-spicy:
   from: b616d0
   labels: olmak | bu | yemek | acı
@@ -135,20 +135,20 @@ soup-delicious:
   fr: «Soupe» dişil olduğu için "délicieux" sıfatı «délicieuse» olur.
   it: «Squisita» yemek için olağan bir övgüdür. «Zuppa» koyu olur; makarnalı ya da pirinçli daha sulu çorbaya "minestra" denir.
   pt: Az önce tadılan yemek için «estava» kullanılır. Brezilyalılar "uma delícia" (tam bir lezzet) de der.
-  ja: "Türkçedeki gibi geçmiş zaman eki sıfata gelir: «-かった». «です» geçmişe çekilmez, yalnızca nezaket katar."
+  ja: 'Türkçedeki gibi geçmiş zaman eki sıfata gelir: «-かった». «です» geçmişe çekilmez, yalnızca nezaket katar.'
 not-ordered:
   from: 355cf8
   labels: ben | -me (olumsuzluk) | sipariş etmek | bu
   keywords: yanlış, hata, şikâyet, garson, istemedim, söylemedim
   glosses: tr:do = etmek | pt/pedi = ısmarladım | ja/頼んでいません = ısmarlamış-değil
   en: Geçmiş zamanı «didn't» taşır; bu yüzden «order» yalın biçiminde kalır.
-  tr: "Türkçe burada isimden fiil kurar: «sipariş» değişmez; olumsuzluk, zaman ve kişi ekleri «etmedim» üzerinde toplanır."
+  tr: 'Türkçe burada isimden fiil kurar: «sipariş» değişmez; olumsuzluk, zaman ve kişi ekleri «etmedim» üzerinde toplanır.'
   es: Yemek ısmarlamak "pedir" (istemek) fiiliyle söylenir. Vurgulu «-í» hem "ben"i hem geçmiş zamanı bildirir.
   de: «Das», istemediğiniz yemeği öne çıkarmak için başa gelir. Fiil ikinci sırada kalmalıdır; bu yüzden «ich» onun arkasına geçer.
   fr: Olumsuzluk asıl fiili değil, yardımcı fiil «ai» kelimesini sarar. «Commandé» burada komut vermek değil, ısmarlamaktır.
-  it: "Geçmiş zaman iki kelimeyle kurulur: «ho ordinato». «Non» ikisinin de önünde durur."
+  it: 'Geçmiş zaman iki kelimeyle kurulur: «ho ordinato». «Non» ikisinin de önünde durur.'
   pt: «Isso» aslında "şu" demektir ama Brezilyalılar önlerindeki tabak için de bunu kullanır.
-  ja: "«-いません» şimdiki durumu anlatır: ısmarlamış değilim. «は» bu yemeği ötekilerden ayırır."
+  ja: '«-いません» şimdiki durumu anlatır: ısmarlamış değilim. «は» bu yemeği ötekilerden ayırır.'
 like-cheese:
   from: e81be8
   labels: sen | sevmek | peynir
@@ -194,7 +194,7 @@ prefer-tea:
   keywords: yeğlemek, daha çok sevmek, içecek, favori, seçim
   glosses: tr:do = etmek
   en: «Prefer» iki ismi "than" (-den) ile değil, «to» ile karşılaştırır; tıpkı Türkçedeki "kahveye" gibi.
-  tr: "Hangi içeceğin kazandığını ekler gösterir: seçilen «-ı», öteki «-ye» alır. Avrupa dilleri bunu sırayla ve ayrı bir kelimeyle yapar."
+  tr: 'Hangi içeceğin kazandığını ekler gösterir: seçilen «-ı», öteki «-ye» alır. Avrupa dilleri bunu sırayla ve ayrı bir kelimeyle yapar.'
   es: İki içecek de artikel alır; ikincisininki «al» içinde saklıdır. Vurgu işareti «té» (çay) ile "te" (seni) kelimelerini ayırır.
   de: Gündelik Almancada tercih, "gern" (seve seve) kelimesinin üstünlük biçimi «lieber» ile anlatılır. Hemen her fiille kullanılabilir.
   fr: «Au», "à" ile "le" kelimelerinin birleşimidir. Fiil olmasa "thé au café" kahveli çay gibi anlaşılırdı.
@@ -256,7 +256,7 @@ want-taste:
   from: f7ec0e
   labels: sen | istemek | tatmak | onu
   keywords: denemek, lokma, ikram, tadımlık, paylaşmak
-  glosses: "en:to = -mek | tr/Tadına = Tadına : tat + onun + -e"
+  glosses: 'en:to = -mek | tr/Tadına = Tadına : tat + onun + -e'
   en: «Want» başka bir fiilden önce «to» ister. Hızlı konuşmada ikisi kaynaşıp "wanna" olur.
   tr: Avrupa dillerindeki tek fiilin yerine Türkçede «tadına bakmak» deyimi var. Tadılan şey yalnızca iyelik ekinde görünür.
   es: «-lo» (onu) mastara bitişir. "La sopa" gibi dişil bir şey için "-la" olur.
@@ -334,7 +334,7 @@ pizza-to-go:
   keywords: gel al, paket servis, al götür, sipariş, pizzacı
   glosses: en:to = için
   en: «To go» Amerikan kullanımıdır; karşıtı "for here" (burada yemek için) olur. İngilizler "to take away" der.
-  tr: "Avrupa dilleri sayıdan sonra ismi çoğul yapar; Türkçede «pizza» tekil kalır. Götürmekten de söz edilmez: «paket olsun» yeter."
+  tr: 'Avrupa dilleri sayıdan sonra ismi çoğul yapar; Türkçede «pizza» tekil kalır. Götürmekten de söz edilmez: «paket olsun» yeter.'
   es: Yemek "taşımak için" alınır. Oturup yiyecekseniz "para comer aquí" deyin.
   de: «Mitnehmen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar. Çoğul «Pizzen» de "Pizzas" da olabilir.
   fr: Tezgâhta «à emporter» (götürmek için) ile "sur place" (yerinde) arasında seçim yaparsınız.
@@ -363,7 +363,7 @@ rice-cold:
   es: «Está» pilavın o anki durumunu anlatır. "Es frío", soğuk yenen bir yemeği düşündürürdü.
   de: '"Benim" için «mein», "-dir" için «ist» gerekir; isim ek almaz. «Reis» hem pirinç hem pilav demektir.'
   fr: «Mon», konuşan kim olursa olsun eril «riz» kelimesine uyar. «Riz» ve «froid» kelimelerinin son harfi okunmaz.
-  it: "İtalyanca, iyelik kelimesinin önüne bir de artikel koyar: «il mio»."
+  it: 'İtalyanca, iyelik kelimesinin önüne bir de artikel koyar: «il mio».'
   pt: Soğumuş yemek «frio», bilerek soğutulmuş yemek "gelado" olur. Portekiz'de cümle "o meu" ile başlar.
   ja: «冷めています», sıcak bir şeyin soğuduğunu anlatan fiildir. «ご飯» hem pişmiş pirinç hem genel olarak öğün demektir.
 smells-good:
@@ -376,7 +376,7 @@ smells-good:
   es: «Rico» insan için "zengin", yemek için "lezzetli" demektir. «Huele», "oler" fiilinden gelir ve okunmayan bir h alır.
   de: «Riecht» kokunun iyi mi kötü mü olduğunu söylemez, «gut» ister. "Duften" ise tek başına güzel kokmak demektir.
   fr: «Sent», "hissetmek" anlamına da gelen "sentir" fiilindendir. Burada "bien" değil, her zaman «bon» alır.
-  it: "İtalyanlar ünlemi isimle kurar: ne güzel koku! «Profumo» parfüm için de sos için de kullanılır."
+  it: 'İtalyanlar ünlemi isimle kurar: ne güzel koku! «Profumo» parfüm için de sos için de kullanılır.'
   pt: «Que» ile bir isim, fiilsiz ve artikelsiz bir ünlem kurar. Sıfat sona gelir.
   ja: 'Bütün cümle bir sıfatla bir isimden ibarettir. Kötü koku için ayrı bir kelime vardır: "kusai".'
 already-eaten:
@@ -411,7 +411,7 @@ glass-red-wine:
   en: «Of» kadehi içindekine bağlar. "Wine glass" ise yalnızca şarap kadehi, yani kabın kendisidir.
   tr: «Kadeh» içeceğin önüne doğrudan gelir; Avrupa dillerinin çoğu araya bir edat koyar. Renk de isimden önce söylenir.
   es: Kırmızı şaraba "rojo" değil, «tinto» (boyalı) denir ve renk isimden sonra gelir. «Copa» ayaklı kadeh, "vaso" bardaktır.
-  de: "Renk ile içecek tek kelime olur: «Rotwein». Türkçedeki gibi, «Glas» kelimesini edatsız izler."
+  de: 'Renk ile içecek tek kelime olur: «Rotwein». Türkçedeki gibi, «Glas» kelimesini edatsız izler.'
   fr: Renkler isimden sonra gelir; bu yüzden «rouge», «vin» kelimesini izler. Kafede "un verre de rouge" demek yeter.
   it: «Rosso» (kırmızı) şaraptan sonra gelir. «Calice» ayaklı kadehtir; genel kelime "bicchiere"dir.
   pt: Kırmızı şaraba "vermelho" değil, «tinto» denir ve renk sonra gelir. Portekiz'de «uma taça» yerine "um copo" isteyin.

@@ -16,18 +16,18 @@ thanks:
   labels: teşekkürler
   keywords: sağ ol, teşekkür ederim, eyvallah, mersi, minnet
   en: «Thanks» da "teşekkürler" gibi çoğul bir isimdir. "Thank you" sözünden biraz daha samimidir.
-  tr: "İngilizce, İspanyolca ve İtalyancada olduğu gibi Türkçede de teşekkür çoğuldur: «-ler»."
+  tr: 'İngilizce, İspanyolca ve İtalyancada olduğu gibi Türkçede de teşekkür çoğuldur: «-ler».'
   es: Her zaman çoğuldur ve kim söylerse söylesin değişmez.
   de: '"Ich danke" (teşekkür ederim) sözünün kısasıdır. Bir ikrama yanıt olarak "hayır, sağ ol" demek olabilir.'
   fr: Bizdeki "mersi" buradan gelir. Bir ikrama yanıt olarak "hayır, sağ ol" demek olabilir.
-  it: "\"Grazia\" (lütuf) kelimesinin çoğuludur. Sondaki e'yi de okuyun."
+  it: '"Grazia" (lütuf) kelimesinin çoğuludur. Sondaki e''yi de okuyun.'
   pt: 'Konuşanı niteler: "minnettarım". Bu yüzden erkekler «obrigado», kadınlar "obrigada" der.'
   ja: '"Ender" anlamındaki eski bir kelimeden gelir. Tanımadıklarınıza ve büyüklerinize "gozaimasu" ekleyerek söyleyin.'
 glad-to-meet:
   from: 6c2455
   labels: memnun | tanışmak | siz
   keywords: tanışma, çok memnun oldum, müşerref oldum, sevindim, takdim
-  glosses: "to = -mek | of = -den | en/Nice = hoş | en/you = sizinle | de/Sie = sizi | fr/vous = sizinle | pt/você = sizi | pt/conhecer = tanımak | es/conocerlo = tanımak-sizi : tanımak + sizi | it/conoscerla = tanımak-sizi : tanımak + sizi"
+  glosses: 'to = -mek | of = -den | en/Nice = hoş | en/you = sizinle | de/Sie = sizi | fr/vous = sizinle | pt/você = sizi | pt/conhecer = tanımak | es/conocerlo = tanımak-sizi : tanımak + sizi | it/conoscerla = tanımak-sizi : tanımak + sizi'
   en: «Meet» yalnızca ilk tanışma içindir. Aynı kişiye yeniden rastlayınca "nice to see you" deyin.
   tr: Avrupa dilleri "sizi" der; Türkçe "biz" diyerek tanışmayı tek kelimeye sığdırır. «Memnun oldum» sona gelir ve tek başına da söylenir.
   es: Kadınlar "encantada" der. «-lo» erkeğe söylenen kibar "sizi"dir; kadına "conocerla" denir.
@@ -53,7 +53,7 @@ good-evening:
   labels: iyi | akşam
   keywords: merhaba, selam, hayırlı akşamlar, gece, selamlaşma
   en: Oldukça resmî bir selamdır. "Good night" yalnızca ayrılırken ya da yatarken söylenir.
-  tr: "Türkçede dilekler, İspanyolcadaki gibi çoğu kez çoğuldur: «-lar». Bu söz gelirken de giderken de söylenir."
+  tr: 'Türkçede dilekler, İspanyolcadaki gibi çoğu kez çoğuldur: «-lar». Bu söz gelirken de giderken de söylenir.'
   es: Hava karardıktan sonra «buenas noches» hem selam hem vedadır. Ortalık aydınlıkken "buenas tardes" deyin.
   de: Saat altı sularından sonra kullanılır. Hızlı konuşmada "'n Abend" diye kısalır.
   fr: «Bonsoir» daha çok gelirken söylenir. Ayrılırken "bonne soirée" diyerek akşamın kalanı için iyi dilekte bulunun.
@@ -79,10 +79,10 @@ goodbye:
   keywords: güle güle, görüşürüz, Allah'a ısmarladık, veda, elveda
   en: «Goodbye», "Tanrı sizinle olsun" sözünün aşınmış biçimidir. Gündelik dilde daha da aşınıp "bye" olur.
   tr: Öteki dillerde giden de kalan da aynı sözü söyleyebilir. Türkçede giden «hoşça kalın», kalan "güle güle" der.
-  es: "\"Allah'a ısmarladık\" gibi, \"a Dios\" (Tanrı'ya) sözünden gelir. Daha hafif bir veda için \"hasta luego\" ya da \"chao\" denir."
+  es: '"Allah''a ısmarladık" gibi, "a Dios" (Tanrı''ya) sözünden gelir. Daha hafif bir veda için "hasta luego" ya da "chao" denir.'
   de: '"Görüşmek üzere" gibi yeniden görüşmeyi diler. Telefonda "auf Wiederhören" (yeniden duyuşmak üzere) olur.'
   fr: «Revoir», "yeniden görmek" demektir. "Adieu" ise "elveda" gibi sonsuza dek ayrılırken söylenir.
-  it: "Kelime dört parçadan oluşur: «a-» (-e kadar), «-ri-» (yeniden), «-veder-» (görmek) ve «-ci» (birbirimizi)."
+  it: 'Kelime dört parçadan oluşur: «a-» (-e kadar), «-ri-» (yeniden), «-veder-» (görmek) ve «-ci» (birbirimizi).'
   pt: Yakında görüşmeyecek olsanız da söyleyebilirsiniz. "Tchau" daha rahattır; Brezilya'da "adeus" elveda gibi duyulur.
   ja: Aslında "mademki öyle" demekti. Kesin bir ayrılık gibi duyulabilir; bu yüzden işten çıkarken "shitsurei shimasu" denir.
 see-you-tomorrow:
@@ -105,7 +105,7 @@ youre-welcome:
   glosses: you = sizi
   en: Teşekküre verilen yanıttır; "hoş geldiniz" ile ilgisi yoktur. Samimi biçimi "no problem"dir.
   tr: Fransızca ve İtalyanca da teşekkürü «rica ederim» diye karşılar. "Bir şey değil" ise İspanyolca ve Portekizcedeki söze benzer.
-  es: "\"Bir şey değil\" demeye benzer. Kolombiya ve Kosta Rika'da sık sık \"con gusto\" (zevkle) duyarsınız."
+  es: '"Bir şey değil" demeye benzer. Kolombiya ve Kosta Rika''da sık sık "con gusto" (zevkle) duyarsınız.'
   de: Kelimesi kelimesine "seve seve oldu" demektir. "Lütfen" anlamındaki "bitte" de teşekküre yanıt olur.
   fr: Bu kalıp kelimesi kelimesine "rica ederim" demektir ve teşekkürün kibar yanıtıdır. "De rien" daha samimidir.
   it: «Prego», tam olarak "rica ederim" demektir. "Buyurun", "önce siz" ve "nasıl yardımcı olabilirim?" anlamlarına da gelir.
@@ -180,7 +180,7 @@ long-time:
   from: ab8948
   labels: uzun | zaman | -me (olumsuzluk) | görmek
   keywords: ne zamandır, nerelerdesin, hasret, eski dost, özledim, kavuşmak
-  en: "Bu kalıp olağan kuralları bozar: öznesi yoktur ve fiilin önünde «no» durur."
+  en: 'Bu kalıp olağan kuralları bozar: öznesi yoktur ve fiilin önünde «no» durur.'
   tr: Öteki diller yalnızca görüşülmediğini ya da zamanın geçtiğini söyler. Türkçedeki «-eme-», ikinizin de görüşmek istediğini nazikçe sezdirir.
   es: İspanyolca "seni görmeden bunca zaman" der. «Sin» ardından fiil mastar olur.
   de: '"Wir haben uns lange nicht gesehen" cümlesinden kısaltılmıştır. «Lange» tek başına "uzun süredir" demektir.'
@@ -193,7 +193,7 @@ happy-birthday:
   labels: mutlu | doğum günü
   keywords: iyi ki doğdun, mutlu yıllar, nice yıllara, yaş günü, kutlama, parti
   en: «Happy» (mutlu), dilediğiniz günü niteler. İngilizcede doğum günü için "congratulations" (tebrikler) denmez.
-  tr: "Avrupa dilleri çoğunlukla bir sıfatla ismi yan yana koyar. Türkçe tam bir cümle kurar: önce gün, sonra «kutlu olsun»."
+  tr: 'Avrupa dilleri çoğunlukla bir sıfatla ismi yan yana koyar. Türkçe tam bir cümle kurar: önce gün, sonra «kutlu olsun».'
   es: «Cumpleaños», yaşınızı doldurduğunuz gündür ve tekilde de s ile biter. Arkadaşlar kısaca "cumple" der.
   de: O gün için "her şeyin iyisi" dilenir. Asla erken kutlamayın; uğursuzluk sayılır.
   fr: «Anniversaire» tek başına doğum günüdür. «Joyeux» kelimesinin x'i ona z sesiyle bağlanır.
@@ -219,10 +219,10 @@ greet-mother:
   keywords: selamlar, hürmetler, saygılar, sevgiler, selamımı ilet
   glosses: pass = ilet | en/Say = söyle
   en: Dinleyen aracılığıyla kendi selamınızı gönderirsiniz. Bunu açıkça söylemek için "for me" (benden) ekleyin.
-  tr: "İngilizcedeki üç kelime «annene» içine sığar: \"senin\" tek bir «-n-», edat da sondaki e'dir."
+  tr: 'İngilizcedeki üç kelime «annene» içine sığar: "senin" tek bir «-n-», edat da sondaki e''dir.'
   es: «-le», anneyi daha adı geçmeden haber verir. Latin Amerika'da yetişkinler de «mamá» der; İspanya'da "madre" kullanılır.
   de: '"Selam söylemek" tek fiildir; anne onun düz nesnesi olur. Çoğu kez "von mir" (benden) eklenir.'
-  fr: "«Bonjour» burada bir isimdir: dinleyenin sizin adınıza ileteceği selam."
+  fr: '«Bonjour» burada bir isimdir: dinleyenin sizin adınıza ileteceği selam.'
   it: «-mi» burada "beni" değil, "benim için" demektir. Tek bir aile üyesinden önce «tua» artikel almaz.
   pt: Brezilyalılar "bir merhaba", çoğu kez de "um beijo" (bir öpücük) gönderir. «Pra», "para" kelimesinin konuşmadaki biçimidir.
   ja: Saygılı «お母さん», dinleyenin annesi diye anlaşılır. Sözü «よろしく» ile de bitirebilirsiniz.
@@ -309,7 +309,7 @@ new-year:
   labels: mutlu | yeni | yıl
   keywords: yılbaşı, mutlu yıllar, iyi seneler, ocak, kutlama
   en: Bayramın adı büyük harflerle yazılır. Günün adı "New Year's" olur ama kutlamada s yoktur.
-  tr: "Avrupa dilleri sıfatla ismi yan yana koymakla yetinir. Türkçe tam bir cümle kurar ve yılı size mal eder: «yılınız»."
+  tr: 'Avrupa dilleri sıfatla ismi yan yana koymakla yetinir. Türkçe tam bir cümle kurar ve yılı size mal eder: «yılınız».'
   es: İsmin iki yanında birer sıfat durur. «Año» kelimesindeki işareti atlamayın; işaretsiz biçimi "anüs" demektir.
   de: Bunu gece yarısından sonra söyleyin. Önceki günlerde Almanlar birbirine "guten Rutsch" (iyi kayışlar) diler.
   fr: Fransızca yalnızca "iyi seneler" der ve bunu ocak boyunca sürdürür. Ardından çoğu kez "et bonne santé" (ve sağlık) gelir.
@@ -372,7 +372,7 @@ to-your-health:
   keywords: şerefe, kadeh kaldırmak, içki, kutlama, sıhhatinize
   glosses: your = sizin | on = üzerine
   en: «To», "I drink to" (-e içiyorum) sözünden kalmadır. Gündelik "şerefe" ise "cheers"tır.
-  tr: "İngilizcedeki üç kelime, ters sırayla tek kelimeye sığar: sağlık, sizin, -e. Ekten önce k yumuşayıp ğ olur."
+  tr: 'İngilizcedeki üç kelime, ters sırayla tek kelimeye sığar: sağlık, sizin, -e. Ekten önce k yumuşayıp ğ olur.'
   es: Kadeh kaldırırken genellikle yalnızca «salud» denir; hapşırana da "çok yaşa" yerine bu söylenir.
   de: Birinin esenliği "üzerine" içilir. Sağlığın olağan adı "Gesundheit" ise hapşırana söylenir.
   fr: «Santé» ya da "à la vôtre" (sizinkine) diye kısalır. Kadeh tokuştururken karşınızdakinin gözüne bakın.
@@ -422,7 +422,7 @@ glad-you-came:
   labels: ben | olmak | sevinçli | ki | sen | gelmek
   keywords: iyi ki geldin, hoş geldin, mutlu oldum, misafir, ziyaret
   glosses: are = -sin | es/venido = gelmiş | de/gekommen = gelmiş | fr/venu = gelmiş | it/venuto = gelmiş | pt/vindo = gelmiş | de/bin = -im | fr/suis = -im
-  en: "«That» (ki), duyguyu nedenine bağlar. Konuşurken çoğu kez atılır: \"I'm glad you came\"."
+  en: '«That» (ki), duyguyu nedenine bağlar. Konuşurken çoğu kez atılır: "I''m glad you came".'
   tr: Avrupa dillerinde sona gelen yan cümle, Türkçede baştaki tek kelimedir. Bağlacın işini, fiili isimleştiren «-diğ-» görür.
   es: Beni sevindiren, gelişindir. Duygu bildiren fiilden sonra «que» atılamaz ve dilek kipindeki «hayas» gelir.
   de: «Dass», yardımcı fiil «bist» kelimesini en sona yollar. Ev sahibi çoğu kez "schön, dass" (iyi ki) diye başlar.

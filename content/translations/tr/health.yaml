@@ -3,11 +3,11 @@ headache:
   labels: ben | sahip olmak | baş | ağrı
   keywords: baş ağrısı, migren, ağrı kesici, aspirin, zonklamak
   glosses: it/Ho = sahibim
-  en: "İngilizce organla ağrıyı tek bir isimde birleştirir ve onu «a» ile sayar: bir baş ağrım var."
+  en: 'İngilizce organla ağrıyı tek bir isimde birleştirir ve onu «a» ile sayar: bir baş ağrım var.'
   tr: Birçok dilde özne sizsiniz ve ağrıya "sahip olursunuz". Türkçede özne baştır; siz yalnızca «-ım» ekindesiniz.
   es: Kelimesi kelimesine "baş bana ağrıyor" denir. Kimin başı olduğunu «me» söylediği için "benim" yerine «la» artikeli kullanılır.
   de: «Kopf-» (baş) ile «-schmerzen» (ağrılar) tek kelimede birleşir; genellikle çoğul kullanılır.
-  fr: "Fransızcada \"başımda ağrı var\" denir. Başka bir ağrı için organın adını değiştirin; artikel de ona uyar: \"j'ai mal au dos\" (sırtım ağrıyor)."
+  fr: 'Fransızcada "başımda ağrı var" denir. Başka bir ağrı için organın adını değiştirin; artikel de ona uyar: "j''ai mal au dos" (sırtım ağrıyor).'
   it: Türkçenin tersine önce ağrı söylenir; yerini «di» ekler.
   pt: «Estou com» (kelimesi kelimesine "ileyim"), Brezilya'da bir şikâyeti bildirmenin olağan yoludur.
   ja: Türkçedeki gibi özne baştır. «痛い» tek başına "ağrıyor" diyen bir sıfattır; «です» yalnızca nezaket katar.
@@ -15,7 +15,7 @@ need-doctor:
   from: d49ecc
   labels: ben | ihtiyaç duymak | bir | doktor
   keywords: hekim, doktor lazım, klinik, muayene, hastayım, sağlık ocağı
-  glosses: "have = sahip | I-have = sahibim | by = -e | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
+  glosses: 'have = sahip | I-have = sahibim | by = -e | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: «Need» nesnesini edatsız, doğrudan alır. «Doctor» kadın için de erkek için de aynıdır.
   tr: Birçok dilde burada bir fiil vardır; Türkçe ihtiyacın var olduğunu söyler. Gereken kişi «-a» ekini alır.
   es: «Médico», "hekim" gibi mesleğin adıdır. Seslenirken "doctor" ya da "doctora" deyin.
@@ -28,7 +28,7 @@ not-feel-well:
   from: ea7e4e
   labels: ben | -me (olumsuzluk) | hissetmek | iyi
   keywords: hastayım, rahatsızım, keyifsiz, fenayım, kötüyüm
-  glosses: "pt:feeling = hissetmekte | ja/よくない = iyi-değil : iyi + değil"
+  glosses: 'pt:feeling = hissetmekte | ja/よくない = iyi-değil : iyi + değil'
   en: «Well» burada "sağlıklı" anlamında bir sıfattır. Türkçenin tersine «feel», "kendimi" istemez.
   tr: Türkçe de birçok Avrupa dili gibi «kendimi» der. Onlarda ayrı bir kelime olan olumsuzluk ise fiilin ortasındaki «-mi-» ekidir.
   es: «Me siento» hem "hissediyorum" hem "oturuyorum" olabilir. «Bien» ile birlikte nasıl hissettiğinizi anlatır.
@@ -73,7 +73,7 @@ son-fever:
   de: 'Özne oğuldur ve ateşe "sahiptir": «hat». «Fieber», İngilizcenin tersine artikel almaz.'
   fr: «De la», ateş miktarla ölçülürmüş gibi "biraz" demektir. «Fils» kelimesinde l okunmaz, s okunur.
   it: Ateş artikel alır. «Mio» da genellikle artikelle kullanılır ama tek bir aile üyesinden önce artikel düşer.
-  pt: "Geçici bir şikâyet, \"birlikte olduğunuz\" bir şeydir: «está com». Portekiz'de \"o meu filho tem febre\" de denir."
+  pt: 'Geçici bir şikâyet, "birlikte olduğunuz" bir şeydir: «está com». Portekiz''de "o meu filho tem febre" de denir.'
   ja: Yalın «息子» kendi oğlunuz diye anlaşılır. Başkasının oğluna "musuko-san" denir.
 caught-cold:
   from: 9fe906
@@ -132,7 +132,7 @@ twice-a-day:
   keywords: doz, sabah akşam, ilaç, hap, kaç defa, kullanım
   glosses: you = siz | en/Take = alın | de/Nehmen = alın | fr/Prenez = alın | it/prenda = alın | pt/Tome = alın | es/Tómelo = alın-onu | ja/飲んで = içiniz
   en: «Twice» tek kelimeyle "iki kez" demektir; «a» burada "başına" anlamındadır.
-  tr: "Sıra Avrupa dillerinin tersidir: önce süre («günde»), sonra sayı, en sonda fiil. İlaçtan hiç söz edilmez."
+  tr: 'Sıra Avrupa dillerinin tersidir: önce süre («günde»), sonra sayı, en sonda fiil. İlaçtan hiç söz edilmez.'
   es: «-lo» (onu) emrin sonuna bitişir; vurgu yerinde kalsın diye fiil vurgu işareti alır.
   de: '"Kez" demek için herhangi bir sayıya «-mal» ekleyin. Kutunun üstünde "zweimal täglich" (günde iki kez) yazar.'
   fr: Olumlu emirde «le» fiilden sonra gelir ve kısa çizgiyle bağlanır. «Fois» tekilde de s ile biter.
@@ -146,7 +146,7 @@ something-for-cough:
   glosses: es/la = art. | fr/la = art. | it/la = art.
   en: «For», "için" gibi burada "geçirmek için" demektir. «Cough» kelimesinin sonundaki gh, f okunur.
   tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.
-  es: "Genel olarak anılan bir şikâyet artikel alır: «la tos»."
+  es: 'Genel olarak anılan bir şikâyet artikel alır: «la tos».'
   de: Almancada ilaç, şikâyete «gegen» (karşı) olur; şikâyet artikel istemez.
   fr: «Toux» kelimesindeki x okunmaz; bu yüzden "tout" (her şey) ile aynı duyulur.
   it: Eczacı, «tosse» için "secca" (kuru) mı, "grassa" mı diye sorabilir. Bu ikincisi aslında "yağlı", burada balgamlı demektir.
@@ -203,7 +203,7 @@ breathe-deeply:
   fr: «-ment» eki sıfattan zarf yapar. Doktor "respirez à fond" da diyebilir.
   it: Kibar emir «-i» ile biter. Arkadaşa ya da çocuğa "respira" dersiniz.
   pt: «Fundo» zarf eki istemez. Aynı söz, birini sakinleştirmek için de söylenir.
-  ja: "«深呼吸», üç karakterden oluşan tek bir isimdir: derin, nefes ver, nefes al. «して» (etmek) onu fiil yapar."
+  ja: '«深呼吸», üç karakterden oluşan tek bir isimdir: derin, nefes ver, nefes al. «して» (etmek) onu fiil yapar.'
 is-serious:
   from: ef4803
   labels: olmak | o | ciddi
@@ -248,7 +248,7 @@ should-rest:
   keywords: istirahat, uzanmak, yatmak, tavsiye, yorgun
   glosses: side = taraf | de/ausruhen = dinlendirmek | fr/reposer = dinlendirmek
   en: «Should» emir değil, öğüt verir; sonraki fiil "to" almadan gelir.
-  tr: "İngilizcedeki üç kelime, ters sırayla tek kelimeye dizilir: «dinlen-», «-meli-» ve «-sin»."
+  tr: 'İngilizcedeki üç kelime, ters sırayla tek kelimeye dizilir: «dinlen-», «-meli-» ve «-sin».'
   es: «Descansar», "cansar" (yormak) fiilinin «des-» ile tersine çevrilmişidir. «Deberías», yumuşatılmış bir "zorundasın"dır.
   de: Almancada "kendinizi" dinlendirirsiniz. «Solltest» öğüttür; "sollst" ise başkasının talimatını aktarır.
   fr: 'Dinlenmek dönüşlü bir fiildir: «te reposer». İngilizce "rest" kelimesine benzeyen "rester" ise kalmak demektir.'
@@ -290,7 +290,7 @@ open-mouth:
   tr: Avrupa dillerinin çoğu artikelle yetinir; Türkçe «-ınız-» ile sahibini söyler. "Ağız" da bu sırada ikinci ünlüsünü yitirir.
   es: Kendi ağzınızın kastedildiği belli olduğu için «la» yeter. Çocuğa "abre la boca" denir.
   de: Gündelik Almancada bir şey "açık yapılır"; «auf» sona gider. Yerine "zu" koyarsanız ağzınızı kapatırsınız.
-  fr: "Kendi vücudunuzun bir yerini oynatırken iyelik değil, artikel kullanılır: burada «la»."
+  fr: 'Kendi vücudunuzun bir yerini oynatırken iyelik değil, artikel kullanılır: burada «la».'
   it: «Apra» kibar, "apri" samimi emirdir. «Bocca» kelimesindeki çift c'yi "kk" diye uzatın.
   pt: «A» artikeli konuşurken «abra» fiilinin sonunda erir. Brezilyalılar rahat konuşmada "abre a boca" der.
   ja: «口» karakteri açık bir ağzın resmidir. Doktorun talimatı bile «ください» (lütfen) ile biter.
@@ -305,7 +305,7 @@ bee-stung:
   de: Türkçedeki gibi mağdur başa gelebilir; çünkü «mich» (beni) biçimi onun nesne olduğunu zaten gösterir.
   fr: «M'» fiilin iki parçasından da önce gelir. Kadınlar "piquée" yazar; okunuş aynıdır.
   it: «Ape» arı demektir ve iki heceyle okunur. Dişil olduğu için «un'» kesme işareti alır.
-  pt: "Brezilya'da «me» fiilden önce gelir. Portekiz'de sona bağlanır: \"picou-me\"."
+  pt: 'Brezilya''da «me» fiilden önce gelir. Portekiz''de sona bağlanır: "picou-me".'
   ja: Aksilikler mağdurun ağzından, edilgenle anlatılır. Faili «に» gösterir; «ハチ» yaban arılarını da kapsar.
 am-diabetic:
   from: 4afe26
@@ -351,7 +351,7 @@ eyes-itch:
   keywords: kaşıntı, alerji, saman nezlesi, göz damlası, kızarıklık
   glosses: have = sahip | that = ki
   en: «Itch» fiilinin öznesi, Türkçedeki gibi gözlerdir. "My eyes are itchy" aynı şeyi sıfatla söyler.
-  tr: "Avrupa dillerinde fiil çoğul özneye uyar. Türkçede özne insan değilse fiil genellikle tekil kalır: «kaşınıyor»."
+  tr: 'Avrupa dillerinde fiil çoğul özneye uyar. Türkçede özne insan değilse fiil genellikle tekil kalır: «kaşınıyor».'
   es: Özne sondaki gözler olduğu için «pican» çoğuldur. Aynı fiil acı yemekler için de kullanılır.
   de: Kendinizi başa alıp "mir jucken die Augen" de diyebilirsiniz. «Jucken» kelimesindeki j, y okunur.
   fr: Konuşma dilinde şikâyet "kaşınan gözlerim var" diye anlatılır. «Yeux», "œil" (göz) kelimesinin düzensiz çoğuludur.
@@ -375,7 +375,7 @@ broke-arm:
   labels: o (kadın) | kırmak | onun | artikel | kol
   keywords: kırık, kemik, alçı, kaza, yaralanma, kolu kırıldı
   glosses: her = onun
-  en: "Kaza da olsa özne, Türkçedeki gibi kişidir: «she». «Her», kendi kolu diye anlaşılır."
+  en: 'Kaza da olsa özne, Türkçedeki gibi kişidir: «she». «Her», kendi kolu diye anlaşılır.'
   tr: Buradaki dillerin çoğu kişinin kadın olduğunu belli eder; Türkçede bu anlaşılmaz. Üçüncü kişide «kırdı» ek de almaz.
   es: Kolun kendi kolu olduğunu «se» gösterir. Yerine "le" gelse başkasının kolunu kırmış olurdu.
   de: «Sich», kolun kendisinin olduğunu gösterir. «Hat» sayesinde «sie» zamirinin "onlar" değil "o" olduğu anlaşılır.
@@ -418,7 +418,7 @@ tooth-hurts:
   tr: Birkaç dil "bana bir diş ağrıyor" der. Türkçede ne "bana" ne "bir" gerekir; «-im» eki yeter.
   es: Özne diştir ama sona gelir; kimin olduğunu «me» söyler. Azı dişine "una muela" denir.
   de: '"Wehtun" fiili «tut» ve «weh» diye ikiye ayrılır. Genel olarak diş ağrısı için "ich habe Zahnschmerzen" deyin.'
-  fr: "Özne sizsiniz: \"bir dişte ağrım var\". Genel olarak diş ağrısı için \"j'ai mal aux dents\" deyin."
+  fr: 'Özne sizsiniz: "bir dişte ağrım var". Genel olarak diş ağrısı için "j''ai mal aux dents" deyin.'
   it: En sonda söylenen diş, size "acı yapar". «Mi» varken "benim" demeye gerek kalmaz.
   pt: Brezilyalılar şu anki ağrı için "-yor" karşılığı olan «está doendo» biçimini kullanır. Portekiz'de "dói-me um dente" denir.
   ja: «歯» tek diş de olabilir, birkaç diş de. «痛い» sıfattır; cümlede "ağrımak" fiiline gerek yoktur.
@@ -433,5 +433,5 @@ come-back-if-hurts:
   de: «Wenn» fiilini sona yollar; bu yüzden «wehtut» tek parça kalır. Cümlecik tek başına "es tut weh" olur.
   fr: Koşul bildiren «si» ardından gelecek zaman değil, şimdiki zaman gelir. «Re-», «-venez» (gelin) fiiline "tekrar" anlamı katar.
   it: «Se», tıpkı bizdeki "-se" gibi koşul bildirir; o yarı başa da gelebilir. «Torni» kibar emirdir.
-  pt: "«Se» ardından, olabilecek bir şey özel bir gelecek zaman biçimiyle söylenir. Bu biçim burada mastarla aynıdır: «doer»."
+  pt: '«Se» ardından, olabilecek bir şey özel bir gelecek zaman biçimiyle söylenir. Bu biçim burada mastarla aynıdır: «doer».'
   ja: «-たら», "-sa" gibi koşulu kapatır; koşul da Türkçedeki gibi ricadan önce gelir.

@@ -187,7 +187,7 @@ tidy-room:
   de: Sondaki «auf» kelimesini unutmayın. O olmazsa odayı boşaltmasını söylemiş olursunuz.
   fr: Azarladığınız kız da olsa oğlan da olsa «ta» dişildir, çünkü «chambre» dişildir.
   it: «Camera» yatak odasıdır; fotoğraf çekmez. İyelik kelimesi «tua» önüne artikel ister.
-  pt: "\"Arrumar\", \"toplamak\" gibi oda, yatak ve bavul için kullanılır. Brezilya'da \"onarmak\" anlamına da gelebilir."
+  pt: '"Arrumar", "toplamak" gibi oda, yatak ve bavul için kullanılır. Brezilya''da "onarmak" anlamına da gelebilir.'
   ja: «-なさい», anne babaların ve öğretmenlerin emir biçimidir. Büyüklerinize asla söylemeyin.
 under-sofa:
   from: 0ea8a5
@@ -251,7 +251,7 @@ neighbors-quiet:
   de: '«Sind» ardından sıfat ek almaz. İsimden önce alırdı: "ruhige Nachbarn".'
   fr: «Nos», «voisins» ve «calmes» çoğul s ile biter; burada üçü de okunmaz.
   it: «Vicini», "yakın" sıfatıdır da; komşularınız, yakındakilerdir.
-  pt: "«Tranquilos», sorun çıkarmadıklarını söyler. Portekiz'de artikelle başlanırdı: \"os nossos\"."
+  pt: '«Tranquilos», sorun çıkarmadıklarını söyler. Portekiz''de artikelle başlanırdı: "os nossos".'
   ja: «うち» (ev), bir hanenin "biz" deyişidir. «隣», "yan taraf"tır; «お-» ve «-さん» ile kibarlaşır.
 use-kitchen:
   from: 5437ec
@@ -312,7 +312,7 @@ whose-socks:
   glosses: es/estos = bu | fr/ces = bu | it/questi = bu | pt/essas = bu
   en: «Whose», ismini de kendisiyle başa çeker. "Who is" kısaltması "who's" ile aynı okunur.
   tr: Birkaç dil "kimin" için iki kelime kullanır; Türkçede «-in» yeter ve soru sonda durur. «Bu» da çoğula uymaz.
-  es: "\"Kimin\" iki kelimedir ve «de» başa gelmelidir. Güney Amerika'nın çoğunda çoraba \"medias\" denir."
+  es: '"Kimin" iki kelimedir ve «de» başa gelmelidir. Güney Amerika''nın çoğunda çoraba "medias" denir.'
   de: «Das», «sind» ile bile tekil kalır. "Wem gehören die Socken" (çoraplar kime ait) de aynı ölçüde yaygındır.
   fr: Sahip «à» (-e) ile söylenir; kelimesi kelimesine "bu çoraplar kime?". Yanıt "à moi" (benim) olur.
   it: İtalyancada bu "kimin" için tek bir kelime yoktur. Özne çoraplar olduğu için fiil çoğuldur.
@@ -406,7 +406,7 @@ close-door-leaving:
   de: Emri «zu» bitirir; «wenn» önüne virgül gelmelidir. Aynı kelime hem "-ince" hem "eğer" demektir.
   fr: «Quand», kendi öznesi olan bir cümlecik açar. Daha kısa "en partant" (çıkarken) da aynı ölçüde yaygındır.
   it: «Quando» burada düz şimdiki zaman alır. «Esci» kelimesinin eki zaten "sen" der.
-  pt: "«Quando» ileriyi gösteriyorsa fiil özel bir gelecek biçimi alır. Bu biçim burada mastarla aynıdır: «sair»."
+  pt: '«Quando» ileriyi gösteriyorsa fiil özel bir gelecek biçimi alır. Bu biçim burada mastarla aynıdır: «sair».'
   ja: «とき», "zaman" anlamında bir isimdir; "çıktığın zaman" gibi fiili izler. Bütün yan cümle ricadan önce gelir.
 bread-i-bought:
   from: d516ef
@@ -414,7 +414,7 @@ bread-i-bought:
   keywords: somun, alışveriş, mutfak, bulamıyorum, yiyecek
   glosses: en:bought = satın-aldı | pt:bought = satın-aldım | ja:bought = satın-aldı | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir
   en: «I bought», nitelediği ismi izler. Ekmek, almanın nesnesi olduğu için bağlayıcı "that" atılabilir.
-  tr: "Avrupa dillerinde ismi izleyen bütün yan cümle, Türkçede tek kelimedir: «aldığım». Bir sıfat gibi «ekmek» önünde durur."
+  tr: 'Avrupa dillerinde ismi izleyen bütün yan cümle, Türkçede tek kelimedir: «aldığım». Bir sıfat gibi «ekmek» önünde durur.'
   es: «Que», almayı ekmeğe bağlar ve atılamaz. Kimin aldığını «compré» kelimesinin eki söyler.
   de: İkinci «das», "ki onu" demektir ve «Brot» kelimesinin cinsiyetine uyar. İki fiili de sona yollar; «habe» en sondadır.
   fr: «Que» atılamaz. Nesneyi bağlar; özne olsaydı "qui" denirdi.

@@ -29,7 +29,7 @@ cannot-find-key:
   labels: ben | -ebilmek | -me (olumsuzluk) | bulmak | benim | anahtar
   keywords: kayıp, kaybettim, oda kartı, kapıda kaldım, kilit
   glosses: en/can't = -emez
-  en: "Sonuçsuz arama için İngilizce de Türkçe gibi \"bulamıyorum\" der: «can't». \"I don't find my key\" yabancı kaçar."
+  en: 'Sonuçsuz arama için İngilizce de Türkçe gibi "bulamıyorum" der: «can''t». "I don''t find my key" yabancı kaçar.'
   tr: 'Her şey iki kelimeye sığar: «bul-» ardından "yapamama" için «-amı-», zaman için «-yor-», kişi için «-um» gelir.'
   es: İspanyolca yalnızca "bulmuyorum" der. "Encontrar" fiilindeki o, vurgu alınca «-ue-» olur.
   de: «Nicht» nesneden sonraya kalır; bu yüzden cümle son kelimesine kadar iyi haber gibi duyulur.
@@ -53,7 +53,7 @@ wifi-password:
   from: bc9039
   labels: ne | olmak | artikel | Wi-Fi | şifre
   keywords: wifi, internet, parola, kablosuz ağ, bağlanmak
-  en: "İki isim, tamlama eki olmadan yan yana durur. İstediğiniz şey sondakidir: «password»."
+  en: 'İki isim, tamlama eki olmadan yan yana durur. İstediğiniz şey sondakidir: «password».'
   tr: Latin kökenli diller önce şifreyi söyler. Türkçede sıra tersidir ve iki ismi «-si» bağlar; «-dir» ise biraz resmî bir yüklem ekidir.
   es: Bir bilgiyi öğrenmek için «cuál» (hangisi) diye sorun. "Qué es" şifrenin tanımını isterdi.
   de: Almanca şifrenin, adın ya da numaranın "nasıl" olduğunu sorar. Kablosuz ağa «WLAN» denir; "ve-lan" okunur.
@@ -80,7 +80,7 @@ leave-luggage:
   glosses: would = geniş-zaman | ja/ここ = bura
   en: «Bags» bavulları da kapsar. "Luggage" aynı anlamdadır ama hiç çoğul olmaz.
   tr: 'İsim üç ek taşır: çoğul «-lar-», iyelik «-ım-» ve belirtme «-ı». Avrupa dillerinde başta duran "ben" ise en sonda, «miyim» içindedir.'
-  es: "\"Benim\" bile çoğul olur: «mis», «maletas» kelimesine uyar. Arjantin'de bavullara \"valijas\" denir."
+  es: '"Benim" bile çoğul olur: «mis», «maletas» kelimesine uyar. Arjantin''de bavullara "valijas" denir.'
   de: Kaç bavulunuz olursa olsun «Gepäck» tekildir. "İzin vermek" anlamına da gelen «lassen» sona gider.
   fr: Bizdeki "bagaj", «bagages» kelimesinden gelir. Fransızcada sayılabilir ve genellikle çoğuldur.
   it: Bavulların sizin olduğu bellidir; «i» artikeli yeter. Kısa «qui» fiilin hemen ardına girer.
@@ -205,7 +205,7 @@ change-rooms:
   keywords: başka oda, oda değişikliği, geçmek, taşınmak, farklı
   glosses: like = istemek | to = -mek | ja/変えたい = değiştirmek-ister
   en: Değişimde iki oda olduğu için «rooms» çoğuldur. "Change the room" odayı yeniden döşemek anlamına gelebilir.
-  tr: "Sıra Avrupa dillerinin tersidir: oda, değiştirmek, istemek, ben. «Değiş-» köküne gelen «-tir-» işi sizin yaptığınızı gösterir."
+  tr: 'Sıra Avrupa dillerinin tersidir: oda, değiştirmek, istemek, ben. «Değiş-» köküne gelen «-tir-» işi sizin yaptığınızı gösterir.'
   es: Artikelsiz «cambiar de», birini bırakıp ötekine geçmektir. "Cambiar la habitación" odada değişiklik yapmak olabilir.
   de: «Wechseln», para bozdurmaktaki gibi birini ötekiyle değiştirmektir. Değişiklik yapmak ise "ändern" olur.
   fr: «Changer de» yalın, tekil isim alır. Tren ve fikir değiştirmek de aynı kalıpla söylenir.
@@ -246,7 +246,7 @@ dogs-allowed:
   en: Edilgen yapı, kuralı kimin koyduğunu söylemez. Artikelsiz «dogs» genel olarak köpeklerdir.
   tr: Avrupa dilleri çoğul kullanır; Türkçede tekil «köpek» bütün türü anlatır. «Kabul ediliyor» edilgendir ve kabul edeni anmaz.
   es: «Se», "olmak" fiili olmadan edilgen kurar. Özne «perros» olduğu için fiil çoğuldur.
-  de: "Kuruluş İngilizcedekiyle aynıdır: fiil başa geçer, artikelsiz çoğul «Hunde» bütün köpekleri kapsar."
+  de: 'Kuruluş İngilizcedekiyle aynıdır: fiil başa geçer, artikelsiz çoğul «Hunde» bütün köpekleri kapsar.'
   fr: İsim başta kalır; soruyu kurmak için «ils» onu fiilden sonra yineler. Genel olarak köpekler «les» alır.
   it: Özne sona gelir; «ammessi» ona uyarak önceden çoğul olur. Tür olarak köpekler «i» artikelini alır.
   pt: Görevlilere «vocês» (sizler) diye seslenip köpek kabul edip etmediklerini sorarsınız. Portekiz'de «cachorros» yavru köpeklerdir; köpekler "cães" olur.
@@ -288,7 +288,7 @@ do-not-disturb:
   de: Duyurularda mastar kullanılır ve sona konur; böylece "sen" ile "siz" arasında seçim yapmak gerekmez.
   fr: «Prière de», duyuruların "rica olunur" sözüdür. Mastardan önce «ne» ile «pas» yan yana durur.
   it: «Si prega di», levhaların "rica olunur" sözüdür. "Prego" ile aynı fiildendir.
-  pt: "Brezilya'da kapı kartlarında gerçek bir emir yazar: «não perturbe». Portekiz'de genellikle \"não incomodar\" yazar."
+  pt: 'Brezilya''da kapı kartlarında gerçek bir emir yazar: «não perturbe». Portekiz''de genellikle "não incomodar" yazar.'
   ja: Japonya'da kapı kartı "lütfen uyandırmayın" der. «-ないで» ile «ください», bir şeyin yapılmamasını rica eder.
 use-elevator:
   from: 07e6a8
@@ -375,12 +375,12 @@ must-cancel:
   glosses: have = sahip | I-have = sahibim | to = -mek | that = ki | doing = etme
   en: «Have to» gündelik "zorunda olmak"tır. Kararı sizin değil, koşulların verdiğini sezdirir.
   tr: Avrupa dillerinde çekilen, zorunluluk fiilidir. Türkçede «lazım» hiç değişmez; kişi, «etmem» kelimesindeki «-m» ekidir.
-  es: "«Tengo que», \"zorundayım\" demektir. «Cancelar» fiiline dikkat: Latin Amerika'nın çoğunda hesabı ödemek anlamına da gelebilir."
+  es: '«Tengo que», "zorundayım" demektir. «Cancelar» fiiline dikkat: Latin Amerika''nın çoğunda hesabı ödemek anlamına da gelebilir.'
   de: «Stornieren» rezervasyon ve siparişler içindir. Randevu ya da davet için "absagen" denir.
   fr: «Annuler» gündelik "iptal etmek"tir; mutlaka hukuki bir işlem anlatmaz.
   it: «Disdire», rezervasyon için verilen sözü "geri söylemek"tir. "Cancellare" ise silmek anlamına da gelir.
   pt: «Preciso» (ihtiyacım var), Brezilya'da konuşurken "lazım" demektir. "Devo cancelar", "herhâlde iptal ederim" diye anlaşılabilir.
-  ja: "İki olumsuz bir zorunluluk eder: iptal etmezsem olmaz. «キャンセル» İngilizceden alınmıştır."
+  ja: 'İki olumsuz bir zorunluluk eder: iptal etmezsem olmaz. «キャンセル» İngilizceden alınmıştır.'
 bed-comfortable:
   from: 7a4e1c
   labels: bu | yatak | olmak | çok | rahat

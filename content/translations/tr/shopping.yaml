@@ -9,7 +9,7 @@ how-much:
   fr: 'Konuşma dilinde «ça» fiilin önünde kalır. «Combien» sona da gidebilir: "ça coûte combien".'
   it: Özne «questo» fiilden sonra gelir. Kasada toplamı sormak için "quant'è?" deyin.
   pt: Brezilyalılar kendi ellerindeki şey için bile «isso» (şu) der. Portekiz'de bunun için "isto" kullanılır.
-  ja: "Kuruluş Türkçedeki gibidir: «いくら» fiyatı zaten sorar, ayrı bir fiil gerekmez. «これ» size yakın olan şeydir."
+  ja: 'Kuruluş Türkçedeki gibidir: «いくら» fiyatı zaten sorar, ayrı bir fiil gerekmez. «これ» size yakın olan şeydir.'
 pay-by-card:
   from: 85788e
   labels: -ebilmek | ben | ödemek | ile | kart
@@ -27,7 +27,7 @@ like-shoes:
   from: 24b3c4
   labels: ben | beğenmek | bu | ayakkabılar
   keywords: spor ayakkabı, bot, hoşuma gitti, sevdim, güzel
-  glosses: "please = hoş-gelirler | love = sevmek | liked = beğendi | pt/desses = bunlardan : -den + bu"
+  glosses: 'please = hoş-gelirler | love = sevmek | liked = beğendi | pt/desses = bunlardan : -den + bu'
   en: Özne, beğenen kişidir. Türkçenin tersine "this", çoğula uyarak «these» olur.
   tr: Yeni doğan beğeni, Portekizce ve Japoncadaki gibi geçmiş zamanla söylenir. «Bu», Avrupa dillerinin tersine çoğula uymaz.
   es: '"Hoşuma gidiyor" sözündeki gibi özne ayakkabılardır; bu yüzden «gustan» size değil, onlara uyarak çoğul olur.'
@@ -111,7 +111,7 @@ no-bag:
   es: Herhangi bir poşet kastedildiği için artikel gerekmez. İspanya'da eril "bolso" el çantasıdır.
   de: «Keine», olumsuzlukla "bir"i tek kelimede toplar. «Tüte» kâğıt ya da naylondur; sağlam çantaya "Tasche" denir.
   fr: «Pas», "ihtiyacı olmak" kalıbını ikiye böler. Kasada "pas besoin de sac" (poşete gerek yok) demek yeter.
-  it: "\"Bana poşet lazım değil\" sözündeki gibi özne poşettir. İtalya'nın büyük bölümünde ona \"busta\" denir."
+  it: '"Bana poşet lazım değil" sözündeki gibi özne poşettir. İtalya''nın büyük bölümünde ona "busta" denir.'
   pt: «Sacola» saplı alışveriş poşeti, "bolsa" el çantasıdır. Portekiz'de "saco" denir.
   ja: Poşet "gerekmez". Birçok müşteri bunu "daijōbu desu" (böyle iyi) diye yumuşatır.
 give-receipt:
@@ -133,7 +133,7 @@ return-shirt:
   keywords: geri vermek, değişim, para iadesi, değiştirmek, kıyafet
   glosses: like = istemek | to = -mek | OBJ = NES. | ja/返品したい = iade-etmek-ister
   en: «Return» nesneyle "geri vermek", nesnesiz "geri dönmek" demektir.
-  tr: "Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda."
+  tr: 'Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda.'
   es: «Devolver» geri vermek, "volver" geri dönmektir. «Camisa» düğmelidir; "camiseta" tişörttür.
   de: «Zurückgeben» (geri vermek) sona gider. «Hemd» yakalı ve düğmelidir; Almanca "Shirt" tişörttür.
   fr: «Voudrais», yalın "veux" kelimesinden daha naziktir. «Chemise» sıradan, düğmeli bir gömlektir.
@@ -172,11 +172,11 @@ sell-stamps:
   keywords: posta pulu, kartpostal, postane, mektup, zarf
   glosses: some = bazı
   en: «You», dükkânın tamamıdır. Geniş zaman, genel olarak ne sattığını sorar.
-  tr: "Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul»."
+  tr: 'Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul».'
   es: Çoğul «-en» ile dükkânın bütün çalışanlarına seslenirsiniz. Pula İspanya'da "sellos", Meksika'da çoğu kez "timbres" denir.
   de: «Ver-» ön eki, "kaufen" (satın almak) fiilini "satmak" yapar. «Brief-» mektup demektir.
   fr: Çoğul isim «des» ister; Türkçedeki gibi yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
-  it: "İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğulla seslenir: «-ete»."
+  it: 'İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğulla seslenir: «-ete».'
   pt: Çoğul «vocês» ile soruyu dükkânın bütününe sorarsınız. Tekil "você" yalnızca karşınızdaki satıcıyı kastederdi.
   ja: «-ています», "satıyor musunuz" gibi düzenli satışı sorar. Yalın "urimasu ka", "satar mısınız" demek olurdu.
 kilo-apples:
@@ -188,7 +188,7 @@ kilo-apples:
   es: «Un», "bir" gibi hem artikel hem sayıdır. Yarım kilo için artikelsiz "medio kilo" deyin.
   de: Türkçedeki gibi mal, ölçüyü edatsız izler. "Apfel" kelimesini çoğul «Äpfel» yapan yalnızca iki noktadır.
   fr: Miktar "des" değil, yalın «de» alır. «Pommes» ardına "de terre" eklerseniz patates alırsınız.
-  it: "İtalyanca k sesini burada ch ile yazar: «chilo». «Mele», elmalar demektir."
+  it: 'İtalyanca k sesini burada ch ile yazar: «chilo». «Mele», elmalar demektir.'
   pt: Brezilyalılar meyve sebzeyi çoğu kez bizim gibi tekil söyler. «Quilo» qu ile yazılır ama simgesi yine kg'dir.
   ja: Önce mal söylenir; miktar «を» ardından gelir. «キロ» hem kilogram hem kilometre için kullanılır.
 when-close:
@@ -226,7 +226,7 @@ cash-only:
   tr: Avrupa dillerindeki tek fiilin yerinde «kabul» ismiyle bir yardımcı fiil vardır. "Biz", en sondaki «-uz» ekidir.
   es: «Efectivo» isim olarak nakittir; bankacılıktaki "efektif" gibi. Nakit ödemek "pagar en efectivo" olur.
   de: «Bargeld», "çıplak para" demektir; barla ilgisi yoktur. Levhalarda "nur Barzahlung" yazar.
-  fr: "«N'» ile «que» birlikte \"sadece\" demektir: nakitten başkasını kabul etmiyoruz. «Espèces», \"türler\" anlamına da gelir."
+  fr: '«N''» ile «que» birlikte "sadece" demektir: nakitten başkasını kabul etmiyoruz. «Espèces», "türler" anlamına da gelir.'
   it: «Contanti» çoğuldur ve "contare" (saymak) fiilinden gelir. «Solo», sınırladığı kelimenin hemen önünde durur.
   pt: «Dinheiro» yalnızca "para" demektir; ama kasada banknot ve madeni para anlaşılır.
   ja: 'Dükkân bir olguyu bildirir: ödeme yalnızca nakittir. «のみ», gündelik "dake" kelimesinin resmî ikizidir.'
@@ -253,8 +253,8 @@ bought-yesterday:
   es: 'Cümle, Türkçedeki gibi nesnesiyle açılır: «lo». Vurgulu «-é» hem "ben"i hem geçmişi taşır.'
   de: Konuşma dilinde «gestern» ile bile birleşik geçmiş kullanılır. İki parçası cümlenin kalanını arasına alır.
   fr: «L'» ürünün cinsiyetini gizler; ama fiil bunu yazıda gösterir. Dişil bir ürün için "achetée" yazılır.
-  it: "\"Lo\" zamiri, h'si okunmayan «ho» önünde «l'» olur. Dişil bir ürün için ortaç \"comprata\" olur."
-  pt: "Eşya göz önündeyse Brezilyalılar \"onu\" demez. Portekiz'de söylenir: \"comprei-o ontem\"."
+  it: '"Lo" zamiri, h''si okunmayan «ho» önünde «l''» olur. Dişil bir ürün için ortaç "comprata" olur.'
+  pt: 'Eşya göz önündeyse Brezilyalılar "onu" demez. Portekiz''de söylenir: "comprei-o ontem".'
   ja: '"Dün aldım" gibi, bir zaman sözüyle fiil tam cümledir. «昨日» ek almaz; «-ました» kibar geçmiş zamandır.'
 give-discount:
   from: 9b4f5c
@@ -300,7 +300,7 @@ who-is-next:
   glosses: turn = sıra
   en: «Next» artikelsiz ve isimsiz, tek başına durur. «Who's», "whose" (kimin) ile aynı okunur.
   tr: 'Başka dillerde "sonraki" denir. Türkçe kişiyi eklerle kurar: "sıra", «-da-» ve «-ki»; soru kelimesi de sondadır.'
-  es: "İspanyolca fiil kullanır: kim izliyor? İspanya'da kuyruğa giren \"¿quién es el último?\" (son kim?) diye sorar."
+  es: 'İspanyolca fiil kullanır: kim izliyor? İspanya''da kuyruğa giren "¿quién es el último?" (son kim?) diye sorar.'
   de: «Wer», "kim" demektir. «Nächste» isim gibi kullanıldığı için artikel ve büyük harf alır.
   fr: Fransızca "sıra kimde?" diye sorar. «Le tour» sıra, "la tour" ise kuledir.
   it: «Prossimo» artikel ister. Gişede "a chi tocca?" (sıra kimde?) dendiğini de duyarsınız.
@@ -337,12 +337,12 @@ pants-tight:
   labels: bu | pantolon | olmak | dar
   keywords: kot, sıkıyor, küçük geldi, beden, olmadı
   en: Tek bir giysi olduğu hâlde bütün cümle çoğuldur. İngiltere'de «pants» iç çamaşırıdır; orada "trousers" deyin.
-  tr: "İngilizce ve İtalyancada çoğul olan «pantolon» Türkçede tekildir. Cümleyi yalnızca sıra kurar: «dar» öne geçse tamlama olurdu."
+  tr: 'İngilizce ve İtalyancada çoğul olan «pantolon» Türkçede tekildir. Cümleyi yalnızca sıra kurar: «dar» öne geçse tamlama olurdu.'
   es: «Me queda», "bana ... geliyor" gibi giysinin nasıl olduğunu anlatır. Tek pantolona «pantalón» da "pantalones" de denir.
   de: 'Tek pantolon, Türkçedeki gibi tekildir: «Hose». İngilizcede hortum demek olan "hose" ile ilgisi yoktur; hortum "Schlauch"tur.'
   fr: Tek pantolon tekildir; "des pantalons" birkaç tane olurdu. «Serré», az ve sert kahve için de söylenir.
   it: Tek pantolon çoğuldur; «questi» ile «stretti» de ona uyarak çoğul «-i» ekini alır.
-  pt: "«Esta» (bu) ile «está» (-dir) kelimelerini bir işaret ayırır. «Calça» Brezilya'da tekil, Portekiz'de çoğuldur: \"calças\"."
+  pt: '«Esta» (bu) ile «está» (-dir) kelimelerini bir işaret ayırır. «Calça» Brezilya''da tekil, Portekiz''de çoğuldur: "calças".'
   ja: «きつい» tek başına "dardır" demektir; ağır iş için de söylenir. Mağazalar «ズボン» yerine çoğu kez "pantsu" der.
 spent-all:
   from: 57514a
@@ -351,7 +351,7 @@ spent-all:
   glosses: en:spent = harcadı
   en: «All», «my» kelimesinden önce gelir. İngilizcede zaman geçirmek de para harcamakla aynı fiildir.
   tr: 'Aynı harf iki iş görür: m, «paramı» içinde "benim", «harcadım» içinde "ben" demektir. İngilizce ikisini de ayrı yazar.'
-  es: "\"Gastar\" para içindir; zaman \"pasar\" ile geçirilir. Latin Amerika'nın çoğunda paraya \"plata\" (gümüş) denir."
+  es: '"Gastar" para içindir; zaman "pasar" ile geçirilir. Latin Amerika''nın çoğunda paraya "plata" (gümüş) denir.'
   de: Harcamak, "dışarı vermek"tir. Geçmişin «-ge-» eki, «aus-» ile fiilin arasına girer.
   fr: «Argent» hem para hem gümüştür. «Dépensé» zaman geçirmek için kullanılmaz; o, "passer" olur.
   it: İtalyancada para çoğuldur; bu yüzden «tutti», «i» ve «miei» de çoğuldur.
@@ -412,7 +412,7 @@ pretty-but-small:
   from: 2ff54f
   labels: o | olmak (güzel) | güzel | ama | olmak (küçük) | küçük
   keywords: şirin, hoş, beden, dar, kıyafet, ufak
-  en: "«But» ardındaki tam cümlecik kendi öznesini ister; «it's» bu yüzden iki kez gelir. İkincisi atılabilir: \"it's pretty but small\"."
+  en: '«But» ardındaki tam cümlecik kendi öznesini ister; «it''s» bu yüzden iki kez gelir. İkincisi atılabilir: "it''s pretty but small".'
   tr: Her sıfat, öznesiz ve fiilsiz tam bir cümleciktir. «Ama» aralarında durur ve öteki dillerin tersine virgül istemez.
   es: «Pero» bir kusur ekler. Öteki "ama" olan "sino", "büyük değil, küçük" sözündeki gibi bir olumsuzu düzeltir.
   de: «Aber» ardından «es ist» yinelenmez. Yine de «aber» önüne virgül konması zorunludur.

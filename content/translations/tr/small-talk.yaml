@@ -27,7 +27,7 @@ where-from:
   from: a3f391
   labels: nere | olmak | siz | -den
   keywords: ülke, memleket, uyruk, milliyet, nereden
-  glosses: "are = -siniz | de/Woher = nereden | tr/Nerelisiniz = Nerelisiniz : nere + -li + siz"
+  glosses: 'are = -siniz | de/Woher = nereden | tr/Nerelisiniz = Nerelisiniz : nere + -li + siz'
   en: «Where» başa geçer ve edatı «from» cümlenin sonunda tek başına kalır.
   tr: 'İngilizcedeki dört kelimenin işini tek kelime görür: "nere" yeri sorar, «-li-» kökeni, «-siniz» kişiyi bildirir.'
   es: Edat «dónde» önünde kalmak zorundadır. Köken "está" ile değil, her zaman «es» ile söylenir.
@@ -40,8 +40,8 @@ three-years:
   from: 58741e
   labels: ben | yaşamak | burada | -den beri | üç | yıl
   keywords: ne zamandır, sene, oturuyorum, ikamet, süre, beri
-  glosses: "en/for = boyunca | ja/ここ = bura | ja/三年間 = üç-yıl-boyunca : üç + yıl + boyunca"
-  en: "Geçmişte başlayıp süren iş için İngilizce üç fiil kullanır: «I've been living». Türkçede \"yaşıyorum\" yeter."
+  glosses: 'en/for = boyunca | ja/ここ = bura | ja/三年間 = üç-yıl-boyunca : üç + yıl + boyunca'
+  en: 'Geçmişte başlayıp süren iş için İngilizce üç fiil kullanır: «I''ve been living». Türkçede "yaşıyorum" yeter.'
   tr: Avrupa dillerindeki edatın işini «-dır» görür; fiil şimdiki zamandadır. Sayıdan sonra isim çoğul olmaz.
   es: Hâlâ burada yaşadığınız için fiil, Türkçedeki gibi şimdiki zamandadır. «Desde hace», "... öncesinden beri" demektir.
   de: «Seit» (-den beri), Türkçedeki gibi şimdiki zamanla kullanılır. Zaman genellikle yerden önce gelir.
@@ -58,7 +58,7 @@ dont-understand:
   tr: Avrupa dillerinde ayrı bir kelime olan olumsuzluk, fiilin ortasındaki «-mı-» ekidir. Bütün cümle tek kelimeye sığar.
   es: Fiil "entender"dir. Ortadaki e, vurgu aldığında «-ie-» olur.
   de: «Nicht» fiilden sonra gelir. Belli bir şeyi kastediyorsanız "das verstehe ich nicht" deyin.
-  fr: "Olumsuzluk iki parçalıdır: fiilin bir yanında «ne», öbür yanında «pas». «Comprends» kelimesinin sonundaki ds okunmaz."
+  fr: 'Olumsuzluk iki parçalıdır: fiilin bir yanında «ne», öbür yanında «pas». «Comprends» kelimesinin sonundaki ds okunmaz.'
   it: '"Capire" fiili, "ben" ekinden önce «-isc-» alır. Az önce söylenen bir şey için "non ho capito" (anlamadım) deyin.'
   pt: Az önce söylenen şey için Brezilyalılar da bizim gibi "anlamadım" der. "Não entendo", bütün bir dil gibi kalıcı bir güçlüğe uyar.
   ja: «分かりません» hem "anlamıyorum" hem "bilmiyorum" demektir. Olumsuzluk en sonda, «-ません» içindedir.
@@ -85,7 +85,7 @@ what-word-means:
   de: «Bedeutet» bir kelimenin anlamı içindir. Bir kişinin ne demek istediği "meinen" ile sorulur.
   fr: Fransızcada kelime bir şey "demek ister". «Veut dire» ikilisi birlikte "anlamına gelir" demektir.
   it: Aslında "şey" demek olan «cosa», gündelik "ne"dir. «Significa» yerine "vuol dire" (demek istiyor) de kullanılabilir.
-  pt: "\"Ne\" burada iki kelimedir: «o que». Brezilya'da konuşurken «essa» hem \"bu\" hem \"şu\" yerine geçer."
+  pt: '"Ne" burada iki kelimedir: «o que». Brezilya''da konuşurken «essa» hem "bu" hem "şu" yerine geçer.'
   ja: Japonca «意味» (anlam) ismini kullanır ve kelimenin nasıl bir anlam olduğunu sorar.
 can-repeat:
   from: 15487d
@@ -105,7 +105,7 @@ learning-spanish:
   labels: ben | öğrenmek | İspanyolca
   keywords: dil kursu, ders, çalışmak, yeni başladım, pratik
   en: «I'm learning», "öğreniyorum" gibi, tam şu anda ders çalışmasanız da bu aylardaki uğraşınızı anlatır.
-  tr: "Avrupa dillerinde halkın sıfatı dilin de adıdır. Türkçe ise «-ca» ekiyle ayrı bir kelime yapar: «İspanyolca»."
+  tr: 'Avrupa dillerinde halkın sıfatı dilin de adıdır. Türkçe ise «-ca» ekiyle ayrı bir kelime yapar: «İspanyolca».'
   es: «Estoy» ile «-iendo», "-yorum" ekinin işini görür. Birkaç ülkede bu dile "castellano" da denir.
   de: Düz şimdiki zaman yeter. "Ich studiere Spanisch" deseniz üniversitede İspanyolca okuduğunuz anlaşılırdı.
   fr: Öğrenilen dil artikel alır; burada «l'». Dilin adı küçük harfle yazılır.
@@ -118,10 +118,10 @@ how-old:
   keywords: yaş, yaşın kaç, doğum günü, genç, kaç doğumlusun
   glosses: have = sahip | you-have = sahipsin | are = -sin
   en: «Old» (yaşlı) yalnızca ölçüyü adlandırır; küçük bir çocuğa da böyle sorulur.
-  tr: "Başka dillerde yıllara sahip olunur ya da ne kadar yaşlı olunduğu sorulur. Türkçe bulunma ekini kullanır: «yaşındasın». «Kaç» sayının yerini tutar."
+  tr: 'Başka dillerde yıllara sahip olunur ya da ne kadar yaşlı olunduğu sorulur. Türkçe bulunma ekini kullanır: «yaşındasın». «Kaç» sayının yerini tutar.'
   es: 'Yıllar, sahip olunan bir şeydir. Yanıtta da aynı fiil kullanılır: "tengo veinte años" (yirmi yaşındayım).'
   de: Almanca, İngilizce gibi "ne kadar yaşlısın?" diye sorar. Yanıt "ich bin zwanzig" (yirmiyim) olur.
-  fr: "Yaşa sahip olunur; samimi dilde soru sona gelir. Yanıtta \"ans\" (yıl) söylenmelidir: \"j'ai vingt ans\"."
+  fr: 'Yaşa sahip olunur; samimi dilde soru sona gelir. Yanıtta "ans" (yıl) söylenmelidir: "j''ai vingt ans".'
   it: İtalyanca kaç yılınız olduğunu sorar. «Anni» kelimesindeki çift n'yi, "anne" derken olduğu gibi belirgin söyleyin.
   pt: Yaş, «tem» (sahip olmak) ile söylenir. "Qual é a sua idade?" (yaşın kaç?) diye de sorabilirsiniz.
   ja: «-歳» yaş sayma sözüdür; «何-», "kaç" gibi sayının yerinde durur. Kibar biçimi "oikutsu desu ka"dır.
@@ -194,7 +194,7 @@ have-cat:
   labels: ben | sahip olmak | bir | kedi
   keywords: evcil hayvan, yavru kedi, beslemek, pisi, sahiplenmek
   glosses: I-have = sahibim | it/Ho = sahibim
-  en: "\"Kedim var\" yerine «have» (sahip olmak) kullanılır; sayılabilen tekil isim «a» ister. İngilizler çoğu kez \"I've got a cat\" der."
+  en: '"Kedim var" yerine «have» (sahip olmak) kullanılır; sayılabilen tekil isim «a» ister. İngilizler çoğu kez "I''ve got a cat" der.'
   tr: Avrupa dillerinde özne siz olursunuz ve kediye "sahip olursunuz". Türkçede özne kedidir; siz yalnızca «-m» ekindesiniz.
   es: «Un gato» erkek kedi ya da genel olarak kedidir. Dişiyse "una gata" deyin.
   de: Genel kelime «Katze» dişildir. Erkek kediye "Kater" denir; bu, "akşamdan kalmalık" anlamına da gelir.
@@ -212,7 +212,7 @@ your-number:
   es: «-me» emre bitişik yazılır. İşaretsiz «tu» "senin", işaretli "tú" ise "sen" demektir.
   de: '"Geben" fiilinin ünlüsü emirde değişir: «gib». «Nummer» ile "Zahl" arasındaki fark, numara ile sayı arasındaki gibidir.'
   fr: Emirden sonra "me", «moi» olur ve kısa çizgiyle bağlanır. Miktar bildiren sayıya «numéro» değil, "nombre" denir.
-  it: "Kısa emir \"da'\", «-mi» zamirinin m'sini ikizleştirir. İyelik kelimesi artikelle gelir: «il tuo»."
+  it: 'Kısa emir "da''", «-mi» zamirinin m''sini ikizleştirir. İyelik kelimesi artikelle gelir: «il tuo».'
   pt: Numarayı size "geçirmesini" istersiniz. Brezilya'da söze «me» ile başlanır; Portekiz'de "dá-me" denir.
   ja: Bilgi verilmez, söylenir. «教えて», "öğretmek" anlamına da gelen fiildendir.
 know-each-other:
@@ -376,7 +376,7 @@ beer-on-me:
   glosses: en/buy = satın-almak
   en: «'ll», o anda yapılan bir teklifi gösterir. «Buy» (satın almak) fiilinin hemen ardındaki «you», "sana" demektir.
   tr: Avrupa dilleri "satın almak", "sunmak" ya da "ödemek" der; Türkçede bu iş için "ısmarlamak" vardır. Teklifi «-yayım» eki yapar.
-  es: "Birini \"davet etmek\", hesabını ödemektir. İspanya'da bir edat eklenir: \"te invito a una cerveza\"."
+  es: 'Birini "davet etmek", hesabını ödemektir. İspanya''da bir edat eklenir: "te invito a una cerveza".'
   de: Ismarlamak, "dışarı vermek"tir. "Ausgeben" fiili ikiye ayrılır; «aus» sona kadar bekler.
   fr: «Offre» hediye etmek demektir; kimin ödeyeceği bellidir. Arkadaşlar "je te paie une bière" de der.
   it: İçki satın alınmaz, "ikram edilir". Kasada "offro io", "benden" demektir.
@@ -412,7 +412,7 @@ dont-speak-german:
   from: df4569
   labels: ben | -me (olumsuzluk) | konuşmak (dil) | Almanca
   keywords: dil, konuşamıyorum, anlamıyorum, yabancıyım, Almancam yok
-  en: "\"Not\", «speak» fiilini tek başına olumsuz yapamaz; yardımcı \"do\" fiiline yaslanır ve ikisi «don't» diye kısalır."
+  en: '"Not", «speak» fiilini tek başına olumsuz yapamaz; yardımcı "do" fiiline yaslanır ve ikisi «don''t» diye kısalır.'
   tr: Öteki diller "konuşmuyorum" der; Türkçede bu bir tercih gibi duyulabileceği için «bilmiyorum» denir.
   es: «No» doğrudan fiilin önüne gelir. «Hablo» kelimesindeki h okunmaz; «alemán» küçük harfle yazılır.
   de: Almanca olumsuzluğu fiile değil, isme koyar. «Kein», "nicht" kelimesinin yerini alır.

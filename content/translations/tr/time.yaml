@@ -20,7 +20,7 @@ no-time:
   tr: Avrupa dilleri "sahip değilim" der. Türkçede olumsuzluğun tamamını «yok» taşır; siz yalnızca «-im» ekindesiniz.
   es: «Tiempo» süre olarak zamandır; hava durumu da demektir. Saatin gösterdiği zaman "hora"dır.
   de: Artikelsiz isim genellikle "kein" ile olumsuz yapılır; burada dişil «keine». Meşgul olduğunuzu söylemenin olağan yolu da budur.
-  fr: "Fransızca artikel kullanır: bu iş için gereken zaman. Hızlı konuşmada \"j'ai pas le temps\" olur."
+  fr: 'Fransızca artikel kullanır: bu iş için gereken zaman. Hızlı konuşmada "j''ai pas le temps" olur.'
   it: «Tempo» burada hız değil, sıradan zamandır. «Non ho» ardından artikel istemez.
   pt: Brezilyalılar yoğun bir dönem için "estou sem tempo" (vakitsizim) da der.
   ja: Türkçedeki gibi özne vakittir ve "yoktur". «ない», "aru" (var) fiilinin düzensiz olumsuzudur.
@@ -29,7 +29,7 @@ back-in-five:
   labels: ben | dönmek | sonra (süre) | beş | dakika
   keywords: hemen geliyorum, birazdan, bekle, geri gelmek, az sonra
   glosses: return = dönmek | future = geniş-zaman
-  en: "«Be back» yolculuğu değil, sonucu söyler: dönmüş olmak. «In», şu andan ileriye doğru sayar."
+  en: '«Be back» yolculuğu değil, sonucu söyler: dönmüş olmak. «In», şu andan ileriye doğru sayar.'
   tr: Avrupa dilleri "beş dakika içinde" der; Türkçede süreyi yönelme eki «-ya» koyar. «-er-» de söze vaat havası verir.
   es: Yakın gelecek için şimdiki zaman yeter. «Vuelvo», o'su vurguda ue olan "volver" fiilindendir.
   de: Almanca "dönmüş durumdayım" der; geleceği zaman sözü gösterir. Cümleyi «zurück» kapatır.
@@ -42,7 +42,7 @@ half-past-three:
   labels: dolgu özne | olmak | buçuk | geçe | üç | saat
   keywords: üç otuz, 15.30, yarım, saat söylemek, öğleden sonra
   glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/half = yarım | es/media = yarım | de/halb = yarım | fr/demie = yarım | it/mezza = yarım | pt/meia = yarım
-  en: "Yarım, saatten önce söylenir: üçü yarım geçe. \"O'clock\" hiç eklenmez. Amerikalılar daha çok \"three thirty\" der."
+  en: 'Yarım, saatten önce söylenir: üçü yarım geçe. "O''clock" hiç eklenmez. Amerikalılar daha çok "three thirty" der.'
   tr: Öteki dillerde tek bir "yarım" vardır; Türkçe sayıdan sonra «buçuk» der. Araya "ve" ya da "geçe" de girmez.
   es: '"Horas" (saatler) söylenmeden anlaşıldığı için «son» ve «las» çoğuldur. Yarım, «y» (ve) ile eklenir.'
   de: Almanca sonraki saate doğru sayar. «Halb vier», dördün yarı yolu, yani dört buçuk değil üç buçuktur.
@@ -112,7 +112,7 @@ get-up-early:
   de: '"Aufstehen" (kalkmak) ikiye ayrılır; iki zarf da «stehe» ile «auf» arasına sığar.'
   fr: «Me lève», "kendimi kaldırırım" demektir. «Toujours» fiili izlemelidir; «je» ardına hiç gelmez.
   it: «Presto» burada "erken", başka yerde "yakında" ya da "çabuk" demektir. «Mi» olmazsa «alzo» başka bir şeyi kaldırmaktır.
-  pt: "Brezilya'da konuşurken «levanto» fiilinin dönüşlü zamiri çoğu kez düşer. Portekiz'de kalır: \"levanto-me sempre cedo\"."
+  pt: 'Brezilya''da konuşurken «levanto» fiilinin dönüşlü zamiri çoğu kez düşer. Portekiz''de kalır: "levanto-me sempre cedo".'
   ja: «起きる» hem uyanmak hem kalkmaktır. «早く», "hayai" (erken) sıfatından yapılmış zarftır.
 hurry-late:
   from: e9a077
@@ -158,7 +158,7 @@ nine-to-five:
   labels: ben | çalışmak | -den | dokuz | -e kadar | beş
   keywords: mesai, çalışma saatleri, vardiya, iş, ofis
   en: Saatler için yalın sayılar yeter. "A nine-to-five", her türlü düzenli ofis işinin adı olmuştur.
-  tr: "Avrupa dillerindeki iki edatın yerinde ekler vardır: başlangıç için «-dan», bitiş için «-e» ile «kadar»."
+  tr: 'Avrupa dillerindeki iki edatın yerinde ekler vardır: başlangıç için «-dan», bitiş için «-e» ile «kadar».'
   es: «De» ile «a» ikilisinde saatler her zamanki "las" artikelini atar. "Desde las nueve hasta las cinco" sözünde artikel geri gelir.
   de: Süre «von» (-den) ile başlar, «bis» (-e kadar) ile biter. Yazılı programda "9 bis 17 Uhr" denirdi.
   fr: 'Tek bir «heures» iki sayıya da yeter; ama çoğu kişi yineler. 24 saatlik düzen konuşmada da yaygındır: "de neuf heures à dix-sept heures".'
@@ -369,7 +369,7 @@ first-time:
   es: '"Kez" her zaman «vez» olur, "tiempo" değil. Dişildir; bu yüzden «primera» denir.'
   de: '"Kez", "Zeit" değil «Mal» olur. Aynı kelime "einmal" (bir kez) içinde de vardır.'
   fr: Fransızca genellikle "benim" yerine artikel kullanır. «Fois», "kez" demektir ve tekilde de s ile biter.
-  it: "Aslında \"dönüş\" demek olan «volta», kezleri sayar. Masallar da onunla açılır: \"c'era una volta\" (bir varmış bir yokmuş)."
+  it: 'Aslında "dönüş" demek olan «volta», kezleri sayar. Masallar da onunla açılır: "c''era una volta" (bir varmış bir yokmuş).'
   pt: «Vez», sıra da demektir. «Primeira» kelimesini atarsanız "sıra bende" demiş olursunuz.
   ja: «初めて» tek başına "ilk kez" demektir. Tanışma selamı "hajimemashite" ile akrabadır.
 almost-midnight:
@@ -394,7 +394,7 @@ until-when:
   tr: '«Kadar», Avrupa dillerindeki edatların tersine sona gelir ve «-a» ister. Soru kelimesi de iki parçalıdır: "ne zaman".'
   es: Bir yerde kalmak dönüşlü "quedarse" fiilidir. «Se» olmazsa «queda», "artar" ya da "bulunur" demektir.
   de: «Bis wann» tek öge sayılır; fiil böylece yine ikinci sıradadır. Planlar için şimdiki zaman yeter.
-  fr: "«Restez», \"kalıyorsunuz\" demektir. «Jusqu'à», \"-e kadar\" gibi iki parçalıdır: \"jusque\" ile \"à\"."
+  fr: '«Restez», "kalıyorsunuz" demektir. «Jusqu''à», "-e kadar" gibi iki parçalıdır: "jusque" ile "à".'
   it: 'Ziyaretçi bir yerde "durur": dönüşlü «si ferma». "-e kadar" burada da iki parçalıdır: «fino a».'
   pt: Şimdiki zamandaki «fica» geleceği de anlatır. «Até», "até logo" vedasındaki kelimedir.
   ja: «いらっしゃいます», bir yerde bulunmanın saygılı fiilidir. Kendiniz için hiç kullanılmaz; bu yüzden "siz" gerekmez.
@@ -432,7 +432,7 @@ come-if-time:
   tr: '"Eğer" bağlacının yerinde «-sa» vardır ve koşul başa gelir. Avrupa dillerinin "sahipsem" dediği yerde özne vakittir.'
   es: «Si» burada gelecek zaman değil, şimdiki zaman alır. İspanyolcada dinleyenin yanına "gidilir"; «iré» bundandır.
   de: «Wenn», «habe» fiilini yan cümlenin sonuna yollar. "-ince" anlamına da gelebilir; "falls" ise yalnızca "eğer"dir.
-  fr: "«Viendrai» gelecek zamandır; ama «si» ile kurulan koşul şimdiki zamanda kalır: \"j'aurai\" değil, «j'ai»."
+  fr: '«Viendrai» gelecek zamandır; ama «si» ile kurulan koşul şimdiki zamanda kalır: "j''aurai" değil, «j''ai».'
   it: 'Konuşurken «se» kelimesinin iki yanında da şimdiki zaman kullanılır. İkisi de gelecek zaman olabilir: "verrò se avrò tempo".'
   pt: '«Se», olabilecek şeyler için dilek kipinin gelecek zamanını alır: «tiver». Dinleyenin yanına "gidilir"; «vou» bundandır.'
   ja: '«-たら», "-sa" demektir ve koşul başa gelir. Türkçenin tersine dinleyenin yanına "gidilir": «行く».'

@@ -18,10 +18,10 @@ lost-passport:
   en: Kimin olduğu belli olsa bile İngilizcede «my» (benim) söylenir. «Lost», "lose" fiilinin düzensiz geçmiş biçimidir.
   tr: 'Konuşan iki kez, ikisinde de ek olarak görünür: isimdeki «-um-» "benim", fiildeki «-m» "ben" yerine geçer.'
   es: Vurgulu «-í» hem "ben"i hem geçmişi bildirir. "Se me perdió el pasaporte" (pasaportum kayboldu) derseniz suç pek sizde kalmaz.
-  de: "Konuşma dilinde geçmiş zaman iki parçalıdır: «habe» ikinci sırada durur, «verloren» en sonda bekler."
+  de: 'Konuşma dilinde geçmiş zaman iki parçalıdır: «habe» ikinci sırada durur, «verloren» en sonda bekler.'
   fr: «Ai perdu» iki kelimeyle "kaybettim" demektir. «Mon», sahibi kim olursa olsun, pasaport eril olduğu için erildir.
   it: Sahibi belliyse İtalyanca "benim" demez, yalnızca «il» artikelini kullanır.
-  pt: "Tek kelimelik geçmiş zaman «perdi», yeni olmuş şeyler için de kullanılır. Portekiz'de artikel eklenir: \"o meu passaporte\"."
+  pt: 'Tek kelimelik geçmiş zaman «perdi», yeni olmuş şeyler için de kullanılır. Portekiz''de artikel eklenir: "o meu passaporte".'
   ja: Ne "ben" ne "benim" söylenir; kişi eki de yoktur. Başkasını anmadıkça kaybedenin de pasaportun sahibinin de siz olduğunuz anlaşılır.
 want-ticket:
   from: a7e390
@@ -29,7 +29,7 @@ want-ticket:
   keywords: gişe, ücret, tren, rezervasyon, satın almak
   glosses: like = istemek | to = -mek | ja/買いたい = satın-almak-ister
   en: «To» yalnızca iki fiili bağlar. «Ticket» tren, uçak ve gösteri bileti olduğu gibi park cezası da olabilir.
-  tr: "Sıra Avrupa dillerinin tersidir: bilet başta, istemek sonda. «Almak», başka dillerin ayrı bir fiille söylediği satın almayı da karşılar."
+  tr: 'Sıra Avrupa dillerinin tersidir: bilet başta, istemek sonda. «Almak», başka dillerin ayrı bir fiille söylediği satın almayı da karşılar.'
   es: «Boleto» Meksika'da yaygındır. Yolculuk biletine Güney Amerika'nın çoğunda "pasaje", İspanya'da "billete" denir.
   de: «Möchte», «kaufen» fiilini sona yollar. «Fahrkarte» tren ve otobüs içindir; uçak ya da müze için kullanılmaz.
   fr: «Billet» tren ya da uçak biletidir. Otobüs ve metrodaki küçük bilete "un ticket" denir.
@@ -65,7 +65,7 @@ missed-flight:
   labels: biz | kaçırmak | bizim | uçuş
   keywords: uçak, havalimanı, geç kalmak, yetişememek, aktarma
   glosses: en:missed = kaçırdı | pt:lost = kaybettik
-  en: "İngilizcede uçağı kaçırmak da birini özlemek de aynı fiille söylenir: «missed»."
+  en: 'İngilizcede uçağı kaçırmak da birini özlemek de aynı fiille söylenir: «missed».'
   tr: Türkçede uçuş değil, uçağın kendisi kaçırılır; birçok dilde ise uçuş "kaybedilir". "Bizim" anlamı «-ımız-» ekindedir.
   es: İspanyolcada uçuş da anahtar gibi "kaybedilir". Kaçıran siz olduğunuza göre uçuşun sizin olduğunu eklemek gerekmez.
   de: «Verpasst», Türkçedeki "kaçırmak" gibi uçak, tren ve fırsat için kullanılır. Benzer görünen "vermissen" ise özlemektir.
@@ -104,8 +104,8 @@ suitcase-not-arrived:
   keywords: bagaj, bavul, kayıp, çanta, havalimanı, çıkmadı
   glosses: es:arrived = ulaştı | pt:arrived = ulaştı
   en: Geçmiş zaman «didn't» üzerine geçer; bu yüzden «arrive» yalın kalır.
-  tr: "Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur."
-  es: "Latin Amerika basit geçmişi yeğler: «llegó». İspanya'da \"no ha llegado\" denir; Arjantin'de valizin adı \"valija\"dır."
+  tr: 'Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur.'
+  es: 'Latin Amerika basit geçmişi yeğler: «llegó». İspanya''da "no ha llegado" denir; Arjantin''de valizin adı "valija"dır.'
   de: 'Yer değiştirme bildiren fiiller geçmiş zamanı "haben" ile değil, "sein" (olmak) ile kurar: «ist».'
   fr: Olumsuzluk yardımcı fiil «est» kelimesini sarar. «Valise» dişil olduğu için «arrivée» fazladan bir e alır.
   it: İyelik kelimesinin önüne artikel de gelir. «La», «mia» ve «arrivata», valize uyarak dişil a ile biter.
@@ -130,7 +130,7 @@ stay-two-weeks:
   en: Yapılmış plan «-ing» ile söylenir; "I'll stay" o an karar vermiş gibi duyulur. «Two weeks» önüne "for" konabilir de konmayabilir de.
   tr: Gelecek zaman «-acağ-» ekindedir. Avrupa dilleri sayıdan sonra ismi çoğul yapar; «hafta» ise tekil kalır.
   es: Bir yerde kalmak dönüşlü fiille söylenir. «Me» olmazsa fiil "artmak" ya da "buluşmak üzere sözleşmek" anlamına gelebilir.
-  de: "Kesinleşmiş plan için şimdiki zaman yeter: «bleibe» (kalıyorum). Gelecek zamana gerek yoktur."
+  de: 'Kesinleşmiş plan için şimdiki zaman yeter: «bleibe» (kalıyorum). Gelecek zamana gerek yoktur.'
   fr: «Vais» (gidiyorum) ile «rester» (kalmak) birlikte gelecek zamanı kurar. Fransızlar da iki haftaya çoğu kez "quinze jours" (on beş gün) der.
   it: Gelecek zaman gövdesi «rester-» ile vurgulu «-ò» eki, tek kelimede "kalacağım" der.
   pt: 'İki sayısının cinsiyeti vardır: dişil «semanas» ile «duas», ama "dois dias" (iki gün).'
@@ -139,7 +139,7 @@ need-visa:
   from: b4341d
   labels: ben | ihtiyaç duymak | bir | vize
   keywords: giriş izni, sınır, konsolosluk, gerekli mi, vizesiz
-  glosses: "have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim"
+  glosses: 'have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: Bu soruyu düz cümleden ayıran tek şey baştaki «do» kelimesidir.
   tr: Birçok dil burada bir fiil kullanır; Türkçe ise ihtiyacın var olup olmadığını sorar. Gereken şey «-ye» ekini alır.
   es: Vizenin gerekip gerekmediği sorulurken artikel düşer. İspanya'da «visa» yerine "visado" denir.
@@ -154,7 +154,7 @@ bus-downtown:
   keywords: şehir merkezi, çarşı, güzergâh, hat, toplu taşıma, dolmuş
   glosses: into = -e | in = -e
   en: «Downtown», "home" (eve) gibi ne "to" ne de artikel alır. İngilizler "to the city centre" der.
-  tr: "Güzergâh hep aynı olduğu için geniş zaman kullanılır: «gider». Öteki dillerdeki edatın işini «merkeze» kelimesindeki «-e» görür."
+  tr: 'Güzergâh hep aynı olduğu için geniş zaman kullanılır: «gider». Öteki dillerdeki edatın işini «merkeze» kelimesindeki «-e» görür.'
   es: «Autobús» her yerde anlaşılır; ama Meksika'da "camión", Arjantin'de "colectivo", Küba'da "guagua" da denir.
   de: Tekerlekli her şey için «fährt» kullanılır; "gehen" yürüyerek gitmektir. «Ins», "in das" sözünün kısasıdır.
   fr: «Au», "à" ile "le" yerine geçer. Gündelik dilde, tanımadığınız birine bile, soru yalnızca ses yükselterek sorulur.
@@ -184,7 +184,7 @@ rent-car:
   es: Arabaya Latin Amerika'da «auto» ya da "carro", İspanya'da "coche" denir. Meksika'da «alquilar» yerine "rentar" yeğlenir.
   de: «Mieten» yalnızca müşterinin yaptığı iştir. Kiraya veren şirket için "vermieten" gerekir.
   fr: «Louer» hem kiralamak hem kiraya vermektir. Tabelalardaki "location" konum değil, kiralama demektir.
-  it: "«Auto» o ile bitse de dişildir; «un'» bu yüzden kesme işareti alır. Ev kiralamak için başka bir fiil kullanılır: \"affittare\"."
+  it: '«Auto» o ile bitse de dişildir; «un''» bu yüzden kesme işareti alır. Ev kiralamak için başka bir fiil kullanılır: "affittare".'
   pt: «Queríamos» geçmiş zamandır ama istek şimdiye aittir. Türkçedeki "istiyorduk" gibi, sözü kibarlaştırır.
   ja: Cümle «が» (ama) ile açık kalır ve görevliyi yardıma çağırır. Ödünç almak da kiralamak da aynı fiildir.
 flight-canceled:
@@ -195,7 +195,7 @@ flight-canceled:
   tr: «İptal» bir isimdir ve yardımcı fiil ister. Avrupa dillerinin ayrı kelimeyle kurduğu edilgenlik «-il-» ekindedir.
   es: Konuşmada edilgen yerine «cancelaron» (iptal ettiler) yeğlenir. "El vuelo fue cancelado" anons gibi duyulur.
   de: Edilgen, «wurde» (oldu) ile kurulur. «Gestrichen», listeden silinir gibi "üstü çizilmiş" demektir.
-  fr: "Bu geçmiş zamanlı edilgen üç kelime tutar. Kalkış panosunda yalnızca sonuncusu yazar: «annulé»."
+  fr: 'Bu geçmiş zamanlı edilgen üç kelime tutar. Kalkış panosunda yalnızca sonuncusu yazar: «annulé».'
   it: 'Edilgenin geçmişi "olmak" fiilinin iki biçimiyle kurulur: «è stato». «Cancellato» aynı zamanda "silinmiş" demektir.'
   pt: «Foi» burada "idi" demektir; aynı biçim "gitti" anlamına da gelir.
   ja: Uçuş, Türkçede de dendiği gibi "iptal oldu"; suçlanan kimse yoktur. «欠航» yalnızca uçak ve gemiler için kullanılır.
@@ -211,7 +211,7 @@ nothing-to-declare:
   fr: «Rien», «n'» ile eşleşerek "pas" kelimesinin yerini alır. Burada "pas" ayrıca söylenmez.
   it: 'Fiilden önceki «da», Türkçedeki "-ecek" gibi yapılacak işi gösterir: "niente da fare", yapacak bir şey yok.'
   pt: «Não» ile «nada» birlikte çalışır. Gümrükteki yeşil hattın tabelasında «nada a declarar» yazar.
-  ja: "Kuruluş Türkçedekiyle aynıdır: fiil «もの» (şey) kelimesinin önüne gelir, sonra da böyle bir şeyin olmadığı söylenir."
+  ja: 'Kuruluş Türkçedekiyle aynıdır: fiil «もの» (şey) kelimesinin önüne gelir, sonra da böyle bir şeyin olmadığı söylenir.'
 travel-alone:
   from: d9c5d9
   labels: ben | seyahat etmek | yalnız
@@ -250,14 +250,14 @@ window-seat:
   fr: «Côté fenêtre», "pencere tarafı" demektir. Uçakta çoğu kez "côté hublot" (lomboz tarafı) dendiğini duyarsınız.
   it: Evin penceresi dişil "finestra"dır. Trende ya da uçakta küçülüp eril «finestrino» olur.
   pt: Önce koltuk söylenir; hangisi olduğunu «da» ile gelen isim belirtir. «Assento», "acento" (vurgu işareti) ile aynı okunur.
-  ja: "Seçim yapmanın olağan yolu, seçeneklerden birinin iyi olduğunu söylemektir: «がいい»."
+  ja: 'Seçim yapmanın olağan yolu, seçeneklerden birinin iyi olduğunu söylemektir: «がいい».'
 get-off-next:
   from: 8ec62d
   labels: inmek | -de | artikel | sonraki | durak
   keywords: otobüs, tramvay, iniş, inecek var, yol tarifi
   glosses: get = geç | off = dışına | ja/降りて = in
   en: Otobüsten, trenden ya da uçaktan inmek «get off», arabadan inmek ise "get out of" ile söylenir.
-  tr: "Avrupa dillerinde başta duran emir Türkçede sondadır ve yalın köktür: «in». Onların edatı da burada «-ta» ekidir."
+  tr: 'Avrupa dillerinde başta duran emir Türkçede sondadır ve yalın köktür: «in». Onların edatı da burada «-ta» ekidir.'
   es: Türkçedeki gibi taşıttan "inilir"; binmek ise "subir" (çıkmak) olur. "Baja" fiiline «-te» eklenince vurgu işareti gerekir.
   de: '"Aussteigen" fiili ikiye ayrılır; «aus» sona kadar bekler. «Haltestelle», tıpkı "durak" gibi, durma yeri demektir.'
   fr: «Au», "à" ile "le" kelimelerinin kaynaşmasıdır. Anonslarda da «prochain arrêt» denir.
@@ -422,7 +422,7 @@ round-trip-ticket:
   keywords: çift yön, dönüşlü, ücret, tren, gişe
   en: «Round-trip» Amerikan kullanımıdır; karşıtı "one-way"dir. İngilizler "return" (gidiş-dönüş) ya da "single" (tek yön) ister.
   tr: «Gidiş-dönüş» biletten önce gelir ve ona «bileti» kelimesindeki «-i» ile bağlanır. İspanyolca, İtalyanca ve Portekizcede sıra tersidir.
-  es: "Önce bilet, sonra türü söylenir: «de ida y vuelta». Meksika'da \"viaje redondo\" da denir; tek yön \"solo de ida\"dır."
+  es: 'Önce bilet, sonra türü söylenir: «de ida y vuelta». Meksika''da "viaje redondo" da denir; tek yön "solo de ida"dır.'
   de: «Rück-» "geri" demektir ama «Rückfahrkarte» iki yönü de kapsar. Gişede kısaca "hin und zurück" (gidiş ve dönüş) de diyebilirsiniz.
   fr: «Aller-retour» hem yolculuğun hem biletin adıdır; "billet" demeye gerek kalmaz. Tek yön "un aller simple" olur.
   it: «Andata e ritorno» biletten sonra gelir; önündeki "di" konuşurken çoğu kez düşer. Tek yön "solo andata"dır.

@@ -43,7 +43,7 @@ hot-today:
   keywords: kavurucu, bunaltıcı, sıcaklık, sıcak dalgası, yanıyoruz
   glosses: en/It's = -dir | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: Gösterecek başka şey yoksa «it» hava diye anlaşılır. "Warm" hoş bir sıcaktır; «hot» fazla gelebilir.
-  tr: "Avrupa dillerinde özne ya göstermeliktir ya da yoktur. Türkçe gerçek bir özne söyler: «hava». «Sıcak» her dereceyi kapsar."
+  tr: 'Avrupa dillerinde özne ya göstermeliktir ya da yoktur. Türkçe gerçek bir özne söyler: «hava». «Sıcak» her dereceyi kapsar.'
   es: Hava "sıcak yapar"; bu yüzden «calor» isimdir. "Caliente" sıfatı çorba gibi şeyler içindir.
   de: «Heute» başta olunca «es» fiilin arkasına geçer. «Heiß» kelimesindeki ß, s okunur.
   fr: Sıcaklık «il fait» (o yapar) ile söylenir. "C'est chaud", dokunduğunuz ya da tattığınız şey içindir.
@@ -111,8 +111,8 @@ thirty-degrees:
   es: Kaç derece olursa olsun «hace» tekil kalır. "Estamos a treinta grados" (otuz derecedeyiz) da denir.
   de: Fiil sayıya uyarak çoğuldur; ama ölçü birimi «Grad», Türkçedeki gibi tekil kalır.
   fr: Sıcaklık «il fait» ile söylenir. Sayıyla "il est" ise saati bildirir.
-  it: "İtalyanca dereceleri eşya gibi sayar: otuz derece var."
-  pt: "Hava otuz derece \"yapıyor\". Portekiz'de çoğul fiil kullanılır: \"estão trinta graus\"."
+  it: 'İtalyanca dereceleri eşya gibi sayar: otuz derece var.'
+  pt: 'Hava otuz derece "yapıyor". Portekiz''de çoğul fiil kullanılır: "estão trinta graus".'
   ja: «三十», "üç on" demektir. «気温» yalnızca hava içindir; vücut sıcaklığı "taion"dur.
 storm-coming:
   from: 10873f
@@ -133,10 +133,10 @@ rain-stopped:
   glosses: stopped = durmuş | es:stopped = bıraktı | it:stopped = bırakmış | pt:stopped = durdu | ja:stopped = dindi | raining = yağmak
   en: «Has stopped» olayı şimdiye bağlar; yani artık yağmıyordur.
   tr: Avrupa dilleri genel "durmak" ya da "bırakmak" fiilini kullanır. «Dindi» ise, Japoncadaki gibi, yağmura ve rüzgâra yakışan özel bir fiildir.
-  es: "İspanyolca genellikle isim yerine fiil kullanır: yağmayı bıraktı. İspanya'da \"ha dejado de llover\" yeğlenir."
+  es: 'İspanyolca genellikle isim yerine fiil kullanır: yağmayı bıraktı. İspanya''da "ha dejado de llover" yeğlenir.'
   de: Geçmiş eki «-ge-», «aufgehört» kelimesinin ortasına, «auf-» ön ekiyle gövdenin arasına düşer.
   fr: Yağmur "kendini" durdurmuştur. «Pluie» dişil olduğu için «arrêtée» okunmayan bir e daha alır.
-  it: "Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında yalnızca «ha smesso» demek yeter."
+  it: 'Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında yalnızca «ha smesso» demek yeter.'
   pt: Türkçedeki gibi basit geçmiş «parou» yeter. "Tem parado", son zamanlarda tekrar tekrar durduğunu anlatırdı.
   ja: '«やんだ», "dindi" gibi yağmur, rüzgâr ve gürültü içindir. Araba ya da saat başka bir fiille durur: "tomatta".'
 colder-than-yesterday:
@@ -147,7 +147,7 @@ colder-than-yesterday:
   en: Uzun sıfatlar "more" alır; kısa sıfatlarda "daha" anlamını «-er» verir.
   tr: Avrupa dillerindeki karşılaştırma kelimesinin işini «-den» görür. Ölçüt, onların tersine sıfattan önce gelir.
   es: 'Türkçedeki gibi "daha" ayrı bir kelimedir: «más». Başka yerde "ki" demek olan «que» burada "-den"dir.'
-  de: "\"Kalt\" sıfatı «-er» alırken a'sı ä olur. Fark «als» ile, eşitlik \"wie\" ile söylenir."
+  de: '"Kalt" sıfatı «-er» alırken a''sı ä olur. Fark «als» ile, eşitlik "wie" ile söylenir.'
   fr: «Hier» kelimesindeki h okunmaz; bu yüzden "que", ünlüden önceymiş gibi «qu'» olur.
   it: Genellikle "-in" demek olan «di», bugünü «ieri» ile karşılaştırırken "-den" olur.
   pt: '"-den" için «que» de daha uzun "do que" da doğrudur. «Mais» (daha) ile "mas" (ama) kelimelerini karıştırmayın.'
@@ -169,7 +169,7 @@ love-fall:
   from: 171423
   labels: ben | çok sevmek | artikel | sonbahar
   keywords: güz, mevsim, seviyorum, yapraklar, ekim
-  glosses: "fall = güz | tr/bayılıyorum = bayılıyorum : bayılmak + şimdiki-zaman + ben"
+  glosses: 'fall = güz | tr/bayılıyorum = bayılıyorum : bayılmak + şimdiki-zaman + ben'
   en: «Fall», yaprakların düşmesinden gelen Amerikan adıdır. İngilizler "autumn" der.
   tr: Başka diller "tapmak" ya da "büyülemek" der; Türkçede «bayıl-» kullanılır. «Sonbahara» içindeki "sonbahar" da adını bahardan alır.
   es: Özne mevsimdir ve sizi büyüler. «Encanta» zaten güçlüdür; "mucho" almaz.
@@ -215,12 +215,12 @@ if-rains:
   fr: '"Si" ünlüsünü yalnızca «il» ve "ils" önünde yitirir. «Irai», "aller" fiilinin bambaşka bir gövdeyle kurulan gelecek zamanıdır.'
   it: İtalyanca nereye gitmediğinizi söylemeyi sever; bu yüzden «ci» (oraya) ekler. Şimdiki zaman geleceği de anlatır.
   pt: «Chover» mastar gibi görünür; aslında «se» ardından, olabilecek şeyler için kullanılan dilek kipinin gelecek zamanıdır.
-  ja: "Türkçedeki gibi koşul da olumsuzluk da fiil ekidir: «-たら» ve «-ない». Koşul hep başa gelir."
+  ja: 'Türkçedeki gibi koşul da olumsuzluk da fiil ekidir: «-たら» ve «-ない». Koşul hep başa gelir.'
 roads-icy:
   from: fd98e9
   labels: artikel | yollar | olmak | buzlu
   keywords: kaygan, buzlanma, don, gizli buzlanma, araba kullanmak
-  en: "\"Ice\" (buz), \"-lu\" karşılığı «-y» önünde e'sini atar. Görülemeyecek kadar ince tabakaya \"black ice\" denir."
+  en: '"Ice" (buz), "-lu" karşılığı «-y» önünde e''sini atar. Görülemeyecek kadar ince tabakaya "black ice" denir.'
   tr: Latin kökenli dillerde sıfat da çoğul olur; Türkçede «-lar» yalnızca isme gelir. «Buzlu» yol için de içecek için de aynıdır.
   es: «Carreteras» şehirler arası yollardır; sokaklar "calles" olur. «Heladas», "helado" (dondurma) ile aynı kelimedir.
   de: «Glatt» düz ya da kaygan demektir; kışın yol için söylenince buz anlaşılır. Buzun kendisi "Glatteis"tır.
@@ -327,7 +327,7 @@ dark-early:
   es: «-ece» eki, "oscuro" (karanlık) sıfatını "kararır" yapar. Hava fiilleri gibi öznesizdir.
   de: «Im», "in dem" kaynaşmasıdır; her mevsim ve ayla kullanılır. «Dunkel» fiili tamamladığı için sona gelir.
   fr: Fransızca "gece yapar" der. Üç mevsim «en» alır; ama ilkbahar "au printemps" olur.
-  it: "«D'inverno», mevsimi \"-in\" anlamındaki edatla kurar: kışın. «Presto» erken, yakında ya da çabuk olabilir."
+  it: '«D''inverno», mevsimi "-in" anlamındaki edatla kurar: kışın. «Presto» erken, yakında ya da çabuk olabilir.'
   pt: «No» olumsuzluk değildir; "em" (-de) ile "o" artikelinin kaynaşmasıdır.
   ja: Kış cümlenin konusudur; bu yüzden "-de" istemez. "Hayai" de "kurai" de fiilden önce «-く» ile biter.
 cannot-stand-heat:
@@ -360,7 +360,7 @@ wear-sunscreen:
   labels: -me (olumsuzluk) | unutmak | artikel | güneş | krem
   keywords: güneş koruyucu, losyon, güneş yanığı, plaj, faktör, sürmek
   glosses: en/Don't = -me | en/forget = unut | es/olvides = unut | de/Vergiss = unut | fr/oublie = unut | it/dimenticare = unutmak | pt/esquece = unut | ja/忘れないで = unutma
-  en: "«Sunscreen» adını işinden alır: sizi güneşten perdeler. İngiltere'de çoğu kez \"sun cream\" denir."
+  en: '«Sunscreen» adını işinden alır: sizi güneşten perdeler. İngiltere''de çoğu kez "sun cream" denir.'
   tr: Avrupa dillerinin çoğunda başa gelen olumsuzluk, en sondaki «-ma» ekidir. Vurgu «-ma» üzerine kayarsa kelime isim olur.
   es: Olumsuz emir dilek kipiyle kurulur; "olvida", «olvides» olur. Birçok ülkede "bloqueador" da denir.
   de: «Nicht», Türkçedeki gibi en sona gelir; o ana kadar cümle "güneş kremini unut" diye duyulur.
@@ -404,7 +404,7 @@ think-will-rain:
   es: Bağlaç «que» burada atılamaz. Gündelik tahminlerde «creo» (inanıyorum), "pienso" kelimesinden daha yaygındır.
   de: 'Bağ yalnızca virgül olunca «wird» ikinci sırada kalır. "Dass" eklenirse sona gider: "dass es regnen wird".'
   fr: Bağlaç "que" atılamaz; ünlüden önce «qu'» olur. Yakın geleceği «va» kurar.
-  it: "«Penso che» genellikle dilek kipi ister; ama tahminde düz gelecek zaman da olur: «pioverà»."
+  it: '«Penso che» genellikle dilek kipi ister; ama tahminde düz gelecek zaman da olur: «pioverà».'
   pt: «Acho que», "achar" (bulmak) fiilinden gelen gündelik "sanırım"dır. Bağlaç «que» kalmak zorundadır.
   ja: Düşünce başa gelir; «と», "diye" gibi onu kapatır; "düşünüyorum" sondadır. Yalnızca bu son fiil kibar biçimdedir.
 sunny-but-cold:

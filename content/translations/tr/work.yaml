@@ -17,7 +17,7 @@ work-from-home:
   keywords: uzaktan çalışma, ofis, iş, evde, hibrit
   glosses: the-home-of = evinde | me = ben | ja/仕事 = iş
   en: «Home» burada ne artikel ne de "my" (benim) alır. Geniş zaman, bunun her zamanki düzeniniz olduğunu gösterir.
-  tr: "İki kelimede dört anlam vardır ve sıra İngilizcedekinin tam tersidir: ev, «-den», çalışmak, ben."
+  tr: 'İki kelimede dört anlam vardır ve sıra İngilizcedekinin tam tersidir: ev, «-den», çalışmak, ben.'
   es: Artikelsiz «casa» kendi eviniz demektir. «Trabajo» isim olarak "iş"tir ama burada "çalışıyorum" anlamındadır.
   de: «Von» ile «aus», «zu Hause» (evde) sözünü iki yandan sarar. Birçok kişi "ich arbeite im Homeoffice" der.
   fr: «Chez», "birinin evinde" demektir; bu yüzden ardından bir kişi gelmelidir. Uzaktan çalışmanın adı "le télétravail"dır.
@@ -41,8 +41,8 @@ what-job:
   from: 5bed00
   labels: ne | siz | yapmak | iş
   keywords: meslek, kariyer, geçim, mesleğiniz ne, uğraş
-  glosses: "pt/trabalha = çalışmak | es/trabaja = çalışıyorsunuz : çalışmak + siz"
-  en: "İlk «do» yalnızca soruyu kurar. İkincisi asıl fiildir: yapmak."
+  glosses: 'pt/trabalha = çalışmak | es/trabaja = çalışıyorsunuz : çalışmak + siz'
+  en: 'İlk «do» yalnızca soruyu kurar. İkincisi asıl fiildir: yapmak.'
   tr: Türkçe, İtalyanca gibi doğrudan "ne iş" diye sorar; araya "için" ya da "olarak" girmez. «Ne» varken soru eki gerekmez.
   es: Kelimesi kelimesine "nede çalışıyorsunuz?" denir; «en», «qué» kelimesinden önce gelmelidir. "¿A qué se dedica?" da yaygındır.
   de: «Beruflich», "Beruf" (meslek) kelimesinden türemiş bir zarftır. O olmasa şu anda ne yaptığını sormuş olurdunuz.
@@ -83,7 +83,7 @@ got-email:
   en: Geçmiş zamanı «did» taşır; bu yüzden «get» yalın kalır. "Receive" daha resmîdir.
   tr: Avrupa dillerinde ayrı yazılan "benim" burada ektir. Bu geçmiş zamanda "siz" fiilde kalır; soru eki «mı» eksiz gelir.
   es: «Correo», "correo electrónico" sözünün kısasıdır. Yeni olmuş bir şey için İspanya'da "¿ha recibido?" yeğlenir.
-  de: "Fiilin iki parçası soruyu çerçeveler: «haben» başta, «bekommen» (almak) sonda."
+  de: 'Fiilin iki parçası soruyu çerçeveler: «haben» başta, «bekommen» (almak) sonda.'
   fr: «Vous» ile yalnızca yardımcı fiil «avez» yer değiştirir. Quebec'te e-postaya "courriel" denir.
   it: '«Email» İtalyancada dişildir; "benim" de artikelle kullanılır: «la mia».'
   pt: «Recebeu», "aldınız" gibi tek kelimedir. Evet demek için genellikle "recebi" (aldım) denir.
@@ -93,7 +93,7 @@ meeting-started:
   labels: artikel | toplantı | başlamak
   keywords: başlangıç, geç kalmak, konferans, görüşme, sürüyor
   glosses: es:started = başladı | pt:started = başladı | ja:started = başladı
-  en: "«Has started» geçmişi şimdiye bağlar: toplantı başlamıştır ve şu anda sürmektedir."
+  en: '«Has started» geçmişi şimdiye bağlar: toplantı başlamıştır ve şu anda sürmektedir.'
   tr: Birkaç dil bu haberi yardımcı fiille verir; Türkçede «-dı» yeter. «Toplantı» da "toplanmak" fiilinden gelir.
   es: «Ya», basit geçmişe "başladı bile" anlamını katar. Böyle haberlerde özne çoğu kez fiilden sonra gelir.
   de: «Besprechung», "sprechen" (konuşmak) fiilinden gelir ve görüşme demektir. Birçok ofiste kısaca "das Meeting" denir.
@@ -107,7 +107,7 @@ cannot-hear:
   keywords: ses gelmiyor, mikrofon, sessizde, bağlantı, arama, işitmek
   glosses: en/can't = -emez
   en: İngilizce duyu fiilleriyle "can" (-ebilmek) kullanmayı sever. «Hear» duymak, "listen" ise dinlemektir.
-  tr: "İngilizce ve Almancada ayrı bir fiil olan yeterlik, Türkçede olumsuzluk eki «-mı-» önündeki tek bir ünlüdür: «-a-»."
+  tr: 'İngilizce ve Almancada ayrı bir fiil olan yeterlik, Türkçede olumsuzluk eki «-mı-» önündeki tek bir ünlüdür: «-a-».'
   es: '"-ebilmek" gerekmez. "Escuchar" dinlemek diye öğretilir ama telefonda çoğu kez "oír" gibi duymak anlamına gelir.'
   de: «Kann» ikinci sırayı alır ve «hören» fiilini sona yollar; «nicht» onun hemen önünde durur.
   fr: Fransızca yalnızca "seni duymuyorum" der. «Ne» ile «pas», fiille birlikte «t'» nesnesini de arasına alır.
@@ -118,7 +118,7 @@ busy-today:
   from: 4d6c65
   labels: ben | olmak | çok | meşgul | bugün
   keywords: meşgulüm, işim çok, vaktim yok, program, koşturma
-  glosses: "tr/yoğunum = yoğunum : yoğun + ben"
+  glosses: 'tr/yoğunum = yoğunum : yoğun + ben'
   en: «Busy», "bizi" diye okunur. Türkçedeki "yoğun" gibi, kalabalık bir cadde ya da dolu bir gün için de kullanılır.
   tr: 'Birçok dil "meşgul" derken Türkçe trafiğe de yakışan "yoğun" sıfatını seçer. Özne ile fiilin yerini tek bir ek tutar: «yoğunum».'
   es: Yoğunluk geçici bir durum olduğu için "soy" değil, «estoy» kullanılır. Kadınlar "ocupada" der.
@@ -131,8 +131,8 @@ take-break:
   from: 6997b0
   labels: biz | vermek (mola) | bir | mola
   keywords: ara vermek, dinlenmek, teneffüs, kahve molası, soluklanmak
-  glosses: "us = biz | let = hadi | one = insan | en/take = almak | es/Tomemos = alalım : almak + -elim"
-  en: "«Let's» içindeki «-'s», \"is\" değil \"us\" (bizi) kısaltmasıdır. İngilizcede mola verilmez, \"alınır\": «take»."
+  glosses: 'us = biz | let = hadi | one = insan | en/take = almak | es/Tomemos = alalım : almak + -elim'
+  en: '«Let''s» içindeki «-''s», "is" değil "us" (bizi) kısaltmasıdır. İngilizcede mola verilmez, "alınır": «take».'
   tr: Başka dillerde mola "alınır" ya da "yapılır"; Türkçede verilir. Öneriyi de «-elim» eki yapar.
   es: 'Öneriyi tek bir ünlü yapar: "tomamos" alıyoruz, «tomemos» alalım demektir. Mola verilmez, alınır.'
   de: Mola "yapılır" ve fiil sona gelir. «Lass» tek bir arkadaşa söylenir; birkaç kişiye "lasst" dersiniz.
@@ -233,7 +233,7 @@ need-more-time:
   from: 06ca01
   labels: biz | ihtiyaç duymak | daha fazla | zaman
   keywords: ek süre, vakit, uzatma, gecikme, son tarih
-  glosses: "have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacımız = ihtiyacımız : ihtiyaç + bizim"
+  glosses: 'have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacımız = ihtiyacımız : ihtiyaç + bizim'
   en: «Time» bu anlamda sayılamaz. "More times", "daha çok kez" demek olurdu.
   tr: Birçok dilde özne "biz"dir; Türkçede "ihtiyacımız" vardır. Gereken şey «-a» ekini alır.
   es: «-amos» eki "biz" yerine geçer. «Tiempo» aynı zamanda "hava durumu" demektir.
@@ -405,13 +405,13 @@ explain-why:
   de: «Warum» ayrı bir yan cümle sayılır; bu yüzden sondaki fiili izleyebilir. «Erklären», "açıklamak" gibi "klar" (açık) sıfatından türer.
   fr: «Pourquoi», «pour-» (için) ile «-quoi» (ne) kelimelerinin birleşimidir; tıpkı "niçin" gibi.
   it: «Perché» hem "neden" hem "çünkü" demektir; yanıt da aynı kelimeyle başlayabilir.
-  pt: "«Por quê» şapkasını yalnızca cümlecik sonunda alır. Portekiz'de bitişik yazılır: \"porquê\"."
+  pt: '«Por quê» şapkasını yalnızca cümlecik sonunda alır. Portekiz''de bitişik yazılır: "porquê".'
   ja: Türkçedeki gibi «理由», yani neden istenir. «もらえますか», açıklamayı bir iyilik olarak alıp alamayacağınızı sorar.
 call-when-finish:
   from: 388cec
   labels: ben (arayan) | aramak | -ince | ben (bitiren) | bitirmek
   keywords: telefon, işim bitince, sonra, iş çıkışı, haber veririm
-  glosses: "future = geniş-zaman | on = ön-ek | fr:finished = bitirmiş | ja/終わったら = bitince : bitmek + -ince"
+  glosses: 'future = geniş-zaman | on = ön-ek | fr:finished = bitirmiş | ja/終わったら = bitince : bitmek + -ince'
   en: İki eylem de gelecektedir ama yalnızca temel cümle "will" alır. «When» ardından geniş zamandaki «finish» geleceği anlatır.
   tr: Avrupa dillerindeki bağlacın yerinde «-ince» eki vardır ve yan cümle başa gelir. Kişi ile zaman yalnızca «ararım» kelimesinden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «termine». "Cuando termino" bir alışkanlığı anlatırdı.'
