@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '../hooks/usePalette';
 import {discPath} from '../utils/discPath';
+import {Path, Svg} from './shapes';
 
 // Strokes on a 24-point square.
 const SHAPES = {

@@ -1,5 +1,5 @@
-import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '../hooks/usePalette';
+import {Path, Svg} from './shapes';
 
 // Three words above, three below, and a thread for each.
 const STRANDS = [

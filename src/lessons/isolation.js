@@ -68,10 +68,10 @@ export const isolate = (scene, pick) => {
 export const isConceptLit = (isolation, conceptId) =>
   !isolation || isolation.conceptIds.includes(conceptId);
 
-/** A tapped word stays lit even if it has no concept. */
-export const isWordLit = (isolation, lang, {token, tokenIndex}) =>
+/** Whether a word or circle is lit. A tapped word is, even with no concept. */
+export const isItemLit = (isolation, lang, {token, tokenIndex, conceptId}) =>
   !isolation ||
-  token.conceptIds.some(id => isConceptLit(isolation, id)) ||
+  (token?.conceptIds ?? [conceptId]).some(id => isConceptLit(isolation, id)) ||
   (isolation.word?.lang === lang && isolation.word.tokenIndex === tokenIndex);
 
 /** Every word, circle and lesson of a scene. */

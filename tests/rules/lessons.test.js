@@ -10,7 +10,7 @@ import {
 import {
   everyPick,
   isolate,
-  isWordLit,
+  isItemLit,
   pickGap,
   pickRule,
   pickWord,
@@ -232,7 +232,7 @@ describe('isolation', () => {
       .slice(0, 3)
       .flatMap(({lang, tokens}) =>
         tokens.filter((token, tokenIndex) =>
-          isWordLit(isolate(scene, pick), lang, {token, tokenIndex}),
+          isItemLit(isolate(scene, pick), lang, {token, tokenIndex}),
         ),
       )
       .map(token => token.text)

@@ -1,6 +1,6 @@
 import {usePalette} from '../../../hooks/usePalette';
 import {discPath} from '../../../utils/discPath';
-import {Path, Svg} from '../picture/shapes';
+import {Path, Svg} from '../../../components/shapes';
 
 // Each sign in miniature: `words` as grey bars, and strokes in two threads' colours.
 const SIGNS = {

@@ -1,9 +1,8 @@
 import {memo} from 'react';
-import {DIMMED_OPACITY} from '../../../config/look';
 import {pickGap} from '../../../lessons/isolation';
 import {Box} from './lettering';
 
-const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
+const GapCircle = ({scene, row, item, type, colour, opacity, onPick}) => {
   const {conceptId, x, target} = item;
   const radius = type.circleRadius;
   const circle = {
@@ -28,7 +27,7 @@ const GapCircle = ({scene, row, item, type, colour, isLit, onPick}) => {
     position: 'absolute',
     ...row.target,
     ...target,
-    opacity: isLit ? 1 : DIMMED_OPACITY,
+    opacity,
   };
   return (
     <Box button={button} style={box}>

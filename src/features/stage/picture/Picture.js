@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import {DIMMED_OPACITY} from '../../../config/look';
 import {useThreadColours} from '../../../hooks/usePalette';
-import {isConceptLit, isWordLit} from '../../../lessons/isolation';
+import {isItemLit} from '../../../lessons/isolation';
 import GapCircle from './GapCircle';
+import {Dimming} from './lettering';
 import Threads from './Threads';
 import Word from './Word';
 
@@ -21,29 +23,29 @@ const Picture = ({scene, layout, isolation, onPick}) => {
         isStill={!onPick}
       />
       {rows.flatMap((row, rowIndex) =>
-        row.items.map(item =>
-          item.token ? (
-            <Word
-              key={`${row.lang}-${item.tokenIndex}`}
-              layout={layout}
-              rowIndex={rowIndex}
-              item={item}
-              isLit={isWordLit(isolation, row.lang, item)}
-              onPick={onPick}
-            />
-          ) : (
-            <GapCircle
-              key={`${row.lang}-${item.conceptId}`}
-              scene={scene}
-              row={row}
-              item={item}
-              type={layout.type}
-              colour={colours[item.conceptId]}
-              isLit={isConceptLit(isolation, item.conceptId)}
-              onPick={onPick}
-            />
-          ),
-        ),
+        row.items.map(item => (
+          <Dimming
+            key={`${row.lang}-${item.tokenIndex ?? item.conceptId}`}
+            opacity={isItemLit(isolation, row.lang, item) ? 1 : DIMMED_OPACITY}>
+            {item.token ? (
+              <Word
+                layout={layout}
+                rowIndex={rowIndex}
+                item={item}
+                onPick={onPick}
+              />
+            ) : (
+              <GapCircle
+                scene={scene}
+                row={row}
+                item={item}
+                type={layout.type}
+                colour={colours[item.conceptId]}
+                onPick={onPick}
+              />
+            )}
+          </Dimming>
+        )),
       )}
     </View>
   );

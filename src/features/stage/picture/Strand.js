@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {linkPath, tiePath, underlinePath} from '../../../alignment/paths';
 import {usePalette} from '../../../hooks/usePalette';
-import {Path} from './shapes';
+import {Path} from '../../../components/shapes';
 
 const DOTTED_WEIGHT = 0.62;
 const CASING = 3.4;

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {marksFor} from '../../../alignment';
 import {DIMMED_OPACITY} from '../../../config/look';
 import {isConceptLit} from '../../../lessons/isolation';
-import {Group, Path, Svg} from './shapes';
+import {Group, Path, Svg} from '../../../components/shapes';
 import Strand from './Strand';
 
 const MARK_OPACITY = 0.2;

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {DIMMED_OPACITY} from '../../../config/look';
 import {useTranslator} from '../../../hooks/useTranslator';
 import {pickWord} from '../../../lessons/isolation';
 import {linkedWords, shownGloss} from '../../../lessons/naming';
@@ -28,7 +27,7 @@ const boxRound = (row, {target}, centre, halfWidth) => {
 };
 
 /** A word on its own is a single Text, since eight rows have forty of them. */
-const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
+const Word = ({layout: {rows, type}, rowIndex, item, opacity, onPick}) => {
   const t = useTranslator();
   const row = rows[rowIndex];
   const {lang} = row;
@@ -42,7 +41,6 @@ const Word = ({layout: {rows, type}, rowIndex, item, isLit, onPick}) => {
     hint: links ? t('stage.linksTo', {links}) : shownGloss(token),
     onPress: event => onPick(event, pickWord(lang, tokenIndex)),
   };
-  const opacity = isLit ? 1 : DIMMED_OPACITY;
   const wordLine = (style, lineButton) => (
     <Line
       bold

@@ -1,3 +1,4 @@
+import {cloneElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import {useScreenReader} from '../../../store/screenReaderStore';
@@ -12,6 +13,10 @@ const asButton = button =>
     accessibilityLanguage: button.lang,
     onPress: button.onPress,
   };
+
+/** Hands its one child an `opacity`, since a view round each word would double them. */
+export const Dimming = ({opacity, children}) =>
+  cloneElement(children, {opacity});
 
 /** A placed box that centres what it holds. */
 export const Box = ({button, testID, style, children}) =>

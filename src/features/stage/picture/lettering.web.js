@@ -62,3 +62,8 @@ export const Line = ({
 
 export const Box = ({button, testID, style, children}) =>
   element(button, testID, {...COLUMN, ...style}, children);
+
+/** An element of its own, so that a tap renders no word again. */
+export const Dimming = ({opacity, children}) => (
+  <div style={{opacity}}>{children}</div>
+);
