@@ -4,7 +4,7 @@ import {attempt} from './ContentError.mjs';
 import {checkGlyphs, subsetFonts} from './fonts.mjs';
 import {countCrossings, indexRules} from './libraryIndexes.mjs';
 import {readStrings} from './readSource.mjs';
-import {searchEntry, sentencesOf} from './searchData.mjs';
+import {compileSearchData, sentencesOf} from './searchData.mjs';
 
 // One record on each line keeps both the files and their diffs small.
 const jsonLines = records =>
@@ -64,9 +64,8 @@ export const buildOutput = async (
       ),
     ],
     ['crossings', `${JSON.stringify(countCrossings(phrases))}\n`],
-    // Both follow the order of the phrases, and within one of the languages.
+    // In the order of the phrases, and within one of the languages.
     ['sentences', jsonLines(phrases.map(sentencesOf))],
-    ['searchIndex', jsonLines(phrases.map(searchEntry))],
   ];
   const textOf = isJapaneseOnly =>
     data
@@ -84,6 +83,11 @@ export const buildOutput = async (
   );
   return new Map([
     ...data.map(([name, text]) => [`src/data/${name}.json`, Buffer.from(text)]),
+    // Kept out of the fonts: a keyword's kanji show only to those who type them.
+    [
+      'src/data/searchData.json',
+      Buffer.from(await compileSearchData(themes, translations)),
+    ],
     [
       'src/data/packLoaders.js',
       Buffer.from(loaderTable(packs.map(([name]) => name))),

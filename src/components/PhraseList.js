@@ -3,10 +3,10 @@ import {StyleSheet} from 'react-native';
 import ListCell from './ListCell';
 
 // FlashList holds the first visible row in place by default, which would hide
-// a new favourite or a better search result above it.
+// a new favourite above it.
 const FOLLOW_THE_DATA = {disabled: true};
 
-// Rows are cheap to draw, and a keystroke redraws all that are mounted.
+// Rows are cheap to draw, and a change redraws all that are mounted.
 const DRAWN_AHEAD = 100;
 
 const PhraseList = props => (

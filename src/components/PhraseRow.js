@@ -13,8 +13,11 @@ import LanguageTag from './LanguageTag';
 import {spokenIn} from './spokenIn';
 import Touchable from './Touchable';
 
-/** A phrase in a list. It opens the Stage, or the Pro screen if it is locked. */
-const PhraseRow = ({phraseId, matchedLang, style}) => {
+/**
+ * A phrase in a list. It opens the Stage, or the Pro screen if it is locked.
+ * A search result adds what matched: a language, and perhaps a `keyword`.
+ */
+const PhraseRow = ({phraseId, matchedLang, romanization, keyword, style}) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const baseLang = useSettings(state => state.baseLang);
@@ -27,6 +30,8 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
   const details = [
     matchedLang && t.languageTitle(matchedLang),
     match,
+    romanization,
+    keyword,
     locked && t('common.locked'),
   ];
 
@@ -52,6 +57,16 @@ const PhraseRow = ({phraseId, matchedLang, style}) => {
         {match && (
           <AppText size={14} tone="quiet" lang={matchedLang}>
             {match}
+          </AppText>
+        )}
+        {romanization && (
+          <AppText size={14} tone="quiet">
+            {romanization}
+          </AppText>
+        )}
+        {keyword && (
+          <AppText bold size={14} tone="quiet" lang={matchedLang}>
+            {keyword}
           </AppText>
         )}
       </View>

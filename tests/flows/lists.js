@@ -52,6 +52,20 @@ export default flow => {
     );
   });
 
+  flow(
+    'a result shows its keyword, and Japanese its romanization',
+    async app => {
+      await app.launch();
+      await app.tap('tab-library');
+      await app.type('search-field', 'the bill');
+      await app.reads('phrase-bring-check', 'Can you bring the check?');
+      await app.reads('phrase-bring-check', 'bill');
+      await app.type('search-field', 'えき どこ');
+      await app.reads('phrase-where-station', '駅はどこですか');
+      await app.reads('phrase-where-station', 'eki wa doko desu ka');
+    },
+  );
+
   flow('a phrase in the Library opens on the Stage', async app => {
     await app.launch({settings: {baseLang: 'de'}});
     await app.tap('tab-library', 'theme-food');

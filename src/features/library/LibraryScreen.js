@@ -1,34 +1,25 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
-import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
 import TitleBar from '../../components/TitleBar';
 import {useTranslator} from '../../hooks/useTranslator';
+import LibraryList from './LibraryList';
 import SearchField from './SearchField';
-import SearchResults from './SearchResults';
-import ThemeList from './ThemeList';
+import {usePrepareSearch} from './useSearch';
 
 const LibraryScreen = () => {
   const t = useTranslator();
   const [query, setQuery] = useState('');
-  const [openThemeIds, setOpenThemeIds] = useState([]);
-  const toggleTheme = id =>
-    setOpenThemeIds(open =>
-      open.includes(id) ? open.filter(each => each !== id) : [...open, id],
-    );
+  // The letter shows first, and the next key can interrupt its results.
+  const listedQuery = useDeferredValue(query.trim());
+  usePrepareSearch();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Page aboveTabs>
         <TitleBar title={t('tab.library')} />
         <SearchField query={query} onChange={setQuery} />
-        <ListCard>
-          {query.trim() ? (
-            <SearchResults query={query} onClear={() => setQuery('')} />
-          ) : (
-            <ThemeList openThemeIds={openThemeIds} onToggle={toggleTheme} />
-          )}
-        </ListCard>
+        <LibraryList query={listedQuery} onChangeQuery={setQuery} />
       </Page>
     </KeyboardAvoidingView>
   );

@@ -1,0 +1,55 @@
+import {expect} from '@playwright/test';
+import THEMES from '../../src/data/themes.json';
+import {withChecks} from '../support/withChecks';
+import {createBrowserDriver} from './browserDriver';
+import {test} from './serveBuild';
+
+const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
+
+test('the last result can be scrolled to, and a new query starts at the top', async ({
+  page,
+  appUrl,
+}) => {
+  const app = appAt(page, appUrl);
+  const {phraseIds} = THEMES.find(theme => theme.id === 'greetings');
+  await app.launch();
+  await app.tap('tab-library');
+  await app.type('search-field', 'greetings');
+  await app.byId('phrase-good-morning').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(app.byId(`phrase-${phraseIds.at(-1)}`)).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass();
+
+  await app.type('search-field', 'weather');
+  await expect(app.byId('phrase-weather-tomorrow')).toBeInViewport();
+});
+
+test('search loads only with the Library, says if it cannot, and retries', async ({
+  page,
+  appUrl,
+}) => {
+  const app = appAt(page, appUrl);
+  let requests = 0;
+  let isCutOff = true;
+  await page.route(/\.js$/, async route => {
+    const response = await route.fetch();
+    const isSearch = /japaneseWords|fuzzyGet/.test(await response.text());
+    requests += Number(isSearch);
+    await (isSearch && isCutOff ? route.abort() : route.fulfill({response}));
+  });
+  await app.launch();
+  await app.shows('token-en-0');
+  await page.waitForLoadState('networkidle');
+  expect(requests).toBe(0);
+
+  await app.tap('tab-library');
+  await app.type('search-field', 'the bill');
+  await app.says('could not be loaded');
+  isCutOff = false;
+  await app.tap('retry-load');
+  await app.shows('phrase-bring-check');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
