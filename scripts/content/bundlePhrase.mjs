@@ -44,7 +44,6 @@ const bundleRow = ({words, rendering, glosses, patterns}, concepts) => ({
   order: orNothing(patterns.order),
   gapPatterns: orNothing(patterns.gaps) && Object.fromEntries(patterns.gaps),
   subjectId: patterns.subjectId,
-  verbId: patterns.verbId,
 });
 
 /** A checked phrase as the app reads it, in English. */

@@ -57,14 +57,13 @@ const mergeValues = (scene, {lang, conceptId, spots: [spot]}, t) => {
   };
 };
 
-const gapValues = (scene, {lang}, t) => {
-  const {verbId} = rowIn(scene, lang);
-  return {verb: verbId && t.quoted(nameOf(scene, verbId))};
-};
+const VALUES = {crossing: crossingValues, merge: mergeValues};
 
-const VALUES = {crossing: crossingValues, merge: mergeValues, gap: gapValues};
-
-const keyOf = (scene, {kind, pattern, lang, conceptId}) => {
+const keyOf = (scene, {kind, pattern, lang, conceptId}, t) => {
+  // In the reader's own language, a helper's meaning would only repeat it.
+  if (pattern === 'helper-person' && lang === t.lang) {
+    return 'rule.helper-person.own';
+  }
   if (pattern) {
     return pattern.endsWith('-ending') && pattern !== 'be-ending'
       ? 'rule.endings'
@@ -78,9 +77,9 @@ const keyOf = (scene, {kind, pattern, lang, conceptId}) => {
 /** A cause in one sentence, said of `inLanguages`: "in Spanish and Italian". */
 export const causeSentence = (scene, cause, inLanguages, t) =>
   t.capitalised(
-    t(keyOf(scene, cause), {
+    t(keyOf(scene, cause, t), {
       in: inLanguages,
       concept: t.quoted(nameOf(scene, cause.conceptId)),
-      ...VALUES[cause.kind](scene, cause, t),
+      ...VALUES[cause.kind]?.(scene, cause, t),
     }),
   );

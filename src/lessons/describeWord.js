@@ -17,7 +17,7 @@ const linkSentence = (scene, row, token, conceptId, t) => {
   const name = nameOf(scene, conceptId);
   if (row.heads?.[conceptId] !== undefined) {
     const whole = wordsOf(row, conceptId);
-    return sameWords(whole, name)
+    return row.lang === t.lang || sameWords(whole, name)
       ? t('word.partOfItself', {whole: t.quoted(whole)})
       : t('word.partOf', {whole: t.quoted(whole), concept: t.quoted(name)});
   }

@@ -126,6 +126,7 @@ test.each([
   ['no-meat', ['en', 'es'], 'crossing', ['es not-before']],
   ['lost-passport', ['en', 'de'], 'crossing', ['de second-verb-last']],
   ['lost-passport', ['en', 'it'], 'merge', ['it helper-person']],
+  ['my-wife', ['en', 'ja'], 'crossing', ['ja predicate-last']],
   ['miss-you', ['en', 'fr'], 'crossing', ['fr turned-round']],
   ['where-station', ['en', 'tr'], 'gap', ['tr no-be', 'tr no-article']],
   [

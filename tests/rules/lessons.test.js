@@ -62,7 +62,7 @@ describe('a tapped word', () => {
     const {parts, lessons} = tap('lost-passport', ['en', 'it'], 'it', 'Ho');
     expect(parts.map(part => part.meaning)).toEqual(['I', 'have']);
     expect(lessons[0].text).toBe(
-      'In Italian, “ho” is “have”, the helper of “perso”, in the form for “I”.',
+      'In Italian, “ho” is “have”, the helper of “perso”, and needs no separate word for “I”.',
     );
   });
 
@@ -149,7 +149,7 @@ describe('the lessons of a scene', () => {
     [
       'wear-sunscreen',
       ['en', 'fr'],
-      'In French, “pas” comes after the verb that it denies.',
+      'In French, “pas” comes after the verb here.',
     ],
     [
       'to-airport',

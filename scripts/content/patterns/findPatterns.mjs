@@ -1,6 +1,6 @@
 import {ORDER_PATTERNS} from '../../../src/alignment/patterns.js';
 import {refuse} from '../ContentError.mjs';
-import {gapPattern, verbInsteadOf} from './gapPattern.mjs';
+import {gapPattern} from './gapPattern.mjs';
 import {mergePattern} from './mergePattern.mjs';
 import {ADVERB_ORDER} from './adverbOrder.mjs';
 import {ARGUMENT_ORDER} from './argumentOrder.mjs';
@@ -68,10 +68,6 @@ export const findPatterns = (lang, row, concepts, exceptList) => {
       isTurned || (subject && sentence.usualRole(subject) === 's')
         ? subject.id
         : undefined,
-    verbId: sentence.nodes
-      .filter(node => node.gap && node.name === 'be')
-      .map(be => verbInsteadOf(sentence, be))
-      .find(Boolean)?.id,
   };
   const idle = [...excepted].find(pattern => !withdrawn.has(pattern));
   if (idle) {

@@ -50,7 +50,7 @@ const needlessPattern = (row, node) => {
 };
 
 /** The verb that says what other rows say with "be" and another word. */
-export const verbInsteadOf = (row, be) =>
+const verbInsteadOf = (row, be) =>
   row
     .childrenOf(be)
     .find(

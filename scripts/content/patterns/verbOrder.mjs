@@ -35,6 +35,10 @@ const closing = (row, node, top = node) => {
     : [];
 };
 
+// Japanese grammar does not count these as verbs.
+const isCopula = node =>
+  /^(です|でした|だ|だった|でしょう)$/.test(node.word.text);
+
 const closingVerbs = row =>
   hosts(row, row.isVerbFinal ? row.withRole('v', 'aux') : []).flatMap(node => {
     const owner = row.ownerOf(node);
@@ -57,26 +61,35 @@ const endsSentence = (row, verb) =>
         !partsOf(row, verb, 'link').length),
   );
 
+const closingPredicates = row =>
+  hosts(row, row.withRole('c'))
+    .filter(node => row.isVerbFinal && !node.asks)
+    .flatMap(node => {
+      const owner = row.ownerOf(node);
+      if (node === row.root) {
+        return closing(row, node);
+      }
+      return !owner ||
+        (owner.name === 'be' && (!owner.word || owner.at <= node.at + 1))
+        ? closing(row, node, owner)
+        : [];
+    });
+
 export const VERB_ORDER = {
   'verb-last': row =>
-    closingVerbs(row).filter(({node}) => endsSentence(row, node)),
+    closingVerbs(row).filter(
+      ({node}) => !isCopula(node) && endsSentence(row, node),
+    ),
 
   'verb-after': row =>
-    closingVerbs(row).filter(({node}) => !endsSentence(row, node)),
+    closingVerbs(row).filter(
+      ({node}) => !isCopula(node) && !endsSentence(row, node),
+    ),
 
-  'predicate-last': row =>
-    hosts(row, row.withRole('c'))
-      .filter(node => row.isVerbFinal && !node.asks)
-      .flatMap(node => {
-        const owner = row.ownerOf(node);
-        if (node === row.root) {
-          return closing(row, node);
-        }
-        return !owner ||
-          (owner.name === 'be' && (!owner.word || owner.at <= node.at + 1))
-          ? closing(row, node, owner)
-          : [];
-      }),
+  'predicate-last': row => [
+    ...closingPredicates(row),
+    ...closingVerbs(row).filter(({node}) => isCopula(node)),
+  ],
 
   'second-verb-last': row =>
     row
