@@ -16,10 +16,10 @@ turn-left:
   keywords: kavşak, sapmak, sokak, taksi, şoför
   glosses: you = siz | off = ön-ek | through = -den | en/Turn = dönün | es/Gire = dönün | fr/Tournez = dönün | it/Giri = dönün | pt/Vire = dönün | ja/曲がって = dönün
   en: «Left», fiili edatsız izler. Türkçenin tersine önce yön, en sonda yer söylenir.
-  tr: Avrupa dilleri "köşede" der; Türkçede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
+  tr: Buradaki Avrupa dilleri "köşede" der; bu Türkçe cümlede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
   es: «Esquina», sokak köşesi gibi dış köşedir. Odanın iç köşesine "rincón" denir.
   de: '"Abbiegen" (sapmak) fiili ikiye ayrılır; yer de yön de iki parçanın arasında kalır.'
-  fr: «À gauche» artikel almaz. «Coin» köşe demektir; İngilizcedeki madeni parayla ilgisi yoktur.
+  fr: «À gauche» artikel almaz. «Coin» köşe demektir; İngilizcedeki gibi madeni para anlamına gelmez.
   it: «Giri» kibar emirdir; arkadaşa "gira" denir. «Angolo» hem köşe hem açıdır.
   pt: 'İki küçük kelimede birer artikel gizlidir: «à», "a" ile "a"; «na» ise "em" ile "a" kaynaşmasıdır.'
   ja: Hareket fiiliyle «を» nesneyi değil, "köşeden" sözündeki gibi geçilen yeri gösterir.
@@ -29,7 +29,7 @@ far-from-here:
   keywords: mesafe, yakın mı, ne kadar uzak, yürüme mesafesi, yol
   glosses: lies = kalır
   en: «Far» en çok sorularda ve olumsuz cümlelerde kullanılır. Olumlu yanıt çoğu kez "it's a long way" olur.
-  tr: Avrupa dillerindeki edatın yerinde, "bura" kelimesine gelen «-dan» vardır. Özne de fiil de gerekmez.
+  tr: Buradaki Avrupa dillerindeki edatın yerinde, "bura" kelimesine gelen «-dan» vardır. Özne de fiil de gerekmez.
   es: «Queda», "uzakta mı kalıyor?" sorusundaki gibi "kalır" demektir ve yer bildirir. "Está" da olur.
   de: «Weit» burada uzaklığı ölçer. İngilizce "wide" kelimesine benzese de geniş bir cadde için "breit" denir.
   fr: '"Ce" de "de" de ünlüden önce e''sini yitirir; böylece beş kelime üç kelime gibi söylenir.'
@@ -41,11 +41,11 @@ am-lost:
   labels: ben | olmak | kaybolmuş
   keywords: yolumu kaybettim, yardım, harita, neredeyim, yolu şaşırdım
   en: «Lost», içinde bulunduğunuz durumdur. «'m» düşerse "I lost", "yenildim" demek olur.
-  tr: Birçok dil "kaybolmuş durumdayım" der; Türkçe tek fiille olayı bildirir. Aynı fiil anahtarlar için de kullanılır.
+  tr: İngilizce ve İspanyolca "kaybolmuş durumdayım" der; Türkçe tek fiille olayı bildirir. Aynı fiil anahtarlar için de kullanılır.
   es: Kadınlar "perdida" der. "Me perdí" (kayboldum) da aynı ölçüde yaygındır.
-  de: '«Ver-», ters giden bir eylemi gösterir: yürürken yolu şaşırmışsınızdır. Arabadaysanız "verfahren" denir.'
+  de: '«Ver-» burada ters giden bir eylemi gösterir: yürürken yolu şaşırmışsınızdır. Arabadaysanız "verfahren" denir.'
   fr: «Suis» ile kaybolmuşsunuzdur; "j'ai perdu" ise "yenildim" demektir. Kadınlar "perdue" yazar.
-  it: İtalyanca "kendimi kaybettim" der ama yalnızca yolu kasteder. Dönüşlü fiiller geçmişi "olmak" ile kurar. Kadınlar "persa" der.
+  it: İtalyanca "kendimi kaybettim" der ama burada yolunu şaşırmayı kasteder. Dönüşlü fiiller geçmişi "olmak" ile kurar. Kadınlar "persa" der.
   pt: Konuşurken «estou» çoğu kez "tô" diye kısalır. Kadınlar "perdida" der.
   ja: «道に», şaşırdığınız şeyin yol olduğunu belli eder. Fiil tek başına "kararsız kaldım" anlamına gelebilir.
 go-straight:
@@ -53,8 +53,8 @@ go-straight:
   labels: gitmek | düz
   keywords: ileri, doğru, devam edin, sapmadan, düz gitmek
   glosses: you = siz | all = tam | en/Go = gidin | de/Gehen = gidin | fr/Allez = gidin | it/Vada = gidin | ja/行って = gidin
-  en: «Ahead» yalnızca «straight» kelimesini pekiştirir ve atılabilir. İngilizler çoğu kez "straight on" der.
-  tr: Başka diller pekiştirmek için ayrı bir kelime ekler. Türkçe «-düz» kelimesinin başını «düm-» diye yineler.
+  en: «Ahead» burada «straight» kelimesini pekiştirir ve atılabilir. İngilizler çoğu kez "straight on" der.
+  tr: İngilizce ve Fransızca pekiştirmek için ayrı bir kelime ekler. Türkçe «-düz» kelimesinin başını «düm-» diye yineler.
   es: 'Son ünlüye dikkat edin: «derecho» düz, "a la derecha" sağa demektir. İspanya''da "todo recto" denir.'
   de: «Gehen», dinleyenin yürüdüğünü varsayar. Sürücüye "fahren Sie geradeaus" deyin.
   fr: «Droit» kelimesindeki t okunmaz. "À droite" sözündeki gibi t duyuyorsanız sizi sağa gönderiyorlardır.
@@ -67,20 +67,20 @@ show-on-map:
   keywords: konum, işaret etmek, nerede, güzergâh, kroki
   glosses: me = bana | you = siz | en/Show = gösterin | de/Zeigen = gösterin | fr/Montrez = gösterin | it/mostri = gösterin | pt/mostre = gösterin | ja/教えて = öğretin
   en: Gösterilecek şey, Türkçedeki gibi söylenmez. «Me», onu görecek olan kişidir.
-  tr: İngilizcedeki "in", "on" ve "at" edatlarına karşılık tek bir «-da» vardır. «Bana» ve harita, Avrupa dillerinin tersine fiilden önce gelir.
+  tr: İngilizcedeki "on" edatının işini «-da» görür. «Bana» ve harita, İngilizcedekinin tersine fiilden önce gelir.
   es: «-me» emrin sonuna bitişir. «Mapa», a ile bitse de erildir.
-  de: Almanca, göstermek fiiline bir nesne ister; bu yüzden «es» eklenir. «Karte» kart, bilet ya da menü de olabilir.
+  de: 'Almanca burada gösterilecek şeyi de söyler: «es» (onu). «Karte» kart, bilet ya da menü de olabilir.'
   fr: Emirden sonra "me", «moi» olur. Şehir haritasına «plan», bölge haritasına "carte" denir.
   it: Zamirler kibar emirden önce gelir; "mi", «lo» önünde «me» olur.
   pt: Brezilyalılar cümleye rahatça «me» ile başlar. Portekiz'de "mostre-me" denir.
-  ja: Yol tarif etmek "öğretmek"tir; «で» haritayı araç yapar. "Misete" yalnızca bir şeyi görmek istediğinizi söylerdi.
+  ja: Yol tarif etmek, "öğretmek" anlamına da gelen fiille söylenir; «で» haritayı araç yapar. "Misete" ise bir şeyi görmek istediğinizi söylerdi.
 how-to-beach:
   from: 91e6fb
   labels: nasıl | ben | ulaşmak | -e | artikel | plaj
   keywords: sahil, deniz, kumsal, yol, ulaşım, nasıl gidilir
   glosses: would = geniş-zaman
   en: «Get to», "ulaşmak" demektir. Yürüyerek de olsa araçla da olsa yolu sorar.
-  tr: Avrupa dillerinde başa gelen «nasıl», fiilin yanında kalır; varış yeri, «plaja», öne geçer. "Plaj", Fransızca "plage" kelimesinden gelir.
+  tr: İngilizcede soru kelimesi baştadır; Türkçede «nasıl» fiilin yanında kalır; varış yeri, «plaja», öne geçer. "Plaj", Fransızca "plage" kelimesinden gelir.
   es: İspanyolca nasıl "vardığınızı" sorar. "¿Cómo se llega?" (nasıl gidilir?) da aynı ölçüde yaygındır.
   de: Almanca, ikinizin de bulunmadığı bir yere bile nasıl "geleceğinizi" sorar.
   fr: «Comment» ile yalın mastar tam bir sorudur; kimseyi anmak gerekmez.
@@ -93,7 +93,7 @@ can-walk:
   keywords: yaya, yayan, yürüme mesafesi, yakın mı, uzak mı
   glosses: would = geniş-zaman | get = ulaşmak | there = oraya | walking = yürüyerek | ja/行けます = gidebilir
   en: Otobüs ve araba "by" alır; yürümek ise çoğulsuz ve artikelsiz «on foot» olur. Daha kısası "can I walk there?" sorusudur.
-  tr: Avrupa dilleri "ayakla" der; Türkçe, Japonca gibi fiil kullanır ve «-yerek» ekler. "Ben", soru ekinin üzerindedir.
+  tr: Buradaki Avrupa dilleri "ayak" kelimesini kullanır; Türkçe, Japonca gibi fiil kullanır ve «-yerek» ekler. "Ben", soru ekinin üzerindedir.
   es: Taşıtlar "en" alır ama yürümek «a pie» olur. Birçok Latin Amerikalı "ir caminando" (yürüyerek gitmek) der.
   de: «Gehen» zaten yürümeyi düşündürür; «zu Fuß» otobüs ya da taksi istemediğinizi vurgular.
   fr: «Aller» bir varış yeri ister; küçük «y» (oraya) onun yerini tutar.
@@ -105,8 +105,8 @@ atm-nearby:
   labels: var olmak | dolgu özne | bir | ATM | yakında
   keywords: bankamatik, para çekmek, nakit, banka, civarda
   glosses: has = sahip | de:the = art. | money-machine = bankamatik | it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/es = o | en/there = dolgu-özne
-  en: «There» bir yeri göstermez; yalnızca "var mı" diye sorar. «ATM», "automated teller machine" sözünün kısaltmasıdır.
-  tr: 'Birçok dil "var" demek için birkaç kelimelik bir kalıp kullanır. Türkçede «var mı» yeter; yanıt da tek kelimedir: «var» ya da "yok".'
+  en: «There» burada bir yeri göstermez; «is» ile birlikte "var mı" diye sorar. «ATM», "automated teller machine" sözünün kısaltmasıdır.
+  tr: 'İngilizce, Almanca ve Fransızca "var" demek için birkaç kelimelik bir kalıp kullanır. Türkçede «var mı» yeter; yanıt da tek kelimedir: «var» ya da "yok".'
   es: «Hay», tek kelimeyle "var" demektir. «Cajero», "cajero automático" sözünün kısasıdır; kasiyer de olabilir.
   de: Almanca "var mı" yerine, kelimesi kelimesine "o veriyor mu" diye sorar. «In der Nähe», tam olarak "yakında" demektir.
   fr: «Il y a» (o orada sahiptir), Fransızcanın "var" sözüdür. «Distributeur», "distributeur de billets" sözünün kısasıdır.
@@ -119,7 +119,7 @@ second-street:
   keywords: cadde, sapak, dönmek, yol, güzergâh
   glosses: you = siz | en/Take = alın | es/Tome = alın | de/Nehmen = alın | fr/Prenez = alın | it/Prenda = alın | pt/Pegue = alın | ja/入って = girin
   en: Sokağı «take» (almak), oraya sapıp devam etmektir. «Second», "two" (iki) kelimesine hiç benzemez.
-  tr: Avrupa dillerinde sokak "alınır"; Türkçede ona girilir. «İkinci» de, birçok dilin tersine, düzenli biçimde "iki" sayısından türer.
+  tr: Buradaki Avrupa dillerinde sokak "alınır"; Türkçede ona girilir. «İkinci» de, İngilizce "second" kelimesinin tersine, düzenli biçimde "iki" sayısından türer.
   es: «Tome» her yerde güvenlidir. İspanya'da "coja" da denir; ama bu fiil Latin Amerika'nın çoğunda müstehcendir.
   de: «Zweite», "zwei" (iki) ile "-inci" karşılığı «-te» ekinden oluşur. «Straße» kelimesindeki ß, uzun ünlüden sonra gelen s'dir.
   fr: «Deuxième», "deux" (iki) ile «-ième» ekinden oluşur. Çoğu sıfatın tersine isimden önce gelir.
@@ -136,7 +136,7 @@ on-your-right:
   es: «Su» kibar "sizin"dir ama "onun" da olabilir. "A mano derecha" (sağ kolda) dendiğini de duyarsınız.
   de: '«Rechts» tek başına "sağda" demektir. Taraf size ait değildir, sizden ölçülür: «von Ihnen».'
   fr: «Sur votre droite», yol üstünde yanından geçeceğiniz bir şeye uyar. «Droite» kelimesindeki t'yi okuyun.
-  it: İyelik kelimesi yanında artikel de getirir; böylece yalın "a destra", «alla Sua destra» olur.
+  it: İyelik kelimesi burada artikelle kullanılır; böylece yalın "a destra", «alla Sua destra» olur.
   pt: Dinleyen kim olursa olsun «sua», dişil «direita» kelimesine uyar. Eril "direito" ise hak demektir.
   ja: «右手» aslında sağ eldir. Yol tarifinde, "sağ kolda" gibi, dinleyenin sağ tarafını anlatır.
 cross-bridge:
@@ -151,14 +151,14 @@ cross-bridge:
   fr: '"Karşıya" anlamı fiilin içindedir; «-ez» eki emri kibarlaştırır. «Pont» kelimesindeki t okunmaz.'
   it: Fiil, "attraverso" (içinden, bir uçtan bir uca) ile akrabadır. «Ponte», iki tatili birleştiren köprü izni de demektir.
   pt: 'Köprü İspanyolca, Fransızca ve İtalyancada eril, Portekizcede ise dişildir: «a ponte».'
-  ja: «橋» de yemek çubuğu da "hashi" okunur. Konuşmada ikisini yalnızca ses perdesi ayırır.
+  ja: «橋» de yemek çubuğu da "hashi" okunur. Konuşmada ikisini ses perdesi ve bağlam ayırır.
 behind-church:
   from: bfb912
   labels: o | olmak | arkasında | artikel | kilise
   keywords: arka taraf, gerisinde, katedral, konum, ardında
   glosses: back = arka
   en: «Behind» tek kelimedir; karşıtı "in front of" (önünde) sözünün tersine "of" almaz.
-  tr: 'Avrupa dillerindeki edatın yerinde, Japoncadaki gibi bir isim tamlaması vardır: «kilisenin arkasında».'
+  tr: 'Buradaki Avrupa dillerindeki edatın yerinde, Japoncadaki gibi bir isim tamlaması vardır: «kilisenin arkasında».'
   es: «Detrás», yer adından önce «de» ister; tıpkı "-in arkasında" gibi. Birçok Latin Amerikalı "atrás de" der.
   de: «Kirche» dişildir; ama bir şeyin nerede olduğu söylenirken "die", «der» olur.
   fr: «Derrière» ismini "de" olmadan, doğrudan alır. İsim olarak "popo" demektir.
@@ -171,9 +171,9 @@ follow-me:
   keywords: bu taraftan, benimle gelin, izleyin, rehber, yol göstermek
   glosses: you = siz | en/Follow = izleyin | de/Folgen = izleyin | fr/Suivez = izleyin | it/segua = izleyin | pt/acompanhe = eşlik-edin | ja/ついてきて = takılıp-gelin
   en: Fiilden sonra "I", «me» olur. Görevliler bunun yerine çoğu kez "right this way" (bu taraftan) der.
-  tr: Avrupa dillerindeki tek fiil, Türkçede «takip» ile «edin» ikilisidir. Nesne de fiilden önce gelir.
+  tr: Buradaki Avrupa dillerindeki tek fiil, Türkçede «takip» ile «edin» ikilisidir. Nesne de fiilden önce gelir.
   es: «-me» eklenince kelime uzar; vurgu ilk hecede kalsın diye yazıda işaret konur.
-  de: 'Takip edilen kişi yönelme durumundadır: "mich" (beni) değil, her zaman «mir» (bana) denir.'
+  de: 'Takip edilen kişi yönelme durumundadır: "mich" (beni) değil, «mir» (bana) denir.'
   fr: 'Zamir emirden sonra gelir ve kısa çizgiyle bağlanır. Düz cümlede ise önce gelir: "vous me suivez".'
   it: «Prego», "buyurun" gibi davet eder ya da sunar. "Per favore" ise bir şey isterken kullanılır.
   pt: Görevliler kendilerine eşlik etmenizi ister; bu, "me siga" (beni izleyin) sözünden daha naziktir.
@@ -184,12 +184,12 @@ not-from-here:
   keywords: yabancıyım, turist, yabancısıyım, bilmiyorum, yerli
   glosses: 'tr/Buralı = Buralı : bura + -lı | not = değil'
   en: «Not», "am" fiilini yardımcı fiil olmadan izler. Yol tarif edemeyeceğinizi söylemenin olağan yolu budur.
-  tr: Avrupa dilleri "buradan değilim" der. Türkçe, "Ankaralı" kelimesindeki «-lı» ekini doğrudan "bura"ya getirir.
+  tr: Buradaki Avrupa dilleri "buradan değilim" der. Türkçe, "Ankaralı" kelimesindeki «-lı» ekini doğrudan "bura"ya getirir.
   es: Köken kimliğin parçasıdır; bu yüzden «soy» alır. "No estoy aquí", "burada değilim" demek olurdu.
-  de: 'Köken, «hier» ile «von» alır. Şehir ya da ülke adıyla "aus" kullanılır: "aus Berlin".'
+  de: 'Nereli olunduğu söylenirken «hier» önüne «von» gelir. Şehir ya da ülke adıyla "aus" kullanılır: "aus Berlin".'
   fr: Hızlı konuşmada «ne» kaybolur; "je suis pas" da "chuis pas" diye duyulur.
   it: Memleket «di» ile söylenir. Bir yerden gelmek ise "da" ister.
-  pt: «Sou», memleket gibi kalıcı gerçekler için kullanılan "olmak"tır. «Daqui» kelimesindeki d, "de" edatından kalan tek şeydir.
+  pt: «Sou», memleket gibi kalıcı nitelikler için kullanılan "olmak"tır. «Daqui» kelimesindeki d, "de" edatından kalan tek şeydir.
   ja: '"Bu civarın insanı değilim" dersiniz. «者», kendiniz için uygun, alçak gönüllü bir "kişi" sözüdür.'
 which-exit:
   from: 28d06d
@@ -197,20 +197,20 @@ which-exit:
   keywords: metro, istasyon, kapı, çıkmak, nereden çıkayım
   glosses: through = -den | en/take = almak | es/tomar = almak | de/nehmen = almak | fr/prendre = almak | it/prendere = almak | pt/pegar = almak
   en: «Which» bilinen seçenekler arasından sorar ve «exit» kelimesini de kendisiyle birlikte başa çeker.
-  tr: Avrupa dillerinde çıkış "alınır"; Türkçede kullanılır. «Hangi» varken soru eki gerekmez.
+  tr: Buradaki Avrupa dillerinde çıkış "alınır"; Türkçede kullanılır. «Hangi» varken soru eki gerekmez.
   es: İsimden hemen önce "hangi" genellikle «qué» olur. İngilizce "exit" kelimesine benzeyen "éxito" çıkış değil, başarıdır.
   de: «Ausgang» yayalar için çıkıştır. Otoyol çıkışına "Ausfahrt" denir.
   fr: «Quelle», dişil «sortie» kelimesine uyar. Bu isim de "çıkış" gibi, "sortir" (çıkmak) fiilinden türer.
-  it: «Devo», "zorundayım" demektir; ama soruda yalnızca öğüt ister. «Uscita» havalimanındaki kapı da olabilir.
+  it: «Devo», "zorundayım" demektir; ama bu soruda öğüt ister. «Uscita» havalimanındaki kapı da olabilir.
   pt: 'İşaret, «saída» kelimesini üç heceye böler: "sa-í-da". «Qual» iki cinsiyette de aynıdır.'
-  ja: '"-meli" karşılığı bir fiil yoktur; «-ばいい», "-sa iyi olur" demektir. «出口» ise "çıkış ağzı"dır.'
+  ja: Burada "-meli" karşılığı bir fiil kullanılmaz; «-ばいい», "-sa iyi olur" demektir. «出口» ise "çıkış ağzı"dır.
 wrong-way:
   from: 861f3f
   labels: biz | girmek (yola) | artikel | yanlış | yol
   keywords: kaybolduk, hata, yanlış saptık, güzergâh, yolu şaşırdık
   glosses: one = insan | of = -de
   en: Seçilebilecek birçok yanlış yol olsa da İngilizce belirli artikelle «the wrong road» der.
-  tr: 'Birçok dilde yanlış yol "alınır"; Türkçede ona girilir. "Biz" ise geçmiş zaman ekinden sonraki tek harftir: «-k».'
+  tr: 'İngilizce, Almanca ve Fransızcada yanlış yol "alınır"; Türkçede ona girilir. "Biz" ise geçmiş zaman ekinden sonraki tek harftir: «-k».'
   es: Yanılmak fiilin kendisidir; neyi şaşırdığınızı «de» söyler. Yanlış otobüs ya da numara için de kullanılır.
   de: «Falschen» hem "yanlış" hem "sahte" demektir. Sürücüler "wir sind falsch gefahren" (yanlış gittik) de der.
   fr: Asfaltı ne kadar iyi olursa olsun yanlış yol "kötü" yoldur. Doğru yol "la bonne route" olur.
@@ -223,7 +223,7 @@ where-are-we:
   keywords: kaybolduk, konum, harita, burası neresi, yer
   glosses: one = insan | ja/どこ = nere | en/are = -iz | de/sind = -iz
   en: Soruda «are», «we» zamirinin önüne geçer. «Now», bir süredir yolda olduğunuzu sezdirir.
-  tr: Avrupa dillerindeki özne ile fiilin yerinde «-yiz» vardır; ek doğrudan soru kelimesine gelir.
+  tr: İngilizce ve Almancadaki özne ile fiilin yerinde «-yiz» vardır; ek doğrudan soru kelimesine gelir.
   es: «Dónde», "no sé dónde" gibi dolaylı sorularda bile vurgu işareti alır. Meksika'da «ahora» çoğu kez "ahorita" olur.
   de: «Wo», İngilizce "who" (kim) kelimesine benzer ama "nerede" demektir. "Kim" ise "wer"dir.
   fr: Samimi Fransızcada «où» fiilden sonra kalır. Aslında "orada" demek olan «là», çoğu kez "şu an" anlamına gelir.
@@ -235,7 +235,7 @@ across-from-bank:
   labels: o | olmak | karşısında | -den | artikel | banka
   keywords: karşı taraf, tam karşısı, yolun karşısı, önünde, konum
   en: Aradaki caddeden söz edilmez. İngilizler "opposite the bank" der.
-  tr: 'Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «bankanın karşısında».'
+  tr: 'Buradaki Avrupa dilleri edat kullanır; Türkçe, Japonca gibi bir isim tamlaması kurar: «bankanın karşısında».'
   es: «Enfrente», genellikle yolun öbür yanında, "karşıda" demektir. «Del», "de" ile "el" kaynaşmasıdır.
   de: «Gegenüber», "karşı" ile "üzerinden" kelimelerini birleştirir. Konuşurken çoğu kez «von» eklenir; özenli yazıda atılır.
   fr: «En face de», yüz yüze demektir. Aynı kaldırımda, hemen önünde ise "devant" denir.
@@ -248,19 +248,19 @@ write-address:
   keywords: not etmek, sokak, kâğıt, kalem, taksi
   glosses: would = geniş-zaman | en/me = ben | pt/mim = ben
   en: «For me» bunu bir iyilik olarak ister. «Write» kelimesindeki w okunmaz; "write down" da aynı ölçüde yaygındır.
-  tr: 'Avrupa dillerindeki ayrı yeterlik fiili burada «-abil-» ekidir. O atılsa da rica aynı ölçüde kibardır: "yazar mısınız".'
+  tr: 'Buradaki Avrupa dillerindeki ayrı yeterlik fiili Türkçede «-abil-» ekidir. O atılsa da rica yine kibardır: "yazar mısınız".'
   es: «Dirección» hem adres hem yöndür. Yol tarifi için "indicaciones" isteyin.
   de: «Auf-», yazmaya "not etmek" anlamını katar. «Können» ile kullanılınca fiiline bitişik kalır.
   fr: Bizdeki "adres", «adresse» kelimesinden gelir. Bir şeyi not etmek için "noter" de yaygındır.
   it: «Scrivere» kelimesinde vurgu ilk hecededir. «Indirizzo» hem ev hem e-posta adresidir.
   pt: «Anotar» not etmek, "escrever" genel olarak yazmaktır. Portekiz'de ev adresine "morada" denir.
-  ja: «住所», "oturulan yer" demektir. Yalnızca ev adresi için kullanılır; e-posta adresine "adoresu" denir.
+  ja: «住所», "oturulan yer" demektir. Ev ya da iş yeri adresi için kullanılır; e-posta adresine "adoresu" denir.
 go-down-stairs:
   from: 51da1d
   labels: gitmek | aşağı | artikel | merdiven
   keywords: alt kat, basamak, aşağı inmek, yürüyen merdiven, bodrum
   glosses: you = siz | descend = inin | en/Go = gidin | de/Gehen = gidin
-  en: '"İnmek" tek fiil değildir: hareket «go» fiilinde, yön ise ayrı bir küçük kelimededir: «down».'
+  en: '"İnmek" burada iki kelimeyle söylenir: hareket «go» fiilinde, yön ise ayrı bir küçük kelimededir: «down».'
   tr: İngilizce ve Almancanın ayrıca söylediği "aşağı", fiilin içindedir. «-den» eki de çıkış noktasını değil, izlenen yolu gösterir.
   es: Yön, "inmek" gibi «baje» fiilinin içindedir; "bajo" (alçak) ile akrabadır. Yürüyen merdiven "escalera mecánica"dır.
   de: '«Treppe» tekildir: bütün merdiven. «Hin-», konuşandan uzaklaşmayı gösterir; konuşurken çoğu kez "runter" denir.'
@@ -287,9 +287,9 @@ road-leads:
   keywords: gidiyor, sokak, patika, güzergâh, varış yeri
   glosses: en/Where = nereye | fr/Où = nereye | it/Dove = nereye | de/Wohin = nereye | es/Adónde = nereye
   en: «Where» hem "nerede" hem "nereye" demektir; sona "to" eklemek isteğe bağlıdır.
-  tr: Avrupa dillerinde yol "götürür"; Türkçede, Japoncadaki gibi "çıkar". «Nereye» ile "nerede" ayrımı da her dilde yoktur.
+  tr: Yol İngilizce ve Almancada "götürür", Portekizcede "gider"; Türkçede ise Japoncadaki gibi "çıkar". «Nereye» yönü ekle gösterir.
   es: «Lleva», "taşır" anlamına da gelir. «Adónde», "nereye" gibi yönü içinde taşır; ayrı da yazılabilir.
-  de: 'Varış yeri sorulurken soru kelimesi «-hin» alır: nereye. Yalın "wo" yalnızca "nerede" demektir.'
+  de: 'Varış yeri sorulurken soru kelimesi «-hin» alır: nereye. Yalın "wo" ise "nerede" demektir.'
   fr: «Où» hem "nerede" hem "nereye" diye sorar. İşareti olmasa "ya da" demek olurdu.
   it: «Porta» burada "kapı" değil, "götürür" anlamında bir fiildir. Bütün yollar "portano a Roma".
   pt: «Para», «onde» önünde durmalıdır; sona bırakılamaz. «Estrada» şehirler arasında, "rua" şehir içindedir.
@@ -300,20 +300,20 @@ shortest-way:
   keywords: kestirme, en hızlı, güzergâh, en yakın, direkt
   glosses: en/shortest = en-kısa | de/kürzeste = en-kısa
   en: '«-est» eki "en" demektir. «The shortest», «way» yinelenmeden tek başına durabilir: en kısası.'
-  tr: Birçok dil "en" için artikele ya da eke başvurur; Türkçede «en» yeter. Soru kelimesi de başta değil, sondadır.
+  tr: '"En" için Fransızca artikele, İngilizce burada eke başvurur; Türkçede «en» yeter. Soru kelimesi de başta değil, sondadır.'
   es: İspanyolcada ayrı bir "en" yoktur. «El» artikeli, «más corto» (daha kısa) sözünü "en kısa" yapar.
   de: '"Kurz" sıfatı «-este» ekini alırken u''su da ü olur.'
   fr: Artikel iki kez gelir. «Plus court» (daha kısa) sözünü "en kısa" yapan, ikinci «le» kelimesidir.
   it: «Qual è» kesme işaretsiz yazılır. «Più» kelimesini "en" yapmak için tek bir «la» artikeli yeter.
   pt: «Mais» hem "daha" hem "en" demektir. «Curto» uzunluk içindir; kısa boylu birine "baixo" denir.
-  ja: Kısa yol, "yakın" yoldur. «一番» (bir numara), her sıfata "en" anlamını katar.
+  ja: Kısa yol, "yakın" yoldur. «一番» (bir numara), sıfata "en" anlamını katar.
 must-turn-back:
   from: b39302
   labels: biz | -meli | dönmek | geri
   keywords: dönmeliyiz, U dönüşü, yanlış yol, geriye, dönüş
   glosses: have = sahip | we-have = sahibiz | has = sahip | to = -mek | that = ki | one = insan | return = dönmek | es/regresar = geri-gitmek | pt/voltar = geri-dönmek
   en: «Turn back», geldiğiniz yoldan dönmektir. Bu anlamda «have to», "hafta" kelimesini andıran bir sesle söylenir.
-  tr: Avrupa dillerinde özne "biz"dir. Türkçede gerekli olan dönüşün kendisidir; "biz" yalnızca iyelik eki «-miz» olarak görünür.
+  tr: Buradaki Avrupa dillerinde özne "biz"dir. Türkçede gerekli olan dönüşün kendisidir; "biz" yalnızca iyelik eki «-miz» olarak görünür.
   es: «Que», sahip olmayı zorunluluğa çevirir. «Regresar» Latin Amerika'da sevilir; İspanya'da daha çok "volver" denir.
   de: '"Geri" anlamını baştaki «um-» verir. Tek başına "kehren" genellikle süpürmek demektir.'
   fr: Fransızcada "yarım tur" yapılır; böylece geldiğiniz yöne bakarsınız. U dönüşünün adı da budur.
@@ -326,7 +326,7 @@ meet-at-entrance:
   keywords: buluşma yeri, kapı, kapıda, görüşelim, randevu
   glosses: us = biz | let = hadi | one = insan
   en: «Let's» içindeki «'s», "us" kısaltmasıdır. «Meet» ayrıca "birbirimizi" demeyi gerektirmez.
-  tr: Birçok dilin ayrı kelimeyle söylediği "birbirini", «bul-» köküne gelen «-uş-» ekidir. Öneriyi de «-alım» yapar.
+  tr: İspanyolca, Almanca ve Fransızcanın ayrı kelimeyle söylediği "birbirini", «bul-» köküne gelen «-uş-» ekidir. Öneriyi de «-alım» yapar.
   es: 'Düz bir cümle planı kesinleştirir: girişte görüşürüz. «Entrada» giriş bileti de demektir.'
   de: Fiili «wir» önüne almak "-alım" anlamını verir. «Am», "an dem" sözünün kısasıdır.
   fr: Sözleşen arkadaşlar, "buluşmak" fiilindeki gibi birbirini "bulur". "Se rencontrer" daha çok tanışmak ya da rastlaşmaktır.
@@ -339,9 +339,9 @@ cannot-park:
   keywords: park yasak, araba, otopark, yasak, araç bırakmak
   glosses: do = etmek | yourself = kendinizi | en/can't = -emez | ja/できません = yapamaz | ja/ここ = bura
   en: «Can't» burada beceriksizliği değil, yasağı anlatır.
-  tr: Avrupa dillerindeki ayrı yeterlik fiili, olumsuzda tek bir «-e-» olur. Onlar "burada" der; Türkçede «buraya» park edilir.
+  tr: Buradaki Avrupa dillerindeki ayrı yeterlik fiilinin işini Türkçede tek bir «-e-» görür. Onlar "burada" der; Türkçede «buraya» park edilir.
   es: «Estacionar» Latin Amerika'da kullanılır; İspanya'da "aparcar" denir. Levhalarda çoğu kez üstü çizili bir E görürsünüz.
-  de: '«Dürfen» izinle ilgilidir. "Sie müssen nicht" sözüne dikkat: yalnızca "zorunda değilsiniz" demektir.'
+  de: '«Dürfen» izinle ilgilidir. "Sie müssen nicht" sözüne dikkat: yasak bildirmez, "zorunda değilsiniz" demektir.'
   fr: Fransız sürücü "kendini" park eder; ikinci «vous» bundandır. «Garer», "garaj" ile akrabadır.
   it: Bir kelime ekleyip "non si può" derseniz kural herkes için olur. Levhada "divieto di sosta" yazar.
   pt: Tek başına «não pode», gündelik "yasak, olmaz" sözüdür. Levhalarda "proibido estacionar" yazar.
@@ -351,7 +351,7 @@ two-kilometers:
   labels: o | olmak | iki | kilometre | uzakta
   keywords: mesafe, uzaklık, km, ne kadar uzak, ileride
   en: Ölçüden sonra gelen «away», "uzakta" gibi onu mesafeye çevirir. Amerikalılar bunu yaklaşık bir mil ve çeyrek diye düşünür.
-  tr: Özne de fiil de gerekmez; ölçü «uzakta» kelimesinin önüne gelir. Birçok dilin tersine birim tekil kalır.
+  tr: Özne de fiil de gerekmez; ölçü «uzakta» kelimesinin önüne gelir. İngilizce ve İspanyolcanın tersine birim tekil kalır.
   es: Sayıdan önceki küçük «a», "uzakta" işini görür ve atılamaz.
   de: «Kilometer», Türkçedeki gibi çoğul eki almaz. «Entfernt», "fern" (uzak) kelimesinden türer ve ölçüyü izler.
   fr: 'Uzaklık «à» (-de) ile söylenir; kelimesi kelimesine "iki kilometrede". Süre de böyle söylenir: "c''est à dix minutes" (on dakikalık yolda).'
@@ -376,8 +376,8 @@ until-light:
   labels: devam etmek | -e kadar | artikel | trafik ışığı
   keywords: trafik lambası, kırmızı ışık, kavşak, ilerleyin, düz gidin
   glosses: you = siz | en/Continue = devam-edin | es/Siga = devam-edin | fr/Continuez = devam-edin | it/Continui = devam-edin | pt/Continue = devam-edin | de/Gehen = gidin | ja/進んで = ilerleyin
-  en: Amerikalıların yol tarifinde «the light» her zaman trafik ışığıdır. İngilizler bizim gibi çoğulla "the lights" der.
-  tr: «Kadar», Avrupa dillerindeki edatların tersine isimden sonra gelir ve ondan «-a» ister. "Trafik" demeye gerek kalmaz.
+  en: Amerikalıların yol tarifinde «the light» trafik ışığı demektir. İngilizler bizim gibi çoğulla "the lights" der.
+  tr: «Kadar», buradaki Avrupa dillerindeki edatların tersine isimden sonra gelir ve ondan «-a» ister. "Trafik" demeye gerek kalmaz.
   es: «Hasta», "-e kadar" gibi hem yer hem zaman için kullanılır. «Siga» hem "devam edin" hem "izleyin" demektir.
   de: «Weiter» birçok fiile "devam" anlamını katar. «Bis», artikelden önce ikinci bir edat ister; burada o, «zur» içindedir.
   fr: Trafik ışığı «feu», yani ateştir. Hangi renk yanarsa yansın çoğu kez "le feu rouge" (kırmızı ışık) denir.
@@ -403,7 +403,7 @@ where-bus-stop:
   keywords: toplu taşıma, dolmuş, minibüs, otogar, binmek
   glosses: en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
   en: «Bus», eksiz olarak «stop» kelimesinin önüne gelir ve türünü söyler. Çok hatlı büyük durağa "bus station" denir.
-  tr: Latin kökenli diller önce durağı söyleyip edat koyar. Türkçede «otobüs» başa gelir; bağı «-ı» eki kurar.
+  tr: Buradaki Latin kökenli diller önce durağı söyleyip edat koyar. Türkçede «otobüs» başa gelir; bağı «-ı» eki kurar.
   es: Önce durak gelir; türünü «de» ekler. Otobüse Meksika'da "camión", Arjantin'de "colectivo" denir.
   de: Tek kelimede «Bus-», «-halte-» (durma) ve «-stelle» (yer) vardır. Son parça bütün kelimeyi dişil yapar.
   fr: «Arrêt», "durak" gibi, "arrêter" (durdurmak) fiilinden gelir. Otobüs «arrêt» denen yerde, metro "station"da durur.
@@ -416,7 +416,7 @@ turn-when-see:
   keywords: köşe, sapmak, sapak, yol tarifi, araba
   glosses: you-see = görürsün | bend = sap | off = ön-ek | en/Turn = dön | es/Gira = dön | fr/Tourne = dön | it/Gira = dön | pt/Vira = dön | ja/曲がって = dön
   en: Görme henüz gerçekleşmemiştir; ama «when» ardından "will see" değil, geniş zamandaki «see» gelir.
-  tr: Avrupa dillerindeki bağlacın yerinde, kişi göstermeyen «-ünce» vardır. Yan cümle başa, emir sona gelir.
+  tr: Buradaki Avrupa dillerindeki bağlacın yerinde, kişi göstermeyen «-ünce» vardır. Yan cümle başa, emir sona gelir.
   es: Bankayı henüz görmediğiniz için «cuando», "ves" yerine dilek kipindeki «veas» biçimini alır.
   de: «Wenn», «siehst» fiilini yan cümlenin sonuna yollar. «Ab», yan cümle başlamadan emri kapatır.
   fr: Görme ileride olacağı için «quand», gelecek zamandaki «verras» biçimini alır. Konuşmada "quand tu vois" da duyulur.
@@ -429,7 +429,7 @@ road-goes-north:
   keywords: güzergâh, otoyol, kuzey yönü, pusula, araba
   glosses: en/Take = al | es/Toma = al | de/Nimm = al | fr/Prends = al | it/Prendi = al | pt/Pega = al | ja/行って = git
   en: «That», «goes» fiilinin öznesidir; bu yüzden atılamaz. «North», "kuzeye" demek için edat istemez.
-  tr: Avrupa dillerindeki ilgi zamirinin işini «-en» eki görür. Bütün niteleme, onların tersine, isimden önce gelir.
+  tr: Buradaki Avrupa dillerindeki ilgi zamirinin işini «-en» eki görür. Bütün niteleme, o dillerdekinin tersine, isimden önce gelir.
   es: «Que», nitelemeyi eşyaya da insana da bağlar. Hiç biçim değiştirmez ve atılamaz.
   de: «Der» artikel gibi görünür ama burada "ki o" demektir. Eril «Weg» kelimesine uyar ve «führt» fiilini sona yollar.
   fr: «Qui», sonraki fiilin öznesiyse eşyalar için de kullanılır. Nesne olsaydı "que" denirdi.

@@ -3,8 +3,8 @@ help-me:
   labels: lütfen | yardım etmek | bana
   keywords: imdat, acil, kurtarın, tehlike, yetişin
   glosses: me = bana | you = siz | en/help = yardım-edin | de/helfen = yardım-edin | fr/Aidez = yardım-edin | it/aiuti = yardım-edin | pt/ajude = yardım-edin | ja/助けて = kurtarın
-  en: Yalın fiil emirdir. Gerçek bir tehlikede yalnızca «help» (imdat) diye bağırın.
-  tr: 'Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana».'
+  en: Yalın fiil emirdir. Gerçek bir tehlikede kısaca «help» (imdat) diye bağırın.
+  tr: 'Buradaki Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana».'
   es: «-me» emre bitişir. Çevredekilere "imdat" demek için "¡auxilio!" ya da "¡socorro!" diye bağırın.
   de: «Helfen», Türkçedeki gibi "mich" değil, «mir» (bana) alır. "İmdat" karşılığı "Hilfe"dir.
   fr: Emirden sonra "me", «moi» olur ve kısa çizgiyi izler. Tehlikede "au secours" (imdat) diye bağırın.
@@ -16,7 +16,7 @@ call-ambulance:
   labels: çağırmak | bir | ambulans
   keywords: 112, cankurtaran, acil, sağlık ekibi, yaralı
   glosses: you = siz | en/Call = çağırın | es/Llame = çağırın | de/Rufen = çağırın | fr/Appelez = çağırın | it/Chiami = çağırın | pt/Chame = çağırın | ja/呼んで = çağırın
-  en: Ardından ünlü geldiği için artikel «an» olur. Amerikalılar çoğu kez yalnızca "call 911" (911'i arayın) der.
+  en: Ardından ünlü geldiği için artikel «an» olur. Amerikalılar çoğu kez kısaca "call 911" (911'i arayın) der.
   tr: Birkaç dilde aramak ile çağırmak aynı fiildir; «çağırın» gelmesini ister. Yalın isim de "bir" istemez.
   es: Bu «a» artikel değildir; çağrılanı gösterir. Kalabalığa "llamen" deyin.
   de: «Krankenwagen» hasta arabasıdır. Almanca "Ambulanz" ise genellikle polikliniktir.
@@ -43,20 +43,20 @@ cannot-breathe:
   keywords: boğuluyorum, astım, nefes darlığı, soluk, hava
   glosses: en/can't = -emez
   en: '"Can" fiilinin "-ing" biçimi yoktur; «can''t» tam şu anı da anlatır. «Breathe» fiilinin ünlüsü, "breath" isminin tersine uzundur.'
-  tr: Çoğu dildeki tek fiilin yerine Türkçede nefes "alınır". Yeterlik de «-mı-» önündeki tek bir «-a-» ünlüsüdür.
+  tr: İngilizce ve İspanyolcadaki tek fiilin yerine Türkçede nefes "alınır". Yeterlik de «-mı-» önündeki tek bir «-a-» ünlüsüdür.
   es: «No» iki fiilin de önüne gelir. Yalnızca nefesiniz daralıyorsa "me falta el aire" deyin.
   de: Almanlar, kelimesi kelimesine "hava almıyorum" der. "Ich kann nicht atmen" (nefes alamıyorum) da anlaşılır.
   fr: «Arrive» ile «à», bir şeyi başarmak demektir. Uğraşıp da yapamadığınızı gösterir.
   it: «Riesco», çaba bildiren "-ebilmek"tir. "Non posso" bir yasak ya da engel olduğunu düşündürürdü.
   pt: «Consigo» başarabildiğiniz şeyler içindir; "posso" daha çok izne yakındır.
-  ja: Özne nefestir ve "yapılamaz". Nefes almak yalnızca zorsa "iki ga kurushii desu" deyin.
+  ja: Özne nefestir ve "yapılamaz". Nefes almakta zorlanıyorsanız "iki ga kurushii desu" deyin.
 was-accident:
   from: 226d3f
   labels: dolgu özne | oldu | bir | kaza
   keywords: trafik kazası, çarpışma, araba, yol, çarptı
   glosses: it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/Es = dolgu-özne | en/There's = yard.fiil
   en: Buradaki «there's», "there has" kısaltmasıdır. Bu zaman, olayı taze bir haber olarak sunar.
-  tr: Öteki diller "var" kalıbının geçmişini kullanır. Türkçede olaylar için «oldu» denir; "kaza var" ise şu anı bildirirdi.
+  tr: Buradaki öteki diller "var" kalıbının geçmişini kullanır. Türkçede olaylar için «oldu» denir; "kaza var" ise şu anı bildirirdi.
   es: «Hubo», "hay" (var) kelimesinin olaylar için kullanılan geçmişidir. İspanya'da taze haber için "ha habido" denir.
   de: Almanca "oldu" yerine, kelimesi kelimesine "o verdi" der. Kaza nesnedir; bu yüzden «einen» alır.
   fr: «Il y a» (var), "sahip olmak" fiiline dayanır; geçmişi de o fiilin geçmişiyle kurulur.
@@ -69,7 +69,7 @@ house-on-fire:
   keywords: yangın, yangın var, itfaiye, duman, alev
   glosses: ja:fire = yangın
   en: «On fire», istenmeden yanmayı anlatan bir kalıptır. "Yangın var" demek için «fire» diye bağırın.
-  tr: Birçok dil "ateşte" ya da "alevler içinde" der. Türkçede, Almancadaki gibi tek fiil yeter; lamba için de aynısı kullanılır.
+  tr: Fransızca "ateşte", İspanyolca "alevler içinde" der. Türkçede, Almancadaki gibi tek fiil yeter; lamba için de aynısı kullanılır.
   es: Buradaki «llamas» lama değil, alevlerdir. "Yangın var" demek için "¡fuego!" diye bağırın.
   de: 'Türkçedeki gibi tek fiil yeter: «brennt». "Yangın var" için "Feuer" ya da "es brennt" diye bağırılır.'
   fr: 'Ev "ateşte"dir. "Yangın var" çığlığında edat değişir: "au feu".'
@@ -82,7 +82,7 @@ take-to-hospital:
   keywords: acil servis, acile, doktor, taksi, klinik
   glosses: you = siz | en/Take = götürün | fr/Emmenez = götürün | it/porti = götürün | pt/leve = götürün | ja/連れて行って = götürün | de/Bringen = götürün
   en: Herhangi bir hastane de olsa Amerikalılar «the hospital» der. İngilizler hasta için artikeli atar.
-  tr: «Hastaneye» içindeki "hastane", Almancadaki karşılığı gibi "hasta evi"dir. Bazı dillerin tersine «götürün» ile "getirin" ayrı fiillerdir.
+  tr: «Hastaneye» içindeki "hastane", Almancadaki karşılığı gibi "hasta evi"dir. İtalyancanın tersine «götürün» ile "getirin" ayrı fiillerdir.
   es: «Al», "a" ile "el" kaynaşmasıdır. «Hospital» kelimesindeki h okunmaz; vurgu sondadır.
   de: «Ins», "in das" kısasıdır ve sizi hasta olarak içeri sokar. "Zum" yalnızca binaya kadar götürürdü.
   fr: «Emmenez» insanları, "emportez" eşyaları götürür. «Hôpital» kelimesindeki şapka, yitmiş bir s'yi gösterir.
@@ -94,7 +94,7 @@ anyone-hurt:
   labels: olmak | biri | yaralı
   keywords: yaralanan, kaza, iyi misiniz, kimseye bir şey oldu mu, ilk yardım
   en: Sorularda "someone" yerine «anyone» yeğlenir. «Hurt» burada "yaralı" anlamında bir sıfattır.
-  tr: Avrupa dilleri "biri" der. Türkçede "yara" ile «-lı» birleşir; «yaralı» tek başına kişiyi de anlatır.
+  tr: Buradaki Avrupa dilleri "biri" der. Türkçede "yara" ile «-lı» birleşir; «yaralı» tek başına kişiyi de anlatır.
   es: Kim olduğu sonradan anlaşılsa da «herido», «alguien» ardından eril kalır.
   de: «Jemand», "biri" gibi soruda da düz cümlede de aynıdır. Soru için fiil başa gelir.
   fr: «Blessé», "yaralı" demektir. Baştaki «est-ce que», "mı" eki gibi soruyu belli eder.
@@ -120,7 +120,7 @@ borrow-phone:
   keywords: ödünç, aramak, cep telefonu, arama yapmak, alabilir miyim
   glosses: your = sizin
   en: «Use», oracıkta kısa bir arama yapmayı düşündürür. "Borrow", telefonu alıp götürmek anlamına gelebilir.
-  tr: 'Avrupa dillerinde ayrı kelimeler olan iki kişi de ektir: "sizin" «-unuz-», "ben" ise soru ekindeki «-yim».'
+  tr: 'İngilizce, Almanca ve Fransızcada ayrı kelimelerle söylenen iki kişi de Türkçede ektir: "sizin" «-unuz-», "ben" ise soru ekindeki «-yim».'
   es: «Su» kibar "sizin"dir; "onun" da olabilir. Birçok kişi "¿me presta su teléfono?" (ödünç verir misiniz?) diye sorar.
   de: Büyük harfle «Ihr» kibar "sizin"dir. Küçük harfle "onun" ya da "onların" olurdu.
   fr: '"Kullanmak", «utiliser» olur. İngilizce "use" kelimesine benzeyen "user", telefonu yıpratmak demektir.'
@@ -134,7 +134,7 @@ leave-me-alone:
   glosses: en/Leave = bırak | de/Lass = bırak | fr/Laisse = bırak | pt/deixa = bırak
   en: «Alone» burada "yalnız" değil, "rahat" demektir. Bunu kalabalığın ortasında da söyleyebilirsiniz.
   tr: İngilizce "yalnız", birkaç dil "huzur içinde" der; Türkçe «rahat» ister. "Yalnız bırak", tek başına kalma isteği olurdu.
-  es: '"Huzur içinde" bırakılmak istersiniz. "Déjame solo" ya da "sola" yalnızca "beni yalnız bırak" demektir.'
+  es: '"Huzur içinde" bırakılmak istersiniz. "Déjame solo" ya da "sola" ise "beni yalnız bırak" demektir.'
   de: Bir yabancıya "lassen Sie mich in Ruhe" demek, çevredekilere onu tanımadığınızı da gösterir.
   fr: «Tranquille» kadın için de erkek için de aynıdır. Çift l'si, "fille" kelimesinin tersine l okunur.
   it: «-mi» samimi emrin sonuna bitişir. Tek başına «lasciami», "bırak beni" demektir.
@@ -170,7 +170,7 @@ bleeding-a-lot:
   labels: o (kadın) | kanamak | çok
   keywords: kanama, kanıyor, yara, kesik, ilk yardım
   en: «Bleeding» fiili, "kanamak" gibi "blood" (kan) isminden, ünlüsü değişerek türer. Özne yara değil, kişidir.
-  tr: Birçok dilde kişinin kendisi "kanar"; Türkçede yara kanar, kişi kan kaybeder. Cinsiyet de anlaşılmaz.
+  tr: İngilizce ve Almancada kişinin kendisi "kanar"; Türkçede yara kanar, kişi kan kaybeder. Cinsiyet de anlaşılmaz.
   es: «Sangrando», "sangre" (kan) kelimesinden gelir. Cümle kadın için de erkek için de aynıdır.
   de: Kanama, yağmur gibi «stark» (şiddetli) olur. «-et» eki, «sie» zamirinin "onlar" değil "o" olduğunu gösterir.
   fr: «Beaucoup» fiilden sonra gelir. Az pişmiş biftek anlamındaki "saignant" da aynı fiildendir.
@@ -183,7 +183,7 @@ dont-move:
   keywords: hareket etmeyin, kımıldamayın, panik, ilk yardım, yaralı
   glosses: yourself = kendinizi | you = siz | en/Don't = -me | en/move = kıpırdayın | es/mueva = kıpırdatın | de/bewegen = kıpırdamak | fr/bougez = kıpırdayın | it/muova = kıpırdatın | en/stay = kalın | de/bleiben = kalın | fr/restez = kalın | it/stia = kalın | pt/fique = kalın | es/calma = sükûnet | ja/動かないで = kıpırdamayın | ja/落ち着いて = sakinleşin
   en: Sıfatla «stay», "öyle kalmak" demektir. Çoğu kişi «calm» kelimesindeki l'yi okumaz.
-  tr: Avrupa dillerinde başa gelen olumsuzluk, emrin içindeki «-ma-» ekidir. Birçok dilde sakin "kalınır"; Türkçede sakin olunur.
+  tr: Buradaki Avrupa dillerinde başa gelen olumsuzluk, Türkçede emrin içindeki «-ma-» ekidir. İngilizce, Almanca ve Fransızcada sakin "kalınır"; Türkçede sakin olunur.
   es: «Se» olmasa başka bir şeyi kıpırdatırdınız. Sükûnet burada isimdir ve "korunur".
   de: 'Acil talimatlarda çoğu kez yalın mastar kullanılır: «nicht bewegen». İkinci yarı tam bir kibar emirdir.'
   fr: «Restez», "kalın" demektir. Kibar biçim tek kişiye seslendiği için «calme» tekildir.
@@ -196,7 +196,7 @@ what-happened:
   keywords: neyiniz var, sorun ne, iyi misiniz, başınıza ne geldi, yaralandınız mı
   glosses: to-you = size | en:happened = oldu | es:happened = geçti | pt:happened = oldu | did = yaptı | es/le = size | de/Ihnen = size | it/Le = size | fr/il = dolgu-özne
   en: Özne «what» olduğu için bu soru "did" istemez.
-  tr: Avrupa dillerinde başa gelen «ne», fiilin hemen önünde kalır. Konuşurken «ne oldu» kaynaşıp "n'oldu" olur.
+  tr: Buradaki Avrupa dillerinde soru kelimesi baştadır; Türkçede «ne», fiilin hemen önünde kalır. Konuşurken «ne oldu» kaynaşıp "n'oldu" olur.
   es: Kelimesi kelimesine "size ne geçti?" denir. «Le» kibar "size"dir; "ona" da olabilir.
   de: «Ihnen», "size" gibi yönelmeyi kendi ekinde taşır. Bu fiil geçmişi "hat" ile değil, «ist» ile kurar.
   fr: Olaylar, "başa gelmek" sözündeki gibi size "gelir". «Il» göstermelik öznedir; birini göstermez.
@@ -208,7 +208,7 @@ car-broke-down:
   labels: benim | araba | bozulmak
   keywords: arıza, çekici, tamirci, motor, yolda kaldım, yol yardımı
   glosses: has = sahip | broke = kırıldı
-  en: «Down» eklenince hiçbir şeyin kırılmış olması gerekmez. Araba yalnızca çalışmaz olmuştur.
+  en: «Down» eklenince hiçbir şeyin kırılmış olması gerekmez. Arabanın çalışmaz hâle geldiğini anlatır.
   tr: Birkaç dilde araba "kırılır"; Türkçede yiyecek gibi «bozuldu» denir. "Benim" tek bir «-m» harfidir.
   es: «Se me», bunu başınıza gelmiş bir aksilik olarak sunar. İspanya'da "se me ha averiado el coche" denir.
   de: Arabanın şimdiki zamanda bir arızası "vardır". Patlak lastik de «Panne» sayılır.
@@ -221,8 +221,8 @@ smell-gas:
   labels: dolgu özne | kokmak | gibi | gaz
   keywords: gaz kaçağı, doğal gaz, koku, tüp, tehlike, sızıntı
   glosses: en/It = dolgu-özne | de/Es = dolgu-özne | fr/Ça = o | it/odore = koku | de/nach = -e
-  en: «It» yalnızca çevrenizdeki havadır. Amerikan İngilizcesinde «gas» mutfak gazı da benzin de olabilir.
-  tr: Avrupa dilleri araya edat ya da artikel koyar. Türkçede kokan şey, ek almadan fiilin hemen önüne gelir.
+  en: «It» burada belli bir şeyi göstermez. Amerikan İngilizcesinde «gas» mutfak gazı da benzin de olabilir.
+  tr: Buradaki Avrupa dilleri araya edat ya da artikel koyar. Türkçede kokan şey, ek almadan fiilin hemen önüne gelir.
   es: Neyin koktuğu «a» (-e) ile söylenir; kelimesi kelimesine "gaza kokuyor". «Huele», "oler" fiilinin okunmayan bir h kazanmış biçimidir.
   de: Kokular ve tatlar, başka yerde "sonra" ya da "-e" demek olan «nach» edatını alır.
   fr: Edat gerekmez; artikel yeter. Öznesi insan olursa «sent», "hisseder" de demektir.
@@ -235,7 +235,7 @@ leave-building:
   keywords: tahliye, boşaltın, dışarı, yangın alarmı, kaçın, çıkış
   glosses: you = siz | en/Leave = terk-edin | es/Salga = çıkın | de/Verlassen = terk-edin | it/Esca = çıkın | pt/Saia = çıkın | ja/出て = çıkın
   en: «Leave», "terk etmek" gibi yeri edatsız alır. Emrin sonundaki «now» ivedilik katar.
-  tr: 'Sıra Avrupa dillerinin tersidir: emir sondadır. Edatla artikelin yerinde yalnızca «-dan» vardır.'
+  tr: İngilizcede başta duran emir sondadır. İspanyolcadaki edatla artikelin yerinde tek bir «-dan» vardır.
   es: «Salga», yerden önce "de" (-den) ister. Çıkışın üstünde, aynı kökten gelen "salida" yazısını arayın.
   de: «Verlassen», "terk etmek" gibi düz nesne alır. «Sofort» (derhâl), "jetzt" (şimdi) kelimesinden daha güçlüdür.
   fr: «Du», "de" ile "le" kaynaşmasıdır. Çıkış levhalarındaki "sortie" de bu fiilden türer.
@@ -248,7 +248,7 @@ being-followed:
   keywords: peşimde, izliyor, taciz, korkuyorum, sapık, güvende değilim
   glosses: has = sahip | by = tarafından
   en: «Is following», şu an olduğunu söyler. "Follows me" bir alışkanlık ya da sosyal medya olurdu.
-  tr: Öteki dillerdeki tek fiilin yerinde «takip» ile «ediyor» vardır. Nesne de fiilden önce gelir.
+  tr: Buradaki öteki dillerdeki tek fiilin yerinde «takip» ile «ediyor» vardır. Nesne de fiilden önce gelir.
   es: «Me» iki fiilin önünde durabilir ya da "siguiéndome" gibi sonuncuya bitişebilir; ama aralarına hiç girmez.
   de: «Ver-» ön eki takibi tehdide çevirir. Yalın "folgt mir" zararsız olabilir.
   fr: «Suit», "suivre" (izlemek) fiilindendir. "Je suis" sözündeki "suis" ile aynı okunur.
@@ -260,7 +260,7 @@ stuck-in-elevator:
   labels: ben | olmak | mahsur | -de | artikel | asansör
   keywords: mahsur kaldım, sıkıştım, kapalı kaldım, arıza, kapı açılmıyor
   en: «Stuck», oraya yapışmışsınız gibi "stick" (yapışmak) fiilinden gelir. İngiltere'de "lift"te kalırsınız.
-  tr: Öteki diller "sıkışmış" ya da "kapatılmış" der. Türkçede yalnızca "kalmak" yeter; isteyerek olmadığını herkes anlar.
+  tr: Fransızca "sıkışmış", Japonca "kapatılmış" der. Türkçede "kalmak" yeter; isteyerek olmadığını herkes anlar.
   es: Kadınlar "atrapada" der. Meksika'da asansör "el elevador"dur.
   de: '"Feststecken" fiili ikiye ayrılır; yer, iki parçanın arasına girer. «Im», "in dem" sözünün kısasıdır.'
   fr: «Coincé», sıkışan kapı ve fermuar için de söylenir. Kadınlar "coincée" yazar; okunuş aynıdır.
@@ -273,7 +273,7 @@ contact-embassy:
   keywords: konsolosluk, elçilik, arayın, gözaltı, pasaport, haber verin
   glosses: you = siz | in = -e | en/Contact = temasa-geçin | de/Kontaktieren = temasa-geçin | fr/Contactez = temasa-geçin | it/Contatti = temasa-geçin | pt/contato = temas | ja/連絡して = temasa-geçin | pt/Entre = girin
   en: '«Contact» fiili edat almaz; isim olunca alır: "get in contact with".'
-  tr: 'İlk kelime beş parçadan oluşur: "büyük", "elçi", «-liğ-», iyelik «-im-» ve «-le». Avrupa dilleri son ikisini ayrı yazar.'
+  tr: 'İlk kelime beş parçadan oluşur: "büyük", "elçi", «-liğ-», iyelik «-im-» ve «-le». İspanyolca ve Portekizce son ikisini ayrı kelimelerle söyler.'
   es: 'Latin Amerika''da bir kuruma ulaşmak dönüşlü fiille söylenir: «comuníquese». İspanya''da "póngase en contacto" yeğlenir.'
   de: «Botschaft» hem büyükelçilik hem mesaj demektir.
   fr: «Ambassade» dişildir; ama "ma", ünlüden önce «mon» olur.
@@ -285,7 +285,7 @@ want-lawyer:
   labels: ben | istemek | bir | avukat
   keywords: gözaltı, tutuklandım, hukuk, haklarım, müdafi
   en: Bir hakkı talep ettiğiniz için dobra «want» burada yerindedir. Amerikalılar "attorney" de der.
-  tr: Avrupa dilleri "bir" demek zorundadır. Türkçede fiilin önündeki yalın isim, herhangi bir avukat demektir.
+  tr: Buradaki Avrupa dilleri "bir" der. Türkçede fiilin önündeki yalın isim, herhangi bir avukat demektir.
   es: «Un» önüne "a" eklemeyin. "Quiero a un abogado", bir avukatı sevdiğiniz anlamına gelebilir.
   de: «Will» gelecek zaman değil, "istiyorum" demektir. Her zamanki kibar "möchte" kelimesinden daha kesindir.
   fr: «Avocat» hem avukat hem avokadodur. "Voudrais" rica ederdi; «veux» talep eder.
@@ -297,7 +297,7 @@ battery-dead:
   labels: benim | batarya | olmak | bitmiş
   keywords: pil, batarya, telefon, şarj aleti, kapandı
   en: «Dead» (ölü) bataryanın yalnızca şarja ihtiyacı olabilir. İngiltere'de çoğu kez "flat" denir.
-  tr: 'Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi şarj biter: «şarjım». Kelime Fransızcadan alınmıştır.'
+  tr: 'Buradaki Avrupa dillerinde biten bataryadır; Türkçede, Japoncadaki gibi şarj biter: «şarjım». Kelime Fransızcadan alınmıştır.'
   es: Kelimesi kelimesine "batarya bana bitti" denir; yani kimsenin suçu yoktur. «Batería» bateri de demektir.
   de: Telefondaki şarjlı pil «Akku» olur. "Batterie" ise tek kullanımlık pil ya da araba aküsüdür.
   fr: «À plat», inik lastiği ya da bitkin insanı da anlatır. Telefon için çoğu kez "je n'ai plus de batterie" denir.
@@ -310,9 +310,9 @@ cannot-swim:
   keywords: boğuluyor, cankurtaran, havuz, deniz, su, yüzemiyor
   glosses: en/can't = -emez | ja/泳げません = yüzemez
   en: «Can't» hem hiç öğrenilmemiş beceriyi hem de şu an yapılamayan şeyi kapsar.
-  tr: Türkçe de Latin kökenli diller gibi beceriyi "bilir". «Yüzme» kelimesindeki «-me» isim yapar; olumsuzluk «-mi-» ekidir.
+  tr: Türkçe de İspanyolca ve Fransızca gibi beceriyi "bilmek" fiiliyle anlatır. «Yüzme» kelimesindeki «-me» isim yapar; olumsuzluk «-mi-» ekidir.
   es: Öğrenilmiş beceri, Türkçedeki gibi «sabe» (bilir) ile söylenir. Kız için "la niña" deyin.
-  de: «Kind», kız da erkek de olsa cinsiyetsizdir. Almanca beceri için "weiß" (bilir) değil, hep «kann» kullanır.
+  de: «Kind», kız da erkek de olsa cinsiyetsizdir. Almanca burada "weiß" (bilir) değil, «kann» kullanır.
   fr: «Sait», çocuğun hiç öğrenmediğini söyler. "Ne peut pas" bir engel olduğunu anlatırdı.
   it: Beceriler, Türkçedeki gibi bilinir; fiil «sa» olur. Kız için "la bambina" deyin.
   pt: «Criança», erkek çocuk için bile hep dişildir. Yüzme, bilinen bir şeydir.
@@ -323,7 +323,7 @@ block-card:
   keywords: kredi kartı, iptal, bloke, banka, çalıntı, dolandırıcılık
   glosses: to = -mek | let = -tırmak | stop = durdurmak
   en: «Need» başka bir fiilden önce «to» alır. Amerikan bankaları geçici bloke için "freeze" ya da "lock" da der.
-  tr: Çoğu dilde kartı siz kapatırsınız. Türkçede «-tır-», bunu bankanın yapacağını gösterir; siz yalnızca iyelik ekindesiniz.
+  tr: Buradaki dillerin çoğunda kartı siz kapatırsınız. Türkçede «-tır-», bunu bankanın yapacağını gösterir; siz yalnızca iyelik ekindesiniz.
   es: «Necesito» sonraki fiili doğrudan alır. Kart «tarjeta» olur; "carta" mektuptur.
   de: «Lassen», "-tır-" eki gibi işi bankaya yaptırdığınızı gösterir. «Sperren» yol kapatmak için de kullanılır.
   fr: «Bloquer», bizdeki "bloke etmek"tir. Fransız bankaları buna "faire opposition" der.
@@ -335,10 +335,10 @@ saw-nothing:
   labels: ben | -me (olumsuzluk) | görmek | hiçbir şey
   keywords: tanık, şahit, polis, ifade, görgü tanığı
   glosses: saw = gördüm
-  en: Standart İngilizcede tek olumsuzluk olur; «didn't», «anything» ile eşleşir. "I saw nothing" daha vurguludur.
+  en: Standart İngilizcede burada tek olumsuz kelime yeter; «didn't», «anything» ile eşleşir. "I saw nothing" daha vurguludur.
   tr: İngilizce ve Almancada tek olumsuzluk yeter. Türkçede «hiçbir şey» dense de fiil kendi «-me-» ekini almak zorundadır.
   es: «No» ile «nada», Türkçedeki gibi birbirini destekler. İki harfli «vi» kişiyi, görmeyi ve geçmişi taşır.
-  de: Gereken tek olumsuzluk «nichts» olur; fiil olumlu kalır. Sondaki s olmasa "nicht" yalnızca "değil"dir.
+  de: Gereken tek olumsuzluk «nichts» olur; fiil olumlu kalır. Sonunda s olmayan "nicht" ise "değil" demektir.
   fr: «Rien», "pas" kelimesinin yerini alır; bu yüzden sıradan bir nesnenin tersine «vu» önüne gelir.
   it: Sonda «niente» olsa da «non» gereklidir. "Nulla" da aynı ölçüde doğru bir "hiçbir şey"dir.
   pt: 'Türkçedeki gibi kural iki olumsuzdur. Brezilyalılar vurgu için üçüncüyü de ekleyebilir: "não vi nada, não".'
@@ -361,7 +361,7 @@ was-earthquake:
   labels: idi | o | bir | deprem
   keywords: sarsıntı, sallandık, zelzele, artçı, afet
   en: «That», az önce hissettiğiniz şeyi gösterir. Depremin sık olduğu yerlerde kısaca "quake" denir.
-  tr: Başka diller vurguyu sesle verir; Türkçede «mi», kuşkulanılan kelimeyi izler. Bir şey olmuştur; deprem olup olmadığını sorarsınız.
+  tr: İngilizce bu vurguyu sesle verir; Türkçede «mi», kuşkulanılan kelimeyi izler. Bir şey olmuştur; deprem olup olmadığını sorarsınız.
   es: Latin Amerika'da sıradan bir deprem «temblor» olur. "Terremoto", hasar verenler içindir.
   de: Birleşik kelime "yer" ile "sarsıntı"dan oluşur. «War», "var" değil "idi" demektir.
   fr: Fransızca açık açık "yer sarsıntısı" der. Haberlerde daha kısa olan "séisme" kullanılır.
@@ -374,10 +374,10 @@ stay-with-me:
   keywords: gitme, beni bırakma, korkuyorum, yalnız, benimle kal
   glosses: me = ben | by = yanında | en/Stay = kal | de/Bleib = kal | fr/Reste = kal | it/Resta = kal | pt/Fica = kal | ja/いて = ol
   en: Ağır yaralı birine söylendiğinde bu, "kendinden geçme" anlamına da gelir.
-  tr: Avrupa dillerinin çoğu "benimle" der. Türkçe, Japonca gibi yanı söyler; "benim", «yanımda» kelimesinin ortasındadır.
+  tr: Buradaki Avrupa dillerinin çoğu "benimle" der. Türkçe, Japonca gibi "yan" kelimesini kullanır; "benim", «yanımda» kelimesinin ortasındadır.
   es: '"Con" ile "mí" hiç yan yana durmaz. Kaynaşıp özel «conmigo» biçimini alırlar.'
   de: «Bei», "yanında" gibi birine yakın olmak içindir. "Mit" birlikte bir şey yapmak içindir.
-  fr: «Reste», "kal" demektir. Edattan sonra "me" her zaman «moi» olur.
+  fr: «Reste», "kal" demektir. Edattan sonra "me", «moi» olur.
   it: Edattan sonra "mi", vurgulu «me» olur. "Rimani con me" de aynı anlamdadır.
   pt: «Comigo», "benimle" gibi tek kelimedir. Brezilya'da bir partide biriyle "ficar com", öpüşmek de olabilir.
   ja: Türkçedeki gibi birinin "yanınızda" olmasını istersiniz. Bu «そば» kelimesinin erişteyle ilgisi yoktur.
@@ -400,7 +400,7 @@ call-police:
   keywords: 112, 155, polis çağırın, hırsız, suç, acil
   glosses: you = siz | en/Call = arayın | es/Llame = arayın | de/Rufen = çağırın | fr/Appelez = arayın | it/Chiami = arayın | pt/Chame = çağırın | ja/呼んで = çağırın
   en: «Police» burada «the» alır ve bütün teşkilat demektir. Tek bir memur "a police officer"dır.
-  tr: Öteki dillerin tersine «arayın» hem telefon etmek hem bulmaya çalışmaktır. Artikelin işini «-i» eki görür.
+  tr: İngilizce "call" fiilinin tersine «arayın» hem telefon etmek hem bulmaya çalışmaktır. Artikelin işini «-i» eki görür.
   es: Polis insanlardan oluştuğu için çağrılanı «a» gösterir. Kalabalığa "llamen" deyin.
   de: '«Rufen», polisin gelmesini ister: çağırın. Sona "an" eklenirse yalnızca telefon etmek olurdu.'
   fr: «Appelez» nesnesini "à" olmadan, doğrudan alır. Öteki fiil "téléphoner", "telefon etmek" gibi edat ister.
@@ -413,7 +413,7 @@ watch-out:
   keywords: dikkatli ol, tehlike, uyarı, sakın, önüne bak
   glosses: care = dikkat | up = ön-ek | en:watch = bak
   en: '«Out» yön bildirmez; bakmayı uyarıya çevirir. Tehlikeyi söylemek için "for" ekleyin: "watch out for the car".'
-  tr: Birkaç dilde uyarı tek bir isimdir; Türkçe ona yardımcı fiil ekler. «Dikkat» tek başına da bağırılır ve levhalarda yazar.
+  tr: İspanyolca, Fransızca ve Portekizcede uyarı tek bir isimdir; Türkçe ona yardımcı fiil ekler. «Dikkat» tek başına da bağırılır ve levhalarda yazar.
   es: '«Cuidado» ismi, "dikkat!" gibi bütün uyarıdır. Tehlikeyi söylemek için "con" ekleyin: "cuidado con el perro".'
   de: '"Aufpassen" (dikkat etmek) emirde ikiye ayrılır. "Vorsicht" (dikkat) ismi herkese bağırılabilir.'
   fr: «Attention», "dikkat!" gibi tek başına tehlikeyi haber verir. İsim olduğu için arkadaşa da yabancıya da uyar.
@@ -425,11 +425,11 @@ think-needs-help:
   labels: ben | sanmak | ki | o (erkek) | ihtiyaç duymak | yardım
   keywords: fenalaştı, iyi değil, başı dertte, ilk yardım, galiba
   glosses: 'has = sahip | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacı = ihtiyacı : ihtiyaç + onun'
-  en: «That» yalnızca iki cümleciği bağlar ve konuşurken çoğu kez atılır. Ardındaki sıra değişmez.
-  tr: Öteki diller bağlaç kullanır; «sanırım» ardından düz cümle gelir. Kişi yalnızca, cinsiyet göstermeyen iyelik ekindedir.
+  en: «That» burada iki cümleciği bağlar ve konuşurken çoğu kez atılır. Ardındaki sıra değişmez.
+  tr: Buradaki öteki diller bağlaç kullanır; «sanırım» ardından düz cümle gelir. Kişi yalnızca, cinsiyet göstermeyen iyelik ekindedir.
   es: «Que» (ki) atılmaz. Görüş genellikle «creo» (inanıyorum) ile söylenir; «necesita» bir kadına da uyar.
   de: '«Dass», «braucht» fiilini sona yollar. Konuşurken çoğu kez atılır ve olağan sıra kalır: "ich glaube, er braucht Hilfe".'
   fr: '"Que" atılamaz; ünlüden önce «qu''» olur. Türkçedeki gibi "ihtiyacı var" denir.'
   it: «Credo che» ardından görüş dilek kipine girer; "ha", «abbia» olur. Cümle bir kadına da uyar.
-  pt: Aslında "buluyorum ki" demek olan «acho que», görüş bildirmenin gündelik yoludur; «que» hiç atılmaz.
+  pt: Aslında "buluyorum ki" demek olan «acho que», görüş bildirmenin gündelik yoludur; «que» burada atılmaz.
   ja: Düşünce başa gelir; «と», "diye" gibi onu kapatır. Yalnızca sondaki fiil kibardır; yan cümlede yalın «だ» kalır.

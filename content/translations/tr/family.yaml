@@ -3,11 +3,11 @@ have-children:
   labels: siz | sahip olmak | çocuklar
   keywords: evlat, oğul, kız, çoluk çocuk, anne baba
   glosses: you-have = sahipsiniz | your = sizin | some = bazı | it/Ha = sahipsiniz
-  en: «Do» yalnızca soruyu belli eder. Yanıt tek çocuk olabilse de çoğul «children» ile sorulur.
-  tr: Avrupa dilleri "çocuklara sahip misiniz?" der. Türkçe, çocuğun var olup olmadığını sorar; tekil her sayıyı kapsar.
+  en: «Do» burada soruyu belli eder. Yanıt tek çocuk olabilse de çoğul «children» ile sorulur.
+  tr: Buradaki Avrupa dilleri "çocuklara sahip misiniz?" der. Türkçe, çocuğun var olup olmadığını sorar; tekil her sayıyı kapsar.
   es: «Hijos» (oğullar), her yaştan kızları da kapsar. "Niños" ise kimin olursa olsun küçük çocuklardır.
   de: Soru için «haben» fiilini başa almak yeter. «Kinder», "Kind" (çocuk) kelimesinin çoğuludur.
-  fr: İsim yalın duramaz; bu yüzden «des» alır. «Enfants» her yaşta olabilir.
+  fr: İsim burada yalın duramaz; bu yüzden «des» alır. «Enfants» her yaşta olabilir.
   it: «Figli», yetişkin de olsa oğullar ve kızlardır. Kibar «ha», "o" için kullanılan biçimle aynıdır.
   pt: Eril çoğul «filhos» kızları da kapsar. "Crianças" evlat değil, genel olarak çocuklardır.
   ja: Türkçedeki gibi çocukların var olup olmadığı sorulur. «お子さん» yalnızca başkasının çocuğudur; "sizin" işini de görür.
@@ -15,8 +15,8 @@ my-wife:
   from: c4eaca
   labels: bu | olmak | benim | eş (kadın)
   keywords: karım, hanımım, tanıştırmak, evli, hayat arkadaşı
-  en: Kişi yanınızda dursa da tanıştırma "she" ile değil, Türkçedeki gibi «this» (bu) ile başlar.
-  tr: Öteki dillerin hepsi eşin kadın olduğunu söyler; «eşim» cinsiyet göstermez. Fiil de ayrı bir "benim" de gerekmez.
+  en: Kişi yanınızda dursa da tanıştırma genellikle "she" ile değil, Türkçedeki gibi «this» (bu) ile başlar.
+  tr: Buradaki öteki dillerin hepsi eşin kadın olduğunu söyler; «eşim» cinsiyet göstermez. Fiil de ayrı bir "benim" de gerekmez.
   es: İspanya'da çoğu kez "mi mujer" (kadınım) denir. «Esposa» kelimesinin çoğulu "kelepçe" de demektir.
   de: «Frau» kadındır; «meine» onu eşiniz yapar. Cinsiyetsiz «das» ile herkes tanıştırılabilir.
   fr: '"Buraya bak" sözünden gelen «voici», "işte" demektir. «Femme» hem kadın hem eştir.'
@@ -29,7 +29,7 @@ two-sisters:
   keywords: abla, kardeş, bacı, aile, kaç kardeşsiniz
   glosses: I-have = sahibim | it/Ho = sahibim
   en: «Sisters» yaş hakkında bir şey söylemez; ablaları da kapsar. Ayırmak için "older" ya da "younger" eklenir.
-  tr: Avrupa dillerindeki tek kelime Türkçede ikidir ve «iki» ardından tekil kalır. "Sahibim" yerine de "var" denir.
+  tr: Buradaki Avrupa dillerindeki tek kelime Türkçede ikidir ve «iki» ardından tekil kalır. "Sahibim" yerine de "var" denir.
   es: «-as», ikisinin de kadın olduğunu söyler. "Dos hermanos" iki erkek ya da bir kız bir erkek olabilir.
   de: «Schwestern» çoğulu «-n» ile yapar. Kız erkek karışık "kardeşler" için gündelik kelime "Geschwister"dir.
   fr: «Sœurs» kelimesinde o ile e tek işaretle yazılır. Çoğul s okunmaz; sayıyı kulağa yalnızca «deux» söyler.
@@ -41,7 +41,7 @@ not-married:
   labels: ben | olmak | değil | evli
   keywords: bekâr, bekarım, medeni hâl, eş, evlenmedim
   glosses: not = değil
-  en: «Not», "am" fiilini doğrudan izler. "Olmak" fiili olumsuzda yardımcı "do" istemez.
+  en: «Not», "am" fiilini doğrudan izler. "Olmak" fiili burada yardımcı "do" istemez.
   tr: '«Evli», İspanyolca ve Portekizcedeki karşılığı gibi "ev"den türer. Sıfatı olumsuz yapan "değil", kişi ekini de alır: «değilim».'
   es: «Casada», tıpkı "evli" gibi "casa" (ev) kelimesine dayanır. Erkekler "casado" der; «estoy» yerine "soy" da duyulur.
   de: «Verheiratet» durumu, "geheiratet" evlenme olayını anlatır. Formlarda bekâr, "ledig" diye geçer.
@@ -54,7 +54,7 @@ live-with-parents:
   labels: ben | yaşamak | ile | benim | anne baba
   keywords: anne, baba, ebeveyn, aile evi, annemlerle, oturuyorum
   en: Geniş zamandaki «live» bunu yerleşik bir düzen olarak sunar. "I'm living with my parents" geçici olduğunu sezdirir.
-  tr: Öteki dillerde anne baba için tek bir kelime vardır; Türkçe "aile" der. "Benim" («-m-») de edat («-le») da ektir.
+  tr: Buradaki öteki dillerde anne baba için tek bir kelime vardır; Türkçe burada "aile" der. "Benim" («-m-») de edat («-le») da ektir.
   es: '"Baba" kelimesinin çoğulu anne babayı anlatır. Latin Amerika''da "mis papás" da aynı ölçüde yaygındır.'
   de: '«Bei», evin onların olduğunu söyler: yanlarında. "Mit", evi eşit olarak paylaştığınızı düşündürürdü.'
   fr: «Chez», "evinde" anlamını küçük bir kelimeye sığdırır.
@@ -67,19 +67,19 @@ daughter-five:
   keywords: yaş, çocuk, kaç yaşında, evlat, küçük
   glosses: has = sahip | es/años = yıl | fr/ans = yıl | it/anni = yıl | pt/anos = yıl
   en: Yaşı söylemek için sayı yeter. "Years" eklerseniz "old" da eklemelisiniz.
-  tr: Birçok dilde yıllara "sahip olunur". Türkçe «yaşında» der; "yaş", takvim yılından ayrı bir kelimedir.
+  tr: İspanyolca, Fransızca, İtalyanca ve Portekizcede yıllara "sahip olunur". Türkçe «yaşında» der; "yaş", takvim yılından ayrı bir kelimedir.
   es: Yaş, sahip olunan bir şeydir. «Años» kelimesindeki işareti atlamayın; onsuz ayıp bir kelime olur.
   de: Yaş "olmak" fiiliyle söylenir; kelimesi kelimesine "kızım beştir". "Jahre alt" (yaşında) söylenmeyebilir.
   fr: Kızın beş yılı "vardır"; «ans» atılamaz. «Fille», "kız" gibi, iyelikle "evlat" anlamını kazanır.
   it: İtalyancada yıllara «ha» ile sahip olunur. «Anni» kelimesindeki çift n'yi uzatın; tek n ile ayıp bir kelime olur.
   pt: 'Yıllara «tem» ile sahip olursunuz; doğum gününüzde ise onları "yaparsınız": "fazer anos".'
-  ja: «-歳», "yaş" gibi yalnızca yaş için kullanılır. Yalın «娘» kendi kızınızdır; başkasınınki "-san" alır.
+  ja: «-歳», yaş sayma sözüdür. Yalın «娘» kendi kızınızdır; başkasınınki "-san" alır.
 look-like-father:
   from: 474124
   labels: sen | benzemek | -e | senin | baba
   keywords: tıpkı, çekmişsin, benzerlik, kopyası, hık demiş
   glosses: like = gibi
-  en: «Look like» yalnızca görünüşle ilgilidir. "You take after your father" (babana çekmişsin) huyu da kapsar.
+  en: «Look like» burada görünüşle ilgilidir. "You take after your father" (babana çekmişsin) huyu da kapsar.
   tr: 'İngilizcedeki üç kelime «babana» içine sığar: sondaki iki harf "senin" ile edatın yerini tutar.'
   es: Tek başına «pareces», "görünüyorsun" demektir. Dönüşlü «te» ile «a» onu "birine benzemek" yapar.
   de: «Siehst» ile «ähnlich» babayı arasına alır. "-e" ekinin işini, yönelme biçimi «deinem» görür.
@@ -93,22 +93,22 @@ brother-taller:
   keywords: ağabey, boy, karşılaştırma, kardeş, kısa, uzun boylu
   glosses: me = ben | of = -den | ja/兄 = ağabey
   en: Kısa sıfatlar «-er» ile karşılaştırılır. «Than me» gündelik, "than I" resmîdir.
-  tr: Karşılaştırmaya «-den» yeter; "daha" bile gerekmez. Avrupa dillerinin tersine «abim», kardeşin büyük olduğunu da söyler.
-  es: «Más», "daha" demektir. «Que» ardından "mí" değil, her zaman yalın «yo» gelir.
+  tr: Karşılaştırmaya «-den» yeter; "daha" bile gerekmez. İngilizce "brother" kelimesinin tersine «abim», kardeşin büyük olduğunu da söyler.
+  es: «Más», "daha" demektir. Burada «que» ardından "mí" değil, yalın «yo» gelir.
   de: '"Groß" hem "büyük" hem "uzun boylu" demektir. «Größer» biçiminde «-er» alırken o''su ö olur.'
   fr: «Grand» fiilden sonra boyu anlatır. İsimden önce, "mon grand frère" sözündeki gibi, "abim" demek olur.
   it: Zamirden önce "-den", «di» olur. "Più grande" genellikle yaşça büyük olduğunu söylerdi.
   pt: «Alto» uzun, yüksek ve yüksek sesli demektir. "-den" için «que» ya da daha uzun "do que" kullanılır.
-  ja: Türkçedeki gibi sıfat değişmez; «より» (-den) karşılaştırmaya yeter. «兄» ağabey, "otōto" küçük erkek kardeştir.
+  ja: Türkçedeki gibi sıfat karşılaştırma eki almaz; «より» (-den) karşılaştırmaya yeter. «兄» ağabey, "otōto" küçük erkek kardeştir.
 only-child:
   from: dc57ce
   labels: ben | olmak | tek | çocuk
   keywords: kardeşim yok, kardeşsiz, evin tek çocuğu, aile, biricik
   en: Sıfat olan «only» genellikle "the" ya da "my" ardından gelir; ama bu kalıp «an» alır. Yetişkinler için de söylenir.
-  tr: Latin kökenli diller konuşanın kız mı oğul mu olduğunu söyler; Türkçe söylemez. «-um» burada iyelik değil, kişi ekidir.
+  tr: Buradaki Latin kökenli diller konuşanın kız mı oğul mu olduğunu söyler; Türkçe söylemez. «-um» burada iyelik değil, kişi ekidir.
   es: Kadınlar artikelsiz "tek kızım" der. Erkekler "hijo único" der.
   de: «Einzel-», "Einzelzimmer" (tek kişilik oda) kelimesindeki "tek"tir. Meslek adı gibi, bu kelime de artikel istemez.
-  fr: «Unique» burada "eşsiz" değil, yalnızca "tek" demektir. Erkekler "fils unique" der.
+  fr: «Unique» burada "eşsiz" değil, "tek" demektir. Erkekler "fils unique" der.
   it: «Figlia unica» olanın hiç kardeşi yoktur; "l'unica figlia" olanın erkek kardeşi olabilir. Erkekler "figlio unico" der.
   pt: İki kelime de konuşanın kadın olduğunu gösterir; sıfat sonra gelir. Erkekler "filho único" der.
   ja: «一人», "tek kişi" ya da "yalnız" demektir. «-っ子» bir çocuk türünü adlandırır; "suekko" en küçük çocuktur.
@@ -117,7 +117,7 @@ expecting-baby:
   labels: biz | beklemek | bir | bebek
   keywords: hamile, gebelik, doğum, çocuk, müjde
   en: «We're expecting» tek başına yeter. Nesne olmasa da herkes bebeği anlar.
-  tr: Avrupa dilleri "bir" ister; Türkçede yalın isim fiilin önünde durur. «-uz» eki haberi iki ebeveynin ağzından verir.
+  tr: Buradaki Avrupa dilleri "bir" der; Türkçede yalın isim fiilin önünde durur. «-uz» eki haberi iki ebeveynin ağzından verir.
   es: «Esperando» hem beklemek hem ummaktır. «Bebé» kelimesinin sonunu vurgulayın; "bebe", "içer" demektir.
   de: «Er-» ön eki, "warten" (beklemek) fiiline beklenti anlamı katar. "Wir bekommen ein Baby" (bebeğimiz oluyor) de yaygındır.
   fr: Türkçedeki gibi, otobüs beklemekle aynı fiil kullanılır. «Nous» kelimesinin s'si fiile z sesiyle ulanır.
@@ -129,9 +129,9 @@ husband-cooks:
   labels: benim | koca | yemek yapmak | iyi
   keywords: eşim, mutfak, aşçı, pişirmek, eli lezzetli
   en: '"Good" sıfatı, fiili nitelerken «well» olur. İngilizce burada ismi de sever: "he''s a good cook" (iyi aşçıdır).'
-  tr: Avrupa dillerindeki tek fiilin yerine Türkçede yemek "yapılır". «-ar» eki şu anı değil, alışkanlığı ve beceriyi anlatır.
+  tr: Buradaki Avrupa dillerindeki tek fiilin yerine Türkçede yemek "yapılır". «-ar» eki şu anı değil, alışkanlığı ve beceriyi anlatır.
   es: «Cocina» hem "yemek yapar" hem "mutfak" demektir. İspanya'da "marido", «esposo» kelimesinden daha yaygındır.
-  de: Kocanız yalnızca "adamım"dır. «Gut», "iyi" gibi hem sıfat hem zarftır.
+  de: '"Kocam" demek için "adamım" denir. «Gut», "iyi" gibi hem sıfat hem zarftır.'
   fr: «Cuisine» burada fiildir; ama mutfak da demektir. "Cuire" ise yemeğin tavada pişmesidir.
   it: Yemek «bene» (zarf) yapılır; ortaya çıkan yemek ise "buono" (sıfat) olur.
   pt: «Cozinha» fiili, "mutfak" kelimesiyle aynı yazılır. İçindeki nh, "banyo" kelimesindeki ny gibi okunur.
@@ -155,7 +155,7 @@ grandma-taught:
   keywords: babaanne, nine, büyükanne, öğrendim, tarif, gelenek
   glosses: me = bana | en:taught = öğretti | es:taught = öğretti | pt:taught = öğretti | by = -den
   en: '«Taught» edatsız olarak art arda iki nesne alır: önce öğreneni, sonra öğretileni.'
-  tr: Öteki dillerde tek bir "büyükanne" vardır; «anneannem» hangi taraftan olduğunu da söyler. Fiilin önünde durduğu için vurgu ondadır.
+  tr: Buradaki öteki dillerde tek bir "büyükanne" vardır; «anneannem» hangi taraftan olduğunu da söyler. Fiilin önünde durduğu için vurgu ondadır.
   es: «Enseñó» hem "öğretti" hem "gösterdi" demektir. Vurgu kayarsa "enseño", "öğretirim" olur.
   de: Türkçedeki gibi cümleyi nesne «das» açar; özne geç gelir. «Beigebracht», konuşmada "gelehrt" kelimesinden çok daha yaygındır.
   fr: «Appris» hem "öğrendi" hem "öğretti" demektir; kime öğretildiğini «m'» gösterir. «Mamie» anne değil, ninedir.
@@ -167,7 +167,7 @@ father-retired:
   labels: benim | baba | olmak | emekli
   keywords: emeklilik, emekli maaşı, çalışmıyor, iş, peder
   en: «Is retired» şimdiki hayatını anlatır. «Is» olmazsa cümle "emekli oldu" demektir.
-  tr: Birkaç dil "emeklilikte" der. Türkçede "emek" kökünden türeyen «emekli», fiilsiz yüklem olur.
+  tr: Almanca, Fransızca ve İtalyanca "emeklilikte" der. Türkçede "emek" kökünden türeyen «emekli», fiilsiz yüklem olur.
   es: «Jubilado», "jübile" ile akrabadır; ama yalnızca sporcular için değil, her emekli için kullanılır.
   de: Kelimesi kelimesine "babam emekli maaşında" denir. «Rente» kira değildir; kiraya "Miete" denir.
   fr: «Retraite» emeklilik, emekli maaşı ve ayrıca geri çekilme demektir.
@@ -180,7 +180,7 @@ how-met:
   keywords: çift, tanışma, ilişki, aşk hikâyesi, nerede tanıştınız
   glosses: you-are = -siniz | are = -siniz
   en: «You» hem "sen" hem "siz"dir; çifti kastettiğinizi «two» gösterir. "Birbirinizle" söylenmeden anlaşılır.
-  tr: Birçok dilin ayrı yazdığı "birbirini", «tanı-» köküne gelen «-ş-» ekidir. «-nız» burada nezaket değil, gerçek çoğuldur.
+  tr: İspanyolca, Almanca ve Fransızcanın ayrı yazdığı "birbirini", «tanı-» köküne gelen «-ş-» ekidir. «-nız» burada nezaket değil, gerçek çoğuldur.
   es: Bu geçmiş zamanda "tanımak", ilk kez karşılaşmak demektir. İspanya'da arkadaşlara "¿cómo os conocisteis?" diye sorulur.
   de: Tanışmak, "tanımayı öğrenmek"tir. «Ihr», iki ya da daha çok arkadaşa söylenen "siz"dir.
   fr: Samimi konuşmada soru kelimesi sona gelebilir. İlk «vous» çifttir; ikincisi "birbirinizi" demektir.
@@ -192,7 +192,7 @@ baby-sleeping:
   labels: artikel | bebek | uyumak
   keywords: uykuda, sessiz ol, şekerleme, çocuk, uyandırma
   en: Şu an için «is» ile «-ing» gerekir. "The baby sleeps", "bebek uyur" gibi alışkanlık anlatırdı.
-  tr: Avrupa dilleri artikel ister; Türkçede yalın özne zaten belli bebektir. Onların tersine «bebek» oyuncağın da adıdır.
+  tr: Buradaki Avrupa dilleri artikel ister; Türkçede yalın özne zaten belli bebektir. «Bebek» oyuncağın da adıdır.
   es: '"Dormir" fiilindeki o, «durmiendo» biçiminde u olur. Kız bebek "la bebé"dir.'
   de: «Baby», kız da erkek de olsa cinsiyetsizdir. "Schlafen" fiilinin a'sı «schläft» biçiminde ä olur.
   fr: «Bébé» kız için bile erildir. Tek kelimelik «dort» hem "uyur" hem "uyuyor" demektir.
@@ -204,7 +204,7 @@ family-big:
   labels: bizim | aile | olmak | büyük
   keywords: geniş aile, büyük, akraba, çok kardeş, sülale
   en: «Big» üyelerin iriliğini değil, sayısını anlatır. İngiltere'de «family» çoğul fiil de alabilir.
-  tr: Çoğu dilde aile "büyük" olur; Türkçede bir cadde gibi «kalabalık». "Bizim" de ayrı kelime değil, ektir.
+  tr: Buradaki dillerin çoğunda aile "büyük" olur; Türkçede bir cadde gibi «kalabalık». "Bizim" de ayrı kelime değil, ektir.
   es: «Grande» burada büyüklüğü anlatır. İsimden önce "gran" diye kısalır ve daha çok "harika" demek olur.
   de: «Unsere», «Familie» için dişil eki alır; «groß» ise fiilden sonra geldiği için ek almaz.
   fr: «Grande» bütün kuzenleri kapsayabilir. "Famille nombreuse", üç ya da daha çok çocuklu ailedir.
@@ -217,7 +217,7 @@ who-is-oldest:
   keywords: ilk çocuk, yaş, kardeşler, abi, abla, yaşça büyük
   glosses: en/oldest = en-yaşlı | de/Älteste = en-yaşlı | ja/上 = üst
   en: «-est» eki "en" demektir. Aile içinde "eldest" dendiğini de duyabilirsiniz.
-  tr: Birçok dil "en yaşlı" der; Türkçe, İtalyanca gibi büyüklükten söz eder. «En» yeter; sondaki «-ü» "içlerinden" anlamını katar.
+  tr: İngilizce, Almanca ve Portekizce "en yaşlı" der; Türkçe, İtalyanca gibi büyüklükten söz eder. «En» yeter; sondaki «-ü» "içlerinden" anlamını katar.
   es: «Mayor», "daha büyük" demektir; «el» onu "en büyük" yapar. Kız kardeşler arasında "la mayor" diye sorun.
   de: '"Alt" sıfatının a''sı ä olur; isim gibi kullanıldığı için büyük harf alır. Kız kardeşler için «der» yerine "die" deyin.'
   fr: 'Fransızcada ilk çocuğun ayrı bir adı vardır: «aîné». En küçüğün de vardır: "benjamin".'
@@ -229,7 +229,7 @@ grandfather-died:
   labels: benim | dede | vefat etmek
   keywords: öldü, ölüm, büyükbaba, cenaze, kaybettik, rahmetli
   en: '«Passed away», "öldü" demenin yumuşak yoludur. Dikkat edin: "passed out", "bayıldı" demektir.'
-  tr: Öteki diller gibi Türkçe de "öldü" demekten kaçınır; bunun için Arapça «vefat» ismini bir yardımcı fiille kullanır.
+  tr: İngilizce gibi Türkçe de burada "öldü" demekten kaçınır; bunun için Arapça «vefat» ismini bir yardımcı fiille kullanır.
   es: «Falleció», "vefat etti" gibi yalnızca insanlar içindir; bitki için de söylenen "murió" kelimesinden daha saygılıdır.
   de: «Verstorben», "gestorben" (ölmüş) kelimesinin daha ağırbaşlısıdır. Durum değişikliği olduğu için geçmişi «ist» ile kurar.
   fr: «Est décédé», "olmak" ile kurulan bir geçmiş zamandır. "Est mort" (öldü) sözünden daha incedir.
@@ -247,7 +247,7 @@ they-divorced:
   de: Boşayan mahkemedir; bu yüzden çift "ayrılmıştır", edilgendir. "Sich scheiden lassen" (kendini ayırttırmak) da yaygındır.
   fr: Fransızcada evlenmek dönüşlüdür ama boşanmak değildir. «Dernier», isimden sonra "son" değil "geçen" demektir.
   it: «Hanno» ile «anno» tamamen aynı okunur. Yardımcı fiili "yıl"dan yalnızca okunmayan h ayırır.
-  pt: «Eles», bir kadınla bir erkeği birlikte kapsar. Brezilyalılar çoğu kez yalnızca "se separaram" (ayrıldılar) der.
+  pt: «Eles», bir kadınla bir erkeği birlikte kapsar. Brezilyalılar çoğu kez kısaca "se separaram" (ayrıldılar) der.
   ja: Çift için "onlar" değil, «二人» (ikisi) denir. «離婚», "ayrılmak" ve "evlilik" ile yazılır.
 pick-up-kids:
   from: 7d4d19
@@ -267,12 +267,12 @@ have-boyfriend:
   labels: sen | sahip olmak | bir | erkek arkadaş
   keywords: sevgili, flört, ilişki, bekâr, kız arkadaş, çıktığın biri
   glosses: you-have = sahipsin | it/Hai = sahipsin
-  en: «Boyfriend» her zaman romantiktir ve her yaşta olabilir. Sıradan bir erkek arkadaş yalnızca "friend"dir.
+  en: «Boyfriend» sevgilidir ve her yaşta olabilir. Sevgili olmayan arkadaşa "friend" denir.
   tr: 'Kalıp İngilizcedeki gibidir: erkek ve arkadaş. Ama "sahip misin" yerine, iyelik ekiyle "var mı" diye sorulur.'
-  es: Durumu sorarken artikel kullanılmaz. «Novio» düğündeki damat da demektir.
+  es: Durumu sorarken genellikle artikel kullanılmaz. «Novio» düğündeki damat da demektir.
   de: «Freund» hem arkadaş hem sevgilidir. Bu soruda herkes ikincisini anlar.
   fr: «Copain» ahbaptır; ama birine "sahip olmak" sevgili demektir. Arkadaş arasında soru için sesi yükseltmek yeter.
-  it: «Ragazzo» yalnızca "oğlan"dır; birinin olunca sevgili olur. Nişan olsun olmasın "fidanzato" da denir.
+  it: «Ragazzo» aslında "oğlan" demektir; birinin olunca sevgili olur. Nişan olsun olmasın "fidanzato" da denir.
   pt: «Namorado» içinde "amor" (aşk) vardır. Fiili de olduğu için kısaca "você namora?" diye sorabilirsiniz.
   ja: İki kelime ve yükselen ses yeter. «彼氏», tek başına da sevgili anlamına gelebilen «彼» (o) kelimesinden türer.
 visit-aunt:
@@ -281,7 +281,7 @@ visit-aunt:
   keywords: hala, yenge, akraba, misafirlik, görmeye gitmek
   glosses: do = etmek | one = insan | pays = verir | fr/visite = ziyaret
   en: Bu, şu an oluyor da olabilir, plan da. Tek bir «aunt» teyzeyi, halayı ve yengeyi karşılar.
-  tr: 'Öteki dillerde tek kelime varken Türkçe teyze, hala ve yengeyi ayırır: «teyzemi». Ziyaret de bir yardımcı fiille "edilir".'
+  tr: 'İngilizcede tek kelime varken Türkçe teyze, hala ve yengeyi ayırır: «teyzemi». Ziyaret de bir yardımcı fiille "edilir".'
   es: İlk «a» gelecek zaman kalıbına aittir. İkincisi nesnenin kişi olduğunu gösterir; müze olsa konmazdı.
   de: «Be-» ön eki, "suchen" (aramak) fiilini "ziyaret etmek" yapar. Yer gezmek için "besichtigen" vardır.
   fr: Kişiye «rend visite à» ile ziyaret "verilir". "Visiter" fiili yerler içindir.
@@ -293,13 +293,13 @@ sons-twins:
   labels: bizim | oğullar | olmak | ikiz
   keywords: çocuklar, tek yumurta, erkek kardeşler, ikizler, oğlanlar
   en: «Twins», "ikiz" gibi "two" (iki) ile akrabadır. Tek yumurta olup olmadıklarını söylemez.
-  tr: «İkiz», "iki" sayısından türer. Avrupa dillerinin tersine çoğul eki de fiil de istemez.
+  tr: «İkiz», "iki" sayısından türer. İngilizce "twins" kelimesinin tersine burada çoğul eki almaz; fiil de gerekmez.
   es: «Gemelos» genellikle birbirine benzer; çift yumurta ikizleri "mellizos"tur. «Son» burada "-dırlar" demektir.
   de: «Zwillinge», "zwei" (iki) ile akrabadır; üçüzler "Drillinge" olur. "Sohn" kelimesinin o'su çoğulda ö olur.
   fr: «Fils» tekilde de çoğulda da aynıdır; l okunmaz. İkiz kızlara, dürbünle aynı kelimeyle "jumelles" denir.
   it: Tek oğul "nostro figlio"dur; çoğulda «i» artikeli geri gelir. «Gemelli», İkizler burcunun da adıdır.
   pt: Eril «filhos» ve «gêmeos», bir kızla bir erkeğe de uyardı. İki kız "gêmeas" olur.
-  ja: İsimlerin çoğulu yoktur; ama «-たち» bir insan topluluğunu gösterir. «双子», "çift" ve "çocuk" ile yazılır.
+  ja: İsimler genellikle çoğul eki almaz; ama «-たち» bir insan topluluğunu gösterir. «双子», "çift" ve "çocuk" ile yazılır.
 listen-to-mom:
   from: 9e4618
   labels: dinlemek | -e | senin | anne
@@ -323,7 +323,7 @@ get-along:
   es: Kelimesi kelimesine "birbirimizi iyi taşıyoruz" denir. Anlaşamıyorsanız «bien» yerine "mal" deyin.
   de: '"Anlaşmak" gibi, birbirinizi iyi anlarsınız; konu dil değil, geçimdir.'
   fr: Kelimesi kelimesine "birbirimizi iyi duyuyoruz" denir. Fiil eskiden "anlamak" demekti; bu anlam "antant" kelimesinde yaşar.
-  it: '"Uyum içinde gidersiniz"; ayrıca "iyi" demek gerekmez. Fiil "siamo" olursa yalnızca bir konuda hemfikirsinizdir.'
+  it: '"Uyum içinde gidersiniz"; ayrıca "iyi" demek gerekmez. Fiil "siamo" olursa bir konuda hemfikir olduğunuz anlaşılır.'
   pt: «A gente» (insanlar), tekil fiil alan gündelik "biz"dir. Anlaşmak, "kendini iyi vermek"tir.
   ja: «仲», insanların arasıdır. Cümle tam olarak "aramız iyi" demektir. Yakın arkadaşlara "nakayoshi" denir.
 uncles-car:
@@ -331,10 +331,10 @@ uncles-car:
   labels: o | olmak | artikel | benim | amca | araba
   keywords: dayı, kimin, ait, sahibi, araç, otomobil
   en: İlk «-'s», "is" kısaltmasıdır. İkincisi "-ın" eki gibi sahibi gösterir ve "the" için yer bırakmaz.
-  tr: 'Türkçe sahibi de sahip olunanı da işaretler: «-ın» ve «-sı». Öteki dillerin tersine "amca" ile dayıyı da ayırır.'
+  tr: 'Türkçe sahibi de sahip olunanı da işaretler: «-ın» ve «-sı». İngilizcenin tersine "amca" ile dayıyı da ayırır.'
   es: Türkçenin tersine önce eşya gelir; sahibi «de» ardından söylenir. İspanya'da «carro» at arabasıdır; otomobile "coche" denir.
   de: Konuşurken "meines Onkels" yerine «von» yeğlenir. İlk «das» "o" demektir; ikincisi artikeldir.
-  fr: Fransızcada sahibi gösteren ek yoktur; hep «de» kullanılır. Fransızca "car" ise şehirler arası otobüstür.
+  fr: Fransızcada sahibi gösteren ek yoktur; burada «de» kullanılır. Fransızca "car" ise şehirler arası otobüstür.
   it: «Auto», o ile bitse de "automobile" kelimesinin kısası olduğu için dişildir. Bu yüzden «quella» alır.
   pt: «Aquele» ikinizden de uzaktır; "esse" dinleyene yakındır. «Do», "de" ile artikelin kaynaşmasıdır.
   ja: «の», "-ın" eki gibi başta duran sahibi izler. «あれ», ikinizden de uzak olan şeyi gösterir.
@@ -343,8 +343,8 @@ became-grandmother:
   labels: ben | olmak (hâle gelmek) | büyükanne
   keywords: anneanne, nine, torun, torunum oldu, doğum
   glosses: 'into = -e | de/geworden = olmuş | fr/devenue = olmuş | it/diventata = olmuş | es/convertí = dönüştürdüm : dönüştürmek + ben'
-  en: 'İngilizce, bir rolden önce «a» ister. Her yeni kuşak bir "great" ekler: "great-grandmother".'
-  tr: Öteki dillerde tek bir "büyükanne" vardır. «Babaanne» ise bebeğin oğlunuzun çocuğu olduğunu da söyler.
+  en: 'İngilizce, bu rolden önce «a» ister. Her yeni kuşak bir "great" ekler: "great-grandmother".'
+  tr: Buradaki öteki dillerde tek bir "büyükanne" vardır. «Babaanne» ise bebeğin oğlunuzun çocuğu olduğunu da söyler.
   es: İspanyolcada "olmak" için tek bir fiil yoktur; burada bir şeye "dönüşürsünüz". Erkekler "abuelo" der.
   de: «Oma», tanımadıklarınıza karşı da olağandır; erkekler "Opa" olur. «Bin» ile «geworden» yeni rolü arasına alır.
   fr: «Devenue» dişil e'sini alır; ama «grand-mère» içindeki «grand» almaz. Erkekler "devenu grand-père" der.
@@ -356,7 +356,7 @@ cousin-abroad:
   labels: benim | kuzen | okumak (öğrenim) | yurt dışında
   keywords: yurtdışı, üniversite, öğrenci, değişim programı, gurbet
   en: «Cousin», "kuzen" gibi cinsiyet göstermez. «Abroad» hem "yurt dışında" hem "yurt dışına"dır; edat istemez.
-  tr: Öteki diller öğrenim için ayrı bir fiil kullanır; Türkçede «okuyor» yeter. «Yurt dışında», Almancadaki karşılığına çok benzer.
+  tr: İngilizce ve Almanca burada öğrenim için ayrı bir fiil kullanır; Türkçede «okuyor» yeter. «Yurt dışında», Almancadaki karşılığına çok benzer.
   es: Yurt dışı "yabancıda"dır; «extranjero» yabancı kişi de demektir. Kız kuzen "prima"dır.
   de: «Studiert», üniversitede olduğunu söyler. «Cousin» Fransızca gibi okunur; kadın için "Cousine" denir.
   fr: «Étranger» hem yabancı kişi hem de ülkenin dışıdır. Kız kuzen "cousine" olur.
@@ -369,7 +369,7 @@ never-argue:
   keywords: tartışmak, atışmak, çift, geçimli, küsmek
   glosses: do = etmek
   en: «Never» fiilden önce gelir ve olumsuzluk için tek başına yeter; "don't" kullanılmaz.
-  tr: Birkaç dilde tek olumsuz kelime yeter; «hiç» ise olumsuz fiil ister. «-mez-», alışkanlıkların olumsuzudur.
+  tr: Birkaç dilde tek olumsuz kelime yeter; «hiç» ise burada olumsuz fiil ister. «-mez-», alışkanlıkların olumsuzudur.
   es: «Discuten», "tartışmak" gibi çoğu kez kavgayı anlatır. «Nunca» başta olunca "no" gerekmez.
   de: Fiil ikinci sırada olmalıdır; «nie» onu izler. Birçok kişi "sich" (birbiriyle) de ekler.
   fr: «Jamais», «ne» ile eşleşerek "pas" kelimesinin yerini alır. «Disputent» kelimesindeki «-ent» okunmaz.
@@ -382,8 +382,8 @@ marry-me:
   keywords: evlenme teklifi, nişan, düğün, yüzük, aşk
   glosses: will = istemek
   en: «Will» burada eski "istemek" anlamını korur. Türkçenin tersine "ile" kullanılmaz; evlenilen kişi düz nesnedir.
-  tr: Avrupa dilleri "ister misin" diye sorar. Türkçede «-ir» ile «misin» teklifi kurar; ayrı bir fiil gerekmez.
-  es: Türkçedeki gibi biri "ile" evlenilir. "Con" ile "mí" her zaman kaynaşıp «conmigo» olur.
+  tr: Buradaki Avrupa dilleri "ister misin" diye sorar. Türkçede «-ir» ile «misin» teklifi kurar; ayrı bir fiil gerekmez.
+  es: Türkçedeki gibi biri "ile" evlenilir. "Con" ile "mí" kaynaşıp «conmigo» olur.
   de: '«Willst» geleceği değil, isteği sorar. Nikâhtaki yanıt "ja, ich will"dir: evet, istiyorum.'
   fr: «Épouser», gündelik "se marier avec" sözünün tersine düz nesne alır. Devrik «veux-tu» bu ciddi ana yakışır.
   it: «Mi», «sposare» fiiline aittir ama iki fiilin de önüne geçebilir. "Vuoi sposarmi?" de aynı ölçüde doğrudur.
@@ -395,7 +395,7 @@ brother-who-lives-here:
   keywords: ağabey, kardeş, akraba, aile, ziyaret, oturan
   glosses: I-have = sahibim | it/Ho = sahibim | ja/兄 = ağabey | ja/ここ = bura
   en: Niteleyen yan cümle «brother» kelimesini izler. «Who» onu açar ve «lives» fiilinin öznesidir; bu yüzden atılamaz.
-  tr: Avrupa dillerindeki ilgi zamirinin işini «-yan» eki görür. Yan cümle, onların tersine isimden önce gelir.
+  tr: Buradaki Avrupa dillerindeki ilgi zamirinin işini «-yan» eki görür. Yan cümle, o dillerdekinin tersine isimden önce gelir.
   es: «Que», niteleyen yan cümleyi insanlar için de eşyalar için de açar. Burada yerine "quien" gelemez.
   de: «Der» burada "ki o" demektir ve eril «Bruder» kelimesine uyar. Yan cümle virgül ister ve «wohnt» fiilini sona yollar.
   fr: «Qui», insan ya da eşya için niteleyen yan cümlenin öznesidir. "Que" kelimesinin tersine «habite» önünde ünlüsünü korur.
@@ -408,7 +408,7 @@ moved-when-little:
   keywords: çocukluk, çocukken, ev değiştirmek, göç, büyümek
   glosses: en:moved = taşındı | ja:moved = taşındı | one = insan | are = -iz
   en: «When» cümleciği sonda da başta da olabilir; kendi sırası değişmez. Tek başına «moved», taşınmak demektir.
-  tr: Avrupa dillerindeki bağlaçla fiilin işini birlikte «-ken» görür. «Ben», küçük olanın yalnızca siz olduğunu gösterir.
+  tr: Buradaki Avrupa dillerindeki bağlaçla fiilin işini birlikte «-ken» görür. «Ben», küçük olanın yalnızca siz olduğunu gösterir.
   es: «Cuando» bağlaç olunca işaret almaz. «Era», "o idi" de olabileceği için «yo» söylenir. Erkekler "niño" der.
   de: Geçmişteki tek bir dönem ya da olay için "wenn" değil, «als» kullanılır. «War» fiilini yan cümlenin sonuna yollar.
   fr: «Quand», tek bir olayı («a déménagé») başka bir geçmiş zamandaki sürekli duruma («étais») bağlar. Erkekler "petit" der.
@@ -421,7 +421,7 @@ mom-says-coming:
   keywords: anne, yolda, haber, dedi, geliyormuş
   glosses: her = onun
   en: '«That» söyleneni açar; konuşurken çoğu kez atılır: "Mom says she''s coming".'
-  tr: Avrupa dillerindeki bütün yan cümle, «söylüyor» önünde tek kelime olur. «-eceğ-» hem bağlacın hem gelecek zamanın işini görür.
+  tr: Buradaki Avrupa dillerindeki bütün yan cümle, Türkçede «söylüyor» önünde tek kelime olur. «-eceğ-» hem bağlacın hem gelecek zamanın işini görür.
   es: «Que» (ki) atılamaz. Hâlâ «mamá» anlatıldığı için «viene» zamir istemez.
   de: «Dass» önüne virgül alır ve fiilini sona yollar. Tek s ile "das" artikel ya da "şu" demektir.
   fr: Bağlaç "que" atılamaz; «elle» kelimesinin ünlüsü önünde «qu'» olur.

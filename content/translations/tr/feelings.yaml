@@ -4,7 +4,7 @@ miss-you:
   keywords: hasret, özlem, özlüyorum, ayrılık, uzakta
   glosses: 'fr/Tu = sen | it/manchi = eksiksin : eksik-olmak + sen'
   en: Türkçedeki gibi özleyen özne, özlenen nesnedir. Ama «miss» geçmiş zamanda değil, geniş zamandadır.
-  tr: Öteki diller şimdiki zamanı kullanırken Türkçe, yerleşmiş bir duyguyu geçmiş zamanla söyler. "Ben", sondaki «-m» ekidir.
+  tr: Buradaki öteki dillerin tersine Türkçe, yerleşmiş bir duyguyu geçmiş zamanla söyler. "Ben", sondaki «-m» ekidir.
   es: Nesne «te» (seni) fiilden önce gelir. İspanya'da "te echo de menos" dendiğini duyarsınız.
   de: Türkçedeki gibi özleyen öznedir. Aynı ölçüde yaygın olan "du fehlst mir" ise rolleri Fransızcadaki gibi değiştirir.
   fr: 'Roller terstir: özlenen kişi öznedir, "sen bana eksiksin" denir. "Je te manque" ise "beni özlüyorsun" demektir.'
@@ -28,7 +28,7 @@ very-happy:
   labels: ben | olmak | çok | mutlu
   keywords: sevinç, sevindim, memnun, neşeli, mutluluk
   en: «Happy» hem bir anlık sevinci hem de mutlu bir hayatı anlatır.
-  tr: Avrupa dillerinde ayrı bir "olmak" fiili gerekir. Türkçede «-yum» eki doğrudan sıfata gelir.
+  tr: Buradaki Avrupa dillerinde ayrı bir "olmak" fiili kullanılır. Türkçede «-yum» eki doğrudan sıfata gelir.
   es: «Estoy» şu anki ruh hâlinizi bildirir. "Soy muy feliz" ise hayatta mutlu olduğunuzu söyler.
   de: «Glücklich» derin bir mutluluktur. İyi bir haber için Almanlar "ich freue mich sehr" (çok sevindim) der.
   fr: «Heureuse», konuşanın kadın olduğunu gösterir. Erkekler "heureux" der.
@@ -41,7 +41,7 @@ dont-worry:
   keywords: endişelenme, kaygı, dert etme, sakin ol, sorun yok, takma kafana
   glosses: tr:do = etmek | en/Don't = -me | en/worry = endişelen | es/preocupes = endişelendir | fr/inquiète = endişelendir | pt/preocupe = endişelendir | de/Mach = yap
   en: Olumsuz emir «don't» ile başlar; ardından yalın fiil gelir.
-  tr: «Merak» hem kaygı hem öğrenme isteğidir; öteki diller bunları ayırır. «Et-» onu fiil yapar, olumsuzluk («-me») en sona gelir.
+  tr: «Merak» hem kaygı hem öğrenme isteğidir; İngilizce bunları ayırır. «Et-» onu fiil yapar, olumsuzluk («-me») en sona gelir.
   es: 'Olumsuz emir dilek kipiyle kurulur: «preocupes». «Te» olmasa fiil, başkasını endişelendirmek olurdu.'
   de: Kaygıyı insan kendine "yapar"; "kendine dert etme" demeye benzer. Çoğu kez "keine Sorge" diye kısaltılır.
   fr: Arkadaşlar çoğu kez hem «ne» hem «pas» kelimesini atar. Geriye kalan "t'inquiète" yine "merak etme" demektir.
@@ -54,7 +54,7 @@ why-sad:
   keywords: mutsuz, moralsiz, neyin var, niye, üzülmek
   glosses: are = -sin
   en: «Why» kelimesinden sonra «are» fiili öznenin önüne geçer.
-  tr: «Neden», "ne" ile "-den" ekinden oluşur. Başka dillerdeki özne ile fiilin yerini «-sün» eki tutar.
+  tr: «Neden», "ne" ile "-den" ekinden oluşur. İngilizce ve Almancadaki özne ile fiilin yerini «-sün» eki tutar.
   es: '"Neden", iki kelimeyle ve vurgu işaretiyle yazılır: «por qué». Bitişik ve işaretsiz "porque", "çünkü" demektir.'
   de: Fiil ikinci sırada, «warum» kelimesinin hemen ardındadır. "Wieso" da aynı ölçüde yaygın bir "neden"dir.
   fr: 'Arkadaşlar «pourquoi» ardından düz cümle sırasını korur. Özenli dilde sıra ters çevrilir: "es-tu".'
@@ -67,10 +67,10 @@ afraid-of-dogs:
   keywords: korku, korkuyorum, fobi, ürkmek, hayvan
   glosses: have = sahip | I-have = sahibim | tr:fear = korkmak
   en: Artikelsiz çoğul, genel olarak köpekler demektir. "The dogs" belli köpekler olurdu.
-  tr: Birçok dilde korkuya "sahip olunur"; Türkçede bir fiil vardır ve «-den» ister. «-ar-» eki kalıcı bir özelliği gösterir.
+  tr: Almanca, Fransızca ve İtalyancada korkuya "sahip olunur"; Türkçede bir fiil vardır ve «-den» ister. «-ar-» eki kalıcı bir özelliği gösterir.
   es: Kelimesi kelimesine "köpeklere korkum var" denir; «les» (onlara) köpekleri önceden gösterir. "Me dan miedo los perros" da yaygındır.
-  de: Bir şeyin "önünde" («vor») korkunuz olur. «Angst» sıradan korkudur; felsefi bir yanı yoktur.
-  fr: Korku, sahip olunan bir şeydir. Genel olarak köpekler de artikel ister; «des», "de" ile "les" kaynaşmasıdır.
+  de: Bir şeyin "önünde" («vor») korkunuz olur. «Angst» burada sıradan korkudur.
+  fr: Korku, sahip olunan bir şeydir. Genel olarak köpekler de artikel ister; «des», "de" ile "les" kelimelerinin kaynaşmasıdır.
   it: Bütün köpekler kastedilse de artikel kullanılır. «Dei», "di" ile "i" artikelinin kaynaşmasıdır.
   pt: Brezilyalılar "köpekten korkarım" der gibi, türü yalın tekille anar. Portekiz'de «cachorro» yavru köpektir; köpeklere "cães" denir.
   ja: Özne köpeklerdir ve korkunçturlar. «怖い» hem "korkunç" hem "korkuyorum" demektir.
@@ -79,8 +79,8 @@ proud-of-you:
   labels: ben | olmak | gururlu | ile | sen
   keywords: aferin, tebrik, övgü, iftihar, kıvanç, helal olsun
   glosses: on = üzerine | en/of = -den | es/de = -den | fr/de = -den | it/di = -den | pt/de = -den
-  en: '«Proud» sıfatı "ile" değil, «of» ister. İsim biçimi ise "in" alır: "take pride in".'
-  tr: Türkçede biri "ile" gurur duyulur («-le»); Avrupa dilleri başka edatlar seçer. «Duy-» hem işitmek hem hissetmektir.
+  en: «Proud» sıfatı "ile" değil, «of» ister. İsimle kurulan "take pride in" kalıbında ise "in" kullanılır.
+  tr: Türkçede biri "ile" gurur duyulur («-le»); buradaki Avrupa dilleri başka edatlar seçer. «Duy-» hem işitmek hem hissetmektir.
   es: «De» ardından "tú" (sen), «ti» olur ve vurgu işareti almaz. Kadınlar "orgullosa" der.
   de: Almancada birinin "üzerine" gurur duyulur; «auf» burada belirtme durumundaki «dich» zamirini alır.
   fr: «Fier» kelimesindeki r okunur; bu yüzden kadınların "fière" biçimi de aynı duyulur. «De» ardından "tu", «toi» olur.
@@ -93,10 +93,10 @@ angry-with-me:
   keywords: küs müsün, darıldın mı, sinirli, öfke, kavga, kızdın mı
   glosses: 'are = -sin | me = ben | on = üzerine | at = -e | en/with = ile | it/con = ile | es/conmigo = benimle : ile + ben | pt/comigo = benimle : ile + ben'
   en: «With» burada birlikteliği değil, öfkenin hedefini gösterir. Amerikalılar çoğu kez "mad at me" der.
-  tr: 'Birçok dilde biri "ile" kızgın olunur; Türkçede öfke birine yönelir: «bana». «Kızgın» aynı zamanda çok ısınmış demektir.'
-  es: '"Benimle" her zaman tek kelimedir: «conmigo». Erkeğe "enojado" diye sorun. İspanya''da "enfadada" yeğlenir.'
+  tr: 'İspanyolca, İtalyanca ve Portekizcede biri "ile" kızgın olunur; Türkçede öfke birine yönelir: «bana». «Kızgın» aynı zamanda çok ısınmış demektir.'
+  es: '"Benimle" tek kelimedir: «conmigo». Erkeğe "enojado" diye sorun. İspanya''da "enfadada" yeğlenir.'
   de: Gündelik Almancada kızgın kişi «sauer», yani ekşidir. "Wütend" ise öfkeden deliye dönmüş demektir.
-  fr: Öfke birine «contre» (karşı) duyulur. "Avec" ile söylenirse küs olduğunuz anlaşılır. Erkek için "fâché" yazılır.
+  fr: Öfke birine «contre» (karşı) duyulur. "Avec" ile söylenirse küs olduğunuz anlaşılabilir. Erkek için "fâché" yazılır.
   it: «Arrabbiata», acı makarna sosunun da adıdır. Erkeğe "arrabbiato" diye sorun.
   pt: Brezilya'da «brava» genellikle "cesur" değil, "kızgın" demektir. Erkek için "bravo" denir. Portekiz'de "zangada" kullanılır.
   ja: Kızmak bir fiildir; «-てる» öfkenin henüz geçmediğini gösterir. Soruyu yükselen ses yapar.
@@ -105,8 +105,8 @@ too-tired:
   labels: ben | olmak | fazla (aşırı) | yorgun | için | dışarı çıkmak
   keywords: bitkin, hâlim yok, uykum var, evde kalmak, yoruldum
   en: «Too» ile «to», hiçbir olumsuz kelime olmadan çıkmayacağınızı anlatır. Vurgulu söylenince ikisi aynı duyulur.
-  tr: Avrupa dilleri "çıkmak için fazla yorgunum" der ve olumsuzluk kullanmaz. Türkçe çıkamayacağını «-ama-» ile açıkça söyler.
-  es: «Para» önünde düz «muy» (çok), daha uzun "demasiado" gibi "fazla" diye anlaşılır. Kadınlar "cansada" der.
+  tr: Buradaki Avrupa dilleri "çıkmak için fazla yorgunum" der ve olumsuzluk kullanmaz. Türkçe çıkamayacağını «-ama-» ile açıkça söyler.
+  es: «Para» önünde düz «muy» (çok), daha uzun "demasiado" gibi "fazla" diye anlaşılabilir. Kadınlar "cansada" der.
   de: «Zum» ardından fiil isme dönüşür; «Ausgehen» bu yüzden büyük harfle başlar. Eğlenmeye çıkmak demektir.
   fr: «Trop» (fazla), «pour» (için) ile birlikte yapamayacağınız şeyi bildirir. Kadınlar "fatiguée" yazar.
   it: «Uscire» tek başına "dışarı çıkmak" demektir. Kadınlar "stanca" der ama «troppo» değişmez.
@@ -116,9 +116,9 @@ feel-lonely:
   from: ec5c84
   labels: bazen | ben | hissetmek | yalnız
   keywords: yalnızlık, kimsesiz, tek başına, gurbet, sıla hasreti
-  en: İngilizce, duyguyu anlatan «lonely» ile yalnızca durumu anlatan "alone" kelimelerini ayırır. Türkçede ikisi de "yalnız"dır.
-  tr: «Yalnız», İngilizcenin üç ayrı kelimeyle söylediği duyguyu, durumu ve "sadece" anlamını karşılar. «Kendimi» birçok dilde de söylenir.
-  es: «Sola» yalnızca "tek başına" demektir; onu duyguya çeviren «me siento» sözüdür. Erkekler "solo" der.
+  en: İngilizce, duyguyu anlatan «lonely» ile tek başına olmayı anlatan "alone" kelimelerini ayırır. Türkçede ikisi de "yalnız"dır.
+  tr: «Yalnız», İngilizcenin üç ayrı kelimeyle söylediği duyguyu, durumu ve "sadece" anlamını karşılar. «Kendimi» kelimesinin karşılığı Almanca ve İspanyolcada da söylenir.
+  es: «Sola» hem "tek başına" hem "yalnız" demektir; burada duyguyu anlattığını «me siento» gösterir. Erkekler "solo" der.
   de: «Manchmal» ilk sırayı alınca ardından fiil gelmelidir; bu yüzden «ich» fiilin arkasına geçer.
   fr: Türkçedeki gibi "kendini" hissedersiniz; «me» olmazsa «sens» çoğu kez kokuyu anlatır. Erkekler "seul" yazar.
   it: «Sento» tek başına çoğu kez "duyuyorum" demektir. «Mi» ile kendinizi nasıl hissettiğinizi anlatır. Erkekler "solo" der.
@@ -130,7 +130,7 @@ make-me-laugh:
   keywords: komik, espri, şaka, mizah, kahkaha
   glosses: ja/笑わせて = güldürüp
   en: '"-dür-" ekinin işini «make» fiili görür. Ardından gelen fiil, "you want me to laugh" cümlesinin tersine, "to" almaz.'
-  tr: Avrupa dilleri "güldürmek" için iki fiil kullanır. Türkçede «gül-» köküne «-dür-» eklemek yeter.
+  tr: Buradaki Avrupa dilleri "güldürmek" için birden çok kelime kullanır. Türkçede «gül-» köküne «-dür-» eklemek yeter.
   es: Gülen kişi «me» (beni) olduğu hâlde iki fiilin de önünde durur. «Reír» iki hecelidir.
   de: Almancada biri sizi "gülmeye getirir". «Lachen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar.
   fr: «Fais» ile «rire», "güldürmek" gibi tek fiil sayılır; bu yüzden «me» aralarına giremez.
@@ -155,7 +155,7 @@ little-nervous:
   labels: ben | olmak | biraz | gergin
   keywords: heyecanlıyım, endişeli, stresli, tedirgin, kaygı
   en: «A little» tek bir zarf gibi "biraz" demektir. Burada küçüklükle ilgisi yoktur.
-  tr: 'Avrupa dilleri burada "sinir" kökünü kullanır; Türkçe ise Japonca gibi gerilmekten söz eder: «gerginim». Tatlı telaşa "heyecan" denir.'
+  tr: 'Buradaki Avrupa dilleri "sinir" kökünü kullanır; Türkçe ise Japonca gibi gerilmekten söz eder: «gerginim». Tatlı telaşa "heyecan" denir.'
   es: «Estoy» yerine "soy" deseniz yapı olarak gergin biri olurdunuz. Kadınlar "nerviosa" der.
   de: «Etwas» genellikle "bir şey" demektir; sıfattan önce "biraz" anlamına gelebilir.
   fr: «Un» kelimesini atmayın; tek başına «peu», "pek değil" demektir. Kadınlar "nerveuse" der.
@@ -168,7 +168,7 @@ hate-waiting:
   keywords: sabırsız, kuyruk, sıra, gecikme, hiç sevmem
   glosses: do = etmek | waiting = bekleme | to = -mek
   en: «-ing» eki, "-me" gibi, fiilin nesne olmasını sağlar. "I hate to wait" de hemen hemen aynı anlamdadır.
-  tr: 'Avrupa dillerinde nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten».'
+  tr: 'İngilizcede nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten».'
   es: Nefret edilen iş mastarla söylenir; "esperando" denmez. «Esperar», "ummak" anlamına da gelir.
   de: «Zu warten» gelip neden nefret ettiğinizi söyleyene kadar nesnenin yerini «es» tutar.
   fr: «Déteste», nefret etmenin gündelik karşılığıdır. «Attendre» (beklemek) ardından edatsız ve eksiz gelir.
@@ -181,20 +181,20 @@ fell-in-love:
   keywords: aşk, sevdalanmak, vurulmak, tutulmak, kız arkadaş
   glosses: her = o | en:in = içine | ja:her = o | ja:into = -e | en/with = ile
   en: Aşk, içine düşülen bir yerdir. «With» (ile), karşı tarafın da aynı şeyi hissettiği anlamına gelmez.
-  tr: Türkçede âşık olunan kişi "-e" ekini alır; öteki diller başka edatlar seçer. «Ona», onların tersine kadını da erkeği de gösterebilir.
+  tr: Türkçede âşık olunan kişi "-e" ekini alır; İngilizce "with" (ile) der. «Ona», İngilizcedeki "her" zamirinin tersine kadını da erkeği de gösterebilir.
   es: Bütün işi, "amor" (aşk) kelimesinden türeyen dönüşlü bir fiil görür. Kişi "con" ile değil, «de» ile bağlanır.
   de: Âşık olunan kişi, aslında "içine" demek olan «in» ile söylenir. «Ver-» ön eki ile «mich», "lieben" (sevmek) fiilini âşık olmaya çevirir.
   fr: Kelimesi kelimesine "âşık düştüm" denir; «amoureux» bir sıfattır. Kadınlar "tombée amoureuse" der.
   it: «Mi» olmasa cümle "ona âşığım" olurdu. Kadınlar "innamorata" der.
   pt: Fiil, "paixão" (tutku) kelimesinden türer; bizdeki "tutulmak" fiilini andırır. Âşık olunan kişi «por» ardından gelir.
-  ja: Gündelik söyleyiş "ondan hoşlanır oldum" gibidir. "Koi ni ochita" (aşka düştüm) şarkılara ve romanlara özgüdür.
+  ja: Gündelik söyleyiş "ondan hoşlanır oldum" gibidir. "Koi ni ochita" (aşka düştüm) daha çok şarkılarda ve romanlarda geçer.
 not-your-fault:
   from: dffd0c
   labels: o | olmak | değil | senin | suç
   keywords: kabahat, hata, suçluluk, teselli, kendini suçlama
   glosses: not = değil
   en: «Not», "olmak" fiilini doğrudan izler; "do" gerekmez. Öteki kısaltma "it isn't" biçimidir.
-  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. Öteki dillerin tersine "suç", yasa dışı eylemin de adıdır.'
+  tr: '"Senin" iki kez söylenir: «senin» kelimesiyle ve «-un» ekiyle. İngilizce "fault" kelimesinin tersine "suç", yasa dışı eylemin de adıdır.'
   es: «Culpa» kabahattir; "falta" ise eksiklik ya da faul demektir. İspanya'da daha çok "no es culpa tuya" denir.
   de: «Schuld» tek kelimede kabahat, suçluluk ve borç demektir. Çoğulu "Schulden", para borcudur.
   fr: Konuşurken bu, "c'est pas ta faute" diye kısalır. Birçok kişi "de ta faute" da der.
@@ -212,7 +212,7 @@ cannot-believe:
   de: «Kann», «glauben» fiilini sona yollar; geri kalan her şey iki fiilin arasında durur.
   fr: Fransızca "ona inanmayı başaramıyorum" der. «Y», "ona" demektir ve «croire» fiilinden önce gelir.
   it: «Ci» burada "bize" değil, "ona" demektir. İtalyancada da Türkçedeki gibi "ona inanmak" denir.
-  pt: Brezilyalılar yalnızca "inanmıyorum" der; ne "-ebilmek" vardır ne de nesne.
+  pt: Brezilyalılar kısaca "inanmıyorum" der; burada ne "-ebilmek" vardır ne de nesne.
   ja: 'Parçalar Türkçedeki gibi dizilir: «信じ-» (inan), «-られ-» (-ebil) ve «-ない» (-me). Çoğu kez öfkeyi de anlatır.'
 need-hug:
   from: 60aed5
@@ -220,7 +220,7 @@ need-hug:
   keywords: kucaklamak, kucak, teselli, sarıl bana, şefkat
   glosses: 'have = sahip | I-have = sahibim | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: «Hug» hem isim hem fiildir; burada isim olduğunu «a» gösterir.
-  tr: Avrupa dilleri "bir sarılma" ister; Türkçe fiilden yaptığı ismi «sarılmaya» diye çeker ve ihtiyacın var olduğunu söyler.
+  tr: Buradaki Avrupa dilleri "bir sarılma" ister; Türkçe fiilden yaptığı ismi «sarılmaya» diye çeker ve ihtiyacın var olduğunu söyler.
   es: «Abrazo» içinde "brazo" (kol) vardır. Arkadaşlar mesajlarını da «un abrazo» diye bitirir.
   de: «Umarmung», "çevre" ve "kol" parçalarından oluşur. «-ung» ile biten isimler dişildir; bu yüzden «eine» denir.
   fr: Türkçedeki gibi "ihtiyacım var" denir. «Câlin» selamlaşma değil, içten bir kucaklaşmadır.
@@ -232,20 +232,20 @@ all-will-be-fine:
   labels: her şey | olmak | iyi (yolunda)
   keywords: düzelecek, yoluna girecek, teselli, geçecek, umut
   en: 'Gelecek zaman ekle değil, yardımcı bir kelimeyle kurulur: «will». «Fine» burada "mükemmel" değil, "yolunda" demektir.'
-  tr: Birçok dil geleceği ayrı bir kelimeyle kurar; Türkçede «ol-» köküne «-acak» gelir. Onlarda tek kelime olan «her şey» ise ayrı yazılır.
+  tr: İngilizce geleceği ayrı bir kelimeyle kurar; Türkçede «ol-» köküne «-acak» gelir. İngilizcede tek kelime olan «her şey» ise ayrı yazılır.
   es: Gelecek zamanı «va a» (-meye gidiyor) kurar. İspanya'da "todo irá bien" (her şey iyi gidecek) yeğlenir.
   de: «Wird», "olur, hâline gelir" demektir. Zaten ileriye baktığı için gelecek zaman gerekmez.
   fr: Fransızcada işler iyi "gider". «Ira», hiç benzemese de "aller" (gitmek) fiilinin gelecek zamanıdır.
   it: Önce fiil, sonra öznesi «tutto» gelir. İtalyanca işlerin iyi "gideceğini" söyler.
   pt: «Ficar» bir duruma gelmektir; «vai» onu geleceğe taşır. Özne «tudo» ikisinden de sonra gelir.
-  ja: Japoncada gelecek zaman yoktur; tahmini yalın «いく» (gider) yapar. «よ» güvence katar.
+  ja: Japoncada ayrı bir gelecek zaman çekimi yoktur; tahmini yalın «いく» (gider) yapar. «よ» güvence katar.
 thinking-of-you:
   from: c49f20
   labels: ben | düşünmek | hakkında | sen
   keywords: aklımdasın, aklımdan çıkmıyorsun, destek, özlem, yanındayım
   glosses: de/an = -e | it/Ti = seni
   en: «Of» ile bu söz, sevgi ya da destek bildiren bir kalıptır. "About" daha uzun bir düşünmeyi sezdirir.
-  tr: Avrupa dillerinin çoğu "düşünmek" fiilinden sonra edat ister. Türkçede «seni» doğrudan nesnedir.
+  tr: İngilizce, Almanca ve Fransızca burada "düşünmek" fiilinden sonra edat kullanır. Türkçede «seni» doğrudan nesnedir.
   es: «En» (-de) gerekir; kelimesi kelimesine "sende düşünüyorum" denir. "Pensar de" ise biri hakkında görüş sahibi olmaktır.
   de: Düşünceler «an» edatıyla birine yönelir. Tek şimdiki zaman hem "düşünürüm" hem "düşünüyorum" demektir.
   fr: 'Bu fiilde kişi arkada kalır: «à toi». "Te" biçiminde fiilin önüne geçemez.'
@@ -258,23 +258,23 @@ movie-made-cry:
   keywords: sinema, gözyaşı, acıklı, duygusal, dokunaklı
   glosses: en:made = yaptı | es:made = yaptı | pt:made = yaptı | ja/に = tarafından
   en: Ettirgenliği de geçmişi de «made» gösterir; «cry» yalın kalır. İngilizler «movie» yerine genellikle "film" der.
-  tr: Avrupa dillerinde ayrı bir fiil gerekirken «ağla-» köküne tek bir «-t-» eklemek yeter. Ardındaki «-tı» geçmiş zamandır.
+  tr: Buradaki Avrupa dillerinde ayrı bir fiil kullanılırken Türkçede «ağla-» köküne tek bir «-t-» eklemek yeter. Ardındaki «-tı» geçmiş zamandır.
   es: «Hizo», "hacer" (yapmak) fiilinin düzensiz geçmiş biçimidir. Arkadaşlar «película» yerine çoğu kez "peli" der.
   de: Kelimesi kelimesine "film beni ağlamaya getirdi" denir. «Weinen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar.
   fr: «Fait», mastardan önce hiçbir zaman uyum eki almaz; kadınlar da aynı biçimde yazar.
   it: Üç fiil art arda gelir; «mi» hepsinin önündedir. «Ha fatto» gündelik geçmiş zamandır.
   pt: «Fez» (yaptı) ile "fiz" (yaptım) arasında tek ünlü fark vardır. Portekiz'de "fez-me chorar" denir.
-  ja: Japonca, cansız bir şeyi insana etki eden özne yapmaktan kaçınır; "o film tarafından ağlatıldım" der.
+  ja: Japonca, cansız bir şeyi insana etki eden özne yapmaktan çoğu kez kaçınır; burada "o film tarafından ağlatıldım" der.
 kids-bored:
   from: ab8875
   labels: artikel | çocuklar | olmak | sıkılmış
   keywords: can sıkıntısı, canı sıkılmak, sıkıcı, yapacak bir şey yok, huzursuz
   en: «Bored» çocukların ne hissettiğini anlatır. "Boring" deseniz çocukların kendisi sıkıcı olurdu.
-  tr: Avrupa dillerinde yüklem çoğul özneye uyar; Türkçede «-lar» yettiği için «sıkıldı» tekil kalabilir. Şimdiki durum geçmiş zamanla söylenir.
+  tr: İngilizce ve İspanyolcada yüklem çoğul özneye uyar; Türkçede «-lar» yettiği için «sıkıldı» tekil kalabilir. Şimdiki durum geçmiş zamanla söylenir.
   es: Anlamı fiil belirler. «Están» ile çocuklar sıkılmıştır, "son" ile ise sıkıcıdır.
   de: '"Çocuklara sıkıcı geliyor" denir; bu yüzden «ist» tekildir. "Die Kinder sind langweilig" çocukların sıkıcı olduğunu söyler.'
   fr: Çocuklar "kendilerini sıkar". Çoğul eki «-ent» okunmaz.
-  it: 'Sıkılmak dönüşlü bir fiildir: «si annoiano». "Si", "sıkılmak" fiilindeki "-ıl" ekinin işini görür.'
+  it: 'Sıkılmak burada dönüşlü bir fiildir: «si annoiano». "Si", "sıkılmak" fiilindeki "-ıl" ekinin işini görür.'
   pt: Hepsi erkek olsa bile «crianças» dişildir; bu yüzden «as» ile «entediadas» da dişildir.
   ja: «-たち», insanlar için "-lar" ekine benzer. «退屈» can sıkıntısıdır; «-してる» şu anda o durumda olduklarını söyler.
 changed-mind:
@@ -282,14 +282,14 @@ changed-mind:
   labels: ben | değiştirmek | benim | fikir
   keywords: vazgeçtim, karar, caymak, yeniden düşünmek, iptal
   glosses: en:changed = değiştirdi | ja:changed = değişti
-  en: «Mind» (zihin) burada kararınız ya da görüşünüzdür. Deyim «my» ister; "the" ile kullanılmaz.
+  en: «Mind» (zihin) burada kararınız ya da görüşünüzdür. Deyim, «my» gibi bir iyelik kelimesi ister; "the" ile kullanılmaz.
   tr: Birkaç dil burada "benim" demez; Türkçe bunu «-im-» ile söyler, "fikir" de ikinci ünlüsünü yitirir. En sondaki «-m», "ben"dir.
   es: «De» ile yalın isim, birini bırakıp ötekine geçmeyi anlatır; "benim" denmez. Tren ve iş de böyle değiştirilir.
   de: «Meinung» görüş demektir; «meine» ile benzerliği görünüştedir. Plan değişince "ich habe es mir anders überlegt" de sık söylenir.
-  fr: İyelik kullanılmaz; "görüş değiştirdim" demeye benzer. «Avis» öğüt değildir; öğüde "conseil" denir.
-  it: İtalyanca, Türkçede de olabildiği gibi yalnızca "fikir değiştirir"; ne artikel vardır ne iyelik.
+  fr: İyelik kullanılmaz; "görüş değiştirdim" demeye benzer. «Avis» burada öğüt değil, görüştür; öğüde "conseil" denir.
+  it: İtalyanca kısaca "fikir değiştirdim" der; ne artikel vardır ne iyelik.
   pt: Fikir «de» ile değiştirilir; taşınmak da "mudar de casa" olur. Bu kalıpta "benim" için yer yoktur.
-  ja: Fikrinizi siz değiştirmezsiniz, o kendiliğinden değişir. Özne, zihin ya da ruh hâli anlamındaki «気» kelimesidir.
+  ja: Bu kalıpta fikrinizi siz değiştirmezsiniz, o kendiliğinden değişir. Özne, zihin ya da ruh hâli anlamındaki «気» kelimesidir.
 dont-want-talk:
   from: 419a4a
   labels: ben | -me (olumsuzluk) | istemek | konuşmak
@@ -298,7 +298,7 @@ dont-want-talk:
   en: Olumsuzluk «talk» fiiline değil, «want» fiiline gelir. "About it" eklerseniz yalnızca o konuyu reddetmiş olursunuz.
   tr: 'Sıra İngilizcenin tam tersidir: konuşmak, istemek, olumsuzluk, ben. Son üçü tek kelimededir: «istemiyorum».'
   es: «-ar» eki, "-mak" gibi mastarı gösterir. «Hablar» kelimesindeki h okunmaz.
-  de: «Will», İngilizcedekinin tersine gelecek zaman bildirmez; "istiyorum" demektir. Sonraki fiil "zu" almaz.
+  de: «Will», İngilizcedekinin tersine gelecek zaman bildirmez; burada "istiyorum" demektir. Sonraki fiil "zu" almaz.
   fr: «Ne» ile «pas» yalnızca «veux» fiilini sarar; mastar dışarıda kalır. "Je n'ai pas envie de parler" daha yumuşaktır.
   it: '«Non voglio» kesin bir rettir. "Non mi va di parlare" daha yumuşaktır: canım konuşmak istemiyor.'
   pt: «Conversar», karşılıklı konuşmanın gündelik fiilidir; hiç resmî değildir. "Falar" ise genel olarak konuşmaktır.
@@ -314,7 +314,7 @@ you-scared-me:
   de: «Erschreckt» başkasını korkutmuş olmaktır. İrkilen kişi için "erschrocken" denir.
   fr: Gündelik dilde, kelimesi kelimesine "bana korku yaptın" denir. Tek kelimelik "effrayer" daha kitabidir.
   it: Bir saniye önceki korku, «hai» ile kurulan birleşik geçmişle söylenir. Kadınlar "spaventata" da diyebilir.
-  pt: Fiil, "susto" (ani korku) kelimesinden gelir. Brezilyalılar yalnızca "que susto!" diye de haykırır.
+  pt: Fiil, "susto" (ani korku) kelimesinden gelir. Brezilyalılar kısaca "que susto!" diye de haykırır.
   ja: Japonca, "ödüm koptu" der gibi kendi tepkinizi bildirir; korkutanı anmaz.
 can-you-forgive:
   from: 71a5c5
@@ -322,20 +322,20 @@ can-you-forgive:
   keywords: özür, bağışlamak, af, barışmak, kusura bakma
   glosses: would = geniş-zaman | can-you = -ebilirsin
   en: «Can», karşınızdakinin gönlünün buna elverip elvermediğini sorar. «Forgive», "excuse" kelimesinden çok daha ağırdır.
-  tr: «Affed-», "af" ile "etmek" fiilinden oluşur. Avrupa dillerinde ayrı bir fiil olan yeterlik, ona «-ebil-» olarak eklenir.
+  tr: «Affed-», "af" ile "etmek" fiilinden oluşur. Buradaki Avrupa dillerinde ayrı bir fiil olan yeterlik, ona «-ebil-» olarak eklenir.
   es: «-me» (beni) mastara bitişik yazılır. Küçük bir kusurdan sonra kısaca "¿me perdonas?" yeter.
   de: 'Affedilen kişi yönelme durumundadır: "mich" (beni) değil, «mir» (bana) denir. Düz nesne, işlenen kusur olurdu.'
   fr: Soruyu yalnızca yükselen ses belli eder. «Pardonner» gerçek bir bağışlamadır; geçerken söylenen "pardon"dan çok daha güçlüdür.
   it: '"Perdonare" fiili «-mi» alırken son ünlüsünü atar. Küçük şeyler için "scusare" kullanılır.'
   pt: Brezilya'da «me» iki fiilin arasında ayrı durur. «Perdoar» gerçek kırgınlıklar, "desculpar" küçük kusurlar içindir.
-  ja: '"Affetme iyiliğini bana yapar mısın?" diye sorarsınız. «くれる» her zaman konuşanın tarafına yönelir.'
+  ja: '"Affetme iyiliğini bana yapar mısın?" diye sorarsınız. «くれる», iyiliğin konuşana ya da yakınlarına yapıldığını gösterir.'
 bad-mood:
   from: cbc225
   labels: o (erkek) | olmak | içinde | kötü | ruh hâli
   keywords: keyifsiz, huysuz, asabi, suratı asık, keyfi yok
   glosses: has = sahip
   en: Ruh hâli, bir yer gibi «in» (içinde) bulunulan bir şeydir ve «a» artikelini alır.
-  tr: Avrupa dillerinde özne kişidir; Türkçede moraldir ve makine gibi bozulur. Kişi yalnızca, cinsiyet göstermeyen «-i» ekindedir.
+  tr: Buradaki Avrupa dillerinde özne kişidir; Türkçede moraldir ve makine gibi bozulur. Kişi yalnızca, cinsiyet göstermeyen «-i» ekindedir.
   es: «Humor» burada mizah değil, ruh hâlidir. "Malo" (kötü), eril isimden önce kısalıp «mal» olur.
   de: Almancada kötü bir ruh hâline "sahip olunur"; «Laune» burada artikel almaz.
   fr: «Humeur» ruh hâli, "humour" mizahtır. Kelime dişil olduğu için, bir erkekten söz edilse de «mauvaise» dişildir.
@@ -348,25 +348,25 @@ so-lucky:
   keywords: talih, kısmet, ballı, kıskandım, ne mutlu sana
   glosses: have = sahip | you-have = sahipsin
   en: Türkçedeki gibi şans, kişinin bir niteliğidir. Vurgulu «so», "very" kelimesinden daha sıcaktır.
-  tr: Birçok dilde şansa "sahip olunur". Türkçe, Fransızcadan aldığı "şans" kelimesini «-lı-» ile sıfat, «-sın» ile cümle yapar.
-  es: İspanyolca "ne şansın var!" diye haykırır. Çoğu kez yalnızca «qué suerte» denir.
+  tr: Almanca, Fransızca ve İspanyolcada şansa "sahip olunur". Türkçe, Fransızcadan aldığı "şans" kelimesini «-lı-» ile sıfat, «-sın» ile cümle yapar.
+  es: İspanyolca "ne şansın var!" diye haykırır. Çoğu kez kısaca «qué suerte» denir.
   de: «Glück» hem şans hem mutluluktur. Ona sahipseniz şanslısınız; "du bist glücklich" ise "mutlusun" demektir.
   fr: «Chance», bizdeki "şans" kelimesinin kaynağıdır ve ona sahip olunur. "Chanceux" (şanslı) daha çok Quebec'te duyulur.
   it: Vurguyu «proprio» (gerçekten) verir. «Fortunata» kadına, "fortunato" erkeğe söylenir.
   pt: Şans sahip olunan bir şeydir; bu yüzden «tanta» (o kadar çok) kullanılır ve dişil «sorte» kelimesine uyar.
-  ja: Özne şanstır ve iyidir. İmrenen bir arkadaş yalnızca "ii nā" diye iç de çekebilir.
+  ja: Özne şanstır ve iyidir. İmrenen bir arkadaş kısaca "ii nā" diye iç de çekebilir.
 regret-nothing:
   from: 9d3d82
   labels: ben | değil | pişman olmak | hiçbir şey
   keywords: pişmanlık, keşke, vicdan azabı, değdi, üzülmek
   glosses: of = -den | not = değil
-  en: Standart İngilizcede tek olumsuzluk olur; bu yüzden «don't» yanına «anything» gelir. "I regret nothing" daha çarpıcıdır.
-  tr: Avrupa dilleri fiil kullanır; «pişman» ise sıfattır ve «değilim» ile olumsuz olur. "Hiçbir şey" de ayrıca olumsuz yüklem ister.
+  en: Standart İngilizcede burada tek olumsuz kelime yeter; bu yüzden «don't» yanına «anything» gelir. "I regret nothing" daha çarpıcıdır.
+  tr: Buradaki Avrupa dilleri fiil kullanır; «pişman» ise sıfattır ve «değilim» ile olumsuz olur. "Hiçbir şey" de ayrıca olumsuz yüklem ister.
   es: Türkçedeki gibi «no» ile «nada» birbirini götürmez. «Nada» fiilden sonra geliyorsa ikisi de gereklidir.
-  de: «Nichts», olumsuzluğu da "hiçbir şey"i de taşır; fiil olumlu kalır. Sondaki s olmasa yalnızca "değil" olurdu.
+  de: «Nichts», olumsuzluğu da "hiçbir şey"i de taşır; fiil olumlu kalır. Sondaki s olmasa "değil" anlamına gelirdi.
   fr: «Rien», "pas" kelimesinin yerini alır; burada ikisi birlikte kullanılmaz. Bu sözü Édith Piaf ünlü etmiştir.
   it: «Mi pento» yaptığınız, "rimpiango" ise yitirdiğiniz ya da kaçırdığınız şey içindir. «Niente» yine de «non» ister.
-  pt: «Não», Portekiz'de bile «me» zamirini fiilin önüne çeker. İkinci olumsuz «nada» onu yalnızca pekiştirir.
+  pt: «Não», Portekiz'de bile «me» zamirini fiilin önüne çeker. İkinci olumsuz «nada» olumsuzluğu bozmaz.
   ja: «何も», "ne" ile "bile" sözlerinden oluşur. "Hiçbir şey" gibi, olumsuz «-ません» ile birlikte kullanılır.
 music-calms:
   from: b1baf4
@@ -386,7 +386,7 @@ nobody-understands:
   keywords: hiç kimse, anlaşılmamak, yanlış anlaşılmak, yalnız, sitem
   glosses: ja/くれない = lütfetmez
   en: Olumsuzluğun tamamını «nobody» taşır; Türkçenin tersine fiil olumlu kalır. Tekil sayıldığı için fiil «-s» alır.
-  tr: «Kimse», ancak fiildeki «-mı-» ile "hiç kimse" olur. Buradaki Avrupa dillerinin çoğunda ise fiil olumlu kalır.
+  tr: «Kimse» burada fiildeki «-mı-» ile "hiç kimse" olur. Buradaki Avrupa dillerinin çoğunda ise fiil olumlu kalır.
   es: '«Nadie» fiilden önceyse "no" gerekmez. Sona gelirse gerekir: "no me entiende nadie".'
   de: «Niemand», "jemand" (biri) kelimesinin olumsuzudur; fiil olumlu kalır. Konuşmada "keiner" de aynı ölçüde yaygındır.
   fr: «Personne», «ne» ile "hiç kimse" demektir ve "pas" almaz. Artikelle, "une personne" bir kişidir.
@@ -398,35 +398,35 @@ hope-she-comes:
   labels: ben | ummak | ki | o (kadın) | gelmek
   keywords: inşallah, umut, dilerim, keşke gelse, ümit
   en: «Hope» ardından geniş zaman, Türkçedeki gibi geleceği gösterebilir. Bağlaç "that" (ki) genellikle atılır.
-  tr: «Umarım» bağlaç istemeden cümleyi açar. «Gelir» ise, birçok dilin tersine, beklenenin kadın mı erkek mi olduğunu söylemez.
+  tr: «Umarım» bağlaç istemeden cümleyi açar. «Gelir» ise, İngilizce ve Almancadaki zamirin tersine, beklenenin kadın mı erkek mi olduğunu söylemez.
   es: Umut dilek kipi ister; bu yüzden "viene", «venga» olur. Kimin kastedildiği belli değilse "ella" ekleyin.
   de: Konuşurken "dass" (ki) çoğu kez atılır ama virgül kalır. «Kommt», «sie» zamirinin "onlar" değil "o" olduğunu gösterir.
-  fr: Dilek bildiren fiillerin tersine «espère» burada dilek kipi almaz. «Viendra» düz gelecek zamandır.
+  fr: Dilek bildiren birçok fiilin tersine «espère» burada dilek kipi almaz. «Viendra» düz gelecek zamandır.
   it: «Spero che», dilek kipindeki «venga» biçimini ister. Bu biçim ben, sen ve o için aynıdır; kuşku varsa "lei" ekleyin.
   pt: «Espero», "bekliyorum" anlamına da gelir. «Venha», bilinen değil dilenen şeyler için kullanılan dilek kipidir.
-  ja: '"Ummak" fiili yoktur; "gelse iyi olur" denir. «な» bunu, biraz da kendi kendine söylenen bir dileğe çevirir.'
+  ja: Burada "ummak" fiili kullanılmaz; "gelse iyi olur" denir. «な» bunu, biraz da kendi kendine söylenen bir dileğe çevirir.
 so-sorry:
   from: e6fd85
   labels: ben | olmak | çok | üzgün
   keywords: özür dilerim, affet, kusura bakma, pardon, pişmanım
   glosses: does = yapar | ja/ごめん = özür | ja/ね = olur-mu
   en: Aynı sözle hem yaptığınız için özür dilersiniz hem de sizden kaynaklanmayan kötü bir habere üzüldüğünüzü söylersiniz.
-  tr: «Üzgünüm» aslında yalnızca bir duyguyu bildirir; öteki dillerde bunun için ayrı bir kalıp vardır. Açık af isteği "özür dilerim"dir.
+  tr: «Üzgünüm» aslında bir duyguyu bildirir; İngilizce "sorry" gibi özür yerine de geçer. Açık af isteği "özür dilerim"dir.
   es: Kelimesi kelimesine "onu çok hissediyorum" demektir. «Lo», olan şeyin yerini tutar ve kalıptan atılmaz.
   de: Olan şey size "üzüntü verir"; bu yüzden özne «es», siz ise «mir» (bana) olursunuz.
   fr: «Désolée» gündelik "üzgünüm" sözüdür. Erkekler "désolé" yazar; okunuş aynıdır.
-  it: Olan şey "hoşunuza gitmez". «Dispiace» üzüntü bildirir; bir şeyi sevmediğinizi söylemek için kullanılmaz.
+  it: Olan şey "hoşunuza gitmez". «Dispiace» üzüntü bildirir; sevmediğiniz şey için "non mi piace" denir.
   pt: «Sinto muito» (çok hissediyorum) gerçek üzüntü ya da başsağlığı içindir. Küçük bir kusur için "desculpa" yeter.
-  ja: «ごめん» yalnızca özür diler; başkasının derdine üzülmeyi anlatmaz. «ね» onu yumuşatır. Tanımadığınız birine "sumimasen" deyin.
+  ja: «ごめん» bir özür sözüdür; başkasının derdine üzülmeyi anlatmaz. «ね» onu yumuşatır. Tanımadığınız birine "sumimasen" deyin.
 crying-because-happy:
   from: a1dbf5
   labels: ben (ağlayan) | ağlamak | çünkü | ben (mutlu) | olmak | mutlu
   keywords: sevinç gözyaşı, mutluluktan, duygulandım, gözlerim doldu, sebep
   glosses: crying = ağlamakta
   en: «Because», "çünkü" gibi nedeni açar; ardından düz cümle sırası gelir. Neden başa da alınabilir.
-  tr: Avrupa dillerinde neden sona gelir ve bir bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
+  tr: İngilizce ve Almancada neden burada sona gelir ve bir bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
   es: '«Porque» (çünkü) bitişik ve işaretsiz yazılır. "Neden" sorusu ise iki kelimedir: "por qué".'
-  de: «Weil», «bin» fiilini yan cümlenin sonuna yollar; önüne burada her zaman virgül konur.
+  de: «Weil», «bin» fiilini yan cümlenin sonuna yollar; yan cümle virgülle ayrılır.
   fr: «Parce que» iki kelime yazılır ama tek kelime gibi çalışır; ardından sıra değişmez. Erkekler "heureux" der.
   it: «Perché» burada "çünkü" demektir; aynı kelime "neden" diye de sorar. Her fiil "ben"i kendi başına gösterir.
   pt: '«Porque» neden bildirirken bitişik yazılır. Brezilya''da "neden" sorusu iki kelimedir: "por que".'

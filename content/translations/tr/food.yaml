@@ -17,7 +17,7 @@ no-meat:
   keywords: vejetaryen, vegan, etsiz, diyet, domuz, dana
   glosses: ja/食べません = yemez
   en: 'İngilizcede olumsuzluk fiile eklenmez; "not" kelimesini yardımcı fiil "do" taşır: «don''t». Bu yardımcının kendi anlamı yoktur.'
-  tr: 'Başka dillerin ayrı kelimelerle söylediğini Türkçe tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um».'
+  tr: 'Türkçe burada dört parçayı tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um».'
   es: «No» fiilin hemen önünde durur; «-o» eki de "ben" anlamını verir.
   de: Almanca burada fiili değil, «kein» ile ismi olumsuz yapar. Fiil olumlu biçimde kalır.
   fr: «Ne» ile «pas» fiili iki yandan sarar; konuşurken «ne» çoğu kez düşer. Olumsuz cümlede "de la" kısalıp «de» olur.
@@ -30,7 +30,7 @@ bring-check:
   keywords: ödeme, adisyon, garson, restoran, lokanta, hesap lütfen
   glosses: would = geniş-zaman | HON-check = hesap
   en: Türkçedeki gibi, "yapabilir misiniz" sorusu rica yerine geçer. Hesaba Amerikalılar «check», İngilizler "bill" der.
-  tr: Birçok dilde ayrı bir fiil olan yeterlik, Türkçede «-ebil-» ekidir. Belli bir hesaptan söz edildiğini de artikel değil, «-ı» eki gösterir.
+  tr: İngilizce ve Almancada ayrı bir fiil olan yeterlik, Türkçede «-ebil-» ekidir. Belli bir hesaptan söz edildiğini de artikel değil, «-ı» eki gösterir.
   es: «Me» iki fiilin de önüne geçer; «puede», kibar "usted" (siz) çekimidir. Kısaca "la cuenta, por favor" da denir.
   de: «Können» soruyu açar ve «bringen» fiilini en sona yollar. Kısaca "Zahlen, bitte" de denir.
   fr: Restoranda «l'addition» (toplama) istenir; bizdeki "adisyon" buradan gelir. Otel hesabına "la note" denir.
@@ -43,7 +43,7 @@ hungry:
   keywords: açım, acıkmak, açlık, karnım aç, yemek, iştah
   glosses: have = sahip | I-have = sahibim
   en: 'İngilizce "acıkmak" gibi bir fiil yerine sıfat kullanır: «hungry» (aç). Cümle "açım" demeye benzer.'
-  tr: Birçok dil "açım" ya da "açlığım var" derken Türkçe tek fiille yetinir. «Acıktım» geçmiş zamandadır ama şu anki durumu anlatır.
+  tr: Türkçe burada tek fiille yetinir. «Acıktım» geçmiş zamandadır ama şu anki durumu anlatır.
   es: 'Açlık, sahip olunan bir şeydir: açlığım var. Susuzluk, üşüme ve korku da böyle söylenir.'
   de: Almancada genellikle "açlığım var" denir. "Ich bin hungrig" (açım) da doğrudur ama daha az kullanılır.
   fr: Fransızcada açlığa sahip olunur ve artikel kullanılmaz. "Je", ünlüden önce kısalıp «j'» olur.
@@ -55,8 +55,8 @@ table-for-two:
   labels: bir | masa | için | iki | lütfen
   keywords: restoran, lokanta, rezervasyon, yer ayırtmak, çift
   en: Fiile gerek yoktur; «two» tek başına "iki kişi" anlamına gelir.
-  tr: Başka dillerin çoğu "iki için masa" der. Türkçe ise «-lik» ekiyle bir sıfat yapar ve onu «bir» kelimesinin de önüne koyar.
-  es: İspanyolcada "için" anlamında iki kelime vardır. Bir şeyi kimin kullanacağı, buradaki gibi «para» ile söylenir.
+  tr: Buradaki dillerin çoğu "iki için masa" der. Türkçe ise «-lik» ekiyle bir sıfat yapar ve onu «bir» kelimesinin de önüne koyar.
+  es: İspanyolcada "için", yerine göre "por" ya da "para" olur. Bir şeyi kimin kullanacağı, buradaki gibi «para» ile söylenir.
   de: «Einen» nesne biçimidir, çünkü "istiyoruz" gibi bir fiil söylenmeden anlaşılır.
   fr: «Table» dişil olduğu için «une» alır. Kapıda "nous sommes deux" (iki kişiyiz) de diyebilirsiniz.
   it: Ayırttığınız masa eril «tavolo» kelimesidir. Dişil "tavola" ise sofra demektir.
@@ -68,7 +68,7 @@ see-menu:
   keywords: yemek listesi, mönü, restoran, sipariş, garson, bakmak
   glosses: would = geniş-zaman
   en: «May» izin ister ve "can" kelimesinden biraz daha resmîdir.
-  tr: Avrupa dilleri "ben" ile "-ebilmek" anlamlarını başa koyar. Türkçede önce menü gelir; "ben" en sonda, «miyim» içindedir.
+  tr: İngilizce, Almanca ve Fransızca soruya "-ebilmek" ve "ben" ile başlar. Türkçede önce menü gelir; "ben" en sonda, «miyim» içindedir.
   es: İspanya'da "la carta" isteyin; orada «el menú» genellikle günün tabldotudur.
   de: Yemek listesine «Speisekarte» denir. Almanca "Menü" ise birkaç kaptan oluşan fiks menüdür.
   fr: «Je» önünde "peux", «puis» olur. "Le menu" isterseniz fiks menü gelebilir; yemek listesi «la carte» diye istenir.
@@ -81,7 +81,7 @@ what-recommend:
   keywords: tavsiye, öneri, spesiyal, meşhur, restoran
   glosses: would = geniş-zaman
   en: «What» nesne olduğu hâlde başa geçer; ardından yardımcı fiil «do» gelir.
-  tr: Geniş zaman eki «-ir-» burada alışkanlık değil, nezaket bildirir. Birçok dilde ayrı bir kelime olan "siz" fiilin sonundadır.
+  tr: Geniş zaman eki «-ir-» burada alışkanlık değil, nezaket bildirir. İngilizce ve Almancada ayrı bir kelime olan "siz" fiilin sonundadır.
   es: '"Recomendar" fiilindeki e, vurgu alınca ie olur: «recomienda». Birçok kişi fiilden önce "me" (bana) da ekler.'
   de: Fiil, soru kelimesinin hemen ardından gelir; özne «Sie» (siz) ise fiili izler.
   fr: «Que» kelimesinden sonra fiil ile özne yer değiştirir. Rahat konuşmada "vous recommandez quoi" duyarsınız.
@@ -92,8 +92,8 @@ peanut-allergy:
   from: 526430
   labels: ben | olmak | alerjik | -e | yer fıstığı
   keywords: alerji, kuruyemiş, fıstık, hassasiyet, reaksiyon, dokunuyor
-  en: «Allergic» her zaman «to» ile kullanılır. Genel olarak yer fıstığı kastedildiği için yiyecek çoğuldur.
-  tr: Avrupa dilleri "alerjiğim" derken Türkçe alerjinin var olduğunu söyler. "Ben" yalnızca «alerjim» kelimesinin iyelik ekindedir.
+  en: Neye alerjik olduğunuz, «allergic» ardından «to» ile söylenir. Genel olarak yer fıstığı kastedildiği için yiyecek çoğuldur.
+  tr: Buradaki Avrupa dilleri "alerjiğim" derken Türkçe alerjinin var olduğunu söyler. "Ben" yalnızca «alerjim» kelimesinin iyelik ekindedir.
   es: Erkekler "alérgico" der. «Maní» yerine Meksika'da "cacahuate", İspanya'da "cacahuete" denir.
   de: Almancada bir şeye «gegen» (karşı) alerjik olunur. «Erdnüsse» de "yer fıstığı" gibi, toprak altında olgunlaşmasından ad alır.
   fr: «Aux», "à" ile "les" kelimelerinin kaynaşmasıdır. Gıda etiketlerinde "arachide" kelimesini de arayın.
@@ -105,10 +105,10 @@ is-spicy:
   labels: olmak | bu | yemek | acı
   keywords: baharatlı, biber, acılı, acısız, pul biber
   en: Soru eki yoktur; «is» başa alınınca cümle soru olur. "Hot" da denebilir ama "sıcak" diye anlaşılabilir.
-  tr: Başka diller soruyu kelime sırasıyla ya da ses tonuyla kurarken Türkçe «mı» ekler. "Olmak" fiiline de gerek duymaz.
+  tr: İngilizce soruyu kelime sırasıyla, İtalyanca ses tonuyla kurarken Türkçe «mı» ekler. "Olmak" fiiline de gerek duymaz.
   es: «Picante» biber acısını, "caliente" sıcaklığı anlatır. Kısaca "¿pica?" (yakıyor mu?) diye de sorabilirsiniz.
   de: «Scharf» yemek için "acı", bıçak için "keskin" demektir. «Gericht» aynı zamanda "mahkeme" anlamına gelir.
-  fr: Özenli Fransızcada önce yemek söylenir, sonra fiilin ardından «il» ile yinelenir. Yalnızca biber acısı için "piquant" deyin.
+  fr: Özenli Fransızcada önce yemek söylenir, sonra fiilin ardından «il» ile yinelenir. Özellikle biber acısını kastediyorsanız "piquant" deyin.
   it: «Piccante» yakan acıdır; "speziato" ise yalnızca bol baharatlı demektir. Soruyu sadece ses tonu belli eder.
   pt: «Apimentado», hem karabiberi hem acı biberi karşılayan "pimenta" kelimesinden türer. Portekiz'de "picante" yeğlenir.
   ja: «辛い» tek başına "acıdır" demektir. Aynı yazı "tsurai" (katlanması zor) diye de okunabilir.
@@ -117,7 +117,7 @@ water-no-ice:
   labels: su | -siz | buz | lütfen
   keywords: içecek, susadım, buz olmasın, bardak, sipariş
   en: İki isim de artikel almaz. ABD'de su genellikle buzlu gelir; kısaca "no ice" demek de yaygındır.
-  tr: Avrupa dillerinde ayrı bir edat olan anlam, Türkçede «-suz» ekidir. Ortaya çıkan sıfat da sudan önce gelir.
+  tr: Buradaki Avrupa dillerinde ayrı bir edat olan anlam, Türkçede «-suz» ekidir. Ortaya çıkan sıfat da sudan önce gelir.
   es: «Hielo» kelimesindeki h okunmaz. Buz istiyorsanız «sin» yerine "con" deyin.
   de: «Eis» hem buz hem dondurma demektir. Gazsız su için "stilles Wasser" isteyin.
   fr: «De l'» "bir miktar" demektir ve sudan önce gereklidir. İçecekteki buza «glaçons» denir; "une glace" dondurmadır.
@@ -128,10 +128,10 @@ soup-delicious:
   from: 781703
   labels: artikel | çorba | idi | nefis
   keywords: lezzetli, elinize sağlık, çok güzel, övgü, leziz
-  en: «Delicious» zaten "çok lezzetli" demektir; bu yüzden "very" ile değil, "absolutely" ile pekiştirilir.
-  tr: Avrupa dillerinde ayrı bir fiil olan "idi", Türkçede «-ti» biçiminde doğrudan sıfata eklenir.
+  en: «Delicious» zaten "çok lezzetli" demektir; bu yüzden genellikle "very" yerine "absolutely" ile pekiştirilir.
+  tr: Buradaki Avrupa dillerinde ayrı bir fiil olan "idi", Türkçede «-ti» biçiminde doğrudan sıfata eklenir.
   es: Bir kâse çorbanın tadı, "estar" fiilinden gelen «estaba» ile anlatılır. "Era", çorbanın her zamanki niteliğini bildirirdi.
-  de: «War» fiilinden sonra sıfat ek almaz. «Köstlich» büyük övgüdür; gündelik kelime "lecker"dir.
+  de: «War» fiilinden sonra sıfat, cinsiyet eki almaz. «Köstlich» büyük övgüdür; gündelik kelime "lecker"dir.
   fr: «Soupe» dişil olduğu için "délicieux" sıfatı «délicieuse» olur.
   it: «Squisita» yemek için olağan bir övgüdür. «Zuppa» koyu olur; makarnalı ya da pirinçli daha sulu çorbaya "minestra" denir.
   pt: Az önce tadılan yemek için «estava» kullanılır. Brezilyalılar "uma delícia" (tam bir lezzet) de der.
@@ -155,10 +155,10 @@ like-cheese:
   keywords: hoşlanmak, beğenmek, süt ürünü, damak tadı, kaşar
   glosses: pt/gosta = hoşlanmak | pt/de = -den
   en: Artikelsiz «cheese» genel olarak peynir demektir. "The cheese" tabaktaki belli peynir olurdu.
-  tr: '«Sever» hem hoşlanmayı hem sevgiyi anlatır; birçok dil bunları ayırır. "Sen" ise fiile değil, soru ekine gelir: «misin».'
+  tr: '«Sever» hem hoşlanmayı hem sevgiyi anlatır; İngilizce bunları ayırır. "Sen" ise fiile değil, soru ekine gelir: «misin».'
   es: '"Hoşuna gidiyor mu?" sorusundaki gibi özne peynirdir; bu yüzden «gusta», «queso» kelimesine göre çekilir.'
   de: «Magst», düzensiz "mögen" fiilinden gelir. "Isst du gern Käse?" (peyniri severek yer misin?) diye de sorabilirsiniz.
-  fr: Sevilen ve sevilmeyen şeyler, genel olarak peynir kastedilse bile «le» alır. «Aimes» bir kişi için söylenirse aşkı anlatır.
+  fr: 'Sevilen şey, genel anlamda söylense bile artikel alır: burada «le». «Aimes» bir kişi için söylenirse sevgiyi ya da aşkı anlatır.'
   it: '"Hoşuna gitmek" kalıbındaki gibi özne peynirdir. Spagetti gibi çoğul bir şeyle «piace», "piacciono" olur.'
   pt: İspanyolca "gustar" fiilinin tersine «gosta» kişiyi özne yapar. "-den hoşlanmak" gibi, sevilen şeyden önce «de» ister.
   ja: «好き» fiil değil, sıfattır. Arkadaşlar arasında soru sormak için sesi yükseltmek yeter.
@@ -168,7 +168,7 @@ pass-salt:
   keywords: vermek, tuzluk, sofra, baharat, karabiber
   glosses: me = bana | take = al | en/Pass = uzat | fr/Passe = uzat | pt/passa = uzat | de/Gib = ver
   en: «Me», verilen şeyden önce gelirse edat almadan "bana" demektir. Sonra gelseydi "to me" denirdi.
-  tr: «-sana» eki emri samimi bir ricaya çevirir. Avrupa dillerinin söylediği "bana" ise belli olduğu için düşer.
+  tr: «-sana» eki emri samimi bir ricaya çevirir. İngilizce ve Almancanın söylediği "bana" ise belli olduğu için düşer.
   es: «-me» (bana) emrin sonuna bitişir; yazıdaki işaret vurguyu ilk hecede tutar.
   de: «Mal» aslında "bir kez" demektir. "Tuzu bir versene" sözündeki "bir" gibi emri yumuşatır.
   fr: Emirden sonra "me", «moi» olur ve fiile kısa çizgiyle bağlanır.
@@ -194,7 +194,7 @@ prefer-tea:
   keywords: yeğlemek, daha çok sevmek, içecek, favori, seçim
   glosses: tr:do = etmek
   en: «Prefer» iki ismi "than" (-den) ile değil, «to» ile karşılaştırır; tıpkı Türkçedeki "kahveye" gibi.
-  tr: 'Hangi içeceğin kazandığını ekler gösterir: seçilen «-ı», öteki «-ye» alır. Avrupa dilleri bunu sırayla ve ayrı bir kelimeyle yapar.'
+  tr: 'Hangi içeceğin kazandığını ekler gösterir: seçilen «-ı», öteki «-ye» alır. İngilizce bunu kelime sırası ve bir edatla yapar.'
   es: İki içecek de artikel alır; ikincisininki «al» içinde saklıdır. Vurgu işareti «té» (çay) ile "te" (seni) kelimelerini ayırır.
   de: Gündelik Almancada tercih, "gern" (seve seve) kelimesinin üstünlük biçimi «lieber» ile anlatılır. Hemen her fiille kullanılabilir.
   fr: «Au», "à" ile "le" kelimelerinin birleşimidir. Fiil olmasa "thé au café" kahveli çay gibi anlaşılırdı.
@@ -206,7 +206,7 @@ not-decided:
   labels: biz | -me (olumsuzluk) | karar vermek | henüz
   keywords: sipariş, seçmek, garson, hazır değiliz, bir dakika, kararsız
   en: «Yet» (henüz) sona gelir ve kararın yolda olduğunu sezdirir.
-  tr: Başka dillerde tek fiil yeterken Türkçede karar "verilir". "Biz" ise yalnızca sondaki «-k» harfidir.
+  tr: 'İngilizcedeki "decide" fiilinin yerine Türkçede iki kelime vardır: karar "verilir". "Biz" anlamını sondaki «-k» eki taşır.'
   es: «Todavía» tek başına "hâlâ" demektir. Ardından «no» gelince "henüz değil" olur.
   de: «Noch nicht», "henüz değil" demektir. Menü başında seçmekten söz edilir; «gewählt» aynı zamanda "oy vermiş" anlamına gelir.
   fr: «Pas encore», yardımcı fiille asıl fiilin arasına girer. Garson genellikle "vous avez choisi" (seçtiniz mi) diye sorar.
@@ -232,9 +232,9 @@ fork-missing:
   keywords: çatal bıçak, servis, garson, kaşık, lazım
   glosses: es/Falta = eksiktir | de/fehlt = eksiktir | fr/manque = eksiktir | it/Manca = eksiktir | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Missing» burada sıfat gibi kullanılır. Cümleyi çevirip "we're missing a fork" da diyebilirsiniz.
-  tr: Birçok dil burada "eksik olmak" anlamında bir fiil kullanır. Türkçede «eksik» sıfatı tek başına yüklem olur.
+  tr: İspanyolca, Almanca ve Fransızca burada "eksik olmak" anlamında bir fiil kullanır. Türkçede «eksik» sıfatı tek başına yüklem olur.
   es: «Falta» fiili genellikle öznesinden, yani eksik olan şeyden önce gelir. İki çatal için "faltan" denirdi.
-  de: '«Es» yalnızca ilk sırayı doldurur. Cümleye çatalla başlarsanız kaybolur: "eine Gabel fehlt".'
+  de: '«Es» burada yalnızca ilk sırayı doldurur. Cümleye çatalla başlarsanız kaybolur: "eine Gabel fehlt".'
   fr: «Il» kimseyi göstermez; bu yüzden kaç çatal eksik olursa olsun «il manque» tekil kalır.
   it: Yeni bilgi özne olduğu için «manca» fiilinden sonra gelir. «Forchetta» küçük bir "forca", yani yabadır.
   pt: Brezilyalılar burada süreklilik bildiren «está faltando» biçimini sever ve çatalı sona koyar. Portekiz'de "falta um garfo" denir.
@@ -245,12 +245,12 @@ eat-outside:
   keywords: teras, bahçe, açık hava, masa, oturmak
   glosses: one = insan | would = geniş-zaman | es/Podemos = -ebiliriz | it/Possiamo = -ebiliriz | ja/外 = dışarı | ja/食べられます = yiyebilir
   en: «Eat outside» açık havada yemektir. Restorana gitmek anlamındaki "dışarıda yemek" ise "eat out" olur.
-  tr: '"Ye-" kökü bu ekten önce «yi-» olur. Avrupa dillerinde başta duran "biz", en sonda, «miyiz» içindedir.'
+  tr: '"Ye-" kökü bu ekten önce «yi-» olur. "Biz" ise en sonda, «miyiz» içindedir.'
   es: Latin Amerika'da «afuera», İspanya'da "fuera" yeğlenir. Terası istemek için "en la terraza" ekleyin.
   de: '«Draußen», "dışarıda" demektir. "Dışarıya" için başka bir kelime gerekir: "hinaus" ya da "raus".'
   fr: «On», konuşma dilinde "biz" demektir; garsona karşı da kullanılır ve tekil fiil alır. Dışarıdaki masalar için "en terrasse" denir.
   it: Restoranda bu, dışarıda bir masa istemektir. Evde söylenince «mangiare fuori», Türkçedeki gibi, yemeğe çıkmak demektir.
-  pt: «A gente» aslında "insanlar" demektir ama Brezilya'da gündelik "biz"dir. «Lá» olmasa yemeğe çıkmayı önermiş olurdunuz.
+  pt: «A gente» aslında "insanlar" demektir ama Brezilya'da gündelik "biz"dir. «Lá» olmasa yemeğe çıkmayı öneriyor sanılabilirdiniz.
   ja: «-られます» eki "-ebilmek" demektir. «外» isimdir; eylemin yerini göstermek için "-de" gibi «で» alır.
 want-taste:
   from: f7ec0e
@@ -258,12 +258,12 @@ want-taste:
   keywords: denemek, lokma, ikram, tadımlık, paylaşmak
   glosses: 'en:to = -mek | tr/Tadına = Tadına : tat + onun + -e'
   en: «Want» başka bir fiilden önce «to» ister. Hızlı konuşmada ikisi kaynaşıp "wanna" olur.
-  tr: Avrupa dillerindeki tek fiilin yerine Türkçede «tadına bakmak» deyimi var. Tadılan şey yalnızca iyelik ekinde görünür.
+  tr: Buradaki Avrupa dillerindeki tek fiilin yerine Türkçede «tadına bakmak» deyimi var. Tadılan şey yalnızca iyelik ekinde görünür.
   es: «-lo» (onu) mastara bitişir. "La sopa" gibi dişil bir şey için "-la" olur.
-  de: Uzattığınız yiyecek için zamir gerekmez. «Mal», şöyle bir lokma almayı sezdirir.
+  de: İkram ettiğiniz yiyecek için zamir gerekmez. «Mal», şöyle bir lokma almayı sezdirir.
   fr: Yiyecek göz önündeyse «goûter» nesnesiz kullanılır. İsim olarak çocukların ikindi kahvaltısı demektir.
   it: '"Assaggiare" yiyecek ve içecek tatmak için kullanılır. «-lo» (onu) alırken sondaki e düşer.'
-  pt: Brezilyalılar belli olan "onu" zamirini söylemez. «Provar» giysi denemek ve kanıtlamak anlamlarına da gelir.
+  pt: Brezilyalılar belli olan "onu" zamirini çoğu kez söylemez. «Provar» giysi denemek ve kanıtlamak anlamlarına da gelir.
   ja: İkram ederken isteği yoklamak yerine "tadar mısın?" denir. «味見», tıpkı "tadına bakmak" gibi "tat" ve "bakmak" ile yazılır.
 ate-too-much:
   from: 461ece
@@ -271,7 +271,7 @@ ate-too-much:
   keywords: doydum, tokum, şiştim, tıka basa, mide
   glosses: too = fazla
   en: «Ate», "eat" fiilinin düzensiz geçmiş biçimidir. «Too» (fazla) bu anlamda fiilden sonra tek başına duramaz, «much» ister.
-  tr: Aşırılığı «fazla» belirtir. «Çok» tek başına hem "bol" hem "aşırı" demek olabilir; birçok dil bu ikisini kesin biçimde ayırır.
+  tr: Aşırılığı «fazla» belirtir. «Çok» tek başına hem "bol" hem "aşırı" demek olabilir; İngilizce ikincisi için "too much" der.
   es: «Demasiado» tek kelimeyle "çok fazla" demektir. İspanya'da yemeğin hemen ardından "he comido demasiado" denir.
   de: Konuşma dilinde geçmiş zaman «habe» ve ortaçla kurulur; miktar ikisinin arasına girer.
   fr: «Trop» gibi kısa miktar kelimeleri yardımcı fiilden sonra, ortaçtan önce gelir.
@@ -284,21 +284,21 @@ cook-tonight:
   keywords: akşam yemeği, pişirmek, mutfak, bu gece, aşçı
   glosses: me = ben | who = ki-o
   en: «I'll» cümleyi bir teklif yapar; "I'm cooking" plan olurdu. «Tonight» tek kelimeyle "bu akşam" demektir.
-  tr: 'Türkçe vurguyu sırayla verir: «ben» fiilin hemen önüne geçer. Avrupa dillerindeki tek fiilin yerine de "yemek yapmak" denir.'
+  tr: 'Türkçe vurguyu sırayla verir: «ben» fiilin hemen önüne geçer. İngilizcedeki "cook" fiilinin yerine de "yemek yapmak" denir.'
   es: «Yo» sona konunca yemeği sizin yapacağınız vurgulanır. Bu akşam için şimdiki zaman yeter.
   de: Almancada "bugün akşam" denir. "Heute Nacht" derseniz herkes uyurken yemek yapmış olursunuz.
-  fr: Fransızcada "je" ses tonuyla vurgulanmaz; gönüllü olurken «c'est moi qui» (yapacak olan benim) kalıbı kullanılır.
+  fr: Fransızcada "je" genellikle ses tonuyla vurgulanmaz; gönüllü olurken «c'est moi qui» (yapacak olan benim) kalıbı kullanılır.
   it: «Sta-», "questa" (bu) kelimesinin kısalmışıdır. Fiilden sonraki «io», "bana bırak" anlamı katar.
   pt: '"Bu akşam" yerine "bugün geceleyin" denir. Akşam için gündelik ayrı bir kelime olmadığından «noite» hava kararınca başlar.'
-  ja: «私が», işi yapacak kişi olarak sizi öne çıkarır. «作る» yalnızca "yapmak" demektir; yemek olduğu anlaşılır.
+  ja: «私が», işi yapacak kişi olarak sizi öne çıkarır. «作る» genel bir "yapmak" fiilidir; yemek olduğu durumdan anlaşılır.
 never-drink:
   from: f2249e
   labels: ben | asla | içmek | alkol
   keywords: alkolsüz, alkol kullanmıyorum, bira, şarap, rakı
-  en: «Never» fiilden önce gelir ve olumsuzluğu tek başına taşır; fiil olumlu kalır. Yalnızca "I don't drink" demek de içkiyi anlatır.
-  tr: «Hiç», ancak fiildeki «-me-» ile birlikte "asla" olur. İngilizce ve Almancada ise tek olumsuz kelime yeter.
+  en: «Never» fiilden önce gelir ve olumsuzluğu tek başına taşır; fiil olumlu kalır. Kısaca "I don't drink" demek de içkiyi anlatır.
+  tr: «Hiç» burada fiildeki «-me-» ile birlikte "asla" olur. İngilizce ve Almancada ise tek olumsuz kelime yeter.
   es: Latin Amerika'da içmek için genellikle «tomo» (alırım), İspanya'da "bebo" denir. «Nunca» başta olunca ayrıca "no" gerekmez.
-  de: «Nie» fiilden sonra gelir, çünkü hiçbir şey fiili ikinci sıradan oynatamaz. Fiil ayrıca olumsuz yapılmaz.
+  de: «Nie» fiilden sonra gelir, çünkü düz cümlede çekimli fiil ikinci sırada durur. Fiil ayrıca olumsuz yapılmaz.
   fr: «Jamais», "pas" kelimesinin yerini alır ve «ne» ile eşleşir. «Alcool» kelimesindeki çift o, tek ve kısa okunur.
   it: '«Non» ile «mai» fiili sararak "hiç içmem" anlamını verir. İçki içmeyen kişi için tek bir kelime de vardır: "astemio".'
   pt: Fiilden önceki «nunca» olumsuzluk için tek başına yeter. «Álcool» kelimesinde vurgu ilk hecededir.
@@ -308,7 +308,7 @@ more-bread:
   labels: biraz | daha | ekmek | lütfen
   keywords: ilave, ekstra, sepet, somun, restoran
   en: «Bread» sayılamadığı için «a little» alır. Küçük ekmekleri sayarken "a few more" (birkaç tane daha) denir.
-  tr: «Biraz», "bir" ile «-az» kelimelerinin birleşimidir; birçok dil aynı sözü iki kelimeyle yazar. Sıra İngilizcedekiyle aynıdır.
+  tr: «Biraz», "bir" ile «-az» kelimelerinin birleşimidir; buradaki dillerin çoğu aynı sözü iki kelimeyle yazar. Sıra İngilizcedekiyle aynıdır.
   es: «Un poco» isimden önce «de» ister; «más» (daha) ikisinin arasına girer.
   de: Biraz daha isterken, başka yerde "hâlâ" demek olan «noch» kullanılır. «Bisschen» aslında "küçük ısırık" demekti.
   fr: Aynı şeyden biraz daha isterken «encore» başa gelir. Ekmek anlamındaki «pain» genizden söylenir; n ayrıca duyulmaz.
@@ -321,10 +321,10 @@ how-to-eat:
   keywords: sofra adabı, görgü, yemek çubuğu, yöresel yemek, usul
   glosses: one = insan
   en: Buradaki «you» karşınızdaki kişi değil, genel olarak insanlardır. Türkçe aynı anlamı edilgenle verir.
-  tr: «Yenir» içindeki «-n-» fiili edilgen yapar ve yiyeni cümleden siler. Avrupa dilleri bunun için ayrı bir zamir kullanır.
+  tr: «Yenir» içindeki «-n-» fiili edilgen yapar ve yiyeni cümleden siler. İngilizce burada "you", Almanca "man" zamirini kullanır.
   es: «Se», Türkçedeki edilgen eki gibi, yiyeni cümleden çıkarır. Vurgu işareti «cómo» (nasıl) ile "como" (yerim) kelimelerini ayırır.
   de: '«Man» genel olarak insanlar demektir: insan bunu nasıl yer? «Isst» tıpkı "ist" (-dir) gibi okunur.'
-  fr: Fransızca, yemeğin nasıl "kendini yediğini" sorar. Bir işin genelde nasıl yapıldığı hep böyle anlatılır.
+  fr: Fransızca, yemeğin nasıl "kendini yediğini" sorar. Bir işin genelde nasıl yapıldığı çoğu kez böyle anlatılır.
   it: '«Si» soruyu genelleştirir: bu nasıl yenir? "Come si dice" (nasıl denir) sözünde de geçer.'
   pt: «Como» burada "nasıl" demektir ama "yerim" ile aynı yazılır. «Se» varken yiyen belli biri değildir.
   ja: «どうやって» (nasıl yaparak) yöntemi sorar. Özne olmadığı için soru herkes için geçerlidir.
@@ -334,7 +334,7 @@ pizza-to-go:
   keywords: gel al, paket servis, al götür, sipariş, pizzacı
   glosses: en:to = için
   en: «To go» Amerikan kullanımıdır; karşıtı "for here" (burada yemek için) olur. İngilizler "to take away" der.
-  tr: 'Avrupa dilleri sayıdan sonra ismi çoğul yapar; Türkçede «pizza» tekil kalır. Götürmekten de söz edilmez: «paket olsun» yeter.'
+  tr: 'Buradaki Avrupa dilleri sayıdan sonra ismi çoğul yapar; Türkçede «pizza» tekil kalır. Götürmekten de söz edilmez: «paket olsun» yeter.'
   es: Yemek "taşımak için" alınır. Oturup yiyecekseniz "para comer aquí" deyin.
   de: «Mitnehmen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar. Çoğul «Pizzen» de "Pizzas" da olabilir.
   fr: Tezgâhta «à emporter» (götürmek için) ile "sur place" (yerinde) arasında seçim yaparsınız.
@@ -349,7 +349,7 @@ share-dessert:
   en: Buradaki «'s», "is" değil "us" (bizi) kısaltmasıdır. «Dessert» çift s ile yazılır; tek s ile "desert" çöl demektir.
   tr: İngilizce ile Almancanın ayrı kelimelerle yaptığı öneriyi «-alım» eki yapar. «Tatlı», İtalyancadaki gibi, isimleşmiş bir sıfattır.
   es: 'Öneriyi tek bir ünlü yapar: "compartimos" paylaşıyoruz, «compartamos» paylaşalım demektir.'
-  de: «Lass uns», "-elim" ekinin işini görür; asıl fiil sona gider. «Nachtisch», "nach" (sonra) ile "Tisch" (masa) kelimelerinden oluşur.
+  de: «Lass uns», "-elim" ekinin işini görür; asıl fiil sona gider. «Nachtisch», "nach" (sonra) ile "Tisch" (masa, sofra) kelimelerinden oluşur.
   fr: '"Biz" çekimi zamirsiz kullanılınca "-elim" anlamını verir. «-ons» önündeki e, g harfinin j okunmasını sağlar.'
   it: «Dividiamo» hem "bölüşüyoruz" hem "bölüşelim" demektir. Hangisi olduğunu ses tonu ve durum gösterir.
   pt: Fiilden önceki «vamos», "-elim" anlamını verir. İspanyolcada "sobremesa" tatlı değil, yemek sonrası sohbettir.
@@ -359,9 +359,9 @@ rice-cold:
   labels: benim | pilav | olmak | soğuk
   keywords: şikâyet, ısıtmak, soğumuş, garson, pirinç
   en: «Rice» sayılamayan bir isimdir, bu yüzden fiil tekildir. Pirinç de pilav da aynı kelimeyle söylenir.
-  tr: Türkçe "pilav" ile pirinci ayırır; buradaki Avrupa dillerinde tek kelime vardır. Onların ayrı yazdığı "benim" de «-ım» ekidir.
+  tr: Türkçe "pilav" ile pirinci ayırır; buradaki Avrupa dilleri ikisine aynı kelimeyi kullanır. Onların ayrı yazdığı "benim" de «-ım» ekidir.
   es: «Está» pilavın o anki durumunu anlatır. "Es frío", soğuk yenen bir yemeği düşündürürdü.
-  de: '"Benim" için «mein», "-dir" için «ist» gerekir; isim ek almaz. «Reis» hem pirinç hem pilav demektir.'
+  de: '"Benim" için «mein», "-dir" için «ist» gerekir; isim iyelik eki almaz. «Reis» hem pirinç hem pilav demektir.'
   fr: «Mon», konuşan kim olursa olsun eril «riz» kelimesine uyar. «Riz» ve «froid» kelimelerinin son harfi okunmaz.
   it: 'İtalyanca, iyelik kelimesinin önüne bir de artikel koyar: «il mio».'
   pt: Soğumuş yemek «frio», bilerek soğutulmuş yemek "gelado" olur. Portekiz'de cümle "o meu" ile başlar.
@@ -372,10 +372,10 @@ smells-good:
   keywords: koku, mis gibi, aroma, nefis, övgü
   glosses: pt/cheiro = koku | ja/匂い = koku
   en: Duyu fiilleri sıfat alır; bu yüzden zarf "well" değil, «good» denir.
-  tr: Türkçe özne söylemeden iki kelimeyle yetinir. «Güzel» şarttır, çünkü tek başına «kokuyor» genellikle kötü kokuyu anlatır.
+  tr: Türkçe özne söylemeden iki kelimeyle yetinir. «Güzel» önemlidir, çünkü tek başına «kokuyor» genellikle kötü kokuyu anlatır.
   es: «Rico» insan için "zengin", yemek için "lezzetli" demektir. «Huele», "oler" fiilinden gelir ve okunmayan bir h alır.
   de: «Riecht» kokunun iyi mi kötü mü olduğunu söylemez, «gut» ister. "Duften" ise tek başına güzel kokmak demektir.
-  fr: «Sent», "hissetmek" anlamına da gelen "sentir" fiilindendir. Burada "bien" değil, her zaman «bon» alır.
+  fr: «Sent», "hissetmek" anlamına da gelen "sentir" fiilindendir. Burada "bien" değil, «bon» alır.
   it: 'İtalyanlar ünlemi isimle kurar: ne güzel koku! «Profumo» parfüm için de sos için de kullanılır.'
   pt: «Que» ile bir isim, fiilsiz ve artikelsiz bir ünlem kurar. Sıfat sona gelir.
   ja: 'Bütün cümle bir sıfatla bir isimden ibarettir. Kötü koku için ayrı bir kelime vardır: "kusai".'
@@ -384,12 +384,12 @@ already-eaten:
   labels: sen | yemek | çoktan
   keywords: öğle yemeği, akşam yemeği, aç mısın, tok, öğün
   en: «Already», yanıtın evet olabileceğini düşündüğünüzü sezdirir. "Yet" ile soru yansız olur.
-  tr: Öteki dillerin eklediği "çoktan" Türkçede gerekmez. Bu geçmiş zamanda kişi eki fiilde kalır, «mi» eksiz gelir.
+  tr: Buradaki öteki dillerin eklediği "çoktan" Türkçede gerekmez. Bu geçmiş zamanda kişi eki fiilde kalır, «mi» eksiz gelir.
   es: Latin Amerika burada basit geçmişi kullanır; İspanya'da "¿ya has comido?" denir. Meksika ve İspanya'da çoğu kez öğle yemeği kastedilir.
   de: «Schon» hem "çoktan" demektir hem de işin olup bitip bitmediğini sorar. İki noktayla yazılan "schön" ise "güzel"dir.
   fr: «Déjà» fiilin iki parçası arasında durur. Sona bir yemek adı eklerseniz "onu hiç yedin mi?" anlamına gelebilir.
   it: «Già», yardımcı fiille ortacın arasına girer. «Hai», Türkçe "ay" gibi okunur.
-  pt: «Já» basit geçmişle birlikte işin olup bittiğini anlatır. Evet demek için yalnızca «já» demek doğaldır.
+  pt: «Já» basit geçmişle birlikte işin olup bittiğini anlatır. Evet demek için tek başına «já» yeter.
   ja: «ご飯» aslında pişmiş pirinçtir ama her öğün için kullanılır. Yemediyseniz "mada" (henüz değil) deyin.
 which-wine:
   from: 2d8475
@@ -401,7 +401,7 @@ which-wine:
   es: İsimden önce "hangi" için genellikle «qué» denir; Latin Amerika'nın birçok yerinde "cuál vino" da kullanılır.
   de: Sıfat ne kadar uzun olursa olsun "daha" anlamını «-er» verir. Şarap listesinde "lieblich" oldukça tatlı demektir.
   fr: Fransızca iki şey arasında bile "en tatlısını" sorar. «Doux» şarapta "tatlı", başka yerde "yumuşak" demektir.
-  it: Türkçedeki gibi sıfat değişmez; karşılaştırmayı «più» (daha) yapar. Şarapta «dolce» kelimesinin karşıtı "secco"dur.
+  it: Türkçedeki gibi sıfat karşılaştırma eki almaz; karşılaştırmayı «più» (daha) yapar. Şarapta «dolce» kelimesinin karşıtı "secco"dur.
   pt: Karşılaştırma «mais» (daha) ile kurulur. Brezilya'da tatlı sofra şarabının etiketinde "suave" yazar.
   ja: Sıfatların üstünlük biçimi yoktur. «どちら» iki seçenek sunar; böylece «甘い», "daha tatlı" anlamını kazanır.
 glass-red-wine:
@@ -409,10 +409,10 @@ glass-red-wine:
   labels: bir | kadeh | kırmızı | şarap | lütfen
   keywords: içki, sipariş, bar, alkol, bardak, restoran
   en: «Of» kadehi içindekine bağlar. "Wine glass" ise yalnızca şarap kadehi, yani kabın kendisidir.
-  tr: «Kadeh» içeceğin önüne doğrudan gelir; Avrupa dillerinin çoğu araya bir edat koyar. Renk de isimden önce söylenir.
+  tr: «Kadeh» içeceğin önüne doğrudan gelir; buradaki Avrupa dillerinin çoğu araya bir edat koyar. Renk de isimden önce söylenir.
   es: Kırmızı şaraba "rojo" değil, «tinto» (boyalı) denir ve renk isimden sonra gelir. «Copa» ayaklı kadeh, "vaso" bardaktır.
   de: 'Renk ile içecek tek kelime olur: «Rotwein». Türkçedeki gibi, «Glas» kelimesini edatsız izler.'
-  fr: Renkler isimden sonra gelir; bu yüzden «rouge», «vin» kelimesini izler. Kafede "un verre de rouge" demek yeter.
+  fr: Renkler genellikle isimden sonra gelir; bu yüzden «rouge», «vin» kelimesini izler. Kafede "un verre de rouge" demek yeter.
   it: «Rosso» (kırmızı) şaraptan sonra gelir. «Calice» ayaklı kadehtir; genel kelime "bicchiere"dir.
   pt: Kırmızı şaraba "vermelho" değil, «tinto» denir ve renk sonra gelir. Portekiz'de «uma taça» yerine "um copo" isteyin.
   ja: Önce içecek, sonra miktar söylenir. «一杯», "bir" ile bardak, fincan ve kâse sayma sözünün birleşimidir.
@@ -423,7 +423,7 @@ good-but-salty:
   en: «But» virgülden sonra ikinci cümleciği açar. İkinci «it's» atılsa da anlam değişmez.
   tr: «Ama» iki cümleciği bağlar; ikisinde de özne ya da "olmak" fiili gerekmez. «Tuzlu», "tuz" ile «-lu» ekinden oluşur.
   es: «Pero» bir kusur ekler; "sino" ise olumsuz bir sözü düzeltir. Bu porsiyonun tadı anlatıldığı için iki yanda da «está» vardır.
-  de: «Aber» sonrasında «es ist» yinelenmez. Öteki "ama" olan "sondern" yalnızca olumsuz bir sözü düzeltir.
+  de: «Aber» sonrasında «es ist» yinelenmeyebilir. Öteki "ama" olan "sondern" yalnızca olumsuz bir sözü düzeltir.
   fr: Tek bir «c'est», «mais» kelimesinin iki yanına da yeter. «Salé» iki hecelidir; tek heceli "sale" kirli demektir.
   it: «Ma» ikinci cümleciği açar; konuşurken "però" da denir. İki «è» de özne zamiri istemez.
   pt: «Mas» ikinci cümleciği açar. Birçok Brezilyalı onu tıpkı "mais" (daha) gibi söyler.

@@ -27,7 +27,7 @@ HON-work: HON-iş
 HON-write-in: HON-doldurma
 I: ben
 I-adore: bayılırım
-I-am: ben-im
+I-am: ben+olmak
 I-arrive: varırım
 I-arrived: vardım
 I-ate: yedim
@@ -1418,7 +1418,7 @@ water-wear: su-giysisi
 way: yol
 we: biz
 we-accept: kabul-ederiz
-we-are: biz-iz
+we-are: biz+olmak
 we-carry: taşırız
 we-decided: karar-verdik
 we-expect: bekliyoruz

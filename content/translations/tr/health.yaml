@@ -4,7 +4,7 @@ headache:
   keywords: baş ağrısı, migren, ağrı kesici, aspirin, zonklamak
   glosses: it/Ho = sahibim
   en: 'İngilizce organla ağrıyı tek bir isimde birleştirir ve onu «a» ile sayar: bir baş ağrım var.'
-  tr: Birçok dilde özne sizsiniz ve ağrıya "sahip olursunuz". Türkçede özne baştır; siz yalnızca «-ım» ekindesiniz.
+  tr: İngilizce, Almanca ve Fransızcada özne sizsiniz ve ağrıya "sahip olursunuz". Türkçede özne baştır; siz yalnızca «-ım» ekindesiniz.
   es: Kelimesi kelimesine "baş bana ağrıyor" denir. Kimin başı olduğunu «me» söylediği için "benim" yerine «la» artikeli kullanılır.
   de: «Kopf-» (baş) ile «-schmerzen» (ağrılar) tek kelimede birleşir; genellikle çoğul kullanılır.
   fr: 'Fransızcada "başımda ağrı var" denir. Başka bir ağrı için organın adını değiştirin; artikel de ona uyar: "j''ai mal au dos" (sırtım ağrıyor).'
@@ -17,12 +17,12 @@ need-doctor:
   keywords: hekim, doktor lazım, klinik, muayene, hastayım, sağlık ocağı
   glosses: 'have = sahip | I-have = sahibim | by = -e | fr/besoin = ihtiyaç | it/bisogno = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: «Need» nesnesini edatsız, doğrudan alır. «Doctor» kadın için de erkek için de aynıdır.
-  tr: Birçok dilde burada bir fiil vardır; Türkçe ihtiyacın var olduğunu söyler. Gereken kişi «-a» ekini alır.
+  tr: İngilizce ve Almanca burada "ihtiyaç duymak" fiilini kullanır; Türkçe ihtiyacın var olduğunu söyler. Gereken kişi «-a» ekini alır.
   es: «Médico», "hekim" gibi mesleğin adıdır. Seslenirken "doctor" ya da "doctora" deyin.
   de: «Arzt» meslektir; "Doktor" ise daha çok bir unvandır. Kadın doktora "Ärztin" denir.
   fr: Türkçedeki gibi "ihtiyacım var" denir. «Médecin» hekim, "médecine" tıptır.
   it: «Bisogno» isimdir; bu yüzden «ho» (sahibim) fiiline dayanır. "Mi serve un medico" (bana doktor lazım) da denir.
-  pt: «Preciso» isimden önce «de» ister. Brezilyalılar fiilden önce bunu atar.
+  pt: «Preciso» isimden önce «de» ister. Brezilyalılar fiilden önce bunu çoğu kez atar.
   ja: '"Doktora görünmek istiyorum" dersiniz; isteği «-たい» verir. Kelimesi kelimesine "isha ga hitsuyō desu" daha resmî kaçar.'
 not-feel-well:
   from: ea7e4e
@@ -30,7 +30,7 @@ not-feel-well:
   keywords: hastayım, rahatsızım, keyifsiz, fenayım, kötüyüm
   glosses: 'pt:feeling = hissetmekte | ja/よくない = iyi-değil : iyi + değil'
   en: «Well» burada "sağlıklı" anlamında bir sıfattır. Türkçenin tersine «feel», "kendimi" istemez.
-  tr: Türkçe de birçok Avrupa dili gibi «kendimi» der. Onlarda ayrı bir kelime olan olumsuzluk ise fiilin ortasındaki «-mi-» ekidir.
+  tr: Türkçe de Almanca ve İspanyolca gibi «kendimi» der. O dillerde ayrı bir kelime olan olumsuzluk ise fiilin ortasındaki «-mi-» ekidir.
   es: «Me siento» hem "hissediyorum" hem "oturuyorum" olabilir. «Bien» ile birlikte nasıl hissettiğinizi anlatır.
   de: Fiil, Türkçedeki gibi «mich» (kendimi) ister; «nicht» ikisinden sonra gelir. "Mir geht es nicht gut" da çok yaygındır.
   fr: «Ne» ile «pas» hem zamiri hem fiili arasına alır. «Me» olmazsa fiil çoğu kez kokuyu anlatır.
@@ -43,7 +43,7 @@ where-hurts:
   keywords: ağrı, acı, sızı, doktor, neresi acıyor, yaralanma
   glosses: your = sizin | to-you = size | does = yapar | en:does = yard.fiil | have = sahip | en/Where = nerede | es/Dónde = nerede | de/Wo = nerede | fr/Où = nerede | it/Dove = nerede | pt/Onde = nerede
   en: Hastadan hiç söz edilmez. «It», vücudun ağrıyan yeri hangisiyse onun yerini tutar.
-  tr: 'Türkçede soru kelimesi bile iyelik eki alıp özne olabilir: «nereniz». Avrupa dilleri yalnızca "nerede" diye sorar.'
+  tr: 'Türkçede soru kelimesi bile iyelik eki alıp özne olabilir: «nereniz». Buradaki Avrupa dilleri "nerede" diye sorar.'
   es: Kelimesi kelimesine "size nerede ağrıyor?" denir; «le» kibar "size"dir. Çocuğa "¿dónde te duele?" diye sorulur.
   de: '"Wehtun" (acımak) fiili «tut» ve «weh» diye ikiye ayrılır. Hastadan söz edilmez; özne «es» olur.'
   fr: Özne hastadır ve ağrıya sahiptir. Yerini göstererek "j'ai mal ici" (burası ağrıyor) diye yanıtlayın.
@@ -55,11 +55,11 @@ pharmacy-open:
   labels: olmak | artikel | eczane | açık
   keywords: nöbetçi eczane, ilaç, eczacı, çalışma saatleri, kapalı
   en: Soru için «is» başa geçer. Eczaneye Amerikalılar "drugstore", İngilizler "chemist's" da der.
-  tr: Avrupa dilleri soruyu sırayla ya da ses tonuyla kurar; Türkçede sona «mı» eklemek yeter. Fiil de artikel de yoktur.
+  tr: Buradaki Avrupa dilleri soruyu sırayla ya da ses tonuyla kurar; Türkçede sona «mı» eklemek yeter. Fiil de artikel de yoktur.
   es: Açık olmak geçici bir durumdur; bu yüzden fiil «está» olur. «Abierta», ardındaki isme uyarak dişildir.
   de: İlaç «Apotheke» denen yerde satılır. "Drogerie"de bakım ürünü ve vitamin bulunur, reçeteli ilaç bulunmaz.
   fr: Resmî soruda önce özne söylenir, sonra fiilin ardından «elle» ile yinelenir.
-  it: Kelimeler düz cümledekilerle aynıdır; soruyu yalnızca ezgi sorar. «Farmacia» kelimesinde i'yi vurgulayın.
+  it: Kelimeler düz cümledekilerle aynıdır; soru olduğunu ses tonu gösterir. «Farmacia» kelimesinde i'yi vurgulayın.
   pt: İlk kelime «a» artikeldir. Brezilya'da birçok eczanenin tabelasında "drogaria" yazar.
   ja: «開いています» bir fiildir. Dükkânın açıldığını ve hâlâ açık olduğunu söyler.
 son-fever:
@@ -68,7 +68,7 @@ son-fever:
   keywords: çocuk, ateşlendi, hasta, grip, derece, yüksek ateş
   glosses: has = sahip
   en: İngilizce ateşi «a» ile sayar. İngiltere'de sık sık "has a temperature" dendiğini duyarsınız.
-  tr: Avrupa dillerinde özne oğuldur; Türkçede onun ateşidir. Öteki dillerin tersine hastalık da alev de aynı kelimeyle söylenir.
+  tr: Buradaki Avrupa dillerinde özne oğuldur; Türkçede onun ateşidir. İngilizcenin tersine, hastalık da alev de aynı kelimeyle söylenir.
   es: '«Fiebre», «tiene» ardından artikel almaz. Kızınız için yalnızca «hijo» değişir: "hija".'
   de: 'Özne oğuldur ve ateşe "sahiptir": «hat». «Fieber», İngilizcenin tersine artikel almaz.'
   fr: «De la», ateş miktarla ölçülürmüş gibi "biraz" demektir. «Fils» kelimesinde l okunmaz, s okunur.
@@ -80,11 +80,11 @@ caught-cold:
   labels: ben | kapmak | bir | soğuk algınlığı
   keywords: nezle, grip, üşüttüm, burun akıntısı, hapşırık, hasta
   glosses: en:caught = kaptı
-  en: «A» ile «cold» hastalığın adıdır. "I got cold" yalnızca "üşüdüm" demek olurdu.
-  tr: Türkçede soğuk "alınır" ve havayı anlatan «soğuk» kelimesi aynen kullanılır. Birçok dilde hastalığın ayrı bir adı vardır.
+  en: «A» ile «cold» hastalığın adıdır. "I got cold" ise "üşüdüm" demek olurdu.
+  tr: Türkçede soğuk "alınır" ve havayı anlatan «soğuk» kelimesi aynen kullanılır. Fransızca ve İtalyancada hastalığın ayrı bir adı vardır.
   es: Dönüşlü "resfriarse" fiili, "üşütmek" gibi tek başına yeter. Hastalığın adı "un resfriado"dur.
   de: 'Hiçbir şey kapılmaz. «Erkältet», "kalt" (soğuk) kelimesinden türer: kendinizi üşütmüşsünüzdür.'
-  fr: Fiil, top yakalamak için kullanılanla aynıdır. «Rhume» yalnızca hastalıktır; soğuk hava için kullanılmaz.
+  fr: Fiil, top yakalamak için kullanılanla aynıdır. «Rhume» hastalığın adıdır; soğuk hava için kullanılmaz.
   it: İtalyanlar da soğuk algınlığını "alır", genellikle «il» artikeliyle. «Raffreddore» içinde "freddo" (soğuk) gizlidir.
   pt: Brezilyalılar otobüse bindiklerini de «peguei» ile söyler. Portekiz'de soğuk algınlığına "uma constipação" denir.
   ja: Japoncada soğuk algınlığı "çekilir". «風邪», "rüzgâr" kelimesiyle aynı okunur.
@@ -93,10 +93,10 @@ make-appointment:
   labels: ben | istemek | almak (randevu) | bir | randevu
   keywords: muayene, doktor, dişçi, klinik, gün almak, rezervasyon
   glosses: like = istemek | request = istemek
-  en: Artikel, ünlüden önce «an» olur. "To make" eklenebilir; ama randevu almak istediğiniz zaten anlaşılır.
-  tr: Türkçe, Fransızcadan hem «randevu» kelimesini almıştır hem de onun gibi "almak" fiilini kullanır. Bazı diller bu fiili hiç söylemez.
+  en: Artikel, ünlü sesten önce «an» olur. "To make" eklenebilir; ama randevu almak istediğiniz zaten anlaşılır.
+  tr: Türkçe, Fransızcadan hem «randevu» kelimesini almıştır hem de onun gibi "almak" fiilini kullanır. İngilizce ve İtalyanca burada bu fiili söylemez.
   es: «Cita», "randevu" gibi hem doktorla hem sevgiliyle olabilir. Arjantin'de "un turno" istenir.
-  de: Randevu, kafede sipariş verir gibi istenir. «Termin» ayırtılmış bir saattir; romantik buluşma için kullanılmaz.
+  de: Randevu, kafede sipariş verir gibi istenir. «Termin» ayırtılmış bir saattir; romantik buluşma için pek kullanılmaz.
   fr: «Prendre rendez-vous», kelimesi kelimesine "randevu almak"tır ve artikel istemez. Bizdeki kelime buradan gelir.
   it: «Vorrei» ismi doğrudan alabilir. "Almak" demek isterseniz ardına "prendere" ya da "fissare" ekleyin.
   pt: Doktor ya da dişçi randevusuna «consulta» denir ve takvimdeki gibi "işaretlenir".
@@ -106,10 +106,10 @@ am-pregnant:
   labels: ben | olmak | hamile
   keywords: gebe, gebelik, bebek bekliyorum, hamilelik, doğum
   en: Doktora söylenecek düz kelime «pregnant» olur. Haberi daha yumuşak vermek için "I'm expecting" (bebek bekliyorum) denir.
-  tr: Avrupa dillerindeki özne ile fiilin işini «-yim» eki görür; sıfat tek başına cümle olur.
+  tr: İngilizce ve Almancadaki özne ile fiilin işini «-yim» eki görür; sıfat tek başına cümle olur.
   es: «Embarazada», İngilizce "embarrassed" (utanmış) kelimesine benzese de "hamile" demektir. Geçici bir durum olduğu için «estoy» alır.
-  de: «Schwanger» dişil eki almaz, çünkü «bin» ile kullanılan sıfat hiç değişmez.
-  fr: «Enceinte» isim olarak "sur" ya da "hoparlör" de demektir. «Je suis» ardından her zaman "hamile"dir.
+  de: «Schwanger» dişil eki almaz, çünkü «bin» ile kullanılan sıfat cinsiyete göre değişmez.
+  fr: «Enceinte» isim olarak "sur" ya da "hoparlör" de demektir. «Je suis» ardından "hamile" anlamına gelir.
   it: '«Incinta» bitişik yazılır. Daha sevecen söyleyiş "sono in dolce attesa"dır: tatlı bir bekleyişteyim.'
   pt: «Grávida», Latince "ağır" kelimesinden gelir. Öncelikli koltukların levhasında "gestante" yazar.
   ja: Japonca "gebe kalmak" fiilini kullanır; «-います» sonucun sürdüğünü söyler.
@@ -118,8 +118,8 @@ take-medication:
   labels: siz | almak | herhangi | ilaç
   keywords: hap, tablet, reçete, tedavi, ilaç içmek
   glosses: it:some = herhangi | fr:some = bazı
-  en: Geniş zaman alışkanlığı sorar. Yanıtı bilinmeyen sorularda "some" yerine «any» kullanılır.
-  tr: Başka dillerde ilaç "alınır" ya da "içilir"; Türkçede düzenli ilaç "kullanılır". Yalın «ilaç» her türü ve sayıyı kapsar.
+  en: Geniş zaman alışkanlığı sorar. Yanıtı bilinmeyen sorularda "some" yerine genellikle «any» kullanılır.
+  tr: İlaç İngilizcede "alınır", Japoncada "içilir"; Türkçede bunların yanı sıra "kullanılır" da. Yalın «ilaç» her türü ve sayıyı kapsar.
   es: «Algún», "alguno" kelimesinin eril isimden önceki kısa biçimidir. «Toma», kibar "usted" (siz) çekimidir.
   de: Yalın çoğul «Medikamente», "herhangi bir" istemez. Soruyu, fiilin başa gelmesi kurar.
   fr: Fransızcada isim nadiren yalın durur; bu yüzden «des» gerekir. Hem "bazı" hem "herhangi" anlamını verir.
@@ -132,7 +132,7 @@ twice-a-day:
   keywords: doz, sabah akşam, ilaç, hap, kaç defa, kullanım
   glosses: you = siz | en/Take = alın | de/Nehmen = alın | fr/Prenez = alın | it/prenda = alın | pt/Tome = alın | es/Tómelo = alın-onu | ja/飲んで = içiniz
   en: «Twice» tek kelimeyle "iki kez" demektir; «a» burada "başına" anlamındadır.
-  tr: 'Sıra Avrupa dillerinin tersidir: önce süre («günde»), sonra sayı, en sonda fiil. İlaçtan hiç söz edilmez.'
+  tr: 'Sıra İngilizcedekinin tersidir: önce süre («günde»), sonra sayı, en sonda fiil. İlaçtan hiç söz edilmez.'
   es: «-lo» (onu) emrin sonuna bitişir; vurgu yerinde kalsın diye fiil vurgu işareti alır.
   de: '"Kez" demek için herhangi bir sayıya «-mal» ekleyin. Kutunun üstünde "zweimal täglich" (günde iki kez) yazar.'
   fr: Olumlu emirde «le» fiilden sonra gelir ve kısa çizgiyle bağlanır. «Fois» tekilde de s ile biter.
@@ -145,8 +145,8 @@ something-for-cough:
   keywords: şurup, ilaç, eczane, boğaz ağrısı, pastil
   glosses: es/la = art. | fr/la = art. | it/la = art.
   en: «For», "için" gibi burada "geçirmek için" demektir. «Cough» kelimesinin sonundaki gh, f okunur.
-  tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.
-  es: 'Genel olarak anılan bir şikâyet artikel alır: «la tos».'
+  tr: «İçin», buradaki Avrupa dillerindeki edatların tersine isimden sonra gelir. Onların çoğunda tek kelime olan «bir şey» ayrı yazılır.
+  es: 'Şikâyet, genel olarak anılsa da burada artikel alır: «la tos».'
   de: Almancada ilaç, şikâyete «gegen» (karşı) olur; şikâyet artikel istemez.
   fr: «Toux» kelimesindeki x okunmaz; bu yüzden "tout" (her şey) ile aynı duyulur.
   it: Eczacı, «tosse» için "secca" (kuru) mı, "grassa" mı diye sorabilir. Bu ikincisi aslında "yağlı", burada balgamlı demektir.
@@ -158,21 +158,21 @@ cannot-sleep:
   keywords: uykusuzluk, uyku, uyanık, uykum kaçıyor, saat farkı
   glosses: en/can't = -emez | ja/眠れません = uyuyamaz
   en: İngilizcede «at night» artikelsizdir; oysa sabah için artikelle "in the morning" denir.
-  tr: Avrupa dillerindeki ayrı yeterlik fiili, «-mı-» önünde yalnızca «-ya-» olur. «Geceleri» de edat istemeden "her gece" der.
+  tr: İngilizcedeki "can" fiilinin işini, «-mı-» önündeki «-ya-» görür. «Geceleri» de edat istemeden "her gece" der.
   es: «De noche» genel olarak "geceleri" demektir. "Por la noche" de olur.
   de: Sondaki «-s», "Nacht" (gece) kelimesini "geceleri" yapar. «Kann» öteki fiili sona yollar.
   fr: «La nuit» edatsız olarak "geceleri" demektir. Uğraşıp da uyuyamayanlar "je n'arrive pas à dormir" da der.
   it: «Non riesco», deneyip başaramadığınızı anlatır. "Non posso" bir engel ya da yasak olduğunu düşündürürdü.
   pt: «Consigo», başarmak anlamındaki "-ebilmek"tir. «À» üzerindeki işaret, edatla artikelin kaynaştığını gösterir.
-  ja: 'Yeterliği, Türkçedeki gibi tek hece verir: «-れ-». "Nemurimasen" yalnızca "uyumuyorum" demek olurdu.'
+  ja: 'Yeterliği, Türkçedeki gibi tek hece verir: «-れ-». "Nemurimasen" ise "uyumuyorum" demek olurdu.'
 feel-better:
   from: a855d8
   labels: ben | hissetmek | daha iyi | bugün
   keywords: iyileştim, düzeldim, toparlandım, sağlık, iyiyim
   glosses: feeling = hissetmekte
   en: «Better», "well" (iyi) kelimesinin düzensiz üstünlük biçimidir. Hem düzelmeyi hem tamamen iyileşmeyi anlatabilir.
-  tr: Avrupa dillerinde "daha iyi" için düzensiz, ayrı bir kelime vardır. Türkçede «iyi» önüne «daha» koymak yeter.
-  es: «Mejor», "daha" anlamını zaten taşır; bu yüzden hiç "más" almaz.
+  tr: Buradaki Avrupa dillerinde "daha iyi" için düzensiz, ayrı bir kelime vardır. Türkçede «iyi» önüne «daha» koymak yeter.
+  es: «Mejor», "daha" anlamını zaten taşır; bu yüzden "más mejor" denmez.
   de: Almanca "bana daha iyi gidiyor" der. «Heute» başta olsa da fiil ikinci sırada kalır.
   fr: «Mieux», "bien" zarfının üstünlük biçimidir. "Meilleur" ise "bon" sıfatına aittir ve buraya uymaz.
   it: Sağlık, "come stai?" (nasılsın?) sorusundaki "stare" fiiliyle anlatılır. "Mi sento meglio" da doğrudur.
@@ -184,8 +184,8 @@ twisted-ankle:
   keywords: burkulma, incinmek, sakatlanmak, şişlik, ayağım döndü
   glosses: en:twisted = burktu | ja:twisted = burktu
   en: İngilizce de Türkçe gibi organla birlikte «my» (benim) ister. "The ankle" başkasının bileği gibi duyulurdu.
-  tr: Avrupa dillerinde el ve ayak bileğinin ayrı adları vardır; Türkçede ikisi de "bilek"tir. Sahibi de artikelle değil, iyelik ekiyle gösterilir.
-  es: Kimin bileği olduğunu «me» gösterir; bilek yalnızca «el» artikelini alır.
+  tr: İngilizcede el ve ayak bileğinin ayrı adları vardır; Türkçede ikisi de "bilek"tir. Bileğin sahibini iyelik eki gösterir.
+  es: Kimin bileği olduğunu «me» gösterir; bilek için «el» artikeli yeter.
   de: Sahibi «mir» gösterir; asıl fiil sona kadar bekler. "Ayağım döndü" demek için "ich bin umgeknickt" kullanılır.
   fr: Dönüşlü fiil geçmiş zamanı «suis» ile kurar. Nesne arkadan geldiği için «tordu» kadınlarda da aynı kalır.
   it: «Mi», "benim" işini görür ve yardımcı fiili "ho" yerine «sono» yapar. Kadınlar "slogata" der.
@@ -197,7 +197,7 @@ breathe-deeply:
   keywords: soluk, solumak, akciğer, muayene, sakinleşmek
   glosses: you = siz | in = içeri | en/Breathe = nefes-alın | es/Respire = nefes-alın | de/Atmen = nefes-alın | fr/Respirez = nefes-alın | it/Respiri = nefes-alın | pt/Respire = nefes-alın | ja/深呼吸して = derin-nefes-alın
   en: «Breathe» fiilinin ünlüsü uzundur ve sonunda e vardır. İsim olan "breath" (nefes) kısa okunur ve e almaz.
-  tr: Avrupa dillerindeki tek fiilin yerine Türkçede nefes "alınır"; «derin» de öne gelir. Emri «-ın» kibarlaştırır.
+  tr: Buradaki Avrupa dillerindeki tek fiilin yerine Türkçede nefes "alınır"; «derin» de öne gelir. Emri «-ın» kibarlaştırır.
   es: «Hondo» sıfatı, "derin" gibi değişmeden zarf olur. Latin Amerika'da "respire profundo" da yaygındır.
   de: '"Einatmen" fiili ikiye ayrılır; «ein» sonda kalır. Yerine "aus" koyarsanız nefes vermiş olursunuz.'
   fr: «-ment» eki sıfattan zarf yapar. Doktor "respirez à fond" da diyebilir.
@@ -209,7 +209,7 @@ is-serious:
   labels: olmak | o | ciddi
   keywords: ağır mı, tehlikeli, kötü, teşhis, önemli, endişe
   en: «Serious», "ciddi" gibi, hastalık için "tehlikeli", insan için "şaka yapmayan" demektir.
-  tr: Öteki diller yalnızca sıfatla sorar. Türkçe «bir şey» ekler, çünkü tek başına "ciddi mi?" çoğu kez şaşkınlık bildirir.
+  tr: İngilizce ve Almanca burada sıfatla yetinir. Türkçe «bir şey» ekler, çünkü tek başına "ciddi mi?" çoğu kez şaşkınlık bildirir.
   es: «Es grave» hastalık içindir. "Está grave" ise hastanın durumunun ağır olduğunu söyler.
   de: «Schlimm», kötü ve kaygı verici şeyler için gündelik kelimedir. Almanca "seriös" ise "saygın, güvenilir" demektir.
   fr: Yükselen ses bunu soru yapar. Duymak istediğiniz yanıt "ce n'est pas grave" olur; "önemli değil" anlamına da gelir.
@@ -222,7 +222,7 @@ without-prescription:
   keywords: reçetesiz, eczane, ilaç, eczacı, doktor kâğıdı
   glosses: I-have = sahibim | it/ho = sahibim | not = değil
   en: «A» artikeli olumsuz cümlede de kalır. Reçetesiz ilaçlar "over the counter" (tezgâh üstünden) satılır.
-  tr: Avrupa dilleri "sahip değilim" der. Türkçede isimdeki «-m» ile tek başına "var değil" demek olan «yok» yeter.
+  tr: Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçede isimdeki «-m» eki ile "var" kelimesinin olumsuzu «yok» yeter.
   es: «Receta» hem reçete hem yemek tarifidir. «No tengo» ardından artikel istemez.
   de: «Kein», "değil" ile "bir" kelimelerinin yerini tutar. «Rezept» hem reçete hem yemek tarifidir.
   fr: Olumsuz cümlede "une" yerini «d'» kelimesine bırakır. Doktorun verdiği kâğıt «ordonnance», yani buyruktur.
@@ -235,7 +235,7 @@ quit-smoking:
   keywords: tütün, tiryaki, içmiyorum, vazgeçmek, nikotin
   glosses: to = -mek | of = -den | en/quit = bıraktı | ja/やめた = bıraktı
   en: «Quit» geçmişte de şimdiki zamanda da aynı görünür. Bırakılan alışkanlık «-ing» alır.
-  tr: Avrupa dillerinde "sigara içmeyi" bırakırsınız ve bunun ayrı bir fiili vardır. Türkçede, Japoncadaki gibi, sigaranın kendisi bırakılır.
+  tr: Buradaki Avrupa dillerinde "sigara içmeyi" bırakırsınız; "sigara içmek" tek fiildir. Türkçede, Japoncadaki gibi, sigaranın kendisi bırakılır.
   es: «Dejé» tek başına "bıraktım" ya da "izin verdim" demektir. «De» ve bir fiille, o işi yapmayı bıraktığınızı anlatır.
   de: «Aufgehört» içinde "hören" (duymak) vardır; ama «auf-» ile anlamı "bırakmak" olur.
   fr: «De», "bırakmak" fiilini sonraki fiile bağlar. Fransızca "quitter" ise yerleri ve insanları terk etmektir.
@@ -274,7 +274,7 @@ feel-dizzy:
   keywords: baş dönmesi, sersemlik, vertigo, bayılacak gibi, gözüm kararıyor
   glosses: have = sahip | does = yapar | some = bazı
   en: «Dizzy» hem odanın dönmesini hem bayılacak gibi olmayı anlatır. İkincisi için "lightheaded" da denebilir.
-  tr: Birçok dil burada bir sıfat kullanır. Türkçe, İtalyanca gibi başı özne yapıp döndürür; "hissetmek" gerekmez.
+  tr: İngilizce ve İspanyolca burada bir sıfat kullanır. Türkçe, İtalyanca gibi başı özne yapıp döndürür; "hissetmek" gerekmez.
   es: «Mareado», "mar" (deniz) kelimesine dayanır; deniz ya da araba tutmasını da anlatır. Kadınlar "mareada" der.
   de: Bu cümlenin öznesi yoktur. Başı dönen kişi yalnızca «mir» (bana) ile gösterilir.
   fr: Çoğul «des vertiges», baş dönmesi nöbetleridir. "J'ai le vertige" ise yüksek bir balkonda söylenir.
@@ -287,10 +287,10 @@ open-mouth:
   keywords: dişçi, boğaz, diş, muayene, doktor
   glosses: your = sizin | you = siz | en/Open = açın | es/Abra = açın | fr/Ouvrez = açın | it/Apra = açın | pt/Abra = açın | ja/開けて = açın | de/Machen = yapın
   en: İngilizce de Türkçe gibi, belli olsa bile ağzın kimin olduğunu söyler. Dişçi kısaca "open wide" (iyice açın) der.
-  tr: Avrupa dillerinin çoğu artikelle yetinir; Türkçe «-ınız-» ile sahibini söyler. "Ağız" da bu sırada ikinci ünlüsünü yitirir.
+  tr: Buradaki Avrupa dillerinin çoğu artikelle yetinir; Türkçe «-ınız-» ile sahibini söyler. "Ağız" da bu sırada ikinci ünlüsünü yitirir.
   es: Kendi ağzınızın kastedildiği belli olduğu için «la» yeter. Çocuğa "abre la boca" denir.
   de: Gündelik Almancada bir şey "açık yapılır"; «auf» sona gider. Yerine "zu" koyarsanız ağzınızı kapatırsınız.
-  fr: 'Kendi vücudunuzun bir yerini oynatırken iyelik değil, artikel kullanılır: burada «la».'
+  fr: 'Kendi vücudunuzun bir yerini oynatırken genellikle iyelik yerine artikel kullanılır: burada «la».'
   it: «Apra» kibar, "apri" samimi emirdir. «Bocca» kelimesindeki çift c'yi "kk" diye uzatın.
   pt: «A» artikeli konuşurken «abra» fiilinin sonunda erir. Brezilyalılar rahat konuşmada "abre a boca" der.
   ja: «口» karakteri açık bir ağzın resmidir. Doktorun talimatı bile «ください» (lütfen) ile biter.
@@ -306,14 +306,14 @@ bee-stung:
   fr: «M'» fiilin iki parçasından da önce gelir. Kadınlar "piquée" yazar; okunuş aynıdır.
   it: «Ape» arı demektir ve iki heceyle okunur. Dişil olduğu için «un'» kesme işareti alır.
   pt: 'Brezilya''da «me» fiilden önce gelir. Portekiz''de sona bağlanır: "picou-me".'
-  ja: Aksilikler mağdurun ağzından, edilgenle anlatılır. Faili «に» gösterir; «ハチ» yaban arılarını da kapsar.
+  ja: Aksilikler çoğu kez mağdurun ağzından, edilgenle anlatılır. Faili «に» gösterir; «ハチ» yaban arılarını da kapsar.
 am-diabetic:
   from: 4afe26
   labels: ben | olmak | şeker hastası
   keywords: diyabet, insülin, kan şekeri, şekerim var, kronik
   en: «Diabetic» burada sıfattır; bu yüzden artikel almaz. Birçok kişi "I have diabetes" (diyabetim var) demeyi yeğler.
-  tr: Avrupa dilleri tıp terimini kullanır; gündelik Türkçe hastalığı «şeker» diye anar. Özne ile fiilin yerinde tek bir ek vardır.
-  es: Kalıcı bir durum "estoy" değil, «soy» alır. Kadınlar "diabética" der.
+  tr: Buradaki Avrupa dilleri tıp terimini kullanır; gündelik Türkçe hastalığı «şeker» diye anar. Özne ile fiilin yerinde tek bir ek vardır.
+  es: Bu kalıcı hastalık "estoy" değil, «soy» alır. Kadınlar "diabética" der.
   de: Almanca, mesleklerdeki gibi artikelsiz bir isim kullanır. Kadınlar "Diabetikerin" der.
   fr: «Diabétique» zaten e ile bittiği için kadında da erkekte de aynıdır.
   it: 'Kadınlar "diabetica" der. Hastalığın adını söylemek isterseniz artikel ekleyin: "ho il diabete".'
@@ -324,8 +324,8 @@ wash-hands:
   labels: yıkamak | senin | artikel | eller
   keywords: sabun, temizlik, hijyen, mikrop, el yıkamak
   glosses: yourself = kendine | en/Wash = yıka | de/Wasch = yıka | fr/Lave = yıka | pt/Lava = yıka | ja/洗って = yıka
-  en: Emir, Türkçedeki gibi yalın fiildir. «Your» gereklidir; yalnızca levhalarda "wash hands" yazabilir.
-  tr: '"El" üç ek alır: çoğul «-ler-», iyelik «-in-» ve belirtme «-i». Avrupa dillerinin çoğu burada "senin" demez.'
+  en: Emir, Türkçedeki gibi yalın fiildir. Konuşurken «your» atılmaz; levhalarda ise "wash hands" yazabilir.
+  tr: '"El" üç ek alır: çoğul «-ler-», iyelik «-in-» ve belirtme «-i». Buradaki Avrupa dillerinin çoğu "senin" demez.'
   es: Ellerin kimin olduğunu fiildeki «-te» söyler. «Manos», o harfine rağmen dişildir; bu yüzden «las» alır.
   de: Ellerin sahibini «dir» gösterir. "Wasch dich" deseniz "yıkan" demiş olurdunuz.
   fr: '"Te" zamiri emirden sonra «toi» olur ve "senin" demeyi gereksiz kılar.'
@@ -338,10 +338,10 @@ hurts-walking:
   keywords: ağrı, bacak, ayak, diz, yürürken, topallamak
   glosses: does = yapar
   en: «When» burada "her seferinde" demektir. «It» sayesinde ağrıyan yeri adlandırmanız gerekmez.
-  tr: Avrupa dillerindeki bağlacın işini «-yünce» eki görür. Kişi eki almadığı için yürüyenin kim olduğu söylenmeden anlaşılır.
+  tr: İngilizcedeki "when" bağlacının işini «-yünce» eki görür. Kişi eki almadığı için yürüyenin kim olduğu söylenmeden anlaşılır.
   es: Mastardan önceki «al», "-ince" demektir. Siz yalnızca, ağrıyı duyan kişi olarak «me» kelimesinde görünürsünüz.
   de: «Wenn» burada "ne zaman yürüsem" anlamındadır. «Laufe» koşmak da olabilir ama gündelik dilde çoğu kez yürümektir.
-  fr: «Marche», bizdeki "marş" kelimesinin kaynağıdır ama sıradan yürümektir. «Ça fait mal» her durumda "acıyor" demektir.
+  fr: «Marche», bizdeki "marş" kelimesinin kaynağıdır ama sıradan yürümektir. «Ça fait mal», "acıyor" demektir.
   it: İki fiil de öznesini çekimiyle gösterir; zamir yoktur. Tek m ile "camino" şöminedir.
   pt: «Ando» tek başına "yürürüm" demektir. Ardına "de ônibus" ya da "de bicicleta" gelirse o taşıtla gitmeyi anlatır.
   ja: «と», "-ince" gibi fiili izler ve bir şeyin hep ötekini doğurduğunu söyler. Neden başta olmak zorundadır.
@@ -351,7 +351,7 @@ eyes-itch:
   keywords: kaşıntı, alerji, saman nezlesi, göz damlası, kızarıklık
   glosses: have = sahip | that = ki
   en: «Itch» fiilinin öznesi, Türkçedeki gibi gözlerdir. "My eyes are itchy" aynı şeyi sıfatla söyler.
-  tr: 'Avrupa dillerinde fiil çoğul özneye uyar. Türkçede özne insan değilse fiil genellikle tekil kalır: «kaşınıyor».'
+  tr: 'Buradaki Avrupa dillerinde fiil çoğul özneye uyar. Türkçede özne insan değilse fiil genellikle tekil kalır: «kaşınıyor».'
   es: Özne sondaki gözler olduğu için «pican» çoğuldur. Aynı fiil acı yemekler için de kullanılır.
   de: Kendinizi başa alıp "mir jucken die Augen" de diyebilirsiniz. «Jucken» kelimesindeki j, y okunur.
   fr: Konuşma dilinde şikâyet "kaşınan gözlerim var" diye anlatılır. «Yeux», "œil" (göz) kelimesinin düzensiz çoğuludur.
@@ -363,9 +363,9 @@ insurance-covers:
   labels: benim | sigorta | karşılamak | bunu
   keywords: poliçe, kapsam, masraf, ödeme, sağlık sigortası, teminat
   en: «Cover» (örtmek) burada masrafı karşılamaktır. Üçüncü kişi ekini «does» alır; asıl fiil yalın kalır.
-  tr: Birçok dilde sigorta masrafı "örter"; Türkçede misafir gibi "karşılar". Onların ayrı yazdığı "benim" de «sigortam» içindedir.
+  tr: İngilizce ve Fransızcada sigorta masrafı "örter"; Türkçede "karşılar". O dillerin ayrı yazdığı "benim" de «sigortam» içindedir.
   es: Nesne «lo» başta, özne sondadır. «Seguro» sıfat olarak "güvenli" ya da "emin" demektir.
-  de: Almanca yalnızca sigortanın ödeyip ödemediğini sorar. Kısa nesne «das» öznenin önüne geçer.
+  de: Almanca doğrudan sigortanın ödeyip ödemediğini sorar. Kısa nesne «das» öznenin önüne geçer.
   fr: «Assurance» dişildir; ama "ma", ünlüden önce «mon» olur.
   it: İyelik kelimesi «mia» önüne artikel ister; nesne «lo» fiilden önce gelir.
   pt: «Seguro» seyahat sigortasına uyar. Brezilyalılar kendi sağlık sigortalarına "plano" ya da "convênio" der.
@@ -376,12 +376,12 @@ broke-arm:
   keywords: kırık, kemik, alçı, kaza, yaralanma, kolu kırıldı
   glosses: her = onun
   en: 'Kaza da olsa özne, Türkçedeki gibi kişidir: «she». «Her», kendi kolu diye anlaşılır.'
-  tr: Buradaki dillerin çoğu kişinin kadın olduğunu belli eder; Türkçede bu anlaşılmaz. Üçüncü kişide «kırdı» ek de almaz.
+  tr: Buradaki dillerin çoğu kişinin kadın olduğunu belli eder; Türkçede bu anlaşılmaz. Üçüncü kişide «kırdı» kişi eki de almaz.
   es: Kolun kendi kolu olduğunu «se» gösterir. Yerine "le" gelse başkasının kolunu kırmış olurdu.
   de: «Sich», kolun kendisinin olduğunu gösterir. «Hat» sayesinde «sie» zamirinin "onlar" değil "o" olduğu anlaşılır.
   fr: Kırılan şey fiilden sonra söylenen kol olduğu için «cassé» dişil eki almaz. «Bras» kelimesindeki s okunmaz.
   it: Kişinin kadın olduğunu yalnızca «rotta» kelimesindeki «-a» gösterir. Erkek için "si è rotto" denir.
-  pt: Yalnızca «o» artikeliyle kolun kendisinin olduğu anlaşılır. Portekiz'de "partiu o braço" denir.
+  pt: «O» artikeli yeter; kendi kolu olduğu anlaşılır. Portekiz'de "partiu o braço" denir.
   ja: «骨折», "kemik" ve "kırmak" ile yazılır. «彼女» "kız arkadaş" da olabildiği için çoğu kez kişinin adı söylenir.
 drink-water:
   from: ca7ac5
@@ -389,7 +389,7 @@ drink-water:
   keywords: sıvı, susuzluk, susamak, çok su, sıvı kaybı
   glosses: you = siz | en/Drink = içiniz | de/Trinken = içiniz | fr/Buvez = içiniz | it/Beva = içiniz | pt/Beba = içiniz | ja/飲んで = içiniz | es/Tome = alın
   en: «Plenty», yetecek kadar ve fazlası demektir. İsimden önce «of» ister.
-  tr: Avrupa dillerinde başa gelen emir sondadır. «İçin» burada edat değil, fiildir; «bol» da isme edatsız bağlanır.
+  tr: Buradaki Avrupa dillerinde başa gelen emir Türkçede sondadır. «İçin» burada edat değil, fiildir; «bol» da isme edatsız bağlanır.
   es: Latin Amerika'da içecek "alınır"; İspanya'da "beba" yeğlenir. "El agua" dense de «mucha», «agua» kelimesinin dişil olduğunu gösterir.
   de: Kibar emirde «Sie» fiilden sonra söylenir. «Viel», sayılamayan şeylerden önce ek istemez.
   fr: «Beaucoup» artikelsiz "de" alır; burada «d'» diye kısalmıştır. «Eau» kelimesinin üç ünlüsü tek bir o okunur.
@@ -401,7 +401,7 @@ nearest-hospital:
   labels: nerede | olmak | artikel | yakın | en | hastane
   keywords: acil servis, klinik, doktor, sağlık merkezi, poliklinik
   glosses: en/nearest = en-yakın | de/nächste = en-yakın | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
-  en: 'Kısa sıfatlar "en" anlamını «-est» ekiyle alır. Uzun sıfatlar ayrı bir kelime ister: "most modern".'
+  en: 'Kısa sıfatlar "en" anlamını «-est» ekiyle alır. Uzun sıfatlar genellikle ayrı bir kelime ister: "most modern".'
   tr: Birkaç dilde "daha" ile "en" aynı kelimedir; Türkçede «en» ayrıdır. Soru kelimesi de başta değil, yanıtın yerinde durur.
   es: «Más» hem "daha" hem "en" demektir. Onu "en" yapan, isimden önceki «el» artikelidir.
   de: «Nächste», "nah" (yakın) sıfatının "en" biçimidir; "sonraki" de demektir. «Krankenhaus», tıpkı "hastane" gibi, hasta evidir.
@@ -415,7 +415,7 @@ tooth-hurts:
   keywords: diş ağrısı, dişçi, çürük, dolgu, diş hekimi, sızlamak
   glosses: does = yapar | have = sahip
   en: 'Birçok dişiniz olsa da Türkçedeki gibi «my tooth» (dişim) denir. Çoğulu düzensizdir: "teeth".'
-  tr: Birkaç dil "bana bir diş ağrıyor" der. Türkçede ne "bana" ne "bir" gerekir; «-im» eki yeter.
+  tr: İspanyolca ve İtalyanca "bana bir diş ağrıyor" der. Türkçede ne "bana" ne "bir" gerekir; «-im» eki yeter.
   es: Özne diştir ama sona gelir; kimin olduğunu «me» söyler. Azı dişine "una muela" denir.
   de: '"Wehtun" fiili «tut» ve «weh» diye ikiye ayrılır. Genel olarak diş ağrısı için "ich habe Zahnschmerzen" deyin.'
   fr: 'Özne sizsiniz: "bir dişte ağrım var". Genel olarak diş ağrısı için "j''ai mal aux dents" deyin.'
@@ -428,7 +428,7 @@ come-back-if-hurts:
   keywords: kontrol, yeniden gelmek, ağrı, doktor, geçmezse
   glosses: you = siz | to-you = size | es/Vuelva = tekrar-gelin | fr/Revenez = tekrar-gelin | it/Torni = tekrar-gelin | pt/Volte = tekrar-gelin | en/Come = gelin | de/Kommen = gelin | ja/来て = gelin | ja/痛かったら = ağrılıysa | pt/doer = ağrırsa
   en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. Cümlenin iki yarısı yer değiştirebilir.
-  tr: Avrupa dillerindeki "eğer" bağlacının yerinde «-sa» eki vardır. Onların tersine koşul başta, emir sondadır.
+  tr: Buradaki Avrupa dillerindeki "eğer" bağlacının yerinde «-sa» eki vardır. Koşul başta, emir sondadır.
   es: İşaretsiz «si» "eğer", işaretli "sí" "evet" demektir. Ardından, gelecek için bile şimdiki zaman gelir.
   de: «Wenn» fiilini sona yollar; bu yüzden «wehtut» tek parça kalır. Cümlecik tek başına "es tut weh" olur.
   fr: Koşul bildiren «si» ardından gelecek zaman değil, şimdiki zaman gelir. «Re-», «-venez» (gelin) fiiline "tekrar" anlamı katar.

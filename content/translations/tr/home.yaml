@@ -4,20 +4,20 @@ going-home:
   keywords: eve dönüyorum, çıkıyorum, dönmek, ayrılmak, yoldayım
   glosses: going = gitmekte | return = dönmek
   en: Hareket fiilinden sonra «home» edat almaz; oysa okula ve işe "to school", "to work" diye gidilir.
-  tr: Avrupa dillerindeki edatın işini «-e» görür. "Git-" kökü de ünlüden önce yumuşayıp «gid-» olur.
+  tr: İspanyolca ve Almancadaki edatın işini «-e» görür. "Git-" kökü de ünlüden önce yumuşayıp «gid-» olur.
   es: «Me», yalın gitmeyi "çıkıp gitmek" yapar. Artikelsiz «casa» kendi evinizdir.
   de: «Nach Hause», "eve" demektir. Vardıktan sonra "zu Hause" (evde) olursunuz.
   fr: «Rentre», yaşadığınız yere dönmenin fiilidir; bu yüzden çoğu kez «je rentre» yeter.
   it: «A casa» hem "eve" hem "evde" demektir. Hangisi olduğunu fiil söyler.
   pt: «Para», bir yere kalmak üzere gitmeyi sezdirir. Konuşurken "pra" diye kısalır.
-  ja: Japoncada kendi evinize "gitmezsiniz". «帰る», ait olduğunuz yere dönmektir.
+  ja: Japoncada kendi eviniz için genellikle "gitmek" değil, "dönmek" denir. «帰る», ait olduğunuz yere dönmektir.
 turn-off-light:
   from: f46677
   labels: -ebilmek | sen | kapatmak (söndürmek) | artikel | ışık
   keywords: söndürmek, lamba, karanlık, elektrik, yatma vakti
   glosses: would = geniş-zaman | can-you = -ebilirsin | turn = çevirmek | off = kapalı
   en: «Turn off» ikiye ayrılabilir; "turn the light off" da aynı ölçüde doğrudur.
-  tr: Birçok dil "söndürmek" der; Türkçede ışık, kapı gibi kapatılır da. Artikelin işini «ışığı» kelimesinin eki görür.
+  tr: İspanyolca, Fransızca ve İtalyanca "söndürmek" der; Türkçede ışık, kapı gibi kapatılır da. Artikelin işini «ışığı» kelimesinin eki görür.
   es: «Apagar», "söndürmek" gibi mum ve ateş için, ayrıca elektrikli her şey için kullanılır.
   de: «Kannst» öteki fiili sona yollar; orada «aus-» (kapalı) ile «-machen» (yapmak) bitişik yazılır.
   fr: Arkadaş arasında soru, düz cümle sırasını korur. «Éteindre», "söndürmek" demektir.
@@ -30,7 +30,7 @@ take-off-shoes:
   keywords: terlik, ayakkabı çıkarmak, misafir, giriş, antre
   glosses: your = sizin | you = siz | yourself = kendinizden | en/take = alın | en/off = üstten | de/ziehen = çekin | fr/Enlevez = çıkarın | it/tolga = çıkarın | pt/tire = çıkarın | ja/脱いで = çıkarın
   en: İngilizce de Türkçe gibi, belli olsa bile giysinin kimin olduğunu söyler; «your» atılamaz.
-  tr: 'Tek kelime dört parça taşır: "ayakkabı", çoğul «-lar-», iyelik «-ınız-» ve belirtme eki. Birçok dil sahibini söylemez.'
+  tr: 'Tek kelime dört parça taşır: "ayakkabı", çoğul «-lar-», iyelik «-ınız-» ve belirtme eki. Almanca ve Portekizce burada sahibini söylemez.'
   es: Kimin ayağından çıktığını «-se» gösterir; bu yüzden ayakkabılar iyelik değil, «los» alır.
   de: '"Ausziehen" fiili ikiye ayrılıp nesnesini arasına alır. «Sie» kibar emrin parçasıdır; ayakkabıların kimin olduğu bellidir.'
   fr: Ayakkabılar çoğul olduğu için «vos» da çoğuldur. Tek misafire de birkaç misafire de aynı söylenir.
@@ -43,19 +43,19 @@ make-yourself-home:
   keywords: rahat edin, misafir, rahatınıza bakın, çekinmeyin, ev sahibi
   glosses: yourself = kendinizi | your = sizin | you = siz | as = gibi | do = yapın | en/Make = yapın | de/Fühlen = hissedin | ja/くつろいで = rahat-edin
   en: Hiçbir şeyin "yapılmadığı" bir kalıptır. Misafiri rahat etmeye ve her şey için izin istememeye çağırır.
-  tr: '«Evinizde», öteki dillerdeki iki üç kelimeyi taşır: ev, sizin, -de. Birçok dilin eklediği "gibi" isteğe bağlıdır.'
+  tr: '«Evinizde» üç parça taşır: ev, sizin, -de. İspanyolca, Almanca ve Fransızcanın eklediği "gibi", Türkçede isteğe bağlıdır.'
   es: «Siéntase», "hissedin" demektir. Tek ünlüyü değiştirip "siéntese" derseniz "oturun" demiş olursunuz.
   de: 'Türkçedeki gibi "kendinizi" hissedersiniz: «sich». «Zu» genellikle "-e" demektir; ama «zu Hause» içinde "-de"dir.'
   fr: Küçük «chez», "evinde" demektir; ayrıca "ev" kelimesine gerek kalmaz.
   it: Misafire evindeymiş gibi yapması söylenir. Bu kalıpta iyelik «casa» ardından gelir ve artikel almaz.
   pt: «-se» fiile kısa çizgiyle bağlanır. Ev sahipleri "fique à vontade" (rahatınıza bakın) de der.
-  ja: Evden söz edilmez. Ev sahibi yalnızca rahat etmenizi ister; «どうぞ» (buyurun) bunu davete çevirir.
+  ja: Evden söz edilmez. Ev sahibi kısaca rahat etmenizi ister; «どうぞ» (buyurun) bunu davete çevirir.
 dinner-ready:
   from: 510932
   labels: artikel | akşam yemeği | olmak | hazır
   keywords: akşam yemeği, sofra, sofraya, hadi yemeğe, pişti
-  en: Gündelik öğünler artikel almaz. "The dinner" özel bir davet olurdu.
-  tr: Birçok dil öğünün adını söyler; Türkçede, Almancadaki gibi genel «yemek» yeter. Artikel de fiil de yoktur.
+  en: Gündelik öğünler genellikle artikel almaz. "The dinner" özel bir davet olurdu.
+  tr: İngilizce ve İspanyolca öğünün adını söyler; Türkçede, Almancadaki gibi genel «yemek» yeter. Artikel de fiil de yoktur.
   es: «Lista», «está» ile "hazır" demektir. "Es" ile "zeki" olurdu.
   de: Türkçedeki gibi sofraya çağrı her saatte aynıdır. Akşam yemeğini belirtmek için "Abendessen" deyin.
   fr: «Dîner» Fransa'da akşam yemeğidir; Quebec ve Belçika'da ise çoğu kez öğle yemeği.
@@ -68,7 +68,7 @@ wash-dishes:
   keywords: bulaşık yıkamak, tabak, ev işi, mutfak, lavabo
   glosses: do = yapmak | en/dishes = tabaklar | es/platos = tabaklar | it/piatti = tabaklar
   en: «I'll» o anda yapılan bir tekliftir. «Dishes» (tabaklar) tencereyi, bardağı ve çatalı da kapsar.
-  tr: Birçok dil "tabaklar" der; «bulaşıkları» ise yalnızca kirli kapları anlatır. «Ben», vurgu için fiilin hemen önündedir.
+  tr: İngilizce, İspanyolca ve İtalyanca "tabaklar" der; «bulaşıkları» ise yıkanacak kapları anlatır. «Ben», vurgu için fiilin hemen önündedir.
   es: «Yo» zamirini söyleyerek gönüllü olursunuz. Böyle bir teklif şimdiki zamanla yapılır.
   de: Çamaşır ve el için "waschen", bulaşık için genellikle "spülen" denir. «Geschirr», bütün yığın için tekildir.
   fr: Fransızcada bulaşık "yapılır"; tekil «vaisselle» hepsini kapsar. «Vais» yakın geleceği kurar.
@@ -85,7 +85,7 @@ lock-door:
   es: Kilitlemek, anahtarla kapatmaktır. «Con llave» olmazsa yalnızca kapının kapalı olup olmadığını sorarsınız.
   de: Yalın "geschlossen", "kapalı" demektir. Anahtarı «ab-» ön eki çevirir.
   fr: Kilitlemenin gündelik karşılığı "fermer à clé"dir; kapı bunun ortasına girer.
-  it: «Chiuso» yalnızca "kapatmış" demektir. «A chiave», bunun anahtarla yapıldığını ekler.
+  it: «Chiuso» tek başına "kapatmış" demektir. «A chiave», bunun anahtarla yapıldığını ekler.
   pt: «Trancou», "kilitledi" gibi tek fiildir. "Tranca" (kapı sürgüsü) ile akrabadır.
   ja: «鍵» hem anahtar hem kilittir; onu kapıya "takarsınız". Soruyu yükselen ses yapar.
 take-shower:
@@ -94,7 +94,7 @@ take-shower:
   keywords: banyo yapmak, yıkanmak, duşa girmek, banyo, temizlenmek
   glosses: to = -mek | do = yapmak
   en: «Need» başka bir fiilden önce «to» alır. Amerikalılar da bizim gibi duşu "alır" («take»); İngilizler çoğu kez "have" der.
-  tr: Avrupa dillerinde özne "ben"dir; Türkçede kişi, «almam» kelimesindeki «-m» ekidir. «Duş», Fransızca "douche" kelimesinden gelir.
+  tr: Buradaki Avrupa dillerinde özne "ben"dir; Türkçede kişi, «almam» kelimesindeki «-m» ekidir. «Duş», Fransızca "douche" kelimesinden gelir.
   es: Kendinize duş "verirsiniz". Latin Amerika'nın çoğunda "necesito bañarme" de, küvet olmadan, aynı anlama gelir.
   de: Tek bir «duschen» fiili "duş almak" demektir. «Muss» ardından "zu" olmadan gelir.
   fr: Fransızcada da Türkçedeki gibi duş "alınır". «Dois» hem "-meliyim" hem "lazım"dır; sonraki fiile doğrudan bağlanır.
@@ -120,7 +120,7 @@ moved-last-week:
   keywords: yeni ev, nakliye, daire, adres, ev değiştirmek
   glosses: en:moved = taşındı | pt:moved = taşıdık | es:past = geçen | pt:past = geçen | one = insan | are = -iz
   en: Tek başına «moved», taşınmak diye anlaşılır. "The last week", "son hafta" demek olurdu.
-  tr: Fiil «taşı-» kökünden türer; birkaç dilin ayrı yazdığı "kendimizi" de içindedir. "Biz" yalnızca «-k» harfidir.
+  tr: Fiil «taşı-» kökünden türer; birkaç dilin ayrı yazdığı "kendimizi" de içindedir. "Biz" anlamını sondaki «-k» eki taşır.
   es: «Nos mudamos» şimdiki zamanda da geçmişte de aynıdır. Hangisi olduğunu yalnızca «la semana pasada» belirler.
   de: Taşınmak geçmişi «sind» ile kurar. Aynı fiil "haben uns" ile "üstümüzü değiştirdik" demektir.
   fr: «On», konuşmadaki olağan "biz"dir. «Dernière», «semaine» önüne gelse "son hafta" demek olurdu.
@@ -132,7 +132,7 @@ rent-high:
   labels: artikel | kira | olmak | çok | yüksek
   keywords: pahalı, daire, ev sahibi, aidat, zam, kiralık
   en: Kira gibi bir tutar «high» (yüksek) ya da "low" olur. Dairenin kendisi "expensive" (pahalı) ya da "cheap"tir.
-  tr: Artikel de fiil de gerekmez. «Çok», öteki dillerin tersine "aşırı" da demektir; söz kolayca şikâyet diye anlaşılır.
+  tr: Artikel de fiil de gerekmez. «Çok», İngilizce "very" kelimesinin tersine "aşırı" da demektir; söz kolayca şikâyet diye anlaşılır.
   es: «Alquiler» her yerde anlaşılır; ama Meksika'da "la renta", Şili ve Kolombiya'da "el arriendo" denir.
   de: Kira «Miete» olur. İngilizce "rent" kelimesine benzeyen "Rente" ise emekli maaşıdır.
   fr: Fiyat ve kira genellikle «élevé» (yükseltilmiş) olur. Duvar ve dağ için "haut" denir.
@@ -157,7 +157,7 @@ power-out:
   keywords: elektrik kesintisi, ışıklar gitti, sigorta attı, cereyan, karanlık
   glosses: did = etti
   en: «Power» (güç), elektriğin gündelik adıdır. Ateş ya da mum gibi "söner".
-  tr: Öteki dillerin tersine kesintide elektrik çoğul olur. «-il-» fiili edilgen yapar; kimse suçlanmaz.
+  tr: Kesintiden söz ederken "elektrik" Türkçede çoğul da olabilir. «-il-» fiili edilgen yapar; kimse suçlanmaz.
   es: Türkçede de dendiği gibi ışık "gitmiştir". «Luz», faturada bile evin bütün elektriğidir.
   de: «Strom» büyük nehir de demektir. «Ausgefallen», iptal edilen tren ve dersler için de söylenir.
   fr: 'Fransızca sonucu anlatır: cereyan kesik. Kesintiye "une coupure de courant" denir.'
@@ -169,7 +169,7 @@ faucet-leaks:
   labels: artikel | musluk | damlamak
   keywords: su kaçırıyor, sızıntı, tesisatçı, lavabo, bozuk, damlıyor
   en: «Faucet» Amerikan kullanımıdır; İngilizler "tap" der. Musluk suyu iki ülkede de "tap water"dır.
-  tr: Avrupa dillerinde musluğun kendisi damlar. Türkçede damlayan sudur; «damla-» köküne gelen «-t-», musluğa bunu yaptırır.
+  tr: Buradaki Avrupa dillerinde musluğun kendisi damlar. Türkçede damlayan sudur; «damla-» köküne gelen «-t-», musluğa bunu yaptırır.
   es: Latin Amerika'nın çoğunda musluk «llave», yani anahtardır. İspanya'da "grifo", Arjantin'de "canilla" denir.
   de: Musluk, kelimesi kelimesine "su horozu"dur. Düz şimdiki zamandaki «tropft», "damlıyor" da demektir.
   fr: «Goutte» isim olarak damla da demektir. Her türlü sızıntı için "le robinet fuit" deyin.
@@ -182,7 +182,7 @@ tidy-room:
   keywords: düzenlemek, dağınık, temizlemek, ev işi, toparlamak
   glosses: es/Ordena = topla | fr/Range = topla | pt/Arruma = topla | ja/片付けなさい = topla | it/Metti = koy
   en: «Up» eklenince temizlik, su ve sabundan çok eşyaları yerine koymak olur.
-  tr: Başka dillerde oda "düzenlenir" ya da "temizlenir"; Türkçede toplanır. "Senin" tek bir «-n-» harfidir.
+  tr: Oda İspanyolcada "düzenlenir", İngilizcede "temizlenir"; Türkçede toplanır. "Senin" tek bir «-n-» harfidir.
   es: İşaretsiz «tu», "senin" demektir. «Cuarto» "dördüncü" de demektir; İspanya'da "habitación" yeğlenir.
   de: Sondaki «auf» kelimesini unutmayın. O olmazsa odayı boşaltmasını söylemiş olursunuz.
   fr: Azarladığınız kız da olsa oğlan da olsa «ta» dişildir, çünkü «chambre» dişildir.
@@ -195,7 +195,7 @@ under-sofa:
   keywords: koltuk, televizyon, uzaktan kumanda, kayıp, divan
   glosses: ja/下 = alt
   en: «Remote» (uzak), "remote control" sözünün kısasıdır. Sıfat isim olmuştur.
-  tr: 'Avrupa dillerindeki edatın yerinde "alt" ismi vardır: «altında». Japoncadaki gibi, ait olduğu şeyi izler.'
+  tr: 'Buradaki Avrupa dillerindeki edatın yerinde "alt" ismi vardır: «altında». Japoncadaki gibi, ait olduğu şeyi izler.'
   es: «Debajo», "de" ister; o da "el" ile kaynaşıp «del» olur. İspanya'da kumanda "el mando"dur.
   de: Almanca bir şeyin yattığını mı, durduğunu mu söylemeyi sever. «Unterm», "unter dem" sözünün konuşmadaki biçimidir.
   fr: Bizdeki "kanepe", «canapé» kelimesinden gelir. Davetlerdeki küçük lokma da adını ondan alır.
@@ -208,13 +208,13 @@ water-plants:
   keywords: bitki, saksı, bahçe, su vermek, ev işi
   glosses: ja/水 = su
   en: «Water» (su) ismi hiç değişmeden fiil olur. Hangisi olduğunu «will» ardındaki yeri gösterir.
-  tr: Öteki diller "bitkiler" der; Türkçede hiç açmasalar da çiçektirler. Fiil, "su" isminden ekle türer.
+  tr: Buradaki öteki diller "bitkiler" der; Türkçede hiç açmasalar da çiçektirler. Fiil, "su" isminden ekle türer.
   es: «Regar» fiilinin "agua" (su) ile ilgisi yoktur. «Va a» gündelik gelecek zamandır.
   de: «Gießt» aslında "döker" demektir; şimdiki zaman geleceği de anlatır. «Wer», "kim" demektir.
   fr: «Arroser», su serpmektir; bizdeki "arazöz" ile akrabadır. "Islatmak" gibi, iyi haberi içkiyle kutlamak da olabilir.
   it: Vurgulu «-erà» eki, "-acak" gibi geleceği yardımcı fiilsiz kurar. «Chi», "ki" diye okunur.
   pt: «Vai» ile mastar, konuşmadaki gelecek zamandır. Tek kelimelik "regará" yazıda kalır.
-  ja: Bitkilere "su verirsiniz". Özne olan soru kelimesi «誰», "wa" değil, her zaman «が» alır.
+  ja: Bitkilere "su verirsiniz". Özne olan soru kelimesi «誰», "wa" değil, «が» alır.
 watching-tv:
   from: 163083
   labels: biz | izlemek | artikel | televizyon
@@ -222,7 +222,7 @@ watching-tv:
   glosses: one = insan
   en: Artikelsiz «TV» programlardır. "The TV" cihazın kendisidir.
   tr: Birkaç dil burada artikel kullanır. «Televizyon» ise belirtme eki almaz; çünkü belli bir cihaz değil, uğraş kastedilir.
-  es: Çoğu kişi televizyonu izlemez, "görür". «Tele», "televisión" gibi dişil kalır.
+  es: Televizyon izlemek genellikle "görmek" fiiliyle söylenir. «Tele», "televisión" gibi dişil kalır.
   de: '"Fernsehen" (uzağı görmek) tek başına televizyon izlemektir ve ikiye ayrılır. «Gerade», şu an olduğunu ekler.'
   fr: Konuşmada «on», "nous" yerine geçer. "Biz" demektir ama tekil fiil alır.
   it: «Stiamo guardando», "izliyoruz" demektir. «TV», "tivù" diye okunur ve artikelini korur.
@@ -234,21 +234,21 @@ house-garden:
   keywords: bahçeli, avlu, çim, müstakil, arka bahçe
   glosses: has = sahip
   en: Amerikalılar için «garden» çiçek ya da sebze yetişen yerdir. Evin çevresindeki çimenlik "yard"dır.
-  tr: Avrupa dillerinde özne evdir ve bahçeye "sahiptir". Türkçede özne bahçedir; ev ona tamlamayla bağlanır.
+  tr: Buradaki Avrupa dillerinde özne evdir ve bahçeye "sahiptir". Türkçede özne bahçedir; ev ona tamlamayla bağlanır.
   es: '«Tiene» ardından olağan bir özellik artikel istemez. Nitelerseniz "un" geri gelir: "un jardín grande".'
   de: «Garten» erildir; nesne olunca «einen» alır. Çiçek tarhlarını da çimenliği de kapsar.
   fr: İşaretsiz «a», "sahiptir" fiilidir. İşaretli "à" ise "-e" ya da "-de" demektir.
   it: '«Giardino» çimenli ve çiçeklidir. Sebze bahçesinin, "bostan" gibi ayrı bir adı vardır: "orto".'
   pt: Baştaki «a» artikeldir; «um» ise "bir" demektir. Arka bahçe "quintal"dir.
-  ja: Ev hiçbir şeye sahip değildir; "evde bahçe var" denir. «には» ekleri rastlantıyla «庭» gibi okunur.
+  ja: Burada "sahip olmak" fiili kullanılmaz; "evde bahçe var" denir. «には» ekleri rastlantıyla «庭» gibi okunur.
 neighbors-quiet:
   from: 360cb2
   labels: bizim | komşular | olmak | sessiz
   keywords: sakin, gürültü, yan daire, huzurlu, apartman
   en: Amerikan konuşmasında «our» ile «are» çoğu kez aynı duyulur. «Quiet», "quite" kelimesinin tersine iki hecelidir.
-  tr: «Sessiz», "ses" ile «-siz» ekinden oluşur. Latin kökenli dillerin tersine çoğulu yinelemez; fiil de istemez.
+  tr: «Sessiz», "ses" ile «-siz» ekinden oluşur. İspanyolca "tranquilos" sıfatının tersine çoğulu yinelemez; fiil de istemez.
   es: «Son», her zaman nasıl olduklarını anlatır. "Quietos" ise kıpırdamadıklarını söylerdi.
-  de: '«Sind» ardından sıfat ek almaz. İsimden önce alırdı: "ruhige Nachbarn".'
+  de: '«Sind» ardından sıfat çoğul eki almaz. İsimden önce alırdı: "ruhige Nachbarn".'
   fr: «Nos», «voisins» ve «calmes» çoğul s ile biter; burada üçü de okunmaz.
   it: «Vicini», "yakın" sıfatıdır da; komşularınız, yakındakilerdir.
   pt: '«Tranquilos», sorun çıkarmadıklarını söyler. Portekiz''de artikelle başlanırdı: "os nossos".'
@@ -259,11 +259,11 @@ use-kitchen:
   keywords: yemek yapmak, izin, ocak, hostel, misafir
   glosses: would = geniş-zaman
   en: «May», "can" kelimesinden biraz daha resmî bir izin sorusudur. Fiil olan «use», z sesiyle biter.
-  tr: 'Sıra Avrupa dillerinin tersidir: mutfak başta, "ben" en sonda, «miyim» içinde. Artikelin işini belirtme eki görür.'
+  tr: 'Sıra İngilizcedekinin neredeyse tersidir: mutfak başta, "ben" en sonda, «miyim» içinde. Artikelin işini belirtme eki görür.'
   es: «Puedo», "-ebilmek" gibi hem izni hem yeterliği kapsar. Birçok ülkede «cocina» ocak da demektir.
-  de: «Darf» yalnızca izinle ilgilidir. «Küche» ile "Kuchen" (kek) kelimelerini karıştırmayın.
+  de: «Darf» burada izin ister. «Küche» ile "Kuchen" (kek) kelimelerini karıştırmayın.
   fr: Devrik «je» önünde "peux", «puis» olur. «Cuisine», "mutfak" gibi hem oda hem yemek kültürüdür.
-  it: Bunu yalnızca sesiniz soru yapar. «Cucina» ile "cugina" (kız kuzen) kelimelerini karıştırmayın.
+  it: Soru olduğunu ses tonu gösterir. «Cucina» ile "cugina" (kız kuzen) kelimelerini karıştırmayın.
   pt: Brezilyalılar izni genellikle "eu" demeden, yalın «posso» ile ister. «Cozinha» kelimesindeki nh, "banyo"daki ny gibidir.
   ja: İzin için "kullansam da olur mu?" diye sorarsınız. Alıntı kelime "kitchin" de yaygındır.
 turn-down-music:
@@ -272,10 +272,10 @@ turn-down-music:
   keywords: ses, gürültü, yüksek ses, azaltmak, sessiz
   glosses: turn = çevir | fr/Baisse = kıs | ja/下げて = kıs | de/Mach = yap
   en: Çevrilecek düğme olmasa da «turn» denir. Aynı kalıp bir teklif için "geri çevirmek" demektir.
-  tr: Avrupa dillerinde müziğin kendisi "alçaltılır". Türkçede, Japoncadaki gibi sesi söylenir; «kıs» ocak için de kullanılır.
+  tr: İspanyolca, Fransızca ve İtalyancada müziğin kendisi "alçaltılır". Türkçede, Japoncadaki gibi sesi söylenir; «kıs» ocak için de kullanılır.
   es: «Baja», "indir" gibi bilgisayarda da kullanılır. Meksika'da "bájale a la música" dendiğini duyarsınız.
   de: Almanca müziği "daha sessiz yapar"; aşağı yukarı düşüncesi yoktur. Karşıtı "lauter"dir.
-  fr: «Baisse» fiyatları ve panjurları da indirir. Çift s'yi z değil, her zaman s okuyun.
+  fr: «Baisse» fiyatları ve panjurları da indirir. Çift s'yi z değil, s okuyun.
   it: Fiil, "basso" (alçak) sıfatından türer. Tanımadığınız birine "abbassi" dersiniz.
   pt: «Música» tek bir şarkı da olabilir. Brezilyalılar çoğu kez "abaixa o som" (sesi kıs) der.
   ja: Türkçedeki gibi kısılan, sestir. «音» karakteri "müzik" kelimesinde "on", tek başına "oto" okunur.
@@ -285,7 +285,7 @@ nobody-home:
   keywords: hiç kimse, boş, ev boş, dışarıdalar, kapı duvar
   glosses: has = sahip | ja/いない = yok | de/Es = dolgu-özne | fr/Il = dolgu
   en: «Nobody» zaten olumsuzdur; standart İngilizce "not" eklemez. Amerikalılar «home» önündeki "at" edatını genellikle atar.
-  tr: İngilizce ve Almancada tek olumsuz kelime yeter. «Kimse» ise olumsuz anlamını ancak «yok» ile kazanır.
+  tr: İngilizce ve Almancada tek olumsuz kelime yeter. «Kimse» ise burada olumsuz anlamını «yok» ile kazanır.
   es: '"Kimse yok" sözündeki gibi iki olumsuz birbirini götürmez. «Nadie» fiilden sonraysa önüne «no» gelmelidir.'
   de: «Es», fiil ikinci sırada olabilsin diye ilk sırayı doldurur. Gerçek özne «niemand» olur.
   fr: «Personne», «n'» ile "hiç kimse" demektir ve "pas" yerine geçer. Artikelle "une personne" bir kişidir.
@@ -298,7 +298,7 @@ where-put:
   keywords: yerleştirmek, bırakmak, yeri neresi, kaldırmak, toplamak
   glosses: at = -e | de/Wo = nerede | ja/どこ = nere
   en: «Should» burada zorunluluk bildirmez; "-ayım" gibi talimat ister. «Put» yanında bir yer ister.
-  tr: İngilizce ve Almancadaki ayrı fiilin işini «-ayım» görür. Birçok dil "nerede" der; Türkçe yönü belirtir.
+  tr: İngilizce ve Almancadaki ayrı fiilin işini «-ayım» görür. Fransızca ve İtalyancada "nerede" ile "nereye" aynı kelimedir; Türkçe yönü ekle belirtir.
   es: Düz şimdiki zaman talimat ister. «Esto», adını söylemediğiniz bir şey için "bu"dur.
   de: «Wo» ile «hin-» birlikte "nereye" diye sorar. «-stellen» dik koymaktır; yassı bir şey için "hinlegen" denir.
   fr: «Est-ce que» soruyu belli eder ve sırayı değiştirmez. Daha da samimisi "je mets ça où"dur.
@@ -324,7 +324,7 @@ feed-cat:
   keywords: beslemek, yem, evcil hayvan, doyurmak, yemek vermek
   glosses: en:fed = besledi | given = vermiş
   en: Amerikalılar «already» ile basit geçmişi rahatça kullanır. İngilizler "I've already fed" demeyi yeğler.
-  tr: Öteki dillerde "çoktan" fiilden önce gelir; «bile» ise sona kalır. Hayvanın yemeği de bebeğinki gibi «mama» olur.
+  tr: Buradaki öteki dillerde "çoktan" asıl fiilden önce gelir; «bile» ise sona kalır. Hayvanın yemeği de bebeğinki gibi «mama» olur.
   es: Beslemek, yiyecek bir şey vermektir. «Le», kediyi adı geçmeden haber verir.
   de: Fiil, "Futter" (yem) kelimesinden türer. Erkek olduğunu bilmiyorsanız kedi «die Katze» olur.
   fr: «Déjà», geçmiş zamanın iki parçası arasına girer. «Nourri», "nourrir" (beslemek) fiilinin ortacıdır.
@@ -336,8 +336,8 @@ go-to-bed:
   labels: dolgu özne | olmak | vakit | -mek için | yatmak
   keywords: uyku vakti, yatak, gece, geç oldu, hadi yatağa
   glosses: en/It's = -dir | de/Es = dolgu-özne | fr/C' = dolgu-özne
-  en: Uyumaya gidiyorsanız «bed» artikel almaz. "Go to the bed" yalnızca yatağın yanına yürümektir.
-  tr: Avrupa dilleri fiil ve edat ister. Türkçede bütün cümle, sondaki «-i» ile bağlanan iki isimdir.
+  en: Uyumaya gidiyorsanız «bed» artikel almaz. "Go to the bed" ise yatağın yanına yürümektir.
+  tr: İngilizce ve İspanyolca burada çekimli bir fiil kullanır. Türkçede bütün cümle, sondaki «-i» ile bağlanan iki isimdir.
   es: Bir işin vakti "tiempo" değil, «hora» olur. «Acostarse» yatmak, "dormirse" uykuya dalmaktır.
   de: Almanlar "uyumaya gider"; «zu» son fiilin hemen önüne sıkışır.
   fr: «Se coucher», kendini yatırmaktır. Güneş de batarken aynı şeyi yapar.
@@ -350,7 +350,7 @@ live-upstairs:
   keywords: yukarıda, üst komşu, apartman, daire, yaşıyorlar
   glosses: ja/上 = üst
   en: «Upstairs», üst katı oraya çıkan merdivenle adlandırır. Ne edat ne artikel ister.
-  tr: Öteki diller "yaşamak" der; Türkçede bir adreste oturulur. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
+  tr: İngilizce ve İspanyolca "yaşamak" der; Türkçede bir adreste oturulur. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
   es: «Piso» binanın katı, İspanya'da daire de demektir. Kısaca "viven arriba" (yukarıda oturuyorlar) denir.
   de: '"Değnek" anlamına da gelen «Stock» "içinde" oturulur. Bu «sie», kibar "siz" gibi okunsa da "onlar" demektir.'
   fr: «Au-dessus» (üstte) ile "au-dessous" (altta) arasında tek ünlü fark vardır.
@@ -363,7 +363,7 @@ oven-on:
   keywords: ocak, unuttum, mutfak, kapatmak, yanık kaldı
   glosses: on = açık | en:left = bıraktı
   en: «On» burada edat değildir. "Açık" gibi bir sıfat işi görür ve fırının durumunu anlatır.
-  tr: Başka dillerde çalışan cihaz "yanık" ya da "bağlı" olur; Türkçede kapı gibi «açık». Fiil de en sona gelir.
+  tr: Çalışan cihaz İspanyolcada "yanık", Portekizcede "bağlı" olur; Türkçede kapı gibi «açık». Fiil de en sona gelir.
   es: Elektrikli fırın bile "yanık" olur. Birçok Latin Amerikalı bunun yerine "prendido" der.
   de: «An-» (açık) ile «-gelassen» (bırakmış) sonda tek kelime olur. Motor için aynı kelime "çalıştırmış" demektir.
   fr: «Four» fırındır; İngilizcedeki sayıyla ilgisi yoktur. «Allumé», mumdan bilgisayara her şey için söylenir.
@@ -376,7 +376,7 @@ painted-walls:
   keywords: badana, boya, renk, tadilat, dekorasyon
   glosses: en:painted = boyadı | ja:painted = boyadı
   en: 'İsimden sonra gelen «white» sonucu bildirir: beyaza. "The white walls" ise önceki renkleri olurdu.'
-  tr: Öteki diller başka edatlar seçer ya da hiç kullanmaz. Türkçede renk, bir varış yeri gibi «-a» alır.
+  tr: İngilizce ve Almanca burada rengi edatsız söyler. Türkçede renk, bir varış yeri gibi «-a» alır.
   es: «De» ardından renk isimdir; bu yüzden «blanco», «paredes» kelimesine uymaz.
   de: Duvar için "streichen", resim için "malen" kullanılır. «Weiß», rastlantıyla "bilirim" de demektir.
   fr: Yeni rengi «en» bildirir. «Peint», "pain" (ekmek) ile aynı okunur.
@@ -388,7 +388,7 @@ seen-glasses:
   labels: sen | görmek | benim | gözlük
   keywords: kayıp, bulamıyorum, nerede, okuma gözlüğü, aramak
   en: «Have you seen» aslında şu an nerede olduğunu sorar. Tek bir gözlük için bile «glasses» çoğuldur.
-  tr: 'Birçok dilde çoğul olan gözlük, Türkçede tekildir ve "göz" kökünden türer. Ünlü uyumu buradaki her eki ü ile kurar: «gözlüğümü».'
+  tr: 'İngilizce, Fransızca ve İtalyancada çoğul olan gözlük, Türkçede tekildir ve "göz" kökünden türer. Ünlü uyumu buradaki her eki ü ile kurar: «gözlüğümü».'
   es: Latin Amerika'nın çoğunda burada basit geçmiş kullanılır. İspanya'da "¿has visto mis gafas?" denir.
   de: «Brille», "gözlük" gibi tekildir. Çoğul "Brillen" birkaç gözlük olurdu.
   fr: «Lunettes», kelimesi kelimesine "küçük aylar"dır. Hızlı konuşmada «tu as», "t'as" olur.
@@ -401,7 +401,7 @@ close-door-leaving:
   keywords: örtmek, kapıyı çek, giderken, dışarı, arkandan
   glosses: en/Close = kapat | es/Cierra = kapat | fr/Ferme = kapat | it/Chiudi = kapat | pt/Fecha = kapat | ja/閉めて = kapat | de/Mach = yap
   en: Çıkış henüz olmasa da «when» ardından fiil geniş zamanda kalır.
-  tr: Avrupa dillerindeki bağlacın yerinde «-ken» vardır ve yan cümle başa gelir. Kişi eki almaz; "sen" söylenmeden anlaşılır.
+  tr: Buradaki Avrupa dillerindeki bağlacın yerinde «-ken» vardır ve yan cümle başa gelir. Kişi eki almaz; "sen" söylenmeden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «salgas». Yalın "sales" alışkanlık anlatırdı.'
   de: Emri «zu» bitirir; «wenn» önüne virgül gelmelidir. Aynı kelime hem "-ince" hem "eğer" demektir.
   fr: «Quand», kendi öznesi olan bir cümlecik açar. Daha kısa "en partant" (çıkarken) da aynı ölçüde yaygındır.
@@ -414,7 +414,7 @@ bread-i-bought:
   keywords: somun, alışveriş, mutfak, bulamıyorum, yiyecek
   glosses: en:bought = satın-aldı | pt:bought = satın-aldım | ja:bought = satın-aldı | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir
   en: «I bought», nitelediği ismi izler. Ekmek, almanın nesnesi olduğu için bağlayıcı "that" atılabilir.
-  tr: 'Avrupa dillerinde ismi izleyen bütün yan cümle, Türkçede tek kelimedir: «aldığım». Bir sıfat gibi «ekmek» önünde durur.'
+  tr: 'Buradaki Avrupa dillerinde ismi izleyen bütün yan cümle, Türkçede tek kelimedir: «aldığım». Bir sıfat gibi «ekmek» önünde durur.'
   es: «Que», almayı ekmeğe bağlar ve atılamaz. Kimin aldığını «compré» kelimesinin eki söyler.
   de: İkinci «das», "ki onu" demektir ve «Brot» kelimesinin cinsiyetine uyar. İki fiili de sona yollar; «habe» en sondadır.
   fr: «Que» atılamaz. Nesneyi bağlar; özne olsaydı "qui" denirdi.
@@ -427,7 +427,7 @@ eat-if-hungry:
   keywords: acıktıysan, atıştırmak, karnın açsa, buzdolabı, buyur
   glosses: have = sahip | you-have = sahipsin | en/Eat = ye | es/Come = ye | de/Iss = ye | fr/Mange = ye | it/Mangia = ye | pt/Come = ye | ja/食べて = ye | en/you're = -sin | ja/空いてたら = boşsa
   en: «If» bölümü başta da sonda da olabilir. Başa gelirse ardına virgül konur.
-  tr: 'İngilizcedeki dört kelime tek kelimeye sığar: "aç", koşul «-sa-» ve kişi «-n». Koşul başta, emir sondadır.'
+  tr: 'İngilizcedeki "if you are hungry" sözü tek kelimeye sığar: "aç", koşul «-sa-» ve kişi «-n». Koşul başta, emir sondadır.'
   es: İşaretsiz «si», "eğer" demektir; ardından düz şimdiki zaman gelir. Açlık, sahip olunan bir şeydir.
   de: «Wenn» fiilini sona yollar. Cümlecik tek başına "du hast Hunger" olurdu.
   fr: «Si», cümleciğin sırasını değiştirmez. Açlığa sahip olunur; «faim» artikel almaz.

@@ -4,20 +4,20 @@ have-reservation:
   keywords: yer ayırttım, giriş, resepsiyon, oda, kayıt
   glosses: I-have = sahibim | it/Ho = sahibim
   en: «Reservation» oda, masa ya da uçuş için kullanılır. İngiltere'de "a booking" dendiğini de duyarsınız.
-  tr: Avrupa dilleri "bir rezervasyona sahibim" der. Türkçede rezervasyon "vardır"; sahibi yalnızca «-um» ekinde görünür.
+  tr: Buradaki Avrupa dilleri "bir rezervasyona sahibim" der. Türkçede rezervasyon "vardır"; sahibi yalnızca «-um» ekinde görünür.
   es: «Reservación» Meksika ve Orta Amerika'da yaygındır. İspanya'da ve Güney Amerika'nın çoğunda "reserva" denir.
   de: «-ung» ile biten isimler dişildir; bu yüzden «eine» denir. "Ich habe reserviert" (yer ayırttım) da aynı ölçüde yaygındır.
   fr: «-tion», bizdeki "-syon" gibi okunur. Kimin adına olduğunu söylemek için "au nom de" ekleyin.
   it: «Prenotazione», önceden not etme demektir. Yer ayırtmak "prenotare" fiiliyle söylenir.
-  pt: İsim, uzun bir ek almadan yalnızca «reserva» olur. Brezilya'nın çoğunda baştaki r, h gibi okunur.
-  ja: Rezervasyon sahip olunan değil, yapılan bir şeydir. «しています», yapıldığını ve hâlâ geçerli olduğunu söyler.
+  pt: Rezervasyona kısaca «reserva» denir. Brezilya'nın çoğunda baştaki r, h gibi okunur.
+  ja: Rezervasyon burada sahip olunan değil, yapılan bir şeydir. «しています», yapıldığını ve hâlâ geçerli olduğunu söyler.
 room-available:
   from: 3b223c
   labels: siz | sahip olmak | bir | oda | boş
   keywords: müsait, yer var mı, konaklama, rezervasyon, pansiyon
   glosses: you-have = sahipsiniz | your = sizin
   en: «Available» burada isimden sonra gelir. "A free room" isterseniz bedava oda istediğiniz sanılabilir.
-  tr: 'Avrupa dillerinde özne "siz"dir; Türkçede odadır ve size iyelik ekiyle bağlanır. Yanıt da tek kelimedir: «var» ya da "yok".'
+  tr: 'Buradaki Avrupa dillerinde özne "siz"dir; Türkçede odadır ve size iyelik ekiyle bağlanır. Yanıt da tek kelimedir: «var» ya da "yok".'
   es: «Libre» boş demektir; bedava ise "gratis" olur. Meksika'da odaya çoğu kez "cuarto" denir.
   de: «Frei» isimden sonra geldiği için ek almaz. Pansiyonlar kapıya «Zimmer frei» levhası asar.
   fr: «Chambre» yatılacak odadır. Yeri kalmayan otel "complet" (dolu) levhası asar.
@@ -31,7 +31,7 @@ cannot-find-key:
   glosses: en/can't = -emez
   en: 'Sonuçsuz arama için İngilizce de Türkçe gibi "bulamıyorum" der: «can''t». "I don''t find my key" yabancı kaçar.'
   tr: 'Her şey iki kelimeye sığar: «bul-» ardından "yapamama" için «-amı-», zaman için «-yor-», kişi için «-um» gelir.'
-  es: İspanyolca yalnızca "bulmuyorum" der. "Encontrar" fiilindeki o, vurgu alınca «-ue-» olur.
+  es: İspanyolca kısaca "bulmuyorum" der. "Encontrar" fiilindeki o, vurgu alınca «-ue-» olur.
   de: «Nicht» nesneden sonraya kalır; bu yüzden cümle son kelimesine kadar iyi haber gibi duyulur.
   fr: '"-ebilmek" gerekmez. Anahtar kimin olursa olsun «ma» dişildir, çünkü «clé» dişildir.'
   it: '"Bulamıyorum" için «non trovo» yeter. Uğraştığınızı vurgulamak için "non riesco a trovare" deyin.'
@@ -41,12 +41,12 @@ breakfast-included:
   from: 8a3c8e
   labels: olmak | artikel | kahvaltı | dâhil
   keywords: sabah, oda kahvaltı, fiyat, ücret, yemek, açık büfe
-  en: İngilizcede öğün adları artikel almaz. Soruyu, «is» fiilinin başa geçmesi kurar.
+  en: İngilizcede öğün adları genellikle artikel almaz. Soruyu, «is» fiilinin başa geçmesi kurar.
   tr: «Kahvaltı», "kahve altı" sözünden gelir; Brezilya'da da bu öğün adını kahveden alır. Soruyu sıra değil, «mi» kurar.
   es: Özne sorunun sonuna kalabilir. «Desayuno», "ayuno"yu, yani orucu bozan öğündür.
   de: «Frühstück», "erken parça" demektir. Fiyat listelerinde «inbegriffen» yerine çoğu kez "inklusive" yazar.
-  fr: «Compris» hem "dâhil" hem "anlaşıldı" demektir. Kahvaltı "küçük öğle yemeği"dir; Quebec'te ise yalnızca «déjeuner» denir.
-  it: Kelimeler düz cümledekilerle aynıdır; soruyu sesiniz sorar. «Inclusa», «colazione» kelimesine uyarak dişildir.
+  fr: «Compris» hem "dâhil" hem "anlaşıldı" demektir. Kahvaltı "küçük öğle yemeği"dir; Quebec'te ise kısaca «déjeuner» denir.
+  it: Kelimeler düz cümledekilerle aynıdır; soru olduğunu ses tonu gösterir. «Inclusa», «colazione» kelimesine uyarak dişildir.
   pt: Brezilya'da kahvaltı, ne içerseniz için "sabah kahvesi"dir. Portekiz'de "pequeno-almoço" denir.
   ja: Kahvaltı odaya "ekli" gelir. Oteller «朝食» der; evde "asagohan" denir.
 wifi-password:
@@ -54,7 +54,7 @@ wifi-password:
   labels: ne | olmak | artikel | Wi-Fi | şifre
   keywords: wifi, internet, parola, kablosuz ağ, bağlanmak
   en: 'İki isim, tamlama eki olmadan yan yana durur. İstediğiniz şey sondakidir: «password».'
-  tr: Latin kökenli diller önce şifreyi söyler. Türkçede sıra tersidir ve iki ismi «-si» bağlar; «-dir» ise biraz resmî bir yüklem ekidir.
+  tr: Buradaki Latin kökenli diller önce şifreyi söyler. Türkçede sıra tersidir ve iki ismi «-si» bağlar; «-dir» ise biraz resmî bir yüklem ekidir.
   es: Bir bilgiyi öğrenmek için «cuál» (hangisi) diye sorun. "Qué es" şifrenin tanımını isterdi.
   de: Almanca şifrenin, adın ya da numaranın "nasıl" olduğunu sorar. Kablosuz ağa «WLAN» denir; "ve-lan" okunur.
   fr: «Code», "mot de passe" yerine sık kullanılan kısa bir sözdür. «Wifi», "vifi" gibi okunur.
@@ -66,7 +66,7 @@ price-per-night:
   labels: ne | kadar | olmak | o | başına | gece
   keywords: fiyat, ücret, oda fiyatı, bir gece, kaç para
   en: «How much» ile «is», "ne kadar" gibi fiyat sorar. Konuşurken «per night» yerine çoğu kez "a night" denir.
-  tr: 'Avrupa dilleri "gece başına" der; Türkçe "gece" kelimesinden bir isim türetir: «geceliği». Fiil de gerekmez.'
+  tr: 'İngilizce ve Almanca "gece başına" der; Türkçe "gece" kelimesinden bir isim türetir: «geceliği». Fiil de gerekmez.'
   es: «Cuánto» tek kelimeyle "ne kadar" demektir. Birim fiyat "para" ile değil, «por» ile söylenir.
   de: «Pro», "başına" demektir ve artikel almaz. Konuşurken "was kostet" (ne tutuyor) da aynı ölçüde yaygındır.
   fr: Konuşurken «combien», yanıtta fiyatın geleceği yerde kalır. «Par nuit» artikel almaz.
@@ -79,7 +79,7 @@ leave-luggage:
   keywords: bagaj, valiz, emanet, eşya, çanta, saklamak
   glosses: would = geniş-zaman | ja/ここ = bura
   en: «Bags» bavulları da kapsar. "Luggage" aynı anlamdadır ama hiç çoğul olmaz.
-  tr: 'İsim üç ek taşır: çoğul «-lar-», iyelik «-ım-» ve belirtme «-ı». Avrupa dillerinde başta duran "ben" ise en sonda, «miyim» içindedir.'
+  tr: 'İsim üç ek taşır: çoğul «-lar-», iyelik «-ım-» ve belirtme «-ı». "Ben" ise en sonda, «miyim» içindedir.'
   es: '"Benim" bile çoğul olur: «mis», «maletas» kelimesine uyar. Arjantin''de bavullara "valijas" denir.'
   de: Kaç bavulunuz olursa olsun «Gepäck» tekildir. "İzin vermek" anlamına da gelen «lassen» sona gider.
   fr: Bizdeki "bagaj", «bagages» kelimesinden gelir. Fransızcada sayılabilir ve genellikle çoğuldur.
@@ -91,8 +91,8 @@ no-hot-water:
   labels: dolgu özne | var olmak | değil | sıcak | su
   keywords: duş, soğuk, kombi, şofben, akmıyor, şikâyet
   glosses: has = sahip | it/c' = orada | fr/y = orada | fr/Il = dolgu-özne | de/Es = dolgu-özne | not = değil
-  en: «There» bir yeri göstermez, yalnızca öznenin yerini doldurur. «No» ismi olumsuz yapar; fiil "not" almaz.
-  tr: 'Avrupa dilleri "var" kalıbına bir olumsuzluk ekler. Türkçede bunun için ayrı, tek bir kelime vardır: «yok».'
+  en: «There» burada bir yeri göstermez, öznenin yerini doldurur. «No» ismi olumsuz yapar; fiil "not" almaz.
+  tr: 'Buradaki Avrupa dilleri "var" kalıbına bir olumsuzluk ekler. Türkçede bunun için ayrı, tek bir kelime vardır: «yok».'
   es: «Hay» (var) özne istemez ve çoğulda değişmez. Musluktaki C, «caliente», yani sıcak demektir.
   de: «Es gibt» (o verir), "var" demektir. Musluktan akan sıcak su için genellikle «warmes» (ılık, sıcak) denir.
   fr: Olumsuzluk, "il y a" (var) kalıbındaki «y a» kısmını sarar. Hızlı konuşmada söz «y a pas» diye kısalır.
@@ -104,7 +104,7 @@ another-towel:
   labels: ben | ihtiyaç duymak | bir | başka | havlu
   keywords: yedek, ekstra, kat hizmetleri, banyo, duş, temiz havlu
   en: «Another», "an" ile "other" kelimelerinin bitişik yazılmışıdır. Hem "bir tane daha" hem "başka bir" demek olabilir.
-  tr: Birçok dil "başka bir" der; Türkçede «bir» ile «daha» ismi sarar. «Lazım» fiil değildir ve özne havludur.
+  tr: Fransızca ve İtalyanca "bir başka" der; Türkçede «bir» ile «daha» ismi sarar. «Lazım» fiil değildir ve özne havludur.
   es: «Otra» tek başına "bir tane daha" demektir. Önüne "una" koymak, öğrenenlerin klasik hatasıdır.
   de: «Noch ein» bir tane daha, "ein anderes" ise başkasını ister. «Handtuch» (el bezi) her boy havludur.
   fr: «Il me faut», "bana lazım" demektir; «il» göstermeliktir. «Serviette» hem havlu hem peçetedir.
@@ -116,7 +116,7 @@ wake-at-seven:
   labels: uyandırmak | beni | -de | yedi | saat | lütfen
   keywords: uyandırma servisi, alarm, sabah, erken, resepsiyon, kaldırmak
   glosses: you = siz | en/Wake = uyandırın | de/Wecken = uyandırın | fr/réveiller = uyandırmak | it/svegli = uyandırın | pt/acorde = uyandırın | ja/起こして = uyandırın
-  en: «At» ardından yalın sayı, "yedide" gibi saat diye anlaşılır. Otelde bu hizmete "wake-up call" denir.
+  en: «At» ardından yalın sayı burada "yedide" gibi saat diye anlaşılır. Otelde bu hizmete "wake-up call" denir.
   tr: İngilizcede uyanmak ile uyandırmak aynı fiildir; Türkçe «uyan-» köküne «-dır-» ekler. Edatın yerinde de «-de» vardır.
   es: «Las», söylenmeyen "horas" (saatler) yerine geçtiği için dişil ve çoğuldur.
   de: Saatler «um» alır; başka yerde "çevresinde" demektir ama burada tam saati bildirir. Çalar saate "Wecker" denir.
@@ -128,10 +128,10 @@ room-noisy:
   from: 6cb860
   labels: artikel | oda | olmak | fazla | gürültülü
   keywords: ses, gürültü, sessiz, şikâyet, uyuyamıyorum
-  en: «Too», katlanabileceğinizden fazlası demektir ve sözü şikâyete çevirir. "Very" yalnızca odayı betimlerdi.
-  tr: Artikel de fiil de gerekmez; "gürültü" ile «-lü» yüklemi kurar. Öteki dillerin tersine "fazla" yerine "çok" da denebilir.
+  en: «Too», katlanabileceğinizden fazlası demektir ve sözü şikâyete çevirir. "Very" ise "çok" demek olurdu.
+  tr: Artikel de fiil de gerekmez; "gürültü" ile «-lü» yüklemi kurar. "Fazla" yerine "çok" da denebilir.
   es: «Ruidosa» dişil isme uyar; «demasiado» ise burada zarftır ve o'sunu korur.
-  de: «Laut» hem "yüksek sesli" hem "gürültülü" demektir. «Zu», sıfattan önce "-e" değil, "fazla" anlamındadır.
+  de: «Laut» hem "yüksek sesli" hem "gürültülü" demektir. «Zu» burada "-e" değil, "fazla" anlamındadır.
   fr: «Bruyante», "bruit" (gürültü) ile akrabadır. Dişil «-e», önündeki t'yi duyulur kılar.
   it: «Rumorosa», "gürültülü" gibi "rumore" (gürültü) kelimesinden türer.
   pt: '«Demais», pekiştirdiği sıfattan sonra gelir. Hoş bir kelimeyle övgü de olabilir: "bom demais".'
@@ -142,32 +142,32 @@ leaving-tomorrow:
   keywords: çıkış, gidiyoruz, yola çıkmak, son gece, odayı boşaltmak
   glosses: off = ön-ek
   en: «-ing» biçimi, "-yor" gibi kesinleşmiş planlar için de kullanılır. "Will" gerekmez.
-  tr: Birçok dil yerden ayrılmak için "gitmek" ya da "yola çıkmak" der. «Ayrıl-» ise bir çiftin ağzında ayrılık haberi de olabilir.
+  tr: İspanyolca burada "gitmek", Almanca "yola çıkmak" der. «Ayrıl-» ise bir çiftin ağzında ayrılık haberi de olabilir.
   es: Tek başına «vamos», "gidiyoruz" demektir. «Nos» eklenince "çekip gitmek, ayrılmak" olur.
   de: '"Abreisen" fiili ikiye ayrılır; cümleyi «ab» kapatır. Yerine "an" gelse varıyor olurdunuz.'
   fr: «Partons» tek başına durabilir; "quitter" ise neyi terk ettiğinizi ister. Kesin plan için şimdiki zaman yeter.
-  it: «Partiamo» yola çıkmak içindir. Yalnızca otelden dışarı çıkmak "usciamo" olurdu.
+  it: «Partiamo» yola çıkmak içindir. Otelden dışarı çıkmak ise "usciamo" olurdu.
   pt: «Embora», "gitmek" fiilini "ayrılmak" yapar. "Em boa hora" (hayırlı saatte) sözünden doğmuştur.
-  ja: Japoncada gelecek zaman yoktur; zamanı «明日» belirler. «出発», havalimanlarındaki gidiş levhalarında da yazar.
+  ja: Japoncada ayrı bir gelecek zaman çekimi yoktur; zamanı «明日» belirler. «出発», havalimanlarındaki gidiş levhalarında da yazar.
 one-more-night:
   from: 0a4bc9
   labels: -ebilmek | ben | kalmak | bir | daha | gece
   keywords: uzatmak, konaklama, ekstra gece, rezervasyon, fazladan
   glosses: would = geniş-zaman
   en: «More» (daha), sayıyla ismin arasında durur. «Stay», süreden önce "for" istemez.
-  tr: «Daha», fazlasını istediğiniz şeyden sonra gelir; birçok dilde önce söylenir. «-abil-» hem yeterlik hem izin sorar.
+  tr: «Daha», fazlasını istediğiniz şeyden sonra gelir; İngilizce ve Almancada burada önce söylenir. «-abil-» hem yeterlik hem izin sorar.
   es: Kalmak dönüşlüdür; «-me» bundandır. «Más», "bir gece daha" sözündeki gibi isimden sonra gelir.
   de: «Noch» (hâlâ), sayıdan önce "daha" demektir. «Bleiben» sonda bekler.
   fr: «Rester», "kalmak" demektir. Fazladan olan şey için isimden sonra «de plus» denir.
   it: «In più», "daha" gibi isimden sonra gelir. «Restare» kalmak, "riposare" dinlenmektir.
   pt: '«Mais» sayıdan önce gelir: daha bir gece. «Ficar», "olmak" ve "bulunmak" anlamlarına da gelir.'
-  ja: «一泊» zaten bir gecelik konaklamadır; yalnızca bir tane daha "yapıp" yapamayacağınızı sorarsınız.
+  ja: «一泊» zaten bir gecelik konaklamadır; kısaca bir tane daha "yapıp" yapamayacağınızı sorarsınız.
 which-floor:
   from: c23202
   labels: hangi | kat | olmak | artikel | havuz | -de
   keywords: yüzme havuzu, kaçıncı kat, nerede, yüzmek, teras
   en: «On», «floor» kelimesinden uzakta, sonda kalır. ABD'de birinci kat, bizim zemin kat dediğimiz yerdir.
-  tr: Avrupa dillerindeki edatın yerinde, sert ünsüzden sonra «-ta» olan ek vardır. Soru kelimesi de başa geçmez.
+  tr: Buradaki Avrupa dillerindeki edatın yerinde, sert ünsüzden sonra «-ta» olan ek vardır. Soru kelimesi de başa geçmez.
   es: Soruyu «en» açmak zorundadır. Havuza Meksika'da "alberca", Arjantin'de "pileta" denir.
   de: Almancada katın "içinde" olunur. Saymaya, bizdeki gibi zemin katın ("Erdgeschoss") üstünden başlanır.
   fr: '«Étage», zeminin üstündeki katlardır. Zemin katın ayrı bir adı vardır: "rez-de-chaussée".'
@@ -180,10 +180,10 @@ separate-beds:
   keywords: tek kişilik, iki yatak, çift kişilik, oda, ayrı ayrı
   glosses: do = etmek | some = bazı | would-have = alırdık
   en: «Separate» sıfat olunca sonu zayıf bir "rıt" gibi, fiil olunca "reyt" diye okunur.
-  tr: Avrupa dilleri çoğul kullanır; «yatak» ise belli yatakları değil türü anlattığı için tekil kalır. Tercih de "edilir".
+  tr: Buradaki Avrupa dilleri çoğul kullanır; «yatak» ise belli yatakları değil türü anlattığı için tekil kalır. Tercih de "edilir".
   es: «Separadas», «camas» kelimesini izler ve onun gibi dişil çoğul olur. Çift kişilik yatak "cama matrimonial"dir.
   de: Tercih, «lieber» (tercihen) zarfındadır. "Bevorzugen" fiili de vardır ama daha resmîdir.
-  fr: Çoğul isim önüne «des» ister. Rezervasyon sitelerinde bunlara "lits jumeaux" (ikiz yataklar) denir.
+  fr: Belirsiz çoğul isim burada önüne «des» ister. Rezervasyon sitelerinde bunlara "lits jumeaux" (ikiz yataklar) denir.
   it: «Letti» de «separati» de çoğulu «-i» ile gösterir. Çift kişilik yataklı odaya "matrimoniale" denir.
   pt: «Preferimos» şimdiki zamanda da geçmişte de aynıdır. Tek kişilik yataklar "camas de solteiro", yani bekâr yataklarıdır.
   ja: 'Seçiminizi, ona "iyi" diyerek bildirirsiniz: «がいい». «々» önceki karakteri yineler; sonuç tıpkı "ayrı ayrı" gibidir.'
@@ -205,7 +205,7 @@ change-rooms:
   keywords: başka oda, oda değişikliği, geçmek, taşınmak, farklı
   glosses: like = istemek | to = -mek | ja/変えたい = değiştirmek-ister
   en: Değişimde iki oda olduğu için «rooms» çoğuldur. "Change the room" odayı yeniden döşemek anlamına gelebilir.
-  tr: 'Sıra Avrupa dillerinin tersidir: oda, değiştirmek, istemek, ben. «Değiş-» köküne gelen «-tir-» işi sizin yaptığınızı gösterir.'
+  tr: 'Sıra İngilizcedekinin tersidir: oda, değiştirmek, istemek, ben. «Değiş-» köküne gelen «-tir-» işi sizin yaptığınızı gösterir.'
   es: Artikelsiz «cambiar de», birini bırakıp ötekine geçmektir. "Cambiar la habitación" odada değişiklik yapmak olabilir.
   de: «Wechseln», para bozdurmaktaki gibi birini ötekiyle değiştirmektir. Değişiklik yapmak ise "ändern" olur.
   fr: «Changer de» yalın, tekil isim alır. Tren ve fikir değiştirmek de aynı kalıpla söylenir.
@@ -231,7 +231,7 @@ paid-online:
   keywords: ön ödeme, ödeme, çevrim içi, online, rezervasyon, fatura
   glosses: en:paid = ödedi | pt:paid = ödedim | ja:paid = ödedi
   en: Amerikan İngilizcesi «already» ile basit geçmişi kullanır. İngilizler "I've already paid" demeyi yeğler.
-  tr: 'Birçok dil, kelimesi kelimesine "hat üzerinde" der; Türkçe ayrılma ekini kullanır: «internetten». «Zaten», yeniden istemeye gerek olmadığını sezdirir.'
+  tr: 'İspanyolca ve Fransızca, kelimesi kelimesine "hat üzerinde" der; Türkçe ayrılma ekini kullanır: «internetten». «Zaten», yeniden istemeye gerek olmadığını sezdirir.'
   es: «Pagué» kelimesindeki okunmayan u, "pagar" fiilinin g sesini korur. "Por internet" de «en línea» kadar yaygındır.
   de: İki zarf da «habe» ile «bezahlt» arasında durur. «Schon» ile "schön" (güzel) kelimelerini karıştırmayın.
   fr: '"Dejavu" sözünden tanıdığınız «déjà», yardımcı fiille ortacın arasına girer. «En ligne», "online" çevirisidir.'
@@ -244,7 +244,7 @@ dogs-allowed:
   keywords: evcil hayvan, hayvan dostu, serbest mi, izin, yasak mı
   glosses: fr/admis = kabul-edilmiş | it/ammessi = kabul-edilmiş
   en: Edilgen yapı, kuralı kimin koyduğunu söylemez. Artikelsiz «dogs» genel olarak köpeklerdir.
-  tr: Avrupa dilleri çoğul kullanır; Türkçede tekil «köpek» bütün türü anlatır. «Kabul ediliyor» edilgendir ve kabul edeni anmaz.
+  tr: Buradaki Avrupa dilleri çoğul kullanır; Türkçede tekil «köpek» bütün türü anlatır. «Kabul ediliyor» edilgendir ve kabul edeni anmaz.
   es: «Se», "olmak" fiili olmadan edilgen kurar. Özne «perros» olduğu için fiil çoğuldur.
   de: 'Kuruluş İngilizcedekiyle aynıdır: fiil başa geçer, artikelsiz çoğul «Hunde» bütün köpekleri kapsar.'
   fr: İsim başta kalır; soruyu kurmak için «ils» onu fiilden sonra yineler. Genel olarak köpekler «les» alır.
@@ -257,7 +257,7 @@ here-is-id:
   keywords: nüfus cüzdanı, kimlik kartı, pasaport, belge, buyurun, giriş
   glosses: en/Here = burada | es/Aquí = burada | de/Hier = burada | pt/Aqui = burada
   en: «Here is» bir şey uzatırken söylenir; özne fiilden sonra gelir. «ID» iki harf olarak, "ay-di" diye okunur.
-  tr: «İşte», Fransızca ve İtalyancadaki karşılığı gibi fiil istemez. Öteki dillerin ayrı yazdığı "benim" de «-im» ekidir.
+  tr: «İşte», Fransızca ve İtalyancadaki karşılığı gibi fiil istemez. Buradaki öteki dillerin ayrı yazdığı "benim" de «-im» ekidir.
   es: «Identificación» her yerde anlaşılır. Ulusal kimlik kartının "cédula" ve "DNI" gibi yerel adları vardır.
   de: «Ausweis» her türlü kimlik kartıdır. Ulusal kimlik "Personalausweis", pasaport "Reisepass" olur.
   fr: «Voici» (işte), "vois ci" (buraya bak) sözünden doğmuştur. «Pièce» burada resmî belge, başka yerde madeni para ya da odadır.
@@ -270,7 +270,7 @@ sea-view:
   keywords: denize bakan, deniz gören, balkon, oda, sahil, manzaralı
   glosses: has = sahip | on = üzerine | on-the = üzerine+art.
   en: «Sea», bir sıfat gibi eksiz olarak «view» önüne gelir. Amerikan otelleri genellikle "ocean view" diye tanıtır.
-  tr: Latin kökenli diller manzarayı denize bir edatla bağlar. Türkçede «deniz» ile "manzara" kelimelerini «-sı» birleştirir.
+  tr: Buradaki Latin kökenli diller manzarayı denize bir edatla bağlar. Türkçede «deniz» ile "manzara" kelimelerini «-sı» birleştirir.
   es: Manzara "denize"dir; «al», "a" ile "el" kaynaşmasıdır. İspanya'da çoğul "vistas" yeğlenir.
   de: «Meerblick» tek bir birleşik kelimedir ve artikel istemez. «Es», "das Zimmer" (oda) yerine geçtiği için cinsiyetsizdir.
   fr: «Elle», dişil "chambre", yani odadır. «-t-» bir anlam taşımaz; kaynaştırma harfi gibi iki ünlüyü ayırır.
@@ -283,9 +283,9 @@ do-not-disturb:
   keywords: kapı kartı, uyuyorum, girmeyin, mahremiyet, kat hizmetleri
   glosses: make = etmek | one = insan | en/disturb = rahatsız-edin | pt/perturbe = rahatsız-edin | ja/起こさないで = uyandırmayın
   en: Levhalarda «do not» açık yazılır ve nesne atılır. Sözlü olarak "please don't disturb me" dersiniz.
-  tr: Avrupa dillerindeki tek fiil, Türkçede "rahat", «-sız» ve bir yardımcı fiille kurulur. Olumsuzluk da onun içindeki «-me-» ekidir.
-  es: Levhalar mastarla emir verir. «Molestar» yalnızca rahatsız etmektir; İngilizce "molest" gibi taciz anlamı taşımaz.
-  de: Duyurularda mastar kullanılır ve sona konur; böylece "sen" ile "siz" arasında seçim yapmak gerekmez.
+  tr: Buradaki Avrupa dillerindeki tek fiil, Türkçede "rahat", «-sız» ve bir yardımcı fiille kurulur. Olumsuzluk da onun içindeki «-me-» ekidir.
+  es: Levhalarda emir çoğu kez mastarla verilir. «Molestar» burada rahatsız etmektir; İngilizce "molest" gibi taciz anlamı taşımaz.
+  de: Duyurularda çoğu kez mastar kullanılır ve sona konur; böylece "sen" ile "siz" arasında seçim yapmak gerekmez.
   fr: «Prière de», duyuruların "rica olunur" sözüdür. Mastardan önce «ne» ile «pas» yan yana durur.
   it: «Si prega di», levhaların "rica olunur" sözüdür. "Prego" ile aynı fiildendir.
   pt: 'Brezilya''da kapı kartlarında gerçek bir emir yazar: «não perturbe». Portekiz''de genellikle "não incomodar" yazar.'
@@ -309,7 +309,7 @@ slept-well:
   keywords: dinlendik, deliksiz, mışıl mışıl, uyku, rahat, sabah
   glosses: en:slept = uyudu | pt:slept = uyuduk
   en: «Slept», "sleep" fiilinin düzensiz geçmiş biçimidir. Fiil, "good" sıfatını değil, «well» zarfını alır.
-  tr: Birçok dil sıfatla zarfı ayırır; «iyi» ikisine de yeter. Geçmiş zamanda "biz" yalnızca sondaki «-k» harfidir.
+  tr: İngilizce "good" sıfatı ile "well" zarfını ayırır; «iyi» ikisine de yeter. "Biz" anlamını sondaki «-k» eki taşır.
   es: «Dormimos» hem "uyuruz" hem "uyuduk" demektir. Kahvaltıda herkes bunu geçmiş diye anlar.
   de: «Gut», "iyi" gibi hem sıfat hem zarftır. Cümleyi kapatması gereken «geschlafen» kelimesinden önce gelir.
   fr: «Très bien» fiilin içine, yardımcı fiille ortacın arasına girer.
@@ -321,8 +321,8 @@ clean-later:
   labels: -ebilmek | siz | temizlemek | geç | daha
   keywords: temizlik, kat hizmetleri, oda, şimdi değil, toplamak
   glosses: would = geniş-zaman
-  en: «Later», "late" (geç) ile "daha" anlamındaki «-er» ekinden oluşur; ama yalnızca "sonra" demektir. Oda söylenmeden anlaşılır.
-  tr: «Temizleyebilir», "temiz" sıfatından «-le-» ile türer; İngilizcede ikisi aynı kelimedir. Avrupa dilleri "daha geç", Türkçe «daha sonra» der.
+  en: '«Later», "late" (geç) ile "daha" anlamındaki «-er» ekinden oluşur: hem "daha geç" hem de buradaki gibi "sonra" demektir. Oda söylenmeden anlaşılır.'
+  tr: «Temizleyebilir», "temiz" sıfatından «-le-» ile türer; İngilizcede ikisi aynı kelimedir. İspanyolca, Fransızca ve İtalyanca "daha geç", Türkçe «daha sonra» der.
   es: «Más tarde», "daha geç" demektir. Artikelle "la tarde" öğleden sonradır.
   de: «Später», "spät" (geç) kelimesine «-er» ekler. «Putzen» diş fırçalamak için de kullanılır.
   fr: «Plus» kelimesindeki s ile «tard» kelimesindeki d okunmaz. Bütün odayı temizlemeye "faire le ménage" da denir.
@@ -335,7 +335,7 @@ fill-form:
   keywords: kayıt, evrak, belge, giriş, bilgilerinizi yazın
   glosses: you = siz | en/fill = doldurun | es/Llene = doldurun | de/Füllen = doldurun | fr/remplir = doldurmak | it/Compili = doldurun | pt/Preencha = doldurun
   en: Form için Amerikalılar «fill out», İngilizler çoğu kez "fill in" der. Bu iki karşıt söz burada aynı anlamdadır.
-  tr: Birkaç dil form için ayrı bir fiil ya da ek kullanır; «doldurun» bardak için de aynıdır. «Bu» ardından nesne «-u» almak zorundadır.
+  tr: İngilizce ve Almanca form için fiile bir parça ekler; «doldurun» bardak için de aynıdır. «Bu» ardından nesne «-u» almak zorundadır.
   es: «Llene», "doldurun" gibi tek başına yeter. İspanya'da "rellene" denir.
   de: «Füllen» ile «aus» birlikte "doldurmak" demektir; ama «aus» en sona gitmek zorundadır.
   fr: «Veuillez», görevlilerin ve levhaların resmî "lütfen"idir. Kâğıt form «formulaire» olur; "forme" biçim demektir.
@@ -352,7 +352,7 @@ which-hotel:
   es: İsimden hemen önce "hangi", genellikle "cuál" değil «qué» olur. «Hotel» kelimesindeki h okunmaz.
   de: Zaten orada olduğunuz için «welchem» kullanılır. "In welches Hotel", "hangi otele" demek olurdu.
   fr: Samimi Fransızca düz cümle sırasını korur ve soruyu sona bırakır.
-  it: «Albergo» yerli kelimedir; "hotel" ile birlikte kullanılır. «Sei» hem "-sin" hem "altı" demektir.
+  it: «Albergo» yerli kelimedir; "hotel" de aynı anlamda kullanılır. «Sei» hem "-sin" hem "altı" demektir.
   pt: «Você» soruda bile fiilinin önünde kalır. Brezilya'da «hotel» kelimesinin sonundaki l, u gibi okunur.
   ja: «泊まってる», "kalıyorsun" demektir; "-te iru" kalıbının i'si konuşurken düşer. Sondaki «の» dostça bir soru yapar.
 turn-on-heat:
@@ -361,7 +361,7 @@ turn-on-heat:
   keywords: ısıtma, ısıtıcı, petek, termostat, soğuk, kombi, yakmak
   glosses: open = açmak | would = geniş-zaman | turn = çevirmek | on = açık | en/heat = ısı
   en: Çevrilecek bir şey olmasa da cihaz «turn on» ile açılır. Amerikalılar «the heat», İngilizler "the heating" der.
-  tr: Öteki diller cihaz için ayrı bir fiil kullanır; Türkçede kalorifer de kapı gibi "açılır". «Nasıl» fiilin hemen önündedir.
+  tr: İngilizce ve Fransızca cihaz için ayrı bir fiil kullanır; Türkçede kalorifer de kapı gibi "açılır". «Nasıl» fiilin hemen önündedir.
   es: «Prendo», Latin Amerika'da cihaz açmanın gündelik fiilidir. İspanya'da "enciendo" ya da "pongo" denir.
   de: Cihaz "açık yapılır"; «an» sona gelir. Nasıl kapatılacağını sormak için "aus" ile bitirin.
   fr: «Comment» ile mastar, öznesiz bir "nasıl açılır" sorusudur. «Allumer», mum yakmak için de kullanılır.
@@ -374,7 +374,7 @@ must-cancel:
   keywords: rezervasyon iptali, vazgeçmek, iade, gelemiyorum, iptal etmeliyim
   glosses: have = sahip | I-have = sahibim | to = -mek | that = ki | doing = etme
   en: «Have to» gündelik "zorunda olmak"tır. Kararı sizin değil, koşulların verdiğini sezdirir.
-  tr: Avrupa dillerinde çekilen, zorunluluk fiilidir. Türkçede «lazım» hiç değişmez; kişi, «etmem» kelimesindeki «-m» ekidir.
+  tr: Buradaki Avrupa dillerinde çekilen, zorunluluk fiilidir. Bu Türkçe cümlede «lazım» kişi eki almaz; kişi, «etmem» kelimesindeki «-m» ekidir.
   es: '«Tengo que», "zorundayım" demektir. «Cancelar» fiiline dikkat: Latin Amerika''nın çoğunda hesabı ödemek anlamına da gelebilir.'
   de: «Stornieren» rezervasyon ve siparişler içindir. Randevu ya da davet için "absagen" denir.
   fr: «Annuler» gündelik "iptal etmek"tir; mutlaka hukuki bir işlem anlatmaz.
@@ -399,10 +399,10 @@ checkout-time:
   keywords: çıkış saati, odayı boşaltmak, ayrılmak, ne zaman, teslim
   glosses: en/is = -dir | es/es = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | pt/é = -dir | ja/です = -dir
   en: 'İsim olan «checkout» bitişik yazılır ve burada artikel almaz. Fiil iki kelimedir: "check out".'
-  tr: Birçok dil İngilizce terimi alır; Türkçe «çıkış» der. Saat "ne" ile değil "kaç" ile sorulur; edatın yerinde «-ta» vardır.
+  tr: İspanyolca, Almanca ve İtalyanca burada İngilizce terimi alır; Türkçe «çıkış» der. Saat "ne" ile değil "kaç" ile sorulur; edatın yerinde «-ta» vardır.
   es: Bir olayın saati "está" değil, «es» alır. Birçok otel «check-out» der; kimisi "la salida" (çıkış) kullanır.
   de: Almanca da Türkçe gibi "saat kaçta" diye sorar. Tek kelimelik "wann" (ne zaman) da olur.
-  fr: Çıkışa yalnızca «départ» (ayrılış) denir. Görevli "libérer la chambre" (odayı boşaltmak) sözüyle yanıt verebilir.
+  fr: Çıkışa kısaca «départ» (ayrılış) denir. Görevli "libérer la chambre" (odayı boşaltmak) sözüyle yanıt verebilir.
   it: Soru, "-ta" karşılığı olan «a» edatını ister. İngilizceden alınan çoğu isim gibi «check-out» da erildir.
   pt: «Horas» çoğuldur; ama öznesi «o check-out» olduğu için «é» tekildir. Özenli dilde "a que horas" diye başlanır.
   ja: «何», «時» (saat) önünde "kaç" gibi sayının yerini alır. «です» varken "-ta" karşılığına gerek yoktur.
@@ -411,8 +411,8 @@ air-conditioning-broken:
   labels: artikel | klima | -me (olumsuzluk) | çalışmak
   keywords: bozuk, arıza, sıcak, soğutmuyor, tamir, havalandırma
   en: «Doesn't» hem olumsuzluğu hem üçüncü kişi ekini taşır. «Air conditioning» Amerika'da "AC", İngiltere'de "air con" diye kısalır.
-  tr: Birçok dilde iki kelimelik olan cihazın adı Türkçede yalnızca «klima» olur. Olumsuzluk da fiilin ortasındaki «-mı-» ekidir.
-  es: Adı "koşullanmış hava"dır; sıfat sona gelir. Konuşurken çoğu kez yalnızca «el aire» denir.
+  tr: İngilizce ve İspanyolcada iki kelimelik olan ad Türkçede kısaca «klima» olur. Olumsuzluk da fiilin ortasındaki «-mı-» ekidir.
+  es: Adı "koşullanmış hava"dır; sıfat sona gelir. Konuşurken çoğu kez kısaca «el aire» denir.
   de: «Klimaanlage», «Klima-» (iklim) ile «-anlage» (tesisat) kelimelerini birleştirir. «Nicht» fiilden sonra gelir.
   fr: «Marche», "yürüyor" da demektir; makine içinse "çalışıyor". Konuşurken «climatisation», "la clim" diye kısalır.
   it: «Aria» burada arya değil, havadır; «condizionata» ona uyarak dişildir. Cihazın adı "condizionatore"dir.
@@ -423,7 +423,7 @@ key-that-works:
   labels: ben | ihtiyaç duymak | bir | anahtar | -en (ki o) | çalışmak
   keywords: oda kartı, bozuk, kapı açılmıyor, yedek anahtar, kapıda kaldım
   en: «That works», nitelediği isimden sonra gelir. «That», «works» fiilinin öznesi olduğu için burada atılamaz.
-  tr: Avrupa dillerindeki ilgi zamirinin işini «-an» eki görür. Niteleme, onların tersine, isimden önce gelir.
+  tr: Buradaki Avrupa dillerindeki ilgi zamirinin işini «-an» eki görür. Niteleme, o dillerdekinin tersine, isimden önce gelir.
   es: Bildiğiniz bir anahtarı değil, öyle herhangi birini kastettiğiniz için «que» ardından "funciona" değil, dilek kipindeki «funcione» gelir.
   de: '«Der» burada "ki o" demektir; eril «Schlüssel» kelimesine uyar ve önüne virgül ister. İşe yarayan anahtar, "uyan" anahtardır: «passt».'
   fr: Sonraki fiilin öznesiyse, eşya için bile «qui» kullanılır. Nesne olsaydı "que" denirdi.

@@ -2,8 +2,8 @@ how-much:
   from: 04d7e2
   labels: ne | kadar | bu | tutmak (fiyat)
   keywords: fiyat, kaç para, kaça, ücret, pahalı, fiyatı ne
-  en: «Does» yalnızca soruyu kurar ve «cost» fiilinin ekini üstlenir. "How much is this?" de aynı ölçüde yaygındır.
-  tr: Avrupa dilleri "tutmak" anlamında bir fiil kullanır. Türkçede, Japoncadaki gibi «ne kadar» yeter ve sonda durur.
+  en: «Does» burada soruyu kurar ve «cost» fiilinin ekini üstlenir. "How much is this?" de aynı ölçüde yaygındır.
+  tr: Buradaki Avrupa dilleri "tutmak" anlamında bir fiil kullanır. Türkçede, Japoncadaki gibi «ne kadar» yeter ve sonda durur.
   es: «Cuánto» tek kelimeyle "ne kadar" demektir. «Esto» cinsiyetsizdir; eşyanın cinsiyetini bilmeden de gösterebilirsiniz.
   de: «Das», gösterdiğiniz her şeye uyar. Almanlar "was kostet das?" (bu ne tutuyor?) diye de sorar.
   fr: 'Konuşma dilinde «ça» fiilin önünde kalır. «Combien» sona da gidebilir: "ça coûte combien".'
@@ -19,7 +19,7 @@ pay-by-card:
   tr: Sıra İngilizcenin neredeyse tersidir. Edat da yeterlik de ek olmuştur; "ben" en sonda, «miyim» içindedir.
   es: Banka kartı «tarjeta» olur ve burada artikel almaz. "Carta" mektup, menü ya da oyun kâğıdıdır.
   de: «Zahlen» sona kadar bekler. İki noktalı "zählen" ise saymak demektir.
-  fr: Soru için sesi yükseltmek yeter. Levhalarda banka kartı çoğu kez yalnızca "CB" diye geçer.
+  fr: Soru için sesi yükseltmek yeter. Levhalarda banka kartı çoğu kez kısaca "CB" diye geçer.
   it: İtalyanca artikel kullanır. «Carta» kâğıt da demektir; banka kartına çoğu kez "bancomat" denir.
   pt: «Cartão» burada artikel almaz. Brezilya'da size "crédito ou débito?" (kredi kartı mı, banka kartı mı?) diye sorarlar.
   ja: '«で», "-la" gibi ödeme aracını izler. Yeterlik tek bir ünlü değişimidir: "haraimasu", "haraemasu" olur.'
@@ -29,7 +29,7 @@ like-shoes:
   keywords: spor ayakkabı, bot, hoşuma gitti, sevdim, güzel
   glosses: 'please = hoş-gelirler | love = sevmek | liked = beğendi | pt/desses = bunlardan : -den + bu'
   en: Özne, beğenen kişidir. Türkçenin tersine "this", çoğula uyarak «these» olur.
-  tr: Yeni doğan beğeni, Portekizce ve Japoncadaki gibi geçmiş zamanla söylenir. «Bu», Avrupa dillerinin tersine çoğula uymaz.
+  tr: Yeni doğan beğeni, Portekizce ve Japoncadaki gibi geçmiş zamanla söylenir. «Bu», İngilizce "these" kelimesinin tersine çoğula uymaz.
   es: '"Hoşuma gidiyor" sözündeki gibi özne ayakkabılardır; bu yüzden «gustan» size değil, onlara uyarak çoğul olur.'
   de: Özne ayakkabılardır ve hoşunuza giderler. «Gefallen», bir şeyin görünüşünü beğenmenin olağan fiilidir.
   fr: «Bien», «aime» fiilini hafif bir beğenmeye indirir. Ayakkabılara bayıldıysanız "j'adore" deyin.
@@ -60,7 +60,7 @@ try-on:
   de: '"Üstte" anlamını «an-» ön eki verir; «kann» ile fiile bitişik kalır. Yalın "probieren" genel olarak denemek ya da tatmaktır.'
   fr: «Essayer», "denemek" gibi tek başına yeter. Ünlüden önce "le" de "la" da «l'» olur; giysinin cinsiyeti fark etmez.
   it: «-lo» zamiri mastara bitişir ve giysiye uyar. Etek için "provarla", ayakkabı için "provarle" deyin.
-  pt: «Experimentar», giysi ya da yemek denemenin gündelik fiilidir. Brezilyalılar belli olan "onu" zamirini söylemez.
+  pt: «Experimentar», giysi ya da yemek denemenin gündelik fiilidir. Brezilyalılar belli olan "onu" zamirini çoğu kez söylemez.
   ja: İzni "denesem de olur mu?" diye istersiniz. «試着», "denemek" ve "giymek" karakterlerini birleştirir.
 too-expensive:
   from: 869041
@@ -68,7 +68,7 @@ too-expensive:
   keywords: fiyat, tuzlu, bütçe, pazarlık, gücüm yetmez, kazık
   glosses: me = ben
   en: «Too», sınırınızı aşan demektir. "Very expensive" (çok pahalı) olan bir şeyi yine de alabilirsiniz.
-  tr: «İçin», Avrupa dillerindeki edatların tersine zamirden sonra gelir. «Çok», onların ayırdığı "çok" ile "fazla"nın ikisini de karşılar.
+  tr: «İçin», İngilizcedeki "for" edatının tersine zamirden sonra gelir. «Çok», İngilizcedeki "very" (çok) ile "too" (fazla) kelimelerinin ikisini de karşılar.
   es: İşaretli «mí» (ben), işaretsiz "mi" (benim) kelimesinden ayrılır. «Caro» kelimesinin r'sini titretirseniz "araba" demiş olursunuz.
   de: «Mir», "bana pahalı" sözündeki gibi tek başına yeter. «Zu» ile birlikte kimin sınırının aşıldığını söyler.
   fr: «Cher» hem "pahalı" hem de mektubun başındaki "sevgili"dir. «C'est» ardından her eşya için eril kalır.
@@ -81,7 +81,7 @@ bigger-size:
   keywords: bir beden büyük, numara, dar geldi, küçük geldi, kıyafet
   glosses: you-have = sahipsiniz | it/Ha = sahipsiniz
   en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır; "big" bu ekten önce g'sini ikizleştirir.
-  tr: 'Avrupa dilleri satıcıya "sizde var mı" diye sorar. Türkçede sahip, giysinin kendisidir: «bedeni» bu yüzden iyelik eki taşır.'
+  tr: 'Buradaki Avrupa dilleri satıcıya "sizde var mı" diye sorar. Bu Türkçe cümlede beden, giysiye aittir: «bedeni» bu yüzden iyelik eki taşır.'
   es: «Talla» giysi bedenidir. Ayakkabının "número"su, öteki şeylerin "tamaño"su olur.
   de: Almanca aynı ürünün "bir numara büyüğünü" ister. "Groß", «-er» alırken o'su ö olur.
   fr: «Taille» bel de demektir; ayakkabı numarası "pointure"dür. Bir büyük beden "la taille au-dessus" olur.
@@ -94,9 +94,9 @@ take-this-one:
   keywords: satın almak, seçmek, karar verdim, bunu istiyorum, bu olsun
   glosses: one = olan | on = -e
   en: «'ll» o anda verilen kararı gösterir. «One», ürünün adının yerini tutar.
-  tr: «Al-», öteki dillerin ayırdığı "eline almak" ile "satın almak" fiillerinin ikisini de karşılar. "Bu", nesne olunca «bunu» olur.
+  tr: «Al-», İngilizcenin ayırdığı "eline almak" ile "satın almak" fiillerinin ikisini de karşılar. "Bu", nesne olunca «bunu» olur.
   es: «Me llevo», bir şeyi yanında götürmektir. Dişil bir ürün için "esta" deyin.
-  de: 'Konuşma dilinde "bu" yerine "buradaki" denir: «das hier». Seçimi bildirmek için şimdiki zaman yeter.'
+  de: 'Konuşma dilinde "bu" yerine çoğu kez "buradaki" denir: «das hier». Seçimi bildirmek için şimdiki zaman yeter.'
   fr: «Celui-ci» buradaki, "celui-là" oradakidir. Dişil bir ürün için "celle-ci" deyin.
   it: «Questo», "bunu" gibi tek başına durur. Şu an yapılan seçim, Türkçedeki gibi şimdiki zamanla söylenir.
   pt: «Levar» (götürmek), müşterinin "almak" fiilidir. Önündeki «vou» gündelik gelecek zamanı kurar.
@@ -107,7 +107,7 @@ no-bag:
   keywords: torba, naylon, çanta, kasa, poşet istemiyorum
   glosses: have = sahip | fr/besoin = ihtiyaç
   en: Sayılabilen isim, olumsuz cümlede bile «a» alır. «Bag» kâğıt, naylon ya da deri olabilir.
-  tr: Avrupa dillerinde "ben" vardır; Türkçe cümlede hiç kişi yoktur. «Poşete» içindeki "poşet", Fransızca "pochette" kelimesinden gelir.
+  tr: Buradaki Avrupa dillerinde "ben" vardır; Türkçe cümlede hiç kişi yoktur. «Poşete» içindeki "poşet", Fransızca "pochette" kelimesinden gelir.
   es: Herhangi bir poşet kastedildiği için artikel gerekmez. İspanya'da eril "bolso" el çantasıdır.
   de: «Keine», olumsuzlukla "bir"i tek kelimede toplar. «Tüte» kâğıt ya da naylondur; sağlam çantaya "Tasche" denir.
   fr: «Pas», "ihtiyacı olmak" kalıbını ikiye böler. Kasada "pas besoin de sac" (poşete gerek yok) demek yeter.
@@ -132,8 +132,8 @@ return-shirt:
   labels: ben | istemek | iade etmek | bu | gömlek
   keywords: geri vermek, değişim, para iadesi, değiştirmek, kıyafet
   glosses: like = istemek | to = -mek | OBJ = NES. | ja/返品したい = iade-etmek-ister
-  en: «Return» nesneyle "geri vermek", nesnesiz "geri dönmek" demektir.
-  tr: 'Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda.'
+  en: «Return» burada "geri vermek", nesnesiz kullanılınca "geri dönmek" demektir.
+  tr: 'Buradaki Avrupa dillerindeki tek fiilin yerinde «iade» ile «etmek» vardır. Sıra da tersidir: gömlek başta, istemek sonda.'
   es: «Devolver» geri vermek, "volver" geri dönmektir. «Camisa» düğmelidir; "camiseta" tişörttür.
   de: «Zurückgeben» (geri vermek) sona gider. «Hemd» yakalı ve düğmelidir; Almanca "Shirt" tişörttür.
   fr: «Voudrais», yalın "veux" kelimesinden daha naziktir. «Chemise» sıradan, düğmeli bir gömlektir.
@@ -146,7 +146,7 @@ anything-cheaper:
   keywords: uygun fiyatlı, hesaplı, bütçe, ekonomik, indirimli
   glosses: has = sahip | ja/の = olan | it/C' = orada | fr/y = orada | fr/Il = dolgu-özne | de/es = dolgu-özne
   en: Sıfatlar genellikle isimden önce gelir; ama «anything» kelimesini izler.
-  tr: 'Birçok dilde başta duran "var mı" kalıbı Türkçede sondadır: «var» ile «mı». Sıfat da "bir şey"den önce gelir.'
+  tr: 'İngilizce ve Almancada başta duran "var mı" kalıbı Türkçede sondadır: «var» ile «mı». Sıfat da "bir şey"den önce gelir.'
   es: «Hay» tek kelimeyle "var" demektir. «Algo», "bir şey" gibi soruda da düz cümlede de aynıdır.
   de: «Etwas» ardından sıfat isimleşir ve büyük harf alır. «Günstig-» hesaplı demektir; "billig" kalitesizliği sezdirebilir.
   fr: Fransızcada "ucuz" için gündelik tek bir kelime yoktur; «moins cher» (daha az pahalı) denir. İsimsiz de kullanılabilir.
@@ -159,7 +159,7 @@ in-blue:
   keywords: renk, başka renk, stok, mevcut, lacivert
   glosses: has = sahip
   en: Ortada gelen bir şey yoktur. «Come in», ürünün hangi renk ve bedenlerde üretildiğini anlatan mağaza sözüdür.
-  tr: 'Avrupa dilleri, kelimesi kelimesine "mavide var mı" diye sorar. Türkçe, Japonca gibi rengi ürüne mal eder: «-si» onu "mavi olanı" yapar.'
+  tr: 'Buradaki Avrupa dilleri rengi "-de" anlamında bir edatla söyler. Türkçe, Japonca gibi rengi ürüne mal eder: «-si» onu "mavi olanı" yapar.'
   es: Ürünler, İngilizcedeki gibi bir renkte "gelir". Satıcıya "¿lo tiene en azul?" diye de sorabilirsiniz.
   de: «Gibt es», "var mı" demektir; ürün «das» olur. «In» ardından renk isimleşir ve büyük harf alır.
   fr: Fransızca, ürünün mavi olarak "var olup olmadığını" sorar. «En» ardından renk, ürün ne olursa olsun eril kalır.
@@ -172,19 +172,19 @@ sell-stamps:
   keywords: posta pulu, kartpostal, postane, mektup, zarf
   glosses: some = bazı
   en: «You», dükkânın tamamıdır. Geniş zaman, genel olarak ne sattığını sorar.
-  tr: 'Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul».'
+  tr: 'Buradaki Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul».'
   es: Çoğul «-en» ile dükkânın bütün çalışanlarına seslenirsiniz. Pula İspanya'da "sellos", Meksika'da çoğu kez "timbres" denir.
   de: «Ver-» ön eki, "kaufen" (satın almak) fiilini "satmak" yapar. «Brief-» mektup demektir.
-  fr: Çoğul isim «des» ister; Türkçedeki gibi yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
-  it: 'İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğulla seslenir: «-ete».'
-  pt: Çoğul «vocês» ile soruyu dükkânın bütününe sorarsınız. Tekil "você" yalnızca karşınızdaki satıcıyı kastederdi.
+  fr: Çoğul isim burada «des» ister; Türkçedeki gibi yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
+  it: 'İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğu kez çoğulla seslenir: «-ete».'
+  pt: Çoğul «vocês» ile soruyu dükkânın bütününe sorarsınız. Tekil "você" ise karşınızdaki satıcıya seslenir.
   ja: «-ています», "satıyor musunuz" gibi düzenli satışı sorar. Yalın "urimasu ka", "satar mısınız" demek olurdu.
 kilo-apples:
   from: b8e7f1
   labels: bir | kilo | elmalar | lütfen
   keywords: meyve, pazar, manav, tartmak, kilogram
   en: «Of» ölçüyü mala bağlar. ABD'de "pound" ile tartılır; bir kilo yaklaşık 2,2 pound eder.
-  tr: Avrupa dillerinin çoğu edat ve çoğul ister. Türkçede ölçüden sonra isim yalın ve tekil kalır.
+  tr: İngilizce, İspanyolca ve Fransızca burada edat ve çoğul kullanır. Türkçede ölçüden sonra isim yalın ve tekil kalır.
   es: «Un», "bir" gibi hem artikel hem sayıdır. Yarım kilo için artikelsiz "medio kilo" deyin.
   de: Türkçedeki gibi mal, ölçüyü edatsız izler. "Apfel" kelimesini çoğul «Äpfel» yapan yalnızca iki noktadır.
   fr: Miktar "des" değil, yalın «de» alır. «Pommes» ardına "de terre" eklerseniz patates alırsınız.
@@ -197,8 +197,8 @@ when-close:
   keywords: çalışma saatleri, kapanış, kaça kadar açık, ne zaman, mesai
   glosses: when = ne-zaman
   en: 'Soruda "at" genellikle atılır; ama yanıtta vardır: "at six" (altıda).'
-  tr: 'Birçok dil "hangi saatte" der; Türkçe sayıyı sorar. Edatın yerindeki «-ta», yanıtta da kalır: "beşte".'
-  es: Saat için "tiempo" değil, her zaman «hora» denir. Çoğul «cierran» ile bütün çalışanlara seslenirsiniz.
+  tr: 'İspanyolca, Fransızca ve İtalyanca "hangi saatte" der; Türkçe sayıyı sorar. Edatın yerindeki «-ta», yanıtta da kalır: "beşte".'
+  es: Saat için "tiempo" değil, «hora» denir. Çoğul «cierran» ile bütün çalışanlara seslenirsiniz.
   de: «Wann» (ne zaman), "saat kaçta" yerine de geçer. Konuşmada "wann machen Sie zu?" da duyarsınız.
   fr: Konuşma dilinde soru sözleri sonda, yanıtın geleceği yerde kalır.
   it: Çoğul «-ete» ile bütün çalışanlara seslenirsiniz. Birçok küçük dükkân öğlen de kapanır; size iki ayrı kapanış saati söyleyebilirler.
@@ -210,7 +210,7 @@ suits-you:
   keywords: iltifat, çok yakışmış, seni açmış, kıyafet, şık
   glosses: pt/você = sen
   en: «Suits» yakışmak, "fits" ise bedenin uymasıdır. İngilizler "colour" yazar.
-  tr: 'Birçok dil "iyi durmak" ya da "iyi gitmek" der; Türkçede bunun ayrı bir fiili vardır. Renk kişiye yönelir: «sana».'
+  tr: 'İtalyanca "iyi durmak", Fransızca "iyi gitmek" der; Türkçede bunun ayrı bir fiili vardır. Renk kişiye yönelir: «sana».'
   es: Renk sizde "iyi durur". Bir giysi için «queda bien», bedeninin uyduğunu da anlatabilir.
   de: Yakışan şey "size durur". Konuşurken «die» artikeli "o" anlamını da verir.
   fr: Renk, Türkçede de dendiği gibi "size iyi gider". «Cette» hem "bu" hem "o" demektir.
@@ -223,12 +223,12 @@ cash-only:
   keywords: kart geçmiyor, peşin, ödeme, para, bozuk para
   glosses: do = etmek | but = ancak
   en: «Only», «cash» kelimesini sınırlasa da fiilin önünde durur. Levhalarda kısaca "cash only" yazar.
-  tr: Avrupa dillerindeki tek fiilin yerinde «kabul» ismiyle bir yardımcı fiil vardır. "Biz", en sondaki «-uz» ekidir.
+  tr: Buradaki Avrupa dillerindeki tek fiilin yerinde «kabul» ismiyle bir yardımcı fiil vardır. "Biz", en sondaki «-uz» ekidir.
   es: «Efectivo» isim olarak nakittir; bankacılıktaki "efektif" gibi. Nakit ödemek "pagar en efectivo" olur.
   de: «Bargeld», "çıplak para" demektir; barla ilgisi yoktur. Levhalarda "nur Barzahlung" yazar.
   fr: '«N''» ile «que» birlikte "sadece" demektir: nakitten başkasını kabul etmiyoruz. «Espèces», "türler" anlamına da gelir.'
   it: «Contanti» çoğuldur ve "contare" (saymak) fiilinden gelir. «Solo», sınırladığı kelimenin hemen önünde durur.
-  pt: «Dinheiro» yalnızca "para" demektir; ama kasada banknot ve madeni para anlaşılır.
+  pt: «Dinheiro» genel olarak "para" demektir; ama kasada banknot ve madeni para anlaşılır.
   ja: 'Dükkân bir olguyu bildirir: ödeme yalnızca nakittir. «のみ», gündelik "dake" kelimesinin resmî ikizidir.'
 wrap-it:
   from: ebc84e
@@ -236,9 +236,9 @@ wrap-it:
   keywords: hediye paketi, sarmak, ambalaj, paket kâğıdı, hediye
   glosses: would = geniş-zaman
   en: «Wrap» kelimesindeki w okunmaz. Kâğıt ve kurdele istiyorsanız "gift-wrap" (hediye paketi) deyin.
-  tr: Öteki dillerdeki tek fiilin yerine Türkçede "paket yapılır" ve nesne söylenmez. Aynı söz lokantada da işe yarar.
+  tr: Buradaki öteki dillerdeki tek fiilin yerine Türkçede "paket yapılır" ve nesne söylenmez. Aynı söz lokantada da işe yarar.
   es: «-lo» mastara bitişir; dişil bir ürün için "-la" olur. Hediye paketi için "para regalo" ekleyin.
-  de: «Einpacken» yalnızca poşete koymak da olabilir. Hediye paketi için önüne "als Geschenk" ekleyin.
+  de: «Einpacken» poşete koymak da olabilir. Hediye paketi için önüne "als Geschenk" ekleyin.
   fr: «L'», «pouvez» önüne değil, ait olduğu fiilin önüne gelir. Hediye paketi için "un paquet cadeau" isteyin.
   it: Fiil, "carta" (kâğıt) kelimesinden türer; tam olarak "kâğıtlamak" demektir.
   pt: Brezilya'da konuşurken nesne atılır; "embrulhá-lo" kitabi kaçar. Hediyeyse "para presente" ekleyin.
@@ -249,12 +249,12 @@ bought-yesterday:
   keywords: satın aldım, alışveriş, iade, fiş, değişim
   glosses: en:bought = satın-aldı | pt:bought = satın-aldım | ja:bought = satın-aldı
   en: «Yesterday» gibi bitmiş bir zaman basit geçmiş ister. Onunla "I have bought" kullanılamaz.
-  tr: Öteki dillerde satın almanın ayrı bir fiili vardır. Türkçede "satın" atılır ve yalnızca «aldım» denir.
+  tr: Buradaki öteki dillerde satın almanın ayrı bir fiili vardır. Türkçede "satın" çoğu kez atılır; «aldım» yeter.
   es: 'Cümle, Türkçedeki gibi nesnesiyle açılır: «lo». Vurgulu «-é» hem "ben"i hem geçmişi taşır.'
   de: Konuşma dilinde «gestern» ile bile birleşik geçmiş kullanılır. İki parçası cümlenin kalanını arasına alır.
   fr: «L'» ürünün cinsiyetini gizler; ama fiil bunu yazıda gösterir. Dişil bir ürün için "achetée" yazılır.
   it: '"Lo" zamiri, h''si okunmayan «ho» önünde «l''» olur. Dişil bir ürün için ortaç "comprata" olur.'
-  pt: 'Eşya göz önündeyse Brezilyalılar "onu" demez. Portekiz''de söylenir: "comprei-o ontem".'
+  pt: 'Eşya göz önündeyse Brezilyalılar çoğu kez "onu" demez. Portekiz''de söylenir: "comprei-o ontem".'
   ja: '"Dün aldım" gibi, bir zaman sözüyle fiil tam cümledir. «昨日» ek almaz; «-ました» kibar geçmiş zamandır.'
 give-discount:
   from: 9b4f5c
@@ -262,7 +262,7 @@ give-discount:
   keywords: pazarlık, ucuz, iskonto, son fiyat, ikram, fiyat kırmak
   glosses: me = bana | would = geniş-zaman | do = yapmak
   en: 'İndirim yapılmaz, "verilir". «Give» art arda iki nesne alır: edatsız olarak önce kişi, sonra şey.'
-  tr: İngilizce ve Almancada indirim "verilir"; Türkçede "yapılır". «İndirim» kime yapılacaksa bellidir; "bana" denmez.
+  tr: İngilizce ve Almancada indirim "verilir"; Türkçede "yapılır". «İndirim» isteyenin kim olduğu bellidir; "bana" demek gerekmez.
   es: Türkçedeki gibi indirim "yapılır". Pazarda "una rebaja" da isteyebilirsiniz.
   de: Alıcı «mir», verilen şeyden önce gelir. «Rabatt», ödemeden önce fiyattan düşülen indirimdir.
   fr: Birine "fiyat yapmak", Türkçedeki gibi fiyatı düşürmektir. İndirimin resmî adı "réduction"dur.
@@ -273,11 +273,11 @@ real-leather:
   from: f07444
   labels: olmak | bu | gerçek | deri
   keywords: hakiki, sahte, suni, orijinal, malzeme, taklit
-  en: Malzeme adı artikel almaz. İnsanlar «real» der; etiketlerde ise "genuine" (hakiki) yazar.
+  en: Malzeme adı burada artikel almaz. İnsanlar «real» der; etiketlerde ise "genuine" (hakiki) yazar.
   tr: Soruyu sıra değil, kuşkulanılan şeyi izleyen «mi» kurar. İngilizce ve Almancanın tersine «deri» canlının teni de demektir.
   es: «Auténtico» isimden sonra gelir. Meksika ve İspanya'da ince deriye genellikle, ten anlamına da gelen "piel" denir.
   de: Önünde artikel olmadığı için «echtes», «Leder» kelimesinin cinsiyetsiz olduğunu «-es» ekiyle gösterir.
-  fr: Malzeme adı «du» ister. «Vrai» isimden önce "hakiki", isimden sonra "doğru" demektir.
+  fr: Malzeme adı burada «du» ister. «Vrai» isimden önce "hakiki", isimden sonra "doğru" demektir.
   it: «Pelle», "deri" gibi hem ten hem yumuşak deridir. Taban ve kemerdeki köseleye "cuoio" denir.
   pt: «Legítimo» burada "yasal" değil, "hakiki" demektir ve sona gelir. Portekiz'de deri ürünler genellikle "de pele" olur.
   ja: «本» en çok "kitap" diye bilinir; ön ek olarak ise "hakiki" demektir. «革» deridir.
@@ -286,7 +286,7 @@ sold-out:
   labels: her şey | olmak | tükenmiş
   keywords: stokta yok, kalmadı, bitti, satıldı, mevcut değil
   en: «Out», "run out" sözündeki gibi "hiç kalmayana kadar" anlamını katar.
-  tr: Avrupa dilleri durumu bildirir; Türkçe olayı anlatır. «Tükendi» tek başına yeter; satıştan söz edilmez.
+  tr: Buradaki Avrupa dilleri durumu bildirir; Türkçe olayı anlatır. «Tükendi» tek başına yeter; satıştan söz edilmez.
   es: «Agotado», tükenen mal için söylenir. Bir insan için, Türkçedeki gibi "tükenmiş, bitkin" demektir.
   de: Kelime "satılmış" ile "sonuna kadar" parçalarından oluşur; ikincisi, «aus-», başa gelir.
   fr: «Épuisé», suyu çekilmiş gibi, "puits" (kuyu) kelimesinden gelir. Biletleri biten gösteri için "complet" denir.
@@ -299,7 +299,7 @@ who-is-next:
   keywords: kuyruk, sıra, sıra kimde, beklemek, gişe
   glosses: turn = sıra
   en: «Next» artikelsiz ve isimsiz, tek başına durur. «Who's», "whose" (kimin) ile aynı okunur.
-  tr: 'Başka dillerde "sonraki" denir. Türkçe kişiyi eklerle kurar: "sıra", «-da-» ve «-ki»; soru kelimesi de sondadır.'
+  tr: 'İngilizce ve Almancada "sonraki" denir. Türkçe kişiyi eklerle kurar: "sıra", «-da-» ve «-ki»; soru kelimesi de sondadır.'
   es: 'İspanyolca fiil kullanır: kim izliyor? İspanya''da kuyruğa giren "¿quién es el último?" (son kim?) diye sorar.'
   de: «Wer», "kim" demektir. «Nächste» isim gibi kullanıldığı için artikel ve büyük harf alır.
   fr: Fransızca "sıra kimde?" diye sorar. «Le tour» sıra, "la tour" ise kuledir.
@@ -312,7 +312,7 @@ lend-euros:
   keywords: ödünç, borç almak, para, nakit, avro
   glosses: me = bana | en/Lend = borç-ver | de/Leih = borç-ver | fr/Prête = borç-ver | pt/empresta = borç-ver | ja/貸して = borç-ver
   en: Borç vermek «lend», borç almak "borrow" olur. Birçok kişi cümleyi çevirip "can I borrow ten euros?" diye sorar.
-  tr: Öteki dillerde para da kitap da aynı fiille ödünç verilir. Türkçe, para için "borç", kendisi geri gelecek şey için "ödünç" der.
+  tr: İngilizce ve Almancada para da kitap da aynı fiille ödünç verilir. Türkçe, para için "borç", kendisi geri gelecek şey için çoğunlukla "ödünç" der.
   es: «-me» bir hece ekler; vurgu yerinde kalsın diye «préstame» işaret alır.
   de: «Euro», Türkçedeki gibi sayıdan sonra tekil kalır. "Leihen" hem borç vermek hem almaktır; hangisi olduğunu zamir gösterir.
   fr: «Dix» kelimesindeki x, «euros» önünde z okunur ve iki kelimeyi ular.
@@ -325,7 +325,7 @@ going-to-market:
   keywords: çarşı, alışveriş, semt pazarı, tezgâh, manav, market
   glosses: going = gitmekte | es/Voy = gidiyorum | pt/Vou = gidiyorum | ja/行って = gidip | ja/くる = gelmek
   en: «I'm going», "gidiyorum" gibi hem yolda olduğunuzu hem de çıkmak üzere olduğunuzu anlatabilir. «Market» burada pazardır.
-  tr: 'Avrupa dillerindeki edatla artikelin yerinde tek bir ek vardır: «pazara». "Pazar" aynı zamanda gün adıdır; bizim "market" ise dükkândır.'
+  tr: 'Buradaki Avrupa dillerindeki edatla artikelin yerinde tek bir ek vardır: «pazara». "Pazar" aynı zamanda gün adıdır; bizim "market" ise dükkândır.'
   es: '"A" ile "el" kaynaşıp «al» olur. «Voy», ortak tek harfleri olmasa da "ir" (gitmek) fiilindendir.'
   de: «Zum», "zu dem" sözünün kaynaşmışıdır. «Gehe» yürümeyi düşündürür; arabayla ya da bisikletle "fahre" dersiniz.
   fr: '"À" edatıyla "le" artikeli kaynaşıp «au» olur; tek bir o diye okunur.'
@@ -336,10 +336,10 @@ pants-tight:
   from: 8b2a93
   labels: bu | pantolon | olmak | dar
   keywords: kot, sıkıyor, küçük geldi, beden, olmadı
-  en: Tek bir giysi olduğu hâlde bütün cümle çoğuldur. İngiltere'de «pants» iç çamaşırıdır; orada "trousers" deyin.
-  tr: 'İngilizce ve İtalyancada çoğul olan «pantolon» Türkçede tekildir. Cümleyi yalnızca sıra kurar: «dar» öne geçse tamlama olurdu.'
+  en: Tek bir giysi olduğu hâlde bütün cümle çoğuldur. İngiltere'de «pants» genellikle iç çamaşırıdır; orada "trousers" deyin.
+  tr: 'İngilizce ve İtalyancada çoğul olan «pantolon» Türkçede tekildir. Bunu cümle yapan kelime sırasıdır: «dar» öne geçse tamlama olurdu.'
   es: «Me queda», "bana ... geliyor" gibi giysinin nasıl olduğunu anlatır. Tek pantolona «pantalón» da "pantalones" de denir.
-  de: 'Tek pantolon, Türkçedeki gibi tekildir: «Hose». İngilizcede hortum demek olan "hose" ile ilgisi yoktur; hortum "Schlauch"tur.'
+  de: 'Tek pantolon, Türkçedeki gibi tekildir: «Hose». İngilizcede hortum demek olan "hose" ile karıştırmayın; hortum "Schlauch"tur.'
   fr: Tek pantolon tekildir; "des pantalons" birkaç tane olurdu. «Serré», az ve sert kahve için de söylenir.
   it: Tek pantolon çoğuldur; «questi» ile «stretti» de ona uyarak çoğul «-i» ekini alır.
   pt: '«Esta» (bu) ile «está» (-dir) kelimelerini bir işaret ayırır. «Calça» Brezilya''da tekil, Portekiz''de çoğuldur: "calças".'
@@ -351,20 +351,20 @@ spent-all:
   glosses: en:spent = harcadı
   en: «All», «my» kelimesinden önce gelir. İngilizcede zaman geçirmek de para harcamakla aynı fiildir.
   tr: 'Aynı harf iki iş görür: m, «paramı» içinde "benim", «harcadım» içinde "ben" demektir. İngilizce ikisini de ayrı yazar.'
-  es: '"Gastar" para içindir; zaman "pasar" ile geçirilir. Latin Amerika''nın çoğunda paraya "plata" (gümüş) denir.'
+  es: Para "gastar" ile harcanır; zaman "pasar" ile geçirilir. Latin Amerika'nın çoğunda paraya "plata" (gümüş) denir.
   de: Harcamak, "dışarı vermek"tir. Geçmişin «-ge-» eki, «aus-» ile fiilin arasına girer.
   fr: «Argent» hem para hem gümüştür. «Dépensé» zaman geçirmek için kullanılmaz; o, "passer" olur.
   it: İtalyancada para çoğuldur; bu yüzden «tutti», «i» ve «miei» de çoğuldur.
   pt: «Todo» isimle kullanılır ve genellikle «o» artikelini getirir. İsim yoksa "gastei tudo" (hepsini harcadım) denir.
-  ja: Para yalnızca "kullanılır". «-ちゃった» eki, paranın gittiğini ve biraz pişman olduğunuzu ekler.
+  ja: Para harcamak, "kullanmak" fiiliyle söylenir. «-ちゃった» eki, paranın gittiğini ve biraz pişman olduğunuzu ekler.
 think-about-it:
   from: 75a612
   labels: ben | düşünmek | hakkında | o
   keywords: karar vermek, kararsızım, belki, emin değilim, sonra
   glosses: de/darüber = onun-hakkında | de/nach = ön-ek | fr/y = onun-hakkında | it/Ci = onun-hakkında
   en: «Think about», bir şeyi ölçüp biçmektir. Mağazada çoğu kez, almadan çıkmanın kibar yoludur.
-  tr: Avrupa dilleri neyi düşüneceğini de söyler; Türkçe bunu atar. Gelecek zaman yerine «-eyim» gelir, «biraz» da sözü yumuşatır.
-  es: Bir kararı tartarken, Türkçedeki gibi edatsız "onu düşünürsünüz". "Pensar en" yalnızca aklından geçirmektir.
+  tr: Buradaki Avrupa dilleri neyi düşüneceğini de söyler; Türkçe bunu atar. Gelecek zaman yerine «-eyim» gelir, «biraz» da sözü yumuşatır.
+  es: Bir kararı tartarken, Türkçedeki gibi edatsız "onu düşünürsünüz". "Pensar en" ise daha çok aklından geçirmektir.
   de: «Darüber», "onun hakkında" demektir. «Nach», düşünmeyi "üzerinde kafa yormak" yapar.
   fr: Tek harfli «y», "onun hakkında" yerine geçer. Bir seçimi tartmak "penser" değil, «réfléchir» olur.
   it: '«Ci» "onun hakkında", «-ò» "-eceğim" demektir. "Ci penso io" sözüne dikkat: "ben hallederim" anlamına gelir.'
@@ -375,7 +375,7 @@ handmade:
   labels: bu | halı | olmak | el | yapılmış
   keywords: kilim, el dokuması, el işi, zanaat, hatıra
   en: «Handmade», "el yapımı" sözündeki sırayla, edatsız tek bir kelimedir.
-  tr: Latin kökenli diller "elle yapılmış" der. Türkçede «el yapımı», sondaki «-ı» ile bağlanan iki isimdir; «halı» ile kilim de ayrılır.
+  tr: İspanyolca ve İtalyanca "elle yapılmış" der. Türkçede «el yapımı», sondaki «-ı» ile bağlanan iki isimdir; «halı» ile kilim de ayrılır.
   es: «Hecha», Arapçadan gelen dişil «alfombra» kelimesine uyar. «Está» onu emeğin sonucu olarak sunar.
   de: 'Birleşik kelimenin sırası Türkçedeki gibidir: el, yapılmış. Satıcı "handgeknüpft" (elde düğümlenmiş) de diyebilir.'
   fr: «Fait main», satıcıların ve etiketlerin kullandığı, "fait à la main" sözünün kısasıdır.
@@ -391,7 +391,7 @@ second-is-free:
   tr: '"İki", «-nci-» ile sıra sayısı olur; «-si» de artikelin işini görüp "onlardan" der. «Bedava» fiilsiz yüklem olur.'
   es: Bedava «gratis», boş ya da serbest ise "libre" olur. Levhalarda bu kampanya "2x1" diye geçer.
   de: Artikel, söylenmeyen ürünün cinsiyetine uyar; "der" ya da "die" de olabilir. «Gratis» yerine "kostenlos" da denir.
-  fr: Mağazalar düz "gratuit" (bedava) yerine «offert» (hediye) demeyi sever. Yalnızca "satışa sunulmuş" demek değildir.
+  fr: Mağazalar düz "gratuit" (bedava) yerine «offert» (hediye) demeyi sever. Burada "satışa sunulmuş" anlamına gelmez.
   it: «Gratis» hiç ek almaz. Restoranda «il secondo» ana yemek olurdu.
   pt: «Segundo» kelimesinin ürün yerine geçmesi için artikel yeter. Konuşurken «grátis» yerine çoğu kez "de graça" denir.
   ja: «-目», "-nci" gibi «二つ» (iki tane) sözünü "ikinci" yapar. «無料», "ücretsiz" gibi "yok" ve "ücret" ile yazılır.
@@ -401,7 +401,7 @@ where-fitting-room:
   keywords: soyunma kabini, prova odası, denemek, kıyafet, giyinme odası
   glosses: en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
   en: «Fitting room», giysinin olup olmadığına baktığınız yerdir. Amerikalılar "dressing room", İngilizler "changing room" da der.
-  tr: İki ismi edat değil, «-i» eki bağlar. «Nerede», Avrupa dillerinin tersine sona gelir ve fiil istemez.
+  tr: İki ismi edat değil, «-i» eki bağlar. «Nerede», İngilizce "where" kelimesinin tersine sona gelir ve fiil istemez.
   es: «Probador», "probar" (denemek) fiilinden türer. Bir şeyin yeri "es" ile değil, «está» ile sorulur.
   de: «Wo», "nerede" demektir. «Umkleidekabine», "umkleiden" (üst değiştirmek) fiilinden gelir; çoğu kez "Umkleide" diye kısalır.
   fr: Türkçenin tersine önce kabin, sonra amacı söylenir. «Essayage», "essayer" (denemek) fiilindendir.
@@ -413,23 +413,23 @@ pretty-but-small:
   labels: o | olmak (güzel) | güzel | ama | olmak (küçük) | küçük
   keywords: şirin, hoş, beden, dar, kıyafet, ufak
   en: '«But» ardındaki tam cümlecik kendi öznesini ister; «it''s» bu yüzden iki kez gelir. İkincisi atılabilir: "it''s pretty but small".'
-  tr: Her sıfat, öznesiz ve fiilsiz tam bir cümleciktir. «Ama» aralarında durur ve öteki dillerin tersine virgül istemez.
+  tr: Her sıfat, öznesiz ve fiilsiz tam bir cümleciktir. «Ama» aralarında durur ve Almanca "aber" bağlacının tersine virgül istemez.
   es: «Pero» bir kusur ekler. Öteki "ama" olan "sino", "büyük değil, küçük" sözündeki gibi bir olumsuzu düzeltir.
-  de: «Aber» ardından «es ist» yinelenmez. Yine de «aber» önüne virgül konması zorunludur.
+  de: «Aber» ardından «es ist» yinelenmeyebilir. Yine de «aber» önüne virgül konması zorunludur.
   fr: «Mais», her biri kendi «c'est» sözünü taşıyan iki cümleciği bağlar. «C'est» ardından iki sıfat da her ürün için eril kalır.
   it: «Ma» iki cümleciği bağlar; ikisi de özne zamiri istemez. Dişil bir ürün için "carina" ve "piccola" deyin.
   pt: «Mas» "ama", "mais" ise "daha" demektir. Brezilya'nın büyük bölümünde ikisi aynı okunur.
-  ja: «です» ardından «が» özneyi göstermez, "ama" demektir. İlk cümleciği kapatır; durak ondan sonra gelir.
+  ja: Burada «です» ardından «が» özneyi göstermez, "ama" demektir. İlk cümleciği kapatır; durak ondan sonra gelir.
 buy-if-fits:
   from: c0fd0d
   labels: ben | satın almak | onu | -se | o | uymak
   keywords: beden, denemek, kıyafet, uyarsa, satın almak
   glosses: future = geniş-zaman
   en: İki cümlecik de geleceği anlatır; ama yalnızca temel cümle «'ll» alır. «If» ardından fiil geniş zamanda kalır.
-  tr: Koşul başa gelir; "eğer" bağlacının yerinde «-sa» vardır. Başka dillerdeki "uymak" fiilinin işini de «olur-» görür.
+  tr: Koşul başa gelir; "eğer" bağlacının yerinde «-sa» vardır. İngilizce ve Almancadaki "uymak" fiilinin işini de «olur-» görür.
   es: İşaretsiz «si» "eğer", "sí" ise "evet" demektir. İki cümlecikten biri başa gelebilir; ikisinde de şimdiki zaman yeter.
   de: «Wenn» hem "-sa" hem "-ınca" demektir ve fiilini yan cümlenin sonuna yollar. Önündeki virgül zorunludur.
-  fr: '«Si» ile kurulan koşul gelecek zaman değil, şimdiki zaman alır. Uyan giysi "size gider": «ça me va».'
+  fr: '«Si» ile kurulan bu koşul gelecek zaman değil, şimdiki zaman alır. Uyan giysi "size gider": «ça me va».'
   it: «Se» "eğer" demektir; "sì" (evet) ile karıştırmayın. İki cümlecikten biri başa gelebilir; ikisinde de şimdiki zaman yeter.
   pt: Koşul çoğu kez Türkçedeki gibi başa gelir. «Se» ardından «servir» mastar gibi görünür ama dilek kipinin gelecek zamanıdır.
   ja: Koşul başa gelir ve "-sa" gibi «-ば» ekiyle kapanır. Uyan, giysi değil bedendir.

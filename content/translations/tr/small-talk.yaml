@@ -15,8 +15,8 @@ speak-english:
   from: ca6df7
   labels: siz | konuşmak (dil) | İngilizce
   keywords: dil, yabancı dil, konuşuyor musunuz, anlaşmak, iletişim
-  en: «Do» burada bir anlam taşımaz. Soru eki gibi, yalnızca cümleyi soruya çevirmek için başta durur.
-  tr: 'Öteki diller konuşup konuşmadığınızı, Türkçe ise bilip bilmediğinizi sorar. Kibar "siz", soru ekiyle birleşir: «musunuz».'
+  en: «Do» burada bir anlam taşımaz. Soru eki gibi, cümleyi soruya çevirmek için başta durur.
+  tr: 'İngilizce ve Almanca konuşup konuşmadığınızı, Türkçe ise bilip bilmediğinizi sorar. Kibar "siz", soru ekiyle birleşir: «musunuz».'
   es: «-a» eki kibar "siz"i gösterir; "usted" söylenmeyebilir. Dil adları küçük harfle yazılır.
   de: Soru sormak için fiili başa almak yeter. Soru eki de yardımcı fiil de gerekmez.
   fr: Fiil ile özne yer değiştirir ve kısa çizgiyle bağlanır. Rahat konuşmada "vous parlez anglais ?" duyarsınız.
@@ -30,7 +30,7 @@ where-from:
   glosses: 'are = -siniz | de/Woher = nereden | tr/Nerelisiniz = Nerelisiniz : nere + -li + siz'
   en: «Where» başa geçer ve edatı «from» cümlenin sonunda tek başına kalır.
   tr: 'İngilizcedeki dört kelimenin işini tek kelime görür: "nere" yeri sorar, «-li-» kökeni, «-siniz» kişiyi bildirir.'
-  es: Edat «dónde» önünde kalmak zorundadır. Köken "está" ile değil, her zaman «es» ile söylenir.
+  es: Edat «dónde» önünde kalmak zorundadır. Köken "está" ile değil, «es» ile söylenir.
   de: Almanca nereden geldiğinizi sorar. «-her», «wo-» (nerede) kelimesine konuşana doğru hareket anlamı katar.
   fr: Fransızca "gelmek" fiilini kullanır; "de", «où» önünde kısalıp «d'» olur. Yanıt "je viens de" diye başlar.
   it: 'Yanıtta genellikle bir şehir söylenir: "sono di Roma" (Romalıyım). «Lei», kibar "siz"dir.'
@@ -41,8 +41,8 @@ three-years:
   labels: ben | yaşamak | burada | -den beri | üç | yıl
   keywords: ne zamandır, sene, oturuyorum, ikamet, süre, beri
   glosses: 'en/for = boyunca | ja/ここ = bura | ja/三年間 = üç-yıl-boyunca : üç + yıl + boyunca'
-  en: 'Geçmişte başlayıp süren iş için İngilizce üç fiil kullanır: «I''ve been living». Türkçede "yaşıyorum" yeter.'
-  tr: Avrupa dillerindeki edatın işini «-dır» görür; fiil şimdiki zamandadır. Sayıdan sonra isim çoğul olmaz.
+  en: 'Geçmişte başlayıp süren iş için İngilizce burada üç fiil kullanır: «I''ve been living». Türkçede "yaşıyorum" yeter.'
+  tr: İngilizcedeki "for" edatının işini «-dır» görür; fiil şimdiki zamandadır. Sayıdan sonra isim çoğul olmaz.
   es: Hâlâ burada yaşadığınız için fiil, Türkçedeki gibi şimdiki zamandadır. «Desde hace», "... öncesinden beri" demektir.
   de: «Seit» (-den beri), Türkçedeki gibi şimdiki zamanla kullanılır. Zaman genellikle yerden önce gelir.
   fr: «Depuis» ile şimdiki zaman, durumun sürdüğünü anlatır. "Pendant" ile geçmiş zaman, artık ayrıldığınızı gösterirdi.
@@ -55,7 +55,7 @@ dont-understand:
   keywords: anlamadım, kafam karıştı, anlaşılmıyor, dil, efendim
   glosses: ja/分かりません = anlamaz
   en: «Understand» bir durum bildirir; bu yüzden tam şu anı kastetseniz de geniş zamanda kalır.
-  tr: Avrupa dillerinde ayrı bir kelime olan olumsuzluk, fiilin ortasındaki «-mı-» ekidir. Bütün cümle tek kelimeye sığar.
+  tr: Buradaki Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin ortasındaki «-mı-» ekidir. Bütün cümle tek kelimeye sığar.
   es: Fiil "entender"dir. Ortadaki e, vurgu aldığında «-ie-» olur.
   de: «Nicht» fiilden sonra gelir. Belli bir şeyi kastediyorsanız "das verstehe ich nicht" deyin.
   fr: 'Olumsuzluk iki parçalıdır: fiilin bir yanında «ne», öbür yanında «pas». «Comprends» kelimesinin sonundaki ds okunmaz.'
@@ -67,8 +67,8 @@ speak-slower:
   labels: konuşmak | daha | yavaş | lütfen
   keywords: ağır ağır, tane tane, çok hızlı, yavaşlamak, anlamadım
   glosses: you = siz | en/Speak = konuşun | es/Hable = konuşun | de/Sprechen = konuşun | fr/Parlez = konuşun | it/Parli = konuşun | pt/Fale = konuşun | ja/話して = konuşun | de/langsamer = daha-yavaş
-  en: «-ly» ile biten zarflar ayrı bir «more» (daha) ile karşılaştırılır. Gündelik dilde "speak slower" da duyulur.
-  tr: «Yavaş» ek almadan hem sıfat hem zarf olur; birçok dil ikisini ayırır. Emir sona gelir ve «-un» ile kibarlaşır.
+  en: «-ly» ekiyle türeyen zarflar genellikle ayrı bir «more» (daha) ile karşılaştırılır. Gündelik dilde "speak slower" da duyulur.
+  tr: «Yavaş» ek almadan hem sıfat hem zarf olur; Fransızca ise "lent" ile "lentement" kelimelerini ayırır. Emir sona gelir ve «-un» ile kibarlaşır.
   es: Kibar emirde "habla", «hable» olur. Latin Amerika'nın bazı yerlerinde «despacio», "yavaş" gibi "alçak sesle" anlamına da gelir.
   de: Kelime ne kadar uzun olursa olsun "daha" anlamını «-er» verir. Kibar emirde «Sie» söylenir.
   fr: «-ment», "lente" (yavaş) sıfatını zarf yapar. "Moins vite" (daha az hızlı) da aynı ölçüde yaygındır.
@@ -80,7 +80,7 @@ what-word-means:
   labels: ne | bu | kelime | anlamına gelmek
   keywords: anlam, sözcük, çeviri, tanım, sözlük, manası
   en: '"Means" biçiminin alacağı s ekini yardımcı fiil «does» alır; asıl fiil yalın kalır.'
-  tr: Avrupa dillerinde çekimli bir fiil gerekir; Türkçede mastar «demek» yüklem olur. «Ne demek» başa geçmez, sonda durur.
+  tr: Buradaki Avrupa dillerinde çekimli bir fiil vardır; Türkçede mastar «demek» yüklem olur. «Ne demek» başa geçmez, sonda durur.
   es: «Qué» ardından hemen fiil gelir; bu da özneyi, «esta palabra» sözünü sona iter.
   de: «Bedeutet» bir kelimenin anlamı içindir. Bir kişinin ne demek istediği "meinen" ile sorulur.
   fr: Fransızcada kelime bir şey "demek ister". «Veut dire» ikilisi birlikte "anlamına gelir" demektir.
@@ -96,20 +96,20 @@ can-repeat:
   tr: «Tekrar», "etmek" ile fiil olur; «-ebil-» eki de bu yardımcıya gelir. Bazı dillerin eklediği "onu" söylenmez.
   es: 'Nesne «-lo» mastara bitişik yazılır. Başa da gelebilir: "¿lo puede repetir?".'
   de: «Können» asıl fiili sona yollar. «Wiederholen», «wieder-» (yeniden) ile «-holen» (alıp getirmek) parçalarından oluşur.
-  fr: Neyi kaçırdığınız belliyse «répéter» nesne istemez. Yalnızca "pardon ?" demek de aynı işi görür.
+  fr: Neyi kaçırdığınız belliyse «répéter» nesne istemez. Kısaca "pardon ?" demek de aynı işi görür.
   it: İki kelime yeter. «Può» kibar "siz"i içinde taşır; arkadaşa "puoi" denir.
-  pt: Brezilyalılar belli olan nesneyi söylemez. Çoğu kez «você» de düşer; geriye «pode repetir» kalır.
+  pt: Brezilyalılar belli olan nesneyi çoğu kez söylemez. Çoğu kez «você» de düşer; geriye «pode repetir» kalır.
   ja: Tekrar etmek, "bir daha söylemek"tir. «もらえます», bunu bir iyilik olarak alıp alamayacağınızı sorar.
 learning-spanish:
   from: ca4a93
   labels: ben | öğrenmek | İspanyolca
   keywords: dil kursu, ders, çalışmak, yeni başladım, pratik
   en: «I'm learning», "öğreniyorum" gibi, tam şu anda ders çalışmasanız da bu aylardaki uğraşınızı anlatır.
-  tr: 'Avrupa dillerinde halkın sıfatı dilin de adıdır. Türkçe ise «-ca» ekiyle ayrı bir kelime yapar: «İspanyolca».'
+  tr: 'İngilizcede "Spanish" hem "İspanyol" sıfatı hem de dilin adıdır. Türkçe ise «-ca» ekiyle ayrı bir kelime yapar: «İspanyolca».'
   es: «Estoy» ile «-iendo», "-yorum" ekinin işini görür. Birkaç ülkede bu dile "castellano" da denir.
   de: Düz şimdiki zaman yeter. "Ich studiere Spanisch" deseniz üniversitede İspanyolca okuduğunuz anlaşılırdı.
   fr: Öğrenilen dil artikel alır; burada «l'». Dilin adı küçük harfle yazılır.
-  it: Dil adı artikel alır; s ve bir ünsüzle başlayan kelimeden önce bu artikel "il" değil, «lo» olur.
+  it: Dil adı burada artikel alır; s ve bir ünsüzle başlayan kelimeden önce bu artikel "il" değil, «lo» olur.
   pt: Brezilya'da süren eylem «-ndo» ile gösterilir. Portekiz'de "estou a aprender" denir.
   ja: «スペイン語», "İspanya" ile "dil" kelimelerinden oluşur. Fiil, «勉強» (ders çalışma) ismine "ediyorum" eklenerek kurulur.
 how-old:
@@ -117,8 +117,8 @@ how-old:
   labels: ne kadar | yaşlı | olmak | sen
   keywords: yaş, yaşın kaç, doğum günü, genç, kaç doğumlusun
   glosses: have = sahip | you-have = sahipsin | are = -sin
-  en: «Old» (yaşlı) yalnızca ölçüyü adlandırır; küçük bir çocuğa da böyle sorulur.
-  tr: 'Başka dillerde yıllara sahip olunur ya da ne kadar yaşlı olunduğu sorulur. Türkçe bulunma ekini kullanır: «yaşındasın». «Kaç» sayının yerini tutar.'
+  en: «Old» (yaşlı) burada yaşlılığı değil, yaşı sorar; küçük bir çocuğa da böyle sorulur.
+  tr: 'İspanyolcada yıllara sahip olunur; İngilizcede ne kadar yaşlı olunduğu sorulur. Türkçe bulunma ekini kullanır: «yaşındasın». «Kaç» sayının yerini tutar.'
   es: 'Yıllar, sahip olunan bir şeydir. Yanıtta da aynı fiil kullanılır: "tengo veinte años" (yirmi yaşındayım).'
   de: Almanca, İngilizce gibi "ne kadar yaşlısın?" diye sorar. Yanıt "ich bin zwanzig" (yirmiyim) olur.
   fr: 'Yaşa sahip olunur; samimi dilde soru sona gelir. Yanıtta "ans" (yıl) söylenmelidir: "j''ai vingt ans".'
@@ -143,8 +143,8 @@ where-you-live:
   labels: nerede | sen | oturmak (yaşamak)
   keywords: ev, adres, mahalle, semt, yaşıyorsun, ikamet
   glosses: ja/どこ = nere
-  en: «Live» hem bir yerde oturmayı hem hayatta olmayı anlatır; birçok dil bu ikisini ayırır.
-  tr: 'Öteki diller "yaşamak" ya da "ikamet etmek" der. Türkçe ise sandalyede oturmakla aynı fiili kullanır: «oturuyorsun».'
+  en: «Live» hem bir yerde oturmayı hem hayatta olmayı anlatır; Almanca ve Fransızca burada oturmaya özgü bir fiil kullanır.
+  tr: 'İngilizce ve İspanyolca "yaşamak" der. Türkçe ise sandalyede oturmakla aynı fiili kullanır: «oturuyorsun».'
   es: «Dónde» soru sorduğu için vurgu işareti alır. Arjantin'de fiil "vivís" olur.
   de: «Wohnst», "oturmak" gibi adresle ilgilidir. "Leben" ise hayatta olmayı da içeren geniş anlamda yaşamaktır.
   fr: Samimi Fransızcada «où» sonda, yanıtın geleceği yerde kalır. İşaretsiz "ou", "ya da" demektir.
@@ -157,10 +157,10 @@ like-reading:
   keywords: kitap, hobi, hoşlanmak, boş zaman, ilgi alanı
   glosses: pt/gosto = hoşlanmak | pt/de = -den
   en: «-ing», "-ma" eki gibi fiili bir uğraşın adına çevirir. "I like to read" de hemen hemen aynı anlamdadır.
-  tr: «-ma-» fiili isim, «-yı» da nesne yapar; birçok dil yalın mastarla yetinir. Hoşlanmak ile sevmek için tek fiil yeter.
+  tr: «-ma-» fiili isim, «-yı» da nesne yapar; İspanyolca, Fransızca ve İtalyanca yalın mastarla yetinir. Hoşlanmak ile sevmek için tek fiil yeter.
   es: '"Okumak hoşuma gider" sözündeki gibi özne okumaktır. Fiil bu yüzden "gusto" değil, «gusta» olur.'
   de: '"Sevmek" fiili gerekmez. Yapmaktan hoşlandığınız işe «gern» (seve seve) eklemeniz yeter.'
-  fr: «Aime», bir uğraştan önce yalnızca hoşlanmayı, bir kişiden önce aşkı anlatır.
+  fr: «Aime», bir uğraştan önce hoşlanmayı, bir kişiden önce sevgiyi ya da aşkı anlatır.
   it: Okumak "hoşunuza gider". «Leggere» gibi bir mastarla «piace» tekil kalır.
   pt: «Gosto», "-den hoşlanmak" gibi, isim de olsa fiil de olsa sevilen şeyden önce «de» ister.
   ja: Cümlede fiil yoktur. «好き», "sevilen" anlamında bir sıfattır; «読書» ise kitap okuma demektir.
@@ -169,10 +169,10 @@ play-guitar:
   labels: ben | çalmak | artikel | gitar
   keywords: müzik, enstrüman, çalgı, hobi, müzisyen, grup
   glosses: en/play = oynamak | de/spiele = oynamak | fr/joue = oynamak
-  en: «The» belli bir gitarı göstermez. Çalgı adları bu artikeli alabilir; spor adları hiç almaz.
+  en: «The» belli bir gitarı göstermez. Çalgı adları bu artikeli alabilir; spor adları "play" ardından almaz.
   tr: İngilizce, Almanca ve Fransızcada çalgı da oyun gibi "oynanır". Türkçe ise zil ve hırsızlık için de kullandığı "çalmak" fiilini seçer.
   es: '«Toco», "dokunuyorum" anlamına da gelir. Türkçedeki gibi oyun ve spor için ayrı bir fiil vardır: "jugar".'
-  de: Çalgı adı artikel almaz. «Spiele» müzik, oyun ve oyunculuk için aynı biçimde kullanılır.
+  de: Çalgı adı burada artikel almaz. «Spiele» müzik, oyun ve oyunculuk için aynı biçimde kullanılır.
   fr: Çalmak ile oynamak aynı fiildir; çalgıdan önce «de», oyun ya da spordan önce "à" gelir.
   it: Çalgıdan "ses çıkarırsınız". «Suono» isim olarak da "ses" demektir; oyunlar için "giocare" kullanılır.
   pt: Brezilya'da «violão» akustik gitar, "guitarra" elektro gitardır. «Toco», "dokunuyorum" anlamına da gelir.
@@ -182,11 +182,11 @@ weekend-how:
   labels: nasıl | idi | senin | hafta | son
   keywords: cumartesi, pazar, nasıl geçti, tatil, neler yaptın
   en: «How was» bir döküm değil, kısa bir değerlendirme bekler. "Good, thanks" (iyiydi, sağ ol) tam bir yanıttır.
-  tr: Avrupa dillerinde ayrı bir fiil olan "idi", burada «-dı» ekidir ve doğrudan soru kelimesi "nasıl" üzerine gelir.
+  tr: Buradaki Avrupa dillerinde ayrı bir fiil olan "idi", Türkçede «-dı» ekidir ve doğrudan soru kelimesi "nasıl" üzerine gelir.
   es: «Fin de semana» sözünde sıra Türkçenin tersidir; arkadaşlar kısaca "finde" der. İspanya'da söze "qué tal" ile başlamak yeğlenir.
   de: «War», "idi" demektir. Birleşik kelime, "Woche" (hafta) ile "Ende" (son) arasına bir n alır.
   fr: Samimi Fransızca önce "nasıldı" diye sorar, özneyi sonra söyler. «Week-end» İngilizceden alınmıştır.
-  it: İtalyanca hafta sonunun nasıl "gittiğini" sorar; kimin olduğu bellidir. İtalyanca karşılığı "fine settimana"dır.
+  it: İtalyanca hafta sonunun nasıl "gittiğini" sorar; kimin olduğu bellidir. «Weekend» yerine "fine settimana" da denir.
   pt: «Foi» hem "olmak" hem "gitmek" fiilinin geçmişidir; soru aynı anda "nasıldı" ve "nasıl gitti" demektir.
   ja: «週末», "hafta" ve "son" karakterleriyle yazılır. «だった», "deshita" (idi) kelimesinin samimi biçimidir.
 have-cat:
@@ -194,8 +194,8 @@ have-cat:
   labels: ben | sahip olmak | bir | kedi
   keywords: evcil hayvan, yavru kedi, beslemek, pisi, sahiplenmek
   glosses: I-have = sahibim | it/Ho = sahibim
-  en: '"Kedim var" yerine «have» (sahip olmak) kullanılır; sayılabilen tekil isim «a» ister. İngilizler çoğu kez "I''ve got a cat" der.'
-  tr: Avrupa dillerinde özne siz olursunuz ve kediye "sahip olursunuz". Türkçede özne kedidir; siz yalnızca «-m» ekindesiniz.
+  en: '"Kedim var" yerine «have» (sahip olmak) kullanılır; tek bir kediden söz edildiği için «a» gerekir. İngilizler çoğu kez "I''ve got a cat" der.'
+  tr: Buradaki Avrupa dillerinde özne siz olursunuz ve kediye "sahip olursunuz". Türkçede özne kedidir; siz yalnızca «-m» ekindesiniz.
   es: «Un gato» erkek kedi ya da genel olarak kedidir. Dişiyse "una gata" deyin.
   de: Genel kelime «Katze» dişildir. Erkek kediye "Kater" denir; bu, "akşamdan kalmalık" anlamına da gelir.
   fr: «Chat» kelimesindeki t okunmaz. "Dans la gorge" (boğazımda) eklerseniz sesinizin kısıldığını söylemiş olursunuz.
@@ -208,7 +208,7 @@ your-number:
   keywords: telefon, cep, iletişim, aramak, mesaj atmak
   glosses: me = bana | pass = uzat | en/Give = ver | de/Gib = ver | fr/Donne = ver
   en: Fiilin hemen ardındaki «me», edat almadan "bana" demektir. Tek başına «number», telefon numarası diye anlaşılır.
-  tr: Avrupa dillerinde ayrı yazılan "senin", «numaranı» içindeki «-n-» ekidir; ardından «-ı» gelir. Emir «ver» sondadır.
+  tr: Buradaki Avrupa dillerinde ayrı yazılan "senin", «numaranı» içindeki «-n-» ekidir; ardından «-ı» gelir. Emir «ver» sondadır.
   es: «-me» emre bitişik yazılır. İşaretsiz «tu» "senin", işaretli "tú" ise "sen" demektir.
   de: '"Geben" fiilinin ünlüsü emirde değişir: «gib». «Nummer» ile "Zahl" arasındaki fark, numara ile sayı arasındaki gibidir.'
   fr: Emirden sonra "me", «moi» olur ve kısa çizgiyle bağlanır. Miktar bildiren sayıya «numéro» değil, "nombre" denir.
@@ -221,7 +221,7 @@ know-each-other:
   keywords: tanışmak, tanıştırmak, tanıdık, arkadaş, tanıştınız mı
   glosses: ja/お知り合い = HON-tanıdık | ja/です = -dir
   en: «You» hem "sen" hem "siz"dir; birden çok kişiye sorduğunuzu yalnızca «each other» gösterir.
-  tr: 'Avrupa dillerinde ayrı bir söz olan "birbirini", Türkçede tek harftir: «-ş-», "tanımak" fiilini "tanışmak" yapar.'
+  tr: 'İngilizcedeki "each other" (birbirini) sözünün işini burada tek harf görür: «-ş-», "tanımak" fiilini "tanışmak" yapar.'
   es: «Se», çoğul fiille "birbirini" anlamına gelebilir. İspanya'da arkadaşlara "¿os conocéis?" diye sorulur.
   de: «Sich» hem "kendinizi" hem "birbirinizi" demektir. «Kennen» ile "wissen" farkı, tanımak ile bilmek farkı gibidir.
   fr: Kelimenin yinelenmesi hata değildir. İlk «vous» öznedir, ikincisi "birbirinizi" demektir.
@@ -233,7 +233,7 @@ favorite-movie:
   labels: ne | olmak | senin | en sevilen | film
   keywords: favori, sinema, en iyi, beğenmek, gözde
   en: «Favorite» zaten "en sevilen" demektir; ayrıca "en" istemez. İngilizler "favourite" yazar ve "film" demeyi yeğler.
-  tr: 'Avrupa dillerindeki tek sıfatın yerinde küçük bir yan cümle vardır: «en sevdiğin». "Senin" anlamı da onun içindedir.'
+  tr: 'Buradaki Avrupa dillerindeki tek sıfatın yerinde küçük bir yan cümle vardır: «en sevdiğin». "Senin" anlamı da onun içindedir.'
   es: «Cuál» (hangisi) birçok şey arasından birini seçtirir. "Qué es" bir tanım isterdi.
   de: '"Sevgili" kelimesinden gelen «Lieblings-», hemen her isme eklenip "en sevilen" anlamını verir.'
   fr: Kime sorarsanız sorun, «quel», «ton» ve «préféré» eril «film» kelimesine uyar.
@@ -246,7 +246,7 @@ cannot-dance:
   keywords: dans edemem, oynamak, parti, kulüp, düğün
   glosses: to = -mek | I-know = biliyorum
   en: Beceri anlatılırken «know» ardından «how» (nasıl) gerekir. Daha kısa olan "I can't dance" de aynı şeyi söyler.
-  tr: Öteki dillerin tek fiili Türkçede isimle yardımcı fiilden oluşur. «Etmeyi» bu sözü isimleştirip nesne yapar.
+  tr: İngilizcedeki "dance" fiilinin yerinde bir isimle yardımcı fiil vardır. «Etmeyi» bu sözü isimleştirip nesne yapar.
   es: «Sé» ile mastar, Türkçedeki gibi "yapmayı bilmek" demektir. "No puedo bailar" bir engeliniz olduğunu anlatırdı.
   de: «Kann» öğrenilmiş beceriler için de kullanılır; cümle hem "bilmiyorum" hem "şu an edemem" demek olabilir.
   fr: «Sais» (biliyorum) ardından doğrudan mastar gelir. Olumsuzluk yalnızca ilk fiili sarar.
@@ -257,10 +257,10 @@ city-beautiful:
   from: 6e6e3f
   labels: bu | şehir | olmak | güzel
   keywords: kent, harika, muhteşem, iltifat, gezi
-  en: İngilizcede de Türkçedeki gibi isimlerin cinsiyeti yoktur; «this» ve «beautiful» hiç değişmez.
-  tr: '"Olmak" fiili gerekmez. Başka diller daha güçlü bir sıfat seçerken Türkçe «güzel» kelimesini «çok» ile pekiştirir.'
+  en: İngilizcede de Türkçedeki gibi isimlerin cinsiyeti yoktur; «this» ve «beautiful» cinsiyete göre değişmez.
+  tr: '"Olmak" fiili gerekmez. Almanca ve Portekizce daha güçlü bir sıfat seçerken Türkçe «güzel» kelimesini «çok» ile pekiştirir.'
   es: «-dad» ile biten isimler dişildir; «esta» ve «hermosa» buna uyar. «Es», güzelliği kalıcı bir nitelik olarak sunar.
-  de: «Wunder-» (mucize), tek başına yalnızca "hoş" da olabilen «-schön» sıfatını pekiştirir. «Ist» ardından sıfat ek almaz.
+  de: «Wunder-» (mucize), «-schön» (güzel) sıfatını pekiştirir. «Ist» ardından sıfat, cinsiyet eki almaz.
   fr: «Belle», "beau" sıfatının dişilidir ve «ville» kelimesine uyar. Aynı isim kasaba için de şehir için de kullanılır.
   it: «-issima», "çok" demektir; İtalyanlar överken bunu bol bol kullanır. «Città» kelimesinde vurgu son ünlüdedir.
   pt: «Linda», "bonita" (güzel) kelimesinden daha güçlüdür. «Cidade» dişil olduğu için «-a» ile biter.
@@ -271,9 +271,9 @@ come-with-us:
   keywords: katılmak, davet, birlikte, beraber, sen de gel
   glosses: us = biz | en/Come = gel | es/Ven = gel | de/Komm = gel | fr/Viens = gel | it/Vieni = gel | pt/Vem = gel | ja/おいで = gel
   en: Edattan sonra "we", «us» olur. Dinleyen size katılacağı için, Türkçedeki gibi "go" değil «come» denir.
-  tr: Avrupa dillerindeki edatın yerinde «-le» eki vardır; zamir ondan önce "bizim" olur. Fiil de başta değil, sondadır.
+  tr: Buradaki Avrupa dillerindeki edatın yerinde «-le» eki vardır; zamir ondan önce "bizim" olur. Fiil de başta değil, sondadır.
   es: «Nosotros» edattan sonra da değişmez. Yalnızca kadınlardan oluşan bir grup "nosotras" der.
-  de: «Mit», «uns» olmadan da kullanılabilir. Yalnızca «komm mit», "sen de gel" demektir.
+  de: «Mit», «uns» olmadan da kullanılabilir. Tek başına «komm mit», "sen de gel" demektir.
   fr: Arkadaşlar "biz" yerine çoğu kez "on" der; ama «avec» gibi bir edattan sonra «nous» gerekir.
   it: «Vieni», "geliyorsun" da demektir; ses yükselirse cümle "bizimle geliyor musun?" sorusuna döner.
   pt: «A gente» (insanlar), Brezilya'da gündelik "biz"dir. Resmî dilde "bizimle" için "conosco" denir.
@@ -284,7 +284,7 @@ who-won:
   keywords: skor, sonuç, galip, futbol, yendi, spor
   glosses: de:won = kazanmış | fr:won = kazanmış | it:won = kazanmış
   en: Soru kelimesi öznenin kendisiyse "did" gerekmez. «Won», "one" (bir) ile aynı okunur.
-  tr: Avrupa dillerinde başa gelen «kim», vurgu yeri olan fiilin önünde durur. «Maçı» kelimesinin eki artikelin işini görür.
+  tr: Buradaki Avrupa dillerinde soru kelimesi baştadır; Türkçede «kim», vurgu yeri olan fiilin önünde durur. «Maçı» kelimesinin eki artikelin işini görür.
   es: Spor maçı «partido», iskambil ya da satranç oyunu "partida"dır. «Ganó», "kazandı" gibi para için de kullanılır.
   de: «Wer», "kim" demektir. «Hat» ile «gewonnen» nesnenin çevresinde bir çerçeve kurar.
   fr: 'Konuşma dilinde geçmiş zaman yardımcı fiille kurulur: «a gagné». Tek bir karşılaşmaya "jeu" değil, «match» denir.'
@@ -296,10 +296,10 @@ what-studying:
   labels: ne | sen | okumak (öğrenim)
   keywords: üniversite, bölüm, öğrenci, fakülte, eğitim
   glosses: are = -sin
-  en: «You» fiili ikiye böler. Bir öğrenciye sorulduğunda bu akşamki ödevi değil, bölümü sorar.
-  tr: Öteki diller öğrenim için ayrı bir fiil kullanır. Türkçede «okuyorsun» hem bölümü hem eldeki kitabı sorabilir.
+  en: «You» fiili ikiye böler. Bir öğrenciye sorulduğunda bu soru çoğu kez bölümü öğrenmek içindir.
+  tr: İngilizce ve Almanca burada öğrenim için ayrı bir fiil kullanır. Türkçede «okuyorsun» hem bölümü hem eldeki kitabı sorabilir.
   es: 'Düz şimdiki zaman kişinin alanını sorar. İspanyolca, "istasyon" kelimesindeki gibi baştaki st önüne bir ünlü koyar: «estudias».'
-  de: «Studierst» yalnızca yükseköğrenim içindir. Ders çalışmak ve sınava hazırlanmak "lernen" ile söylenir.
+  de: «Studierst» burada yükseköğrenimi sorar. Ders çalışmak ve sınava hazırlanmak "lernen" ile söylenir.
   fr: «Est-ce que», soru eki gibi soruyu belli eder; böylece «tu étudies» olağan sırasını korur.
   it: '"Studiare" fiilinin gövdesi zaten i ile biter; bu yüzden «studi», "sen" için ikinci bir i almaz.'
   pt: '«O que», iki kelimelik bir "ne"dir. Konuşurken sona da gidebilir: "você estuda o quê?".'
@@ -309,23 +309,23 @@ used-to-soccer:
   labels: ben | eskiden | oynamak | futbol
   keywords: top oynamak, spor, geçmiş, hobi, takım, halı saha
   glosses: to = -mek | de:played = oynamış
-  en: «Used to», "-rdı" gibi bitmiş bir alışkanlığı anlatır. Yalnızca geçmişte kullanılır; "kullanmak" fiiliyle anlamca ilgisi yoktur.
+  en: «Used to», "-rdı" gibi bitmiş bir alışkanlığı anlatır. Bu anlamda yalnızca geçmiş için kullanılır; "kullanmak" fiiliyle anlamca ilgisi yoktur.
   tr: «-rdı-», geniş zamanla geçmişi birleştirerek eski alışkanlığı anlatır; Almancada böyle bir biçim yoktur. «Eskiden» bunu pekiştirir.
   es: «-aba», "-rdı" gibi geçmişteki alışkanlığı, «antes» ise bittiğini gösterir. İspanya ve Arjantin'de "jugaba al fútbol" denir.
   de: Almancada "-rdı" gibi bir biçim yoktur; işi «früher» (eskiden) görür. O başta olunca «ich», «habe» arkasına geçer.
   fr: «Jouais», "oynardım" gibi geçmişteki alışkanlıkların zamanıdır. «Foot», "football" kelimesinin gündelik kısasıdır.
   it: Futbola «calcio», yani "tekme" denir. Fiildeki «-av-», bunu düzenli olarak yaptığınızı gösterir.
   pt: «Jogava» alışkanlığı anlatır; tek bir maç için "joguei" denirdi. Brezilyalılar "jogar bola" (top oynamak) da der.
-  ja: Japoncada futbol oynanmaz, "yapılır". «昔» eski çağlar da olabilir, kendi okul yıllarınız da.
+  ja: Japoncada futbol "yapılır". «昔» eski çağlar da olabilir, kendi okul yıllarınız da.
 you-are-right:
   from: 58c57d
   labels: sen | olmak | haklı
   keywords: doğru, katılıyorum, aynen, kesinlikle, hakkın var
   glosses: have = sahip | you-have = sahipsin | de/recht = hak
-  en: «Right» burada yalnızca sözü değil, kişiyi niteler. «You're», "your" (senin) ile aynı okunur.
-  tr: Birçok dil "hakkın var" ya da "aklın var" der. Türkçede "hak", «-lı-» ve «-sın» tek kelimede birleşir; fiil gerekmez.
-  es: Haklı olmak, akla sahip olmaktır. "Yerden göğe haklısın" demek için "tienes toda la razón" deyin.
-  de: Almancada "hakkın var" denir. "Richtig" doğru yanıt içindir; yanıtı veren kişi için kullanılmaz.
+  en: «Right» burada kişiyi niteler. «You're», "your" (senin) ile aynı okunur.
+  tr: Almanca "hakkın var", Fransızca "aklın var" der. Türkçede "hak", «-lı-» ve «-sın» tek kelimede birleşir; fiil gerekmez.
+  es: Haklı olmak, "akla sahip olmak" diye söylenir. "Yerden göğe haklısın" demek için "tienes toda la razón" deyin.
+  de: Almancada "hakkın var" denir. "Richtig" doğru yanıt içindir; "haklısın" anlamında "du bist richtig" denmez.
   fr: 'Akla sahip olunur ve artikel kullanılmaz. Haksız olmak da böyle kurulur: "tu as tort".'
   it: Haklı kişi «ragione» (akıl) sahibidir. Doğru yanıt için ise "giusta" denir.
   pt: «Tem razão», "aklın var" demektir. Brezilyalılar "você está certo" da der; kadına "certa" denir.
@@ -336,11 +336,11 @@ only-joking:
   keywords: şakaydı, takılmak, dalga geçmek, ciddi değilim, espri
   glosses: ja/冗談 = şaka
   en: «Only», fiilin iki parçası arasına girer. Amerikalılar çoğu kez kısaca "just kidding" der.
-  tr: Birçok dilde tek fiil varken Türkçede şaka "yapılır". Onların yardımcı fiille kurduğu zamanı «-ıyordu-» ekleri verir.
+  tr: İngilizcede tek fiil varken Türkçede şaka "yapılır". İngilizcenin yardımcı fiille kurduğu zamanı «-ıyordu-» ekleri verir.
   es: «Bromeando», "broma" (şaka) kelimesinden gelir. Anlatılan fıkraya ise "chiste" denir.
-  de: Türkçedeki gibi şaka "yapılır"; sözde alay yoktur. Kısaca yalnızca «Spaß» demek de "şaka" anlamına gelir.
+  de: Türkçedeki gibi şaka "yapılır"; sözde alay yoktur. Kısaca «Spaß» demek de "şaka" anlamına gelir.
   fr: Fransızca sona «c'est tout» (hepsi bu) ekler. «-ais» eki "-yordum" anlamını verir.
-  it: «Scherzando», müzikte "şakacı bir havayla" demek olan terimle aynı kelimedir. Yalnızca "scherzavo" da denebilir.
+  it: «Scherzando», müzikte "şakacı bir havayla" demek olan terimle aynı kelimedir. Kısaca "scherzavo" da denebilir.
   pt: «Brincando», çocukların oyun oynaması için de kullanılır. Konuşurken «estava» kısalıp "tava" olur.
   ja: Konuşan cümleden çıkar; bunun yalnızca bir şaka olduğu söylenir. «よ», inanmış olan kişiye bunu vurgular.
 how-pronounce:
@@ -349,7 +349,7 @@ how-pronounce:
   keywords: telaffuz, okunuş, söyleniş, aksan, ses
   glosses: one = insan
   en: 'Edilgen yapı, Türkçedeki gibi kimin söylediğini belirtmez. Fiilin isim biçimi bir o eksik yazılır: "pronunciation".'
-  tr: Öteki diller nasıl söylendiğini, Türkçe nasıl okunduğunu sorar. Onların ayrı kelimeyle kurduğu edilgenlik «-n-» ekindedir.
+  tr: İngilizce nasıl telaffuz edildiğini, Türkçe nasıl okunduğunu sorar. İngilizcenin yardımcı fiille kurduğu edilgenlik «-n-» ekindedir.
   es: Kelime "kendini telaffuz eder". «Se», edilgen ek gibi, yapanı anmadan konuşmanın olağan yoludur.
   de: Telaffuz etmek "dışarı konuşmak"tır; «aus» ayrılıp sona gider. «Man» genel olarak insanlar demektir.
   fr: Dönüşlü «se prononce», edilgenin yerini tutar. «Ça», gösterdiğiniz kelimedir.
@@ -362,7 +362,7 @@ come-often:
   keywords: müdavim, flört, tanışma, bar, sık sık
   glosses: ja/ここ = bura
   en: Geniş zaman alışkanlığı sorar. Bu soru aynı zamanda ünlü bir tanışma klişesidir.
-  tr: 'Türkçe yönü ekle ayırır: "burada" değil, «buraya»; birçok dilde ikisi aynı kelimedir. «-ir» alışkanlığı gösterir.'
+  tr: 'Türkçe yönü ekle ayırır: "burada" değil, «buraya»; İngilizce ve Fransızcada ikisi aynı kelimedir. «-ir» alışkanlığı gösterir.'
   es: Aslında "izlenmiş" demek olan «seguido», Latin Amerika'da "sık" anlamındadır. İspanya'da "a menudo" denir.
   de: Hareket fiili «hierher» (buraya) ister. Yalın "hier" ise "burada" demektir.
   fr: «Souvent» fiilin hemen ardına, yerden önce gelir. Soru için sesi yükseltmek yeter.
@@ -375,11 +375,11 @@ beer-on-me:
   keywords: içki, benden, ikram, bar, hesap benden
   glosses: en/buy = satın-almak
   en: «'ll», o anda yapılan bir teklifi gösterir. «Buy» (satın almak) fiilinin hemen ardındaki «you», "sana" demektir.
-  tr: Avrupa dilleri "satın almak", "sunmak" ya da "ödemek" der; Türkçede bu iş için "ısmarlamak" vardır. Teklifi «-yayım» eki yapar.
+  tr: İngilizce "satın almak", Fransızca "sunmak", Portekizce "ödemek" der; Türkçede bu iş için "ısmarlamak" vardır. Teklifi «-yayım» eki yapar.
   es: 'Birini "davet etmek", hesabını ödemektir. İspanya''da bir edat eklenir: "te invito a una cerveza".'
   de: Ismarlamak, "dışarı vermek"tir. "Ausgeben" fiili ikiye ayrılır; «aus» sona kadar bekler.
   fr: «Offre» hediye etmek demektir; kimin ödeyeceği bellidir. Arkadaşlar "je te paie une bière" de der.
-  it: İçki satın alınmaz, "ikram edilir". Kasada "offro io", "benden" demektir.
+  it: Ismarlamak, "ikram etmek" fiiliyle söylenir. Kasada "offro io", "benden" demektir.
   pt: Birine bira "ödersiniz", hem de şimdiki zamanla. Brezilyalılar "você" dedikleri kişiye de «te» der.
   ja: «おごる», tam olarak "ısmarlamak" demektir. «ビール» kelimesinin ünlüsünü uzatın; kısa "biru" binadır.
 dont-know-either:
@@ -388,9 +388,9 @@ dont-know-either:
   keywords: fikrim yok, bilmem, emin değilim, haberim yok, bilgim yok
   glosses: ja/知らない = bilmez
   en: Olumsuz cümlede "too" (de) yerini «either» kelimesine bırakır; o da sonda durur.
-  tr: Birçok dil olumsuz cümlede başka bir kelimeye geçer; Türkçede «de» değişmez. Ardına geleceği bir kelime gerektiği için «ben» söylenir.
+  tr: İngilizce ve İspanyolca olumsuz cümlede başka bir kelimeye geçer; Türkçede «de» değişmez. Ardına geleceği bir kelime gerektiği için «ben» söylenir.
   es: «Tampoco» hem olumsuzluğu hem "de" anlamını taşır. Fiilden önce gelince ayrıca "no" eklenmez.
-  de: Almanca, Türkçe gibi yalnızca «auch nicht» (de değil) der. «Weiß», "beyaz" kelimesiyle aynı yazılır.
+  de: 'Almanca, Türkçe gibi "de" ile olumsuzluğu birlikte kullanır: «auch nicht». «Weiß», "beyaz" kelimesiyle aynı yazılır.'
   fr: Olumsuz cümlede "aussi" (de) yerine «non plus» gelir. Kısa yanıt "moi non plus" (ben de) olur.
   it: '«Io» vurgu için sona geçer. İtalyanca olumsuzluğu ikiler: hem «non» hem "neanche" kullanılır.'
   pt: «Também não», "de değil" demektir. Fiili atarsanız olumsuz bir söze verilen "ben de" yanıtı kalır.
@@ -413,9 +413,9 @@ dont-speak-german:
   labels: ben | -me (olumsuzluk) | konuşmak (dil) | Almanca
   keywords: dil, konuşamıyorum, anlamıyorum, yabancıyım, Almancam yok
   en: '"Not", «speak» fiilini tek başına olumsuz yapamaz; yardımcı "do" fiiline yaslanır ve ikisi «don''t» diye kısalır.'
-  tr: Öteki diller "konuşmuyorum" der; Türkçede bu bir tercih gibi duyulabileceği için «bilmiyorum» denir.
+  tr: İngilizce ve Almanca "konuşmuyorum" der; Türkçede bu bir tercih gibi duyulabileceği için «bilmiyorum» denir.
   es: «No» doğrudan fiilin önüne gelir. «Hablo» kelimesindeki h okunmaz; «alemán» küçük harfle yazılır.
-  de: Almanca olumsuzluğu fiile değil, isme koyar. «Kein», "nicht" kelimesinin yerini alır.
+  de: Almanca burada olumsuzluğu fiile değil, isme koyar. «Kein», "nicht" kelimesinin yerini alır.
   fr: «Ne» ile «pas» fiili sarar. «Parle» ardından dil adı artikel istemez.
   it: Ülkenin adı "Germania"dır ama dili «tedesco» olur; bu kelime "Deutsch" ile uzaktan akrabadır.
   pt: «Não» hem "hayır" hem "değil" demektir ve fiilden önce gelir. «Alemão» ile uyaklıdır; ikisi de genizden söylenen «-ão» ile biter.
@@ -426,7 +426,7 @@ say-in-english:
   keywords: çeviri, çevirmek, İngilizcesi ne, karşılığı, kelime
   glosses: one = insan
   en: «You» burada dinleyen değil, genel olarak insanlardır. Bu soruda «say» ile "ne" değil, «how» (nasıl) kullanılır.
-  tr: «Söylenir» içindeki «-n-» söyleyeni siler; Avrupa dilleri bunun için bir zamir kullanır. «Nasıl» başta değil, fiilin önündedir.
+  tr: «Söylenir» içindeki «-n-» söyleyeni siler; İngilizce burada "you", Almanca "man" zamirini kullanır. «Nasıl» başta değil, fiilin önündedir.
   es: «Se dice» (kendini söyler), "söylenir" demektir. Sormak istediğiniz kelimeyi «esto» yerine koyun.
   de: 'Bir dilin "üzerinde" söylenir: «auf». «Man» genel olarak insanlardır; "Mann" (adam) ile karıştırmayın.'
   fr: «On» genel olarak insanlardır ve soruda fiilden sonra gelir. «Dit» kelimesinin genellikle okunmayan t'si onun önünde okunur.

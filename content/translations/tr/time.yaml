@@ -4,8 +4,8 @@ what-time:
   keywords: zaman, saati sormak, saatiniz kaç, vakit, kol saati
   glosses: en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | de/Wie = ne-kadar
   en: «It» hiçbir şeyi göstermez. «Time» hem saatin kaç olduğu hem de genel olarak zaman için kullanılır.
-  tr: Birçok dil "hangi saat" diye sorar; Türkçe sayıyı sorar ve fiil istemez. Sıra ters olsa, "kaç saat" süreyi sorardı.
-  es: Saat için "tiempo" değil, her zaman «hora» denir. Soru tekildir ama yanıtların çoğu çoğul "son las" ile başlar.
+  tr: İspanyolca ve Fransızca "hangi saat" diye sorar; Türkçe sayıyı sorar ve fiil istemez. Sıra ters olsa, "kaç saat" süreyi sorardı.
+  es: Saat için "tiempo" değil, «hora» denir. Soru tekildir ama yanıtların çoğu çoğul "son las" ile başlar.
   de: Almanca, sabahın köründe bile "ne kadar geç?" diye sorar. "Wie viel Uhr ist es?" (saat kaç?) da olur.
   fr: Saat «heure» ile sorulur. "Quel temps" deseniz havayı sormuş olurdunuz.
   it: İtalyanca çoğulla, "hangi saatler" diye sorar. Tekil "che ora è?" de doğrudur.
@@ -17,7 +17,7 @@ no-time:
   keywords: zamanım yok, meşgulüm, acelem var, yoğunum, müsait değilim
   glosses: I-have = sahibim | it/ho = sahibim | not = değil
   en: «Time» burada artikel almaz. "I have no time" aynı anlamdadır ama biraz daha güçlüdür.
-  tr: Avrupa dilleri "sahip değilim" der. Türkçede olumsuzluğun tamamını «yok» taşır; siz yalnızca «-im» ekindesiniz.
+  tr: Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçede olumsuzluğun tamamını «yok» taşır; siz yalnızca «-im» ekindesiniz.
   es: «Tiempo» süre olarak zamandır; hava durumu da demektir. Saatin gösterdiği zaman "hora"dır.
   de: Artikelsiz isim genellikle "kein" ile olumsuz yapılır; burada dişil «keine». Meşgul olduğunuzu söylemenin olağan yolu da budur.
   fr: 'Fransızca artikel kullanır: bu iş için gereken zaman. Hızlı konuşmada "j''ai pas le temps" olur.'
@@ -30,7 +30,7 @@ back-in-five:
   keywords: hemen geliyorum, birazdan, bekle, geri gelmek, az sonra
   glosses: return = dönmek | future = geniş-zaman
   en: '«Be back» yolculuğu değil, sonucu söyler: dönmüş olmak. «In», şu andan ileriye doğru sayar.'
-  tr: Avrupa dilleri "beş dakika içinde" der; Türkçede süreyi yönelme eki «-ya» koyar. «-er-» de söze vaat havası verir.
+  tr: İngilizce ve Almanca "beş dakika içinde" der; Türkçede süreyi yönelme eki «-ya» koyar. «-er-» de söze vaat havası verir.
   es: Yakın gelecek için şimdiki zaman yeter. «Vuelvo», o'su vurguda ue olan "volver" fiilindendir.
   de: Almanca "dönmüş durumdayım" der; geleceği zaman sözü gösterir. Cümleyi «zurück» kapatır.
   fr: «Dans», beş dakika sonra demektir. "En cinq minutes" ise işin ne kadar sürdüğünü söylerdi.
@@ -42,8 +42,8 @@ half-past-three:
   labels: dolgu özne | olmak | buçuk | geçe | üç | saat
   keywords: üç otuz, 15.30, yarım, saat söylemek, öğleden sonra
   glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/half = yarım | es/media = yarım | de/halb = yarım | fr/demie = yarım | it/mezza = yarım | pt/meia = yarım
-  en: 'Yarım, saatten önce söylenir: üçü yarım geçe. "O''clock" hiç eklenmez. Amerikalılar daha çok "three thirty" der.'
-  tr: Öteki dillerde tek bir "yarım" vardır; Türkçe sayıdan sonra «buçuk» der. Araya "ve" ya da "geçe" de girmez.
+  en: 'Yarım, saatten önce söylenir: üçü yarım geçe. Burada "o''clock" eklenmez. Amerikalılar daha çok "three thirty" der.'
+  tr: 'İngilizce burada "yarım" der; Türkçede sayıdan sonra ayrı bir kelime kullanılır: «buçuk». Araya "ve" ya da "geçe" de girmez.'
   es: '"Horas" (saatler) söylenmeden anlaşıldığı için «son» ve «las» çoğuldur. Yarım, «y» (ve) ile eklenir.'
   de: Almanca sonraki saate doğru sayar. «Halb vier», dördün yarı yolu, yani dört buçuk değil üç buçuktur.
   fr: «Heures» atılamaz. Tarifelerde öğleden sonra için "quinze heures trente" (on beş otuz) denir.
@@ -55,8 +55,8 @@ how-long-takes:
   labels: ne kadar | uzun (süre) | o | sürmek
   keywords: süre, kaç dakika, kaç saat, yolculuk, zaman almak
   en: '«Long» (uzun) burada "zaman" demeden süreyi ölçer. İş, harcadığı dakikaları "alır": «take».'
-  tr: Birçok dil "ne kadar zaman" der. Türkçede «ne kadar» yeter; fiyatı değil süreyi sorduğunuzu «sürer» gösterir.
-  es: İspanyolca "ne kadar zaman" diye sorar. «Tarda» yalnızca zaman almayı anlatır ve "tarde" (geç) ile akrabadır.
+  tr: İspanyolca, Fransızca ve İtalyanca "ne kadar zaman" der. Türkçede «ne kadar» yeter; fiyatı değil süreyi sorduğunuzu «sürer» gösterir.
+  es: İspanyolca "ne kadar zaman" diye sorar. «Tarda», zaman almayı anlatır ve "tarde" (geç) ile akrabadır.
   de: Almanca burada "nehmen" (almak) kullanmaz. «Dauert», tam olarak "sürer" demektir.
   fr: «Combien» isimden önce «de» ister. «Prend», "zaman almak" sözündeki gibi sıradan "almak" fiilidir.
   it: «Ci vuole», "gerekir" demektir; öznesi zamandır. Birkaç saat için "ci vogliono" olur.
@@ -68,8 +68,8 @@ free-saturday:
   keywords: müsait misin, hafta sonu, plan, davet, işin var mı
   glosses: are = -sin | have = sahip
   en: Gün adları «on» alır; Amerikalılar bunu çoğu kez atar. «Free» burada planı olmayan demektir.
-  tr: Avrupa dillerinde kişi "serbest", Türkçede «boş» olur. Gün adı da edat ya da artikel istemez.
-  es: Gün adı edat değil, «el» artikelini alır. "Los sábados", "cumartesileri" demek olurdu.
+  tr: İngilizce, İspanyolca ve Fransızcada kişi "serbest", Türkçede «boş» olur. Gün adı da edat ya da artikel istemez.
+  es: Gün adı burada edat değil, «el» artikelini alır. "Los sábados", "cumartesileri" demek olurdu.
   de: Almanca "vaktin var mı?" diye sorar. "Hast du frei?", izinli olup olmadığınızı sorardı.
   fr: Yalın «samedi» bu cumartesidir. Artikelle "le samedi", "cumartesileri" demektir.
   it: Gün adı edatsız ve küçük harfle yazılır. «Libera» kadına, "libero" erkeğe söylenir.
@@ -81,7 +81,7 @@ what-day:
   keywords: tarih, hangi gün, takvim, hafta, ayın kaçı
   glosses: one = insan | en/it = dolgu-özne
   en: Bu, haftanın gününü sorar. Ayın kaçı olduğunu öğrenmek için "what's the date?" deyin.
-  tr: Avrupa dilleri "hangi gün" der; Türkçe günler arasından seçtirir. «Bugün» de "bu" ile "gün"ün birleşimidir.
+  tr: Buradaki Avrupa dilleri "hangi gün" der; Türkçe günler arasından seçtirir. «Bugün» de "bu" ile "gün"ün birleşimidir.
   es: «Día», a ile bitse de erildir. Yanıt haftanın günü de olabilir, tarih de.
   de: Almanca "hangi gün" diye sorar; «-er», eril «Tag» kelimesine uyar. "Welchen Tag haben wir?" de duyulur.
   fr: 'Kelimesi kelimesine "biz hangi günüz?" diye sorulur; «on» konuşma dilindeki "biz"dir. Yanıt da böyledir: "on est lundi".'
@@ -94,7 +94,7 @@ wait-moment:
   keywords: bir saniye, durun, biraz, hatta kalın, sabır
   glosses: you = siz | en/Wait = bekleyin | es/Espere = bekleyin | de/Warten = bekleyin | fr/Attendez = bekleyin | it/Aspetti = bekleyin | pt/Aguarde = bekleyin
   en: «Wait», süreden önce "for" istemez. "One moment, please" daha yumuşak bir biçimdir.
-  tr: Avrupa dilleri "bir an" ister; Türkçe «bir dakika» der ve bu tek başına da yeter. Emri «-yin» kibarlaştırır.
+  tr: Buradaki Avrupa dilleri "bir an" ister; Türkçe «bir dakika» der ve bu tek başına da yeter. Emri «-yin» kibarlaştırır.
   es: '"Esperar" hem beklemek hem ummaktır. Dostça bir "momentito", "bir dakikacık" gibi bekleyişi kısaltır.'
   de: «Bitte» rahatça ortada durur. Süre, nesne biçimini alır; «einen» bundandır.
   fr: «Attendez», "bekleyin" demektir. «Un instant», "un moment" sözünden daha kısa bir bekleyiş vadeder.
@@ -110,7 +110,7 @@ get-up-early:
   tr: Birkaç dil "kendimi kaldırırım" der; Türkçede yalın bir fiil yeter. Alışkanlığı «-ar-» gösterir.
   es: 'Kalkmak, kendini kaldırmaktır. Çok erken kalkmak için ayrıca tek bir fiil vardır: "madrugar".'
   de: '"Aufstehen" (kalkmak) ikiye ayrılır; iki zarf da «stehe» ile «auf» arasına sığar.'
-  fr: «Me lève», "kendimi kaldırırım" demektir. «Toujours» fiili izlemelidir; «je» ardına hiç gelmez.
+  fr: «Me lève», "kendimi kaldırırım" demektir. «Toujours» burada fiili izler; «je» ile fiilin arasına giremez.
   it: «Presto» burada "erken", başka yerde "yakında" ya da "çabuk" demektir. «Mi» olmazsa «alzo» başka bir şeyi kaldırmaktır.
   pt: 'Brezilya''da konuşurken «levanto» fiilinin dönüşlü zamiri çoğu kez düşer. Portekiz''de kalır: "levanto-me sempre cedo".'
   ja: «起きる» hem uyanmak hem kalkmaktır. «早く», "hayai" (erken) sıfatından yapılmış zarftır.
@@ -120,7 +120,7 @@ hurry-late:
   keywords: çabuk ol, hadi, geç kaldık, hızlı, oyalanma
   glosses: en/it's = -dir | de/es = dolgu-özne | fr/il = dolgu-özne | ja/急いで = acele-et
   en: «Up» yön değil, ivedilik katar. «It's late» saatle, "we're late" (geç kaldık) ise sizinle ilgilidir.
-  tr: Birkaç dilde acele etmek dönüşlü bir fiildir; Türkçede isimle «et» yeter. Saat de "geçtir" değil, geç "olmuştur".
+  tr: Birkaç dilde acele etmek dönüşlü bir fiildir; Türkçede isimle «et» yeter. Vakit için de "geçtir" değil, "geç oldu" denir.
   es: «Apúrate» Latin Amerika'da kullanılır; İspanya'da "date prisa" denir. «Tarde» isim olarak öğleden sonradır.
   de: Almancada "kendinizi" acele ettirirsiniz; «dich» atılamaz. Birkaç arkadaşa "beeilt euch" denir.
   fr: Fiil dönüşlüdür; bu yüzden «toi» ister. «Tard» saat içindir; geç kalan kişi "en retard" olur.
@@ -133,10 +133,10 @@ starts-at-eight:
   keywords: başlangıç saati, gösteri, program, akşam, etkinlik
   glosses: show = şov
   en: Programlı bir olay, ileride olsa da geniş zamanla söylenir. "O'clock" isteğe bağlıdır.
-  tr: Avrupa dillerindeki edatın yerinde, yer için de kullanılan «-de» vardır. "Saat" demek isteğe bağlıdır.
+  tr: Buradaki Avrupa dillerindeki edatın yerinde, yer için de kullanılan «-de» vardır. "Saat" demek isteğe bağlıdır.
   es: 'Saatler, "las horas" yerine geçen dişil çoğul «las» artikelini alır. Yalnızca saat bir tekildir: "a la una".'
   de: «Um» saatlerle "-de", başka yerde "çevresinde" demektir. «Uhr», "saat" gibi aletin de adıdır.
-  fr: Sayının ardından her zaman «heures» gelmelidir. Akşam gösterisinin afişinde "20 h" yazardı.
+  fr: Burada sayının ardından «heures» gelmelidir. Akşam gösterisinin afişinde "20 h" yazardı.
   it: «Alle», "a" ile "le" kaynaşmasıdır; "ore" (saatler) söylenmeden anlaşıldığı için çoğuldur.
   pt: Brezilya'da pop konseri «show», klasik konser "concerto" olur. «Às» üzerindeki işaret, edatla artikelin kaynaştığını gösterir.
   ja: «に», "-de" gibi saati izler. «始まります» "başlar", "hajimemasu" ise "başlatır" demektir.
@@ -146,7 +146,7 @@ arrived-hour-ago:
   keywords: vardım, ulaştım, varış, bekliyorum, evvel
   glosses: en:arrived = ulaştı | pt:arrived = vardım | ja:arrived = ulaştı
   en: «Ago», "önce" gibi süreden sonra gelir. «Hour» kelimesindeki h okunmadığı için "a" değil, «an» denir.
-  tr: Birçok dil, "şu andan önce" için ayrı bir söz kullanır; Türkçede «önce» her durumda aynıdır. Buraya varmak da "gelmek"tir.
+  tr: İngilizce "ago" ile "before" kelimelerini ayırır; Türkçede «önce» ikisine de yeter. Buraya varmak da "gelmek"tir.
   es: 'İspanyolca "önce" için bir fiil kullanır: «hace» (yapar). Onu sürenin önüne koyar.'
   de: «Vor» (önce), Türkçenin tersine süreden önce gelir. Varmak, geçmiş zamanı "habe" ile değil, «bin» ile kurar.
   fr: «Il y a» (var), süreden önce gelince "önce" demektir. Erkekler "arrivé" yazar.
@@ -158,20 +158,20 @@ nine-to-five:
   labels: ben | çalışmak | -den | dokuz | -e kadar | beş
   keywords: mesai, çalışma saatleri, vardiya, iş, ofis
   en: Saatler için yalın sayılar yeter. "A nine-to-five", her türlü düzenli ofis işinin adı olmuştur.
-  tr: 'Avrupa dillerindeki iki edatın yerinde ekler vardır: başlangıç için «-dan», bitiş için «-e» ile «kadar».'
+  tr: 'Buradaki Avrupa dillerindeki iki edatın yerinde ekler vardır: başlangıç için «-dan», bitiş için «-e» ile «kadar».'
   es: «De» ile «a» ikilisinde saatler her zamanki "las" artikelini atar. "Desde las nueve hasta las cinco" sözünde artikel geri gelir.
   de: Süre «von» (-den) ile başlar, «bis» (-e kadar) ile biter. Yazılı programda "9 bis 17 Uhr" denirdi.
   fr: 'Tek bir «heures» iki sayıya da yeter; ama çoğu kişi yineler. 24 saatlik düzen konuşmada da yaygındır: "de neuf heures à dix-sept heures".'
   it: Her saat artikelini korur; artikel "da" ile kaynaşıp «dalle», "a" ile kaynaşıp «alle» olur.
   pt: «Das» ve «às» içinde, söylenmeyen "horas" yerine geçen birer çoğul artikel gizlidir.
-  ja: «から» ile «まで», Türkçedeki gibi saatlerini izler. Dokuz genellikle "kyū"dur; ama saat dokuz hep "kuji" olur.
+  ja: «から» ile «まで», Türkçedeki gibi saatlerini izler. Dokuz genellikle "kyū"dur; ama saat dokuz "kuji" olur.
 birthday-in-may:
   from: 78fefe
   labels: benim | doğum günü | olmak | -de | mayıs
   keywords: doğdum, ay, tarih, yaş günü, kutlama
   glosses: have = sahip
   en: 'Ay adı «in», belli bir gün ise "on" alır: "on May third". Türkçede ikisi de "-de"dir.'
-  tr: Avrupa dillerinde ayrı yazılan "benim", tamlamanın ikinci kelimesine eklenir. Edatla fiilin yerinde yalnızca «-ta» vardır.
+  tr: İngilizcede ayrı yazılan "benim", tamlamanın ikinci kelimesine eklenir. Edatın yerinde «-ta» vardır; fiil gerekmez.
   es: «Cumpleaños», "yılları doldurur" demektir. Sonunda s olsa da burada tekildir.
   de: Almancada doğum gününe artikelsiz "sahip olunur". Ay adı ise artikel alır; o, «im» içinde gizlidir.
   fr: «Anniversaire» tek başına doğum günüdür. Evlilik yıl dönümü için "de mariage" eklenir.
@@ -184,7 +184,7 @@ watch-slow:
   keywords: kol saati, yanlış, saat ayarı, ileri, durmuş
   glosses: after = geri | en/slow = yavaş | pt/atrasado = geri
   en: «Slow» (yavaş) saat, doğru hızda işlese bile olması gerekenden erken bir zamanı gösterir.
-  tr: Öteki diller aleti ve süreyi ayrı kelimelerle söyler; Türkçede hepsi "saat"tir. İngilizcenin tersine «saatim» "yavaş" olmaz, geri kalır.
+  tr: İngilizce ve Almanca aleti ve süreyi ayrı kelimelerle söyler; Türkçede hepsi "saat"tir. İngilizcenin tersine «saatim» "yavaş" olmaz, geri kalır.
   es: Saat "lento" (yavaş) değil, Türkçedeki gibi «atrasado» (geri) olur. İleri giden saat "adelantado"dur.
   de: Geri kalan saat "arkadan gider"; fiil, ikiye ayrılan "nachgehen"dir. İleri giden saat için "geht vor" denir.
   fr: '"Rötar" ile akraba olan «retarde», tek başına "geri kalıyor" demektir. İleri gidiyorsa "ma montre avance" deyin.'
@@ -197,11 +197,11 @@ every-ten-minutes:
   keywords: otobüs, sefer sıklığı, ne sıklıkla, tarife, kalkıyor
   glosses: all = tüm
   en: 'Sefer yapan otobüs "koşar": «runs». «Every» genellikle tekil alır; ama sayıyla «minutes» gibi çoğul da alabilir.'
-  tr: 'Avrupa dilleri "her on dakika" der. Türkçe sıklığı bir oran gibi kurar: «-da bir».'
+  tr: 'İngilizce, İspanyolca ve İtalyanca "her on dakika" der. Türkçe sıklığı bir oran gibi kurar: «-da bir».'
   es: Otobüs, Türkçedeki gibi duraktan "geçer". «Cada», cinsiyete ve sayıya göre hiç değişmez.
   de: '"Bus" eril olduğu için otobüse «er» denir. Aralıklar, aslında "tüm" demek olan «alle» ile söylenir.'
   fr: Fransızca "tüm on dakikalar" der. «Toutes», «minutes» kelimesine uyarak dişildir.
-  it: Otobüs, Türkçedeki gibi "geçer". «Ogni» tek biçimlidir ve yalnızca buradaki gibi bir sayıyla çoğul alır.
+  it: Otobüs, Türkçedeki gibi "geçer". «Ogni» tek biçimlidir ve genellikle tekil isim alır; burada sayı olduğu için isim çoğuldur.
   pt: Aralık bildirirken «cada» önüne «a» gelir. Brezilyalılar "de dez em dez minutos" (on dakikadan on dakikaya) da der.
   ja: «おきに», "arayla" gibi süreyi izler. «十分», "juppun" yerine "jūbun" okunursa "yeterli" demektir.
 not-ready:
@@ -210,7 +210,7 @@ not-ready:
   keywords: hazırlanıyorum, bekle, bitmedi, biraz daha, hazırlık
   glosses: not = değil
   en: «Yet» sona gelir ve durumun değişeceğini sezdirir. "Still not ready", "hâlâ hazır değil" gibi sabırsız duyulur.
-  tr: 'Öteki dillerde fiil de sıfat da aynı kelimeyle olumsuz olur. Türkçede sıfat için ayrı bir "değil" vardır; kişi ekini de o alır: «değilim».'
+  tr: 'İngilizce ve İspanyolcada fiil de sıfat da aynı kelimeyle olumsuz olur. Türkçede sıfat için ayrı bir "değil" vardır; kişi ekini de o alır: «değilim».'
   es: «Listo», «estoy» ile "hazır", "soy" ile "zeki" demektir. Kadınlar "lista" der.
   de: «Noch nicht», "henüz değil" demektir. «Fertig» hem "hazır" hem "bitmiş"tir.
   fr: «Pas encore», "henüz değil" demektir ve tek başına yanıt olabilir. Kadınlar t'yi okuyarak "prête" der.
@@ -222,10 +222,10 @@ since-when:
   labels: -den beri | ne zaman | sen | bilmek | onu
   keywords: ne zamandır, öğrenmek, haberin var, sır, farkında
   glosses: you-know = biliyorsun | en:have = yard.fiil
-  en: Geçmişte başlayıp süren durum «have» ve «known» ile söylenir. «Since when» şaşkınlık bildirir; yansız soru "how long"dur.
-  tr: «Beri», Avrupa dillerindeki edatların tersine sona gelir ve «-dan» ister. Onların eklediği "onu" da söylenmez.
+  en: Geçmişte başlayıp süren durum «have» ve «known» ile söylenir. «Since when» çoğu kez şaşkınlık bildirir; yansız soru "how long"dur.
+  tr: «Beri», buradaki Avrupa dillerindeki edatların tersine bağlı olduğu sözden sonra gelir ve «-dan» ister. İspanyolca ve Fransızcanın eklediği "onu" da söylenmez.
   es: Bilme hâlâ sürdüğü için «sabes», Türkçedeki gibi şimdiki zamandadır. «Lo», haberin yerini tutar.
-  de: «Seit», "beri" gibi şimdiki zamanla kullanılır. Sorudaki "ne zaman" her zaman «wann» olur, "wenn" değil.
+  de: «Seit», "beri" gibi şimdiki zamanla kullanılır. Sorudaki "ne zaman", «wann» olur, "wenn" değil.
   fr: Samimi Fransızca düz bir cümle kurar ve «depuis quand» sözünü sona koyar. Fiil şimdiki zamanda kalır.
   it: «Da» ile şimdiki zaman, geçmişten bugüne uzanır. «Lo» (onu) fiilden önce gelir.
   pt: '"Bundan haberin var" der gibi "de" edatı gerekir; o da "isso" ile kaynaşıp «disso» olur. Fiil düz şimdiki zamandadır.'
@@ -236,9 +236,9 @@ come-before-noon:
   keywords: öğlen, sabah, on iki, erken, randevu
   glosses: you = siz | of = -den | of-the = -den+artikel | en/Come = gelin | es/Venga = gelin | de/Kommen = gelin | fr/Venez = gelin | it/Venga = gelin | pt/Venha = gelin | ja/来て = gelin
   en: «Noon» tam saat on ikidir ve artikel almaz. "By noon" on ikiyi de kapsardı.
-  tr: «Önce», Avrupa dillerindeki edatların tersine isimden sonra gelir ve «-den» ister. Emir «gelin» de sondadır.
+  tr: «Önce», buradaki Avrupa dillerindeki edatların tersine isimden sonra gelir ve «-den» ister. Emir «gelin» de sondadır.
   es: «Antes», "-den önce" gibi "de" ister; o da "el" ile kaynaşıp «del» olur. «Venga», "venir" fiilinin kibar emridir.
-  de: '"Mittag" bütün öğle arasına yayılabildiği için Almanca saati söyler.'
+  de: '"Mittag" bütün öğle arasına yayılabildiği için Almanca burada saati söyler.'
   fr: «Midi» bir saat gibi kullanılır ve artikel almaz. «Avant» zaman, "devant" yer içindir.
   it: «Prima» isimden önce «di» ister. «Mezzogiorno» (gün ortası), Güney İtalya'nın da adıdır.
   pt: «Meio-dia», "yarım gün" demektir ve artikelini korur; artikel "de" ile kaynaşıp «do» olur.
@@ -249,7 +249,7 @@ talk-after-dinner:
   keywords: akşam yemeği, sohbet, görüşmek, daha sonra, akşam
   glosses: us = biz | let = hadi | one = insan | es:of = -den | pt:of = -den | of-the = -den+artikel
   en: «Let's» içindeki «'s», "is" değil "us" kısaltmasıdır. Öğün adları genellikle artikel almaz.
-  tr: Birçok dilde akşam yemeğinin ayrı bir adı vardır; Türkçede «yemekten sonra» demek yeter. Öneriyi de sondaki «-alım» yapar.
+  tr: İngilizce ve İspanyolcada akşam yemeğinin ayrı bir adı vardır; Türkçede «yemekten sonra» demek yeter. Öneriyi de sondaki «-alım» yapar.
   es: Tek bir ünlü, "hablamos" (konuşuyoruz) sözünü «hablemos» (konuşalım) yapar. «Después», isimden önce «de» ister.
   de: «Lass uns», "-alım" demektir; fiil sona kadar bekler. «Essen», "yemek" gibi sıradaki öğündür; tam adı "Abendessen" olurdu.
   fr: Arkadaşlar öneriyi «on» ve şimdiki zamanla yapar. Quebec ve Belçika'da «dîner» öğle yemeğidir.
@@ -261,11 +261,11 @@ time-flies:
   labels: artikel | zaman | geçmek | öyle | çabuk
   keywords: su gibi, akıp gidiyor, hızlı, vakit, göz açıp kapayıncaya kadar
   glosses: by = geçip | es/Qué = ne
-  en: Genel olarak zaman "the" almaz. «Fast», "çabuk" gibi zaten zarftır ve hiç "-ly" almaz.
-  tr: Birçok dil "öyle çabuk" der; Türkçede «ne», «çabuk» önünde ünlem kurar. Fiil yine sonda kalır.
+  en: Genel olarak zaman "the" almaz. «Fast», "çabuk" gibi zaten zarftır ve "-ly" almaz.
+  tr: İngilizce ve Almanca "öyle çabuk" der; Türkçede «ne», «çabuk» önünde ünlem kurar. Fiil yine sonda kalır.
   es: Ünlem «qué rápido» (ne çabuk) ile açılır; bu da özneyi, «el tiempo» sözünü en sona yollar.
   de: «Ver-», «-geht» (gider) fiiline "geçip gitmek" anlamını katar. Genel olarak zaman bile «die» artikelini alır.
-  fr: Zarftan önce «si», "eğer" değil "öyle" demektir. «Temps» gibi soyut isimler artikel alır.
+  fr: Burada «si», "eğer" değil "öyle" demektir. «Temps» gibi soyut isimler genellikle artikel alır.
   it: 'Zaman «in fretta» (aceleyle) geçer. Kısası "il tempo vola"dır: zaman uçuyor.'
   pt: «Rápido» sıfatı zarf olarak da kullanılır. «Tão» nitelikler, "tanto" miktarlar için "o kadar" demektir.
   ja: «の», "zaman geçer" sözünü "zamanın geçmesi" yapar; hızlı olan da bu geçiştir. Duyguyu «ね» taşır.
@@ -275,9 +275,9 @@ two-days-left:
   keywords: geri sayım, son iki gün, az kaldı, son tarih, kalan
   glosses: left = kalmış | are-lacking = eksiktir | but = ancak | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: «Left», "leave" fiilinden gelir ve "kalmış" demektir. "Sol" anlamıyla ilgisi yoktur.
-  tr: Öteki diller şimdiki zamanı kullanır; Türkçe geçmişle söyler. «Gün» de sayıdan sonra çoğul olmaz.
+  tr: Buradaki öteki diller şimdiki zamanı kullanır; Türkçe geçmişle söyler. «Gün» de sayıdan sonra çoğul olmaz.
   es: Günler fiilden sonra gelse de öznedir; «quedan» bu yüzden çoğuldur.
-  de: «Es» yalnızca ilk sırayı doldurur; «bleiben», «Tage» kelimesine uyar. «Nur noch», eskiden daha çok olduğunu söyler.
+  de: «Es» burada yalnızca ilk sırayı doldurur; «bleiben», «Tage» kelimesine uyar. «Nur noch», eskiden daha çok olduğunu söyler.
   fr: «Ne» ile «que» birlikte, olumsuzluk taşımadan "sadece" demektir. Göstermelik «il» ardından «reste» tekil kalır.
   it: 'Geri sayımda İtalyanca "kaldı" demez; kelimesi kelimesine "iki gün eksik" der: «mancano».'
   pt: Kalan günler "eksiktir". «Dois», «dias» kelimesine uyarak erildir; haftalar "duas" alırdı.
@@ -287,7 +287,7 @@ tomorrow-holiday:
   labels: yarın | olmak | bir | tatil (resmî)
   keywords: bayram, izin, tatil günü, kapalı, resmi tatil
   en: ABD'de «a holiday» resmî tatil günüdür. İngiltere'de, bizdeki "tatil" gibi, gezi de olabilir.
-  tr: Birçok dilde resmî tatil için ayrı bir kelime vardır. Türkçede «tatil» hepsini kapsar; ayrımı «resmî» yapar.
+  tr: Almanca ve Portekizcede resmî tatil için ayrı bir kelime vardır. Türkçede «tatil» hepsini kapsar; ayrımı «resmî» yapar.
   es: «Feriado» artikel istemez. İspanya ve Kolombiya'da "festivo" denir.
   de: «Feiertag», dükkânların çoğunun kapandığı "kutlama günü"dür. Kendi izniniz "Urlaub" olur.
   fr: «Férié» yalnızca resmî tatiller için kullanılan bir sıfattır. Konuşurken önce gün söylenir, sonra «c'est» ile yinelenir.
@@ -300,7 +300,7 @@ train-on-time:
   keywords: dakik, vaktinde, rötar, gecikme, tarife, tam saatinde
   glosses: en:arrived = ulaştı | es:arrived = ulaştı | pt:arrived = ulaştı | ja:arrived = ulaştı | de:on = ön-ek
   en: «On time», tarifeye uygun demektir. "In time" ise bir şeye yetişecek kadar erkendir.
-  tr: 'Birçok dildeki iki üç kelimelik kalıp, Türkçede «zamanında» içindedir: "zaman", iyelik «-ın-» ve bulunma «-da».'
+  tr: 'İngilizce ve Fransızcadaki iki üç kelimelik kalıp, Türkçede «zamanında» içindedir: "zaman", iyelik «-ın-» ve bulunma «-da».'
   es: «A tiempo», "zamanında" gibi hem dakikliği hem yetişmeyi anlatır. Vurgulu «-ó» geçmişi gösterir; "llego", "varırım" olurdu.
   de: «Pünktlich», "Punkt" (nokta) kelimesinden gelir. "Ankommen" (varmak) fiilinin iki parçası arasında durur.
   fr: «À l'heure», "saatinde" demektir. "À temps" ise yetişecek kadar erkendir.
@@ -313,20 +313,20 @@ slept-all-day:
   keywords: gün boyu, yorgun, yatmak, uyku, akşama kadar
   glosses: en:slept = uyudu | pt:slept = uyudum
   en: «All day», "bütün gün" gibi ne artikel ne edat ister. "Every day" ise "her gün" demektir.
-  tr: Avrupa dillerinin çoğu artikel ister; «bütün gün» süreyi eksiz anlatır. Birkaç dilde «bütün» ile "her" aynı kelimedir.
+  tr: Buradaki Avrupa dillerinin çoğu artikel ister; «bütün gün» süreyi eksiz anlatır. Birkaç dilde «bütün» ile "her" aynı kelimedir.
   es: Artikel «todo» ardından gelir. Çoğul "todos los días", "her gün" demektir.
   de: «Den ganzen Tag» nesne durumundadır; bu, süreyi edatsız gösterir.
   fr: «Journée» bir süre olarak gündür; "jour" ise sayılan gündür.
   it: «Tutto» artikelin önünde durur. «Ho dormito», bugün de yıllar önce de olsa gündelik geçmiş zamandır.
   pt: 'Sıra önemlidir: «o dia todo» bütün gün, "todo dia" her gün demektir.'
-  ja: '"Jū" okunan «-中», "boyunca" demektir. «寝てた», yalnızca yatakta yattığınızı da anlatabilir.'
+  ja: '"Jū" okunan «-中», "boyunca" demektir. «寝てた», uyumadan yatakta yattığınızı da anlatabilir.'
 next-week-better:
   from: e2e6c2
   labels: artikel | gelecek | hafta | olmak | daha iyi
   keywords: haftaya, ertelemek, randevu, sonra, uygun
   glosses: that = ki | side = taraf | coming = gelecek
   en: «Next week» şu andan sayar ve artikel almaz. "The next week" ise "ertesi hafta"dır.
-  tr: «Gelecek», Portekizce ve Japoncadaki gibi "gelmek" fiilinden türer. "Daha iyi" düzenlidir; «olur» sözü öneriye çevirir.
+  tr: «Gelecek», Portekizce ve Japoncadaki gibi "gelmek" fiilinden türer. «Olur» sözü öneriye çevirir.
   es: «Próxima» burada artikel ister. "La semana que viene" (gelen hafta) da aynı ölçüde yaygındır.
   de: Almancada tarih, Türkçedeki gibi "uyar". «Nächste», "nah" sıfatının "en" biçimidir; "en yakın" da demektir.
   fr: «Prochaine», «semaine» kelimesini izler. Durum için «mieux», daha iyi bir şey için "meilleur" denir.
@@ -339,7 +339,7 @@ come-anytime:
   keywords: her zaman, davet, uğra, beklerim, kapım açık, ziyaret
   glosses: that = -diği | when = ne-zaman | en/Come = gel | es/Ven = gel | de/Komm = gel | fr/Viens = gel | it/Vieni = gel | pt/Vem = gel | ja/来て = gel
   en: «-ever», "when" kelimesini "ne zaman olursa" yapar. Ziyaret ileride olsa da «want» geniş zamanda kalır.
-  tr: Avrupa dilleri bağlaç kullanır. Türkçede «-diğin», fiili «zaman» kelimesinin sıfatı yapar; emir de sona kalır.
+  tr: Buradaki Avrupa dilleri bağlaç kullanır. Türkçede «-diğin», fiili «zaman» kelimesinin sıfatı yapar; emir de sona kalır.
   es: Dilek kipindeki «quieras», "ne zaman istersen" gibi zamanı açık bırakır; yalın «cuando» böylece genelleşir.
   de: «Wann» zamanı açık bırakır. Tek ünlü farkıyla "wenn du willst", "istersen" demektir.
   fr: 'Yalın «quand», "ne zaman istersen" demeye yeter. Özenli dilde gelecek zaman da kullanılır: "quand tu voudras".'
@@ -352,9 +352,9 @@ set-alarm:
   keywords: çalar saat, uyanmak, sabah, saat kurmak, uyuyakalmak
   glosses: es:put = koymak | pt:put = koydu | de/gestellt = kurmuş | ja/かけた = kurdu
   en: Geçmişi «did» taşır. «Set» zaten gösteremezdi; çünkü geçmiş biçimi de «set» olur.
-  tr: Birçok dilde alarm "konur"; Türkçede zemberekli saat gibi kurulur. "Sen" fiilde kalır; «mu» eksiz gelir.
+  tr: İspanyolca, Fransızca ve İtalyancada alarm "konur"; Türkçede zemberekli saat gibi kurulur. "Sen" fiilde kalır; «mu» eksiz gelir.
   es: Alarm kurulmaz, "konur". «Pusiste», "poner" fiilinin düzensiz geçmiş biçimidir.
-  de: «Wecker», telefonda bile "uyandırıcı"dır. Almanca "Alarm" tehlikeyi haber verir.
+  de: «Wecker», telefonda bile "uyandırıcı"dır. Almanca "Alarm" ise daha çok tehlikeyi haber verir.
   fr: «Réveil» hem uyanış hem de onu sağlayan saattir. «Mis», "mettre" (koymak) fiilindendir.
   it: «Sveglia», "svegliare" (uyandırmak) fiilinden gelen çalar saattir. "Allarme" hırsız ya da yangın içindir.
   pt: «Despertador», "despertar" (uyandırmak) fiilinden gelir. Telefonda "alarme" de denir.
@@ -364,9 +364,9 @@ first-time:
   labels: o | olmak | artikel | benim | ilk | sefer
   keywords: ilk kez, ilk defa, yeniyim, acemi, daha önce hiç
   glosses: me = ben
-  en: «Time» burada zaman değil, "kez" demektir. Türkçe gibi birçok dilde bunun ayrı bir kelimesi vardır.
+  en: «Time» burada zaman değil, "kez" demektir. Türkçede bunun ayrı bir kelimesi vardır.
   tr: 'Sahip iki kez söylenir: «benim» ve «-im». İngilizcenin tersine "sefer", "zaman"dan ayrı bir kelimedir.'
-  es: '"Kez" her zaman «vez» olur, "tiempo" değil. Dişildir; bu yüzden «primera» denir.'
+  es: '"Kez", «vez» olur, "tiempo" değil. Dişildir; bu yüzden «primera» denir.'
   de: '"Kez", "Zeit" değil «Mal» olur. Aynı kelime "einmal" (bir kez) içinde de vardır.'
   fr: Fransızca genellikle "benim" yerine artikel kullanır. «Fois», "kez" demektir ve tekilde de s ile biter.
   it: 'Aslında "dönüş" demek olan «volta», kezleri sayar. Masallar da onunla açılır: "c''era una volta" (bir varmış bir yokmuş).'
@@ -391,7 +391,7 @@ until-when:
   keywords: kaç gün, ayrılış, dönüş, ziyaret, süre
   glosses: are = -siniz | yourself = kendinizi | how = ne-kadar
   en: İngilizce, yanıt olarak tarih beklese bile kalışın süresini sorar. "Until when" anlaşılır ama resmî kaçar.
-  tr: '«Kadar», Avrupa dillerindeki edatların tersine sona gelir ve «-a» ister. Soru kelimesi de iki parçalıdır: "ne zaman".'
+  tr: '«Kadar», İspanyolca "hasta" edatının tersine bağlı olduğu sözden sonra gelir ve «-a» ister. Soru kelimesi de iki parçalıdır: "ne zaman".'
   es: Bir yerde kalmak dönüşlü "quedarse" fiilidir. «Se» olmazsa «queda», "artar" ya da "bulunur" demektir.
   de: «Bis wann» tek öge sayılır; fiil böylece yine ikinci sıradadır. Planlar için şimdiki zaman yeter.
   fr: '«Restez», "kalıyorsunuz" demektir. «Jusqu''à», "-e kadar" gibi iki parçalıdır: "jusque" ile "à".'
@@ -403,7 +403,7 @@ when-museum-opens:
   labels: ne zaman | artikel | müze | açılmak
   keywords: açılış saati, ziyaret saatleri, galeri, gezi, saat kaçta
   en: Soruyu «does» kurar ve s ekini alır; «open» yalın kalır. "When is it open?" bütün açık saatleri sorar.
-  tr: Avrupa dillerinde açmak ile açılmak çoğu kez aynı fiildir; Türkçe «-ıl-» ile ayırır. «Kaçta» doğrudan saati sorar.
+  tr: İngilizcede açmak ile açılmak aynı fiildir; Türkçe «-ıl-» ile ayırır. «Kaçta» doğrudan saati sorar.
   es: Fiil «cuándo» ardından hemen gelir; müze sona kalır. "Saat kaçta" için "¿a qué hora abre?" diye sorun.
   de: Fiil, «wann» ardından ikinci sırayı alır. Konuşmada "wann macht das Museum auf?" da duyulur.
   fr: «Quand» ardından isim özne, fiilini izleyebilir. «Musée», «-ée» ile bitse de erildir.
@@ -416,7 +416,7 @@ wait-until-back:
   keywords: dönünceye kadar, burada kal, gelene kadar, dur, ayrılma
   glosses: that = ki | en/Wait = bekle | es/Espera = bekle | de/Warte = bekle | fr/Attends = bekle | it/Aspetta = bekle | pt/Espera = bekle
   en: Dönüş ileride olsa da «until» ardından fiil geniş zamanda kalır. Konuşurken «until» çoğu kez "till" diye kısalır.
-  tr: Yan cümle, Avrupa dillerinin tersine başa gelir ve «-ene kadar» ile biter. Bu biçim kişi göstermediği için «ben» söylenir.
+  tr: Yan cümle, İngilizce cümledekinin tersine başa gelir ve «-ene kadar» ile biter. Bu biçim kişi göstermediği için «ben» söylenir.
   es: «Hasta» cümlecikten önce «que» ister. Dönüş henüz olmadığı için «vuelva» dilek kipindedir. Kimin döneceği belli değilse "yo" ekleyin.
   de: «Bis» fiilini yan cümlenin sonuna yollar; orada «zurück-» ile «-komme» bitişik kalır. Virgül zorunludur.
   fr: «Attends» ardından yalın «que», "-e kadar" işini görür ve dilek kipi ister. Tam biçimi "jusqu'à ce que" daha ağırdır.
@@ -429,7 +429,7 @@ come-if-time:
   keywords: belki, davet, zamanım olursa, fırsat bulursam, duruma bağlı
   glosses: I-have = sahibim | future = geniş-zaman | there-is = var
   en: Yalnızca temel cümle "will" alır. «If» ardından geniş zamandaki «have» geleceği anlatır.
-  tr: '"Eğer" bağlacının yerinde «-sa» vardır ve koşul başa gelir. Avrupa dillerinin "sahipsem" dediği yerde özne vakittir.'
+  tr: '"Eğer" bağlacının yerinde «-sa» vardır ve koşul başa gelir. İngilizce "sahipsem" der; Türkçede özne vakittir.'
   es: «Si» burada gelecek zaman değil, şimdiki zaman alır. İspanyolcada dinleyenin yanına "gidilir"; «iré» bundandır.
   de: «Wenn», «habe» fiilini yan cümlenin sonuna yollar. "-ince" anlamına da gelebilir; "falls" ise yalnızca "eğer"dir.
   fr: '«Viendrai» gelecek zamandır; ama «si» ile kurulan koşul şimdiki zamanda kalır: "j''aurai" değil, «j''ai».'

@@ -4,11 +4,11 @@ where-station:
   keywords: gar, tren, demiryolu, yol tarifi, bulmak
   en: Soru kelimesi başa gelir ve fiil öznenin önüne geçer; sıra Türkçenin tersidir.
   tr: Türkçede ne artikel ne de "olmak" fiili gerekir. «Nerede» başa geçmez, yanıtın geleceği yerde durur.
-  es: Yer bildirirken "es" değil, «está» kullanılır. Yazıda soru, ters bir soru işaretiyle açılır.
+  es: Bir binanın ya da kişinin yerini bildirirken "es" değil, «está» kullanılır. Yazıda soru, ters bir soru işaretiyle açılır.
   de: Soru kelimesi başta, özne sondadır. «Bahnhof» tek başına tren istasyonu demektir; eril olduğu için «der» alır.
   fr: «Gare» tren istasyonudur; bizdeki "gar" buradan gelir. Fransızca "station" ise metro durağıdır.
   it: '"Dove" (nerede), «è» önünde son ünlüsünü yitirir ve ikisi tek kelime gibi okunur.'
-  pt: Yeri hiç değişmeyen şeyler için «fica» kullanılır; bu fiil başka yerde "kalır" demektir. "Nereye düşüyor?" demeye benzer.
+  pt: Bina gibi yeri sabit şeyler için «fica» kullanılır; bu fiil başka yerde "kalır" demektir. "Nereye düşüyor?" demeye benzer.
   ja: Türkçedeki gibi önce konu söylenir, sonra soru sorulur. Japoncada da artikel yoktur.
 lost-passport:
   from: 10871d
@@ -20,7 +20,7 @@ lost-passport:
   es: Vurgulu «-í» hem "ben"i hem geçmişi bildirir. "Se me perdió el pasaporte" (pasaportum kayboldu) derseniz suç pek sizde kalmaz.
   de: 'Konuşma dilinde geçmiş zaman iki parçalıdır: «habe» ikinci sırada durur, «verloren» en sonda bekler.'
   fr: «Ai perdu» iki kelimeyle "kaybettim" demektir. «Mon», sahibi kim olursa olsun, pasaport eril olduğu için erildir.
-  it: Sahibi belliyse İtalyanca "benim" demez, yalnızca «il» artikelini kullanır.
+  it: Sahibi belliyse İtalyanca çoğu kez "benim" demez; «il» artikeli yeter.
   pt: 'Tek kelimelik geçmiş zaman «perdi», yeni olmuş şeyler için de kullanılır. Portekiz''de artikel eklenir: "o meu passaporte".'
   ja: Ne "ben" ne "benim" söylenir; kişi eki de yoktur. Başkasını anmadıkça kaybedenin de pasaportun sahibinin de siz olduğunuz anlaşılır.
 want-ticket:
@@ -28,8 +28,8 @@ want-ticket:
   labels: ben | istemek | satın almak | bir | bilet
   keywords: gişe, ücret, tren, rezervasyon, satın almak
   glosses: like = istemek | to = -mek | ja/買いたい = satın-almak-ister
-  en: «To» yalnızca iki fiili bağlar. «Ticket» tren, uçak ve gösteri bileti olduğu gibi park cezası da olabilir.
-  tr: 'Sıra Avrupa dillerinin tersidir: bilet başta, istemek sonda. «Almak», başka dillerin ayrı bir fiille söylediği satın almayı da karşılar.'
+  en: «To» burada iki fiili bağlar. «Ticket» tren, uçak ve gösteri bileti olduğu gibi park cezası da olabilir.
+  tr: 'Sıra İngilizcedekinin tersidir: bilet başta, istemek sonda. «Almak», İngilizcenin ayrı bir fiille söylediği satın almayı da karşılar.'
   es: «Boleto» Meksika'da yaygındır. Yolculuk biletine Güney Amerika'nın çoğunda "pasaje", İspanya'da "billete" denir.
   de: «Möchte», «kaufen» fiilini sona yollar. «Fahrkarte» tren ve otobüs içindir; uçak ya da müze için kullanılmaz.
   fr: «Billet» tren ya da uçak biletidir. Otobüs ve metrodaki küçük bilete "un ticket" denir.
@@ -40,8 +40,8 @@ train-leaves:
   from: 9b7929
   labels: ne zaman | artikel | tren | kalkmak
   keywords: kalkış, hareket saati, sefer, tarife, saat kaçta
-  en: «Does» yalnızca soruyu kurmak için vardır. Tarifeden söz ederken, yarın için bile geniş zaman kullanılır.
-  tr: Türkçede taşıtlar da insanlar gibi "kalkar"; öteki dillerde çıkar ya da ayrılır. «Ne zaman» başa geçmez, fiilin önünde durur.
+  en: «Does» burada soruyu kurmaya yarar. Tarifeden söz ederken, yarın için bile geniş zaman kullanılır.
+  tr: Türkçede taşıtlar da insanlar gibi "kalkar"; İspanyolca ve Portekizcede "çıkar". «Ne zaman» başa geçmez, fiilin önünde durur.
   es: Soru kelimesinden sonra önce fiil, sonra özne gelir. Kalkış panosundaki "salidas" da aynı fiildendir.
   de: '"Abfahren" fiili ikiye ayrılıp treni arasına alır; «ab» soruyu kapatır.'
   fr: «Quand» kelimesinden sonra fiil ile özne yer değiştirir. Konuşmada "le train part quand ?" da duyulur.
@@ -53,7 +53,7 @@ seat-free:
   labels: olmak | bu | koltuk | boş
   keywords: dolu, müsait, oturmak, yer, burası boş mu
   en: '«Free» burada "bedava" değil, "boş" demektir. Birçok kişi tersini sorar: "is this seat taken?" (bu koltuk dolu mu?).'
-  tr: Avrupa dilleri koltuğun "serbest", Türkçe ise «boş» olup olmadığını sorar. Soru eki «mu», ünlüsünü önceki kelimeye uydurur.
+  tr: Türkçedeki «boş» yerine İngilizce ve Almanca, "serbest" anlamına da gelen bir kelime kullanır. Soru eki «mu», ünlüsünü önceki kelimeye uydurur.
   es: Boş olmak geçici bir durum olduğu için «está» kullanılır. «Libre» "bedava" demek değildir; o anlam için "gratis" denir.
   de: «Platz» koltuk, yer ya da meydan demektir. Trende çoğu kez kısaca "ist hier noch frei?" denir.
   fr: Özenli bir soruda önce koltuk söylenir, sonra fiilin ardından «elle» ile yinelenir.
@@ -66,7 +66,7 @@ missed-flight:
   keywords: uçak, havalimanı, geç kalmak, yetişememek, aktarma
   glosses: en:missed = kaçırdı | pt:lost = kaybettik
   en: 'İngilizcede uçağı kaçırmak da birini özlemek de aynı fiille söylenir: «missed».'
-  tr: Türkçede uçuş değil, uçağın kendisi kaçırılır; birçok dilde ise uçuş "kaybedilir". "Bizim" anlamı «-ımız-» ekindedir.
+  tr: Türkçede burada uçağın kendisi kaçırılır; İspanyolca, İtalyanca ve Portekizcede ise uçuş "kaybedilir". "Bizim" anlamı «-ımız-» ekindedir.
   es: İspanyolcada uçuş da anahtar gibi "kaybedilir". Kaçıran siz olduğunuza göre uçuşun sizin olduğunu eklemek gerekmez.
   de: «Verpasst», Türkçedeki "kaçırmak" gibi uçak, tren ve fırsat için kullanılır. Benzer görünen "vermissen" ise özlemektir.
   fr: «Raté», başarısız olunan sınav için de kullanılır. «Vol» hem "uçuş" hem "hırsızlık" demektir.
@@ -91,9 +91,9 @@ to-airport:
   labels: -e | artikel | havalimanı | lütfen
   keywords: havaalanı, taksi, şoför, terminal, uçuş
   en: Taksi şoförüne fiil gerekmez. «To», Türkçedeki "-e" gibi yönü gösterir ama ismin önünde durur.
-  tr: Avrupa dillerinde başa gelen edatın işini «-na» eki görür. "Hava" ile "liman" birleşimi de birçok dildekine benzer.
+  tr: Buradaki Avrupa dillerinde başa gelen edatın işini «-na» eki görür. "Hava" ile "liman" birleşimi de İngilizce "airport" kelimesine benzer.
   es: «Al», "a" (-e) ile "el" artikelinin kaynaşmasıdır; bu kaynaşma zorunludur.
-  de: '«Zum», "zu dem" sözünün kısasıdır. Şehir adıyla başka bir edat gerekir: "nach Berlin".'
+  de: '«Zum», "zu dem" sözünün kısasıdır. Şehir adıyla genellikle başka bir edat gerekir: "nach Berlin".'
   fr: Artikel ünlüden önce kısalıp «l'» olur; bu yüzden «à» ile kaynaşıp her zamanki "au" biçimini almaz.
   it: «All'», "a" edatının artikelle kaynaşmışıdır; l ikizleşir. "In aeroporto" dendiğini de duyarsınız.
   pt: Brezilya'da gündelik konuşmada «para o» kısalıp "pro" olur.
@@ -104,7 +104,7 @@ suitcase-not-arrived:
   keywords: bagaj, bavul, kayıp, çanta, havalimanı, çıkmadı
   glosses: es:arrived = ulaştı | pt:arrived = ulaştı
   en: Geçmiş zaman «didn't» üzerine geçer; bu yüzden «arrive» yalın kalır.
-  tr: 'Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur.'
+  tr: 'Buradaki Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur.'
   es: 'Latin Amerika basit geçmişi yeğler: «llegó». İspanya''da "no ha llegado" denir; Arjantin''de valizin adı "valija"dır.'
   de: 'Yer değiştirme bildiren fiiller geçmiş zamanı "haben" ile değil, "sein" (olmak) ile kurar: «ist».'
   fr: Olumsuzluk yardımcı fiil «est» kelimesini sarar. «Valise» dişil olduğu için «arrivée» fazladan bir e alır.
@@ -116,10 +116,10 @@ here-on-vacation:
   labels: ben | olmak | burada | için | tatil
   keywords: turist, izin, pasaport kontrolü, sınır, seyahat amacı, gezi
   en: «On», "on business" (iş için) sözündeki gibi yolculuğun nedenini bildirir. İngilizler "on holiday" der.
-  tr: «İçin», Avrupa dillerindeki edatların tersine isimden sonra gelir. «-yım» eki de ayrı bir özneyle fiilin yerini tutar.
+  tr: «İçin», İngilizcedeki "on" edatının tersine isimden sonra gelir. «-yım» eki de ayrı bir özneyle fiilin yerini tutar.
   es: «Vacaciones» tek bir tatil için bile çoğuldur ve önüne "için" değil, «de» edatı gelir.
   de: «Urlaub» işten alınan izin ya da tatil gezisidir. Okul tatiline "Ferien" denir.
-  fr: «Vacances» çoğul olmalıdır. Tekili, boş kadro gibi bir boşluğu anlatır.
+  fr: «Vacances» tatil anlamında çoğuldur. Tekili, boş kadro gibi bir boşluğu anlatır.
   it: «In vacanza» tekildir ve artikel almaz. Ücretli izin için İtalyanlar "in ferie" der.
   pt: «Férias» tek bir tatil için bile çoğuldur. Resmî tatil gününe "feriado" denir.
   ja: Japonca "geldim" der; "buraya" zaten anlaşılır. Pasaport kontrolünde alışılmış yanıt "kankō desu" (gezi için) sözüdür.
@@ -128,21 +128,21 @@ stay-two-weeks:
   labels: ben | kalmak | iki | hafta
   keywords: on beş gün, ne kadar, süre, pasaport kontrolü, konaklama
   en: Yapılmış plan «-ing» ile söylenir; "I'll stay" o an karar vermiş gibi duyulur. «Two weeks» önüne "for" konabilir de konmayabilir de.
-  tr: Gelecek zaman «-acağ-» ekindedir. Avrupa dilleri sayıdan sonra ismi çoğul yapar; «hafta» ise tekil kalır.
-  es: Bir yerde kalmak dönüşlü fiille söylenir. «Me» olmazsa fiil "artmak" ya da "buluşmak üzere sözleşmek" anlamına gelebilir.
+  tr: Gelecek zaman «-acağ-» ekindedir. Buradaki Avrupa dilleri sayıdan sonra ismi çoğul yapar; «hafta» ise tekil kalır.
+  es: Bir yerde kalmak genellikle dönüşlü fiille söylenir. «Me» olmazsa fiil "artmak" ya da "buluşmak üzere sözleşmek" anlamına gelebilir.
   de: 'Kesinleşmiş plan için şimdiki zaman yeter: «bleibe» (kalıyorum). Gelecek zamana gerek yoktur.'
   fr: «Vais» (gidiyorum) ile «rester» (kalmak) birlikte gelecek zamanı kurar. Fransızlar da iki haftaya çoğu kez "quinze jours" (on beş gün) der.
   it: Gelecek zaman gövdesi «rester-» ile vurgulu «-ò» eki, tek kelimede "kalacağım" der.
   pt: 'İki sayısının cinsiyeti vardır: dişil «semanas» ile «duas», ama "dois dias" (iki gün).'
-  ja: Japoncada gelecek zaman yoktur; «-します» planları da anlatır. Süre, Türkçedeki gibi ek almaz.
+  ja: Japoncada ayrı bir gelecek zaman çekimi yoktur; «-します» planları da anlatır. Süre, Türkçedeki gibi ek almaz.
 need-visa:
   from: b4341d
   labels: ben | ihtiyaç duymak | bir | vize
   keywords: giriş izni, sınır, konsolosluk, gerekli mi, vizesiz
   glosses: 'have = sahip | fr/besoin = ihtiyaç | tr/ihtiyacım = ihtiyacım : ihtiyaç + benim'
   en: Bu soruyu düz cümleden ayıran tek şey baştaki «do» kelimesidir.
-  tr: Birçok dil burada bir fiil kullanır; Türkçe ise ihtiyacın var olup olmadığını sorar. Gereken şey «-ye» ekini alır.
-  es: Vizenin gerekip gerekmediği sorulurken artikel düşer. İspanya'da «visa» yerine "visado" denir.
+  tr: İngilizce ve Almanca burada "ihtiyaç duymak" fiilini kullanır; Türkçe ise ihtiyacın var olup olmadığını sorar. Gereken şey «-ye» ekini alır.
+  es: Vizenin gerekip gerekmediği sorulurken artikel çoğu kez düşer. İspanya'da «visa» yerine "visado" denir.
   de: Soru için fiil başa geçer. «Visum» Latince tekil biçimini korur; "Visa" çoğuldur.
   fr: Türkçedeki gibi "ihtiyacım var mı" denir. «Ai-je» resmîdir; konuşurken "est-ce que j'ai" ile başlanır.
   it: '"Bana vize lazım mı?" sorusundaki gibi özne vizedir. İki vize olsa «serve», "servono" olurdu.'
@@ -154,9 +154,9 @@ bus-downtown:
   keywords: şehir merkezi, çarşı, güzergâh, hat, toplu taşıma, dolmuş
   glosses: into = -e | in = -e
   en: «Downtown», "home" (eve) gibi ne "to" ne de artikel alır. İngilizler "to the city centre" der.
-  tr: 'Güzergâh hep aynı olduğu için geniş zaman kullanılır: «gider». Öteki dillerdeki edatın işini «merkeze» kelimesindeki «-e» görür.'
+  tr: 'Güzergâh hep aynı olduğu için geniş zaman kullanılır: «gider». İspanyolca ve Almancadaki edatın işini «merkeze» kelimesindeki «-e» görür.'
   es: «Autobús» her yerde anlaşılır; ama Meksika'da "camión", Arjantin'de "colectivo", Küba'da "guagua" da denir.
-  de: Tekerlekli her şey için «fährt» kullanılır; "gehen" yürüyerek gitmektir. «Ins», "in das" sözünün kısasıdır.
+  de: Otobüs gibi taşıtlar için «fährt» kullanılır; yürüyerek gitmek ise "gehen" ile söylenir. «Ins», "in das" sözünün kısasıdır.
   fr: «Au», "à" ile "le" yerine geçer. Gündelik dilde, tanımadığınız birine bile, soru yalnızca ses yükselterek sorulur.
   it: «In centro» artikel almaz; hem "merkeze" hem "merkezde" demektir.
   pt: «Ônibus» tekilde de çoğulda da aynıdır. Portekiz'de otobüse "autocarro" denir.
@@ -167,7 +167,7 @@ change-trains:
   keywords: aktarmasız, bağlantı, direkt, tren değiştirmek, demiryolu
   glosses: have = sahip | I-have = sahibim | that = ki | to = -mek | de/umsteigen = aktarma-yapmak
   en: Değişimde iki tren olduğu için «trains» çoğuldur. «Have to», zorunluluğun gündelik anlatımıdır.
-  tr: Avrupa dilleri "ben"i özne yapar; Türkçede özne «yapmam», yani işin kendisidir. «Aktarma» varken trenden söz etmek gerekmez.
+  tr: Buradaki Avrupa dilleri "ben"i özne yapar; Türkçede özne «yapmam», yani işin kendisidir. «Aktarma» varken trenden söz etmek gerekmez.
   es: Bir şeyi aynı türden bir başkasıyla değiştirmek «cambiar de» ile söylenir; isim tekil ve artikelsizdir.
   de: «Umsteigen» tek başına "aktarma yapmak" demektir. Kardeşleri "einsteigen" (binmek) ve "aussteigen" (inmek) fiilleridir.
   fr: «De», bir treni bırakıp başkasına geçtiğinizi gösterir. İstasyon tabelalarında aktarma "correspondance" diye geçer.
@@ -180,7 +180,7 @@ rent-car:
   keywords: kiralık araç, oto kiralama, otomobil, sürmek, ehliyet
   glosses: like = istemek | to = -mek | wanted = istiyorduk | would-like = isterdik | ja/借りたい = kiralamak-ister
   en: Araba kiralamak için Amerikalılar «rent», İngilizler ise genellikle "hire" der.
-  tr: Avrupa dilleri "bir" demek zorundadır; Türkçede yalın «araba» yeter. «Kiralamak» da "kira" isminden «-la-» ekiyle türer.
+  tr: Buradaki Avrupa dilleri "bir" der; Türkçede yalın «araba» yeter. «Kiralamak» da "kira" isminden «-la-» ekiyle türer.
   es: Arabaya Latin Amerika'da «auto» ya da "carro", İspanya'da "coche" denir. Meksika'da «alquilar» yerine "rentar" yeğlenir.
   de: «Mieten» yalnızca müşterinin yaptığı iştir. Kiraya veren şirket için "vermieten" gerekir.
   fr: «Louer» hem kiralamak hem kiraya vermektir. Tabelalardaki "location" konum değil, kiralama demektir.
@@ -192,7 +192,7 @@ flight-canceled:
   labels: artikel | uçuş | iptal etmek
   keywords: sefer iptali, uçak, havalimanı, havayolu, kalkmıyor
   en: '«Was» ile kurulan edilgen, işi kimin yaptığını söylemez. İngiliz yazımında l çifttir: "cancelled".'
-  tr: «İptal» bir isimdir ve yardımcı fiil ister. Avrupa dillerinin ayrı kelimeyle kurduğu edilgenlik «-il-» ekindedir.
+  tr: «İptal» bir isimdir ve burada yardımcı fiil alır. İngilizce ve Almancanın ayrı kelimeyle kurduğu edilgenlik «-il-» ekindedir.
   es: Konuşmada edilgen yerine «cancelaron» (iptal ettiler) yeğlenir. "El vuelo fue cancelado" anons gibi duyulur.
   de: Edilgen, «wurde» (oldu) ile kurulur. «Gestrichen», listeden silinir gibi "üstü çizilmiş" demektir.
   fr: 'Bu geçmiş zamanlı edilgen üç kelime tutar. Kalkış panosunda yalnızca sonuncusu yazar: «annulé».'
@@ -205,20 +205,20 @@ nothing-to-declare:
   keywords: gümrük, sınır, vergi, havalimanı, eşya, yeşil hat
   glosses: I-have = sahibim | do = etmek | that = ki | it/ho = sahibim | not = değil
   en: Olumsuzluğun tamamını «nothing» taşır; Türkçenin tersine, fiil olumlu kalır.
-  tr: 'Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçe ise iyelik ekiyle «yok» kelimesini birleştirir: «şeyim yok».'
+  tr: 'Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçe ise iyelik ekiyle «yok» kelimesini birleştirir: «şeyim yok».'
   es: Fiilden sonra «nada» varsa önünde «no» gerekir. "Hiçbir şeyim yok" sözündeki gibi, iki olumsuz birbirini götürmez.
-  de: «Verzollen», "Zoll" (gümrük) kelimesinden türer ve yalnızca sınırdan geçen mallar için kullanılır.
+  de: «Verzollen», "Zoll" (gümrük) kelimesinden türer ve sınırdan geçen mallar için kullanılır.
   fr: «Rien», «n'» ile eşleşerek "pas" kelimesinin yerini alır. Burada "pas" ayrıca söylenmez.
   it: 'Fiilden önceki «da», Türkçedeki "-ecek" gibi yapılacak işi gösterir: "niente da fare", yapacak bir şey yok.'
   pt: «Não» ile «nada» birlikte çalışır. Gümrükteki yeşil hattın tabelasında «nada a declarar» yazar.
-  ja: 'Kuruluş Türkçedekiyle aynıdır: fiil «もの» (şey) kelimesinin önüne gelir, sonra da böyle bir şeyin olmadığı söylenir.'
+  ja: 'Kuruluş Türkçedekine benzer: fiil «もの» (şey) kelimesinin önüne gelir, sonra da böyle bir şeyin olmadığı söylenir.'
 travel-alone:
   from: d9c5d9
   labels: ben | seyahat etmek | yalnız
   keywords: tek başıma, kendi başıma, yolculuk, gezi, gezgin
   glosses: do = etmek
   en: «-ing» biçimi bu yolculuğu anlatır. "I travel alone" ise "yalnız seyahat ederim" gibi bir alışkanlık olurdu.
-  tr: Avrupa dillerindeki tek fiilin yerinde «seyahat» ile "etmek" var. «Yalnız», Latin kökenli dillerdeki karşılığının tersine cinsiyete göre değişmez.
+  tr: Buradaki Avrupa dillerindeki tek fiilin yerinde «seyahat» ile "etmek" var. «Yalnız», İspanyolcadaki "sola" kelimesinin tersine cinsiyete göre değişmez.
   es: «Sola», konuşanın kadın olduğunu gösterir. Erkekler "solo" der.
   de: «Reise» hem "seyahat ediyorum" hem "seyahat ederim" demektir. «Allein» cinsiyete göre değişmez.
   fr: Kadınlar «seule», erkekler "seul" yazar. İkisi de aynı okunur.
@@ -230,8 +230,8 @@ take-our-photo:
   labels: -ebilmek | siz | çekmek | bizim | fotoğraf
   keywords: resim, foto, kamera, hatıra, bizi çeker misiniz
   glosses: would = geniş-zaman | de:us = biz | it:us = bize | de:of = -den
-  en: '«Our picture», "fotoğrafımız" gibi, bize ait olanı değil bizi gösteren fotoğrafı anlatır. Fotoğraf çekilmez, "alınır": «take».'
-  tr: Başka diller fotoğrafı "alır" ya da "yapar"; Türkçe «çek-» der. Fotoğraftakiler yalnızca «-ımız-» ekinde görünür.
+  en: '«Our picture», "fotoğrafımız" gibi, burada bize ait olanı değil bizi gösteren fotoğrafı anlatır. Fotoğraf çekilmez, "alınır": «take».'
+  tr: İngilizce fotoğrafı "alır", Almanca ve İtalyanca "yapar"; Türkçe «çek-» der. Fotoğraftakiler yalnızca «-ımız-» ekinde görünür.
   es: «Nos» (bize) iki fiilin de önüne geçer. İspanya'da genellikle "hacer" ya da "sacar" fiili kullanılır.
   de: Almancada fotoğraf «von uns» (bizden) "yapılır"; «machen» sona kadar bekler.
   fr: 'Burada "alınan" kişilerdir: «en photo» (fotoğrafa). Bu yüzden «nous», «prendre» fiilinin nesnesidir.'
@@ -243,8 +243,8 @@ window-seat:
   labels: ben | tercih etmek | artikel | pencere | koltuk
   keywords: koridor, uçak, pencere kenarı, koltuk seçimi, manzara
   glosses: do = etmek
-  en: «Window», yalnızca önünde durarak «seat» kelimesini niteler; tamlama eki yoktur. Öteki seçenek "aisle seat", yani koridor tarafıdır.
-  tr: Öteki diller koltuğu da söyler; Türkçede «cam kenarını» demek yeter. Pencere de malzemesinin adıyla anılır.
+  en: «Window», «seat» kelimesinin önüne gelerek onu niteler; tamlama eki yoktur. Öteki seçenek "aisle seat", yani koridor tarafıdır.
+  tr: Buradaki öteki diller koltuğu da söyler; Türkçede «cam kenarını» demek yeter. Pencere de malzemesinin adıyla anılır.
   es: Taşıtın penceresi «ventanilla», yani küçük penceredir. Evdekine "ventana" denir.
   de: Gündelik Almanca tercihi, sıradan bir fiile «lieber» (tercihen) ekleyerek anlatır.
   fr: «Côté fenêtre», "pencere tarafı" demektir. Uçakta çoğu kez "côté hublot" (lomboz tarafı) dendiğini duyarsınız.
@@ -257,11 +257,11 @@ get-off-next:
   keywords: otobüs, tramvay, iniş, inecek var, yol tarifi
   glosses: get = geç | off = dışına | ja/降りて = in
   en: Otobüsten, trenden ya da uçaktan inmek «get off», arabadan inmek ise "get out of" ile söylenir.
-  tr: 'Avrupa dillerinde başta duran emir Türkçede sondadır ve yalın köktür: «in». Onların edatı da burada «-ta» ekidir.'
+  tr: 'Buradaki Avrupa dillerinde başta duran emir Türkçede sondadır ve yalın köktür: «in». Onların edatı da Türkçede «-ta» ekidir.'
   es: Türkçedeki gibi taşıttan "inilir"; binmek ise "subir" (çıkmak) olur. "Baja" fiiline «-te» eklenince vurgu işareti gerekir.
   de: '"Aussteigen" fiili ikiye ayrılır; «aus» sona kadar bekler. «Haltestelle», tıpkı "durak" gibi, durma yeri demektir.'
   fr: «Au», "à" ile "le" kelimelerinin kaynaşmasıdır. Anonslarda da «prochain arrêt» denir.
-  it: «Fermata», "durak" gibi, "fermare" (durdurmak) fiilinden gelir. Kalabalık otobüste yalnızca «alla prossima» denir.
+  it: «Fermata», "durak" gibi, "fermare" (durdurmak) fiilinden gelir. Kalabalık otobüste kısaca «alla prossima» da denir.
   pt: Brezilya'da otobüs durağı «ponto», yani noktadır. Portekiz'de "paragem" denir.
   ja: «次» isim olduğu için durağa «の» ile bağlanır. «停留所» otobüs ve tramvay durağıdır; trenler "eki"de durur.
 been-to-japan:
@@ -273,7 +273,7 @@ been-to-japan:
   tr: «Hiç» yeter; deneyimi sormak için İngilizcedeki gibi ayrı bir zaman gerekmez. Edatın yerini de ada kesmeyle bağlanan ek tutar.
   es: «Alguna vez» (herhangi bir kez), "hiç" kelimesinin işini görür. "Has estado en" (bulundun mu) ile de sorabilirsiniz.
   de: Almanca, daha önce bir kez orada olup olmadığınızı sorar. «Schon mal», "jemals" kelimesinden daha gündeliktir.
-  fr: «Japon» gibi eril ülke adları «au», dişil olanlar "en" alır. Bir kadına yazarken "allée" kullanılır.
+  fr: «Japon» gibi ünsüzle başlayan eril ülke adları «au», dişil olanlar "en" alır. Bir kadına yazarken "allée" kullanılır.
   it: «Mai» burada "hiç" demektir; tek başına yanıt olunca "asla" anlamına gelir. Bir kadına "stata" ile sorun.
   pt: «Já» basit geçmişle birlikte bugüne kadarki bütün hayatınızı sorar. Evet demek için «já» yeter.
   ja: 'Geçmiş zamanlı fiil ile «ことある», böyle bir deneyimin var olup olmadığını sorar: "gitmişliğin var mı?" gibi.'
@@ -283,8 +283,8 @@ subway-faster:
   keywords: yeraltı treni, raylı sistem, çabuk, ulaşım, trafik
   glosses: side = taraf | en/faster = daha-hızlı | de/schneller = daha-hızlı
   en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır. İngiltere'de «subway» genellikle yaya alt geçididir.
-  tr: Türkçe her sıfatı «daha» ile karşılaştırır; İngilizce ve Almanca burada ek kullanır. «Hızlı» ise "hız" ile «-lı» ekinden oluşur.
-  es: Karşılaştırmayı, "daha" gibi «más» yapar; «rápido» değişmez. Buenos Aires'te metroya "el subte" denir.
+  tr: Türkçe sıfatları «daha» ile karşılaştırır; İngilizce ve Almanca burada ek kullanır. «Hızlı» ise "hız" ile «-lı» ekinden oluşur.
+  es: Karşılaştırmayı, "daha" gibi «más» yapar; «rápido» karşılaştırma eki almaz. Buenos Aires'te metroya "el subte" denir.
   de: U harfi "Untergrund" (yeraltı) demektir. Sıfat ne kadar uzun olursa olsun karşılaştırma «-er» ile yapılır.
   fr: «Plus» kelimesindeki s burada okunmaz. «Rapide» bir şeyi, "vite" ise onun nasıl gittiğini niteler.
   it: «La metro», "metropolitana" kelimesinin kısası olduğu için dişildir. "Il metro" ise metredir.
@@ -308,14 +308,14 @@ exchange-money:
   labels: nerede | -ebilmek | ben | bozdurmak | para
   keywords: döviz, döviz bürosu, nakit, banka, kur, dolar
   glosses: ja/どこ = nere | ja/両替 = bozdurma
-  en: Soru için «can», «I» zamirinin önüne geçer. «Money» sayılamadığı için artikel almaz.
-  tr: Öteki dillerde parayı siz "değiştirirsiniz". Türkçede para «boz-» fiiliyle bozulur; «-dur-» eki de işi başkasının yaptığını gösterir.
+  en: Soru için «can», «I» zamirinin önüne geçer. «Money» sayılamadığı için "a" almaz.
+  tr: İngilizce ve İspanyolcada parayı siz "değiştirirsiniz". Türkçede para «boz-» fiiliyle bozulur; «-dur-» eki de işi başkasının yaptığını gösterir.
   es: «Cambiar» hem değiştirmek hem bozdurmaktır. Sizi bir "casa de cambio"ya, yani döviz bürosuna yönlendirirler.
   de: Para, Türkçedeki gibi fiilinden önce gelir. «Geld wechseln», büyük banknotu bozdurmak anlamına da gelir.
   fr: Ardından «je» gelince "peux" yerine «puis» kullanılır. «De l'argent» hem "biraz para" hem "biraz gümüş" demektir.
   it: 'Gündelik dilde para çoğuldur: «i soldi». Tekil "denaro" daha resmîdir.'
   pt: Brezilyalılar soruda bile «eu» zamirini fiilin önünde tutar. Döviz gişesinde "câmbio" (kambiyo) yazar.
-  ja: «両替» yalnızca para bozdurmak için kullanılır; bu yüzden parayı ayrıca söylemek gerekmez.
+  ja: «両替» zaten para bozdurmak demektir; bu yüzden parayı ayrıca söylemek gerekmez.
 backpack-mine:
   from: f7c213
   labels: şu | sırt çantası | olmak | benim
@@ -324,7 +324,7 @@ backpack-mine:
   en: Ardında isim yoksa "my" (benim), «mine» (benimki) olur.
   tr: «Benim» hem ismin önünde hem tek başına yüklem olarak kullanılır; İngilizce bunun için iki ayrı kelime ister.
   es: Sahibi erkek olsa bile «mía», «mochila» kelimesine uyarak dişil olur.
-  de: 'Konuşma dilinde "şu çanta" yerine "çanta, şuradaki" denir: «der Rucksack da». «Gehört mir», "bana ait" demektir.'
+  de: 'Konuşma dilinde "şu çanta" yerine çoğu kez "çanta, şuradaki" denir: «der Rucksack da». «Gehört mir», "bana ait" demektir.'
   fr: İlk «à» çantanın türünü, ikincisi kimin olduğunu söyler. «Ce» hem "bu" hem "şu" demektir.
   it: Her zamanki "quel", z önünde «quello» olur. «Mio», Türkçedeki "benim" gibi, isimle de tek başına da kullanılır.
   pt: «Aquela» ikinizden de uzak olan şey içindir. Çanta dinleyenin yanındaysa "essa" deyin.
@@ -334,9 +334,9 @@ packed-bags:
   labels: sen | toplamak | senin | bavullar
   keywords: valiz, bagaj, çanta hazırlamak, hazır mısın, yolculuk
   en: «Bags» bavulları ve her türlü bagajı kapsar. «Did» hem soru sorar hem geçmişi gösterir.
-  tr: 'Birçok dilde bavul "yapılır", Türkçede toplanır. İsim üç ek taşır: çoğul «-lar-», iyelik «-ın-» ve belirtme eki.'
+  tr: 'İspanyolca, Fransızca ve İtalyancada bavul "yapılır", Türkçede toplanır. İsim üç ek taşır: çoğul «-lar-», iyelik «-ın-» ve belirtme eki.'
   es: Bavul da yatak gibi "yapılır". Bavul boşaltmak "deshacer", yani yapılanı bozmaktır.
-  de: «Koffer» tekilde de çoğulda da aynıdır. Birden çok olduğunu yalnızca "deinen" yerine gelen «deine» gösterir.
+  de: «Koffer» burada tekiliyle aynı biçimdedir. Birden çok olduğunu, "deinen" yerine gelen «deine» gösterir.
   fr: Fransızca bavul toplamayı her işe yarayan "faire" (yapmak) fiiliyle söyler. «Tes», çoğul isimden önce "senin" demektir.
   it: Kalıp "fare le valigie", yani bavulları yapmaktır. Bavullar kimin olursa olsun «le» değişmez.
   pt: «Arrumou», "toplamak" gibi, oda için de kullanılır. "Fazer as malas" (bavulları yapmak) da aynı ölçüde doğaldır.
@@ -347,7 +347,7 @@ just-landed:
   keywords: vardık, uçak, havalimanı, iniş, yeni geldik
   glosses: one = insan | are = -iz | en:landed = indi | finished = bitirdi
   en: Amerikalılar «just» ile basit geçmişi kullanır. İngilizler "we've just landed" demeyi yeğler.
-  tr: Avrupa dillerinde uçağın inişi için ayrı bir fiil vardır. Türkçede «indik» hem uçağın inişini hem yolcunun inmesini anlatır.
+  tr: İngilizce, uçağın inişiyle yolcunun inmesini ayrı fiillerle söyler. Türkçede «indik» hem uçağın inişini hem yolcunun inmesini anlatır.
   es: '"Az önce" anlamını şimdiki zamanlı bir fiil verir: inmeyi bitiriyoruz. «Aterrizar», "tierra" (yer) kelimesinden türer.'
   de: «Gerade» geçmiş zamanla "az önce", şimdiki zamanla "şu anda" demektir.
   fr: Fransızcada az önce yapılan işten "gelinir". İniş bitmiş olsa da «vient» şimdiki zamandadır.
@@ -360,19 +360,19 @@ fasten-belt:
   keywords: emniyet, kemer takmak, güvenlik, uçak, araba
   glosses: your = sizin | you = siz | yourself = kendinizi | on = ön-ek | es:yourself = kendinize | en/fasten = bağlayın | it/Allacci = bağlayın | ja/締めて = bağlayın
   en: «Fasten» kelimesindeki t okunmaz. Amerikalılar arabada çoğu kez kısaca "buckle up" der.
-  tr: «Bağla-» hem ip hem kemer için kullanılır. Birkaç dil kemerin kimin olduğunu söylemez; Türkçe bunu «kemerinizi» içinde belirtir.
+  tr: «Bağla-» hem ip hem kemer için kullanılır. İtalyanca ve Portekizce burada kemerin kimin olduğunu söylemez; Türkçe bunu «kemerinizi» içinde belirtir.
   es: Kemeri "kendinize" bağlarsınız. Kimin taktığını «-se» gösterdiği için kemer yalnızca «el» artikelini alır.
   de: Almanca kemeri anmaz, kişinin kendisini bağlar. Fiil, "Schnalle" (toka) kelimesinden gelir.
   fr: '"İstemek" fiilinin emir biçimi «veuillez», anonsların resmî "lütfen"idir. «Ceinture» her tür kemerdir; burada "de sécurité" gerekmez.'
   it: Ayakkabı da aynı fiille bağlanır. «Allacci» tek kişiye kibarca seslenir; levhalarda "allacciare le cinture" yazar.
-  pt: Brezilyalılar arabada kemeri yalnızca "takar". Uçakta "apertem os cintos" (kemerleri sıkın) sözünü duyabilirsiniz.
+  pt: Brezilyalılar arabada kemeri, Türkçede de dendiği gibi, "takar". Uçakta "apertem os cintos" (kemerleri sıkın) sözünü duyabilirsiniz.
   ja: «締めて» kemer ya da kravat sıkmaktır. Kapı kapatmak anlamındaki fiille aynı okunur.
 what-to-visit:
   from: 383708
   labels: ne | -meli | biz | gezmek
   keywords: gezilecek yerler, turistik, görülecek, ziyaret, tavsiye
-  en: «Should» zorunluluğu değil, tavsiyeyi sorar. «Visit» hem yerler hem kişiler için kullanılır.
-  tr: 'Avrupa dilleri "ne" diye sorar; Türkçe "nere" der, üstelik onu çoğul yapar: «nereleri». Onların ayrı fiili de «-meli-» ekidir.'
+  en: «Should» burada zorunluluğu değil, tavsiyeyi sorar. «Visit» hem yerler hem kişiler için kullanılır.
+  tr: 'Buradaki Avrupa dilleri "ne" diye sorar; Türkçe "nere" der, üstelik onu çoğul yapar: «nereleri». İngilizcedeki "should" fiilinin işini de «-meli-» eki görür.'
   es: «Deberíamos», "zorunda olmak" fiilinin koşul kipidir; zorunluluğu tavsiyeye çevirir.
   de: «Besichtigen» görülecek yerleri gezmektir. Arkadaş ziyareti için "besuchen" denir.
   fr: «Visiter» yerler içindir. Kişiler için "rendre visite à" ya da "aller voir" denir.
@@ -384,12 +384,12 @@ out-of-gas:
   labels: biz | olmak | -siz kalmış | benzin
   keywords: yakıt, mazot, depo boş, benzinlik, araba, yolda kaldık
   glosses: have = sahip | has = sahip | one = insan | en:of = -den | not = değil
-  en: «Out of», bir şeyden hiç kalmadığını anlatır. Amerika'da «gas» gaz değil benzindir; İngilizler "petrol" der.
-  tr: Avrupa dillerinde özne "biz"dir; Türkçede benzindir. Yolcular yalnızca «-imiz» ekinde görünür.
+  en: «Out of», bir şeyden hiç kalmadığını anlatır. Amerika'da «gas» benzin anlamına da gelir; İngilizler "petrol" der.
+  tr: Buradaki Avrupa dillerinde özne "biz"dir; Türkçede benzindir. Yolcular yalnızca «-imiz» ekinde görünür.
   es: «Nos quedamos sin», "-siz kaldık" demektir. Paradan şarja kadar tükenen her şey için kullanılır.
   de: «Kein» ile «mehr», tükenen şeyin iki yanında durur. Yakıtın gündelik adı "Sprit"tir.
   fr: «Plus», «n'» ile birlikte "artık yok" demektir ve s okunmaz. «Essence» burada esans değil, benzindir.
-  it: Yalnızca "benzinsiziz" denir; «senza» ardından artikel gelmez. Benzinciye "benzinaio" denir.
+  it: Kısaca "benzinsiziz" denir; burada «senza» ardından artikel gelmez. Benzinciye "benzinaio" denir.
   pt: '"Estar com" bir şeyin sizde olduğunu, «estamos sem» ise şu anda hiç olmadığını anlatır.'
   ja: Tükenen şey, ip gibi "kopar". Pilin bitmesi de aynı fiille söylenir.
 ticket-valid:
@@ -397,7 +397,7 @@ ticket-valid:
   labels: olmak | benim | bilet | hâlâ | geçerli
   keywords: süresi doldu, geçerlilik, abonman, kondüktör, tren
   en: «Still» bir durumun sürüp sürmediğini sorar. Amerikalılar biletin "still good" (hâlâ iyi) olup olmadığını da sorar.
-  tr: Türkçe «hâlâ» ile "henüz"ü ayırır; buradaki dillerin çoğunda ikisi tek kelimedir. Soruyu da sıra değil, sondaki «mi» kurar.
+  tr: «Hâlâ», geçerliliğin sürdüğünü anlatır. Soruyu kelime sırası değil, sondaki «mi» kurar.
   es: «Todavía» "hâlâ" demektir; "no" ile "henüz değil" olur. Geçerlilik geçici olsa da «es» ile söylenir.
   de: «Gültig» bilet ve pasaportlarda, çoğu kez "gültig bis" (şu tarihe kadar geçerli) biçiminde yazar.
   fr: «Encore» hem "hâlâ" hem "yine" demektir. «Il», soruyu kurmak için «billet» kelimesini yineler, o kadar.
@@ -409,11 +409,11 @@ which-platform:
   labels: hangi | peron | o | kalkmak | -den
   keywords: tren, hat, istasyon, kalkış, gar, platform
   en: «From» isminden uzakta, cümlenin sonunda kalır. "From which platform" diye başlamak doğrudur ama resmîdir.
-  tr: Avrupa dillerindeki edatın yerinde «-dan» eki vardır ve isminden hiç ayrılmaz. «Hangi» varken soru eki gerekmez.
+  tr: Buradaki Avrupa dillerindeki edatın yerinde «-dan» eki vardır ve isminden hiç ayrılmaz. «Hangi» varken soru eki gerekmez.
   es: «De» (-den) sonda bırakılamaz; bu yüzden soruyu o açar. İspanya'da panolarda "vía" (hat) yazar.
   de: Peron değil «Gleis», yani hat sorulur. "Zug" (tren) eril olduğu için «er» denir; «ab», "abfahren" fiilinin ayrılan parçasıdır.
   fr: Soruyu «de» açar; treni gösteren «il» fiilden sonra gelir. İstasyon panolarında "voie" (hat) yazar.
-  it: «Da», «quale binario» önünde kalmak zorundadır. «Binario» aslında hattır; adını iki rayından alır.
+  it: «Da», «quale binario» sözünün önünde kalmak zorundadır. «Binario» aslında hattır; adını iki rayından alır.
   pt: «De» ismiyle birlikte başa geçer. "Trem" eril olduğu için tren, erkekler için de kullanılan «ele» ile anılır.
   ja: «何番線», "kaç numaralı hat" demektir; «から» (-den) Türkçedeki gibi ardından gelir. Yanıtta «何» yerine bir sayı konur.
 round-trip-ticket:

@@ -3,11 +3,11 @@ raining:
   labels: dolgu özne | yağmur yağmak
   keywords: yağmurlu, sağanak, çiseliyor, ıslak, şemsiye, yağış
   glosses: en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | ja/雨 = yağmur
-  en: «It» hiçbir şeyi göstermez. İngilizce cümle, ne olursa olsun bir özne ister.
-  tr: Avrupa dillerinde tek bir fiil vardır; Türkçede, Japoncadaki gibi yağmur öznedir. İsim de fiil de «yağ-» kökündendir.
-  es: Hava fiilleri hiç özne almaz; "yağmur" fiilin içindedir. Tek başına "llueve" de olur.
+  en: «It» hiçbir şeyi göstermez. İngilizce, hava olaylarını anlatırken de özne ister.
+  tr: Buradaki Avrupa dillerinde "yağmur" fiilin içindedir; Türkçede, Japoncadaki gibi yağmur öznedir. İsim de fiil de «yağ-» kökündendir.
+  es: Fiil burada özne almaz; "yağmur" fiilin içindedir. Tek başına "llueve" de olur.
   de: Almanca göstermelik «es» öznesini ister. Tek şimdiki zaman hem "yağar" hem "yağıyor" demektir.
-  fr: Buradaki «il» hiç kimsedir. Düz şimdiki zaman, şu an olanı da anlatır.
+  fr: Buradaki «il» kimseyi göstermez. Düz şimdiki zaman, şu an olanı da anlatır.
   it: Tek fiil bütün bir cümledir. "Sta piovendo", tam şu anı vurgular.
   pt: Özne yoktur. Portekiz'de "está a chover" denir.
   ja: Türkçedeki gibi yağmur, yağan bir isimdir. «-ています», "-yor" gibi şu an sürdüğünü gösterir.
@@ -17,11 +17,11 @@ weather-tomorrow:
   keywords: hava durumu, tahmin, sıcaklık, meteoroloji, yağmur var mı
   glosses: fr/il = dolgu-özne
   en: Zamanı «tomorrow» belirlediği için tahminde şimdiki zamandaki «'s» yeter.
-  tr: 'Avrupa dilleri soluduğumuz havayla hava durumunu ayırır; «hava» ikisine de yeter. "Olmak" fiili gelecekte görünür: «olacak».'
+  tr: 'İngilizce ve Almanca soluduğumuz havayla hava durumunu ayırır; «hava» ikisine de yeter. "Olmak" fiili gelecekte görünür: «olacak».'
   es: Latin Amerika'nın çoğunda «clima» hem iklim hem günün havasıdır. İspanya'da "¿qué tiempo hará mañana?" diye sorulur.
   de: Almanca havanın nasıl "olduğunu, ne hâle geldiğini" sorar. «Wird», ikinci bir fiil olmadan geleceği gösterir.
   fr: Fransızca ne hava "yapacağını" sorar. «Fera» ile «il» arasındaki t yalnızca ses içindir.
-  it: «Tempo» hem hava hem zaman demektir. «Farà» (yapacak) ile ancak hava olabilir.
+  it: «Tempo» hem hava hem zaman demektir. «Farà» (yapacak) ile burada hava anlaşılır.
   pt: Konuşurken gelecek zaman «vai» (gidiyor) ile kurulur. Tek kelimelik "estará" daha çok yazıda kalır.
   ja: «の», ilk iki ismi "yarının havası" diye bağlar. Gelecek zaman olmadığı için «です» değişmez.
 am-cold:
@@ -29,8 +29,8 @@ am-cold:
   labels: ben | olmak | çok | üşümüş
   keywords: donuyorum, soğuk, titriyorum, üşüdüm, buz gibi
   glosses: have = sahip | I-have = sahibim | en/cold = soğuk | es/frío = soğuk | de/kalt = soğuk | fr/froid = soğuk | it/freddo = soğuk | pt/frio = soğuk | ja/寒い = soğuk
-  en: '"Üşümek" gibi ayrı bir fiil yoktur; aynı «cold» insanı, havayı ve içeceği niteler. "I have a cold" ise nezle olmaktır.'
-  tr: 'Öteki diller "soğuk" kelimesine başvurur; Türkçede bunun kendi fiili vardır: «üşü-». "Soğuğum" demek mesafeli olmayı anlatırdı.'
+  en: Burada "üşümek" gibi ayrı bir fiil kullanılmaz; aynı «cold» insanı, havayı ve içeceği niteler. "I have a cold" ise nezle olmaktır.
+  tr: 'Buradaki öteki diller "soğuk" kelimesine başvurur; Türkçede bunun kendi fiili vardır: «üşü-». "Soğuğum" demek mesafeli olmayı anlatırdı.'
   es: '«Frío» burada isimdir: soğuğa sahip olursunuz. Bu yüzden "muy" değil, «mucho» alır.'
   de: '"Bana soğuk" denir. "Ich bin kalt", soğuk biri olduğunuzu ya da teninizin soğuk olduğunu söylerdi.'
   fr: Soğuğa sahip olursunuz; ama o, bir sıfat gibi «très» ile pekişir. "Je suis froid" kişiliği anlatır.
@@ -43,7 +43,7 @@ hot-today:
   keywords: kavurucu, bunaltıcı, sıcaklık, sıcak dalgası, yanıyoruz
   glosses: en/It's = -dir | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: Gösterecek başka şey yoksa «it» hava diye anlaşılır. "Warm" hoş bir sıcaktır; «hot» fazla gelebilir.
-  tr: 'Avrupa dillerinde özne ya göstermeliktir ya da yoktur. Türkçe gerçek bir özne söyler: «hava». «Sıcak» her dereceyi kapsar.'
+  tr: 'Buradaki Avrupa dillerinde özne ya göstermeliktir ya da yoktur. Türkçe gerçek bir özne söyler: «hava». «Sıcak» hem hoş hem bunaltıcı sıcağı anlatabilir.'
   es: Hava "sıcak yapar"; bu yüzden «calor» isimdir. "Caliente" sıfatı çorba gibi şeyler içindir.
   de: «Heute» başta olunca «es» fiilin arkasına geçer. «Heiß» kelimesindeki ß, s okunur.
   fr: Sıcaklık «il fait» (o yapar) ile söylenir. "C'est chaud", dokunduğunuz ya da tattığınız şey içindir.
@@ -56,7 +56,7 @@ take-umbrella:
   keywords: yağmur, götürmek, ıslanmak, yağmurluk, unutma
   glosses: en/Take = al | de/Nimm = al | fr/Prends = al | pt/Leva = al
   en: Şemsiyeyi alan da siz olduğunuz hâlde İngilizce "kendinle" değil, «with you» (seninle) der.
-  tr: Birçok dil "seninle" der; Türkçede şemsiye «yanına» alınır. Fransızca ve Portekizcede adını yağmurdan alan «şemsiye», Arapça "şems" (güneş) kelimesinden gelir.
+  tr: İngilizce ve Fransızca "seninle" der; Türkçede şemsiye «yanına» alınır. Fransızca ve Portekizcede adını yağmurdan alan «şemsiye», Arapça "şems" (güneş) kelimesinden gelir.
   es: «-te», "yanına" anlamını katar. «Paraguas» (suları durdurur), tekilde de s ile biter.
   de: «Mit», "mitnehmen" (yanına almak) fiilinin ayrılan ön ekidir ve ardından zamir istemez.
   fr: Edattan sonra "tu", «toi» olur. «Parapluie», "pluie"den, yani yağmurdan korur.
@@ -69,11 +69,11 @@ will-snow:
   keywords: hava durumu, kar yağışı, tipi, kış, akşam
   glosses: en/It = dolgu-özne | de/es = dolgu-özne | fr/Il = dolgu-özne | ja/雪 = kar
   en: '«Snow» burada fiildir; «will» onu tahmine çevirir. "Bu gece" tek kelimedir: «tonight».'
-  tr: Avrupa dillerinde kar yağmanın kendi fiili vardır. Türkçede kar, yağmur ve dolu «yağ-» fiilini paylaşır; geleceği «-acak» gösterir.
+  tr: Buradaki Avrupa dillerinde kar yağmanın kendi fiili vardır. Türkçede kar, yağmur ve dolu «yağ-» fiilini paylaşır; geleceği «-acak» gösterir.
   es: «Va a», gündelik gelecek zamandır. Hava durumu sunucusu tek kelimeyle "nevará" diyebilir.
   de: '"Bu gece" yerine "bugün gece" denir. «Heute Nacht» dün gece de olabilir; hangisi olduğunu fiil belirler.'
   fr: «Cette nuit», insanların uyuduğu saatlerdir. "Bu akşam" için "ce soir" deyin.
-  it: Gelecek zaman «-erà» ekindedir. Önündeki h yalnızca "nevicare" fiilindeki c'nin k okunmasını sağlar.
+  it: Gelecek zaman «-erà» ekindedir. Önündeki h, "nevicare" fiilindeki c'nin k okunmasını sağlar.
   pt: '"Bu gece" yerine "bugün geceleyin" denir. Gelecek zamanı, ardından edat almayan «vai» kurar.'
   ja: «降ります» hem şimdiki hem gelecek zaman içindir. Sunucu temkinle "furu deshō" (yağması bekleniyor) derdi.
 sun-shining:
@@ -82,7 +82,7 @@ sun-shining:
   keywords: güneşli, güneş açtı, açık hava, aydınlık, güzel gün
   en: «Is shining», "parlıyor" gibi şu anı anlatır. "The sun shines", "güneş parlar" gibi genel bir gerçek olurdu.
   tr: Artikel de yardımcı fiil de gerekmez; süren eylemi «-yor» verir. "Parla-" gövdesinin son ünlüsü bu ekten önce daralır.
-  es: Bir sahneyi betimlerken fiil başa gelebilir. Yalnızca "hava güneşli" demek için "hace sol" kullanılır.
+  es: Bir sahneyi betimlerken fiil başa gelebilir. Kısaca "hava güneşli" demek için "hace sol" kullanılır.
   de: Almancada güneş dişil, ay erildir. «Scheint», "görünüyor, sanki" anlamına da gelir.
   fr: «Brille» kelimesindeki ll de «soleil» kelimesinin sonu da y okunur. Güneşli gün için "il fait beau" da denir.
   it: Haber olayın bütünüyse özne fiilden sonra gelir. "C'è il sole" (güneş var) daha yalındır.
@@ -94,7 +94,7 @@ windy-outside:
   keywords: esiyor, rüzgar, fırtına, lodos, poyraz, esinti
   glosses: has = sahip | en/It's = -dir | de/es = dolgu-özne | fr/Il = dolgu-özne
   en: '«-y» eki, "-lı" gibi hava isimlerini sıfat yapar: "rainy" (yağmurlu), "sunny" (güneşli).'
-  tr: Avrupa dillerinde "dışarıda" zarftır; Türkçede dışarısı özne olur. «-lı» eki de ismi yükleme çevirir.
+  tr: Buradaki Avrupa dillerinde "dışarıda" zarftır; Türkçede dışarısı özne olur. «-lı» eki de ismi yükleme çevirir.
   es: İspanyolca «viento» ismini «hace» (yapar) ile kullanır. İspanya'da «afuera» yerine "fuera" yeğlenir.
   de: «-ig», "-lı" ekinin işini görür. «Draußen» "dışarıda", "nach draußen" ise "dışarıya" demektir.
   fr: Fransızca "rüzgâr var" der. «Il y a» üç kelimeyle "var" demektir.
@@ -107,7 +107,7 @@ thirty-degrees:
   keywords: sıcaklık, santigrat, termometre, sıcak, 30
   glosses: making = yapmakta | en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne
   en: ABD'de "Celsius" diye ekleyin. Otuz Fahrenheit, donma noktasının biraz altıdır.
-  tr: Avrupa dillerinin çoğunda birim çoğul olur; «derece» tekil kalır. Özne de göstermelik değil, havanın kendisidir.
+  tr: Buradaki Avrupa dillerinin çoğunda birim çoğul olur; «derece» tekil kalır. Özne de göstermelik değil, havanın kendisidir.
   es: Kaç derece olursa olsun «hace» tekil kalır. "Estamos a treinta grados" (otuz derecedeyiz) da denir.
   de: Fiil sayıya uyarak çoğuldur; ama ölçü birimi «Grad», Türkçedeki gibi tekil kalır.
   fr: Sıcaklık «il fait» ile söylenir. Sayıyla "il est" ise saati bildirir.
@@ -119,7 +119,7 @@ storm-coming:
   labels: bir | fırtına | gelmek
   keywords: gök gürültüsü, şimşek, kasırga, kötü hava, uyarı, bora
   en: «Storm» rüzgârı, yağmuru, gök gürültüsünü ya da karı kapsar. «Is coming», yolda olduğunu söyler.
-  tr: Avrupa dilleri "bir" demek zorundadır; Türkçede olayın türü söylenirken atılır. «Fırtına» öncelikle şiddetli rüzgârdır.
+  tr: Buradaki Avrupa dilleri "bir" der; Türkçede buna gerek yoktur. «Fırtına» öncelikle şiddetli rüzgârdır.
   es: Sahneye yeni giren şey genellikle fiilini izler. «Tormenta» fırtına, "tormento" ise eziyettir.
   de: «Un-», havayı şiddetli havaya çevirir; o da "yukarı çekilir". Almanca "Sturm" daha çok rüzgârdır.
   fr: «Orage» gök gürültülü ve şimşeklidir. Şiddetli rüzgâr fırtınasına "tempête" denir.
@@ -132,11 +132,11 @@ rain-stopped:
   keywords: durdu, kesildi, hava açtı, bitti, sağanak
   glosses: stopped = durmuş | es:stopped = bıraktı | it:stopped = bırakmış | pt:stopped = durdu | ja:stopped = dindi | raining = yağmak
   en: «Has stopped» olayı şimdiye bağlar; yani artık yağmıyordur.
-  tr: Avrupa dilleri genel "durmak" ya da "bırakmak" fiilini kullanır. «Dindi» ise, Japoncadaki gibi, yağmura ve rüzgâra yakışan özel bir fiildir.
+  tr: Buradaki Avrupa dilleri genel "durmak" ya da "bırakmak" fiilini kullanır. «Dindi» ise, Japoncadaki gibi, yağmura ve rüzgâra yakışan özel bir fiildir.
   es: 'İspanyolca genellikle isim yerine fiil kullanır: yağmayı bıraktı. İspanya''da "ha dejado de llover" yeğlenir.'
   de: Geçmiş eki «-ge-», «aufgehört» kelimesinin ortasına, «auf-» ön ekiyle gövdenin arasına düşer.
   fr: Yağmur "kendini" durdurmuştur. «Pluie» dişil olduğu için «arrêtée» okunmayan bir e daha alır.
-  it: 'Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında yalnızca «ha smesso» demek yeter.'
+  it: 'Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında kısaca «ha smesso» demek yeter.'
   pt: Türkçedeki gibi basit geçmiş «parou» yeter. "Tem parado", son zamanlarda tekrar tekrar durduğunu anlatırdı.
   ja: '«やんだ», "dindi" gibi yağmur, rüzgâr ve gürültü içindir. Araba ya da saat başka bir fiille durur: "tomatta".'
 colder-than-yesterday:
@@ -145,23 +145,23 @@ colder-than-yesterday:
   keywords: serin, soğudu, sıcaklık, ayaz, karşılaştırma
   glosses: of = -den | en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/colder = daha-soğuk | de/kälter = daha-soğuk
   en: Uzun sıfatlar "more" alır; kısa sıfatlarda "daha" anlamını «-er» verir.
-  tr: Avrupa dillerindeki karşılaştırma kelimesinin işini «-den» görür. Ölçüt, onların tersine sıfattan önce gelir.
+  tr: Buradaki Avrupa dillerindeki karşılaştırma kelimesinin işini «-den» görür. Ölçüt, o dillerdekinin tersine sıfattan önce gelir.
   es: 'Türkçedeki gibi "daha" ayrı bir kelimedir: «más». Başka yerde "ki" demek olan «que» burada "-den"dir.'
   de: '"Kalt" sıfatı «-er» alırken a''sı ä olur. Fark «als» ile, eşitlik "wie" ile söylenir.'
   fr: «Hier» kelimesindeki h okunmaz; bu yüzden "que", ünlüden önceymiş gibi «qu'» olur.
   it: Genellikle "-in" demek olan «di», bugünü «ieri» ile karşılaştırırken "-den" olur.
   pt: '"-den" için «que» de daha uzun "do que" da doğrudur. «Mais» (daha) ile "mas" (ama) kelimelerini karıştırmayın.'
-  ja: Sıfat değişmez ve "daha" gerekmez. "Dünden soğuk" sözündeki gibi, «より» karşılaştırmaya yeter.
+  ja: Sıfat karşılaştırma eki almaz ve "daha" gerekmez. "Dünden soğuk" sözündeki gibi, «より» karşılaştırmaya yeter.
 put-on-coat:
   from: 5f7603
   labels: giymek | senin | artikel | palto
   keywords: mont, ceket, kaban, sıkı giyin, üşüme
   glosses: put = koy | on = üstüne | pull = çek | yourself = kendine | ja/着て = giy
   en: '«On» sona da geçebilir: "put your coat on". Nesne "it" olursa geçmek zorundadır.'
-  tr: 'Birçok dilde giysi "konur"; Türkçede bunun kendi fiili vardır: «giy». "Senin" de tek bir «-n-» harfidir.'
+  tr: 'İngilizce, İspanyolca ve Fransızcada giysi "konur"; Türkçede bunun kendi fiili vardır: «giy». "Senin" de tek bir «-n-» harfidir.'
   es: «Pon-», "poner" (koymak) fiilinin kısa, düzensiz emridir. «-te» (kendine) varken paltoya «el» yeter.
   de: Giysi üste "çekilir"; bunu ancak son kelime söyler. «An» yerine "aus" gelirse palto çıkar.
-  fr: «Mets» yalnızca "koy" demektir. Giysiyle kullanılınca "üstüne" demek gerekmez.
+  fr: «Mets» aslında "koy" demektir. Giysiyle kullanılınca "üstüne" demek gerekmez.
   it: Paltoyu kendinize, «-ti», koyarsınız; bu yüzden sizin olduğunu söylemek gerekmez.
   pt: «Põe», düzensiz "pôr" (koymak) fiilindendir. «Casaco» hırkadan paltoya her şey olabilir.
   ja: «着て» omuzdan giyilen giysiler içindir. Ayakkabı ve pantolon için "haite", şapka için "kabutte" denir.
@@ -171,7 +171,7 @@ love-fall:
   keywords: güz, mevsim, seviyorum, yapraklar, ekim
   glosses: 'fall = güz | tr/bayılıyorum = bayılıyorum : bayılmak + şimdiki-zaman + ben'
   en: «Fall», yaprakların düşmesinden gelen Amerikan adıdır. İngilizler "autumn" der.
-  tr: Başka diller "tapmak" ya da "büyülemek" der; Türkçede «bayıl-» kullanılır. «Sonbahara» içindeki "sonbahar" da adını bahardan alır.
+  tr: Fransızca "tapmak", İspanyolca "büyülemek" fiilini seçer; Türkçede «bayıl-» kullanılır. «Sonbahara» içindeki "sonbahar" da adını bahardan alır.
   es: Özne mevsimdir ve sizi büyüler. «Encanta» zaten güçlüdür; "mucho" almaz.
   de: «Herbst», İngilizce "harvest" (hasat) ile akrabadır. Dört mevsim de erildir; nesne olunca «den» alır.
   fr: Eşyalar için "j'aime" çoğu kez yalnızca hoşlanmaktır; coşku «adore» ister. «Automne» kelimesindeki m okunmaz.
@@ -183,7 +183,7 @@ sky-cloudy:
   labels: artikel | gökyüzü | olmak | bulutlu
   keywords: kapalı hava, gri, bulut, parçalı bulutlu, kasvetli
   en: «Cloudy» gökte yer yer mavilik olabilir. Hiç kalmadıysa gök "overcast", yani kapalıdır.
-  tr: Öteki dillerde tek kök olan «gökyüzü», Türkçede birleşik bir kelimedir. «-lu» eki bulutu fiilsiz yükleme çevirir.
+  tr: İngilizce "sky" tek köktür; «gökyüzü» ise birleşik bir kelimedir. «-lu» eki bulutu fiilsiz yükleme çevirir.
   es: Bulutlar gelip geçicidir; fiil bu yüzden «está» olur. «Cielo» cennet de demektir ve bir sevgi sözüdür.
   de: «Bewölkt», "Wolke" (bulut) kelimesinden türer. «Himmel» hem gökyüzü hem cennettir.
   fr: «Nuageux», "nuage" (bulut) ile "-lu" karşılığı «-eux» ekinden oluşur. Büsbütün gri gök "couvert", yani kapalıdır.
@@ -196,7 +196,7 @@ got-soaked:
   keywords: ıslandım, ıslak, yağmur, sağanak, sucuk gibi
   glosses: got = oldu | I-got = oldum | all = bütün | de:become = olmuş | into = -e
   en: «Got» burada "oldum" demektir. Alınan bir şey yoktur.
-  tr: Birçok dil "tamamen" için ayrı bir kelime ekler. «Sırılsıklam» bu pekiştirmeyi zaten içinde taşır.
+  tr: İngilizce ve Fransızca burada "tamamen" için ayrı bir kelime ekler. «Sırılsıklam» bu pekiştirmeyi zaten içinde taşır.
   es: «Quedé», ne hâlde kaldığınızı söyler. Kadınlar iki kelimeyi de değiştirip "toda empapada" der.
   de: Islak bir şaplağın sesi olan «klatsch-», «-nass» (ıslak) sıfatını pekiştirir. "Olmak" fiili geçmişi «bin» ile kurar.
   fr: 'Fransızca daha çok sonucu bildirir: sırılsıklamım. «Trempé», "banılmış" da demektir; kadınlar "trempée" yazar.'
@@ -209,32 +209,32 @@ if-rains:
   keywords: iptal, plan, evde kalmak, kötü hava, yağmurlu
   glosses: there = oraya | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | ja/雨 = yağmur | es/voy = gidiyorum | ja/行かない = gitmez
   en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. «Won't», "will not" sözünün düzensiz kısasıdır.
-  tr: Avrupa dillerinde koşul ilk kelimede belli olur. Türkçede «-sa» ekiyle, ancak yan cümlenin sonunda anlaşılır.
+  tr: Buradaki Avrupa dillerinde koşul ilk kelimede belli olur. Türkçede «-sa» ekiyle, ancak yan cümlenin sonunda anlaşılır.
   es: Plan için iki fiil de şimdiki zamanda kalabilir. İşaretsiz «si» "eğer", işaretlisi "evet" demektir.
   de: İlk sırayı bütün «wenn» cümleciği doldurur; ardından «gehe» gelir ve iki fiil virgülde buluşur.
   fr: '"Si" ünlüsünü yalnızca «il» ve "ils" önünde yitirir. «Irai», "aller" fiilinin bambaşka bir gövdeyle kurulan gelecek zamanıdır.'
   it: İtalyanca nereye gitmediğinizi söylemeyi sever; bu yüzden «ci» (oraya) ekler. Şimdiki zaman geleceği de anlatır.
   pt: «Chover» mastar gibi görünür; aslında «se» ardından, olabilecek şeyler için kullanılan dilek kipinin gelecek zamanıdır.
-  ja: 'Türkçedeki gibi koşul da olumsuzluk da fiil ekidir: «-たら» ve «-ない». Koşul hep başa gelir.'
+  ja: 'Türkçedeki gibi koşul da olumsuzluk da fiil ekidir: «-たら» ve «-ない». Koşul başa gelir.'
 roads-icy:
   from: fd98e9
   labels: artikel | yollar | olmak | buzlu
   keywords: kaygan, buzlanma, don, gizli buzlanma, araba kullanmak
   en: '"Ice" (buz), "-lu" karşılığı «-y» önünde e''sini atar. Görülemeyecek kadar ince tabakaya "black ice" denir.'
-  tr: Latin kökenli dillerde sıfat da çoğul olur; Türkçede «-lar» yalnızca isme gelir. «Buzlu» yol için de içecek için de aynıdır.
+  tr: Buradaki Latin kökenli dillerde sıfat da çoğul olur; Türkçede «-lar» yalnızca isme gelir. «Buzlu» yol için de içecek için de aynıdır.
   es: «Carreteras» şehirler arası yollardır; sokaklar "calles" olur. «Heladas», "helado" (dondurma) ile aynı kelimedir.
   de: «Glatt» düz ya da kaygan demektir; kışın yol için söylenince buz anlaşılır. Buzun kendisi "Glatteis"tır.
   fr: 'Yoldaki buzun ayrı bir adı vardır: "verglas". «Verglacées» bundan türer; öteki buzlar "glace" olur.'
   it: Dişil çoğul «-e», artikelde, isimde ve sıfatta görünür. «Ghiacciate» g sesiyle başlar.
-  pt: «Congeladas», donmuş demektir. Brezilya'da daha kısa olan "geladas" genellikle yalnızca "buz gibi"dir.
+  pt: «Congeladas», donmuş demektir. Brezilya'da daha kısa olan "geladas" genellikle "buz gibi soğuk" demektir.
   ja: «凍っています», "donuyor" değil, "donmuş durumda" demektir. «道» tek yol da olabilir, birçok yol da.
 hear-thunder:
   from: c90308
   labels: sen | duymak | artikel | gök gürültüsü
   keywords: fırtına, şimşek, yıldırım, gök gürledi, ses
   glosses: pt:heard = duydu
-  en: Geçmişi «did» taşır; «hear» yalın kalır. «Thunder» sayılamaz; tek bir gürleme "a clap of thunder" olur.
-  tr: Öteki dillerdeki tek kelime, Türkçede bir tamlamadır. Bu geçmiş zamanda "sen" fiilde kalır; «mu» eksiz gelir.
+  en: Geçmişi «did» taşır; «hear» yalın kalır. «Thunder» genellikle sayılamaz; tek bir gürleme "a clap of thunder" olur.
+  tr: Buradaki öteki dillerdeki tek kelime, Türkçede bir tamlamadır. Bu geçmiş zamanda "sen" fiilde kalır; «mu» eksiz gelir.
   es: «Trueno» tek bir gürlemedir; fırtınada "truenos" duyulur. İspanya'nın çoğunda "¿has oído?" diye sorulur.
   de: Fiilin iki parçası soruyu çerçeveler. «Donner», "Donnerstag" (perşembe) kelimesinde de geçer.
   fr: Arkadaşlar düz cümle sırası ve yükselen sesle sorar. Hızlı konuşmada «tu as», "t'as" olur.
@@ -247,7 +247,7 @@ look-rainbow:
   keywords: ebemkuşağı, gökyüzü, renkler, alkım, yağmur sonrası
   glosses: en/Look = bak | es/Mira = bak | de/Guck = bak | fr/Regarde = bak | it/Guarda = bak | pt/Olha = bak | ja/見て = bak | ja/だ = -dir
   en: «Look» yalnızca dikkat çekiyorsa "at" istemez. «-bow», ok atılan yaydır.
-  tr: Avrupa dillerinde bir yay olan şey, Türkçede kuşaktır. Çift k, "gök" ile «-kuşağı» parçalarının buluştuğu yerdir.
+  tr: Buradaki Avrupa dillerinde bir yay olan şey, Türkçede kuşaktır. Çift k, "gök" ile «-kuşağı» parçalarının buluştuğu yerdir.
   es: «Arcoíris», Yunan gökkuşağı tanrıçası İris'in yayıdır. "Arco iris" diye ayrı da yazılabilir.
   de: «Mal», "baksana" gibi emri hafif ve dostça yapar. Güneyde daha çok "schau mal" duyarsınız.
   fr: Adı "gökteki yay"dır; yağmurdan söz edilmez. Çoğulu "arcs-en-ciel" de aynı okunur.
@@ -273,23 +273,23 @@ never-seen-snow:
   keywords: ilk kez, kış, hayatımda, deneyim, daha önce
   glosses: pt/vi = gördüm
   en: «Never», yardımcı fiille «seen» arasında durur; fiil ayrıca olumsuz olmaz. Genel olarak kar artikel almaz.
-  tr: «Hiç», ancak «-me-» ile "asla" olur; İngilizce ve Almancada tek olumsuz kelime yeter. Yardımcı fiil de gerekmez.
+  tr: «Hiç» burada «-me-» ile "asla" olur; İngilizce ve Almancada tek olumsuz kelime yeter. Yardımcı fiil de gerekmez.
   es: 'Fiilden önce «nunca» olumsuzluk için yeter. Sonra gelirse "no" da gerekir: "no he visto nunca".'
-  de: «Noch nie», "şimdiye dek hiç" demektir; bir ilke açık kapı bırakır.
+  de: «Noch nie», "şimdiye dek hiç" demektir; ileride olabileceğini sezdirir.
   fr: «Jamais», "pas" kelimesinin yerini alır. «N'» ile yalnızca yardımcı fiili sarar; «vu» sonra gelir.
   it: «Mai», "hiç" gibi «non» ile olumsuz olur. «Non» olmadan "hai mai visto?", "hiç gördün mü?" demektir.
   pt: Basit geçmiş «vi», Türkçedeki gibi yardımcı fiil olmadan bugüne kadarki hayatınızı kapsar.
-  ja: '"Hiç" için ayrı bir kelime yoktur. «ことがない», "kar görmüşlüğüm yok" demeye benzer.'
+  ja: Burada "hiç" için ayrı bir kelime kullanılmaz. «ことがない», "kar görmüşlüğüm yok" demeye benzer.
 fog-thick:
   from: 07f23c
   labels: artikel | sis | olmak | çok | yoğun
   keywords: sisli, pus, görüş mesafesi, göz gözü görmüyor, duman
   en: Sis, çorba ya da duvar gibi «thick» (koyu, kalın) olur. İnce olanına "mist" denir.
-  tr: Başka dillerde sis "kalın", "sık" ya da "güçlü" olur. Türkçe, trafik için de kullandığı «yoğun» sıfatını seçer.
+  tr: Sis İngilizcede "kalın", Almancada "sık", Portekizcede "güçlü" olur. Türkçe, trafik için de kullandığı «yoğun» sıfatını seçer.
   es: «Espesa», sos gibi koyu demektir. Kalın kitap ya da duvar için "grueso" denir.
   de: Sis, trafik ya da orman gibi «dicht» (sık) olur. İngilizcede pus demek olan "mist", Almancada gübredir.
   fr: «Brouillard», "brouiller" (bulandırmak) ile akrabadır. Hafif pusa "brume" denir.
-  it: «Fitta», dişil «nebbia» kelimesine uyar; «molto» ise zarf olunca hiç değişmez.
+  it: «Fitta», dişil «nebbia» kelimesine uyar; «molto» ise burada zarftır ve cinsiyete göre değişmez.
   pt: Brezilyalılar yağmur gibi sise de çoğu kez "güçlü" der. Portekiz'de sisin olağan adı "nevoeiro"dur.
   ja: «濃い», "koyu" demektir; koyu kahve ve koyu renkler için de kullanılır.
 sun-sets:
@@ -298,7 +298,7 @@ sun-sets:
   keywords: gün batımı, akşam, alacakaranlık, saat kaçta, günbatımı
   glosses: de/unter = alta
   en: «Set» genellikle nesne ister; ama güneş kendiliğinden batar. Aynı iki kelime "sunset" (gün batımı) ismini kurar.
-  tr: Başka dillerde güneş "yatar" ya da "kendini koyar"; Türkçede, Japoncadaki gibi batar. «Kaçta» doğrudan saati sorar.
+  tr: Güneş Fransızcada "yatar", İspanyolcada "kendini koyar"; Türkçede, Japoncadaki gibi batar. «Kaçta» doğrudan saati sorar.
   es: Güneş "kendini koyar". Saat sorarken «a qué hora», "cuándo" kelimesinden daha yaygındır.
   de: Güneş, batan bir gemi gibi "alta gider". Doğuşunu sormak için son kelimeyi "auf" yapın.
   fr: Güneş, insan için kullanılan fiille "yatar". «Il», soruyu kurmak için özneyi yineler.
@@ -310,7 +310,7 @@ summers-humid:
   labels: artikel | yazlar | burada | olmak | nemli
   keywords: rutubet, nem, yapış yapış, bunaltıcı, iklim
   en: Artikelsiz çoğul genel bir yargı kurar. «Humid» sıcak hava içindir; soğuk ve ıslak havaya "damp" denir.
-  tr: Öteki dillerde yazlar nemli "olur"; Türkçede nemli "geçer". «Geçer» kelimesinin eki, bunun hep böyle olduğunu gösterir.
+  tr: İngilizce ve Almancada yazlar nemli "olur"; Türkçede nemli "geçer". «Geçer» kelimesinin eki, bunun hep böyle olduğunu gösterir.
   es: «Son», yazların her zaman nasıl olduğunu söyler. Tek bir bunaltıcı gün için "está" kullanırdınız.
   de: «Schwül» aynı anda sıcak ve nemli demektir. İki noktayı atlamayın; "schwul", "eş cinsel" anlamına gelir.
   fr: Genel bir yargı «les» ister. «Humides» yağmuru da düşündürebilir; bunaltıcı gün "lourd", yani ağırdır.
@@ -335,8 +335,8 @@ cannot-stand-heat:
   labels: ben | -ebilmek | -me (olumsuzluk) | dayanmak | artikel | sıcak
   keywords: katlanamıyorum, bunaldım, çekilmez, tahammül, kavurucu
   glosses: en/can't = -emez | ja/耐えられない = dayanamaz
-  en: «Can't» ardından «stand», "dayanmak" demektir; ayakta durmakla ilgisi yoktur.
-  tr: Avrupa dillerinde sıcak düz nesnedir; «dayan-» ise yönelme eki ister. Birçoğunun söylemediği "yapamama" da «-amı-» içindedir.
+  en: «Can't» ardından «stand», "dayanmak" demektir; burada ayakta durmak anlamına gelmez.
+  tr: Buradaki Avrupa dillerinde sıcak düz nesnedir; «dayan-» ise yönelme eki ister. Birçoğunun söylemediği "yapamama" da «-amı-» içindedir.
   es: «Soporto», "katlanırım" demektir ve "-ebilmek" istemez. Birini desteklemek "apoyar"dır.
   de: Dayanmak, "sonuna kadar tutmak"tır; "-ebilmek" gerekmez. «Nicht» geç gelir, ayrılan «aus» parçasının hemen önünde durur.
   fr: «Supporte», "katlanırım" demektir. Söz hem sıcaktan nefret etmeyi hem de sıcağın dokunmasını anlatır.
@@ -348,7 +348,7 @@ sea-calm:
   labels: artikel | deniz | idi | sakin
   keywords: dalgasız, çarşaf gibi, durgun, plaj, yüzmek, dalga
   en: «Calm» kelimesindeki l genellikle okunmaz. Amerikalılar plajda «sea» yerine çoğu kez "ocean" der.
-  tr: Avrupa dillerinde ayrı bir fiil olan "idi", «-di» olarak doğrudan sıfata gelir. Artikel de yoktur.
+  tr: Buradaki Avrupa dillerinde ayrı bir fiil olan "idi", Türkçede «-di» olarak doğrudan sıfata gelir. Artikel de yoktur.
   es: '«Estaba», sahneyi o zamanki hâliyle çizer. Denizciler ve şairler denizi çoğu kez dişil yapar: "la mar".'
   de: Deniz için güvenli kelime «Meer» olur. "Die See" de denizdir; ama "der See" göldür.
   fr: «Mer» dişildir ve "mère" (anne) ile aynı okunur. «Était», betimlemelerin geçmiş zamanıdır.
@@ -361,7 +361,7 @@ wear-sunscreen:
   keywords: güneş koruyucu, losyon, güneş yanığı, plaj, faktör, sürmek
   glosses: en/Don't = -me | en/forget = unut | es/olvides = unut | de/Vergiss = unut | fr/oublie = unut | it/dimenticare = unutmak | pt/esquece = unut | ja/忘れないで = unutma
   en: '«Sunscreen» adını işinden alır: sizi güneşten perdeler. İngiltere''de çoğu kez "sun cream" denir.'
-  tr: Avrupa dillerinin çoğunda başa gelen olumsuzluk, en sondaki «-ma» ekidir. Vurgu «-ma» üzerine kayarsa kelime isim olur.
+  tr: İngilizce ve İspanyolcada başa gelen olumsuzluk, en sondaki «-ma» ekidir. Vurgu «-ma» üzerine kayarsa kelime isim olur.
   es: Olumsuz emir dilek kipiyle kurulur; "olvida", «olvides» olur. Birçok ülkede "bloqueador" da denir.
   de: «Nicht», Türkçedeki gibi en sona gelir; o ana kadar cümle "güneş kremini unut" diye duyulur.
   fr: Güneş, isimden sonra gelen «solaire» sıfatıyla anılır. Samimi emir «oublie» sonda s almaz.
@@ -386,8 +386,8 @@ depends-on-weather:
   labels: o | bağlı olmak | -e | artikel | hava
   keywords: belki, hava durumu, plan, duruma göre, bakarız
   glosses: of = -den | of-the = -den+artikel
-  en: «Depends», "of" değil, her zaman «on» alır. "It depends" (duruma bağlı) tek başına da tam bir yanıttır.
-  tr: Öteki diller fiil kullanır. «Bağlı» ise sıfattır; cümlede ne fiil vardır ne özne.
+  en: «Depends», "of" değil, «on» alır. "It depends" (duruma bağlı) tek başına da tam bir yanıttır.
+  tr: Buradaki öteki diller fiil kullanır. «Bağlı» ise sıfattır; cümlede fiil de özne de söylenmez.
   es: Fiil "-e" değil, "de" (-den) edatını ister; o da "el" ile kaynaşıp «del» olur. İspanya'da "depende del tiempo" denir.
   de: Kelimesi kelimesine "havadan sarkıyor" denir; Latin kökenli dillerdeki fiilin kökünde de aynı imge vardır. «Vom», "von dem" sözünün kısasıdır.
   fr: «Météo» hava tahmini, gündelik dilde de havanın kendisidir. "Du temps" da olur ama "zamana" diye anlaşılabilir.
@@ -400,7 +400,7 @@ think-will-rain:
   keywords: galiba, hava durumu, tahmin, herhâlde, şemsiye, sağanak
   glosses: en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | ja/雨 = yağmur
   en: Düşünce, «I think» sözünü doğrudan izler. Bağlaç "that" kullanılabilir ama konuşurken genellikle atılır.
-  tr: Latin kökenli diller araya bir bağlaç koymak zorundadır. «Sanırım» ise "galiba" gibi cümleyi açar; ardından düz cümle gelir.
+  tr: Buradaki Latin kökenli diller araya bir bağlaç koyar. «Sanırım» ise "galiba" gibi cümleyi açar; ardından düz cümle gelir.
   es: Bağlaç «que» burada atılamaz. Gündelik tahminlerde «creo» (inanıyorum), "pienso" kelimesinden daha yaygındır.
   de: 'Bağ yalnızca virgül olunca «wird» ikinci sırada kalır. "Dass" eklenirse sona gider: "dass es regnen wird".'
   fr: Bağlaç "que" atılamaz; ünlüden önce «qu'» olur. Yakın geleceği «va» kurar.
@@ -413,7 +413,7 @@ sunny-but-cold:
   keywords: ayaz, serin, açık hava, güneş var, buz gibi
   glosses: "en/It's = -dir : dolgu-özne + olmak | en/it's = -dir : dolgu-özne + olmak | de/Es = dolgu-özne | de/es = dolgu-özne | fr/Il = dolgu-özne | fr/il = dolgu-özne | de/ist = -dir | it/è = -dir | pt/está = -dir | ja/晴れてる = açmış"
   en: «But», her biri kendi göstermelik «it» öznesini taşıyan iki cümleyi bağlar. Kısası "it's sunny but cold" olur.
-  tr: Avrupa dilleri fiili yineler. Türkçede «hava» iki yarının da öznesidir ve bir kez söylenir; «ama» virgül istemez.
+  tr: İngilizce ve Almanca burada özneyi de fiili de yineler. Türkçede «hava» iki yarının da öznesidir ve bir kez söylenir; «ama» virgül istemez.
   es: «Pero» karşıtlık ekler ve önüne virgül alır. Hava hem güneş hem soğuk "yapar".
   de: «Aber» sırayı değiştirmez; «es ist» iki yarıda da aynıdır. İkincisi çoğu kez atılır.
   fr: «Mais», iki tam cümleyi sırayı değiştirmeden bağlar. «Il fait beau» (hava güzel), güneşli demenin olağan yoludur.
@@ -425,8 +425,8 @@ stayed-because-snowed:
   labels: biz | kalmak | çünkü | dolgu özne | kar yağmak
   keywords: mahsur kaldık, tipi, yollar kapandı, kar yüzünden, sebep
   glosses: en:stayed = kaldı | pt:stayed = kaldık | ja:stayed = kaldı | fr:snowed = kar-yağmış | it:snowed = kar-yağmış | one = insan | are = -iz | fell = yağdı | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu | ja/雪 = kar
-  en: '«Because», kendi öznesi olan tam bir cümlecik açar. Yalnızca isimle "because of" gerekir: "because of the snow" (kar yüzünden).'
-  tr: Avrupa dillerinde neden sona gelir ve bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
+  en: '«Because», kendi öznesi olan tam bir cümlecik açar. Ardından cümle değil de isim gelecekse "because of" gerekir: "because of the snow" (kar yüzünden).'
+  tr: İngilizce ve Almancada neden burada sona gelir ve bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
   es: «Porque» ardından «nevó» tek başına bir cümleciktir. Şimdiki zamanda da aynı olan «quedamos» fiilinin geçmiş olduğunu da o gösterir.
   de: «Weil» fiilini yan cümlenin sonuna yollar. Konuşmada "weil es geschneit hat" da duyulur.
   fr: '"Parce que", «il» önünde son ünlüsünü yitirir. «On» gündelik "biz"dir ve tekil «est» alır.'
