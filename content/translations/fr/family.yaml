@@ -4,10 +4,10 @@ have-children:
   keywords: fils, fille, gosses, parent, famille, bébé
   glosses: do = aux. | your = votre | you-have = vous-avez | it/Ha = vous-avez
   en: «Do» ne fait que signaler la question. «Children» est le pluriel irrégulier de "child", ici sans article.
-  tr: Le turc n'a pas de verbe avoir courant, et demande donc si votre enfant existe. Le singulier vaut pour tous les nombres.
+  tr: Le turc n'a pas de verbe avoir courant, et demande donc si votre enfant existe. Le singulier vaut ici pour un enfant ou plusieurs.
   es: «Hijos», "fils", englobe les filles, à tout âge. Les "niños" sont de jeunes enfants, quels que soient leurs parents.
   de: Il suffit de mettre «haben» en tête pour interroger. «Kinder» n'a besoin d'aucun mot pour "des".
-  fr: Seul le français exige ici un article, «des». Ses «enfants» ont tous les âges, alors que les autres langues romanes parlent de "fils".
+  fr: Seul le français met ici un article, «des». Le mot «enfants» vaut pour tous les âges ; les autres lignes romanes emploient le pluriel de "fils".
   it: Les «figli» sont les fils et les filles, même adultes. Le «ha» de politesse est la même forme que "il a" ou "elle a".
   pt: Le masculin pluriel «filhos» englobe les filles. "Crianças" désigne les enfants en général, pas la descendance.
   ja: On demande si des enfants existent. «お子さん» ne se dit que de ceux des autres, et tient donc lieu de "vos".
@@ -16,12 +16,12 @@ my-wife:
   labels: ceci | être | ma | épouse
   keywords: épouse, présenter, conjointe, compagne, marié, présentation
   glosses: my = ma | the = la | de/Frau = femme
-  en: Une présentation commence par «this», et non par "she". «Wife» ne désigne que l'épouse ; une femme est "woman".
+  en: Une présentation commence d'ordinaire par «this», et non par "she". «Wife» ne désigne que l'épouse ; une femme est "woman".
   tr: «Eşim» signifie "mon conjoint", femme ou mari. "Karım" ne désigne que l'épouse, et il est moins soutenu.
   es: L'Espagne dit souvent "mi mujer", ma femme. Au pluriel, «esposa» désigne aussi les menottes.
   de: Comme en français, «Frau» est une femme, et «meine» en fait votre épouse. Le neutre «das» présente n'importe qui.
-  fr: Le possessif suffit à faire de «femme» une épouse, comme en allemand. L'anglais et l'italien ont un mot à part.
-  it: «Mia» demande d'ordinaire "la" devant lui, mais perd l'article avec un proche parent au singulier.
+  fr: Le possessif suffit à faire de «femme» une épouse, comme en allemand. L'anglais et l'italien emploient ici un mot à part.
+  it: «Mia» demande d'ordinaire "la" devant lui, mais perd l'article devant un nom de parenté au singulier comme «moglie».
   pt: «Esta», «a» et «minha» sont tous au féminin. "Minha mulher", ma femme, est tout aussi courant.
   ja: '«妻» désigne votre propre épouse : "ma" est donc inutile. Celle d''un autre est "okusan".'
 two-sisters:
@@ -33,10 +33,10 @@ two-sisters:
   tr: «Kardeş-» vaut pour un frère ou une sœur, et «kız», fille, précise. Le nom reste au singulier après «iki». Une sœur aînée est une "abla".
   es: «-as» dit que ce sont deux femmes. "Dos hermanos" pourrait désigner deux frères, ou un frère et une sœur.
   de: «Schwestern» forme son pluriel avec «-n». Pour "frères et sœurs", il existe un mot courant, "Geschwister".
-  fr: "Le pluriel de «sœurs» ne s'entend pas : seul «deux» le signale à l'oreille. Et le mot ne dit pas l'âge, contrairement au japonais."
+  fr: "Le pluriel de «sœurs» ne s'entend pas : seul «deux» le signale à l'oreille. Et le mot ne distingue pas aînées et cadettes, contrairement au mot japonais."
   it: Le singulier "sorella" forme son pluriel en changeant sa dernière voyelle en «-e», sans ajouter de s.
   pt: Le nombre deux s'accorde en genre. Les sœurs prennent «duas», et les frères "dois".
-  ja: Le japonais précise normalement l'âge. «姉» est une sœur aînée, et une cadette est "imōto". «二人» ne compte que les personnes.
+  ja: Le japonais précise normalement s'il s'agit d'aînées ou de cadettes. «姉» est une sœur aînée, et une cadette est "imōto". «二人» ne compte que les personnes.
 not-married:
   from: 57ef37
   labels: je | être | pas | mariée
@@ -45,7 +45,7 @@ not-married:
   tr: «Evli» signifie littéralement "avec une maison". Les adjectifs se nient par «değil-», qui prend la terminaison de "je".
   es: «Casada» remonte à "casa", la maison, comme notre "casée". Un homme dit "casado", et l'on entend aussi "soy" à la place de «estoy».
   de: «Verheiratet» est l'état, tandis que "geheiratet" raconte la noce. Sur un formulaire, célibataire se dit "ledig".
-  fr: Le féminin de «mariée» se voit sans s'entendre. En espagnol, en italien et en portugais, la dernière voyelle révèle qui parle.
+  fr: Le féminin de «mariée» se voit sans s'entendre. En espagnol, en italien et en portugais, la dernière voyelle fait entendre qu'une femme parle.
   it: «Sposata» est parent de notre "épousée". Un homme dit "sposato".
   pt: L'état civil prend d'ordinaire «sou». "Estou casada" sert pour une durée, comme mariée depuis dix ans. Un homme dit "casado".
   ja: «-ていません» nie un état présent. Ôtez «-てい-», et vous dites que vous ne vous marierez pas.
@@ -58,7 +58,7 @@ live-with-parents:
   tr: On dit "ma famille" pour ses parents. «-m-» (ma) et «-le» (avec) sont tous deux des terminaisons du nom.
   es: Le pluriel de "père" désigne les deux parents. En Amérique latine, "mis papás" est tout aussi courant.
   de: «Bei», comme "chez", dit que le logement est le leur. "Mit" suggérerait que vous le partagez en égaux.
-  fr: «Chez» dit en un mot que la maison est la leur, comme l'allemand "bei". Les autres langues disent simplement "avec".
+  fr: «Chez» dit en un mot que la maison est la leur, comme l'allemand "bei". Les autres lignes disent simplement "avec".
   it: À l'oral, «genitori» disparaît souvent, car «i miei», "les miens", désigne déjà les parents.
   pt: «Pais» est le pluriel de "pai", père. Avec un accent, "país" est un pays.
   ja: «と», "avec", suit son nom. «両親» s'écrit "les deux" plus "parent".
@@ -71,8 +71,8 @@ daughter-five:
   tr: Elle est "à l'âge de cinq". «Yaş-» compte les années de vie ; celles du calendrier sont "yıl".
   es: Comme chez nous, on a un âge. Gardez le tilde de «años», car sans lui le mot est grossier.
   de: En allemand, on "est" son âge, et "Jahre alt", âgée de tant d'années, peut s'omettre.
-  fr: Le français «a» un âge et ne peut pas omettre «ans». Il n'a qu'un mot, «fille», là où l'anglais distingue "girl" et "daughter".
-  it: L'italien a ses années, avec «ha». Faites durer le double n de «anni», car avec un seul n le mot est grossier.
+  fr: Le français dit l'âge avec avoir, «a», et garde «ans». Il emploie le même mot, «fille», là où l'anglais distingue "girl" et "daughter".
+  it: Comme nous, l'italien dit l'âge avec avoir, «ha». Faites durer le double n de «anni», car avec un seul n le mot est grossier.
   pt: 'On a des années, avec «tem», et le jour de son anniversaire on les fait : "fazer anos".'
   ja: «-歳» ne sert qu'à compter l'âge. «娘» tout court est votre propre fille ; celle d'un autre prend "-san".
 look-like-father:
@@ -81,12 +81,12 @@ look-like-father:
   keywords: papa, ressemblance, portrait craché, tenir de, pareil, air de famille
   glosses: en:look = parais | like = comme | de:look = vois | yourself = te
   en: «Look like» ne concerne que l'apparence. "You take after your father", tu tiens de ton père, vaut aussi pour le caractère.
-  tr: Comme nous, le turc ressemble "à" quelqu'un. Dans «babana», les deux dernières lettres signifient "ton" et "à".
+  tr: En turc comme en français, on ressemble "à" quelqu'un. Dans «babana», les deux dernières lettres signifient "ton" et "à".
   es: «Pareces» seul signifie "tu parais". Le pronom «te» et «a» en font ressembler à quelqu'un.
   de: «Siehst» et «ähnlich» encadrent le père. Le datif «deinem» tient lieu de "à".
-  fr: «Ressembles» est un verbe fait pour cela. L'anglais et l'allemand passent par la vue, l'espagnol et le portugais par "paraître".
+  fr: «Ressembles» dit à lui seul la ressemblance. L'anglais et l'allemand passent ici par un verbe de la vue, l'espagnol et le portugais par "paraître".
   it: «Assomigli» vaut pour le physique et le caractère. Pour un portrait craché, dites "sei tutto tuo padre", tu es tout ton père.
-  pt: Le portugais ressemble "avec" quelqu'un. Les Brésiliens disent aussi "você é a cara do seu pai", tu es le visage de ton père.
+  pt: En portugais, on ressemble ici "avec" quelqu'un. Les Brésiliens disent aussi "você é a cara do seu pai", tu es le visage de ton père.
   ja: Une ressemblance est un état durable, d'où «-てる». Même le père d'un ami proche a droit à «お-» et à «-さん».
 brother-taller:
   from: 5e6808
@@ -95,7 +95,7 @@ brother-taller:
   glosses: me = moi | tr/uzun = long | es/alto = haut | it/alto = haut | pt/alto = haut | ja/兄 = aîné
   en: Les adjectifs courts se comparent avec «-er». «Than me» est l'anglais courant, et "than I" le soutenu.
   tr: Il est "grand à partir de moi", et «-den» fait seul la comparaison. «Abim» est un frère aîné, et "kardeşim" un cadet.
-  es: «Alto», haut, se dit d'une personne grande. Après «que» vient le pronom sujet «yo», jamais "mí".
+  es: «Alto», haut, se dit d'une personne grande. Après «que» vient ici le pronom sujet «yo», et non "mí".
   de: Comme "grand", l'adjectif "groß" vaut pour la taille et le volume. Dans «größer», il gagne un tréma en plus de «-er».
   fr: Pour la taille, le français dit «grand», comme l'allemand. Les autres langues romanes disent "haut", et le turc "long".
   it: Devant un pronom, notre "que" se dit «di». "Più grande" signifierait d'ordinaire qu'il est plus âgé.
@@ -122,7 +122,7 @@ expecting-baby:
   tr: Le nom nu se place juste avant le verbe, sans "un". La terminaison «-uz» en fait l'annonce des deux parents.
   es: «Esperando», c'est à la fois attendre et espérer. Accentuez la fin de «bebé», car "bebe" signifie "il boit".
   de: Le préfixe «er-» change "warten", patienter, en attendre un événement. On dit aussi "wir bekommen ein Baby", nous en recevons un.
-  fr: Avec «attendons», on attend un bébé comme un bus. L'anglais et l'allemand changent de verbe.
+  fr: «Attendons» se dit pour un bébé comme pour un bus. L'anglais et l'allemand ont un verbe différent pour chaque cas.
   it: Le masculin «bambino» vaut pour les deux sexes tant qu'on ne sait pas. Pour une fille, dites "una bambina".
   pt: Le Brésil écrit «bebê», avec une voyelle finale fermée. Le Portugal écrit "bebé", avec une voyelle ouverte.
   ja: Les parents ne sont pas nommés. Un bébé doit naître, avec «予定», le mot de tout projet ou programme.
@@ -137,7 +137,7 @@ husband-cooks:
   fr: Le français dit "ma femme", mais garde un mot à part pour le «mari». L'allemand dit aussi bien "mon homme" que "ma femme".
   it: Comme en français, on cuisine «bene», bien, mais le plat obtenu est "buono", bon.
   pt: Le verbe «cozinha» s'écrit comme le nom de la cuisine. Son nh se prononce comme notre gn.
-  ja: Le mari, sa cuisine est habile. «は» pose le thème, et «が» marque ce en quoi il excelle.
+  ja: Mot à mot "le mari, en cuisine, est habile". «は» pose le thème, et «が» marque ce en quoi il excelle.
 marry-in-june:
   from: c6f9e8
   labels: nous | se marier | en | juin
@@ -147,7 +147,7 @@ marry-in-june:
   tr: "«Evlen-» vient de «ev-», la maison : se marier, c'est fonder un foyer."
   es: '«Nos casamos» est aussi le passé : seul le contexte dit si ce mois de juin est à venir ou écoulé.'
   de: «Heiraten» n'est pas pronominal. Les mois prennent un article, caché ici dans «im».
-  fr: «On» dit "nous" avec un verbe au singulier. «Se» est indispensable, alors que l'anglais et l'allemand s'en passent.
+  fr: «On» dit "nous" avec un verbe au singulier. Le verbe est pronominal, avec «se», contrairement aux verbes anglais et allemand.
   it: Un projet arrêté se dit au présent. Les mois suivent d'ordinaire «a», et n'ont pas de majuscule.
   pt: «Vamos» et un infinitif font le futur courant. À l'oral, les Brésiliens omettent souvent «nos».
   ja: "Les mois sont numérotés : juin est «六月», le mois six. «んだ» donne le ton d'une nouvelle personnelle que l'on confie."
@@ -160,7 +160,7 @@ grandma-taught:
   tr: «Anneanne-» signifie "mère-mère" ; la mère du père est "babaanne". Juste avant le verbe, elle est mise en relief.
   es: «Enseñó» signifie à la fois "a enseigné" et "a montré". Déplacez l'accent, et "enseño" veut dire "j'enseigne".
   de: Le complément «das» ouvre la phrase, et le sujet vient tard. À l'oral, «beigebracht» est bien plus courant que "gelehrt".
-  fr: «Appris» sert au maître comme à l'élève. Toutes les autres langues ont un verbe pour chacun.
+  fr: «Appris» sert au maître comme à l'élève. L'anglais distingue "teach" et "learn".
   it: La grand-mère est l'information nouvelle, et vient donc à la fin. Devant un autre pronom, "mi" devient «me».
   pt: «Avó», avec un o ouvert, est la grand-mère. Avec un o fermé, "avô" est le grand-père.
   ja: '«教わった» signifie "ai reçu l''enseignement" : l''élève est le sujet sous-entendu. Gardez le a long, car "obachan" est une tante.'
@@ -171,8 +171,8 @@ father-retired:
   en: «Is retired» décrit sa vie actuelle. Sans «is», la phrase raconte le jour où il a cessé de travailler.
   tr: «Emekli» vient de «emek-», le labeur. Il désigne celui qui a fourni son travail.
   es: «Jubilado» est parent de "jubilé". Peut-être jubile-t-il aussi, mais le mot signifie seulement retraité.
-  de: Il est "en pension". «Rente» ressemble à notre "rente", mais désigne la pension de retraite.
-  fr: Avec «à la retraite», le français en fait un lieu, comme l'allemand et l'italien. L'anglais et l'espagnol emploient un adjectif.
+  de: «In Rente» signifie à la retraite. «Rente» ressemble à notre "rente", mais désigne la pension de retraite.
+  fr: Avec «à la retraite», le français emploie une préposition et un nom, comme l'allemand et l'italien. L'anglais et l'espagnol ont ici un adjectif.
   it: '«In pensione» signifie à la retraite, et non en pension. Prendre sa retraite, c''est y aller : "andare in pensione".'
   pt: «É» traite «aposentado» comme un métier. Au Portugal, un retraité est "reformado".
   ja: Devant des tiers, votre propre père est le simple «父». À la maison, vous l'appelleriez "otōsan".
@@ -181,7 +181,7 @@ how-met:
   labels: comment | vous | deux | se rencontrer
   keywords: couple, rencontre, se rencontrer, histoire d'amour, relation, connaissance
   glosses: did = aux.passé | have = avez | you-are = êtes | are = êtes | how-doing = comment | two-people = les-deux
-  en: '«You» n''a pas de pluriel : «two» montre donc que vous parlez au couple. "L''un l''autre" est sous-entendu.'
+  en: '«You» est identique au singulier et au pluriel : «two» montre donc que vous parlez au couple. "L''un l''autre" est sous-entendu.'
   tr: «Tanı-» signifie "connaître", et «-ş-» ajoute "l'un l'autre". La terminaison «-nız» est ici un vrai pluriel, pas une politesse.
   es: À ce temps du passé, "connaître" signifie se rencontrer pour la première fois. L'Espagne demande à des amis "¿cómo os conocisteis?".
   de: Se rencontrer pour la première fois, c'est "apprendre à connaître". «Ihr» est le "vous" de plusieurs amis.
@@ -211,8 +211,8 @@ family-big:
   tr: Une famille nombreuse est «kalabalık», bondée, comme une rue animée.
   es: «Grande» parle ici de taille. Devant le nom, il se réduit à "gran" et prend plutôt un sens élogieux.
   de: «Unsere» prend une terminaison féminine pour «Familie», mais «groß» n'en prend aucune, car il suit le verbe.
-  fr: «Notre» ne marque pas le genre, contrairement à l'allemand et aux autres langues romanes. «Grande», lui, s'accorde.
-  it: Une grande famille est "nombreuse". Des mots comme "madre" perdent l'article devant un possessif, mais «famiglia» le garde.
+  fr: «Notre» ne marque pas le genre, contrairement aux possessifs des lignes allemande, espagnole, italienne et portugaise. «Grande», lui, s'accorde.
+  it: Une grande famille est "nombreuse". Des mots comme "madre" perdent l'article avec un possessif comme "nostra", mais «famiglia» le garde.
   pt: «Nossa» s'accorde avec le féminin «família», qui que nous soyons. Lancé seul, il signifie "oh là là".
   ja: '«うち», chez nous, tient lieu de "nous". "Grand" est le préfixe «大-» : la phrase dit que nous sommes une grande famille.'
 who-is-oldest:
@@ -235,7 +235,7 @@ grandfather-died:
   tr: «Vefat», venu de l'arabe, est plus respectueux que "öldü", est mort. On répond "başınız sağ olsun".
   es: «Falleció» est réservé aux personnes, et plus respectueux que "murió", qui convient aussi à une plante.
   de: «Verstorben» est un "gestorben" plus solennel. Comme changement d'état, il forme son passé avec «ist», être.
-  fr: «Est décédé» se conjugue avec être, comme en allemand et en italien. Comme le français, les autres lignes évitent le simple verbe mourir.
+  fr: «Est décédé» se conjugue avec être, comme en allemand et en italien. Le mot est plus soutenu que "mort".
   it: Le doux «è mancato» emploie le verbe manquer, le même que dans "mi manchi", tu me manques.
   pt: «Faleceu» est plus doux que "morreu", est mort. On répond d'ordinaire "meus sentimentos", mes sentiments.
   ja: Le verbe se prononce comme "disparaître" et évite le brutal "shinu", mourir. «祖父» désigne votre propre grand-père.
@@ -248,7 +248,7 @@ they-divorced:
   tr: Le verbe vient de «boş-», vide ou libre. «-lar», le pluriel des noms, signifie ici "ils".
   es: Le verbe est pronominal, avec «se». L'an dernier est "l'an passé", article compris.
   de: 'C''est un tribunal qui prononce le divorce : le couple "a été séparé". On dit aussi "sich scheiden lassen", se faire séparer.'
-  fr: "Le français se marie, mais divorce sans pronom : «ont divorcé». L'espagnol et le portugais gardent le pronom pour les deux."
+  fr: 'En français, "se marier" est pronominal, mais pas "divorcer" : «ont divorcé». L''espagnol et le portugais emploient ici un verbe pronominal.'
   it: «Hanno» et «anno» se prononcent exactement pareil. Seul le h muet distingue "ils ont" de "an".
   pt: «Eles» couvre un homme et une femme ensemble. Les Brésiliens disent souvent simplement "se separaram", ils se sont séparés.
   ja: Un couple est «二人», les deux, plutôt que "ils". «離婚» s'écrit "séparer" plus "mariage".
@@ -259,9 +259,9 @@ pick-up-kids:
   glosses: pick = prendre | it:go = vais
   en: 'On ne soulève personne. «Up» peut aussi suivre «the kids», et doit suivre un pronom : "pick them up".'
   tr: Juste avant le verbe, «ben» dit que c'est vous qui vous en chargez. Le temps de «alırım» est celui des offres.
-  es: Le présent fait l'offre, et «yo» vous porte volontaire. Une personne complément d'objet prend «a».
+  es: Le présent fait l'offre, et «yo» souligne que vous vous proposez. Une personne précise, complément d'objet, prend «a».
   de: Le verbe "abholen" se coupe en deux, et «ab» attend la fin de la phrase.
-  fr: Dans «vais chercher», personne n'est perdu. L'italien va prendre les enfants, et le japonais va à leur rencontre.
+  fr: Dans «vais chercher», il ne s'agit pas de retrouver quelqu'un de perdu. L'italien dit "aller prendre", et le japonais "aller à la rencontre".
   it: Aller chercher, c'est aller prendre. Placé après le verbe, «io» dit "je m'en charge".
   pt: «Crianças» est toujours féminin, même s'il n'y a que des garçons. Comme notre "chercher", «busco» signifie ici aller prendre.
   ja: On va à leur rencontre. «私が» ne peut pas s'omettre ici, car la question est de savoir qui ira.
@@ -270,12 +270,12 @@ have-boyfriend:
   labels: tu | avoir | un | petit ami
   keywords: petit ami, célibataire, en couple, amoureux, copine, mec
   glosses: do = aux. | it/Hai = tu-as
-  en: Un «boyfriend» est toujours un amoureux, à tout âge. Un simple copain est un "friend".
+  en: Un «boyfriend» est un amoureux, à tout âge. Un simple copain est un "friend".
   tr: Un "ami homme" se comprend comme un petit ami. "Sevgilin var mı?" demande la même chose sans préciser le genre.
   es: Pas d'article quand on s'enquiert de la situation. «Novio» est aussi le marié, le jour des noces.
   de: Comme "copain", «Freund» est un ami ou un petit ami. Dans cette question, tout le monde entend le second.
   fr: «Copain» laisse le contexte choisir entre ami et amoureux, comme en allemand. L'anglais, l'espagnol et le portugais ont un mot sans équivoque.
-  it: «Ragazzo» n'est qu'un garçon, jusqu'à ce qu'on en ait un. On dit aussi "fidanzato", avec ou sans fiançailles.
+  it: «Ragazzo» signifie garçon, mais avec le verbe avoir, il désigne ici un petit ami. On dit aussi "fidanzato", avec ou sans fiançailles.
   pt: «Namorado» contient "amor". Il existe aussi un verbe, et l'on peut demander simplement "você namora?".
   ja: Deux mots et une intonation montante suffisent. «彼氏» vient de «彼», "lui", qui peut déjà désigner un petit ami.
 visit-aunt:
@@ -287,8 +287,8 @@ visit-aunt:
   tr: «Teyze-» est la sœur de votre mère. Celle de votre père est "hala", et la femme d'un oncle, "yenge".
   es: "Le premier «a» appartient au futur proche. Le second signale une personne complément d'objet : un musée ne le prendrait pas."
   de: Le préfixe «be-» change "suchen", chercher, en rendre visite. Pour visiter un site, il y a "besichtigen".
-  fr: Pour une personne, il faut trois mots, «rend visite à». L'anglais, l'espagnol et le portugais la visitent comme un musée.
-  it: Rendre visite à quelqu'un, c'est aller le trouver. "Visitare" une personne est ce que fait un médecin.
+  fr: Pour une personne, le français dit d'ordinaire «rend visite à». L'anglais, l'espagnol et le portugais emploient le même verbe que pour un musée.
+  it: Rendre visite à quelqu'un, c'est aller le trouver. Avec une personne, "visitare" évoque surtout l'examen d'un médecin.
   pt: Rien ne sépare «vamos» de l'infinitif. Les enfants brésiliens appellent aussi «tia» leurs maîtresses et les mères de leurs amis.
   ja: Le premier «に» marque qui l'on va voir, et le second pourquoi l'on y va. «おば» sans "-san" est votre propre tante.
 sons-twins:
@@ -303,7 +303,7 @@ sons-twins:
   fr: «Fils» est identique au singulier et au pluriel, et exclut les filles. Dans les autres langues romanes, le même pluriel peut les inclure.
   it: Un seul fils est "nostro figlio", mais au pluriel l'article «i» revient. «Gemelli» est aussi le signe des Gémeaux.
   pt: Les masculins «filhos» et «gêmeos» conviendraient aussi à un garçon et une fille. Deux filles sont "gêmeas".
-  ja: Les noms n'ont pas de pluriel, mais «-たち» marque un groupe de personnes. «双子» s'écrit "paire" plus "enfant".
+  ja: Les noms ne marquent d'ordinaire pas le pluriel, mais «-たち» marque un groupe de personnes. «双子» s'écrit "paire" plus "enfant".
 listen-to-mom:
   from: 9e4618
   labels: écouter | à | ta | maman
@@ -327,13 +327,14 @@ get-along:
   es: On "se porte" bien l'un l'autre, sans rapport avec la santé. Remplacez «bien» par "mal" si vous ne vous entendez pas.
   de: Littéralement, on se comprend bien, mais il s'agit de sympathie, pas de langue.
   fr: "«S'entend» garde le vieux sens d'entendre : comprendre. L'allemand et le turc disent justement qu'on se comprend."
-  it: On "va d'accord", ce qui dit déjà que tout va bien. Avec "siamo", vous seriez simplement d'accord sur un point.
+  it: On "va d'accord", ce qui dit déjà la bonne entente. Avec "siamo", vous seriez simplement d'accord sur un point.
   pt: «A gente», "les gens", vaut notre "on", avec un verbe au singulier. Bien s'entendre, c'est "se donner bien".
   ja: «仲» est l'état des relations entre des personnes, et il est ici bon. Des amis proches sont "nakayoshi".
 uncles-car:
   from: e84596
   labels: cela | être | la | mon | oncle | voiture
   keywords: à qui, appartenir, propriétaire, véhicule, tonton, auto
+  glosses: es/el = le | de/das = le | pt/o = le
   en: Le premier «-'s» abrège "is". Le second marque le possesseur, placé avant la chose, et ne laisse pas de place à l'article.
   tr: Possesseur et possédé sont marqués tous deux, par «-ın» et «-sı». «Amca-» est le frère de votre père ; celui de votre mère est "dayı".
   es: La chose vient d'abord, et son possesseur suit «de». En Espagne, un «carro» est une charrette, et une voiture un "coche".
@@ -347,11 +348,11 @@ became-grandmother:
   labels: je | devenir | grand-mère
   keywords: mamie, petit-enfant, petit-fils, petite-fille, naissance, grands-parents
   glosses: 'became = suis-devenue | a = une | tr/oldum = devenue-suis-je | es/convertí = suis-convertie : convertir + je | es/en = en | de/geworden = devenue | it/diventata = devenue | ja/に = en'
-  en: 'L''anglais exige «a» devant un rôle. Chaque génération de plus ajoute un "great", comme notre "arrière" : "great-grandmother".'
+  en: 'L''anglais met ici «a» devant le nom. Chaque génération de plus ajoute un "great", comme notre "arrière" : "great-grandmother".'
   tr: «Babaanne», la mère du père, montre que le bébé est celui de votre fils. Avec celui d'une fille, vous devenez "anneanne".
-  es: 'L''espagnol n''a pas de verbe unique pour "devenir" : ici, on se convertit en quelque chose. Un homme dit "abuelo".'
+  es: 'L''espagnol n''a pas de verbe unique pour "devenir" : il emploie ici "convertirse en", se transformer en. Un homme dit "abuelo".'
   de: «Oma» est courant même avec des inconnus, et un homme devient "Opa". «Bin» et «geworden» encadrent le nouveau rôle.
-  fr: «Devenue» suffit, là où l'espagnol doit dire qu'on se convertit. Et «grand-mère» ne précise pas de quel côté, contrairement au turc.
+  fr: «Devenue» suffit, là où l'espagnol dit ici "se transformer en". Et «grand-mère» ne précise pas de quel côté, contrairement au turc.
   it: Avec «sono», le participe s'accorde, comme chez nous. Un homme dit "sono diventato nonno".
   pt: «Virei», "j'ai viré", est le "devenir" courant au Brésil. Un homme dit "avô".
   ja: «に» marque ce que l'on devient. Beaucoup diraient "mago ga umaremashita", un petit-enfant est né.
@@ -359,11 +360,12 @@ cousin-abroad:
   from: 4abb0c
   labels: mon | cousin | étudier | à l'étranger
   keywords: Erasmus, université, échange, étudiant, études, cousine
+  glosses: it/all' = au
   en: «Cousin» ne révèle pas le genre. «Abroad» dit "à l'étranger" en un mot, sans préposition.
   tr: «Okuyor» signifie aussi "il lit". À l'étranger se dit «yurt dışında», hors de la patrie.
   es: Comme chez nous, «extranjero» désigne l'étranger, pays ou personne. Une cousine est une "prima".
   de: «Studiert» signifie qu'il est à l'université. «Cousin» se prononce à la française, et une femme est une "Cousine".
-  fr: «Cousin» révèle le genre, contrairement à l'anglais, au turc et au japonais. L'anglais, l'allemand et le turc ont emprunté le mot.
+  fr: «Cousin» révèle le genre, contrairement aux mots des lignes anglaise, turque et japonaise. L'anglais, l'allemand et le turc ont emprunté le mot.
   it: «All'estero» sert pour y être comme pour y aller. Une cousine est une "cugina".
   pt: Pour les Brésiliens, le reste du monde est l'«exterior». Le Portugal dit "no estrangeiro".
   ja: "«留学» dit en un mot étudier à l'étranger : rien d'autre n'est nécessaire."
@@ -372,7 +374,7 @@ never-argue:
   labels: ils | jamais | se disputer
   keywords: dispute, querelle, se chamailler, couple, s'engueuler, désaccord
   en: «Never» précède le verbe et suffit à nier, sans "don't". «Argue» signifie ici se disputer, et non argumenter.
-  tr: «Hiç» ne signifie "jamais" qu'avec un verbe négatif. «-mez-» est la négation des habitudes.
+  tr: «Hiç» prend ici le sens de "jamais" avec le verbe négatif. «-mez-» est la négation des habitudes.
   es: «Discuten» ressemble à "discutent", mais désigne d'ordinaire une dispute. Avec «nunca» en tête, pas besoin de "no".
   de: «Nie» suit le verbe, qui doit venir en deuxième. Beaucoup ajoutent "sich", notre "se".
   fr: Il faut au français «ne» avec «jamais», et «se» avec le verbe. L'espagnol dit tout cela en deux mots.
@@ -401,7 +403,7 @@ brother-who-lives-here:
   tr: 'La relative précède le nom : "ici vivant un frère". La terminaison «-yan» joue le rôle de "qui".'
   es: «Que» ouvre la relative pour les personnes comme pour les choses. "Quien" ne peut pas le remplacer ici.
   de: «Der» signifie ici "qui", et s'accorde avec le masculin «Bruder». Sa proposition suit une virgule et renvoie «wohnt» à la fin.
-  fr: «Qui» sert aux personnes comme aux choses, contrairement à l'anglais "who". Et «frère» ne dit pas l'âge, que le turc et le japonais précisent.
+  fr: «Qui» sert aux personnes comme aux choses, contrairement à l'anglais "who". Et «frère» ne dit pas s'il est l'aîné, ce que précisent ici le turc et le japonais.
   it: «Che» ouvre la relative et ne varie jamais. Le "qui" des questions est "chi", et «qui» signifie "ici".
   pt: «Que» suit le nom et vaut pour nos "qui" et "que". Le "qui" des questions, "quem", ne convient pas ici.
   ja: Le japonais se passe de "qui". Toute la proposition «ここに住んでいる» précède «兄», un frère aîné, comme un adjectif.
@@ -427,7 +429,7 @@ mom-says-coming:
   tr: Ce qu'elle dit devient un seul mot, "sa future venue", placé avant «söylüyor». «-eceğ-» fait à la fois "que" et le futur.
   es: Comme en français, «que» ne peut pas s'omettre. «Viene» se passe de pronom, puisqu'il s'agit toujours de «mamá».
   de: «Dass» suit une virgule et renvoie son verbe à la fin. Avec un seul s, "das" est l'article ou le démonstratif.
-  fr: «Qu'» est obligatoire, contrairement à l'anglais. «Elle» l'est aussi, alors que les autres langues romanes s'en passent.
+  fr: «Qu'» est obligatoire, contrairement à l'anglais. «Elle» l'est aussi, alors que les autres langues romanes s'en passent ici.
   it: «Che» introduit les paroles rapportées et ne s'omet pas ici. Ajouter "lei" soulignerait que c'est elle qui vient.
   pt: «Que» est obligatoire après «diz». Les Brésiliens disent d'ordinaire leurs pronoms, mais "ela" peut tomber quand le sujet reste le même.
   ja: Les paroles viennent d'abord, fermées par «って», un mot de citation familier qui sert de "que". Le verbe dire vient à la fin.

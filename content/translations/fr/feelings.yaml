@@ -16,10 +16,10 @@ love-you:
   labels: je | aimer | te
   keywords: amour, amoureux, déclaration, adorer, chéri, Saint-Valentin
   en: Ces trois mots se disent à un conjoint, à un parent ou à un ami proche. Le même verbe sert aussi pour la pizza.
-  tr: «Seni», "te", vient en premier, et "je" en dernier, dans la terminaison «-um». L'amour prend la forme progressive «-iyor-».
+  tr: «Seni», "te", vient en premier, et "je" en dernier, dans la terminaison «-um». Le verbe prend ici la forme progressive «-iyor-».
   es: «Te amo» dit l'amour profond. "Te quiero", plus léger, convient aussi aux amis, et c'est ce que disent surtout les couples en Espagne.
   de: On le réserve surtout à la personne aimée. Famille et amis entendent plutôt "ich hab dich lieb".
-  fr: '«T''» précède le verbe, alors que l''anglais et l''allemand le placent après. Curiosité du français : ajouter "bien" affaiblit la déclaration.'
+  fr: '«T''» précède le verbe, alors que l''anglais et l''allemand placent ici le pronom après. Curiosité du français : ajouter "bien" affaiblit la déclaration.'
   it: «Ti amo» est amoureux. À la famille et aux amis, les Italiens disent "ti voglio bene", "je te veux du bien".
   pt: 'Les Brésiliens emploient «te» même avec ceux qu''ils appellent "você". Le Portugal le place après le verbe : "amo-te".'
   ja: Aucune des deux personnes n'est nommée. Le mot est grave et se dit peu ; les couples préfèrent "daisuki", aimer beaucoup.
@@ -39,9 +39,9 @@ dont-worry:
   from: a0ad0b
   labels: pas | s'inquiéter
   keywords: souci, rassurer, pas de problème, s'en faire, tranquille, inquiet
-  glosses: yourself = te | pt:yourself = se | tr/Merak = souci | tr/etme = fais-pas | es/preocupes = inquiète | de/Mach = fais | pt/preocupe = inquiète
+  glosses: yourself = te | pt:yourself = se | tr/Merak = souci | tr/etme = fais-pas | es/preocupes = inquiète | de/Mach = fais | pt/preocupe = inquiète | de/keine = aucune
   en: Un ordre négatif commence par «don't», suivi du verbe nu. «Worry» n'est pas pronominal.
-  tr: «Merak» signifie à la fois "souci" et "curiosité". L'auxiliaire «et-» en fait un verbe, et «-me» l'interdit.
+  tr: «Merak» signifie à la fois "souci" et "curiosité". L'auxiliaire «et-» en fait un verbe, et «-me» marque la négation.
   es: L'ordre négatif prend le subjonctif, ici «preocupes». Sans «te», le verbe signifie inquiéter quelqu'un d'autre.
   de: On se fait des soucis, comme en français. La phrase se réduit souvent à "keine Sorge".
   fr: 'Entre amis, «ne» et «pas» peuvent tomber tous les deux : "t''inquiète" reste négatif sans aucun mot de négation.'
@@ -57,7 +57,7 @@ why-sad:
   tr: «Neden» signifie littéralement "de quoi". La terminaison «-sün» change l'adjectif en "tu es triste".
   es: Ici, "pourquoi" s'écrit en deux mots, avec un accent. En un mot et sans accent, "porque" signifie "parce que".
   de: Le verbe tient la deuxième place, juste après «warum». "Wieso" est une façon tout aussi courante de demander pourquoi.
-  fr: Entre amis, le français garde l'ordre de l'affirmation après «pourquoi». L'anglais et l'allemand imposent l'inversion.
+  fr: Entre amis, le français peut garder l'ordre de l'affirmation après «pourquoi». L'anglais et l'allemand imposent l'inversion.
   it: '«Perché» signifie à la fois "pourquoi" et "parce que" : la réponse peut commencer par le même mot.'
   pt: Le Brésil écrit «por que» en deux mots dans la question, et "porque" en un seul dans la réponse.
   ja: «悲しい» signifie déjà "être triste". Le «の» final demande doucement une explication.
@@ -68,9 +68,9 @@ afraid-of-dogs:
   glosses: the = les | of-the = des
   en: En anglais, on est «afraid», effrayé, au lieu d'avoir peur. Le pluriel sans article désigne les chiens en général.
   tr: 'On craint "de" quelque chose : les chiens prennent donc «-den». Le «-ar-» du verbe marque un trait durable.'
-  es: On a peur "aux" chiens, et «les» les annonce à l'avance. "Me dan miedo los perros" est courant aussi.
+  es: Mot à mot, on a peur "aux" chiens, et «les» les annonce à l'avance. "Me dan miedo los perros" est courant aussi.
   de: On a peur "devant" quelque chose. «Angst» est le mot ordinaire pour la peur, pas seulement l'angoisse.
-  fr: La peur est une chose que l'on a, alors que l'anglais en fait un adjectif. «Des» cache l'article qu'exigent les chiens en général.
+  fr: La peur est une chose que l'on a, alors que l'anglais en fait un adjectif. «Des» cache l'article "les", employé ici pour les chiens en général.
   it: Comme en français, on a peur "des" chiens en général. «Dei» fond "di" avec l'article "i".
   pt: Les Brésiliens nomment toute l'espèce par un singulier sans article. Au Portugal, «cachorro» est un chiot, et les chiens sont des "cães".
   ja: Les chiens sont le sujet, et ils font peur. «怖い» signifie à la fois "effrayant" et "effrayé".
@@ -132,7 +132,7 @@ make-me-laugh:
   en: «Me» se place entre les deux verbes. Après «make», le second ne prend pas "to", contrairement à "you want me to laugh".
   tr: Ici, "faire" est un suffixe. Ajouté à «gül-», rire, «-dür-» donne "faire rire".
   es: Comme en français, «me» précède les deux verbes, bien que ce soit moi qui rie. «Reír» a deux syllabes.
-  de: L'allemand vous amène au rire. «Lachen» est le verbe employé comme nom, d'où la majuscule.
+  de: L'allemand dit "tu m'amènes au rire". «Lachen» est le verbe employé comme nom, d'où la majuscule.
   fr: «Fais» et «rire» forment un bloc, et «me» ne peut pas s'y glisser. L'anglais le met justement entre les deux.
   it: «Fai» et un infinitif s'emploient comme notre "faire". Dit froidement, cela signifie aussi "tu es ridicule".
   pt: Au Brésil, «me» précède «faz». Au Portugal, un ami dit "fazes-me rir".
@@ -146,7 +146,7 @@ trust-you:
   tr: 'La confiance va "à" quelqu''un : "sen" devient donc «sana». «Güven-» est aussi le nom de la confiance.'
   es: On a confiance "en" quelqu'un, et «en» est obligatoire. «Confío» porte l'accent sur le í.
   de: 'Le verbe "vertrauen" veut le datif : la personne est donc «dir», jamais "dich".'
-  fr: Le français a besoin d'un verbe et d'un nom, «fais confiance». Toutes les autres lignes ont un verbe pour cela.
+  fr: Le français emploie ici un verbe et un nom, «fais confiance». Toutes les autres lignes ont un verbe pour cela.
   it: «Mi» fait partie du verbe, comme dans "je me fie". La personne de confiance suit «di».
   pt: Le verbe exige «em», "en". Au Portugal, un ami dit "confio em ti".
   ja: Un seul verbe signifie "croire" et "faire confiance". Le «よ» final adresse cette assurance à l'interlocuteur.
@@ -171,7 +171,7 @@ hate-waiting:
   tr: 'On déteste "de" quelque chose : l''infinitif «beklemek-» prend donc la terminaison «-ten».'
   es: Comme en français, ce que l'on déteste faire est à l'infinitif. «Esperar» signifie aussi "espérer".
   de: «Es» garde la place du complément, jusqu'à ce que «zu warten» vienne dire ce que l'on déteste.
-  fr: «Attendre» suit «déteste» sans mot de liaison, là où l'allemand ajoute "zu". Le français sépare aussi attendre et espérer, que l'espagnol confond.
+  fr: «Attendre» suit «déteste» sans mot de liaison, là où l'allemand ajoute "zu". Le français sépare aussi attendre et espérer, que l'espagnol dit tous deux "esperar".
   it: L'infinitif suit sans mot de liaison. «Odio» est aussi le nom "haine".
   pt: 'Le verbe est "odiar", mais il gagne un e quand le radical est accentué : «odeio».'
   ja: '«の» change "attendre" en nom. «大嫌い» est un adjectif : l''attente est donc le sujet, et non le complément.'
@@ -184,7 +184,7 @@ fell-in-love:
   tr: On devient amoureux "à" quelqu'un. «Ona» n'a pas de genre et pourrait aussi bien désigner un homme.
   es: Personne ne tombe. Un verbe pronominal, formé sur "amor", suffit. Il prend «de», comme en français.
   de: On s'éprend "dans" quelqu'un. Le préfixe «ver-» et «mich» changent "lieben", aimer, en tomber amoureux.
-  fr: Le français tombe, comme l'anglais, mais avec un adjectif, «amoureux». Les autres langues romanes ont un verbe pronominal.
+  fr: En français, on "tombe", comme en anglais, mais avec un adjectif, «amoureux». Les autres langues romanes ont ici un verbe pronominal.
   it: Sans «mi», ce serait "je suis amoureux d'elle". Une femme dit "innamorata".
   pt: Le verbe vient de "paixão", la passion, et la personne aimée suit «por».
   ja: On dit couramment "j'en suis venu à l'aimer". "Koi ni ochita", littéralement "tombé dans l'amour", appartient aux chansons et aux romans.
@@ -217,7 +217,7 @@ need-hug:
   from: 60aed5
   labels: je | avoir besoin | un | câlin
   keywords: étreinte, réconfort, serrer dans les bras, tendresse, consoler, enlacer
-  glosses: it/bisogno = besoin
+  glosses: it/bisogno = besoin | de/eine = une
   en: «Hug» est à la fois nom et verbe, et «a» montre qu'il s'agit ici du nom.
   tr: Le turc dit "mon besoin d'étreinte existe". Le ç de "ihtiyaç" s'adoucit en c devant la terminaison.
   es: «Abrazo» contient "brazo", le bras. «Un abrazo» sert aussi à terminer un message entre amis.
@@ -255,7 +255,7 @@ movie-made-cry:
   from: 31e04e
   labels: le | film | faire | me | pleurer
   keywords: cinéma, larmes, émouvant, triste, ému, bouleversant
-  glosses: that = ce | crying = pleurer | de/gebracht = amené
+  glosses: that = ce | crying = pleurer | de/gebracht = amené | es/La = la
   en: Seul «made» marque le passé, et «cry», pleurer, reste nu. Les Britanniques disent d'ordinaire "film".
   tr: Une seule lettre, «-t-», change «ağla-», pleurer, en "faire pleurer". Le «-tı» qui suit est le passé.
   es: «Hizo» est le passé irrégulier de "hacer". Entre amis, «película» se réduit souvent à "peli".
@@ -263,7 +263,7 @@ movie-made-cry:
   fr: Trois verbes se suivent, et «m'» les précède tous. Le turc dit «a fait pleurer» en un seul mot.
   it: Trois verbes se suivent, et «mi» les précède tous, comme en français. «Ha fatto» est le passé de tous les jours.
   pt: «Fez», il a fait, ne diffère que d'une voyelle de "fiz", j'ai fait. Le Portugal dit "fez-me chorar".
-  ja: Le japonais évite qu'une chose agisse sur une personne. Il dit donc "j'ai été amené à pleurer par ce film".
+  ja: Le japonais évite souvent de prendre pour sujet une chose qui agit sur quelqu'un. Il dit ici "j'ai été amené à pleurer par ce film".
 kids-bored:
   from: ab8875
   labels: les | enfants | être | pris d'ennui
@@ -282,7 +282,7 @@ changed-mind:
   labels: je | changer | mon | avis
   keywords: décision, se raviser, opinion, idée, annuler, finalement
   glosses: en/mind = esprit | ja/気 = esprit
-  en: «Mind», l'esprit, désigne ici votre décision ou votre avis. L'expression exige «my» et ne prend jamais "the".
+  en: «Mind», l'esprit, désigne votre décision ou votre avis. L'expression demande un possessif, ici «my», et non "the".
   tr: Le nom "fikir", idée, perd sa seconde voyelle devant «-im-», "mon". Le «-m» tout à la fin signifie "je".
   es: Comme en français, «de» et un nom sans article disent qu'on échange une chose contre une autre. On change ainsi de train ou d'emploi.
   de: «Meinung» est l'opinion, et ne fait que ressembler à «meine». Pour un changement de projet, on dit souvent "ich habe es mir anders überlegt".
@@ -326,7 +326,7 @@ can-you-forgive:
   fr: Seule l'intonation marque la question. «Me» précède «pardonner», alors que l'espagnol et l'italien l'accrochent à la fin.
   it: '"Perdonare" perd sa dernière voyelle pour recevoir «-mi». Pour les petites choses, les Italiens emploient "scusare".'
   pt: Le Brésil place «me» entre les deux verbes, comme nous. «Perdoar» sert aux vraies blessures, et "desculpar" aux maladresses.
-  ja: On demande "me feras-tu la faveur de pardonner ?". «くれる» est toujours orienté vers celui qui parle.
+  ja: On demande "me feras-tu la faveur de pardonner ?". «くれる» indique ici que la faveur va à celui qui parle.
 bad-mood:
   from: cbc225
   labels: il | être | dans | mauvaise | humeur
@@ -344,12 +344,12 @@ so-lucky:
   from: fabe0b
   labels: tu | être | tellement | chanceux
   keywords: veinard, chanceux, bol, veine, jaloux, envier
-  glosses: what = quelle | a = une | good = bonne | it/fortunata = chanceuse
+  glosses: what = quelle | good = bonne | it/fortunata = chanceuse | de/ein = un
   en: L'anglais fait de la chance une qualité de la personne. Un «so» appuyé est plus chaleureux que "very".
   tr: «Şans-» vient du français "chance". «-lı-» ajoute "avec", et «-sın», "tu es".
   es: L'espagnol s'exclame "quelle chance tu as". Souvent, on dit seulement «qué suerte».
   de: «Glück» est à la fois la chance et le bonheur. En avoir, c'est être chanceux, mais "du bist glücklich" dit que tu es heureux.
-  fr: En français, on a une quantité de «chance». L'anglais, l'italien et le turc en font un adjectif, comme notre "chanceux".
+  fr: En français, on a de la «chance», avec un nom. L'anglais, l'italien et le turc emploient ici un adjectif, comme notre "chanceux".
   it: «Proprio», "vraiment", apporte l'insistance. «Fortunata» veut dire chanceuse, pas fortunée ; à un homme, on dit "fortunato".
   pt: La chance est une chose que l'on a. «Tanta», "tant de", s'accorde avec le féminin «sorte».
   ja: La chance est le sujet, et elle est bonne. Un ami envieux se contentera de soupirer "ii nā".
@@ -384,10 +384,10 @@ nobody-understands:
   labels: personne | ne pas | comprendre | me
   keywords: incompris, frustré, seul, écouter, comprendre, solitude
   en: «Nobody» porte toute la négation, sans équivalent de "ne". Il compte comme un singulier, d'où le «-s».
-  tr: «Kimse» signifie en fait "quiconque". Il ne devient "personne" qu'avec la négation «-mı-» du verbe.
+  tr: «Kimse» signifie en fait "quiconque". Il prend ici le sens de "personne" avec la négation «-mı-» du verbe.
   es: 'Devant le verbe, «nadie» se passe de "no". Placé à la fin, il l''exige : "no me entiende nadie".'
   de: «Niemand» est le négatif de "jemand", quelqu'un. Dans la conversation, "keiner" est tout aussi courant.
-  fr: Même en tête, «personne» garde «ne». L'espagnol, l'italien et le portugais perdent alors leur négation.
+  fr: Même en tête, «personne» garde «ne». En espagnol, en italien et en portugais, le mot pour "personne" suffit alors à nier.
   it: 'En tête, «nessuno» suffit à nier. À la fin, il lui faut "non" : "non mi capisce nessuno".'
   pt: «Ninguém» est le pendant négatif de "alguém", quelqu'un. Quand il vient en tête, le verbe ne prend pas "não".
   ja: «誰も» a besoin de la négation «-ない» pour signifier "personne". «くれ-» ajoute la peine d'une attention que nul ne vous accorde.
@@ -414,9 +414,9 @@ so-sorry:
   es: L'espagnol dit "je le ressens beaucoup". «Lo» représente ce qui est arrivé, et reste dans cette formule figée.
   de: 'Ce qui est arrivé vous "fait de la peine" : «es» est le sujet, et vous êtes «mir», "à moi".'
   fr: Le français décrit un état avec un adjectif, «désolée», comme l'anglais. Il est seul ici à indiquer, par écrit, qu'une femme parle.
-  it: Ce qui est arrivé vous "déplaît". «Dispiace» exprime le regret ou la compassion, et ne sert pas à dire qu'on n'aime pas une chose.
+  it: Ce qui est arrivé vous "déplaît". «Dispiace» exprime ici le regret ou la compassion ; "je n'aime pas" se dit "non mi piace".
   pt: «Sinto muito», "je ressens beaucoup", sert aux vrais regrets et aux condoléances. Pour une maladresse, "desculpa" suffit.
-  ja: «ごめん» sert à s'excuser, jamais à compatir. «ね» l'adoucit. À un inconnu, dites "sumimasen".
+  ja: «ごめん» sert à s'excuser, et non à compatir. «ね» l'adoucit. À un inconnu, dites "sumimasen".
 crying-because-happy:
   from: a1dbf5
   labels: je (pleurer) | pleurer | parce que | je (heureuse) | être | heureuse

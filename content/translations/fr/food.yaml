@@ -14,19 +14,19 @@ no-meat:
   from: 74e199
   labels: je | pas | manger | viande
   keywords: végétarien, végétarienne, végan, régime, manger, porc, bœuf
-  en: Pour porter la négation, l'anglais a besoin de l'auxiliaire "do", d'où «don't». Cet auxiliaire n'a aucun sens propre.
+  en: Pour porter la négation, l'anglais a ici besoin de l'auxiliaire "do", d'où «don't». Cet auxiliaire n'a aucun sens propre.
   tr: Un seul mot réunit «ye-» (manger), «-mi-» (pas), «-yor-» (action en cours) et «-um» (je).
   es: «No» suffit à nier, juste avant le verbe, et la terminaison «-o» dit "je".
   de: L'allemand nie le nom avec «kein» plutôt que le verbe, un peu comme notre "pas de".
   fr: Seul ici, le français encadre le verbe de deux mots, «ne» et «pas», même si l'oral perd souvent le premier. La négation réduit aussi "de la" à «de».
   it: «Non» précède le verbe, sans équivalent de "pas". La terminaison rend le pronom inutile.
   pt: '«Não» précède le verbe. Au Brésil, «carne» désigne souvent la viande rouge : précisez aussi pour le poulet.'
-  ja: La terminaison «-ません» est une négation polie. «は» met la viande à part de ce que vous mangez.
+  ja: La terminaison «-ません» est une négation polie. «は» oppose la viande aux aliments que vous mangez.
 bring-check:
   from: e54da5
   labels: pouvoir | vous | apporter | me | la | addition
   keywords: payer, note, régler, facture, restaurant, serveur
-  glosses: 'ja:HON-check = HON-note | tr/getirebilir = apporter-pouvoir : apporter + pouvoir + présent'
+  glosses: 'ja:HON-check = HON-note | tr/getirebilir = apporter-pouvoir : apporter + pouvoir + présent | it/il = le'
   en: Demander si l'on peut sert de requête, comme en français. L'addition se dit «check» aux États-Unis et "bill" au Royaume-Uni.
   tr: Le suffixe «-ebil-» signifie "pouvoir". Le p de "hesap" devient b devant la terminaison qui marque un objet défini.
   es: '«Me» passe devant les deux verbes, et «puede» est la forme de "usted", le vous de politesse. En plus court : "la cuenta, por favor".'
@@ -51,7 +51,7 @@ table-for-two:
   from: 62b0bc
   labels: une | table | pour | deux | s'il vous plaît
   keywords: restaurant, réserver, réservation, couverts, place, couple
-  glosses: ja/で = à
+  glosses: ja/で = à | de/Einen = un | it/Un = un
   en: Pas besoin de verbe, et «two» suffit pour "deux personnes", comme en français.
   tr: La terminaison «-lik» fait de "deux personnes" un adjectif qui qualifie la table. «Bir» vient après lui.
   es: L'espagnol distingue "por" et «para». Pour dire à qui une chose est destinée, c'est «para».
@@ -64,7 +64,7 @@ see-menu:
   from: 847735
   labels: pouvoir | je | voir | la | carte
   keywords: menu, restaurant, commander, plats, serveur, consulter
-  glosses: 'tr/görebilir = voir-pouvoir : voir + pouvoir + présent'
+  glosses: 'tr/görebilir = voir-pouvoir : voir + pouvoir + présent | es/el = le | it/il = le | pt/o = le'
   en: «May» demande la permission, de façon un peu plus soutenue que "can". «Menu» désigne toute la carte.
   tr: La carte vient en premier et "je" en dernier, comme terminaison de la particule interrogative «miyim».
   es: En Espagne, demandez "la carta", car «el menú» y désigne d'ordinaire le menu du jour.
@@ -164,7 +164,7 @@ pass-salt:
   from: d89a5d
   labels: passer | moi | le | sel
   keywords: donner, tendre, salière, table, poivre, assaisonner
-  glosses: en/Pass = passe | en/me = moi | de/Gib = donne | pt/passa = passe | ja/取って = prends
+  glosses: en/Pass = passe | en/me = moi | de/Gib = donne | pt/passa = passe | ja/取って = prends | es/la = la
   en: «Me» se passe de préposition quand il précède la chose. Après elle, il faudrait dire "to me".
   tr: Le verbe signifie "tendre". La terminaison «-sana» fait de l'ordre une invitation familière, et l'on sait bien à qui va le sel.
   es: «-me» se soude à la fin de l'impératif, et l'accent écrit maintient l'accent tonique sur la première syllabe.
@@ -227,7 +227,7 @@ fork-missing:
   from: 591789
   labels: une | fourchette | manquer
   keywords: couverts, couteau, cuillère, serveur, manquer, besoin
-  glosses: es/Falta = manque | de/fehlt = manque | it/Manca = manque
+  glosses: es/Falta = manque | de/fehlt = manque | it/Manca = manque | es/un = un | pt/um = un
   en: '«Missing» sert ici d''adjectif : une fourchette est manquante. On peut aussi retourner la phrase : "we''re missing a fork".'
   tr: «Eksik» dit qu'un ensemble est incomplet, sans aucun verbe. "Kayıp" signifierait que la fourchette est perdue.
   es: «Falta» précède d'ordinaire la chose qui manque, qui est son sujet. Pour deux fourchettes, on dirait donc "faltan".
@@ -271,7 +271,7 @@ ate-too-much:
   tr: C'est «fazla» qui porte l'idée d'excès. «Çok» seul peut signifier "beaucoup" comme "trop".
   es: «Demasiado», trop, suit le verbe. Juste après le repas, l'Espagne dirait "he comido demasiado".
   de: À l'oral, l'allemand raconte le passé avec «habe» et un participe. La quantité se place entre les deux, comme en français.
-  fr: «Trop» se glisse avant le participe, comme en allemand. L'anglais, l'espagnol et l'italien le placent après tout le verbe.
+  fr: «Trop» se glisse avant le participe, comme en allemand. L'anglais, l'espagnol et l'italien le placent ici à la fin.
   it: «Troppo» s'emploie comme notre "trop", mais il suit le verbe entier, participe compris.
   pt: '«Demais» suit le mot qu''il précise. Il sert aussi d''éloge : "bom demais", trop bon.'
   ja: «-すぎた» vient d'un verbe qui signifie dépasser. Ajoutez-le au radical d'un verbe pour dire que vous avez exagéré.
@@ -284,7 +284,7 @@ cook-tonight:
   tr: Cuisiner, c'est faire le repas. «Ben» se tient juste avant le verbe, à la place d'insistance, pour dire qui s'en charge.
   es: Placé à la fin, «yo» vaut notre "c'est moi qui". Le présent suffit pour parler de ce soir.
   de: L'allemand dit "aujourd'hui soir". Avec "heute Nacht", vous cuisineriez pendant que tout le monde dort.
-  fr: 'Le français ne peut pas appuyer sur "je" : il lui faut le tour «c''est moi qui». L''espagnol et l''italien mettent simplement le pronom à la fin.'
+  fr: Au lieu d'appuyer sur "je", le français emploie ici le tour «c'est moi qui». L'espagnol et l'italien mettent simplement le pronom à la fin.
   it: «Sta-» est un abrégé de "questa", cette. Après le verbe, «io» signifie "c'est moi qui m'en charge".
   pt: Ce soir se dit "aujourd'hui à la nuit". «Noite» commence au crépuscule, faute de mot courant pour le soir.
   ja: '«私が» vous désigne comme la personne qui s''en charge. «作る» signifie seulement "faire" : le dîner est sous-entendu.'
@@ -293,7 +293,7 @@ never-drink:
   labels: je | jamais | boire | alcool
   keywords: sobre, abstinent, bière, vin, sans alcool, boire
   en: «Never» précède le verbe, sans "ne" ni auxiliaire "do". "I don't drink" tout court sous-entend l'alcool.
-  tr: «Hiç» ne signifie "jamais" qu'avec la négation «-me-». «İçki» a la même racine que le verbe.
+  tr: «Hiç» prend ici le sens de "jamais" avec la négation «-me-». «İçki» a la même racine que le verbe.
   es: «Tomo», aussi "je prends", est le "je bois" courant en Amérique latine ; l'Espagne dit "bebo". Avec «nunca» en tête, pas besoin de "no".
   de: «Nie» suffit à nier. Il suit le verbe, car rien ne doit chasser celui-ci de la deuxième place.
   fr: «Jamais» remplace "pas" et fait la paire avec «ne». L'anglais et l'allemand se contentent d'un seul mot négatif.
@@ -309,10 +309,10 @@ more-bread:
   tr: «Biraz» réunit «bir-» (un) et «-az» (peu). L'ordre est celui de "un peu plus de pain", sans le "de".
   es: «Un poco» demande «de» devant un nom, et «más» se glisse entre les deux.
   de: Pour en redemander, on dit «noch», comme notre "encore". «Bisschen» désignait à l'origine une petite bouchée.
-  fr: «Encore» vient en tête et exprime ici la quantité, pas le temps. L'anglais a deux mots pour cela, "more" et "still".
+  fr: '«Encore» vient en tête et exprime ici la quantité, pas le temps. L''anglais distingue ces deux sens : "more" et "still".'
   it: '«Po''» est "poco" raccourci : il finit donc par une apostrophe, et non par un accent.'
   pt: «Mais» signifie "plus", et non "mais". Il ouvre la demande, comme dans "mais um", un de plus. «Pão» se prononce du nez.
-  ja: «もう» signifie "de plus" devant une quantité, et ailleurs "déjà". «パン» vient du portugais, pas du français.
+  ja: «もう» signifie ici "de plus", devant une quantité ; ailleurs, il veut souvent dire "déjà". «パン» vient du portugais, pas du français.
 how-to-eat:
   from: 55ae7e
   labels: comment | on | manger | ceci
@@ -322,9 +322,9 @@ how-to-eat:
   tr: 'Le «-n-» de «yenir» en fait un passif : on demande comment ceci est mangé.'
   es: «Se» efface de la phrase celui qui mange. L'accent distingue «cómo», comment, de "como", je mange.
   de: «Man» est notre "on". «Isst» se prononce exactement comme "ist", est.
-  fr: Avec «se mange», le plat devient sujet et personne ne mange. L'anglais et l'allemand gardent un mangeur anonyme, "you" ou "man".
+  fr: Avec «se mange», le plat devient sujet et celui qui mange n'est pas nommé. L'anglais et l'allemand gardent un mangeur anonyme, "you" ou "man".
   it: '«Si» rend la question générale : comment cela se mange-t-il ? On le retrouve dans "come si dice", comment dit-on.'
-  pt: «Como» signifie ici "comment", bien qu'il s'écrive comme "je mange". Avec «se», personne en particulier ne mange.
+  pt: «Como» signifie ici "comment", bien qu'il s'écrive comme "je mange". Avec «se», la question vaut pour tout le monde.
   ja: «どうやって», "en faisant comment", demande une méthode. Sans sujet, la question vaut pour tout le monde.
 pizza-to-go:
   from: 8e4f74
@@ -343,7 +343,7 @@ share-dessert:
   from: 1217ad
   labels: nous | partager | un | dessert
   keywords: gâteau, sucré, pâtisserie, moitié, partager, pour deux
-  glosses: de/Lass = laisse | pt/Vamos = allons
+  glosses: de/Lass = laisse | pt/Vamos = allons | pt/uma = une
   en: Ce «'s» est l'abrégé de "us", nous, et non de "is". «Dessert» s'écrit avec deux s, mais se prononce avec le son z.
   tr: La terminaison «-alım» vaut notre impératif en "-ons". «Tatlı» est simplement l'adjectif "sucré" employé comme nom.
   es: 'Une seule voyelle exprime la suggestion : "compartimos" veut dire nous partageons, et «compartamos», partageons.'
@@ -399,13 +399,14 @@ which-wine:
   es: «Qué» est le "quel" habituel devant un nom, mais une bonne part de l'Amérique latine dit aussi "cuál vino".
   de: L'allemand compare avec «-er», quelle que soit la longueur de l'adjectif. Sur une carte des vins, "lieblich" signifie moelleux.
   fr: Le français dit «le plus doux» même entre deux vins. Les autres langues se passent ici de l'article.
-  it: L'adjectif ne change pas et «più» fait la comparaison. Pour le vin, le contraire de «dolce» est "secco".
+  it: C'est «più», et non une terminaison, qui fait la comparaison. Pour le vin, le contraire de «dolce» est "secco".
   pt: «Mais», plus, forme le comparatif. Sur les étiquettes brésiliennes, un vin de table doux porte la mention "suave".
   ja: Les adjectifs n'ont pas de comparatif. «どちら» propose un choix entre deux, ce qui donne à «甘い» le sens de "plus doux".
 glass-red-wine:
   from: 87d44e
   labels: un | verre | rouge | vin | s'il vous plaît
   keywords: boire, commander, bar, alcool, ballon, apéritif
+  glosses: es/Una = une | pt/Uma = une
   en: «Of» relie le verre à son contenu, et la couleur précède le vin. Un "wine glass" est un verre à vin.
   tr: La mesure précède directement la boisson, sans "de". Un «kadeh» sert au vin ; l'eau et le thé se boivent dans un "bardak".
   es: Le vin rouge est «tinto», "teint", plutôt que "rojo". Une «copa» a un pied, contrairement au "vaso".
@@ -422,7 +423,7 @@ good-but-salty:
   en: «But» ouvre la seconde proposition, après une virgule. On peut omettre le second «it's» sans changer le sens.
   tr: «Ama» relie deux propositions, dont aucune n'a besoin du verbe être. «Tuzlu» réunit «tuz-», sel, et «-lu», avec.
   es: «Pero» ajoute une réserve, alors que "sino" corrigerait une négation. Les deux propositions prennent «está», pour le goût de cette assiette.
-  de: Après «aber», inutile de répéter «es ist». L'autre "mais", "sondern", ne sert qu'à corriger une négation.
+  de: Après «aber», inutile de répéter «es ist». L'autre "mais", "sondern", sert à rectifier après une négation.
   fr: Un seul «c'est» sert aux deux côtés de «mais». Le français n'a qu'un "mais", là où l'espagnol et l'allemand en distinguent deux.
   it: «Ma» ouvre la seconde proposition ; à l'oral, on dit aussi "però". Aucun des deux «è» n'a besoin de "ce".
   pt: «Mas», mais, ouvre la seconde proposition. Beaucoup de Brésiliens le prononcent comme "mais", qui signifie plus.

@@ -7,7 +7,7 @@ headache:
   tr: La tête est le sujet. Vous n'apparaissez que dans la terminaison «-ım», "ma".
   es: La tête vous fait mal. «Me» dit déjà à qui elle est, d'où «la» plutôt que "ma".
   de: Un mot composé unit «Kopf-» (tête) et «-schmerzen» (douleurs), d'ordinaire au pluriel.
-  fr: En français, le sujet est celui qui souffre, et «à la tête» situe le mal. L'espagnol, le turc et le japonais font de la tête le sujet.
+  fr: En français, le sujet est celui qui souffre, et «à la tête» situe le mal. L'espagnol, le turc et le japonais font ici de la tête le sujet.
   it: La douleur vient d'abord, et «di» précise où, comme dans notre "mal de tête", mais sans article.
   pt: «Estou com», "je suis avec", est la façon habituelle de signaler un symptôme au Brésil.
   ja: «痛い» est un adjectif qui signifie déjà "être douloureux". Ici, «です» n'ajoute que la politesse.
@@ -20,9 +20,9 @@ need-doctor:
   tr: Le turc dit que votre besoin existe. Ce qu'il vous faut prend la terminaison «-a», "à".
   es: «Médico» nomme le métier. Pour s'adresser à un médecin, on dit "doctor" ou "doctora".
   de: «Arzt» est le métier, et "Doktor" surtout un titre. Une femme est une "Ärztin".
-  fr: Le français dit le besoin avec un nom, «besoin», comme l'italien. L'anglais, l'espagnol et l'allemand ont un verbe, sans préposition.
+  fr: Le français dit le besoin avec un nom, «besoin», comme l'italien. L'anglais, l'espagnol et l'allemand emploient ici un verbe, sans préposition.
   it: «Bisogno» est un nom, qui s'appuie sur «ho», "j'ai", comme en français. Vous entendrez aussi "mi serve un medico".
-  pt: «Preciso» prend «de» devant un nom. Devant un verbe, les Brésiliens l'omettent.
+  pt: «Preciso» prend «de» devant un nom. Devant un verbe, les Brésiliens l'omettent d'ordinaire.
   ja: On dit vouloir se faire examiner par un médecin, avec «-たい» pour le souhait. La traduction littérale, "isha ga hitsuyō desu", est plus raide.
 not-feel-well:
   from: ea7e4e
@@ -33,7 +33,7 @@ not-feel-well:
   tr: Comme en français, on se sent, avec «kendimi», "moi-même". La négation est le petit «-mi-» au milieu du verbe.
   es: «Me siento» peut signifier "je me sens" ou "je m'assois". À côté de «bien», il s'agit de votre état.
   de: Le verbe exige «mich», et «nicht» les suit tous deux. "Mir geht es nicht gut" est tout aussi courant.
-  fr: "«Ne» et «pas» encadrent le pronom avec le verbe. En anglais, le verbe n'est pas pronominal : rien ne correspond à «me»."
+  fr: "«Ne» et «pas» encadrent le pronom avec le verbe. En anglais, le verbe n'est pas pronominal : rien ne correspond à «me»."
   it: Gardez «mi». Sans lui, "non sento bene" signifie "je n'entends pas bien".
   pt: Les Brésiliens emploient la forme progressive pour leur état du moment. Le Portugal dit "não me sinto bem".
   ja: La sensation est le sujet, et elle n'est pas bonne. L'adjectif "ii" devient «よく-» devant «-ない».
@@ -42,11 +42,11 @@ where-hurts:
   labels: où | faire mal | vous
   keywords: douleur, souffrir, médecin, blessure, douloureux, endroit
   glosses: en:does = aux. | it = ça | your = votre | to-you = à-vous
-  en: Le patient n'est jamais nommé. «It» représente la partie du corps qui fait mal.
+  en: Le patient n'est pas nommé ici. «It» représente la partie du corps qui fait mal.
   tr: 'Le mot interrogatif prend la terminaison "votre" : le médecin demande "votre où fait mal ?".'
-  es: La douleur vous arrive, et «le» est le "vous" de politesse. À un enfant, on demande "¿dónde te duele?".
+  es: «Le», "à vous", désigne poliment la personne qui a mal. À un enfant, on demande "¿dónde te duele?".
   de: Le verbe "wehtun", faire mal, se coupe en «tut» et «weh». Le patient n'est pas nommé.
-  fr: "Le français est seul ici à faire du patient le sujet : «avez-vous mal». Ailleurs, c'est l'endroit qui fait mal."
+  fr: 'Le français est seul ici à faire du patient le sujet : «avez-vous mal». Les autres lignes demandent où cela fait mal.'
   it: Comme en français, faire mal tient en deux mots, «fa male». «Le» est le "vous" de politesse, souvent écrit sans majuscule.
   pt: Deux mots suffisent, car «dói» se passe de sujet. Montrez l'endroit et répondez "dói aqui".
   ja: '«どこ» est marqué comme sujet : la question est donc "quel endroit est douloureux ?".'
@@ -72,7 +72,7 @@ son-fever:
   es: «Fiebre» ne prend aucun article après «tiene». Pour une fille, seul «hijo» change, en "hija".
   de: L'ordre est celui du français, mais «Fieber» se passe de tout article.
   fr: Avec «de la», le français traite la fièvre comme une quantité. L'anglais dit "une" fièvre, l'italien "la" fièvre, et l'espagnol ne met rien.
-  it: La fièvre prend l'article défini. «Mio» en a un d'ordinaire, mais le perd devant un membre de la famille au singulier.
+  it: La fièvre prend l'article défini. «Mio» en a un d'ordinaire, mais le perd devant un nom de parenté au singulier comme «figlio».
   pt: On est "avec" un symptôme passager. Le Portugal dit aussi "o meu filho tem febre".
   ja: «息子» tout court désigne votre propre fils. Celui d'un autre est "musuko-san".
 caught-cold:
@@ -83,8 +83,8 @@ caught-cold:
   en: Avec «a», «cold» est le rhume. "I got cold" ne parlerait que de température.
   tr: On "prend froid", avec le même «soğuk» que pour la météo. Pour un nez qui coule, on dit "nezle oldum".
   es: Un seul verbe pronominal, "resfriarse", signifie s'enrhumer. La maladie elle-même est "un resfriado".
-  de: 'On n''attrape rien. «Erkältet» vient de "kalt", froid : on s''est refroidi.'
-  fr: Comme l'anglais, le français a «attrapé» sa maladie. Mais «rhume» ne doit rien au froid, qui donne leur mot à la plupart des autres lignes.
+  de: 'L''allemand ne dit pas ici "attraper". «Erkältet» vient de "kalt", froid : on s''est refroidi.'
+  fr: Comme en anglais, le rhume est «attrapé». Mais le mot «rhume» n'évoque pas le froid, contrairement aux mots anglais, espagnol, allemand ou italien.
   it: Les Italiens prennent d'ordinaire "le" rhume, avec «il». Dans «raffreddore», on reconnaît "freddo", froid.
   pt: Les Brésiliens disent aussi «peguei» pour un bus. Au Portugal, un rhume est "uma constipação", sans rapport avec la digestion.
   ja: En japonais, on tire un rhume à soi. «風邪» se prononce exactement comme le mot "vent".
@@ -92,13 +92,13 @@ make-appointment:
   from: c8e60f
   labels: je | vouloir | réserver | un | rendez-vous
   keywords: consultation, médecin, dentiste, cabinet, créneau, rdv
-  glosses: request = demander
+  glosses: request = demander | es/una = une | pt/uma = une
   en: Devant une voyelle, l'article devient «an». On peut ajouter "to make", mais cela va de soi.
   tr: On prend rendez-vous, comme chez nous. «Randevu» est le mot français, écrit à la turque.
   es: Une «cita» peut être un rendez-vous médical ou galant. En Argentine, on demande "un turno".
-  de: On le demande comme on commande un café. Un «Termin» est une heure réservée, jamais un rendez-vous galant.
-  fr: «Prendre rendez-vous» se passe d'article. Le même mot sert au médecin et aux amoureux, que l'anglais et l'allemand distinguent.
-  it: «Vorrei» peut prendre le nom directement. Pour préciser, ajoutez ensuite "prendere" ou "fissare".
+  de: On le demande comme on commande un café. Un «Termin» est une heure réservée, et non un rendez-vous galant.
+  fr: «Prendre rendez-vous» se passe d'article. Le même mot vaut pour un rendez-vous médical ou amoureux, que l'anglais et l'allemand distinguent.
+  it: «Vorrei» peut prendre le nom directement. Pour préciser, placez "prendere" ou "fissare" juste après «vorrei».
   pt: Une visite chez le médecin ou le dentiste est une «consulta», et on la "marque", comme sur un calendrier.
   ja: La phrase reste en suspens sur «が», "mais". Cela adoucit la demande et invite la personne de l'accueil à prendre le relais.
 am-pregnant:
@@ -108,7 +108,7 @@ am-pregnant:
   en: «Pregnant» signifie enceinte, et non prégnant. "I'm expecting" est une façon plus douce d'annoncer la nouvelle.
   tr: La terminaison «-yim» change l'adjectif en phrase entière. Son y sépare deux voyelles.
   es: «Embarazada» signifie enceinte, et non embarrassée. Comme c'est un état passager, il prend «estoy».
-  de: «Schwanger» n'a pas de terminaison féminine, car un adjectif employé avec «bin» ne s'accorde jamais.
+  de: «Schwanger» n'a pas de terminaison féminine, car l'adjectif attribut, ici après «bin», ne s'accorde pas.
   fr: Le même «suis» sert aux états passagers et durables. L'espagnol et le portugais choisissent ici leur second verbe être.
   it: «Incinta» est le cousin de notre "enceinte". La version tendre est "sono in dolce attesa", je suis en douce attente.
   pt: «Grávida» vient du latin pour "lourde". Sur les places prioritaires, vous lirez "gestante".
@@ -122,7 +122,7 @@ take-medication:
   tr: On "utilise" un traitement régulier. Le simple singulier «ilaç» couvre toutes les sortes et tous les nombres.
   es: «Algún» est "alguno" raccourci devant un nom masculin. «Toma» est la forme de "usted", le vous de politesse.
   de: Le pluriel «Medikamente» n'a besoin d'aucun mot pour "des". Le verbe en tête fait la question.
-  fr: Un nom français va rarement seul, d'où «des». L'allemand et le turc le laissent ici sans rien.
+  fr: En français, un nom complément a d'ordinaire un déterminant, d'où «des». L'allemand et le turc le laissent ici sans rien.
   it: «Qualche» est toujours suivi d'un singulier, même s'il s'agit de plusieurs médicaments.
   pt: «Remédio» est le mot courant pour tout médicament, même sur ordonnance.
   ja: En japonais, on boit les médicaments, même les comprimés. «-でいます» interroge sur une habitude en cours.
@@ -135,7 +135,7 @@ twice-a-day:
   tr: Le turc commence par la période, «günde», "en un jour", puis il compte, et finit par le verbe.
   es: «-lo» se soude à l'impératif, qui prend alors un accent écrit pour garder son accent tonique.
   de: Ajoutez «-mal» à un nombre pour compter les fois. La notice dira "zweimal täglich", deux fois par jour.
-  fr: À l'impératif, «le» suit le verbe, même au vouvoiement, où l'italien le met devant. «Par jour» se passe d'article.
+  fr: À l'impératif affirmatif, «le» suit le verbe, même au vouvoiement, où l'italien le met devant. «Par jour» se passe d'article.
   it: 'À l''impératif de politesse, «lo» précède le verbe. Pour un ami, il passe à la fin : "prendilo".'
   pt: Le nombre deux a un féminin, «duas», accordé avec «vezes». Le médicament reste sous-entendu.
   ja: 'La durée précède le compte : "en un jour, deux fois". «-回» sert à compter les fois.'
@@ -148,7 +148,7 @@ something-for-cough:
   tr: «İçin», "pour", suit son nom. «Bir şey» s'écrit en deux mots.
   es: "Comme en français, un symptôme nommé en général prend l'article : «la tos»."
   de: Un remède allemand agit «gegen», contre le mal, et celui-ci ne prend pas d'article.
-  fr: Le français dit «la toux», là où l'anglais dit "une" toux et l'allemand rien. Il lui faut deux mots pour «quelque chose», comme au turc.
+  fr: Le français dit «la toux», là où l'anglais dit "une" toux et l'allemand rien. Il lui faut deux mots pour «quelque chose», comme en turc.
   it: Le pharmacien demandera peut-être si la «tosse» est "secca" ou "grassa", sèche ou grasse, comme chez nous.
   pt: Les Brésiliens nomment souvent le mal sans article. À l'oral, «para» se réduit à "pra", et «algo» devient souvent "alguma coisa".
   ja: On demande "quelque chose, un médicament de toux", et «何か» laisse le choix au pharmacien. Le produit lui-même est un "sekidome", un arrête-toux.
@@ -161,7 +161,7 @@ cannot-sleep:
   tr: Devant la négation «-mı-», "pouvoir" se réduit à «-ya-». La terminaison de «geceleri» signifie nuit après nuit.
   es: «De noche», littéralement "de nuit", désigne la nuit en général. "Por la noche" convient aussi.
   de: Un «-s» final change "Nacht" en "la nuit". «Kann» renvoie l'autre verbe à la fin.
-  fr: «La nuit» indique le moment sans préposition. L'anglais et les autres langues romanes en mettent une.
+  fr: «La nuit» indique le moment sans préposition. L'anglais et les autres langues romanes en mettent une ici.
   it: «Non riesco», c'est "je n'arrive pas". "Non posso" laisserait entendre que quelque chose l'empêche ou l'interdit.
   pt: «Consigo» signifie "j'arrive à". L'accent de «à» montre que "à" et "la" ont fusionné.
   ja: Une syllabe, «-れ-», ajoute "pouvoir". "Nemurimasen" dirait seulement que vous ne dormez pas.
@@ -172,8 +172,8 @@ feel-better:
   glosses: pt:feeling = sentant | tr:good = bien
   en: «Better» est le comparatif irrégulier de "well". Il peut signifier qu'on va mieux ou qu'on est guéri.
   tr: Il n'y a pas de mot à part pour "mieux". «Daha», "plus", se place simplement devant «iyi».
-  es: «Mejor» vaut pour "mieux" et "meilleur". Il contient déjà "plus" et ne prend donc jamais "más".
-  de: L'allemand dit que ça va mieux pour vous. Avec «heute» en tête, le verbe garde sa deuxième place.
+  es: '«Mejor» vaut pour "mieux" et "meilleur". Il contient déjà "plus" : on ne dit donc pas "más mejor".'
+  de: L'allemand dit mot à mot "ça va mieux à moi". Avec «heute» en tête, le verbe garde sa deuxième place.
   fr: Le français distingue «mieux» de "meilleur". L'anglais, l'espagnol, l'allemand et le portugais n'ont qu'un mot pour les deux.
   it: La santé se dit avec "stare", comme dans "come stai?", comment vas-tu ? "Mi sento meglio" convient aussi.
   pt: Au Brésil, «me» se place entre l'auxiliaire et le verbe principal. À l'oral, «estou» se réduit souvent à "tô".
@@ -182,8 +182,8 @@ twisted-ankle:
   from: 1d951f
   labels: je | tordre | ma | la | cheville
   keywords: entorse, foulure, pied, blessure, enflé, se fouler
-  glosses: my = ma
-  en: L'anglais exige «my» avec une partie du corps. "The ankle" semblerait être la cheville d'un autre.
+  glosses: my = ma | es/el = le | de/den = le | pt/o = le
+  en: L'anglais met ici «my» devant la partie du corps. "The ankle" semblerait être la cheville d'un autre.
   tr: La cheville est le "poignet du pied". Le k de "bilek" s'adoucit en ğ devant la terminaison possessive.
   es: Comme en français, «me» dit à qui est la cheville, qui prend un simple «el».
   de: «Mir» désigne le possesseur, et le verbe principal attend la fin. Pour le faux pas lui-même, dites "ich bin umgeknickt".
@@ -212,20 +212,20 @@ is-serious:
   tr: Le turc demande "une chose sérieuse ?". "Ciddi mi?" tout seul n'est souvent qu'un "sérieux ?" étonné.
   es: «Es grave» parle de la maladie. "Está grave" dit que le patient est dans un état grave.
   de: «Schlimm» est le mot courant pour ce qui est grave. L'allemand "seriös" signifie digne de confiance.
-  fr: L'intonation suffit, sans l'inversion de l'anglais ou de l'allemand. Mais il faut le sujet «c'», dont les autres langues romanes se passent.
+  fr: L'intonation suffit, sans l'inversion de l'anglais ou de l'allemand. Mais le français exprime ici le sujet «c'», dont les autres langues romanes se passent.
   it: «Grave» se prononce en deux syllabes. L'accent distingue «è», "est", de "e", "et".
   pt: «Grave» est le choix le plus sûr, car "é sério?" signifie d'ordinaire "c'est vrai ?".
-  ja: Une maladie grave est une maladie lourde. Un cas bénin est "keishō", léger.
+  ja: Dans «重症», la gravité se dit avec le caractère "lourd". Un cas bénin est "keishō", léger.
 without-prescription:
   from: 9b11dd
   labels: je | pas | avoir | ordonnance
   keywords: prescription, pharmacie, médicament, vente libre, sans ordonnance, médecin
-  glosses: a = une | the = la | my = ma | no = aucune | it/ho = j'ai
+  glosses: a = une | the = la | my = ma | it/ho = j'ai | de/kein = aucun
   en: L'article «a» reste après la négation. Un médicament sans ordonnance se vend "over the counter".
   tr: «Yok» dit "il n'y a pas" en un mot. Avec «-m», "ma", sur le nom, il signifie que vous n'en avez pas.
   es: «Receta» est à la fois l'ordonnance et la recette de cuisine. Pas d'article après «no tengo».
-  de: «Kein» correspond à "pas de". Un «Rezept» est une ordonnance ou une recette de cuisine, jamais un reçu.
-  fr: La négation change "une" en «d'». Le français parle d'«ordonnance», là où l'espagnol, l'italien et l'allemand disent une recette.
+  de: «Kein» correspond à "pas de". Un «Rezept» est une ordonnance ou une recette de cuisine, et non un reçu.
+  fr: La négation change "une" en «d'». Le français parle d'«ordonnance», là où l'espagnol, l'italien et l'allemand emploient leur mot pour "recette".
   it: L'italien dit «la ricetta», celle qu'exige ce médicament. Le même mot signifie "recette".
   pt: «Receita» est aussi la recette, de cuisine ou d'argent. En cas de doute, dites "receita médica".
   ja: Avoir une chose sur soi, c'est la tenir. Dans une phrase négative, «は» remplace souvent la marque de l'objet.
@@ -251,7 +251,7 @@ should-rest:
   tr: Un seul mot empile «dinlen-» (se reposer), «-meli-» (devoir) et «-sin» (tu).
   es: «Descansar» est "cansar", fatiguer, annulé par «des-», et n'est pas pronominal. «Deberías» est un "tu dois" adouci.
   de: En allemand aussi, on se repose. «Solltest» est un conseil, tandis que "sollst" transmet une consigne.
-  fr: Le conditionnel «devrais» change l'obligation en conseil. Le verbe est pronominal, contrairement à l'anglais, à l'espagnol et au portugais.
+  fr: Le conditionnel «devrais» change l'obligation en conseil. Le verbe est pronominal, contrairement aux verbes anglais, espagnol et portugais.
   it: Le conditionnel adoucit "devoir", comme en français. «-ti», "te", s'accroche à la fin de l'infinitif.
   pt: «Deveria» est le conditionnel de "devoir". Dans la conversation, il est souvent remplacé par "devia".
   ja: 'Le conseil est une comparaison : "le côté où tu t''es reposé est bon". Le verbe est au passé, bien que le repos reste à venir.'
@@ -263,7 +263,7 @@ threw-up:
   tr: Attention aux voyelles de «kustum», qui se disent "ou". Avec des trémas, "küstüm" signifie "je me suis vexé".
   es: «Mañana» seul signifie "demain", mais après «esta», c'est le matin. Pour le jour même, l'Espagne dirait "he vomitado".
   de: Ce matin se dit "aujourd'hui tôt", ou "heute Morgen". Hors du cabinet médical, on dit "ich habe mich übergeben".
-  fr: «Vomi» sert à la maison comme chez le médecin, alors que l'anglais et l'allemand ont un mot pour chaque cas.
+  fr: «Vomi» sert à la maison comme chez le médecin, alors que l'anglais et l'allemand ont un terme courant et un terme plus médical.
   it: «Sta-» est un abrégé de "cette", soudé au nom. On le retrouve dans "stasera", ce soir.
   pt: Les Brésiliens disent «hoje de manhã», "aujourd'hui de matin". "Esta manhã" y paraît plus soutenu.
   ja: «今朝» s'écrit "maintenant" plus "matin", mais a une lecture à part, "kesa". Il se passe de particule.
@@ -275,8 +275,8 @@ feel-dizzy:
   en: «Dizzy» vaut pour la pièce qui tourne comme pour la sensation de défaillir. Pour la seconde, on peut dire "lightheaded".
   tr: 'Le turc dit "ma tête tourne". La tête est le sujet : pas besoin du verbe sentir.'
   es: «Mareado» remonte à "mar", la mer, et se dit aussi du mal de mer ou des transports. Une femme dit "mareada".
-  de: Cette phrase n'a pas de sujet. Le vertige est simplement «mir», "à moi".
-  fr: Le français a «des vertiges», un nom au pluriel, là où l'anglais, l'espagnol et le portugais emploient un adjectif.
+  de: Cette phrase n'a pas de sujet. La personne est au datif, «mir», "à moi".
+  fr: En français, on a «des vertiges», un nom au pluriel, là où l'anglais, l'espagnol et le portugais emploient un adjectif.
   it: Le sujet, «la testa», vient en dernier. Elle tourne, et «mi» dit à qui cela arrive.
   pt: Avec «estou», «tonto» signifie étourdi. Avec "sou", il veut dire bête. Une femme dit "tonta".
   ja: «がします» rapporte une sensation qui vous vient. Odeurs, bruits et frissons suivent le même modèle.
@@ -284,12 +284,12 @@ open-mouth:
   from: 178896
   labels: ouvrir | votre | la | bouche
   keywords: dentiste, gorge, dents, examen, médecin, ouvrir
-  glosses: your = votre | open = ouvert | en/Open = ouvrez | tr/açın = ouvrez | es/Abra = ouvrez | de/Machen = faites | it/Apra = ouvrez | pt/Abra = ouvrez
+  glosses: your = votre | open = ouvert | en/Open = ouvrez | tr/açın = ouvrez | es/Abra = ouvrez | de/Machen = faites | it/Apra = ouvrez | pt/Abra = ouvrez | de/den = le
   en: L'anglais précise à qui est la bouche, même quand c'est évident. Un dentiste dit simplement "open wide".
   tr: Le mot "ağız" perd sa seconde voyelle quand on ajoute «-ınız-», le "votre" de politesse.
   es: 'Comme en français, «la» suffit : ce ne peut être que votre bouche. À un enfant, on dit "abre la boca".'
   de: L'allemand courant "fait ouvert", et «auf» va à la fin. Avec "zu" à sa place, vous fermez la bouche.
-  fr: Pour une partie de son propre corps, le français se contente de «la». L'anglais et le turc exigent "votre".
+  fr: Le possesseur étant évident, le français se contente ici de «la». L'anglais et le turc précisent "votre".
   it: «Apra» est l'impératif de politesse, et "apri" le familier. Faites durer le double c de «bocca».
   pt: À l'oral, l'article «a» se fond dans la fin de «abra». Dans le parler détendu, les Brésiliens disent "abre a boca".
   ja: Le caractère «口» est le dessin d'une bouche ouverte. Même la consigne d'un médecin finit par «ください».
@@ -297,14 +297,14 @@ bee-stung:
   from: 45fa66
   labels: une | abeille | piquer | me
   keywords: piqûre, guêpe, insecte, dard, allergie, enflé
-  en: «Stung» est le passé de "sting". En anglais, les abeilles piquent, mais les moustiques mordent.
+  en: «Stung» est le passé de "sting". En anglais, ce verbe se dit des abeilles, mais les moustiques "mordent".
   tr: 'Peu importe quelle abeille : «arı» reste donc nu, juste avant le verbe et après «beni».'
   es: "L'abeille est l'information nouvelle : elle vient en dernier, bien qu'elle soit sujet. Le même verbe sert aux moustiques."
   de: La victime peut venir en tête, car la forme «mich» la désigne déjà comme complément.
-  fr: Le français garde le sujet, «une abeille», en tête. L'espagnol, l'italien, l'allemand et le turc commencent par la victime.
+  fr: Le français garde le sujet, «une abeille», en tête. L'espagnol, l'italien, l'allemand et le turc commencent ici par la victime.
   it: «Ape», l'abeille, se prononce en deux syllabes. Le mot est féminin, d'où l'apostrophe de «un'».
   pt: 'Le Brésil place «me» devant le verbe. Le Portugal l''attache à la fin : "picou-me".'
-  ja: Les mésaventures se racontent du côté de la victime, au passif. «に» désigne le coupable, et «ハチ» vaut aussi pour les guêpes.
+  ja: Les mésaventures se racontent souvent du côté de la victime, au passif. «に» désigne le coupable, et «ハチ» vaut aussi pour les guêpes.
 am-diabetic:
   from: 4afe26
   labels: je | être | diabétique
@@ -326,7 +326,7 @@ wash-hands:
   tr: 'Trois terminaisons suivent «el-», la main : «-ler-» pour le pluriel, «-in-» pour "ton" et «-i» pour l''objet.'
   es: «-te», sur le verbe, dit à qui sont les mains. «Manos» est féminin malgré son o, d'où «las».
   de: «Dir» désigne le possesseur des mains. "Wasch dich" demanderait de se laver tout entier.
-  fr: «Toi» dit à qui sont les mains et remplace le possessif, qu'exigent l'anglais et le turc.
+  fr: «Toi» dit à qui sont les mains et remplace le possessif, qu'emploient ici l'anglais et le turc.
   it: Accentuez «lavati» sur la première syllabe. Accentué sur la deuxième, il signifie "lavés".
   pt: Ni "tes" ni "toi" ne sont nécessaires. «Lava» est l'impératif de l'oral ; les panneaux disent "lave".
   ja: «手» désigne une main ou les deux, car les noms se passent de pluriel. Finir sur «-て» fait une demande familière.
@@ -339,10 +339,10 @@ hurts-walking:
   tr: 'La terminaison «-yünce» signifie "quand". Elle n''indique pas la personne : celui qui marche est sous-entendu.'
   es: «Al» devant un infinitif équivaut à "en marchant". Vous n'apparaissez que dans «me», celui qui a mal.
   de: Ici, «wenn» signifie "chaque fois que". «Laufe» peut vouloir dire courir, mais signifie souvent marcher dans la langue courante.
-  fr: Il faut au français deux sujets, «ça» et «je». L'italien se passe des deux, et le japonais aussi.
+  fr: Le français exprime ici deux sujets, «ça» et «je». L'italien se passe des deux, et le japonais aussi.
   it: Aucun des deux verbes n'a de pronom, car leur forme indique le sujet. Avec un seul m, "camino" est une cheminée.
   pt: «Ando» seul signifie "je marche". Suivi de "de ônibus" ou "de bicicleta", il veut dire que l'on circule en bus ou à vélo.
-  ja: «と» suit le verbe et dit qu'une chose entraîne toujours l'autre. La cause doit venir en premier.
+  ja: «と» suit le verbe et dit ici qu'une chose entraîne l'autre. La cause vient en premier.
 eyes-itch:
   from: d48870
   labels: mes | les | yeux | démanger
@@ -352,7 +352,7 @@ eyes-itch:
   tr: Le verbe reste au singulier, comme d'ordinaire quand un sujet pluriel n'est pas humain.
   es: «Pican» est au pluriel, car son sujet, les yeux, vient à la fin. Le même verbe se dit d'un plat qui pique.
   de: 'On peut aussi commencer par soi : "mir jucken die Augen". Le j de «jucken» se prononce comme le y de "yeux".'
-  fr: Le français parlé présente le symptôme par «j'ai les yeux qui». Aucune autre ligne n'a besoin d'une relative pour cela.
+  fr: Le français parlé présente le symptôme par «j'ai les yeux qui». Aucune autre ligne n'emploie ici de relative.
   it: Les yeux "me" démangent. «Gli» est la forme de "les" devant un masculin pluriel qui commence par une voyelle.
   pt: Au Brésil, un seul verbe, "coçar", signifie démanger et gratter. Le Portugal dit "tenho comichão nos olhos".
   ja: «かゆい» est un adjectif, "qui démange". Rien n'indique s'il s'agit d'un œil ou des deux.
@@ -360,7 +360,7 @@ insurance-covers:
   from: 9ff55b
   labels: mon | assurance | couvrir | ça
   keywords: mutuelle, remboursement, prise en charge, frais, sécurité sociale, contrat
-  glosses: does = aux.
+  glosses: does = aux. | it/La = la
   en: «Cover», c'est prendre en charge. «Does» porte la marque de la troisième personne, et le verbe principal reste nu.
   tr: L'assurance "accueille" une dépense, avec le verbe qui sert pour un invité. "Sigorta" est aussi un fusible.
   es: Le complément «lo» vient en premier, et le sujet en dernier. Comme adjectif, «seguro» signifie "sûr".
@@ -390,7 +390,7 @@ drink-water:
   en: «Plenty», c'est autant qu'il en faut, et davantage. Il prend «of» devant un nom.
   tr: Ici, «için» est l'impératif poli "buvez". Il s'écrit exactement comme le mot "pour".
   es: L'Amérique latine "prend" une boisson ; l'Espagne préfère "beba". «Mucha» montre que «agua» est féminin, malgré "el agua".
-  de: L'impératif de politesse garde «Sie» après le verbe. «Viel» ne prend pas de terminaison devant ce qui ne se compte pas.
+  de: L'impératif de politesse garde «Sie» après le verbe. «Viel» reste d'ordinaire sans terminaison devant ce qui ne se compte pas.
   fr: «Beaucoup» est invariable et réclame «d'». L'espagnol et l'italien emploient un adjectif, accordé et sans préposition.
   it: Le verbe "bere" emploie le radical long «bev-». «Molta» est un adjectif, accordé avec «acqua».
   pt: Au Brésil, «bastante» signifie d'ordinaire "beaucoup", et pas seulement "assez".
@@ -400,11 +400,11 @@ nearest-hospital:
   labels: où | être | le | proche | le plus | hôpital
   keywords: urgences, clinique, médecin, près d'ici, soins, CHU
   glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est | es/más = plus | it/più = plus | pt/mais = plus
-  en: 'Un adjectif court dit "le plus" par la terminaison «-est». Les plus longs demandent un mot à part : "most modern".'
+  en: 'Un adjectif court dit d''ordinaire "le plus" par la terminaison «-est». Les plus longs demandent un mot à part : "most modern".'
   tr: Devant tout adjectif, «en» signifie "le plus". Le mot interrogatif vient à la fin, à la place qu'aurait la réponse.
   es: «Más» vaut pour "plus" et "le plus". C'est l'article «el», devant le nom, qui en fait un superlatif, sans être répété.
   de: «Nächste» est le superlatif de "nah", proche, et signifie aussi "prochain". Un «Krankenhaus» est une maison des malades.
-  fr: "Le français répète l'article : le second, «le», fait de «plus» un superlatif. Les autres langues romanes ne le disent qu'une fois."
+  fr: "Le français répète l'article : le second, «le», fait de «plus» un superlatif. Les autres langues romanes ne mettent ici l'article qu'une fois."
   it: «Più» vaut pour "plus" et "le plus". L'article devant «ospedale» en fait un superlatif, et ne se répète pas.
   pt: «Fica» est le verbe habituel pour situer un bâtiment. «Próximo» signifie ici "proche", et d'ordinaire "prochain" devant un nom.
   ja: «一番», "numéro un", sert à dire "le plus". Ne confondez pas «病院», "byōin", avec "biyōin", le salon de coiffure.
@@ -412,6 +412,7 @@ tooth-hurts:
   from: d1c8af
   labels: ma | une | dent | faire mal
   keywords: dentiste, rage de dents, carie, douleur, molaire, dentaire
+  glosses: es/un = un | it/un = un
   en: 'L''anglais dit «my tooth», ma dent, même si vous en avez beaucoup. Le pluriel est irrégulier : "teeth".'
   tr: La terminaison «-im» signifie "ma". Gardez le point du premier i, car "dış" veut dire "extérieur".
   es: La dent est le sujet, mais vient à la fin, et «me» dit à qui elle est. Une molaire est "una muela".
@@ -431,5 +432,5 @@ come-back-if-hurts:
   de: «Wenn» renvoie son verbe à la fin, où «wehtut» reste d'un seul tenant. Seule, la proposition serait "es tut weh".
   fr: Un simple préfixe, «re-», dit le retour, là où l'anglais et l'allemand ajoutent un mot. Après «si», le présent vaut pour l'avenir.
   it: «Se» signifie "si", et sa proposition peut aussi venir en premier. «Torni» est l'impératif de politesse.
-  pt: "Après «se», ce qui peut encore arriver prend une forme de futur à part. Ici, elle ressemble à l'infinitif : «doer»."
+  pt: "Après «se», ce qui peut encore arriver prend le subjonctif futur. Ici, il ressemble à l'infinitif : «doer»."
   ja: La terminaison «-たら» signifie "si" et clôt la condition, qui précède la demande.

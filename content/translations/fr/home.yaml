@@ -3,21 +3,21 @@ going-home:
   labels: je | aller | à | maison
   keywords: chez moi, rentrer, partir, retour, domicile, s'en aller
   glosses: going = allant | return = rentrer
-  en: Après un verbe de mouvement, «home» se passe de "to", alors qu'on dit "to school" et "to work".
+  en: Après "go", «home» se passe de "to", alors qu'on dit "to school" et "to work".
   tr: La terminaison «-e» joue le rôle de "à". Le radical "git-" s'adoucit en «gid-» devant une voyelle.
   es: Ajouter «me» change aller en s'en aller. Sans article, «casa» signifie chez soi.
   de: «Nach Hause», c'est vers la maison. Une fois arrivé, on est "zu Hause".
   fr: Le français a un verbe pour le retour chez soi, «rentre», comme le japonais. Il est seul ici à mettre un article devant «maison».
   it: Comme "à la maison", «a casa» sert pour y aller et pour y être. Le verbe tranche.
   pt: «Para» suggère qu'on va quelque part pour y rester. À l'oral, il se réduit à "pra".
-  ja: En japonais, on ne "va" pas chez soi. «帰る», comme "rentrer", c'est retourner là où l'on a sa place.
+  ja: En japonais, on dit ici "rentrer" plutôt que "aller". «帰る», comme "rentrer", c'est retourner là où l'on a sa place.
 turn-off-light:
   from: f46677
   labels: pouvoir | tu | éteindre | la | lumière
   keywords: lampe, interrupteur, noir, coucher, couper, éclairage
-  glosses: 'off = éteint | Q-you = Q-tu | can-you = peux-tu | tr/kapatabilir = fermer-pouvoir : fermer + pouvoir + présent'
+  glosses: 'off = éteint | Q-you = Q-tu | can-you = peux-tu | tr/kapatabilir = fermer-pouvoir : fermer + pouvoir + présent | de/das = le'
   en: 'Les deux parties de «turn off» peuvent se séparer : "turn the light off" est tout aussi correct.'
-  tr: La lumière se ferme, comme une porte. La terminaison d'objet de «ışığı» désigne une lumière précise.
+  tr: En turc, on "ferme" la lumière, comme une porte. La terminaison d'objet de «ışığı» désigne une lumière précise.
   es: Comme "éteindre", «apagar» sert à une bougie, à un feu et à tout appareil électrique.
   de: «Kannst» renvoie l'autre verbe à la fin, où «aus-» (éteint) et «-machen» (faire) s'écrivent en un mot.
   fr: «Éteindre» traite la lampe comme une flamme, en un seul verbe. L'anglais et l'allemand ajoutent une particule à un verbe banal.
@@ -29,11 +29,11 @@ take-off-shoes:
   labels: s'il vous plaît | enlever | vos | les | chaussures
   keywords: se déchausser, retirer, chaussons, pantoufles, entrée, ôter
   glosses: your = vos | off = ôté | pull = tirez | take = prenez | tr/çıkarın = enlevez | it/tolga = enlevez | pt/tire = enlevez
-  en: "L'anglais précise à qui sont les vêtements, même quand c'est évident : «your» ne peut pas s'omettre."
+  en: L'anglais précise d'ordinaire à qui sont les vêtements, même quand c'est évident, d'où «your».
   tr: Un seul mot empile «ayakkabı-» (chaussure), «-lar-» (pluriel), «-ınız-» (vos) et la terminaison d'objet.
-  es: "Le pronom «-se», soudé au verbe, montre à qui sont les chaussures : l'article «los» suffit donc, sans possessif."
+  es: "Le pronom «-se», soudé au verbe, montre à qui sont les chaussures : l'article «los» suffit donc, sans possessif."
   de: Le verbe "ausziehen" se coupe en deux autour de son complément. «Sie» fait partie de l'impératif de politesse, et le possesseur va de soi.
-  fr: Le français précise «vos», comme l'anglais et le turc. L'allemand et les autres langues romanes se contentent de l'article.
+  fr: Le français précise «vos», comme l'anglais et le turc. L'allemand et les autres langues romanes mettent ici l'article, sans possessif.
   it: 'À l''impératif de politesse, «si» précède le verbe. Pour un ami, le pronom passe à la fin : "togliti le scarpe".'
   pt: L'article «os» suffit, car personne ne penserait aux chaussures d'un autre.
   ja: «脱いで» ne sert qu'à ce que l'on porte. Dans une maison japonaise, on se déchausse juste après la porte d'entrée.
@@ -54,11 +54,12 @@ dinner-ready:
   from: 510932
   labels: le | dîner | être | prêt
   keywords: à table, repas, souper, manger, servi, c'est prêt
+  glosses: es/La = la | it/La = la
   en: Les repas de tous les jours ne prennent pas d'article. "The dinner" serait un événement particulier.
   tr: «Yemek» désigne tout repas, et aussi le verbe manger. Le nom complet du dîner est "akşam yemeği".
   es: Avec «está», «lista» signifie "prête". Avec "es", il voudrait dire "maligne".
   de: L'appel à table est le même à toute heure. Pour nommer le repas du soir, dites "Abendessen".
-  fr: «Dîner» désigne un repas précis, celui du soir à Paris et de midi à Québec. L'allemand, le turc et le japonais disent simplement "le repas".
+  fr: «Dîner» désigne un repas précis, celui du soir à Paris et de midi à Québec. L'allemand, le turc et le japonais disent ici simplement "le repas".
   it: «Pronta» s'accorde avec le féminin «cena». Le masculin "pronto" est aussi le "allô" des Italiens.
   pt: Comme "dîner", «jantar» est aussi un verbe. L'article «o» en fait un nom.
   ja: «ご飯» est le riz cuit, et donc tout repas. Le passé «できた» dit que la cuisson vient de se terminer.
@@ -66,12 +67,12 @@ wash-dishes:
   from: 29db73
   labels: je | laver | la | vaisselle
   keywords: laver, assiettes, corvée, évier, nettoyer, plonge
-  glosses: es/los = les | es/platos = assiettes | it/i = les | it/piatti = assiettes | de/spüle = rincer
+  glosses: es/los = les | es/platos = assiettes | it/i = les | it/piatti = assiettes | de/spüle = rincer | de/das = le
   en: «I'll» fait une offre sur le moment. Le pluriel «dishes» englobe casseroles, verres et fourchettes.
   tr: «Bulaşık-» ne désigne que la vaisselle sale. «Ben» se tient juste avant le verbe pour souligner qui s'en charge.
-  es: Dire «yo» à voix haute, c'est se porter volontaire. Une telle offre se fait au présent.
+  es: Exprimer le pronom «yo», c'est se porter volontaire. Une telle offre se fait au présent.
   de: Le linge et les mains prennent "waschen", mais la vaisselle d'ordinaire "spülen". Comme chez nous, «Geschirr» est un singulier.
-  fr: Le français va «faire» la vaisselle. Toutes les autres lignes disent qu'on la lave ou qu'on la rince.
+  fr: Le français dit «faire» la vaisselle. Les autres lignes disent qu'on la lave ou qu'on la rince.
   it: Placé après le verbe, «io» signifie "c'est moi qui m'en charge".
   pt: Le singulier «louça» désigne tout ce qui est dans l'évier. Au Portugal, on dit souvent "loiça".
   ja: «私が» est exprimé, car la question est de savoir qui s'en charge. La vaisselle vient d'abord, comme thème.
@@ -84,7 +85,7 @@ lock-door:
   tr: Le nom «kilit-» (serrure) devient un verbe avec «-le-». Au passé, «mi» suit la terminaison de personne.
   es: Verrouiller, c'est fermer "avec clé". Sans «con llave», vous demandez seulement si la porte est fermée.
   de: Le simple "geschlossen" signifie "fermé". Le préfixe «ab-» donne le tour de clé.
-  fr: «Fermé» et «à clé» encadrent la porte, comme en espagnol et en italien. L'anglais, l'allemand et le portugais n'ont qu'un verbe.
+  fr: «Fermé» et «à clé» encadrent la porte, comme en espagnol et en italien. L'anglais, l'allemand et le portugais le disent ici d'un seul verbe.
   it: «Chiuso» signifie seulement "fermé". «A chiave» ajoute la clé, tout comme en français.
   pt: «Trancou» dit "a fermé à clé" en un verbe. Il est parent de "tranca", la barre qui bloque une porte.
   ja: «鍵» est à la fois la clé et la serrure, et on la met à la porte. L'intonation montante fait la question.
@@ -92,11 +93,12 @@ take-shower:
   from: c37db1
   labels: je | avoir besoin | prendre | une | douche
   keywords: se laver, bain, salle de bains, se doucher, toilette, se rafraîchir
-  en: «Need» prend «to» devant un autre verbe. Les Américains prennent une douche, «take», et les Britanniques l'ont souvent, "have".
+  glosses: pt/um = un
+  en: «Need» prend «to» devant un autre verbe. Pour la douche, les Américains disent «take», prendre, et les Britanniques souvent "have", avoir.
   tr: Le turc dit "ma prise de douche est nécessaire", avec "ma" dans le «-m» de «almam». «Duş» vient de notre "douche".
   es: On se donne une douche. Dans une bonne part de l'Amérique latine, "necesito bañarme" a le même sens, sans baignoire.
   de: Un seul verbe, «duschen», dit "prendre une douche". Il suit «muss» directement, sans "zu".
-  fr: Le français dit «prendre» une douche, comme l'anglais et le turc. L'italien la fait, et l'espagnol se la donne.
+  fr: Le français dit «prendre» une douche, comme l'anglais et le turc. L'italien dit ici "faire", et l'espagnol "se donner".
   it: Les Italiens "font" une douche. Beaucoup disent "farmi una doccia", me faire une douche.
   pt: Au Brésil, «banho» est normalement une douche, pas un bain. Le Portugal dit aussi "duche".
   ja: «浴び-», c'est recevoir quelque chose sur soi, eau ou soleil. «-なきゃ», "si je ne le fais pas", est le "devoir" familier.
@@ -104,12 +106,12 @@ take-out-trash:
   from: 887205
   labels: sortir | la | poubelle
   keywords: ordures, déchets, sac-poubelle, corvée, jeter, vider
-  glosses: en/Take = prends | en/the = les | en/trash = ordures | tr/Çöpü = ordure-OBJ | tr/çıkar = sors | es/Saca = sors | es/basura = ordure | de/Bring = apporte | de/Müll = ordure | it/Porta = porte | it/spazzatura = ordure | pt/Leva = emporte | pt/lixo = ordure | ja/ゴミ = ordures | ja/出して = sors
+  glosses: en/Take = prends | en/the = les | en/trash = ordures | tr/Çöpü = ordure-OBJ | tr/çıkar = sors | es/Saca = sors | es/basura = ordure | de/Bring = apporte | de/Müll = ordure | it/Porta = porte | it/spazzatura = ordure | pt/Leva = emporte | pt/lixo = ordure | ja/ゴミ = ordures | ja/出して = sors | de/den = le | pt/o = le
   en: «Trash» désigne les ordures, et n'a pas de pluriel. Au Royaume-Uni, on dit "rubbish".
   tr: «Çık-» signifie sortir, et «-ar» en fait "faire sortir". Le radical nu est l'impératif familier.
   es: Comme dans "sors", la direction est dans «saca». Le même verbe sert à retirer de l'argent.
   de: «Raus», dehors, attend la fin. L'allemand emploie «bring» pour emporter comme pour apporter.
-  fr: Le français sort le récipient, qui doit son nom au préfet Eugène «Poubelle». Les autres langues sortent ici les ordures.
+  fr: Le français nomme le récipient, qui doit son nom au préfet Eugène «Poubelle». Les autres lignes nomment les ordures.
   it: «Porta» est ici le verbe porter, pas la porte. «Spazzatura» vient de "spazzare", balayer.
   pt: «Leva» est l'impératif que la plupart des Brésiliens emploient à la maison. À l'écrit, ce serait "leve".
   ja: S'arrêter sur «-て» fait une demande familière. Le même verbe sert à poster une lettre.
@@ -122,19 +124,20 @@ moved-last-week:
   tr: 'Le verbe vient de «taşı-», porter : on se transporte dans un nouveau logis. «-k» signifie "nous".'
   es: «Nos mudamos» est identique au présent et au passé. Seul «la semana pasada» tranche.
   de: Déménager forme son passé avec «sind», être. Avec "haben uns", le même verbe signifie que nous nous sommes changés.
-  fr: «Déménagé» est un verbe fait pour cela. L'anglais dit simplement bouger, et l'espagnol et le portugais partent d'un verbe "changer".
+  fr: «Déménagé» désigne précisément le changement de domicile. L'anglais dit simplement bouger, et l'espagnol et le portugais partent d'un verbe "changer".
   it: «Traslocato» est le déménagement avec cartons et meubles. Pour s'installer dans une autre ville, dites "ci siamo trasferiti".
   pt: «Nós» avec accent est le sujet, et «nos» sans accent le pronom réfléchi. Seul, «mudamos» signifie aussi "nous avons changé".
-  ja: «先週» réunit "précédent" et "semaine", et ne prend pas de particule. Le verbe ne sert qu'à changer de domicile.
+  ja: «先週» réunit "précédent" et "semaine", et ne prend pas de particule. Le verbe signifie précisément déménager.
 rent-high:
   from: 19ccdd
   labels: le | loyer | être | très | élevé
   keywords: cher, appartement, propriétaire, location, bail, coût
+  glosses: de/Die = la
   en: Un montant comme le loyer est «high», haut, ou "low". «Rent» n'a rien à voir avec une rente.
   tr: '«Çok» signifie à la fois "très" et "trop" : la phrase passe donc vite pour une plainte.'
   es: «Alquiler» se comprend partout, mais le Mexique dit "la renta", et le Chili et la Colombie "el arriendo".
   de: Le loyer est la «Miete». Le mot "Rente" désigne la pension de retraite.
-  fr: Le français préfère «élevé» pour un prix et "haut" pour un mur. Les autres lignes gardent le même adjectif pour les deux.
+  fr: Le français préfère «élevé» pour un prix et "haut" pour un mur. L'anglais dit "high" pour les deux.
   it: L'article s'élide en «l'» devant une voyelle. Pour une personne, «alto» signifie "grand".
   pt: «Aluguel» est le mot brésilien. Au Portugal, le loyer d'un logement est "a renda".
   ja: «高い» signifie à la fois "être haut" et "être cher". «家賃» s'écrit avec les signes "maison" et "frais".
@@ -147,7 +150,7 @@ someone-knocking:
   tr: «Çalıyor» vaut pour frapper et pour sonner. Il signifie aussi jouer d'un instrument, et même voler.
   es: '«Tocando» signifie d''ordinaire toucher : on nomme donc la porte pour dire frapper. L''Espagne dit "llaman a la puerta".'
   de: '«Da» désigne le bruit et repousse le sujet derrière le verbe. Encore plus court : "es klopft", on frappe.'
-  fr: «Frappe» est le verbe de tous les coups, que «à la porte» précise. L'anglais, l'allemand et l'italien ont un verbe qui s'en passe.
+  fr: «Frappe» est le verbe de tous les coups, que «à la porte» précise. L'anglais, l'allemand et l'italien ne nomment pas la porte ici.
   it: «Bussando» suppose déjà une porte. «Sta» et la terminaison «-ando» montrent que cela se passe en ce moment.
   pt: Les Brésiliens annoncent un nouveau venu avec «tem», "il y a". Le Portugal dit "está alguém a bater à porta".
   ja: «誰» signifie "qui", et «-か» en fait "quelqu'un". Le verbe est l'anglais "knock" suivi de "faire".
@@ -155,12 +158,12 @@ power-out:
   from: 1ddbbe
   labels: le | courant | s'interrompre
   keywords: panne, coupure, électricité, disjoncteur, plombs, lumière
-  glosses: gone = allée | es/la = la | es/fue = est-allée | pt/a = la
-  en: «Power», la puissance, est le mot courant pour l'électricité. Elle s'éteint comme un feu ou une bougie.
+  glosses: gone = allée | es/la = la | es/fue = est-allée | pt/a = la | it/la = la
+  en: «Power», la puissance, est le mot courant pour l'électricité. «Went out» se dit aussi d'un feu ou d'une bougie qui s'éteint.
   tr: "Lors d'une panne, l'électricité est souvent au pluriel. «-il-» met le verbe au passif : on n'accuse personne."
   es: La lumière s'en est allée. «Luz» désigne toute l'électricité d'un logement, même sur la facture.
   de: «Strom», le courant, est aussi un grand fleuve. «Ausgefallen» se dit également d'un train ou d'un cours supprimé.
-  fr: Le français décrit le résultat, «est coupé», au présent. Toutes les autres lignes racontent l'événement.
+  fr: Le français décrit le résultat, «est coupé», au présent. Les autres lignes racontent l'événement.
   it: Une nouvelle soudaine met le verbe en tête et le sujet à la fin. «Andata» s'accorde avec le féminin «corrente».
   pt: Au Brésil, la lumière s'épuise, avec le même verbe que le café ou l'argent. Vous entendrez aussi "faltou luz".
   ja: «停電» réunit les signes "arrêt" et "électricité", et «した» en fait un verbe.
@@ -168,11 +171,12 @@ faucet-leaks:
   from: 1c58cd
   labels: le | robinet | goutter
   keywords: fuite, fuir, plombier, évier, lavabo, eau
+  glosses: es/La = la | pt/A = la
   en: «Faucet» est américain, et les Britanniques disent "tap". Les deux pays boivent de la "tap water", l'eau du robinet.
   tr: «Damla-» signifie goutter, et «-t-» ajoute "faire". C'est l'eau qui goutte, et le robinet qui la fait goutter.
   es: Dans une bonne part de l'Amérique latine, un robinet est une «llave», une clé. L'Espagne dit "grifo", et l'Argentine "canilla".
   de: Un robinet est littéralement un "coq à eau". Le simple présent «tropft» suffit, comme en français.
-  fr: En français, c'est le robinet qui «goutte». En japonais, c'est l'eau, et le robinet turc la fait goutter.
+  fr: En français, c'est le robinet qui «goutte». Ici, le japonais dit que l'eau goutte, et le turc que le robinet la fait goutter.
   it: '«Gocciola» vient de "goccia", la goutte. Vous entendrez aussi "perde" : le robinet perd de l''eau.'
   pt: Une goutte est un "pingo", d'où «pingando». Le Portugal dit "está a pingar".
   ja: C'est l'eau qui goutte, pas le robinet. «蛇口» s'écrit avec les signes "serpent" et "bouche".
@@ -180,7 +184,7 @@ tidy-room:
   from: 7593a0
   labels: ranger | ta | chambre
   keywords: désordre, bazar, ménage, ordre, ranger, nettoyer
-  glosses: your = ta | the = la | put = mets | up = à-fond | tr/topla = rassemble | es/Ordena = range | pt/Arruma = range | ja/片付けなさい = range
+  glosses: your = ta | the = la | put = mets | up = à-fond | tr/topla = rassemble | es/Ordena = range | pt/Arruma = range | ja/片付けなさい = range | pt/o = le
   en: Avec «up», nettoyer, c'est surtout ranger, plutôt que laver à l'eau et au savon.
   tr: Ranger une chambre, c'est la rassembler. La seule lettre «-n-» signifie "ta".
   es: «Tu» sans accent signifie "ta" ou "ton". «Cuarto» veut aussi dire quatrième, et l'Espagne préfère "habitación".
@@ -193,13 +197,14 @@ under-sofa:
   from: 0ea8a5
   labels: la (télécommande) | télécommande | être | sous | le (canapé) | canapé
   keywords: sofa, divan, télé, zappette, dessous, perdue
+  glosses: es/El = le | it/Il = le | pt/O = le
   en: «Remote», lointain, abrège "remote control". L'adjectif est devenu le nom.
-  tr: Le turc dit "à son dessous", celui du canapé. «Alt-» est un nom, qui suit la chose à laquelle il appartient.
+  tr: '"Sous" se dit ici avec un nom, «alt-», le dessous, qui suit la chose à laquelle il appartient.'
   es: «Debajo» exige "de", qui se fond avec "el" en «del». En Espagne, la télécommande est "el mando".
   de: L'allemand aime préciser si une chose est couchée ou debout. «Unterm» est la forme orale de "unter dem".
   fr: «Sous» prend son nom directement, là où l'espagnol et le portugais ajoutent "de". Le turc nous a emprunté «canapé».
   it: Contrairement à "su" et "in", «sotto» ne se fond pas avec l'article. «Tele-» signifie "loin", comme dans "telefono".
-  pt: Ce qui se déplace prend «está». Au Portugal, la télécommande est "o comando".
+  pt: Pour situer un objet que l'on peut déplacer, on emploie «está». Au Portugal, la télécommande est "o comando".
   ja: '«リモコン» abrège l''anglais "remote control". «下» est un nom : l''espace sous le canapé.'
 water-plants:
   from: 227949
@@ -207,13 +212,13 @@ water-plants:
   keywords: fleurs, jardin, arrosage, vacances, absence, eau
   glosses: ja/水 = eau
   en: Le nom «water», l'eau, devient un verbe sans aucun changement. Sa place après «will» indique ce qu'il est.
-  tr: Les plantes d'intérieur s'appellent des fleurs, même si elles ne fleurissent jamais. Le verbe vient de «su-», l'eau.
+  tr: Les plantes d'intérieur s'appellent souvent des fleurs, même sans fleurir. Le verbe vient de «su-», l'eau.
   es: «Regar» est parent de "irriguer", et non de "regarder". «Va a» est le futur de tous les jours.
   de: Les Allemands "versent" leurs plantes, et le présent sert de futur. «Wer» signifie "qui".
   fr: «Arroser» ne nomme pas l'eau, contrairement à l'anglais, au turc et au japonais. «Va» fait le futur, comme en espagnol et en portugais.
   it: La terminaison accentuée «-erà» fait le futur, comme notre "-era". «Chi» se prononce comme "qui".
   pt: «Vai» et un infinitif font le futur de l'oral. "Regará", en un mot, appartient à l'écrit.
-  ja: On donne de l'eau aux plantes. Comme sujet, le mot interrogatif «誰» prend «が», jamais "wa".
+  ja: On donne de l'eau aux plantes. Comme sujet, le mot interrogatif «誰» prend «が», et non "wa".
 watching-tv:
   from: 163083
   labels: nous | regarder | la | télé
@@ -223,7 +228,7 @@ watching-tv:
   tr: «Televizyon» n'a pas de terminaison d'objet, car il s'agit de l'activité, et non d'un poste précis.
   es: La plupart des hispanophones "voient" la télévision au lieu de la regarder. «Tele» reste féminin, comme chez nous.
   de: Le verbe "fernsehen", voir au loin, signifie à lui seul regarder la télé, et se coupe en deux. «Gerade» ajoute que c'est en cours.
-  fr: En français, on «regarde» la télé ; en espagnol, en allemand et en portugais, on la voit. «On» dit "nous" avec un verbe au singulier.
+  fr: En français, on «regarde» la télé ; l'espagnol, l'allemand et le portugais disent ici "voir". «On» dit "nous" avec un verbe au singulier.
   it: «Guardando» signifie regarder, et non garder. «TV» se lit "tivù" et garde son article.
   pt: «A gente», littéralement "les gens", est le "on" des Brésiliens. Son verbe est au singulier.
   ja: «テレビ» est la première moitié de l'anglais "television". La langue familière abrège "mite iru" en «見てる».
@@ -231,11 +236,12 @@ house-garden:
   from: 9eccc8
   labels: la | maison | avoir | un | jardin
   keywords: pelouse, cour, terrain, extérieur, propriété, potager
+  glosses: de/Das = le
   en: Pour un Américain, un «garden» est l'endroit où poussent fleurs ou légumes. La pelouse autour d'une maison est un "yard".
   tr: Le turc n'a pas de verbe avoir courant. Il dit qu'un jardin de la maison existe.
   es: 'Après «tiene», un équipement courant se passe d''article. "Un" revient si on le décrit : "un jardín grande".'
   de: «Garten» est masculin, et prend donc «einen» comme complément. Il englobe la pelouse et les plates-bandes.
-  fr: Avec «a», une maison peut posséder quelque chose. Le turc et le japonais disent seulement que le jardin existe.
+  fr: Avec «a», une maison peut posséder quelque chose. Le turc et le japonais disent ici que le jardin existe.
   it: Un «giardino» a de l'herbe et des fleurs. Le potager a son propre mot, "orto".
   pt: Le «a» initial est l'article "la", et le verbe avoir est «tem». Un jardin derrière la maison est un "quintal".
   ja: 'La maison ne possède rien : un jardin y existe, tout simplement. Les particules «には» se prononcent par hasard comme «庭».'
@@ -246,9 +252,9 @@ neighbors-quiet:
   glosses: our = nos | are = sont | the = les
   en: «Our» et «are» se prononcent souvent pareil aux États-Unis. «Quiet» a deux syllabes, contrairement à "quite".
   tr: «Sessiz» réunit «ses-» (bruit) et «-siz» (sans). Il n'a pas besoin de répéter le pluriel.
-  es: «Son» décrit comment ils sont toujours. Le mot "quietos" signifierait qu'ils ne bougent pas.
+  es: «Son» décrit comment ils sont en général. Le mot "quietos" signifierait qu'ils ne bougent pas.
   de: 'Après «sind», l''adjectif ne prend pas de terminaison. Devant le nom, il en prendrait une : "ruhige Nachbarn".'
-  fr: «Nos», «voisins» et «calmes» finissent tous par un s muet. En espagnol et en portugais, chacun de ces s se prononce.
+  fr: «Nos», «voisins» et «calmes» finissent tous par un s muet. En espagnol et en portugais, ces s se prononcent d'ordinaire.
   it: '«Vicini» est aussi l''adjectif "proches" : vos voisins sont les proches.'
   pt: «Tranquilos» dit qu'ils ne causent pas d'ennuis. Le Portugal commencerait par un article, "os nossos".
   ja: «うち», "chez nous", est la façon dont un foyer dit "nous". «隣» signifie "à côté", habillé de «お-» et de «-さん».
@@ -260,7 +266,7 @@ use-kitchen:
   en: «May» demande la permission de façon un peu plus soutenue que "can". «Kitchen» est la pièce ; "cuisine" ne désigne en anglais que l'art.
   tr: Le k de "mutfak" s'adoucit en ğ devant la terminaison d'objet. "Je" est porté par la particule «miyim».
   es: «Puedo» exprime la permission comme la capacité. Dans bien des pays, «cocina» est aussi la cuisinière.
-  de: «Darf» ne concerne que la permission. Ne confondez pas «Küche» avec "Kuchen", le gâteau.
+  de: «Darf» demande ici la permission. Ne confondez pas «Küche» avec "Kuchen", le gâteau.
   fr: «Puis» sert à la permission comme à la capacité. L'anglais et l'allemand ont ici un verbe à part pour la permission.
   it: Seule l'intonation en fait une question. Ne confondez pas «cucina» avec "cugina", la cousine.
   pt: Les Brésiliens demandent d'ordinaire la permission avec un simple «posso», sans "eu". Le nh de «cozinha» se prononce comme notre gn.
@@ -287,10 +293,10 @@ nobody-home:
   tr: «Yok» dit "il n'y a pas" en un seul mot. C'est lui qui donne à «kimse» le sens de "personne".
   es: Les deux négations vont ensemble, comme "ne" et "personne". Quand «nadie» suit le verbe, «no» doit le précéder.
   de: «Es» ne fait qu'occuper la première place, pour que le verbe vienne en deuxième. Le vrai sujet est «niemand».
-  fr: «Personne» désigne un être humain ou son absence, selon qu'il a un article ou «n'». Ses voisins romans ont un mot à part.
+  fr: «Personne» désigne un être humain ou son absence, selon qu'il a un article ou «n'». Les autres langues romanes ont un mot à part pour le sens négatif.
   it: L'italien exige à la fois «non» et «nessuno». «In casa» insiste sur l'intérieur de la maison.
   pt: Pour "il y a", les Brésiliens emploient «tem», "a". Le Portugal dit "não está ninguém em casa".
-  ja: «誰も» ne signifie "personne" qu'avec un verbe négatif. «いない» sert aux gens et aux animaux, pas aux choses.
+  ja: «誰も» prend ici le sens de "personne" avec le verbe négatif. «いない» sert aux gens et aux animaux, pas aux choses.
 where-put:
   from: 75c0a3
   labels: où | devoir | je | mettre | ceci
@@ -321,12 +327,12 @@ feed-cat:
   from: 379dc8
   labels: je | déjà | nourrir | à | le | chat
   keywords: donner à manger, croquettes, pâtée, animal, gamelle, chaton
-  glosses: to-it = lui
+  glosses: to-it = lui | de/die = la
   en: Les Américains emploient volontiers «already» avec le passé simple. Les Britanniques préfèrent "I've already fed".
   tr: «Mama» est la nourriture des animaux et des bébés. «Bile» signifie d'ordinaire "même", mais "déjà" après un verbe au passé.
   es: Nourrir, c'est donner à manger. «Le» annonce le chat avant qu'il soit nommé.
   de: Le verbe vient de "Futter", la nourriture des animaux. Un chat est «die Katze», au féminin, sauf si l'on sait que c'est un mâle.
-  fr: «Nourri» prend le chat pour complément direct, comme en anglais et en allemand. Les autres lignes lui donnent à manger.
+  fr: «Nourri» prend le chat pour complément direct, comme en anglais et en allemand. Les autres lignes emploient le verbe "donner".
   it: L'italien donne à manger au chat. Le verbe "nutrire" paraîtrait trop soutenu à la maison.
   pt: On donne de la nourriture au chat. À l'oral, «para o» se contracte en "pro".
   ja: Beaucoup de maîtres donnent à leur animal du «ご飯», le mot d'un repas humain. Le mot ordinaire pour la pâtée est "esa".
@@ -339,7 +345,7 @@ go-to-bed:
   tr: 'Deux noms font toute la phrase : "heure du coucher". Le «-i» final les relie.'
   es: Comme chez nous, le bon moment est «hora», et non "tiempo". «Acostarse», c'est se coucher ; s'endormir se dit "dormirse".
   de: Les Allemands "vont dormir", et «zu» se glisse juste avant le dernier verbe.
-  fr: «Se coucher» ne nomme ni le lit ni le sommeil. L'anglais et l'italien vont au lit, l'allemand et le portugais vont dormir.
+  fr: «Se coucher» ne nomme ni le lit ni le sommeil. L'anglais et l'italien disent ici "aller au lit", l'allemand et le portugais "aller dormir".
   it: «Ora» est ici l'heure, bien qu'il signifie souvent "maintenant". «A letto» ne prend pas d'article.
   pt: Quand le moment est venu, on est "dans l'heure". À l'oral, «está» se réduit à "tá".
   ja: Un verbe décrit un nom en se plaçant simplement devant lui. «寝る» signifie à la fois se coucher et dormir.
@@ -365,7 +371,7 @@ oven-on:
   tr: Un appareil allumé est «açık», "ouvert". Un "fırın" est une boulangerie aussi bien qu'un four.
   es: Comme chez nous, même un four électrique est "allumé". Beaucoup de Latino-Américains disent plutôt "prendido".
   de: «An-» (allumé) et «-gelassen» (laissé) forment un seul mot, à la fin. Pour un moteur, le même mot signifie "démarré".
-  fr: «Allumé» garde l'image de la flamme, comme en espagnol et en italien. Le turc dit ouvert, et le portugais branché.
+  fr: «Allumé» garde l'image de la flamme, comme en espagnol et en italien. Le turc dit mot à mot "ouvert", et le portugais "branché".
   it: '«Acceso» s''accorde avec le four : une lumière serait "accesa". Avec deux s, "accesso" signifie accès.'
   pt: Un appareil allumé est "branché". Le même verbe, "ligar", sert à téléphoner.
   ja: «-っぱなし» signifie qu'on a fait une chose et qu'on l'a négligemment laissée ainsi. «だった» montre que vous venez de vous en souvenir.
@@ -377,7 +383,7 @@ painted-walls:
   tr: On peint les murs "vers" le blanc. La terminaison «-a» est celle qui marque une destination.
   es: "Après «de», la couleur est un nom : «blanco» ne s'accorde donc pas avec «paredes»."
   de: Les murs prennent le verbe "streichen", et les tableaux "malen". «Weiß» signifie aussi, par hasard, "je sais".
-  fr: Le français peint «en» blanc, et les autres langues romanes "de" blanc. L'anglais et l'allemand se passent de préposition.
+  fr: En français, on peint «en» blanc ; les autres lignes romanes disent "de" blanc. L'anglais et l'allemand se passent de préposition.
   it: Les «pareti» sont les murs d'une pièce. Les peindre en blanc est si courant qu'il existe un verbe pour cela, "imbiancare".
   pt: On peint "de" telle couleur. Une maison a des «paredes», mais le mur d'un jardin est un "muro".
   ja: La terminaison d'adverbe «-く» indique le résultat. Le même verbe sert à étaler du beurre ou de la crème.
@@ -390,7 +396,7 @@ seen-glasses:
   tr: Le singulier "gözlük" est un objet pour le «göz-», l'œil. L'harmonie des voyelles donne ici un ü à chaque terminaison.
   es: Une bonne part de l'Amérique latine emploie ici le passé simple. L'Espagne dit "¿has visto mis gafas?".
   de: «Brille» est un singulier, un seul objet. Le pluriel "Brillen" désignerait plusieurs paires.
-  fr: Les «lunettes» sont de petites lunes, toujours au pluriel. L'allemand et le turc y voient un seul objet.
+  fr: «Lunettes», littéralement "petites lunes", est au pluriel même pour une seule paire. L'allemand et le turc emploient un singulier.
   it: «Occhiali» vient de "occhio", l'œil. «Miei» est le pluriel irrégulier de "mio".
   pt: Le passé en un mot «viu» vaut "as vu". «Óculos» est un pluriel, bien que beaucoup de Brésiliens disent "meu óculos".
   ja: Le japonais demande "tu ne les as pas vues ?". La négation est plus douce et n'attend aucune réponse particulière.
@@ -403,9 +409,9 @@ close-door-leaving:
   tr: 'La terminaison «-ken» signifie "quand" ou "en", et sa proposition vient d''abord. Elle n''indique pas la personne : "tu" est sous-entendu.'
   es: Quand «cuando» vise l'avenir, le verbe est au subjonctif, «salgas». Le simple "sales" décrirait une habitude.
   de: «Zu» ferme la principale, et une virgule doit précéder «wenn». Ce même mot signifie "quand" et "si".
-  fr: Après «quand», le présent «pars» suffit pour l'avenir. L'espagnol et le portugais exigent un subjonctif.
+  fr: Après «quand», le présent «pars» suffit ici pour l'avenir. L'espagnol et le portugais mettent un subjonctif.
   it: «Quando» prend ici le simple présent. La terminaison de «esci» dit déjà "tu".
-  pt: "Quand «quando» vise l'avenir, le verbe prend une forme de futur à part. Ici, elle ressemble à l'infinitif : «sair»."
+  pt: "Quand «quando» vise l'avenir, le verbe est au subjonctif futur. Ici, il ressemble à l'infinitif : «sair»."
   ja: «とき» est un nom, "moment". Il suit le verbe pour dire "quand", et toute cette proposition précède la demande.
 bread-i-bought:
   from: d516ef
@@ -416,7 +422,7 @@ bread-i-bought:
   tr: «Aldığım» dit "que j'ai acheté" en un mot. Il précède «ekmek», comme le ferait un adjectif.
   es: «Que» relie l'achat au pain et ne peut pas s'omettre. La terminaison de «compré» dit qui l'a acheté.
   de: Le second «das» signifie "que", et prend le genre de «Brot». Il renvoie les deux verbes à la fin, «habe» en dernier.
-  fr: «Que» est obligatoire, alors que l'anglais l'omet. Le turc et le japonais placent toute la relative avant le pain.
+  fr: «Que» est obligatoire, alors que l'anglais omet ici son relatif. Le turc et le japonais placent toute la relative avant le pain.
   it: «Che» relie la proposition à son nom et ne peut pas s'omettre. Il est identique pour les personnes et les choses.
   pt: «Que» relie l'achat au pain et ne peut pas s'omettre. «Cadê» est le mot brésilien courant pour "onde está", où est.
   ja: «買った», "acheté", décrit le pain en se plaçant simplement devant lui. Le japonais n'a pas de pronom relatif.

@@ -3,7 +3,7 @@ how-much:
   labels: comment | beaucoup | ceci | coûter
   keywords: prix, tarif, cher, acheter, payer, coûter
   glosses: does = aux. | what = quelle | es/Cuánto = combien | it/Quanto = combien | pt/Quanto = combien | ja/いくら = combien
-  en: «Does» ne sert qu'à construire la question, et prend sa terminaison à «cost». "How much is this?" est tout aussi courant.
+  en: «Does» ne sert qu'à construire la question, et porte la marque de la troisième personne à la place de «cost». "How much is this?" est tout aussi courant.
   tr: Pas besoin de verbe, seulement "ceci, quelle quantité ?". Vous entendrez aussi "kaç para", combien d'argent.
   es: '«Cuánto» est notre "combien". «Esto» est neutre : on peut montrer une chose sans en connaître le genre.'
   de: «Das» sert pour tout ce que l'on montre. Les Allemands demandent aussi "was kostet das?", que coûte cela ?
@@ -20,8 +20,8 @@ pay-by-card:
   tr: L'ordre français est presque inversé. "Par" et "pouvoir" sont des suffixes, et "je" vient en dernier, sur la particule «miyim».
   es: Une carte bancaire est une «tarjeta», ici sans article. "Carta" est une lettre, un menu ou une carte à jouer.
   de: «Zahlen» attend la fin. Avec un tréma, "zählen" signifie compter.
-  fr: On paie «par carte» en français comme en anglais. L'allemand et les autres langues romanes paient "avec".
-  it: L'italien paie "avec la carte". «Carta» signifie aussi "papier", et une carte de débit s'appelle souvent "bancomat".
+  fr: On paie «par carte» en français comme en anglais. L'allemand et les autres langues romanes disent ici "avec".
+  it: En italien, on paie "avec la carte". «Carta» signifie aussi "papier", et une carte de débit s'appelle souvent "bancomat".
   pt: «Cartão» ne prend pas d'article ici. Au Brésil, attendez-vous à la question "crédito ou débito?".
   ja: «で» suit le moyen de paiement. "Pouvoir" tient à une voyelle, de "haraimasu" à "haraemasu".
 like-shoes:
@@ -36,7 +36,7 @@ like-shoes:
   fr: Curieusement, «bien» affaiblit «aime» au lieu de le renforcer. L'espagnol, l'italien et l'allemand disent ici que les chaussures plaisent.
   it: Les chaussures sont le sujet, d'où le pluriel «piacciono». Pour une seule chose, ce serait "mi piace".
   pt: Une première impression se dit au passé. Le verbe exige "de", qui se fond avec "esses" en «desses».
-  ja: 'Les chaussures sont "entrées dans votre esprit" : c''est ainsi que l''on dit qu''une chose plaît. «靴» n''a pas de pluriel.'
+  ja: 'Les chaussures sont "entrées dans votre esprit" : c''est ainsi que l''on dit qu''une chose plaît. «靴» vaut pour une chaussure ou plusieurs.'
 just-looking:
   from: f81e48
   labels: je | juste | regarder | merci
@@ -59,7 +59,7 @@ try-on:
   tr: «Dene-» vaut pour toute sorte d'essai. Le vêtement que vous avez en main tient lieu de complément.
   es: «Me» fait de «probar», essayer ou goûter, un essayage. Dites "la" pour un nom féminin, comme "camisa".
   de: Le préfixe «an-», "sur soi", reste attaché après «kann». Le simple "probieren" signifie essayer en général, ou goûter.
-  fr: Devant «essayer», "le" et "la" deviennent tous deux «l'». L'espagnol et l'italien obligent, eux, à connaître le genre du vêtement.
+  fr: Devant «essayer», "le" et "la" deviennent tous deux «l'». L'espagnol et l'italien accordent, eux, le pronom avec le genre du vêtement.
   it: Le pronom «-lo» s'accroche à l'infinitif et s'accorde avec le vêtement. Pour une jupe, dites "provarla" ; pour des chaussures, "provarle".
   pt: «Experimentar» est le verbe courant pour essayer un vêtement ou goûter un plat. Les Brésiliens omettent un "le" évident.
   ja: 'On demande la permission ainsi : "est-ce bien, même si je l''essaie ?". «試着» réunit les caractères "essayer" et "porter".'
@@ -72,7 +72,7 @@ too-expensive:
   tr: «İçin», "pour", suit son pronom. «Çok» signifie à la fois "très" et "trop".
   es: «Mí», moi, porte un accent qui le distingue de "mi", mon. Avec un rr roulé, «caro» deviendrait une voiture.
   de: Le datif «mir» dit à lui seul "pour moi". Avec «zu», il nomme celui dont la limite est dépassée.
-  fr: Après «c'est», «cher» reste au masculin, quel que soit l'objet. Les autres langues romanes accordent l'adjectif avec lui.
+  fr: Après «c'est», «cher» reste au masculin, quel que soit l'objet. Les autres langues romanes accordent d'ordinaire l'adjectif avec lui.
   it: L'accent de «è», "est", le distingue de "e", "et". Pour un objet féminin, dites "cara".
   pt: Ici, "trop" vient après "cher". Après «para», "moi" se dit «mim».
   ja: «高-» signifie à la fois "haut" et "cher". La terminaison «-すぎます», dépasser, en fait un verbe.
@@ -80,8 +80,8 @@ bigger-size:
   from: 655b82
   labels: vous | avoir | une | grande | plus | taille
   keywords: trop petit, taille au-dessus, pointure, vêtement, large, essayer
-  glosses: do = aux. | you-have = vous-avez | it/Ha = vous-avez | en/bigger = plus-grande | pt/maior = plus-grande
-  en: Les adjectifs courts disent "plus" avec la terminaison «-er», devant laquelle "big" double son g.
+  glosses: do = aux. | you-have = vous-avez | it/Ha = vous-avez | en/bigger = plus-grande | pt/maior = plus-grande | de/eine = une | pt/um = un
+  en: Les adjectifs courts disent d'ordinaire "plus" avec la terminaison «-er», devant laquelle "big" double son g.
   tr: On demande si sa taille plus grande existe. «Beden-» signifie aussi "corps", et la pointure se dit "numara".
   es: «Talla» est la taille d'un vêtement. Les chaussures ont un "número", et les autres objets un "tamaño".
   de: L'allemand demande le vêtement "un numéro plus grand". "Groß" gagne un tréma en plus de «-er».
@@ -105,13 +105,13 @@ no-bag:
   from: 765e29
   labels: je | pas | avoir besoin | sac
   keywords: sachet, plastique, caisse, poche, pochon, cabas
-  glosses: is-needed = sert | tr/gerek = besoin
+  glosses: is-needed = sert | tr/gerek = besoin | de/keine = aucune
   en: Un nom qui se compte garde son «a», même après une négation. «Bag» vaut pour le papier, le plastique et le cuir.
   tr: Le turc dit "il n'y a pas besoin de sac", sans aucune personne. «Poşet-», le sac en plastique, vient de notre "pochette".
   es: Pas d'article, puisqu'il s'agit de n'importe quel sac. En Espagne, le masculin "bolso" est un sac à main.
   de: «Keine» correspond à "pas de". Une «Tüte» est en papier ou en plastique ; un sac plus solide est une "Tasche".
   fr: «Pas» coupe en deux la locution "avoir besoin". L'anglais, l'espagnol et l'allemand n'ont ici qu'un verbe à nier.
-  it: Le sac est le sujet, et il ne vous sert pas. Dans une bonne part de l'Italie, on l'appelle "busta".
+  it: Le sac est le sujet, et il ne vous "sert" pas, c'est-à-dire que vous n'en avez pas besoin. Dans une bonne part de l'Italie, on l'appelle "busta".
   pt: Une «sacola» est un sac de courses à anses, et "bolsa" un sac à main. Le Portugal dit "saco".
   ja: Le sac "n'est pas nécessaire". Beaucoup de clients adoucissent cela en "daijōbu desu", ça ira.
 give-receipt:
@@ -123,7 +123,7 @@ give-receipt:
   tr: On demande si l'on peut le prendre, et "je" est porté par la particule «miyim». La terminaison d'objet «-i» désigne un ticket précis.
   es: L'espagnol demande si l'autre pourrait le donner. "¿Podría tener...?", calqué sur "pourrais-je avoir", trahit l'étranger.
   de: «Könnte» ouvre la question et renvoie «haben» à la fin. «Bon» abrège "Kassenbon", le ticket de caisse.
-  fr: Avec «pourrais-je avoir», on ne parle que de soi, comme en anglais. L'espagnol et le portugais demandent à l'autre de donner.
+  fr: Avec «pourrais-je avoir», on ne parle que de soi, comme en anglais. L'espagnol et le portugais demandent ici à l'autre de donner.
   it: «Potrei», pourrais-je, est plus doux que "posso". «Lo» est l'article masculin devant s suivi d'une consonne.
   pt: On demande à l'autre de le donner, avec «me» devant «dar». Au Brésil, le reçu fiscal officiel est la "nota fiscal".
   ja: «いただけます» est un "pouvoir recevoir" modeste. «レシート» est le ticket de caisse ; pour une note de frais, il faut un "ryōshūsho".
@@ -141,13 +141,14 @@ return-shirt:
   ja: «返品» signifie "retour de marchandise", et "vouloir" est la terminaison «-たい». Rester en suspens sur «が», "mais", adoucit la demande.
 anything-cheaper:
   from: b31a66
-  labels: être | y | quelque chose | bon marché | plus
+  labels: être | il (il y a) | quelque chose | bon marché | plus
   keywords: bon marché, prix, budget, économique, abordable, promotion
+  glosses: it/C' = y
   en: Les adjectifs précèdent normalement le nom, mais ils suivent «anything».
   tr: «Var» dit qu'une chose existe, et «mı» en fait une question. S'il n'y a rien, on répond "yok".
   es: «Hay» dit "il y a" en un seul mot. «Barato» signifie bon marché, et suit «algo» sans "de".
   de: Après «etwas», l'adjectif devient un nom, avec majuscule. «Günstig-» signifie avantageux, tandis que "billig" peut évoquer la camelote.
-  fr: Faute d'un mot simple et courant pour le bas prix, le français dit «moins cher». Toutes les autres lignes disent littéralement "plus bon marché".
+  fr: Le français dit couramment «moins cher». Les autres lignes disent ici, littéralement, "plus bon marché".
   it: Comme "quelque chose", «qualcosa» demande «di» devant un adjectif. «Economico» est le mot normal pour bon marché.
   pt: Pour "il y a", les Brésiliens emploient «tem», "a", sans sujet. Le Portugal et l'écrit soutenu disent "há".
   ja: Après un adjectif, «の» remplace le nom, comme "un" dans "un moins cher".
@@ -174,7 +175,7 @@ sell-stamps:
   es: Le pluriel «-en» s'adresse au magasin et à son personnel. Les timbres sont des "sellos" en Espagne, et souvent des "timbres" au Mexique.
   de: Le préfixe «ver-» change "kaufen", acheter, en vendre. «Brief-» est une lettre.
   fr: Seul le français met ici un article, «des». Et son «vous» ne dit pas si l'on parle au vendeur ou à tout le magasin.
-  it: Les Italiens s'adressent à un magasin au pluriel, avec «-ete», même s'il n'y a qu'un vendeur.
+  it: Les Italiens s'adressent souvent à un magasin au pluriel, avec «-ete», même s'il n'y a qu'un vendeur.
   pt: Le pluriel «vocês» interroge le commerce. Le singulier "você" interrogerait le vendeur en personne.
   ja: «-ています» demande ce qui est habituellement en vente. Le simple "urimasu ka" demanderait si l'on consent à vendre.
 kilo-apples:
@@ -185,7 +186,7 @@ kilo-apples:
   tr: Après une mesure, le nom reste au singulier, et il n'y a pas de mot pour "de".
   es: «Un» est l'article et le nombre, comme chez nous. Pour la moitié, dites "medio kilo", sans article.
   de: La marchandise suit la mesure sans "de". Seul le tréma fait de «Äpfel» le pluriel de "Apfel".
-  fr: La quantité exige «de», comme en anglais et dans les autres langues romanes. L'allemand et le turc accolent simplement les deux noms.
+  fr: La mesure se relie au nom par «de», comme en anglais et dans les autres langues romanes. L'allemand et le turc accolent simplement les deux noms.
   it: L'italien écrit le son k avec ch, d'où «chilo». Les «mele» sont des pommes, pas des melons.
   pt: Les Brésiliens laissent souvent fruits et légumes au singulier. «Quilo» s'écrit avec qu, mais son symbole reste kg.
   ja: La marchandise vient d'abord, et la quantité suit «を». «キロ» sert aux kilogrammes comme aux kilomètres.
@@ -196,10 +197,10 @@ when-close:
   glosses: do = aux.
   en: 'La question omet d''ordinaire "at", à, que la réponse rétablit : "at six".'
   tr: 'Le turc demande "à combien d''heures". «-ta» signifie "à", et la réponse le prend aussi : "beşte", à cinq heures.'
-  es: L'heure de l'horloge est «hora», jamais "tiempo". Le pluriel «cierran» s'adresse à tout le personnel.
+  es: L'heure de l'horloge est «hora», et non "tiempo". Le pluriel «cierran» s'adresse à tout le personnel.
   de: «Wann», quand, suffit pour "à quelle heure". Dans la conversation, vous entendrez aussi "wann machen Sie zu?".
-  fr: Le français parlé laisse «à quelle heure» à la fin, à la place de la réponse. Toutes les autres lignes commencent par là.
-  it: "Le pluriel «-ete» s'adresse au commerce. Beaucoup de petites boutiques ferment aussi à midi : on vous donnera peut-être deux heures."
+  fr: Le français parlé laisse «à quelle heure» à la fin, à la place de la réponse. Les autres lignes commencent par demander l'heure.
+  it: "Le pluriel «-ete» s'adresse au commerce. Beaucoup de petites boutiques ferment aussi à midi : on vous indiquera peut-être deux heures de fermeture différentes."
   pt: «Horas» est au pluriel, même dans la question. Les Brésiliens omettent souvent le "a" du soigné "a que horas".
   ja: «閉まります» est ce que le magasin fait de lui-même. Pour une personne qui ferme quelque chose, le verbe est "shimemasu".
 suits-you:
@@ -211,7 +212,7 @@ suits-you:
   tr: Une chose va "à" quelqu'un, d'où «sana». La même racine donne "yakışıklı", beau garçon.
   es: La couleur te "reste bien". Pour un vêtement, «queda bien» peut aussi signifier qu'il est à ta taille.
   de: Ce qui te va "se tient à toi". À l'oral, l'article «die» sert aussi de démonstratif.
-  fr: En français, une couleur «va bien». En espagnol et en italien, elle reste bien, et en allemand, elle se tient debout.
+  fr: En français, une couleur «va bien». L'espagnol et l'italien disent mot à mot "reste bien", et l'allemand "se tient debout".
   it: «Ti sta bene» est un compliment sur une tenue. Après une mésaventure, les mêmes mots signifient "bien fait pour toi".
   pt: La couleur "s'assortit avec" toi, comme un vêtement avec un autre. «Cor» est féminin, d'où «essa».
   ja: '«その» désigne ce qui est près de l''interlocuteur : "te" va donc de soi. Dans la langue familière, une pause remplace la particule.'
@@ -236,7 +237,7 @@ wrap-it:
   tr: On demande de "faire un paquet". Au restaurant, les mêmes mots font emballer votre plat pour l'emporter.
   es: «-lo» s'attache à l'infinitif, et devient "-la" pour un objet féminin. Ajoutez "para regalo" pour un paquet cadeau.
   de: «Einpacken» peut signifier simplement mettre en sac. Faites-le précéder de "als Geschenk" pour un paquet cadeau.
-  fr: «L'» précède l'infinitif, alors que l'espagnol et l'italien l'accrochent derrière. Le turc, le portugais et le japonais l'omettent.
+  fr: «L'» précède l'infinitif, alors que l'espagnol et l'italien accrochent ici le pronom derrière. Les lignes turque, portugaise et japonaise l'omettent.
   it: 'Le verbe vient de "carta", le papier : c''est littéralement "le mettre en papier".'
   pt: Au Brésil, l'oral omet le complément, et "embrulhá-lo" fait livresque. Ajoutez "para presente" si c'est un cadeau.
   ja: C'est celui qui parle qui "peut", et non le vendeur. «もらえます» demande si l'on peut recevoir le service de l'emballage.
@@ -244,7 +245,7 @@ bought-yesterday:
   from: 285acc
   labels: je | acheter | le | hier
   keywords: achat, retour, remboursement, ticket, la veille, acheter
-  en: Un moment révolu comme «yesterday» exige le passé simple anglais. "I have bought", calqué sur "j'ai acheté", serait fautif.
+  en: Un moment révolu comme «yesterday» exige le prétérit. "I have bought", calqué sur "j'ai acheté", serait fautif.
   tr: Le verbe complet pour acheter est "satın almak", mais on dit simplement «aldım», qui signifie aussi "j'ai pris".
   es: La phrase s'ouvre sur son complément, «lo». Le «-é» accentué porte à la fois "je" et le passé.
   de: L'allemand parlé emploie le passé composé même avec «gestern», comme nous. Ses deux parties encadrent le reste de la phrase.
@@ -256,12 +257,12 @@ give-discount:
   from: 9b4f5c
   labels: pouvoir | vous | donner | me | une | remise
   keywords: réduction, remise, rabais, marchander, négocier, moins cher
-  glosses: 'tr/yapabilir = faire-pouvoir : faire + pouvoir + présent'
+  glosses: 'tr/yapabilir = faire-pouvoir : faire + pouvoir + présent | es/un = un | de/einen = un | it/uno = un | pt/um = un'
   en: «Give» prend deux compléments à la suite, la personne puis la chose, sans préposition.
   tr: Une remise se "fait". «İndirim» est littéralement une baisse, et c'est aussi le mot des affiches de soldes.
   es: Comme chez nous, le vendeur vous "fait" une remise. Au marché, on peut aussi demander "una rebaja".
   de: Le destinataire «mir» précède la chose donnée. Comme notre rabais, un «Rabatt» se déduit avant de payer.
-  fr: Dans «faire un prix», la baisse est sous-entendue. Toutes les autres lignes nomment la remise.
+  fr: Dans «faire un prix», la baisse est sous-entendue. Les autres lignes nomment la remise.
   it: Une remise se "fait", comme en français. "Un" devient «uno» devant s suivi d'une consonne.
   pt: Les Brésiliens adoucissent souvent «desconto» en "descontinho". Payer "à vista", comptant, est le motif habituel d'en obtenir un.
   ja: «値引き» signifie "tirer le prix". Au Japon, on marchande rarement, sauf aux puces et dans les magasins d'électronique.
@@ -269,11 +270,11 @@ real-leather:
   from: f07444
   labels: être | ceci | vrai | cuir
   keywords: véritable, authentique, faux, simili, matière, synthétique
-  en: Une matière ne prend pas d'article. Les étiquettes disent "genuine" là où les gens disent «real».
+  en: La matière ne prend pas d'article ici. Les étiquettes disent "genuine" là où les gens disent «real».
   tr: «Mi» fait la question et suit ce dont on doute. «Deri» est à la fois le cuir et la peau.
   es: «Auténtico» suit son nom. Au Mexique et en Espagne, le cuir fin se dit d'ordinaire "piel", qui est aussi la peau.
   de: Faute d'article, c'est la terminaison «-es» de «echtes» qui montre que «Leder» est neutre.
-  fr: Devant une matière, le français exige «du». Aucune autre ligne ne met ici d'article.
+  fr: Devant le nom de la matière, le français met ici «du». Aucune autre ligne ne met d'article.
   it: «Pelle» est la peau, et aussi le cuir souple. Le cuir rigide des semelles et des ceintures est "cuoio".
   pt: «Legítimo» ressemble à "légitime", mais signifie ici véritable, et vient à la fin. Au Portugal, la maroquinerie est d'ordinaire "de pele".
   ja: «本» est surtout connu au sens de "livre", mais comme préfixe il signifie "véritable". «革» est le cuir.
@@ -293,7 +294,7 @@ who-is-next:
   from: 8e6da0
   labels: qui | être | suivant
   keywords: suivant, file d'attente, queue, guichet, prochain, attendre
-  en: «Next» s'emploie seul, sans article ni nom. «Who's» se prononce exactement comme "whose".
+  en: «Next» s'emploie ici seul, sans article ni nom. «Who's» se prononce exactement comme "whose".
   tr: «Sıradaki» réunit «sıra-» (file), «-da-» (dans) et «-ki» (celui). Les employés lancent souvent ce mot tout seul.
   es: 'L''espagnol emploie un verbe : "qui suit ?". En Espagne, en arrivant dans une file, on demande "¿quién es el último?", qui est le dernier.'
   de: «Wer» signifie "qui". «Nächste» sert de nom, et prend donc un article et une majuscule.
@@ -310,7 +311,7 @@ lend-euros:
   tr: Prêter de l'argent, c'est "donner une dette". Ce qui revient tel quel, comme un livre, se prête avec "ödünç".
   es: "«-me» ajoute une syllabe : «préstame» gagne donc un accent écrit pour garder l'accent tonique en place."
   de: «Euro» reste au singulier après un nombre. "Leihen" signifie prêter et emprunter, et le pronom indique lequel.
-  fr: Le français met «euros» au pluriel, ce que ne font ni l'allemand, ni l'italien, ni le turc. «Prête» ne signifie jamais emprunter, contrairement au verbe allemand.
+  fr: Le français met «euros» au pluriel, ce que ne font ici ni l'allemand, ni l'italien, ni le turc. «Prête» ne signifie pas emprunter, contrairement au verbe allemand.
   it: «Euro» ne change pas au pluriel. Un impératif familier prend «-mi» à sa fin.
   pt: Au Brésil, l'oral commence par «me», ce que la grammaire soutenue réprouve. Le Portugal dit "empresta-me".
   ja: La forme en «-て» est à elle seule une demande amicale. La somme la précède directement, sans particule.
@@ -318,12 +319,12 @@ going-to-market:
   from: 35ac0a
   labels: je | aller | à | le | marché
   keywords: courses, halles, bazar, étals, commissions, aller
-  glosses: going = allant | es/Voy = je-vais | pt/Vou = je-vais
+  glosses: 'going = allant | es/Voy = je-vais | pt/Vou = je-vais | pt/à = à-la : à + la'
   en: «I'm going» peut signifier que vous êtes en chemin, ou seulement sur le point de partir.
   tr: «Pazar-» est un marché en plein air, et aussi le dimanche. En turc, un "market" est une supérette.
   es: Les mots "a" et "el" se fondent en «al», comme notre "au". «Voy» appartient au verbe "ir", sans une lettre en commun.
   de: «Zum» est la contraction de "zu dem". «Gehe» suggère la marche ; en voiture ou à vélo, on dirait "fahre".
-  fr: «Au» fond "à" et "le" en un seul son, où l'on ne reconnaît plus ni l'un ni l'autre. Le "al" espagnol et italien les laisse deviner.
+  fr: «Au» fond "à" et "le" en un seul son, où l'on ne reconnaît plus ni l'un ni l'autre. Le "al" espagnol et italien laisse deviner ses deux éléments.
   it: «Al» réunit "a" et "il". «Vado» est la première personne irrégulière de "andare".
   pt: L'accent de «à» signale deux mots en un, "à" et "la". Une «feira» est un marché de rue, et "mercado" souvent une supérette.
   ja: En partant faire une course, on dit "aller et venir". «くる» promet que vous reviendrez.
@@ -332,11 +333,11 @@ pants-tight:
   labels: ce | pantalon | être | serré
   keywords: jean, trop petit, taille, étroit, moulant, juste
   glosses: are = sont
-  en: 'Un seul vêtement est au pluriel d''un bout à l''autre. Au Royaume-Uni, «pants» désigne le slip : dites "trousers".'
+  en: 'Même pour un seul pantalon, le démonstratif, le nom et le verbe sont au pluriel. Au Royaume-Uni, «pants» désigne le slip : dites "trousers".'
   tr: Seul l'ordre des mots fait la phrase. Avec «dar» avant «pantolon», on n'aurait que "ce pantalon serré".
   es: «Me queda» dit comment un vêtement vous va. Un seul pantalon peut être «pantalón» ou "pantalones".
   de: Un pantalon est une «Hose», au singulier et au féminin. Rien à voir avec l'anglais "hose", le tuyau, qui se dit "Schlauch".
-  fr: «Pantalon» est un singulier, là où l'anglais et l'italien comptent les deux jambes. Le turc a emprunté le mot français.
+  fr: «Pantalon» est un singulier, là où l'anglais et l'italien emploient un pluriel. Le turc a emprunté le mot français.
   it: 'Un seul pantalon est un pluriel : «questi» et «stretti» prennent donc tous deux le «-i» du pluriel.'
   pt: Un accent distingue «esta», cette, de «está», est. «Calça» est au singulier au Brésil ; le Portugal dit "calças".
   ja: «きつい» signifie à lui seul "être serré", et se dit aussi d'un travail pénible. Les magasins appellent souvent le «ズボン» "pantsu".
@@ -347,10 +348,10 @@ spent-all:
   glosses: the = les | it:my = mes | pt:the = le | it/tutti = tous | it/soldi = sous
   en: «All» précède «my», comme en français. L'anglais emploie le même verbe pour dépenser de l'argent et passer du temps.
   tr: La même lettre sert deux fois. Dans «paramı», le m signifie "mon" ; dans «harcadım», "je".
-  es: Le verbe "gastar" sert à l'argent ; le temps se passe avec "pasar". Une bonne part de l'Amérique latine dit "plata", argent, comme nous.
+  es: '"Gastar", c''est dépenser ; passer du temps se dit "pasar". Une bonne part de l''Amérique latine appelle l''argent "plata", du nom du métal, comme nous.'
   de: Dépenser, c'est "donner dehors". Le «-ge-» du participe se glisse entre «aus-» et le verbe.
-  fr: «Argent» nomme aussi le métal, que l'anglais et l'allemand désignent par un autre mot. Et l'on ne dépense pas son temps, contrairement à l'anglais.
-  it: 'L''argent est un pluriel en italien, comme "les sous" : «tutti», «i» et «miei» le sont donc aussi.'
+  fr: «Argent» nomme aussi le métal, que l'anglais et l'allemand désignent par un autre mot. L'anglais emploie le même verbe pour dépenser de l'argent et passer du temps.
+  it: '«Soldi», l''argent, est un pluriel, comme "les sous" : «tutti», «i» et «miei» le sont donc aussi.'
   pt: «Todo» accompagne un nom et amène d'ordinaire l'article «o». Sans nom, on dit "gastei tudo".
   ja: L'argent est simplement "utilisé". La terminaison «-ちゃった» ajoute qu'il est parti et que vous le regrettez un peu.
 think-about-it:
@@ -362,7 +363,7 @@ think-about-it:
   tr: La terminaison «-eyim» signifie "laissez-moi". «Biraz» l'adoucit, et l'objet de la réflexion reste sous-entendu.
   es: Pour peser une décision, on "la pense", sans préposition. "Pensar en", c'est simplement avoir quelque chose en tête.
   de: «Darüber» signifie "là-dessus", et joue le rôle de notre "y". «Nach» change penser en réfléchir.
-  fr: Une seule lettre, «y», dit "à cela", comme l'italien "ci". Le français a un verbe à part, «réfléchir», là où ses voisins romans pensent.
+  fr: Une seule lettre, «y», dit "à cela", comme l'italien "ci". Le français dit «réfléchir», là où les autres lignes romanes emploient le verbe "penser".
   it: «Ci» est notre "y", et «-ò» dit "je" au futur. Attention à "ci penso io", qui signifie "je m'en occupe".
   pt: '«Nisso» fond "em" et "isso" : on pense "en cela". Dans un magasin, «vou pensar» suffit souvent.'
   ja: «-おきます» ajoute l'idée de le faire pour plus tard. Un vendeur y entendra d'ordinaire un non poli.
@@ -387,7 +388,7 @@ second-is-free:
   tr: «İki-» est "deux", «-nci-» en fait "deuxième", et «-si» ajoute "d'entre eux". Les avis officiels disent "ücretsiz" pour «bedava».
   es: Gratuit se dit «gratis», et "libre" signifie inoccupé. Les affiches appellent cette offre "2x1".
   de: L'article suit le genre de l'objet sous-entendu, et peut donc aussi être "der" ou "die". "Kostenlos" est un synonyme de «gratis».
-  fr: Avec «offert», le commerce français parle de cadeau. Toutes les autres lignes disent simplement que c'est gratuit.
+  fr: Avec «offert», le commerce français parle de cadeau. Les autres lignes disent simplement que c'est gratuit.
   it: «Gratis» est invariable. Au restaurant, «il secondo» serait le plat principal.
   pt: L'article suffit pour que «segundo» représente l'objet. Dans la conversation, «grátis» se dit souvent "de graça".
   ja: «-目» change «二つ», deux objets, en "le deuxième". «無料» s'écrit "sans" et "frais".
@@ -395,7 +396,7 @@ where-fitting-room:
   from: 62b06a
   labels: où | être | la | cabine d'essayage
   keywords: essayer, vêtement, se changer, vestiaire, salon d'essayage, taille
-  glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est
+  glosses: en/is = est | es/está = est | de/ist = est | it/è = est | ja/です = est | es/el = le | it/il = le | pt/o = le
   en: Un «fitting room» est la pièce où l'on voit si un vêtement va. Les Américains disent aussi "dressing room", les Britanniques "changing room".
   tr: La terminaison «-i» lie les deux noms en "cabine d'essai". «Nerede» vient à la fin et se passe du verbe être.
   es: «Probador» vient de "probar", essayer. Pour demander où est une chose, on emploie «está», et non "es".
@@ -413,7 +414,7 @@ pretty-but-small:
   tr: Chaque adjectif est une proposition entière, sans "c'est". «Ama» se tient entre les deux, sans virgule.
   es: «Pero» ajoute une réserve. L'autre "mais", "sino", corrige une négation, comme dans "pas grand, mais petit".
   de: Inutile de répéter «es ist» après «aber». La virgule devant «aber» reste pourtant obligatoire.
-  fr: Après «c'est», les deux adjectifs restent au masculin, quel que soit l'objet. Les autres langues romanes les accordent.
+  fr: Après «c'est», les deux adjectifs restent au masculin, quel que soit l'objet. Les autres langues romanes les accordent d'ordinaire avec lui.
   it: «Ma» relie deux propositions, dont aucune n'a besoin de "ce". Pour un objet féminin, dites "carina" et "piccola".
   pt: «Mas» est notre "mais", et le portugais "mais" signifie plus. Dans une bonne part du Brésil, les deux se prononcent pareil.
   ja: 'Après «です», «が» signifie "mais" et ne marque aucun sujet. Il ferme la première proposition : la pause vient donc après lui.'
@@ -425,7 +426,7 @@ buy-if-fits:
   tr: La condition vient d'abord, et "si" est la terminaison «-sa». «Olur-», d'ordinaire "devient", signifie "va" pour un vêtement.
   es: «Si» sans accent pose la condition, et "sí" signifie "oui". L'une ou l'autre proposition peut commencer, et le présent sert aux deux.
   de: «Wenn» signifie à la fois "si" et "quand", et renvoie son verbe à la fin. La virgule qui le précède est obligatoire.
-  fr: Un vêtement «va» à quelqu'un, comme en italien. Le même verbe dit la taille et l'allure, que l'anglais et l'allemand distinguent.
+  fr: Un vêtement «va» à quelqu'un, comme en italien. Ce verbe vaut pour la taille comme pour l'allure, là où l'anglais et l'allemand ont deux verbes.
   it: «Se» signifie "si", à ne pas confondre avec "sì", oui. L'une ou l'autre proposition peut commencer, et le présent sert aux deux.
   pt: La condition vient souvent en premier. Après «se», «servir» ressemble à un infinitif, mais c'est le subjonctif futur.
   ja: La condition vient d'abord, fermée par la terminaison «-ば», "si". C'est la taille qui va, et non le vêtement.

@@ -10,7 +10,7 @@ your-name:
   fr: Le français dit «vous» deux fois, comme pronom réfléchi puis comme sujet. L'espagnol et l'italien ne gardent que le premier.
   it: 'Le vouvoiement emprunte la troisième personne : la phrase peut donc aussi signifier "comment s''appelle-t-il ?".'
   pt: Le portugais demande "quel est", et met souvent un article devant le possessif.
-  ja: 'Le préfixe de respect «お-» montre qu''il s''agit du nom de l''interlocuteur : "votre" est donc omis. «か» marque la question.'
+  ja: 'Le préfixe de respect «お-» montre qu''il s''agit du nom de l''interlocuteur : "votre" est donc omis. «か» marque la question.'
 speak-english:
   from: ca6df7
   labels: vous | parler | anglais
@@ -31,9 +31,9 @@ where-from:
   glosses: are = êtes
   en: «Where» passe en tête et laisse sa préposition «from», de, seule à la fin.
   tr: 'Un seul mot demande tout : «nere-» (où), «-li-» (de) et «-siniz» (vous). On répond par exemple "İzmirliyim", je suis d''Izmir.'
-  es: Comme en français, la préposition reste devant «dónde». L'origine prend «es», jamais "está".
-  de: L'allemand demande d'où vous venez. À «wo-», "où", «-her» ajoute un mouvement vers celui qui parle.
-  fr: Le français demande l'origine avec «venez», comme l'allemand. L'anglais et les autres langues romanes emploient le verbe être.
+  es: Comme en français, la préposition reste devant «dónde». L'origine prend «es», et non "está".
+  de: Comme nous, l'allemand demande d'où vous venez. À «wo-», "où", «-her» ajoute un mouvement vers celui qui parle.
+  fr: Le français demande l'origine avec «venez», comme l'allemand. L'anglais et les autres langues romanes emploient ici le verbe être.
   it: 'On est "de" quelque part, et la réponse nomme d''ordinaire une ville : "sono di Roma". «Lei» est le vous de politesse.'
   pt: «De onde» ouvre la question d'un bloc, et au Brésil le sujet reste devant le verbe.
   ja: On demande où est l'origine de la personne. «どちら», littéralement "de quel côté", est plus courtois que "doko" (où).
@@ -43,10 +43,10 @@ three-years:
   keywords: vivre, combien de temps, résider, expatrié, durée, années
   glosses: 'en/for = pendant | ja/三年間 = trois-ans-durant : trois + ans + durant'
   en: Là où nous mettons un présent, l'anglais emploie trois mots verbaux pour ce qui a commencé dans le passé et dure encore.
-  tr: «-dır» signifie "depuis", et le verbe est au présent. Après un nombre, le nom reste au singulier.
+  tr: «-dır» signifie ici "depuis", et le verbe est au présent. Après un nombre, le nom reste au singulier.
   es: 'Vous habitez toujours ici : le verbe est donc au présent. «Desde hace», c''est "depuis il y a".'
   de: L'allemand met le présent avec «seit», comme nous avec "depuis". Le temps précède d'ordinaire le lieu.
-  fr: Un simple présent et «depuis» disent que cela dure encore. L'anglais a besoin pour cela d'un temps composé.
+  fr: Un simple présent et «depuis» disent que cela dure encore. L'anglais emploie ici un temps composé.
   it: Le présent avec «da» fonctionne comme notre présent avec "depuis".
   pt: «Há», littéralement "il y a", mesure ici le temps écoulé jusqu'à maintenant.
   ja: «三年間» réunit en un mot le nombre, "an" et "durée". «-でいます» indique un état qui se prolonge.
@@ -71,7 +71,7 @@ speak-slower:
   tr: «Yavaş» signifie à la fois "lent" et "lentement". L'impératif vient à la fin, et «-un» le rend poli.
   es: 'L''impératif de politesse change le a de "habla" en e : «hable». Dans certains pays d''Amérique latine, «despacio» signifie aussi "à voix basse".'
   de: L'allemand compare avec la terminaison «-er», quelle que soit la longueur du mot. L'impératif de politesse garde son «Sie».
-  fr: «-ment» fait d'un adjectif un adverbe, comme l'anglais "-ly". L'allemand et le turc gardent l'adjectif tel quel.
+  fr: «-ment» fait d'un adjectif un adverbe, comme l'anglais "-ly". L'allemand et le turc emploient ici l'adjectif comme adverbe, sans suffixe de ce genre.
   it: «Parli» est l'impératif de politesse ; à un ami, on dit "parla". On dit aussi "più piano", qui peut également signifier "moins fort".
   pt: «Devagar» est le "lentement" de tous les jours, et "lentamente" fait livresque. Entre amis, «fale» devient "fala".
   ja: «ください» n'est pas un "s'il vous plaît" que l'on place où l'on veut. Il suit la forme en «-て» et signifie "accordez-moi" cette action.
@@ -87,7 +87,7 @@ what-word-means:
   fr: En français, un mot «veut dire» quelque chose, comme s'il avait une intention. La plupart des autres lignes n'ont ici qu'un verbe.
   it: «Cosa», littéralement "chose", est le "quoi" courant. "Vuol dire", veut dire, peut remplacer «significa».
   pt: Ici, "que" se dit en deux mots, «o que». Au Brésil, l'oral emploie «essa» pour ce qui est proche comme pour ce qui l'est moins.
-  ja: Le japonais emploie le nom «意味», "sens", et demande quel genre de sens est ce mot.
+  ja: Le japonais emploie le nom «意味», "sens", et demande, mot à mot, "ce mot, c'est quel genre de sens ?".
 can-repeat:
   from: 15487d
   labels: pouvoir | vous | répéter | cela
@@ -118,11 +118,11 @@ how-old:
   labels: combien | âgé | être | tu
   keywords: ans, années, anniversaire, jeune, vieux, date de naissance
   glosses: are = es
-  en: "En anglais, on n'a pas un âge : on est plus ou moins vieux. «Old» ne fait que nommer l'échelle, et se dit aussi à un petit enfant."
+  en: En anglais, l'âge se dit avec le verbe être, et non avoir. «Old» ne fait que nommer l'échelle, et se dit aussi à un petit enfant.
   tr: On est "à" un âge. Pour répondre, mettez un nombre à la place de «kaç» et changez «-sın» en "-yım".
   es: 'Comme en français, on a des années. La réponse complète reprend le verbe : "tengo veinte años".'
   de: En allemand, on est vieux de tant d'années, au lieu de les avoir. On répond "ich bin zwanzig", je suis vingt.
-  fr: Le français a un âge, là où l'anglais et l'allemand emploient être. Entre amis, il laisse «quel âge» à la fin, à la place de la réponse.
+  fr: Le français dit l'âge avec avoir, là où l'anglais et l'allemand emploient être. Entre amis, il laisse «quel âge» à la fin, à la place de la réponse.
   it: L'italien demande combien d'années vous avez. Faites bien durer le double n de «anni».
   pt: L'âge prend «tem», du verbe avoir. On peut aussi demander "qual é a sua idade?", quel est ton âge ?
   ja: «-歳» compte les années d'âge, et «何-» tient la place du nombre. La version polie est "oikutsu desu ka".
@@ -135,7 +135,7 @@ born-in-canada:
   tr: Une apostrophe sépare le nom propre de sa terminaison, ici «-da», "à". Le même verbe sert au soleil qui se lève.
   es: '"Nacer" est un verbe actif ordinaire, ici au passé simple. «Canadá» porte l''accent sur la dernière syllabe.'
   de: On "est né", et «bin» et «geboren» encadrent le lieu. "Wurde geboren" est courant aussi, et c'est la forme habituelle avec une date.
-  fr: 'Le genre du pays décide de la préposition : «au Canada», mais "en France". L''anglais, l''espagnol et l''italien ne font pas cette différence.'
+  fr: 'Le genre du pays décide ici de la préposition : «au Canada», mais "en France". L''anglais, l''espagnol et l''italien ne font pas cette différence.'
   it: 'Ce passé se forme avec être : «nata» s''accorde donc, et cela s''entend. Un homme dit "nato".'
   pt: 'La plupart des pays prennent un article. «No» fond "em" (dans) et "o" (le) : ce n''est pas une négation.'
   ja: «で» suit le lieu où se produit un événement. Les noms étrangers comme «カナダ» s'écrivent en katakana.
@@ -144,7 +144,7 @@ where-you-live:
   labels: où | tu | habiter
   keywords: vivre, adresse, domicile, quartier, résider, ville
   glosses: do = aux. | are-living = habites
-  en: «Live» signifie à la fois habiter et être en vie. «Where» doit venir en tête.
+  en: «Live» signifie à la fois habiter et être en vie. «Where» vient normalement en tête.
   tr: Le verbe courant pour habiter est "oturmak", qui signifie aussi "être assis".
   es: «Dónde» porte un accent écrit parce qu'il interroge. En Argentine, le verbe est "vivís".
   de: «Wohnst» concerne l'adresse, comme "habiter". "Leben", c'est vivre au sens large, y compris être en vie.
@@ -160,7 +160,7 @@ like-reading:
   tr: «-ma-» fait de "lire" un nom, et «-yı» en fait le complément d'objet. Comme "aimer", le verbe dit le goût et l'amour.
   es: Lire est le sujet, et cela vous plaît. Voilà pourquoi le verbe est «gusta», et non "gusto".
   de: Pas besoin de verbe aimer. Ajoutez «gern», "volontiers", à tout ce que vous aimez faire.
-  fr: Avec «aime», la personne est le sujet. L'espagnol et l'italien disent que lire leur plaît, et l'allemand se contente d'un adverbe.
+  fr: Avec «aime», la personne est le sujet. L'espagnol et l'italien disent "lire me plaît", et l'allemand se contente d'un adverbe.
   it: Lire vous plaît. Avec un infinitif comme «leggere», «piace» reste au singulier.
   pt: «Gosto» exige «de» devant ce que l'on aime, que ce soit un nom ou un verbe.
   ja: Il n'y a pas de verbe. «好き» est un adjectif qui signifie "aimé", et le nom «読書» désigne la lecture.
@@ -168,14 +168,14 @@ play-guitar:
   from: 6b7caf
   labels: je | jouer | la | guitare
   keywords: musique, instrument, musicien, guitariste, groupe, loisir
-  en: «The» ne désigne aucune guitare précise, et rien ne correspond à "de". Les instruments peuvent prendre l'article, les sports jamais.
+  en: «The» ne désigne aucune guitare précise, et rien ne correspond à "de". Après «play», un instrument peut prendre l'article, mais un sport s'en passe.
   tr: Le verbe "çalmak" signifie jouer d'un instrument, sonner, et aussi voler. Pour les jeux, on dit "oynamak".
   es: «Toco» signifie aussi "je touche". L'autre verbe jouer, "jugar", sert aux jeux et aux sports.
   de: L'instrument ne prend ni article ni préposition. «Spiele» sert à la musique, aux jeux et au théâtre.
   fr: 'Le français distingue par la préposition : on joue «de» la guitare, mais au football. Les autres langues romanes changent de verbe.'
   it: On fait sonner un instrument. «Suono» est aussi le nom "son", et pour les jeux on dit "giocare".
   pt: Au Brésil, «violão» est la guitare acoustique, pas le violon, et "guitarra" l'électrique. «Toco» signifie aussi "je touche".
-  ja: Le verbe dépend de l'instrument. «弾く» sert aux cordes et aux claviers ; on souffle une flûte et l'on frappe un tambour.
+  ja: Le verbe dépend de l'instrument. «弾く» sert aux cordes et aux claviers ; pour la flûte, on dit "souffler", et pour le tambour, "frapper".
 weekend-how:
   from: 927833
   labels: comment | était | ton | semaine | fin
@@ -192,12 +192,12 @@ have-cat:
   from: ac6e08
   labels: je | avoir | un | chat
   keywords: animal de compagnie, chaton, chatte, minou, matou, posséder
-  glosses: it/Ho = j'ai
+  glosses: it/Ho = j'ai | de/eine = une
   en: Une chose que l'on compte prend «a» au singulier. Les Britanniques disent souvent "I've got a cat".
   tr: Le turc n'a pas de verbe avoir courant. On dit que son chat existe, avec «-m» pour "mon".
   es: «Un gato» est un mâle ou un chat en général. Pour une femelle, dites "una gata".
   de: Le mot général, «Katze», est féminin. Un matou est un "Kater", qui désigne aussi la gueule de bois.
-  fr: Le français a un «chat» comme il a n'importe quel objet. Le turc dit qu'il existe, et le japonais qu'on l'élève.
+  fr: En français, on "a" un «chat», comme un objet. Le turc dit qu'il existe, et le japonais qu'on l'élève.
   it: Le h de «ho» est muet. À l'écrit, il distingue "j'ai" de "o", qui signifie "ou".
   pt: «Um» est l'article et le nombre, comme "un". En argot brésilien, un «gato» est aussi un bel homme.
   ja: Avoir un animal demande un verbe à part, "kau", élever. «猫» ne dit pas s'il y a un chat ou plusieurs.
@@ -210,20 +210,20 @@ your-number:
   tr: «Numaranı» empile «-n-» (ton) et la terminaison d'objet «-ı». Le radical nu «ver» est l'impératif familier.
   es: «-me» s'écrit collé à l'impératif. «Tu» sans accent signifie "ton" ; le pronom est "tú".
   de: '"Geben" change de voyelle à l''impératif : «gib». Une «Nummer» identifie et une "Zahl" compte, comme numéro et nombre.'
-  fr: Le français distingue «numéro» et nombre, quand l'anglais, l'espagnol et l'italien n'ont qu'un mot. À l'impératif, "me" devient «moi».
+  fr: Le français distingue «numéro» et nombre, quand l'anglais, l'espagnol et l'italien emploient le même mot. À l'impératif affirmatif, "me" devient «moi».
   it: 'L''impératif court "da''" double le m de «-mi». Le possessif s''accompagne d''un article : «il tuo».'
   pt: On demande à l'autre de passer son numéro. Au Brésil, l'oral commence par «me» ; le Portugal dit "dá-me".
-  ja: Une information ne se donne pas, elle s'indique. «教えて» vient du verbe qui signifie aussi "enseigner".
+  ja: On demande ici d'indiquer le numéro, et non de le donner. «教えて» vient du verbe qui signifie aussi "enseigner".
 know-each-other:
   from: 0a5d15
   labels: vous | connaître | l'un l'autre
   keywords: présenter, rencontrés, connaissance, présentations, amis, se connaître
   glosses: do = aux. | are = êtes
-  en: "«You» n'a pas de pluriel : seul «each other», l'un l'autre, montre que vous parlez à plusieurs personnes."
+  en: "«You» est identique au singulier et au pluriel : seul «each other», l'un l'autre, montre que vous parlez à plusieurs personnes."
   tr: La seule lettre «-ş-» signifie "l'un l'autre". Elle change "tanımak", connaître, en "tanışmak", se connaître.
   es: Avec un verbe au pluriel, «se» peut signifier "l'un l'autre". En Espagne, des amis demanderaient "¿os conocéis?".
   de: «Sich» est réfléchi ou réciproque. Les personnes prennent «kennen» et les faits "wissen", comme connaître et savoir.
-  fr: Le même «vous» sert de sujet, puis de pronom réciproque. Aucune autre ligne ne répète ainsi un mot.
+  fr: Le même «vous» sert de sujet, puis de pronom réciproque. L'allemand emploie ici deux pronoms différents.
   it: «Vi» signifie "l'un l'autre", et «-ete» est le "vous" pluriel. La même forme sert pour les amis et les inconnus.
   pt: «Vocês» est le "vous" pluriel. "Conhecer" sert aux personnes et aux lieux, et "saber" aux faits.
   ja: On demande si "les deux" sont des connaissances. Ce nom réunit «知り» (connaître) et «合い» (mutuellement).
@@ -236,7 +236,7 @@ favorite-movie:
   tr: «En sevdiğin» est une petite proposition, "que tu aimes le plus", placée avant le nom comme un adjectif.
   es: «Cuál» choisit un élément parmi d'autres. "Qué es" demanderait une définition.
   de: «Lieblings-», tiré du mot "chéri", se soude à presque tout nom pour désigner votre préféré.
-  fr: «Quel», «ton» et «préféré» s'accordent tous trois avec «film». En anglais, aucun de ces mots ne varie.
+  fr: «Quel», «ton» et «préféré» s'accordent tous trois avec «film». En anglais, aucun de ces mots ne s'accorde avec le nom.
   it: «Qual è» s'écrit sans apostrophe. L'adjectif «preferito» suit son nom.
   pt: «Favorito» suit le nom. Quand on parle vite, «é» disparaît souvent, et il reste "qual o seu".
   ja: «一番», littéralement "numéro un", signifie "le plus". Une question familière peut finir sur «何», sans aucun verbe.
@@ -248,8 +248,8 @@ cannot-dance:
   en: Pour un savoir-faire, il faut «how», comment, après «know». Plus court, "I can't dance" dit la même chose.
   tr: 'Danser, c''est "faire danse". «Etmeyi» change cela en nom : la chose que vous ne savez pas.'
   es: «Sé» et un infinitif disent le savoir-faire, comme en français. "No puedo bailar" signifierait que quelque chose vous en empêche.
-  de: L'allemand emploie «kann», pouvoir, même pour ce qui s'apprend. Vous n'avez donc jamais appris, ou vous ne pouvez pas en ce moment.
-  fr: Le français distingue savoir et pouvoir danser, ce que ne fait pas l'allemand. «Sais» précède l'infinitif sans le "comment" de l'anglais.
+  de: L'allemand emploie «kann», pouvoir, même pour ce qui s'apprend. La phrase peut donc dire que vous ne savez pas danser, ou que vous ne le pouvez pas en ce moment.
+  fr: Le français distingue savoir et pouvoir danser, là où l'allemand dit "kann" pour les deux. «Sais» précède l'infinitif sans le "comment" de l'anglais.
   it: «So», "je sais", est le verbe des savoir-faire. «Ballare» est la danse de tous les jours ; "danzare" évoque la scène.
   pt: «Sei» est la première personne irrégulière de "saber", savoir. Le ç de «dançar» se prononce comme le nôtre.
   ja: Un seul verbe dit tout. "Odoru" (danser) devient "odoreru" (pouvoir danser), et «-ない» ajoute la négation.
@@ -274,7 +274,7 @@ come-with-us:
   tr: La terminaison «-le» signifie "avec". Devant elle, le pronom "biz" prend sa forme possessive, «bizim-».
   es: Comme "nous", «nosotros» est sujet ou complément. Un groupe uniquement féminin dit "nosotras".
   de: '«Mit» peut aussi se passer de «uns» : «komm mit» suffit pour dire "viens avec nous".'
-  fr: Entre amis, le sujet est souvent "on", mais après «avec» il faut «nous». Le "a gente" brésilien, lui, sert aux deux places.
+  fr: Entre amis, le sujet est souvent "on", mais après «avec» il faut «nous». Le "a gente" brésilien, lui, s'emploie comme sujet et après une préposition.
   it: '«Vieni» signifie aussi "tu viens" : une intonation montante en fait la question "tu viens avec nous ?".'
   pt: «A gente», littéralement "les gens", est le "nous" courant au Brésil, même après une préposition. La forme soutenue est "conosco".
   ja: «一緒に», "ensemble", rend "nous" inutile. «おいで» est un "viens" chaleureux, pour les amis et les enfants.
@@ -282,11 +282,12 @@ who-won:
   from: 9eab78
   labels: qui | gagner | le | match
   keywords: score, vainqueur, résultat, sport, football, partie, gagnant
+  glosses: it/la = la
   en: Pas besoin de "did" quand le mot interrogatif est lui-même sujet. «Won» se prononce exactement comme "one".
   tr: «Kim» se tient juste avant le verbe, à la place d'insistance. La terminaison d'objet de «maçı» indique un match précis.
   es: Un match est un «partido», et une partie de cartes ou d'échecs, une "partida". «Ganó» se dit aussi de l'argent gagné.
   de: «Wer» signifie "qui", bien qu'il ressemble à l'anglais "where". «Hat» et «gewonnen» encadrent le complément.
-  fr: Le français parlé forme le passé en deux mots, «a gagné», là où l'espagnol et le portugais n'en ont qu'un. Il emprunte «match» à l'anglais.
+  fr: Le français parlé forme le passé en deux mots, «a gagné», là où l'espagnol et le portugais n'en ont ici qu'un. Il emprunte «match» à l'anglais.
   it: '«Vinto» est le participe irrégulier de "vincere". Attention à la fin de «partita» : un "partito" est un parti politique.'
   pt: «Ganhou» signifie ici "a gagné". Le même verbe sert pour gagner de l'argent et recevoir un cadeau.
   ja: Avec deux équipes, on demande «どっち», "laquelle des deux". La langue familière nomme le thème et marque une simple pause.
@@ -298,8 +299,8 @@ what-studying:
   en: «You» coupe le verbe en deux. Posée à un étudiant, la question porte sur sa filière, pas sur ses devoirs du soir.
   tr: 'À l''université, on "lit" une matière : la même question peut donc signifier "qu''est-ce que tu lis ?".'
   es: Le simple présent interroge sur la filière. L'espagnol met un e devant st en début de mot, d'où «estudias».
-  de: «Studierst» ne vaut que pour l'enseignement supérieur. Pour les devoirs et les révisions, on dit "lernen".
-  fr: Avec «est-ce que», «tu étudies» garde son ordre habituel. Il faut ainsi quatre petits mots là où l'espagnol dit "qué".
+  de: «Studierst» évoque ici l'enseignement supérieur. Pour les devoirs et les révisions, on dit "lernen".
+  fr: Avec «est-ce que», «tu étudies» garde son ordre habituel. «Qu'est-ce que» fait ainsi quatre petits mots, là où l'espagnol dit "qué".
   it: 'Le radical de "studiare" finit déjà par i : «studi» n''en ajoute pas un second pour "tu".'
   pt: '«O que» est un "quoi" en deux mots. Dans la conversation, il peut aller à la fin, comme chez nous : "você estuda o quê?".'
   ja: «何» prend «を» comme tout complément d'objet. Le «の» final montre que vous êtes curieux d'en savoir plus.
@@ -308,11 +309,11 @@ used-to-soccer:
   labels: je | autrefois | jouer | football
   keywords: football, sport, ballon, équipe, autrefois, soccer
   glosses: pt:played = jouais
-  en: «Used to» marque une habitude révolue, comme notre imparfait avec "avant". Il n'existe qu'au passé et ne parle pas d'utiliser.
+  en: «Used to» marque une habitude révolue, comme notre imparfait avec "avant". En ce sens, il ne s'emploie qu'au passé et ne veut pas dire "utiliser".
   tr: «-rdı-» réunit la marque de l'habitude et le passé. «Eskiden» signifie littéralement "de l'ancien".
   es: «-aba» marque l'imparfait, et «antes» montre que c'est fini. L'Espagne et l'Argentine disent "jugaba al fútbol".
   de: "L'allemand n'a pas de forme verbale pour les habitudes passées : «früher» s'en charge. Comme il est en tête, «ich» passe derrière «habe»."
-  fr: L'imparfait «jouais» suffit à dire l'habitude passée. L'anglais a besoin d'une tournure à part, et l'allemand d'un adverbe.
+  fr: L'imparfait «jouais» suffit à dire l'habitude passée. L'anglais emploie ici une tournure à part, et l'allemand s'en remet à l'adverbe.
   it: Le football est le «calcio», littéralement "coup de pied". Le «-av-» de l'imparfait montre que vous y jouiez régulièrement.
   pt: «Jogava» est l'imparfait des habitudes ; pour un seul match, ce serait "joguei". Les Brésiliens disent aussi "jogar bola", jouer au ballon.
   ja: En japonais, on "fait" un sport. «昔» peut désigner les temps anciens ou simplement vos années d'école.
@@ -324,8 +325,8 @@ you-are-right:
   en: 'En anglais, on n''a pas raison : on est «right», dans le vrai. «You''re» se prononce comme "your".'
   tr: «Hak-» est le droit, «-lı-» signifie "qui a", et «-sın» dit "tu". Pas besoin de verbe à part.
   es: Comme en français, on a raison. Pour approuver avec force, dites "tienes toda la razón", tu as toute la raison.
-  de: En allemand, on "a droit". "Richtig" se dit d'une réponse juste, pas de la personne qui la donne.
-  fr: Le français a «raison», sans article, comme les autres langues romanes. L'anglais et le turc emploient un adjectif.
+  de: En allemand, avoir raison se dit mot à mot "avoir droit". "Richtig" se dit d'une réponse juste, pas de la personne qui la donne.
+  fr: En français, on a «raison», sans article, comme dans les autres langues romanes. L'anglais et le turc emploient un adjectif.
   it: Une personne a «ragione», raison. Une réponse correcte, elle, est "giusta".
   pt: «Tem razão», c'est "as raison". Les Brésiliens disent aussi "você está certo", ou "certa" à une femme.
   ja: Le japonais approuve l'affirmation plutôt que la personne. «その通り» signifie "exactement ainsi".
@@ -338,7 +339,7 @@ only-joking:
   tr: On "fait plaisanterie". «-ıyordu-» empile l'action en cours et le passé, comme notre imparfait.
   es: «Bromeando» vient de "broma", une taquinerie ou une farce. Une blague que l'on raconte est un "chiste".
   de: On a "fait de l'amusement", sans se moquer de personne. En passant, «Spaß» tout seul signifie "je rigole".
-  fr: Le français ajoute «c'est tout» après coup, là où d'autres disent "seulement". «-ais» suffit pour l'action en cours, que l'anglais dit en deux mots.
+  fr: Le français ajoute «c'est tout» après coup, là où l'anglais ou l'espagnol disent "seulement". «-ais» suffit pour l'action en cours, que l'anglais dit en deux mots.
   it: «Scherzando» est le mot qui demande aux musiciens de jouer en badinant. Le simple "scherzavo" convient aussi.
   pt: «Brincando» est aussi ce que font les enfants quand ils jouent. À l'oral, «estava» se réduit à "tava".
   ja: "Celui qui parle s'efface : on dit que c'est une simple plaisanterie. «よ» insiste auprès de qui y a cru."
@@ -351,7 +352,7 @@ how-pronounce:
   tr: Pour un mot écrit, on demande comment il est lu, et «-n-» marque le passif. Le verbe soutenu est "telaffuz etmek".
   es: Le mot "se prononce", comme en français. «Se» est la façon habituelle de dire ce qui se fait sans nommer personne.
   de: Prononcer, c'est "parler dehors", et «aus» se détache pour aller à la fin. «Man» est notre "on".
-  fr: «Se prononce» remplace le passif qu'emploient l'anglais et le turc. Il lui faut un sujet, «ça», dont les autres langues romanes se passent.
+  fr: «Se prononce» remplace le passif qu'emploient l'anglais et le turc. Le français exprime ici le sujet, «ça», dont les autres langues romanes se passent.
   it: «Si» ne nomme pas celui qui parle. Le même modèle donne "come si scrive?", comment ça s'écrit ?
   pt: Le mot interrogatif attire «se» devant le verbe. Accentuez le i de «pronuncia», car "pronúncia" est le nom.
   ja: «発音» s'écrit "émettre un son", et «します» en fait un verbe. Pour un kanji, demandez comment il se lit, avec "yomimasu".
@@ -363,7 +364,7 @@ come-often:
   en: Le présent simple interroge sur une habitude. La question est aussi une célèbre phrase de drague.
   tr: Le mouvement demande «buraya», "vers ici", plutôt que "burada". «-ir» est le temps des habitudes.
   es: «Seguido», littéralement "suivi", est le "souvent" de l'Amérique latine. L'Espagne dit "a menudo".
-  de: Un verbe de mouvement prend «hierher», "vers ici". Le simple "hier" désigne l'endroit où l'on est déjà.
+  de: Avec "venir", on dit «hierher», "vers ici". Le simple "hier" désigne l'endroit où l'on est déjà.
   fr: «Souvent» suit aussitôt le verbe. Le même «ici» sert au lieu où l'on est et à celui où l'on vient, que l'allemand et le turc distinguent.
   it: «Spesso» suit d'ordinaire directement le verbe. Comme adjectif, le même mot signifie "épais".
   pt: La formule emploie «sempre», "toujours", au sens de "régulièrement". Au Brésil aussi, c'est une phrase de drague.
@@ -372,12 +373,12 @@ beer-on-me:
   from: 9b2be5
   labels: je | offrir | te | une | bière
   keywords: verre, tournée, inviter, payer un coup, bar, demi
-  glosses: en/buy = acheter
+  glosses: en/buy = acheter | de/ein = un
   en: «'ll» fait une offre sur le moment. On "achète" la bière, et «you», juste après «buy», signifie "pour toi".
   tr: '"Ismarlamak", c''est commander quelque chose et payer pour un autre. La terminaison «-yayım» fait l''offre, comme "laisse-moi".'
-  es: 'Inviter quelqu''un, c''est payer pour lui. L''Espagne ajoute une préposition : "te invito a una cerveza".'
+  es: 'Ici, inviter quelqu''un, c''est payer pour lui. L''Espagne ajoute une préposition : "te invito a una cerveza".'
   de: Offrir un verre, c'est le "donner dehors". Le verbe "ausgeben" se coupe en deux, et «aus» attend la fin.
-  fr: Le français «offre» la bière comme un cadeau, tout comme l'italien. L'anglais l'achète, et le portugais la paie.
+  fr: En français, on «offre» la bière comme un cadeau, tout comme en italien. L'anglais dit ici "acheter", et le portugais "payer".
   it: Comme en français, on offre un verre. À la caisse, "offro io" signifie "c'est pour moi".
   pt: On "paie" une bière à quelqu'un, au présent. Les Brésiliens emploient «te» même avec ceux qu'ils appellent "você".
   ja: «おごる» signifie payer à manger ou à boire à quelqu'un. Allongez la voyelle de «ビール», car "biru" est un immeuble.
@@ -393,7 +394,7 @@ dont-know-either:
   fr: Après une négation, "aussi" devient «non plus». L'allemand, le portugais, le turc et le japonais gardent leur "aussi".
   it: «Io» passe à la fin pour insister. L'italien double la négation, avec «non» et "neanche".
   pt: «Também não» signifie littéralement "aussi pas". Ôtez le verbe, et vous avez "moi non plus".
-  ja: '«も» signifie "aussi" ou "non plus" selon le verbe. Il doit suivre un mot : «私» ne peut donc pas être omis ici.'
+  ja: '«も» signifie "aussi" ou "non plus" selon le verbe. Il suit le mot qu''il concerne : «私» est donc exprimé ici.'
 my-name-is:
   from: 045cc0
   labels: mon | nom | être | Ana
@@ -415,7 +416,7 @@ dont-speak-german:
   tr: On dit qu'on ne sait pas la langue. "Konuşmuyorum", je ne parle pas, pourrait passer pour un choix.
   es: «No» précède directement le verbe, sans équivalent de "pas". Le h de «hablo» est muet, et «alemán» n'a pas de majuscule.
   de: 'L''allemand fait porter la négation sur le nom : on parle "aucun allemand". «Kein» remplace "nicht".'
-  fr: «Ne» et «pas» encadrent le verbe. Après «parle», la langue se passe d'article, alors que le français en exige un presque partout.
+  fr: «Ne» et «pas» encadrent le verbe. Après «parle», la langue se passe d'article, alors qu'on dit "j'apprends l'allemand".
   it: Le pays est la "Germania", mais sa langue est le «tedesco», lointain parent de "Deutsch" et de notre "tudesque".
   pt: '«Não» signifie à la fois "non" et "ne… pas", et précède le verbe. Il rime avec «alemão» : tous deux finissent par la nasale «-ão».'
   ja: On dit qu'on ne peut pas le parler. «は» met l'allemand à part, laissant entendre qu'une autre langue irait peut-être.
@@ -428,7 +429,7 @@ say-in-english:
   tr: Le «-n-» de «söylenir» en fait un passif, "est dit", sans nommer personne. «Nasıl» se tient juste avant le verbe.
   es: «Se dice», "se dit", ne nomme personne. Mettez n'importe quel mot à la place de «esto» pour le faire traduire.
   de: On dit les choses "sur" une langue, avec «auf». «Man» est notre "on", à ne pas confondre avec "Mann", un homme.
-  fr: Le français a un pronom pour les gens en général, «on», comme l'allemand "man". Les autres langues romanes disent que cela se dit.
+  fr: Le français a un pronom pour les gens en général, «on», comme l'allemand "man". Les autres langues romanes emploient ici la tournure "se dit".
   it: «Si dice», "se dit", ne nomme personne. Montrer du doigt suffit, ou placez le mot lui-même après «dice».
   pt: «Se diz», "se dit", ne nomme personne. Dans la conversation, les Brésiliens demandent souvent "como fala isso em inglês?".
   ja: Le japonais demande "quoi" plutôt que "comment", et «と» le marque comme les mots prononcés. «で» présente la langue comme un moyen.

@@ -2,30 +2,32 @@ where-station:
   from: 2ea545
   labels: où | être | la | gare
   keywords: train, SNCF, chemin de fer, station, trouver, direction
+  glosses: de/der = le
   en: Le mot interrogatif vient en tête et le verbe passe devant son sujet. «Station» désigne aussi la gare.
   tr: Le turc n'a pas d'article défini et se passe ici du verbe être. «Nerede» occupe la place qu'aurait la réponse.
   es: Pour situer, on emploie «está», et non "es". À l'écrit, la question s'ouvre par un point d'interrogation renversé.
   de: L'ordre est celui du français. «Bahnhof», la gare, est masculin et prend donc «der».
-  fr: Le français réserve «gare» au train et dit "station" pour le métro. L'anglais, l'espagnol et l'italien ont un seul mot pour les deux.
+  fr: Le français dit «gare» pour le train et "station" pour le métro. L'anglais, l'espagnol et l'italien ont un seul mot pour les deux.
   it: '"Dove" perd sa dernière voyelle devant «è», et les deux se prononcent comme un seul mot.'
-  pt: Les lieux qui ne bougent pas prennent «fica», qui signifie ailleurs "reste".
+  pt: Pour situer un lieu fixe, on emploie souvent «fica», qui signifie aussi "reste".
   ja: On nomme d'abord le thème, puis on pose la question. Le japonais n'a pas d'articles.
 lost-passport:
   from: 10871d
   labels: je | perdre | mon | passeport
   keywords: égarer, papiers, pièce d'identité, ambassade, consulat, perdre
   en: L'anglais précise le possesseur, même évident. «Lost», passé irrégulier de "lose", se passe ici d'auxiliaire.
-  tr: 'Vous apparaissez deux fois, toujours en terminaison : «-um-» sur le nom signifie "mon", et «-m» sur le verbe, "je".'
+  tr: 'Vous apparaissez deux fois, chaque fois dans une terminaison : «-um-» sur le nom signifie "mon", et «-m» sur le verbe, "je".'
   es: Le «-í» accentué dit à la fois "je" et le passé. Avec "se me perdió el pasaporte", vous semblez moins fautif.
   de: Le passé de l'oral a deux parties, comme le nôtre, mais «habe» vient en deuxième place et «verloren» attend tout à la fin.
   fr: «Ai perdu» couvre deux temps que l'anglais distingue, "lost" et "have lost". Le français précise «mon», là où l'italien se contente de l'article.
-  it: Quand le possesseur est évident, l'italien emploie le simple article «il» au lieu de "mon".
+  it: Quand le possesseur est évident, l'italien emploie souvent le simple article «il» au lieu de "mon".
   pt: 'Le passé en un mot «perdi» sert aussi pour ce qui vient d''arriver. Le Portugal ajoute un article : "o meu passaporte".'
   ja: Ni "je" ni "mon" ne sont dits. Si vous ne nommez personne d'autre, la perte comme le passeport sont les vôtres.
 want-ticket:
   from: a7e390
   labels: je | vouloir | acheter | un | billet
   keywords: ticket, guichet, titre de transport, tarif, train, réserver
+  glosses: de/eine = une | pt/uma = une
   en: «To» ne fait que relier les deux verbes. Le même mot «ticket» sert pour le train, l'avion, le spectacle et même la contravention.
   tr: Le billet vient en premier et le vouloir en dernier. «Almak» signifie à la fois "prendre" et "acheter".
   es: «Boleto» est le mot habituel au Mexique. Pour un voyage, une bonne part de l'Amérique du Sud dit "pasaje", et l'Espagne "billete".
@@ -40,10 +42,10 @@ train-leaves:
   keywords: départ, horaire, heure, gare, partir, TGV
   glosses: does = aux. | what = quel
   en: «Does» ne sert qu'à construire la question. Les horaires se disent au présent, même pour demain.
-  tr: Trains, bus et avions "se lèvent" quand ils partent. Le même verbe vous sort du lit.
-  es: Après un mot interrogatif, le sujet suit le verbe. Le tableau des départs affiche "salidas", tiré du même verbe.
+  tr: Trains, bus et avions "se lèvent" quand ils partent. Le même verbe signifie aussi se lever du lit.
+  es: Après un mot interrogatif, le sujet suit d'ordinaire le verbe. Le tableau des départs affiche "salidas", tiré du même verbe.
   de: Le verbe "abfahren" se coupe en deux autour du train, et «ab» ferme la question.
-  fr: Après «quand», verbe et sujet s'inversent, sans l'auxiliaire qu'exige l'anglais. L'oral permet aussi "le train part quand ?".
+  fr: Après «quand», verbe et sujet s'inversent ici, sans l'auxiliaire qu'exige l'anglais. L'oral permet aussi "le train part quand ?".
   it: Le verbe suit aussitôt «quando», et le train vient donc en dernier. Les départs sont signalés par "partenze".
   pt: «Trem» est le mot brésilien. Au Portugal, le train est "o comboio".
   ja: «いつ» reste au milieu, à la place qu'aurait la réponse. «電車» signifie littéralement "véhicule électrique".
@@ -63,11 +65,11 @@ missed-flight:
   from: c3863f
   labels: nous | rater | notre | vol
   keywords: avion, manquer, louper, aéroport, retard, correspondance
-  en: L'anglais n'a qu'un verbe, "miss", pour rater un avion et pour dire que quelqu'un vous manque.
+  en: L'anglais emploie le même verbe, "miss", pour rater un avion et pour dire que quelqu'un vous manque.
   tr: On laisse l'avion s'échapper. Le k final de "uçak" s'adoucit en ğ devant «-ımız-», "notre".
   es: L'espagnol perd un vol comme il perd ses clés. Puisque vous l'avez raté, inutile d'ajouter que c'était le vôtre.
   de: «Verpasst» vaut pour les vols, les trains et les occasions. Quand une personne vous manque, il faut un autre verbe, "vermissen".
-  fr: Le français a «raté» son vol comme un examen. L'espagnol, l'italien et le portugais l'ont perdu.
+  fr: En français, un vol est «raté», comme un examen. L'espagnol, l'italien et le portugais disent ici qu'on l'a "perdu".
   it: Un vol raté est «perso», "perdu". L'auxiliaire «abbiamo» indique qui l'a perdu.
   pt: «Perdemos» signifie à la fois "nous perdons" et "nous avons perdu". La situation tranche.
   ja: Deux verbes, "monter" et "être en retard", s'unissent pour dire rater un transport. L'avion prend «に», comme lorsqu'on y monte.
@@ -104,11 +106,11 @@ suitcase-not-arrived:
   en: "Le passé se porte sur «didn't» : «arrive» garde donc sa forme de base."
   tr: La négation «-me-» se loge dans le verbe, entre "venir" et la terminaison du passé «-di».
   es: L'Amérique latine préfère le passé simple «llegó». L'Espagne dirait "no ha llegado", et l'Argentine appelle la valise "valija".
-  de: Les verbes de déplacement forment leur passé avec «ist», être, comme notre "est arrivée". Mais le participe ne s'accorde pas.
-  fr: La négation encadre l'auxiliaire «est». «Arrivée» s'accorde avec «valise», comme en italien, mais l'accord ne s'entend pas.
+  de: Les verbes de déplacement forment d'ordinaire leur passé composé avec «ist», être, comme notre "est arrivée". Mais le participe ne s'accorde pas.
+  fr: La négation encadre l'auxiliaire «est». «Arrivée» s'accorde avec «valise», comme en italien, mais en français l'accord ne s'entend pas.
   it: L'italien dit "la ma valise". «La», «mia» et «arrivata» prennent tous le a du féminin.
   pt: «Minha» est au féminin parce que «mala» l'est, qu'un homme ou une femme parle.
-  ja: Comme elle peut encore arriver, le japonais dit qu'elle n'est pas à l'état d'arrivée. Ce verbe s'emploie pour les choses expédiées.
+  ja: "Comme elle peut encore arriver, le japonais décrit l'état présent : elle n'est pas arrivée pour l'instant. Ce verbe s'emploie pour les choses expédiées."
 here-on-vacation:
   from: 0a9b87
   labels: je | être | ici | en | vacances
@@ -144,7 +146,7 @@ need-visa:
   es: L'article disparaît quand on demande s'il en faut un ou non. L'Espagne dit "visado".
   de: Le verbe passe en tête pour interroger. «Visum» garde son singulier latin, et "Visa" est le pluriel.
   fr: Dans «ai-je besoin d'un», il faut un verbe, un nom et une préposition. L'anglais, l'allemand et l'espagnol n'emploient qu'un verbe.
-  it: 'Le visa est le sujet : il vous sert. Pour deux visas, le verbe deviendrait "servono".'
+  it: 'Le visa est le sujet : littéralement, il vous "sert", c''est-à-dire qu''il vous est nécessaire. Pour deux visas, le verbe deviendrait "servono".'
   pt: «Preciso» prend «de» devant un nom, comme "avoir besoin". «Visto» est aussi le participe "vu".
   ja: On demande si un visa est nécessaire. Le japonais n'ayant pas de son v à lui, le mot devient «ビザ», "biza".
 bus-downtown:
@@ -155,7 +157,7 @@ bus-downtown:
   en: «Downtown» s'emploie comme "home", sans préposition ni article. Les Britanniques disent "to the city centre".
   tr: «Gider» est au temps de ce qui arrive d'habitude, idéal pour une ligne de bus. Le «-e» de «merkeze» signifie "à".
   es: «Autobús» se comprend partout, mais le Mexique dit aussi "camión", l'Argentine "colectivo" et Cuba "guagua".
-  de: Tout ce qui roule prend «fährt», car "gehen" veut dire aller à pied. «Ins» est la contraction de "in das".
+  de: Pour un bus, on dit «fährt», car "gehen" évoque d'abord la marche. «Ins» est la contraction de "in das".
   fr: «Au» cache "à" et "le". L'intonation suffit à poser la question, là où l'allemand déplace le verbe et où l'anglais ajoute un auxiliaire.
   it: «In centro» ne prend pas d'article, et sert aussi bien pour y aller que pour y être.
   pt: «Ônibus» est identique au singulier et au pluriel. Au Portugal, un bus est un "autocarro".
@@ -177,7 +179,7 @@ rent-car:
   from: 104f17
   labels: nous | vouloir | louer | une | voiture
   keywords: location, véhicule, auto, agence, conduire, loueur
-  glosses: de/möchten = aimerions
+  glosses: de/möchten = aimerions | pt/queríamos = voulions | es/un = un | de/ein = un | pt/um = un
   en: Les Américains louent une voiture avec «rent», les Britanniques plutôt avec "hire".
   tr: Sans terminaison, «araba» désigne une voiture quelconque. Le suffixe «-la-» tire un verbe de «kira-», le loyer.
   es: La voiture est «auto» ou "carro" en Amérique latine, "coche" en Espagne. Le Mexique préfère "rentar" à «alquilar».
@@ -195,7 +197,7 @@ flight-canceled:
   tr: Le nom «iptal» a besoin d'un auxiliaire, que le «-il-» met au passif.
   es: L'oral préfère un "ils" anonyme au passif, comme notre "on". "El vuelo fue cancelado" fait annonce officielle.
   de: Le passif se construit avec «wurde», "devint". «Gestrichen» signifie rayé, comme d'une liste.
-  fr: Ce passif au passé demande trois mots, «a été annulé». L'anglais, l'allemand et le portugais s'en tirent avec deux, l'espagnol avec un seul.
+  fr: Ce passif au passé demande trois mots, «a été annulé». L'anglais, l'allemand et le portugais s'en tirent avec deux, et l'espagnol évite ici le passif.
   it: L'italien dit "est été" pour "a été". «Cancellato» signifie aussi effacé.
   pt: «Foi» veut dire ici "a été", mais la même forme signifie aussi "est allé".
   ja: Le vol "est devenu" une annulation, sans coupable. «欠航» ne se dit que des avions et des bateaux.
@@ -208,7 +210,7 @@ nothing-to-declare:
   tr: Le turc n'a pas de verbe avoir courant. Il dit, avec «yok», qu'une chose à moi à déclarer n'existe pas.
   es: Après le verbe, «nada» exige «no» devant lui, tout comme "rien" appelle "ne".
   de: «Verzollen» vient de "Zoll", la douane, et ne se dit que des marchandises qui passent une frontière.
-  fr: «Rien» fait la paire avec «n'», comme dans les autres langues romanes. L'anglais et l'allemand n'emploient qu'un mot négatif.
+  fr: «Rien» fait la paire avec «n'», et les autres lignes romanes ont aussi deux mots négatifs. L'anglais et l'allemand n'emploient ici qu'un mot négatif.
   it: Devant un verbe, «da» indique ce qui est à faire, comme dans "niente da fare", rien à faire.
   pt: «Não» et «nada» vont par deux. À la douane, la file verte est signalée par «nada a declarar».
   ja: Le verbe se place juste avant «もの» pour former "choses à déclarer". Puis on dit qu'elles n'existent pas.
@@ -221,7 +223,7 @@ travel-alone:
   tr: Le turc "fait voyage". «Yalnız» peut aussi signifier "solitaire" ou "seulement".
   es: «Sola» montre qu'une femme parle. Un homme dit "solo".
   de: «Reise» vaut pour ce voyage comme pour une habitude. «Allein» ne change jamais selon le genre.
-  fr: Le féminin de «seule» se voit mais ne s'entend pas. En espagnol, en italien et en portugais, la voyelle finale révèle qui parle.
+  fr: Le féminin de «seule» se voit mais ne s'entend pas. En espagnol, en italien et en portugais, la voyelle finale fait entendre qu'une femme parle.
   it: «Da sola», c'est "toute seule", sans idée de solitude. Un homme dit "da solo".
   pt: «Sozinha» est "só", seul, avec un diminutif. Un homme dit "sozinho".
   ja: Seul se dit "à une personne". Changez le nombre, "futari de", et vous voyagez à deux.
@@ -229,22 +231,22 @@ take-our-photo:
   from: c3e15a
   labels: pouvoir | vous | prendre | notre | photo
   keywords: photographier, appareil, portrait, souvenir, selfie, cliché
-  glosses: 'a = une | tr/çekebilir = prendre-pouvoir : prendre + pouvoir + présent'
+  glosses: 'a = une | tr/çekebilir = prendre-pouvoir : prendre + pouvoir + présent | de/ein = un'
   en: «Our picture» est une photo qui nous montre, et non une photo qui nous appartient.
   tr: Le verbe pour photographier, «çek-», signifie aussi "tirer". Ceux qui posent figurent dans la terminaison «-ımız-», "notre".
   es: «Nos» passe devant les deux verbes. En Espagne, le verbe habituel est "hacer" ou "sacar".
   de: L'allemand fait une photo «von uns», "de nous", et «machen» attend la fin.
-  fr: "En français, ce sont les gens que l'on prend, «en photo» : «nous» est l'objet de «prendre». Partout ailleurs, l'objet est la photo."
+  fr: "En français, ce sont les gens que l'on prend, «en photo» : «nous» est l'objet de «prendre». Dans les autres lignes, l'objet est la photo."
   it: L'italien fait une photo, et «-ci», "pour nous", s'accroche au verbe. «Foto», abrégé de "fotografia", est féminin.
   pt: Après le nom, «nossa» signifie "de nous". «Tirar» est aussi le verbe pour enlever un manteau.
-  ja: Tendre l'appareil suffit à dire "nous". Le verbe se prononce comme "prendre", mais il a son propre kanji pour les photos.
+  ja: Tendre l'appareil suffit à dire "nous". Le verbe se prononce comme le verbe japonais pour "prendre", mais il a son propre kanji pour les photos.
 window-seat:
   from: e17c82
   labels: je | préférer | la | fenêtre | place
   keywords: hublot, couloir, siège, avion, enregistrement, réservation
-  glosses: of-the = de-la
+  glosses: of-the = de-la | es/el = le | de/den = le | it/il = le | it/al = au | pt/o = le
   en: Il suffit de placer «window» devant «seat» pour le qualifier. L'autre choix est "aisle seat", côté couloir.
-  tr: On demande le "bord de vitre", et la place est sous-entendue. «Cam» signifie aussi verre, et son c se prononce "dj".
+  tr: On demande le "bord de vitre", et la place est sous-entendue. «Cam» désigne aussi le verre, la matière, et son c se prononce "dj".
   es: Un véhicule a une «ventanilla», une petite fenêtre. Celle d'une maison est une "ventana".
   de: L'allemand courant exprime la préférence en ajoutant «lieber», "plutôt", à un verbe ordinaire.
   fr: "«Côté fenêtre» suit le nom sans préposition. L'anglais et l'allemand font l'inverse : la fenêtre d'abord, la place ensuite."
@@ -255,10 +257,10 @@ get-off-next:
   from: 8ec62d
   labels: descendre | à | le | prochain | arrêt
   keywords: bus, tram, station, sortir, descendre, itinéraire
-  glosses: get = va | off = hors | tr/in = descends | it/Scendi = descends | pt/Desce = descends | ja/降りて = descends
+  glosses: 'get = va | off = hors | tr/in = descends | it/Scendi = descends | pt/Desce = descends | ja/降りて = descends | es/la = la | de/der = la | it/alla = à-la : à + la'
   en: On dit «get off» pour descendre d'un bus, d'un train ou d'un avion, mais "get out of" pour une voiture.
   tr: Le radical nu «in», "descends", est l'impératif entre amis. La terminaison du lieu est ici «-ta», car elle suit un k.
-  es: On descend, et l'on monte avec "subir". Ajouter «-te» à "baja" impose un accent écrit.
+  es: '"Bajar" signifie descendre, et "subir", monter. Ajouter «-te» à "baja" impose un accent écrit.'
   de: Le verbe "aussteigen" se coupe en deux, et «aus» attend la fin. Une «Haltestelle» est littéralement un "lieu de halte".
   fr: «Au» fond "à" et "le" en un mot. Le seul verbe «descends» suffit, là où l'anglais et l'allemand ajoutent une particule.
   it: «Fermata» vient de "fermare", qui signifie arrêter et non fermer. Dans un bus bondé, on dit juste «alla prossima».
@@ -273,7 +275,7 @@ been-to-japan:
   tr: Une apostrophe sépare un nom propre de sa terminaison. «Hiç» signifie "déjà" dans une question et "jamais" avec une négation.
   es: «Alguna vez», "quelque fois", joue le rôle de notre "déjà". On demande aussi "has estado en", as-tu été à.
   de: L'allemand demande si tu y étais déjà une fois. «Schon mal» est plus détendu que "jemals".
-  fr: 'Le français donne un article aux pays, et leur genre décide de la préposition : «au Japon», mais "en Chine". L''italien dit "in" pour les deux.'
+  fr: 'Le français donne un article à la plupart des pays, et leur genre décide ici de la préposition : «au Japon», mais "en Chine". L''italien dit "in" pour les deux.'
   it: «Mai» signifie ici "déjà", mais seul, en réponse, il veut dire "jamais". À une femme, dites "stata".
   pt: «Já» avec le passé interroge sur toute votre vie. Pour dire oui, répondez simplement «já».
   ja: Un verbe au passé suivi de «ことある» demande si cette expérience existe dans votre vie.
@@ -281,9 +283,10 @@ subway-faster:
   from: bae357
   labels: le | métro | être | rapide | plus
   keywords: vite, transports, RER, trajet, gagner du temps, comparer
+  glosses: de/Die = la | it/La = la
   en: Les adjectifs courts prennent «-er» au lieu d'un mot pour "plus". Au Royaume-Uni, un «subway» est d'ordinaire un passage souterrain.
   tr: Devant tout adjectif, «daha» fait une comparaison. «Hızlı» réunit "vitesse" et «-lı», "avec".
-  es: «Más» fait la comparaison, et «rápido» ne change pas. À Buenos Aires, le métro est "el subte".
+  es: «Más» fait la comparaison, sans terminaison spéciale sur «rápido». À Buenos Aires, le métro est "el subte".
   de: Le U est celui de "Untergrund", sous-sol. L'allemand compare avec «-er», quelle que soit la longueur de l'adjectif.
   fr: Le français compare avec un mot à part, «plus», comme les autres langues romanes. L'anglais et l'allemand emploient ici une terminaison.
   it: «La metro» est féminin, car c'est l'abrégé de "metropolitana". "Il metro" est le mètre.
@@ -298,7 +301,7 @@ stop-here:
   tr: La terminaison «-un» rend l'ordre poli. Le simple «dur-» est ce qu'on lit sur les panneaux stop en Turquie.
   es: «Pare» est l'impératif de politesse. C'est aussi le mot des panneaux stop dans une bonne part de l'Amérique du Sud.
   de: L'impératif de politesse garde «Sie». «Bitte» se glisse au milieu, entre les deux moitiés de "anhalten".
-  fr: Dans «arrêtez-vous», le chauffeur s'arrête lui-même, comme en italien. L'anglais et l'espagnol n'ont pas besoin de ce pronom.
+  fr: Dans «arrêtez-vous», le verbe est pronominal, comme en italien. L'anglais et l'espagnol n'ont pas besoin de ce pronom.
   it: 'Le pronom réfléchi «si» précède l''impératif de politesse. Pour un ami, il passe à la fin : "fermati".'
   pt: «Pare» est l'ordre tout simple. En taxi, les Brésiliens l'adoucissent souvent en "pode parar aqui", vous pouvez vous arrêter ici.
   ja: «止めて» signifie arrêter quelque chose, ici la voiture. Pour demander à un piéton de s'arrêter, on dit "tomatte".
@@ -307,7 +310,7 @@ exchange-money:
   labels: où | pouvoir | je | changer | argent
   keywords: devises, bureau de change, banque, espèces, euros, dollars
   glosses: the = les | it/soldi = sous
-  en: «Can» passe devant «I» pour interroger. «Money» est l'argent, pas la monnaie, et ne prend aucun article.
+  en: «Can» passe devant «I» pour interroger. «Money» est l'argent, pas la petite monnaie, et ne prend pas d'article ici.
   tr: 'La racine «boz-» signifie "casser" : on fait casser son argent. «-dur-» montre qu''un autre le fait pour vous.'
   es: «Cambiar» signifie changer comme échanger. On vous indiquera une "casa de cambio".
   de: L'argent précède son verbe. «Geld wechseln» signifie aussi faire de la monnaie.
@@ -323,7 +326,7 @@ backpack-mine:
   en: Sans nom derrière lui, "my" devient «mine», le mien, qui ne prend pas d'article.
   tr: «Şu» désigne ce que l'on montre du doigt. «Benim» signifie à la fois "mon" et "le mien".
   es: «Mía» s'accorde au féminin avec «mochila», même si le propriétaire est un homme.
-  de: L'allemand parlé dit "le sac là" pour "ce sac-là", et ce sac vous appartient.
+  de: 'L''allemand parlé dit "le sac là" pour "ce sac-là", et emploie le verbe appartenir : «gehört mir», m''appartient.'
   fr: Le premier «à» dit la sorte de sac, le second son propriétaire. «Ce» ne précise pas la distance, contrairement à l'anglais "this" ou "that".
   it: '"Quel" s''allonge en «quello» devant un z. «Mio» signifie à la fois "mon" et "à moi".'
   pt: «Aquela» désigne ce qui est loin de vous deux. Si le sac est près de votre interlocuteur, dites "essa".
@@ -358,12 +361,12 @@ fasten-belt:
   from: 1dc0c9
   labels: s'il vous plaît | attacher | votre | ceinture
   keywords: boucler, sécurité, avion, voiture, décollage, s'attacher
-  glosses: your = votre | the = la | en/fasten = attachez | tr/bağlayın = attachez | de/schnallen = bouclez | it/Allacci = attachez
+  glosses: your = votre | the = la | en/fasten = attachez | tr/bağlayın = attachez | de/schnallen = bouclez | it/Allacci = attachez | es/el = le | pt/o = le
   en: Le t de «fasten» est muet. En voiture, les Américains disent souvent simplement "buckle up".
   tr: «Bağla-» signifie attacher comme nouer. Le nom complet est "emniyet kemeri", ceinture de sécurité, mais la forme courte suffit.
   es: On s'attache la ceinture. Comme «-se» dit qui la porte, elle prend un simple «el».
-  de: L'allemand boucle la personne sans nommer la ceinture. Le verbe vient de "Schnalle", une boucle.
-  fr: «Veuillez», impératif de "vouloir", tient lieu de "s'il vous plaît". L'action passe alors à l'infinitif, là où les autres la mettent à l'impératif.
+  de: En allemand, on "s'attache", sans nommer la ceinture. Le verbe vient de "Schnalle", une boucle.
+  fr: «Veuillez», impératif de "vouloir", tient lieu de "s'il vous plaît". L'action passe alors à l'infinitif, là où l'anglais ou l'espagnol la mettent à l'impératif.
   it: Le même verbe sert à lacer ses chaussures. «Allacci» s'adresse poliment à une personne ; les panneaux disent "allacciare le cinture".
   pt: En voiture, les Brésiliens mettent simplement la ceinture. En avion, vous entendrez peut-être "apertem os cintos", serrez les ceintures.
   ja: «締めて», c'est serrer une ceinture ou une cravate. Il se prononce comme le verbe pour fermer une porte.
@@ -376,7 +379,7 @@ what-to-visit:
   tr: 'Le turc peut mettre "où" au pluriel : «nereleri» demande plusieurs endroits. "Devoir" est le suffixe «-meli-».'
   es: «Deberíamos» est le conditionnel de "devoir", qui change l'obligation en conseil, comme en français.
   de: «Besichtigen», c'est visiter un site. Rendre visite à un ami se dit "besuchen".
-  fr: Le français réserve «visiter» aux lieux et rend visite aux gens. L'anglais et l'espagnol ont un seul verbe pour les deux.
+  fr: Le français emploie «visiter» surtout pour les lieux et rend visite aux gens. L'anglais et l'espagnol ont un seul verbe pour les deux.
   it: Faites durer le double m de «dovremmo». Avec un seul m, "dovremo" signifie nous devrons.
   pt: Le mot interrogatif est la paire «o que». Pour une première visite, les Brésiliens disent aussi "conhecer", connaître.
   ja: 'On demande conseil ainsi : "c''est bien si l''on visite où ?". La réponse étant un lieu, le mot interrogatif est «どこ».'
@@ -385,20 +388,20 @@ out-of-gas:
   labels: nous | être | à court de | essence
   keywords: panne sèche, carburant, réservoir, station-service, plein, voiture
   en: «Out of» signifie qu'il n'en reste plus. L'américain «gas» abrège "gasoline", l'essence, que les Britanniques appellent "petrol".
-  tr: L'essence est le sujet, et elle est finie. Les voyageurs ne sont que la terminaison «-imiz», "notre".
+  tr: L'essence est le sujet, et elle est finie. Les voyageurs n'apparaissent que dans la terminaison «-imiz», "notre".
   es: «Nos quedamos sin», c'est "nous sommes restés sans". Cela vaut pour tout ce qui s'épuise, de l'argent à la batterie.
   de: «Kein» et «mehr», notre "ne… plus", encadrent la chose épuisée. En langage familier, le carburant est "Sprit".
   fr: Avec «n'», «plus» dit le manque, alors qu'il exprime ailleurs le surplus. Les autres langues romanes disent ici qu'on est sans essence.
-  it: On est simplement sans essence, et aucun article ne suit «senza». La station-service est le "benzinaio".
+  it: On est simplement sans essence, et «senza» n'est pas suivi d'un article ici. La station-service est le "benzinaio".
   pt: De même que "estar com" signifie avoir, «estamos sem» dit qu'on n'en a pas pour le moment.
-  ja: Une réserve qui s'épuise "se coupe", comme un fil. Les piles meurent avec le même verbe.
+  ja: Une réserve qui s'épuise "se coupe", comme un fil. Le même verbe se dit d'une pile à plat.
 ticket-valid:
   from: 688a69
   labels: être | mon | billet | encore | valable
   keywords: valide, périmé, expiré, ticket, contrôleur, validité
   en: «Still» demande si une chose est restée vraie. Les Américains demandent aussi si un billet est "still good".
   tr: Prononcez «hâlâ» avec deux voyelles longues. Avec des brèves, "hala" est la sœur de votre père.
-  es: «Todavía» signifie "encore" et, avec "no", "pas encore". La validité prend «es», même si elle a une fin.
+  es: «Todavía» signifie "encore" et, avec "no", "pas encore". «Válido» s'emploie ici avec «es», bien que la validité soit temporaire.
   de: «Gültig» figure sur les billets et les passeports, souvent dans "gültig bis", valable jusqu'au.
   fr: «Encore» dit la continuité comme la répétition, que l'anglais sépare en "still" et "again". «Il» ne fait que reprendre «billet» pour interroger.
   it: Accentuez «ancora» sur la syllabe du milieu. Accentué sur la première, il désigne l'ancre.
@@ -421,6 +424,7 @@ round-trip-ticket:
   from: a5e66c
   labels: un | aller-retour | billet | s'il vous plaît
   keywords: billet, ticket, train, guichet, aller simple, acheter
+  glosses: de/Eine = une | pt/Uma = une
   en: «Round-trip» est américain et s'oppose à "one-way". Les Britanniques demandent un "return" ou un "single".
   tr: «Gidiş-dönüş» nomme les deux trajets, comme notre aller-retour. Le «-i» de «bileti» lie le billet aux mots qui le décrivent.
   es: D'abord le billet, puis sa sorte, "d'aller et retour". Le Mexique dit aussi "viaje redondo", et l'aller simple est "solo de ida".

@@ -5,7 +5,7 @@ raining:
   glosses: tr/Yağmur = pluie | ja/雨 = pluie | en/It's = il-est
   en: 'Comme notre "il", «it» ne désigne rien : une phrase anglaise a simplement besoin d''un sujet.'
   tr: La pluie elle-même est le sujet, et le nom et le verbe ont la même racine, «yağ-».
-  es: Les verbes de météo ne prennent aucun sujet. "Llueve" tout seul convient aussi.
+  es: Ce verbe de météo se passe de sujet. "Llueve" tout seul convient aussi.
   de: L'allemand exige le sujet vide «es». Un seul présent sert à l'habitude et à l'instant, comme en français.
   fr: «Il» n'est personne, mais il est obligatoire, comme en anglais et en allemand. Les autres langues romanes s'en passent.
   it: Un seul verbe fait une phrase entière. "Sta piovendo" insiste sur l'instant présent.
@@ -17,11 +17,11 @@ weather-tomorrow:
   keywords: météo, prévisions, température, lendemain, bulletin, climat
   glosses: what = quel
   en: Le présent «'s» suffit pour une prévision, car «tomorrow» fixe le moment.
-  tr: "«Hava» est à la fois l'air et le temps. Être ne se dit pas au présent, mais il apparaît au futur : «olacak»."
+  tr: "«Hava» est à la fois l'air et le temps. Au présent, cette question se passerait du verbe être, mais il apparaît au futur : «olacak»."
   es: Dans une bonne part de l'Amérique latine, «clima» est aussi le temps du jour. L'Espagne demande "¿qué tiempo hará mañana?".
   de: L'allemand demande comment le temps "devient". «Wird» vise l'avenir sans second verbe.
-  fr: En français, il «fera» un temps, comme en italien ; en espagnol ou en turc, le temps "sera". Le t entre le verbe et «il» n'est là que pour l'oreille.
-  it: Comme "temps", «tempo» désigne la météo et la durée. Avec «farà», "fera", ce ne peut être que la météo.
+  fr: Le français emploie faire, «fera», comme l'italien ; l'espagnol et le turc disent ici "sera". Le t entre le verbe et «il» n'est là que pour l'oreille.
+  it: Comme "temps", «tempo» désigne la météo et la durée. Avec «farà», "fera", il s'agit ici de la météo.
   pt: L'oral forme le futur avec «vai», comme notre futur proche. "Estará", en un mot, appartient surtout à l'écrit.
   ja: «の» lie les deux premiers noms en "temps de demain". Comme il n'y a pas de futur, «です» ne change pas.
 am-cold:
@@ -31,9 +31,9 @@ am-cold:
   en: 'En anglais, on "est" froid : «cold» décrit la personne, le temps et une boisson. "I have a cold" signifie que vous êtes enrhumé.'
   tr: Avoir froid a son propre verbe, «üşü-». L'adjectif "soğuk" vous décrirait comme distant.
   es: «Frío» est ici un nom, une chose que l'on a. Voilà pourquoi il prend «mucho», beaucoup, et non "muy", très.
-  de: Il fait froid "à moi". "Ich bin kalt" dirait que vous êtes insensible, ou froid au toucher.
+  de: Mot à mot "à moi est très froid". "Ich bin kalt" dirait que vous êtes insensible, ou froid au toucher.
   fr: On a «froid» comme si c'était un nom, mais on le renforce par «très», comme un adjectif. L'espagnol dit, lui, "beaucoup de froid".
-  it: 'Comme en français, une personne a froid, avec «ho», et le temps le fait : "fa freddo".'
+  it: 'Comme en français, une personne a froid, avec «ho», et pour le temps, on emploie faire : "fa freddo".'
   pt: On est "avec beaucoup de froid". Ôtez «com», et vous êtes froid au toucher.
   ja: «寒い» dit à la fois "j'ai froid" et "il fait froid". Une chose froide au toucher est "tsumetai".
 hot-today:
@@ -71,7 +71,7 @@ will-snow:
   tr: "Neige, pluie et grêle partagent le verbe «yağ-» : c'est le nom qui dit ce qui tombe. «-acak» marque le futur."
   es: «Va a», notre futur proche, est le futur de tous les jours. Un présentateur dirait peut-être "nevará", en un mot.
   de: 'Cette nuit se dit "aujourd''hui nuit". «Heute Nacht» peut aussi désigner la nuit dernière : c''est le verbe qui tranche.'
-  fr: Le français sépare «cette nuit» de "ce soir". L'anglais, l'espagnol et le portugais ont une seule expression pour les deux.
+  fr: Le français sépare «cette nuit» de "ce soir". L'anglais, l'espagnol et le portugais emploient ici une expression qui vaut pour les deux.
   it: Le futur est dans la terminaison «-erà». Le h qui la précède ne sert qu'à garder dur le c de "nevicare".
   pt: Cette nuit se dit "aujourd'hui à la nuit". «Vai» forme le futur, suivi directement de l'infinitif, comme chez nous.
   ja: «降ります» sert au présent comme au futur. Un présentateur nuancerait par "furu deshō", il en tombera sans doute.
@@ -79,6 +79,7 @@ sun-shining:
   from: 4fcef7
   labels: le | soleil | briller
   keywords: beau temps, ensoleillé, il fait beau, lumineux, dégagé, briller
+  glosses: de/Die = la
   en: «Is shining» parle de cet instant. "The sun shines" énoncerait une vérité générale.
   tr: 'Le radical "parla-" change sa dernière voyelle devant «-yor». Quand le soleil paraît, il "s''ouvre" : "güneş açtı".'
   es: Le verbe peut venir en tête quand on décrit une scène. Pour dire simplement qu'il fait beau, on dit "hace sol".
@@ -96,7 +97,7 @@ windy-outside:
   tr: Le dehors lui-même est le sujet. La terminaison «-lı», "avec", change "vent" en "venteux".
   es: L'espagnol emploie le nom «viento» avec «hace», "fait". L'Espagne préfère "fuera" à «afuera».
   de: «-ig» fait un adjectif, comme notre "-eux". «Draußen» sert quand on est dehors ; pour y aller, on dit "nach draußen".
-  fr: Avec «il y a du vent», le français constate une quantité. L'anglais, l'allemand et le turc emploient un adjectif, et le portugais un verbe.
+  fr: Avec «il y a du vent», le français emploie un nom. L'anglais, l'allemand et le turc ont ici un adjectif, et le portugais un verbe.
   it: «Tira» signifie d'ordinaire "tire", mais pour le vent, c'est "souffle". On dit aussi "c'è vento", il y a du vent.
   pt: Le vent a son propre verbe, "ventar", tout comme la pluie. Vu de l'intérieur, dehors se dit «lá fora», "là dehors".
   ja: Il n'y a pas d'adjectif courant pour "venteux". On plante le décor avec «外は», puis on dit que le vent est fort.
@@ -117,11 +118,12 @@ storm-coming:
   from: 10873f
   labels: un | orage | venir
   keywords: tempête, tonnerre, éclairs, ouragan, mauvais temps, alerte
+  glosses: es/una = une | pt/uma = une
   en: «Storm» couvre le vent, la pluie, le tonnerre ou la neige. «Is coming» dit qu'il est déjà en route.
   tr: «Fırtına» désigne surtout un vent violent. "Bir", un, peut s'omettre quand on ne fait que nommer le phénomène.
   es: Ce qui entre en scène suit volontiers son verbe. «Tormenta» est un orage, et "tormento" un tourment.
   de: «Un-» change le temps en intempérie, et celle-ci "monte". L'allemand "Sturm" concerne surtout le vent.
-  fr: Le français sépare l'«orage» de la tempête, que l'anglais réunit. Il garde le sujet en tête, contrairement aux autres langues romanes.
+  fr: Le français sépare l'«orage» de la tempête, que l'anglais "storm" réunit. Le sujet reste en tête, contrairement aux autres lignes romanes.
   it: En italien aussi, le mauvais temps "arrive". «Temporale» est le mot habituel pour un orage.
   pt: «Vem aí», littéralement "vient là", annonce que quelque chose approche.
   ja: Le caractère «嵐» est "montagne" écrit au-dessus de "vent". «が» présente l'orage comme une nouvelle.
@@ -129,12 +131,12 @@ rain-stopped:
   from: d633bd
   labels: la | pluie | s'arrêter
   keywords: éclaircie, cesser, averse, fini, sec, il ne pleut plus
-  glosses: raining = pleuvoir
+  glosses: raining = pleuvoir | de/Der = le
   en: "«Has stopped» relie l'événement au présent : on comprend qu'il ne pleut plus."
   tr: «Dindi» se dit de ce qui s'apaise, comme la pluie, le vent et la douleur. Le verbe général "durdu" convient aussi.
   es: L'espagnol dit d'ordinaire "il a cessé de pleuvoir", avec un verbe au lieu du nom. L'Espagne préfère "ha dejado de llover".
   de: La marque du participe, «-ge-», tombe au milieu de «aufgehört», entre le préfixe «auf-» et le radical.
-  fr: Avec «s'est arrêtée», la pluie s'arrête elle-même. Aucune autre ligne n'emploie ici de verbe pronominal.
+  fr: «S'est arrêtée» est un verbe pronominal. Aucune autre ligne n'en emploie ici.
   it: La pluie est ici un verbe, «piovere», et la phrase n'a pas de sujet. À la fenêtre, «ha smesso» suffit.
   pt: Le passé en un mot «parou» vaut notre passé composé. "Tem parado" signifierait qu'elle ne cesse de s'arrêter.
   ja: «やんだ» se dit de la pluie, du vent ou d'un bruit qui cesse. Une voiture ou une horloge s'arrête avec un autre verbe, "tomatta".
@@ -143,7 +145,7 @@ colder-than-yesterday:
   labels: il | être | froid | plus | que | hier
   keywords: frais, rafraîchi, température, baisse, comparer, refroidissement
   glosses: en/It's = il-est
-  en: Un adjectif court prend «-er», là où un long prendrait "more", plus.
+  en: Un adjectif court prend d'ordinaire «-er», là où un long prendrait "more", plus.
   tr: La terminaison «-den», "de", joue le rôle de "que". Hier est le point de départ de la mesure, et précède donc l'adjectif.
   es: Comme en français, «más» précède l'adjectif et «que» introduit la comparaison.
   de: L'adjectif "kalt" gagne un tréma en plus de «-er». Une différence prend «als», et une égalité "wie".
@@ -159,8 +161,8 @@ put-on-coat:
   en: '«On» peut aussi passer à la fin : "put your coat on". Avec le pronom "it", c''est obligatoire.'
   tr: Après une voyelle, "ton" est la seule lettre «-n-». «Giy» signifie à la fois mettre et porter.
   es: «Pon-» est l'impératif court et irrégulier de "poner", mettre. Avec «-te», "sur toi", le manteau se contente de «el».
-  de: On tire un vêtement sur soi, et seul le dernier mot le dit. Avec "aus" à la place de «an», on l'enlève.
-  fr: «Mets» suffit, sans la particule qu'ajoutent l'anglais et l'allemand. Le français précise «ton», là où ses voisins romans mettent l'article.
+  de: Mettre un vêtement, c'est le "tirer sur" soi, avec «an» à la fin. Avec "aus" à la place de «an», on l'enlève.
+  fr: «Mets» suffit, sans la particule qu'ajoutent l'anglais et l'allemand. Le français précise «ton», là où les autres lignes romanes mettent l'article.
   it: "Tu mets le manteau sur toi, «-ti» : inutile donc de dire qu'il est à toi."
   pt: «Põe» vient du verbe irrégulier "pôr", mettre. Un «casaco» va du gilet au pardessus.
   ja: «着て» sert aux vêtements qui tombent des épaules. Chaussures et pantalons prennent "haite", et les chapeaux "kabutte".
@@ -173,7 +175,7 @@ love-fall:
   tr: «Bayıl-» signifie aussi s'évanouir, et ce que l'on adore prend la terminaison "à". «Sonbahar-» est littéralement le "dernier printemps".
   es: La saison est le sujet, et elle vous enchante. «Encanta» est déjà fort, et ne prend donc pas "mucho".
   de: '«Herbst» est parent de l''anglais "harvest", la récolte. Les quatre saisons sont masculines : comme complément, il prend donc «den».'
-  fr: Pour une chose, "aimer" ne dit qu'un goût, et l'enthousiasme demande «adore». L'anglais et l'allemand gardent leur verbe de l'amour.
+  fr: Pour une chose, «adore» marque plus d'enthousiasme que "aime". L'anglais et l'allemand emploient ici le verbe qui dit aussi l'amour.
   it: «Adoro» est un enthousiasme de tous les jours, comme "j'adore". La saison ne peut pas se passer ici de son article.
   pt: «Adoro» prend son complément directement, contrairement au plus tiède "gosto de". Au Brésil, cette saison va de mars à juin.
   ja: «大好き» est un adjectif, écrit "grand" plus "aimer". Ce que l'on adore est marqué par «が», et non comme un complément d'objet.
@@ -185,7 +187,7 @@ sky-cloudy:
   tr: «Gökyüzü» est "la face du ciel". Remplacez «-lu», "avec", par "-suz", et il est sans nuages.
   es: Les nuages vont et viennent, d'où «está». «Cielo» désigne aussi le paradis, et sert de mot tendre.
   de: «Bewölkt» vient de "Wolke", le nuage. Comme notre ciel, «Himmel» est aussi le paradis.
-  fr: Le même «est» sert au passager et au durable, que l'espagnol et le portugais distinguent. «Ciel» couvre deux mots anglais, "sky" et "heaven".
+  fr: Le même «est» sert aux états passagers et durables, que l'espagnol et le portugais distinguent. «Ciel» couvre deux mots anglais, "sky" et "heaven".
   it: 'La terminaison «-oso» est notre "-eux" : plein de "nuvole", de nuages. Le i de «cielo» ne se prononce pas.'
   pt: «Nublado» a un b, bien que le nuage soit "nuvem". Quand le ciel s'assombrit, les Brésiliens disent "o tempo fechou", le temps s'est fermé.
   ja: Le japonais emploie le verbe "se couvrir", sous une forme qui montre le résultat. Des lunettes embuées prennent le même verbe.
@@ -194,11 +196,11 @@ got-soaked:
   labels: je | devenir | complètement | trempé
   keywords: mouillé, pluie, averse, saucé, jusqu'aux os, dégoulinant
   glosses: got = suis-devenu | I-got = suis-devenu | de:become = devenu | ja/に = en | ja/なった = suis-devenu
-  en: «Got» signifie ici "devenu". On ne reçoit rien.
+  en: «Got» signifie ici "devenu". Il n'a pas son sens de "reçu".
   tr: «Sırılsıklam» signifie déjà trempé jusqu'aux os. On peut aussi être "sırılsıklam âşık", éperdument amoureux.
   es: «Quedé» dit l'état dans lequel on s'est retrouvé. Une femme dit "toda empapada", en changeant les deux mots.
   de: «Klatsch-», le bruit d'une claque mouillée, renforce «-nass». Comme chez nous, devenir forme son passé avec être, «bin».
-  fr: Le français constate le résultat, «je suis», au présent. Toutes les autres lignes racontent le changement, au passé.
+  fr: Le français constate le résultat, «je suis», au présent. Les autres lignes racontent le changement, au passé.
   it: Le pronominal dit que l'on s'est trempé. C'est le verbe pour tremper un biscuit. Une femme dit "inzuppata tutta".
   pt: «Ensopado» vient de "sopa", comme dans "trempé comme une soupe", et désigne aussi un ragoût. Une femme dit "toda ensopada".
   ja: «びしょ-» vient de "bishobisho", un mot qui imite ce qui dégouline. «になった» marque le changement d'état.
@@ -211,10 +213,10 @@ if-rains:
   tr: 'La terminaison «-sa» signifie "si" : la condition n''apparaît donc qu''à la fin de sa proposition.'
   es: Pour un projet, les deux verbes peuvent rester au présent. «Si» sans accent pose la condition ; avec accent, il signifie "oui".
   de: 'Toute la proposition en «wenn» occupe la première place : «gehe» vient ensuite, et deux verbes se touchent à la virgule.'
-  fr: Le français met un vrai futur, «irai», là où l'allemand et les autres langues romanes gardent le présent. Devant ce futur, le "y" de "j'y vais" tombe.
-  it: L'italien aime dire où l'on ne va pas, et ajoute «ci», notre "y". Le présent vaut pour l'avenir.
+  fr: Le français met un vrai futur, «irai», là où l'allemand et les autres langues romanes gardent ici le présent dans la principale. Devant ce futur, le "y" de "j'y vais" tombe.
+  it: L'italien ajoute «ci», notre "y", pour rappeler le lieu. Le présent vaut pour l'avenir.
   pt: «Chover» ressemble à l'infinitif, mais c'est le subjonctif futur, employé après «se» pour ce qui peut arriver.
-  ja: '"Si" et "ne pas" sont tous deux des terminaisons verbales, «-たら» et «-ない». La condition vient toujours en premier.'
+  ja: '"Si" et "ne pas" sont tous deux des terminaisons verbales, «-たら» et «-ない». La condition vient normalement en premier.'
 roads-icy:
   from: fd98e9
   labels: les | routes | être | verglacées
@@ -224,7 +226,7 @@ roads-icy:
   tr: Seul le nom prend le pluriel «-lar». «Buzlu», "avec glace", sert aussi à commander une boisson glacée.
   es: Les «carreteras» relient les villes, et les rues sont des "calles". «Heladas» est le même mot que "helado", la crème glacée.
   de: «Glatt» signifie lisse ou glissant, ce qui, sur une route d'hiver, implique la glace. Le verglas lui-même est "Glatteis".
-  fr: Le français a un adjectif réservé à la glace du sol, «verglacées». Les autres lignes disent simplement gelées, glacées ou glissantes.
+  fr: Le français a un adjectif tiré de "verglas", «verglacées». Les autres lignes disent simplement gelées, glacées ou glissantes.
   it: Le féminin pluriel «-e» s'entend sur l'article, le nom et l'adjectif. «Ghiacciate» commence par un g dur.
   pt: «Congeladas» signifie prises par le gel. Au Brésil, "geladas" veut d'ordinaire seulement dire très froides, comme des boissons.
   ja: «凍っています» signifie "a gelé et le reste", et non "est en train de geler". «道» peut désigner une route ou plusieurs.
@@ -258,7 +260,7 @@ sit-in-shade:
   from: 02ae37
   labels: nous | s'asseoir | dans | la | ombre
   keywords: soleil, chaleur, frais, se reposer, ombragé, s'asseoir
-  glosses: seat = asseoir | de/Setzen = asseyons | pt/Vamos = allons
+  glosses: seat = asseoir | de/Setzen = asseyons | pt/Vamos = allons | de/den = le
   en: Le «'s» abrège "us", nous. «Shade» est l'ombre qui abrite du soleil, et "shadow" celle que projette un objet.
   tr: Les terminaisons font tous les liens. «-de» signifie "dans", et «-alım» exprime une suggestion.
   es: La forme "sentemos" perd son dernier s quand on lui attache «-nos», nous. «Sombra» a donné "sombrero".
@@ -272,22 +274,23 @@ never-seen-snow:
   labels: je | jamais | voir | la | neige
   keywords: première fois, hiver, expérience, flocons, neiger, découvrir
   en: «Never» se place entre l'auxiliaire et «seen», sans équivalent de "ne". La neige en général ne prend pas d'article.
-  tr: «Hiç» ne signifie "jamais" qu'avec la négation «-me-». Dans une question, il veut dire "déjà".
+  tr: «Hiç» prend ici le sens de "jamais" avec la négation «-me-». Dans une question, il veut dire "déjà".
   es: 'Devant le verbe, «nunca» suffit à nier. Après lui, il faut aussi "no" : "no he visto nunca".'
   de: «Noch nie», "encore jamais", laisse la porte ouverte à une première fois.
   fr: «N'» et «jamais» encadrent l'auxiliaire, comme en italien. L'anglais, l'espagnol et le portugais nient ici d'un seul mot.
   it: «Non» et «mai» font ensemble "ne… jamais". Sans «non», "hai mai visto?" demande "as-tu déjà vu ?".
   pt: Le passé en un mot «vi» couvre toute votre vie jusqu'ici, sans auxiliaire.
-  ja: Aucun mot ne signifie à lui seul "jamais". «ことがない» dit qu'il n'existe pas d'occasion où vous ayez vu la neige.
+  ja: Aucun mot ne signifie ici à lui seul "jamais". «ことがない» dit qu'il n'existe pas d'occasion où vous ayez vu la neige.
 fog-thick:
   from: 07f23c
   labels: le | brouillard | être | très | épais
   keywords: brume, visibilité, dense, purée de pois, brumeux, météo
+  glosses: es/La = la | it/La = la | pt/A = la
   en: Le brouillard est «thick», épais, comme une soupe ou un mur. Léger, il s'appelle "mist".
   tr: «Yoğun» décrit aussi une circulation dense et une journée chargée. Son ğ s'entend à peine.
   es: «Espesa», c'est épais comme une sauce. Un livre ou un mur épais est "grueso".
   de: Le brouillard est «dicht», dense, comme la circulation ou une forêt. Attention à l'allemand "Mist", qui signifie fumier.
-  fr: «Épais» sert au brouillard comme à un mur, ainsi qu'en anglais. L'allemand, l'italien et le turc le disent dense, et le Brésil fort.
+  fr: «Épais» sert au brouillard comme à un mur, ainsi qu'en anglais. L'allemand, l'italien et le turc disent ici "dense", et le portugais "fort".
   it: «Fitta» s'accorde avec le féminin «nebbia», mais «molto» est invariable au sens de "très".
   pt: Les Brésiliens disent souvent le brouillard "fort", comme la pluie. Au Portugal, le mot habituel est "nevoeiro".
   ja: «濃い» signifie "être concentré", et décrit aussi un café fort ou une couleur foncée.
@@ -295,12 +298,12 @@ sun-sets:
   from: fc2bd6
   labels: quand | le | soleil | se coucher
   keywords: coucher de soleil, crépuscule, quelle heure, soir, tombée de la nuit, couchant
-  glosses: does = aux. | what = quelle
+  glosses: does = aux. | what = quelle | de/die = la
   en: «Set», poser, veut d'ordinaire un complément, mais le soleil s'en passe. Les deux mots forment le nom "sunset".
   tr: «Kaçta», "à combien", demande une heure. Le verbe "sombrer" donne aussi "batı", l'ouest.
   es: Le soleil "se met". Pour une heure précise, «a qué hora» est plus habituel que "cuándo".
   de: Le soleil "va dessous", comme un navire qui coule. Remplacez le dernier mot par "auf" pour parler de son lever.
-  fr: En français, le soleil «se couche» comme une personne. Il se pose en espagnol et en portugais, et sombre en turc et en japonais.
+  fr: En français, le soleil «se couche» comme une personne. L'espagnol et le portugais disent qu'il "se met", le turc et le japonais qu'il "sombre".
   it: «Tramonta» vient de "monte", et montre le soleil passant derrière les montagnes. Le sujet vient à la fin.
   pt: Le portugais demande "quelles heures", au pluriel. Le parler soigné commence par "a que horas".
   ja: Le soleil sombre. «何時» reste au milieu, exactement à la place qu'aura l'heure dans la réponse.
@@ -311,9 +314,9 @@ summers-humid:
   glosses: are = sont
   en: Un pluriel sans article énonce une généralité. «Humid» se dit de l'air chaud ; un air froid et humide est "damp".
   tr: Une saison "se passe" d'une certaine façon. La terminaison de «geçer» marque ce qui arrive d'habitude.
-  es: «Son» dit comment sont toujours les étés. Pour une seule journée moite, on emploierait "está".
+  es: «Son» dit comment sont les étés en général. Pour une seule journée moite, on emploierait "está".
   de: «Schwül» signifie à la fois chaud et humide, comme "lourd". Gardez le tréma, car "schwul" veut dire gay.
-  fr: Une généralité exige «les», dont l'anglais se passe. «Humides» ne dit rien de la chaleur, contrairement aux mots allemand et japonais.
+  fr: Pour cette généralité, le français met «les», dont l'anglais se passe. «Humides» ne dit rien de la chaleur, contrairement aux mots allemand et japonais.
   it: «Estati» finit par i, mais il est féminin, comme le montrent «le» et «umide». La chaleur moite a son propre nom, "afa".
   pt: Le singulier "verão" devient «verões» au pluriel. Le Portugal écrit "húmidos", avec un h muet.
   ja: '«蒸し暑い» réunit "vapeur" et "chaud". «ここ» sert de nom : on dit donc "l''été d''ici".'
@@ -325,7 +328,7 @@ dark-early:
   tr: Le ciel s'assombrit, avec un verbe tiré de "kara", noir. «Kışın» a une terminaison de temps à part, comme "yazın", en été.
   es: La terminaison «-ece» change "oscuro", sombre, en "s'assombrit". Comme un verbe de météo, il n'a pas de sujet.
   de: «Im» est la contraction de "in dem", et va avec toutes les saisons et tous les mois. «Dunkel» complète le verbe, et vient donc à la fin.
-  fr: En français, «il fait nuit», comme il fait froid. La plupart des autres lignes disent qu'il devient sombre.
+  fr: En français, «il fait nuit», comme il fait froid. L'anglais, l'allemand ou le japonais disent ici "devenir sombre".
   it: «D'inverno» signifie littéralement "d'hiver". «Presto» peut vouloir dire tôt, bientôt ou vite.
   pt: «No» n'est pas une négation. C'est "em" et "o" fondus en "dans le".
   ja: L'hiver est le thème, et se passe donc de "en". "Hayai" et "kurai" prennent tous deux la terminaison «-く» devant le verbe.
@@ -333,6 +336,7 @@ cannot-stand-heat:
   from: f67934
   labels: je | pouvoir | pas | supporter | la | chaleur
   keywords: chaud, insupportable, canicule, détester, étouffant, supporter
+  glosses: es/el = le | it/il = le | pt/o = le
   en: Après «can't», «stand» signifie supporter, et n'a plus rien à voir avec se tenir debout.
   tr: «Dayan-» signifie aussi s'appuyer, et ce que l'on supporte prend la terminaison "à". Dans le verbe, «-amı-» est "ne pas pouvoir".
   es: «Soporto» signifie "je supporte" et se passe de "pouvoir". Soutenir quelqu'un se dit "apoyar".
@@ -345,6 +349,7 @@ sea-calm:
   from: 48ff7c
   labels: la | mer | être | calme
   keywords: océan, vagues, plage, mer d'huile, baignade, tranquille
+  glosses: es/El = le | de/Das = le | it/Il = le | pt/O = le
   en: Le l de «calm» est d'ordinaire muet. À la plage, les Américains disent souvent "ocean" plutôt que «sea».
   tr: La terminaison «-di», "était", s'attache directement à l'adjectif. Une mer d'huile est "çarşaf gibi", comme un drap.
   es: L'imparfait «estaba» peint la scène du moment. La mer est masculine, mais marins et poètes disent souvent "la mar".
@@ -359,10 +364,10 @@ wear-sunscreen:
   keywords: écran total, protection, coup de soleil, plage, indice, bronzer
   glosses: en/the = le | tr/unutma = oublie-pas | es/olvides = oublie | es/el = le | de/Vergiss = oublie | pt/esquece = oublie | pt/o = le | ja/忘れないで = oublie-pas
   en: '«Sunscreen» dit ce qu''il fait : écran au soleil. Au Royaume-Uni, c''est souvent "sun cream".'
-  tr: Avec l'accent juste avant «-ma», cette terminaison interdit. Accentuez «-ma» lui-même, et le mot devient le nom "l'oubli".
+  tr: Avec l'accent juste avant «-ma», cette terminaison exprime l'interdiction. Accentuez «-ma» lui-même, et le mot devient le nom "l'oubli".
   es: 'L''ordre négatif prend le subjonctif : "olvida" devient «olvides». Bien des pays disent aussi "bloqueador".'
   de: '«Nicht» vient tout à la fin : jusque-là, on entend "oublie la crème solaire".'
-  fr: Le soleil devient un adjectif, «solaire», après le nom. L'anglais, l'allemand et le turc placent devant lui le nom du soleil.
+  fr: Le soleil devient un adjectif, «solaire», après le nom. L'anglais, l'allemand et le turc mettent le nom "soleil" en premier.
   it: Pour interdire quelque chose à un ami, l'italien emploie «non» et l'infinitif.
   pt: «Não esquece» est ce que les Brésiliens disent à un ami. À l'écrit, c'est "não esqueça".
   ja: La crème solaire est un "arrête-coup-de-soleil". La terminaison «-ないで» demande de ne pas faire quelque chose.
@@ -384,12 +389,12 @@ depends-on-weather:
   labels: ça | dépendre | de | le | temps
   keywords: temps, peut-être, prévisions, projets, conditions, selon
   glosses: it:from-the = du | en/on = sur
-  en: «Depends» va avec «on», sur, et jamais avec "of", de. "It depends" est aussi une réponse complète.
+  en: «Depends» va avec «on», sur, et non avec "of", de. "It depends" est aussi une réponse complète.
   tr: 'Le projet est "lié au" temps. «Bağlı» est un adjectif : la phrase n''a donc pas de verbe.'
   es: Comme chez nous, cela dépend "de", et "de" plus "el" donne obligatoirement «del». L'Espagne dit "depende del tiempo".
   de: Cela "pend du" temps, la même image que dans la racine latine de "dépendre". «Vom» est la contraction de "von dem".
   fr: «Météo» évite le double sens de "temps", que l'italien et le portugais gardent ici. Le français a aussi besoin du sujet «ça».
-  it: L'italien dépend avec "da", uni à "il" en «dal». Seul le contexte dit que «tempo» est ici la météo.
+  it: En italien, "dépendre" se construit avec "da", uni à "il" en «dal». Seul le contexte dit que «tempo» est ici la météo.
   pt: «Do» est "de" et "o" en un mot, comme "du". Dans presque tout le Brésil, la dernière syllabe de «depende» se prononce "dji".
   ja: Placez «によります» après un nom pour en faire le facteur décisif. "Hito ni yorimasu" signifie "ça dépend des gens".
 think-will-rain:
@@ -414,7 +419,7 @@ sunny-but-cold:
   tr: «Hava» est le sujet des deux moitiés, et ne se dit qu'une fois. «Ama» se tient entre elles, sans virgule.
   es: «Pero» ajoute un contraste et suit une virgule. Le temps "fait" à la fois soleil et froid.
   de: "«Aber» ne touche pas à l'ordre des mots : «es ist» reste identique dans les deux moitiés. Le second s'omet souvent."
-  fr: «Il fait beau» dit le soleil sans le nommer. L'anglais, l'allemand, le turc et les autres langues romanes le nomment.
+  fr: «Il fait beau» dit le soleil sans le nommer. L'anglais, l'allemand, le turc et les autres langues romanes le nomment ici.
   it: 'Les deux moitiés, de part et d''autre de «ma», ont des verbes différents : "il y a" le soleil, mais "il fait" froid.'
   pt: '«Mas» est notre "mais". Beaucoup de Brésiliens le prononcent comme "mais", plus : seule l''orthographe les distingue alors.'
   ja: '«けど», "mais", s''accroche à la fin de la première moitié : la pause vient donc après lui, et non avant.'

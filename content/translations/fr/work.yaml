@@ -7,7 +7,7 @@ call-tomorrow:
   tr: Le suffixe «-abil-» signifie "pouvoir". La particule interrogative s'écrit à part et reçoit la terminaison de "tu".
   es: La terminaison de «podrías» dit "tu", et «-me» s'attache à la fin de l'infinitif.
   de: «Könntest» ouvre la question et renvoie «anrufen» à la fin. Entre amis, on dit aussi "rufst du mich morgen an?", où le verbe se coupe en deux.
-  fr: «M'» se glisse devant l'infinitif. L'espagnol et l'italien l'accrochent derrière, et se passent de «tu».
+  fr: «M'» se glisse devant l'infinitif. L'espagnol et l'italien accrochent ici le pronom derrière, et se passent de «tu».
   it: L'infinitif perd son e final et reçoit «-mi». "Mi potresti chiamare" est tout aussi correct.
   pt: L'ordre est celui d'une affirmation, et seule l'intonation interroge. Le Portugal dit "ligar-me".
   ja: On demande si l'on peut recevoir la faveur d'un appel. «もらえる» montre bien qui appelle qui.
@@ -33,7 +33,7 @@ have-question:
   tr: Le turc n'a pas de verbe avoir courant. Il dit que "ma question" existe, avec «-m» pour "ma".
   es: Ce que l'on pose est une «pregunta». Le mot "cuestión" désigne une affaire ou un problème.
   de: Mot pour mot comme en français. Pour plus de réserve, remplacez «habe» par "hätte", "aurais".
-  fr: Le français a sa question, avec «ai». Le turc et le japonais disent plutôt qu'elle existe.
+  fr: En français, on "a" une question, d'où «ai». Le turc et le japonais disent plutôt qu'elle existe.
   it: «Domanda» ressemble à "demande", mais c'est une question ordinaire. Ce peut aussi être une candidature à un emploi.
   pt: «Pergunta» désigne toute question. Quand un point n'est pas clair, les Brésiliens disent souvent avoir "uma dúvida", un doute.
   ja: La question est le sujet, et elle existe, tout simplement. «質問» ne dit pas si vous en avez une ou plusieurs.
@@ -57,7 +57,7 @@ am-teacher:
   glosses: a = une
   en: L'anglais exige «a» devant un métier. «Teacher» est identique pour une femme et un homme.
   tr: La terminaison «-im» change le nom en phrase. Accentuez-la, et le mot signifie "mon professeur".
-  es: Un métier ne prend pas d'article, et un homme dit "profesor". À l'école primaire, c'est d'ordinaire une "maestra".
+  es: Le métier ne prend pas d'article ici, et un homme dit "profesor". À l'école primaire, c'est d'ordinaire une "maestra".
   de: 'La terminaison «-in» marque le féminin : un homme dit "Lehrer". Comme en français, pas d''article devant le métier.'
   fr: Le métier suit «suis» sans article, là où l'anglais en exige un. «Enseignante» révèle le genre, que l'anglais, le turc et le japonais taisent.
   it: «Insegnante» est identique pour une femme et un homme. On dit aussi "faccio l'insegnante", "je fais l'enseignante".
@@ -67,12 +67,12 @@ send-file:
   from: ecffd6
   labels: envoyer | moi | le | fichier
   keywords: document, pièce jointe, mail, transférer, partager, envoyer
-  glosses: en/Send = envoie | en/me = moi | tr/gönder = envoie | de/Schick = envoie | pt/manda = envoie | ja/送って = envoie
+  glosses: en/Send = envoie | en/me = moi | tr/gönder = envoie | de/Schick = envoie | pt/manda = envoie | ja/送って = envoie | de/die = la
   en: 'Juste après le verbe, «me» se passe de préposition. À la fin, il lui en faut une : "send the file to me".'
   tr: La terminaison d'objet «-yı» désigne un fichier précis et tient lieu d'article. Le radical nu «gönder» est l'impératif.
   es: «-me» se soude à la fin de l'impératif. L'accent écrit maintient l'accent tonique sur la première syllabe.
-  de: Le destinataire est «mir», et non "mich". Une «Datei» est toujours numérique ; un dossier papier est une "Akte".
-  fr: Le pronom, d'ordinaire devant le verbe, passe derrière à l'impératif et devient «moi». Le portugais du Brésil le laisse devant.
+  de: Le destinataire est «mir», et non "mich". Une «Datei» est un fichier informatique ; un dossier papier est une "Akte".
+  fr: Le pronom, d'ordinaire devant le verbe, passe derrière à l'impératif affirmatif et devient «moi». Le portugais du Brésil le laisse devant.
   it: «File» est emprunté à l'anglais et se prononce "faïl". «-mi» s'écrit collé à l'impératif.
   pt: Le portugais parlé du Brésil commence volontiers par «me». Le Portugal dit "manda-me o ficheiro".
   ja: Finir sur la forme en «-て» fait une demande amicale. Si vous ne nommez personne d'autre, le fichier est pour vous.
@@ -80,7 +80,7 @@ got-email:
   from: bba9b9
   labels: vous | recevoir | mon | e-mail
   keywords: courriel, mail, message, boîte de réception, recevoir, messagerie
-  glosses: did = aux.passé | you-have = vous-avez
+  glosses: did = aux.passé | you-have = vous-avez | it/la = la
   en: '«Did» porte le passé : «get» garde donc sa forme de base. "Receive" est plus soutenu.'
   tr: Au passé, la terminaison de "vous" reste sur le verbe, et la particule «mı» suit sans rien porter.
   es: «Correo» abrège "correo electrónico". Pour un fait récent, l'Espagne préfère "¿ha recibido?".
@@ -129,7 +129,7 @@ take-break:
   from: 6997b0
   labels: nous | prendre | une | pause
   keywords: repos, souffler, café, s'arrêter, se reposer, break
-  glosses: de/Lass = laisse | pt/Vamos = allons
+  glosses: de/Lass = laisse | pt/Vamos = allons | es/un = un
   en: Le «-'s» de «let's» est "us", nous, et non "is". Une pause se prend, avec «take».
   tr: En turc, on donne une pause au lieu de la faire. La terminaison «-elim» vaut notre impératif en "-ons".
   es: 'Une seule voyelle exprime la suggestion : "tomamos" veut dire nous prenons, et «tomemos», prenons.'
@@ -154,11 +154,12 @@ printer-broken:
   from: ba2e6d
   labels: la | imprimante | pas | fonctionner
   keywords: panne, imprimer, bourrage, hors service, fonctionner, cassé
+  glosses: de/Der = le
   en: «Work» se dit des gens qui travaillent comme des machines. Le s de la troisième personne passe sur «doesn't», et le verbe reste nu.
   tr: «Yazıcı» vient de «yaz-», "écrire". Le même verbe sert aux gens qui travaillent et aux machines qui marchent.
-  es: Une machine prend «funciona». "Trabaja" se dit d'une personne qui travaille.
+  es: Une machine prend «funciona». "Trabaja" se dit surtout d'une personne qui travaille.
   de: «Nicht» suit le verbe, comme notre "pas". À l'oral, vous entendrez souvent "geht nicht", "ne va pas".
-  fr: En français, une machine «marche». En anglais et en turc, elle travaille ; en japonais, elle bouge.
+  fr: En français, une machine «marche». L'anglais et le turc emploient ici le verbe "travailler", et le japonais, "bouger".
   it: «Stampante» vient de "stampare", imprimer. Pour une machine, dites «funziona», pas "lavora".
   pt: «A» est ici l'article "la". Pour une panne toute récente, les Brésiliens disent souvent "não está funcionando".
   ja: Une machine en panne "ne bouge pas". "Hataraku", le verbe des gens au travail, ne se dit pas d'une imprimante.
@@ -179,6 +180,7 @@ seeking-job:
   from: 5fb76b
   labels: je | chercher | un | emploi
   keywords: travail, boulot, poste, chômage, embauche, recherche
+  glosses: de/eine = une
   en: «For» change regarder en chercher. «Job» se compte, alors que "work" ne prendrait pas «a».
   tr: Sans terminaison, «iş» désigne un emploi quelconque. Le même verbe signifie aussi téléphoner à quelqu'un.
   es: «Estoy buscando», c'est "je suis en train de chercher". «Trabajo» ne prend pas d'article ici.
@@ -191,6 +193,7 @@ forgot-password:
   from: e4de9f
   labels: je | oublier | mon | mot de passe
   keywords: code, identifiant, compte, connexion, réinitialiser, oublier
+  glosses: it/la = la
   en: L'anglais vous nomme deux fois, avec «I» et «my». «Forgot» est le passé irrégulier de "forget".
   tr: Chaque mot a son «-m». Sur le nom, il signifie "mon" ; sur le verbe, "je".
   es: Le «-é» accentué dit à la fois "je" et le passé. "Se me olvidó" vous disculpe, comme si le mot s'était échappé tout seul.
@@ -234,7 +237,7 @@ need-more-time:
   es: La terminaison «-amos» remplace "nous". Comme en français, «tiempo» désigne aussi le temps qu'il fait.
   de: «Brauchen» prend son complément sans "de". «Mehr» ne reçoit jamais de terminaison, quel que soit le nom qui suit.
   fr: Le français met deux «de», après «besoin» et après «plus». L'anglais, l'allemand et l'espagnol n'en mettent aucun.
-  it: 'Le temps est le sujet : il "nous sert". Avec "abbiamo bisogno di più tempo", le sujet est "nous".'
+  it: 'Le temps est le sujet : il "nous sert", c''est-à-dire qu''il nous est nécessaire. Avec "abbiamo bisogno di più tempo", le sujet est "nous".'
   pt: «Precisamos» parle de besoin, pas de précision. Il prend «de» devant un nom.
   ja: «必要» n'est pas un verbe. La phrase dit que plus de temps est nécessaire, sans préciser pour qui.
 my-colleague:
@@ -249,14 +252,14 @@ my-colleague:
   fr: «Voici» présente sans sujet ni verbe être, contrairement à l'anglais ou à l'allemand. Seul «ma» montre qu'il s'agit d'une femme.
   it: «Questa», «la» et «mia» sont tous au féminin. «Collega» resterait identique pour un homme.
   pt: «Minha» s'accorde avec la collègue, pas avec celui qui parle. Une «colega» peut aussi être une camarade de classe.
-  ja: «こちら», "cette direction", est la façon polie de désigner quelqu'un. "Kore" est réservé aux choses.
+  ja: «こちら», "cette direction", est la façon polie de désigner quelqu'un. "Kore" s'emploie surtout pour les choses.
 off-monday:
   from: 88e650
   labels: je | pas | travailler | le (jour) | lundi
   keywords: congé, jour de repos, libre, planning, semaine, travailler
   glosses: es:the = les | at-the = aux | ja/仕事 = travail
   en: Le pluriel «Mondays» signifie chaque semaine. Les Américains omettent souvent «on».
-  tr: Lundi est le lendemain de «pazar-», dimanche. La terminaison «-leri» en fait "le lundi", chaque semaine.
+  tr: Le nom du lundi signifie "lendemain de" «pazar-», dimanche. La terminaison «-leri» en fait "le lundi", chaque semaine.
   es: "L'article suffit, sans préposition. «Lunes» ne change pas au pluriel : seul «los» montre que c'est chaque semaine."
   de: Le «-s» change le jour en adverbe, "le lundi". Le verbe doit venir en deuxième, donc «ich» passe derrière lui.
   fr: «Le lundi» dit l'habitude au singulier, grâce au seul article. L'anglais, l'espagnol et le portugais mettent un pluriel.
@@ -268,10 +271,10 @@ good-idea:
   labels: cela | être | une | bonne | idée
   keywords: suggestion, proposition, génial, d'accord, excellent, projet
   en: «That» renvoie à ce que l'autre vient de dire. «Good idea» suffit comme réponse.
-  tr: «Bir», "une", se place entre l'adjectif et le nom. En tête, il signifierait "une seule bonne idée".
+  tr: «Bir», "une", se place entre l'adjectif et le nom. En tête, il suggérerait plutôt "une seule bonne idée".
   es: La plupart des adjectifs suivent le nom, mais «buena» le précède d'ordinaire, comme "bonne". «Es» se passe de sujet.
   de: «Eine» et «gute» finissent par «-e» pour s'accorder avec le féminin «Idee», accentué sur la dernière syllabe.
-  fr: «Bonne» fait partie des rares adjectifs placés avant le nom. En anglais, en allemand et en japonais, c'est la place normale de tous.
+  fr: «Bonne» fait partie des quelques adjectifs d'ordinaire placés avant le nom. En anglais, en allemand et en japonais, c'est la place normale de l'épithète.
   it: «È» dit à lui seul "c'est". Sans accent, ce serait le mot "et".
   pt: «Boa» est le féminin de "bom". Entre amis, «boa» suffit à saluer une bonne proposition.
   ja: «それ» désigne ce qui est du côté de l'interlocuteur, ici sa proposition. Le «ね» final montre que vous partagez son sentiment.
@@ -279,8 +282,9 @@ my-mistake:
   from: 234e18
   labels: je | faire | une | erreur
   keywords: se tromper, faute, bêtise, désolé, excuses, gaffe
+  glosses: es/un = un | de/einen = un | it/un = un | pt/um = un
   en: 'L''anglais a deux verbes faire, "make" et "do". Une erreur prend toujours le premier : «made».'
-  tr: «Yap-» couvre tous les sens de "faire". La terminaison du passé est «-tı-» et non "-dı-", car elle suit un p.
+  tr: «Yap-» est le verbe courant pour "faire". La terminaison du passé est «-tı-» et non "-dı-", car elle suit un p.
   es: 'Une erreur se commet plutôt qu''elle ne se fait. Tout aussi courant : "me equivoqué", je me suis trompé.'
   de: «Habe» et «gemacht» encadrent le complément. «Fehler» désigne toute erreur ou faute, même minime.
   fr: Le français distingue «erreur», assez neutre, de "faute", qui blâme. L'allemand dit "Fehler" pour les deux.
@@ -292,7 +296,7 @@ share-screen:
   labels: pouvoir | tu | partager | ton | écran
   keywords: visio, visioconférence, présentation, diapositives, montrer, réunion en ligne
   glosses: 'Q-you = Q-tu | can-you = peux-tu | tr/paylaşabilir = partager-pouvoir : partager + pouvoir + présent'
-  en: «Can you» est ici une demande, pas une question sur vos capacités. «Your» ne peut pas être omis.
+  en: «Can you» est ici une demande, pas une question sur vos capacités. «Screen» a besoin d'un déterminant, d'où «your».
   tr: «Ekran-» vient du français "écran". Il prend «-ın-» pour "ton", puis «-ı» pour marquer l'objet.
   es: «Tu» sans accent signifie "ton". Le "tu" de la question n'est que le «-es» de «puedes».
   de: «Teilen» signifie partager comme diviser. «Bildschirm» réunit "image" et "écran".
@@ -304,7 +308,7 @@ leave-message:
   from: 78db6b
   labels: pouvoir | je | laisser | un | message
   keywords: téléphone, répondeur, messagerie, commission, appel, secrétariat
-  glosses: 'tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent'
+  glosses: 'tr/bırakabilir = laisser-pouvoir : laisser + pouvoir + présent | de/eine = une'
   en: Celui qui appelle demande à laisser un message, «leave» ; celui qui répond propose de le prendre, "take".
   tr: Le "je" vient tout à la fin, attaché à la particule interrogative dans «miyim». «Mesaj» n'a pas besoin d'article.
   es: «Dejar», c'est laisser, tandis que sortir se dit "salir". Un message à transmettre est aussi un "recado".
@@ -333,9 +337,9 @@ earns-more:
   glosses: me = moi | ja/私 = moi
   en: «Than me» est normal à l'oral. L'écrit soutenu préfère "than I do".
   tr: C'est la terminaison «-den», "de", qui joue le rôle de "que". «O» peut signifier "il", "elle" ou "cela".
-  es: Après «que», l'espagnol met «yo», "je", et jamais "mí". Comme "gagne", «gana» se dit aussi d'une victoire.
+  es: Dans cette comparaison, après «que», l'espagnol met «yo», "je", et non "mí". Comme "gagne", «gana» se dit aussi d'une victoire.
   de: «Verdient» signifie aussi "mérite". Après «als» vient «ich», et non "mich", car on compare deux sujets.
-  fr: '"Je" ne peut pas vivre sans verbe, d''où «moi» après «que». L''espagnol, l''allemand et le portugais gardent le pronom sujet.'
+  fr: '"Je" ne s''emploie pas sans verbe, d''où «moi» après «que». L''espagnol, l''allemand et le portugais gardent le pronom sujet.'
   it: Devant un pronom, notre "que" se dit «di», d'ordinaire "de". «Lui» est exprimé ici, car il s'oppose à «me».
   pt: «Do que» signifie "que", et l'oral le réduit souvent à «que». «Ganha» sert aussi pour une victoire et pour un cadeau reçu.
   ja: «より», "que", suit la personne à qui on le compare. Il fait seul la comparaison, sans mot pour "plus".
@@ -351,7 +355,7 @@ what-you-think:
   fr: Le petit «en» rappelle le sujet discuté, comme l'italien "ne". L'anglais, l'espagnol et le portugais le laissent sous-entendu.
   it: '«Ne» n''est pas une négation : c''est notre "en". Il demande un avis sur ce qui vient d''être dit.'
   pt: Les avis prennent «acha», qui signifie aussi "trouve". "Pensar" désigne plutôt l'acte de réfléchir.
-  ja: Le japonais demande «どう», "comment", vous pensez. Le mot "quoi" ne sert pas à demander un avis.
+  ja: Le japonais demande «どう», "comment", vous pensez. On ne mettrait pas ici le mot "quoi".
 client-waiting:
   from: 9a08ca
   labels: le | client | attendre
@@ -410,7 +414,7 @@ call-when-finish:
   tr: 'La terminaison «-ince» signifie "quand", et sa proposition vient d''abord. Elle n''indique ni personne ni temps : on les déduit de «ararım».'
   es: Quand «cuando» vise l'avenir, son verbe est au subjonctif, «termine», et non au futur. "Cuando termino" décrirait une habitude.
   de: «Wenn» renvoie le verbe «bin» à la fin de sa proposition. Il signifie "quand" et "si", tandis que "wann" demande à quel moment.
-  fr: Le français garde le futur après «quand», et même un futur antérieur, «j'aurai fini». Aucune autre ligne ne met ce verbe au futur de l'indicatif.
+  fr: Le français garde le futur après «quand», et même un futur antérieur, «j'aurai fini». Aucune autre ligne ne met "finir" au futur de l'indicatif.
   it: Dans la langue courante, les deux propositions reliées par «quando» restent au présent. Chaque verbe dit "je" par son «-o».
   pt: Après «quando», un fait à venir prend le subjonctif futur. «Terminar» est cette forme, bien qu'identique à l'infinitif.
   ja: La terminaison «-たら» signifie "quand" ou "une fois que" et clôt sa proposition, qui vient d'abord. Ailleurs, elle peut signifier "si".
@@ -424,6 +428,6 @@ know-someone-here:
   es: Le relatif est «que», même sujet ; "quien" serait fautif ici. «A» signale que le complément d'objet est une personne.
   de: «Der» ressemble à l'article, mais signifie ici "qui". Il suit une virgule et renvoie «arbeitet» à la fin de sa proposition.
   fr: Le français choisit «qui» pour un sujet et "que" pour un objet. L'espagnol, l'italien et le portugais ont une seule forme pour les deux.
-  it: Le relatif est «che» pour les gens comme pour les choses, et "chi" sert aux questions. Attention, «qui» signifie "ici".
+  it: Le relatif est «che» pour les gens comme pour les choses, et "chi" sert notamment aux questions. Attention, «qui» signifie "ici".
   pt: «Que» vaut pour nos "qui" et "que", et ne s'omet jamais. "Quem" sert dans les questions ou après une préposition.
   ja: Aucun mot pour "qui" ne relie les propositions. «ここで働く», "travaille ici", se place simplement devant «人», personne.
