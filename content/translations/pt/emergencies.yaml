@@ -6,47 +6,47 @@ help-me:
   en: O verbo puro é o imperativo. Em perigo de verdade, grite só «help», o nosso "socorro".
   tr: Você "faz ajuda a" alguém, por isso "me" é «bana». O grito em perigo de verdade é "imdat".
   es: «-me» se prende ao imperativo. Para chamar quem estiver por perto, grite "¡auxilio!" ou "¡socorro!".
-  de: «Helfen» pede «mir», "a mim", e nunca "mich". O grito de uma palavra só é "Hilfe".
-  fr: Depois do imperativo, "me" vira «moi» e vem após hífen. Em perigo, grite "au secours".
+  de: «Helfen» pede «mir», "a mim", e não "mich". O grito de uma palavra só é "Hilfe".
+  fr: Aqui, depois do imperativo, "me" vira «moi» e vem após hífen. Em perigo, grite "au secours".
   it: O imperativo cortês põe «mi» primeiro; a um amigo se diz "aiutami". O grito de uma palavra só é "aiuto".
-  pt: 'No Brasil, «me» vem antes do imperativo. Espanhol e francês o põem depois, como Portugal: "ajude-me".'
+  pt: 'No Brasil, «me» costuma vir antes do imperativo. Espanhol e francês põem o pronome depois, como Portugal: "ajude-me".'
   ja: «助けて» pede socorro e pode ser gritado sozinho. Para uma mãozinha em uma tarefa, a palavra é "tetsudatte".
 call-ambulance:
   from: 2f0f67
   labels: chamar | uma | ambulância
   keywords: SAMU, 192, resgate, socorro, emergência, ferido
-  glosses: an = uma | tr/çağırın = chame | en/Call = chame | es/Llame = chame | de/Rufen = chame | fr/Appelez = chame | it/Chiami = chame | ja/呼んで = chame
+  glosses: an = uma | tr/çağırın = chame | en/Call = chame | es/Llame = chame | de/Rufen = chame | fr/Appelez = chame | it/Chiami = chame | ja/呼んで = chame | de/einen = um
   en: O artigo é «an» porque vem uma vogal depois. Os americanos muitas vezes dizem só "call 911".
   tr: «Çağırın» é chamar alguém para vir, e não telefonar para conversar. O substantivo antes dele dispensa o "uma".
   es: Este «a» marca quem é chamado e não é artigo. A uma multidão, diga "llamen".
   de: «Krankenwagen» é o carro dos doentes. "Ambulanz", apesar da aparência, costuma ser o ambulatório.
   fr: «Appelez» serve para um desconhecido ou uma multidão. Na França, muitos citam o serviço, "le SAMU", que deu nome ao nosso.
   it: O apóstrofo de «un'» mostra que o substantivo é feminino. A uma multidão, diga "chiamate".
-  pt: «Chame» pede que alguém venha, e telefonar é "ligar". Inglês, espanhol, francês e italiano usam um verbo só para os dois.
+  pt: «Chame» pede que alguém venha, e telefonar é "ligar". Inglês, espanhol, francês e italiano podem usar o mesmo verbo para os dois.
   ja: «救急車» se escreve "socorro", "urgente", "veículo". Até na crise, um desconhecido recebe «ください».
 wallet-stolen:
   from: bb7351
   labels: minha | carteira | roubar
   keywords: assalto, furto, ladrão, batedor, roubo, dinheiro
-  glosses: was = foi | en:my = minha | de:my = minha | fr:my = minha | en:stolen = roubada | de:stolen = roubada | one = alguém | became = foi | the = a
+  glosses: was = foi | en:my = minha | de:my = minha | fr:my = minha | en:stolen = roubada | de:stolen = roubada | one = alguém | became = foi | the = a | it/il = o
   en: A passiva deixa o ladrão de fora. Uma coisa roubada é «stolen», mas uma pessoa roubada é "robbed".
   tr: «Çal-» é "roubar", e «-ın-» forma a passiva sem verbo auxiliar.
   es: Foi um "eles" indeterminado, como em português, mas a vítima aparece em "me". México e Espanha chamam a carteira de "cartera".
   de: A passiva se forma com «wurde», "tornou-se". No norte, a carteira costuma ser "Portemonnaie".
-  fr: «On» é o ladrão desconhecido. Você aparece duas vezes, como vítima em «m'» e como dono em «mon».
+  fr: «On» é o ladrão desconhecido. Quem fala aparece duas vezes, como vítima em «m'» e como dono em «mon».
   it: «Hanno» culpa um "eles" sem nome. «Mi» indica a vítima, por isso a carteira dispensa o "minha".
-  pt: O plural sem sujeito quer dizer "alguém", como em espanhol e italiano. Inglês, alemão e turco preferem a passiva.
-  ja: O verbo está na passiva, mas a carteira continua sendo o objeto. O sujeito oculto é você, que sofreu o roubo.
+  pt: O plural sem sujeito quer dizer "alguém", como em espanhol e italiano. Inglês, alemão e turco usam aqui a passiva.
+  ja: O verbo está na passiva, mas a carteira continua sendo o objeto. O sujeito oculto é quem fala, a vítima do roubo.
 cannot-breathe:
   from: 613a04
   labels: eu | conseguir | não | respirar
   keywords: falta de ar, asma, sufocando, engasgado, fôlego
-  glosses: get = recebo | fr:manage = consigo
+  glosses: get = recebo | fr:manage = consigo | de/keine = nenhuma
   en: «Can't» fala deste momento, pois "can" não tem forma em "-ing". O verbo «breathe» tem vogal longa, ao contrário do substantivo "breath".
   tr: Respirar é "tomar fôlego". Uma única vogal, «-a-», antes de «-mı-» transforma "não" em "não consigo".
   es: «No» vem antes dos dois verbos, e "poder" faz o papel de "conseguir". Se for só falta de ar, diga "me falta el aire".
-  de: Os alemães dizem que não recebem ar. O literal "ich kann nicht atmen" também se entende.
-  fr: «Arrive» com «à» é conseguir fazer algo. Mostra que você tenta e não consegue.
+  de: O alemão diz "não recebo ar". O literal "ich kann nicht atmen" também se entende.
+  fr: «Arrive» com «à» é conseguir fazer algo. Com a negação, indica uma tentativa que falha.
   it: «Riesco» é o nosso "consigo". "Non posso" sugeriria que algo proíbe ou impede.
   pt: Separamos «consigo» de "posso", como francês e italiano. Inglês e espanhol usam aqui o simples "poder".
   ja: O sujeito é a respiração, que não é possível. Se respirar for só difícil, diga "iki ga kurushii desu".
@@ -67,15 +67,15 @@ house-on-fire:
   from: 14a905
   labels: a | casa | estar | em chamas
   keywords: incêndio, fumaça, chamas, bombeiros, queimando
-  glosses: is = está | ja:is = é | ja:fire = incêndio
+  glosses: is = está | ja:is = é | ja:fire = incêndio | de/Das = o
   en: «On fire» é a expressão fixa para um fogo que ninguém quis. Para dar o alarme, grite «fire».
   tr: Um verbo diz tudo, e serve também para uma lâmpada acesa. O grito de alarme é "yangın var".
   es: Estas «llamas» são chamas, e não lhamas. Para dar o alarme, grite "¡fuego!".
   de: O presente simples «brennt» basta. O alarme usual é "Feuer" ou "es brennt".
   fr: 'A casa está "em" fogo. O grito de alarme tem outra preposição: "au feu".'
-  it: A casa que queima "vai a fogo". Com "è", «a fuoco» significaria que ela está em foco.
-  pt: Só a nossa casa continua "pegando" fogo enquanto queima. Nas outras línguas, ela "queima" ou está "em chamas".
-  ja: «火事» é um incêndio, nunca uma fogueira. O grito de alarme é "kaji da".
+  it: A casa que queima "vai a fogo". Com "è", «a fuoco» significaria "em foco".
+  pt: Dizemos que a casa está "pegando" fogo mesmo quando já queima. Aqui, em turco e alemão, ela "queima"; em espanhol, está "em chamas".
+  ja: «火事» é um incêndio, e não uma fogueira. O grito de alarme é "kaji da".
 take-to-hospital:
   from: 6056fb
   labels: levar | me | para | o | hospital
@@ -84,10 +84,10 @@ take-to-hospital:
   en: Os americanos dizem «the hospital» mesmo quando serve qualquer um, como nós. Os britânicos tiram o artigo quando se trata de paciente.
   tr: «Hastane-» é a casa do "hasta", o doente. «Götürün» é levar, e "getirin", trazer.
   es: «Al» é a fusão de "a" e "el". O l final de «hospital» não ganha o som de u que tem no Brasil.
-  de: «Ins» é a contração de "in das" e põe você lá dentro, como paciente. "Zum" seria uma carona até o prédio.
+  de: «Ins» é a contração de "in das" e indica entrar no hospital, como paciente. "Zum" seria uma carona até o prédio.
   fr: «Emmenez» leva pessoas, e "emportez", coisas. O acento de «hôpital» marca o s que nós conservamos.
   it: «Porti» serve para levar e trazer. «All'» é "a" unido ao artigo antes de vogal.
-  pt: A fala brasileira abre com «me», que espanhol e francês põem depois do verbo. E separamos levar de trazer, o que alemão e italiano não fazem.
+  pt: A fala brasileira abre com «me», que espanhol e francês põem depois do verbo. E separamos levar de trazer, o que alemão e italiano não fazem aqui.
   ja: Levar uma pessoa é "conduzir e ir". Não confunda «病院» com "biyōin", salão de beleza.
 anyone-hurt:
   from: 05a6cf
@@ -108,13 +108,13 @@ daughter-missing:
   keywords: desapareceu, desaparecida, perdida, criança, não acho
   glosses: my = minha | en:is = está | es:disappeared = desapareceu | it:disappeared = desaparecida | en/missing = sumida
   en: «Missing» descreve a pessoa que não se encontra. Com objeto, como em "missing me", é saudade.
-  tr: «Kız-» é qualquer menina. Com «-ım», "minha", ela vira a sua filha.
+  tr: «Kız-» é qualquer menina. Com «-ım», "minha", passa a ser "minha filha".
   es: O espanhol relata o fato, no passado. Se ela só se afastou em uma loja, diga "se perdió".
   de: «Ist verschwunden» é "sumiu" e também "está sumida". A polícia a registraria como "vermisst".
-  fr: «Fille» é menina e filha. Com «ma», só pode ser a sua filha.
+  fr: «Fille» é menina e filha. Com «ma», entende-se "minha filha".
   it: Um parente próximo no singular não leva artigo antes de «mia». Para um filho, diga "mio figlio è scomparso".
   pt: Temos um verbo curto e cotidiano, «sumiu». Espanhol e francês, como Portugal, dizem "desapareceu".
-  ja: Ela "ficou ausente". O simples «娘» é a sua própria filha; a dos outros é "musumesan".
+  ja: A filha "ficou ausente". O simples «娘» é aqui "minha filha"; a dos outros é "musumesan".
 borrow-phone:
   from: ff1e31
   labels: poder | eu | usar | seu | telefone
@@ -127,7 +127,7 @@ borrow-phone:
   fr: Usar é «utiliser». "User", apesar da aparência, seria gastar o telefone.
   it: O "seu" cortês é a palavra para "dele" ou "dela", como em português. É masculino por causa de «telefono», seja quem for o dono.
   pt: O nosso "seu" serve para amigos e desconhecidos. Espanhol, alemão, francês, italiano e turco trocam aqui para a forma cortês.
-  ja: O japonês "pega emprestado" até o que não sai do lugar, como o banheiro. O humilde «お借り» mostra que quem pega é você.
+  ja: O japonês "pega emprestado" até o que não sai do lugar, como o banheiro. O humilde «お借り» mostra que é quem fala que pega emprestado.
 leave-me-alone:
   from: 3da3f8
   labels: deixar | me | em paz
@@ -139,14 +139,14 @@ leave-me-alone:
   de: A um desconhecido, "lassen Sie mich in Ruhe" também avisa a quem está em volta que você não conhece a pessoa.
   fr: «Tranquille» é igual para homem e mulher. Ao contrário de "fille", o ll aqui soa como l.
   it: «-mi» se junta ao fim do imperativo informal. Sozinho, «lasciami» significa "me larga".
-  pt: Só a fala brasileira abre a ordem com «me». Espanhol e italiano pedem a mesma paz com o pronome no fim do verbo, como Portugal.
+  pt: A fala brasileira pode abrir a ordem com «me». Espanhol e italiano pedem a mesma paz com o pronome no fim do verbo, como Portugal.
   ja: É "hōtte oite", largue e deixe assim, tudo emendado. Para deter um assediador, grite "yamete".
 police-on-way:
   from: dcb5ab
   labels: a | polícia | estar | a caminho
   keywords: viatura, policiais, chegando, vindo, socorro
   glosses: are = estão | is = está
-  en: «Police» não tem terminação de plural, mas é sempre plural, por isso leva «are» e «their».
+  en: «Police» não tem terminação de plural, mas funciona como plural, por isso leva «are» e «their».
   tr: «Yol-» é "caminho", e «-da» é "em". «Polis» pode ser a corporação ou um policial.
   es: «La policía» é a corporação e tem a tônica no "cí". "El policía" é um policial.
   de: «Die» aqui é feminino singular, e não plural, por isso o verbo é «ist». «Unterwegs» vem de "Weg", caminho.
@@ -160,7 +160,7 @@ he-fainted:
   keywords: desmaio, inconsciente, desacordado, apagou, caiu, passou mal
   glosses: 'fr:fainted = desmaiado | it:fainted = desmaiado | lost = perdeu | became = ficou | it/È = ele-é : ele + ser'
   en: «Suddenly» pode vir no começo, no fim ou antes do verbo. Na conversa, diz-se muito "passed out", apagou.
-  tr: Sem terminação de pessoa, o verbo fala dele ou dela. Dito com uma coisa, como em "buna bayıldı", significa que ele a adorou.
+  tr: Sem terminação de pessoa, o verbo vale para "ele" ou "ela". Com um complemento, como em "buna bayıldı", significa "adorou isto".
   es: Desmaiar é reflexivo em espanhol, ao contrário do nosso. A frase serve também para uma mulher.
   de: «Ohnmächtig» também significa "impotente". Desmaiar é "ficar inconsciente".
   fr: O verbo é reflexivo, por isso o passado leva «est». É parente de "esvanecer".
@@ -178,7 +178,7 @@ bleeding-a-lot:
   de: O sangramento é «stark», "forte", como a chuva. A terminação «-et» mostra que «sie» é "ela", e não "eles".
   fr: «Beaucoup» vem depois do verbo. O mesmo verbo dá "saignant", a palavra para o bife malpassado.
   it: O italiano costuma falar em perder sangue, por isso «molto» descreve o substantivo. O verbo único é "sanguinare".
-  pt: O mesmo «muito» acompanha verbos e adjetivos. Inglês, espanhol e francês têm uma palavra para cada caso.
+  pt: O mesmo «muito» acompanha verbos e adjetivos. Inglês, espanhol e francês costumam usar uma palavra para cada caso.
   ja: O sujeito é o sangue, que está saindo. Um médico usaria o substantivo "shukketsu".
 dont-move:
   from: 21b71f
@@ -191,7 +191,7 @@ dont-move:
   de: Instruções urgentes muitas vezes usam o infinitivo, como em «nicht bewegen». A segunda metade é um imperativo cortês completo.
   fr: «Restez» significa "fique". «Calme» está no singular porque a forma cortês se dirige a uma pessoa só.
   it: «Stia» é o imperativo cortês de "stare". A uma mulher, diga "stia calma".
-  pt: «Mexa» precisa de «se», como em espanhol e italiano. Inglês e francês se mexem sem pronome.
+  pt: Neste sentido, «mexa» leva «se», como em espanhol e italiano. Inglês e francês usam aqui o verbo sem pronome.
   ja: Acalmar-se é um verbo feito de "cair" e "chegar". Um só «ください» no fim serve aos dois pedidos.
 what-happened:
   from: 8647aa
@@ -204,16 +204,16 @@ what-happened:
   de: «Ihnen» traz a preposição embutida na terminação de caso. Este verbo forma o passado com «ist», e não com "hat".
   fr: As coisas "chegam" a você. «Il» é um sujeito vazio e não significa "ele".
   it: «Successo» aqui é "acontecido", embora como substantivo seja "sucesso". «Le» é o "lhe" cortês.
-  pt: Só para nós as coisas acontecem "com" alguém; nas outras línguas europeias, é "a" alguém. E «o que» são duas palavras que valem por uma.
-  ja: Literalmente, "como você fez?". Médicos, policiais e quem passa começam todos com esta pergunta.
+  pt: Dizemos acontecer "com" alguém; em inglês, espanhol, alemão, francês e italiano, aqui é "a" alguém. E «o que» são duas palavras que valem por uma.
+  ja: Literalmente, "como você fez?". Médicos, policiais e quem passa costumam começar com esta pergunta.
 car-broke-down:
   from: d18a55
   labels: meu | carro | quebrar
   keywords: pane, guincho, mecânico, motor, enguiçou, avariou
-  glosses: a = uma | fallen = caída | broken = quebrada
+  glosses: a = uma | fallen = caída | broken = quebrada | it/la = a
   en: Com «down», nada precisa estar em pedaços. O carro simplesmente parou de funcionar.
   tr: «Bozuldu» se diz de máquina que pifa e de comida que estraga. Uma única letra, «-m», é "meu".
-  es: «Se me» mostra o caso como um azar que lhe aconteceu. A Espanha diz "se me ha averiado el coche".
+  es: «Se me» mostra o caso como um azar que aconteceu a quem fala. A Espanha diz "se me ha averiado el coche".
   de: O carro tem uma pane, no presente. Um pneu furado também conta como «Panne».
   fr: A máquina "cai" em pane, como uma pessoa cai doente. «Tombée» é feminino para concordar com «voiture».
   it: «Macchina», "máquina", é a palavra comum para carro. «Mi» mostra de quem é o azar.
@@ -221,16 +221,16 @@ car-broke-down:
   ja: «故障» é um substantivo para defeito mecânico, e «しました», "fez", o transforma em verbo.
 smell-gas:
   from: 2a5751
-  labels: suj. vazio | cheirar | a | gás
+  labels: suj. vazio | cheirar | a (preposição) | gás
   keywords: vazamento, cheiro, fogão, botijão, perigo, odor
   glosses: en/It = suj.-vazio | de/Es = suj.-vazio | it/odore = cheiro | de/nach = a | en/like = como
   en: «It» é só o ar em volta. No inglês americano, «gas» pode ser gás de cozinha ou gasolina.
-  tr: Aquilo cujo cheiro você sente vem logo antes do verbo, sem terminação nem preposição.
+  tr: Aquilo cujo cheiro se sente vem logo antes do verbo, sem terminação nem preposição.
   es: As coisas cheiram "a" algo, como em português. «Huele» é uma forma de "oler" que ganha um h mudo.
   de: Cheiros e gostos pedem «nach», que em outros casos é "depois" ou "para".
   fr: Não é preciso preposição, só o artigo. Com uma pessoa como sujeito, «sent» também significa "sente".
   it: O italiano usa um substantivo e diz que há cheiro de gás. Para fedor de verdade, a palavra é "puzza".
-  pt: Cheiramos «a» algo, como o espanhol, e sem sujeito. Em inglês, cheira-se "como" algo, e o francês dispensa a preposição.
+  pt: Dizemos que cheira «a» algo, sem sujeito, como o espanhol. Em inglês, cheira-se "como" algo, e o francês dispensa a preposição.
   ja: «臭い», "fedido", se une a um substantivo para formar um novo adjetivo. Essa palavra é a frase inteira.
 leave-building:
   from: d044c6
@@ -243,7 +243,7 @@ leave-building:
   de: «Verlassen» leva objeto direto. «Sofort» não admite demora e é mais forte que "jetzt", agora.
   fr: «Du» é a fusão de "de" e "le". O verbo dá "sortie", a palavra das placas de saída.
   it: «Esca» é o imperativo cortês do irregular "uscire", sair. A um grupo, diga "uscite".
-  pt: «Saia» pede "de", que se funde com o artigo, como nas outras línguas latinas. Inglês e alemão "deixam" o prédio, sem preposição.
+  pt: «Saia» pede "de", que se funde com o artigo, como em espanhol, francês e italiano. Inglês e alemão "deixam" o prédio, sem preposição.
   ja: «今すぐ» junta "agora" e "já". O sinal «出» também abre "deguchi", a palavra das saídas.
 being-followed:
   from: a23983
@@ -252,11 +252,11 @@ being-followed:
   glosses: is = está
   en: «Is following» diz que está acontecendo agora. "Follows me" seria um hábito, ou coisa de rede social.
   tr: O substantivo «takip» precisa do auxiliar «ediyor» para virar verbo. «Adam» é só "homem", e não um nome.
-  es: «Me» pode ficar antes dos dois verbos ou se juntar ao último, como em "siguiéndome", mas nunca entre eles, onde nós o pomos.
+  es: «Me» pode ficar antes dos dois verbos ou se juntar ao último, como em "siguiéndome", mas não fica entre eles, onde nós o pomos.
   de: O prefixo «ver-» faz do seguir uma ameaça, como o "per-" de "perseguir". O simples "folgt mir" pode ser inofensivo.
   fr: «Suit» vem de "suivre", seguir. Soa igual ao "suis" de "je suis", eu sou.
   it: «Un» não leva apóstrofo antes de substantivo masculino. «Sta seguendo» frisa que é agora.
-  pt: Apresentamos o desconhecido com «tem» e só depois dizemos o que ele faz. As outras línguas europeias começam direto pelo homem.
+  pt: Apresentamos o desconhecido com «tem» e só depois dizemos o que ele faz. Inglês, espanhol, alemão, francês e italiano começam aqui direto pelo homem.
   ja: O japonês fica do lado da vítima e usa a passiva. O homem é marcado com «に», "por".
 stuck-in-elevator:
   from: f9435c
@@ -269,7 +269,7 @@ stuck-in-elevator:
   de: O verbo "feststecken" se divide, e o lugar fica entre as metades. «Im» é a contração de "in dem".
   fr: «Coincé» também se diz de portas e zíperes emperrados. Uma mulher escreve "coincée", que soa igual.
   it: «Nell'» é "in" fundido com o artigo. Uma mulher diz "bloccata".
-  pt: O nosso «preso» serve para o elevador e para a cadeia. As outras línguas usam aqui uma palavra sem ar de polícia.
+  pt: O nosso «preso» serve para o elevador e para a cadeia. Em inglês e francês, as palavras usadas aqui não falam de cadeia.
   ja: Um verbo comprido junta "fechar" e "pôr dentro". Sua terminação passiva, «-られました», faz o papel de "fui".
 contact-embassy:
   from: 540488
@@ -282,7 +282,7 @@ contact-embassy:
   de: «Botschaft» é embaixada e também mensagem.
   fr: «Ambassade» é feminino, mas "ma" vira «mon» antes de vogal.
   it: «Contatti» aqui é um imperativo cortês. A mesma palavra é o substantivo "contatos" do seu celular.
-  pt: Nós "entramos em contato com" alguém, quatro palavras onde inglês, alemão, francês e italiano usam uma.
+  pt: Nós "entramos em contato com" alguém, quatro palavras onde inglês, alemão, francês e italiano usam aqui uma.
   ja: «大使館» é o salão do embaixador. Ponha o nome do seu país logo antes, como em "Burajiru taishikan".
 want-lawyer:
   from: 99f601
@@ -290,12 +290,12 @@ want-lawyer:
   keywords: advogada, defesa, preso, direitos, jurídico, defensor
   glosses: en/want = quero | de/will = quero | fr/veux = quero
   en: O direto «want» é o certo aqui, porque você reivindica um direito. Os americanos também dizem "attorney".
-  tr: Um substantivo sem marca antes do verbo é um advogado qualquer. "Avukatımı" pediria o seu.
-  es: Não ponha "a" antes de «un». "Quiero a un abogado" pode significar que você ama um.
+  tr: Um substantivo sem marca antes do verbo é um advogado qualquer. "Avukatımı" seria "meu advogado".
+  es: Não ponha "a" antes de «un». "Quiero a un abogado" pode significar "amo um advogado".
   de: «Will» significa "quero" e não é o futuro do inglês. É mais firme que o cortês "möchte" de sempre.
   fr: «Avocat» é advogado e também abacate. «Veux» exige, onde "voudrais" pediria.
   it: «Avvocato» tem dois v e nenhum d. Com um v e um d, "avocado" é o abacate.
-  pt: Só o nosso «advogado» guarda inteiro o "ad-" do latim, que as outras línguas latinas perderam. E aqui trocamos o "queria" cortês pelo presente.
+  pt: O nosso «advogado» guarda o "ad-" do latim, cujo d não aparece nas palavras do espanhol, do francês e do italiano. E aqui trocamos o "queria" cortês pelo presente.
   ja: Pede-se um advogado com as mesmas palavras com que se pede um café. O literal "hoshii", querer, é mais para coisas.
 battery-dead:
   from: 5ff515
@@ -303,7 +303,7 @@ battery-dead:
   keywords: celular, descarregou, carregador, carga, sem bateria
   glosses: my = minha | is = está | dead = morta | the = a | empty = vazia
   en: Uma bateria «dead», morta, pode só precisar de carga. Na Grã-Bretanha, muitas vezes ela está "flat".
-  tr: O que acaba é a sua «şarj-», a carga, palavra vinda do francês. A bateria em si é "batarya" ou "pil".
+  tr: O que acaba é a «şarj-», a carga, palavra vinda do francês. A bateria em si é "batarya" ou "pil".
   es: A bateria "se me acabou", então não é culpa de ninguém. «Batería» tem a mesma tônica da nossa, e também é o instrumento.
   de: A bateria recarregável do celular é «Akku». "Batterie" é a pilha descartável ou a do carro.
   fr: «À plat» também descreve o pneu murcho e a pessoa exausta. Do celular, diz-se muito "je n'ai plus de batterie".
@@ -314,11 +314,11 @@ cannot-swim:
   from: a61dfb
   labels: a | criança | saber | não | nadar
   keywords: afogando, afogamento, salva-vidas, piscina, água, praia
-  glosses: "that = aquela | en/can't = poder-não : poder + não | de/kann = pode | ja/泳げません = nadar-poder-não : nadar + poder + não"
+  glosses: "that = aquela | en/can't = poder-não : poder + não | de/kann = pode | ja/泳げません = nadar-poder-não : nadar + poder + não | es/El = o | de/Das = o | fr/L' = o | it/Il = o"
   en: '«Can''t» vale por "não sabe" e "não consegue": a habilidade nunca aprendida e o que é impossível agora.'
   tr: A criança não sabe natação. O «-me» de «yüzme» forma um substantivo, e a negação é «-mi-».
   es: Uma habilidade aprendida pede «sabe», como em português. Para uma menina, diga "la niña".
-  de: «Kind» é neutro, seja menino, seja menina. O alemão usa «kann», pode, para habilidades, nunca "weiß", sabe.
+  de: «Kind» é neutro, seja menino, seja menina. O alemão usa «kann», pode, para esta habilidade, e não "weiß", sabe.
   fr: «Sait» diz que a criança nunca aprendeu. "Ne peut pas" diria que algo a impede.
   it: Habilidades são coisas que se sabem, por isso o verbo é «sa». Para uma menina, diga "la bambina".
   pt: «Criança» é feminino até para um menino. E nadar é algo que se sabe, onde inglês, alemão e japonês dizem "pode".
@@ -327,14 +327,14 @@ block-card:
   from: deb953
   labels: eu | precisar | bloquear | meu | cartão
   keywords: cancelar, crédito, banco, roubado, fraude, clonado
-  glosses: de:must = devo | fr:must = devo | let = mandar | en/need = preciso
+  glosses: de:must = devo | fr:must = devo | let = mandar | en/need = preciso | it/la = a
   en: «Need» pede «to» antes de outro verbo. Os bancos americanos também dizem "freeze" ou "lock" para o bloqueio temporário.
   tr: Literalmente, "meu mandar fechá-lo é necessário". «-tır-» mostra que outro, o banco, é quem vai fazer.
   es: «Necesito» se liga direto ao verbo seguinte. O cartão é «tarjeta»; "cartón" é papelão.
-  de: «Lassen» mostra que você manda o banco fazer. «Sperren» também interdita uma rua.
+  de: «Lassen» mostra que quem fala manda o banco fazer. «Sperren» também interdita uma rua.
   fr: «Bloquer» é a palavra comum. O banco francês chama isso de "faire opposition".
   it: «Devo» vale por "devo" e "preciso". «Carta» também é papel, então você pode acrescentar "di credito".
-  pt: 'No Brasil, «preciso» perde o "de" antes de verbo. E só o nosso «cartão» é masculino: nas outras línguas latinas e em alemão, é feminino.'
+  pt: No Brasil, «preciso» costuma vir sem "de" antes de verbo. E «cartão» é masculino; em espanhol, francês, italiano e alemão, a palavra é feminina.
   ja: 'O japonês monta o "preciso" com duas negações: se você não parar o cartão, não dá.'
 saw-nothing:
   from: e4f1c7
@@ -347,7 +347,7 @@ saw-nothing:
   de: «Nichts» é a única negação necessária. Sem o s final, "nicht" é só "não".
   fr: «Rien» toma o lugar de "pas", por isso vem antes de «vu», ao contrário de um objeto comum.
   it: «Non» é obrigatório mesmo com «niente» no fim. "Nulla" é outra palavra igualmente boa para "nada".
-  pt: 'Negamos duas vezes, e até três: "não vi nada, não". Inglês e alemão só admitem uma negação.'
+  pt: 'Negamos duas vezes, e até três: "não vi nada, não". Inglês e alemão negam aqui uma vez só.'
   ja: A testemunha usa a forma de estado, «-ていません», em vez do passado. «何» é "o que", e «-も» com negação faz dele "nada".
 we-are-safe:
   from: bf2d14
@@ -356,11 +356,11 @@ we-are-safe:
   glosses: are = estamos | is = está | one = a-gente | es:at = a
   en: «All» pertence a "we", mas vem depois do verbo, como o nosso "todos". «Safe» descreve quem está a salvo e o que é inofensivo.
   tr: 'O turco diz "nós" duas vezes: em «-imiz», no "todos", e de novo em «-yiz», no "em segurança".'
-  es: «A salvo» nunca muda de terminação, como o nosso. "Estamos seguros" muitas vezes significa "temos certeza".
+  es: «A salvo» é invariável, como o nosso. "Estamos seguros" muitas vezes significa "temos certeza".
   de: As pessoas estão "em segurança". O simples adjetivo, em "wir sind sicher", também pode ser "temos certeza".
   fr: «On» leva o verbo no singular, mas o plural «tous», cujo s final se pronuncia aqui.
   it: «Al sicuro» é a salvo. Sem «al», "siamo sicuri" significa que temos certeza.
-  pt: Estamos em «segurança», como alemão, francês e turco. Essa nossa palavra única o inglês divide em "safety" e "security".
+  pt: 'Estamos em «segurança», como alemão, francês e turco. Para essa nossa palavra, o inglês tem duas: "safety" e "security".'
   ja: «無事» se escreve "sem" e "incidente". É a palavra para sair ileso de um perigo.
 was-earthquake:
   from: 748aab
@@ -373,7 +373,7 @@ was-earthquake:
   de: O composto junta "terra" e "tremor". «War» significa "foi", e em alemão "was" é "o que".
   fr: 'O francês diz por extenso: um tremor de terra. O noticiário usa o mais curto "séisme".'
   it: «Terremoto» é "terra" mais "movimento", como o nosso. Um abalo isolado é "scossa".
-  pt: Com «foi», vemos o fato como encerrado, como o espanhol. Francês e italiano perguntam com "era".
+  pt: Com «foi», vemos o fato como encerrado, como o espanhol. Francês e italiano perguntam aqui com "era".
   ja: O japonês aponta no tempo, e não no espaço. «今の» é "o de agora há pouco".
 stay-with-me:
   from: 91f379
@@ -381,13 +381,13 @@ stay-with-me:
   keywords: não vá, não me deixe, medo, companhia, fique
   glosses: me = mim | by = junto-a | be = esteja | stay-yourself = fica-te | tr/kal = fica | en/Stay = fica | de/Bleib = fica | fr/Reste = fica | it/Resta = fica
   en: Dito a alguém muito ferido, também significa "não perca a consciência".
-  tr: Você pede que a pessoa fique ao seu lado. O "meu" está no meio de «yanımda», entre "lado" e "em".
-  es: '"Con" e "mí" nunca ficam lado a lado. Fundem-se em «conmigo», como o nosso "comigo".'
+  tr: O turco diz "fique ao meu lado". O "meu" está no meio de «yanımda», entre "lado" e "em".
+  es: '"Con" e "mí" se fundem em «conmigo», como o nosso "comigo".'
   de: «Bei» é estar perto de alguém. "Mit" é fazer algo junto.
-  fr: «Reste» significa "fica". Depois de preposição, "me" é sempre «moi».
-  it: Depois de preposição, "mi" vira o tônico «me», sem se fundir com ela. "Rimani con me" significa o mesmo.
-  pt: «Comigo» funde preposição e pronome, o que só o espanhol também faz. Mas "fica" dispensa o pronome reflexivo dele.
-  ja: Você pede que a pessoa esteja ao seu lado. Este «そば» não tem relação com o macarrão.
+  fr: «Reste» significa "fica". Depois de preposição, usa-se «moi», e não "me".
+  it: Depois de preposição, "mi" vira o tônico «me», sem que os dois se fundam. "Rimani con me" significa o mesmo.
+  pt: «Comigo» funde preposição e pronome, como o espanhol "conmigo". Mas "fica" dispensa o pronome reflexivo que o verbo espanhol leva aqui.
+  ja: Literalmente, "esteja ao lado", de quem fala. Este «そば» não tem relação com o macarrão.
 report-theft:
   from: 375049
   labels: eu | querer | denunciar | um | furto
@@ -409,8 +409,8 @@ call-police:
   en: «Police» aqui leva «the» e é a corporação inteira. Um policial é "a police officer".
   tr: «Arayın» significa telefonar e procurar. A terminação «-i» marca um objeto definido, no lugar do artigo.
   es: '«A» aqui não é o artigo: marca quem é chamado, pois a polícia são pessoas. A uma multidão, diga "llamen".'
-  de: «Rufen» pede que a polícia venha. Com "an" no fim, seria só telefonar para ela.
-  fr: «Appelez» se liga direto ao objeto, sem "à". O outro verbo para ligar, "téléphoner", precisa dele.
+  de: «Rufen» pede que a polícia venha. Com "an" no fim, seria só telefonar para a polícia.
+  fr: «Appelez» se liga direto ao objeto, sem "à". O outro verbo para ligar, "téléphoner", pede essa preposição.
   it: «Chiami» é o imperativo cortês, embora pareça o informal "tu chamas". Os italianos também podem chamar "i carabinieri", uma segunda força.
   pt: O nosso «a» antes de «polícia» é só o artigo. O espanhol põe ali uma preposição a mais, por se tratar de pessoas.
   ja: «呼んで» pede que alguém venha e segue o objeto. Também se cita o número, "hyakutōban", que é 110.
@@ -425,7 +425,7 @@ watch-out:
   de: O verbo "aufpassen", prestar atenção, se divide no imperativo. O substantivo "Vorsicht", cuidado, pode ser gritado a qualquer um.
   fr: «Attention» sozinho avisa de perigo, como o nosso "cuidado". Por ser substantivo, serve para amigos e desconhecidos.
   it: «Attento» é adjetivo, então uma mulher ouve "attenta", e um grupo, "attenti". O substantivo "attenzione" serve para todos.
-  pt: «Cuidado» é substantivo e não muda com quem ouve. O italiano usa um adjetivo, que muda, e inglês e alemão, um verbo.
+  pt: «Cuidado» é substantivo e não muda com quem ouve. Aqui o italiano usa um adjetivo, que muda, e inglês e alemão, um verbo.
   ja: O japonês grita o adjetivo "perigoso", em vez de uma ordem. "Ki o tsukete", tome cuidado, é conselho dado de antemão.
 think-needs-help:
   from: 0dd865
@@ -433,10 +433,10 @@ think-needs-help:
   keywords: socorro, passando mal, apuros, primeiros socorros, auxílio
   glosses: 'it:has = tenha | I-think = creio | tr/ihtiyacı = necessidade-dele : necessidade + dele | fr/besoin = necessidade | it/bisogno = necessidade | en/think = acho | de/glaube = acho | fr/crois = acho | ja/思います = acho'
   en: «That» só liga as duas orações e muitas vezes cai na fala. A ordem depois dele não muda.
-  tr: «Sanırım» abre uma frase comum, sem conectivo. O resto diz que existe a necessidade de ajuda dele, ou dela.
+  tr: «Sanırım» abre uma frase comum, sem conectivo. O resto diz "existe a necessidade de ajuda", com um possessivo que vale para "ele" ou "ela".
   es: «Que» não cai, como em português. A opinião costuma usar «creo», "creio", e «necesita» serve também para uma mulher.
-  de: '«Dass» manda «braucht» para o fim. A fala muitas vezes o omite e mantém a ordem normal: "ich glaube, er braucht Hilfe".'
+  de: '«Dass» manda «braucht» para o fim. A fala muitas vezes omite «dass» e mantém a ordem normal: "ich glaube, er braucht Hilfe".'
   fr: '"Que" não pode ser omitido e se reduz a «qu''» antes de vogal. Precisar é "ter necessidade de".'
-  it: A opinião depois de «credo che» pede o subjuntivo, por isso "ha" vira «abbia». A frase serve também para uma mulher.
-  pt: Opinamos com «acho que», do verbo de encontrar, onde outros "creem". Depois de «que» vem o indicativo, e não o subjuntivo do italiano.
+  it: A opinião depois de «credo che» costuma ir no subjuntivo, por isso "ha" vira «abbia». A frase serve também para uma mulher.
+  pt: Opinamos com «acho que», do verbo de encontrar, onde espanhol, alemão, francês e italiano "creem". Depois de «que» vem o indicativo, e não o subjuntivo do italiano.
   ja: O pensamento vem primeiro, «と» o fecha, e "acho" vai para o fim. Só esse último verbo é cortês, por isso a oração mantém o simples «だ».

@@ -8,8 +8,8 @@ how-are-you:
   es: 'O sinal invertido abre só a parte que pergunta. Para um amigo, acrescente um s: "¿cómo estás?".'
   de: O alemão pergunta como "isso vai para você". É uma pergunta de verdade, então prepare-se para uma resposta de verdade.
   fr: O francês pergunta como você vai, como nós. Espera-se um «bonjour» antes de qualquer coisa, até em uma loja.
-  it: A saúde pede "stare", e não "essere". «Salve» é um olá seguro para quem você não cumprimentaria com "ciao".
-  pt: Mantemos «você» antes do verbo na pergunta. O inglês e o francês formal invertem, e espanhol e italiano omitem o pronome.
+  it: Esta pergunta pede "stare", e não "essere". «Salve» é um olá seguro para quem você não cumprimentaria com "ciao".
+  pt: Mantemos «você» antes do verbo na pergunta. O inglês e o francês formal põem o verbo antes do sujeito, e espanhol e italiano omitem o pronome.
   ja: 'É uma pergunta de sim ou não: "você está bem?". Serve para quem você não vê há algum tempo, e não para todo dia.'
 thanks:
   from: e778ee
@@ -17,24 +17,24 @@ thanks:
   keywords: obrigada, valeu, agradecer, grato, agradecimento
   en: Um substantivo no plural, "agradecimentos", um pouco mais informal que "thank you". Não muda com o gênero.
   tr: 'Um substantivo com a terminação de plural «-ler»: "agradecimentos".'
-  es: Sempre no plural, "graças", e igual para homens e mulheres.
+  es: Como agradecimento, vai no plural, "graças", e igual para homens e mulheres.
   de: Forma curta de "ich danke", eu agradeço. Em resposta a uma oferta, pode significar "não, obrigado".
   fr: É parente da nossa "mercê". Em resposta a uma oferta, pode significar "não, obrigado".
   it: É o plural de "grazia", graça. Pronuncie bem o e final.
-  pt: 'Só o nosso agradecimento descreve quem fala e muda de gênero: «obrigado» ou "obrigada".'
+  pt: 'Destes oito agradecimentos, só o nosso descreve quem fala e muda de gênero: «obrigado» ou "obrigada".'
   ja: Vem de uma palavra antiga para "raro", e não do nosso "obrigado". Acrescente "gozaimasu" para desconhecidos e superiores.
 glad-to-meet:
   from: 6c2455
   labels: prazer | conhecer | você
   keywords: muito prazer, encantado, apresentação, satisfação, conhecê-lo
   glosses: en/Nice = bom
-  en: «Meet» é só para a primeira vez. Ao reencontrar a pessoa, diga "nice to see you".
-  tr: Uma palavra longa diz "que nos conhecemos", e você "ficou" contente com isso. Muitas vezes se diz só «memnun oldum».
+  en: Neste cumprimento, «meet» é para a primeira vez. Ao reencontrar a pessoa, diga "nice to see you".
+  tr: Uma palavra longa diz "que nos conhecemos", e o resto, "fiquei contente". Muitas vezes se diz só «memnun oldum».
   es: Uma mulher diz "encantada". «-lo» é o tratamento cortês para um homem; a uma mulher se diz "conocerla".
   de: Conhecer alguém é "aprender a conhecer". O «-zu-» do infinitivo fica no meio do verbo.
   fr: «Vous» vem antes do infinitivo. Uma mulher escreve "ravie", e a versão de uma palavra é "enchanté".
   it: «-la» é o tratamento cortês, para homens e mulheres. Como o nosso "prazer", «piacere» se diz muito sozinho, com um aperto de mão.
-  pt: Abrimos com um substantivo, «prazer», como o italiano. Espanhol e francês usam um adjetivo, que muda com o gênero de quem fala.
+  pt: Abrimos com um substantivo, «prazer», como o italiano. Espanhol e francês usam aqui um adjetivo, que muda com o gênero de quem fala.
   ja: O motivo vem primeiro, e o sentimento, depois. Um primeiro encontro costuma começar com "hajimemashite".
 good-morning:
   from: 1d9f47
@@ -47,40 +47,40 @@ good-morning:
   de: «Zusammen», "juntos", cumprimenta um grupo inteiro de uma vez. «Guten» é forma de objeto, resto de "eu lhes desejo".
   fr: A França não tem cumprimento só para a manhã, então «bonjour» vale até o anoitecer. Pronuncie aqui o s de «tous».
   it: «Buongiorno» é "bom dia" em uma palavra e serve até a tarde. Um grupo só de mulheres é "tutte".
-  pt: O nosso «bom dia» fala do dia, mas acaba ao meio-dia. O do francês dura até a noite, e inglês e alemão dizem "boa manhã".
+  pt: O nosso «bom dia» fala do dia, mas acaba ao meio-dia. O "bonjour" francês dura até a noite, e inglês e alemão dizem "boa manhã".
   ja: «おはよう» vem da palavra para "cedo" e não deseja nada. Tire «ございます» com a família e os amigos.
 good-evening:
   from: 76b88d
   labels: boa | noite
   keywords: olá, cumprimento, saudação, chegada, anoitecer
   glosses: this = esta | tr/İyi = boas | es/Buenas = boas
-  en: É o "boa noite" de quem chega, um tanto formal. "Good night" é só para ir embora ou ir dormir.
+  en: É o "boa noite" de quem chega, um tanto formal. "Good night" é para ir embora ou ir dormir.
   tr: Os votos em turco costumam vir no plural, marcado por «-lar». Este serve para chegar e para sair.
   es: Depois que escurece, «buenas noches» serve para chegar e para sair, no plural. Enquanto há luz, diga "buenas tardes".
   de: Usa-se a partir das seis, mais ou menos. Na fala rápida, reduz-se a "'n Abend".
   fr: «Bonsoir» é sobretudo para chegar. Ao sair, deseje "bonne soirée", um bom resto de noite.
   it: «Buona-» é feminino para concordar com «-sera». Em muitas regiões já se usa no começo da tarde.
-  pt: A mesma «noite» serve para saudar o garçom e pôr a criança na cama. Inglês, alemão, francês e italiano têm duas palavras.
+  pt: A mesma «noite» serve para saudar o garçom e pôr a criança na cama. Inglês, alemão, francês e italiano distinguem o começo da noite da hora de dormir.
   ja: É uma frase inacabada, "quanto a esta noite". O último sinal é a antiga partícula de tema, por isso se lê "wa".
 good-night:
   from: 94c216
   labels: boa noite | dormir | bem
   keywords: cama, bons sonhos, descanse, hora de dormir, deitar
   glosses: good = boa | tr:good = boas | es:good = boas | sleeps = sonos | en/sleep = durma | de/schlaf = durma | fr/dors = durma | it/dormi = durma | ja/寝て = durma | tr/iyi = bons
-  en: O substantivo leva «good», e o verbo, «well». «Good night» nunca serve para chegar.
+  en: O substantivo leva «good», e o verbo, «well». «Good night» é despedida, e não cumprimento de quem chega.
   tr: Os dois votos têm o mesmo molde, «iyi» mais um substantivo no plural. O segundo é, literalmente, "bons sonos".
   es: «Que» e o subjuntivo fazem um voto, com "espero" subentendido. "Que descanses" é igualmente comum.
   de: Uma só palavra é "bom" e "bem". Leva terminação antes do substantivo, «gute», e nenhuma depois do verbo.
-  fr: «Bonne nuit» é reservado a quem vai dormir. Ao contrário de "bonjour", escreve-se separado.
+  fr: «Bonne nuit» se diz sobretudo a quem vai dormir. Ao contrário de "bonjour", escreve-se separado.
   it: Família e amigos costumam cortar «buonanotte» para "notte". Podem acrescentar "sogni d'oro", sonhos de ouro.
-  pt: O nosso «boa noite» também serve para chegar, então é «durma bem» que mostra a hora de deitar. Em inglês, alemão e francês, não há dúvida.
+  pt: O nosso «boa noite» também serve para chegar, então é «durma bem» que mostra a hora de deitar. Em inglês, alemão e francês, a expressão usada aqui já é de despedida.
   ja: «おやすみ» manda descansar e não fala da noite. «ゆっくり», "devagar", aqui quer dizer longamente e em paz.
 goodbye:
   from: d84412
   labels: até logo
   keywords: tchau, adeus, despedida, até mais, até breve
   glosses: stay = fique
-  en: '«Goodbye» é um "God be with you", Deus esteja com você, gasto pelo uso. No dia a dia, gasta-se ainda mais: "bye".'
+  en: '«Goodbye» é um "God be with you", Deus esteja com você, encurtado pelo uso. No dia a dia, encurta-se ainda mais: "bye".'
   tr: Quem sai diz isto, "fique bem". Quem fica responde "güle güle".
   es: Vem de "a Dios", como o nosso "adeus", mas soa menos definitivo. Para uma despedida mais leve, diz-se "hasta luego" ou "chao".
   de: 'Como um brinde, celebra o próximo encontro: "ao rever". No telefone vira "auf Wiederhören", até nos ouvirmos de novo.'
@@ -95,11 +95,11 @@ see-you-tomorrow:
   glosses: en/See = vejo
   en: Parece uma ordem, mas é "I'll see you tomorrow", vejo você amanhã, sem o começo.
   tr: O «-üş-» depois de «gör-», ver, significa "um ao outro". «Görüşürüz» sozinho é uma despedida do dia a dia.
-  es: Ponha qualquer momento depois de «hasta» e você tem uma despedida. Com artigo, "la mañana" é a manhã.
+  es: «Hasta» mais o momento do reencontro forma uma despedida. Com artigo, "la mañana" é a manhã.
   de: Com m minúsculo, «morgen» é amanhã; com maiúsculo, é a manhã. Não é preciso verbo.
   fr: «À» marca o próximo encontro, como o nosso "até", também em "à lundi" e "à bientôt".
   it: Bastam «a» e um momento. A versão com verbo é "ci vediamo domani", a gente se vê amanhã.
-  pt: Basta «até», sem o verbo "ver" do inglês e do turco. «Amanhã» contém "manhã"; espanhol e alemão usam a mesma palavra para os dois.
+  pt: Basta «até», sem o verbo "ver" do inglês e do turco. «Amanhã» contém "manhã"; espanhol e alemão usam a mesma palavra para "amanhã" e "manhã".
   ja: O japonês diz "de novo amanhã" e deixa o encontro implícito. Sem dia marcado, diga "mata ne".
 youre-welcome:
   from: 88fd19
@@ -112,7 +112,7 @@ youre-welcome:
   de: O favor "aconteceu com gosto". Um simples "bitte", a palavra para "por favor", também responde a um agradecimento.
   fr: Esta expressão fixa, "eu lhe rogo", é a resposta cortês a um agradecimento. "De rien", de nada, é mais familiar.
   it: «Prego» é, literalmente, "eu rogo". Também significa "pois não", "pode passar" e "em que posso ajudar?".
-  pt: Com «de nada», reduzimos o favor a zero, como o espanhol. Francês, italiano e turco respondem com um "eu rogo".
+  pt: Com «de nada», reduzimos o favor a zero, como o espanhol. Francês, italiano e turco respondem aqui com um "eu rogo".
   ja: A ideia é um humilde "o que fiz para merecer agradecimento?". Muita gente diz só "ie ie", não, não.
 excuse-me:
   from: 596881
@@ -124,8 +124,8 @@ excuse-me:
   es: Serve para chamar a atenção de alguém, além de pedir desculpa. Para passar, diga "con permiso", o nosso "com licença".
   de: O imperativo cortês mantém «Sie». Com "mich", você estaria pedindo licença para se retirar.
   fr: A terminação «-ez» dá a cortesia; a um amigo se diz "excuse-moi". Emende um "bonjour" antes de perguntar qualquer coisa.
-  it: 'No imperativo cortês, «mi» vem primeiro. Para um amigo, vai para o fim: "scusami".'
-  pt: Só nós pedimos «licença», permissão, em vez de perdão. Quase todas as outras línguas usam aqui o verbo desculpar.
+  it: 'No imperativo cortês, «mi» vem primeiro. Para um amigo, o pronome vai para o fim: "scusami".'
+  pt: Destas oito frases, só a nossa pede «licença», permissão. Inglês, espanhol, alemão, francês, italiano e turco usam um verbo de desculpar ou perdoar.
   ja: Uma só palavra chama o garçom, pede desculpa e agradece pelo incômodo. Na forma, é um verbo negativo.
 fine-and-you:
   from: d6ee29
@@ -134,11 +134,11 @@ fine-and-you:
   glosses: go = vou | de/es = suj.-vazio
   en: «And you» devolve a pergunta inteira. Muitos americanos dizem "I'm good" em vez de «fine».
   tr: «Ya» devolve a pergunta ao outro. O "e" comum, que é "ve", não serviria aqui.
-  es: Use «bien», pois "estoy bueno" pode significar que você é um gato. A Argentina devolve com "¿y vos?".
-  de: Vai bem "para mim", por isso a pergunta de volta é «dir», e não "du". "Ich bin gut" diria que você é bom em algo.
+  es: Use «bien», pois "estoy bueno" pode significar "sou atraente". A Argentina devolve com "¿y vos?".
+  de: Vai bem "para mim", por isso a pergunta de volta é «dir», e não "du". "Ich bin gut" seria "sou bom" em algo.
   fr: Como em "vou bem", o francês usa o verbo ir. "Tu" não fica sem verbo, por isso a pergunta usa «toi».
   it: O estado pede «sto», de "stare". Sem acento, «e» é a conjunção, e não o verbo, como em português.
-  pt: «Você» fica igual mesmo sem verbo, onde francês e alemão trocam a forma do pronome. E «estou» dispensa o "eu".
+  pt: «Você» fica igual mesmo sem verbo, onde francês e alemão usam aqui uma forma diferente da de sujeito. E «estou» dispensa o "eu".
   ja: «そっち», "o seu lado", evita um "você" direto demais. Deixar a frase no ar com «は» devolve a pergunta.
 sorry-late:
   from: 5b39f2
@@ -147,24 +147,24 @@ sorry-late:
   glosses: for = por | too = demais | es/tarde = tarde | de/spät = tarde
   en: É "I'm sorry that I'm late" sem o primeiro "I'm" e sem o "that". «Late» serve para "tarde" e "atrasado".
   tr: A desculpa significa "não olhe para a falha". Atrasar-se é um verbo só, aqui no passado.
-  es: Em espanhol se chega tarde, em vez de estar atrasado. «Por» introduz aquilo de que você se desculpa.
+  es: Aqui o espanhol diz "chegar tarde", em vez de "estar atrasado". «Por» introduz o motivo do pedido de desculpa.
   de: Perder a hora combinada é «zu spät», "tarde demais", mesmo que por dois minutos.
   fr: A pessoa está «en retard», e "tard" é a hora avançada. Um homem escreve "désolé", que soa igual.
-  it: Você está "em atraso", assim como um trem. Para se desculpar com um grupo, troque «scusi» por "scusate".
+  it: O italiano diz "estou em atraso", expressão que serve também para um trem. Para se desculpar com um grupo, troque «scusi» por "scusate".
   pt: Temos um adjetivo, «atrasada», que revela o gênero de quem fala. Francês e italiano estão "em atraso", e o espanhol "chega tarde".
   ja: O motivo vem primeiro, ligado por «-て», e a desculpa, por último. Qualquer outra falha cabe no mesmo lugar.
 welcome-home:
   from: 705781
-  labels: bem-vindo | a | nossa | casa
+  labels: bem-vindo | a (preposição) | nossa | casa
   keywords: boas-vindas, visita, hóspede, anfitrião, entre, bem-vinda
   glosses: our = nossa | us = nós
   en: Assim se recebe uma visita. Sem «to our», "welcome home" recebe quem mora ali.
   tr: «Evimize» é "à nossa casa" na ordem inversa. A visita tem uma resposta fixa, "hoş bulduk", achamos agradável.
   es: «Bienvenido» concorda com a visita e se escreve sem hífen. Diga "bienvenida" a uma mulher e "bienvenidos" a um grupo.
-  de: A visita é bem-vinda "em" um lugar, e não "a" ele. «Bei uns zu Hause» é "conosco em casa".
+  de: A visita é bem-vinda "em" um lugar, e não "a" um lugar. «Bei uns zu Hause» é "conosco em casa".
   fr: «Chez» sozinho já significa "na casa de". «Bienvenue» mantém o e final, seja quem for a visita.
   it: Em «a casa nostra», o possessivo vem por último e não leva artigo. A uma mulher se diz "benvenuta".
-  pt: «À» esconde um artigo que o espanhol não usa aqui. E «bem-vindo» muda com o gênero da visita, ao contrário do inglês, do alemão e do francês.
+  pt: «À» esconde um artigo que o espanhol não usa aqui. E «bem-vindo» muda com o gênero da visita, ao contrário das formas usadas aqui em inglês, alemão e francês.
   ja: «我が» é um "nosso" antigo que sobrevive em expressões fixas. Como partícula, «へ» se lê "e", e não "he".
 nice-day:
   from: 0fc942
@@ -178,7 +178,7 @@ nice-day:
   fr: «Journée» é o dia como tempo vivido. Isso faz da frase uma despedida, enquanto "bonjour" é para chegar.
   it: «Giornata» é o dia inteiro que vem pela frente. Diga isto ao sair, e "buongiorno" ao chegar.
   pt: «Tenha um» transforma o nosso «bom dia» em despedida. Francês e italiano conseguem isso trocando a palavra para "dia".
-  ja: Você pede que a pessoa "passe" um bom dia. É linguagem de hotéis e locutores, e pode ser cortada depois de «を».
+  ja: Você pede que a pessoa "passe" um bom dia. É linguagem de hotéis e locutores, e a frase pode ser cortada depois de «を».
 long-time:
   from: ab8948
   labels: muito | tempo | não | ver
@@ -190,36 +190,36 @@ long-time:
   de: É o que sobra de "wir haben uns lange nicht gesehen". «Lange» sozinho significa "por muito tempo".
   fr: «Ça fait» mede o tempo passado, como o nosso "faz". O resto, "qu'on ne s'est pas vus", pode ficar implícito.
   it: O verbo fica no presente, como é usual com «da» para algo que dura até agora. «Ci» significa "um ao outro".
-  pt: «Quanto tempo» já é o cumprimento inteiro. Inglês, espanhol, alemão, italiano e turco ainda dizem que vocês não se viram.
+  pt: «Quanto tempo» já é o cumprimento inteiro. Inglês, espanhol, alemão, italiano e turco acrescentam aqui a ideia de não se ver.
   ja: Uma palavra significa "pela primeira vez em muito tempo". A forma cortês é "ohisashiburi desu".
 happy-birthday:
   from: 2ada25
   labels: feliz | aniversário
   keywords: parabéns, festa, felicidades, comemorar, anos, cartão
-  en: «Birthday» é "dia do nascimento"; "anniversary" é para outras datas. Em inglês não se diz "congratulations" no aniversário.
+  en: «Birthday» é "dia do nascimento"; "anniversary" é para outras datas. Em inglês não é costume dizer "congratulations" no aniversário.
   tr: «Kutlu olsun», que seja abençoado, vem depois da ocasião. A canção de parabéns diz "iyi ki doğdun", que bom que você nasceu.
   es: «Cumpleaños» é o dia de completar anos e termina em s até no singular. Amigos o cortam para "cumple".
-  de: Deseja-se "tudo de bom" para o dia. Nunca diga antes da data, pois se acredita que dá azar.
-  fr: «Anniversaire» sozinho é o de nascimento, como em português. O x de «joyeux» se liga a ele com som de z.
+  de: Deseja-se "tudo de bom" para o dia. Evite dizer antes da data, pois se acredita que dá azar.
+  fr: «Anniversaire» sozinho é o de nascimento, como em português. O x de «joyeux» se liga à palavra seguinte com som de z.
   it: «Compleanno» é o completar de um ano. Igualmente comum é "tanti auguri", muitas felicidades.
-  pt: O nosso «aniversário» é antes de tudo o de nascimento, como em francês. Inglês, espanhol e italiano guardam essa palavra para outras datas.
+  pt: O nosso «aniversário» é antes de tudo o de nascimento, como em francês. Inglês, espanhol e italiano costumam guardar essa palavra para outras datas.
   ja: Diga a ocasião e depois dê os parabéns. O mesmo «おめでとう» serve para casamentos e aprovações.
 thanks-for-help:
   from: 5bf570
   labels: obrigado | por | sua | ajuda
   keywords: obrigado, agradeço, grato, valeu, auxílio, favor
-  glosses: your = sua | the = a | thank = agradeço | tr/teşekkür = agradecimento
+  glosses: your = sua | thank = agradeço | tr/teşekkür = agradecimento | it/il = o
   en: «Thank you» perdeu o "eu" e funciona como um bloco só. «For» dá o motivo.
   tr: «İçin» significa "por", mas vem depois do substantivo, então a frase vai da ajuda ao agradecimento.
   es: O motivo do agradecimento leva «por», como em português, mas sem fusão nem artigo. «Su» é o "sua" cortês.
-  de: A maiúscula de «Ihre» importa. Com i minúsculo, você agradeceria a ajuda dela ou deles.
+  de: 'A maiúscula de «Ihre» importa. Com i minúsculo, você agradeceria a ajuda de terceiros: "dela" ou "deles".'
   fr: Antes de substantivo, «merci» leva «pour» ou o um pouco mais formal "de". Antes de verbo, use "de".
   it: «Suo» é, na verdade, "dele" ou "dela", usado como tratamento cortês, tal como o nosso "seu". A maiúscula é um sinal opcional de respeito.
-  pt: «Pela» funde "por" e o artigo, que o italiano deixa separados. E só o nosso «obrigada» revela que quem fala é mulher.
+  pt: «Pela» funde "por" e o artigo, que o italiano deixa separados. E, destas oito frases, só a nossa, com «obrigada», revela que quem fala é mulher.
   ja: O favor é citado logo antes do agradecimento, sem ligação. «お手伝い» é ajuda em uma tarefa, como carregar ou arrumar.
 greet-mother:
   from: 5be1b6
-  labels: dizer | oi | a | sua | mãe
+  labels: dizer | oi | a (preposição) | sua | mãe
   keywords: lembranças, abraço, beijo, cumprimentos, mamãe, recomendações
   glosses: your = sua | pass = passe | tr/söyle = diga | en/Say = diga | it/Salutami = saúde-por-mim | ja/伝えて = transmita
   en: Em inglês se "diz" o oi, em vez de mandá-lo. Acrescente "for me" para deixar claro que é da sua parte.
@@ -228,7 +228,7 @@ greet-mother:
   de: Um verbo só diz "mandar um oi", com a mãe como objeto direto. Muitas vezes se acrescenta "von mir", da minha parte.
   fr: «Bonjour» vira substantivo, uma coisa que o outro passa adiante por você.
   it: «-mi» aqui significa "por mim", e não "me cumprimente". Um parente no singular leva «tua» sem artigo.
-  pt: Nós mandamos «um oi» como quem manda um pacote, e o francês o "passa". Alemão e italiano têm um verbo só para isso.
+  pt: Nós mandamos «um oi» como quem manda um pacote, e o francês o "passa". Alemão e italiano usam aqui um verbo só para isso.
   ja: O respeitoso «お母さん» se entende como a mãe de quem ouve. Também dá para parar depois de «よろしく».
 must-go:
   from: 8f161a
@@ -239,9 +239,9 @@ must-go:
   tr: O turco diz "meu ir é necessário". Aqui «-me-» forma um substantivo, embora seja igual à negação.
   es: «Tengo que» é "tenho que". O «-me» de «irme» transforma "ir" em "ir embora".
   de: «Gehen» espera até o fim. Amigos dizem muito "ich muss los", sem verbo de movimento nenhum.
-  fr: «Aller» precisa de um destino, então «y» ocupa o lugar mesmo quando você não pensa em nenhum.
+  fr: Neste sentido, «aller» pede um destino, então «y» ocupa o lugar mesmo que não haja nenhum em mente.
   it: «Ora» é "agora" e também "hora". Na pressa, os italianos dizem "devo scappare", tenho que fugir.
-  pt: «Tenho que» tira a obrigação do verbo ter, como inglês e espanhol. E «ir» fica sozinho, sem o complemento que espanhol e francês pedem.
+  pt: «Tenho que» tira a obrigação do verbo ter, como inglês e espanhol. E «ir» fica sozinho, sem o pronome que espanhol e francês acrescentam aqui.
   ja: «-なきゃ» significa, na verdade, "se eu não". O resto, "não dá", é omitido na fala informal.
 take-care:
   from: edbb61
@@ -267,7 +267,7 @@ may-come-in:
   de: «Herein-» é "para dentro", visto por quem já está lá. Dito sozinho, responde a uma batida na porta.
   fr: A voz subindo faz a pergunta, e já é educado o bastante. "Puis-je entrer" é mais formal.
   it: «Entrare» é igual ao nosso verbo. Ao entrar em uma casa, os italianos também dizem "permesso?", mesmo quando convidados.
-  pt: «Entrar» já traz a direção, que inglês e alemão dizem com "vir" e uma partícula. E respondemos com o verbo, "pode", em vez de "sim".
+  pt: «Entrar» já traz a direção, que inglês e alemão dizem aqui com "vir" e uma partícula. E respondemos com o verbo, "pode", em vez de "sim".
   ja: Pede-se permissão com "é bom mesmo se eu entrar?". Ao entrar, diga "shitsurei shimasu".
 have-seat:
   from: 6c645a
@@ -277,17 +277,17 @@ have-seat:
   en: Oferecer «a seat», um assento, soa como convite; "sit down" pode soar como ordem.
   tr: «Buyurun» é o "por favor" de quem oferece, e "lütfen", o de quem pede. «-un» deixa cada imperativo cortês.
   es: Você "toma assento", sem artigo. É um pouco mais formal que "siéntese".
-  de: «Platz» com «nehmen» é o jeito cortês de dizer "sente-se". Dito sozinho, manda o cachorro deitar.
+  de: «Platz» com «nehmen» é o jeito cortês de dizer "sente-se". «Platz» sozinho manda o cachorro deitar.
   fr: Como em português, o verbo é reflexivo. «Je vous en prie» é o "por favor" do anfitrião que oferece algo.
   it: Você convida a visita a se acomodar. À porta, «si accomodi» significa "entre".
-  pt: Usamos o próprio verbo sentar, com «-se», como o francês. Inglês, espanhol e alemão preferem oferecer um assento.
+  pt: Usamos o próprio verbo sentar, com «-se», como o francês. Inglês, espanhol e alemão oferecem aqui um assento.
   ja: «どうぞ» oferece, e «ください» pede. «おかけ» é um "sentar" respeitoso, usado para cadeiras, e não para o chão.
 good-trip:
   from: 385900
   labels: boa | viagem
   keywords: bom voo, férias, despedida, vá com cuidado, viajar
   glosses: have = tenha | a = uma
-  en: O inglês precisa de «have a», tenha uma, para fazer o voto. "Good trip?" sozinho perguntaria como foi.
+  en: O inglês abre este voto com «have a», tenha uma. "Good trip?" sozinho perguntaria como foi.
   tr: O substantivo cresce de «yol-» (estrada) para «yolcu-» (viajante) e «yolculuk-» (viagem), e ainda ganha plural.
   es: «Viaje» é masculino, como quase todos os nomes em «-aje», ao contrário dos nossos em "-agem". Por isso "bueno" se encurta para «buen».
   de: «Reise» é qualquer viagem mais longa. A quem sai dirigindo, diga "gute Fahrt".
@@ -302,8 +302,8 @@ get-well:
   glosses: 'get = fique | es/Mejórate = melhore-se : ficar + melhor | pt/Melhore = Melhore : ficar + melhor | de/Werd = fique | ja/なって = fique | tr/iyileş = bom-fique'
   en: Aqui «get» significa "ficar", e «well» é um adjetivo, "saudável".
   tr: «-leş» transforma "bom" em "ficar bom". A frase fixa para qualquer doente é "geçmiş olsun", que seja passado.
-  es: 'O verbo vem de "mejor" e leva pronome, ao contrário do nosso. Também se ouve como voto: "que te mejores".'
-  de: O alemão acrescenta «wieder», de novo, pois você já foi saudável. O voto curto padrão é "gute Besserung", melhoras.
+  es: 'O verbo vem de "mejor" e aqui leva pronome, ao contrário do nosso. Também se ouve como voto: "que te mejores".'
+  de: O alemão acrescenta «wieder», de novo, pois se trata de recuperar a saúde. O voto curto padrão é "gute Besserung", melhoras.
   fr: Um verbo só significa "sarar", e o francês pede que seja depressa. Os cartões dizem "bon rétablissement".
   it: «Guarisci» é o imperativo de "guarire", sarar. «Presto» significa "logo" e "cedo".
   pt: «Melhore» junta "ficar" e "melhor" em um verbo, como o espanhol, mas sem pronome. Inglês e alemão dizem as duas ideias separadas.
@@ -314,7 +314,7 @@ new-year:
   keywords: réveillon, virada, janeiro, boas festas, meia-noite
   en: O adjetivo vem antes do ano. O dia é "New Year's", mas o cumprimento não tem s.
   tr: É uma frase completa, "que o seu novo ano seja abençoado". A forma curta é "mutlu yıllar", anos felizes.
-  es: 'Fica um adjetivo de cada lado do substantivo, como em português. Não esqueça o til de «año»: sem ele, a palavra é só "ânus".'
+  es: 'Fica um adjetivo de cada lado do substantivo, como em português. Não esqueça o til de «año»: sem ele, a palavra significa "ânus".'
   de: Diga isto a partir da meia-noite. Nos dias anteriores, os alemães desejam "guten Rutsch", um bom escorregão.
   fr: O francês deseja só um bom ano, e continua desejando por todo o mês de janeiro. Muitas vezes se emenda "et bonne santé".
   it: Segure o n duplo de «anno». O mais curto "buon anno" é o que mais se ouve à meia-noite.
@@ -324,14 +324,14 @@ good-luck:
   from: c4d680
   labels: boa sorte | em | a | prova
   keywords: exame, teste, vestibular, torcendo, sucesso, escola
-  glosses: good = boa | much = muita | plentiful = farta
+  glosses: good = boa | much = muita | plentiful = farta | es/el = o | fr/l' = o | it/l' = o
   en: Os americanos desejam sorte «on» uma prova; os britânicos dizem muito "in" ou "with".
   tr: Deseja-se sorte farta, e «şans» é o francês "chance". Os professores costumam dizer "başarılar", sucessos.
   es: «En» não se funde com o artigo, ao contrário do nosso "na". Amigos muitas vezes tiram «buena» e desejam só «suerte».
   de: O alemão deseja muita sorte, e não boa sorte. «Glück» também significa felicidade.
   fr: «Chance» aqui é sorte. Quando o esforço conta mais que a sorte, os franceses dizem "bon courage".
   it: Acredita-se que um "buona fortuna" direto dá azar na prova. A resposta tradicional é "crepi", que o lobo morra.
-  pt: «Na» funde preposição e artigo, que o espanhol deixa separados. E dizemos «prova» onde as outras línguas latinas e o inglês dizem "exame".
+  pt: «Na» funde preposição e artigo, que o espanhol deixa separados. E dizemos «prova» onde inglês, espanhol, francês e italiano dizem aqui "exame".
   ja: O japonês deixa a sorte de fora e torce pelo seu esforço com «頑張って».
 very-kind:
   from: 028410
@@ -344,19 +344,19 @@ very-kind:
   de: «Freundlich» serve para simpático e gentil. Vem de "Freund", amigo.
   fr: «Vous êtes» é plural na forma, mas «gentille» fica no singular para uma mulher. Um homem é "gentil".
   it: «Lei» é "ela" e também o tratamento cortês, dito inclusive a homens. «Gentile» não muda com o gênero.
-  pt: «Gentil» não muda com o gênero, ao contrário do francês. E o nosso «você» serve aqui, onde espanhol, alemão, francês e italiano usam a forma cortês.
-  ja: O respeitoso «お-» também pode vir em um adjetivo e mostra que você não fala de si.
+  pt: «Gentil» não muda com o gênero, ao contrário do adjetivo francês. E o nosso «você» serve aqui, onde espanhol, alemão, francês e italiano usam a forma cortês.
+  ja: O respeitoso «お-» também pode vir em um adjetivo e aqui mostra que o elogio é para quem ouve.
 gift-for-you:
   from: ebd573
   labels: este | presente | ser | para | você
   keywords: lembrancinha, prenda, lembrança, surpresa, aniversário, dar
   en: «For» marca a quem o presente se destina, embora se dê "to" alguém. "Present" serve tão bem quanto «gift».
-  tr: «İçin» vem depois da pessoa, e antes dele "sen" assume a forma possessiva «senin».
-  es: «Regalo» é a palavra normal para presente. Depois de «para», "tú" vira «ti», que nunca leva acento.
+  tr: «İçin» vem depois da pessoa, e "sen" assume aqui a forma possessiva «senin».
+  es: «Regalo» é a palavra normal para presente. Depois de «para», "tú" vira «ti», sem acento.
   de: «Geschenk» vem de "schenken", presentear. Cuidado com o alemão "Gift", que significa veneno.
-  fr: A preposição pede a forma tônica «toi», nunca "tu" nem "te". «Ce» pode ser "este" ou "esse".
+  fr: A preposição pede a forma tônica «toi», e não "tu" nem "te". «Ce» pode ser "este" ou "esse".
   it: 'Depois de «per», o pronome é «te», e não "ti": o contrário do português. Uma lembrancinha é "un pensiero", um pensamento.'
-  pt: «Você» não muda depois de preposição. Em espanhol, alemão, francês, italiano e turco, o pronome troca de forma.
+  pt: «Você» não muda depois de preposição. Em espanhol, alemão, francês, italiano e turco, o pronome usado aqui troca de forma.
   ja: Você diz "isto é um presente" enquanto o estende. Nomear quem recebe não acrescentaria nada.
 write-to-me:
   from: b6301a
@@ -366,14 +366,14 @@ write-to-me:
   en: Depois de «when», o presente vale pelo futuro. Os britânicos dizem "write to me", e para mensagem de celular é "text me".
   tr: A terminação «-ınca» significa "quando" e não mostra pessoa nem tempo. A ordem vem por último.
   es: A chegada ainda não aconteceu, por isso «cuando» pede o presente do subjuntivo, «llegues», onde dizemos "chegar".
-  de: «Wenn» manda o verbo para o fim, onde «an-» continua preso a ele. A vírgula é obrigatória.
-  fr: 'A fala do dia a dia usa o presente, «arrives». O francês cuidado põe o futuro depois de «quand»: "tu arriveras".'
+  de: «Wenn» manda o verbo para o fim, onde «an-» continua preso ao verbo. A vírgula é obrigatória.
+  fr: 'A fala do dia a dia usa o presente, «arrives». O francês formal põe o futuro depois de «quand»: "tu arriveras".'
   it: «Scrivimi» serve para mensagens e cartas. O presente simples «arrivi» basta para o futuro.
-  pt: Depois de «quando», «chegar» é futuro do subjuntivo, como "vier". Nenhuma das outras línguas usa esse tempo no dia a dia.
+  pt: Depois de «quando», «chegar» é futuro do subjuntivo, como "vier". Nenhuma das outras sete frases usa esse tempo.
   ja: «-たら» significa "depois que isso acontecer". «連絡して» pede notícias por qualquer meio, em geral uma mensagem.
 to-your-health:
   from: bbfb9a
-  labels: a | sua | saúde
+  labels: a (preposição) | sua | saúde
   keywords: brinde, tim-tim, brindar, bebida, comemorar
   glosses: your = sua | de:your = seu | to-the = à
   en: «To» é o que sobrou de "eu bebo a". O brinde do dia a dia é "cheers".
@@ -381,7 +381,7 @@ to-your-health:
   es: Como em português, «salud» sozinho é o brinde usual e também o que se diz a quem espirra.
   de: Bebe-se "sobre" o bem-estar de alguém. "Gesundheit", a palavra comum para saúde, é o que se diz depois de um espirro.
   fr: Encurta-se para «santé» ou "à la vôtre", à sua. Olhe nos olhos da pessoa ao brindar.
-  it: «Alla» contém o artigo que o possessivo exige. Entre amigos, o brinde é "cin cin", o nosso tim-tim.
+  it: «Alla» contém o artigo que acompanha aqui o possessivo. Entre amigos, o brinde é "cin cin", o nosso tim-tim.
   pt: «À» guarda um artigo antes do possessivo, como em italiano. Espanhol e francês usam só a preposição.
   ja: O brinde termina em «乾杯», que se escreve "secar o copo". O respeitoso «ご-» mostra que a saúde é de outra pessoa.
 congrats-wedding:
@@ -389,14 +389,14 @@ congrats-wedding:
   labels: parabéns | por | seu | casamento
   keywords: felicidades, noivos, noiva, noivo, casar, matrimônio
   glosses: for = por
-  en: «Congratulations» é sempre plural, como "parabéns", e pede «on» antes do evento. Amigos o cortam para "congrats".
+  en: Como cumprimento, «congratulations» é plural, como "parabéns", e pede «on» antes do evento. Amigos o cortam para "congrats".
   tr: O objeto da felicitação é o próprio casamento. Os convidados costumam acrescentar "mutluluklar", felicidades.
   es: «Felicidades» vale pelo nosso "parabéns", e «boda» é a festa de casamento. Boa parte da América do Sul diz "felicitaciones", e a Espanha, "enhorabuena".
   de: «Hochzeit» é formado de "alto" e "tempo". Em um cartão, ponha "herzlichen", cordial, antes de «Glückwunsch».
   fr: «Mariage» é a cerimônia e a vida a dois, como "casamento". «Votre» serve para uma pessoa ou para o casal.
   it: «Auguri» são votos para o que vem pela frente. Para falar aos dois noivos, troque «Suo» por "vostro".
-  pt: «Parabéns» nasceu de "para bem" e não tem parente nas outras linhas. O nosso «casamento» é festa e vida a dois, que inglês, espanhol e alemão separam.
-  ja: O honorífico «ご-» faz o papel de "seu". Costuma ir em palavras de origem chinesa; as nativas levam "o".
+  pt: «Parabéns» nasceu de "para bem" e não tem parente nas outras sete frases. O nosso «casamento» é festa e vida a dois, que inglês, espanhol e alemão separam.
+  ja: O honorífico «ご-» faz o papel de "seu". Costuma ir em palavras de origem chinesa; as nativas costumam levar "o".
 yes-please:
   from: c24ece
   labels: sim | por favor
@@ -407,7 +407,7 @@ yes-please:
   de: «Bitte» sozinho aceita uma oferta, e "danke" sozinho muitas vezes a recusa. Um sim mais caloroso é "ja, gern".
   fr: «S'il vous plaît» é uma oração inteira; a um amigo se diz "s'il te plaît". Também se aceita com "volontiers", com prazer.
   it: Os italianos aceitam uma oferta com «grazie», obrigado. "Per favore" é mais para o que você mesmo pede.
-  pt: 'Usamos «sim» menos que os outros: a "quer?" costumamos responder "quero", repetindo o verbo.'
+  pt: 'Muitas vezes dispensamos o «sim»: à pergunta "quer?" costumamos responder "quero", repetindo o verbo.'
   ja: «お願いします» é um verbo humilde, "faço um pedido". Ao contrário de "kudasai", já é uma resposta completa.
 no-thank-you:
   from: f7594b
@@ -417,11 +417,11 @@ no-thank-you:
   en: O agradecimento é pela oferta que você recusa. "No, thanks" é mais informal.
   tr: «Hayır» pode soar ríspido, por isso muita gente recusa só com «teşekkür ederim» e a mão no peito.
   es: «No» responde e nega o verbo, como o nosso "não". Diante de uma oferta, «gracias» sozinho costuma ser entendido como recusa.
-  de: «Nein» é só a resposta "não". Antes de substantivo, a negação é "kein".
+  de: «Nein» é a resposta "não". Dentro da frase, nega-se com "nicht" ou "kein".
   fr: «Merci» sozinho, com um leve balançar de cabeça, também recusa. Para aceitar, não deixe de dizer "oui".
   it: «Grazie» acompanha o sim e o não, por isso a primeira palavra decide. Antes de verbo, "não" é "non".
-  pt: O mesmo «não» responde e nega o verbo, ao contrário do inglês e do alemão. E só o nosso «obrigada» mostra o gênero de quem fala.
-  ja: Você recusa dizendo que está bem como está. «結構です» é firme, e "daijōbu desu" é mais suave.
+  pt: O mesmo «não» responde e nega o verbo, ao contrário do inglês e do alemão. E, destas oito frases, só a nossa, com «obrigada», mostra o gênero de quem fala.
+  ja: Recusa-se dizendo que está bem como está. «結構です» é firme, e "daijōbu desu" é mais suave.
 glad-you-came:
   from: 0dac05
   labels: eu | estar | feliz | que | você | vir
@@ -433,5 +433,5 @@ glad-you-came:
   de: «Dass» manda o auxiliar «bist» lá para o fim. O anfitrião muitas vezes começa só com "schön, dass", que bom que.
   fr: Depois de um sentimento, «que» pede o subjuntivo «sois». Uma mulher diz "contente", e para uma visita mulher se escreve "venue".
   it: «Che» traz o subjuntivo «sia», que também serve para "eu" e "ele", por isso «tu» fica. As formas femininas são "contenta" e "venuta".
-  pt: Depois de um sentimento, «que» pede o subjuntivo, «tenha», como nas outras línguas latinas. Inglês e alemão ficam no indicativo.
-  ja: O motivo vem primeiro, ligado ao sentimento pelo último «-て». «-くれ-» mostra que a vinda foi uma gentileza para mim.
+  pt: Aqui «que» traz o subjuntivo, «tenha», como em espanhol, francês e italiano. Inglês e alemão ficam no indicativo.
+  ja: O motivo vem primeiro, ligado ao sentimento pelo último «-て». «-くれ-» mostra que a vinda foi uma gentileza para quem fala.
