@@ -3,22 +3,22 @@ help-me:
   labels: por favor | ayudar | me
   keywords: auxilio, socorro, ayuda, emergencia, peligro, SOS
   glosses: do = haga | you = usted | en/help = ayude | tr/yardım = ayuda | de/helfen = ayude | fr/Aidez = ayude | it/aiuti = ayude | pt/ajude = ayude | ja/助けて = socorra
-  en: El verbo solo es la orden. En un peligro real, grita solo «help».
+  en: La orden es el verbo en su forma básica. En un peligro real, basta gritar «help».
   tr: Se le "hace ayuda" a alguien, así que "me" es «bana», a mí. El grito de auxilio es "imdat".
   es: '«-me» se pega a la orden de usted, mientras que el italiano y el portugués de Brasil lo ponen delante. El grito es otro: "¡auxilio!".'
-  de: «Helfen» lleva el dativo «mir», nunca "mich". El grito de auxilio es "Hilfe".
-  fr: Tras una orden, "me" pasa a «moi» y va tras un guion. En peligro, grita "au secours".
+  de: «Helfen» lleva el dativo «mir», no "mich". El grito de auxilio es "Hilfe".
+  fr: Tras una orden afirmativa, "me" pasa a «moi» y va tras un guion. En peligro, grita "au secours".
   it: La orden cortés pone «mi» primero; a un amigo le dices "aiutami". El grito de auxilio es "aiuto".
   pt: En Brasil ponen «me» antes de la orden, y en Portugal dicen "ajude-me". En peligro, grita "socorro".
-  ja: «助けて» pide socorro y se puede gritar solo. Para que te den una mano con una tarea, la palabra es "tetsudatte".
+  ja: «助けて» pide socorro y se puede gritar sin añadir nada. Para que te den una mano con una tarea, la palabra es "tetsudatte".
 call-ambulance:
   from: 2f0f67
   labels: llamar | una | ambulancia
   keywords: 911, 112, paramédicos, emergencia, herido, urgencia
   glosses: you = usted | an = una | en/Call = llame | tr/çağırın = llame | de/Rufen = llame | de/einen = un | fr/Appelez = llame | it/Chiami = llame | pt/Chame = llame | ja/呼んで = llame
   en: El artículo es «an» porque sigue una vocal. En Estados Unidos suelen decir solo "call 911".
-  tr: «Çağırın» es llamar para que vengan, no telefonear para charlar. El sustantivo solo no necesita "una".
-  es: Solo el español pone aquí «a», como si la ambulancia fuera una persona. A un grupo se le dice "llamen"; el inglés y el francés no cambian.
+  tr: «Çağırın» es llamar para que vengan, no telefonear para charlar. Aquí el sustantivo no necesita "una".
+  es: De las ocho frases, solo esta pone la preposición «a», como si la ambulancia fuera una persona. A un grupo se le dice "llamen"; el inglés y el francés no cambian.
   de: Un «Krankenwagen» es un vehículo para enfermos. "Ambulanz" parece ambulancia, pero suele ser un ambulatorio.
   fr: «Appelez» sirve para un desconocido o para un grupo. En Francia suele nombrarse el servicio, "le SAMU".
   it: El apóstrofo de «un'» muestra que el sustantivo es femenino. A un grupo dile "chiamate".
@@ -36,7 +36,7 @@ wallet-stolen:
   fr: "«On» es el ladrón desconocido. Apareces dos veces: como víctima en «m'» y como dueño en «mon»."
   it: «Hanno» culpa a un "ellos" sin nombre. «Mi» nombra a la víctima, así que sobra el posesivo, como en español.
   pt: Un plural sin sujeto significa que fue alguien, como "robaron". Añadir "eles" señalaría a personas conocidas.
-  ja: El verbo es pasivo, pero la billetera sigue siendo su objeto. El sujeto callado eres tú, que sufriste el robo.
+  ja: El verbo es pasivo, pero la billetera sigue siendo su objeto. El sujeto sobrentendido eres tú, que sufriste el robo.
 cannot-breathe:
   from: 613a04
   labels: yo | poder | no | respirar
@@ -44,7 +44,7 @@ cannot-breathe:
   glosses: get = recibo | fr:manage = logro
   en: «Can't» habla de este mismo momento. El verbo «breathe» tiene vocal larga, a diferencia del sustantivo "breath".
   tr: Respirar es "tomar aliento". Una sola vocal, «-a-», ante «-mı-» convierte "no tomo" en "no puedo tomar".
-  es: Tras «No», al español le basta "puedo". El francés, el italiano y el portugués prefieren aquí "no logro".
+  es: El español dice simplemente «No puedo». El francés, el italiano y el portugués prefieren aquí "no logro".
   de: En alemán dicen que "no reciben aire". El literal "ich kann nicht atmen" también se entiende.
   fr: «Arrive» con «à» significa lograr hacer algo. Muestra que lo intentas y no puedes.
   it: «Riesco» es el "puedo" del esfuerzo. "Non posso" sugeriría que algo lo prohíbe o lo impide.
@@ -67,15 +67,15 @@ house-on-fire:
   from: 14a905
   labels: la | casa | estar | en llamas
   keywords: incendio, fuego, humo, bomberos, quemando, arder
-  glosses: is = está | ja:is = es | ja:fire = incendio
-  en: «On fire» es una expresión fija para algo que arde sin querer. Para dar la alarma, grita «fire».
+  glosses: is = está | ja:is = es | ja:fire = incendio | de/Das = el
+  en: «On fire» es una expresión fija para algo que se está incendiando. Para dar la alarma, grita «fire».
   tr: Basta un verbo, que también se usa para una lámpara encendida. El grito de alarma es "yangın var".
   es: El español nombra las «llamas», donde el inglés, el francés, el italiano y el portugués nombran el fuego. El turco y el alemán dicen "arde".
   de: Basta el presente simple «brennt», arde. La alarma habitual es "Feuer" o "es brennt".
   fr: 'La casa está "en fuego". El grito de alarma lleva otra preposición: "au feu".'
   it: Una casa que arde "va a fuego". Con "è", «a fuoco» significaría que está enfocada.
   pt: En Brasil, una casa está "agarrando fuego" mientras arde. En Portugal dicen "está a arder".
-  ja: «火事» es un incendio, nunca una fogata. El grito de alarma es "kaji da".
+  ja: «火事» es un incendio, no una fogata. El grito de alarma es "kaji da".
 take-to-hospital:
   from: 6056fb
   labels: llevar | me | a | el | hospital
@@ -83,7 +83,7 @@ take-to-hospital:
   glosses: you = usted | bring = traiga | en/Take = lleve | tr/götürün = lleve | fr/Emmenez = lleve | it/porti = lleve | pt/leve = lleve | ja/連れて行って = lleve
   en: En Estados Unidos dicen «the hospital» aunque sirva cualquiera. Los británicos omiten el artículo si se va como paciente.
   tr: «Hastane-» es la casa del "hasta", el enfermo. «Götürün» es "lleve", y "getirin", "traiga".
-  es: El español distingue llevar de traer, como el turco; el alemán y el italiano, no. «Al» une la preposición y el artículo ante «hospital».
+  es: El español distingue llevar de traer, como el turco; el alemán y el italiano usan aquí un verbo que vale para ambos. «Al» une la preposición y el artículo ante «hospital».
   de: «Ins» es la contracción de "in das" y te hace entrar como paciente. "Zum" sería solo llevarte hasta el edificio.
   fr: «Emmenez» es llevar personas, y "emportez", cosas. El acento de «hôpital» marca una s perdida, que el español conserva.
   it: «Porti» vale por "lleve" y "traiga". «All'» es "a" unida al artículo ante vocal.
@@ -94,9 +94,9 @@ anyone-hurt:
   labels: estar | alguien | herido
   keywords: lastimado, lesionado, heridos, víctimas, accidente
   glosses: is = está
-  en: 'Las preguntas prefieren «anyone» a "someone". «Hurt» es aquí un adjetivo: "herido".'
-  tr: «Yaralı» es «yara-» (herida) más «-lı» (con). A solas significa "un herido", como en español.
-  es: El español pregunta si "hay" un «Herido», como el turco y el japonés. «Alguien» no cambia al preguntar, como sí ocurre en inglés.
+  en: 'Las preguntas suelen preferir «anyone» a "someone". «Hurt» es aquí un adjetivo: "herido".'
+  tr: «Yaralı» es «yara-» (herida) más «-lı» (con). Sin sustantivo significa "un herido", como en español.
+  es: El español pregunta si "hay" un «Herido», como el turco y el japonés. «Alguien» no cambia al preguntar, mientras que el inglés pasa aquí de "someone" a "anyone".
   de: «Jemand» es "alguien", en preguntas y afirmaciones. El verbo va primero para preguntar.
   fr: «Blessé» significa "herido". «Est-ce que» anuncia la pregunta sin alterar el orden.
   it: Con entonación descendente, las mismas palabras avisan que hay un herido. Los rescatistas suelen preguntar "ci sono feriti?".
@@ -111,8 +111,8 @@ daughter-missing:
   tr: «Kız-» es cualquier niña. Añadir «-ım», "mi", la vuelve tu hija.
   es: El español cuenta el hecho, con «desapareció», mientras que el inglés describe el estado. Separa además "hija" de "niña"; el turco y el francés, no.
   de: «Ist verschwunden» es "desapareció" y "está desaparecida". La policía la registraría como "vermisst".
-  fr: «Fille» es "niña" e "hija". Con «ma» solo puede ser tu hija.
-  it: Un familiar cercano en singular no lleva artículo ante «mia». Para un hijo, di "mio figlio è scomparso".
+  fr: «Fille» es "niña" e "hija". Con «ma» se entiende que es tu hija.
+  it: Con un nombre de parentesco en singular, como «figlia», «mia» va sin artículo. Para un hijo, di "mio figlio è scomparso".
   pt: «Sumiu» es la palabra cotidiana de Brasil. Un informe policial, o cualquiera en Portugal, diría "desapareceu".
   ja: Ella "dejó de estar". «娘» a secas es tu propia hija; la de otro es "musumesan".
 borrow-phone:
@@ -138,7 +138,7 @@ leave-me-alone:
   es: El español pide «paz», como el italiano y el portugués. El inglés dice "déjame solo", que para nosotros es otra cosa.
   de: A un desconocido, "lassen Sie mich in Ruhe", de usted, avisa además a los presentes que no lo conoces.
   fr: «Tranquille» es igual para hombres y mujeres. A diferencia de "fille", su ll suena como l.
-  it: «-mi» se pega a la orden informal, como en "déjame". A solas, «lasciami» significa "suéltame".
+  it: «-mi» se pega a la orden informal, como en "déjame". Sin «in pace», «lasciami» puede ser "suéltame".
   pt: Empezar con «me» es típico del habla de Brasil. En Portugal dicen "deixa-me em paz".
   ja: Es "hōtte oite", tíralo a un lado y déjalo, dicho de corrido. Para frenar a quien te acosa, grita "yamete".
 police-on-way:
@@ -146,12 +146,12 @@ police-on-way:
   labels: la | policía | estar | en camino
   keywords: patrulla, viene, agentes, llegando, ayuda, carabineros
   glosses: are = están | is = está | pt:on = a
-  en: «Police» no tiene terminación de plural, pero siempre es plural, así que lleva «are» y «their».
+  en: «Police» no tiene terminación de plural, pero funciona como plural, así que lleva «are» y «their».
   tr: «Yol-» es "camino" y «-da» es "en". «Polis» puede ser el cuerpo entero o un agente, como "policía".
   es: «La policía» lleva el verbo en singular, mientras que en inglés es plural. Cambiar el artículo basta para nombrar a un agente.
   de: «Die» es aquí femenino singular, no plural, así que el verbo es «ist». «Unterwegs» viene de "Weg", camino.
   fr: «En route» es nuestro "en camino". En el campo francés, quienes vienen son "les gendarmes".
-  it: El italiano mira la llegada, no el camino. Las estaciones anuncian un tren con el mismo «in arrivo».
+  it: El italiano dice "en llegada" donde decimos "en camino". Las estaciones anuncian un tren con el mismo «in arrivo».
   pt: La primera «a» es "la", y la segunda, una preposición. "No caminho" sería "por el camino", o estorbando.
   ja: El verbo significa dirigirse a un lugar. Que vienen hacia acá se sobrentiende.
 he-fainted:
@@ -177,7 +177,7 @@ bleeding-a-lot:
   es: «Sangrando» no dice si es él o ella. El inglés, el alemán y el francés tienen que poner el pronombre.
   de: Se sangra «stark», "fuerte", igual que llueve. La terminación «-et» muestra que «sie» es "ella" y no "ellos".
   fr: «Beaucoup» sigue al verbo. Del mismo verbo sale "saignant", la carne poco cocida.
-  it: El italiano suele hablar de perder sangre, así que «molto» describe al sustantivo, que es masculino. El verbo solo es "sanguinare".
+  it: El italiano suele hablar de perder sangre, así que «molto» describe al sustantivo, que es masculino. El verbo "sangrar" es "sanguinare".
   pt: «Muito» es "mucho" tras un verbo y "muy" ante un adjetivo. En Portugal dicen "está a sangrar".
   ja: La sangre es el sujeto, y está saliendo. Un médico usaría el sustantivo "shukketsu".
 dont-move:
@@ -187,7 +187,7 @@ dont-move:
   glosses: you = usted | en/stay = quédese | tr/olun = esté | de/bleiben = quédese | fr/bougez = mueva | fr/restez = quédese | it/muova = mueva | it/stia = esté | pt/fique = quédese | ja/落ち着いて = cálmese
   en: «Stay» con un adjetivo significa "seguir estando". La l de «calm» es muda para casi todos.
   tr: La negación «-ma-» va dentro de la orden, antes de la terminación cortés. El verbo es hacer el más mínimo movimiento.
-  es: Moverse necesita «se», cosa que el inglés y el francés no piden. La calma es aquí un sustantivo; casi todos los demás usan un adjetivo.
+  es: Moverse necesita «se», mientras que aquí el inglés y el francés no usan pronombre. «Calma» es un sustantivo; el inglés, el alemán y el francés usan un adjetivo.
   de: Las instrucciones urgentes suelen ir en infinitivo, como «nicht bewegen». La segunda mitad es una orden cortés completa.
   fr: «Restez» es "quédese". «Calme» va en singular porque la forma cortés se dirige a una persona.
   it: «Stia» es la orden cortés de "stare", como "esté". A una mujer dile "stia calma".
@@ -213,7 +213,7 @@ car-broke-down:
   glosses: has = tiene | a = una | fallen = caída | on-me = me | the = la | broken = rota
   en: Con «down», no hace falta que haya nada roto. El auto simplemente dejó de funcionar.
   tr: «Bozuldu» se dice de las máquinas y de la comida, igual que "se descompuso". Una sola letra, «-m», es "mi".
-  es: «Se me» lo presenta como algo que te pasó, igual que en italiano. El inglés, el alemán y el francés solo dicen "mi auto".
+  es: «Se me» lo presenta como algo que te pasó, igual que en italiano. El inglés, el alemán y el francés dicen simplemente "mi auto".
   de: El auto "tiene" una avería, en presente. Una llanta pinchada también cuenta como «Panne».
   fr: Una máquina "cae" en avería, como una persona cae enferma. «Tombée» concuerda con «voiture».
   it: «Macchina», "máquina", es la palabra cotidiana para un auto. «Mi» dice de quién es la mala suerte, como en "se me".
@@ -224,7 +224,7 @@ smell-gas:
   labels: ello | oler | a | gas
   keywords: fuga, olor, escape, estufa, peligro, oler
   glosses: after = tras | pt:is = está | it/odore = olor | en/like = como
-  en: «It» es solo el aire que te rodea, y se huele "como" algo. En Estados Unidos, «gas» puede ser el de cocina o la gasolina.
+  en: «It» no nombra nada concreto, y se huele "como" algo. En Estados Unidos, «gas» puede ser el de cocina o la gasolina.
   tr: Lo que se huele va justo antes del verbo, sin terminación ni nexo.
   es: Se «Huele» "a" algo, como en portugués. El inglés dice "como", el alemán, "tras", y el francés no pone preposición.
   de: Los olores y sabores llevan «nach», que en otros casos significa "después de" o "hacia".
@@ -251,7 +251,7 @@ being-followed:
   keywords: acosador, persiguiendo, miedo, peligro, acoso, perseguir
   glosses: is = está | has = tiene
   en: «Is following» dice que pasa ahora. "Follows me" sería un hábito, o cosa de redes sociales.
-  tr: El sustantivo «takip» necesita el auxiliar «ediyor» para hacer de verbo. «Adam» es solo "hombre", no un nombre.
+  tr: El sustantivo «takip» necesita el auxiliar «ediyor» para hacer de verbo. «Adam» significa "hombre"; aquí no es un nombre propio.
   es: «Me» va antes de los dos verbos o pegado al último, pero nunca en medio. En Brasil, en medio es justo donde suele ir.
   de: El prefijo «ver-» lo vuelve una amenaza, como "perseguir". Un simple "folgt mir" puede ser inofensivo.
   fr: «Suit» viene de "suivre", seguir. Suena igual que el "suis" de "je suis", yo soy.
@@ -264,8 +264,8 @@ stuck-in-elevator:
   keywords: elevador, encerrado, atorado, atascado, atrapada
   glosses: am = estoy | was = fui
   en: «Stuck» viene del verbo "stick", como si estuvieras pegado ahí. En el Reino Unido, el ascensor es el "lift".
-  tr: El turco solo dice "me quedé en el ascensor", y todos entienden que no fue por gusto.
-  es: «Atrapado» revela el género de quien habla, cosa que no hacen el inglés, el turco, el alemán ni el japonés.
+  tr: El turco dice simplemente "me quedé en el ascensor", y todos entienden que no fue por gusto.
+  es: «Atrapado» revela el género de quien habla, cosa que aquí no hacen el inglés, el turco, el alemán ni el japonés.
   de: El verbo "feststecken" se parte, y el lugar va entre sus mitades. «Im» es la contracción de "in dem".
   fr: «Coincé» se dice también de puertas y cierres atascados. Una mujer escribe "coincée", que suena igual.
   it: «Nell'» es "in" fundido con el artículo. Una mujer dice "bloccata".
@@ -289,8 +289,8 @@ want-lawyer:
   labels: yo | querer | un | abogado
   keywords: abogada, defensor, detenido, legal, derechos, arrestado
   en: El directo «want» es aquí lo correcto, porque reclamas un derecho. En Estados Unidos también dicen "attorney".
-  tr: Un sustantivo solo ante el verbo es un abogado cualquiera. "Avukatımı" pediría el tuyo.
-  es: Sin "a" ante «un», pides un abogado cualquiera; con ella, podrías amar a uno. Ningún otro de estos idiomas marca así esa diferencia.
+  tr: Sin terminación, el sustantivo que precede al verbo es un abogado cualquiera. "Avukatımı" pediría el tuyo.
+  es: Sin "a" ante «un», pides un abogado cualquiera; "quiero a un abogado" suele apuntar a uno concreto, o incluso decir que lo amas.
   de: «Will» significa "quiero". Es más firme que el cortés "möchte" de siempre.
   fr: «Avocat» es un abogado y también un aguacate. «Veux» exige, mientras que "voudrais" pediría.
   it: «Avvocato» es pariente de "abogado". Con una v y una d, "avocado" es el aguacate.
@@ -303,7 +303,7 @@ battery-dead:
   glosses: is = está | dead = muerta | empty = vacía | the = la | at = a
   en: Una batería «dead», muerta, quizá solo necesite carga. En el Reino Unido suele estar "flat", plana.
   tr: Lo que se acaba es tu «şarj-», tu carga, palabra tomada del francés. La batería misma es "batarya" o "pil".
-  es: Con "se me", la «Batería» se acaba sin culpa de nadie, y no hace falta posesivo. Casi todos los demás dicen "mi batería".
+  es: Con "se me", la «Batería» se acaba sin culpa de nadie, y no hace falta posesivo. El inglés, el alemán, el francés, el italiano y el portugués dicen "mi batería".
   de: La batería recargable de un celular es un «Akku». Una "Batterie" es una pila desechable, o la del auto.
   fr: «À plat» describe también una llanta desinflada o a alguien agotado. Del celular se dice mucho "je n'ai plus de batterie".
   it: '"Carica" es "cargada", y la s inicial de «scarica» lo invierte, como nuestro "des-".'
@@ -313,11 +313,11 @@ cannot-swim:
   from: a61dfb
   labels: el | niño | poder | no | nadar
   keywords: se ahoga, salvavidas, piscina, agua, playa, ahogarse
-  glosses: that = aquel
+  glosses: that = aquel | pt/A = la
   en: '«Can''t» vale por "no sabe" y por "no puede": lo que nunca se aprendió y lo que ahora es imposible.'
-  tr: El niño no sabe el nadar. El «-me» de «yüzme» forma un sustantivo, y la negación es «-mi-».
-  es: Una habilidad se «sabe», como en las lenguas hermanas y en turco. El inglés, el alemán y el japonés dicen "no puede".
-  de: «Kind» es neutro, sea niño o niña. Para habilidades, el alemán usa «kann», puede, y nunca "weiß", sabe.
+  tr: Literalmente, "el niño no sabe natación". El «-me» de «yüzme» forma un sustantivo, y la negación es «-mi-».
+  es: Una habilidad se «sabe», como en francés, italiano, portugués y turco. El inglés, el alemán y el japonés dicen "no puede".
+  de: «Kind» es neutro, sea niño o niña. Para habilidades, el alemán usa «kann», puede, y no "weiß", sabe.
   fr: «Sait» dice que nunca aprendió. "Ne peut pas" significaría que algo se lo impide, igual que en español.
   it: Las habilidades se saben, así que el verbo es «sa». Para una niña, di "la bambina".
   pt: «Criança» es siempre femenino, incluso para un varón. Nadar es algo que se sabe, como en español.
@@ -331,7 +331,7 @@ block-card:
   tr: Literalmente "mi hacerla cerrar es necesario". «-tır-» indica que lo hará otro, el banco.
   es: «Necesito» va directo al infinitivo, sin el nexo del inglés. La «tarjeta» es una "carta" en alemán, francés e italiano.
   de: «Lassen» indica que haces que el banco la bloquee. «Sperren» también es cerrar una calle.
-  fr: «Bloquer» es la palabra llana. Un banco francés lo llama "faire opposition".
+  fr: «Bloquer» es la palabra corriente. Un banco francés lo llama "faire opposition".
   it: «Devo» vale por "debo" y "necesito". «Carta» también es papel, así que puedes añadir "di credito".
   pt: En Brasil, «preciso» lleva "de" ante un sustantivo, pero no suele llevarlo ante un verbo. «Cartão» es masculino.
   ja: 'El japonés forma "tener que" con dos negaciones: si no detienes la tarjeta, no está bien.'
@@ -343,7 +343,7 @@ saw-nothing:
   en: El inglés estándar admite una sola negación, así que «didn't» va con «anything». "I saw nothing" es más enfático.
   tr: «Hiçbir şey» es "ni una cosa", y el verbo debe llevar además su negación, «-me-», como en español.
   es: «No» y «nada» niegan juntos, cosa que el inglés y el alemán evitan. Las dos letras de «vi» reúnen "yo", "ver" y el pasado.
-  de: «Nichts» es la única negación que hace falta. Sin su s final, "nicht" es solo "no".
+  de: «Nichts» es la única negación que hace falta. Sin su s final, "nicht" significa "no".
   fr: «Rien» ocupa el lugar de "pas", así que va antes de «vu», a diferencia de un objeto corriente.
   it: «Non» es obligatorio aunque haya «niente» al final, como en español. "Nulla" también significa "nada".
   pt: 'Dos negaciones son la regla, como en español. En Brasil hasta añaden una tercera para recalcar: "não vi nada, não".'
@@ -355,7 +355,7 @@ we-are-safe:
   glosses: are = estamos | is = está | ja:is = es | at-the = al
   en: «All» pertenece a "we", pero sigue al verbo. «Safe» describe a quien está a salvo y también lo que es inofensivo.
   tr: 'El turco dice "nosotros" dos veces: con «-imiz» en "todos" y con «-yiz» en "a salvo".'
-  es: «A salvo» no concuerda con nada. El turco, el alemán, el francés y el portugués dicen "en seguridad".
+  es: «A salvo» no cambia de género ni de número. El turco, el alemán, el francés y el portugués dicen "en seguridad".
   de: Las personas están "en seguridad". El adjetivo de "wir sind sicher" también puede ser "estamos convencidos", como "seguros".
   fr: «On» lleva el verbo en singular, pero un «tous» en plural, cuya s final aquí suena.
   it: «Al sicuro» es a salvo. Sin «al», "siamo sicuri" significa que estamos convencidos.
@@ -368,7 +368,7 @@ was-earthquake:
   glosses: en:was = fue | de:was = fue | pt:was = fue | ja:was = fue | happened = ocurrió
   en: «That» señala lo que acabas de sentir. Donde tiembla mucho, dicen solo "quake".
   tr: «Mi» sigue a la palabra en duda. Algo pasó, y preguntas si fue un temblor.
-  es: En América, un «temblor» es leve, y un "terremoto" causa daños. Los demás idiomas usan aquí la misma palabra para ambos.
+  es: En América, un «temblor» suele ser leve, y un "terremoto", dañino. Las palabras de las otras frases valen para ambos.
   de: El compuesto une "tierra" y "temblor". «War» significa "fue" o "era".
   fr: 'El francés lo dice completo: "temblor de tierra". Las noticias usan el más corto "séisme".'
   it: «Terremoto» vale también para uno leve. Una sola sacudida es una "scossa".
@@ -381,9 +381,9 @@ stay-with-me:
   glosses: me = mí | by = junto-a | en/Stay = quédate | tr/kal = quédate | de/Bleib = quédate | fr/Reste = quédate | it/Resta = quédate | pt/Fica = quédate | ja/いて = quédate
   en: Dicho a alguien malherido, también significa "no pierdas el conocimiento". El verbo no es reflexivo.
   tr: Pides que se queden a tu lado. "Mi" va en medio de «yanımda», entre "lado" y "en".
-  es: «Conmigo» funde preposición y pronombre, como en portugués. Solo el español hace reflexivo aquí el verbo.
+  es: «Conmigo» funde preposición y pronombre, como en portugués. De las ocho frases, solo esta usa un verbo reflexivo.
   de: «Bei» es estar junto a alguien. "Mit" es hacer algo con alguien; el español dice "con" en ambos casos.
-  fr: «Reste» es "quédate", sin reflexivo. Tras una preposición, "me" es siempre «moi».
+  fr: «Reste» es "quédate", sin reflexivo. Tras «avec» va la forma tónica «moi», no "me".
   it: Tras una preposición, "mi" pasa al tónico «me», al revés que en español. "Rimani con me" significa lo mismo.
   pt: «Comigo» es "conmigo". En una fiesta de Brasil, "ficar com" alguien también puede ser besarse.
   ja: Pides que estén a tu lado. Este «そば» no tiene que ver con los fideos.
@@ -407,7 +407,7 @@ call-police:
   glosses: you = usted | en/Call = llame | tr/arayın = llame | de/Rufen = llame | fr/Appelez = llame | it/Chiami = llame | pt/Chame = llame | ja/呼んで = llame
   en: «Police» lleva aquí «the», sin "a", y es el cuerpo entero. Un agente es "a police officer".
   tr: «Arayın» significa "telefonee" y "busque". La terminación «-i» marca un objeto definido, así que no hace falta "la".
-  es: Solo el español pone «A» ante un objeto directo de persona. La "a" que ves en portugués es el artículo.
+  es: De las ocho frases, solo esta pone una preposición, «a», ante el objeto directo. La "a" que ves en portugués es el artículo.
   de: «Rufen» pide que la policía venga. Con "an" al final, sería solo telefonearle.
   fr: «Appelez» lleva su objeto directamente, sin "à". El otro verbo para llamar, "téléphoner", sí la necesita.
   it: «Chiami» es la orden cortés, aunque parezca el "llamas" de confianza. En Italia también se llama a "i carabinieri", otro cuerpo.
@@ -419,23 +419,23 @@ watch-out:
   keywords: ojo, aguas, atención, peligro, guarda, aviso
   glosses: en:watch = mira | do = haz
   en: '«Out» convierte "mirar" en advertencia y no indica dirección. Añade "for" para nombrar el peligro: "watch out for the car".'
-  tr: Le dices a alguien que "haga atención". «Dikkat» a solas también sirve de grito, y es la palabra de los letreros de peligro.
+  tr: Le dices a alguien que "haga atención". También basta gritar «Dikkat», que es la palabra de los letreros de peligro.
   es: El español advierte con un sustantivo, «cuidado», como el francés y el portugués. El inglés y el alemán dan una orden.
   de: El verbo "aufpassen", prestar atención, se parte en la orden. El sustantivo "Vorsicht", cuidado, se le puede gritar a cualquiera.
-  fr: «Attention» a solas avisa de un peligro. Como sustantivo, sirve para amigos y desconocidos.
+  fr: Basta decir «Attention» para avisar de un peligro. Como sustantivo, sirve para amigos y desconocidos.
   it: «Attento» es un adjetivo, así que a una mujer se le dice "attenta", y a un grupo, "attenti". "Attenzione" sirve para todos.
-  pt: «Cuidado» es igual que en español y nunca cambia. En Brasil también señalan el peligro con "olha o carro!", ¡mira el auto!
+  pt: «Cuidado» es igual que en español y, como advertencia, no cambia de género. En Brasil también señalan el peligro con "olha o carro!", ¡mira el auto!
   ja: El japonés grita el adjetivo "peligroso" en vez de una orden. "Ki o tsukete", ten cuidado, es un consejo por adelantado.
 think-needs-help:
   from: 0dd865
   labels: yo | creer | que | él | necesitar | ayuda
   keywords: auxilio, asistencia, se siente mal, apuros, primeros auxilios
   glosses: 'fr:has = tiene | it:has = tenga | fr/besoin = necesidad | it/bisogno = necesidad | tr/ihtiyacı = necesidad-su : necesidad + su'
-  en: «That» solo une las dos oraciones, y al hablar suele omitirse. El orden tras él no cambia.
+  en: «That» une las dos oraciones, y al hablar suele omitirse. El orden tras él no cambia.
   tr: «Sanırım» abre una frase corriente, sin nexo. El resto dice que su necesidad de ayuda existe, sea de él o de ella.
-  es: «Que» no se omite, como sí ocurre en inglés. Tras «creo» va el indicativo «necesita», donde el italiano pide subjuntivo.
+  es: Aquí «que» no se omite, mientras que el inglés puede callarlo. Tras «creo» va el indicativo «necesita», donde el italiano pide subjuntivo.
   de: '«Dass» manda «braucht» al final. Al hablar suele omitirse, y queda el orden normal: "ich glaube, er braucht Hilfe".'
   fr: '"Que" no se omite, y se reduce a «qu''» ante vocal. Necesitar es "tener necesidad de".'
   it: A diferencia de "creo que", «credo che» pide subjuntivo, así que "ha" pasa a «abbia». La frase vale también para una mujer.
-  pt: «Acho que», literalmente "hallo que", es la forma cotidiana de opinar, y «que» nunca se omite.
-  ja: Lo pensado va primero, «と» lo cierra, y "creo" va al final. Solo ese último verbo es cortés, así que la oración conserva el llano «だ».
+  pt: «Acho que», literalmente "hallo que", es la forma cotidiana de opinar, y aquí «que» no se omite.
+  ja: Lo pensado va primero, «と» lo cierra, y "creo" va al final. Solo ese último verbo es cortés, así que la oración conserva el informal «だ».

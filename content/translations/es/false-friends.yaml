@@ -16,7 +16,7 @@ this-is-poison:
   labels: no | tocar | lo | eso | ser | veneno
   keywords: tóxico, peligro, venenoso, advertencia, cuidado
   glosses: on = a | fr/touche = toques | pt/toca = toques
-  en: Hasta una orden necesita "do" para negarse. «Poison» es veneno, no poción; en alemán se dice "Gift", que en inglés es "regalo".
+  en: Hasta una orden necesita "do" para negarse. «Poison» es veneno, no poción. En alemán, veneno es "Gift", que se escribe como "regalo" en inglés.
   tr: La raíz sola, «dokun-», es la orden "toca", y «-ma» la convierte en prohibición.
   es: Tras «no», la orden "toca" pasa al subjuntivo «toques»; el italiano usa el infinitivo. «Veneno» cubre dos palabras inglesas.
   de: «Gift» se escribe como el inglés "gift", regalo, pero significa "veneno". Un regalo es un "Geschenk".
@@ -28,11 +28,11 @@ water-is-hot:
   from: 512ce6
   labels: el | agua | estar | caliente
   keywords: tibia, fría, llave, ducha, temperatura, hirviendo
-  glosses: is = está
+  glosses: is = está | fr/L' = la | it/L' = la | pt/A = la
   en: Lo contrario de «hot» es "cold", frío, peligrosamente parecido al italiano "caldo", que es caliente.
   tr: Solo el orden hace que sea una frase. Invierte las palabras, "sıcak su", y tienes "agua caliente".
   es: «Agua» es femenino, pero lleva «el» por su a tónica; el francés y el italiano recortan el artículo. El "caldo" italiano es «caliente».
-  de: «Heiß» es para el agua realmente caliente. La caliente de la llave suele ser "warmes Wasser".
+  de: «Heiß» es para el agua realmente caliente. El agua caliente de la llave suele ser "warmes Wasser".
   fr: «Chaude» abarca desde templada hasta muy caliente. La llave con C es la caliente, y la de F, la fría, como en español.
   it: «Calda» se parece al inglés "cold", frío, pero significa "caliente", como nuestro "cálida". El agua fría es "acqua fredda".
   pt: «Está» dice cómo se encuentra el agua ahora. "É quente" sería agua siempre caliente, como la de unas termas.
@@ -44,7 +44,7 @@ pull-door:
   glosses: you = usted | at = de | en/Pull = jale | tr/çekin = jale | de/Ziehen = jale | fr/Tirez = jale | it/Tiri = jale | pt/Puxe = jale | ja/引いて = jale
   en: Lo contrario de «pull» es "push", empujar, que suena como el portugués "puxe", jale.
   tr: La terminación de objeto «-yı» señala una puerta concreta. Los letreros usan el más formal "çekiniz".
-  es: «Jale» está en las puertas de México y Perú. En España es "tirar", pariente del verbo que usan el francés y el italiano.
+  es: «Jale» se lee en muchas puertas de México y Perú. En España es "tirar", pariente del verbo que usan el francés y el italiano.
   de: Se tira "de" una puerta, con «an». El letrero dice solo «ziehen», y del otro lado, "drücken".
   fr: «Tirez» es "jale", no "tire a la basura". El mismo verbo significa "disparar".
   it: «Tiri» es la orden cortés. A un amigo dile "tira", y en un letrero verás "tirare".
@@ -54,9 +54,10 @@ live-in-condo:
   from: 5d0990
   labels: yo | vivir | en | un | departamento
   keywords: apartamento, piso, condominio, vivienda, edificio, casa
+  glosses: de/einer = una
   en: '«Condo» abrevia "condominium": un departamento con dueño propio, no todo el conjunto. Los británicos dicen "flat".'
   tr: El verbo para residir también es "sentarse". «Daire-» es cualquier departamento, propio o alquilado, y también un círculo.
-  es: Quien habla inglés confunde «Departamento» con "department", que es una sección y nunca una vivienda. En España se dice "piso".
+  es: Quien habla inglés puede confundir «departamento» con "department", que es una sección y no una vivienda. En España se dice "piso".
   de: Un compuesto une «Eigentum-» (propiedad) y «-wohnung» (vivienda), con una s de enlace.
   fr: En Francia se dice «appartement» sea de quien sea, y se añade "en copropriété" si importa. En Quebec dicen "condo".
   it: «Condominio» es todo el edificio compartido. Tu parte es un "appartamento".
@@ -66,12 +67,12 @@ chocolate-cake:
   from: b02c31
   labels: yo | comprar | un | chocolate | pastel
   keywords: torta, tarta, queque, postre, cumpleaños, pastelería
-  glosses: en:bought = compré | ja:bought = compré
+  glosses: en:bought = compré | ja:bought = compré | it/una = una
   en: El sustantivo «chocolate» describe a «cake» con solo ir delante, sin "de".
   tr: «Pasta» parece la "pasta" del español o del inglés, pero es un pastel con crema. El plato italiano es "makarna".
-  es: Quien habla inglés toma «Pastel» por su "pastel", un color pálido, nunca un postre. En Sudamérica suele ser "torta", y en España, "tarta".
+  es: Quien habla inglés puede tomar «pastel» por su "pastel", un color pálido y no un postre. En Sudamérica suele ser "torta", y en España, "tarta".
   de: En los compuestos, "Schokolade" suele recortarse a «Schoko-». Un pastel de capas con crema es una "Torte".
-  fr: «Au» introduce el sabor, donde decimos "de". En francés también existe "cake", pero solo para un panqué, que puede ser salado.
+  fr: «Au» introduce el sabor, donde decimos "de". En francés también existe "cake", pero nombra un panqué, que puede ser salado.
   it: «Torta» abarca pasteles y tartas, como en Sudamérica. Si pides una en México, te dan un sándwich.
   pt: Un pastel es un «bolo». En Brasil, un "pastel" es una empanada frita, por lo general de carne o queso.
   ja: Las dos mitades vienen del inglés, y el habla cotidiana recorta "chokorēto" a «チョコ».
@@ -82,8 +83,8 @@ bookstore-closed:
   glosses: is = está | ja/閉まっています = cerrada-está
   en: Una «bookstore» vende libros. "Library" parece "librería", pero es la biblioteca, que los presta.
   tr: El sufijo «-çı» nombra un oficio, como "-ero", así que «kitapçı» es el librero y también su tienda.
-  es: Quien habla inglés confunde «Librería» con "library", que es una biblioteca. «Está» marca el estado, como en portugués.
-  de: «-handlung» es aquí una tienda, aunque a solas significa "acción" o "trama". Una biblioteca es una "Bücherei".
+  es: Quien habla inglés puede confundir «Librería» con "library", que es una biblioteca. «Está» marca el estado, como en portugués.
+  de: «-handlung» es aquí una tienda, aunque como palabra independiente suele significar "acción" o "trama". Una biblioteca es una "Bücherei".
   fr: «Librairie» es librería, como en español. Se confunde con el inglés "library", que en francés es "bibliothèque".
   it: «Libreria» es una librería o un estante de libros. Se confunde con el inglés "library", que es "biblioteca".
   pt: «Livraria» vende sus libros, como nuestra librería. Se confunde con el inglés "library", que es "biblioteca".
@@ -95,18 +96,18 @@ party-success:
   glosses: was = fue | went = pasó
   en: «Success» parece "suceso", pero significa "éxito". Con «a», es una cosa concreta que salió bien.
   tr: En turco un evento "pasa" bien o mal. «-lı» convierte el sustantivo «başarı-», éxito, en "exitoso".
-  es: Quien habla inglés confunde «Éxito» con "exit", salida. El francés, el italiano y el portugués usan aquí parientes de "suceso".
-  de: «Party» se tomó del inglés solo para las fiestas. Un partido político es una "Partei".
+  es: Quien habla inglés puede confundir «Éxito» con "exit", salida. El francés, el italiano y el portugués usan aquí parientes de "suceso".
+  de: «Party» viene del inglés y en alemán significa "fiesta". Un partido político es una "Partei".
   fr: Una fiesta es una «fête»; "un parti" es político. «Succès» es éxito, no suceso.
   it: '«Successo» es éxito, y también el participio "sucedido": "che è successo?". Aquí «un» muestra que es el sustantivo.'
   pt: «Sucesso» parece "suceso", pero significa "éxito". «Foi» es de "ser" y de "ir", como "fue".
-  ja: «だった» es el pasado llano de "da". Para un triunfo de verdad, añade "dai", grande, y di "daiseikō".
+  ja: «だった» es el pasado informal de "da". Para un triunfo de verdad, añade "dai", grande, y di "daiseikō".
 got-letter:
   from: 2b9ecc
   labels: yo | recibir | una | carta
   keywords: correo, sobre, correspondencia, llegar, recibir
-  glosses: got = recibí
-  en: '«Got» es "recibí" ante un sustantivo, pero "me puse" ante un adjetivo: "I got tired", me cansé. «Letter» es carta y también letra.'
+  glosses: got = recibí | de/einen = un
+  en: '«Got» es aquí "recibí", pero puede ser "me puse" ante un adjetivo: "I got tired", me cansé. «Letter» es carta y también letra.'
   tr: El verbo «al-» abarca "tomar", "comprar" y "recibir". La carta te dice cuál es.
   es: El español separa «Carta» de "letra", que en inglés, francés e italiano son una sola palabra. En italiano, "carta" es papel.
   de: «Bekommen» parece el inglés "become", volverse, pero es "recibir". «Brief» parece el inglés "brief", breve, pero es una carta.
@@ -121,7 +122,7 @@ relatives-coming:
   glosses: my = mis | fr:my = mi | are = están | the = los | de/kommen = vienen | it/Vengono = vienen
   en: '«Relatives» no son "relativos": abarca tíos y primos. "Parents" parece "parientes", pero son solo el padre y la madre.'
   tr: El plural «-lar-» va antes de «-ım», "mi". Si el sujeto ya es plural, el verbo puede quedar en singular.
-  es: Quien habla inglés confunde «Parientes» con "parents", los padres. El anuncio de una llegada empieza por el verbo, como en italiano.
+  es: Quien habla inglés puede confundir «Parientes» con "parents", los padres. Aquí el verbo va antes del sujeto, como en italiano.
   de: «Verwandten» es el adjetivo "emparentado" usado como sustantivo, así que conserva las terminaciones de adjetivo.
   fr: '"Parents" puede significar parientes, pero "mes parents" se entiende como papá y mamá, así que se dice «famille».'
   it: «Parenti» son los parientes, aunque se confunde con el inglés "parents", padres. El padre y la madre son los "genitori".
@@ -134,7 +135,7 @@ tastes-weird:
   glosses: has = tiene | does = hace | fr/goût = sabor | it/sapore = sabor | pt/gosto = sabor | ja/味 = sabor
   en: La leche es el sujeto de «tastes», que no tiene nada que ver con conocer. Lo sigue un adjetivo, así que «weird» va sin "-ly".
   tr: No hay verbo. «-ün» marca a la leche como poseedora, y «tadı» es el sabor que posee.
-  es: '«Sabe» sirve para el sabor y para el conocimiento, que el inglés y el alemán separan. «Raro» engaña a quien habla inglés: su "rare" es "escaso".'
+  es: '«Sabe» sirve para el sabor y para el conocimiento, que el inglés y el alemán separan. «Raro» puede engañar a quien habla inglés: su "rare" es "poco común".'
   de: «Komisch» parece "cómico" o el inglés "comic", pero en el habla diaria suele significar "raro".
   fr: En Francia la comida "tiene un gusto", y "goûter" es lo que hace quien la prueba. «Bizarre» es "raro", no "valiente".
   it: «Latte» es solo leche, no el café "latte" del inglés. Si pides uno en Italia, llega sin café.
@@ -144,10 +145,10 @@ any-outlet:
   from: 78e215
   labels: haber | relleno | un | enchufe | aquí
   keywords: tomacorriente, contacto, toma, cargar, corriente, electricidad
-  glosses: has = tiene | it:is = es | en/Is = hay | fr/Y = ahí | it/C' = ahí | fr/une = un | de/eine = un | pt/uma = un | it/una = un
+  glosses: has = tiene | it:is = es | en/Is = hay | fr/Y = ahí | it/C' = ahí | fr/une = una | de/eine = una | pt/uma = una | it/una = una
   en: '«There» no señala ningún lugar: con «Is» forma "hay", así que puede ir junto a «here». En el Reino Unido, un «outlet» es un "socket".'
   tr: «Priz» parece el inglés "prize", premio, pero es un tomacorriente, del francés "prise". La clavija es un "fiş".
-  es: «Hay» dice en una palabra lo que el francés dice en tres. «Enchufe» puede ser la toma o la clavija, que otros idiomas separan.
+  es: «Hay» dice en una palabra lo que el francés dice en tres. «Enchufe» puede ser la toma o la clavija, que el inglés y el italiano separan.
   de: El alemán pregunta si "ello da" uno. El «-dose» de «Steckdose» es una caja o lata, no una dosis.
   fr: Es "il y a" (hay) vuelto pregunta, con una t que separa las vocales. «Prise» es literalmente una "toma".
   it: «Presa» viene de "prendere", tomar, como nuestra "toma". La clavija es una "spina", que también es una espina.
@@ -170,9 +171,9 @@ no-change:
   labels: yo | no | tener | cambio
   keywords: monedas, sencillo, suelto, feria, efectivo, vuelto
   glosses: any = algo-de | it/ho = tengo
-  en: «Change», en el sentido de monedas, no tiene plural. Tras una negación, «any» reemplaza a "some".
+  en: «Change», en el sentido de monedas, no tiene plural. Tras una negación, «any» suele reemplazar a "some".
   tr: Las monedas son "dinero roto". En vez de usar un verbo "tener", el turco dice que el tuyo no existe.
-  es: «Cambio» son las monedas y también el vuelto, que el alemán, el italiano y el japonés llaman distinto. Va sin artículo tras la negación.
+  es: «Cambio» son las monedas y también el vuelto, que el alemán, el italiano y el japonés llaman distinto. Aquí va sin artículo.
   de: «Kleingeld» son las monedas que llevas en el bolsillo. El vuelto que te da el cajero es "Wechselgeld".
   fr: «Monnaie» parece el inglés "money", dinero, pero aquí es el cambio. El dinero en general es "argent", plata.
   it: «Spiccioli» es plural, como "monedas". El vuelto que recibes al pagar es el "resto".
@@ -182,10 +183,10 @@ folder-on-table:
   from: 57d60d
   labels: la (carpeta) | carpeta | estar | sobre | la (mesa) | mesa
   keywords: fólder, archivo, expediente, escritorio, documentos, encima
-  glosses: is = está | ja:is = es
+  glosses: 'is = está | ja:is = es | de/dem = el | fr/Le = el | it/sul = sobre-el : sobre + el'
   en: «Folder» viene de "fold", doblar. "Carpet" parece "carpeta", pero es una alfombra.
   tr: Aquí "sobre" es un sustantivo, así que la carpeta está "en lo alto de la mesa". «Dosya» viene del francés "dossier".
-  es: Quien habla inglés confunde «Carpeta» con "carpet", alfombra. «En» cubre "dentro" y "encima", que el inglés y el alemán separan.
+  es: Quien habla inglés puede confundir «Carpeta» con "carpet", alfombra. «En» cubre "dentro" y "encima", que el inglés y el alemán separan.
   de: «Mappe» parece "mapa" o el inglés "map", pero es una carpeta. Un mapa es una "Karte". Lo plano "yace" en la mesa; una botella "está de pie".
   fr: «Dossier» es cualquier expediente corriente. Una carpeta de papel vacía es una "chemise", una camisa.
   it: «Sul» funde "su" e "il". «Cartella» es también una mochila escolar, mientras que "cartello" es un cartel.
@@ -196,7 +197,7 @@ cell-phone-ringing:
   labels: tu | celular | sonar
   keywords: móvil, teléfono, llamada, contestar, timbrar
   glosses: is = está
-  en: «Cell» alude a las celdas de la red, como "celular". Los británicos dicen "mobile"; "handy" significa "práctico", nunca un teléfono.
+  en: «Cell» alude a las celdas de la red, como "celular". Los británicos dicen "mobile"; "handy" significa "práctico", y no es un teléfono.
   tr: «Çalıyor» también significa "está tocando" música y "está robando". El nombre completo es "cep telefonu", teléfono de bolsillo.
   es: El español empieza por «Está sonando» y deja el «celular» al final, como el italiano. En inglés o alemán el sujeto va primero.
   de: «Handy» se ve y suena como el inglés "handy", práctico, pero es un celular. "Práctico" se dice "praktisch".
@@ -208,12 +209,12 @@ grew-up-farm:
   from: 398081
   labels: yo | crecer | en | una | granja
   keywords: finca, campo, rancho, criarse, infancia, hacienda
-  glosses: I-am = soy
-  en: Las plantas crecen con "grow", pero los niños, con "grow" más «up». Una granja se ve como terreno, así que se vive «on», sobre ella.
+  glosses: I-am = soy | de/einem = un
+  en: '"Grow" es crecer; con «up», es criarse o hacerse adulto. Una granja se ve como terreno, así que se vive «on», sobre ella.'
   tr: «Çiftlik-» viene de "çift", par, como una yunta de bueyes. Tras k, la terminación "-de" se endurece en «-te».
-  es: «Crecí» vale para plantas y personas sin añadir nada, a diferencia del inglés y el alemán. «Granja» es pariente de "grano".
-  de: «Hof», forma corta de "Bauernhof", es también un patio o una corte real. Un cambio de estado forma el pasado con «bin», "soy".
-  fr: «Grandi» viene de "grand", grande. «Ferme» es también el adjetivo "firme", pero nunca una firma comercial.
+  es: «Crecí» vale también por "me crié"; para ese sentido, el inglés y el alemán añaden una partícula al verbo. «Granja» es pariente de "grano".
+  de: «Hof», forma corta de "Bauernhof", es también un patio o una corte real. Este verbo de cambio de estado forma el pasado con «bin», "soy".
+  fr: «Grandi» viene de "grand", grande. «Ferme» es también el adjetivo "firme", pero no una firma comercial.
   it: «Fattoria» parece "factoría" o el inglés "factory", pero es una granja. Una fábrica es una "fabbrica". Una mujer dice "cresciuta".
   pt: En Brasil, «fazenda» es una finca grande y también el fisco, igual que "hacienda". En Portugal, una granja es una "quinta".
   ja: «で» marca dónde ocurre algo, como crecer. Para solo estar en un lugar se usa "ni".
@@ -224,7 +225,7 @@ intend-to-return:
   glosses: back = de-vuelta | have = tener | I-have = tengo | fr/compte = cuento | pt/pretendo = planeo
   en: «Intend» es tener la intención, no "intentar". Y "pretend" no es "pretender", sino fingir.
   tr: Un plan es algo que estás pensando, como en español. El regreso se vuelve sustantivo con «-me-» y objeto con «-yi».
-  es: Ante un infinitivo, «pienso» expresa una intención; el turco también "piensa" sus planes. El francés los "cuenta".
+  es: Ante un infinitivo, «pienso» expresa una intención; el turco también usa "pensar". El francés dice aquí "cuento volver".
   de: Tienes el plan "por delante". El «-zu-» del infinitivo se cuela dentro del verbo "wiederkommen".
   fr: «Compte», "cuento", significa "pienso" ante un infinitivo. El francés "prétendre" es sobre todo afirmar.
   it: «Tornare» es el "volver" de todos los días. Evita aquí "pretendo", que en italiano significa "exijo".
@@ -234,12 +235,12 @@ cheated-on-test:
   from: d0f3a9
   labels: él | hacer trampa | en | el | examen
   keywords: copiar, trampa, prueba, escuela, acordeón, machete
-  glosses: en:cheated = hizo-trampa | pt:cheated = pegó | es:copy = copiar
+  glosses: 'en:cheated = hizo-trampa | pt:cheated = pegó | es:copy = copiar | pt/na = en-la : en + la'
   en: En Estados Unidos se hace trampa «on» un examen, y en el Reino Unido, a menudo "in". "Cheat on" una persona es serle infiel.
   tr: Hacer trampa en la escuela es "jalar copia", aunque sea con notas escondidas. El verbo valdría igual para "ella".
-  es: En la escuela, «copió» a solas ya es hacer trampa, como en italiano. El inglés, el alemán y el francés usan el mismo verbo que en los juegos.
+  es: En la escuela, «copió» ya significa que hizo trampa, como en italiano. El inglés, el alemán y el francés usan el mismo verbo que en los juegos.
   de: «Geschummelt» es suave, para exámenes y juegos de mesa. Un fraude o una infidelidad piden "betrogen".
-  fr: «Triché» es para exámenes y juegos. Ojo con "passer un examen", que es solo presentarlo, no aprobarlo.
+  fr: «Triché» es para exámenes y juegos. Ojo con "passer un examen", que es presentarlo, no aprobarlo.
   it: «Copiato» abarca la hoja del vecino y las notas escondidas. Hacer trampa a las cartas es "barare".
   pt: En Brasil, el alumno que copia "pega", y la nota escondida es una "cola". En Portugal dicen "copiou".
   ja: «カンニング-» viene del inglés "cunning", astuto, pero significa copiar en un examen. Para "astuto", di "zurui".
@@ -249,18 +250,18 @@ building-old:
   keywords: antiguo, departamento, apartamento, inmueble, casa
   en: «Building» es toda la construcción, y un "apartment", solo una vivienda en ella. «Old» vale para personas y cosas.
   tr: «Apartman-» parece "apartamento" o el inglés "apartment", pero es el edificio entero. Un apartamento es un "daire".
-  es: «Viejo» sugiere desgaste, y "antiguo" puede ser un elogio; el inglés y el alemán usan una palabra para ambos.
+  es: «Viejo» sugiere desgaste, y "antiguo" puede ser un elogio; el inglés "old" y el alemán "alt" pueden valer por ambos.
   de: «Haus» no tiene que ser una casa. En la ciudad también llaman así a su edificio de departamentos.
   fr: «Immeuble» es nuestro "inmueble", pero como palabra cotidiana para un edificio. Su opuesto, "meuble", es un mueble.
   it: «Palazzo» puede ser un palacio, pero también es la palabra cotidiana para un edificio de departamentos.
-  pt: «Prédio» es un edificio, no un terreno. «Antigo» antes del sustantivo significa "anterior", como "antiguo".
+  pt: «Prédio» es un edificio, no un terreno. «Antigo» antes del sustantivo suele significar "anterior", como "antiguo".
   ja: «うちの», "de la casa", es el "nuestro" cotidiano. «古い» es para cosas, y sería grosero para la edad de una persona.
 waiting-for-bus:
   from: fac651
   labels: yo | esperar | el | autobús
   keywords: parada, camión, colectivo, bus, guagua, transporte
   glosses: am = estoy | for = por
-  en: «Waiting» no puede llevar objeto sin «for». "Attend" es asistir, a diferencia del francés "attendre", esperar.
+  en: Aquí «waiting» necesita «for» ante lo que se espera. "Attend" es asistir, a diferencia del francés "attendre", esperar.
   tr: La «-ü» final de «otobüsü» lo vuelve un autobús concreto. Sin ella, esperas cualquier autobús.
   es: «Esperando» va directo a su objeto, sin la preposición del inglés y el alemán. El francés "attendre" significa esto, no "atender".
   de: No omitas «auf». Sin él, «warte» significa que le das mantenimiento al autobús.
@@ -272,23 +273,23 @@ clothes-dry:
   from: 2c25e1
   labels: la | ropa | estar | seca
   keywords: lavado, secadora, tendedero, prendas, secar
-  glosses: are = están | is = está | en/The = las | en/clothes = prendas | en/dry = secas | fr/Les = las | fr/vêtements = prendas | fr/secs = secas | it/I = las | it/vestiti = prendas | it/asciutti = secas | pt/As = las | pt/roupas = ropas | pt/secas = secas | ja/乾いている = seca-está
+  glosses: are = están | is = está | en/The = las | en/clothes = prendas | en/dry = secas | fr/Les = los | fr/vêtements = prendas | fr/secs = secas | it/I = los | it/vestiti = prendas | it/asciutti = secas | pt/As = las | pt/roupas = ropas | pt/secas = secas | ja/乾いている = seca-está
   en: «Clothes» es siempre plural. "Cloth" no es su singular, sino la tela. Y "rope" no es ropa, sino cuerda.
   tr: El turco cuenta que la ropa lavada se secó. «Kuru-» es el adjetivo "seco" y también la raíz de ese verbo.
-  es: Quien habla inglés confunde «Ropa» con "rope", cuerda. Es singular, mientras que el inglés, el francés y el italiano usan un plural.
+  es: Quien habla inglés puede confundir «Ropa» con "rope", cuerda. Va en singular, donde el inglés, el francés y el italiano usan un plural.
   de: La ropa tendida es «Wäsche», un sustantivo singular que viene de "waschen", lavar.
   fr: «Vêtements» es la ropa de todos los días, en plural. «Secs» lleva una s muda para concordar.
-  it: Lo que ya no está mojado está "asciutto". "Secco", que se parece más a "seco", es para el vino o las hojas muertas.
-  pt: «Roupas» es ropa, aunque se confunde con el inglés "ropes", cuerdas, que son "cordas". El singular "roupa" también vale para toda.
+  it: Lo que ya no está mojado está "asciutto". "Secco", que se parece más a "seco", se usa, por ejemplo, para el vino o las hojas.
+  pt: «Roupas» es ropa, aunque se confunde con el inglés "ropes", cuerdas, que son "cordas". El singular "roupa" también vale para toda la ropa.
   ja: 'Aquí "seca" es un verbo: la ropa se secó y sigue así. Una garganta con sed usa un verbo que suena igual.'
 spring-soon:
   from: 1e97b2
   labels: la | primavera | llegar | pronto
   keywords: estación, clima, dentro de poco, ya viene, temporada
-  glosses: is = está | it/arriverà = llegará
+  glosses: is = está | it/arriverà = llegará | de/der = el | fr/Le = el
   en: Las estaciones pueden ir sin artículo. «Spring» es también un resorte, un salto y un manantial.
   tr: «Yakında» significa "pronto" y también "cerca". El otoño es "sonbahar", la última «bahar» del año.
-  es: 'El verbo va antes que «la primavera», como en alemán e italiano. Ojo con «Pronto»: en italiano y en portugués significa "listo".'
+  es: 'El verbo va antes que «la primavera», como aquí en alemán e italiano. Ojo con «Pronto»: en italiano y en portugués significa "listo".'
   de: «Bald» se escribe como el inglés "bald", calvo, pero significa "pronto". Un hombre sin pelo es "kahl".
   fr: «Bientôt» es una sola palabra. Separado, "bien tôt" significa "muy temprano".
   it: «Presto» es "rápido" para los músicos, pero en el habla diaria es "pronto" o "temprano". El italiano "pronto" es "listo".
@@ -298,12 +299,12 @@ butter-in-fridge:
   from: 4714a4
   labels: la (mantequilla) | mantequilla | estar | en | el (refri) | refri
   keywords: refrigerador, nevera, heladera, manteca, cocina, burro
-  glosses: is = está
+  glosses: 'is = está | fr/Le = el | it/Il = el | pt/na = en-la : en + la'
   en: «Fridge» es un recorte de "refrigerator", como "refri", y gana una d que la palabra larga no tiene.
   tr: El refrigerador es un armario de hielo, de «buz-», hielo. La terminación «-nda» dice "en", y no hace falta verbo.
-  es: «Refri» es un recorte, como los del inglés, el francés y el italiano. «En el» no se funde, como sí ocurre en alemán, italiano y portugués.
+  es: «Refri» es un recorte, como los del inglés, el francés y el italiano. «En el» son dos palabras; el alemán, el italiano y el portugués las funden aquí en una.
   de: «Butter» se escribe igual que en inglés. «Im» reúne "in" y "dem" en dos letras.
-  fr: «Frigo» es lo que todos dicen en casa. "Réfrigérateur" es palabra de catálogo.
+  fr: «Frigo» es la palabra de todos los días. "Réfrigérateur" es más formal.
   it: «Burro» parece el "burro" del español, pero es mantequilla. El animal es un "asino".
   pt: «Manteiga» es mantequilla. «Geladeira» viene de "gelar", helar; en Portugal dicen "frigorífico", que en Brasil es una planta de carnes.
   ja: «ある» ubica cosas; las personas y los animales llevan "iru". Si doblas la t de «バター», tienes un bateador de béisbol.
@@ -329,8 +330,8 @@ want-autograph:
   es: «Su» puede ser de él, de ella, de ellos o de usted. El inglés, el alemán, el portugués y el japonés precisan aquí que es de él.
   de: «Will» parece el "will" del futuro inglés, pero significa "quiero". Un autógrafo suele ser «von», de, alguien.
   fr: «Son» concuerda con el autógrafo y no con su dueño, así que también podría ser de ella, como "su".
-  it: «Autografo» es para los admiradores. Una firma corriente es "firma", como en español, pero nunca una empresa.
-  pt: En Brasil, "seu" se entiende como "tu", así que "su" es «dele», "de él", tras el sustantivo.
+  it: «Autografo» es para los admiradores. Una firma corriente es "firma", como en español, pero una empresa no suele llamarse así.
+  pt: En Brasil, "seu" suele entenderse como "tu", así que aquí "su" es «dele», "de él", tras el sustantivo.
   ja: «サイン» viene del inglés "sign", letrero, pero aquí es un autógrafo. El letrero de una tienda es un "kanban".
 friend-likable:
   from: 6bd3cb
@@ -339,7 +340,7 @@ friend-likable:
   glosses: the = la | feeling = impresión | friend-your = amiga-tu | good = buena
   en: Una persona «likable» cae bien. "Sympathetic" parece "simpática", pero es quien se compadece de ti.
   tr: «Sempatik» es "simpático", como en español. Se confunde con el inglés "sympathetic", comprensivo, que es "anlayışlı".
-  es: Quien habla inglés confunde «Simpática» con "sympathetic", que significa "comprensiva". Las otras lenguas que la usan coinciden con el español.
+  es: Quien habla inglés puede confundir «Simpática» con "sympathetic", que significa "comprensiva". Las palabras parecidas de las otras frases significan lo mismo que en español.
   de: «Sympathisch» es que cae bien, no el inglés "sympathetic", compasivo. «Deine Freundin» también puede ser "tu novia".
   fr: «Sympa» abrevia "sympathique". La amiga es mujer, pero "ta" pasa a «ton» ante vocal.
   it: «Simpatica» es lo mismo que en español, no el inglés "sympathetic", comprensiva. Su opuesto es "antipatica".
@@ -351,7 +352,7 @@ long-day:
   keywords: cansado, agotador, pesado, jornada, interminable
   en: «What» con «a» exclama en vez de preguntar. Largo es «long»; el inglés "large" significa "grande".
   tr: «Bir» va entre el adjetivo y el sustantivo, así que el orden es "largo un día".
-  es: Quien habla inglés confunde «Largo» con "large", grande. Solo el español mete un «tan» entre el sustantivo y el adjetivo.
+  es: Quien habla inglés puede confundir «Largo» con "large", grande. De las ocho frases, solo esta pone un «tan» entre el sustantivo y el adjetivo.
   de: «Was für ein» es la fórmula fija para el "qué" exclamativo. Su «für» ya no significa "para".
   fr: «Journée» parece el inglés "journey", viaje, pero es un día de principio a fin, como "jornada". Un viaje es un "voyage".
   it: «Giornata» es el día tal como lo viviste, como "jornada", mientras que "giorno" es el del calendario.
@@ -364,7 +365,7 @@ glass-empty:
   glosses: is = está
   en: «Glass» es el vidrio y también el vaso. "Vase" parece "vaso", pero es un florero.
   tr: La k de "bardak" se suaviza en ğ ante «-ım». El vidrio como material es "cam".
-  es: Quien habla inglés confunde «Vaso» con "vase", un florero. El español lo separa de "vidrio"; el inglés, el alemán y el francés, no.
+  es: Quien habla inglés puede confundir «Vaso» con "vase", un florero. El inglés, el alemán y el francés usan una misma palabra para el vaso y el vidrio.
   de: «Glas» es también un frasco. «Leer» se escribe como el verbo español "leer", pero significa "vacío".
   fr: «Verre» suena igual que "vert", verde. "Glace" no es un vaso, sino un helado o un espejo.
   it: Un vaso es un «Bicchiere». En italiano, "vaso" es un florero o una maceta.
@@ -376,7 +377,7 @@ skirt-short:
   keywords: pollera, ropa, talla, largo, quedar, minifalda
   en: Ante un adjetivo, «too» significa "demasiado". Al final de la frase significa "también".
   tr: «Çok» sirve para "muy" y para "demasiado". «Etek» es también el pie de una montaña, igual que "falda".
-  es: «Corta» concuerda con la falda, pero «demasiado» no cambia. El turco no lo distingue de "muy", y el portugués lo pone al final.
+  es: «Corta» concuerda con la falda, pero «demasiado» no cambia. Aquí el turco usa su palabra para "muy", y el portugués pone "demasiado" al final.
   de: «Rock» parece el inglés "rock", roca, pero aquí es una falda. Una roca es un "Fels" o un "Stein".
   fr: «Courte» es el femenino de "court", corto. Un vestido es una "robe", que no es "ropa" en general.
   it: «Gonna» es una falda, y se pronuncia con la doble n bien larga. El italiano "falda" es un ala de sombrero o una ladera.
@@ -386,11 +387,11 @@ attended-class:
   from: 5ee631
   labels: yo | asistir | a | la | clase
   keywords: curso, lección, escuela, ir, asistencia, atender
-  glosses: en:attended = asistí | pt:attended = asistí | de/am = en-la
-  en: «Attended» es "asistí", sin preposición. "Attend to" sí es atender, y "assist" es solo ayudar.
+  glosses: 'en:attended = asistí | pt:attended = asistí | de/am = en-el : en + el | fr/au = al : a + el'
+  en: «Attended» es "asistí", sin preposición. "Attend to" sí es atender, y "assist" es ayudar.
   tr: Te unes "a" una clase, con la terminación «-e». El mismo verbo también significa estar de acuerdo con alguien.
-  es: Quien habla inglés confunde «Asistí» con "assist", que solo es ayudar. El francés, el italiano y el portugués lo usan como nosotros.
-  de: «Teilgenommen» es "tomado parte", con la parte primero. Una "Klasse" es el grupo de alumnos, no la lección.
+  es: Quien habla inglés puede confundir «Asistí» con "assist", ayudar. El francés, el italiano y el portugués usan aquí su "asistir" como nosotros.
+  de: «Teilgenommen» es "tomado parte", en orden inverso. Una "Klasse" es el grupo de alumnos, no la lección.
   fr: «Assisté» se confunde con el inglés "assisted", ayudado, pero con "à", aquí dentro de «au», es estar presente. Sin "à" sí es ayudar.
   it: «Assistito» se confunde con el inglés "assisted", ayudado, pero con "a" es estar presente. "Attendere" no es atender, sino esperar.
   pt: «Assisti» se confunde con el inglés "assist", ayudar, pero es "asistí" y, con la tele, "vi". «À» es "a" y "la" en una letra.
@@ -402,7 +403,7 @@ cries-because-sensitive:
   glosses: her = su | being-her = ser-su | being = ser | for = por | it:she-is = es
   en: Tras «because» hay que repetir el sujeto. "Sensible" se dice «sensitive»; el inglés "sensible" significa "sensato".
   tr: 'La causa va primero y termina en «için», "por". «Olduğu» la vuelve sustantivo: llora "por su ser sensible".'
-  es: Quien habla inglés confunde «Sensible» con su "sensible", que es "sensato". Tras «Porque» no hace falta sujeto, como sí ocurre en inglés o francés.
+  es: Quien habla inglés puede confundir «sensible» con su "sensible", que es "sensato". Tras «porque» no se nombra el sujeto; el inglés y el francés lo repiten.
   de: «Sensibel» es "sensible", no el inglés "sensible", sensato. «Weil» manda el verbo «ist» al final de su oración.
   fr: «Sensible» es lo mismo que en español, no el inglés "sensible", sensato. "Parce que", porque, pierde su e ante «elle».
   it: «Sensibile» es "sensible", no el inglés "sensible", sensato. «Perché» es tanto "porque" como "por qué".
@@ -417,7 +418,7 @@ if-boss-comes:
   tr: «Patron» es el jefe, como "patrón", y no el inglés "patron", cliente. La terminación «-se» es "si", y su oración va primero.
   es: Tras «Si» va el presente, donde el portugués usa un futuro de subjuntivo. «El jefe» puede seguir al verbo, como en italiano.
   de: «Chef» parece el "chef" del español o del inglés, pero es el jefe. Un cocinero es un "Koch". «Wenn» es "si" y "cuando".
-  fr: «Chef» parece el "chef" del español o del inglés, pero es cualquier jefe, no solo de cocina. Tras este «si», el verbo va en presente.
+  fr: «Chef» parece el "chef" del español o del inglés, pero es cualquier jefe, no solo de cocina. Tras «si», el verbo va aquí en presente.
   it: '«Se» es "si", y el italiano "si" es "se": justo al revés. Con un verbo de llegada, el sujeto «il capo» suele ir al final.'
   pt: Tras «se», "si", un hecho futuro lleva futuro de subjuntivo. «Chegar» es esa forma, aunque parezca infinitivo.
   ja: La condición va primero y termina en «-たら», que es "si" y "cuando". «教えて» es "dime" y también "enséñame".
@@ -428,7 +429,7 @@ think-he-is-injured:
   glosses: he-is = él-está | is = está | it:is = esté
   en: «That» une las dos oraciones, y al hablar suele omitirse. «Injured» es "herido", no "injuriado".
   tr: 'Lo pensado va primero, y «-duğ-» lo vuelve sustantivo: "su estar herido". Con prisa se dice "sanırım yaralı".'
-  es: «Que» no se omite al hablar, como sí ocurre en inglés y alemán. «Creo que» lleva el indicativo «está», donde el italiano pide subjuntivo.
+  es: Aquí «que» no se omite, mientras que el inglés y el alemán pueden callarlo. «Creo que» lleva el indicativo «está», donde el italiano pide subjuntivo.
   de: '«Dass» manda «ist» al final. Si lo omites, vuelve el orden normal: "ich glaube, er ist verletzt".'
   fr: «Blessé» parece el inglés "blessed", bendito, pero significa "herido". El nexo "que" no se omite, y se reduce a «qu'» ante «il».
   it: A diferencia de "creo que", «credo che» pide subjuntivo, así que "è" pasa a «sia».

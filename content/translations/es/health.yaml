@@ -3,11 +3,11 @@ headache:
   labels: yo | tener | cabeza | dolor
   keywords: dolor, migraña, jaqueca, analgésico, aspirina, doler
   glosses: am = estoy | the = la | it/Ho = tengo
-  en: El inglés une la parte del cuerpo y el dolor en un solo sustantivo, y lo cuenta con «a».
+  en: El inglés une la parte del cuerpo y el dolor en un solo sustantivo, que lleva el artículo «a».
   tr: El sujeto es la cabeza. Tú solo apareces como la terminación «-ım», "mi".
   es: El sujeto es la cabeza, y «Me» ya dice de quién es, así que basta «la». En inglés, alemán, francés e italiano el dolor se "tiene".
   de: Un compuesto une «Kopf-» (cabeza) y «-schmerzen» (dolores), normalmente en plural.
-  fr: En francés se "tiene mal en la cabeza". Cambia la parte del cuerpo para hablar de cualquier otro dolor.
+  fr: En francés se "tiene mal en la cabeza". Cambia la parte del cuerpo para hablar de otros dolores.
   it: Primero va el dolor y «di» añade dónde, como en "dolor de cabeza".
   pt: «Estou com», "estoy con", es la forma habitual en Brasil de contar un síntoma.
   ja: «痛い» es un adjetivo que ya significa "duele". Aquí «です» solo añade cortesía.
@@ -31,7 +31,7 @@ not-feel-well:
   glosses: am = estoy | ja:feeling = sensación | de/fühle = siento | fr/sens = siento
   en: Aquí «well» es un adjetivo que significa "sano". «Feel» no es reflexivo, así que no lleva "myself".
   tr: «Kendimi», "a mí mismo", equivale a nuestro "me". El "no" es el pequeño «-mi-» en medio del verbo.
-  es: «Me siento» es reflexivo, cosa que el inglés no necesita. Solo en español coincide con el verbo "sentarse"; «bien» aclara cuál es.
+  es: «Me siento» es reflexivo, cosa que el inglés no necesita. Coincide además con una forma de "sentarse"; «bien» aclara cuál es.
   de: El verbo necesita «mich», y «nicht» va tras los dos. "Mir geht es nicht gut" es igual de común.
   fr: «Ne» y «pas» encierran al pronombre y al verbo. Sin «me», el verbo suele significar "oler".
   it: No omitas «mi». Sin él, "non sento bene" significa "no oigo bien".
@@ -42,7 +42,7 @@ where-hurts:
   labels: dónde | doler | usted
   keywords: dolor, molestia, doctor, lesión, lastimado, doler
   glosses: de:does = hace | your = su | have = tiene | to-you = le
-  en: Al paciente ni se lo menciona. «It» representa la parte del cuerpo que duela, sea cual sea.
+  en: Al paciente ni se lo menciona. «It» hace de sujeto sin nombrar ninguna parte del cuerpo.
   tr: El interrogativo lleva la terminación de "su", así que el médico pregunta "¿su dónde duele?".
   es: El paciente es el «le» a quien le ocurre el dolor. El francés lo hace sujeto, y el inglés y el portugués ni lo nombran.
   de: El verbo "wehtun", doler, se parte en «tut» (hace) y «weh» (dolor).
@@ -57,10 +57,10 @@ pharmacy-open:
   glosses: is = está | it = ella | opened = abierta | ja/開いています = abierta-está
   en: «Is» pasa al principio para preguntar. En Estados Unidos también dicen "drugstore", y los británicos, "chemist's".
   tr: «Mı» convierte la afirmación en pregunta. Fuera de horario, busca la "nöbetçi eczane", la farmacia de turno.
-  es: «Está» marca un estado pasajero, como en portugués. Solo el español deja aquí la farmacia para el final, tras «Abierta».
+  es: «Está» marca un estado pasajero, como en portugués. De las ocho frases, solo esta deja la farmacia para el final, tras «abierta».
   de: Las medicinas se venden en la «Apotheke». Una "Drogerie" tiene artículos de aseo y vitaminas, pero no medicamentos con receta.
   fr: Una pregunta formal nombra primero el sujeto y luego lo repite con «elle» tras el verbo.
-  it: Las palabras son las de la afirmación, y solo la entonación pregunta. «Farmacia» se acentúa en la i.
+  it: Las palabras son las de la afirmación, y la pregunta se marca con la entonación. «Farmacia» se acentúa en la i.
   pt: La primera palabra, «a», es "la". En Brasil, muchas farmacias dicen "drogaria" en el letrero.
   ja: «開いています» es una forma verbal. Dice que el local abrió y sigue así.
 son-fever:
@@ -68,13 +68,13 @@ son-fever:
   labels: mi | hijo | tener | fiebre
   keywords: temperatura, calentura, niño, enfermo, gripe
   glosses: has = tiene | the = la | is = está | a = una
-  en: El inglés cuenta la fiebre con «a», "una fiebre". En el Reino Unido se oye mucho "has a temperature".
+  en: 'El inglés pone aquí el artículo «a»: "una fiebre". En el Reino Unido se oye mucho "has a temperature".'
   tr: El turco dice "la fiebre de mi hijo existe". La palabra "ateş" es tanto "fiebre" como "fuego".
-  es: «Fiebre» va sin artículo tras «tiene». El inglés, el francés y el italiano le ponen uno, y cada cual uno distinto.
+  es: «Fiebre» va sin artículo tras «tiene». Aquí el inglés dice "una fiebre"; el italiano, "la fiebre", y el francés, "algo de fiebre".
   de: Coincide palabra por palabra con el español, y «Fieber» también va sin artículo. Su ie suena como una i larga.
   fr: «De la» significa "algo de", como si la fiebre viniera en cantidades. En «fils», la l es muda y la s suena.
-  it: La fiebre lleva artículo. «Mio» suele llevarlo también, pero lo pierde ante un familiar en singular.
-  pt: Con un síntoma pasajero se "está", como en "está con fiebre". En Portugal también dicen "o meu filho tem febre".
+  it: La fiebre lleva artículo. «Mio» suele llevarlo también, pero lo pierde ante un nombre de parentesco en singular, como «figlio».
+  pt: Un síntoma pasajero se expresa con «está com», como en "está con fiebre". En Portugal también dicen "o meu filho tem febre".
   ja: «息子» a secas se entiende como tu propio hijo. El de otra persona es "musuko-san".
 caught-cold:
   from: 9fe906
@@ -83,7 +83,7 @@ caught-cold:
   glosses: en:caught = atrapé | tr/Soğuk = frío | ja/引いた = jalé
   en: Con «a», «cold» es el resfriado. Sin artículo, "I got cold" solo significa "me dio frío".
   tr: Se "toma frío", con el mismo «soğuk» que describe el clima. Si te gotea la nariz, se dice "nezle oldum".
-  es: «Me resfrié» lo dice con un verbo reflexivo, como el alemán. Casi todos los demás "atrapan" o "toman" un resfriado.
+  es: «Me resfrié» lo dice con un verbo reflexivo, como el alemán. El inglés y el francés dicen "atrapar" un resfriado, y el italiano, "tomarlo".
   de: «Erkältet» se forma con "kalt", frío, y es reflexivo, igual que "resfriarse".
   fr: El verbo es el de atrapar una pelota. «Rhume» es el resfriado, no el reuma.
   it: En Italia se suele tomar "el" resfriado, con «il». Dentro de «raffreddore» se asoma "freddo", frío.
@@ -93,11 +93,12 @@ make-appointment:
   from: c8e60f
   labels: yo | querer | reservar | una | cita
   keywords: turno, hora, agendar, consulta, doctor, dentista
+  glosses: de/einen = un | it/un = un
   en: El artículo pasa a «an» ante vocal. Puedes añadir "to make", pero la reserva se sobrentiende.
   tr: La cita se "toma". «Randevu» es el francés "rendez-vous" con ortografía turca.
   es: Una «cita» puede ser médica o romántica; el inglés y el alemán usan palabras distintas. En Argentina se pide "un turno".
-  de: Se pide igual que algo en un café. Un «Termin» es una hora reservada, nunca una cita romántica.
-  fr: «Prendre rendez-vous», "tomar cita", es una expresión fija que no lleva artículo. Aquí no tiene nada de romántico.
+  de: Se pide igual que algo en un café. Un «Termin» es una hora reservada, no una cita romántica.
+  fr: «Prendre rendez-vous», "tomar cita", es una expresión fija que no necesita artículo. Aquí no tiene nada de romántico.
   it: «Vorrei» puede llevar el sustantivo directamente. Para nombrar la reserva, añade después "prendere" o "fissare".
   pt: Una visita al médico o al dentista es una «consulta», y se "marca", como en un calendario.
   ja: La frase queda en el aire con «が», "pero". Eso suaviza el pedido e invita a la recepcionista a seguir.
@@ -108,9 +109,9 @@ am-pregnant:
   glosses: am = estoy
   en: «Pregnant» es la palabra normal, y no suena como "preñada". "I'm expecting" es una forma más delicada de dar la noticia.
   tr: La terminación «-yim» convierte el adjetivo en una frase completa. Su y separa dos vocales.
-  es: '«Embarazada» confunde a los extranjeros: sus parientes en inglés, francés e italiano hablan de vergüenza. Como estado, lleva «estoy».'
-  de: «Schwanger» no tiene terminación femenina, porque un adjetivo usado con «bin» nunca cambia.
-  fr: «Enceinte», como "encinta", es la palabra normal. Como sustantivo es "recinto" o "altavoz", pero nunca tras «je suis».
+  es: '«Embarazada» puede confundir: las palabras parecidas del inglés, el francés y el italiano hablan de vergüenza o apuro. Como estado, lleva «estoy».'
+  de: «Schwanger» no tiene terminación femenina, porque el adjetivo que completa a «bin» no concuerda con el sujeto.
+  fr: «Enceinte», como "encinta", es la palabra normal. Como sustantivo es "recinto" o "altavoz", pero tras «je suis» se entiende como "embarazada".
   it: «Incinta» es la palabra normal; "imbarazzata" es avergonzada. La versión tierna es "sono in dolce attesa", en la dulce espera.
   pt: «Grávida» viene del latín para "pesada"; "embaraçada" es avergonzada. En los asientos preferentes verás "gestante".
   ja: El japonés usa un verbo, "quedar embarazada", y «-います» dice que el resultado se mantiene.
@@ -119,11 +120,11 @@ take-medication:
   labels: usted | tomar | algún | medicamento
   keywords: medicina, pastillas, remedio, tratamiento, receta, píldoras
   glosses: fr:some = unos | it:some = algún | de/Medikamente = medicamentos | fr/médicaments = medicamentos
-  en: El presente simple pregunta por un hábito. En una pregunta abierta, «Any» ocupa el lugar de "some".
+  en: El presente simple pregunta por un hábito. En una pregunta neutra, «Any» ocupa el lugar de "some".
   tr: La medicación habitual se "usa". El singular «ilaç», a secas, ya abarca cualquier tipo y cantidad.
-  es: «Algún» va en singular aunque sean varios; el alemán y el francés preguntan en plural. «Toma» ya dice "usted".
+  es: «Algún» va en singular aunque sean varios; el alemán y el francés preguntan en plural. Con «Toma», el "usted" se sobrentiende.
   de: El plural «Medikamente», a secas, no necesita "algún". Poner el verbo primero crea la pregunta.
-  fr: Un sustantivo francés rara vez va solo, así que «des» es obligatorio, aunque en español no pondríamos nada.
+  fr: Un sustantivo francés suele llevar artículo, y aquí hace falta «des», aunque en español no pondríamos nada.
   it: «Qualche» siempre va seguido de un singular, aunque se hable de varios medicamentos.
   pt: «Remédio» es la palabra cotidiana para cualquier medicamento, también los de receta.
   ja: En japonés las medicinas se "beben", incluso las pastillas. «-でいます» pregunta por un hábito actual.
@@ -134,7 +135,7 @@ twice-a-day:
   glosses: you = usted | at-the = al | time = vez | en/Take = tome | tr/alın = tome | de/Nehmen = tome | fr/Prenez = tome | it/prenda = tome | pt/Tome = tome | ja/飲んで = beba
   en: «Twice» es "dos veces" en una palabra, y «a» significa aquí "por" o "al".
   tr: El turco empieza por el período, «günde», "en el día"; luego cuenta, y termina con el verbo.
-  es: «-lo» se pega a la orden aunque sea de usted. El italiano lo pone delante, y el portugués lo omite.
+  es: «-lo» se pega a la orden aunque sea de usted. Aquí el italiano lo pone delante, y el portugués lo omite.
   de: Añade «-mal» a cualquier número para contar veces. La etiqueta dirá "zweimal täglich", dos veces diarias.
   fr: En una orden afirmativa, «le» (lo) sigue al verbo con un guion. «Fois» termina en s incluso en singular.
   it: 'La orden cortés pone «lo» delante del verbo, al revés que "tómelo". Con un amigo va al final: "prendilo".'
@@ -159,7 +160,7 @@ cannot-sleep:
   keywords: insomnio, desvelo, despierto, sueño, cansado
   glosses: the = la | at-the = a-la
   en: El inglés dice «at night» sin artículo, aunque sí lo pone en "in the morning", por la mañana.
-  tr: Ante la negación «-mı-», "poder" es solo «-ya-». La terminación de «geceleri» significa noche tras noche.
+  tr: Ante la negación «-mı-», "poder" se reduce aquí a «-ya-». La terminación de «geceleri» significa noche tras noche.
   es: «Puedo» sirve aquí para "logro", mientras que el italiano y el portugués cambian de verbo. «De noche» va sin artículo, como en italiano.
   de: Una «-s» final convierte "Nacht" en "de noche". «Kann» manda el otro verbo al final.
   fr: «La nuit» es "de noche", sin preposición. Si lo intentas y no puedes, también se dice "je n'arrive pas à dormir".
@@ -183,12 +184,12 @@ twisted-ankle:
   from: 1d951f
   labels: yo | torcer | mi | el | tobillo
   keywords: esguince, torcedura, pie, lesión, hinchado, doblarse
-  glosses: en:twisted = torcí | ja:twisted = torcí | I-am = soy
-  en: El inglés exige «my» con una parte del cuerpo. "The ankle" sonaría al tobillo de otro.
+  glosses: en:twisted = torcí | ja:twisted = torcí | I-am = soy | fr/la = la | it/la = la
+  en: Aquí el inglés pone «my» ante la parte del cuerpo. "The ankle" sonaría al tobillo de otro.
   tr: El tobillo es la "muñeca del pie". La k de "bilek" se suaviza en ğ ante la terminación de "mi".
   es: «Me» ya dice de quién es el tobillo, así que basta «el». El inglés y el turco dicen "mi tobillo".
   de: «Mir» señala al dueño, como "me", y el verbo principal espera al final. Para el mal paso en sí, di "ich bin umgeknickt".
-  fr: Un verbo reflexivo forma el pasado con «suis», "soy". «Tordu» no cambia para una mujer, porque el objeto va detrás.
+  fr: Los verbos reflexivos forman este pasado con "ser", aquí «suis». «Tordu» no cambia para una mujer, porque el objeto va detrás.
   it: «Mi» hace de "me" y obliga a usar el auxiliar «sono» en vez de "ho". Una mujer dice "slogata".
   pt: Basta el artículo «o», sin "me", porque se supone que el tobillo es tuyo. Muchos dicen solo "torci o pé", el pie.
   ja: El tobillo es el "cuello del pie". Del mismo modo, la muñeca es "tekubi", el cuello de la mano.
@@ -202,7 +203,7 @@ breathe-deeply:
   es: El adjetivo «hondo» hace de adverbio sin cambiar. El inglés, el francés y el italiano le añaden aquí su "-mente".
   de: El verbo "einatmen" se parte y deja «ein» al final. Cámbialo por "aus" y sueltas el aire.
   fr: La terminación «-ment» forma un adverbio, como "-mente". Un médico también puede decir "respirez à fond".
-  it: La orden cortés termina en «-i», donde el español pone e. A un amigo o a un niño le dirías "respira".
+  it: La orden cortés de este verbo termina en «-i», donde el español pone e. A un amigo o a un niño le dirías "respira".
   pt: «Fundo» no necesita terminación de adverbio, igual que "hondo". La misma frase se dice para calmar a alguien.
   ja: '«深呼吸» es un sustantivo de tres caracteres: "hondo", "exhalar" e "inhalar". «して», "hacer", lo vuelve verbo.'
 is-serious:
@@ -211,7 +212,7 @@ is-serious:
   keywords: serio, peligroso, delicado, diagnóstico, preocupante
   glosses: a = una
   en: De una enfermedad, «serious» significa grave. De una persona, que no bromea.
-  tr: El turco pregunta "¿una cosa seria?". "Ciddi mi?" a solas suele ser un sorprendido "¿en serio?".
+  tr: El turco pregunta "¿una cosa seria?". Sin «bir şey», "ciddi mi?" suele ser un sorprendido "¿en serio?".
   es: «Es grave» habla de la enfermedad, y "está grave", del paciente. En inglés, alemán o francés el verbo no marca esa diferencia.
   de: «Schlimm» es la palabra cotidiana para algo malo y preocupante. El alemán "seriös" significa "de fiar".
   fr: La entonación lo vuelve pregunta. La respuesta que esperas es "ce n'est pas grave", que también significa "no importa".
@@ -225,9 +226,9 @@ without-prescription:
   glosses: a = una | the = la | no = ninguna | it/ho = tengo
   en: El artículo «a» se mantiene incluso tras una negación. Lo que no requiere receta se vende "over the counter".
   tr: «Yok» es "no hay" en una sola palabra. Con «-m», "mi", en el sustantivo, dice que no la tienes.
-  es: «Receta» vale para el médico y para la cocina, que el inglés y el francés separan. Va sin el artículo del inglés y el italiano.
+  es: «Receta» vale para el médico y para la cocina, que el inglés y el francés separan. Aquí va sin artículo; el inglés y el italiano lo ponen.
   de: «Kein» equivale a "ninguna". Un «Rezept» es una receta médica o de cocina, como en español.
-  fr: Tras una negación, "une" cede su lugar a «d'». El papel del médico es una «ordonnance»; "recette" es la de cocina.
+  fr: Tras esta negación, "une" cede su lugar a «d'». El papel del médico es una «ordonnance»; "recette" es la de cocina.
   it: 'El italiano dice «la ricetta», con artículo: la que exige este medicamento. También es la de cocina.'
   pt: «Receita» también es la de cocina y, además, los ingresos. Di "receita médica" si hay dudas.
   ja: Tener algo contigo es estar sosteniéndolo. En una frase negativa, «は» suele reemplazar a la marca de objeto.
@@ -236,9 +237,9 @@ quit-smoking:
   labels: yo | dejar | fumar
   keywords: cigarro, cigarrillo, tabaco, fumador, vicio
   glosses: en/quit = dejé | ja/やめた = dejé
-  en: «Quit» es igual en pasado y en presente. El hábito que dejas lleva «-ing», sin preposición.
+  en: «Quit» es igual en pasado y en presente. El verbo del hábito que dejas lleva «-ing», sin preposición.
   tr: Dejas el cigarro, así que no hace falta el verbo fumar. Cuando sí hace falta, en turco los cigarros se "beben".
-  es: «Dejé» solo significa "paré" gracias a «de». El alemán, el francés y el portugués usan directamente "parar".
+  es: Con «de» y un infinitivo, «dejé» significa "paré". El alemán, el francés y el portugués usan directamente "parar".
   de: «Aufgehört» contiene el verbo "hören", oír, pero con «auf-» significa "dejado de".
   fr: «De» enlaza "parar" con el otro verbo, como en "dejar de". El francés "quitter" es dejar lugares y personas.
   it: «Smesso» es el participio irregular de "smettere", dejar de hacer algo. Se une al otro verbo con «di».
@@ -251,7 +252,7 @@ should-rest:
   glosses: yourself = te
   en: «Should» da un consejo, como "deberías", y el otro verbo lo sigue sin "to".
   tr: Una palabra apila «dinlen-» (descansar), «-meli-» (deber) y «-sin» (tú).
-  es: «Deberías» suaviza la obligación con el condicional. «Descansar» no es reflexivo, como sí ocurre en alemán, francés e italiano.
+  es: «Deberías» suaviza la obligación con el condicional. «Descansar» va sin pronombre; el alemán, el francés y el italiano usan aquí un verbo reflexivo.
   de: En alemán uno "se" descansa. «Solltest» es un consejo, mientras que "sollst" transmite una instrucción.
   fr: '«Te reposer» es "descansar", y es reflexivo. "Rester" no sirve: significa "quedarse".'
   it: El condicional convierte el deber en consejo, como en español. «-ti», "te", se pega al infinitivo.
@@ -264,7 +265,7 @@ threw-up:
   glosses: threw = lancé | ja:vomited = vomité
   en: «Threw up», "lancé hacia arriba", es una sola idea en dos palabras. "Vomited" suena más clínico.
   tr: Cuida las vocales de «kustum». Con diéresis, "küstüm" significa "me ofendí".
-  es: «Mañana» es el día siguiente y, tras «esta», una parte del día. El inglés, el francés y el italiano tienen dos palabras distintas.
+  es: «Mañana» es el día siguiente y también, como aquí, una parte del día. El inglés, el francés y el italiano tienen dos palabras distintas.
   de: Esta mañana es "hoy temprano", o "heute Morgen". Fuera del consultorio se dice "ich habe mich übergeben".
   fr: «Vomi» es la palabra corriente, en casa y ante el médico. El pasado se forma con «ai», "he".
   it: «Sta-» es "esta" recortado y unido al sustantivo. También aparece en "stasera", esta noche.
@@ -278,19 +279,19 @@ feel-dizzy:
   en: «Dizzy» es que todo te da vueltas o que vas a desmayarte. Para lo segundo también puedes decir "lightheaded".
   tr: El turco dice "mi cabeza está girando". El sujeto es la cabeza, así que no hace falta el verbo sentir.
   es: «Mareado» viene de "mar" y cubre el vértigo y el malestar de un viaje. El inglés usa palabras distintas para cada uno.
-  de: Esta frase no tiene sujeto. El mareo simplemente está «mir», "para mí".
+  de: Esta frase no tiene sujeto. Literalmente es "me está mareado", con «mir» para quien lo siente.
   fr: El plural «des vertiges» son los mareos. "J'ai le vertige" es lo que dices en un balcón alto.
   it: El sujeto, «la testa», va al final, como en "me da vueltas la cabeza". «Mi» dice a quién le pasa.
   pt: Con «estou», «tonto» significa mareado. Con "sou" sí significa tonto. Una mujer dice "tonta".
-  ja: «がします» cuenta una sensación que te llega. Los olores, los sonidos y los escalofríos usan el mismo molde.
+  ja: «がします» expresa una sensación que percibes. Los olores, los sonidos y los escalofríos usan el mismo molde.
 open-mouth:
   from: 178896
   labels: abrir | su | la | boca
   keywords: dentista, garganta, dientes, revisión, doctor, abrir
-  glosses: your = su | make = haga | you = usted | open = abierto | en/Open = abra | tr/açın = abra | fr/Ouvrez = abra | it/Apra = abra | pt/Abra = abra | ja/開けて = abra
+  glosses: your = su | make = haga | you = usted | open = abierto | en/Open = abra | tr/açın = abra | fr/Ouvrez = abra | it/Apra = abra | pt/Abra = abra | ja/開けて = abra | de/den = el
   en: El inglés dice de quién es la boca, aunque sea obvio. Un dentista solo dice "open wide", abra bien.
   tr: La palabra "ağız" pierde su segunda vocal al recibir «-ınız-», el "su" de cortesía.
-  es: Basta «La», porque solo puede ser tu propia boca. El inglés y el turco tienen que decir "su boca".
+  es: Basta «la», porque se entiende que es la boca de quien escucha. El inglés y el turco dicen aquí "su boca".
   de: En el alemán cotidiano las cosas se "hacen" abiertas, y «auf» va al final. Con "zu" en su lugar, cierras la boca.
   fr: Al mover una parte de tu cuerpo, el francés usa el artículo, aquí «la», igual que el español.
   it: «Apra» es la orden cortés, y "apri", la de confianza. Alarga la doble c de «bocca».
@@ -302,13 +303,13 @@ bee-stung:
   keywords: picadura, piquete, avispa, insecto, alergia, aguijón
   glosses: en:stung = picó | tr:stung = picó | pt:stung = picó
   en: '«Stung» es el pasado de "sting", picar con aguijón. En inglés los mosquitos no hacen eso: "muerden", con "bite".'
-  tr: No importa qué abeja fue, así que «arı» va sin nada, justo antes del verbo y después de «beni».
+  tr: No importa qué abeja fue, así que «arı» va sin "bir" (una), justo antes del verbo y después de «beni».
   es: La «abeja» es la novedad y va al final, aunque sea el sujeto. El inglés y el francés la ponen primero.
   de: La víctima puede ir primero, porque la forma «mich» ya la marca como objeto.
   fr: «M'» va antes de las dos partes del verbo. Una mujer escribe "piquée", que suena igual.
   it: «Ape» es abeja, no ave. Es femenino, y por eso «un'» lleva apóstrofo.
   pt: 'Brasil pone «me» antes del verbo. Portugal lo pega al final: "picou-me".'
-  ja: Los percances se cuentan desde la víctima, en pasiva. «に» marca al culpable, y «ハチ» abarca también a las avispas.
+  ja: Los percances suelen contarse desde la víctima, en pasiva. «に» marca al culpable, y «ハチ» abarca también a las avispas.
 am-diabetic:
   from: 4afe26
   labels: yo | ser | diabético
@@ -316,24 +317,24 @@ am-diabetic:
   glosses: I-am = soy
   en: «Diabetic» es aquí un adjetivo, así que no lleva artículo. Mucha gente prefiere "I have diabetes".
   tr: El término cotidiano es "enfermo de azúcar". Los médicos también usan la palabra "diyabet".
-  es: Una condición duradera lleva «soy», y una pasajera, "estoy". De estos idiomas, solo el portugués distingue igual.
+  es: «Soy» presenta la diabetes como un rasgo duradero; un resfriado llevaría "estoy". El portugués distingue igual.
   de: El alemán usa un sustantivo sin artículo, como con las profesiones. Una mujer dice "Diabetikerin".
   fr: «Diabétique» ya termina en e, así que es igual para hombres y mujeres.
   it: 'Una mujer dice "diabetica". Para nombrar la enfermedad, añade el artículo: "ho il diabete".'
-  pt: «Sou» marca una condición duradera, y "estou", una pasajera, como en español. Una mujer dice "diabética".
+  pt: «Sou» presenta esta condición como duradera; un resfriado llevaría "estou", como en español. Una mujer dice "diabética".
   ja: Solo nombras la enfermedad y añades «です». Sus tres caracteres significan "azúcar", "orina" y "enfermedad".
 wash-hands:
   from: 91905c
   labels: lavar | tus | las | manos
   keywords: jabón, limpiar, higiene, gérmenes, lavarse
   glosses: your = tus | yourself = te | en/Wash = lava | tr/yıka = lava | de/Wasch = lava | fr/Lave = lava | pt/Lava = lava | ja/洗って = lava
-  en: La orden es el verbo solo, sin "te". Hace falta «Your», tus, salvo en los letreros, que pueden decir "wash hands".
+  en: La orden es el verbo solo, sin "te". Lo normal es poner «your», tus, aunque los letreros pueden decir "wash hands".
   tr: 'Tres terminaciones siguen a «el-», mano: «-ler-» para el plural, «-in-» para "tu" y «-i» para el objeto.'
   es: «-te» ya dice de quién son las manos, así que basta «las». El inglés y el turco dicen "tus manos".
   de: «Dir» señala al dueño de las manos, como nuestro "te". "Wasch dich" mandaría lavarse entero.
-  fr: El pronombre "te" pasa a «toi» cuando sigue a una orden, y hace innecesario el posesivo.
+  fr: El pronombre "te" pasa a «toi» cuando sigue a una orden afirmativa, y hace innecesario el posesivo.
   it: «Lavati» se acentúa en la primera sílaba, como "lávate". Acentuado en la segunda, significa "lavados".
-  pt: No hace falta ni "tus" ni "te". «Lava» es la orden del habla; los letreros dicen "lave".
+  pt: No hace falta ni "tus" ni "te". «Lava» es el imperativo que se usa al conversar; los letreros dicen "lave".
   ja: «手» es una mano o las dos, porque los sustantivos no necesitan plural. Terminar en «-て» hace un pedido informal.
 hurts-walking:
   from: e14153
@@ -342,12 +343,12 @@ hurts-walking:
   glosses: does = hace
   en: «When» significa aquí "cada vez que". «It» te ahorra nombrar el lugar que duele, y no hay "me".
   tr: La terminación «-yünce» significa "al" o "cuando". No lleva marca de persona, así que se sobrentiende quién camina.
-  es: «Al» con infinitivo ahorra toda una oración con "cuando". Solo el español dice aquí a quién le duele, con «me».
+  es: «Al» con infinitivo ahorra toda una oración con "cuando". De las ocho frases, solo esta dice a quién le duele, con «me».
   de: Aquí «wenn» significa "siempre que". «Laufe» puede ser "corro", pero en el habla cotidiana suele ser "camino".
   fr: «Marche» es caminar normalmente, no marchar. «Ça fait mal» es el "duele" que sirve para todo.
-  it: Ningún verbo lleva pronombre, porque cada forma indica su sujeto. Con una sola m, "camino" es una chimenea.
-  pt: «Ando» a solas es "camino". Seguido de "de ônibus" o "de bicicleta", es ir en ese transporte.
-  ja: «と» sigue al verbo y dice que una cosa siempre trae la otra. La causa tiene que ir primero.
+  it: Ninguno de los dos verbos necesita pronombre, como en español. Con una sola m, "camino" es una chimenea.
+  pt: Aquí «ando» es "camino". Seguido de "de ônibus" o "de bicicleta", es ir en ese transporte.
+  ja: «と» sigue al verbo y dice que una cosa siempre trae la otra. La causa va primero.
 eyes-itch:
   from: d48870
   labels: mis | los | ojos | picar
@@ -357,7 +358,7 @@ eyes-itch:
   tr: El verbo queda en singular, como suele pasar cuando un sujeto plural no es humano.
   es: «Pican» concuerda con los ojos, que van al final, y «Me» dice de quién son. El inglés y el alemán empiezan por "mis ojos".
   de: 'También puedes ponerte primero, como en español: "mir jucken die Augen". La j de «jucken» suena como la i de "hielo".'
-  fr: El francés hablado cuenta un síntoma con "tengo los ojos que pican". «Yeux» es el plural irregular de "œil".
+  fr: El francés hablado puede describir este síntoma como "tengo los ojos que pican". «Yeux» es el plural irregular de "œil".
   it: Se arma igual que en español. «Gli» es "los" ante un masculino plural que empieza por vocal.
   pt: En Brasil un mismo verbo, "coçar", es picar y rascar. En Portugal dicen "tenho comichão nos olhos".
   ja: «かゆい» es un adjetivo, "con picazón". Nada indica si se trata de un ojo o de los dos.
@@ -367,7 +368,7 @@ insurance-covers:
   keywords: cobertura, póliza, pagar, aseguradora, obra social, reembolso
   glosses: the = la
   en: «Cover» significa aquí "pagar", como "cubrir". «Does» se lleva la terminación de tercera persona, y el verbo principal queda sin ella.
-  tr: El seguro "recibe" un gasto, con el verbo de recibir a un invitado. "Sigorta" es también un fusible.
+  tr: Cubrir un gasto se dice con el mismo verbo que recibir a un invitado. "Sigorta" es también un fusible.
   es: El objeto «lo» va primero y el sujeto, al final. El inglés, el francés y el portugués siguen aquí el orden contrario.
   de: El alemán pregunta simplemente si el seguro paga. El breve objeto «das» se cuela antes del sujeto.
   fr: «Assurance» es femenino, pero "ma" pasa a «mon» ante vocal.
@@ -386,7 +387,7 @@ broke-arm:
   fr: «Cassé» no va en femenino, porque lo roto es el brazo, nombrado tras el verbo. La s de «Bras» es muda.
   it: Solo la «-a» de «rotta» muestra que es una mujer. De un hombre se dice "si è rotto".
   pt: Con el simple «o», sin "se", se entiende que el brazo es suyo. En Portugal dicen "partiu o braço".
-  ja: «骨折» se escribe "hueso" más "romper". «彼女» también puede significar "novia", así que suele usarse el nombre.
+  ja: «骨折» se escribe "hueso" más "romper". «彼女» también puede significar "novia", así que a menudo se prefiere el nombre de la persona.
 drink-water:
   from: ca7ac5
   labels: beber | mucha | agua
@@ -394,9 +395,9 @@ drink-water:
   glosses: you = usted | en/Drink = beba | tr/için = beba | de/Trinken = beba | fr/Buvez = beba | it/Beva = beba | pt/Beba = beba | ja/飲んで = beba
   en: «Plenty» es toda la que necesites y más. Lleva «of» ante un sustantivo.
   tr: Aquí «için» es la orden cortés "beba". Se escribe igual que la palabra para "para".
-  es: En América el agua se toma, de ahí «Tome»; los demás idiomas dicen "beba". «Mucha» muestra que «agua» es femenino, pese a "el agua".
+  es: En América se suele "tomar" agua, de ahí «Tome»; las otras siete frases dicen "beba". «Mucha» muestra que «agua» es femenino, pese a "el agua".
   de: La orden cortés conserva «Sie» tras el verbo. «Viel» no necesita terminación ante algo incontable.
-  fr: «Beaucoup» lleva "de" sin artículo, aquí reducido a «d'». Las tres vocales de «eau» suenan como una o.
+  fr: «Beaucoup» se une al sustantivo con "de", aquí reducido a «d'» y sin artículo. Las tres vocales de «eau» suenan como una o.
   it: El verbo "bere" usa la raíz larga «bev-». «Molta» concuerda con «acqua», como "mucha".
   pt: En Brasil, «bastante» suele significar "mucho", no solo "suficiente".
   ja: La cantidad va junto al verbo, tras el sustantivo y su partícula. «水» es agua fría; la caliente es "oyu".
@@ -406,7 +407,7 @@ nearest-hospital:
   keywords: urgencias, emergencias, clínica, cerca, doctor, guardia
   glosses: en/is = está | de/ist = está | fr/est = está | it/è = está | ja/です = está
   en: 'Un adjetivo corto dice "el más" con la terminación «-est». Los largos necesitan otra palabra: "most modern".'
-  tr: «En» ante cualquier adjetivo significa "el más". El interrogativo va al final, justo donde iría la respuesta.
+  tr: «En» ante un adjetivo significa "el más". El interrogativo va al final, justo donde iría la respuesta.
   es: «Más» sirve para comparar y, con «el», para el superlativo. El inglés, el alemán y el turco tienen una forma para cada cosa.
   de: «Nächste» es "nah", cerca, con la terminación de superlativo, y también significa "siguiente". Un «Krankenhaus» es una casa de enfermos.
   fr: El artículo aparece dos veces. El segundo, «le», convierte «plus» en superlativo; el español no lo repite.
@@ -417,7 +418,7 @@ tooth-hurts:
   from: d1c8af
   labels: mi | un | diente | doler
   keywords: muela, dentista, caries, dolor, dental, odontólogo
-  glosses: does = hace | have = tengo | pt/está = está
+  glosses: does = hace | have = tengo | pt/está = está | fr/une = una
   en: 'El inglés dice «my tooth», mi diente, aunque tengas muchos. El plural es irregular: "teeth".'
   tr: La terminación «-im» es "mi". No olvides el punto de la primera i, porque "dış" significa "exterior".
   es: El diente es el sujeto, pero va al final, y «me» dice de quién es. El inglés, el alemán y el portugués empiezan por "mi diente".
@@ -434,8 +435,8 @@ come-back-if-hurts:
   en: Tras «if», el verbo queda en presente aunque hable del futuro, como en español. Las dos mitades pueden cambiar de lugar.
   tr: '"Si" es la terminación «-sa» del verbo. La condición va primero y la orden, al final.'
   es: Tras «Si» va el presente, donde el portugués usa un futuro de subjuntivo. «Vuelva» dice en una palabra lo que el inglés dice en dos.
-  de: «Wenn» manda su verbo al final, así que «wehtut» queda en una pieza. Por sí sola, la oración es "es tut weh".
-  fr: Cuando «si» pone una condición, lleva presente y nunca futuro. «Re-» añade "de nuevo" a «-venez», venga.
+  de: «Wenn» manda su verbo al final, así que «wehtut» queda en una pieza. Como oración independiente sería "es tut weh".
+  fr: Esta condición con «si» lleva presente, no futuro. «Re-» añade "de nuevo" a «-venez», venga.
   it: «Se» es "si", no un reflexivo, y su mitad de la frase también puede ir primero. «Torni» es la orden cortés.
   pt: Tras «se», lo que aún puede pasar lleva futuro de subjuntivo, como el antiguo "doliere". Aquí es igual al infinitivo, «doer».
   ja: La terminación «-たら» significa "si" y cierra la condición, que va antes del pedido.

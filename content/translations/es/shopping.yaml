@@ -18,7 +18,7 @@ pay-by-card:
   glosses: the = la
   en: 'Tras «by», el medio de pago va sin artículo. "With", con, sí lo necesita: "with a card".'
   tr: El orden es casi el inverso del español. "Con" y "poder" son sufijos, y "yo" va al final, en la partícula interrogativa «miyim».
-  es: El español separa «tarjeta» de "carta"; el alemán, el francés y el italiano usan parientes de la segunda. Va sin el artículo del italiano.
+  es: El español separa «tarjeta» de "carta"; el alemán, el francés y el italiano usan parientes de la segunda. Aquí va sin artículo; el italiano lo pone.
   de: «Zahlen» espera hasta el final. Con diéresis, "zählen" significa "contar".
   fr: Basta subir la entonación para preguntar. En los letreros, la tarjeta bancaria suele ser solo "CB".
   it: En italiano se paga "con la tarjeta". «Carta» también significa "papel", y a la de débito suelen llamarla "bancomat".
@@ -30,12 +30,12 @@ like-shoes:
   keywords: calzado, tenis, zapatillas, encantar, bonitos, gustar
   glosses: please = gustan | love = amo | liked = gustar | entered = entraron | into = en | tr/Bu = estos | ja/この = estos
   en: El sujeto es la persona, no los zapatos. "This" pasa a «these» para concordar con el plural.
-  tr: Un gusto que acaba de nacer va en pasado, como "me gustaron". «Bu» no cambia ante un plural.
-  es: «Gustan» concuerda con los zapatos, como en alemán e italiano. En inglés, francés y portugués el sujeto eres tú.
+  tr: Un gusto que acaba de nacer suele ir en pasado, como "me gustaron". «Bu» no cambia ante un plural.
+  es: «Gustan» concuerda con los zapatos, como en alemán e italiano. En inglés, francés y portugués el sujeto es "yo".
   de: '«Gefallen» funciona como "gustar": los zapatos son el sujeto. Es el verbo habitual cuando te gusta cómo se ve algo.'
   fr: «Bien» rebaja «aime» a un sencillo "me gustan". Si te encantan, di "j'adore".
   it: Los zapatos son el sujeto, así que va el plural «piacciono», como "gustan". Con una sola cosa sería "mi piace".
-  pt: Una primera impresión va en pasado, y el sujeto eres tú. El verbo necesita "de", que se funde con "esses" en «desses».
+  pt: Una primera impresión suele ir en pasado, y el sujeto es "yo". El verbo necesita "de", que se funde con "esses" en «desses».
   ja: 'Los zapatos "entraron en tu ánimo": así se dice que algo te gustó. «靴» no tiene plural.'
 just-looking:
   from: f81e48
@@ -45,7 +45,7 @@ just-looking:
   en: «Just» significa aquí "solo", y va entre las dos mitades del verbo.
   tr: «Bak-» es mirar, frente a "gör-", ver. «-ıyor-» dice que lo haces ahora.
   es: «Solo» va antes de todo el verbo, como en portugués. El inglés y el italiano lo meten entre "estoy" y «mirando».
-  de: «Nur» tiene que seguir al verbo, que conserva el segundo lugar. En el norte oirás "ich gucke nur".
+  de: Aquí «nur» sigue al verbo, que conserva el segundo lugar. En el norte oirás "ich gucke nur".
   fr: «Juste» sigue al verbo. Di "bonjour" al entrar en la tienda, aunque solo vayas a mirar.
   it: «Guardando» significa "mirando", no "guardando". También se dice "do un'occhiata", echo un vistazo.
   pt: «Olhando» viene de "olho", ojo. Una mujer dice «obrigada», y un hombre, "obrigado".
@@ -57,11 +57,11 @@ try-on:
   glosses: on = puesto
   en: «On» indica que es ropa, como nuestro "me", e «it» debe ir en medio. "Try on it" es incorrecto.
   tr: «Dene-» es cualquier forma de probar. La prenda que tienes en la mano aporta el resto.
-  es: «Me» hace que «probar» se refiera a la ropa; el inglés y el alemán usan una partícula. Los dos pronombres saltan al principio.
+  es: La ropa se prueba con un reflexivo, «me»; el inglés y el alemán usan una partícula. Los dos pronombres van aquí antes de «puedo».
   de: El prefijo «an-» indica que es ropa, y tras «kann» no se separa. "Probieren" a secas es intentar, o probar comida.
   fr: «Essayer» no necesita "me". Ante su vocal, "le" y "la" se vuelven «l'», así que no importa el género de la prenda.
   it: El pronombre «-lo» se pega al infinitivo y concuerda con la prenda. Para una falda di "provarla", y para zapatos, "provarle".
-  pt: «Experimentar» es el verbo cotidiano para probar ropa o comida. En Brasil se omite el "lo" cuando es obvio.
+  pt: «Experimentar» es el verbo cotidiano para probar ropa o comida. En Brasil suele omitirse el "lo" cuando es obvio.
   ja: El permiso se pide con "¿está bien aunque me lo pruebe?". «試着» une los caracteres de "probar" y "vestir".
 too-expensive:
   from: 869041
@@ -71,7 +71,7 @@ too-expensive:
   en: «Too» es que pasa de tu límite. Algo "very expensive", muy caro, todavía podrías comprarlo.
   tr: «İçin», "para", va después de su pronombre. «Çok» es tanto "muy" como "demasiado".
   es: «Mí» es una forma especial tras preposición; el inglés usa la misma que para "me". Delante de «Es» no hace falta sujeto.
-  de: El dativo «mir» dice por sí solo "para mí". Con «zu», señala de quién es el límite que se pasó.
+  de: El dativo «mir» dice "para mí" sin preposición. Con «zu», demasiado, señala para quién es excesivo el precio.
   fr: «Cher» es "caro" y también el "querido" de una carta. Tras «c'est» queda en masculino para cualquier cosa.
   it: El acento de «è», "es", lo distingue de "e", "y". Para algo femenino, di "cara".
   pt: Aquí "demasiado" va después de "caro". Tras «para», "mí" se dice «mim».
@@ -80,14 +80,14 @@ bigger-size:
   from: 655b82
   labels: usted | tener | una | grande | más | talla
   keywords: tamaño, número, talle, chico, ropa, mayor
-  glosses: one = un | it/Ha = tiene
+  glosses: it/Ha = tiene | de/eine = una | pt/um = un
   en: Los adjetivos cortos dicen "más" con la terminación «-er», y "big" dobla su g ante ella.
   tr: Preguntas si existe su talla más grande. «Beden-» también significa "cuerpo", y la talla de zapatos es "numara".
-  es: El español separa «Talla», "número" y "tamaño", que en inglés son una palabra. "Más grande" es normal aquí, pero un error en portugués.
+  es: El español separa «Talla», "número" y "tamaño", que en inglés pueden ser "size". En vez de "más grande", el portugués usa aquí "maior".
   de: El alemán pide la prenda "un número más grande". "Groß" gana una diéresis junto con «-er».
   fr: «Taille» es también la cintura, y la talla de zapatos es "pointure". La siguiente talla es "la taille au-dessus".
   it: «Ha» es el "tiene" de usted. El resto sigue el orden del español, con "più" por "más".
-  pt: «Maior» es el comparativo irregular de "grande". A diferencia del español, "mais grande" se considera un error.
+  pt: «Maior» es el comparativo irregular de "grande". A diferencia del español, "mais grande" se considera un error en una comparación como esta.
   ja: Los adjetivos no tienen comparativo, así que «もっと» añade "más". Preguntas si la talla existe, no quién la tiene.
 take-this-one:
   from: e74d54
@@ -96,18 +96,18 @@ take-this-one:
   glosses: en/take = tomar | de/nehme = tomo | fr/prends = tomo | ja/に = por
   en: «'ll» marca una decisión tomada en el momento. «One» sustituye al nombre de la cosa; al español le basta "este".
   tr: «Al-» significa "tomar" y "comprar". Como objeto, "bu" pasa a «bunu».
-  es: «Me llevo» piensa en salir con la compra, como el portugués. El inglés, el alemán, el francés y el italiano la "toman".
+  es: El español dice «Me llevo», y el portugués también usa "llevar". Aquí el inglés, el alemán, el francés y el italiano dicen "tomar".
   de: El alemán hablado dice "eso aquí" por "este". El presente basta para anunciar una elección.
   fr: «Celui-ci» es "el de aquí", y "celui-là", el de allá. Para algo femenino, di "celle-ci".
-  it: «Prendo» es "tomo", no "enciendo". «Questo» va solo, como "este", y la elección del momento va en presente.
+  it: «Prendo» es "tomo", no "enciendo". «Questo» va sin sustantivo, como "este", y la elección del momento va en presente.
   pt: «Levar», llevar, es el verbo de quien compra, sin "me". Con «Vou» delante se forma el futuro cotidiano.
-  ja: «します» suele ser "hacer", pero tras «に» significa decidirse por algo. También sirve para pedir comida.
+  ja: «します» suele ser "hacer", pero aquí, tras «に», significa decidirse por algo. También sirve para pedir comida.
 no-bag:
   from: 765e29
   labels: yo | no | necesitar | bolsa
   keywords: plástico, funda, caja, empacar, sin bolsa
   glosses: a = una | no = ninguna | have = tengo | tr/gerek = necesidad | fr/besoin = necesidad
-  en: Un sustantivo contable conserva su «a» incluso en una frase negativa. «Bag» vale para papel, plástico y cuero.
+  en: «Bag» conserva aquí su «a», aunque la frase sea negativa. Puede ser una bolsa de papel, de plástico o de cuero.
   tr: El turco dice "no hay necesidad de bolsa", sin ninguna persona. «Poşet-» es una bolsa de plástico, del francés "pochette".
   es: «Bolsa» va sin artículo, porque es cualquier bolsa. El inglés dice "una bolsa", y el italiano, "la bolsa".
   de: «Keine» junta "no" y "una". Una «Tüte» es de papel o plástico, y una bolsa más firme es una "Tasche".
@@ -122,7 +122,7 @@ give-receipt:
   glosses: you = usted
   en: «Could I have», "¿podría tener?", es mucho más amable que "give me", deme. La p de «receipt» es muda.
   tr: Preguntas si puedes tomarlo, y "yo" va en la partícula interrogativa «miyim». La terminación de objeto «-i» señala un recibo concreto.
-  es: El español pregunta si el otro lo «podría» dar, como el portugués. El inglés, el alemán, el francés y el italiano, si uno podría tenerlo.
+  es: El español pregunta si el otro lo «podría» dar, como el portugués. El inglés, el alemán, el francés y el italiano preguntan aquí "¿podría tener el recibo?".
   de: «Könnte» abre la pregunta y manda «haben» al final. «Bon» abrevia "Kassenbon", el comprobante de caja.
   fr: Poner «je» tras el verbo hace una pregunta muy cortés. El comprobante de caja también se llama "le ticket".
   it: «Potrei», "podría", es más suave que "posso". «Lo» es el artículo masculino ante s más consonante.
@@ -135,7 +135,7 @@ return-shirt:
   glosses: return = devolución
   en: Con un objeto, «return» es "devolver". Sin él, es "volver".
   tr: El sustantivo «iade» necesita «etmek» para hacer de verbo. La k de "gömlek" se suaviza en ğ ante la terminación de objeto.
-  es: El español separa «Devolver» de "volver", que en inglés son un verbo. El turco y el japonés usan un sustantivo con "hacer".
+  es: El español separa «Devolver» de "volver", que en inglés pueden ser un mismo verbo. El turco y el japonés usan un sustantivo con "hacer".
   de: «Zurückgeben», "dar de vuelta", va al final. Un «Hemd» tiene cuello y botones; un "Shirt" alemán es una camiseta.
   fr: «Voudrais» es más cortés que "veux", quiero. «Rendre» es devolver, y una «chemise», una camisa de botones.
   it: «Restituire» es el "devolver" de todos los días. Las tiendas llaman "il reso" a la devolución.
@@ -148,9 +148,9 @@ anything-cheaper:
   glosses: has = tiene | a = una | en/Is = hay | fr/y = ahí | it/C' = ahí
   en: En inglés los adjetivos suelen ir antes del sustantivo, pero siguen a «anything», igual que a nuestro "algo".
   tr: «Var» dice que algo existe, y «mı» lo vuelve pregunta. Si no hay, la respuesta es "yok".
-  es: «Hay» es una sola palabra, y «Algo» no cambia al preguntar, como sí ocurre en inglés. El francés, sin palabra para "barato", dice "menos caro".
+  es: «Hay» es una sola palabra, y «algo» no cambia al preguntar, mientras que el inglés pasa aquí de "something" a "anything". En vez de "más barato", el francés dice "menos caro".
   de: Tras «etwas», el adjetivo se vuelve sustantivo, con mayúscula. «Günstig-» es buen precio, y "billig" puede sonar a mala calidad.
-  fr: El francés no tiene una palabra cotidiana para "barato", así que dice «moins cher», "menos caro". Puede ir sin sustantivo.
+  fr: Para "más barato", el francés suele decir «moins cher», "menos caro". Puede ir sin sustantivo.
   it: «Qualcosa» necesita «di» ante un adjetivo. «Economico» es la palabra normal para "barato".
   pt: En Brasil usan «tem», "tiene", sin sujeto, por "hay". Portugal y la escritura formal usan "há".
   ja: «の» tras un adjetivo sustituye al sustantivo, como "uno" en "uno más barato".
@@ -161,24 +161,24 @@ in-blue:
   glosses: has = tiene | fr:exists = existe
   en: 'Nada se mueve: «Come in» se usa para los colores y tallas de un producto, igual que "venir en".'
   tr: 'El turco pregunta "¿existe su azul?". La terminación «-si» convierte el color en sustantivo: el azul.'
-  es: Un producto «Viene» en un color, igual que en inglés. Los demás idiomas preguntan si "hay" o si "existe".
+  es: Un producto «Viene» en un color, igual que en inglés. Las otras seis frases preguntan si "hay" o si "existe".
   de: «Gibt es» significa "hay", y la cosa es «das». Tras «in», el color es un sustantivo y lleva mayúscula.
   fr: El francés pregunta si "existe" en azul. Tras «en», el color queda en masculino, sea cual sea la cosa.
   it: «Blu» es un azul oscuro. En Italia, el "azzurro", más claro, cuenta como un color aparte.
-  pt: '«Tem» a solas pregunta si la tienda lo tiene. El sí es la misma palabra: "tem".'
+  pt: 'Con «Tem», sin sujeto, preguntas si la tienda lo tiene. Para decir que sí se repite el verbo: "tem".'
   ja: Pides "el azul de esto". «青» nombra también el verde del semáforo.
 sell-stamps:
   from: 56a5c0
   labels: ustedes | vender | estampillas
   keywords: sellos, timbres, postal, correo, carta, vender
-  glosses: some = unas | Q-you = Q-ustedes
+  glosses: Q-you = Q-ustedes | fr/des = unos
   en: «You» es la tienda en conjunto, como "ustedes". El presente simple pregunta qué vende por lo general.
   tr: La mercancía en general queda en singular y sin terminación. «Pul» también es una escama o una lentejuela.
-  es: El plural «-en» se dirige a la tienda, como en italiano y portugués. El sustantivo va solo, donde el francés exige un artículo.
+  es: El plural «-en» se dirige a la tienda, como en italiano y portugués. El sustantivo va sin artículo, mientras que el francés lo pone.
   de: El prefijo «ver-» convierte "kaufen", comprar, en "vender". «Brief-» significa carta.
   fr: El plural necesita «des», donde el español no pone nada. En Francia, un "tabac" suele vender estampillas.
-  it: En Italia se le habla a la tienda en plural, con «-ete», aunque haya un solo empleado.
-  pt: El plural «vocês» pregunta por el negocio. El singular "você" preguntaría por el empleado en persona.
+  it: En Italia es habitual hablarle a la tienda en plural, con «-ete», aunque haya un solo empleado.
+  pt: El plural «vocês» pregunta por el negocio. El singular "você" se dirigiría al empleado en particular.
   ja: «-ています» pregunta qué se vende habitualmente. "Urimasu ka" a secas preguntaría si están dispuestos a vender.
 kilo-apples:
   from: b8e7f1
@@ -186,7 +186,7 @@ kilo-apples:
   keywords: fruta, mercado, peso, kilogramo, verdulería, libra
   en: «Of» une la medida con la mercancía, como "de". En Estados Unidos se pesa por libras, y un kilo son unas 2.2.
   tr: Tras una medida, el sustantivo queda en singular, y no hay palabra para "de".
-  es: La medida se une con "de", que el turco, el alemán y el japonés no necesitan. «Un» es a la vez artículo y número; el inglés los separa.
+  es: La medida se une con "de", que aquí el turco, el alemán y el japonés no necesitan. «Un» es a la vez artículo y número; el inglés los separa.
   de: La mercancía sigue a la medida sin "de". Solo la diéresis hace de «Äpfel» el plural de "Apfel".
   fr: Una cantidad lleva «de» a secas, no "des". Añade "de terre" a «pommes» y tendrás papas.
   it: El italiano escribe el sonido k con ch, de ahí «chilo». «Mele» son manzanas, no melones.
@@ -201,7 +201,7 @@ when-close:
   tr: 'El turco pregunta "a cuántas horas". «-ta» es "a", y la respuesta también lo lleva: "beşte", a las cinco.'
   es: El español pregunta por la «hora», donde el inglés dice "tiempo". El plural «cierran» se dirige a todo el personal, sin pronombre.
   de: «Wann», cuándo, cubre todo "a qué hora". Al conversar también oirás "wann machen Sie zu?".
-  fr: El francés hablado deja los interrogativos al final, justo donde irá la respuesta.
+  fr: El francés hablado suele dejar los interrogativos al final, justo donde irá la respuesta.
   it: El plural «-ete» se dirige al negocio. Muchas tiendas chicas cierran también al mediodía, así que quizá oigas dos horas.
   pt: «Horas» va en plural incluso al preguntar. En Brasil suele omitirse la "a" del más cuidado "a que horas".
   ja: «閉まります» es lo que hace la tienda por sí sola. Si una persona cierra algo, el verbo es otro, "shimemasu".
@@ -209,7 +209,7 @@ suits-you:
   from: 3247e2
   labels: ese | color | sentar bien | te
   keywords: lucir, favorece, cumplido, te ves bien, ropa, combinar
-  glosses: de:the = el | pt/você = ti
+  glosses: pt/você = ti | de/Die = la
   en: «Suits» es que te favorece, y "fits", que es de tu talla. El español dice "queda bien" para ambos.
   tr: Las cosas le sientan "a" una persona, de ahí «sana». La misma raíz da "yakışıklı", guapo.
   es: En español, un color «queda bien». En alemán "está de pie", en francés "va bien" y en portugués "combina".
@@ -225,11 +225,11 @@ cash-only:
   glosses: do = hacer | take = tomamos | but = más-que | the = las | fr/espèces = especies
   en: «Only» va antes del verbo, aunque limita a «cash». Los letreros lo acortan a "cash only".
   tr: Aquí "aceptar" es el sustantivo «kabul» con un verbo auxiliar. La terminación «-uz» es "nosotros".
-  es: El español llama «efectivo» al dinero que en alemán es "desnudo" y en francés, "especies". "Solo" va antes del verbo, como en portugués.
+  es: Donde decimos «efectivo», el alemán dice literalmente "dinero desnudo", y el francés, "especies". "Solo" va antes del verbo, como en portugués.
   de: «Bargeld» es literalmente "dinero desnudo", y no tiene que ver con bares. Los letreros dicen "nur Barzahlung".
   fr: «N'» con «que» equivale a "no… más que". «Espèces» es el efectivo, lo contrario de nuestro pago "en especie".
   it: «Contanti» es plural y viene de "contare", como "al contado". «Solo» va justo antes de la palabra que limita.
-  pt: «Dinheiro» es solo "dinero", pero en una caja significa billetes y monedas.
+  pt: «Dinheiro» es "dinero" en general, pero en una caja significa billetes y monedas.
   ja: 'La tienda da un dato: "el pago es solo en efectivo". «のみ» es el gemelo formal del cotidiano "dake".'
 wrap-it:
   from: ebc84e
@@ -237,11 +237,11 @@ wrap-it:
   keywords: regalo, papel, empacar, paquete, envoltura, moño
   en: La w de «wrap» es muda. Para asegurarte papel y cinta, di "gift-wrap".
   tr: Pides que "hagan paquete". En un restaurante, las mismas palabras piden la comida para llevar.
-  es: «-lo» se pega al infinitivo, como en italiano. El francés lo pone entre los dos verbos, y el turco y el portugués lo omiten.
+  es: «-lo» se pega al infinitivo, como en italiano. El francés lo pone entre los dos verbos, y aquí el turco y el portugués lo omiten.
   de: «Einpacken» puede ser solo meterlo en una bolsa. Pon delante "als Geschenk" para que sea para regalo.
-  fr: «L'» va antes de su propio verbo, nunca antes de «pouvez». Si es para regalo, pide "un paquet cadeau".
+  fr: «L'» va antes de su propio verbo, no antes de «pouvez». Si es para regalo, pide "un paquet cadeau".
   it: El verbo viene de "carta", papel, así que es literalmente "empapelarlo".
-  pt: «Embrulhar» es envolver, no embrollar. En Brasil se omite el objeto; añade "para presente" si es para regalo.
+  pt: «Embrulhar» es envolver, no embrollar. En Brasil suele omitirse el objeto; añade "para presente" si es para regalo.
   ja: El "poder" es de quien habla, no del empleado. «もらえます» pregunta si se puede recibir el favor de que lo envuelvan.
 bought-yesterday:
   from: 285acc
@@ -249,12 +249,12 @@ bought-yesterday:
   keywords: compra, comprar, devolver, reembolso, recibo
   glosses: en:bought = compré | pt:bought = compré | ja:bought = compré | es:bought = comprar
   en: Un tiempo terminado como «yesterday» pide el pasado simple. "I have bought" no puede acompañarlo.
-  tr: El verbo completo para comprar es "satın almak", pero se dice solo «aldım», que también es "tomé".
+  tr: El verbo completo para comprar es "satın almak", pero suele bastar «aldım», que también es "tomé".
   es: La frase empieza por su objeto, «lo». La «-é» dice "yo" y el pasado, sin el auxiliar del alemán, el francés y el italiano.
   de: El alemán hablado usa el pasado compuesto incluso con «gestern», ayer. Sus dos partes encierran el resto de la frase.
   fr: «L'» oculta el género de la cosa, pero el participio lo muestra al escribir. Para algo femenino, escribe "achetée".
   it: El pronombre "lo" se reduce a «l'» ante «ho». Para algo femenino, el participio pasa a "comprata", cosa que el español no hace.
-  pt: 'En Brasil se omite el "lo" si la cosa está a la vista. Portugal lo conserva: "comprei-o ontem".'
+  pt: 'En Brasil suele omitirse el "lo" si la cosa está a la vista. Portugal lo conserva: "comprei-o ontem".'
   ja: Una palabra de tiempo y un verbo forman toda la frase. «昨日» no lleva partícula, y «-ました» es el pasado cortés.
 give-discount:
   from: 9b4f5c
@@ -273,11 +273,11 @@ real-leather:
   from: f07444
   labels: ser | esto | auténtico | cuero
   keywords: piel, genuino, falso, de verdad, sintético, material
-  en: Un material va sin artículo. Las etiquetas dicen "genuine" donde la gente dice «real».
+  en: El nombre del material va aquí sin artículo. Las etiquetas dicen "genuine" donde la gente dice «real».
   tr: «Mi» hace la pregunta y sigue a lo que está en duda. «Deri» es el cuero y la piel.
-  es: «Auténtico» sigue a su sustantivo, como en portugués. Aquí todos los demás lo ponen delante, incluso el francés y el italiano.
+  es: «Auténtico» sigue a su sustantivo, como en portugués. Las otras seis frases lo ponen delante, incluso la francesa y la italiana.
   de: Sin artículo delante, «echtes» muestra con su terminación «-es» que «Leder» es neutro.
-  fr: Un material necesita «du». Antes del sustantivo, «vrai» es "auténtico", y después, "verídico".
+  fr: El nombre del material lleva aquí «du». Antes del sustantivo, «vrai» es "auténtico", y después, "verídico".
   it: «Pelle» es la piel y también el cuero suave. El cuero duro de suelas y cinturones es "cuoio".
   pt: «Legítimo» significa aquí auténtico, y va al final. En Portugal, los artículos de cuero suelen ser "de pele".
   ja: «本» se conoce sobre todo como "libro", pero como prefijo significa "auténtico". «革» es cuero.
@@ -299,9 +299,9 @@ who-is-next:
   labels: quién | ser | siguiente
   keywords: fila, cola, turno, próximo, le toca, esperar
   glosses: turn = turno
-  en: «Next» va solo, sin artículo ni sustantivo. «Who's» suena exactamente igual que "whose", de quién.
+  en: «Next» va sin artículo ni sustantivo. «Who's» suena exactamente igual que "whose", de quién.
   tr: «Sıradaki» se forma con «sıra-» (fila), «-da-» (en) y «-ki» (el que). Los empleados suelen llamar con esa sola palabra.
-  es: El español pregunta con un verbo, «sigue». Casi todos los demás dicen "quién es el próximo", y el francés, "de quién es el turno".
+  es: El español pregunta con un verbo, «sigue». El inglés, el alemán, el italiano y el portugués dicen "quién es el próximo", y el francés, "de quién es el turno".
   de: «Wer» significa "quién". «Nächste» hace de sustantivo, así que lleva artículo y mayúscula.
   fr: El francés pregunta de quién es el turno. «Le tour» es el turno, y "la tour", la torre.
   it: «Prossimo» necesita su artículo. En un mostrador también oirás "a chi tocca?", ¿a quién le toca?
@@ -314,7 +314,7 @@ lend-euros:
   glosses: give = da | en/Lend = presta | de/Leih = presta | fr/Prête = presta | pt/empresta = presta | ja/貸して = presta
   en: 'Prestar es «Lend», y pedir prestado, "borrow". Muchos le darían la vuelta: "can I borrow ten euros?".'
   tr: Prestar dinero es "dar deuda". Lo que se devuelve tal cual, como un libro, se presta con "ödünç".
-  es: «-me» se pega a la orden en «préstame», como en italiano. El español pone los euros en plural; el turco, el alemán y el italiano, no.
+  es: «-me» se pega a la orden en «préstame», como en italiano. El español pone los euros en plural; aquí el turco, el alemán y el italiano, no.
   de: «Euro» queda en singular tras un número. "Leihen" es prestar y pedir prestado, y el pronombre aclara cuál.
   fr: La x de «dix» suena como una s sonora ante «euros» y enlaza las dos palabras.
   it: «Euro» no cambia en plural. La orden a un amigo lleva «-mi» al final, como "préstame".
@@ -340,7 +340,7 @@ pants-tight:
   glosses: are = están | is = está | tr/pantolon = pantalón | tr/dar = apretado | de/Hose = pantalón | de/eng = apretado | fr/pantalon = pantalón | fr/serré = apretado | pt/calça = pantalón | pt/apertada = apretado | ja/ズボン = pantalón | ja/きつい = apretado
   en: Una sola prenda va toda en plural. En el Reino Unido, «pants» es ropa interior, así que di "trousers".
   tr: Solo el orden hace la frase. Con «dar» antes de «pantolon», sería solo "este pantalón apretado".
-  es: Solo el español dice a quién le aprieta, con «Me queda». «Pantalón» admite singular y plural; el inglés y el italiano exigen el plural.
+  es: De las ocho frases, solo esta dice a quién le aprieta, con «me queda». «Pantalón» admite singular y plural; el inglés y el italiano usan el plural.
   de: Un pantalón es una «Hose», en singular y en femenino. «Eng» es estrecho o ajustado.
   fr: Una prenda va en singular, así que "des pantalons" serían varios. «Serré» no es "cerrado"; también describe un café corto y fuerte.
   it: Una prenda va en plural, y «questi» y «stretti» concuerdan con la «-i».
@@ -356,7 +356,7 @@ spent-all:
   es: «Gasté» va sin auxiliar, y el posesivo, sin el artículo del italiano y el portugués. Nuestra "plata" usa la misma imagen que el francés.
   de: Gastar es "dar hacia afuera". El «-ge-» del participio se cuela entre «aus-» y el verbo.
   fr: «Argent» es dinero y plata. «Dépensé» es "gastado", y no se usa para pasar el tiempo.
-  it: En italiano el dinero es plural, así que «tutti», «i» y «miei» también lo son.
+  it: «Soldi», el dinero, es plural, así que «tutti», «i» y «miei» también lo son.
   pt: «Todo» acompaña a un sustantivo y suele traer el artículo «o». Sin sustantivo es "gastei tudo".
   ja: El dinero simplemente se "usa". La terminación «-ちゃった» añade que ya no queda y que más bien lo lamentas.
 think-about-it:
@@ -366,7 +366,7 @@ think-about-it:
   glosses: fr:go = voy
   en: Pensarse algo es «think about», con preposición. En una tienda, suele ser una forma cortés de irse sin comprar.
   tr: La terminación «-eyim» significa "déjeme". «Biraz» lo suaviza, y no se dice qué vas a pensar.
-  es: Una decisión se piensa sin preposición, con un simple «Lo». El inglés piensa "sobre" ella, y el portugués, "en" ella.
+  es: Aquí "pensar" lleva un simple «Lo», sin preposición. El inglés dice "pensar sobre eso", y el portugués, "pensar en eso".
   de: «Darüber» es "sobre eso" en una palabra y al revés. «Nach» convierte pensar en reflexionar.
   fr: Una sola letra, «y», equivale a "en eso". Sopesar una decisión es «réfléchir» más que "penser".
   it: «Ci» significa "en eso", y «-ò» es "yo" en futuro. Ojo con "ci penso io", que significa "yo me encargo".
@@ -379,7 +379,7 @@ handmade:
   glosses: by = a
   en: «Handmade» es "hecha a mano" en una palabra, con la mano primero y sin preposición.
   tr: «El yapımı» son dos sustantivos, "mano hechura", unidos por la «-ı» final. Un «halı» tiene pelo; el tejido plano es un "kilim".
-  es: «Hecha» concuerda con «alfombra», palabra de origen árabe. Solo el español usa aquí «Está»; hasta el portugués dice "es".
+  es: «Hecha» concuerda con «alfombra», palabra de origen árabe. El español usa aquí «está», mientras que el portugués dice "es".
   de: El compuesto une "mano" y "hecho", en ese orden. Un vendedor puede decir "handgeknüpft", anudada a mano.
   fr: «Fait main», "hecho mano", es la forma corta de "fait à la main" que usan vendedores y etiquetas.
   it: «A mano» va sin artículo, como en español. «Fatto» concuerda con la cosa, así que un bolso sería "fatta a mano".
@@ -392,8 +392,8 @@ second-is-free:
   glosses: fr/offert = regalado
   en: «One» sustituye al sustantivo y aquí no es un número. «Free» es "gratis" y también "libre".
   tr: «İki-» es "dos", «-nci-» lo vuelve "segundo", y «-si» añade "de ellos". Los avisos oficiales dicen "ücretsiz" en vez de «bedava».
-  es: El español separa «gratis» de "libre", que en inglés son una palabra. Al artículo le basta el ordinal, sin nada que supla al sustantivo.
-  de: El artículo sigue el género de la cosa callada, así que también puede ser "der" o "die". "Kostenlos" es otra palabra para «gratis».
+  es: El español separa «gratis» de "libre", que en inglés son una palabra. «El segundo» basta, sin la palabra que añade el inglés en lugar del sustantivo.
+  de: El artículo sigue el género del sustantivo que se sobrentiende, así que también puede ser "der" o "die". "Kostenlos" es otra palabra para «gratis».
   fr: Las tiendas prefieren «offert», regalado, al simple "gratuit". No significa que solo esté en oferta.
   it: «Gratis» nunca cambia de terminación. En un restaurante, «il secondo» sería el plato principal.
   pt: El artículo basta para que «segundo» represente la cosa. Al conversar, «grátis» suele ser "de graça".
@@ -405,7 +405,7 @@ where-fitting-room:
   glosses: en/is = está | de/ist = está | fr/est = está | it/è = está | ja/です = está | de/die = la | fr/la = la
   en: Un «fitting room» es el cuarto donde ves si la ropa te queda. También se dice "dressing room" o, en el Reino Unido, "changing room".
   tr: 'La terminación «-i» une los dos sustantivos: "cabina de prueba". «Nerede» va al final y no necesita "está".'
-  es: «Probador» lo dice con un sufijo, como el portugués. El inglés, el turco y el francés necesitan dos sustantivos.
+  es: «Probador» lo dice con un sufijo, como el portugués. El inglés, el turco y el francés usan aquí dos sustantivos.
   de: «Wo» significa "dónde". «Umkleidekabine» viene de "umkleiden", cambiarse de ropa, y suele recortarse a "Umkleide".
   fr: Primero va la cabina y luego su función. «Essayage» viene de "essayer", probar.
   it: «Camerino» es una "camera" pequeña, un cuartito, y también el camerino de un actor. "Dove" pierde su e ante «è».
@@ -418,7 +418,7 @@ pretty-but-small:
   glosses: de/ist = es | fr/est = es | it/È = es | it/è = es | pt/É = es | pt/é = es
   en: Una oración completa tras «but» necesita su sujeto, así que «it's» aparece dos veces. También puedes decir "it's pretty but small".
   tr: Cada adjetivo es una oración entera, sin "es". «Ama» va entre los dos y no necesita coma.
-  es: «Pero» añade un inconveniente, y "sino" corrige una negación. El alemán distingue igual; el inglés y el francés, no.
+  es: «Pero» añade un inconveniente, y "sino" corrige lo que se negó. El alemán distingue igual; el inglés y el francés, no.
   de: No hace falta repetir «es ist» tras «aber». Aun así, la coma antes de «aber» es obligatoria.
   fr: «Mais», pero, une dos oraciones, cada una con su «c'est». Tras «c'est», los adjetivos quedan en masculino para cualquier cosa.
   it: «Ma» une dos oraciones sin sujeto, como en español. «Carino» es bonito, no cariño; en femenino, "carina" y "piccola".
@@ -428,11 +428,11 @@ buy-if-fits:
   from: c0fd0d
   labels: yo | comprar | lo | si | eso | quedar bien
   keywords: talla, probarse, ropa, llevar, servir, comprar
-  en: Las dos oraciones hablan del futuro, pero solo la principal lleva «'ll». Tras «if», el verbo queda en presente.
+  en: Las dos oraciones hablan del futuro, pero solo la principal lleva «'ll». Tras «if», el verbo queda aquí en presente.
   tr: La condición va primero, y "si" es la terminación «-sa». «Olur-», normalmente "se vuelve", dicho de la ropa es "queda bien".
   es: El presente sirve a ambos lados de «Si». El inglés pone un futuro en la principal, y el portugués, un futuro de subjuntivo en la condición.
   de: «Wenn» es "si" y "cuando", y manda su verbo al final de la oración. La coma anterior es obligatoria.
-  fr: 'Una condición con «si» lleva presente, nunca futuro. La ropa que te queda "te va": «ça me va».'
+  fr: 'Esta condición con «si» lleva presente, no futuro. La ropa que te queda "te va": «ça me va».'
   it: «Se» es "si"; no lo confundas con "sì", que afirma. Cualquiera de las dos oraciones puede ir primero, ambas en presente.
   pt: La condición suele ir primero. Tras «se», «servir» parece infinitivo, pero es el futuro de subjuntivo.
   ja: La condición va primero, y "si" es la terminación «-ば» que la cierra. Lo que queda bien es la talla, no la prenda.

@@ -5,7 +5,7 @@ your-name:
   glosses: you = usted | your = su | tr/ne = qué | ja/何 = qué | fr/appelez = llama
   en: 'El inglés pregunta con un sustantivo, "qué es su nombre": usa «What» donde nosotros diríamos "cuál".'
   tr: La terminación «-ınız» es un "su" de cortesía. No hace falta palabra para "es".
-  es: El español pregunta «Cómo» se llama uno a sí mismo, como el francés y el italiano. El inglés, el turco y el japonés preguntan por el nombre.
+  es: El español pregunta «Cómo se llama», con un verbo reflexivo, como el francés y el italiano. El inglés, el turco y el japonés preguntan por el nombre.
   de: «Heißen» es "llamarse", pero sin pronombre reflexivo. El cortés «Sie» lleva siempre mayúscula.
   fr: El primer «vous» es el reflexivo, como "se". El segundo es el sujeto, que pasa tras el verbo para preguntar.
   it: El trato cortés usa la tercera persona, como con "usted", así que también puede preguntar por él o por ella.
@@ -17,10 +17,10 @@ speak-english:
   keywords: idioma, lengua, entender, comunicarse, hablar, saber
   en: «Do» no significa nada aquí. Va delante solo para convertir la afirmación en pregunta.
   tr: El turco suele preguntar si sabes un idioma. «Musunuz» une la partícula interrogativa con un "usted".
-  es: La «-a» basta para decir "usted"; el alemán y el francés necesitan el pronombre. El nombre del idioma va en minúscula, no como en inglés.
+  es: Con «Habla», el "usted" se sobrentiende; el alemán y el francés necesitan el pronombre. El nombre del idioma va en minúscula, y en inglés, con mayúscula.
   de: Para preguntar basta poner el verbo al principio. Los idiomas, como todo sustantivo alemán, llevan mayúscula.
   fr: El verbo y el sujeto cambian de lugar y se unen con guion. En el habla relajada oirás "vous parlez anglais ?".
-  it: «Parla» es la forma para desconocidos; a un amigo se le dice "parli". Solo la voz indica que es pregunta.
+  it: «Parla» es la forma para desconocidos; a un amigo se le dice "parli". La pregunta se marca con la entonación.
   pt: Las palabras conservan el orden de la afirmación. «Você» lleva el verbo en tercera persona, igual que "usted".
   ja: «話せます» es la forma de "poder" del verbo, así que preguntas por la capacidad. «-語» marca el nombre de un idioma.
 where-from:
@@ -30,7 +30,7 @@ where-from:
   glosses: are = es | come = viene
   en: «Where» pasa al principio y deja a su preposición, «from», sola al final.
   tr: 'Una palabra lo pregunta todo: «nere-» (dónde), «-li-» (de) y «-siniz» (usted). Una respuesta es "İzmirliyim", soy de Esmirna.'
-  es: La preposición no se separa de «dónde», como sí ocurre en inglés. El origen va con «es», donde el alemán y el francés usan "venir".
+  es: La preposición va junto a «dónde»; el inglés la deja al final. El origen va con «es», donde el alemán y el francés usan aquí "venir".
   de: El alemán pregunta de dónde vienes. «-her» añade a «wo-», "dónde", el movimiento hacia quien habla.
   fr: El francés usa "venir", y "de" se reduce a «d'» ante «où». La respuesta empieza con "je viens de".
   it: 'Se es "de" un lugar, y la respuesta suele nombrar una ciudad: "sono di Roma". «Lei» es "usted".'
@@ -41,9 +41,9 @@ three-years:
   labels: yo | vivir | aquí | desde hace | tres | años
   keywords: cuánto tiempo, llevar, residente, residir, duración
   glosses: 'been = estado | from = desde | en/for = por | ja/三年間 = tres-años-lapso : tres + años + lapso'
-  en: Para algo que empezó antes y sigue, el inglés usa tres formas verbales, "he estado viviendo". El presente no sirve aquí.
+  en: Para algo que empezó antes y sigue, el inglés usa aquí tres formas verbales, "he estado viviendo". El presente simple no serviría.
   tr: «-dır» significa "desde hace", y el verbo va en presente. Tras un número, el sustantivo queda en singular.
-  es: El verbo va en presente porque sigues aquí; el inglés exige un tiempo compuesto. «Desde hace» son dos palabras donde otros usan una.
+  es: El verbo va en presente porque sigues aquí; el inglés usa un tiempo compuesto. «Desde hace» son dos palabras donde el alemán, el francés y el italiano usan una.
   de: El alemán usa el presente con «seit», "desde hace". El tiempo suele ir antes que el lugar.
   fr: El presente con «depuis» dice que sigue siendo cierto. Un pasado con "pendant" significaría que ya te fuiste.
   it: El verbo va en presente, como en español, y «da» por sí solo equivale a "desde hace".
@@ -55,7 +55,7 @@ dont-understand:
   keywords: comprender, confundido, no entendí, idioma, perdón
   en: «Understand» nombra un estado, así que queda en presente simple aunque hables de este mismo instante.
   tr: El "no" es «-mı-», en medio de la palabra. Si se te escapó un comentario, usa el pasado, "anlamadım".
-  es: La negación va delante y suelta; el turco y el japonés la meten en el verbo. El «-ie-» aparece solo cuando esa sílaba es tónica.
+  es: La negación va delante y suelta; el turco y el japonés la meten en el verbo. El «-ie-» de este verbo aparece cuando esa sílaba es tónica.
   de: «Nicht» sigue al verbo. Para señalar algo concreto, di "das verstehe ich nicht", eso no lo entiendo.
   fr: La negación tiene dos mitades, «ne» y «pas», una a cada lado del verbo. La ds final de «comprends» es muda.
   it: El verbo "capire" gana «-isc-» ante la terminación de "yo". Para algo recién dicho, usa "non ho capito".
@@ -73,7 +73,7 @@ speak-slower:
   fr: «-ment» vuelve adverbio a "lente", lenta, como nuestro "-mente". "Moins vite", menos rápido, es igual de común.
   it: «Parli» es la orden cortés; a un amigo se le dice "parla". También se oye "più piano", que puede ser además "más bajo".
   pt: «Devagar» es el "despacio" cotidiano, y "lentamente" suena libresco. Entre amigos se dice "fala" en vez de «fale».
-  ja: «ください» no es un "por favor" suelto. Sigue a la forma en «-て» del verbo y significa "deme" esa acción.
+  ja: «ください» no es un "por favor" suelto. Sigue a la forma en «-て» del verbo y pide esa acción; literalmente es "deme".
 what-word-means:
   from: c61253
   labels: qué | esta | palabra | significar
@@ -82,7 +82,7 @@ what-word-means:
   en: El auxiliar «does» se lleva la s que tendría "means", así que el verbo principal queda sin terminación.
   tr: «Demek» es el infinitivo "decir". Pon cualquier palabra antes de «ne demek» para preguntar su significado.
   es: Tras «qué» viene el verbo, y el sujeto «esta palabra» queda al final. El inglés y el portugués de Brasil lo dejan en medio.
-  de: «Bedeutet» es lo que significa una palabra. Lo que quiere decir una persona lleva otro verbo, "meinen".
+  de: «Bedeutet» se usa para el significado de una palabra. Para lo que quiere decir una persona hay otro verbo, "meinen".
   fr: En francés una palabra «veut dire» algo, exactamente como nuestro "quiere decir".
   it: «Cosa» es el "qué" de todos los días. "Vuol dire", quiere decir, puede reemplazar a «significa».
   pt: Aquí "qué" son dos palabras, «o que». El habla de Brasil usa «essa» para "esta" y para "esa".
@@ -97,8 +97,8 @@ can-repeat:
   es: «-lo» se pega al infinitivo o pasa al frente, "¿lo puede repetir?". El francés, el italiano y el portugués aquí lo omiten.
   de: «Können» manda el verbo principal al final. «Wiederholen» se forma con «wieder-» (otra vez) y «-holen» (traer).
   fr: «Répéter» no necesita objeto si está claro qué no oíste. Un simple "pardon ?" sirve igual.
-  it: Bastan dos palabras. «Può» incluye el "usted"; a un amigo se le dice "puoi".
-  pt: En Brasil se omite el objeto cuando es obvio. A menudo cae hasta «você», y queda «pode repetir».
+  it: Bastan dos palabras. Con «Può», el "usted" se sobrentiende; a un amigo se le dice "puoi".
+  pt: En Brasil suele omitirse el objeto cuando es obvio. A menudo cae hasta «você», y queda «pode repetir».
   ja: Repetir es "decir una vez más". «もらえます» pregunta si puedes recibir eso como un favor.
 learning-spanish:
   from: ca4a93
@@ -107,7 +107,7 @@ learning-spanish:
   glosses: am = estoy
   en: «I'm learning» abarca un proyecto de estos meses, como "estoy aprendiendo". El nombre del idioma lleva mayúscula.
   tr: 'La terminación «-ca» convierte un pueblo en su idioma: de "İspanyol", un español, sale «İspanyolca».'
-  es: «-iendo» marca lo que está en curso, para lo cual el alemán y el francés usan el presente. El idioma va sin el artículo del francés y el italiano.
+  es: «-iendo» marca lo que está en curso, donde el alemán y el francés usan el presente. Aquí el idioma va sin artículo; el francés y el italiano lo ponen.
   de: El presente simple cubre "estoy aprendiendo". "Ich studiere Spanisch" significaría que es tu carrera universitaria.
   fr: El idioma que aprendes lleva artículo, aquí «l'». Su nombre va en minúscula, como en español.
   it: El idioma lleva artículo, y ante s más consonante ese artículo es «lo» en vez de "il".
@@ -118,11 +118,11 @@ how-old:
   labels: cuán | viejo | ser | tú
   keywords: edad, cumpleaños, cumplir, joven, mayor
   glosses: have = tener | you-have = tienes | are = eres
-  en: 'La edad no se tiene: se pregunta "qué tan viejo eres". «Old» solo nombra la escala, así que vale también para un niño.'
+  en: 'La edad no se tiene: se pregunta "qué tan viejo eres". Aquí «old» no implica vejez, así que vale también para un niño.'
   tr: Se está "en" una edad. Para responder, pon un número en lugar de «kaç» y cambia «-sın» por "-yım".
   es: En español los «años» se tienen, como en italiano y portugués. En inglés y en alemán se pregunta "qué tan viejo eres".
   de: 'En alemán la edad no se tiene, se es: "qué tan viejo eres". La respuesta es "ich bin zwanzig", soy veinte.'
-  fr: 'La edad se tiene, y el francés informal la pregunta al final. La respuesta debe incluir "ans": "j''ai vingt ans".'
+  fr: 'La edad se tiene, y el francés informal deja «quel âge» al final. La respuesta lleva "ans", años: "j''ai vingt ans".'
   it: El italiano pregunta cuántos años tienes, como nosotros. Alarga bien la doble n de «anni».
   pt: La edad va con «tem», "tiene". También puedes preguntar "qual é a sua idade?", ¿cuál es tu edad?
   ja: «-歳» es el contador de los años de edad, y «何-» ocupa el lugar del número. Una versión cortés es "oikutsu desu ka".
@@ -133,17 +133,17 @@ born-in-canada:
   glosses: was = fui | I-am = soy | fr:born = nacida | it:born = nacida
   en: «Was born» es la pasiva del verbo "bear", dar a luz. El inglés no tiene un verbo activo simple como "nacer".
   tr: Un apóstrofo separa el nombre de su terminación, aquí «-da», "en". El mismo verbo se usa para la salida del sol.
-  es: «Nací» es un verbo activo corriente, mientras que el inglés usa una pasiva. «Canadá» va sin el artículo del francés y el portugués.
+  es: «Nací» es un verbo activo corriente, mientras que el inglés usa una pasiva. «Canadá» va aquí sin artículo; el francés y el portugués lo ponen.
   de: Uno "es" nacido, con «bin» y «geboren» a ambos lados del lugar. También es común "wurde geboren", lo habitual con una fecha.
   fr: «Canada» es masculino y lleva «au»; los países femeninos llevan "en". Un hombre escribe "né".
   it: Este pasado se forma con "ser", así que «nata» concuerda con quien habla. Un hombre dice "nato".
-  pt: Casi todos los países llevan artículo. «No» es "em" (en) fundido con "o" (el), no una negación.
+  pt: La mayoría de los países lleva artículo. «No» es "em" (en) fundido con "o" (el), no una negación.
   ja: «で» sigue al lugar donde ocurre un hecho. Los nombres extranjeros, como «カナダ», se escriben en katakana.
 where-you-live:
   from: 24f017
   labels: dónde | tú | vivir
   keywords: casa, dirección, barrio, colonia, domicilio, ciudad
-  en: «Live» es tener casa en un lugar y también estar vivo, como "vivir". La pregunta necesita el auxiliar «do».
+  en: «Live» es residir en un lugar y también estar vivo, como "vivir". La pregunta necesita el auxiliar «do».
   tr: El verbo cotidiano para residir en un lugar es "oturmak", que también significa "sentarse".
   es: Tras «Dónde» basta una palabra. «Vives» sirve para el domicilio y para la vida, que el alemán y el portugués suelen separar.
   de: «Wohnst» habla de tu domicilio. "Leben" es vivir en sentido amplio, incluido estar vivo.
@@ -156,11 +156,11 @@ like-reading:
   labels: yo | gustar de | leer
   keywords: libros, lectura, pasatiempo, afición, tiempo libre
   glosses: pt/gosto = gusto
-  en: El sujeto eres tú, y «-ing» convierte el verbo en el nombre de una actividad. "I like to read" significa casi lo mismo.
+  en: El sujeto es «I», yo, y «-ing» convierte el verbo en el nombre de una actividad. "I like to read" significa casi lo mismo.
   tr: «-ma-» vuelve sustantivo a "leer", y «-yı» lo marca como objeto. Un mismo verbo vale por gustar y por amar.
-  es: El sujeto es «leer», y por eso se dice «gusta». Solo el italiano lo arma igual; en inglés, francés y portugués el sujeto eres tú.
+  es: El sujeto es «leer», y por eso se dice «gusta». El italiano lo arma igual; en inglés, francés y portugués el sujeto es "yo".
   de: No hace falta un verbo para "gustar". Añade «gern», "con gusto", a lo que disfrutes hacer.
-  fr: Ante una actividad, «aime» es solo "me gusta", con "yo" como sujeto. Ante una persona significa "amo".
+  fr: Ante una actividad, «aime» equivale a "me gusta", con "yo" como sujeto. Ante una persona significa "amo".
   it: Funciona igual que "me gusta". Con un infinitivo como «leggere», «piace» queda en singular.
   pt: «Gosto» tiene como sujeto a "yo" y necesita «de» ante lo que gusta, sea sustantivo o verbo.
   ja: No hay verbo. «好き» es un adjetivo que significa "que gusta", y el sustantivo «読書» es la lectura de libros.
@@ -168,7 +168,7 @@ play-guitar:
   from: 6b7caf
   labels: yo | tocar | la | guitarra
   keywords: música, instrumento, músico, banda, guitarrista, pasatiempo
-  en: '«Play» vale por "tocar" y por "jugar". «The» no señala una guitarra concreta: los instrumentos lo admiten, y los deportes, nunca.'
+  en: '«Play» vale por "tocar" y por "jugar". «The» no señala una guitarra concreta: tras «play», los instrumentos suelen llevarlo, y los deportes, no.'
   tr: El verbo "çalmak" es tocar un instrumento, sonar y también robar. Para los juegos se usa "oynamak".
   es: En español los instrumentos se tocan, de ahí «Toco», como en portugués. En inglés, alemán y francés se "juegan".
   de: El instrumento va sin artículo. «Spiele» sirve por igual para tocar, jugar y actuar.
@@ -182,7 +182,7 @@ weekend-how:
   keywords: sábado, domingo, finde, qué tal, días libres
   glosses: was = fue | how-was = cómo-fue
   en: «How was» pide una opinión, no un relato. "Good, thanks" ya es una respuesta completa.
-  tr: El "estuvo" es solo una terminación, «-dı», y se pega directamente al interrogativo «nasıl-».
+  tr: El "estuvo" es una terminación, «-dı», y se pega directamente al interrogativo «nasıl-».
   es: «Fin de semana» pone primero el fin, como el portugués. El inglés, el turco, el alemán y el japonés empiezan por la semana.
   de: «War» vale por "era", "fue" y "estuvo". El compuesto une "Woche" (semana) y "Ende" (fin) con una n de enlace.
   fr: El francés informal pregunta "fue cómo" y nombra el sujeto después. «Week-end» viene del inglés.
@@ -193,10 +193,10 @@ have-cat:
   from: ac6e08
   labels: yo | tener | un | gato
   keywords: mascota, animal, gatito, gata, minino
-  glosses: it/Ho = tengo
-  en: Una sola cosa contable necesita «a». Los británicos suelen decir "I've got a cat".
+  glosses: it/Ho = tengo | de/eine = una
+  en: Un sustantivo contable en singular, como «cat», lleva aquí «a». Los británicos suelen decir "I've got a cat".
   tr: El turco no tiene un verbo cotidiano para "tener". Dices que tu gato existe, con «-m» para "mi".
-  es: «Un gato», en masculino, nombra también a la especie; en alemán lo hace el femenino. «Tengo» sirve para mascotas y cosas, no así en japonés.
+  es: «Un gato», en masculino, nombra también a la especie; en alemán lo hace el femenino. «Tengo» sirve para mascotas y cosas; el japonés usa aquí "criar".
   de: La palabra general, «Katze», es femenina. El macho es un "Kater", que también significa resaca.
   fr: La t de «chat» es muda. Añade "dans la gorge", en la garganta, y significa que estás ronco.
   it: La h de «ho» es muda. Al escribir, distingue "tengo" de la conjunción "o".
@@ -207,13 +207,13 @@ your-number:
   labels: dar | me | tu | número
   keywords: teléfono, celular, contacto, WhatsApp, llamar, pásame
   glosses: pass = pasa | en/Give = da | tr/ver = da | de/Gib = da | fr/Donne = da | ja/教えて = di
-  en: «Me» va suelto y no necesita "to" justo tras el verbo. «Number» a solas se entiende como el de teléfono.
+  en: «Me» va suelto y no necesita "to" justo tras el verbo. Aquí «number» se entiende como el número de teléfono.
   tr: «Numaranı» apila «-n-» (tu) y la terminación de objeto «-ı». La raíz sola, «ver», es la orden informal.
   es: «-me» se pega al imperativo, como en italiano, pero «Tu» va sin el artículo que el italiano le pone.
-  de: El verbo "geben" cambia de vocal en el imperativo «gib». Una «Nummer» identifica algo, mientras que una "Zahl" cuenta.
-  fr: Tras un imperativo, "me" pasa a «moi» y se une con guion. Una cantidad no es un «numéro», sino un "nombre".
+  de: El verbo "geben" cambia de vocal en el imperativo «gib». Una «Nummer» identifica algo; el número que expresa una cantidad es "Zahl".
+  fr: Tras un imperativo afirmativo, "me" pasa a «moi» y se une con guion. Una cantidad no es un «numéro», sino un "nombre".
   it: 'El imperativo corto "da''" dobla la m de «-mi». El posesivo lleva artículo: «il tuo».'
-  pt: Pides que te pasen el número. El habla de Brasil empieza con «me», mientras que en Portugal dicen "dá-me".
+  pt: Pides que te pasen el número. En Brasil la frase puede empezar con «me», mientras que en Portugal dicen "dá-me".
   ja: 'La información no se da: se dice. «教えて» viene del verbo que también significa "enseñar".'
 know-each-other:
   from: 0a5d15
@@ -222,7 +222,7 @@ know-each-other:
   glosses: Q-you = Q-ustedes | are = son | ja/お知り合い = HON-conocidos
   en: «You» es igual en singular y en plural, así que solo «each other» muestra que preguntas a dos o más.
   tr: Una sola letra, «-ş-», significa "uno a otro". Convierte "tanımak", conocer, en "tanışmak", conocerse.
-  es: «Se» basta para decir "uno a otro", donde el inglés usa dos palabras. «Ustedes» marca un plural que el inglés no distingue.
+  es: «Se» basta para decir "uno a otro", donde el inglés usa dos palabras. «Ustedes» marca un plural que el inglés "you" no distingue.
   de: «Sich» es reflexivo y recíproco, como "se". «Kennen» es conocer, y "wissen", saber, casi igual que en español.
   fr: La palabra repetida no es un error. El primer «vous» es el sujeto, y el segundo equivale a "se".
   it: «Vi» significa "uno a otro", y «-ete» marca "ustedes". La misma forma sirve para amigos y desconocidos.
@@ -235,7 +235,7 @@ favorite-movie:
   glosses: de/Was = qué | tr/ne = qué | ja/何 = qué | ja/好きな = que-gusta
   en: El inglés pregunta con «What», qué, y pone «Favorite» antes del sustantivo. Los británicos escriben "favourite" y prefieren "film".
   tr: «En sevdiğin» es una pequeña oración, "que más amas", puesta antes del sustantivo como un adjetivo.
-  es: «Cuál» elige entre varias, y "qué es" pediría una definición. El inglés y el alemán usan aquí su "qué".
+  es: «Cuál» elige entre varias, y "qué es" suele pedir una definición. El inglés y el alemán usan aquí su "qué".
   de: «Lieblings-», de la palabra para "predilecto", se une a casi cualquier sustantivo para nombrar tu favorito.
   fr: «Quel», «ton» y «préféré» son masculinos por «film», le preguntes a quien le preguntes.
   it: «Qual è» se escribe sin apóstrofo. El adjetivo «preferito» sigue a su sustantivo, como en español.
@@ -259,11 +259,11 @@ city-beautiful:
   labels: esta | ciudad | ser | hermosa
   keywords: bonita, linda, bella, preciosa, pueblo, turismo
   en: Ni «this» ni «beautiful» cambian de género, porque los sustantivos ingleses no lo tienen.
-  tr: No hace falta "es". «Güzel» a solas puede ser un tibio "bonito", así que el elogio de verdad lleva «çok».
+  tr: No hace falta "es". Sin refuerzo, «güzel» puede ser un tibio "bonito", así que el elogio suele llevar «çok».
   es: El femenino de «ciudad» se repite en «esta» y «hermosa». El inglés, el turco y el japonés no tienen género que concordar.
-  de: «Wunder-» (maravilla) refuerza a «-schön», que a solas puede ser solo "bonito". Tras «ist», el adjetivo no concuerda.
+  de: «Wunder-» (maravilla) refuerza a «-schön», que sin ese refuerzo puede ser un simple "bonito". Tras «ist», el adjetivo no concuerda.
   fr: «Belle» es el femenino de "beau" y concuerda con «ville». El mismo sustantivo sirve para ciudades grandes y chicas.
-  it: «-issima» equivale a "-ísima", y en Italia se usa con soltura al elogiar. «Città» se acentúa en la última vocal.
+  it: «-issima» equivale a "-ísima", y en Italia se usa mucho al elogiar. «Città» se acentúa en la última vocal.
   pt: «Linda» es más fuerte que "bonita". Termina en «-a» porque «cidade» es femenino, como "ciudad".
   ja: El «ね» final invita a estar de acuerdo. «きれい» significa "limpio" además de "hermoso".
 come-with-us:
@@ -273,7 +273,7 @@ come-with-us:
   glosses: us = nosotros | the = la | en/Come = ven | tr/gel = ven | de/Komm = ven | fr/Viens = ven | it/Vieni = ven | pt/Vem = ven | ja/おいで = ven
   en: Tras una preposición, "we" pasa a «us», mientras que nuestro "nosotros" no cambia. Se dice «come» porque el otro se une a ti.
   tr: La terminación «-le» significa "con". Ante ella, el pronombre "biz" toma su forma posesiva, «bizim-».
-  es: «Nosotros» no cambia tras la preposición, como sí ocurre en inglés y alemán. De estos idiomas, solo el español le da femenino, "nosotras".
+  es: «Nosotros» no cambia tras la preposición, mientras que el pronombre inglés y el alemán sí. Además tiene femenino, "nosotras", cosa que no ocurre en francés ni en italiano.
   de: «Mit» también puede ir sin «uns». Un simple «komm mit» significa "ven tú también".
   fr: Entre amigos se dice mucho "on" por "nosotros", pero tras una preposición como «avec» tiene que ser «nous».
   it: «Vieni» es "ven" y también "vienes", así que con entonación ascendente pregunta "¿vienes con nosotros?".
@@ -283,15 +283,15 @@ who-won:
   from: 9eab78
   labels: quién | ganar | el | partido
   keywords: juego, marcador, ganador, fútbol, resultado, deporte
-  glosses: en:won = ganó | tr:won = ganó | pt:won = ganó | ja:won = ganó
-  en: No hace falta "did" cuando el interrogativo es el propio sujeto. «Won» suena igual que "one", uno.
+  glosses: en:won = ganó | tr:won = ganó | pt:won = ganó | ja:won = ganó | it/la = la
+  en: No hace falta el auxiliar "did" cuando el interrogativo es el propio sujeto. «Won» suena igual que "one", uno.
   tr: «Kim» va justo antes del verbo, el lugar del énfasis. La terminación de objeto de «maçı» indica que es un partido concreto.
   es: El español separa «partido», "partida" y "juego", que el inglés puede llamar igual. «Ganó» va sin el auxiliar del francés y el italiano.
   de: «Wer» significa "quién". «Hat» y «gewonnen» forman un marco alrededor del objeto.
-  fr: El francés hablado forma el pasado con "haber", como en «a gagné». Un partido es un «match», no un "jeu".
+  fr: 'El francés hablado forma este pasado con "haber": «a gagné». Un partido es un «match», no un "jeu".'
   it: '«Vinto» es el participio irregular de "vincere". Ojo con la a de «partita»: un "partito" es un partido político.'
   pt: «Ganhou» es "ganó". El mismo verbo sirve para ganar dinero y, además, para recibir un regalo.
-  ja: Con dos equipos se pregunta «どっち», "cuál de los dos". El habla informal nombra el tema y solo hace una pausa.
+  ja: Con dos equipos se pregunta «どっち», "cuál de los dos". El habla informal puede marcar el tema con una pausa, sin partícula.
 what-studying:
   from: 27070f
   labels: qué | tú | estudiar
@@ -300,7 +300,7 @@ what-studying:
   en: «You» parte el verbo en dos. Dicho a un estudiante, pregunta por su carrera, no por la tarea de hoy.
   tr: En la universidad una carrera se "lee", así que la misma pregunta también puede ser "¿qué estás leyendo?".
   es: El presente simple pregunta por la carrera, donde el inglés usa la forma continua. «Estudias» lleva una e inicial que el italiano no tiene.
-  de: «Studierst» es solo para la universidad. Para la escuela o para preparar un examen se usa "lernen".
+  de: «Studierst» se entiende aquí como cursar una carrera universitaria. Para la escuela o para preparar un examen se usa "lernen".
   fr: «Est-ce que», literalmente "es que", marca la pregunta y permite que «tu étudies» conserve su orden normal.
   it: La raíz de "studiare" ya termina en i, así que «studi» no añade otra para "tú".
   pt: '«O que» es un "qué" de dos palabras. Al conversar puede ir al final: "você estuda o quê?".'
@@ -312,12 +312,12 @@ used-to-soccer:
   glosses: de:played = jugado | at-the = al | at = a
   en: El inglés no tiene imperfecto, así que marca un hábito pasado con «Used to», como "solía". No tiene que ver con usar.
   tr: «-rdı-» une la marca de hábito con el pasado, como nuestro imperfecto. «Eskiden» es literalmente "de antiguo".
-  es: «-aba» marca por sí sola un hábito pasado. El inglés necesita otro verbo, y el alemán solo cuenta con su palabra para «antes».
+  es: La terminación «-aba» expresa aquí un hábito pasado. El inglés añade otro verbo, y el alemán se apoya en su palabra para «antes».
   de: El alemán no tiene forma verbal para los hábitos pasados, así que «früher» hace el trabajo. Con él delante, «ich» pasa tras «habe».
   fr: «Jouais» es el imperfecto, como "jugaba". «Foot» es la forma corta y cotidiana de "football".
   it: El fútbol es «calcio», literalmente "patada". El «-av-» del verbo es nuestro "-ab-" de "jugaba".
   pt: «Jogava» es el imperfecto, con v; un solo partido sería "joguei". En Brasil también dicen "jogar bola", jugar a la pelota.
-  ja: En japonés un deporte se "hace". «昔» puede ser la antigüedad o solo tus años de escuela.
+  ja: En japonés un deporte se "hace". «昔» puede ser la antigüedad o simplemente tus años de escuela.
 you-are-right:
   from: 58c57d
   labels: tú | estar | en lo cierto
@@ -338,19 +338,19 @@ only-joking:
   glosses: was = estaba | tr/şaka = broma | ja/冗談 = broma
   en: «Only» se cuela entre las dos partes del verbo. En Estados Unidos suele acortarse todo a "just kidding".
   tr: Se "hace broma". «-ıyordu-» apila la marca de acción en curso y el pasado, como "estaba haciendo".
-  es: «Bromeando» es un verbo propio, donde el turco y el alemán "hacen broma". El español separa además la broma del "chiste".
-  de: '"Hiciste diversión", sin matiz de burla. Como aclaración rápida, «Spaß» a solas significa "es broma".'
+  es: «Bromeando» es un verbo propio, donde el turco y el alemán "hacen broma". El español distingue además "broma" de "chiste".
+  de: 'Literalmente, "solo hice diversión", sin matiz de burla. Como aclaración rápida, basta decir «Spaß»: "es broma".'
   fr: El francés añade al final «c'est tout», "eso es todo". La terminación «-ais» es la del imperfecto, como "-aba".
-  it: «Scherzando» es la misma palabra que pide a los músicos tocar con aire juguetón. También sirve un simple "scherzavo".
+  it: En una partitura, «scherzando» indica que se toca con aire juguetón. También sirve un simple "scherzavo".
   pt: «Brincando» no es "saltando", sino bromeando o jugando. Al hablar, «estava» se reduce a "tava".
-  ja: Quien habla desaparece, y dices que es una simple broma. «よ» se lo recalca a quien se lo creyó.
+  ja: 'No te nombras: dices que es una simple broma. «よ» se lo recalca a quien se lo creyó.'
 how-pronounce:
   from: 328315
   labels: cómo | eso | pronunciar
   keywords: pronunciación, decir, sonido, acento, leer
   en: 'Donde usamos "se", el inglés usa la pasiva: "cómo es pronunciado". El sustantivo pierde una o: "pronunciation".'
   tr: De una palabra escrita preguntas cómo se lee, con «-n-» como marca de pasiva. El verbo formal es "telaffuz etmek".
-  es: «Se» dice qué se hace sin nombrar a nadie. El inglés y el turco recurren a la pasiva, y el alemán, a un sujeto como "uno".
+  es: «Se» permite hablar de una acción sin nombrar a quien la hace. El inglés y el turco recurren a la pasiva, y el alemán, a un sujeto como "uno".
   de: Pronunciar es "hablar hacia afuera", y «aus» se separa hasta el final. «Man» es la gente en general, como "uno".
   fr: «Se prononce» funciona como "se pronuncia". «Ça» es la palabra que estás señalando.
   it: «Si» equivale a nuestro "se", no a "sí". El mismo molde da "come si scrive?", ¿cómo se escribe?
@@ -363,7 +363,7 @@ come-often:
   glosses: Q-you = Q-tú
   en: El presente simple pregunta por un hábito. La pregunta es también una frase famosa para coquetear.
   tr: El movimiento pide «buraya», "hacia aquí", en vez de "burada". «-ir» es el tiempo de los hábitos.
-  es: «Aquí» sirve para estar y para venir, mientras que el turco y el alemán cambian de palabra. «Seguido» es americano; en España, "a menudo".
+  es: «Aquí» sirve para estar y para venir, mientras que el turco y el alemán cambian de palabra. «Seguido» es común en América; en España, "a menudo".
   de: Un verbo de movimiento lleva «hierher», "hacia acá". "Hier" a secas es para donde ya estás.
   fr: «Souvent» va justo después del verbo, antes del lugar. Basta subir la entonación para preguntar.
   it: «Spesso» suele ir justo tras el verbo. Como adjetivo, la misma palabra significa "grueso".
@@ -373,7 +373,7 @@ beer-on-me:
   from: 9b2be5
   labels: yo | invitar | te | una | cerveza
   keywords: trago, convidar, ronda, bar, chela, yo pago
-  glosses: give = doy | en/buy = comprar
+  glosses: give = doy | en/buy = comprar | de/ein = un
   en: 'En inglés no se invita: se "compra". «''ll» hace un ofrecimiento en el momento, y «You» tras «buy» significa "para ti".'
   tr: El verbo "ısmarlamak" es pedir algo y pagárselo a otro. Su terminación «-yayım» ofrece, como "déjame".
   es: En español, «invito» ya dice quién paga. El inglés "compra" la cerveza, el francés la "ofrece" y el portugués la "paga".
@@ -388,7 +388,7 @@ dont-know-either:
   keywords: ni idea, quién sabe, no sé, saber, duda
   glosses: 'it = lo | es/tampoco = tampoco : no + también | it/so = sé'
   en: En una frase negativa, "too" (también) cede su lugar a «either», que va al final y no niega por sí solo.
-  tr: «Ben» se dice porque «de», "también", tiene que seguir a la palabra a la que se refiere. Este «de» siempre va separado.
+  tr: «Ben» se dice porque «de», "también", tiene que seguir a la palabra a la que se refiere. Este «de» se escribe separado.
   es: «Tampoco» reúne "también" y "no" en una palabra. El alemán y el portugués las dicen por separado.
   de: El alemán dice simplemente «auch nicht», "también no". «Weiß» se escribe igual que la palabra para "blanco".
   fr: Tras una negación, "aussi" (también) se cambia por «non plus». La respuesta corta es "moi non plus", yo tampoco.
@@ -402,9 +402,9 @@ my-name-is:
   glosses: en/is = es | pt/é = es | fr/appelle = llamo
   en: El inglés hace sujeto a «name» y lo enlaza con «is»; no dice "me llamo". En confianza basta "I'm Ana".
   tr: La terminación «-ım» significa "mi", y no hace falta "es". Pon "benim" delante para recalcar que el nombre es el tuyo.
-  es: Con «Me llamo» te llamas a ti misma, como en francés e italiano. El inglés y el turco dicen "mi nombre".
+  es: «Me llamo» es reflexivo, como en francés e italiano. El inglés y el turco dicen "mi nombre".
   de: «Heiße» dice "me llamo" en una palabra. Con el apellido también es común "mein Name ist".
-  fr: Te llamas Ana, y "me" se reduce a «m'» ante vocal. Sin él, estarías llamando a otra Ana.
+  fr: Es reflexivo, como "me llamo", y "me" se reduce a «m'» ante vocal. Sin él, estarías llamando a otra Ana.
   it: «Mi chiamo» es "me llamo", con el "yo" en la terminación «-o». La ch suena como k.
   pt: «Meu» es masculino por «nome», aunque hable una mujer. También puedes decir "eu me chamo Ana".
   ja: «申します» es un "decir" humilde, y «と» marca el nombre como lo dicho. Nunca añadas "-san" a tu propio nombre.
@@ -428,7 +428,7 @@ say-in-english:
   en: «You» es aquí la gente en general, como nuestro "se". Con «say», esta pregunta lleva «how», igual que en español.
   tr: La «-n-» de «söylenir» lo convierte en "se dice", sin nombrar a nadie. «Nasıl» va justo antes del verbo.
   es: «Se dice» no nombra a nadie. El inglés pone un "tú" genérico, y el alemán y el francés, un pronombre como "uno".
-  de: Las cosas se dicen "sobre" un idioma, con «auf». «Man» es la gente en general; no lo confundas con "Mann", hombre.
+  de: Ante el idioma va «auf», literalmente "sobre", donde decimos "en". «Man» es la gente en general; no lo confundas con "Mann", hombre.
   fr: «On» es la gente en general y sigue al verbo para preguntar. La t de «dit», normalmente muda, suena ante él.
   it: «Si dice» es "se dice". Para "esto" basta señalar, o puedes poner la palabra misma tras «dice».
   pt: «Se diz» es "se dice". Al conversar, en Brasil suelen preguntar "como fala isso em inglês?".

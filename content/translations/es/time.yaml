@@ -5,7 +5,7 @@ what-time:
   glosses: are = son
   en: «It» no se refiere a nada. El inglés usa «time» para la hora del reloj y para el tiempo en general.
   tr: Literalmente "hora cuántas". Si inviertes las palabras, "kaç saat", preguntas cuántas horas.
-  es: El español pregunta por la «hora» en singular, aunque responda en plural. El italiano y el portugués preguntan ya en plural.
+  es: El español pregunta por la «hora» en singular, aunque la respuesta suele ir en plural. El italiano y el portugués preguntan ya en plural.
   de: El alemán pregunta qué tan tarde es, incluso de madrugada. También sirve "wie viel Uhr ist es?".
   fr: El reloj lleva «heure». Preguntar "quel temps" sería hablar del clima, como en español.
   it: El italiano pregunta en plural, "qué horas son". El singular "che ora è?" también es correcto.
@@ -18,7 +18,7 @@ no-time:
   glosses: I-have = tengo | it/ho = tengo
   en: «Time» va aquí sin artículo. "I have no time" significa lo mismo y suena algo más fuerte.
   tr: Dices que tu tiempo no existe, y «yok» lleva toda la negación. "Vakit" pierde su i ante «-im».
-  es: «Tiempo» se tiene, mientras que en turco y japonés "no lo hay". Va sin el artículo que le pone el francés.
+  es: «Tiempo» se tiene, mientras que en turco y japonés "no lo hay". Va sin el artículo que le pone aquí el francés.
   de: Un sustantivo sin artículo suele negarse con "kein", aquí el femenino «keine». Es también la forma habitual de decir que estás ocupado.
   fr: En francés no se tiene "el" tiempo, el que haría falta. Al hablar rápido queda "j'ai pas le temps".
   it: Coincide palabra por palabra con el español. «Tempo» va sin artículo tras «non ho».
@@ -31,7 +31,7 @@ back-in-five:
   glosses: back = de-vuelta | am = estoy | return = volver | come-back = vuelvo
   en: «Be back», estar de vuelta, nombra el resultado y no el trayecto. «In» cuenta a partir de ahora.
   tr: La terminación «-ya», normalmente "a", fija el plazo en que estarás de vuelta. «-er-» da el tono de una promesa.
-  es: El presente «Vuelvo» sirve para el futuro cercano, donde el inglés necesita un auxiliar. El inglés y el alemán dicen "estar de vuelta".
+  es: El presente «Vuelvo» sirve para el futuro cercano, donde el inglés usa un auxiliar. El inglés y el alemán dicen "estar de vuelta".
   de: El alemán dice "estoy de vuelta" y deja que la expresión de tiempo ponga el futuro. «Zurück» cierra la frase.
   fr: «Dans» es "dentro de". "En cinq minutes" diría cuánto tarda algo en hacerse.
   it: '"Dentro de" se dice «tra», que en otros casos significa "entre". "Fra" es un equivalente exacto.'
@@ -42,9 +42,9 @@ half-past-three:
   labels: ello | ser | media | pasadas | tres | hora
   keywords: treinta, 3:30, reloj, hora, tarde
   glosses: are = son | the = las
-  en: La media va antes de la hora, y nunca se añade "o'clock". En Estados Unidos es más común "three thirty".
-  tr: «Buçuk» es el "y medio" que sigue a un número. Una mitad por sí sola es "yarım".
-  es: «Son» y «las» van en plural por las horas calladas, como en italiano. La media se suma con «y»; el alemán la resta de las cuatro.
+  en: La media va antes de la hora, y no se añade "o'clock". En Estados Unidos es más común "three thirty".
+  tr: «Buçuk» es el "y medio" que sigue a un número. Sin un número delante, "medio" es "yarım".
+  es: «Son» y «las» van en plural porque se sobrentiende "horas", como en italiano. La media se suma con «y»; el alemán la resta de las cuatro.
   de: El alemán cuenta hacia la hora siguiente. «Halb vier» es a medio camino de las cuatro, o sea, las tres y media.
   fr: «Heures» no se puede omitir, y el verbo queda en singular. Por la tarde, los horarios dicen "quinze heures trente".
   it: «Le» representa "le ore", las horas, igual que en español. "E mezzo" es tan correcto como «e mezza».
@@ -55,8 +55,8 @@ how-long-takes:
   labels: cuán | largo | eso | tardar
   keywords: duración, demora, durar, demorar, trayecto, minutos
   en: «Long», largo, mide aquí el tiempo sin nombrarlo. Una tarea "toma" los minutos que consume.
-  tr: «Ne kadar» a solas pregunta "cuánto", como un precio. El verbo «sürer», "dura", muestra que hablas de tiempo.
-  es: «Tarda» es un verbo solo para el tiempo que algo lleva. El inglés y el francés dicen "toma", y el italiano, "quiere".
+  tr: «Ne kadar» significa "cuánto", y también sirve para un precio. El verbo «sürer», "dura", muestra que hablas de tiempo.
+  es: «Tarda» ya habla de tiempo. Aquí el inglés y el francés dicen "toma", y el italiano usa una expresión con "querer".
   de: El alemán no usa aquí "nehmen", tomar. «Dauert» vale por "tarda" y por "dura".
   fr: «Combien» necesita «de» ante un sustantivo. «Prend» es "toma", como en "toma tiempo".
   it: «Ci vuole» significa "hace falta", y el tiempo es su sujeto. Con varias horas pasa a "ci vogliono".
@@ -69,10 +69,10 @@ free-saturday:
   glosses: are = estás | pt:are = está | you-are = estás | have = tienes | Q-you = Q-tú | is = está
   en: Los días llevan «on» en vez de artículo, aunque en Estados Unidos suele omitirse. «Free» es aquí no tener planes.
   tr: Los amigos preguntan si estás «boş», "vacío". El día no necesita terminación, y su nombre significa "el día después del viernes".
-  es: El día lleva «el» y ninguna preposición. El inglés, el alemán y el portugués sí la ponen; el francés y el italiano no ponen nada.
+  es: El día lleva «el» y ninguna preposición. Aquí el inglés, el alemán y el portugués sí la ponen; el francés y el italiano no ponen nada.
   de: El alemán pregunta si tienes tiempo. "Hast du frei?" preguntaría si tienes el día libre.
-  fr: «Samedi» a secas es este sábado. Con artículo, "le samedi" no es "el sábado", sino los sábados.
-  it: El día va solo, sin artículo ni preposición. «Libera» se le dice a una mujer, y "libero", a un hombre.
+  fr: «Samedi» a secas es este sábado. Con artículo, "le samedi" suele significar "los sábados".
+  it: El día va aquí sin artículo ni preposición. «Libera» se le dice a una mujer, y "libero", a un hombre.
   pt: «No» funde "en" y "el". «Sábado» es masculino, mientras que de lunes a viernes son femeninos y llevan "na".
   ja: Preguntas si el sábado está desocupado, como un asiento. «土曜日» es el día de Saturno, que en japonés es la "estrella de tierra".
 what-day:
@@ -84,7 +84,7 @@ what-day:
   tr: Literalmente "hoy, de los días, ¿qué?". «Bugün» es a su vez "bu" (este) más "gün" (día).
   es: «Día» pregunta por el nombre o por la fecha, que el japonés separa. No hace falta el sujeto vacío del inglés.
   de: El alemán pregunta "cuál" día, y «-er» concuerda con el masculino «Tag». También oirás "welchen Tag haben wir?".
-  fr: 'En francés "estamos" un día, con «on» como el "nosotros" del habla. La respuesta sigue el molde: "on est lundi".'
+  fr: 'El francés pregunta "¿qué día estamos?", con «on» como "nosotros" coloquial. La respuesta sigue el molde: "on est lundi".'
   it: Suelen responderte con el día de la semana. Para la fecha se pregunta "quanti ne abbiamo?", ¿cuántos tenemos?
   pt: 'Pregunta por la fecha o el día de la semana. Los días hábiles se numeran: el lunes es "segunda", y el martes, "terça".'
   ja: «何曜日» pregunta solo por el día de la semana. El día del mes tiene su propio interrogativo, "nannichi".
@@ -94,9 +94,9 @@ wait-moment:
   keywords: momentito, segundo, minuto, aguarde, paciencia, esperar
   glosses: you = usted | en/Wait = espere | tr/bekleyin = espere | de/Warten = espere | fr/Attendez = espere | it/Aspetti = espere | pt/Aguarde = espere
   en: «Wait» no necesita "for" ante una duración. "One moment, please" es una versión más suave.
-  tr: El turco pide un minuto, y «bir dakika» a solas significa "espera". «-yin» vuelve cortés la orden.
+  tr: El turco pide un minuto, y «bir dakika», sin más, ya significa "espera". «-yin» vuelve cortés la orden.
   es: «Espere» sirve para aguardar y para tener esperanza. El inglés, el alemán, el francés y el italiano usan dos verbos.
-  de: «Bitte» va cómodamente en medio. Una duración lleva la forma de objeto, de ahí «einen».
+  de: «Bitte» puede ir en medio. Una duración lleva la forma de objeto, de ahí «einen».
   fr: «Attendez» significa "espere", no "atienda". «Un instant» promete una espera más corta que "un moment".
   it: «Un attimo» es el "un segundo" de todos los días. «Aspetti» es la orden cortés; a un amigo se le dice "aspetta".
   pt: «Aguarde» es el "espere" de mostradores y teléfonos. Entre amigos se dice "espera aí", a menudo recortado a "peraí".
@@ -110,7 +110,7 @@ get-up-early:
   tr: «-ar-» marca lo que haces por regla. El mismo verbo se usa para un autobús o un avión que sale.
   es: '«Me levanto» es reflexivo, como en francés e italiano. El español tiene además un verbo para toda la idea: "madrugar".'
   de: El verbo "aufstehen", ponerse de pie, se parte en dos, y los dos adverbios caben entre «stehe» y «auf».
-  fr: «Me lève» es "me levanto". «Toujours» debe seguir al verbo, y nunca va justo tras «je».
+  fr: «Me lève» es "me levanto". «Toujours» sigue aquí al verbo; no puede ir justo tras «je».
   it: «Presto» significa aquí "temprano", y en otros casos, "pronto" o "rápido". Sin «mi», «alzo» es levantar otra cosa.
   pt: 'El habla de Brasil suele quitarle el reflexivo a «levanto». Portugal lo conserva: "levanto-me sempre cedo".'
   ja: «起きる» es despertarse y también levantarse. «早く» es el adverbio de "hayai", temprano.
@@ -125,18 +125,18 @@ hurry-late:
   de: Apurarse es reflexivo, así que «dich» no se puede omitir. A varios amigos se les dice "beeilt euch".
   fr: El verbo es reflexivo y necesita «toi». «Tard» es para la hora; quien llega tarde está "en retard".
   it: El reflexivo «-ti» se pega a la orden, y el acento sigue en la primera sílaba de «sbrigati».
-  pt: «Anda logo», "anda ya", apura a alguien haga lo que haga. La hora lleva "está", no "es". En Portugal dicen "despacha-te".
-  ja: «遅い» es "tarde" y "lento". «時間» lo refiere al reloj, porque "mō osoi" a solas suele ser "ya es demasiado tarde".
+  pt: «Anda logo», "anda ya", apura a alguien haga lo que haga. Donde decimos "es tarde", aquí se usa «está». En Portugal dicen "despacha-te".
+  ja: «遅い» es "tarde" y "lento". «時間» lo refiere al reloj, porque sin esa palabra "mō osoi" suele ser "ya es demasiado tarde".
 starts-at-eight:
   from: b8984b
   labels: el | concierto | empezar | a | ocho | horas
   keywords: comenzar, espectáculo, recital, función, horario, noche
   glosses: at-the = a-las | show = concierto
-  en: Un evento programado va en presente simple aunque sea futuro. La hora no lleva artículo, y "o'clock" es opcional.
+  en: Un evento programado suele ir en presente simple aunque sea futuro. La hora no lleva artículo, y "o'clock" es opcional.
   tr: «-de» sirve para las horas y para los lugares. Puedes poner "saat", hora, antes del número.
-  es: «Las» alude a las horas sin nombrarlas, como en italiano y portugués. El francés y el japonés tienen que decir la palabra.
+  es: «Las» alude a las horas sin nombrarlas, como en italiano y portugués. El francés y el japonés sí dicen la palabra.
   de: Con la hora, «um» significa "a las", aunque en otros casos es "alrededor". «Uhr» es la palabra para reloj.
-  fr: El número siempre necesita «heures» detrás. Un cartel de una función nocturna diría "20 h".
+  fr: Al dar la hora, el número lleva «heures» detrás. Un cartel de una función nocturna diría "20 h".
   it: '«Alle» funde "a" con "le", igual que "a las": se sobrentiende "ore", horas.'
   pt: En Brasil, un concierto de pop es un «show», y "concerto", uno de música clásica. El acento de «às» marca "a" más "las".
   ja: «に» sigue a la hora. «始まります» es para algo que empieza; si lo empiezas tú, es "hajimemasu".
@@ -158,13 +158,13 @@ nine-to-five:
   labels: yo | trabajar | de | nueve | a | cinco
   keywords: horario, oficina, turno, jornada, empleo, hasta
   glosses: from-the = de-las | to-the = a-las
-  en: Bastan los números solos. "A nine-to-five" es ya el nombre de cualquier empleo normal de oficina.
+  en: Bastan los números, sin artículo. "A nine-to-five" es ya el nombre de cualquier empleo normal de oficina.
   tr: '«-dan» es "de". El punto final necesita dos partes: la terminación «-e» y la palabra «kadar».'
-  es: Con «de» y «a», las horas pierden su artículo. El italiano y el portugués lo conservan, fundido con la preposición.
+  es: Con «de» y «a», las horas pueden ir sin artículo. El italiano y el portugués lo conservan, fundido con la preposición.
   de: Un lapso va «von» una hora «bis» otra. Un horario escrito diría "9 bis 17 Uhr".
   fr: 'Un solo «heures» sirve para ambos números, aunque muchos lo repiten. Al hablar es común el formato de 24 horas: "à dix-sept heures".'
   it: Cada hora conserva su artículo, que se funde con "da" en «dalle» y con "a" en «alle».
-  pt: «Das» y «às» esconden un "las" cada uno, que representa las "horas" calladas.
+  pt: «Das» y «às» esconden un "las" cada uno, porque se sobrentiende "horas".
   ja: «から» y «まで» siguen cada uno a su hora. Nueve suele ser "kyū", pero las nueve es siempre "kuji".
 birthday-in-may:
   from: 78fefe
@@ -173,9 +173,9 @@ birthday-in-may:
   glosses: have = tengo
   en: 'Un mes lleva «in» y mayúscula, pero una fecha exacta lleva "on": "on May third".'
   tr: El "mi" va en la segunda mitad de "nacimiento día". La terminación para "en" se endurece de "-da" a «-ta» tras s.
-  es: «Cumpleaños» habla de completar años, como en italiano. El francés y el portugués dicen "aniversario", y los demás, "día de nacimiento".
+  es: «Cumpleaños» habla de completar años, como en italiano. El francés y el portugués dicen "aniversario", y el inglés, el turco, el alemán y el japonés, "día de nacimiento".
   de: En alemán "tienes cumpleaños", sin artículo. El mes sí lo lleva, escondido en «im».
-  fr: «Anniversaire» a solas es un cumpleaños. Para un aniversario de bodas se añade "de mariage".
+  fr: «Anniversaire», sin más, suele ser un cumpleaños. Para un aniversario de bodas se añade "de mariage".
   it: Los meses suelen llevar «a». También se dice "compio gli anni a maggio", cumplo años en mayo.
   pt: «Aniversário» es ante todo un cumpleaños. En Portugal se dice mucho "faço anos", hago años.
   ja: Los meses se numeran, así que «五月» es "mes cinco". El cumpleaños simplemente es mayo, sin "en".
@@ -196,13 +196,13 @@ every-ten-minutes:
   from: 60655d
   labels: él | circular | cada | diez | minutos
   keywords: autobús, frecuencia, cada cuánto, horario, pasar
-  glosses: the = los | at = a
+  glosses: at = a | fr/les = las | fr/toutes = todas
   en: Un autobús en servicio "corre", «runs». «Every» suele llevar singular, pero con un número admite «minutes».
   tr: La frecuencia es "uno en diez minutos", con «-da bir». En turco, «on» es el número diez.
-  es: En español el autobús «Pasa», como en francés e italiano; en inglés "corre". En vez de «Cada», el alemán y el francés dicen "todos".
+  es: En español el autobús «pasa», como en francés e italiano; en inglés "corre". En vez de «Cada», el alemán y el francés dicen "todos".
   de: El autobús es «er», "él", porque "Bus" es masculino. Los intervalos llevan «alle», literalmente "todos".
   fr: El francés dice "todos los diez minutos". «Toutes» es femenino porque «minutes» lo es.
-  it: El autobús "pasa", como en español. «Ogni» es invariable, como "cada", y solo lleva plural con un número.
+  it: El autobús "pasa", como en español. «Ogni» es invariable, como "cada", y aquí va con un plural porque hay un número.
   pt: Un intervalo necesita «a» antes de «cada». En Brasil también dicen "de dez em dez minutos".
   ja: «おきに» sigue al intervalo. Leído "jūbun" en vez de "juppun", «十分» significa "suficiente".
 not-ready:
@@ -212,7 +212,7 @@ not-ready:
   glosses: am = estoy
   en: «Yet» va al final y promete que eso cambiará. "Still not ready" sonaría impaciente.
   tr: Un adjetivo se niega con una palabra aparte, «değil-», que recibe la terminación de "yo".
-  es: Con «estoy», «listo» es "preparado", y con "soy", "astuto". En los demás idiomas, cambiar de sentido exige otro adjetivo.
+  es: Con «estoy», «listo» es "preparado", y con "soy", "astuto". El inglés, el alemán y el francés usan adjetivos distintos.
   de: «Noch nicht» es "todavía no". «Fertig» significa "listo" y "terminado".
   fr: «Pas encore» es "todavía no" y puede ser toda una respuesta. Una mujer dice "prête", con la t audible.
   it: «Pronto» significa "listo", no "pronto", y es también como se contesta el teléfono en Italia. Una mujer dice "pronta".
@@ -225,8 +225,8 @@ since-when:
   glosses: you-know = sabes
   en: Un estado que viene del pasado lleva «have» con «known», no el presente. «Since when» suena sorprendido; lo neutro es "how long".
   tr: «Beri», "desde", va después de su grupo y le exige la terminación «-dan». "Cuándo" es literalmente "qué tiempo".
-  es: «Sabes» va en presente porque sigue siendo así; el inglés exige un tiempo compuesto y omite el «lo».
-  de: «Seit» va con el presente, como "desde". «Wann» es el "cuándo" de las preguntas, nunca "wenn".
+  es: «Sabes» va en presente porque sigue siendo así; aquí el inglés usa un tiempo compuesto y omite el «lo».
+  de: «Seit» va aquí con el presente, como "desde". El "cuándo" de las preguntas es «wann», no "wenn".
   fr: El francés informal hace una afirmación y pone «depuis quand» al final. El verbo queda en presente.
   it: «Da» con el presente abarca desde el pasado hasta hoy. «Lo» va antes del verbo, como en español.
   pt: Se sabe "de" una noticia, y «disso» funde "de" con "isso". El tiempo es el presente simple.
@@ -238,7 +238,7 @@ come-before-noon:
   glosses: you = usted | en/Come = venga | tr/gelin = venga | de/Kommen = venga | fr/Venez = venga | it/Venga = venga | pt/Venha = venga | ja/来て = venga
   en: «Noon» son las doce en punto y va sin artículo. "By noon" incluiría las doce mismas.
   tr: «Önce» sigue a su sustantivo, que lleva «-den», "de". «Gelin» es la orden cortés, y también significa novia.
-  es: '«Antes» necesita "de", y el mediodía lleva artículo: «del». El inglés, el alemán y el francés no ponen ninguno de los dos.'
+  es: '«Antes» necesita "de", y el mediodía lleva artículo: «del». Aquí el inglés, el alemán y el francés no ponen ninguno de los dos.'
   de: El alemán nombra la hora, porque "Mittag" puede abarcar todo el rato del almuerzo.
   fr: «Midi» funciona como una hora y va sin artículo. «Avant» es "antes", y "devant", "delante".
   it: «Prima» necesita «di», como "antes de". «Mezzogiorno», mediodía, es también un nombre del sur de Italia.
@@ -248,11 +248,11 @@ talk-after-dinner:
   from: f832b5
   labels: nosotros | hablar | después | la | cena
   keywords: luego, platicar, conversar, charlar, noche, cenar
-  glosses: 'pt/Vamos = vamos | de/Lass = deja | pt/do = de-la'
+  glosses: 'pt/Vamos = vamos | de/Lass = deja | pt/do = del : de + el | de/dem = el | fr/le = el'
   en: El «'s» de «let's» es "us", nos. Los nombres de las comidas suelen ir sin artículo.
   tr: «-alım» sirve para proponer. «Yemek-» es cualquier comida, y solo se añade "akşam", noche, si no está claro cuál.
-  es: Una vocal convierte "hablamos" en «hablemos»; el italiano no cambia nada. «Después» necesita «de», como en portugués.
-  de: «Lass uns» sirve para proponer, y el verbo espera al final. «Essen» es la próxima comida, que completa sería "Abendessen".
+  es: Una vocal convierte "hablamos" en «hablemos»; el italiano usa una misma forma para ambos. «Después» necesita «de» ante el sustantivo, como en portugués.
+  de: «Lass uns» sirve para proponer, y el verbo espera al final. «Essen» es cualquier comida; para precisar que es la cena se dice "Abendessen".
   fr: Los amigos proponen con «on» y el presente. En Quebec y en Bélgica, «dîner» es la comida del mediodía.
   it: «Parliamo» es "hablamos" y "hablemos". «Dopo cena» es una expresión fija, sin "de" ni artículo.
   pt: «Vamos» hace la propuesta, sin "a". «Jantar» es "cena" y también "cenar".
@@ -261,11 +261,12 @@ time-flies:
   from: ed6b16
   labels: el | tiempo | pasar | tan | rápido
   keywords: vuela, volando, deprisa, ya, pasar
-  en: El tiempo en general va sin artículo. «Fast» ya es adverbio y nunca añade "-ly".
+  glosses: de/Die = la
+  en: El tiempo en general va sin artículo. «Fast» ya es adverbio y no añade "-ly".
   tr: «Ne», "qué", se vuelve exclamativo ante «çabuk», como en español. El verbo se queda al final.
-  es: La exclamación abre con «qué rápido» y manda «el tiempo» al final. Todos los demás empiezan por el tiempo.
+  es: La exclamación abre con «qué rápido» y manda «el tiempo» al final. Las otras siete frases empiezan por el tiempo.
   de: «Ver-» añade a «-geht», "va", el matiz de irse. El tiempo en general lleva el artículo «die», como en español.
-  fr: Ante un adverbio, «si» significa "tan", no es condicional. Los abstractos como «temps» llevan artículo.
+  fr: Ante un adverbio, «si» significa "tan", no es condicional. «Temps», en sentido general, lleva artículo.
   it: El tiempo pasa «in fretta», "de prisa". La versión corta es "il tempo vola", el tiempo vuela.
   pt: El adjetivo «rápido» hace de adverbio, como en español. «Tão» y "tanto" se reparten igual que "tan" y "tanto".
   ja: «の» vuelve sustantivo a "el tiempo pasa", y ese pasar es lo rápido. El sentimiento lo pone «ね».
@@ -275,9 +276,9 @@ two-days-left:
   keywords: faltan, cuenta regresiva, plazo, restan, pronto
   glosses: are = están | are-lacking = faltan | but = más-que | remain = quedan
   en: «Left» viene del verbo "leave", dejar, y significa "que queda". No tiene que ver con la izquierda.
-  tr: Lo que queda "quedó", en pasado. «Gün» no lleva plural tras un número.
-  es: «Quedan» concuerda con los días, aunque vayan detrás. El francés deja el verbo en singular, con un sujeto vacío.
-  de: '«Es» solo ocupa el primer lugar, y «bleiben» concuerda con «Tage». «Nur noch» es "ya solo": antes había más.'
+  tr: Donde decimos "quedan", el turco usa el pasado, «kaldı», "quedó". «Gün» no lleva plural tras un número.
+  es: «Quedan» concuerda con los días, aunque vayan detrás. Aquí el francés deja el verbo en singular, con un sujeto vacío.
+  de: '«Es» está para llenar el primer lugar, y «bleiben» concuerda con «Tage». «Nur noch» es "ya solo": antes había más.'
   fr: «Ne» y «que» equivalen a "no… más que". «Reste» queda en singular tras el «il» vacío.
   it: En una cuenta regresiva, los días "faltan", igual que podemos decir en español.
   pt: Los días por venir "faltan". «Dois» es masculino por «dias»; con semanas sería "duas".
@@ -290,7 +291,7 @@ tomorrow-holiday:
   tr: «Tatil» es cualquier descanso, incluidas las vacaciones. «Resmî», "oficial", lo vuelve un feriado.
   es: «Feriado» va sin artículo, como en portugués. El inglés, el alemán y el francés le ponen "un".
   de: Un «Feiertag» es un "día de celebración", en el que cierran casi todas las tiendas. Tus vacaciones son "Urlaub".
-  fr: «Férié» es un adjetivo solo para los feriados. Al hablar se nombra el día y luego se retoma con «c'est».
+  fr: «Férié» es el adjetivo propio de los días feriados. Al hablar se nombra el día y luego se retoma con «c'est».
   it: Sin artículo, «è festa» significa que es feriado. "Una festa" haría pensar en una fiesta.
   pt: «Feriado» es lo mismo que en español, mientras que "férias" son las vacaciones. Va sin artículo.
   ja: «祝日» es un feriado nacional. El carácter «日», "día", aparece aquí dos veces, y cada vez se lee distinto.
@@ -311,10 +312,10 @@ slept-all-day:
   from: 97d351
   labels: yo | dormir | todo | el | día
   keywords: cansado, siesta, cama, entero, sueño, dormir
-  glosses: en:slept = dormí | pt:slept = dormí
+  glosses: en:slept = dormí | pt:slept = dormí | fr/la = la | fr/toute = toda | fr/journée = jornada
   en: «All day» va sin artículo. Es un día entero, a diferencia de "every day", todos los días.
   tr: «Bütün gün» no lleva terminación para indicar duración. Con "her" en lugar de «bütün» sería "todos los días".
-  es: El artículo va después de «todo», como en francés e italiano. El alemán y el portugués lo ponen antes, y el inglés lo omite.
+  es: El artículo va después de «todo», como en francés e italiano. Aquí el alemán y el portugués lo ponen antes, y el inglés lo omite.
   de: «Den ganzen Tag» va en el caso del objeto directo, que indica duración sin preposición.
   fr: «Journée» es el día visto como un lapso, como "jornada", y "jour", el día que se cuenta.
   it: «Tutto» va antes del artículo, como en español. «Ho dormito» es el pasado cotidiano, sea de hoy o de hace años.
@@ -326,11 +327,11 @@ next-week-better:
   keywords: reprogramar, posponer, cita, la semana que viene, preferir
   glosses: that = que | coming = que-viene | good = bueno | fits = encaja
   en: «Next week» se cuenta desde hoy y va sin artículo. "The next week" es la semana siguiente a otro momento.
-  tr: «Gelecek» es literalmente "que vendrá". "Mejor" es un regular "más bueno", y «olur» lo suaviza en una sugerencia.
-  es: «Próxima» necesita el artículo, que el inglés y el alemán omiten. "Mejor" cubre dos palabras del francés y del italiano.
+  tr: «Gelecek» es literalmente "que vendrá". "Mejor" se dice "más bueno", y «olur» le da tono de sugerencia.
+  es: «Próxima» necesita el artículo, que aquí el inglés y el alemán omiten. "Mejor" cubre dos palabras del francés y del italiano.
   de: En alemán una fecha "encaja". «Nächste» también significa "más cercana", pues es el superlativo de "nah".
   fr: «Prochaine» sigue a «semaine». Una situación es «mieux», mientras que una cosa mejor es "meilleur".
-  it: El veredicto, «è meglio», va primero, y el momento que propones ocupa el lugar destacado del final.
+  it: La valoración, «è meglio», va primero, y el momento que propones ocupa el lugar destacado del final.
   pt: Es la "semana que viene", como en español. El habla de Brasil suele omitir el artículo.
   ja: Los adjetivos no tienen comparativo. «のほうが» elige un lado, y dices que ese lado es bueno.
 come-anytime:
@@ -340,7 +341,7 @@ come-anytime:
   glosses: that = que | en/Come = ven | tr/gel = ven | de/Komm = ven | fr/Viens = ven | it/Vieni = ven | pt/Vem = ven | ja/来て = ven | ja/好きな = que-gusta
   en: «-ever» abre "when" a cualquier momento, como hace nuestro subjuntivo. «Want» queda en presente, aunque la visita sea futura.
   tr: Literalmente "tu tiempo querido, ven". «-diğin» convierte "quieres" en una descripción de «zaman».
-  es: El subjuntivo «quieras» deja abierto el momento, sin tocar «cuando». El inglés cambia el nexo, y el francés y el italiano usan el presente.
+  es: El subjuntivo «quieras» deja abierto el momento, y «cuando» no cambia. El inglés cambia el nexo, y el francés y el italiano usan el presente.
   de: «Wann» deja abierto el momento. A una vocal de distancia, "wenn du willst" significa "si quieres".
   fr: 'Basta «quand» con el presente, sin subjuntivo. El francés cuidado puede usar el futuro: "quand tu voudras".'
   it: '«Quando vuoi», en presente y sin subjuntivo, es también una respuesta por sí sola: "cuando quieras".'
@@ -363,22 +364,22 @@ first-time:
   from: 3a051b
   labels: ello | ser | la | mi | primera | vez
   keywords: nuevo, nunca antes, principiante, novato, visita
-  glosses: time-my = vez-mi | this = esta
+  glosses: time-my = vez-mi | this = esta | de/das = el
   en: «Time» es aquí "vez". El inglés usa la misma palabra para el tiempo, la hora y la vez.
-  tr: «Benim» y la terminación «-im» dicen los dos "mi". «Sefer-» es una vez, y también un viaje de un horario.
+  tr: «Benim» y la terminación «-im» dicen los dos "mi". «Sefer-» es una vez, y también un viaje programado, como el de un tren.
   es: El español separa «vez» de "tiempo", que en inglés son una palabra. El posesivo va sin el artículo del italiano y el portugués.
   de: Una vez es un «Mal», no "Zeit", tiempo. La misma palabra está dentro de "einmal", una vez.
   fr: El francés suele decir "la" primera vez. «Fois» es "vez", y lleva su s incluso en singular.
   it: '«Volta», en su origen "vuelta", es la vez. También abre los cuentos: "c''era una volta", había una vez.'
   pt: «Vez» es también el turno. Si omites «primeira», estás diciendo "me toca".
-  ja: «初めて» a solas significa "por primera vez", sin palabra para "vez". Es pariente del saludo "hajimemashite".
+  ja: «初めて» ya significa "por primera vez", sin palabra para "vez". Es pariente del saludo "hajimemashite".
 almost-midnight:
   from: 52d0fe
   labels: ello | ser | casi | medianoche
   keywords: tarde, doce, noche, hora de dormir, por poco
   en: «Midnight» son las doce en punto. "The middle of the night", la madrugada, es más vago y suele ser más tarde.
   tr: La medianoche es "la mitad de la noche". «Neredeyse» se forma con "nerede", dónde, pero significa "casi".
-  es: «Ya» añade que el tiempo se te vino encima, matiz que los demás no ponen aquí. «Medianoche» va sin el sujeto vacío del inglés o el francés.
+  es: «Ya» destaca lo tarde que se ha hecho. Para decir que es «medianoche» no hace falta el sujeto vacío del inglés o el francés.
   de: El alemán «fast» significa "casi"; no tiene que ver con el inglés "fast", rápido.
   fr: La hora lleva «il est», no "c'est". «Minuit» reemplaza al número y a la palabra "heures".
   it: Casi todas las horas llevan el plural "sono", pero «mezzanotte» es singular, como en español. «Quasi» es el "casi" normal.
@@ -391,7 +392,7 @@ until-when:
   glosses: are = está | long = largo | en/How = cuán | en/staying = quedándose
   en: El inglés pregunta por la duración, aunque espere una fecha. "Until when", hasta cuándo, se entiende, pero suena rígido.
   tr: «Kadar» significa "hasta" cuando la palabra anterior termina en «-a». «Ne zaman-» es "qué tiempo".
-  es: Con «se», «queda» habla de una estadía y no de una ubicación. El alemán, el francés y el portugués no necesitan pronombre.
+  es: Aquí, con «se», «queda» habla de una estadía y no de una ubicación. El alemán, el francés y el portugués no necesitan pronombre.
   de: «Bis wann» cuenta como un bloque, así que el verbo sigue en segundo lugar. El presente sirve para planes.
   fr: «Restez» es "se queda", no de "restar". «Jusqu'à» es "jusque" unido a "à", y funcionan como una palabra.
   it: Un visitante "se detiene" en un lugar, con el reflexivo «si ferma». "Hasta" son dos palabras, «fino a».
@@ -403,7 +404,7 @@ when-museum-opens:
   keywords: horario, a qué hora, galería, apertura, visita
   en: «Does» hace la pregunta y se lleva la s, así que «open» queda sin terminación. "When is it open?" pide el horario completo.
   tr: «Kaçta», literalmente "a cuántas", pregunta por una hora. «-ıl-» indica que el museo se abre, no que abre algo.
-  es: Tras «cuándo» viene el verbo, y el museo queda al final. El inglés y el portugués de Brasil lo ponen antes del verbo.
+  es: Tras «cuándo» viene el verbo, y el museo queda al final. El inglés y el portugués de Brasil lo ponen antes de "abrir".
   de: El verbo va en segundo lugar, justo tras «wann». Al hablar también oirás "wann macht das Museum auf?".
   fr: Tras «quand», un sujeto sustantivo puede seguir a su verbo. «Musée» es masculino, pese a terminar en «-ée».
   it: El sujeto va al final y deja «quando» junto a su verbo, como en español. Para la hora exacta, pregunta "a che ora apre?".
@@ -414,9 +415,9 @@ wait-until-back:
   labels: esperar | hasta | yo | volver
   keywords: regresar, quédate, aguarda, espérame, volver
   glosses: back = de-vuelta | that = que | en/Wait = espera | tr/bekle = espera | de/Warte = espera | fr/Attends = espera | it/Aspetta = espera | pt/Espera = espera | fr/revienne = vuelva
-  en: Tras «until» va el presente, sin "que" ni subjuntivo. Al hablar, «until» suele acortarse a "till".
+  en: Tras «until» va aquí el presente, sin "que" ni subjuntivo. Al hablar, «until» suele acortarse a "till".
   tr: La oración con "hasta" va primero y termina en «-ene kadar». Esa forma no indica persona, así que «ben» dice quién vuelve.
-  es: «Hasta» pide «que» y el subjuntivo «vuelva». El inglés y el alemán usan el presente, y el portugués, un infinitivo con sujeto.
+  es: Como el regreso aún no ocurre, «hasta que» lleva el subjuntivo «vuelva». El inglés y el alemán usan el presente, y el portugués, un infinitivo con sujeto.
   de: «Bis» manda su verbo al final de la oración, donde «zurück-» y «-komme» quedan unidos. La coma es obligatoria.
   fr: Tras «attends», un simple «que» hace de "hasta que" y lleva subjuntivo. El completo "jusqu'à ce que" es más pesado.
   it: Este «non» no niega nada, como en "hasta que no vuelva". «Finché» también puede ser "mientras", y «non» aclara que es "hasta que".
@@ -429,9 +430,9 @@ come-if-time:
   glosses: I-have = tengo | will-come = vendré | pt:go = voy
   en: Ir adonde está el otro es "venir". Solo la oración principal lleva "will"; tras «if» va el presente «have».
   tr: '"Si" es la terminación «-sa», y su oración va primero. Literalmente "si mi tiempo llega a haber, vendré".'
-  es: Para ir adonde está el otro, el español dice «iré», como el portugués y el japonés. Los demás dicen "vendré".
+  es: Para ir adonde está el otro, el español dice «iré», como el portugués y el japonés. Las otras cinco frases usan "venir".
   de: «Wenn» manda «habe» al final de su oración. También puede ser "cuando", mientras que "falls" es solo "si".
-  fr: 'Ir adonde está el otro es "venir": «Viendrai». La condición con «si» queda en presente: «j''ai», nunca "j''aurai".'
+  fr: 'Ir adonde está el otro es "venir": «Viendrai». La condición con «si» queda en presente: «j''ai», no "j''aurai".'
   it: Se dice "vengo" donde diríamos "voy". Al hablar va el presente a ambos lados de «se», pero también vale "verrò se avrò tempo".
   pt: «Se» lleva el futuro de subjuntivo «tiver» para lo que aún puede pasar. Se dice «vou», voy, como en español.
   ja: '"Si" es la terminación «-たら», y su oración va primero. Moverse hacia el otro es «行く», "ir", como en español.'

@@ -2,34 +2,35 @@ where-station:
   from: 2ea545
   labels: dónde | estar | la | estación
   keywords: tren, ferrocarril, terminal, ubicación, llegar, quedar
-  glosses: is = está
+  glosses: is = está | de/der = el
   en: El interrogativo va primero y el verbo se adelanta al sujeto, como en español. «Is» vale por "es" y por "está".
   tr: El turco no tiene artículo definido y aquí no necesita "está". «Nerede» ocupa el lugar donde iría la respuesta.
-  es: Para ubicar algo, el español elige «está» y no "es"; el inglés, el alemán y el francés no distinguen. Solo el español abre la pregunta con un signo.
+  es: Para ubicar algo, el español elige «está» y no "es"; el inglés, el alemán y el francés no distinguen. De estas ocho lenguas, solo el español abre la pregunta con un signo.
   de: El orden coincide con el español. «Bahnhof» ya significa estación de tren y, como es masculino, lleva «der».
   fr: «Gare» es una estación de tren. Una "station" francesa es una parada de metro.
   it: La palabra "dove" pierde su última vocal ante «è», y las dos se dicen como una sola.
-  pt: Los lugares que nunca se mueven llevan «fica», igual que nuestro "¿dónde queda?".
+  pt: Para ubicar un lugar fijo suele usarse «fica», igual que nuestro "¿dónde queda?".
   ja: Primero nombras el tema y luego preguntas por él. El japonés no tiene artículos.
 lost-passport:
   from: 10871d
   labels: yo | perder | mi | pasaporte
   keywords: extraviar, perdido, documentos, identificación, embajada, consulado
   glosses: en:lost = perdí | ja:lost = perdí
-  en: El inglés tiene que decir de quién es, aunque sea obvio. «Lost» es el pasado irregular de "lose".
+  en: Aquí el inglés dice de quién es el pasaporte, aunque sea obvio. «Lost» es el pasado irregular de "lose".
   tr: Apareces dos veces, ambas como terminación. «-um-» en el sustantivo es "mi", y «-m» en el verbo es "yo".
   es: La «-í» dice a la vez "yo" y el pasado, sin auxiliar. Con "se me perdió el pasaporte", el español además te quita la culpa.
-  de: El pasado del habla tiene dos partes. «Habe» va en segundo lugar y «verloren» espera hasta el final.
+  de: El pasado habitual al conversar tiene dos partes. «Habe» va en segundo lugar y «verloren» espera hasta el final.
   fr: «Ai perdu» vale por "perdí" y por "he perdido". «Mon» es masculino por el pasaporte, sea quien sea el dueño.
-  it: Cuando el dueño es obvio, el italiano usa el simple artículo «il» y omite "mi".
+  it: Cuando el dueño es obvio, el italiano suele usar el artículo, aquí «il», y omitir "mi".
   pt: 'El pretérito simple «perdi» sirve también para lo recién ocurrido. En Portugal se añade un artículo: "o meu passaporte".'
   ja: No se dice ni "yo" ni "mi". Si no nombras a nadie más, se entiende que la pérdida y el pasaporte son tuyos.
 want-ticket:
   from: a7e390
   labels: yo | querer | comprar | un | boleto
   keywords: pasaje, billete, tiquete, taquilla, boletería, tren
+  glosses: de/eine = una | pt/uma = una
   en: «To» solo enlaza los dos verbos. La palabra «ticket» sirve para trenes, aviones, espectáculos y multas.
-  tr: El boleto va primero y el querer, al final. «Almak» significa tanto "tomar" como "comprar".
+  tr: El boleto va primero y el verbo "querer", al final. «Almak» significa tanto "tomar" como "comprar".
   es: «Comprar» sigue a «Quisiera» sin nexo, mientras que el inglés necesita uno. El «boleto» de México es "pasaje" en buena parte de Sudamérica.
   de: «Möchte» manda «kaufen» al final. Una «Fahrkarte» es para trenes y autobuses, no para aviones ni museos.
   fr: Un «billet» es para el tren o el avión. El pequeño, de autobús o metro, es "un ticket".
@@ -40,7 +41,7 @@ train-leaves:
   from: 9b7929
   labels: cuándo | el | tren | salir
   keywords: salida, partir, horario, hora, itinerario
-  en: «Does» solo está ahí para armar la pregunta. Los horarios van en presente, aunque sean de mañana.
+  en: «Does» solo está ahí para armar la pregunta. Los horarios suelen ir en presente, aunque sean de mañana.
   tr: Los trenes, autobuses y aviones "se levantan" cuando parten. Con el mismo verbo te levantas de la cama.
   es: Tras «Cuándo», el sujeto pasa detrás del verbo sin más. El inglés necesita un auxiliar, y el turco y el japonés empiezan por el tren.
   de: El verbo "abfahren" se parte a ambos lados del tren, y «ab» cierra la pregunta.
@@ -59,7 +60,7 @@ seat-free:
   de: «Platz» es un asiento, un espacio o una plaza. En el tren suele acortarse a "ist hier noch frei?".
   fr: Una pregunta cuidada nombra el asiento y luego lo repite con «elle» detrás del verbo.
   it: Lo que quieres saber va primero y el asiento queda detrás, como en español. Si señalas, basta con «è libero».
-  pt: Las palabras son las de la afirmación "este lugar está libre". Solo la entonación la vuelve pregunta.
+  pt: Las palabras son las de la afirmación "este lugar está libre". La pregunta se marca con la entonación.
   ja: Aquí "libre" es un verbo. «空いています» dice que el asiento se desocupó y sigue así.
 missed-flight:
   from: c3863f
@@ -68,7 +69,7 @@ missed-flight:
   glosses: en:missed = perdimos | pt:lost = perdimos
   en: Un vuelo no se pierde con "lose", como las llaves. Se usa «missed», el mismo verbo que para extrañar a alguien.
   tr: Dejas escapar el avión. La k final de "uçak" se suaviza en ğ ante la terminación «-ımız-», "nuestro".
-  es: 'El español pierde un vuelo igual que unas llaves; el inglés, el alemán y el francés usan otro verbo. Basta «el»: ya se sabe de quién era.'
+  es: 'El español usa "perder" para un vuelo y para unas llaves; el inglés, el alemán y el francés usan otro verbo. Basta «el»: ya se sabe de quién era.'
   de: «Verpasst» es para vuelos, trenes y oportunidades. Perder un objeto lleva otro verbo, "verlieren".
   fr: «Raté» también se dice de un examen reprobado. «Vol» significa tanto "vuelo" como "robo".
   it: El vuelo al que no llegaste está «perso», perdido, como en español. El auxiliar «abbiamo» indica quién lo perdió.
@@ -81,7 +82,7 @@ call-taxi:
   glosses: pt/mim = mí
   en: Parece una pregunta sobre capacidad, pero todos oyen un pedido, como en español. En Estados Unidos también dicen "cab".
   tr: «Çağır-» es llamar a alguien para que venga. Llamar por teléfono solo para hablar es "aramak".
-  es: «Llamar» sirve para hacer venir y para telefonear, ideas que el turco y el alemán separan. «Puede» ya expresa el "usted".
+  es: «Llamar» sirve para hacer venir y para telefonear, ideas que el turco y el alemán separan. Con «puede», el "usted" se sobrentiende.
   de: «Können» abre la pregunta y «rufen» la cierra. «Rufen» es hacer venir, mientras que "anrufen" es telefonear.
   fr: Poner «vous» después del verbo es la forma cortés de preguntar, ideal para la recepción de un hotel.
   it: «Può» es tercera persona usada como trato cortés, igual que "puede". A un amigo se le dice "puoi".
@@ -107,7 +108,7 @@ suitcase-not-arrived:
   en: El pasado se traslada a «didn't», así que «arrive» queda en su forma básica.
   tr: La negación «-me-» va dentro del verbo, entre "venir" y la terminación de pasado «-di».
   es: «Llegó» dice el pasado sin auxiliar, mientras que el alemán, el francés y el italiano usan aquí "ser". En España dirían "no ha llegado".
-  de: Los verbos de desplazamiento forman el pasado con «ist», "es", y no con "ha".
+  de: Los verbos de cambio de lugar, como este, suelen formar el pasado con «ist», "es", y no con "ha".
   fr: La negación rodea al auxiliar «est», que aquí es "ser". «Arrivée» lleva una e de más porque «valise» es femenino.
   it: El italiano dice "la mi maleta". «La», «mia» y hasta el participio «arrivata» llevan la a del femenino.
   pt: 'A diferencia de "mi", «Minha» tiene género: es femenino por «mala», hable un hombre o una mujer.'
@@ -121,7 +122,7 @@ here-on-vacation:
   tr: «İçin», "para", va después de su sustantivo. La terminación «-yım» convierte "aquí" en "estoy aquí" sin ningún verbo.
   es: «Vacaciones» va en plural aunque sea un solo viaje, como en francés y portugués. El inglés, el alemán y el italiano usan el singular.
   de: «Urlaub» son los días libres del trabajo o un viaje de descanso. Las vacaciones escolares son "Ferien".
-  fr: «Vacances» tiene que ir en plural. El singular significa vacante, como la de un puesto.
+  fr: Con este sentido, «vacances» va en plural. El singular significa vacante, como la de un puesto.
   it: «In vacanza» va en singular y sin artículo. Para los días de descanso pagados se dice "in ferie".
   pt: «Férias» son vacaciones, no ferias, y también va en plural. Un día festivo suelto es un "feriado".
   ja: El japonés dice que viniste, lo que ya implica "aquí". En migración, la respuesta típica es "kankō desu", turismo.
@@ -130,19 +131,19 @@ stay-two-weeks:
   labels: yo | quedarse | dos | semanas
   keywords: quince días, quincena, estadía, estancia, duración, migración
   glosses: am = estoy | fr:go = voy | en/staying = quedándome
-  en: Un plan ya hecho lleva «-ing», como nuestro gerundio; "I'll stay" suena a decisión del momento. "For" ante «two weeks» es opcional.
+  en: Para un plan ya hecho, el inglés usa «I'm» con «-ing», donde decimos "me quedo" o "me voy a quedar". "I'll stay" suena a decisión del momento. "For" ante «two weeks» es opcional.
   tr: El futuro es el sufijo «-acağ-». «Hafta» no necesita plural, porque el número ya lo indica.
-  es: Solo el español necesita aquí un pronombre reflexivo, «me». Los demás idiomas dicen "quedarse" con un verbo simple.
+  es: El español usa aquí un pronombre reflexivo, «me». Las otras siete frases dicen "quedarse" sin él.
   de: El presente basta para un plan decidido, y «bleibe» no es reflexivo como "me quedo".
   fr: «Rester» significa "quedarse", no "restar". Los franceses también suelen llamar "quinze jours" a dos semanas.
   it: La terminación tónica «-ò» sobre la raíz de futuro «rester-» da "me quedaré" en una sola palabra.
   pt: El número dos tiene género. Es «duas» con el femenino «semanas», pero "dois dias".
-  ja: El japonés no tiene tiempo futuro, así que «-します» sirve también para planes. Una duración no necesita partícula.
+  ja: El japonés no tiene tiempo futuro, así que «-します» sirve también para planes. Esta duración no necesita partícula.
 need-visa:
   from: b4341d
   labels: yo | necesitar | una | visa
   keywords: visado, permiso, entrada, frontera, embajada, migración
-  glosses: 'have = tengo | fr/besoin = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi'
+  glosses: 'have = tengo | fr/besoin = necesidad | tr/ihtiyacım = necesidad-mi : necesidad + mi | de/ein = un | fr/un = un | it/un = un'
   en: El «Do» inicial es lo único que separa esta pregunta de la afirmación.
   tr: El turco pregunta si tu necesidad existe. Lo que necesitas lleva la terminación «-ye», "a".
   es: «Visa» va sin artículo porque se pregunta si hace falta o no; el inglés, el alemán y el francés sí lo ponen. En España es "visado".
@@ -158,7 +159,7 @@ bus-downtown:
   en: «Downtown» ya significa "al centro", sin preposición ni artículo. En el Reino Unido dicen "to the city centre".
   tr: «Gider» está en el tiempo de lo que ocurre por regla, ideal para una ruta. La «-e» de «merkeze» es "a".
   es: La pregunta conserva el orden de la afirmación, cosa que el alemán no hace aquí. «Autobús» se entiende en todas partes, más que "camión" o "guagua".
-  de: Todo lo que va sobre ruedas lleva «fährt», porque "gehen" es ir a pie. «Ins» es la contracción de "in das".
+  de: Para un autobús se usa «fährt», el verbo de ir en vehículo; ir a pie es "gehen". «Ins» es la contracción de "in das".
   fr: «Au» es "à" más "le", como "al". Subir la entonación es la forma cotidiana de preguntar, incluso a un desconocido.
   it: «In centro» no lleva artículo, y vale tanto para "al centro" como para "en el centro".
   pt: «Ônibus» es igual en singular y en plural. En Portugal, un autobús es un "autocarro".
@@ -170,7 +171,7 @@ change-trains:
   glosses: have = tener | to = que | doing = hacer | de:must = debo | fr:must = debo | need = necesito | de/umsteigen = transbordar
   en: «Trains» va en plural porque en el cambio intervienen dos. «Have to» se arma igual que "tener que".
   tr: El turco pregunta si hace falta "mi hacer transbordo". «Aktarma» sirve también para autobuses y vuelos.
-  es: «Cambiar de» lleva el sustantivo en singular y sin artículo, como en francés. El inglés lo pone en plural, y el alemán ni nombra el tren.
+  es: «Cambiar de» lleva aquí el sustantivo en singular y sin artículo, como en francés. El inglés lo pone en plural, y el alemán ni nombra el tren.
   de: «Umsteigen» ya significa cambiar de vehículo. Sus compañeros son "einsteigen", subir, y "aussteigen", bajar.
   fr: Con «de» cambias un tren por otro, como en español. En los letreros, el transbordo se llama "correspondance".
   it: '«Treno» sigue al verbo sin "de" ni artículo. Mudarse se dice igual: "cambiare casa".'
@@ -180,13 +181,13 @@ rent-car:
   from: 104f17
   labels: nosotros | querer | alquilar | un | auto
   keywords: rentar, arrendar, carro, coche, alquiler, vehículo
-  glosses: de:would-like = querríamos | fr:would-want = querríamos | wanted = queríamos
+  glosses: de:would-like = querríamos | fr:would-want = querríamos | wanted = queríamos | fr/une = una | it/un' = una
   en: En Estados Unidos un auto se alquila con «rent»; los británicos suelen decir "hire".
   tr: «Araba» a secas es un auto cualquiera. El sufijo «-la-» forma un verbo a partir de «kira-», el alquiler que pagas.
   es: «Alquilar» vale para el cliente y para la agencia, mientras que el alemán usa dos verbos. En México se prefiere "rentar".
   de: «Mieten» es solo lo que hace el cliente. Para la agencia que da el auto en alquiler se usa "vermieten".
   fr: «Louer» vale para el cliente y para la agencia, como "alquilar". Busca el letrero "location", que significa "alquiler".
-  it: «Auto» es femenino pese a su o, y por eso «un'» lleva apóstrofo. Las viviendas usan otro verbo, "affittare".
+  it: «Auto» es femenino pese a su o, y por eso «un'» lleva apóstrofo. Para las viviendas se usa otro verbo, "affittare".
   pt: «Queríamos» está en pasado, pero el deseo es presente. Ese paso atrás da cortesía, igual que en español.
   ja: La frase queda en el aire con «が», "pero", invitando al empleado a ayudar. Un mismo verbo es pedir prestado y alquilar.
 flight-canceled:
@@ -196,12 +197,12 @@ flight-canceled:
   glosses: was = fue
   en: 'La pasiva con «was» omite quién lo hizo, y en inglés suena cotidiana. La ortografía británica dobla la l: "cancelled".'
   tr: El sustantivo «iptal» necesita un verbo auxiliar, y el «-il-» dentro de ese verbo lo vuelve pasivo.
-  es: «Cancelaron» usa un "ellos" sin identificar, donde casi todos los demás ponen la pasiva. "El vuelo fue cancelado" suena a anuncio.
+  es: «Cancelaron» usa un "ellos" sin identificar, donde el inglés, el alemán o el francés ponen la pasiva. "El vuelo fue cancelado" suena a anuncio.
   de: La pasiva se forma con «wurde», "se volvió". «Gestrichen» significa tachado, como de una lista.
   fr: Esta pasiva lleva tres palabras, como "ha sido anulado". El tablero de salidas solo muestra la última, «annulé».
   it: El italiano dice "es sido" donde nosotros decimos "ha sido". «Cancellato» también significa borrado.
   pt: «Foi» es aquí de "ser", aunque la misma forma es también de "ir", igual que nuestro "fue".
-  ja: El vuelo "se volvió" una cancelación, sin culpar a nadie. «欠航» es solo para aviones y barcos.
+  ja: El vuelo "se volvió" una cancelación, sin culpar a nadie. «欠航» se usa para aviones y barcos.
 nothing-to-declare:
   from: 316be3
   labels: yo | tener | nada | que | declarar
@@ -210,7 +211,7 @@ nothing-to-declare:
   en: '«Nothing» carga con toda la negación, así que el verbo queda afirmativo: "tengo nada".'
   tr: El turco no tiene un verbo cotidiano para "tener". Dice con «yok» que no existe una cosa mía por declarar.
   es: «Nada» tras el verbo exige «no» delante. Al inglés y al alemán les basta una sola negación.
-  de: «Verzollen» viene de "Zoll", aduana, y solo se usa para mercancías que cruzan una frontera.
+  de: «Verzollen» viene de "Zoll", aduana, y se usa para mercancías que cruzan una frontera.
   fr: «Rien» ocupa el lugar de "pas" como pareja de «n'». Aquí nunca se usan los dos juntos.
   it: «Da» ante un verbo marca algo que está por hacerse, como en "niente da fare", nada que hacer.
   pt: «Não» y «nada» van en pareja, como en español. El carril verde de la aduana dice «nada a declarar».
@@ -223,7 +224,7 @@ travel-alone:
   en: La forma en «-ing» habla de este viaje. "I travel alone", en presente simple, describiría una costumbre.
   tr: En turco se "hace viaje". «Yalnız» también puede significar "solitario" o "solamente".
   es: «Sola» revela que habla una mujer, cosa que el inglés, el alemán, el turco y el japonés no muestran.
-  de: «Reise» vale para este viaje y para una costumbre, como "viajo". «Allein» nunca cambia de género.
+  de: «Reise» vale para este viaje y para una costumbre, como "viajo". «Allein» es igual para hombres y mujeres.
   fr: Una mujer escribe «seule», y un hombre, "seul". Las dos formas suenan igual.
   it: «Da sola» es "por mi cuenta", sin matiz de soledad. Un hombre dice "da solo".
   pt: «Sozinha» es "só", sola, con diminutivo, como "solita". Un hombre dice "sozinho".
@@ -232,23 +233,23 @@ take-our-photo:
   from: c3e15a
   labels: poder | usted | tomar | nuestra | foto
   keywords: sacar, fotografía, cámara, celular, retrato, turismo
-  glosses: our = nuestra | a = una | de:us = nosotros
-  en: «Our picture», "nuestra foto", es una foto en la que salimos, no una que nos pertenece.
+  glosses: our = nuestra | a = una | de:us = nosotros | de/ein = un
+  en: «Our picture», "nuestra foto", es aquí una foto en la que salimos, no una que nos pertenece.
   tr: El verbo para tomar una foto, «çek-», también significa "jalar". Quienes salen en ella son la terminación «-ımız-», "nuestra".
   es: «Nos» salta delante de los dos verbos y dice quién sale en la foto; el inglés y el turco usan un posesivo. En España es "hacer" o "sacar".
   de: En alemán se "hace" una foto «von uns», "de nosotros", y «machen» espera hasta el final.
   fr: Lo que se toma son las personas, «en photo». Por eso «nous» es el objeto directo de «prendre».
   it: En italiano la foto se "hace", y «-ci», "nos", se pega al verbo. «Foto» es femenino, como en español.
-  pt: Tras el sustantivo, «nossa» significa "de nosotros". «Tirar» es aquí "sacar", y también sirve para quitarse un abrigo.
+  pt: Aquí, tras el sustantivo, «nossa» significa "de nosotros". «Tirar» es aquí "sacar", y también sirve para quitarse un abrigo.
   ja: Tender la cámara ya dice "nuestra". El verbo suena como el "tomar" común, pero tiene un kanji propio para las fotos.
 window-seat:
   from: e17c82
   labels: yo | preferir | el | ventanilla | asiento
   keywords: ventana, pasillo, avión, lugar, puesto, reserva
-  glosses: do = hacer | of-the = de-la | at-the = al | de:take = tomo
+  glosses: do = hacer | of-the = de-la | at-the = al | de:take = tomo | fr/la = la
   en: «Window» describe a «seat» con solo ir delante, sin "de". La otra opción es el "aisle seat", el de pasillo.
   tr: Pides el "lado de la ventana", y el asiento se sobrentiende. «Cam» también es vidrio, y su c suena como la y de "cónyuge".
-  es: El español nombra primero el asiento y luego su tipo; el inglés y el alemán, al revés. «Ventanilla» es un diminutivo, como en italiano.
+  es: El español nombra primero el asiento y luego su tipo; el inglés y el alemán, al revés. «Ventanilla» es un diminutivo, como el italiano "finestrino".
   de: El alemán cotidiano muestra la preferencia añadiendo «lieber», "más bien", a un verbo común.
   fr: «Côté fenêtre» es "lado ventana". En un avión se oye mucho "côté hublot", del lado de la ventanilla.
   it: La ventana de una casa es "finestra", femenina. En un tren o un avión se achica a «finestrino», masculino.
@@ -258,10 +259,10 @@ get-off-next:
   from: 8ec62d
   labels: bajarse | en | la | próxima | parada
   keywords: autobús, paradero, bajar, descender, siguiente, estación
-  glosses: get = ponte | tr/in = baja | pt/no = en-la | ja/降りて = baja
+  glosses: 'get = ponte | tr/in = baja | pt/no = en-el : en + el | ja/降りて = baja | fr/au = en-el : en + el'
   en: De un autobús, tren o avión uno se baja con «get off», pero de un auto, con "get out of".
   tr: La raíz sola, «in», "baja", es la orden a un amigo. La terminación para "en" es aquí «-ta», porque sigue a una k.
-  es: El español añade «-te» a "baja", mientras que el francés, el italiano y el portugués bajan sin pronombre.
+  es: El español añade «-te» a "baja", mientras que el francés, el italiano y el portugués usan el verbo sin pronombre.
   de: El verbo "aussteigen" se parte, y «aus» espera hasta el final. Una «Haltestelle» es literalmente un "lugar de parar".
   fr: «Au» es "à" y "le" en una sola palabra. «Prochain arrêt» es lo que dice el altavoz.
   it: «Fermata» viene de "fermare", parar. En un autobús lleno, la gente solo dice «alla prossima».
@@ -274,9 +275,9 @@ been-to-japan:
   glosses: been = estado | went = fuiste | fr:are = eres | were = estuviste
   en: «Been to» significa que fuiste y volviste. "Gone to" daría a entender que sigues allá.
   tr: Un apóstrofo separa el nombre propio de su terminación. «Hiç» es "alguna vez" en una pregunta y "nunca" con una negación.
-  es: El español usa dos palabras, «Alguna vez», donde al francés y al portugués les basta su "ya". El auxiliar siempre es "haber", nunca "ser".
+  es: El español usa dos palabras, «Alguna vez», donde al francés y al portugués les basta su "ya". El auxiliar es "haber"; el francés y el italiano usan aquí "ser".
   de: El alemán pregunta si "ya estuviste una vez" allá. «Schon mal» es más relajado que "jemals".
-  fr: Los países masculinos, como «Japon», llevan «au», y los femeninos, "en". A una mujer se le escribe "allée".
+  fr: Los países masculinos que empiezan por consonante, como «Japon», llevan «au»; los femeninos suelen llevar "en". A una mujer se le escribe "allée".
   it: «Mai» es aquí "alguna vez", pero como respuesta suelta significa "nunca". A una mujer pregúntale con "stata".
   pt: «Já» con el pretérito simple pregunta por toda tu vida hasta hoy. Para decir que sí, responde solo «já».
   ja: Un verbo en pasado más «ことある» pregunta si esa experiencia existe en tu vida.
@@ -284,8 +285,9 @@ subway-faster:
   from: bae357
   labels: el | metro | ser | rápido | más
   keywords: subte, subterráneo, veloz, transporte, tren
+  glosses: de/Die = la | it/La = la
   en: Los adjetivos cortos llevan «-er» en lugar de "más". En el Reino Unido, un «subway» suele ser un paso peatonal subterráneo.
-  tr: «Daha» ante cualquier adjetivo forma la comparación. «Hızlı» es "velocidad" más «-lı», "con".
+  tr: «Daha» ante el adjetivo forma la comparación. «Hızlı» es "velocidad" más «-lı», "con".
   es: «Más» hace la comparación y «rápido» no cambia; el inglés y el alemán le ponen una terminación al adjetivo.
   de: La U es de "Untergrund", subsuelo. El alemán compara con «-er», por largo que sea el adjetivo.
   fr: La s de «plus» es muda aquí. «Rapide» describe una cosa, y "vite", cómo se mueve; nuestro "rápido" hace las dos cosas.
@@ -312,18 +314,18 @@ exchange-money:
   glosses: it:the = los | it/soldi = dineros
   en: «Can» se adelanta a «I» para preguntar. «Money» es incontable y no necesita artículo.
   tr: La raíz «boz-» significa "romper", así que haces romper tu dinero. «-dur-» indica que otro lo hace por ti.
-  es: «Dinero» va sin artículo, mientras que el francés y el italiano sí lo ponen. «Puedo» ya dice "yo", sin pronombre que cambiar de lugar.
+  es: «Dinero» va sin artículo, mientras que aquí el francés y el italiano sí lo ponen. «Puedo» ya dice "yo", así que no hace falta el pronombre.
   de: El dinero va antes de su verbo. «Geld wechseln» también es cambiar un billete grande por otros chicos.
   fr: «Puis» reemplaza a "peux" cuando lo sigue «je». «De l'argent» es dinero y también el metal, igual que nuestra "plata".
   it: El dinero de todos los días es plural, «i soldi». El singular "denaro" es más formal.
   pt: En Brasil, «eu» sigue antes del verbo incluso en una pregunta. La ventanilla dice "câmbio".
-  ja: «両替» solo se usa para cambiar dinero, así que el dinero no necesita palabra propia.
+  ja: «両替» ya significa cambiar dinero, así que el dinero no necesita palabra propia.
 backpack-mine:
   from: f7c213
   labels: esa | mochila | ser | mía
   keywords: morral, bolso, equipaje, pertenecer, dueño, mío
-  glosses: mine = mía | to-me = a-mí | me = mí | to = de | de/Der = la | it/mio = mía | pt/Aquela = aquella | ja/あの = aquella
-  en: Sin un sustantivo detrás, "my" pasa a «mine», como "mi" a "mío", pero sin género.
+  glosses: mine = mía | to-me = a-mí | me = mí | to = de | de/Der = el | it/mio = mía | pt/Aquela = aquella | ja/あの = aquella
+  en: Sin un sustantivo detrás, "my" pasa a «mine», como "mi" a "mío", pero no cambia de género.
   tr: «Şu» es el "ese" que se señala. «Benim» vale por "mi" y por "mío".
   es: «Mía» concuerda con «mochila», no con el dueño. El español distingue además «Esa» de "aquella", y el inglés no.
   de: El alemán hablado dice "la mochila ahí" por "esa mochila", y añade que te pertenece.
@@ -341,7 +343,7 @@ packed-bags:
   es: En español las maletas se "hacen", como en francés e italiano. Basta «las», donde el inglés y el alemán dicen "tus".
   de: «Koffer» es igual en singular y en plural. Solo «deine», en lugar de "deinen", muestra que son varias.
   fr: 'En francés las maletas también se hacen, con "faire", pero llevan posesivo: «Tes» es "tus".'
-  it: La expresión fija es "fare le valigie", hacer las maletas. Conserva «le», sean de quien sean.
+  it: La expresión fija es "fare le valigie", hacer las maletas. Aquí basta «le», sin posesivo.
   pt: «Arrumou» también es el verbo para ordenar un cuarto. "Fazer as malas", hacer las maletas, vale igual.
   ja: Juntas tus cosas. Entre amigos, un verbo en pasado simple y la entonación ascendente hacen la pregunta.
 just-landed:
@@ -352,7 +354,7 @@ just-landed:
   en: '"Acabar de" se dice con el adverbio «just» y el verbo en pasado. En el Reino Unido se prefiere "we''ve just landed".'
   tr: «Az önce» es "poco antes". El mismo verbo sirve para el avión que aterriza y para el pasajero que se baja.
   es: «Acabamos de» dice con un verbo en presente lo que el inglés, el alemán y el italiano dicen con un adverbio y un pasado.
-  de: Con un pasado, «gerade» significa "recién". Con el presente, "en este momento".
+  de: Con este pasado, «gerade» significa "recién". Con el presente, "en este momento".
   fr: En francés uno "viene de" hacer lo que acaba de hacer. «Vient» está en presente, aunque el aterrizaje ya pasó.
   it: «Appena», recién, va entre el auxiliar y el participio. Un grupo de mujeres diría "atterrate".
   pt: «A gente» es el "nosotros" informal y lleva el verbo en singular. «Acabou» va en pasado. En Portugal, aterrizar es "aterrar".
@@ -361,14 +363,14 @@ fasten-belt:
   from: 1dc0c9
   labels: por favor | abrochar | su | cinturón
   keywords: seguridad, ponerse, ajustar, abrocharse, avión, auto
-  glosses: your = su | seat = asiento | you = usted | buckle = abroche | on = a | en/fasten = abroche | tr/bağlayın = abroche | it/Allacci = abroche | ja/締めて = abroche
+  glosses: your = su | seat = asiento | you = usted | buckle = abroche | on = a | en/fasten = abroche | tr/bağlayın = abroche | it/Allacci = abroche | ja/締めて = abroche | it/la = la
   en: La t de «fasten» es muda. En un auto, los estadounidenses suelen decir solo "buckle up".
   tr: «Bağla-» es abrochar y también atar. El nombre completo es "emniyet kemeri", cinturón de seguridad, pero basta el corto.
   es: Como «-se» ya indica quién lo lleva, basta «el». El inglés, el francés y el turco dicen "su cinturón".
   de: En alemán se abrocha a la persona, y el cinturón ni se nombra. El verbo viene de "Schnalle", hebilla.
   fr: «Veuillez», imperativo de "querer", es el "por favor" formal de los avisos. «Ceinture» es cualquier cinturón y aquí no necesita "de sécurité".
   it: «Cintura» es el cinturón. «Allacci», que también sirve para los cordones, es trato cortés; los letreros dicen "allacciare le cinture".
-  pt: En un auto, los brasileños simplemente se ponen el cinturón. En un avión puedes oír "apertem os cintos", ajusten los cinturones.
+  pt: 'En un auto, los brasileños hablan de "ponerse" el cinturón: «Coloque» es "póngase". En un avión puedes oír "apertem os cintos", ajusten los cinturones.'
   ja: «締めて» es ajustar un cinturón o una corbata. Suena igual que el verbo para cerrar una puerta.
 what-to-visit:
   from: 383708
@@ -394,7 +396,7 @@ out-of-gas:
   de: '«Kein» y «mehr» rodean a lo que se acabó: "ninguna gasolina más". La palabra informal para el combustible es "Sprit".'
   fr: Con «n'», «plus» significa "ya no" y su s es muda. «Essence» es la palabra corriente para la gasolina.
   it: Simplemente se está sin ella, y tras «senza» no va artículo. La gasolinera es el "benzinaio".
-  pt: Así como "estar com" significa tener, «estamos sem» significa que ahora no tienes.
+  pt: Así como "estar com" significa tener, «estamos sem» significa que ahora no tenemos.
   ja: Una provisión que se acaba "se corta", como un hilo. Las pilas se agotan con el mismo verbo.
 ticket-valid:
   from: 688a69
@@ -425,6 +427,7 @@ round-trip-ticket:
   from: a5e66c
   labels: un | ida y vuelta | boleto | por favor
   keywords: viaje redondo, pasaje, billete, regreso, tren, comprar
+  glosses: de/Eine = una | pt/Uma = una
   en: «Round-trip», viaje redondo, es de Estados Unidos, y su opuesto es "one-way". Los británicos piden un "return" o un "single".
   tr: «Gidiş-dönüş» nombra los dos tramos, ida y vuelta. La «-i» de «bileti» une el boleto con las palabras que lo describen.
   es: Primero va el boleto y luego su tipo, «de ida y vuelta». El inglés, el turco, el alemán y el japonés lo hacen al revés.
