@@ -7,7 +7,7 @@ help-me:
   tr: 'Man "macht" jemandem Hilfe, im Dativ wie bei uns: «bana». Der Ruf in echter Gefahr ist "imdat".'
   es: «-me» hängt an der Befehlsform. An alle in Hörweite rufst du "¡auxilio!" oder "¡socorro!".
   de: «Helfen» verlangt den Dativ «mir», wie im Türkischen. Im Englischen, Französischen und Italienischen ist die Person direktes Objekt.
-  fr: Nach der Befehlsform wird "me" zu «moi» und folgt einem Bindestrich. In Gefahr rufst du "au secours".
+  fr: Nach der bejahten Befehlsform wird hier "me" zu «moi» und folgt einem Bindestrich. In Gefahr rufst du "au secours".
   it: Bei der höflichen Befehlsform steht «mi» vorn, zu Freunden sagst du "aiutami". Der Hilferuf in einem Wort ist "aiuto".
   pt: In Brasilien steht «me» vor der Befehlsform, in Portugal heißt es "ajude-me". In Gefahr rufst du "socorro".
   ja: «助けて» bittet um Rettung, und man kann es allein rufen. Für Hilfe bei einer Arbeit heißt es "tetsudatte".
@@ -23,7 +23,7 @@ call-ambulance:
   fr: «Appelez» passt für einen Fremden wie für eine ganze Menge. In Frankreich nennt man oft den Rettungsdienst, "le SAMU".
   it: Der Apostroph in «un'» zeigt, dass das Nomen weiblich ist. Zu mehreren sagst du "chiamate".
   pt: «Chame» bittet darum, jemanden herbeizurufen. Eine Nummer wählen ist ein anderes Verb, "ligar".
-  ja: «救急車» schreibt sich "retten", "dringend", "Wagen". Selbst im Notfall bekommt ein Fremder sein «ください».
+  ja: «救急車» schreibt sich "retten", "dringend", "Wagen". Selbst im Notfall sagt man zu Fremden «ください».
 wallet-stolen:
   from: bb7351
   labels: mein | Geldbeutel | stehlen
@@ -31,10 +31,10 @@ wallet-stolen:
   glosses: one = man | wallet-my = Geldbeutel-mein
   en: Das Passiv mit «was» lässt den Dieb weg. Eine Sache ist «stolen», gestohlen, ein Mensch "robbed", bestohlen.
   tr: «Çal-» heißt "stehlen", und «-ın-» bildet das Passiv ohne Hilfsverb.
-  es: Ungenannte "sie" waren es, auch wenn es nur ein Dieb war. In Mexiko und Spanien heißt der Geldbeutel "cartera".
-  de: Das Deutsche nimmt das Passiv mit «wurde». Die romanischen Sprachen bleiben hier im Aktiv und beschuldigen "man" oder "sie".
+  es: Das Verb steht im unbestimmten Plural, "sie stahlen", auch wenn es nur ein Dieb war. In Mexiko und Spanien heißt der Geldbeutel "cartera".
+  de: Das Deutsche nimmt das Passiv mit «wurde». Die romanischen Sprachen bleiben hier im Aktiv und nehmen ein unbestimmtes "man" oder "sie".
   fr: «On», man, ist der unbekannte Dieb. Du kommst zweimal vor, als Opfer in «m'» und als Besitzer in «mon».
-  it: «Hanno» beschuldigt namenlose "sie". «Mi» nennt das Opfer, darum braucht der Geldbeutel kein "mein".
+  it: «Hanno», "sie haben", lässt offen, wer es war. «Mi» nennt das Opfer, darum braucht der Geldbeutel kein "mein".
   pt: Ein Verb im Plural ohne Subjekt heißt "irgendwer war es". Mit "eles" wären bestimmte Leute gemeint.
   ja: Das Verb steht im Passiv, und doch bleibt der Geldbeutel sein Objekt. Das ungenannte Subjekt bist du, der Bestohlene.
 cannot-breathe:
@@ -70,20 +70,20 @@ house-on-fire:
   en: «On fire» ist eine feste Wendung für einen Brand, den niemand wollte. Alarm schlägst du mit «fire».
   tr: Ein Verb genügt, und wie bei uns "brennt" damit auch eine Lampe. Der Alarmruf ist "yangın var".
   es: Diese «llamas» sind Flammen, keine Tiere. Alarm schlägst du mit "¡fuego!".
-  de: Das Verb «brennt» genügt, wie im Türkischen. Die anderen brauchen eine Wendung mit "Feuer" oder "Flammen".
+  de: Das Verb «brennt» genügt, wie im Türkischen. Die übrigen Zeilen haben eine Wendung mit "Feuer" oder "Flammen".
   fr: 'Das Haus ist "in" Feuer. Der Alarmruf hat eine andere Präposition: "au feu".'
   it: Ein brennendes Haus "geht zu Feuer". Mit "è" hieße «a fuoco», dass es scharf gestellt ist.
-  pt: In Brasilien "fängt" ein Haus Feuer, solange es brennt. In Portugal sagt man "está a arder".
-  ja: «火事» ist ein Brand, der Schaden anrichtet, nie ein Lagerfeuer. Der Alarmruf ist "kaji da".
+  pt: Wörtlich "fängt" das Haus gerade Feuer, gemeint ist in Brasilien aber einfach, dass es brennt. In Portugal sagt man "está a arder".
+  ja: «火事» ist ein Brand, der Schaden anrichtet, kein Lagerfeuer. Der Alarmruf ist "kaji da".
 take-to-hospital:
   from: 6056fb
   labels: bringen | mich | zu | das | Krankenhaus
   keywords: Notaufnahme, Klinik, Spital, Arzt, Taxi, Notfall
-  glosses: "en/Take = bringen-Sie | tr/götürün = bringen-Sie | fr/Emmenez = bringen-Sie | it/porti = bringen-Sie | pt/leve = bringen-Sie | es/al = zu-dem : zu + dem | it/all' = zu-dem : zu + dem"
+  glosses: "en/Take = bringen-Sie | tr/götürün = bringen-Sie | fr/Emmenez = bringen-Sie | it/porti = bringen-Sie | pt/leve = bringen-Sie | es/al = zum : zu + dem | it/all' = zum : zu + dem"
   en: In den USA heißt es «the hospital», auch wenn jedes recht ist. In Großbritannien fehlt bei Patienten der Artikel.
   tr: «Hastane-» ist wie bei uns das Haus für "hasta", Kranke. «Götürün» bringt jemanden von hier weg, "getirin" bringt ihn her.
   es: «Al» ist "a" und "el", verschmolzen. Das h von «hospital» ist stumm, und die Betonung liegt am Ende.
-  de: Mit «ins» kommst du als Patient hinein, mit "zum" nur bis vor die Tür. Die anderen Zeilen sagen einfach "zu".
+  de: «Ins» legt nahe, dass du als Patient hineinkommst, "zum" nennt nur das Fahrtziel. Die anderen Zeilen sagen einfach "zu".
   fr: Mit «emmenez» nimmt man Menschen mit, mit "emportez" Dinge. Der Akzent in «hôpital» steht für ein verlorenes s.
   it: «Porti» gilt wie "bringen" für beide Richtungen, hinbringen und herbringen. «All'» ist "a", vor einem Vokal mit dem Artikel verbunden.
   pt: Gesprochen kann ein Satz in Brasilien mit «me» beginnen, in Portugal heißt es "leve-me". Die Notaufnahme ist der "pronto-socorro".
@@ -95,7 +95,7 @@ anyone-hurt:
   en: In Fragen steht lieber «anyone» als "someone". «Hurt» ist hier ein Adjektiv und heißt "verletzt".
   tr: «Yaralı» ist «yara-» (Wunde) plus «-lı» (mit). Allein stehend meint es einen Verletzten.
   es: «Herido» bleibt nach «alguien» männlich, egal wer es am Ende ist.
-  de: «Jemand» passt in Aussagen und Fragen, wofür das Englische zwei Wörter hat. Türkisch und Japanisch fragen, ob es Verletzte gibt.
+  de: «Jemand» passt in Aussagen und Fragen, das Englische nimmt in Fragen meist "anyone" statt "someone". Türkisch und Japanisch fragen hier, ob es Verletzte gibt.
   fr: «Blessé» heißt "verletzt" und steckt in unserer "Blessur". Mit Blässe hat es nichts zu tun.
   it: Mit fallender Stimme melden dieselben Wörter, dass jemand verletzt ist. Rettungskräfte fragen oft "ci sono feriti?".
   pt: «Ferido» klingt nach einer echten Verletzung. Nach einem kleinen Sturz fragt man in Brasilien "alguém se machucou?".
@@ -109,8 +109,8 @@ daughter-missing:
   tr: «Kız-» ist jedes Mädchen. Mit «-ım», mein, wird sie deine Tochter.
   es: Das Spanische meldet das Ereignis, in der Vergangenheit. Hat sie sich nur im Laden verlaufen, sag "se perdió".
   de: «Ist verschwunden» meldet das Ereignis und den Zustand zugleich. Das Englische nennt hier nur den Zustand, Türkisch und Spanisch nur das Ereignis.
-  fr: «Fille» heißt "Mädchen" und "Tochter". Mit «ma» kann es nur dein Kind sein.
-  it: Bei einem einzelnen nahen Verwandten steht vor «mia» kein Artikel. Für einen Sohn sagst du "mio figlio è scomparso".
+  fr: «Fille» heißt "Mädchen" und "Tochter". Mit «ma» ist hier deine Tochter gemeint.
+  it: Bei einem Verwandtschaftswort im Singular steht vor «mia» meist kein Artikel. Für einen Sohn sagst du "mio figlio è scomparso".
   pt: «Sumiu» ist das brasilianische Alltagswort. Im Polizeibericht und in Portugal hieße es "desapareceu".
   ja: Sie ist "nicht da geworden". Das bloße «娘» ist die eigene Tochter, die von anderen heißt "musumesan".
 borrow-phone:
@@ -134,7 +134,7 @@ leave-me-alone:
   en: «Alone» heißt hier "unbehelligt", nicht "allein". Du kannst das mitten in einer Menge sagen.
   tr: «Rahat» heißt "bequem" oder "ungestört". Mit "yalnız", allein, würdest du um Zeit für dich bitten.
   es: Du willst "in Frieden" gelassen werden. "Déjame solo" oder "sola" bittet nur um Zeit für dich.
-  de: Das Deutsche will «Ruhe», Spanisch, Italienisch und Portugiesisch wollen "Frieden". Das Englische sagt "allein" und meint dasselbe.
+  de: Im Deutschen lässt man jemanden in «Ruhe», im Spanischen, Italienischen und Portugiesischen "in Frieden". Das Englische sagt "allein" und meint dasselbe.
   fr: «Tranquille» lautet für Mann und Frau gleich. Anders als in "fille" klingt sein Doppel-l wie l.
   it: «-mi» hängt an der Du-Befehlsform. Allein heißt «lasciami» "lass mich los".
   pt: Mit «me» zu beginnen, ist typisch für die gesprochene Sprache Brasiliens. In Portugal heißt es "deixa-me em paz".
@@ -144,10 +144,10 @@ police-on-way:
   labels: die | Polizei | sein | unterwegs
   keywords: Polizisten, kommt, Streife, Streifenwagen, Hilfe, auf dem Weg
   glosses: en/their = ihrem
-  en: «Police» hat keine Pluralendung, ist aber immer Plural. Darum stehen «are» und «their».
+  en: «Police» hat keine Pluralendung, gilt aber als Plural. Darum stehen «are» und «their».
   tr: «Yol-» heißt "Weg" und «-da» "auf". «Polis» kann die ganze Polizei sein oder ein Polizist.
   es: «La policía» ist die Polizei, mit dem Verb im Singular. "El policía" ist ein einzelner Polizist.
-  de: Die «Polizei» ist ein Singular, im Englischen aber ein Plural. «Unterwegs» packt in ein Wort, was die meisten anderen "auf dem Weg" nennen.
+  de: Die «Polizei» ist ein Singular, im Englischen aber ein Plural. «Unterwegs» packt in ein Wort, was etwa Englisch und Spanisch "auf dem Weg" nennen.
   fr: «En route» heißt "auf dem Weg", ohne Artikel. Auf dem Land kommen in Frankreich "les gendarmes".
   it: Das Italienische schaut auf die Ankunft, nicht auf den Weg. Mit demselben «in arrivo» kündigt der Bahnhof einen Zug an.
   pt: Das erste «a» ist der Artikel, das zweite eine Präposition. "No caminho" hieße "am Weg" oder "im Weg".
@@ -160,7 +160,7 @@ he-fainted:
   en: «Suddenly» kann vorn, hinten oder vor dem Verb stehen. Im Gespräch sagt man oft "passed out".
   tr: Ohne Personalendung meint das Verb "er" oder "sie". Mit einer Sache, wie in "buna bayıldı", heißt es, dass er sie toll fand.
   es: Ohnmächtig werden ist ein reflexives Verb, und der Satz passt auch zu einer Frau. «De repente» heißt "plötzlich".
-  de: Das Deutsche braucht «wurde» und das Adjektiv «ohnmächtig». Englisch, Türkisch und die romanischen Sprachen haben ein eigenes Verb.
+  de: Das Deutsche nimmt hier «wurde» und das Adjektiv «ohnmächtig». Englisch, Türkisch und die romanischen Sprachen haben ein eigenes Verb.
   fr: Das Verb ist reflexiv, darum steht das Perfekt mit «est». Es heißt auch "entschwinden", wie uns die Sinne schwinden.
   it: Das «-o» am Ende von «svenuto» zeigt, dass es ein Mann war. Bei einer Frau heißt es "svenuta".
   pt: Das Verb ist nicht reflexiv. Gesprochen kann «de repente» in Brasilien auch "vielleicht" heißen.
@@ -171,9 +171,9 @@ bleeding-a-lot:
   keywords: Blut, Wunde, Schnitt, Verletzung, Erste Hilfe, Blutung
   glosses: a = eine | tr/Çok = viel | es/mucho = viel | fr/beaucoup = viel | it/molto = viel | pt/muito = viel | ja/たくさん = viel
   en: Das Verb "bleed" kommt vom Nomen "blood", mit anderem Vokal, so wie "feed" von "food". Für "stark" steht «a lot», viel.
-  tr: Ein Mensch verliert Blut, "kanıyor", blutet, sagt man meist von der Wunde. Nichts verrät hier das Geschlecht.
+  tr: Von einem Menschen sagt man, er verliere Blut. "Kanıyor" (blutet) gilt meist für die Wunde. Nichts verrät hier das Geschlecht.
   es: «Sangrando» kommt von "sangre", Blut. Der Satz lautet für Mann und Frau gleich.
-  de: Im Deutschen blutet man «stark». Alle anderen Zeilen messen die Menge und sagen "viel".
+  de: Im Deutschen blutet man «stark». Alle anderen Zeilen sagen stattdessen "viel".
   fr: «Beaucoup» folgt dem Verb. Vom selben Verb kommt "saignant", das Wort für ein blutiges Steak.
   it: Das Italienische spricht meist vom Blutverlieren, darum gehört «molto» zum Nomen. Das einzelne Verb heißt "sanguinare".
   pt: «Muito» heißt nach einem Verb "viel", vor einem Adjektiv "sehr". In Portugal sagt man "está a sangrar".
@@ -195,11 +195,11 @@ what-happened:
   from: 8647aa
   labels: was | passieren | zu | Ihnen
   keywords: geschehen, was ist los, verletzt, Problem, zugestoßen, alles in Ordnung
-  glosses: en:happened = passierte | tr:happened = passierte | es:happened = passierte | pt:happened = passierte | to-you = Ihnen | the = das
+  glosses: 'en:happened = passierte | tr:happened = passierte | es:happened = passierte | pt:happened = passierte | to-you = Ihnen | the = das | de/Ihnen = Ihnen : Dativ + Sie'
   en: «What» ist das Subjekt, darum braucht diese Frage kein "did".
   tr: «Ne» bleibt direkt vor dem Verb. Gesprochen verschmilzt «ne oldu» zu "n'oldu".
   es: Dinge "passieren" einem wie bei uns. «Le» ist das höfliche "Ihnen" und kann auch "ihm" oder "ihr" heißen.
-  de: Der Dativ «Ihnen» genügt, wo Englisch und Portugiesisch eine Präposition brauchen. Das Perfekt steht mit «ist», wie im Französischen und Italienischen.
+  de: Der Dativ «Ihnen» genügt, wo Englisch und Portugiesisch hier eine Präposition haben. Das Perfekt steht mit «ist», wie im Französischen und Italienischen.
   fr: Ereignisse "kommen" bei einem "an". «Il» ist ein leeres Subjekt und heißt nicht "er".
   it: «Successo» heißt hier "passiert", als Nomen aber "Erfolg". «Le» ist das höfliche "Ihnen".
   pt: In Brasilien passieren Dinge "mit" einem. «O que» sind zwei Wörter, die wie eines wirken.
@@ -238,7 +238,7 @@ leave-building:
   en: «Leave» nimmt den Ort direkt, wie "verlassen". Am Ende eines Befehls macht «now» Druck.
   tr: «-dan» nennt den Ort, aus dem du herauskommst. Vom selben Verb kommt "çıkış", das Wort auf Ausgangsschildern.
   es: «Salga» braucht vor dem Ort "de". Such über dem Ausgang nach dem verwandten Wort "salida".
-  de: «Verlassen» nimmt das Gebäude direkt, wie im Englischen. Alle anderen Zeilen gehen "aus" ihm hinaus.
+  de: «Verlassen» nimmt das Gebäude direkt, wie im Englischen. In den übrigen Zeilen geht man "aus dem Gebäude".
   fr: «Du» ist "de" und "le", verschmolzen. Vom Verb kommt "sortie", das Wort auf Ausgangsschildern.
   it: «Esca» ist die höfliche Befehlsform des unregelmäßigen "uscire". Zu einer Gruppe sagst du "uscite".
   pt: «Saia» heißt hier "gehen Sie hinaus", dieselbe Schreibung bedeutet aber auch "Rock". Zu einer Gruppe sagst du "saiam".
@@ -250,7 +250,7 @@ being-followed:
   glosses: by = von
   en: «Is following» sagt, dass es gerade geschieht. "Follows me" wäre eine Gewohnheit oder ein soziales Netzwerk.
   tr: Das Nomen «takip» braucht das Hilfsverb «ediyor», um zum Verb zu werden. «Adam» heißt einfach "Mann" und ist hier kein Name.
-  es: «Me» kann vor beiden Verben stehen oder am letzten hängen, wie in "siguiéndome", aber nie dazwischen.
+  es: «Me» kann vor beiden Verben stehen oder am letzten hängen, wie in "siguiéndome", aber nicht dazwischen.
   de: Die Vorsilbe «ver-» macht das Folgen bedrohlich. Englisch und die romanischen Sprachen nehmen hier ihr neutrales Verb.
   fr: «Suit» kommt von "suivre", folgen. Es klingt genau wie das "suis" in "je suis", ich bin.
   it: «Un» hat vor einem männlichen Nomen keinen Apostroph. «Sta seguendo» betont, dass es gerade jetzt geschieht.
@@ -264,7 +264,7 @@ stuck-in-elevator:
   en: «Stuck» kommt vom Verb "stick", als wärst du festgeklebt. In Großbritannien steckst du im "lift".
   tr: Das Türkische sagt nur "ich bin im Aufzug geblieben". Jeder versteht, dass es nicht freiwillig war.
   es: Eine Frau sagt "atrapada". In Mexiko heißt der Aufzug "el elevador".
-  de: '"Feststecken" zerfällt und nimmt den Ort zwischen seine Hälften. Englisch und die romanischen Sprachen nehmen "bin" mit einem Partizip.'
+  de: Die beiden Teile von "feststecken" umklammern den Ort. Englisch und die romanischen Sprachen nehmen hier "bin" mit einem Partizip.
   fr: «Coincé» sagt man auch von klemmenden Türen und Reißverschlüssen. Eine Frau schreibt "coincée", was gleich klingt.
   it: «Nell'» ist "in", verschmolzen mit dem Artikel, wie unser "im". Eine Frau sagt "bloccata".
   pt: «Preso» heißt auch "verhaftet", der Ort ist also wichtig. Eine Frau sagt "presa".
@@ -277,7 +277,7 @@ contact-embassy:
   en: 'Das Verb «contact» hat keine Präposition. Das Nomen braucht eine: "get in contact with".'
   tr: Das erste Wort reiht «büyük-» (groß), «-elçi-» (Gesandter), «-liğ-» (Amt), «-im-» (mein) und «-le» (mit).
   es: In Lateinamerika "setzt man sich in Verbindung", mit einem reflexiven Verb. In Spanien sagt man lieber "póngase en contacto".
-  de: «Kontaktieren» nimmt die «Botschaft» direkt als Objekt. Türkisch, Spanisch und Portugiesisch treten "mit" ihr in Verbindung.
+  de: «Kontaktieren» nimmt die «Botschaft» direkt als Objekt. In der türkischen, spanischen und portugiesischen Zeile tritt man "mit" ihr in Verbindung.
   fr: «Ambassade» ist weiblich, aber "ma" wird vor einem Vokal zu «mon».
   it: «Contatti» ist hier eine höfliche Befehlsform. Dasselbe Wort heißt in deinem Handy "Kontakte".
   pt: Man "tritt in Kontakt" mit jemandem, wie bei uns. In Portugal schreibt und spricht man "contacto", mit c.
@@ -289,7 +289,7 @@ want-lawyer:
   en: Das direkte «want» ist hier richtig, denn du forderst ein Recht ein. In den USA sagt man auch "attorney".
   tr: Ein bloßes Nomen vor dem Verb meint irgendeinen Anwalt. Mit "avukatımı" verlangtest du deinen eigenen.
   es: Setze kein "a" vor «un». "Quiero a un abogado" kann heißen, dass du einen liebst.
-  de: «Will» fordert, wo "möchte" bittet, und ist anders als im Englischen kein Futur. Das Japanische bleibt selbst hier bei einer Bitte.
+  de: «Will» fordert, wo "möchte" bittet, und bildet anders als das englische "will" kein Futur. Das Japanische bleibt selbst hier bei einer Bitte.
   fr: «Avocat» ist der Anwalt und auch die Avocado. «Veux» fordert, wo "voudrais" bitten würde.
   it: «Avvocato» ist mit unserem "Advokat" verwandt. Mit einem v und mit d ist "avocado" die Frucht.
   pt: In Brasilien schiebt man nach dem ersten d von «advogado» einen kurzen Vokal ein. So hat es fünf Silben.
@@ -319,7 +319,7 @@ cannot-swim:
   fr: «Sait», weiß, sagt, dass das Kind es nie gelernt hat. "Ne peut pas" hieße, dass etwas es daran hindert.
   it: Fertigkeiten "weiß" man, darum heißt das Verb «sa». Bei einem Mädchen sagst du "la bambina".
   pt: «Criança» ist immer weiblich, auch bei einem Jungen. Schwimmen ist etwas, das man "weiß".
-  ja: Ein Vokal trägt das "können". "Oyogimasen" heißt "schwimmt nicht", «泳げません» "kann nicht schwimmen".
+  ja: Für "können" ändert sich nur ein Vokal. "Oyogimasen" heißt "schwimmt nicht", «泳げません» "kann nicht schwimmen".
 block-card:
   from: deb953
   labels: ich | müssen | sperren | meine | Karte
@@ -328,7 +328,7 @@ block-card:
   en: «Need» braucht vor einem weiteren Verb «to». Für eine vorübergehende Sperre sagen Banken in den USA auch "freeze" oder "lock".
   tr: Wörtlich "mein Schließenlassen ist nötig". «-tır-» zeigt wie unser "lassen", dass es jemand anderes tut, die Bank.
   es: Auf «necesito» folgt das nächste Verb direkt. Eine Karte ist eine «tarjeta», "carta" dagegen ein Brief.
-  de: «Lassen» zeigt, dass die Bank es für dich tut. Das sagt sonst nur das Türkische, mit einem Suffix.
+  de: «Lassen» zeigt, dass die Bank es für dich tut. Von den anderen Zeilen sagt das nur die türkische, mit einem Suffix.
   fr: «Bloquer» ist das schlichte Wort. Eine französische Bank nennt es "faire opposition".
   it: «Devo» heißt "ich muss". «Carta» ist auch Papier, du kannst also "di credito" ergänzen.
   pt: In Brasilien steht nach «preciso» vor einem Nomen "de", vor einem Verb meist nicht. «Cartão» ist männlich.
@@ -341,9 +341,9 @@ saw-nothing:
   en: Standardenglisch erlaubt nur eine Verneinung, darum folgt auf «didn't» «anything». "I saw nothing" klingt nachdrücklicher.
   tr: «Hiçbir şey» heißt "keine einzige Sache". Das Verb muss trotzdem seine eigene Verneinung tragen, «-me-».
   es: «No» und «nada» stützen einander. Die zwei Buchstaben von «vi» enthalten "ich", "sehen" und die Vergangenheit.
-  de: «Nichts» genügt als einzige Verneinung. Türkisch, Japanisch und die romanischen Sprachen verneinen zusätzlich das Verb.
+  de: «Nichts» genügt als einzige Verneinung. Türkisch, Japanisch und die romanischen Sprachen verneinen hier zusätzlich das Verb.
   fr: «Rien» tritt an die Stelle von "pas" und steht darum vor «vu», anders als ein gewöhnliches Objekt.
-  it: «Non» ist Pflicht, auch wenn «niente» am Ende steht. "Nulla" ist ein ebenso gutes Wort für "nichts".
+  it: Weil «niente» hinter dem Verb steht, ist «non» hier nötig. "Nulla" ist ein ebenso gutes Wort für "nichts".
   pt: 'Zwei Verneinungen sind die Regel. Zum Nachdruck kommt in Brasilien sogar eine dritte dazu: "não vi nada, não".'
   ja: Ein Zeuge nimmt die Zustandsform, "habe nicht gesehen", statt der Vergangenheit. «何» heißt "was", und «-も» mit Verneinung macht "nichts" daraus.
 we-are-safe:
@@ -353,8 +353,8 @@ we-are-safe:
   glosses: one = man | at-the = in-dem | es/salvo = Sicherheit | it/sicuro = Sicheren
   en: «All» gehört zu "we", folgt aber wie bei uns dem Verb. «Safe» beschreibt Menschen außer Gefahr und harmlose Dinge.
   tr: 'Das Türkische sagt "wir" zweimal: mit «-imiz» an "alle" und mit «-yiz» an "in Sicherheit".'
-  es: «A salvo» ändert seine Endung nie. "Estamos seguros" heißt oft "wir sind uns sicher".
-  de: Das Deutsche nimmt das Nomen, «in Sicherheit», weil "sicher" auch "gewiss" heißt. Das Englische trennt "safe" und "sure" und kommt darum mit dem Adjektiv aus.
+  es: «A salvo» ist unveränderlich. "Estamos seguros" heißt oft "wir sind uns sicher".
+  de: Das Deutsche nimmt das Nomen, «in Sicherheit», denn "sicher" könnte auch "gewiss" heißen. Das Englische trennt "safe" und "sure" und nimmt hier das Adjektiv.
   fr: «On» steht mit dem Verb im Singular, aber mit dem Plural «tous». Dessen s wird hier gesprochen.
   it: «Al sicuro» heißt außer Gefahr. Ohne «al» bedeutet "siamo sicuri", dass wir uns sicher sind.
   pt: «Segurança» ist die Sicherheit und auch der Wachdienst. Eine Gruppe von Frauen sagt "todas".
@@ -366,8 +366,8 @@ was-earthquake:
   glosses: happened = passierte
   en: «That» verweist auf das, was du eben gespürt hast. Wo es viele gibt, sagt man nur "quake", Beben.
   tr: «Mi» folgt dem Wort, das in Frage steht. Etwas ist passiert, und du fragst, ob es ein Erdbeben war.
-  es: In Lateinamerika ist ein gewöhnliches Beben ein «temblor». "Terremoto" sagt man erst, wenn es Schäden gibt.
-  de: «Erdbeben» ist gebaut wie das englische Wort, mit der Erde vorn. Das Französische braucht drei Wörter und nennt sie zuletzt.
+  es: In Lateinamerika ist ein gewöhnliches Beben ein «temblor». "Terremoto" sagt man dort meist erst bei einem schweren Beben.
+  de: «Erdbeben» ist gebaut wie das englische Wort, mit der Erde vorn. Das Französische nimmt hier drei Wörter und nennt die Erde zuletzt.
   fr: Das Französische sagt ausführlich "Zittern der Erde". In den Nachrichten steht das kürzere "séisme".
   it: «Terremoto» ist "Erde" plus "Bewegung". Ein einzelner Stoß ist eine "scossa".
   pt: «Foi» ist die Vergangenheit von "sein" und von "gehen". In Portugal sagt man "terramoto" oder "sismo".
@@ -379,9 +379,9 @@ stay-with-me:
   glosses: 'me = mir | at = an | en/Stay = bleib | en/with = mit | tr/kal = bleib | fr/Reste = bleib | fr/avec = mit | it/Resta = bleib | it/con = mit | pt/Fica = bleib | ja/いて = sei | es/conmigo = mit-mir : mit + mir | pt/comigo = mit-mir : mit + mir'
   en: Zu einem Schwerverletzten gesagt, heißt das auch "bleib wach". «With» deckt "mit" und "bei" ab.
   tr: Du bittest jemanden, an deiner Seite zu bleiben. "Mein" sitzt mitten in «yanımda», zwischen "Seite" und "an".
-  es: '"Con" und "mí" stehen nie nebeneinander. Sie verschmelzen zur Sonderform «conmigo».'
+  es: Statt "con mí" sagt man «conmigo», eine Sonderform für "mit mir".
   de: Das Deutsche trennt «bei» für die Nähe von "mit" fürs gemeinsame Tun. Englisch und die romanischen Sprachen sagen hier "mit".
-  fr: «Reste» heißt "bleib". Nach einer Präposition lautet "mir" immer «moi».
+  fr: «Reste» heißt "bleib". Nach der Präposition steht die betonte Form «moi».
   it: Nach einer Präposition wird "mi" zum betonten «me». "Rimani con me" heißt dasselbe.
   pt: «Comigo» ist "mit mir" in einem Wort. Auf einer Party in Brasilien kann "ficar com" auch heißen, mit jemandem zu knutschen.
   ja: Du bittest jemanden, an deiner Seite zu sein. Dieses «そば» hat mit den Soba-Nudeln nichts zu tun.
@@ -392,7 +392,7 @@ report-theft:
   en: Der Diebstahl heißt «theft» und der Dieb "thief". Das Verb dazu ist aber "steal", ein ganz anderes Wort.
   tr: «Hırsız-» ist der Dieb, und «-lık» nennt die Tat. «Bildirmek» kommt von «bil-», wissen.
   es: «Denunciar» ist das neutrale Wort fürs Anzeigen, ohne den Beiklang von "denunzieren". Das Papier, das du bekommst, ist die "denuncia".
-  de: «Anzeigen» ist ein eigenes Wort für den Gang zur Polizei und steht am Ende. Englisch und Türkisch sagen einfach "melden".
+  de: «Anzeigen» heißt hier "bei der Polizei melden" und steht am Ende. Englisch und Türkisch sagen einfach "melden".
   fr: «Vol» ist der Diebstahl und auch der Flug. Förmlich Anzeige erstatten heißt "porter plainte".
   it: Ein «furto» geschieht heimlich. Mit Gewalt oder Drohung wird daraus eine "rapina", ein Raub.
   pt: In Brasilien lässt du die Tat "registrieren" und bekommst ein "boletim de ocorrência". Mit Gewalt oder Drohung ist es ein "roubo".
@@ -406,7 +406,7 @@ call-police:
   tr: «Arayın» heißt "rufen Sie an" und "suchen Sie". Die Endung «-i» zeigt ein bestimmtes Objekt und ersetzt so den Artikel.
   es: «A» zeigt, wer gerufen wird, denn die Polizei besteht aus Menschen. Zu mehreren sagst du "llamen".
   de: «Rufen» holt die Polizei her, "anrufen" wäre nur das Telefonat. Englisch, Französisch und Italienisch haben ein Verb für beides.
-  fr: «Appelez» nimmt sein Objekt direkt, ohne "à". Das andere Verb fürs Anrufen, "téléphoner", braucht eins.
+  fr: «Appelez» nimmt sein Objekt direkt, ohne "à". Das andere Verb fürs Anrufen, "téléphoner", braucht dagegen "à".
   it: «Chiami» ist die höfliche Befehlsform, auch wenn es wie "du rufst" aussieht. In Italien ruft man auch "i carabinieri", eine zweite Polizei.
   pt: Dieses «a» ist der Artikel, keine Präposition. In Brasilien ist «polícia» die Polizei, ein Polizist ein "policial".
   ja: «呼んで» bittet, jemanden herbeizurufen, und folgt seinem Objekt. Man nennt auch die Nummer, "hyakutōban", wie bei uns die 110.
@@ -421,7 +421,7 @@ watch-out:
   de: «Pass auf» ist ein Befehl und legt sich aufs Du fest. Spanisch, Französisch und Portugiesisch rufen ein Nomen, das zu allen passt.
   fr: «Attention» allein warnt wie "Achtung" vor Gefahr. Als Nomen passt es für Freunde wie für Fremde.
   it: '«Attento» ist ein Adjektiv: Eine Frau hört "attenta", eine Gruppe "attenti". Das Nomen "attenzione" passt für alle.'
-  pt: '«Cuidado» ist das Nomen "Vorsicht" und ändert sich darum nie. In Brasilien zeigt man auch auf die Gefahr: "olha o carro!".'
+  pt: '«Cuidado» ist das Nomen "Vorsicht" und bleibt darum gleich, egal wen du warnst. In Brasilien zeigt man auch auf die Gefahr: "olha o carro!".'
   ja: Das Japanische ruft statt eines Befehls das Adjektiv "gefährlich". "Ki o tsukete", sei vorsichtig, ist ein Rat im Voraus.
 think-needs-help:
   from: 0dd865
@@ -430,9 +430,9 @@ think-needs-help:
   glosses: 'it:has = habe | tr/ihtiyacı = Bedarf-dessen : Bedarf + dessen | fr/besoin = Bedarf | it/bisogno = Bedarf'
   en: «That» verbindet nur die Teilsätze und fällt gesprochen oft weg. Anders als nach "dass" ändert sich die Wortstellung nicht.
   tr: «Sanırım» eröffnet einen gewöhnlichen Satz, ohne Bindewort. Der Rest sagt, dass sein oder ihr Bedarf an Hilfe existiert.
-  es: «Que» fällt nicht weg wie unser "dass". Für eine Meinung steht meist «creo», ich glaube, und «necesita» passt auch zu einer Frau.
-  de: «Dass» schickt «braucht» ans Ende, hinter die «Hilfe». Englisch und die romanischen Sprachen stellen im Nebensatz nichts um.
+  es: Anders als unser "dass" fällt «que» hier nicht weg. Für eine Meinung steht meist «creo», ich glaube, und «necesita» passt auch zu einer Frau.
+  de: «Dass» schickt «braucht» ans Ende, hinter die «Hilfe». Englisch und die romanischen Sprachen stellen hier im Nebensatz nichts um.
   fr: '"Que" darf nicht fehlen und wird vor einem Vokal zu «qu''». Brauchen heißt "Bedarf haben an".'
   it: Eine Meinung nach «credo che» steht im Konjunktiv, darum wird "ha" zu «abbia». Der Satz passt auch zu einer Frau.
-  pt: Mit «acho que», wörtlich "ich finde, dass", äußert man im Alltag eine Meinung. «Que» fällt nie weg.
+  pt: Mit «acho que», wörtlich "ich finde, dass", äußert man im Alltag eine Meinung. «Que» darf hier nicht fehlen.
   ja: Der Gedanke kommt zuerst, «と» schließt ihn, und "denken" steht zuletzt. Nur dieses Verb ist höflich, davor bleibt das einfache «だ».

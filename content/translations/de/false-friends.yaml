@@ -4,8 +4,8 @@ embarrassed:
   keywords: schämen, Scham, verlegen, unangenehm, blamiert, embarazada
   en: «Embarrassed» heißt "verlegen". Es sieht aus wie das spanische "embarazada", doch das bedeutet "schwanger".
   tr: Ein Verb in der Vergangenheit sagt, dass dich das Gefühl überkommen hat. Es lautet für Frauen und Männer gleich.
-  es: Die Lage gibt dir «vergüenza», Scham. Eine Frau kann auch "estoy avergonzada" sagen, aber nie "embarazada", denn das heißt "schwanger".
-  de: Wer Englisch spricht, hält «peinlich» leicht für "painful", schmerzhaft. Subjekt ist die Lage, und du stehst als «mir» im Dativ.
+  es: 'Wörtlich: "Es gibt mir Scham", «vergüenza». Eine Frau kann auch "estoy avergonzada" sagen, aber nicht "embarazada", denn das heißt "schwanger".'
+  de: Unser «peinlich» erinnert an das englische "painful", das aber meist "schmerzhaft" heißt. Subjekt ist die Situation, die Person steht als «mir» im Dativ.
   fr: «Gênée» ist das Alltagswort und steckt in unserem "sich genieren". Ein Mann schreibt "gêné", was gleich klingt.
   it: «Imbarazzata» heißt wirklich "verlegen", anders als das spanische "embarazada", schwanger. Ein Mann sagt "imbarazzato".
   pt: Du bist «com vergonha», "mit Scham", egal ob Frau oder Mann. "Embaraçado" heißt in Brasilien oft "verheddert".
@@ -15,10 +15,10 @@ this-is-poison:
   labels: nicht | anfassen | es (angefasst) | es (Gift) | sein | Gift
   keywords: giftig, Gefahr, Warnung, berühren, Vorsicht, anfassen
   glosses: do-not = tu-nicht | tr/Dokunma = berühre-nicht | es/toques = berühre | fr/touche = berühre | pt/toca = berühre | ja/触らないで = berühre-nicht
-  en: Auch ein Befehl braucht "do", um verneint zu werden. Gift heißt «poison», das englische "gift" ist ein Geschenk.
+  en: Auch ein Befehl wird mit "do" verneint. Gift heißt «poison», das englische "gift" ist ein Geschenk.
   tr: Der bloße Stamm «dokun-» ist der Befehl "fass an", und «-ma» macht daraus ein Verbot.
   es: «Veneno» ist jedes Gift, auch das von Tieren. Nach «no» wird die Befehlsform "toca" zu «toques».
-  de: «Gift» sieht aus wie das englische "gift", Geschenk. Die alte Bedeutung "Gabe" lebt bei uns nur noch in "Mitgift" weiter.
+  de: «Gift» sieht aus wie das englische "gift", Geschenk. Die alte Bedeutung "Gabe" lebt bei uns noch in "Mitgift" weiter.
   fr: Das s von «poison» ist stimmhaft wie in "Rose". Sprichst du es scharf, wird daraus "poisson", Fisch.
   it: Einem Freund verbietest du etwas mit «non» und dem Infinitiv. Das Objekt «-lo» hängt sich hinten an.
   pt: Man fasst "in" etwas, darum verschmelzen "em" und "isso" zu «nisso». Sorgfältig geschrieben heißt es "não toque".
@@ -28,7 +28,7 @@ water-is-hot:
   labels: das | Wasser | sein | heiß
   keywords: warm, kalt, Wasserhahn, Dusche, Temperatur, Warmwasser
   en: Das Gegenteil von «hot» ist "cold". Das sieht wie unser "kalt" dem italienischen "caldo", heiß, gefährlich ähnlich.
-  tr: Allein die Reihenfolge macht daraus einen Satz. Vertauscht ergibt "sıcak su" "heißes Wasser".
+  tr: Allein die Reihenfolge macht daraus einen Satz. Die umgekehrte Folge "sıcak su" bedeutet "heißes Wasser".
   es: «Agua» ist weiblich, bekommt aber «el», weil es mit betontem a beginnt. Das spanische "caldo" ist eine Brühe.
   de: Das Deutsche trennt «heiß» von "warm", aus dem Hahn kommt meist "warmes Wasser". Französisch und Italienisch nehmen ein Wort für beides.
   fr: «Chaude» heißt "warm" und "heiß". Aus dem Hahn mit C kommt warmes Wasser, aus dem mit F kaltes.
@@ -56,7 +56,7 @@ live-in-condo:
   en: «Condo» ist kurz für "condominium", eine Eigentumswohnung. In Großbritannien heißt die Wohnung "flat".
   tr: Das Verb für wohnen heißt auch "sitzen". «Daire-» ist jede Wohnung, gekauft oder gemietet, und auch ein Kreis.
   es: «Departamento» sieht aus wie das englische "department", Abteilung, ist in weiten Teilen Lateinamerikas aber eine Wohnung. In Spanien sagt man "piso".
-  de: Ein Wort verbindet «Eigentum-» und «-wohnung», mit einem s als Fuge. Die meisten anderen Zeilen lassen offen, wem die Wohnung gehört.
+  de: Ein Wort verbindet «Eigentum-» und «-wohnung», mit einem s als Fuge. Türkisch, Spanisch, Französisch und Portugiesisch lassen hier offen, wem die Wohnung gehört.
   fr: In Frankreich ist ein «appartement» jede Wohnung, egal wem sie gehört. Bei Bedarf ergänzt man "en copropriété". In Québec sagt man "condo".
   it: «Condominio» ist das ganze gemeinsame Gebäude. Dein eigener Teil davon ist ein "appartamento".
   pt: «Num» verschmilzt "em" und "um". Wer in Brasilien in einem "condomínio" wohnt, meint oft eine bewachte Wohnanlage.
@@ -70,7 +70,7 @@ chocolate-cake:
   tr: «Pasta» sieht aus wie die Pasta im Deutschen und Englischen, ist aber eine Torte. Nudeln heißen "makarna".
   es: «Pastel» sieht aus wie das deutsche "Pastell" und das englische "pastel", ist hier aber ein Kuchen. In weiten Teilen Südamerikas sagt man "torta", in Spanien "tarta".
   de: Das Deutsche kürzt die Schokolade im zusammengesetzten Wort zu «Schoko-», genau wie das Japanische. Die romanischen Sprachen nennen erst den Kuchen.
-  fr: «Au» leitet die Geschmacksrichtung ein. Das Wort "cake" gibt es auch, aber nur für einen Kastenkuchen, der herzhaft sein kann.
+  fr: «Au» leitet die Geschmacksrichtung ein. Das Wort "cake" gibt es auch, aber für einen Kastenkuchen, der auch herzhaft sein kann.
   it: «Torta» ist nicht nur die Torte, sondern jeder Kuchen. Bestellst du eine in Mexiko, bekommst du ein belegtes Brötchen.
   pt: Ein Kuchen ist ein «bolo». Ein "pastel" ist in Brasilien eine frittierte Teigtasche, meist mit Fleisch oder Käse.
   ja: Beide Hälften stammen aus dem Englischen. Im Alltag kürzt man "chokorēto" zu «チョコ», wie wir zu "Schoko".
@@ -85,7 +85,7 @@ bookstore-closed:
   fr: «Librairie» verwechselt man leicht mit dem englischen "library". Die Bibliothek heißt aber "bibliothèque".
   it: «Libreria» sieht aus wie das englische "library", Bibliothek, ist aber eine Buchhandlung oder ein Bücherregal. Ausleihen kannst du in der "biblioteca".
   pt: «Livraria» sieht aus wie das englische "library", Bibliothek, verkauft aber ihre Bücher. Zum Ausleihen gehst du in die "biblioteca".
-  ja: «-屋» hinter der Ware nennt den Laden. «閉まっています» heißt, dass er zu ist und bleibt, nicht, dass er gerade schließt.
+  ja: «-屋» hinter der Ware nennt den Laden. «閉まっています» heißt, dass er geschlossen ist, nicht, dass er gerade schließt.
 party-success:
   from: 049e24
   labels: die | Party | war | ein | Erfolg
@@ -94,7 +94,7 @@ party-success:
   en: Mit «a» ist «success» eine einzelne Sache, die gelungen ist. Das ähnliche spanische "suceso" ist nur ein Ereignis.
   tr: Im Türkischen "verläuft" ein Ereignis gut oder schlecht. «-lı» macht aus dem Nomen «başarı-», Erfolg, "erfolgreich".
   es: «Éxito» sieht aus wie das englische "exit", Ausgang, und wie unser "Exitus", heißt aber "Erfolg". Der Ausgang ist die "salida".
-  de: Das Deutsche hat «Party» nur für die Feier entlehnt. Im Englischen und Türkischen meint dasselbe Wort auch die Partei.
+  de: Im Deutschen ist eine «Party» eine Feier. Im Englischen und Türkischen meint dasselbe Wort auch die Partei.
   fr: Eine Feier ist eine «fête», daher unsere Fete. "Un parti" ist eine Partei, "une partie" ein Teil oder eine Partie.
   it: «Successo» ist auch das Partizip "passiert", wie in "che è successo?". Hier zeigt «un», dass es das Nomen ist.
   pt: «Sucesso» heißt wirklich "Erfolg", anders als das spanische "suceso". «Foi» kann "war" oder "ging" bedeuten.
@@ -104,13 +104,13 @@ got-letter:
   labels: ich | bekommen | ein | Brief
   keywords: erhalten, Post, Umschlag, Schreiben, Briefkasten, kriegen
   glosses: have = habe
-  en: «Got» heißt vor einem Nomen "bekam", vor einem Adjektiv aber "wurde", wie in "I got tired". "Become" heißt nie "bekommen".
+  en: «Got» heißt vor einem Nomen "bekam", vor einem Adjektiv aber "wurde", wie in "I got tired". "Become" heißt "werden", nicht "bekommen".
   tr: Das eine Verb «al-» deckt "nehmen", "kaufen" und "bekommen" ab. Was gemeint ist, verrät der Brief.
   es: «Carta» ist ein Brief, eine Speisekarte oder eine Spielkarte. Gruß- und Bankkarten heißen "tarjeta".
   de: 'Gleich zwei Fallen: «Bekommen» sieht aus wie das englische "become", werden, und «Brief» wie das englische "brief", kurz.'
   fr: Das Häkchen unter dem c von «reçu» erhält den scharfen s-Laut. Als Nomen ist dasselbe Wort eine Quittung.
   it: Ein Brief ist eine «lettera». Das spanische Wort dafür, "carta", heißt im Italienischen "Papier".
-  pt: «Carta» ist keine Karte, außer man spielt damit. Ein Buchstabe heißt "letra".
+  pt: «Carta» ist hier ein Brief, sonst auch eine Spielkarte. Ein Buchstabe heißt "letra".
   ja: «手紙» schreibt sich "Hand" plus "Papier". Im Chinesischen bedeutet dasselbe Paar Toilettenpapier.
 relatives-coming:
   from: 4dcc19
@@ -118,9 +118,9 @@ relatives-coming:
   keywords: Familie, Verwandtschaft, Besuch, Angehörige, Gäste, Eltern
   glosses: my = meine | the = die
   en: «Relatives» umfasst Tanten, Onkel und Cousins. "Parents" sind im Englischen nur die Eltern.
-  tr: Der Plural «-lar-» steht vor «-ım», mein. Ist das Subjekt schon im Plural, darf das Verb im Singular bleiben.
+  tr: Der Plural «-lar-» steht vor «-ım», mein. Steht das Subjekt "Verwandte" schon im Plural, darf das Verb im Singular bleiben.
   es: «Parientes» sieht aus wie das englische "parents", Eltern, heißt aber "Verwandte". Eltern sind "padres". Wer eine Ankunft meldet, beginnt oft mit dem Verb.
-  de: «Verwandten» ist ein Adjektiv, das als Nomen dient und seine Endungen behält. Verwechseln lässt es sich mit den Eltern nicht, anders als die romanischen Wörter.
+  de: «Verwandten» ist ein Adjektiv, das als Nomen dient und seine Endungen behält. Das Wort der spanischen, italienischen und portugiesischen Zeile ähnelt dem englischen "parents", Eltern.
   fr: '"Parents" kann Verwandte heißen, doch bei "mes parents" denkt jeder an die Eltern. Darum sagt man «famille».'
   it: «Parenti» sieht aus wie das englische "parents", Eltern, heißt aber "Verwandte". Mutter und Vater sind "genitori".
   pt: «Parentes» sieht aus wie das englische "parents", Eltern, meint aber die Verwandtschaft. Eltern sind "pais", der Plural von "Vater".
@@ -131,22 +131,22 @@ tastes-weird:
   keywords: seltsam, sauer, verdorben, schlecht, Geschmack, merkwürdig
   glosses: a = einen | fr/goût = Geschmack | it/sapore = Geschmack | pt/gosto = Geschmack | ja/味 = Geschmack
   en: Die Milch ist das Subjekt von «tastes», und darauf folgt ein Adjektiv. Darum bekommt «weird» kein "-ly".
-  tr: Ein Verb gibt es nicht. «-ün» kennzeichnet die Milch als Besitzerin, und «tadı» ist der Geschmack, den sie hat.
+  tr: Der Satz hat kein Verb. «-ün» kennzeichnet die Milch als Besitzerin, und «tadı» ist der Geschmack, den sie hat.
   es: «Sabe» heißt "weiß" und "schmeckt". «Raro» bedeutet öfter "seltsam" als "rar".
-  de: Wer Englisch spricht, hält «komisch» leicht für "comic", lustig. Im Alltag meinen wir damit aber meist "seltsam".
-  fr: In Frankreich "hat" Essen einen Geschmack, "goûter" tut der Esser. «Bizarre» ist viel milder als unser "bizarr".
+  de: Unser «komisch» sieht aus wie das englische "comic", lustig. Im Alltag meinen wir damit aber meist "seltsam".
+  fr: In Frankreich "hat" das Essen einen Geschmack, das Verb "goûter" heißt dort "probieren". «Bizarre» ist viel milder als unser "bizarr".
   it: «Latte» meint im Deutschen und Englischen einen Milchkaffee, hier aber nur Milch. Wer in Italien eine bestellt, bekommt keinen Kaffee.
   pt: «Esquisito» sieht aus wie das deutsche "exquisit" und das englische "exquisite", heißt aber "seltsam". Essen lobst du mit "delicioso".
-  ja: Ein Geschmack "macht sich" im Japanischen, wie Gerüche und Geräusche. Gesprochen ersetzt eine Pause das "wa" nach der Milch.
+  ja: Bei einem Geschmack steht «する», eigentlich "tun", ebenso bei Gerüchen und Geräuschen. Gesprochen ersetzt eine Pause das "wa" nach der Milch.
 any-outlet:
   from: 78e215
   labels: geben (es gibt) | es | eine | Steckdose | hier
   keywords: Stecker, aufladen, Strom, Ladegerät, Akku, Stromanschluss
   glosses: an = eine | a = eine | fr/Y = da | it/C' = da
-  en: «There» zeigt nirgendwohin und verträgt sich darum mit «here». Ein «outlet» ist hier kein Fabrikverkauf, britisch heißt es "socket".
+  en: «There» heißt hier nicht "dort", sondern entspricht dem "es" in "es gibt". Ein «outlet» ist hier kein Fabrikverkauf, britisch heißt es "socket".
   tr: «Priz» sieht aus wie das englische "prize", Preis, oder unsere "Prise", ist aber die Steckdose, vom französischen "prise". Der Stecker heißt "fiş".
-  es: «Enchufe» kann die Steckdose oder der Stecker sein. In Spanien ist es auch das Vitamin B, das dir eine Stelle verschafft.
-  de: Das Deutsche fragt, ob es eine «gibt». Das Englische nimmt dafür das Verb "sein", Französisch und Portugiesisch nehmen "haben".
+  es: «Enchufe» kann die Steckdose oder der Stecker sein. In Spanien ist es auch "Vitamin B", also nützliche Beziehungen.
+  de: Das Deutsche fragt mit «gibt es». Das Englische nimmt dafür das Verb "sein", Französisch und Portugiesisch nehmen "haben".
   fr: Das ist "il y a" als Frage, mit einem t, das die Vokale trennt. «Prise» heißt wörtlich "das Nehmen".
   it: «Presa» kommt von "prendere", nehmen. Der Stecker ist eine "spina", was auch "Dorn" heißt.
   pt: In Brasilien steht «tem», hat, ohne Subjekt für "es gibt". In Portugal sagt man lieber "há".
@@ -156,7 +156,7 @@ forgot-swimsuit:
   labels: ich | vergessen | mein | Badeanzug
   keywords: Badehose, Bikini, Badesachen, Strand, Schwimmbad, schwimmen
   glosses: have = habe
-  en: Das Englische erwartet «my», auch wenn der Besitzer klar ist. Der «swimsuit» eines Mannes heißt auch "trunks".
+  en: Das Englische sagt hier «my», auch wenn der Besitzer klar ist. Der «swimsuit» eines Mannes heißt auch "trunks".
   tr: «Mayo-» sieht aus wie die Mayo im Deutschen und Englischen, ist aber ein Badeanzug, vom französischen "maillot". Die Soße heißt "mayonez".
   es: «Traje de baño» versteht man überall, in Spanien sagt man "bañador". "Mayo" ist im Spanischen der Monat Mai.
   de: «Badeanzug» besteht aus denselben Teilen wie das spanische "traje de baño", nur umgekehrt. Das spanische Wort gilt aber auch für die Badehose.
@@ -169,10 +169,10 @@ no-change:
   labels: ich | nicht | haben | Kleingeld
   keywords: Münzen, Bargeld, Wechselgeld, bezahlen, passend, wechseln
   glosses: it/ho = ich-habe
-  en: «Change» im Sinn von Kleingeld hat keinen Plural. Nach einer Verneinung steht «any» statt "some".
-  tr: Kleingeld ist "kaputtes Geld". Statt ein Verb für "haben" zu nehmen, sagt das Türkische, dass deines nicht existiert.
+  en: «Change» im Sinn von Kleingeld hat keinen Plural. Nach einer Verneinung steht meist «any» statt "some".
+  tr: Kleingeld ist "kaputtes Geld". Statt ein Verb für "haben" zu nehmen, sagt das Türkische, dass dein Kleingeld nicht existiert.
   es: «Cambio» ist auch der Wechselkurs. Eine "moneda" ist eine Münze oder Währung, Geld heißt "dinero".
-  de: Das Deutsche trennt «Kleingeld» und "Wechselgeld". Englisch, Spanisch und Französisch haben ein Wort für beides.
+  de: Das Deutsche trennt «Kleingeld» und "Wechselgeld". Das Wort der englischen, spanischen und französischen Zeile kann beides heißen.
   fr: «Monnaie» sieht aus wie das englische "money", Geld, meint hier aber Kleingeld. Geld allgemein heißt "argent", Silber.
   it: «Spiccioli» ist ein Plural, wie "Münzen". Was du nach dem Bezahlen zurückbekommst, ist der "resto".
   pt: «Trocado», "gewechselt", sind Münzen und kleine Scheine. Das Wechselgeld, das dir zusteht, heißt "troco".
@@ -185,7 +185,7 @@ folder-on-table:
   en: Der «folder» ist nach seiner Falte benannt. Ein "carpet" ist ein Teppich, anders als die spanische "carpeta".
   tr: '"Auf" ist hier ein Nomen: Die Mappe ist an der Oberseite des Tisches. «Dosya» kommt vom französischen "dossier".'
   es: «Carpeta» sieht aus wie das englische "carpet", Teppich, ist aber eine Mappe. Ein Teppich ist eine "alfombra".
-  de: Wer Englisch spricht, hält «Mappe» leicht für "map", Landkarte. Und im Deutschen «liegt» sie, wo die anderen nur "ist" sagen.
+  de: Unsere «Mappe» sieht aus wie das englische "map", das aber "Landkarte" heißt. Im Deutschen «liegt» sie, wo Englisch und die romanischen Zeilen "ist" sagen.
   fr: «Dossier» ist jede gewöhnliche Akte, ohne Beiklang von Geheimdienst. Eine leere Pappmappe ist eine "chemise", ein Hemd.
   it: «Sul» verschmilzt "su" und "il". «Cartella» ist auch ein Schulranzen, "cartello" dagegen ein Schild.
   pt: «Pasta» sieht aus wie die Pasta im Deutschen und Englischen, ist hier aber eine Mappe oder Aktentasche. Nudeln heißen "massa" oder "macarrão".
@@ -195,12 +195,12 @@ cell-phone-ringing:
   labels: dein | Handy | klingeln
   keywords: Telefon, Smartphone, Anruf, Mobiltelefon, läuten, rangehen
   glosses: the = das
-  en: «Cell» meint die Funkzellen des Netzes, britisch sagt man "mobile". "Handy" heißt im Englischen "praktisch" und ist nie ein Telefon.
+  en: «Cell» meint die Funkzellen des Netzes, britisch sagt man "mobile". "Handy" heißt im Englischen "praktisch" und meint kein Telefon.
   tr: «Çalıyor» heißt auch "spielt" Musik und "stiehlt". Vollständig heißt das Handy "cep telefonu", Taschentelefon.
   es: In Spanien heißt das «celular» "móvil". Mit einer Tilde wird aus «sonando» "soñando", träumend.
-  de: «Handy» sieht englisch aus, ist in dieser Bedeutung aber nur deutsch. Das englische "handy" heißt "praktisch".
+  de: «Handy» sieht englisch aus, ist in dieser Bedeutung aber kein englisches Wort. Das englische "handy" heißt "praktisch".
   fr: «Portable» ist hier ein Nomen. Es kann auch ein Laptop sein, aber das Klingeln klärt die Sache.
-  it: Das Handy klingelt "dir", darum ersetzt «ti» das "dein". Absichtlich nur kurz anklingeln ist ein "squillo".
+  it: Das Handy klingelt "dir", darum ersetzt «ti» das "dein". Ein absichtlich kurzes Anklingeln heißt "squillo".
   pt: «Tocando» heißt auch "berührend" und Musik "spielend". In Portugal heißt das Handy "telemóvel".
   ja: «携帯», "Mitführen", ist kurz für "keitai denwa". Weggefallen ist ausgerechnet der Teil, der "Telefon" heißt.
 grew-up-farm:
@@ -208,10 +208,10 @@ grew-up-farm:
   labels: ich | aufwachsen | auf | ein | Bauernhof
   keywords: Bauernhof, Kindheit, Land, Farm, Dorf, groß geworden
   glosses: up = auf | have = habe
-  en: Pflanzen wachsen, Kinder wachsen «up», auf, genau wie bei uns. Die Farm gilt als Land, darum lebt man «on» ihr.
+  en: «Grew up» entspricht Wort für Wort "wuchs auf". Und wie bei uns lebt man «on», auf, einem Bauernhof.
   tr: «Çiftlik-» kommt von "çift", Paar, etwa von Pflugochsen. Nach k verhärtet sich die Endung "-de" zu «-te».
   es: Ein Verb deckt "wachsen" und "aufwachsen" ab. «Granja» geht auf das lateinische Wort für Korn zurück.
-  de: Im Deutschen wächst man wie im Englischen «auf» einem Hof auf, in den romanischen Sprachen "in" ihm. Das Perfekt steht mit «bin».
+  de: Im Deutschen wächst man wie im Englischen «auf» einem Hof auf, in den romanischen Zeilen "in" einem Hof. Das Perfekt steht mit «bin».
   fr: «Grandi» kommt von "grand", groß, und bildet die Vergangenheit mit "haben". «Ferme» ist auch das Adjektiv "fest", die Firma heißt "firme".
   it: «Fattoria» sieht aus wie das englische "factory", Fabrik, ist aber ein Bauernhof. Die Fabrik heißt "fabbrica". Eine Frau sagt "cresciuta".
   pt: In Brasilien ist «fazenda» ein großer Hof und auch die Staatskasse. In Portugal heißt der Hof "quinta".
@@ -221,10 +221,10 @@ intend-to-return:
   labels: ich | vorhaben | wiederkommen
   keywords: zurückkommen, Absicht, planen, beabsichtigen, zurückkehren, vorhaben
   glosses: back = zurück
-  en: «Intend» nennt eine echte Absicht. "Pretend", zu dem Portugiesischsprachige gern greifen, heißt dagegen "so tun, als ob".
+  en: «Intend» nennt eine echte Absicht. "Pretend" ähnelt dem portugiesischen "pretendo", heißt aber "so tun, als ob".
   tr: Ein Plan ist etwas, das man "denkt". Die Rückkehr wird mit «-me-» zum Nomen und mit «-yi» zum Objekt.
   es: Direkt vor einem Infinitiv heißt «pienso» "ich habe vor", wie "ich gedenke". Mit "en" dazwischen ist es nur ein Gedanke.
-  de: Das «-zu-» schlüpft mitten ins Verb "wiederkommen". Im Englischen bleibt "to" als eigenes Wort davor.
+  de: Das «-zu-» steht mitten im Verb "wiederkommen". Im Englischen bleibt "to" als eigenes Wort davor.
   fr: «Compte», "zähle", heißt vor einem Infinitiv "habe vor". Das französische "prétendre" bedeutet behaupten.
   it: «Tornare» heißt zurückkehren. Meide hier "pretendo", denn das heißt im Italienischen "ich verlange".
   pt: «Pretendo» sieht aus wie das englische "pretend", vortäuschen, heißt aber "ich habe vor". Vortäuschen ist "fingir".
@@ -234,11 +234,11 @@ cheated-on-test:
   labels: er | schummeln | bei | der | Test
   keywords: Prüfung, abschreiben, spicken, Spickzettel, Schule, mogeln
   glosses: "en:cheated = schummelte | pt:cheated = klebte | at = bei | es/Copió = er-kopierte : kopieren + er | de/beim = beim : bei + dem | it/all' = bei-dem : bei + dem | pt/na = in-dem : in + dem"
-  en: In den USA schummelt man «on» einem Test, in Großbritannien oft "in" ihm. Mit einer Person heißt "cheat on" fremdgehen.
+  en: In den USA schummelt man «on» einem Test, in Großbritannien oft "in" ihm. Folgt eine Person, heißt "cheat on" sie betrügen, also fremdgehen.
   tr: In der Schule schummeln heißt "eine Kopie ziehen", auch mit Spickzettel. Das Verb passt ebenso gut zu "sie".
   es: In der Schule heißt schon «copió» allein "hat abgeschrieben". Beim Spielen hieße es "hizo trampa", machte eine Falle.
   de: «Geschummelt» bleibt harmlos und passt zu Tests und Spielen. Das englische "cheat" reicht bis zu Betrug und Untreue.
-  fr: '«Triché» gilt für Prüfungen und Spiele. Vorsicht bei "passer un examen": Das heißt nur, sie abzulegen, nicht, sie zu bestehen.'
+  fr: '«Triché» gilt für Prüfungen und Spiele. Vorsicht bei "passer un examen": Das heißt "eine Prüfung ablegen", nicht "bestehen".'
   it: «Copiato» meint Abschreiben vom Nachbarn und vom Spickzettel. Beim Kartenspiel betrügen heißt "barare".
   pt: In Brasilien "klebt", wer schummelt, und der Spickzettel ist eine "cola". In Portugal sagt man "copiou".
   ja: «カンニング-» kommt vom englischen "cunning", gerissen, heißt aber Schummeln bei einer Prüfung. "Gerissen" ist "zurui".
@@ -259,10 +259,10 @@ waiting-for-bus:
   from: fac651
   labels: ich | warten | der | Bus
   keywords: Haltestelle, Bushaltestelle, warten, Verspätung, Nahverkehr
-  en: Man wartet nicht "auf", sondern «for» etwas, und «waiting» braucht dieses Wort. "Attend" heißt teilnehmen, anders als das französische "attendre".
+  en: Man wartet nicht "auf", sondern «for» etwas. "Attend" heißt teilnehmen, anders als das französische "attendre".
   tr: Das «-ü» am Ende von «otobüsü» meint einen bestimmten Bus. Ohne es wartest du auf irgendeinen.
   es: «Esperando» heißt "warten auf" und "hoffen auf". Das spanische "atender" bedeutet einen Kunden bedienen.
-  de: «Warte» braucht «auf», sonst wird der Bus gewartet. Türkisch, Japanisch und die romanischen Sprachen nehmen ihn als direktes Objekt.
+  de: Im Deutschen wartet man «auf» den Bus. Die türkische, die japanische und die romanischen Zeilen nehmen ihn als direktes Objekt.
   fr: «Attends» sieht aus wie das englische "attend", teilnehmen, heißt aber "warten auf". Teilnehmen ist "assister à".
   it: In «aspettando» steckt das "auf" schon drin. Reflexiv, wie in "mi aspetto", heißt das Verb "erwarten".
   pt: «Ônibus» bewahrt fast das ganze alte Wort "Omnibus". In Portugal sagt man "autocarro".
@@ -276,16 +276,16 @@ clothes-dry:
   tr: Das Türkische meldet, dass die Wäsche getrocknet ist. «Kuru-» ist das Adjektiv "trocken" und zugleich der Stamm dieses Verbs.
   es: «Ropa» sieht aus wie das englische "rope", Seil, heißt aber "Kleidung" und ist ein Singular. Ein Seil ist eine "cuerda".
   de: Was auf der Leine hängt, heißt im Deutschen «Wäsche», im Singular. Englisch, Französisch und Italienisch sagen hier "Kleider", im Plural.
-  fr: «Vêtements» ist das Alltagswort für Kleidung, mit unserer "Weste" verwandt. «Secs» bekommt passend dazu ein stummes Plural-s.
+  fr: «Vêtements» ist das Alltagswort für Kleidung, mit unserer "Weste" verwandt. «Secs» bekommt passend zu «vêtements» ein stummes Plural-s.
   it: Was nicht mehr nass ist, ist "asciutto". "Secco", verwandt mit dem spanischen "seco", gilt für Wein oder dürres Laub.
   pt: «Roupas» sieht aus wie das englische "ropes", Seile, heißt aber "Kleider". Seile sind "cordas". Auch der Singular "roupa" kann die ganze Wäsche meinen.
-  ja: '"Trocken" ist hier ein Verb: Die Kleider sind getrocknet und bleiben es. Für eine durstige Kehle gibt es ein gleich klingendes Verb.'
+  ja: '"Trocken" ist hier ein Verb: Die Kleider sind getrocknet und jetzt trocken. Für eine durstige Kehle gibt es ein gleich klingendes Verb.'
 spring-soon:
   from: 1e97b2
   labels: der | Frühling | kommen | bald
   keywords: Frühjahr, Jahreszeit, Wetter, demnächst, Lenz, in Kürze
   glosses: ja/来る = kommt
-  en: Jahreszeiten kommen ohne "the" aus. «Spring» ist auch eine Feder, ein Sprung und eine Quelle.
+  en: Jahreszeiten kommen oft ohne "the" aus. «Spring» ist auch eine Feder, ein Sprung und eine Quelle.
   tr: «Yakında» heißt "bald" und "in der Nähe". Der Herbst ist "sonbahar", der letzte «bahar» des Jahres.
   es: «Pronto» ist hier ein gelassenes "bald", nicht das drängende "aber pronto!", das wir kennen.
   de: «Bald» schreibt sich genau wie das englische "bald", das aber "kahl" heißt. Steht es vorn, rückt das Subjekt hinter das Verb.
@@ -302,7 +302,7 @@ butter-in-fridge:
   tr: Der Kühlschrank ist ein Eisschrank, von «buz-», Eis. Die Endung «-nda» heißt "in", und ein Verb ist nicht nötig.
   es: «Refri» ist mexikanisch für "refrigerador", in Spanien sagt man "nevera". Ein spanischer "burro" ist ein Esel.
   de: «Butter» ist ein wahrer Freund und schreibt sich wie im Englischen. «Im» verschmilzt "in" und "dem", wie das italienische "nel".
-  fr: «Frigo» sagt zu Hause jeder. "Réfrigérateur" gehört in den Katalog.
+  fr: «Frigo» sagt zu Hause jeder. "Réfrigérateur" ist förmlicher.
   it: «Burro» sieht aus wie das spanische "burro", Esel, ist aber Butter. Ein italienischer Esel ist ein "asino".
   pt: «Geladeira» kommt von "gelar", kühlen. In Portugal sagt man "frigorífico", was in Brasilien ein Schlachtbetrieb ist.
   ja: «ある» sagt, wo Dinge sind, für Menschen und Tiere steht "iru". Mit doppeltem t wird aus «バター» der Schlagmann beim Baseball.
@@ -311,10 +311,10 @@ brought-snack:
   labels: ich | mitbringen | ein | Snack
   keywords: Imbiss, Happen, Proviant, Knabberzeug, Jause, Zwischenmahlzeit
   glosses: en:brought = brachte | pt:brought = brachte | have = habe
-  en: «Brought», von "bring", trennt nur ein Buchstabe von "bought", kaufte. Einen «snack» isst man zwischendurch, anders als den "lunch".
+  en: «Brought» (brachte) unterscheidet sich nur in einem Buchstaben von "bought" (kaufte). Einen «snack» isst man zwischendurch, anders als den "lunch".
   tr: '«-lık» nennt, wozu etwas dient: «Atıştırmalık» ist etwas zum Knabbern. Das bloße Nomen lässt die Menge offen.'
   es: In Mexiko ist ein «bocadillo» ein Häppchen, in Spanien ein belegtes Baguette. «Traje» ist auch das Nomen "Anzug".
-  de: «Mit-» ergänzt, was andere Sprachen hier ungesagt lassen. Das «-ge-» des Partizips schlüpft dahinter, mitten ins Wort.
+  de: «Mit-» sagt ausdrücklich, dass du den Snack dabeihast. Das «-ge-» des Partizips steht dahinter, mitten im Wort.
   fr: Ein «en-cas» ist Essen "für den Fall", dass du Hunger bekommst. "Un snack" ist in Frankreich oft eine Imbissbude.
   it: Der Artikel "un" wird vor s plus Konsonant zu «uno». Der Nachmittagsimbiss der Kinder heißt "merenda".
   pt: «Lanche» kommt vom englischen "lunch", Mittagessen, ist aber ein Snack. Das Mittagessen heißt "almoço".
@@ -327,10 +327,10 @@ want-autograph:
   en: Ein Star gibt ein «autograph», unter einen Vertrag kommt eine "signature". Und "ich will" heißt «I want», nicht "I will".
   tr: «İmza-» ist jede Unterschrift, berühmt oder nicht. «Onun» kann "sein" oder "ihr" heißen.
   es: «Su» kann auch "ihr" oder das höfliche "Ihr" sein. Die Unterschrift auf einem Formular ist eine "firma".
-  de: «Will» sieht aus wie das englische "will", das aber "werde" heißt. Das Autogramm ist «von» ihm, wo die meisten anderen "sein" sagen.
+  de: «Will» sieht aus wie das englische "will", das aber meist "werde" heißt. Das Autogramm ist «von» ihm, wo Englisch, Spanisch, Französisch und Italienisch hier "sein" sagen.
   fr: «Son» richtet sich nach dem Autogramm, nicht nach dem Besitzer. Es kann darum ebenso gut "ihr" heißen.
   it: «Autografo» ist für Fans. Eine gewöhnliche Unterschrift heißt "firma", und das ist kein Unternehmen.
-  pt: In Brasilien versteht man "seu" als "dein". "Sein" heißt darum «dele», von ihm, und folgt dem Nomen.
+  pt: In Brasilien versteht man "seu" meist als "dein". Für "sein" steht darum «dele» (von ihm) hinter dem Nomen.
   ja: «サイン» kommt vom englischen "sign", Zeichen oder Schild, ist hier aber ein Autogramm. Ein Ladenschild heißt "kanban".
 friend-likable:
   from: 6bd3cb
@@ -338,13 +338,13 @@ friend-likable:
   keywords: nett, freundlich, angenehm, liebenswert, Freund, Kompliment
   glosses: your = deine | the = die | friend-your = Freundin-deine
   en: Sympathisch heißt «likable». Wer "sympathetic" ist, fühlt dagegen mit dir, wenn es dir schlecht geht.
-  tr: «Sempatik» heißt genau "sympathisch". Verwechselt wird es mit dem englischen "sympathetic", mitfühlend. Dafür sagt man "anlayışlı".
-  es: «Simpática» heißt nett und umgänglich. Verwechselt wird es mit dem englischen "sympathetic", mitfühlend. Das wäre "comprensiva".
+  tr: «Sempatik» heißt "sympathisch", nicht "mitfühlend" wie das englische "sympathetic". Für "mitfühlend" sagt man "anlayışlı".
+  es: «Simpática» heißt nett und umgänglich, nicht "mitfühlend" wie das englische "sympathetic". Für "mitfühlend" sagt man "comprensiva".
   de: «Sympathisch» ist nicht das englische "sympathetic", denn das heißt "mitfühlend". Türkisch und die romanischen Sprachen meinen dasselbe wie wir.
   fr: «Sympa» ist kurz für "sympathique", nett. Es geht um eine Frau, aber "ta" wird vor einem Vokal zu «ton».
   it: «Simpatica» heißt wie bei uns, dass man sie gern um sich hat, nicht "mitfühlend" wie das englische "sympathetic". Das Gegenteil ist "antipatica".
   pt: «Simpática» heißt herzlich und nett, nicht "mitfühlend" wie das englische "sympathetic". Bei einer Frau endet es auf a, «muito» bleibt gleich.
-  ja: Sympathisch ist, wessen «感じ», Eindruck, gut ist. «ね» lädt zum Zustimmen ein.
+  ja: Für "sympathisch" sagt man, dass der Eindruck, «感じ», gut ist. «ね» lädt zum Zustimmen ein.
 long-day:
   from: 371b11
   labels: was für | ein | lang | Tag
@@ -374,14 +374,14 @@ skirt-short:
   from: f17940
   labels: dieser | Rock | sein | zu | kurz
   keywords: Kleidung, Größe, passen, Länge, Minirock, anprobieren
-  en: Vor einem Adjektiv heißt «too» "zu", am Satzende "auch". Der Rock heißt «skirt», denn "rock" ist ein Fels.
+  en: Vor einem Adjektiv heißt «too» "zu", am Satzende "auch". Der Rock heißt «skirt», das englische "rock" ist ein Fels.
   tr: «Çok» steht für "sehr" und für "zu". «Etek» ist auch der Fuß eines Berges.
   es: «Corta» richtet sich nach dem Rock, «demasiado» bleibt, wie es ist. In Argentinien heißt der Rock "pollera".
   de: «Rock» sieht aus wie das englische "rock", das aber "Fels" heißt. Das Kleidungsstück ist dort ein "skirt".
   fr: «Courte» ist die weibliche Form von "court" und mit "kurz" verwandt. Eine "robe" ist einfach ein Kleid, noch ein falscher Freund.
   it: «Gonna» ist der Rock, und «corta» richtet sich nach ihm. Halte das Doppel-n lang.
   pt: «Demais» folgt dem Adjektiv. «Saia» ist auch der Befehl "raus!".
-  ja: '"Zu" ist hier das Verb «-すぎる», überschreiten. Es hängt am Stamm von "kurz".'
+  ja: Für "zu" steht hier das Verb «-すぎる», überschreiten. Es hängt am Stamm von "kurz".
 attended-class:
   from: 5ee631
   labels: ich | teilnehmen | an | der | Unterricht
@@ -390,8 +390,8 @@ attended-class:
   en: «Attended» braucht hier keine Präposition. "Attend to" heißt sich um etwas kümmern, "assist" heißt helfen.
   tr: Man schließt sich "dem" Unterricht an, mit der Dativendung «-e». Dasselbe Verb heißt auch jemandem zustimmen.
   es: «Asistí» sieht aus wie das deutsche "assistieren" und das englische "assist", heißt hier aber "ich nahm teil". Helfen ist meist "ayudar".
-  de: In «teilgenommen» steht der Teil vorn, das englische "take part" dreht es um. Und «Unterricht» ist keine "Klasse", anders als im Englischen und Spanischen.
-  fr: «Assisté» sieht aus wie das deutsche "assistiert" und das englische "assisted". Mit "à", hier in «au», heißt es aber "teilgenommen", nur ohne "à" "geholfen".
+  de: In «teilgenommen» steht der Teil vorn, das englische "take part" dreht es um. Für «Unterricht» sagen Englisch und Spanisch hier wörtlich "Klasse".
+  fr: «Assisté» sieht aus wie das deutsche "assistiert" und das englische "assisted". Mit "à", hier in «au», heißt es aber "teilgenommen". Ohne "à" heißt es "geholfen".
   it: «Assistito» sieht aus wie das deutsche "assistiert" und das englische "assisted", heißt mit "a" aber dabei sein. "Attendere" bedeutet warten.
   pt: «Assisti» sieht aus wie das deutsche "assistieren" und das englische "assist", heißt hier aber "nahm teil", beim Fernsehen "sah". «À» vereint Präposition und Artikel.
   ja: «出席» schreibt sich "hinausgehen" plus "Sitz". Das Lehnwort "kurasu" meint wie "Klasse" meist die Gruppe.
@@ -400,7 +400,7 @@ cries-because-sensitive:
   labels: sie (weint) | weinen | weil | sie (ist) | sein | sensibel
   keywords: empfindlich, empfindsam, Tränen, Gefühle, emotional, feinfühlig
   glosses: her = ihr
-  en: Der Teilsatz nach «because» braucht ein eigenes Subjekt. Sensibel heißt «sensitive», das englische "sensible" bedeutet "vernünftig".
+  en: Der Teilsatz nach «because» hat hier ein eigenes Subjekt. Sensibel heißt «sensitive», das englische "sensible" bedeutet "vernünftig".
   tr: 'Der Grund kommt zuerst und endet mit «için», für. «Olduğu» macht ihn zum Nomen: Sie weint "für ihr Sensibelsein".'
   es: «Sensible» heißt "sensibel", nicht "vernünftig" wie das englische "sensible". «Porque», weil, ist ein Wort, anders als die Frage "por qué".
   de: «Sensibel» ist nicht das englische "sensible", denn das heißt "vernünftig". «Weil» schickt «ist» ans Ende, anders als in den romanischen Sprachen.
@@ -416,7 +416,7 @@ if-boss-comes:
   en: Nach «if» steht das Präsens «comes» für die Zukunft. Der Chef heißt «boss», denn ein englischer "chef" ist ein Koch.
   tr: «Patron» sieht aus wie der Patron im Deutschen und Englischen, ein Schutzherr oder Gönner, ist aber der Chef. Die Endung «-se» heißt "falls", ihr Teilsatz steht vorn.
   es: «Si» ohne Akzent heißt "falls", "sí" heißt "ja". In diesem Teilsatz darf das Subjekt «el jefe» dem Verb folgen.
-  de: Wer Englisch spricht, hält den «Chef» leicht für einen Koch, denn das heißt "chef" dort. «Wenn» deckt Zeit und Bedingung ab, was andere trennen.
+  de: Unser «Chef» sieht aus wie das englische "chef", das aber "Koch" heißt. «Wenn» deckt Zeit und Bedingung ab, was das Englische in "when" und "if" trennt.
   fr: «Chef» ist wie bei uns jeder Vorgesetzte, während das englische "chef" nur den Koch meint. Nach diesem «si» bleibt das Verb im Präsens.
   it: «Se» heißt "falls", das italienische "si" dagegen "sich". Bei Verben des Ankommens steht das Subjekt «il capo» meist hinten.
   pt: Nach «se», falls, steht für Künftiges der Konjunktiv Futur. «Chegar» ist diese Form, auch wenn sie wie der Infinitiv aussieht.
@@ -428,9 +428,9 @@ think-he-is-injured:
   glosses: 'it:is = sei | tr/olduğunu = Sein-dessen-OBJ : sein + dass + dessen + OBJ'
   en: «That» verbindet die Teilsätze und fällt gesprochen oft weg. «Injured» meint den Körper, das französische "injurié" heißt "beleidigt".
   tr: 'Der Gedanke kommt zuerst, und «-duğ-» macht ihn zum Nomen: "sein Verletztsein". In Eile sagt man "sanırım yaralı".'
-  es: «Que», dass, bleibt auch bei schnellem Sprechen. Auf «creo que» folgt das normale «está», auf "no creo que" der Subjuntivo.
-  de: «Dass» schickt «ist» ans Ende, ohne "dass" kehrt es an die zweite Stelle zurück. Im Englischen ändert sich an der Stellung nichts.
+  es: «Que» (dass) fällt hier nicht weg. Auf «creo que» folgt das normale «está», auf "no creo que" der Subjuntivo.
+  de: «Dass» schickt «ist» ans Ende, ohne "dass" steht das Verb an zweiter Stelle. Im Englischen ändert sich an der Stellung nichts.
   fr: «Blessé» sieht aus wie das englische "blessed", gesegnet, heißt aber "verletzt", wie in "Blessur". "Que" darf nicht fehlen und schrumpft vor «il» zu «qu'».
-  it: Nach «credo che», ich glaube, dass, steht der Konjunktiv. Darum wird "è" zu «sia».
+  it: Nach «credo che» (ich glaube, dass) steht in der Regel der Konjunktiv. Darum wird "è" zu «sia».
   pt: «Acho que» ist das alltägliche "ich glaube, dass", und «que» darf nicht fehlen. Bei einer schweren Wunde sagst du "ferido".
   ja: Der Gedanke kommt zuerst, und «と» schließt ihn wie ein gesprochenes Anführungszeichen. «思います», ich denke, beendet den Satz.

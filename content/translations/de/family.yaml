@@ -7,7 +7,7 @@ have-children:
   tr: Das Türkische hat kein Alltagsverb für "haben" und fragt, ob "Ihr Kind" existiert. Der Singular deckt jede Anzahl ab.
   es: «Hijos», "Söhne", schließt Töchter ein, in jedem Alter. "Niños" sind kleine Kinder, egal von wem.
   de: «Kinder» meint im Deutschen den Nachwuchs und auch kleine Menschen. Spanisch, Italienisch und Portugiesisch haben dafür zwei Wörter.
-  fr: Das Nomen kann nicht allein stehen und bekommt «des». «Enfants» gilt wie "Kinder" für jedes Alter.
+  fr: Wo bei uns kein Artikel steht, bekommt das Nomen hier «des». «Enfants» gilt wie "Kinder" für jedes Alter.
   it: «Figli» sind Söhne und Töchter, auch erwachsene. Das höfliche «ha» ist dieselbe Form wie "er hat" oder "sie hat".
   pt: Der männliche Plural «filhos» schließt Töchter ein. "Crianças" sind Kinder allgemein, nicht der eigene Nachwuchs.
   ja: Du fragst, ob es Kinder gibt. «お子さん» sagt man nur von den Kindern anderer, darum ersetzt es das "Ihre".
@@ -16,12 +16,12 @@ my-wife:
   labels: das | sein | meine | Ehefrau
   keywords: Ehefrau, vorstellen, Partnerin, verheiratet, Gattin, Ehepartner
   glosses: my = meine | the = die | spouse-my = Partnerin-meine
-  en: Eine Vorstellung beginnt mit «this», nicht mit "she", auch wenn die Person direkt danebensteht. «Wife» ist nur die Ehefrau.
+  en: Eine Vorstellung beginnt üblicherweise mit «this», nicht mit "she", auch wenn die Person direkt danebensteht. «Wife» ist nur die Ehefrau.
   tr: «Eşim» gilt für die Ehefrau wie für den Ehemann. "Karım" heißt nur "meine Frau" und ist weniger förmlich.
   es: In Spanien sagt man oft "mi mujer", genau wie "meine Frau". Der Plural von «esposa» heißt auch "Handschellen".
   de: Erst «meine» macht die «Frau» zur Ehefrau, wie im Französischen. Englisch und Italienisch haben dafür ein eigenes Wort.
   fr: «Voici», aus "sieh hier", steht für "das ist". «Femme» heißt wie bei uns "Frau" und "Ehefrau".
-  it: «Mia» braucht sonst "la" davor, verliert den Artikel aber bei einem einzelnen nahen Verwandten.
+  it: Vor «mia» steht sonst meist "la", bei einem Verwandtschaftswort im Singular wie hier aber nicht.
   pt: «Esta», «a» und «minha» sind alle passend weiblich. Ebenso üblich ist "minha mulher", meine Frau.
   ja: «妻» ist das Wort für die eigene Ehefrau, ein "meine" ist darum unnötig. Die eines anderen heißt "okusan".
 two-sisters:
@@ -36,7 +36,7 @@ two-sisters:
   fr: Das o und das e von «sœurs» schreibt man als ein Zeichen. Das Plural-s ist stumm, die Mehrzahl hört man nur an «deux».
   it: Der Singular "sorella" bildet den Plural, indem er seinen letzten Vokal zu «-e» ändert.
   pt: Die Zahl Zwei hat ein Geschlecht. Bei Schwestern heißt sie «duas», bei Brüdern "dois".
-  ja: 'Das Japanische sagt meist, welche Art: «姉» ist eine ältere Schwester, eine jüngere heißt "imōto". «二人» zählt nur Menschen.'
+  ja: 'Das Japanische unterscheidet meist nach dem Alter: «姉» ist eine ältere Schwester, eine jüngere heißt "imōto". «二人» zählt nur Menschen.'
 not-married:
   from: 57ef37
   labels: ich | sein | nicht | verheiratet
@@ -45,7 +45,7 @@ not-married:
   en: «Not» folgt direkt auf "am". Das Verb "be" braucht zum Verneinen kein "do".
   tr: «Evli» heißt wörtlich "mit Haus". Adjektive verneint man mit «değil-», das die Endung für "ich" trägt.
   es: «Casada» geht auf "casa", Haus, zurück. Ein Mann sagt "casado", und statt «estoy» hört man auch "soy".
-  de: «Verheiratet» verrät nicht, wer spricht. In allen vier romanischen Sprachen steht hier die weibliche Form.
+  de: «Verheiratet» verrät nicht, ob eine Frau oder ein Mann spricht. In allen vier romanischen Sprachen steht hier die weibliche Form.
   fr: Ein Mann schreibt "marié", was gleich klingt. Als Nomen ist "la mariée" die Braut.
   it: «Sposata» kommt von "sposare", heiraten, und zeigt, dass eine Frau spricht. Ein Mann sagt "sposato".
   pt: Für den Familienstand steht meist «sou». "Estou casada" gilt für eine Dauer, etwa "seit zehn Jahren". Ein Mann sagt "casado".
@@ -59,7 +59,7 @@ live-with-parents:
   tr: Man sagt "meine Familie" und meint die Eltern. «-m-» (mein) und «-le» (mit) sind beide Endungen am Nomen.
   es: Der Plural von "Vater" meint beide Eltern. In Lateinamerika ist "mis papás" ebenso üblich.
   de: «Bei» sagt, dass es ihre Wohnung ist, wie das französische "chez". Alle anderen Zeilen sagen einfach "mit".
-  fr: '«Chez» entspricht unserem "bei" und meint immer: bei jemandem zu Hause.'
+  fr: '«Chez» entspricht unserem "bei" und meint hier: bei jemandem zu Hause.'
   it: Gesprochen fällt «genitori» oft weg, denn «i miei», "die Meinen", sind schon die Eltern.
   pt: «Pais» ist der Plural von "pai", Vater. Mit Akzent ist "país" ein Land.
   ja: «と», mit, folgt seinem Nomen. «両親» schreibt sich "beide" plus "Elternteil".
@@ -68,11 +68,11 @@ daughter-five:
   labels: meine | Tochter | sein | fünf | Jahre
   keywords: Alter, alt, Kind, Mädchen, Jahre, fünfjährig
   glosses: my = meine
-  en: Die Zahl allein nennt das Alter. Wenn du "years" ergänzt, muss auch "old" dazu.
+  en: Die Zahl allein nennt das Alter. Ausführlich heißt es "five years old", nicht bloß "five years".
   tr: Sie ist "im Alter fünf". «Yaş-» zählt Lebensjahre, Kalenderjahre heißen "yıl".
   es: Das Alter hat man. Vergiss die Tilde auf «años» nicht, ohne sie wird das Wort unanständig.
   de: Im Deutschen «ist» man sein Alter, und die Zahl genügt, wie im Englischen. In den romanischen Sprachen "hat" man Jahre.
-  fr: Sie "hat" fünf Jahre, und «ans» darf nicht fehlen. «Fille» heißt "Mädchen", bis ein Possessivpronomen die Tochter daraus macht.
+  fr: Sie "hat" fünf Jahre, und «ans» darf nicht fehlen. «Fille» heißt "Mädchen" und, wie hier nach «ma», "Tochter".
   it: Im Italienischen hat man seine Jahre, mit «ha». Halte das Doppel-n in «anni» lang, mit einem n wird das Wort unanständig.
   pt: 'Jahre "hat" man, mit «tem», und am Geburtstag "macht" man sie: "fazer anos".'
   ja: «-歳» ist ein Zählwort nur fürs Alter. Das bloße «娘» ist die eigene Tochter, die von anderen bekommt "-san".
@@ -80,11 +80,11 @@ look-like-father:
   from: 474124
   labels: du | ähneln | zu | dein | Vater
   keywords: Papa, ähneln, Ähnlichkeit, gleichen, aussehen wie, Ebenbild
-  glosses: look = aussehen | like = wie | yourself = dich | pt/parece = scheinst
+  glosses: 'look = aussehen | like = wie | yourself = dich | pt/parece = scheinst | de/deinem = deinem : dein + Dativ'
   en: «Look like» meint nur das Aussehen. "You take after your father" schließt den Charakter ein.
   tr: Wie bei "ähneln" steht der Dativ. In «babana» bedeuten die letzten zwei Buchstaben "dein" und den Fall.
   es: «Pareces» allein heißt "du scheinst". Das reflexive «te» und «a» machen daraus "du ähnelst".
-  de: «Siehst» und «ähnlich» umklammern den Vater. Der Dativ «deinem» genügt, wo die romanischen Sprachen eine Präposition brauchen.
+  de: «Siehst» und «ähnlich» umklammern den Vater. Der Dativ «deinem» genügt, wo die romanischen Zeilen eine Präposition haben.
   fr: Wo bei uns der Dativ steht, folgt auf «ressembles» ein «à». Beachte das Doppel-s.
   it: «Assomigli» gilt für Aussehen und Charakter. Zum Ebenbild sagst du "sei tutto tuo padre", du bist ganz der Vater.
   pt: Im Portugiesischen ähnelt man "mit" jemandem. In Brasilien sagt man auch "você é a cara do seu pai", du bist sein Gesicht.
@@ -95,11 +95,11 @@ brother-taller:
   keywords: Größe, Körpergröße, Vergleich, Geschwister, kleiner, groß
   glosses: big-brother-my = Bruder-mein | ja/私 = ich | fr/moi = ich
   en: Die Körpergröße heißt "tall", nicht "big", und wird mit «-er» gesteigert. «Than me» ist Alltagssprache, "than I" förmlich.
-  tr: Er ist "von mir aus groß", und «-den» leistet den Vergleich allein. «Abim» ist ein älterer Bruder, "kardeşim" ein jüngerer.
-  es: «Más» übernimmt die Rolle unseres "-er". Nach «que» steht wie bei uns die Subjektform «yo», niemals "mí".
+  tr: Er ist "von mir aus groß", und «-den» drückt den Vergleich allein aus. «Abim» ist ein älterer Bruder, "kardeşim" ein jüngerer.
+  es: «Más» übernimmt die Rolle unseres "-er". Nach «que» steht wie bei uns die Subjektform «yo», nicht "mí".
   de: «Größer» gilt im Deutschen für jede Art von Größe. Englisch, Spanisch und Italienisch haben für die Körpergröße ein anderes Wort.
   fr: Nach dem Verb meint «grand» die Körpergröße. Vor dem Nomen, in "mon grand frère", heißt es wie bei uns "älter".
-  it: Vor einem Pronomen heißt "als" «di». "Più grande" würde meist bedeuten, dass er älter ist.
+  it: Für "als" steht hier vor dem Pronomen «di». "Più grande" würde meist bedeuten, dass er älter ist.
   pt: «Alto» heißt "groß", "hoch" und auch "laut". "Als" kann «que» sein oder das vollere "do que".
   ja: Das Adjektiv ändert sich nicht, «より» vergleicht allein. «兄» ist ein älterer Bruder, ein jüngerer heißt "otōto".
 only-child:
@@ -109,7 +109,7 @@ only-child:
   en: Als Adjektiv folgt «only» sonst auf "the" oder "my", in dieser festen Wendung aber auf «an». Sie gilt auch für Erwachsene.
   tr: Die Endung «-um» heißt hier "ich bin", sonst aber auch "mein". Dieselben zwei Wörter können "mein einziges Kind" bedeuten.
   es: Eine Frau ist "einzige Tochter", ohne Artikel. Ein Mann sagt "hijo único".
-  de: «Einzelkind» verrät kein Geschlecht und steht wie ein Beruf ohne Artikel. Die romanischen Sprachen wählen zwischen Tochter und Sohn.
+  de: «Einzelkind» verrät kein Geschlecht und steht wie ein Beruf ohne Artikel. Die romanischen Zeilen wählen zwischen Tochter und Sohn.
   fr: «Unique» ist hier keine Prahlerei, es heißt einfach "einzig". Ein Mann sagt "fils unique".
   it: Eine «figlia unica» hat keine Geschwister, "l'unica figlia" kann Brüder haben. Ein Mann sagt "figlio unico".
   pt: Beide Wörter zeigen, dass eine Frau spricht, und das Adjektiv steht hinten. Ein Mann sagt "filho único".
@@ -133,11 +133,11 @@ husband-cooks:
   en: 'Beim Verb wird das Adjektiv "good" zu «well». Gern nimmt man auch ein Nomen: "he''s a good cook".'
   tr: Kochen heißt "Essen machen". Die Endung «-ar» zeigt eine Gewohnheit oder Fertigkeit, nicht, was er gerade tut.
   es: «Cocina» heißt "kocht" und "Küche". In Spanien ist "marido" üblicher als «esposo».
-  de: «Mann» genügt im Deutschen auch für den Ehemann, alle anderen Zeilen haben ein eigenes Wort. «Gut» dient unverändert als Adverb.
+  de: «Mann» heißt im Deutschen auch Ehemann. Die anderen Zeilen haben ein eigenes Wort für den Ehemann. «Gut» dient unverändert als Adverb.
   fr: «Cuisine» ist hier ein Verb, heißt aber auch Küche. "Cuire" ist das, was das Essen im Topf tut.
   it: Gekocht wird «bene», mit dem Adverb. Das Gericht, das dabei herauskommt, ist dagegen "buono".
   pt: Das Verb «cozinha» schreibt sich wie das Wort für "Küche". Sein nh klingt wie das gn in "Champagner".
-  ja: Was den Ehemann betrifft, ist das Kochen geschickt. «は» setzt das Thema, «が» nennt, worin er gut ist.
+  ja: 'Wörtlich: "Was den Ehemann betrifft, ist das Kochen geschickt." «は» setzt das Thema, «が» nennt, worin er gut ist.'
 marry-in-june:
   from: c6f9e8
   labels: wir | heiraten | in | Juni
@@ -157,7 +157,7 @@ grandma-taught:
   keywords: Großmutter, Omi, gelernt, Rezept, Tradition, beibringen
   glosses: my = meine | me = mir | fr:taught = gelehrt | it:taught = gelehrt | by = von
   en: «Taught» nimmt zwei Objekte hintereinander, erst die Person, dann den Stoff. Ein "to" steht nicht dazwischen.
-  tr: «Anneanne-» heißt "Mutter-Mutter", die Mutter des Vaters ist "babaanne". Direkt vor dem Verb trägt sie die Betonung.
+  tr: «Anneanne-» heißt "Mutter-Mutter", die Mutter des Vaters ist "babaanne". Das Wort steht direkt vor dem Verb und ist damit betont.
   es: «Enseñó» heißt "lehrte" und "zeigte". Verschiebst du die Betonung, ist "enseño" "ich lehre".
   de: Das Objekt «das» eröffnet den Satz, und das Subjekt kommt spät, ähnlich wie im Türkischen. Im Englischen steht die Oma vorn.
   fr: «Appris» heißt "gelernt" und "beigebracht", und «m'» zeigt, wem. «Mamie» ist die Oma, nicht die Mami.
@@ -170,8 +170,8 @@ father-retired:
   keywords: Papa, Rentner, Ruhestand, pensioniert, Pension, Pensionist
   en: «Is retired» beschreibt sein Leben jetzt. Ohne «is» berichtet der Satz von dem Tag, an dem er aufhörte.
   tr: «Emekli» kommt von «emek-», Arbeit oder Mühe. Es meint jemanden, der seine Arbeit geleistet hat.
-  es: «Jubilado» ist mit "Jubiläum" verwandt. Vielleicht jubelt er auch, das Wort heißt aber nur "im Ruhestand".
-  de: «In Rente» benennt den Ruhestand nach dem Geld, das man bekommt, wie im Italienischen. Das englische "rent" ist dagegen die Miete.
+  es: «Jubilado» ist mit "Jubiläum" verwandt. Es heißt aber schlicht "im Ruhestand".
+  de: «In Rente» benennt den Ruhestand nach dem Geld, das man bekommt, wie im Italienischen. Die englische Zeile sagt dagegen "zurückgezogen".
   fr: «Retraite» ist der Ruhestand, die Rente dazu und auch ein Rückzug.
   it: 'Man ist "in Pension" wie an einem Ort und geht auch dorthin: "andare in pensione". Das gilt für alle, nicht nur für Beamte.'
   pt: «É» behandelt «aposentado» wie einen Beruf. In Portugal ist ein Rentner "reformado".
@@ -184,21 +184,21 @@ how-met:
   en: «You» hat keine eigene Form für "ihr", darum zeigt «two», dass du das Paar meinst. Das "euch" wird mitgedacht.
   tr: «Tanı-» heißt "kennen", und «-ş-» ergänzt "einander". Die Endung «-nız» ist hier ein echter Plural, keine Höflichkeit.
   es: In dieser Vergangenheitsform heißt "kennen" kennenlernen. In Spanien fragt man Freunde "¿cómo os conocisteis?".
-  de: Das Deutsche "lernt kennen", wo den romanischen Sprachen "kennen" in der Vergangenheit genügt. Und «ihr» zeigt schon, dass mehrere gemeint sind.
+  de: Das Deutsche "lernt kennen", wo den romanischen Zeilen "sich kennen" in einer Vergangenheitsform genügt. Und «ihr» zeigt schon, dass mehrere gemeint sind.
   fr: Im lockeren Gespräch kann das Fragewort am Ende stehen. Das erste «vous» ist das Paar, das zweite heißt "einander".
   it: «Vi» macht es gegenseitig, und solche Verben bilden das Perfekt mit "sein". Bei zwei Frauen heißt es "conosciute".
-  pt: '"Você" bekommt in «vocês» einfach ein Plural-s. «Conheceram» ist das Kennenlernen, sich treffen heißt "encontrar".'
+  pt: '"Você" bekommt in «vocês» einfach ein Plural-s. «Conheceram» ist das Kennenlernen, sich treffen heißt "se encontrar".'
   ja: «二人», zwei Personen, steht für "ihr". «知り合った» verbindet "kennen" mit einem Verb, das "einander" ergänzt.
 baby-sleeping:
   from: 55b3b3
   labels: das | Baby | schlafen
   keywords: Säugling, Mittagsschlaf, leise, Kind, eingeschlafen, Ruhe
-  en: Für das, was gerade geschieht, braucht das Englische «is» und «-ing». "The baby sleeps" beschriebe eine Gewohnheit.
+  en: Für das, was gerade geschieht, nimmt das Englische hier «is» und «-ing». "The baby sleeps" beschriebe eine Gewohnheit.
   tr: Ein bloßes Subjekt versteht man als "das" Baby. «Bebek» heißt auch die Puppe.
   es: Das o von "dormir" wird in «durmiendo» zu u. Ein Mädchen ist "la bebé".
   de: «Das Baby» ist sächlich, ob Junge oder Mädchen. Die romanischen Sprachen haben kein sächliches Nomen und nehmen hier die männliche Form.
   fr: «Bébé» ist auch bei einem Mädchen männlich. «Dort» heißt "schläft" und hat mit unserem "dort" nichts zu tun.
-  it: Für eine laufende Handlung steht «sta», nicht "è". Ein «bambino» bleibt man, bis man etwa zehn ist.
+  it: Die Verlaufsform bildet man mit «sta», nicht mit "è". Ein «bambino» bleibt man, bis man etwa zehn ist.
   pt: Gesprochen schrumpft «está» zu "tá". In Brasilien heißt ein Baby auch "neném".
   ja: «赤ちゃん» ist "rot" plus das zärtliche «-ちゃん», nach der Hautfarbe eines Neugeborenen.
 family-big:
@@ -206,7 +206,7 @@ family-big:
   labels: unsere | Familie | sein | groß
   keywords: Großfamilie, Verwandte, viele, Geschwister, kinderreich
   glosses: our = unsere | the = die
-  en: «Big» zählt die Mitglieder, nicht ihre Größe. In Großbritannien kann «family» auch mit einem Verb im Plural stehen.
+  en: «Big» meint hier die Zahl der Mitglieder. In Großbritannien kann «family» auch mit einem Verb im Plural stehen.
   tr: Eine Familie mit vielen Mitgliedern ist «kalabalık», voller Menschen, wie eine belebte Straße.
   es: «Grande» meint hier die Größe. Vor dem Nomen wird es zu "gran" gekürzt und heißt eher "großartig".
   de: «Unsere» richtet sich nach «Familie», «groß» hinter dem Verb aber nicht. Französisch und Italienisch gleichen hier auch das Adjektiv an.
@@ -220,9 +220,9 @@ who-is-oldest:
   keywords: Erstgeborener, Alter, Geschwister, älter, alt, Jüngste
   glosses: en/oldest = Älteste
   en: Die Endung «-est» bildet wie bei uns den Superlativ. In der Familie hörst du auch "eldest".
-  tr: Der Älteste ist der Größte. «En» setzt jedes Adjektiv in den Superlativ, und das «-ü» am Ende ergänzt "von ihnen".
+  tr: Für "der Älteste" sagt man "der Größte". «En» setzt das Adjektiv in den Superlativ, und das «-ü» am Ende ergänzt "von ihnen".
   es: «Mayor» heißt "älter", und «el» macht daraus "der Älteste". Unter Schwestern fragst du nach "la mayor".
-  de: «Älteste» kommt geradewegs von "alt". Türkisch und Italienisch fragen nach dem "Größten", das Japanische nach dem "Obersten".
+  de: «Älteste» kommt direkt von "alt". Türkisch und Italienisch fragen nach dem "Größten", das Japanische nach dem "Obersten".
   fr: Für den Erstgeborenen gibt es ein eigenes Nomen, «aîné». Auch der Jüngste hat eins, "benjamin".
   it: Unter Geschwistern meint «grande» das Alter. «Più» heißt "mehr", und der Artikel davor macht den Superlativ daraus.
   pt: «Mais velho» passt auch für ein kleines Kind. Das Nesthäkchen hat in Brasilien einen eigenen Namen, "caçula".
@@ -233,8 +233,8 @@ grandfather-died:
   keywords: gestorben, Tod, Opa, Beerdigung, Trauer, Beileid
   en: '«Passed away» ist die schonende Art, "starb" zu sagen. Vorsicht: "Passed out" heißt "wurde ohnmächtig".'
   tr: «Vefat», aus dem Arabischen, ist respektvoller als "öldü", starb. Man antwortet mit "başınız sağ olsun".
-  es: «Falleció» sagt man nur von Menschen. Es ist respektvoller als "murió", das auch zu einer Pflanze passt.
-  de: Dem Deutschen genügt eine andere Vorsilbe, um «verstorben» feierlich zu machen. Die anderen Sprachen weichen auf ein anderes Wort aus.
+  es: «Falleció» sagt man vor allem von Menschen. Es ist respektvoller als "murió", das auch zu einer Pflanze passt.
+  de: Die Vorsilbe macht «verstorben» feierlicher als "gestorben". Die anderen Zeilen ersetzen ihr gewöhnliches Verb für "sterben" durch einen anderen Ausdruck.
   fr: «Est décédé» ist wie bei uns ein Perfekt mit "sein". Es klingt zurückhaltender als "est mort".
   it: Das schonende «è mancato» nimmt das Verb "fehlen", dasselbe wie in "mi manchi", du fehlst mir.
   pt: «Faleceu» ist sanfter als "morreu", starb. Die übliche Antwort ist "meus sentimentos", mein Beileid.
@@ -246,22 +246,22 @@ they-divorced:
   glosses: got = wurden | past = vergangen | pt:divorced = schieden | tr:past = Vergangenheit | gone-year = Vorjahr | gone = vorig
   en: «Last year» steht wie bei uns ohne Artikel und Präposition. "In the last year" hieße in den letzten zwölf Monaten.
   tr: Das Verb kommt von «boş-», leer oder frei. «-lar», die Pluralendung der Nomen, heißt hier "sie".
-  es: Das Paar scheidet "sich" selbst, mit «se». "Letztes Jahr" ist "das Jahr vergangene", samt Artikel.
-  de: Im Deutschen scheidet das Gericht, darum steht das Passiv «wurden». In den romanischen Sprachen tut das Paar es selbst.
+  es: Das Paar scheidet "sich" selbst, mit «se». "Letztes Jahr" heißt wörtlich "das vergangene Jahr", mit Artikel und nachgestelltem Adjektiv.
+  de: Im Deutschen scheidet das Gericht, darum steht das Passiv «wurden». Die romanischen Zeilen stehen im Aktiv.
   fr: Heiraten ist im Französischen reflexiv, sich scheiden lassen aber nicht. Hinter dem Nomen heißt «dernier» "vorig".
   it: «Hanno» und «anno» klingen genau gleich. Nur das stumme h unterscheidet "sie haben" von "Jahr".
   pt: «Eles» umfasst Mann und Frau zusammen. In Brasilien sagt man oft nur "se separaram", sie haben sich getrennt.
-  ja: Ein Paar heißt «二人», die zwei, und nicht "sie". «離婚» schreibt sich "trennen" plus "Ehe".
+  ja: Für das Paar steht hier «二人», die zwei, statt eines Pronomens. «離婚» schreibt sich "trennen" plus "Ehe".
 pick-up-kids:
   from: 7d4d19
   labels: ich | abholen | die | Kinder
   keywords: Schule, Kita, Kindergarten, abholen, Kind, Hort
   glosses: pick = aufnehmen | fr:go = gehe | it:go = gehe
-  en: 'Hochgehoben wird niemand. «Up» kann auch auf «the kids» folgen, und einem Pronomen muss es folgen: "pick them up".'
-  tr: «Ben» direkt vor dem Verb sagt, dass du es übernimmst. Die Zeitform von «alırım» ist die für Angebote.
+  en: '«Pick up» heißt hier "abholen". «Up» kann auch auf «the kids» folgen, und einem Pronomen muss es folgen: "pick them up".'
+  tr: «Ben» direkt vor dem Verb sagt, dass du es übernimmst. Die Zeitform von «alırım» dient auch für Angebote.
   es: Das Präsens macht das Angebot, und mit «yo» meldest du dich dafür. Menschen als Objekt bekommen «a».
-  de: '"Abholen" zerfällt, und «ab» wartet bis zum Satzende. Französisch, Italienisch und Japanisch brauchen dafür zwei Verben, eines davon "gehen".'
-  fr: «Chercher» allein heißt "suchen". Nach "gehen" bedeutet es abholen, und verloren ist niemand.
+  de: '"Abholen" wird getrennt, und «ab» steht am Satzende. Französisch, Italienisch und Japanisch nehmen hier zwei Verben, eines davon "gehen".'
+  fr: «Chercher» allein heißt "suchen". Nach "gehen" bedeutet es "abholen".
   it: Abholen heißt "nehmen gehen". «Io» hinter dem Verb sagt "überlass das mir".
   pt: «Crianças» ist immer weiblich, auch bei lauter Jungen. «Busco» heißt hier "ich hole ab", nicht "ich suche".
   ja: Du gehst ihnen entgegen. «私が» darf hier nicht fehlen, denn es geht darum, wer geht.
@@ -270,12 +270,12 @@ have-boyfriend:
   labels: du | haben | ein | fester Freund
   keywords: Single, Partner, Beziehung, vergeben, Freundin, fester Freund
   glosses: it/Hai = du-hast
-  en: Ein «boyfriend» ist immer der feste Freund, in jedem Alter. Jeder andere Freund ist einfach ein "friend".
+  en: Ein «boyfriend» ist der feste Freund, in jedem Alter. Jeder andere Freund ist einfach ein "friend".
   tr: Einen "männlichen Freund" versteht man als festen Freund. "Sevgilin var mı?" fragt dasselbe, ohne ein Geschlecht zu nennen.
   es: Fragst du nach dem Beziehungsstand, steht kein Artikel. «Novio» ist auch der Bräutigam.
   de: «Freund» ist im Deutschen doppeldeutig, wie das französische "copain". Englisch, Spanisch und Portugiesisch haben ein eindeutiges Wort.
   fr: «Copain» ist ein Kumpel, doch wer einen "hat", hat einen festen Freund. Unter Freunden genügt zum Fragen die steigende Stimme.
-  it: «Ragazzo» heißt nur "Junge", bis jemand einen "hat". Man sagt auch "fidanzato", mit oder ohne Verlobung.
+  it: «Ragazzo» heißt "Junge", nach "haben" aber meist "fester Freund". Man sagt auch "fidanzato", mit oder ohne Verlobung.
   pt: In «namorado» steckt "amor". Es gibt auch ein Verb, du kannst also einfach "você namora?" fragen.
   ja: Zwei Wörter und eine steigende Stimme genügen. «彼氏» kommt von «彼», er, das auch allein den festen Freund meinen kann.
 visit-aunt:
@@ -286,7 +286,7 @@ visit-aunt:
   en: Das kann gerade geschehen oder ein Plan sein. Ein Wort, «aunt», gilt wie bei uns für beide Seiten der Familie.
   tr: «Teyze-» ist die Schwester der Mutter. Die des Vaters heißt "hala", die Frau eines Onkels "yenge".
   es: Das erste «a» gehört zur Zukunftsform. Das zweite kennzeichnet eine Person als Objekt, ein Museum bekäme es nicht.
-  de: «Be-» macht aus dem Suchen einen Besuch, das Italienische geht jemanden "finden". «Tante» lässt die Seite der Familie offen, anders als im Türkischen.
+  de: «Be-» macht aus dem Suchen einen Besuch, im Italienischen geht man jemanden "finden". «Tante» lässt die Seite der Familie offen, anders als im Türkischen.
   fr: Einer Person stattet man einen Besuch ab, mit «rend visite à». Das Verb "visiter" gilt für Orte.
   it: Jemanden besuchen heißt ihn "finden gehen". Bei Menschen heißt "visitare" meist ärztlich untersuchen, wie bei der Visite.
   pt: Zwischen «vamos» und dem Infinitiv steht nichts. Kinder in Brasilien nennen auch Lehrerinnen und Mütter von Freunden «tia».
@@ -312,10 +312,10 @@ listen-to-mom:
   en: «Listen to» heißt "zuhören" und hier "auf jemanden hören". In Großbritannien steht "mum" statt «mom».
   tr: Der eine Buchstabe «-n-» heißt "deine". Die Mutter ist direktes Objekt, ein "auf" gibt es nicht.
   es: «Hazle caso» ist Hören im Sinn von Gehorchen. «-le» weist auf «tu mamá» voraus, sie kommt also zweimal vor.
-  de: Erst «auf» macht aus dem Hören ein Gehorchen. Türkisch, Französisch und Italienisch nehmen einfach ihr Verb für "zuhören".
+  de: Erst «auf» macht aus dem Hören ein Gehorchen. Türkisch, Französisch und Italienisch nehmen hier einfach ihr Verb für "zuhören".
   fr: «Écoute» braucht kein "auf". Als Befehlsform verliert es das s von "tu écoutes".
   it: In der Familie ist sie «la mamma», die Mama, und niemand muss sagen, wessen.
-  pt: Gesprochen mischt man «escuta», die Befehlsform zu "tu", mit «sua», das zu "você" gehört. Im Lehrbuch steht "escute".
+  pt: Gesprochen mischt man in Brasilien «escuta», die Befehlsform zu "tu", mit «sua», das zu "você" gehört. Im Lehrbuch steht "escute".
   ja: Du hörst auf die Dinge, die sie sagt. Mit «言うことを聞いて» fordert man ein Kind zum Gehorchen auf.
 get-along:
   from: 559c31
@@ -335,10 +335,10 @@ uncles-car:
   labels: das (dort) | sein | das (Auto) | mein | Onkel | Auto
   keywords: wessen, gehören, Besitzer, Wagen, Verwandter, Fahrzeug
   en: Das erste «-'s» ist kurz für "is". Das zweite zeigt wie unser Genitiv-s den Besitzer und lässt keinen Platz für "the".
-  tr: Besitzer und Besitz sind beide gekennzeichnet, mit «-ın» und «-sı». «Amca-» ist der Bruder des Vaters, der der Mutter heißt "dayı".
+  tr: Besitzer und Besitz sind beide gekennzeichnet, mit «-ın» und «-sı». «Amca-» ist der Bruder des Vaters, ein Bruder der Mutter heißt "dayı".
   es: Erst kommt die Sache, dann nach «de» ihr Besitzer. In Spanien ist ein «carro» ein Karren, das Auto heißt dort "coche".
   de: Gesprochenes Deutsch nimmt «von» statt des Genitivs und baut den Satz so wie die romanischen Sprachen. Englisch, Türkisch und Japanisch nennen den Onkel zuerst.
-  fr: Einen Genitiv gibt es nicht, es ist immer das Auto «de» jemandem. Ein französischer "car" ist ein Reisebus.
+  fr: Einen Genitiv gibt es nicht, der Besitzer folgt mit «de», von. Ein französischer "car" ist ein Reisebus.
   it: «Auto» endet auf o, ist aber weiblich, als Kurzform von "automobile". Darum heißt es «quella».
   pt: «Aquele» ist von euch beiden weit weg, "esse" nah beim Gegenüber. «Do» verschmilzt "de" mit einem Artikel.
   ja: «の» wirkt wie unser Genitiv-s, mit dem Besitzer vorn. «あれ» zeigt auf etwas, das von euch beiden entfernt ist.
@@ -347,7 +347,7 @@ became-grandmother:
   labels: ich | werden | Großmutter
   keywords: Großmutter, Enkel, Enkelkind, Großeltern, Geburt, Opa
   glosses: a = eine | turn = verwandeln | ja:into = zu | fr/devenue = geworden | it/diventata = geworden
-  en: «Became» heißt "wurde", nicht "bekam", und vor der Rolle muss «a» stehen. Jede weitere Generation bringt ein "great", wie unser "Ur-".
+  en: «Became» heißt "wurde", nicht "bekam", und vor «grandmother» steht anders als bei uns «a». Jede weitere Generation bringt ein "great", wie unser "Ur-".
   tr: «Babaanne», Mutter des Vaters, zeigt, dass es das Kind deines Sohnes ist. Bei dem einer Tochter wirst du "anneanne".
   es: Ein allgemeines Verb für "werden" fehlt dem Spanischen, hier "verwandelst" du dich. Ein Mann sagt "abuelo".
   de: «Bin» und «geworden» umklammern die neue Rolle. «Oma» lässt offen, von welcher Seite, was das Türkische hier sagt.
@@ -373,9 +373,9 @@ never-argue:
   labels: sie | nie | streiten
   keywords: Streit, zanken, Krach, Paar, niemals, harmonisch
   en: «Never» steht vor dem Verb und genügt als Verneinung. Ein "don't" gibt es darum nicht.
-  tr: «Hiç» heißt nur mit einem verneinten Verb "nie". «-mez-» ist die Verneinung für Gewohnheiten.
+  tr: «Hiç» und das verneinte Verb ergeben hier zusammen "nie". «-mez-» ist die Verneinung für Gewohnheiten.
   es: «Discuten» sieht aus wie "diskutieren", meint aber meist Streit. Steht «nunca» vorn, ist kein "no" nötig.
-  de: «Nie» folgt dem Verb, das an zweiter Stelle stehen muss, und verneint allein. Türkisch, Französisch und Italienisch brauchen hier zwei Teile.
+  de: «Nie» folgt dem Verb, das hier an zweiter Stelle steht, und verneint allein. Türkisch, Französisch und Italienisch brauchen hier zwei Teile.
   fr: «Jamais» ersetzt "pas" als Partner von «ne». Das «-ent» von «disputent» ist stumm.
   it: «Non» und «mai» ergeben zusammen eine Verneinung. «Litigano» ist ganz normales Streiten, ohne ein "sich".
   pt: «Brigam» reicht vom Zank bis zur Schlägerei. Bei zwei Frauen nimmst du "elas".
@@ -387,11 +387,11 @@ marry-me:
   glosses: will = willst | Q-you = Q-du
   en: «Will» behält hier seinen alten Sinn, unser "willst". Man heiratet jemanden direkt, ohne "with".
   tr: Man heiratet "mit" jemandem. «-ir» mit «misin» dahinter ist eine Bitte, ein Verb für "wollen" ist unnötig.
-  es: Man verheiratet sich "mit" jemandem. "Con" und "mí" verschmelzen immer zu «conmigo».
-  de: 'Im Deutschen heiratet man jemanden direkt: «mich». Türkisch, Spanisch und Portugiesisch heiraten "mit" jemandem.'
+  es: Man verheiratet sich "mit" jemandem. "Con" und "mí" verschmelzen zu «conmigo».
+  de: 'Im Deutschen heiratet man jemanden direkt: «mich». Im Türkischen, Spanischen und Portugiesischen heiratet man hier "mit" jemandem.'
   fr: «Épouser» nimmt ein direktes Objekt, anders als das alltägliche "se marier avec". Die Umstellung «veux-tu» passt zum feierlichen Moment.
   it: «Mi» gehört zu «sposare», darf aber vor beide Verben springen. "Vuoi sposarmi?" ist ebenso gut.
-  pt: «Comigo» ist "mit mir" in einem Wort. Die Schulgrammatik setzt "se" zu «casar», beim Antrag tun das aber wenige.
+  pt: «Comigo» ist "mit mir" in einem Wort. Die Schulgrammatik setzt "se" zu «casar», beim Antrag fehlt es aber meist.
   ja: «くれる» erbittet die Handlung als Gefallen für den, der spricht. Damit sind "du" und "mich" schon klar.
 brother-who-lives-here:
   from: 0c6c3c
@@ -414,7 +414,7 @@ moved-when-little:
   en: «When» heißt "wenn" und auch "als". Sein Teilsatz kann vorn oder hinten stehen, ohne umgestellt zu werden. «Moved» allein meint den Umzug.
   tr: Der Zeitsatz kommt zuerst, und die Endung «-ken» heißt "als", ganz ohne "war". «Ben» zeigt, dass nur du klein warst.
   es: Als Bindewort hat «cuando» keinen Akzent. «Yo» steht da, weil «era» auch "sie war" heißen könnte. Ein Mann sagt "niño".
-  de: Für Einmaliges in der Vergangenheit hat das Deutsche «als» statt "wenn". Englisch und die romanischen Sprachen nehmen für beides dasselbe Wort.
+  de: Für Einmaliges in der Vergangenheit hat das Deutsche «als» statt "wenn". Das Wort der englischen und der romanischen Zeilen deckt beides ab.
   fr: «Quand» verbindet ein Ereignis, «a déménagé», mit einem Zustand in einer anderen Vergangenheit, «étais». Ein Mann sagt "petit".
   it: Nach «quando» zeigt allein die Form «ero» den Wechsel von "wir" zu "ich". Ein Mann sagt "piccolo".
   pt: «Mudamos» kann Gegenwart oder Vergangenheit sein, der Teilsatz mit «quando» und «era» klärt das. Ein Mann sagt "pequeno".
@@ -425,10 +425,10 @@ mom-says-coming:
   keywords: Mutter, Mutti, unterwegs, ausrichten, Nachricht, gesagt
   glosses: the = die | come-that-will-her-OBJ = Kommen-ihr-OBJ | her = ihr
   en: '«That» leitet ohne Komma das Gesagte ein. Gesprochen fällt es oft weg: "Mom says she''s coming".'
-  tr: Was sie sagt, wird ein Wort, "ihr künftiges Kommen", und steht vor «söylüyor». «-eceğ-» leistet "dass" und "wird" zugleich.
-  es: «Que» darf nicht wegfallen, anders als unser "dass". «Viene» braucht kein Pronomen, denn es geht weiter um «mamá».
-  de: Vor «dass» ist das Komma Pflicht, Englisch und die romanischen Sprachen setzen keins. Auch das «sie» sparen sich Spanisch und Italienisch.
+  tr: Was sie sagt, wird ein Wort, "ihr künftiges Kommen", und steht vor «söylüyor». «-eceğ-» steht für "dass" und "wird" zugleich.
+  es: «Que» darf hier nicht wegfallen, anders als unser "dass". «Viene» braucht kein Pronomen, denn es geht weiter um «mamá».
+  de: Vor «dass» ist das Komma Pflicht, Englisch und die romanischen Sprachen setzen hier keins. Spanisch, Italienisch und Portugiesisch lassen auch das «sie» weg.
   fr: Das Bindewort "que" darf nicht fehlen und schrumpft vor dem Vokal von «elle» zu «qu'».
   it: «Che» leitet das Gesagte ein und darf hier nicht fehlen. Ein zusätzliches "lei" würde betonen, dass sie selbst kommt.
-  pt: Nach «diz» ist «que» Pflicht. In Brasilien nennt man Pronomen meist, doch "ela" darf fehlen, wenn beide Verben dasselbe Subjekt haben.
+  pt: «Que» darf hier nicht fehlen. In Brasilien nennt man Pronomen meist, doch "ela" darf fehlen, wenn beide Verben dasselbe Subjekt haben.
   ja: Das Gesagte kommt zuerst und endet mit «って», einem lockeren Zitatwort wie "dass". Das Verb des Sagens steht zuletzt.

@@ -1652,7 +1652,7 @@ to-say: sagen
 to-seeing-each-other-again: auf-unser-Wiedersehen
 to-take: nehmen
 to-talk: reden
-to-the: zu-dem
+to-the: zum
 to-them: ihnen
 to-there: dorthin
 to-turn-on: einschalten

@@ -7,7 +7,7 @@ headache:
   tr: Der Kopf ist das Subjekt. Du kommst nur als Endung «-ım» vor, "mein".
   es: Wie in "mir tut der Kopf weh" sagt schon «me», wessen Kopf es ist. Darum steht «la» und nicht "mein".
   de: Ein Wort verbindet «Kopf-» und «-schmerzen», und zwar im Plural. Französisch, Italienisch und Portugiesisch nennen erst den Schmerz, dann den Kopf.
-  fr: Im Französischen hat man "Schmerz am Kopf". Tausche den Körperteil aus, und du kannst jeden anderen Schmerz melden.
+  fr: Im Französischen hat man "Schmerz am Kopf". Nach diesem Muster nennst du auch Schmerzen an anderen Körperteilen.
   it: Erst kommt der Schmerz, dann ergänzt «di», wo er sitzt.
   pt: Mit «estou com», "ich bin mit", nennt man in Brasilien üblicherweise ein Symptom.
   ja: «痛い» ist ein Adjektiv und heißt schon "ist schmerzhaft". «です» macht den Satz hier nur höflich.
@@ -22,7 +22,7 @@ need-doctor:
   de: Das Deutsche trennt den Beruf «Arzt» vom Titel "Doktor". Englisch und Türkisch nehmen im Alltag ein Wort für beides.
   fr: Im Französischen "hat man Bedarf" an etwas. «Médecin» ist der Arzt, die Medizin als Fach heißt "médecine".
   it: «Bisogno» ist ein Nomen und stützt sich darum auf «ho», ich habe. Man hört auch "mi serve un medico".
-  pt: «Preciso» verlangt vor einem Nomen «de». Vor einem Verb lässt man es in Brasilien weg.
+  pt: «Preciso» verlangt vor einem Nomen «de». Vor einem Verb lässt man es in Brasilien meist weg.
   ja: Du sagst, dass ein Arzt dich untersuchen soll, mit «-たい» für den Wunsch. Das wörtliche "isha ga hitsuyō desu" klingt steifer.
 not-feel-well:
   from: ea7e4e
@@ -30,7 +30,7 @@ not-feel-well:
   keywords: krank, unwohl, schlecht, übel, elend, nicht gut
   glosses: pt:feeling = fühlend | fr/sens = fühle
   en: «Well» ist hier ein Adjektiv und heißt "gesund". «Feel» braucht kein "mich".
-  tr: Man fühlt wie bei uns «kendimi», sich selbst. Das "nicht" ist das kleine «-mi-» mitten im Verb.
+  tr: «Kendimi» entspricht dem "mich" in "ich fühle mich". Das "nicht" ist das kleine «-mi-» mitten im Verb.
   es: «Me siento» kann "ich fühle mich" oder "ich setze mich" heißen. Neben «bien» geht es ums Befinden.
   de: Das Verb braucht «mich», wie in den romanischen Sprachen und anders als im Englischen. «Nicht» folgt erst nach beiden.
   fr: «Ne» und «pas» umschließen Pronomen und Verb. Ohne «me» heißt das Verb oft "riechen".
@@ -45,11 +45,11 @@ where-hurts:
   en: Der Patient wird nicht erwähnt. «It» steht wie unser "es" für den Körperteil, der gerade wehtut.
   tr: 'Das Fragewort bekommt die Endung für "Ihr". Der Arzt fragt also: "Ihr Wo schmerzt?"'
   es: Der Schmerz widerfährt dir, und «le» ist das höfliche "Ihnen". Ein Kind fragt man "¿dónde te duele?".
-  de: '"Wehtun" zerfällt in «tut» und «weh», ganz ähnlich wie das italienische "fa male". Das Portugiesische kommt ohne ein «es» aus.'
+  de: '"Wehtun" wird in «tut» und «weh» getrennt, zweiteilig ist auch das italienische "fa male". Das Portugiesische kommt ohne ein «es» aus.'
   fr: Der Patient ist das Subjekt und "hat" den Schmerz. Antworte mit "j'ai mal ici" und zeig auf die Stelle.
   it: Wehtun besteht wie bei uns aus zwei Teilen, «fa male». «Le» ist das höfliche "Ihnen" und wird oft kleingeschrieben.
   pt: Zwei Wörter genügen, denn «dói» braucht kein Subjekt. Zeig auf die Stelle und antworte "dói aqui".
-  ja: '«どこ» ist als Subjekt gekennzeichnet. Die Frage lautet also: "Welche Stelle ist schmerzhaft?"'
+  ja: '«どこ» ist hier als Subjekt gekennzeichnet. Die Frage lautet also: "Welche Stelle ist schmerzhaft?"'
 pharmacy-open:
   from: 651186
   labels: sein | die | Apotheke | geöffnet
@@ -60,21 +60,21 @@ pharmacy-open:
   es: Geöffnet sein ist ein vorübergehender Zustand, darum steht «está». «Abierta» ist weiblich wie das Nomen dahinter.
   de: Mit «Apotheke» geht das Deutsche einen eigenen Weg. Englisch und die romanischen Sprachen nehmen das Wort, das wir als "Pharmazie" kennen.
   fr: Die förmliche Frage nennt erst das Subjekt und greift es hinter dem Verb mit «elle» wieder auf.
-  it: Die Wörter stehen wie in der Aussage, nur die Melodie fragt. Betone bei «farmacia» das i.
+  it: Die Wörter stehen wie in der Aussage, die Frage zeigt sich nur in der Satzmelodie. Betone bei «farmacia» das i.
   pt: Das erste Wort, «a», ist der Artikel "die". An vielen Apotheken in Brasilien steht "drogaria".
-  ja: «開いています» ist eine Verbform. Sie sagt, dass der Laden geöffnet hat und noch offen ist.
+  ja: «開いています» ist eine Verbform. Sie sagt, dass der Laden aufgemacht hat und noch offen ist.
 son-fever:
   from: 4d0064
   labels: mein | Sohn | haben | Fieber
   keywords: Temperatur, Kind, krank, Grippe, Junge, fiebrig
   glosses: the = das
-  en: Anders als wir zählt das Englische das Fieber mit «a». In Großbritannien hört man oft "has a temperature".
+  en: Anders als bei uns steht vor dem Fieber der Artikel «a». In Großbritannien hört man oft "has a temperature".
   tr: Das Türkische sagt "meines Sohnes Fieber existiert". "Ateş" heißt sowohl "Fieber" als auch "Feuer".
   es: «Fiebre» steht nach «tiene» ohne Artikel, wie bei uns. Bei einer Tochter ändert sich nur «hijo» zu "hija".
-  de: «Fieber» steht ohne Artikel, wie im Spanischen. Englisch, Französisch und Italienisch setzen jeweils einen anderen davor.
+  de: «Fieber» steht ohne Artikel, wie im Spanischen. Englisch, Französisch und Italienisch setzen hier jeweils eine andere Art von Artikel davor.
   fr: «De la» heißt "etwas", als gäbe es Fieber in Mengen. In «fils» ist das l stumm, das s hört man.
-  it: Das Fieber bekommt einen Artikel. «Mio» hat sonst auch einen, verliert ihn aber vor einem einzelnen Familienmitglied.
-  pt: Bei einem vorübergehenden Symptom ist man "mit" ihm. In Portugal sagt man auch "o meu filho tem febre".
+  it: Das Fieber bekommt einen Artikel. «Mio» hat sonst auch einen, aber meist nicht vor einem Verwandtschaftswort im Singular.
+  pt: Bei einem vorübergehenden Symptom sagt man wörtlich "er ist mit Fieber". In Portugal sagt man auch "o meu filho tem febre".
   ja: Das bloße «息子» versteht man als den eigenen Sohn. Der von anderen heißt "musuko-san".
 caught-cold:
   from: 9fe906
@@ -84,8 +84,8 @@ caught-cold:
   en: Mit «a» ist «cold» die Krankheit, und man "fängt" sie. "I got cold" hieße nur, dass dir kalt wurde.
   tr: Man "nimmt Kälte", mit demselben «soğuk» wie beim Wetter. Bei Schnupfen sagt man "nezle oldum".
   es: Ein reflexives Verb, "resfriarse", entspricht genau "sich erkälten". Die Krankheit selbst ist "un resfriado".
-  de: Mit «erkältet» genügt ein reflexives Verb, wie im Spanischen. Die anderen "fangen", "nehmen" oder "ziehen" sich die Erkältung.
-  fr: Mit demselben Verb fängt man einen Ball. «Rhume» ist der Schnupfen, kein Rheuma, und meint nie die Kälte.
+  de: Mit «erkältet» genügt ein reflexives Verb, wie im Spanischen. In den übrigen Zeilen "fängt", "nimmt" oder "zieht" man die Erkältung.
+  fr: Mit demselben Verb fängt man einen Ball. «Rhume» ist der Schnupfen, kein Rheuma.
   it: Im Italienischen nimmt man meist "die" Erkältung, mit «il». In «raffreddore» steckt "freddo", kalt.
   pt: Mit «peguei» erwischt man in Brasilien auch den Bus. In Portugal heißt die Erkältung "uma constipação".
   ja: Im Japanischen "zieht" man eine Erkältung. «風邪» klingt genau wie das Wort für "Wind".
@@ -94,23 +94,23 @@ make-appointment:
   labels: ich | wollen | vereinbaren | ein | Termin
   keywords: vereinbaren, Arzttermin, Zahnarzt, Praxis, Sprechstunde, ausmachen
   glosses: request = erbitten | an = einen
-  en: Vor einem Vokal wird der Artikel zu «an». Du kannst "to make" ergänzen, aber das Vereinbaren wird mitgedacht.
+  en: Vor einem Vokallaut wird der Artikel zu «an». Du kannst "to make" ergänzen, aber das Vereinbaren wird mitgedacht.
   tr: Einen Termin "nimmt" man. «Randevu» ist das französische "rendez-vous" in türkischer Schreibung.
   es: Eine «cita» kann ein Arzttermin oder ein Rendezvous sein. In Argentinien bittet man um "un turno".
-  de: Ein «Termin» ist im Deutschen nie romantisch. Türkisch, Spanisch, Französisch und Italienisch nehmen dasselbe Wort auch fürs Date.
+  de: Ein «Termin» ist im Deutschen etwas Sachliches. Das Wort der türkischen, spanischen, französischen und italienischen Zeile kann auch ein Date meinen.
   fr: «Prendre rendez-vous» ist eine feste Wendung ohne Artikel. Anders als unser Rendezvous ist hier nichts Romantisches gemeint.
-  it: «Vorrei» kann das Nomen direkt nehmen. Willst du das Vereinbaren aussprechen, setze "prendere" oder "fissare" dahinter.
+  it: «Vorrei» kann das Nomen direkt nehmen. Willst du das Vereinbaren aussprechen, setze "prendere" oder "fissare" hinter «vorrei».
   pt: Ein Besuch beim Arzt oder Zahnarzt ist eine «consulta», und man "markiert" sie, wie im Kalender.
   ja: Der Satz bleibt mit «が», "aber", offen. Das mildert die Bitte und überlässt dem Empfang das Weitere.
 am-pregnant:
   from: 874828
   labels: ich | sein | schwanger
   keywords: Schwangerschaft, Baby, Kind erwarten, werdende Mutter, Frauenarzt
-  en: «Pregnant» ist das sachliche Wort für die Arztpraxis und heißt nicht "prägnant". Sanfter klingt "I'm expecting".
+  en: «Pregnant» ist das sachliche Wort für die Arztpraxis und heißt hier nicht "prägnant". Sanfter klingt "I'm expecting".
   tr: Die Endung «-yim» macht aus dem Adjektiv einen ganzen Satz. Ihr y trennt zwei Vokale.
-  es: Als vorübergehender Zustand verlangt «embarazada» «estoy». Mit dem englischen "embarrassed", verlegen, darfst du es nicht verwechseln.
+  es: Für den vorübergehenden Zustand «embarazada» steht «estoy», nicht "soy".
   de: «Schwanger» bleibt nach «bin» ohne Endung. In den romanischen Sprachen steht hier die weibliche Form.
-  fr: «Enceinte» ist auch ein Nomen und heißt dann "Umfriedung" oder "Lautsprecher". Nach «je suis» bedeutet es immer "schwanger".
+  fr: «Enceinte» ist auch ein Nomen und heißt dann "Umfriedung" oder "Lautsprecher". Nach «je suis» bedeutet es "schwanger".
   it: «Incinta» schreibt man in einem Wort. Zärtlicher ist "sono in dolce attesa", ich bin in süßer Erwartung.
   pt: «Grávida» kommt vom lateinischen Wort für "schwer". Auf Schildern für Vorrangplätze steht "gestante".
   ja: Das Japanische nimmt ein Verb, "schwanger werden". «-います» sagt, dass das Ergebnis noch gilt.
@@ -122,9 +122,9 @@ take-medication:
   en: Das einfache Präsens fragt nach einer Gewohnheit. In einer offenen Frage steht «any» statt "some".
   tr: Regelmäßige Medikamente "benutzt" man. Der bloße Singular «ilaç» deckt schon jede Art und Anzahl ab.
   es: «Algún» ist "alguno", vor einem männlichen Nomen gekürzt. «Toma» ist die Form für das höfliche "usted".
-  de: Der bloße Plural «Medikamente» genügt. Englisch und die romanischen Sprachen setzen hier ein Wort wie "irgendein" davor.
-  fr: Ein französisches Nomen steht selten allein, darum ist «des» Pflicht. Es ist der unbestimmte Artikel im Plural, den wir nicht haben.
-  it: Auf «qualche» folgt immer ein Singular, auch wenn mehrere Medikamente gemeint sind.
+  de: Der bloße Plural «Medikamente» genügt. Englisch und die romanischen Sprachen setzen hier ein Wort wie "irgendein" oder einen Artikel davor.
+  fr: Ein französisches Nomen steht selten allein, darum steht hier «des». Es ist der unbestimmte Artikel im Plural, den wir nicht haben.
+  it: Auf «qualche» folgt der Singular, auch wenn mehrere Medikamente gemeint sind.
   pt: «Remédio» ist das Alltagswort für jedes Medikament, auch für verschreibungspflichtige.
   ja: Im Japanischen "trinkt" man Medizin, sogar Tabletten. «-でいます» fragt nach einer laufenden Gewohnheit.
 twice-a-day:
@@ -135,7 +135,7 @@ twice-a-day:
   en: «Twice» ist wie "zweimal" ein einziges Wort, und «a» heißt hier "pro".
   tr: Das Türkische beginnt mit dem Zeitraum, «günde», am Tag. Dann kommt die Anzahl und zuletzt das Verb.
   es: «-lo» hängt sich an die Befehlsform. Die braucht dann einen Akzent, um ihre Betonung zu behalten.
-  de: «-mal» wächst mit jeder Zahl zu einem Wort zusammen. Türkisch und die romanischen Sprachen schreiben zwei Wörter.
+  de: «-mal» wächst mit der Zahl zu einem Wort zusammen. Türkisch und die romanischen Sprachen schreiben hier zwei Wörter.
   fr: Im bejahten Befehl folgt «le» dem Verb mit Bindestrich. «Fois» endet auch im Singular auf s.
   it: 'Bei der höflichen Befehlsform steht «lo» vor dem Verb. In der Du-Form hängt es hinten an: "prendilo".'
   pt: Die Zahl Zwei hat eine weibliche Form, «duas», passend zu «vezes». Das Medikament bleibt ungenannt.
@@ -148,7 +148,7 @@ something-for-cough:
   en: Das Mittel ist hier nicht "gegen", sondern «for», für den Husten. «Cough» endet auf einen f-Laut und reimt sich auf "off".
   tr: «İçin», "für", folgt seinem Nomen. «Bir şey» schreibt man getrennt.
   es: Ein allgemein genanntes Symptom bekommt den Artikel, darum heißt es «la tos».
-  de: Nur im Deutschen wirkt das Mittel hier «gegen» den Husten. Türkisch, Englisch und die romanischen Sprachen sagen "für".
+  de: Im Deutschen wirkt das Mittel «gegen» den Husten. Die türkische, die englische und die romanischen Zeilen sagen "für".
   fr: Das x von «toux» ist stumm. Das Wort klingt darum genau wie "tout", alles.
   it: In der Apotheke fragt man vielleicht, ob die «tosse» "secca" ist, trocken, oder "grassa", wörtlich "fett".
   pt: In Brasilien steht die Beschwerde oft ohne Artikel. Gesprochen schrumpft «para» zu "pra", und statt «algo» hört man oft "alguma coisa".
@@ -159,9 +159,9 @@ cannot-sleep:
   keywords: Schlaflosigkeit, wach, einschlafen, Jetlag, müde, Schlafstörung
   glosses: the = die | at-the = in-der
   en: «At night» steht ohne Artikel, obwohl es "in the morning" heißt.
-  tr: Vor der Verneinung «-mı-» ist "können" nur ein «-ya-». Die Endung von «geceleri» bedeutet Nacht für Nacht, wie "nachts".
+  tr: Für "können" steht vor der Verneinung «-mı-» nur das kurze «-ya-». Die Endung von «geceleri» bedeutet Nacht für Nacht, wie "nachts".
   es: «De noche», wörtlich "von Nacht", heißt "nachts". "Por la noche" geht auch.
-  de: Ein «-s» macht aus der Nacht ein Adverb, wo andere meist eine Präposition brauchen. «Kann» schickt das zweite Verb ans Ende.
+  de: Ein «-s» macht aus der Nacht ein Adverb, wo Englisch, Spanisch, Italienisch und Portugiesisch hier eine Präposition haben. «Kann» schickt das zweite Verb ans Ende.
   fr: «La nuit» heißt ganz ohne Präposition "nachts". Wer es vergeblich versucht, sagt auch "je n'arrive pas à dormir".
   it: «Non riesco» heißt, dass du es versuchst und nicht schaffst. "Non posso" klänge, als ob etwas es verhindert oder verbietet.
   pt: «Consigo» ist "können" im Sinn von "es schaffen". Der Akzent auf «à» zeigt, dass Präposition und Artikel verschmolzen sind.
@@ -173,8 +173,8 @@ feel-better:
   glosses: feeling = fühlend | fr/sens = fühle
   en: «Better» ist wie "besser" eine unregelmäßige Steigerung, hier von "well". Es kann "auf dem Weg der Besserung" oder "ganz gesund" heißen.
   tr: Ein eigenes Wort für "besser" gibt es nicht. «Daha», mehr, tritt einfach vor «iyi».
-  es: In «mejor» steckt die Steigerung schon, darum steht nie "más" davor.
-  de: Im Deutschen «geht es» einem besser, die Person steht im Dativ. In den meisten anderen Zeilen ist sie das Subjekt.
+  es: In «mejor» steckt die Steigerung schon, darum steht kein "más" davor.
+  de: Im Deutschen «geht es» einem besser, die Person steht im Dativ. Im Englischen, Türkischen und in den romanischen Zeilen ist sie das Subjekt.
   fr: «Mieux» ist die Steigerung des Adverbs "bien". Das andere "besser", "meilleur", gehört zu "bon" und passt hier nicht.
   it: Fürs Befinden steht das Verb "stare", wie in "come stai?". "Mi sento meglio" geht auch.
   pt: In Brasilien steht «me» zwischen Hilfsverb und Vollverb. Gesprochen schrumpft «estou» oft zu "tô".
@@ -184,12 +184,12 @@ twisted-ankle:
   labels: ich | verstauchen | mein | der | Knöchel
   keywords: umgeknickt, Verstauchung, Fuß, Verletzung, geschwollen, Sprunggelenk
   glosses: en:twisted = verdrehte
-  en: Bei Körperteilen besteht das Englische auf «my». "The ankle" klänge nach dem Knöchel eines anderen.
-  tr: Der Knöchel ist das "Fußgelenk", und "bilek" allein meist das Handgelenk. Sein k wird vor der Endung für "mein" zu ğ.
+  en: Statt "mir den Knöchel" sagt das Englische "meinen Knöchel", mit «my». "The ankle" ließe offen, wessen Knöchel es ist.
+  tr: Der Knöchel ist das "Fußgelenk", und "bilek" allein meint meist das Handgelenk. Sein k wird vor der Endung für "mein" zu ğ.
   es: Wie unser "mir" zeigt «me», wessen Knöchel es ist. Darum genügt der Artikel «el».
-  de: «Mir» nennt den Besitzer, und der Knöchel hat nur den Artikel, wie im Spanischen und Französischen. Das Englische muss "mein" sagen.
+  de: «Mir» nennt den Besitzer, und der Knöchel hat nur den Artikel, wie im Spanischen und Französischen. Das Englische sagt hier "mein".
   fr: Ein reflexives Verb bildet die Vergangenheit mit «suis», nicht mit "haben". «Tordu» bleibt bei einer Frau gleich, weil das Objekt folgt.
-  it: «Mi» ersetzt wie bei uns das "mein", macht aber «sono» statt "ho" zum Hilfsverb. Eine Frau sagt "slogata".
+  it: «Mi» ersetzt wie bei uns das "mein", macht aber «sono» statt "ho" zum Hilfsverb. Eine Frau sagt meist "slogata".
   pt: Der Artikel «o» genügt, denn man geht vom eigenen Knöchel aus. Viele sagen einfach "torci o pé", den Fuß.
   ja: Der Knöchel ist der "Hals des Fußes". Ebenso heißt das Handgelenk "tekubi", Hals der Hand.
 breathe-deeply:
@@ -202,7 +202,7 @@ breathe-deeply:
   es: Das Adjektiv «hondo» dient hier unverändert als Adverb, wie "tief". In Lateinamerika ist auch "respire profundo" üblich.
   de: Das abgetrennte «ein» nennt die Richtung des Atems. Englisch und die romanischen Sprachen sagen hier nur "atmen".
   fr: Die Endung «-ment» macht aus dem Adjektiv ein Adverb. In der Praxis hörst du auch "respirez à fond".
-  it: Die höfliche Befehlsform endet auf «-i». Zu Freunden oder Kindern sagst du "respira".
+  it: Die höfliche Befehlsform endet bei diesem Verb auf «-i». Zu Freunden oder Kindern sagst du "respira".
   pt: «Fundo» braucht keine Adverbendung. Mit demselben Satz beruhigt man auch jemanden.
   ja: '«深呼吸» ist ein Nomen aus drei Zeichen: "tief", "ausatmen" und "einatmen". «して», machen, macht es zum Verb.'
 is-serious:
@@ -210,10 +210,10 @@ is-serious:
   labels: sein | es | schlimm
   keywords: ernst, gefährlich, schwer, Diagnose, besorgt, bedenklich
   glosses: a = eine | en/serious = ernst | tr/Ciddi = ernst
-  en: «Serious» heißt "ernst", nicht "seriös". Bei einer Krankheit bedeutet es gefährlich, bei einem Menschen, dass er nicht scherzt.
+  en: «Serious» heißt hier "ernst", nicht "seriös". Bei einer Krankheit bedeutet es gefährlich, bei einem Menschen, dass er nicht scherzt.
   tr: 'Das Türkische fragt: "Eine ernste Sache?" "Ciddi mi?" allein ist oft nur ein überraschtes "Im Ernst?".'
   es: «Es grave» meint die Krankheit. "Está grave" sagt, dass der Patient in ernstem Zustand ist.
-  de: Das Deutsche braucht «es» als Subjekt, Spanisch und Italienisch nicht. Wo wir «schlimm» sagen, nehmen die romanischen Sprachen "schwer".
+  de: Das Deutsche braucht «es» als Subjekt, Spanisch und Italienisch nicht. Wo wir «schlimm» sagen, nehmen die romanischen Zeilen "grave", schwerwiegend.
   fr: Die steigende Stimme macht die Frage. Du hoffst auf "ce n'est pas grave", was auch "macht nichts" heißt.
   it: «Grave» ist ein Alltagswort, anders als unser "gravierend". Der Akzent unterscheidet «è», ist, von "e", und.
   pt: Mit «grave» liegst du richtig, denn "é sério?" heißt meist "Ist das dein Ernst?".
@@ -227,19 +227,19 @@ without-prescription:
   tr: «Yok» ist ein einziges Wort für "gibt es nicht". Mit «-m», mein, am Nomen sagt es, dass du keins hast.
   es: «Receta» ist wie "Rezept" beides, vom Arzt und fürs Kochen. Nach «no tengo» braucht es keinen Artikel.
   de: «Kein» vereint "nicht" und "ein". Ein «Rezept» kommt vom Arzt oder aus dem Kochbuch, was Englisch und Französisch trennen.
-  fr: Nach einer Verneinung weicht "une" dem «d'». Das Rezept vom Arzt ist eine «ordonnance», eine Verordnung.
+  fr: Wegen der Verneinung steht hier «d'» statt "une". Das Rezept vom Arzt ist eine «ordonnance», eine Verordnung.
   it: Das Italienische sagt «la ricetta», nämlich das für dieses Medikament. Dasselbe Wort meint auch das Kochrezept.
   pt: «Receita» heißt auch "Kochrezept" und "Einnahmen". Im Zweifel sagst du "receita médica".
-  ja: Etwas dabeihaben heißt es "halten". In verneinten Sätzen ersetzt «は» oft die Objektpartikel.
+  ja: Für "dabeihaben" steht das Verb "halten". In verneinten Sätzen ersetzt «は» oft die Objektpartikel.
 quit-smoking:
   from: 83297b
   labels: ich | aufhören | rauchen
   keywords: Zigaretten, Nichtraucher, Tabak, aufgeben, Raucher, abgewöhnen
   glosses: have = habe | es:I-quit = ich-ließ | en/quit = hörte-auf | ja/やめた = hörte-auf
-  en: «Quit» lautet in Vergangenheit und Gegenwart gleich. Die Gewohnheit, die man aufgibt, bekommt «-ing».
+  en: «Quit» lautet in Vergangenheit und Gegenwart gleich. Das Verb für die Gewohnheit, die man aufgibt, bekommt «-ing».
   tr: Du lässt die Zigarette hinter dir, ein Verb für rauchen ist darum unnötig. Braucht man eins, so "trinkt" man Zigaretten.
   es: «Dejé» allein heißt "ich ließ". Mit «de» und einem Verb heißt es "ich habe aufgehört".
-  de: Erst «auf-» macht aus "hören" das Beenden, was Lernende kaum erraten. Verbunden wird mit «zu», in den romanischen Sprachen mit "von".
+  de: Mit «auf-» bekommt "hören" einen ganz neuen Sinn. Verbunden wird mit «zu», in den romanischen Sprachen mit "von".
   fr: «De» verbindet wie unser "zu" das Aufhören mit dem nächsten Verb. "Quitter" heißt dagegen Orte oder Menschen verlassen.
   it: «Smesso» ist das unregelmäßige Partizip von "smettere", aufhören. Das nächste Verb folgt mit «di».
   pt: Auf die Präposition kommt es an. Mit "para" statt «de» hättest du angehalten, um zu rauchen.
@@ -252,11 +252,11 @@ should-rest:
   en: «Should» gibt wie "solltest" einen Rat, und das nächste Verb folgt ohne "to". «Rest» braucht kein "dich".
   tr: Ein Wort reiht «dinlen-» (ausruhen), «-meli-» (sollen) und «-sin» (du).
   es: «Descansar» ist "cansar", ermüden, rückgängig gemacht durch «des-». «Deberías» ist ein abgemildertes "du musst".
-  de: Im Deutschen ruht man sich aus, mit «dich», wie im Französischen und Italienischen. Englisch, Spanisch und Portugiesisch brauchen kein Pronomen.
+  de: Im Deutschen ruht man sich aus, mit «dich», wie im Französischen und Italienischen. Englisch, Spanisch und Portugiesisch brauchen hier kein Reflexivpronomen.
   fr: «Te reposer» ist reflexiv wie "dich ausruhen". Das Verb "rester" heißt dagegen nicht "rasten", sondern "bleiben".
   it: Der Konditional macht aus "müssen" ein "sollen". «-ti», dich, hängt sich an den Infinitiv.
   pt: «Deveria» ist der Konditional von "müssen". Im Gespräch wird es oft durch "devia" ersetzt.
-  ja: 'Ein Rat ist ein Vergleich: "Die Seite, auf der du geruht hast, ist gut." Das Verb steht in der Vergangenheit, obwohl die Ruhe erst kommt.'
+  ja: 'Dieser Rat ist als Vergleich gebaut: "Die Seite, auf der du geruht hast, ist gut." Das Verb steht in der Vergangenheit, obwohl die Ruhe erst kommt.'
 threw-up:
   from: f46fb4
   labels: ich | erbrechen | dieser | Morgen
@@ -264,7 +264,7 @@ threw-up:
   glosses: have = habe
   en: «Threw up», "warf hoch", ist eine Bedeutung in zwei Wörtern. "Vomited" klingt medizinischer.
   tr: Achte auf die Vokale von «kustum». Mit Punkten heißt "küstüm" "ich war beleidigt".
-  es: «Mañana» allein heißt "morgen", nach «esta» "Morgen", ganz wie bei uns. In Spanien sagt man für heute früh "he vomitado".
+  es: «Mañana» allein meint den nächsten Tag, nach «esta» die Tageszeit, wie bei uns "morgen" und "Morgen". In Spanien sagt man für heute früh "he vomitado".
   de: Das Deutsche sagt «heute früh», ähnlich wie das Portugiesische. Englisch, Türkisch, Spanisch und Französisch sagen "diesen Morgen".
   fr: «Vomi» ist das normale Wort, zu Hause wie beim Arzt. Die Vergangenheit wird mit «ai», habe, gebildet.
   it: «Sta-» ist ein gekürztes "diese", mit dem Nomen verschmolzen. Es steckt auch in "stasera", heute Abend.
@@ -277,7 +277,7 @@ feel-dizzy:
   glosses: have = habe | some = einige
   en: «Dizzy» passt, wenn sich alles dreht und wenn dir flau ist. Für das Zweite gibt es auch "lightheaded".
   tr: Das Türkische sagt "mein Kopf dreht sich". Der Kopf ist das Subjekt, ein Verb für fühlen braucht es nicht.
-  es: «Mareado» geht auf "mar", Meer, zurück und heißt auch seekrank oder reisekrank. Eine Frau sagt "mareada".
+  es: «Mareado» geht auf "mar" (Meer) zurück und heißt auch seekrank oder reisekrank. Eine Frau sagt "mareada".
   de: Dieser Satz hat kein Subjekt, nur den Dativ «mir». In den anderen Zeilen ist die Person, ihr Kopf oder der Schwindel das Subjekt.
   fr: Der Plural «des vertiges» meint Schwindelanfälle. "J'ai le vertige" sagst du auf einem hohen Balkon.
   it: Das Subjekt, «la testa», kommt zuletzt, wie in "mir dreht sich der Kopf". «Mi» sagt, wem das passiert.
@@ -290,7 +290,7 @@ open-mouth:
   glosses: your = Ihr | en/Open = öffnen-Sie | tr/açın = öffnen-Sie | es/Abra = öffnen-Sie | fr/Ouvrez = öffnen-Sie | it/Apra = öffnen-Sie | pt/Abra = öffnen-Sie
   en: Das Englische sagt, wessen Mund es ist, auch wenn das klar ist. Beim Zahnarzt heißt es nur "open wide".
   tr: '"Ağız" verliert seinen zweiten Vokal, wenn «-ınız-», das höfliche "Ihr", dazukommt.'
-  es: Wie bei uns genügt der Artikel «la», denn es kann nur der eigene Mund sein. Zu einem Kind sagt man "abre la boca".
+  es: Wie bei uns genügt der Artikel «la», denn es ist klar, wessen Mund gemeint ist. Zu einem Kind sagt man "abre la boca".
   de: Das Deutsche teilt das Öffnen in «machen» und «auf» und stellt den Mund dazwischen. Alle anderen Zeilen haben ein ungeteiltes Verb.
   fr: Bewegt man einen eigenen Körperteil, steht wie im Deutschen der Artikel, hier «la», und nicht "Ihr".
   it: «Apra» ist die höfliche Befehlsform, "apri" die vertraute. Halte das Doppel-c in «bocca» lang.
@@ -304,11 +304,11 @@ bee-stung:
   en: «Stung» ist die Vergangenheit von "sting". Im Englischen stechen Bienen, Mücken aber "beißen".
   tr: Welche Biene es war, ist egal. Darum steht «arı» ohne Artikel direkt vor dem Verb, hinter «beni».
   es: Die Biene ist die Neuigkeit und kommt darum zuletzt, obwohl sie Subjekt ist. Dasselbe Verb gilt für Mückenstiche.
-  de: Das Opfer darf vorn stehen, weil die Form «mich» es als Objekt ausweist. Im Englischen muss die Biene beginnen.
+  de: Das Opfer darf vorn stehen, weil die Form «mich» es als Objekt ausweist. Im englischen Aktivsatz steht die Biene vorn.
   fr: «M'» steht vor beiden Teilen des Verbs. Eine Frau schreibt "piquée", was gleich klingt.
   it: «Ape», die Biene, hat zwei Silben. Sie ist weiblich, darum trägt «un'» einen Apostroph.
   pt: 'In Brasilien steht «me» vor dem Verb. In Portugal wird es angehängt: "picou-me".'
-  ja: Missgeschicke erzählt man aus Sicht des Opfers, im Passiv. «に» nennt den Täter, und «ハチ» meint auch Wespen.
+  ja: Missgeschicke erzählt man oft aus Sicht des Opfers, im Passiv. «に» nennt den Täter, und «ハチ» meint auch Wespen.
 am-diabetic:
   from: 4afe26
   labels: ich | sein | Diabetiker
@@ -317,7 +317,7 @@ am-diabetic:
   en: «Diabetic» ist hier ein Adjektiv und steht darum ohne Artikel. Viele sagen lieber "I have diabetes".
   tr: Im Alltag sagt man "Zuckerkranker", wie bei uns. Ärzte verwenden auch das Wort "diyabet".
   es: Für ein dauerhaftes Leiden steht «soy», nicht "estoy". Eine Frau sagt "diabética".
-  de: Das Deutsche nimmt das Nomen «Diabetiker», ohne Artikel wie einen Beruf. Im Englischen steht hier ein Adjektiv.
+  de: Das Deutsche nimmt das Nomen «Diabetiker», ohne Artikel wie bei einem Beruf. Im Englischen steht hier ein Adjektiv.
   fr: «Diabétique» endet schon auf e und lautet darum für Mann und Frau gleich.
   it: 'Eine Frau sagt "diabetica". Willst du die Krankheit nennen, brauchst du den Artikel: "ho il diabete".'
   pt: «Sou» steht für ein dauerhaftes Leiden, "estou" für eine vorübergehende Krankheit. Eine Frau sagt "diabética".
@@ -327,7 +327,7 @@ wash-hands:
   labels: waschen | deine | die | Hände
   keywords: Seife, sauber, Hygiene, Keime, Händewaschen, waschen
   glosses: your = deine | yourself = dir | en/Wash = wasch | tr/yıka = wasch | fr/Lave = wasch | pt/Lava = wasch | ja/洗って = wasch
-  en: Die Befehlsform ist das bloße Verb. Statt "dir die" muss «your» stehen, nur auf Schildern liest man auch "wash hands".
+  en: Die Befehlsform ist das bloße Verb. Statt "dir die Hände" heißt es "deine Hände", mit «your». Auf Schildern liest man auch knapp "wash hands".
   tr: 'Auf «el-», Hand, folgen drei Endungen: «-ler-» für den Plural, «-in-» für "dein" und «-i» für das Objekt.'
   es: «-te» am Verb sagt wie unser "dir", wessen Hände es sind. «Manos» ist trotz des o weiblich, daher «las».
   de: «Dir» nennt den Besitzer der Hände, wie im Spanischen, Französischen und Italienischen. Englisch und Türkisch sagen "deine Hände".
@@ -342,18 +342,18 @@ hurts-walking:
   en: «When» heißt hier "immer wenn". Mit «it» sparst du dir, die schmerzende Stelle zu nennen.
   tr: Die Endung «-yünce» heißt "wenn". Sie trägt keine Personalendung, wer geht, wird also mitgedacht.
   es: '«Al» vor einem Infinitiv entspricht "beim": beim Gehen. Du kommst nur in «me» vor, als der, dem es wehtut.'
-  de: «Laufe» kann im Deutschen gehen oder rennen sein, was die anderen Sprachen trennen. Und «wenn» gilt für Zeit wie für Bedingung.
+  de: «Laufe» kann im Deutschen gehen oder rennen sein, was etwa das Englische in "walk" und "run" trennt. Und «wenn» gilt für Zeit wie für Bedingung.
   fr: «Marche» ist normales Gehen, kein Marschieren. «Ça fait mal» ist das allgemeine "es tut weh".
   it: Keines der Verben hat ein Pronomen, denn jede Form zeigt ihr Subjekt. Mit einem m ist "camino" ein Kamin.
   pt: «Ando» allein heißt "ich gehe". Mit "de ônibus" oder "de bicicleta" dahinter heißt es "ich fahre".
-  ja: «と» folgt dem Verb und sagt, dass das eine immer das andere nach sich zieht. Die Ursache muss vorn stehen.
+  ja: «と» folgt dem Verb und sagt, dass das eine immer das andere nach sich zieht. Die Ursache steht vorn.
 eyes-itch:
   from: d48870
   labels: meine | die | Augen | jucken
   keywords: Juckreiz, Allergie, Heuschnupfen, Augentropfen, gereizt, brennen
   glosses: my = meine | have = habe | that = die
   en: Die Augen sind das Subjekt von «itch». "My eyes are itchy" sagt dasselbe mit einem Adjektiv.
-  tr: Das Verb bleibt im Singular, wie meist, wenn das Subjekt im Plural keine Menschen meint.
+  tr: Das Verb bleibt im Singular, wie meist bei einem Pluralsubjekt, das keine Menschen bezeichnet.
   es: «Pican» steht im Plural, weil die Augen am Satzende das Subjekt sind. Dasselbe Verb beschreibt scharfes Essen.
   de: 'Das Deutsche kann beides: «Meine Augen jucken» wie im Englischen oder "mir jucken die Augen" wie im Spanischen und Italienischen.'
   fr: 'Gesprochen meldet man ein Symptom so: "Ich habe die Augen, die jucken." «Yeux» ist der unregelmäßige Plural von "œil".'
@@ -368,9 +368,9 @@ insurance-covers:
   en: «Cover», decken, heißt hier "bezahlen". «Does» übernimmt die Endung der dritten Person, darum bleibt das Vollverb ohne.
   tr: Die Versicherung "empfängt" die Kosten, mit dem Verb fürs Empfangen eines Gastes. "Sigorta" ist auch die elektrische Sicherung.
   es: Das Objekt «lo» kommt zuerst, das Subjekt zuletzt. Als Adjektiv heißt «seguro» "sicher".
-  de: Das Deutsche fragt schlicht, ob sie «zahlt», wo viele andere "deckt" sagen. Das kurze Objekt «das» schlüpft vor das Subjekt.
+  de: Das Deutsche fragt schlicht, ob sie «zahlt», wo Englisch und die romanischen Zeilen "deckt" sagen. Das kurze Objekt «das» rückt vor das Subjekt.
   fr: «Assurance» ist weiblich, aber "ma" wird vor einem Vokal zu «mon».
-  it: Das Possessivpronomen «mia» braucht einen Artikel davor, und das Objekt «lo» steht vor dem Verb.
+  it: Das Possessivpronomen «mia» hat hier einen Artikel vor sich, und das Objekt «lo» steht vor dem Verb.
   pt: «Seguro» passt zur Reiseversicherung. Die eigene Krankenversicherung heißt in Brasilien "plano" oder "convênio".
   ja: Du fragst, ob die Versicherung "wirkt", mit demselben Verb wie bei einem Medikament.
 broke-arm:
@@ -382,7 +382,7 @@ broke-arm:
   tr: Nichts verrät das Geschlecht, der Satz heißt also auch "er hat sich den Arm gebrochen". Die dritte Person hat in «kırdı» keine Endung.
   es: «Se» macht wie unser "sich" klar, dass es ihr eigener Arm ist. Mit "le" hätte sie ihn jemand anderem gebrochen.
   de: «Sich» zeigt, wem der Arm gehört, wo das Englische "ihren" sagt. Das Hilfsverb ist «hat», im Französischen und Italienischen "ist".
-  fr: «Cassé» bekommt keine weibliche Endung, denn gebrochen wird der Arm, und der folgt dem Verb. Das s von «bras» ist stumm.
+  fr: «Cassé» bekommt keine weibliche Endung, denn das direkte Objekt, der Arm, folgt erst nach dem Verb. Das s von «bras» ist stumm.
   it: Nur das «-a» von «rotta» zeigt, dass es eine Frau ist. Bei einem Mann heißt es "si è rotto".
   pt: Schon mit dem bloßen Artikel «o» ist ihr eigener Arm gemeint. In Portugal sagt man "partiu o braço".
   ja: «骨折» schreibt sich "Knochen" plus "brechen". «彼女» kann auch die feste Freundin sein, darum nimmt man oft den Namen.
@@ -395,7 +395,7 @@ drink-water:
   tr: «İçin» ist hier die höfliche Aufforderung "trinken Sie". Es schreibt sich genau wie das Wort für "für".
   es: In Lateinamerika "nimmt" man ein Getränk, in Spanien sagt man lieber "beba". «Mucha» zeigt, dass «agua» trotz "el agua" weiblich ist.
   de: «Viel» steht ohne Endung und ohne Bindeglied vor dem Wasser. Englisch und Französisch schieben hier ein "von" ein.
-  fr: Auf «beaucoup» folgt "de" ohne Artikel, hier zu «d'» gekürzt. Die drei Vokale von «eau» ergeben ein einziges o.
+  fr: Auf «beaucoup» folgt hier "de" ohne Artikel, zu «d'» gekürzt. Die drei Vokale von «eau» ergeben ein einziges o.
   it: Das Verb "bere" nutzt den längeren Stamm «bev-». «Molta» ist ein Adjektiv und richtet sich nach «acqua».
   pt: In Brasilien heißt «bastante» meist "viel" und nicht nur "genug".
   ja: Die Menge gehört zum Verb und folgt auf das Nomen samt Partikel. «水» ist kaltes Wasser, heißes heißt "oyu".
@@ -404,10 +404,10 @@ nearest-hospital:
   labels: wo | sein | das | nah | am meisten | Krankenhaus
   keywords: Notaufnahme, Klinik, Spital, Ambulanz, Arzt, in der Nähe
   glosses: the = das | en/is = ist | es/está = ist | fr/est = ist | it/è = ist | ja/です = ist | es/más = mehr | it/più = mehr | pt/mais = mehr | en/nearest = nächste | ja/一番 = Nr.-1
-  en: Kurze Adjektive bilden den Superlativ mit «-est». Längere brauchen ein eigenes Wort, wie in "most modern".
+  en: Kurze Adjektive bilden den Superlativ meist mit «-est». Längere brauchen ein eigenes Wort, wie in "most modern".
   tr: «En» vor einem Adjektiv bildet den Superlativ. Das Fragewort kommt zuletzt, genau wo die Antwort stünde.
   es: «Más» dient für Komparativ und Superlativ. Erst der Artikel «el» vor dem Nomen macht daraus "das nächste".
-  de: «Nächste» meint im Deutschen das nahe gelegene und das folgende. Das Englische trennt "nearest" und "next".
+  de: «Nächste» meint im Deutschen das am nächsten gelegene und das folgende. Das Englische trennt "nearest" und "next".
   fr: Der Artikel steht zweimal. Der zweite, «le», macht mit «plus» aus dem Komparativ den Superlativ.
   it: «Più» dient für Komparativ und Superlativ. Der Artikel vor «ospedale» macht den Superlativ daraus und wird nicht wiederholt.
   pt: «Fica» ist das übliche Verb dafür, wo ein Gebäude liegt. «Próximo» heißt hier "nah", vor einem Nomen meist "folgend".
@@ -418,9 +418,9 @@ tooth-hurts:
   keywords: Zahnschmerzen, Zahnarzt, Zähne, Karies, Zahnweh, Loch
   glosses: have = habe | at = an
   en: 'Wie wir sagt das Englische «my tooth», obwohl du viele hast. Der Plural ist unregelmäßig: "teeth".'
-  tr: Die Endung «-im» heißt "mein". Vergiss den Punkt auf dem ersten i nicht, denn "dış" heißt "außen".
+  tr: Die Endung «-im» heißt "mein". Vergiss die i-Punkte nicht, denn "dış" heißt "außen".
   es: Der Zahn ist Subjekt, kommt aber zuletzt, und «me» sagt, wem er gehört. Ein Backenzahn ist "una muela".
-  de: '"Wehtun" zerfällt in «tut» und «weh», wie das italienische "fa male". Englisch, Türkisch und Spanisch haben ein einfaches Verb.'
+  de: '"Wehtun" wird in «tut» und «weh» getrennt, zweiteilig ist auch das italienische "fa male". Englisch, Türkisch und Spanisch haben ein einfaches Verb.'
   fr: Du bist das Subjekt und hast Schmerz an einem Zahn. Für Zahnschmerzen allgemein sagst du "j'ai mal aux dents".
   it: Wie in "mir tut ein Zahn weh" steht der Zahn hinter dem Verb. «Mi» macht ein "mein" überflüssig.
   pt: Für einen Schmerz in diesem Moment nimmt man in Brasilien die Verlaufsform «está doendo». In Portugal sagt man "dói-me um dente".
@@ -430,11 +430,11 @@ come-back-if-hurts:
   labels: wiederkommen | falls | es | wehtun
   keywords: zurückkommen, Nachkontrolle, Schmerzen, Arzt, Beschwerden, falls
   glosses: back = zurück | to-you = Ihnen | en/Come = kommen-Sie | tr/gelin = kommen-Sie | es/Vuelva = kommen-Sie-wieder | fr/Revenez = kommen-Sie-wieder | it/Torni = kommen-Sie-wieder | pt/Volte = kommen-Sie-wieder
-  en: Nach «if» bleibt das Verb im Präsens, auch für die Zukunft. Für eine Bedingung heißt "wenn" «if», nicht "when".
+  en: Nach «if» steht hier das Präsens, obwohl es um die Zukunft geht. Unser "wenn" im Sinn von "falls" ist «if», nicht "when".
   tr: '"Falls" ist die Endung «-sa» am Verb. Die Bedingung kommt zuerst, die Aufforderung zuletzt.'
   es: «Si» ohne Akzent heißt "falls", "sí" mit Akzent "ja". Darauf folgt das einfache Präsens, auch für die Zukunft.
-  de: «Wenn» schickt das Verb ans Ende, und dort bleibt «wehtut» in einem Stück. Englisch und die romanischen Sprachen stellen im Nebensatz nichts um.
-  fr: Nennt «si» eine Bedingung, folgt hier das Präsens, nie das Futur. «Re-» ergänzt "wieder" zu «-venez», kommen Sie.
+  de: «Wenn» schickt das Verb ans Ende, und dort bleibt «wehtut» in einem Stück. Englisch und die romanischen Sprachen stellen hier im Nebensatz nichts um.
+  fr: Nennt «si» eine Bedingung, folgt hier das Präsens, nicht das Futur. «Re-» ergänzt "wieder" zu «-venez», kommen Sie.
   it: «Se» heißt "falls", und sein Teilsatz kann auch vorn stehen. «Torni» ist die höfliche Befehlsform.
   pt: Nach «se» steht für das, was noch geschehen kann, eine besondere Zukunftsform. Hier sieht sie aus wie der Infinitiv, «doer».
   ja: Die Endung «-たら» heißt "falls" und schließt die Bedingung ab, die vor der Bitte steht.

@@ -6,11 +6,11 @@ have-reservation:
   en: «Reservation» passt für Zimmer, Tisch und Flug. In Großbritannien hörst du auch "a booking".
   tr: Statt "haben" sagt man "meine Reservierung existiert". Der Besitzer zeigt sich nur in der Endung «-um».
   es: «Reservación» ist in Mexiko und Mittelamerika üblich. In Spanien und weiten Teilen Südamerikas sagt man "reserva".
-  de: Das Deutsche hängt an den fremden Stamm sein eigenes «-ung». Und man "hat" die Reservierung, die im Türkischen bloß existiert.
+  de: Das Deutsche hängt an den fremden Stamm sein eigenes «-ung». Und man "hat" die Reservierung, während sie im Türkischen "existiert".
   fr: Die Endung «-tion» beginnt mit einem scharfen s, nicht mit z, und endet nasal. Mit "au nom de" nennst du den Namen, auf den sie läuft.
   it: «Prenotazione» ist eine Vormerkung. Das Verb für reservieren heißt "prenotare".
   pt: Das Nomen heißt einfach «reserva», ohne lange Endung. Sein erstes r klingt in den meisten Teilen Brasiliens wie ein h.
-  ja: Eine Reservierung besitzt man nicht, man macht sie. «しています» sagt, dass sie gemacht wurde und noch gilt.
+  ja: Statt "ich habe" steht hier das Verb "machen". «しています» sagt, dass sie gemacht wurde und noch gilt.
 room-available:
   from: 3b223c
   labels: Sie | haben | ein | Zimmer | frei
@@ -19,7 +19,7 @@ room-available:
   en: «Available» folgt hier dem Nomen. "A free room" könnte klingen, als wolltest du nicht bezahlen.
   tr: Du fragst, ob "Ihr leeres Zimmer" existiert. Die Antwort lautet «var», gibt es, oder "yok", gibt es nicht.
   es: «Libre» heißt unbesetzt, kostenlos ist "gratis". In Mexiko heißt das Zimmer oft "cuarto".
-  de: «Frei» steht hier ausnahmsweise hinter dem Nomen und darum ohne Endung. In den romanischen Sprachen ist das der normale Platz.
+  de: «Frei» steht hier ohne Endung hinter dem Nomen, wie in "etwas frei haben". In den romanischen Sprachen folgen Adjektive ohnehin meist dem Nomen.
   fr: Eine «chambre» ist ein Zimmer zum Schlafen. Ist keins mehr frei, hängt das Hotel das Schild "complet" aus.
   it: «Camera» ist ein Schlafzimmer, verwandt mit "Kammer", und keine Kamera. Das Hotel als Ganzes fragst du mit dem Plural "avete".
   pt: «Vago» heißt hier "frei", kann aber auch "vage" bedeuten. «Quarto» ist zugleich das Wort für "vierter".
@@ -28,10 +28,10 @@ cannot-find-key:
   from: b7be36
   labels: ich | können | nicht | finden | mein | Schlüssel
   keywords: verloren, weg, Zimmerkarte, ausgesperrt, verlegt, Zimmerschlüssel
-  en: Für eine erfolglose Suche braucht das Englische «can't». Das wörtliche "I don't find my key" klingt fremd.
+  en: Bei einer erfolglosen Suche sagt man üblicherweise «can't». Das wörtliche "I don't find my key" klingt fremd.
   tr: Zwei Wörter enthalten alles. Auf «bul-», finden, folgen «-amı-» für "nicht können", «-yor-» für "gerade" und «-um» für "ich".
-  es: Wie wir sagt das Spanische einfach "ich finde nicht". Das o von "encontrar" wird betont zu «-ue-».
-  de: «Nicht» wartet bis nach dem Objekt, und so klingt der Satz bis zum letzten Wort nach einer guten Nachricht. Die romanischen Sprachen verneinen vorn.
+  es: Wie wir sagt das Spanische einfach "ich finde nicht". Das o von "encontrar" wird zu «-ue-», wenn es betont ist.
+  de: «Nicht» steht erst nach dem Objekt, ganz am Satzende. Die romanischen Zeilen verneinen schon vor dem Objekt.
   fr: '"Können" ist nicht nötig. «Ma» ist weiblich, weil «clé» es ist, egal wem der Schlüssel gehört.'
   it: «Non trovo» genügt, wie "ich finde nicht". Willst du betonen, dass du gesucht hast, sag "non riesco a trovare".
   pt: «Não consigo» steht für vergebliches Bemühen. «Achar» ist in Brasilien das alltägliche "finden", neben "encontrar".
@@ -40,23 +40,23 @@ breakfast-included:
   from: 8a3c8e
   labels: sein | das | Frühstück | inbegriffen
   keywords: inklusive, Preis, Halbpension, Frühstücksbuffet, enthalten, dabei
-  glosses: little-lunch = klein-Mittagessen
-  en: Mahlzeiten stehen im Englischen ohne Artikel. «Is» rückt nach vorn und macht so die Frage.
+  glosses: little-lunch = klein-Mittagessen | pt/O = der
+  en: Mahlzeiten stehen im Englischen meist ohne Artikel. «Is» rückt nach vorn und macht so die Frage.
   tr: «Kahvaltı» kommt von "kahve altı", "unter dem Kaffee", der Grundlage, die man vorher isst. «Mi» macht die Frage.
-  es: In einer Frage kann das Subjekt bis zum Ende warten. «Desayuno» beendet ein "ayuno", ein Fasten.
+  es: In einer Frage kann das Subjekt am Ende stehen. «Desayuno» beendet ein "ayuno", ein Fasten.
   de: Das «Frühstück» ist ein "frühes Stück". Englisch und Spanisch benennen es nach dem Fastenbrechen, Türkisch und Portugiesisch nach dem Kaffee.
   fr: «Compris» heißt "inbegriffen" und auch "begriffen". Das Frühstück ist ein "kleines Mittagessen", in Québec einfach «déjeuner».
-  it: Die Wörter stehen wie in der Aussage, nur die Stimme fragt. «Inclusa» ist weiblich wie «colazione».
+  it: Die Wörter stehen wie in der Aussage, die Frage zeigt sich nur in der Satzmelodie. «Inclusa» ist weiblich wie «colazione».
   pt: In Brasilien ist das Frühstück der "Kaffee des Morgens", egal was du trinkst. In Portugal sagt man "pequeno-almoço".
-  ja: Das Frühstück "hängt" am Zimmer dran. «朝食» ist das Wort der Hotels, zu Hause sagt man "asagohan".
+  ja: Wörtlich fragst du, ob das Frühstück "angehängt" ist. «朝食» ist das Wort der Hotels, zu Hause sagt man "asagohan".
 wifi-password:
   from: bc9039
   labels: was | sein | das | WLAN | Passwort
   keywords: Wi-Fi, Wifi, Internet, Kennwort, Netzwerk, Zugangscode
-  en: Zwei Nomen stehen ohne Bindeglied nebeneinander, das letzte, «password», ist das gesuchte. Sag «Wi-Fi», denn "WLAN" kennt kaum jemand.
+  en: Zwei Nomen stehen ohne Bindeglied nebeneinander, das letzte, «password», ist das Grundwort. Sag «Wi-Fi», denn "WLAN" kennt kaum jemand.
   tr: 'Die Endung «-si» verbindet die beiden Nomen: "WLAN sein Passwort". «-dir» ist ein etwas förmliches "ist".'
   es: Nach einer bestimmten Angabe fragst du mit «cuál». "Qué es" wollte wissen, was ein Passwort überhaupt ist.
-  de: Das Deutsche fragt, «wie» das Passwort ist, andere fragen "was" oder "welches". Und nur hier heißt das Netz «WLAN».
+  de: Das Deutsche fragt, «wie» das Passwort ist, die anderen Zeilen fragen mit "was" oder "welches". Und statt «WLAN» sagen sie alle "Wi-Fi".
   fr: «Code» ist ein üblicher kurzer Ersatz für "mot de passe". «Wifi» spricht man "wiefie".
   it: «Qual è» schreibt man ohne Apostroph. Beide Nomen stammen aus dem Englischen, stehen aber in italienischer Reihenfolge.
   pt: Das Passwort kommt zuerst, und «do» verschmilzt "von" und "dem". Gesprochen fällt «é» oft weg.
@@ -67,7 +67,7 @@ price-per-night:
   keywords: Preis, Kosten, Zimmerpreis, Übernachtung, teuer, Tarif
   en: «How much» mit «is» fragt nach dem Preis, ohne ein Wort für "kosten". Gesprochen heißt «per night» oft "a night".
   tr: «Geceliği» ist "sein Nachtpreis", abgeleitet von «gece-», Nacht. Dasselbe Wort kann auch ein Nachthemd meinen.
-  es: «Cuánto» ist "wie viel" in einem Wort. Für "pro" steht «por», niemals "para".
+  es: «Cuánto» ist "wie viel" in einem Wort. Für "pro" steht «por», nicht "para".
   de: Das Deutsche braucht «es» als Subjekt und zwei Wörter für «wie viel». Im Spanischen, Italienischen und Portugiesischen genügen ein Fragewort und das Verb.
   fr: Gesprochen bleibt «combien» dort, wo in der Antwort der Preis steht. «Par nuit» hat keinen Artikel.
   it: 'Das Italienische kennt zwar "per", doch beim Preis pro Nacht steht meist «a»: «a notte».'
@@ -83,7 +83,7 @@ leave-luggage:
   es: Wie "meine" tritt «mis» in den Plural, passend zu «maletas». In Argentinien heißen Koffer "valijas".
   de: «Gepäck» bleibt im Singular, egal wie viele Stücke es sind. Türkisch, Englisch und die romanischen Sprachen nehmen hier den Plural.
   fr: Anders als "Gepäck" ist «bagages» zählbar und steht meist im Plural. Abfällig wie unsere "Bagage" klingt es nicht.
-  it: Das Gepäck ist offensichtlich deins, darum genügt der Artikel «i». Das kurze «qui» schlüpft direkt hinter das Verb.
+  it: Das Gepäck ist offensichtlich deins, darum genügt der Artikel «i». Das kurze «qui» rückt direkt hinter das Verb.
   pt: «Malas» sind Koffer und haben nichts mit dem spanischen Wort für "schlecht" zu tun. «Minhas» steht passend im weiblichen Plural.
   ja: «預け-» heißt etwas in Obhut geben, so wie Geld auf der Bank. «-られます» ergänzt "können".
 no-hot-water:
@@ -94,7 +94,7 @@ no-hot-water:
   en: «There» zeigt auf keinen Ort und füllt nur den Platz des Subjekts. «No» verneint wie "kein" das Nomen.
   tr: «Yok» ist ein einziges Wort für "es gibt kein". Sein Gegenteil ist "var".
   es: «Hay» braucht kein Subjekt und ändert sich im Plural nicht. Am Wasserhahn steht C für «caliente», also warm.
-  de: Nur im Deutschen «gibt» es etwas, andere sagen "ist" oder "hat". Und «warmes» Wasser heißt im Englischen "heißes".
+  de: Im Deutschen «gibt» es etwas, Englisch und Italienisch sagen "ist", Französisch und Portugiesisch "hat". Und «warmes» Wasser heißt in der englischen Zeile "heißes".
   fr: Die Verneinung umschließt «y a» in der festen Wendung "il y a". Schnell gesprochen bleibt vom Anfang nur «y a pas».
   it: «C'è», wörtlich "da ist", heißt "es gibt". «Calda» klingt nach "kalt", bedeutet aber warm.
   pt: In Brasilien steht «tem», hat, ohne Subjekt für "es gibt". In Portugal und in förmlichen Texten heißt es "há".
@@ -110,7 +110,7 @@ another-towel:
   de: Das Deutsche trennt «noch ein» von "ein anderes". Englisch, Spanisch, Französisch und Italienisch lassen das hier offen.
   fr: «Il me faut» sagt, dass "mir" etwas nötig ist, mit einem leeren «il». «Serviette» ist nicht nur die Serviette, sondern auch das Handtuch.
   it: Das Handtuch ist das Subjekt von «serve». «Asciugamano» heißt wörtlich "Trockne-Hand".
-  pt: Für ein zusätzliches Handtuch sagt man «mais uma», "mehr eins". "Outra" könnte auch einen Austausch meinen.
+  pt: Für ein zusätzliches Handtuch sagt man «mais uma», noch eins. "Outra" könnte auch einen Austausch meinen.
   ja: Flache Dinge wie Handtücher und Fahrkarten zählt man mit «枚». «もう» heißt vor einer Zahl "noch".
 wake-at-seven:
   from: c8c239
@@ -120,8 +120,8 @@ wake-at-seven:
   en: Nach «at» versteht man eine bloße Zahl als Uhrzeit. Der Weckruf im Hotel heißt "wake-up call".
   tr: «Uyan-» heißt aufwachen, und «-dır-» macht daraus wecken. "Um" ist die Endung «-de».
   es: «Las» steht im weiblichen Plural, weil es die ungesagten "horas", Stunden, vertritt.
-  de: «Um» heißt sonst "ungefähr" oder "herum", nennt hier aber die genaue Zeit. «Uhr» lassen Englisch, Spanisch und Italienisch weg.
-  fr: Mit «merci de» bittest du, indem du im Voraus dankst. «Heures» darf bei einer Uhrzeit nicht fehlen.
+  de: «Um» heißt sonst "ungefähr" oder "herum", nennt hier aber die genaue Zeit. «Uhr» lassen Englisch, Spanisch und Italienisch hier weg.
+  fr: Mit «merci de» bittest du, indem du im Voraus dankst. «Heures» darf nach der Zahl nicht fehlen.
   it: '«Mi» steht vor der höflichen Befehlsform. Bei Freunden hinge es hinten an: "svegliami".'
   pt: Der Akzent auf «às» zeigt, dass Präposition und Artikel verschmolzen sind. «Acorde» meint wecken, nicht vereinbaren wie im Spanischen.
   ja: Sieben heißt oft "nana", vor «時» aber meist "shichi". Der Weckruf ist ein "mōningu kōru".
@@ -129,14 +129,14 @@ room-noisy:
   from: 6cb860
   labels: das | Zimmer | sein | zu | laut
   keywords: Lärm, Krach, ruhig, Beschwerde, hellhörig, schlafen
-  en: «Too» heißt wie "zu" mehr, als du hinnehmen kannst, und macht den Satz zur Beschwerde. "Very" würde nur beschreiben.
+  en: «Too» nennt wie unser "zu" ein Übermaß und macht den Satz zur Beschwerde. "Very" würde nur beschreiben.
   tr: «Gürültü-» ist der Lärm, und «-lü» heißt "mit". Oft nimmt man für "zu" auch "çok", sehr.
   es: «Ruidosa» richtet sich nach dem weiblichen Nomen. «Demasiado» ist hier ein Adverb und behält sein o.
-  de: «Laut» gilt für Töne und für Orte, was das Englische in "loud" und "noisy" trennt. Die meisten anderen leiten ihr Wort von "Lärm" ab.
+  de: «Laut» gilt für Töne und für Orte, was das Englische in "loud" und "noisy" trennt. Das Wort der türkischen und der romanischen Zeilen ist von "Lärm" abgeleitet.
   fr: «Bruyante» ist mit "bruit", Lärm, verwandt. Das weibliche «-e» macht das t davor hörbar.
   it: «Rumorosa» kommt von "rumore", Lärm, wie unser "rumoren".
   pt: '«Demais» folgt dem Adjektiv, das es verstärkt. Nach einem freundlichen Wort kann es ein Lob sein: "bom demais".'
-  ja: '"Zu" ist hier ein Verb, «-すぎます», überschreitet. Es hängt am Stamm von "urusai", laut.'
+  ja: Für "zu" steht hier das Verb «-すぎます», überschreiten. Es hängt am Stamm von "urusai", laut.
 leaving-tomorrow:
   from: 5573a4
   labels: wir | abreisen | morgen
@@ -144,8 +144,8 @@ leaving-tomorrow:
   en: Die Verlaufsform auf «-ing» dient auch für einen Plan, der schon feststeht. Ein "will" ist nicht nötig.
   tr: «Ayrıl-» heißt sich von einem Ort oder Menschen trennen. Von einem Paar gesagt, könnte der Satz auch die Trennung ankündigen.
   es: «Vamos» allein heißt "wir gehen". Mit «nos» wird aus dem Gehen ein Weggehen.
-  de: Erst das «ab» am Satzende verrät, dass ihr geht und nicht anreist. In den anderen Zeilen sagt das meist schon das Verb.
-  fr: «Partons» kann allein stehen, bei "quitter" musst du sagen, was du verlässt. Für einen festen Plan genügt das Präsens.
+  de: Erst das «ab» am Satzende verrät, dass ihr geht und nicht anreist. Das englische "leave" sagt das ohne Zusatz.
+  fr: «Partons» kann allein stehen, bei "quitter" sagt man dazu, was man verlässt. Für einen festen Plan genügt das Präsens.
   it: «Partiamo» heißt zu einer Reise aufbrechen. Nur kurz aus dem Hotel gehen wäre "usciamo".
   pt: «Embora» macht aus "gehen" "weggehen". Es ist aus "em boa hora" entstanden, zu guter Stunde.
   ja: Das Japanische hat kein Futur, die Zeit legt «明日» fest. «出発» steht auch am Flughafen auf den Abflugschildern.
@@ -156,8 +156,8 @@ one-more-night:
   glosses: ja/もう = noch
   en: «More» steht zwischen Zahl und Nomen. «Stay» braucht vor einer Zeitdauer kein "for".
   tr: «Daha» folgt dem, wovon du mehr willst. «-abil-» fragt nach der Erlaubnis ebenso wie nach dem Können.
-  es: 'Bleiben ist reflexiv, daher «-me». «Más» folgt dem Nomen: "eine Nacht mehr".'
-  de: Das Deutsche sagt «noch», wo Englisch und die romanischen Sprachen "mehr" sagen. «Bleiben» wartet am Ende.
+  es: 'Das Verb für "bleiben" ist reflexiv, daher «-me». «Más» folgt dem Nomen: "eine Nacht mehr".'
+  de: Das Deutsche sagt «noch», wo Englisch und die romanischen Sprachen hier "mehr" sagen. «Bleiben» steht am Ende.
   fr: «Rester» heißt "bleiben", nicht "rasten". Etwas Zusätzliches ist «de plus» und steht hinter dem Nomen.
   it: «In più» heißt "zusätzlich" und folgt dem Nomen. «Restare» ist bleiben, sich ausruhen heißt "riposare".
   pt: «Mais» steht wie unser "noch" vor der Zahl. «Ficar» heißt auch "werden" und "sich befinden".
@@ -169,7 +169,7 @@ which-floor:
   glosses: en/on = auf
   en: «On» bleibt am Ende stehen, weit weg von «floor». In den USA ist der "first floor" unser Erdgeschoss.
   tr: Die Endung «-ta» heißt "in" oder "an". So lautet "-da" nach einem stimmlosen Konsonanten wie t.
-  es: «En» muss die Frage eröffnen. Der Pool heißt in Mexiko "alberca", in Argentinien "pileta".
+  es: «En» steht wie bei uns vor dem Fragewort. Der Pool heißt in Mexiko "alberca", in Argentinien "pileta".
   de: Im Deutschen ist man «in» einem Stock, im Englischen "auf" ihm. Unser erster Stock ist in den USA und in Japan schon der zweite.
   fr: 'Eine «étage» liegt über dem Erdgeschoss, das wie bei uns einen eigenen Namen hat: "rez-de-chaussée".'
   it: «Piano» ist ein Stockwerk. Es heißt auch "Plan", "langsam" und "leise".
@@ -192,9 +192,9 @@ sheets-dirty:
   from: 1a7dad
   labels: die | Laken | sein | schmutzig
   keywords: Laken, Bettlaken, dreckig, Flecken, sauber, Beschwerde
-  en: Den Plural sieht man an «sheets» und «are», aber nie an «the» oder an einem Adjektiv.
+  en: Den Plural sieht man an «sheets» und «are», aber nicht an «the» oder am Adjektiv.
   tr: Ein Nomen und danach ein Adjektiv ergeben einen ganzen Satz. Vertauscht heißt es nur "schmutzige Laken".
-  es: «Están» beschreibt ihren Zustand. Betone «sábanas» auf der ersten Silbe, sonst werden Savannen daraus.
+  es: «Están» beschreibt ihren Zustand. Betone «sábanas» auf der ersten Silbe, denn "sabanas", auf der zweiten betont, sind Savannen.
   de: «Bettwäsche» fasst alles im Singular zusammen, daher «ist». Englisch, Türkisch und die romanischen Sprachen zählen die Laken im Plural.
   fr: «Sales» heißt "schmutzig" und hat mit dem "Sale" im Schaufenster nichts zu tun. Das p und das s von «draps» sind stumm.
   it: Ein Laken ist das männliche "lenzuolo". Die Garnitur auf dem Bett heißt aber «le lenzuola», ein weiblicher Plural auf a.
@@ -207,7 +207,7 @@ change-rooms:
   en: «Rooms» steht im Plural, weil zum Tausch zwei gehören. "Change the room" könnte heißen, es umzugestalten.
   tr: Die Reihenfolge lautet Zimmer, wechseln, wollen, ich. «Değiş-» heißt sich ändern, und «-tir-» sagt, dass du es bewirkst.
   es: «Cambiar de» ohne Artikel heißt wechseln. "Cambiar la habitación" kann bedeuten, das Zimmer zu verändern.
-  de: Das Deutsche trennt «wechseln» und "ändern". Englisch, Spanisch und Französisch haben ein Verb und zeigen den Unterschied am Objekt.
+  de: Das Deutsche trennt «wechseln» und "ändern". Englisch, Spanisch und Französisch nehmen hier ein Verb, das beides heißt, und zeigen den Unterschied am Objekt.
   fr: Auf «changer de» folgt ein bloßes Nomen im Singular. Nach demselben Muster wechselt man Züge und Meinungen.
   it: Zwischen «cambiare» und «camera» steht nichts. Das bloße Nomen zeigt, dass du ein anderes willst.
   pt: «Queria» ist der Form nach Vergangenheit, aber ein höflicher Wunsch für jetzt. Mit «trocar de» wechselt man auch die Kleidung.
@@ -217,9 +217,9 @@ window-stuck:
   labels: das | Fenster | nicht | aufgehen
   keywords: klemmt, öffnen, kaputt, lüften, frische Luft, Reparatur
   en: «Won't» meint hier nicht die Zukunft. Es klingt, als weigere sich das Fenster, wie in "es will nicht aufgehen".
-  tr: «Aç-» heißt etwas öffnen. Das Passiv «-ıl-» macht das Fenster zu dem, was geöffnet wird, oder hier eben nicht.
+  tr: «Aç-» heißt etwas öffnen. Mit dem Passivsuffix «-ıl-» wird daraus "geöffnet werden" oder "aufgehen".
   es: Mit «se» heißt es, das Fenster "öffnet sich nicht". Wer es versucht, spielt keine Rolle.
-  de: Das Fenster «geht» auf, du machst es auf. Solche Verbpaare hat auch das Japanische, dem Englischen genügt "open" für beides.
+  de: Das Deutsche trennt "aufgehen", hier in «geht», von "aufmachen". Solche Verbpaare hat auch das Japanische, dem Englischen genügt "open" für beides.
   fr: Was aufgeht, "öffnet sich". Das reflexive «s'» bleibt bei seinem Verb, zwischen «ne» und «pas».
   it: «Si» macht das Fenster zum Subjekt von «apre». Das Fenster im Auto oder Zug ist ein "finestrino".
   pt: Ein "sich" ist nicht nötig. In Brasilien sagt man auch "não quer abrir", es will nicht aufgehen.
@@ -233,7 +233,7 @@ paid-online:
   tr: Du zahlst "vom Internet", mit der Endung «-ten». «Zaten» deutet an, dass man nicht noch einmal fragen muss.
   es: Das stumme u in «pagué» hält das g von "pagar" hart. "Por internet" ist so üblich wie «en línea».
   de: Beide Adverbien stehen in der Klammer aus «habe» und «bezahlt». Französisch und Italienisch nehmen nur das "schon" hinein.
-  fr: «Déjà», wie in "Déjà-vu", schlüpft zwischen Hilfsverb und Partizip. «En ligne» ist eine Übersetzung von "online".
+  fr: «Déjà», wie in "Déjà-vu", steht zwischen Hilfsverb und Partizip. «En ligne» ist eine Übersetzung von "online".
   it: «Già» trennt die beiden Teile des Perfekts. «Online» ist wie bei uns unverändert entlehnt.
   pt: «Pela» verschmilzt "por" und "a", du hast also "durch das Internet" gezahlt. «Já» mit der einfachen Vergangenheit heißt "habe schon".
   ja: «ネット» ist aus "intānetto" gekürzt, und «で» nennt es als Mittel. Bei einem Verb in der Vergangenheit heißt «もう» "schon".
@@ -245,7 +245,7 @@ dogs-allowed:
   en: Das Passiv lässt offen, wer die Regel aufstellt. Ohne Artikel meint «dogs» Hunde allgemein.
   tr: Der Singular «köpek» steht für Hunde allgemein. «Kabul ediliyor» ist das Passiv von "kabul etmek", annehmen.
   es: «Se» bildet ein Passiv ohne Hilfsverb. Das Verb steht im Plural, weil «perros» sein Subjekt ist.
-  de: Wort für Wort wie im Englischen. «Hunde» steht ohne Artikel, wo Französisch und Italienisch auch für alle Hunde einen brauchen.
+  de: Wort für Wort wie im Englischen. «Hunde» steht ohne Artikel, wo Französisch und Italienisch hier auch für Hunde im Allgemeinen einen setzen.
   fr: Das Nomen bleibt vorn, und «ils» greift es für die Frage hinter dem Verb auf. Auch Hunde allgemein bekommen «les».
   it: Das Subjekt kommt zuletzt, und «ammessi» steht schon passend im Plural. Hunde als Art bekommen den Artikel «i».
   pt: Du fragst das Personal, mit «vocês», ob es Hunde akzeptiert. In Portugal sind «cachorros» Welpen, Hunde heißen dort "cães".
@@ -254,10 +254,11 @@ here-is-id:
   from: 736b69
   labels: hier | sein | mein | Ausweis
   keywords: Personalausweis, Pass, Papiere, einchecken, Reisepass, Dokumente
+  glosses: it/il = das
   en: «Here is» begleitet das Überreichen, und das Subjekt folgt dem Verb. «ID» spricht man als zwei Buchstaben, "ai-di".
   tr: «İşte» präsentiert etwas ohne Verb, zu Amtspersonen sagt man oft "buyurun". Das letzte k von "kimlik" wird vor «-im» zu ğ.
   es: «Identificación» versteht man überall. Der Personalausweis hat je nach Land eigene Namen, etwa "cédula" und "DNI".
-  de: «Ausweis» kommt von "sich ausweisen". Die anderen Sprachen benennen ihn meist nach der Identität oder sagen einfach "Dokument".
+  de: «Ausweis» kommt von "sich ausweisen". Die anderen Zeilen benennen ihn meist nach der Identität oder sagen einfach "Dokument".
   fr: «Voici» ist aus "vois ci" entstanden, sieh hier. Eine «pièce» ist hier ein amtliches Papier, sonst eine Münze oder ein Zimmer.
   it: «Ecco» ist kein Verb und sagt doch das ganze "hier ist". Wer an der Rezeption ein «documento» verlangt, meint den Ausweis.
   pt: «Documento» allein versteht man als Ausweis. Den eigenen Personalausweis nennt man in Brasilien oft "RG".
@@ -273,7 +274,7 @@ sea-view:
   de: «Meerblick» ist ein Wort und braucht keinen Artikel. Die romanischen Sprachen nennen erst den Blick und dann, mit Präposition, das Meer.
   fr: «Elle» ist das Zimmer, die weibliche "chambre". Das «-t-» bedeutet nichts und trennt nur zwei Vokale.
   it: Der Blick geht "aufs Meer", wobei "su" und "il" zu «sul» verschmelzen. In Anzeigen steht kurz "vista mare".
-  pt: Der Blick geht «para», in Richtung, Meer. Gesprochen wird «para o» in Brasilien zu "pro".
+  pt: Der Blick geht "zum Meer", mit «para». Gesprochen wird «para o» in Brasilien zu "pro".
   ja: Ein Nomen für "Blick" ist nicht nötig. Du fragst mit «見えます», ob das Meer zu sehen ist.
 do-not-disturb:
   from: 42cc76
@@ -282,9 +283,9 @@ do-not-disturb:
   glosses: one = man | pt/perturbe = stören-Sie | en/do = tun-Sie
   en: Auf Schildern wird «do not» ausgeschrieben, und das Objekt fehlt. Gesprochen hieße es "please don't disturb me".
   tr: «Rahatsız» ist «rahat-», in Ruhe, plus «-sız», ohne. Das "nicht" ist «-me-», im Hilfsverb.
-  es: Schilder befehlen wie bei uns im Infinitiv. «Molestar» heißt einfach stören, viel harmloser als das englische "molest".
+  es: Schilder befehlen wie bei uns im Infinitiv. «Molestar» heißt einfach "stören".
   de: Mit dem Infinitiv «stören» erspart sich das Schild die Wahl zwischen du und Sie. Türkisch und Portugiesisch nehmen eine echte Befehlsform.
-  fr: «Prière de» ist das "bitte" der Aushänge. Vor einem Infinitiv stehen «ne» und «pas» beisammen.
+  fr: «Prière de» ist das "bitte" der Aushänge. Wird ein Infinitiv verneint, stehen «ne» und «pas» beisammen davor.
   it: Mit «si prega di», man bittet, sagt ein Schild "bitte". Es ist dasselbe Verb wie in "prego".
   pt: Türschilder in Brasilien nehmen eine echte Befehlsform, «não perturbe». In Portugal steht meist "não incomodar".
   ja: Das japanische Türschild sagt "bitte nicht wecken". «-ないで» mit «ください» bittet darum, etwas zu lassen.
@@ -296,10 +297,10 @@ use-elevator:
   en: Das Verb «use» endet auf ein stimmhaftes s, das Nomen auf ein scharfes. In Großbritannien heißt der «elevator» "lift".
   tr: «Asansör-» ist das französische "ascenseur" in türkischer Schreibung. Die Objektendung «-ü» zeigt, dass ein bestimmter gemeint ist.
   es: «Use» schreibt sich wie im Englischen, hat aber zwei Silben. In Mexiko sagt man "elevador".
-  de: Man nimmt den «Aufzug», wie im Französischen und Italienischen. Die anderen Zeilen "benutzen" ihn.
+  de: Man nimmt den «Aufzug», wie im Französischen und Italienischen. In den übrigen Zeilen "benutzt" man ihn.
   fr: Einen Aufzug "nimmt" man, wie bei uns. «Ascenseur» ist nach dem Aufsteigen benannt, gilt aber auch abwärts.
   it: «Prenda» ist das höfliche "nehmen Sie", zu Freunden sagt man "prendi". "Lo" schrumpft vor einem Vokal zu «l'».
-  pt: «Use» ist die Befehlsform von "usar" und klingt in Brasilien wie "usi". Auf dem Knopf fürs Erdgeschoss steht oft T, "térreo".
+  pt: «Use» ist die Befehlsform von "usar" und klingt in Brasilien meist wie "usi". Auf dem Knopf fürs Erdgeschoss steht oft T, "térreo".
   ja: Das Personal spricht Gäste mit «ご-», einem Nomen und «ください» an. Im Alltag heißt es "tsukatte kudasai".
 slept-well:
   from: 38fbe1
@@ -309,7 +310,7 @@ slept-well:
   en: «Slept» ist die unregelmäßige Vergangenheit von "sleep". Zum Verb gehört das Adverb «well», nicht "good".
   tr: «İyi» ist wie "gut" Adjektiv und Adverb. In der Vergangenheit ist "wir" nur das «-k» am Ende.
   es: «Dormimos» heißt "wir schlafen" und "wir schliefen". Beim Frühstück versteht jeder die Vergangenheit.
-  de: «Gut» dient unverändert als Adverb, wofür Englisch und die romanischen Sprachen ein eigenes Wort haben. «Geschlafen» schließt den Satz.
+  de: «Gut» dient unverändert als Adverb, wofür Englisch und die romanischen Sprachen hier eine eigene Form haben. «Geschlafen» schließt den Satz.
   fr: «Très bien» steht zwischen Hilfsverb und Partizip. So ergibt sich genau die deutsche Reihenfolge.
   it: Die Endung «-issimo» baut das "sehr" in "bene", gut, ein. Das klingt herzlicher als "molto bene".
   pt: «Dormimos» kann Gegenwart oder Vergangenheit sein. Locker sagt man in Brasilien "a gente dormiu", mit dem Verb im Singular.
@@ -322,7 +323,7 @@ clean-later:
   en: «Later» ist wie "später" ein Komparativ auf «-er» und heißt doch nur "nicht jetzt". Das Zimmer wird mitgedacht.
   tr: «Temiz-» ist das Adjektiv "sauber", und «-le-» macht daraus ein Verb. «Daha sonra» heißt wörtlich "mehr danach".
   es: «Más tarde» heißt wörtlich "mehr spät". Mit Artikel ist "la tarde" der Nachmittag.
-  de: «Später» ist mit «-er» gesteigert, wie im Englischen. Die romanischen Sprachen sagen "mehr spät" und stellen es hinter das Putzen.
+  de: «Später» ist mit «-er» gesteigert, wie im Englischen. Die romanischen Sprachen sagen hier "mehr spät" und stellen es hinter das Verb.
   fr: Das s von «plus» und das d von «tard» sind stumm. Das ganze Zimmer machen heißt auch "faire le ménage".
   it: Eine Endung wie unser "-er" gibt es nicht, darum steht «più» vor «tardi». «Può» ist das höfliche "können Sie".
   pt: «Mais tarde» kann jede spätere Zeit sein, auch wenn «tarde» zugleich Nachmittag heißt. "Depois" geht auch.
@@ -332,10 +333,10 @@ fill-form:
   labels: bitte | ausfüllen | dieses | Formular
   keywords: Meldeschein, Anmeldung, ausfüllen, eintragen, Vordruck, einchecken
   glosses: en/fill = füllen-Sie | tr/doldurun = füllen-Sie | es/Llene = füllen-Sie | it/Compili = füllen-Sie-aus | pt/Preencha = füllen-Sie-aus
-  en: In den USA heißt es «fill out», genau wie "ausfüllen", in Großbritannien oft "fill in". Die Gegensätze bedeuten hier dasselbe.
+  en: In den USA heißt es «fill out», genau wie "ausfüllen", in Großbritannien oft "fill in". Beides bedeutet hier dasselbe.
   tr: «Doldurun» ist dasselbe Verb wie beim Füllen eines Glases. Nach «bu» muss das Objekt seine Endung tragen, hier «-u».
   es: «Llene» braucht kein Wort für "aus". In Spanien sagt man "rellene".
-  de: «Füllen» und «aus» entsprechen dem englischen "fill out". Nur muss «aus» im Deutschen ganz ans Ende.
+  de: «Füllen» und «aus» entsprechen dem englischen "fill out". Im Deutschen steht «aus» aber ganz am Ende.
   fr: «Veuillez», wollen Sie, ist das förmliche "bitte" von Personal und Schildern. Das Formular heißt «formulaire», "forme" ist die Gestalt.
   it: «Compili» und «modulo» erinnern an "kompilieren" und "Modul", sind aber die ganz normalen Wörter für Papierkram.
   pt: «Preencha» gilt für Formulare und Lücken, ein Glas füllen heißt "encher". Der Meldeschein im Hotel ist oft eine "ficha".
@@ -348,7 +349,7 @@ which-hotel:
   en: Im Alltag bleibt «at» am Ende stehen. "At which hotel" ist richtig, klingt unter Freunden aber steif.
   tr: «Oteldesin» ist ein ganzer Satz, "du bist im Hotel", aus «otel-», «-de-» für "in" und «-sin» für "du bist".
   es: Direkt vor einem Nomen heißt "welches" meist «qué», nicht "cuál". Das h von «hotel» ist stumm.
-  de: Der Dativ «welchem» zeigt, dass du schon dort bist. Die Präposition muss vorn stehen, im Englischen darf sie ans Ende.
+  de: Der Dativ «welchem» zeigt, dass du schon dort bist. Die Präposition bleibt vor dem Fragewort, im Englischen darf sie ans Ende.
   fr: 'Lockeres Französisch behält die Stellung der Aussage und fragt am Ende: "Du bist in welchem Hotel?"'
   it: «Albergo», mit "Herberge" verwandt, steht neben "hotel". «Sei» heißt "du bist" und "sechs".
   pt: «Você» bleibt auch in der Frage vor seinem Verb. In Brasilien klingt das l am Ende von «hotel» wie ein u.
@@ -357,11 +358,11 @@ turn-on-heat:
   from: e3a54a
   labels: wie | ich | einschalten | die | Heizung
   keywords: heizen, Heizkörper, Thermostat, kalt, einschalten, aufdrehen
-  glosses: on = an
+  glosses: on = an | pt/o = das
   en: Mit «turn on» "dreht" man ein Gerät an, auch wenn es nichts zu drehen gibt. Amerikanisch heißt es «the heat», britisch "the heating".
   tr: Im Türkischen "öffnet" man die Heizung, das Licht und den Fernseher. «Nasıl» steht direkt vor dem Verb.
   es: «Prendo» ist in Lateinamerika das Alltagsverb fürs Einschalten. In Spanien sagt man "enciendo" oder "pongo".
-  de: Erst das «an» am Ende verrät, dass die Heizung nicht aus soll. Die romanischen Sprachen legen das gleich ins Verb.
+  de: Erst das «an» am Ende verrät, dass es ums Einschalten geht. In den romanischen Zeilen sagt das schon das Verb.
   fr: «Comment» mit Infinitiv fragt ohne Subjekt, wie etwas geht. Mit «allumer» zündet man auch eine Kerze an.
   it: «Accendo» gilt fürs Anzünden und fürs Einschalten. In «riscaldamento» steckt "caldo", warm.
   pt: «Ligo» heißt auch "ich verbinde" und "ich rufe an". Zentralheizungen sind in Brasilien selten, darum fragst du nach dem Heizgerät.
@@ -371,8 +372,8 @@ must-cancel:
   labels: ich | müssen | stornieren
   keywords: absagen, Stornierung, Buchung, Reservierung, Erstattung, Storno
   glosses: that = zu | cancellation = Storno | cancel-if-not = Storno-wenn-nicht
-  en: «Have to» ist das alltägliche "müssen". Es deutet an, dass die Umstände entschieden haben und nicht du.
-  tr: Das Türkische sagt "mein Stornieren ist nötig". Die Person ist das «-m» an «etmem», und «lazım» ändert sich nie.
+  en: «Have to» ist das alltägliche "müssen". Es deutet oft an, dass die Umstände dich zwingen.
+  tr: Das Türkische sagt "mein Stornieren ist nötig". Die Person ist das «-m» an «etmem», und «lazım» bleibt hier ohne Personalendung.
   es: '«Tengo que» heißt "ich muss". Vorsicht bei «cancelar»: In weiten Teilen Lateinamerikas kann es auch heißen, eine Rechnung zu bezahlen.'
   de: Das Deutsche trennt «stornieren» für Buchungen und "absagen" für Termine. Im Englischen, Spanischen und Französischen genügt ein Verb.
   fr: «Annuler» ist das alltägliche Wort fürs Absagen und klingt nicht so amtlich wie "annullieren".
@@ -396,13 +397,13 @@ checkout-time:
   from: 0594b5
   labels: um | welche | Uhrzeit | sein | der | Check-out
   keywords: auschecken, Abreise, wann, Zimmer räumen, Uhrzeit, abreisen
-  glosses: what-hour = was-Uhr | ja:hour = Uhr | en/is = ist | es/es = ist | fr/est = ist | it/è = ist | pt/é = ist | ja/です = ist
+  glosses: what-hour = was-Uhr | ja:hour = Uhr | en/is = ist | es/es = ist | fr/est = ist | it/è = ist | pt/é = ist | ja/です = ist | fr/le = die
   en: 'Das Nomen «checkout» ist ein Wort und steht hier ohne Artikel, ein "um" fehlt. Das Verb schreibt man getrennt: "check out".'
   tr: «Çıkış» steht auch auf Ausgangsschildern, der Check-in heißt "giriş", Eingang. "Um" ist die Endung «-ta».
-  es: Für die Zeit eines Ereignisses steht «es», niemals "está". Viele Hotels sagen «check-out», andere "la salida".
+  es: Für die Zeit eines Ereignisses steht «es» (von "ser"), nicht "está". Viele Hotels sagen «check-out», andere "la salida".
   de: Das Deutsche fragt nach «wie viel Uhr», ähnlich wie das Türkische. Die romanischen Sprachen fragen nach der "Stunde".
   fr: Der Check-out ist einfach der «départ», die Abreise. In der Antwort hörst du vielleicht "libérer la chambre", das Zimmer frei machen.
-  it: Die Frage braucht ihr «a», um. Wie die meisten Nomen aus dem Englischen ist «check-out» männlich.
+  it: «A» entspricht hier unserem "um". Wie die meisten Nomen aus dem Englischen ist «check-out» männlich.
   pt: «Horas» ist Plural, «é» aber Singular, weil sein Subjekt «o check-out» ist. Gepflegt beginnt die Frage mit "a que horas".
   ja: «何» steht anstelle der Zahl vor «時», Uhr. Mit «です» ist kein Wort für "um" nötig.
 air-conditioning-broken:
@@ -413,8 +414,8 @@ air-conditioning-broken:
   en: «Doesn't» trägt das "nicht" und das s der dritten Person. In den USA kürzt man «air conditioning» zu "AC", britisch zu "air con".
   tr: «Klima» ist das Gerät, unser Klima heißt "iklim". Das "nicht" ist «-mı-», mitten im Verb.
   es: Der Name bedeutet "aufbereitete Luft", mit dem Adjektiv hinten. Im Gespräch heißt es oft nur «el aire».
-  de: Das Deutsche benennt die «-anlage» nach dem «Klima-», wie Türkisch und Französisch. Die anderen sprechen von der Luft.
-  fr: «Marche» heißt auch "geht zu Fuß", doch eine Maschine, die das tut, funktioniert. Gesprochen schrumpft «climatisation» zu "la clim".
+  de: Das Deutsche benennt die «-anlage» nach dem «Klima-», wie Türkisch und Französisch. In den übrigen Zeilen steckt das Wort für Luft.
+  fr: «Marche» heißt bei Menschen "geht zu Fuß", bei Maschinen "funktioniert". Gesprochen schrumpft «climatisation» zu "la clim".
   it: «Aria» ist hier einfach die Luft, und «condizionata» ist passend weiblich. Das Gerät selbst heißt "condizionatore".
   pt: Mit Bindestrich meint «ar-condicionado» das Gerät. In Brasilien kürzt man oft zu "o ar", die Luft.
   ja: «エアコン» ist aus dem englischen "air conditioner" gekürzt. «効きません» heißt, dass sie nicht wirkt, wie bei einem Medikament.
@@ -425,7 +426,7 @@ key-that-works:
   en: «That works» folgt ohne Komma dem Nomen, das es beschreibt. «That» darf nicht fehlen, denn es ist das Subjekt von «works».
   tr: Die Endung «-an» ersetzt das Relativpronomen. Die Beschreibung steht vor dem Nomen, wie in "ein funktionierender Schlüssel".
   es: Nach «que» steht der Subjuntivo «funcione», nicht "funciona". Du meinst nämlich irgendeinen solchen Schlüssel und keinen bestimmten.
-  de: «Der» zeigt Geschlecht und Fall und braucht ein Komma. Ein Schlüssel «passt» im Deutschen, anderswo "funktioniert" er.
+  de: «Der» zeigt Geschlecht und Fall und braucht ein Komma. Der Schlüssel «passt» hier, in der englischen und den romanischen Zeilen "funktioniert" er.
   fr: Das Relativpronomen ist «qui», wenn es Subjekt des nächsten Verbs ist, auch bei Dingen. Als Objekt hieße es "que".
   it: «Che» bindet die Beschreibung an Menschen wie an Dinge. «Funzioni» ist Konjunktiv, weil der Schlüssel nur gewünscht ist.
   pt: «Que» hängt die Beschreibung hinter das Nomen. Der Schlüssel ist noch nicht gefunden, darum wird "funciona" zum Konjunktiv «funcione».

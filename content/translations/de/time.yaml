@@ -5,7 +5,7 @@ what-time:
   glosses: what-hour = welche-Stunde
   en: «It» verweist auf nichts. «Time» ist im Englischen die Uhrzeit und auch die Zeit allgemein.
   tr: Wörtlich "Uhr wie viel". Vertauschst du die Wörter zu "kaç saat", fragst du, wie viele Stunden.
-  es: Die Uhrzeit ist «hora», niemals "tiempo". Die Frage steht im Singular, die meisten Antworten beginnen aber mit dem Plural "son las".
+  es: Die Uhrzeit ist «hora», nicht "tiempo". Die Frage steht im Singular, die meisten Antworten beginnen aber mit dem Plural "son las".
   de: Das Deutsche fragt, wie «spät» es ist, selbst am frühen Morgen. Alle anderen Zeilen fragen nach der Stunde oder der Zeit.
   fr: Die Uhrzeit ist «heure». Mit "quel temps" würdest du nach dem Wetter fragen.
   it: Das Italienische fragt im Plural, welche Stunden es sind. Der Singular "che ora è?" ist auch richtig.
@@ -29,10 +29,10 @@ back-in-five:
   labels: ich | zurück sein | in | fünf | Minuten
   keywords: gleich, zurückkommen, bald, kurz weg, warten, wieder da
   glosses: back = zurück | return = zurückkehren | return-will-I = zurückkehren-werde-ich | come-back = komme-zurück
-  en: «Be back» nennt wie "zurück sein" das Ergebnis, braucht aber das Futur. «In» zählt von jetzt an.
+  en: «Be back» nennt wie "zurück sein" das Ergebnis, steht hier aber im Futur. «In» zählt von jetzt an.
   tr: Die Endung «-ya», sonst "zu", nennt die Zeit, bis zu der du zurück bist. «-er-» gibt den Ton eines Versprechens.
-  es: Das Präsens dient für die nahe Zukunft. «Vuelvo» kommt von "volver", dessen o betont zu ue wird.
-  de: Das Deutsche sagt «bin» und überlässt die Zukunft der Zeitangabe. Die romanischen Sprachen nehmen ein Verb wie "zurückkehren".
+  es: Das Präsens dient für die nahe Zukunft. «Vuelvo» kommt von "volver", dessen o zu ue wird, wenn es betont ist.
+  de: Das Deutsche sagt «bin» und überlässt die Zukunft der Zeitangabe. Die romanischen Zeilen nehmen ein Verb wie "zurückkehren".
   fr: «Dans» heißt in fünf Minuten von jetzt an. "En cinq minutes" sagt, wie lange etwas dauert.
   it: Für die Zeit von jetzt an steht «tra», das sonst "zwischen" heißt. "Fra" bedeutet genau dasselbe.
   pt: Das Präsens «volto» genügt für ein Versprechen. Statt «em» geht auch "daqui a", wörtlich "von hier bis".
@@ -42,7 +42,7 @@ half-past-three:
   labels: es | sein | halb | nach | drei | Uhr
   keywords: 15:30, 3:30, dreißig, Uhrzeit, Nachmittag, fünfzehn Uhr dreißig
   glosses: the = die
-  en: 'Das Englische zählt von der vergangenen Stunde: «half past three» ist halb vier. "O''clock" kommt nie dazu, in den USA sagt man öfter "three thirty".'
+  en: 'Das Englische zählt von der vergangenen Stunde: «half past three» ist halb vier. "O''clock" steht dabei nicht. In den USA sagt man öfter "three thirty".'
   tr: '"Drei einhalb" ist unser halb vier. «Buçuk» ist das "halb" nach einer Zahl, eine Hälfte allein heißt "yarım".'
   es: '"Drei und halb" ist unser halb vier. «Son» und «las» stehen im Plural, weil "horas" mitgedacht wird, und «y» hängt die halbe Stunde an.'
   de: 'Das Deutsche zählt auf die nächste Stunde zu: «halb vier». Alle anderen sieben Sprachen nennen die Drei.'
@@ -57,7 +57,7 @@ how-long-takes:
   en: «Long» misst hier die Zeit, wie "lange". Eine Sache "nimmt" mit «take» die Minuten, die sie braucht.
   tr: «Ne kadar» allein fragt "wie viel", etwa nach dem Preis. Erst das Verb «sürer», dauert, zeigt, dass du Zeit meinst.
   es: Das Spanische fragt "wie viel Zeit". «Tarda» ist ein eigenes Verb fürs Zeitbrauchen, verwandt mit "tarde", spät.
-  de: Mit «dauert» hat das Deutsche ein eigenes Verb, wie das Türkische. Englisch, Französisch und Portugiesisch "nehmen" Zeit.
+  de: Mit «dauert» hat das Deutsche ein eigenes Verb, wie das Türkische. Englisch, Französisch und Portugiesisch sagen hier, dass etwas Zeit "nimmt".
   fr: «Combien» braucht vor einem Nomen «de». «Prend» ist das gewöhnliche Verb "nehmen", wie in "Zeit in Anspruch nehmen".
   it: «Ci vuole» heißt "ist nötig", und die Zeit ist das Subjekt. Bei mehreren Stunden wird daraus "ci vogliono".
   pt: Mit «leva» bringt man auch etwas irgendwohin. "Demora" geht hier ebenfalls und kann nach Warten klingen.
@@ -70,7 +70,7 @@ free-saturday:
   en: Vor Wochentagen steht «on», das in den USA oft wegfällt. «Free» heißt hier, dass man nichts vorhat.
   tr: Unter Freunden fragt man, ob du «boş» bist, leer. Der Tag braucht keine Endung, und sein Name bedeutet "Tag nach dem Freitag".
   es: Ein Wochentag bekommt den Artikel «el» und keine Präposition. "Los sábados" hieße samstags.
-  de: Das Deutsche fragt, ob du «Zeit» hast. Englisch und die romanischen Sprachen fragen, ob du "frei" bist.
+  de: Das Deutsche fragt, ob du «Zeit» hast. Englisch und die romanischen Sprachen fragen hier, ob du "frei" bist.
   fr: Ein bloßes «samedi» ist der kommende Samstag. Mit Artikel heißt "le samedi" samstags.
   it: Der Tag steht allein, ohne Präposition, und wird kleingeschrieben. «Libera» sagt man zu einer Frau, "libero" zu einem Mann.
   pt: «No» verschmilzt "in" und "dem". «Sábado» ist männlich, Montag bis Freitag sind weiblich und bekommen "na".
@@ -83,8 +83,8 @@ what-day:
   en: Das fragt nach dem Wochentag. Für das Datum sagst du "what's the date?".
   tr: Wörtlich "heute, von den Tagen, was?". «Bugün» selbst ist "bu" (dieser) plus "gün" (Tag).
   es: «Día» ist trotz des a am Ende männlich. Die Antwort kann der Wochentag oder das Datum sein.
-  de: Das Deutsche fragt «welcher», und «-er» richtet sich nach «Tag». Englisch, Spanisch und Italienisch fragen mit ihrem Wort für "was".
-  fr: 'Im Französischen "sind wir" ein Tag, mit «on» als gesprochenem "wir". Die Antwort geht genauso: "on est lundi".'
+  de: Das Deutsche fragt «welcher», und «-er» richtet sich nach «Tag». Englisch, Spanisch und Italienisch fragen hier mit ihrem Wort für "was".
+  fr: 'Wörtlich fragst du "Wir sind welcher Tag?", mit «on» als gesprochenem "wir". Die Antwort geht genauso: "on est lundi".'
   it: Darauf hörst du meist den Wochentag. Nach dem Datum fragt man "quanti ne abbiamo?", den Wievielten haben wir?
   pt: 'Das kann nach Datum oder Wochentag fragen. Die Werktage sind gezählt: Montag ist "segunda" (zweiter), Dienstag "terça" (dritter).'
   ja: «何曜日» fragt nur nach dem Wochentag. Für den Tag des Monats gibt es ein eigenes Fragewort, "nannichi".
@@ -92,11 +92,11 @@ wait-moment:
   from: 63b6bb
   labels: warten | ein | Moment | bitte
   keywords: Augenblick, Sekunde, Minute, Geduld, gleich, kurz
-  glosses: en/Wait = warten-Sie | tr/bekleyin = warten-Sie | es/Espere = warten-Sie | fr/Attendez = warten-Sie | it/Aspetti = warten-Sie | pt/Aguarde = warten-Sie
+  glosses: en/Wait = warten-Sie | tr/bekleyin = warten-Sie | es/Espere = warten-Sie | fr/Attendez = warten-Sie | it/Aspetti = warten-Sie | pt/Aguarde = warten-Sie | tr/Bir = eine
   en: «Wait» braucht vor einer Zeitdauer kein "for". Sanfter klingt "one moment, please".
   tr: Das Türkische bittet um eine Minute, und «bir dakika» allein heißt "Moment mal". «-yin» macht die Aufforderung höflich.
   es: '"Esperar" heißt "warten" und "hoffen". Ein freundliches "momentito", Momentchen, lässt die Wartezeit kürzer klingen.'
-  de: «Bitte» steht bequem in der Mitte, bei den anderen am Rand. Die Zeitdauer steht im Akkusativ, daher «einen».
+  de: «Bitte» steht mitten im Satz, in den anderen Zeilen am Ende. Die Zeitdauer steht im Akkusativ, daher «einen».
   fr: «Attendez» heißt "warten Sie", ohne eigenes Pronomen. «Un instant» verspricht eine kürzere Wartezeit als "un moment".
   it: «Un attimo» ist das alltägliche "einen Augenblick". «Aspetti» ist die höfliche Befehlsform, zu Freunden sagst du "aspetta".
   pt: «Aguarde» ist das "warten Sie" am Schalter und am Telefon. Freunde sagen "espera aí", oft gekürzt zu "peraí".
@@ -109,8 +109,8 @@ get-up-early:
   en: «Always» steht vor dem Verb, «early» dahinter. «Get up» heißt aufstehen, "wake up" nur aufwachen.
   tr: «-ar-» zeigt, was du gewöhnlich tust. Dasselbe Verb gilt, wenn ein Bus oder Flugzeug startet.
   es: Aufstehen heißt sich erheben. Für sehr frühes Aufstehen hat das Spanische ein eigenes Verb, "madrugar".
-  de: '"Aufstehen" zerfällt, und beide Adverbien passen zwischen «stehe» und «auf». Das englische "get up" bleibt beisammen.'
-  fr: Mit «me lève» erhebst du dich. «Toujours» muss dem Verb folgen und steht nie direkt nach «je».
+  de: '"Aufstehen" wird getrennt, und beide Adverbien stehen zwischen «stehe» und «auf». Das englische "get up" bleibt beisammen.'
+  fr: «Me lève» heißt wörtlich "erhebe mich". «Toujours» folgt wie unser "immer" dem Verb.
   it: «Presto» heißt hier "früh", sonst auch "bald" oder "schnell". Ohne «mi» hebst du mit «alzo» etwas anderes hoch.
   pt: 'Gesprochen fehlt bei «levanto» in Brasilien oft das Reflexivpronomen. In Portugal bleibt es: "levanto-me sempre cedo".'
   ja: «起きる» heißt aufwachen und aufstehen. «早く» ist das Adverb zu "hayai", früh.
@@ -122,7 +122,7 @@ hurry-late:
   en: «Up» macht Druck und nennt keine Richtung. «It's late» meint die Uhrzeit, "we're late" eure Verspätung.
   tr: Man "macht Eile", denn es "ist spät geworden". «Et» ist die Befehlsform von "etmek", tun.
   es: «Apúrate» ist lateinamerikanisch, in Spanien sagt man "date prisa". Als Nomen ist «tarde» der Nachmittag.
-  de: Im Deutschen beeilt man sich, «dich» darf nicht fehlen, wie im Französischen und Italienischen. Das Englische braucht kein Pronomen.
+  de: Im Deutschen beeilt man sich, mit «dich», wie in der spanischen, französischen und italienischen Zeile. Das Englische braucht kein Pronomen.
   fr: Das Verb ist reflexiv wie bei uns und braucht «toi». «Tard» meint die Uhrzeit, wer sich verspätet, ist "en retard".
   it: Das reflexive «-ti» hängt an der Befehlsform, und die Betonung bleibt auf der ersten Silbe von «sbrigati».
   pt: «Anda logo», "geh sofort", treibt jemanden an, egal wobei. In Portugal sagt man "despacha-te".
@@ -136,7 +136,7 @@ starts-at-eight:
   tr: «-de» gilt für Uhrzeiten wie für Orte. Vor die Zahl kannst du "saat" setzen, Uhr.
   es: 'Uhrzeiten bekommen den weiblichen Plural «las», kurz für "las horas". Nur bei "ein Uhr" steht der Singular: "a la una".'
   de: «Um» nennt bei Uhrzeiten den genauen Punkt. Das Deutsche sagt dazu «Uhr», wo das Französische "Stunden" zählt.
-  fr: Nach der Zahl muss immer «heures» stehen. Auf dem Plakat für einen Abend stünde "20 h".
+  fr: Bei der Uhrzeit folgt auf die Zahl «heures». Auf dem Plakat für einen Abend stünde "20 h".
   it: «Alle» verschmilzt "a" (um) mit "le" (die). Das steht im Plural, weil "ore", Stunden, mitgedacht wird.
   pt: Ein Popkonzert ist in Brasilien ein «show», "concerto" ist Klassik. Der Akzent auf «às» zeigt, dass Präposition und Artikel verschmolzen sind.
   ja: «に» folgt einer Uhrzeit. «始まります» gilt für etwas, das beginnt. Beginnst du es selbst, heißt es "hajimemasu".
@@ -148,7 +148,7 @@ arrived-hour-ago:
   en: «Ago» folgt der Zeitspanne, anders als "vor". Es heißt «an» statt "a", weil das h von «hour» stumm ist.
   tr: «Önce» heißt "vor" und folgt der Zeitspanne. Dort ankommen, wo du jetzt bist, heißt einfach "kommen".
   es: Für "vor" nimmt das Spanische ein Verb, «hace», es macht, und stellt es vor die Zeitspanne.
-  de: «Vor» ist im Deutschen eine gewöhnliche Präposition. Die romanischen Sprachen nehmen dafür ein Verb, "es macht" oder "es gibt".
+  de: «Vor» ist im Deutschen eine gewöhnliche Präposition. Die romanischen Zeilen nehmen dafür ein Verb, "es macht" oder "es gibt".
   fr: «Il y a», es gibt, heißt vor einer Zeitspanne "vor". Ein Mann schreibt "arrivé".
   it: «Fa», wörtlich "macht", folgt der Zeitspanne und heißt dann "vor". Ein Mann sagt "arrivato".
   pt: Bei einem Verb in der Vergangenheit heißt «há» "vor". Gesprochen hörst du auch "faz uma hora" und "uma hora atrás".
@@ -161,11 +161,11 @@ nine-to-five:
   en: Für Uhrzeiten genügen die bloßen Zahlen. "A nine-to-five" ist zum Namen für jeden geregelten Bürojob geworden.
   tr: «-dan» heißt "von". Der Endpunkt braucht zwei Teile, die Endung «-e» und das Wort «kadar».
   es: Beim Paar «de» und «a» verlieren die Uhrzeiten ihr übliches "las". In "desde las nueve hasta las cinco" kehrt es zurück.
-  de: Nach «von» und «bis» genügen die bloßen Zahlen. Italienisch und Portugiesisch brauchen für jede Uhrzeit einen Artikel.
+  de: Nach «von» und «bis» genügen die bloßen Zahlen. Italienisch und Portugiesisch setzen hier vor beide Uhrzeiten einen Artikel.
   fr: 'Ein «heures» kann für beide Zahlen reichen, viele wiederholen es aber. Auch gesprochen zählt man oft bis 24: "de neuf heures à dix-sept heures".'
   it: Jede Uhrzeit behält ihren Artikel. Er verschmilzt mit "da" zu «dalle» und mit "a" zu «alle».
   pt: In «das» und «às» steckt je ein Artikel im Plural. Er vertritt die ungesagten "horas".
-  ja: «から» und «まで» folgen jeweils ihrer Uhrzeit. Neun heißt meist "kyū", neun Uhr aber immer "kuji".
+  ja: «から» und «まで» folgen jeweils ihrer Uhrzeit. Neun heißt meist "kyū", neun Uhr aber "kuji".
 birthday-in-may:
   from: 78fefe
   labels: mein | Geburtstag | sein | in | Mai
@@ -173,7 +173,7 @@ birthday-in-may:
   en: Vor einem Monat steht «in», ohne Artikel. Ein genaues Datum bekommt "on", wie in "on May third".
   tr: Das "mein" hängt an der zweiten Hälfte von "Geburts-Tag". Die Endung für "in" verhärtet sich nach s von "-da" zu «-ta».
   es: «Cumpleaños» heißt wörtlich "vollendet Jahre". Es endet auf s, ist hier aber ein Singular.
-  de: Im Deutschen "hat" man Geburtstag, in allen anderen Zeilen ist er das Subjekt. Und nur hier hat der Monat einen Artikel, versteckt in «im».
+  de: Im Deutschen "hat" man Geburtstag, in allen anderen Zeilen ist er das Subjekt. Und nur in dieser Zeile hat der Monat einen Artikel, versteckt in «im».
   fr: «Anniversaire» allein ist der Geburtstag. Für den Hochzeitstag ergänzt du "de mariage".
   it: Vor Monaten steht oft «a». Man sagt auch "compio gli anni a maggio", ich vollende die Jahre im Mai.
   pt: «Aniversário» ist in erster Linie der Geburtstag. In Portugal sagt man oft "faço anos", ich mache Jahre.
@@ -198,11 +198,11 @@ every-ten-minutes:
   glosses: the = die | en/every = jede | es/cada = jede | it/ogni = jede | pt/cada = jede
   en: Ein Bus "läuft" mit «runs», wenn er verkehrt. «Every» steht sonst mit dem Singular, mit einer Zahl geht aber «minutes».
   tr: Der Takt heißt "einmal in zehn Minuten", gebildet mit «-da bir». Das türkische «on» ist die Zahl Zehn.
-  es: Ein Bus "kommt vorbei", statt zu fahren. «Cada» ändert sich weder nach Geschlecht noch nach Zahl.
+  es: Vom Bus heißt es hier wörtlich, er "kommt vorbei". «Cada» ändert sich weder nach Geschlecht noch nach Zahl.
   de: Für den Takt sagt das Deutsche «alle», wie das Französische. Englisch, Spanisch und Italienisch sagen "jede".
   fr: Das Französische sagt "alle die zehn Minuten". «Toutes» ist weiblich wie «minutes».
-  it: Der Bus "kommt vorbei". «Ogni» hat nur eine Form und steht nur mit einer Zahl vor dem Plural, wie hier.
-  pt: Ein Takt braucht «a» vor «cada». In Brasilien sagt man auch "de dez em dez minutos", von zehn zu zehn Minuten.
+  it: Der Bus "kommt vorbei". «Ogni» ist unveränderlich und steht meist vor dem Singular, mit einer Zahl wie hier aber vor dem Plural.
+  pt: Für "alle zehn Minuten" steht «a» vor «cada». In Brasilien sagt man auch "de dez em dez minutos", von zehn zu zehn Minuten.
   ja: «おきに» folgt dem Abstand. Liest man «十分» nicht "juppun", sondern "jūbun", heißt es "genug".
 not-ready:
   from: f3f3cb
@@ -211,7 +211,7 @@ not-ready:
   en: «Yet» steht am Ende und verspricht, dass sich das ändert. "Still not ready" klänge ungeduldig, wie "immer noch nicht".
   tr: Ein Adjektiv wird mit dem eigenen Wort «değil-» verneint, das dann die Endung für "ich" trägt.
   es: Mit «estoy» heißt «listo» "fertig", mit "soy" aber "schlau". Eine Frau sagt "lista".
-  de: «Fertig» heißt im Deutschen "bereit" und "zu Ende", was die anderen Sprachen meist trennen. «Noch nicht» steht als Paar davor.
+  de: «Fertig» heißt im Deutschen "bereit" und "zu Ende", was das Englische in "ready" und "finished" trennt. «Noch nicht» steht als Paar davor.
   fr: «Pas encore» heißt "noch nicht" und kann eine ganze Antwort sein. Eine Frau sagt "prête", mit hörbarem t.
   it: «Pronto» heißt "fertig", nicht "schnell", und so meldet man sich auch am Telefon. Eine Frau sagt "pronta".
   pt: «Ainda não», noch nicht, eröffnet den Satz. Eine Frau sagt "pronta".
@@ -221,7 +221,7 @@ since-when:
   labels: seit | wann | du | wissen | es
   keywords: wie lange, erfahren, Neuigkeit, Geheimnis, Bescheid wissen
   glosses: have = hast | you-know = du-weißt
-  en: Für einen Zustand, der früher begann, steht «have» mit «known», nicht das Präsens. «Since when» klingt überrascht, neutral fragt man "how long".
+  en: Für einen Zustand, der früher begann und andauert, steht «have» mit «known», nicht das Präsens. «Since when» klingt überrascht, neutral fragt man "how long".
   tr: «Beri», seit, folgt seiner Wortgruppe und verlangt an ihr die Endung «-dan». "Wann" heißt wörtlich "welche Zeit".
   es: Das Wissen dauert an, darum steht «sabes» wie bei uns im Präsens. «Lo» vertritt die Neuigkeit.
   de: Zu «seit» gehört das Präsens, wie in den romanischen Sprachen. Das Englische braucht hier das Perfekt.
@@ -237,7 +237,7 @@ come-before-noon:
   en: «Noon» ist Punkt zwölf und steht ohne Artikel. "By noon" würde zwölf Uhr noch einschließen.
   tr: «Önce» folgt seinem Nomen, das «-den» bekommt, von. «Gelin» ist die höfliche Befehlsform und auch das Wort für Braut.
   es: «Antes» braucht "de", das mit "el" zu «del» verschmilzt. «Venga» ist die höfliche Befehlsform von "venir".
-  de: Das Deutsche nennt mit «zwölf» die Zahl, weil sich "Mittag" dehnen lässt. Im Englischen und Französischen ist der Mittag eine genaue Uhrzeit.
+  de: Das Deutsche nennt mit «zwölf» die Zahl, weil "Mittag" auch die ganze Mittagszeit meinen kann. Im Englischen und Französischen ist der Mittag eine genaue Uhrzeit.
   fr: «Midi» wirkt wie eine Uhrzeit und hat keinen Artikel. «Avant» ist das "vor" der Zeit, "devant" das des Ortes.
   it: «Prima» braucht vor einem Nomen «di». «Mezzogiorno», die Mitte des Tages, ist auch ein Name für Süditalien.
   pt: «Meio-dia» ist die Mitte des Tages und behält seinen Artikel, der mit "de" zu «do» verschmilzt.
@@ -250,7 +250,7 @@ talk-after-dinner:
   en: Das «'s» von «let's» steht für "us", uns. Mahlzeiten haben normalerweise keinen Artikel.
   tr: «-alım» heißt "lass uns". «Yemek-» ist wie "Essen" jede Mahlzeit, "akşam", Abend, kommt nur im Zweifel dazu.
   es: Ein Vokal macht aus "hablamos", wir reden, den Vorschlag «hablemos». «Después» braucht vor einem Nomen «de».
-  de: «Essen» genügt für die nächste Mahlzeit, wie im Türkischen. «Reden» wartet bis zum Schluss, anders als im Englischen und in den romanischen Sprachen.
+  de: «Essen» genügt für die nächste Mahlzeit, wie im Türkischen. «Reden» steht am Schluss, anders als im Englischen und in den romanischen Sprachen.
   fr: Freunde machen Vorschläge mit «on» und dem Präsens. In Québec und Belgien ist «dîner» das Mittagessen.
   it: «Parliamo» heißt "wir reden" und "lass uns reden". «Dopo cena» ist eine feste Wendung ohne Artikel.
   pt: «Vamos», wörtlich "wir gehen", macht den Vorschlag. «Jantar» heißt "Abendessen" und "zu Abend essen".
@@ -260,11 +260,11 @@ time-flies:
   labels: die | Zeit | vergehen | so | schnell
   keywords: rast, verfliegt, wie im Flug, vorbei, rasch, vergehen
   glosses: by = vorbei | is-passing = vergeht | passes = vergeht | right = nicht-wahr | the-act = dass
-  en: Die Zeit im Allgemeinen steht ohne "the". «Fast» heißt "schnell", nicht "fast", und bekommt nie ein "-ly".
+  en: Die Zeit im Allgemeinen steht ohne "the". «Fast» heißt "schnell", nicht "fast", und bleibt auch als Adverb ohne "-ly".
   tr: «Ne», was, wird vor «çabuk» zum ausrufenden "wie". Das Verb bleibt am Ende.
   es: Der Ausruf beginnt mit «qué rápido» und schickt das Subjekt «el tiempo» ganz ans Ende.
   de: «Ver-» gibt «-geht» den Sinn von "weg". Auch die Zeit allgemein hat den Artikel «die», anders als im Englischen.
-  fr: Vor einem Adverb heißt «si» "so", nicht "falls". Abstrakte Nomen wie «temps» haben den Artikel.
+  fr: «Si» bedeutet hier "so", nicht "falls". «Temps» steht wie bei uns mit Artikel.
   it: Die Zeit vergeht «in fretta», in Eile. Kurz heißt es "il tempo vola", die Zeit fliegt.
   pt: Das Adjektiv «rápido» dient auch als Adverb. «Tão» ist das "so" für Eigenschaften, "tanto" das für Mengen.
   ja: «の» macht aus "die Zeit vergeht" ein Nomen, und dieses Vergehen ist schnell. Das Gefühl trägt «ね».
@@ -278,9 +278,9 @@ two-days-left:
   es: «Quedan» steht im Plural, weil die Tage das Subjekt sind, auch wenn sie dahinter stehen.
   de: «Es» füllt nur den ersten Platz, und «bleiben» richtet sich nach «Tage». Im Französischen bleibt das Verb nach dem leeren Subjekt im Singular.
   fr: «Ne» und «que» heißen zusammen "nur" und verneinen nichts. «Reste» bleibt nach dem leeren «il» im Singular.
-  it: Beim Countdown "fehlen" die Tage, als müssten sie die Lücke bis zum Ereignis noch füllen.
+  it: Beim Countdown "fehlen" die Tage, ähnlich wie in "es fehlen noch zwei Tage".
   pt: Die restlichen Tage "fehlen". «Dois» ist männlich wie «dias», bei Wochen hieße es "duas".
-  ja: '«しか» steht immer mit Verneinung: "Es gibt nichts als noch zwei Tage." «二日» hat die unregelmäßige Lesung "futsuka".'
+  ja: 'Für "nur" steht «しか» mit einer Verneinung: "Es gibt nichts als noch zwei Tage." «二日» hat die unregelmäßige Lesung "futsuka".'
 tomorrow-holiday:
   from: 2d779d
   labels: morgen | sein | ein | Feiertag
@@ -289,7 +289,7 @@ tomorrow-holiday:
   tr: «Tatil» ist jede freie Zeit, auch der Urlaub. «Resmî», amtlich, macht daraus einen Feiertag.
   es: «Feriado» braucht keinen Artikel. In Spanien und Kolumbien sagt man "festivo".
   de: Das Deutsche trennt «Feiertag» und Urlaub. Dem Türkischen und dem britischen Englisch genügt ein Wort für beides.
-  fr: «Férié» ist ein Adjektiv nur für Feiertage. Gesprochen nennt man den Tag und greift ihn mit «c'est» wieder auf.
+  fr: «Férié» ist das Adjektiv für gesetzliche Feiertage. Gesprochen nennt man den Tag und greift ihn mit «c'est» wieder auf.
   it: Ohne Artikel heißt «è festa», dass Feiertag ist. "Una festa" klänge nach einer Party.
   pt: «Feriado» ist ein Feiertag, das ähnliche "férias" sind die Ferien. Ein Artikel steht nicht.
   ja: «祝日» ist ein nationaler Feiertag. Das Zeichen «日», Tag, steht hier zweimal und wird jedes Mal anders gelesen.
@@ -340,7 +340,7 @@ come-anytime:
   en: «-ever» öffnet "when" für jede Zeit, wie "wann immer". «Want» bleibt im Präsens, obwohl der Besuch bevorsteht.
   tr: Wörtlich "deine gewollte Zeit, komm". «-diğin» macht aus "du willst" eine Beschreibung von «zaman».
   es: Der Subjuntivo «quieras» lässt die Zeit offen. So bekommt das einfache «cuando» den Sinn von "wann immer".
-  de: Nur ein Vokal trennt «wann du willst» von "wenn du willst". Englisch und die romanischen Sprachen haben dafür zwei ganz verschiedene Wörter.
+  de: Nur ein Vokal trennt «wann du willst» von "wenn du willst". Das Englische sagt dafür "whenever" und "if".
   fr: 'Ein einfaches «quand» genügt für "wann immer". Gepflegtes Französisch nimmt auch das Futur: "quand tu voudras".'
   it: '«Quando vuoi» ist auch allein eine Antwort: "jederzeit" oder "ich bin so weit, wenn du es bist".'
   pt: «Quiser» ist der Konjunktiv Futur. Ihn nimmt das Portugiesische nach «quando» für eine Zeit, die noch kommt.
@@ -365,7 +365,7 @@ first-time:
   glosses: time-my = Mal-mein
   en: «Time» ist hier das zählbare "Mal". Anders als wir hat das Englische dafür kein eigenes Wort neben "Zeit".
   tr: «Benim» und die Endung «-im» heißen beide "mein". «Sefer-» ist ein Mal und auch eine Fahrt im Fahrplan.
-  es: Ein Mal ist eine «vez», niemals "tiempo". Das Wort ist weiblich, daher «primera».
+  es: Ein Mal ist eine «vez», nicht "tiempo". Das Wort ist weiblich, daher «primera».
   de: Das Deutsche trennt «Mal» und "Zeit", wie die romanischen Sprachen. Dem Englischen genügt "time" für beides.
   fr: Das Französische sagt meist "das" erste Mal. «Fois» hat sein s auch im Singular.
   it: '«Volta», ursprünglich eine Wendung, zählt die Male. Es eröffnet auch Märchen: "c''era una volta", es war einmal.'
@@ -378,8 +378,8 @@ almost-midnight:
   en: «Midnight» ist Punkt zwölf. Unser "fast" heißt «almost», denn das englische "fast" bedeutet "schnell".
   tr: Mitternacht ist "die Hälfte der Nacht". «Neredeyse» kommt von "nerede", wo, heißt aber "fast".
   es: «Medianoche» steht mit dem Singular «es», anders als "son las doce". «Ya» ergänzt, dass es unbemerkt spät geworden ist.
-  de: Das Deutsche braucht auch für die Uhrzeit ein leeres «es», wie Englisch und Französisch. Das Türkische spart sich sogar das «ist».
-  fr: Für die Uhrzeit steht «il est», nicht "c'est". «Minuit» ersetzt die Zahl und das Wort "heures".
+  de: Das Deutsche braucht auch für die Uhrzeit ein leeres «es», wie Englisch und Französisch. Das Türkische kommt hier sogar ohne «ist» aus.
+  fr: Für die Uhrzeit steht üblicherweise «il est», nicht "c'est". «Minuit» ersetzt die Zahl und das Wort "heures".
   it: Die meisten Uhrzeiten stehen mit dem Plural "sono", «mezzanotte» aber im Singular. «Quasi» ist das alltägliche "fast".
   pt: «Meia» ist weiblich wie «noite». Der Mittag ist dagegen das männliche "meio-dia".
   ja: Das Japanische sagt, dass es bald zwölf Uhr nachts ist. "Mayonaka" ist eher die tiefe Nacht als eine Uhrzeit.
@@ -395,7 +395,7 @@ until-when:
   fr: «Restez» heißt "bleiben", nicht "rasten". «Jusqu'à» ist "jusque" plus "à", und beide wirken wie ein Wort.
   it: Ein Besucher "hält sich auf", mit dem reflexiven «si ferma». "Bis" besteht aus zwei Wörtern, «fino a».
   pt: Das Präsens «fica» genügt für einen Plan. «Até» ist dasselbe "bis" wie im Abschiedsgruß "até logo".
-  ja: «いらっしゃいます» ist das respektvolle Verb für "da sein". Von sich selbst sagt man es nie, darum ist kein "Sie" nötig.
+  ja: «いらっしゃいます» ist das respektvolle Verb für "da sein". Von sich selbst sagt man es nicht, darum ist kein "Sie" nötig.
 when-museum-opens:
   from: 6878de
   labels: wann | das | Museum | öffnen
@@ -404,7 +404,7 @@ when-museum-opens:
   en: «Does» bildet die Frage und übernimmt das s, darum bleibt «open» ohne Endung. "When is it open?" fragt nach den ganzen Öffnungszeiten.
   tr: «Kaçta», wörtlich "um wie viel", fragt nach der Uhrzeit. «-ıl-» zeigt, dass das Museum aufgeht und nicht selbst etwas öffnet.
   es: Das Verb folgt direkt auf «cuándo», das Museum kommt zuletzt. Nach der genauen Uhrzeit fragst du mit "¿a qué hora abre?".
-  de: Das Verb folgt direkt auf «wann», wie im Spanischen, Französischen und Italienischen. Das Englische braucht dafür ein Hilfsverb.
+  de: Das Verb folgt direkt auf «wann», wie im Spanischen, Französischen und Italienischen. Im Englischen folgt an dieser Stelle ein Hilfsverb.
   fr: Nach «quand» darf ein Nomen als Subjekt dem Verb folgen. «Musée» ist männlich, obwohl es auf «-ée» endet.
   it: Das Subjekt kommt zuletzt, und «quando» bleibt beim Verb. Nach der genauen Uhrzeit fragst du mit "a che ora apre?".
   pt: In Brasilien bleibt das Subjekt auch nach «quando» vor dem Verb. Für die genaue Uhrzeit beginnst du mit "que horas".
@@ -416,10 +416,10 @@ wait-until-back:
   glosses: come = komme | back = zurück | that = dass | en/Wait = warte | tr/bekle = warte | es/Espera = warte | fr/Attends = warte | it/Aspetta = warte | pt/Espera = warte
   en: Nach «until» bleibt das Verb im Präsens, obwohl die Rückkehr bevorsteht. Gesprochen wird «until» oft zu "till".
   tr: Der Teilsatz mit "bis" steht vorn und endet auf «-ene kadar». Diese Form hat keine Personalendung, darum sagt «ben», wer zurückkommt.
-  es: «Hasta» braucht vor einem Teilsatz «que». Die Rückkehr steht noch aus, darum ist «vuelva» Subjuntivo. Im Zweifel ergänzt du "yo".
-  de: «Bis» leitet allein den Nebensatz ein, wo das Spanische noch ein "dass" braucht. Am Ende bleiben «zurück-» und «-komme» beisammen.
+  es: «Hasta» braucht vor einem Teilsatz mit gebeugtem Verb «que». Die Rückkehr steht noch aus, darum ist «vuelva» Subjuntivo. Im Zweifel ergänzt du "yo".
+  de: «Bis» leitet allein den Nebensatz ein, wo das Spanische hier noch ein "dass" hat. Am Ende bleiben «zurück-» und «-komme» beisammen.
   fr: Nach «attends» genügt ein einfaches «que» für "bis" und verlangt den Subjonctif. Das volle "jusqu'à ce que" ist schwerfälliger.
-  it: Dieses «non» verneint nichts. «Finché» kann auch "solange" heißen, und mit «non» bedeutet es eindeutig "bis".
+  it: Dieses «non» verneint nichts. «Finché» kann auch "solange" heißen, und mit «non» bedeutet es hier "bis".
   pt: Auf «até» folgt der Infinitiv «voltar», der sein eigenes Subjekt hat, «eu». Ein Wort für "dass" ist nicht nötig.
   ja: «まで» folgt dem Verb seines Teilsatzes, und der steht ganz vor der Bitte. «待ってて» bittet darum, weiter zu warten.
 come-if-time:
@@ -429,9 +429,9 @@ come-if-time:
   glosses: my = meine | will-come = werde-kommen | the = die | pt:go = gehe
   en: Nur der Hauptsatz bekommt "will". Nach «if» steht das Präsens «have» für die Zukunft.
   tr: '"Falls" ist die Endung «-sa», und ihr Teilsatz steht vorn. Wörtlich: "Falls meine Zeit entsteht, komme ich."'
-  es: Nach «si» steht hier das Präsens, nie das Futur. Wer sich zum Gegenüber bewegt, "geht" im Spanischen, daher «iré».
+  es: Nach «si» steht hier das Präsens, nicht das Futur. Wer sich zum Gegenüber bewegt, "geht" im Spanischen, daher «iré».
   de: «Wenn» schickt «habe» ans Ende. Das Deutsche sagt «komme», wo Spanisch, Portugiesisch und Japanisch zum Gegenüber "gehen".
-  fr: «Viendrai» ist Futur, die Bedingung mit «si» bleibt aber im Präsens. Es heißt also «j'ai» und nie "j'aurai".
-  it: 'Gesprochen steht auf beiden Seiten von «se» das Präsens. Erlaubt ist auch zweimal Futur: "verrò se avrò tempo".'
+  fr: «Viendrai» ist Futur, die Bedingung mit «si» bleibt aber im Präsens. Es heißt also «j'ai» und nicht "j'aurai".
+  it: 'Gesprochen steht oft auf beiden Seiten von «se» das Präsens. Erlaubt ist auch zweimal Futur: "verrò se avrò tempo".'
   pt: Auf «se» folgt für das, was noch geschehen kann, der Konjunktiv Futur «tiver». Zum Gegenüber "geht" man, daher «vou».
   ja: '"Falls" ist die Endung «-たら», und ihr Teilsatz steht vorn. Wer sich zum Gegenüber bewegt, sagt «行く», gehen.'

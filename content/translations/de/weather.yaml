@@ -3,9 +3,9 @@ raining:
   labels: es | regnen
   keywords: Regen, nass, Schauer, Niesel, Regenschirm, schütten
   glosses: tr/Yağmur = Regen | ja/雨 = Regen
-  en: «It» verweist wie unser "es" auf nichts. Für das, was gerade geschieht, muss die Verlaufsform stehen.
+  en: «It» verweist wie unser "es" auf nichts. Für das, was gerade geschieht, steht hier die Verlaufsform.
   tr: Der Regen selbst ist das Subjekt, und Nomen und Verb teilen den Stamm «yağ-».
-  es: Wetterverben haben gar kein Subjekt. "Llueve" allein geht auch.
+  es: Das Wetterverb steht hier ganz ohne Subjekt. "Llueve" allein geht auch.
   de: Das Deutsche braucht das leere Subjekt «es», wie Englisch und Französisch. Dem Italienischen genügt das Verb.
   fr: «Il» ist hier niemand, wie unser "es". Das einfache Präsens gilt auch für das, was gerade geschieht.
   it: Ein Verb ist ein ganzer Satz. "Sta piovendo" betont, dass es gerade jetzt regnet.
@@ -17,11 +17,11 @@ weather-tomorrow:
   keywords: Wettervorhersage, Wetterbericht, Aussichten, Temperatur, Prognose
   glosses: what = welches
   en: Das Präsens «'s» genügt für eine Vorhersage, denn «tomorrow» legt die Zeit fest.
-  tr: «Hava» heißt "Luft" und "Wetter". Das Verb "sein" fehlt im Präsens, in der Zukunft erscheint es als «olacak».
+  tr: «Hava» heißt "Luft" und "Wetter". Im Präsens käme diese Frage ohne "sein" aus, für die Zukunft steht «olacak».
   es: In weiten Teilen Lateinamerikas ist «clima» auch das Wetter des Tages. In Spanien fragt man "¿qué tiempo hará mañana?".
-  de: Das Deutsche fragt, wie das Wetter «wird», und braucht kein zweites Verb. Im Französischen und Italienischen wird es "gemacht".
+  de: Das Deutsche fragt, wie das Wetter «wird», und braucht kein zweites Verb. Französisch und Italienisch nehmen hier das Verb "machen".
   fr: Das Französische fragt, welches Wetter es "machen wird". Das t zwischen «fera» und «il» steht nur für den Klang.
-  it: «Tempo» heißt "Wetter" und "Zeit". Mit «farà», es wird machen, kann nur das Wetter gemeint sein.
+  it: «Tempo» heißt "Wetter" und "Zeit". Mit «farà», es wird machen, ist hier das Wetter gemeint.
   pt: Gesprochen bildet man die Zukunft mit «vai», geht. Das einzelne Wort "estará" gehört eher in die Schriftsprache.
   ja: «の» verbindet die ersten beiden Nomen zum "Wetter von morgen". Ein Futur gibt es nicht, darum bleibt «です», wie es ist.
 am-cold:
@@ -35,13 +35,13 @@ am-cold:
   de: Der Satz hat kein Subjekt, nur den Dativ «mir». Im Englischen "ist" man kalt, im Spanischen und Französischen "hat" man Kälte.
   fr: Man "hat" kalt, verstärkt es aber mit «très» wie ein Adjektiv. "Je suis froid" beschreibt einen Charakter.
   it: 'Ein Mensch "hat" Kälte, mit «ho». Das Wetter "macht" sie: "fa freddo".'
-  pt: Du bist "mit viel Kälte". Ohne «com» fühlst du dich kalt an.
-  ja: «寒い» heißt "mir ist kalt" und "es ist kalt". Was sich kalt anfühlt, ist "tsumetai".
+  pt: Du bist "mit viel Kälte". "Estou frio", ohne «com», hieße, dass du dich kalt anfühlst.
+  ja: «寒い» heißt "mir ist kalt" und "es ist kalt". Was sich beim Anfassen kalt anfühlt, ist "tsumetai".
 hot-today:
   from: a7c4f2
   labels: es | sein | heiß | heute
   keywords: warm, Hitze, Hitzewelle, Temperatur, schwitzen, Affenhitze
-  en: Verweist «it» auf nichts anderes, versteht man das Wetter. "Warm" ist angenehm, «hot» vielleicht zu viel.
+  en: Verweist «it» auf nichts anderes, versteht man das Wetter. Das englische "warm" meint angenehme Wärme, «hot» eher Hitze.
   tr: Das Türkische nennt ein echtes Subjekt, «hava», das Wetter. «Sıcak» heißt "warm" und "heiß".
   es: Das Wetter "macht Hitze", «calor» ist also ein Nomen. Das Adjektiv "caliente" gilt für Dinge wie Suppe.
   de: Steht «heute» vorn, rückt «es» hinter das Verb. Im Deutschen «ist» es heiß, im Spanischen, Französischen und Italienischen "macht" es heiß.
@@ -57,9 +57,9 @@ take-umbrella:
   en: Das Englische sagt «with you», wo bei uns ein bloßes "mit" genügt. Es heißt nicht "with yourself", obwohl du selbst gemeint bist.
   tr: Du nimmst ihn «yanına», an deine Seite. «Şemsiye» kommt vom arabischen Wort für Sonne.
   es: «-te» ergänzt den Sinn von "mitnehmen". «Paraguas», "hält Wasser ab", endet auch im Singular auf s.
-  de: «Mit» ist der abgetrennte Teil von "mitnehmen" und braucht kein Pronomen. Englisch und Französisch müssen "mit dir" sagen.
+  de: «Mit» ist der abgetrennte Teil von "mitnehmen" und braucht kein Pronomen. Englisch und Französisch sagen hier "mit dir".
   fr: Nach einer Präposition wird "tu" zu «toi». Ein «parapluie» wehrt "pluie" ab, den Regen, wie ein Parasol die Sonne.
-  it: Das angehängte «-ti» steht für unser "mit". «Ombrello» kommt von "ombra", Schatten.
+  it: Das angehängte «-ti», dir, gibt dem Verb den Sinn von "mitnehmen". «Ombrello» kommt von "ombra", Schatten.
   pt: «Leva» heißt schon "nimm mit", ein "mit dir" kann also fehlen. Der Schirm ist ein "Regenwächter".
   ja: Mitnehmen heißt "halten und gehen". Mitbringen ist "halten und kommen", "motte kite".
 will-snow:
@@ -68,7 +68,7 @@ will-snow:
   keywords: Schnee, Schneefall, Wetterbericht, Winter, Vorhersage, Schneesturm
   glosses: will = wird | at-the = in-der | tr/kar = Schnee | ja/雪 = Schnee
   en: «Snow» ist hier ein Verb, und «will» macht daraus eine Vorhersage. "Heute Nacht" heißt «tonight», nicht "this night".
-  tr: Schnee, Regen und Hagel teilen sich das Verb «yağ-», was fällt, sagt das Nomen. «-acak» zeigt die Zukunft.
+  tr: Schnee, Regen und Hagel haben dasselbe Verb, «yağ-». Was fällt, sagt das Nomen. «-acak» zeigt die Zukunft.
   es: «Va a», "geht zu", ist die Zukunft des Alltags. Im Wetterbericht hieße es vielleicht in einem Wort "nevará".
   de: «Heute Nacht» kann auch die vergangene sein, erst das Verb klärt das. Türkisch, Spanisch und Französisch sagen "diese Nacht".
   fr: «Cette nuit» meint die Stunden, in denen man schläft. Für den Abend sagst du "ce soir".
@@ -95,7 +95,7 @@ windy-outside:
   en: Die Endung «-y» macht wie unser "-ig" aus einem Wetternomen ein Adjektiv, so auch in "rainy" und "sunny".
   tr: Das Draußen selbst ist das Subjekt. Die Endung «-lı», mit, macht aus "Wind" "windig".
   es: Das Spanische nimmt das Nomen «viento» mit «hace», macht. In Spanien sagt man lieber "fuera" als «afuera».
-  de: «-ig» macht den Wind zum Adjektiv, wie im Englischen und Türkischen. Spanisch, Französisch, Italienisch und Japanisch bleiben beim Nomen.
+  de: «-ig» macht den Wind zum Adjektiv, wie im Englischen und Türkischen. Spanisch, Französisch, Italienisch und Japanisch bleiben hier beim Nomen.
   fr: Das Französische sagt "es gibt Wind". Die drei Wörter «il y a» heißen zusammen "es gibt".
   it: «Tira» heißt sonst "zieht", vom Wind aber "weht". Du kannst auch "c'è vento" sagen, es gibt Wind.
   pt: Der Wind hat wie der Regen ein eigenes Verb, "ventar". Von drinnen aus heißt draußen «lá fora», da draußen.
@@ -108,7 +108,7 @@ thirty-degrees:
   en: Ergänze in den USA "Celsius". Dreißig Grad Fahrenheit liegen knapp unter dem Gefrierpunkt.
   tr: «Derece» bleibt wie "Grad" im Singular, denn die Zahl zeigt die Menge schon.
   es: «Hace» bleibt im Singular, egal wie viele Grad es sind. Man sagt auch "estamos a treinta grados", wir sind bei dreißig Grad.
-  de: Das Verb steht im Plural, «Grad» aber im Singular. Im Englischen, Spanischen und Französischen ist es genau umgekehrt.
+  de: Das Verb steht im Plural, «Grad» aber im Singular. In der englischen, spanischen und französischen Zeile ist es genau umgekehrt.
   fr: Für die Temperatur steht «il fait». "Il est" mit einer Zahl nennt die Uhrzeit.
   it: 'Das Italienische zählt die Grade wie Dinge: "Es gibt dreißig."'
   pt: 'Das Wetter "macht gerade" dreißig Grad. In Portugal steht das Verb im Plural: "estão trinta graus".'
@@ -117,7 +117,7 @@ storm-coming:
   from: 10873f
   labels: ein | Unwetter | kommen
   keywords: Gewitter, Sturm, Donner, Blitz, Orkan, Warnung
-  en: '«Storm» ist mehr als unser Sturm: Es deckt Wind, Regen, Gewitter und Schnee ab. «Is coming» sagt, dass er schon unterwegs ist.'
+  en: '«Storm» ist mehr als unser Sturm: Es deckt Wind, Regen, Gewitter und Schnee ab. «Is coming» sagt, dass das Unwetter schon unterwegs ist.'
   tr: «Fırtına» meint vor allem heftigen Wind. "Bir", ein, darf fehlen, wenn du nur die Art des Ereignisses nennst.
   es: Was neu auftritt, folgt meist seinem Verb. «Tormenta» ist ein Unwetter, "tormento" eine Qual.
   de: «Un-» macht aus dem Wetter ein schlimmes, und es «zieht» auf. In den anderen Zeilen "kommt" es einfach.
@@ -133,23 +133,23 @@ rain-stopped:
   en: «Has stopped» verbindet das Ereignis mit der Gegenwart. Es sagt also, dass es jetzt trocken ist.
   tr: «Dindi» gilt für alles, was sich legt, etwa Regen, Wind und Schmerz. Das allgemeine Verb "durdu" geht auch.
   es: Das Spanische sagt meist "es hörte auf zu regnen", mit einem Verb statt des Nomens. In Spanien heißt es eher "ha dejado de llover".
-  de: Das «-ge-» landet mitten in «aufgehört», hinter «auf-». Subjekt ist der Regen, wo Spanisch und Italienisch das Verb "regnen" nehmen.
+  de: Das «-ge-» steht mitten in «aufgehört», hinter «auf-». Subjekt ist der Regen, wo Spanisch und Italienisch das Verb "regnen" nehmen.
   fr: Der Regen hat "sich" angehalten. «Arrêtée» bekommt ein stummes e dazu, weil «pluie» weiblich ist.
   it: Der Regen ist hier ein Verb, «piovere», und der Satz hat kein Subjekt. Am Fenster genügt «ha smesso».
-  pt: Die einfache Vergangenheit «parou» heißt "hat aufgehört". "Tem parado" hieße, dass er immer wieder aufhört.
+  pt: Die einfache Vergangenheit «parou» heißt "hat aufgehört". "Tem parado" hieße, dass der Regen immer wieder aufhört.
   ja: «やんだ» gilt für Regen, Wind oder Lärm, der aufhört. Ein Auto oder eine Uhr bleibt mit einem anderen Verb stehen, "tomatta".
 colder-than-yesterday:
   from: d0b2c5
   labels: es | sein | kalt | mehr | als | gestern
   keywords: kühler, frisch, Temperatur, Abkühlung, kalt, Vergleich
-  en: Ein kurzes Adjektiv bekommt wie bei uns «-er», ein langes "more". "Als" heißt dabei «than».
+  en: Ein kurzes Adjektiv bekommt meist wie bei uns «-er», ein langes "more". "Als" heißt dabei «than».
   tr: Die Endung «-den», von, übernimmt die Rolle von "als". Gestern ist der Punkt, von dem aus du misst, und steht vor dem Adjektiv.
   es: Eine Endung für "kälter" gibt es nicht. «Más» tritt davor, und «que», sonst "dass", heißt "als".
   de: '"Kalt" bekommt «-er» und dazu einen Umlaut. Türkisch und die romanischen Sprachen setzen "mehr" davor, das Japanische ändert gar nichts.'
   fr: Das h von «hier», gestern, ist stumm. Darum schrumpft "que" zu «qu'» wie vor einem Vokal.
   it: «Di», sonst "von", ist das Wort für "als", wenn du heute mit «ieri» vergleichst.
   pt: Für "als" sind «que» und das längere "do que" beide richtig. Verwechsle «mais», mehr, nicht mit "mas", aber.
-  ja: Das Adjektiv ändert sich nicht, und ein "mehr" ist unnötig. «より» hinter "gestern" leistet den ganzen Vergleich.
+  ja: Das Adjektiv ändert sich nicht, und ein "mehr" ist unnötig. «より» hinter "gestern" drückt allein den Vergleich aus.
 put-on-coat:
   from: 5f7603
   labels: anziehen | dein | der | Mantel
@@ -158,11 +158,11 @@ put-on-coat:
   en: '«On» kann wie unser "an" ans Ende rücken: "put your coat on". Mit "it" als Objekt muss es das sogar.'
   tr: Nach einem Vokal ist "dein" nur der Buchstabe «-n-». «Giy» heißt "anziehen" und "tragen".
   es: «Pon-» ist die kurze, unregelmäßige Befehlsform von "poner", legen. Mit «-te», dir, genügt für den Mantel «el».
-  de: Erst das letzte Wort, «an», verrät, dass der Mantel nicht aus soll. Spanisch, Französisch und Italienisch sagen es gleich mit dem Verb.
+  de: Erst das letzte Wort, «an», verrät, dass es ums Anziehen geht und nicht ums Ausziehen. Spanisch, Französisch und Italienisch sagen es gleich mit dem Verb.
   fr: «Mets» heißt einfach "leg" oder "setz". Bei Kleidung braucht es kein Wort für "an".
   it: Du legst "dir" den Mantel an, mit «-ti». Dass es deiner ist, muss man darum nicht sagen.
   pt: «Põe» kommt vom unregelmäßigen Verb "pôr", legen. Ein «casaco» kann alles sein, von der Strickjacke bis zum Wintermantel.
-  ja: «着て» gilt für Kleidung, die von den Schultern hängt. Für Schuhe und Hosen steht "haite", für Hüte "kabutte".
+  ja: «着て» gilt für Kleidung, die man am Oberkörper trägt. Für Schuhe und Hosen steht "haite", für Hüte "kabutte".
 love-fall:
   from: 171423
   labels: ich | lieben | der | Herbst
@@ -170,12 +170,12 @@ love-fall:
   glosses: fall = Herbst | fr:adore = liebe
   en: «Fall» ist der übliche amerikanische Name, nach dem Fallen der Blätter. In Großbritannien sagt man "autumn".
   tr: «Bayıl-» heißt auch "in Ohnmacht fallen", und was du liebst, steht im Dativ. «Sonbahar-» ist wörtlich der "letzte Frühling".
-  es: Die Jahreszeit ist das Subjekt und bezaubert dich. «Encanta» ist schon stark und verträgt kein "mucho".
-  de: Im Deutschen bist du das Subjekt, und «den» weist den Herbst als Objekt aus. Im Spanischen ist er das Subjekt und bezaubert dich.
+  es: Die Jahreszeit ist das Subjekt und bezaubert dich. «Encanta» ist schon stark und steht normalerweise ohne "mucho".
+  de: Im Deutschen bist du das Subjekt, und «den» weist den Herbst als Objekt aus. In der spanischen Zeile ist der Herbst das Subjekt und bezaubert dich.
   fr: Bei Dingen heißt "j'aime" meist nur "ich mag", für Begeisterung braucht es «adore». Das m von «automne» ist stumm.
   it: «Adoro» ist alltägliche Begeisterung, keine Anbetung. Die Jahreszeit kommt hier nicht ohne Artikel aus.
   pt: «Adoro» nimmt sein Objekt direkt, anders als das mildere "gosto de". In Brasilien dauert der Herbst von März bis Juni.
-  ja: «大好き» ist ein Adjektiv, geschrieben "groß" plus "mögen". Was du liebst, bekommt «が» und ist kein Objekt.
+  ja: «大好き» ist ein Adjektiv, geschrieben "groß" plus "mögen". Was du liebst, bekommt hier «が» und nicht die Objektpartikel.
 sky-cloudy:
   from: 1fec40
   labels: der | Himmel | sein | bewölkt
@@ -183,7 +183,7 @@ sky-cloudy:
   en: Bei «cloudy» darf noch Blau zu sehen sein. Ist keins mehr da, ist der Himmel "overcast", bedeckt.
   tr: «Gökyüzü» ist "das Gesicht des Himmels". Tausche «-lu», mit, gegen "-suz", und er ist wolkenlos.
   es: Wolken kommen und gehen, darum steht «está». «Cielo» ist wie bei uns auch der Himmel der Seligen, dazu ein Kosewort.
-  de: «Himmel» gilt für Wetter und Jenseits, was das Englische in "sky" und "heaven" trennt. In «bewölkt» steckt die Wolke, wie in den anderen Sprachen.
+  de: «Himmel» gilt für Wetter und Jenseits, was das Englische in "sky" und "heaven" trennt. In «bewölkt» steckt die Wolke, wie im englischen "cloudy".
   fr: «Nuageux» ist "nuage", Wolke, mit der Adjektivendung «-eux». Ein ganz grauer Himmel ist "couvert", bedeckt.
   it: Die Endung «-oso» heißt "voller", hier voller "nuvole", Wolken. Das i in «cielo» wird nicht gesprochen.
   pt: «Nublado» hat ein b, obwohl die Wolke "nuvem" heißt. Zieht es zu, sagt man in Brasilien "o tempo fechou", das Wetter hat zugemacht.
@@ -193,10 +193,10 @@ got-soaked:
   labels: ich | werden | völlig | durchnässt
   keywords: nass, durchnässt, pitschnass, Regen, Wolkenbruch, patschnass
   glosses: got = wurde | I-got = ich-wurde | all = ganz | into = zu
-  en: «Got» heißt hier "wurde". Bekommen hat niemand etwas.
+  en: «Got» heißt hier "wurde". Vor einem Nomen hieße es meist "bekam".
   tr: «Sırılsıklam» heißt schon "durch und durch nass". Man kann auch "sırılsıklam âşık" sein, bis über beide Ohren verliebt.
   es: «Quedé» nennt den Zustand, in dem du zurückbliebst. Eine Frau sagt "toda empapada" und ändert beide Wörter.
-  de: Das Deutsche verstärkt «-nass» mit einem Geräusch, «klatsch-», ganz wie das Japanische. Die meisten anderen sagen "ganz" oder "völlig".
+  de: Das Deutsche verstärkt «-nass» mit einem Geräusch, «klatsch-», ähnlich wie das Japanische. Englisch und die romanischen Zeilen sagen "ganz" oder "völlig".
   fr: 'Das Französische nennt eher das Ergebnis: "Ich bin durchnässt." «Trempé» heißt auch "eingetunkt", und eine Frau schreibt "trempée".'
   it: Das Reflexivpronomen liefert den Sinn von "werden". Mit demselben Verb tunkt man einen Keks ein. Eine Frau sagt "inzuppata tutta".
   pt: «Ensopado» kommt von "sopa", Suppe, und heißt auch ein Eintopf. Eine Frau sagt "toda ensopada".
@@ -209,11 +209,11 @@ if-rains:
   en: Das Verb nach «if» bleibt im Präsens, auch für die Zukunft. «Won't» ist die unregelmäßige Kurzform von "will not".
   tr: Die Endung «-sa» heißt "falls". Die Bedingung zeigt sich also erst am Ende ihres Teilsatzes.
   es: Bei einem Plan können beide Verben im Präsens bleiben. «Si» ohne Akzent heißt "falls", mit Akzent "ja".
-  de: Der ganze Satz mit «wenn» füllt den ersten Platz, darum folgt «gehe», und zwei Verben treffen sich am Komma. Im Englischen bleibt das Subjekt vorn.
+  de: Der ganze Satz mit «wenn» füllt den ersten Platz, darum folgt «gehe», und zwei Verben stehen direkt nebeneinander. Im Englischen bleibt das Subjekt vorn.
   fr: '"Si" verliert seinen Vokal nur vor «il» und "ils". «Irai» ist das Futur von "aller", mit einem ganz anderen Stamm.'
   it: Das Italienische sagt gern, wohin du nicht gehst, und ergänzt «ci», hin. Das Präsens gilt auch für die Zukunft.
   pt: «Chover» sieht aus wie der Infinitiv, ist aber der Konjunktiv Futur. Er steht nach «se» für das, was noch geschehen kann.
-  ja: '"Falls" und "nicht" sind beide Verbendungen, «-たら» und «-ない». Die Bedingung steht immer vorn.'
+  ja: '"Falls" und "nicht" sind beide Verbendungen, «-たら» und «-ない». Die Bedingung steht vorn.'
 roads-icy:
   from: fd98e9
   labels: die | Straßen | sein | vereist
@@ -225,7 +225,7 @@ roads-icy:
   fr: Glatteis hat einen eigenen Namen, "verglas", und daher kommt «verglacées». Anderes Eis heißt "glace".
   it: Das «-e» des weiblichen Plurals steht an Artikel, Nomen und Adjektiv. «Ghiacciate» beginnt mit hartem g.
   pt: «Congeladas» heißt zugefroren. Das kürzere "geladas" bedeutet in Brasilien meist nur eiskalt, etwa bei Getränken.
-  ja: «凍っています» heißt "ist gefroren und bleibt es", nicht "friert gerade". «道» kann eine Straße sein oder viele.
+  ja: «凍っています» heißt "ist gefroren" und nennt einen Zustand, nicht den Vorgang des Gefrierens. «道» kann eine Straße sein oder viele.
 hear-thunder:
   from: c90308
   labels: du | hören | der | Donner
@@ -247,7 +247,7 @@ look-rainbow:
   en: «Look» braucht kein "at", wenn es nur aufmerksam machen soll. «-bow» ist wie bei uns der Bogen, mit dem man auch Pfeile schießt.
   tr: Der Regenbogen ist die Schärpe des Himmels. Das Doppel-k entsteht, wo «gök-» und «-kuşağı» zusammentreffen.
   es: «Arcoíris» ist der Bogen der Iris, der griechischen Göttin des Regenbogens. Man kann auch "arco iris" schreiben.
-  de: «Mal» macht den Befehl leicht und freundlich und hat in keiner anderen Zeile ein Gegenstück. Den Regen nennt sonst nur das Englische.
+  de: «Mal» macht den Befehl leicht und freundlich und hat in keiner anderen Zeile ein Gegenstück. Von den anderen Zeilen nennt nur die englische den Regen.
   fr: Der Name heißt "Bogen im Himmel", vom Regen ist keine Rede. Der Plural "arcs-en-ciel" klingt genauso.
   it: «Guarda» ist die Du-Befehlsform von "guardare", schauen. «Arcobaleno» verbindet einen Bogen mit einem Lichtblitz.
   pt: «Olha» ist eng mit "olho", Auge, verwandt. «Arco-íris» bleibt im Plural gleich.
@@ -258,7 +258,7 @@ sit-in-shade:
   keywords: schattig, Sonne, heiß, abkühlen, ausruhen, hinsetzen
   glosses: "seat = setzen | at = an | it/all' = an-dem : an + dem | pt/na = in-dem : in + dem"
   en: 'Das «''s» ist kurz für "us". Unser "Schatten" ist zweierlei: «shade» schützt vor der Sonne, "shadow" ist der Umriss, den etwas wirft.'
-  tr: 'Endungen leisten die ganze Verknüpfung: «-de» heißt "in", «-alım» "lass uns".'
+  tr: 'Zwei Endungen ersetzen hier ganze Wörter: «-de» heißt "in", «-alım» "lass uns".'
   es: Die Form "sentemos" verliert ihr letztes s, wenn «-nos», uns, dazukommt. Von «sombra» kommt der Sombrero.
   de: Der Akkusativ «den» zeigt die Bewegung, "im Schatten" wäre der Ort. Englisch und die romanischen Sprachen machen hier keinen Unterschied.
   fr: «À l'ombre» heißt vor der Sonne geschützt. "Dans l'ombre" bedeutet im Dunkeln, im Verborgenen.
@@ -271,7 +271,7 @@ never-seen-snow:
   keywords: zum ersten Mal, Winter, niemals, schneien, Erlebnis
   glosses: have = habe
   en: «Never» steht zwischen Hilfsverb und «seen» und braucht kein "not". Schnee allgemein hat wie bei uns keinen Artikel.
-  tr: «Hiç» heißt nur zusammen mit der Verneinung «-me-» "nie". In einer Frage heißt es "jemals".
+  tr: «Hiç» und die Verneinung «-me-» ergeben hier zusammen "nie". In einer Frage heißt es "jemals".
   es: 'Vor dem Verb genügt «nunca» als Verneinung. Dahinter braucht es zusätzlich "no": "no he visto nunca".'
   de: «Noch nie» lässt Raum für ein erstes Mal. Englisch und die romanischen Sprachen sagen hier einfach "nie".
   fr: «Jamais» tritt an die Stelle von "pas". Mit «n'» umschließt es nur das Hilfsverb, «vu» kommt danach.
@@ -288,7 +288,7 @@ fog-thick:
   es: «Espesa» heißt dick wie eine Soße. Ein dickes Buch oder eine dicke Mauer ist "grueso".
   de: Im Deutschen ist Nebel «dicht», wie im Türkischen und Italienischen. Englisch, Spanisch und Französisch nennen ihn "dick".
   fr: «Brouillard» ist mit "brouiller" verwandt, verwischen oder verrühren. Leichter Dunst heißt "brume".
-  it: «Fitta» richtet sich nach der weiblichen «nebbia». «Molto» ändert sich nie, wenn es "sehr" heißt.
+  it: «Fitta» richtet sich nach der weiblichen «nebbia». «Molto» bleibt im Sinn von "sehr" unverändert.
   pt: In Brasilien ist Nebel oft "stark", wie der Regen. In Portugal heißt Nebel meist "nevoeiro".
   ja: «濃い» heißt "ist konzentriert" und beschreibt auch starken Kaffee und satte Farben.
 sun-sets:
@@ -296,10 +296,10 @@ sun-sets:
   labels: wann | die | Sonne | untergehen
   keywords: Sonnenuntergang, Dämmerung, Abend, Uhrzeit, dunkel, Abendrot
   glosses: at = um | what = welche | what-hour = welche-Stunde | fr/il = er
-  en: «Set» braucht sonst meist ein Objekt, die Sonne tut es aber von selbst. Dieselben zwei Wörter ergeben das Nomen "sunset".
+  en: «Set» hat sonst meist ein Objekt, bei der Sonne steht es ohne und heißt "untergehen". Dieselben zwei Wörter ergeben das Nomen "sunset".
   tr: «Kaçta», um wie viel, fragt nach der Uhrzeit. Vom Verb "sinken" kommt auch "batı", der Westen.
   es: Die Sonne "legt sich". Für eine Uhrzeit ist «a qué hora» üblicher als "cuándo".
-  de: Erst «unter» am Ende verrät, dass nicht der Aufgang gemeint ist. Die anderen Sprachen haben dafür zwei verschiedene Verben.
+  de: Erst «unter» am Ende verrät, dass nicht der Aufgang gemeint ist. Das Englische hat dafür zwei verschiedene Verben, "rise" und "set".
   fr: Die Sonne geht zu Bett, mit demselben Verb wie ein Mensch. «Il» greift das männliche «soleil» auf, um die Frage zu bilden.
   it: 'In «tramonta» steckt "monte": Die Sonne verschwindet hinter den Bergen. Das Subjekt kommt zuletzt.'
   pt: Das Portugiesische fragt "welche Stunden", im Plural. Gepflegt beginnt man mit "a que horas".
@@ -311,9 +311,9 @@ summers-humid:
   glosses: passes = verläuft | es/húmedos = feucht | fr/humides = feucht | it/umide = feucht | pt/úmidos = feucht
   en: Ein bloßer Plural macht eine allgemeine Aussage. «Humid» gilt für warme Luft, kalte feuchte ist "damp".
   tr: Eine Jahreszeit "verläuft" auf bestimmte Weise. Die Endung von «geçer» zeigt, was gewöhnlich geschieht.
-  es: «Son» sagt, wie die Sommer immer sind. Für einen einzelnen schwülen Tag stünde "está".
+  es: «Son» sagt, wie die Sommer im Allgemeinen sind. Für einen einzelnen schwülen Tag stünde "está".
   de: «Schwül» heißt heiß und feucht zugleich, wie das japanische Wort. Türkisch und die romanischen Sprachen sagen hier nur "feucht".
-  fr: Eine allgemeine Aussage braucht «les». «Humides» kann auch Regen meinen, ein schwüler Tag ist "lourd", schwer.
+  fr: Für die Sommer im Allgemeinen steht «les». «Humides» kann auch Regen meinen, ein schwüler Tag ist "lourd", schwer.
   it: «Estati» endet auf i, ist aber weiblich, wie «le» und «umide» zeigen. Die Schwüle hat einen eigenen Namen, "afa".
   pt: Der Singular "verão" wird im Plural zu «verões». In Portugal schreibt man "húmidos", mit stummem h.
   ja: «蒸し暑い» verbindet "Dampf" und "heiß". «ここ» wirkt wie ein Nomen, du sagst also "der Sommer von hier".
@@ -334,10 +334,10 @@ cannot-stand-heat:
   labels: ich | können | nicht | aushalten | die | Hitze
   keywords: heiß, ertragen, unerträglich, schwitzen, aushalten, brütend
   glosses: stand = ausstehen
-  en: Nach «can't» heißt «stand» "ertragen", wie in "nicht ausstehen können". Mit Stehen hat es nichts zu tun.
+  en: Nach «can't» heißt «stand» "ertragen", wie in "nicht ausstehen können". Sonst heißt es meist "stehen".
   tr: «Dayan-» heißt auch "sich anlehnen", und was du erträgst, steht im Dativ. Im Verb bedeutet «-amı-» "nicht können".
   es: «Soporto» heißt "ich ertrage" und braucht kein "können". Jemanden unterstützen ist "apoyar".
-  de: Das Deutsche kommt ohne "können" aus, anders als Englisch, Türkisch und Japanisch. «Nicht» steht spät, direkt vor dem abgetrennten «aus».
+  de: Das Deutsche kommt hier ohne "können" aus, anders als die englische, türkische und japanische Zeile. «Nicht» steht spät, direkt vor dem abgetrennten «aus».
   fr: «Supporte» heißt "ertrage". Der Satz passt, wenn du Hitze hasst, und auch, wenn sie dir nicht bekommt.
   it: «Il» macht aus dem Adjektiv "heiß" das Nomen "Hitze". Ein Vokal trennt «sopporto» von "supporto", ich unterstütze.
   pt: «Aguento» heißt schon, etwas aushalten zu können. Sein u wird gesprochen.
@@ -346,23 +346,23 @@ sea-calm:
   from: 48ff7c
   labels: das | Meer | war | ruhig
   keywords: See, Ozean, Wellen, Strand, still, spiegelglatt
-  en: Das l in «calm» ist meist stumm. «Sea» ist das Meer und nie der See, und am Strand sagt man in den USA oft "ocean".
+  en: Das l in «calm» ist meist stumm. «Sea» ist das Meer, der See heißt "lake". Am Strand sagt man in den USA oft "ocean".
   tr: Die Endung «-di», war, hängt direkt am Adjektiv. Ein spiegelglattes Meer ist "çarşaf gibi", wie ein Bettlaken.
   es: '«Estaba» malt die Szene, wie sie damals war. Seeleute und Dichter machen das Meer oft weiblich: "la mar".'
-  de: Dem Deutschen genügt ein «war». Spanisch und Portugiesisch müssen wählen, ob das Meer gerade ruhig war oder immer.
+  de: Dem Deutschen genügt ein «war». Spanisch und Portugiesisch unterscheiden mit zwei Verben, ob das Meer gerade ruhig war oder im Allgemeinen.
   fr: «Mer» ist weiblich und klingt genau wie "mère", Mutter. «Était» ist die Vergangenheit für Beschreibungen.
   it: «Mare» verrät mit seinem e kein Geschlecht, aber «il» und «calmo» zeigen, dass es männlich ist. Raue See ist "mosso", bewegt.
-  pt: «Estava» beschreibt, wie es an jenem Tag war. "Era calmo" hieße, dass das Meer dort immer ruhig war.
+  pt: «Estava» beschreibt, wie es an jenem Tag war. "Era calmo" hieße, dass das Meer dort im Allgemeinen ruhig war.
   ja: «穏やか» gehört zu den Adjektiven, die keine Zeit zeigen, darum trägt «でした» die Vergangenheit. Es passt auch zu einem sanften Menschen.
 wear-sunscreen:
   from: a20805
   labels: nicht | vergessen | die | Sonne | Creme
   keywords: Sonnenschutz, Sonnenmilch, eincremen, Sonnenbrand, Strand, Lichtschutzfaktor
-  glosses: do-not = tu-nicht | solar = solar | tr/unutma = vergiss-nicht | es/olvides = vergiss | fr/oublie = vergiss | pt/esquece = vergiss | ja/忘れないで = vergiss-nicht
+  glosses: do-not = tu-nicht | solar = solar | tr/unutma = vergiss-nicht | es/olvides = vergiss | fr/oublie = vergiss | pt/esquece = vergiss | ja/忘れないで = vergiss-nicht | en/the = der | es/el = der | pt/o = der
   en: '«Sunscreen» ist nach dem benannt, was es tut: Es schirmt dich vor der Sonne ab. In Großbritannien heißt es oft "sun cream".'
   tr: Liegt die Betonung direkt vor «-ma», heißt diese Endung "nicht". Betonst du «-ma» selbst, ist das Wort das Nomen "Vergessen".
   es: Ein verneinter Befehl steht im Subjuntivo, darum wird "olvida" zu «olvides». In vielen Ländern sagt man auch "bloqueador".
-  de: «Nicht» kommt ganz zuletzt, bis dahin klingt der Satz wie das Gegenteil. Englisch und die romanischen Sprachen verneinen gleich am Anfang.
+  de: «Nicht» kommt ganz zuletzt, bis dahin klingt der Satz wie das Gegenteil. Englisch und die romanischen Sprachen verneinen hier gleich am Anfang.
   fr: Die Sonne erscheint als Adjektiv, «solaire», hinter dem Nomen. Die Du-Befehlsform «oublie» hat kein s am Ende.
   it: Einem Freund verbietest du etwas mit «non» und dem Infinitiv.
   pt: «Não esquece» sagt man in Brasilien unter Freunden. Geschrieben heißt es "não esqueça".
@@ -375,9 +375,9 @@ see-stars:
   en: Dieses «you» entspricht unserem "man". Bei Verben des Sehens und Hörens steht im Englischen gern «can».
   tr: Die Sterne sind das Subjekt. «-ün-» an «gör-», sehen, ergibt "sichtbar sein", darum wird kein Betrachter genannt.
   es: «Se ven» heißt "werden gesehen" oder "man sieht". Das Verb steht im Plural, weil die Sterne sein Subjekt sind.
-  de: Mit «man» bleibt ein Betrachter das Subjekt, wie im Französischen. Im Türkischen, Spanischen und Italienischen sind es die Sterne.
-  fr: «On» ist "man", im Gespräch auch "wir". Wer sie sieht, kann es offenbar, darum lässt das Französische "können" weg.
-  it: «Si» nimmt den Betrachter aus dem Satz, und das Verb richtet sich nach den Sternen. Beim Mond heißt es "si vede la luna".
+  de: Mit «man» bleibt ein Betrachter das Subjekt, wie im Französischen. Im Türkischen, Spanischen und Italienischen sind hier die Sterne das Subjekt.
+  fr: «On» ist "man", im Gespräch auch "wir". Ein Wort für "können" ist hier nicht nötig.
+  it: Mit «si» bleibt offen, wer sieht, und das Verb richtet sich nach den Sternen. Beim Mond heißt es "si vede la luna".
   pt: Mit «dá para», wörtlich "es gibt für", sagt man im Alltag, dass etwas möglich ist.
   ja: «見える» gilt für das, was ohne Zutun ins Blickfeld kommt. Absichtlich hinschauen heißt "miru".
 depends-on-weather:
@@ -385,10 +385,10 @@ depends-on-weather:
   labels: es | abhängen | von | das | Wetter
   keywords: kommt darauf an, vielleicht, Vorhersage, wetterabhängig, je nachdem, Pläne
   glosses: 'to = an | from-the = von-dem | en/on = auf | de/vom = vom : von + dem'
-  en: Zu «depends» gehört «on», niemals "of" oder "from". "It depends" ist auch allein eine ganze Antwort.
+  en: Zu «depends» gehört «on», nicht "of" oder "from". "It depends" ist auch allein eine ganze Antwort.
   tr: Der Plan ist ans Wetter "gebunden". «Bağlı» ist ein Adjektiv, der Satz hat also kein Verb.
-  es: Etwas hängt wie bei uns "von" etwas ab, und "de" plus "el" muss zu «del» verschmelzen. In Spanien sagt man "depende del tiempo".
-  de: '"Abhängen" ist dasselbe Bild wie das lateinische Wort hinter "depend" und "depende". Nur das Deutsche zerlegt es und stellt «ab» ans Ende.'
+  es: Etwas hängt wie bei uns "von" etwas ab, und "de" plus "el" verschmilzt zu «del». In Spanien sagt man "depende del tiempo".
+  de: '"Abhängen" ist dasselbe Bild wie das lateinische Wort hinter "depend" und "depende". Das Deutsche trennt sein Verb aber und stellt «ab» ans Ende.'
   fr: «Météo» ist der Wetterbericht und im Alltag das Wetter selbst. "Du temps" geht auch, kann aber die Zeit meinen.
   it: Etwas hängt "von" etwas ab, wobei "da" und "il" zu «dal» werden. Nur der Zusammenhang zeigt, dass «tempo» nicht die Zeit ist.
   pt: «Do» ist "de" und "o" in einem Wort. In den meisten Teilen Brasiliens klingt die letzte Silbe von «depende» wie "dschi".
@@ -410,13 +410,13 @@ sunny-but-cold:
   from: 37f79e
   labels: sein (sonnig) | sonnig | aber | sein (kalt) | kalt
   keywords: frisch, Sonne, Sonnenschein, frostig, kühl, klar
-  glosses: it/C' = da | it/è = ist | pt/está = ist | ja/晴れてる = aufgeklart-ist
+  glosses: it/C' = da | it/è = ist | pt/está = ist | ja/晴れてる = aufgeklart-ist | it/il = die
   en: «But» verbindet zwei ganze Sätze, jeder mit seinem leeren «it». Kurz heißt es "it's sunny but cold".
   tr: «Hava» ist das Subjekt beider Hälften und steht darum nur einmal. «Ama» steht dazwischen und braucht kein Komma.
   es: «Pero» bringt einen Gegensatz und hat wie "aber" ein Komma vor sich. Das Wetter "macht" sowohl Sonne als auch Kälte.
   de: «Aber» ändert die Wortstellung nicht, und «es ist» passt für beide Hälften. Italienisch und Portugiesisch nehmen hier zwei verschiedene Verben.
   fr: «Mais» verbindet zwei ganze Sätze, ohne etwas umzustellen. Mit «il fait beau» sagt man meist, dass die Sonne scheint.
-  it: Die Hälften links und rechts von «ma» brauchen verschiedene Verben. Die Sonne "gibt es", aber kalt "macht es".
+  it: Die Hälften links und rechts von «ma» haben hier verschiedene Verben. Die Sonne "gibt es", aber kalt "macht es".
   pt: «Mas» heißt "aber". Viele in Brasilien sprechen es genau wie "mais", mehr, nur die Schreibung trennt beide.
   ja: «けど», aber, hängt am Ende der ersten Hälfte. Die Pause kommt also danach und nicht davor.
 stayed-because-snowed:
@@ -427,7 +427,7 @@ stayed-because-snowed:
   en: «Because» leitet einen ganzen Teilsatz mit eigenem Subjekt ein. Vor einem bloßen Nomen steht "because of", wegen.
   tr: 'Der Grund kommt zuerst, und «için» schließt ihn ab. Wörtlich: "Für das Fallen des Schnees blieben wir."'
   es: Nach «porque» ist «nevó» allein ein ganzer Teilsatz. Es zeigt auch, dass «quedamos», im Präsens gleichlautend, hier Vergangenheit ist.
-  de: 'Das Deutsche mischt ohne Weiteres Perfekt und Präteritum: «sind geblieben», «schneite». Französisch und Italienisch nehmen zweimal das Perfekt.'
+  de: 'Das Deutsche mischt ohne Weiteres Perfekt und Präteritum: «sind geblieben», «schneite». Französisch und Italienisch nehmen hier zweimal das Perfekt.'
   fr: '"Parce que" verliert vor «il» seinen letzten Vokal. «On» ist das alltägliche "wir" und steht mit dem Singular «est».'
   it: «Perché» nennt den Grund, und dasselbe Wort fragt "warum". Eine Gruppe von Frauen sagt "rimaste".
   pt: Nach «porque» ist «nevou» allein ein ganzer Teilsatz. In Brasilien heißt «ficamos» "wir bleiben" und "wir blieben".

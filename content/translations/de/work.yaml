@@ -6,24 +6,24 @@ call-tomorrow:
   en: «Could» am Anfang macht den Satz zur Frage und ist sanfter als "can", so wie "könntest" gegenüber "kannst".
   tr: Das Suffix «-abil-» bedeutet "können". Die Fragepartikel wird getrennt geschrieben und trägt die Endung für "du".
   es: Die Endung von «podrías» sagt "du", und «-me» hängt sich an den Infinitiv.
-  de: «Könntest» eröffnet die Frage und schickt «anrufen» ans Ende. Im Englischen und in den romanischen Sprachen steht "morgen" erst hinter beiden Verben.
+  de: «Könntest» eröffnet die Frage und schickt «anrufen» ans Ende. Im Englischen und in den romanischen Sprachen steht "morgen" hier erst hinter beiden Verben.
   fr: Ein Bindestrich verbindet das umgestellte Verb mit dem Subjekt. «M'» steht vor dem Verb, zu dem es gehört.
   it: Der Infinitiv verliert sein letztes e und nimmt «-mi» an. "Mi potresti chiamare" ist ebenso gut.
-  pt: Die Wörter stehen wie im Aussagesatz, nur die Stimme fragt. In Portugal sagt man "ligar-me".
+  pt: Die Wörter stehen wie im Aussagesatz, die Frage zeigt sich nur in der Satzmelodie. In Portugal sagt man "ligar-me".
   ja: Du fragst, ob du den Gefallen eines Anrufs bekommen kannst. «もらえる» macht klar, wer wen anruft.
 work-from-home:
   from: a1f6f4
   labels: ich | arbeiten | von | Zuhause
   keywords: Homeoffice, Telearbeit, Büro, daheim, mobiles Arbeiten, Beruf
   glosses: me = mir | ja/仕事 = Arbeit
-  en: «Home» steht hier ohne "the" und ohne "my". Das einfache Präsens sagt, dass du es immer so machst.
+  en: «Home» steht hier ohne "the" und ohne "my". Das einfache Präsens sagt, dass du es gewöhnlich so machst.
   tr: Die Endung «-den» heißt "von" und folgt ihrem Nomen. Zwei Wörter enthalten vier Bedeutungen, genau umgekehrt gereiht wie bei uns.
   es: Ohne Artikel meint «casa» das eigene Zuhause. «Trabajo» ist auch das Nomen "Arbeit", hier aber "ich arbeite".
   de: «Von» und «aus» umklammern «zu Hause». Das sind vier Wörter, wo dem Türkischen eines genügt.
-  fr: «Chez» heißt "bei jemandem zu Hause", darum muss eine Person folgen. Homeoffice heißt "le télétravail".
+  fr: «Chez» heißt hier "bei jemandem zu Hause", darum folgt eine Person. Homeoffice heißt "le télétravail".
   it: «Da casa» braucht keinen Artikel. Zum Homeoffice sagt man in Italien auch "smart working", mit englischen Wörtern.
   pt: Das bloße «casa» ist das eigene Zuhause, "da casa" hieße "vom Haus". In Brasilien sagt man auch "faço home office".
-  ja: Du arbeitest zu Hause, nicht von dort aus, denn «で» nennt den Ort der Handlung. «しています» zeigt eine laufende Gewohnheit.
+  ja: Es heißt "zu Hause" statt "von zu Hause aus", denn «で» nennt den Ort der Handlung. «しています» zeigt eine laufende Gewohnheit.
 have-question:
   from: c2ff5d
   labels: ich | haben | eine | Frage
@@ -45,20 +45,20 @@ what-job:
   en: Das erste «do» bildet nur die Frage. Das zweite ist das eigentliche Verb, "machen".
   tr: Das Türkische fragt, "welche Arbeit" man macht. Beim Fragewort «ne» kommt keine Fragepartikel dazu.
   es: Man arbeitet "in" etwas, und «en» muss vor «qué» stehen. Üblich ist auch "¿a qué se dedica?".
-  de: Das Deutsche grenzt die Frage mit dem Adverb «beruflich» ein. Die anderen Sprachen nehmen ein Nomen oder Verb für die Arbeit.
+  de: Das Deutsche grenzt die Frage mit dem Adverb «beruflich» ein. Die anderen Zeilen nehmen ein Nomen oder Verb für die Arbeit.
   fr: «Comme», "als", grenzt die Frage auf eine Art von Arbeit ein. Man fragt auch, was jemand "dans la vie" macht, im Leben.
   it: «Che lavoro» heißt "welche Arbeit". Das höfliche «fa» ist die dritte Person Singular, zu Freunden sagst du "fai".
   pt: In Brasilien fragt man, "womit" jemand arbeitet. Am Satzende ist «quê» betont und bekommt seinen Akzent.
-  ja: Das Japanische fragt, was die Arbeit ist. Das respektvolle «お-» zeigt, dass die des Gegenübers gemeint ist.
+  ja: Das Japanische fragt, was die Arbeit ist. Das respektvolle «お-» zeigt, dass die Arbeit des Gegenübers gemeint ist.
 am-teacher:
   from: c2d4dc
   labels: ich | sein | Lehrerin
   keywords: Lehrer, Beruf, Schule, unterrichten, Lehrkraft, Job
   glosses: a = eine
-  en: Anders als im Deutschen muss vor dem Beruf «a» stehen. «Teacher» gilt für Frauen und Männer.
+  en: Anders als im Deutschen steht hier vor dem Beruf der Artikel «a». «Teacher» gilt für Frauen und Männer.
   tr: Die Endung «-im» macht aus dem Nomen einen Satz. Betonst du sie, heißt das Wort "meine Lehrerin".
   es: Der Beruf steht ohne Artikel, und ein Mann sagt "profesor". An der Grundschule unterrichtet meist eine "maestra".
-  de: Die Endung «-in» zeigt eine Frau an, was Englisch, Türkisch und Japanisch hier offenlassen. Einen Artikel braucht nur das Englische.
+  de: Die Endung «-in» zeigt eine Frau an, was die englische, türkische, italienische und japanische Zeile offenlassen. Einen Artikel hat hier nur das Englische.
   fr: Der Beruf folgt auf «suis» ohne Artikel, wie im Deutschen. Ein Mann sagt "enseignant", mit stummem t.
   it: «Insegnante» gilt für Frauen und Männer. Üblich ist auch "faccio l'insegnante", wörtlich "ich mache die Lehrerin".
   pt: Eine «professora» kann überall unterrichten, von der Vorschule bis zur Universität. Ein Mann sagt "professor".
@@ -68,11 +68,11 @@ send-file:
   labels: schicken | mir | die | Datei
   keywords: Dokument, Anhang, E-Mail, senden, weiterleiten, schicken
   glosses: me = mir | en/Send = schick | tr/gönder = schick | fr/Envoie = schick | pt/manda = schick | ja/送って = schick
-  en: 'Direkt nach dem Verb heißt «me» ohne "to" schon "mir". Am Ende braucht es das: "send the file to me".'
+  en: 'Direkt nach dem Verb heißt «me» ohne "to" schon "mir". Am Satzende kommt "to" dazu: "send the file to me".'
   tr: Die Objektendung «-yı» zeigt auf eine bestimmte Datei und ersetzt so den Artikel. Der bloße Stamm «gönder» ist die Befehlsform.
   es: «-me» hängt sich an die Befehlsform. Der geschriebene Akzent hält die Betonung auf der ersten Silbe.
   de: Das Deutsche unterscheidet «mir» und "mich", wie das Türkische. Dem Englischen und den romanischen Sprachen genügt hier eine Form.
-  fr: Nach der Befehlsform wird "me" zu «moi» und hängt mit Bindestrich am Verb.
+  fr: Nach der bejahten Befehlsform wird hier "me" zu «moi» und hängt mit Bindestrich am Verb.
   it: «File» ist aus dem Englischen entlehnt und klingt etwa wie "Feil". «-mi» wird mit der Befehlsform zusammengeschrieben.
   pt: Im gesprochenen Portugiesisch Brasiliens darf ein Satz mit «me» beginnen. In Portugal heißt es "manda-me o ficheiro".
   ja: Die Form auf «-て» am Satzende ist eine freundliche Bitte. Nennst du niemand anderen, geht die Datei an dich.
@@ -86,8 +86,8 @@ got-email:
   es: «Correo» ist kurz für "correo electrónico". Für etwas Kürzliches sagt man in Spanien lieber "¿ha recibido?".
   de: «Haben» und «bekommen» rahmen die ganze Frage ein. Im Französischen und Italienischen steht das Partizip vor der E-Mail.
   fr: Nur das Hilfsverb «avez» tauscht mit «vous» den Platz. In Québec heißt die E-Mail "courriel".
-  it: '«Email» ist weiblich wie bei uns, und "meine" kommt mit Artikel: «la mia».'
-  pt: Das eine Wort «recebeu» deckt "bekam" und "hat bekommen" ab. Als Ja genügt meist "recebi", habe ich bekommen.
+  it: '«Email» ist weiblich wie bei uns, und vor "meine" steht hier ein Artikel: «la mia».'
+  pt: Das eine Wort «recebeu» deckt "bekam" und "hat bekommen" ab. Statt "ja" antwortet man meist "recebi" (habe ich bekommen).
   ja: Du fragst, ob die E-Mail angekommen ist, und nennst keine der beiden Personen. «メール» ist elektronische Post, kein Brief.
 meeting-started:
   from: a31c62
@@ -99,17 +99,17 @@ meeting-started:
   es: «Ya» mit der einfachen Vergangenheit steht für "hat angefangen". Bei solchen Neuigkeiten folgt das Subjekt oft dem Verb.
   de: Die «Besprechung» ist nach dem Sprechen benannt. Türkisch und die romanischen Sprachen benennen sie nach dem Zusammenkommen.
   fr: «Réunion» ist jede Arbeitsbesprechung. Ein französisches "meeting" ist meist eine politische Kundgebung.
-  it: Was anfängt, nimmt als Hilfsverb «è», "ist", nicht "hat". «Iniziata» richtet sich dann nach der weiblichen «riunione».
-  pt: Hier ist die einfache Vergangenheit richtig. "Tem começado" sieht aus wie "hat begonnen", meint aber etwas, das immer wieder geschieht.
+  it: Ohne Objekt steht "iniziare" mit dem Hilfsverb «è», "ist", nicht mit "hat". «Iniziata» richtet sich dann nach der weiblichen «riunione».
+  pt: Für "hat angefangen" steht hier die einfache Vergangenheit. "Tem começado" sieht aus wie "hat begonnen", meint aber etwas, das immer wieder geschieht.
   ja: «始まりました» gilt für etwas, das beginnt. Hättest du es selbst begonnen, hieße das Verb "hajimemashita".
 cannot-hear:
   from: 9a8be7
   labels: ich | können | nicht | hören | dich
   keywords: stumm, Ton, Mikrofon, Verbindung, lauter, verstehen
   en: Bei Verben der Wahrnehmung steht gern "can". «Hear» ist das Hören, das einfach geschieht, "listen" das Zuhören.
-  tr: Der eine Vokal «-a-» vor der Verneinung «-mı-» macht aus "ich höre nicht" "ich kann nicht hören".
+  tr: 'Der eine Vokal «-a-» vor der Verneinung «-mı-» bedeutet "können": Ohne ihn hieße es nur "ich höre nicht".'
   es: '"Können" ist nicht nötig. "Escuchar" lernt man als "zuhören", am Telefon heißt es aber oft einfach "hören", wie "oír".'
-  de: «Kann» steht an zweiter Stelle und schickt «hören» ans Ende, mit «nicht» direkt davor. Spanisch, Französisch und Italienisch kommen ohne "können" aus.
+  de: «Kann» steht an zweiter Stelle und schickt «hören» ans Ende, mit «nicht» direkt davor. Spanisch, Französisch und Italienisch kommen hier ohne "können" aus.
   fr: Das Französische sagt einfach "ich höre dich nicht". «Ne» und «pas» umschließen das Verb samt dem Objekt «t'».
   it: «Sento» heißt auch "ich fühle" und "ich rieche". Am Telefon geht es ums Hören, und "können" ist nicht nötig.
   pt: «Consigo» ist das "können" im Sinn von "es schaffen". "Não posso" klänge, als passe es dir gerade nicht.
@@ -131,7 +131,7 @@ take-break:
   labels: wir | machen | eine | Pause
   keywords: Kaffeepause, ausruhen, verschnaufen, Erholung, Unterbrechung
   glosses: 'one = man | en/take = nehmen | es/Tomemos = nehmen-wir : nehmen + lass-uns'
-  en: Das «-'s» von «let's» steht für "us", uns. Eine Pause macht man nicht, man "nimmt" sie mit «take».
+  en: 'Das «-''s» von «let''s» steht für "us", uns. Die Pause wird im Englischen nicht "gemacht", sondern "genommen": «take».'
   tr: Im Türkischen "gibt" man eine Pause. Die Endung «-elim» bedeutet "lass uns".
   es: 'Ein einziger Vokal macht den Vorschlag: "Tomamos" heißt "wir nehmen", «tomemos» "lass uns nehmen".'
   de: Wir «machen» eine Pause, Englisch und Spanisch "nehmen" sie. «Lass» zeigt außerdem, dass nur eine Person angesprochen ist.
@@ -149,8 +149,8 @@ finish-by-friday:
   de: «Bis» gilt für Frist und Dauer, Englisch und Japanisch trennen das. Weil «bis Freitag» in die Zukunft weist, genügt das Präsens.
   fr: «D'ici», "von hier", misst die Zeit zwischen jetzt und einer Frist. Das Objekt «le» steht vor dem Verb.
   it: «Entro» ist das Wort für Fristen, und der Freitag selbst zählt noch mit. Das betonte «-ò» sagt "ich werde".
-  pt: 'Die Wochentage werden ab Sonntag gezählt: Freitag ist «sexta», "der sechste", kurz für "sexta-feira". Fürs Versprechen genügt das Präsens.'
-  ja: «まで» allein ist das "bis" der Dauer. Erst mit «に» wird eine Frist daraus.
+  pt: 'Die Wochentage werden ab Sonntag gezählt: Freitag ist «sexta», der "sechste" Tag, kurz für "sexta-feira". Fürs Versprechen genügt das Präsens.'
+  ja: «まで» allein heißt "bis" und nennt das Ende einer Dauer. Erst mit «に» wird eine Frist daraus.
 printer-broken:
   from: ba2e6d
   labels: der | Drucker | nicht | funktionieren
@@ -159,21 +159,21 @@ printer-broken:
   en: «Work» heißt bei Menschen "arbeiten", bei Maschinen "funktionieren". Das s der dritten Person wandert auf «doesn't».
   tr: «Yazıcı» ist von «yaz-», schreiben, abgeleitet. Dasselbe Verb gilt für Menschen, die arbeiten, und Maschinen, die laufen.
   es: Für Maschinen steht «funciona». "Trabaja" ist das Verb für einen Menschen, der arbeitet.
-  de: «Nicht» steht hinter dem Verb. Spanisch, Italienisch und Portugiesisch stellen es davor, Türkisch und Japanisch bauen es ins Verb ein.
+  de: «Nicht» steht hinter dem Verb. Spanisch, Italienisch und Portugiesisch stellen es davor, Türkisch und Japanisch bauen es hier ins Verb ein.
   fr: Eine Maschine, die funktioniert, "geht", wie bei uns. "Ne fonctionne pas" ist etwas förmlicher.
   it: «Stampante» kommt von "stampare", drucken. Von einer Maschine sagt man «funziona», nicht "lavora".
   pt: «A» ist hier der weibliche bestimmte Artikel. Streikt das Gerät gerade, sagt man in Brasilien oft "não está funcionando".
-  ja: Eine Maschine, die nicht funktioniert, "bewegt sich nicht". Das Verb für arbeitende Menschen, "hataraku", passt nicht zu Druckern.
+  ja: Eine Maschine, die nicht funktioniert, "bewegt sich nicht". Das Verb für arbeitende Menschen, "hataraku", sagt man von einem Drucker normalerweise nicht.
 agree-with-you:
   from: bcb804
   labels: ich | zustimmen | mit | Ihnen
   keywords: einverstanden, Meinung, genau, recht haben, Zustimmung, zustimmen
   en: «Agree» ist ein Vollverb, davor steht also kein "am" wie in "ich bin einverstanden". Die Person folgt mit «with».
   tr: Zustimmen heißt sich jemandem anschließen. Die Endung «-e» ist ein Dativ, genau wie in "Ihnen".
-  es: Zum Zustimmen braucht es drei Wörter, "ich bin von Einklang". Allein heißt «de acuerdo» "einverstanden".
-  de: '"Zustimmen" legt sich um die Person. Der Dativ «Ihnen» genügt, wo Englisch und die romanischen Sprachen ein "mit" brauchen.'
+  es: Für "ich stimme zu" stehen hier drei Wörter, wörtlich "ich bin von Einklang". Allein heißt «de acuerdo» "einverstanden".
+  de: Die beiden Teile von "zustimmen" umklammern das Objekt. Der Dativ «Ihnen» genügt, wo Englisch und die romanischen Sprachen ein "mit" brauchen.
   fr: Zustimmung ist ein Zustand, wie in "einverstanden sein". «D'accord» ändert sich nie und heißt allein "in Ordnung".
-  it: «Lei» ist das höfliche "Sie" für Männer und Frauen. Es heißt auch "sie" im Singular, darum schreibt man es oft groß, wie bei uns.
+  it: «Lei» ist das höfliche "Sie" für Männer und Frauen. Zur Unterscheidung von "lei" (sie, Singular) schreibt man es oft groß.
   pt: 'Ein Verb genügt, dazu «com» für die Person. Fürs Gegenteil tauscht man die Vorsilbe: "discordo".'
   ja: «私も», "ich auch", stellt dich auf die Seite des Gegenübers, ohne es zu nennen. «賛成» ist ein Nomen fürs Dafürsein.
 seeking-job:
@@ -183,21 +183,21 @@ seeking-job:
   glosses: for = nach
   en: Erst «for» macht aus dem Schauen ein Suchen. «Job» ist zählbar, vor "work" stünde kein «a».
   tr: Ohne Endung meint «iş» irgendeine Arbeit. Dasselbe Verb heißt auch jemanden anrufen.
-  es: «Buscando» nimmt sein Objekt direkt, setze also nie "por" oder "para" dazu. «Trabajo» braucht hier keinen Artikel.
+  es: «Buscando» nimmt sein Objekt direkt, wie unser "suchen". «Trabajo» braucht hier keinen Artikel.
   de: «Suche» gilt auch für das, was gerade läuft. Englisch, Spanisch, Italienisch und Portugiesisch nehmen hier eine Verlaufsform.
   fr: «Cherche» nimmt sein Objekt direkt, wie "suchen". Umgangssprachlich heißt der Job "un boulot".
-  it: «Sto» mit der Form auf «-ando» zeigt, dass die Suche gerade läuft. Im Stellengesuch steht nur "cerco lavoro".
-  pt: «Procurando» heißt "suchend" und hat mit Prokura nichts zu tun. In Portugal sagt man "estou à procura de emprego".
+  it: «Sto» mit der Form auf «-ando» zeigt, dass die Suche gerade läuft. Im Stellengesuch steht oft einfach "cerco lavoro".
+  pt: «Procurando» heißt "suchend" und steht hier ohne Präposition. In Portugal sagt man "estou à procura de emprego".
   ja: «仕事» ist die Arbeit allgemein und auch die Stelle. «を» kennzeichnet sie als direktes Objekt, wie unser Akkusativ.
 forgot-password:
   from: e4de9f
   labels: ich | vergessen | mein | Passwort
   keywords: Kennwort, Login, Konto, zurücksetzen, PIN, anmelden
   glosses: the = das | have = habe | pass = Durchlass
-  en: Das Englische nennt dich zweimal, mit «I» und «my». «Forgot» ist die unregelmäßige Vergangenheit von "forget", wie "vergaß".
+  en: Die erste Person steht hier zweimal, mit «I» und «my». «Forgot» ist die unregelmäßige Vergangenheit von "forget", wie "vergaß".
   tr: Jedes Wort hat sein eigenes «-m». Am Nomen heißt es "mein", am Verb "ich".
   es: Das betonte «-é» steht für "ich" und die Vergangenheit. "Se me olvidó" schiebt die Schuld weg, wie "es ist mir entfallen".
-  de: Gesprochenes Deutsch nimmt «habe» und ein Partizip, das bis zum Ende wartet. Im Englischen, Spanischen und Portugiesischen genügt eine Verbform.
+  de: Gesprochenes Deutsch nimmt «habe» und ein Partizip, das am Ende steht. Im Englischen, Spanischen und Portugiesischen genügt hier eine Verbform.
   fr: «Mot de passe» hat dieselben Teile wie "Passwort", nur umgekehrt gereiht und mit «de» verbunden.
   it: Ist der Besitzer klar, genügt «la», und "mein" bleibt weg. Das entlehnte «password» ist weiblich.
   pt: In Brasilien ist «senha» auch die PIN deiner Karte und deine Wartenummer. In Portugal sagt man "palavra-passe".
@@ -209,8 +209,8 @@ sign-here:
   glosses: en/Sign = unterschreiben-Sie | tr/imzalayın = unterschreiben-Sie | es/Firme = unterschreiben-Sie | fr/Signez = unterschreiben-Sie | it/Firmi = unterschreiben-Sie | pt/Assine = unterschreiben-Sie
   en: Das g von «sign» ist stumm. Die Unterschrift heißt "signature", und dort hört man es.
   tr: «Burayı» ist "diese Stelle" als Objekt, du unterschreibst also die Stelle. Das Verb kommt von «imza-», Unterschrift.
-  es: Die höfliche Befehlsform endet auf «-e». "Firma" ist die Du-Form und zugleich das Wort für die Unterschrift.
-  de: Die höfliche Aufforderung behält ihr «Sie», und «bitte» rutscht in die Mitte. In den anderen Zeilen steht "bitte" am Rand.
+  es: Die höfliche Befehlsform endet bei diesem Verb auf «-e». "Firma" ist die Du-Form und zugleich das Wort für die Unterschrift.
+  de: Die höfliche Aufforderung behält ihr «Sie», und «bitte» rutscht in die Mitte. In den anderen Zeilen steht "bitte" am Anfang oder am Ende.
   fr: Die Endung «-ez» macht die Aufforderung höflich. Das gn von «signez» klingt wie in "Champagner".
   it: «Firmi» sieht aus wie "du unterschreibst", ist als Befehl aber die Höflichkeitsform. Zu Freunden sagst du "firma".
   pt: «Assine» ist die Aufforderung zum Unterschreiben. Auf einer Website heißt es auch "abonnieren Sie".
@@ -223,7 +223,7 @@ who-in-charge:
   en: '«In charge» ist eine feste Wendung für "verantwortlich". Vorsicht: «Who» heißt "wer", nicht "wo".'
   tr: «Yetki-» ist die Befugnis, und «-li» heißt "mit". Das Fragewort «kim» steht am Schluss.
   es: «El encargado» ist, wem ein Ort oder eine Aufgabe anvertraut ist. Weißt du, dass es eine Frau ist, sag "la encargada".
-  de: Das Deutsche fragt mit dem Adjektiv «zuständig». Die romanischen Sprachen fragen mit einem Nomen nach "dem Verantwortlichen".
+  de: Das Deutsche fragt mit dem Adjektiv «zuständig». Die romanischen Zeilen fragen mit einem Nomen nach "dem Verantwortlichen".
   fr: Mit «le» wird das Adjektiv "verantwortlich" zum Nomen für den Chef. Die Endung «-able» entspricht unserem "-bar" oder "-lich".
   it: «Chi» spricht man "ki". «Responsabile» ist auch ein Titel, etwa für die Leitung eines Teams oder Büros.
   pt: 'Bei einer Frau ändert sich nur der Artikel: "a responsável". So heißen auch die Erziehungsberechtigten eines Kindes.'
@@ -235,10 +235,10 @@ need-more-time:
   glosses: 'fr/besoin = Bedarf | tr/ihtiyacımız = Bedarf-unser : Bedarf + unser'
   en: «Time» ist in diesem Sinn nicht zählbar. "More times" hieße "mehr Male".
   tr: Das Türkische sagt, dass "unser Bedarf" existiert. Was gebraucht wird, trägt die Dativendung «-a».
-  es: Die Endung «-amos» ersetzt das "wir". «Tiempo» ist auch das Wort für Wetter.
+  es: Die Endung «-amos» ersetzt das Pronomen "wir". «Tiempo» ist auch das Wort für Wetter.
   de: 'Wort für Wort wie im Englischen: «Brauchen» nimmt sein Objekt direkt. Französisch und Portugiesisch schieben ein "von" ein.'
   fr: Im Französischen hat man "Bedarf von mehr von Zeit". Sprich das s von «plus» hier aus, sonst kann es wie "nicht mehr" klingen.
-  it: Die Zeit ist das Subjekt, und sie ist "uns" nötig. In "abbiamo bisogno di più tempo" sind "wir" das Subjekt.
+  it: Die Zeit ist das Subjekt, und sie ist "uns" nötig. In "abbiamo bisogno di più tempo" ist dagegen "wir" das Subjekt.
   pt: «Precisamos» heißt "wir brauchen" und nicht "wir präzisieren". Vor einem Nomen verlangt es «de».
   ja: «必要» ist kein Verb. Der Satz sagt, dass mehr Zeit nötig ist, aber nicht, für wen.
 my-colleague:
@@ -246,13 +246,13 @@ my-colleague:
   labels: das | sein | meine | Kollegin
   keywords: Kollege, vorstellen, Mitarbeiterin, Team, Vorstellung, Arbeitskollege
   glosses: my = meine | the = die | friend-my = Freundin-meine
-  en: Vorgestellt wird mit «this is», nicht mit "she is". «Colleague» verrät das Geschlecht nicht.
+  en: Jemanden stellt man üblicherweise mit «this is» vor, nicht mit "she is". «Colleague» verrät das Geschlecht nicht.
   tr: Eine Kollegin ist ein "Arbeitsfreund", egal welchen Geschlechts. "Mein" steht doppelt, als «benim» und als «-ım».
   es: Vorgestellt wird oft mit «ella», sie. «Colega» endet auch beim Mann auf a und kann in Spanien einfach "Kumpel" heißen.
-  de: Das sächliche «das» stellt jeden vor, auch eine «Kollegin». Italienisch und Portugiesisch passen das Wort dem Geschlecht an.
+  de: Mit dem sächlichen «das» kann man jede Person vorstellen, auch eine «Kollegin». Italienisch und Portugiesisch passen das Wort dem Geschlecht an.
   fr: «Voici», "hier ist", stellt jemanden ganz ohne Subjekt vor. Nur «ma» zeigt, dass es eine Frau ist.
   it: «Questa», «la» und «mia» sind alle weiblich. «Collega» selbst bliebe bei einem Mann gleich.
-  pt: «Minha» richtet sich nach der Kollegin, nicht nach dem, der spricht. «Colega» kann auch eine Mitschülerin sein.
+  pt: «Minha» richtet sich wie unser "meine" nach der Kollegin. «Colega» kann auch eine Mitschülerin sein.
   ja: «こちら», "diese Richtung", ist die höfliche Art, auf eine Person zu zeigen. "Kore" ist für Dinge.
 off-monday:
   from: 88e650
@@ -261,8 +261,8 @@ off-monday:
   glosses: es:the = die | at-the = an-den | ja/仕事 = Arbeit
   en: Der Plural «Mondays» bedeutet jede Woche, wie unser "montags". In den USA fällt «on» oft weg.
   tr: Der Montag ist der Tag nach «pazar-», dem Sonntag. Die Endung «-leri» macht daraus "montags".
-  es: Der Artikel übernimmt die Rolle von "an". «Lunes» hat keine eigene Pluralform, nur «los» zeigt, dass jede Woche gemeint ist.
-  de: Ein «-s» macht den Tag zum Adverb, wo andere Sprachen Artikel oder Plural nehmen. Weil das Verb an zweiter Stelle bleibt, rückt «ich» dahinter.
+  es: Der Artikel übernimmt die Rolle von "an". «Lunes» hat keine eigene Pluralform, «los» zeigt, dass jede Woche gemeint ist.
+  de: Ein «-s» macht den Tag zum Adverb, wo die romanischen Zeilen einen Artikel haben. Weil das Verb an zweiter Stelle bleibt, rückt «ich» dahinter.
   fr: «Le lundi» heißt trotz des Singulars "montags". Ohne «le» wäre nur dieser Montag gemeint.
   it: Der Artikel «il» macht daraus "montags". «Lunedì» ist der Tag des Mondes, "luna", genau wie unser Montag.
   pt: Der Montag ist der "zweite" Tag, vollständig "segunda-feira". «Às» verschmilzt "an" mit dem Artikel im Plural.
@@ -272,8 +272,8 @@ good-idea:
   labels: das | sein | eine | gut | Idee
   keywords: Vorschlag, Einfall, Plan, super, einverstanden, toll
   en: «That» verweist auf das, was gerade gesagt wurde. «Good idea» allein ist schon eine ganze Antwort.
-  tr: '«Bir», "eine", steht zwischen Adjektiv und Nomen. Ganz vorn wäre es das Zahlwort: genau eine gute Idee.'
-  es: Die meisten Adjektive folgen dem Nomen, «buena» steht aber meist davor. «Es» heißt "ist" und braucht kein Subjekt.
+  tr: '«Bir», "eine", steht zwischen Adjektiv und Nomen. Vor dem Adjektiv klänge es eher nach dem Zahlwort: genau eine gute Idee.'
+  es: Die meisten Adjektive folgen dem Nomen, «buena» steht aber oft davor. «Es» heißt "ist" und braucht kein Subjekt.
   de: «Eine» und «gute» enden beide auf «-e», passend zur weiblichen «Idee». Englisch, Türkisch und Japanisch gleichen hier nichts an.
   fr: «Bonne» ist eines der wenigen kurzen Adjektive, die vor dem Nomen stehen. Es ist die weibliche Form von "bon".
   it: «È» ist schon ein ganzes "es ist". Ohne Akzent wäre es das Wort für "und".
@@ -284,23 +284,23 @@ my-mistake:
   labels: ich | machen | ein | Fehler
   keywords: Irrtum, falsch, Versehen, Schuld, Entschuldigung, vertan
   glosses: en:made = machte | have = habe
-  en: Das Englische hat zwei Verben für "machen". Zu einem Fehler gehört immer «made», nie "done".
+  en: 'Das Englische hat für "machen" die Verben "make" und "do". Zu einem Fehler gehört "make", hier in der Vergangenheit: «made».'
   tr: «Yap-» heißt "machen" und "tun". Die Vergangenheitsendung lautet «-tı-» statt "-dı-", weil sie auf ein p folgt.
-  es: Einen Fehler "begeht" man, man macht ihn nicht. Ebenso üblich ist "me equivoqué", ich habe mich geirrt.
+  es: Einen Fehler "begeht" man im Spanischen, statt ihn zu "machen". Ebenso üblich ist "me equivoqué", ich habe mich geirrt.
   de: «Habe» und «gemacht» umklammern das Objekt. Im Französischen und Italienischen folgt der Fehler erst nach beiden.
   fr: «Erreur» ist weiblich und recht neutral. "Une faute" klingt nach Schuld oder Regelverstoß, etwa in der Rechtschreibung.
   it: «Fatto» ist das unregelmäßige Partizip von "fare". Das kürzere "ho sbagliato" sagt dasselbe mit einem Verb.
-  pt: «Cometi» passt wie "begehen" zu Fehlern und zu Verbrechen. Schnell gesprochen genügt "eu errei".
+  pt: «Cometi» passt wie "begehen" zu Fehlern und zu Verbrechen. Kürzer ist "eu errei".
   ja: «ミス» kommt vom englischen "miss", verfehlen. «しまいました» fügt hinzu, dass es passiert ist und dir leidtut.
 share-screen:
   from: 9cf136
   labels: können | du | teilen | dein | Bildschirm
   keywords: Videokonferenz, Präsentation, Folien, zeigen, freigeben, Monitor
   glosses: Q-you = Q-du | can-you = kannst-du
-  en: «Can you» ist hier eine Bitte, keine Frage nach dem Können. «Your» darf nicht fehlen.
+  en: «Can you» ist hier eine Bitte, keine Frage nach dem Können. «Your» sagt wie unser "deinen", wessen Bildschirm gemeint ist.
   tr: «Ekran-» ist vom französischen "écran" entlehnt. Es bekommt «-ın-» für "dein" und dann «-ı» für das Objekt.
-  es: «Tu» ohne Akzent heißt "dein". Das "du" der Frage ist nur das «-es» von «puedes».
-  de: «Teilen» heißt zerteilen und mit anderen teilen, wofür das Englische zwei Verben hat. Als zweites Verb steht es hinter dem «Bildschirm».
+  es: «Tu» ohne Akzent heißt "dein". Das "du" steckt in der Endung «-es» von «puedes».
+  de: «Teilen» heißt "zerteilen" und "mit anderen teilen", englisch "divide" und "share". Als zweites Verb steht es hinter dem «Bildschirm».
   fr: Unter Kollegen bleiben die Wörter wie im Aussagesatz, und die steigende Stimme macht die Frage.
   it: Dass es dein Bildschirm ist, ist klar, darum genügt der Artikel. Er lautet «lo», weil «schermo» mit s plus Konsonant beginnt.
   pt: «Tela» ist auch die Leinwand des Malers. In Portugal sagt man "partilhar o ecrã".
@@ -312,11 +312,11 @@ leave-message:
   en: Wer anruft, "lässt" eine Nachricht mit «leave». Wer abnimmt, bietet an, eine zu "nehmen", mit "take".
   tr: Das "ich" kommt ganz zuletzt, an der Fragepartikel in «miyim». Das bloße «mesaj» braucht kein "eine".
   es: «Dejar» heißt etwas lassen oder hinterlassen, weggehen ist "salir". Was jemand ausrichtet, heißt auch "recado".
-  de: Das Deutsche sagt genauer «hinterlassen». Englisch, Türkisch und die romanischen Sprachen kommen mit "lassen" aus.
+  de: Das Deutsche sagt genauer «hinterlassen». Englisch, Türkisch und die romanischen Sprachen kommen hier mit "lassen" aus.
   fr: Das übliche "je peux" wird umgestellt zu «puis-je». Das klingt höflich und passt zu einem geschäftlichen Anruf.
   it: «Posso» heißt "kann ich" und "darf ich". Das sci von «lasciare» klingt wie unser sch.
   pt: Ein «recado» ist eine Nachricht, die jemand ausrichten soll. Die auf dem Handy ist eine "mensagem".
-  ja: Du fragst, ob du um ein «伝言» bitten kannst, um weitergegebene Worte. Hinterlassen wird nichts, denn es ist ein Gefallen des Gegenübers.
+  ja: Du fragst, ob du um ein «伝言» bitten kannst, eine auszurichtende Nachricht. Ein Verb für "hinterlassen" fehlt hier, denn du bittest um einen Gefallen.
 she-quit:
   from: a2700b
   labels: sie | kündigen | der | letzter | Monat
@@ -325,7 +325,7 @@ she-quit:
   en: «Quit» lautet in Gegenwart und Vergangenheit gleich. «Last month» steht wie "letzten Monat" ohne Artikel und Präposition.
   tr: Nichts verrät hier, ob eine Frau oder ein Mann gekündigt hat. «Ay» heißt "Monat" und "Mond".
   es: «Renunció» kann "er" oder "sie" sein, im Zweifel ergänzt du "ella". In Spanien sagt man lieber "dejó el trabajo".
-  de: «Gekündigt» gilt für beide Seiten, für Angestellte wie für die Firma. Englisch, Spanisch und Französisch haben dafür getrennte Verben.
+  de: «Gekündigt» gilt für beide Seiten, für Angestellte wie für die Firma. Das Verb der englischen, spanischen und französischen Zeile sagt dagegen, dass sie selbst gegangen ist.
   fr: Hinter dem Nomen meint «dernier» den gerade vergangenen Monat. "Le dernier mois" wäre der letzte einer Reihe.
   it: Kündigen heißt sich selbst entlassen. Nur das «-a» am Ende von «licenziata» zeigt, dass es eine Frau ist.
   pt: Ohne «se» hätte sie jemand anderen entlassen. In Brasilien sagt man auch "pediu demissão", bat um Entlassung.
@@ -337,25 +337,25 @@ earns-more:
   glosses: fr/moi = ich
   en: «Than me», wörtlich "als mich", ist gesprochen ganz normal. Förmliche Texte bevorzugen "than I do".
   tr: Die Rolle von "als" übernimmt die Endung «-den», von. «O» kann "er", "sie" oder "es" sein.
-  es: Nach «que» steht wie im Deutschen «yo», ich, niemals "mí". «Gana» heißt auch "gewinnt".
+  es: Nach «que» steht hier wie im Deutschen die Subjektform «yo» (ich), nicht "mí". «Gana» heißt auch "gewinnt".
   de: Nach «als» steht «ich», weil zwei Subjekte verglichen werden. Englisch und Italienisch nehmen hier die Objektform, "mich".
-  fr: Das Pronomen "je" kann nicht ohne Verb stehen, darum folgt auf «que» die betonte Form «moi».
-  it: Vor einem Pronomen heißt "als" «di», sonst meist "von". «Lui» wird ausgesprochen, weil es im Gegensatz zu «me» steht.
+  fr: Das Pronomen "je" steht nicht allein, darum folgt auf «que» die betonte Form «moi».
+  it: «Di», sonst meist "von", steht hier vor dem Pronomen für "als". «Lui» wird ausgesprochen, weil es im Gegensatz zu «me» steht.
   pt: «Do que» heißt "als" und wird gesprochen oft zu «que» gekürzt. «Ganha» heißt auch "gewinnt" und "bekommt geschenkt".
-  ja: «より», "als", folgt der Person, mit der er verglichen wird. Es leistet den Vergleich allein, ohne ein Wort für "mehr".
+  ja: «より», "als", folgt der Person, mit der er verglichen wird. Es drückt den Vergleich allein aus, ohne ein Wort für "mehr".
 what-you-think:
   from: 6fdad8
   labels: was | Sie | denken | darüber
   keywords: Meinung, Ansicht, halten, denken, Einschätzung, Rückmeldung
   glosses: the = das
   en: Nach einer Meinung fragt man mit «what». "How do you think?" hieße nicht "Wie finden Sie das?", sondern fragte nach der Denkweise.
-  tr: Das Verb endet schon auf «-sunuz», Sie. Das zusätzliche «siz» gibt das Wort weiter, wie in "Und Sie?".
-  es: «Opina» ist ein Alltagsverb für "meinen". «Usted» folgt darauf und schließt "er" oder "sie" aus.
+  tr: Das Verb endet schon auf «-sunuz», Sie. Das zusätzliche «siz» betont die Anrede, wie in "Und Sie?".
+  es: «Opina» ist ein Alltagsverb für "meinen". «Usted» folgt darauf und stellt klar, dass nicht "er" oder "sie" gemeint ist.
   de: «Dazu» verweist auf das Thema, wie "en" im Französischen und "ne" im Italienischen. Die übrigen Zeilen kommen ohne aus.
-  fr: Das kleine «en» heißt "davon" und verweist auf das Thema. Es muss stehen, wenn das Thema nicht genannt wird.
+  fr: Das kleine «en» heißt "davon" und verweist auf das Thema. Es steht hier, weil das Thema selbst nicht genannt wird.
   it: «Ne» ist keine Verneinung. Es heißt "davon" und bittet so um die Meinung zu dem, was gerade gesagt wurde.
   pt: Für Meinungen steht «acha», das wie bei uns auch "finden" heißt. "Pensar" meint eher das Nachdenken.
-  ja: Das Japanische fragt, «どう», "wie", man denkt. Mit dem Wort für "was" fragt man nicht nach einer Meinung.
+  ja: Das Japanische fragt, «どう», "wie", man denkt. Das Wort für "was" wäre in dieser Frage unüblich.
 client-waiting:
   from: 9a08ca
   labels: der | Kunde | warten
@@ -365,18 +365,18 @@ client-waiting:
   es: «Esperando» heißt "wartend" und auch "hoffend". Die Endung «-ando» bildet mit «está» die Verlaufsform, etwa "ist am Warten".
   de: Das Standarddeutsche hat keine Verlaufsform, «wartet» genügt, wie im Französischen. Englisch, Spanisch, Italienisch und Portugiesisch nehmen zwei Wörter.
   fr: «Attend» heißt "wartet" und auch "wartet gerade". Sein letztes d ist stumm, wie das t von «client».
-  it: Für eine laufende Handlung steht «sta», nicht "è". «Aspettando» deckt "warten" und "warten auf" ab.
+  it: Die Verlaufsform bildet man mit «sta», nicht mit "è". «Aspettando» deckt "warten" und "warten auf" ab.
   pt: Im Büro hört man auch das förmlichere "aguardando". In Portugal sagt man "está à espera".
   ja: Von Kunden spricht man respektvoll, auch wenn sie es nicht hören. «お待ちです» ist die ehrerbietige Form von "wartet".
 postpone-meeting:
   from: 2c809a
   labels: wir | verschieben | die | Besprechung
   keywords: Meeting, vertagen, verlegen, Termin, später, Sitzung
-  en: «Postpone» verschiebt immer auf später. Im Bürojargon sagt man auch "push back", zurückschieben.
+  en: «Postpone» heißt "auf später verschieben". Im Bürojargon sagt man auch "push back", zurückschieben.
   tr: «Ertele-» ist verwandt mit "ertesi", dem folgenden Tag oder der folgenden Woche. Die Endung «-yelim» schlägt vor, es gemeinsam zu tun.
-  es: '"Posponer" geht wie "poner", stellen, darum erscheint bei "lass uns" ein unregelmäßiges g. "Aplazar" bedeutet dasselbe.'
-  de: Das Verb vor «wir» macht den Vorschlag, allein durch die Wortstellung. Andere Sprachen brauchen oft eine Endung oder ein Hilfsverb.
-  fr: «Reportons» hat nichts mit Reportagen zu tun. Ohne "nous" wird aus "wir verschieben" "verschieben wir".
+  es: '"Posponer" wird wie "poner" (stellen) konjugiert, darum erscheint bei "lass uns" ein unregelmäßiges g. "Aplazar" bedeutet dasselbe.'
+  de: Das Verb vor «wir» macht den Vorschlag, allein durch die Wortstellung. Türkisch und Japanisch nehmen dafür eine Endung.
+  fr: «Reportons» heißt hier "verschieben", nicht "berichten". Ohne das Pronomen "nous" wird die Wir-Form zum Vorschlag.
   it: Das Verb besteht aus «ri-», wieder, und "mandare", schicken. Du schickst die Besprechung weiter auf einen anderen Tag.
   pt: In «adiar» steckt "dia", Tag, wie in "vertagen". «Vamos» heißt je nach Ton "lassen Sie uns" oder "wir werden".
   ja: «延期» schreibt sich "verlängern" und "Frist". «-ましょう» ist das höfliche "lassen Sie uns".
@@ -389,7 +389,7 @@ like-my-job:
   tr: «Sev-» heißt "mögen" und "lieben". Das Türkische setzt auch Gefühle gern in die Verlaufsform auf «-iyor-».
   es: Die Arbeit ist das Subjekt und gefällt dir. «Gusta» richtet sich nach «trabajo», nicht nach dir.
   de: Bei «mag» bist du das Subjekt. Spanisch und Italienisch bauen den Satz wie "meine Arbeit gefällt mir".
-  fr: Bei einer Sache heißt «aime» "mögen", bei einem Menschen "lieben".
+  fr: Bei einer Sache heißt «aime» meist "mögen", bei einem Menschen meist "lieben".
   it: «Piace» heißt "gefällt", und sein Subjekt, die Arbeit, kommt zuletzt. Bei mehreren Dingen wird es zu "piacciono".
   pt: Das Subjekt bist du, anders als beim spanischen "gustar". Das Verb verlangt "de", das mit dem Artikel zu «do» verschmilzt.
   ja: «好き» ist ein Adjektiv, darum bekommt das, was du magst, «が». «自分の» heißt "eigen".
@@ -398,7 +398,7 @@ explain-why:
   labels: können | Sie | erklären | warum
   keywords: Grund, wieso, weshalb, Erklärung, begründen, Ursache
   glosses: tr/Nedenini = Grund-dessen-OBJ
-  en: «Why» steht für einen ganzen Nebensatz. "Mir erklären" heißt "explain to me", niemals "explain me".
+  en: «Why» steht für einen ganzen Nebensatz. "Mir erklären" heißt "explain to me", nicht "explain me".
   tr: «Neden-» heißt "warum" und "Grund" und kann darum Nomenendungen tragen. Das Verb kommt von «açık-», offen oder klar.
   es: «Por qué», zwei Wörter mit Akzent, heißt "warum". Zusammen und ohne Akzent geschrieben, heißt es "weil".
   de: «Warum» gilt als eigener Nebensatz und darf darum hinter dem letzten Verb stehen. Türkisch und Japanisch fragen nach "dem Grund".
@@ -413,9 +413,9 @@ call-when-finish:
   en: Beides liegt in der Zukunft, doch nur der Hauptsatz bekommt "will". Nach «when» steht dafür das einfache Präsens «finish».
   tr: Die Endung «-ince» heißt "wenn", und ihr Teilsatz kommt zuerst. Sie zeigt weder Person noch Zeit, beides ergibt sich aus «ararım».
   es: 'Weist «cuando» in die Zukunft, steht das Verb im Subjuntivo: «termine». "Cuando termino" beschriebe eine Gewohnheit.'
-  de: «Wenn» schickt «bin» ans Ende des Nebensatzes. Es gilt für Zeit und Bedingung, wofür Englisch und die romanischen Sprachen zwei Wörter haben.
+  de: «Wenn» schickt «bin» ans Ende des Nebensatzes. Es gilt für Zeit und Bedingung, wofür das Englische "when" und "if" hat.
   fr: Nach «quand» bleibt das Französische im Futur. «J'aurai fini», "ich werde beendet haben", zeigt, dass das Fertigwerden zuerst kommt.
-  it: Im Alltag bleiben wie bei uns beide Teilsätze im Präsens, verbunden durch «quando». Jedes Verb sagt mit seinem «-o» "ich".
+  it: Im Alltag bleiben wie bei uns oft beide Teilsätze im Präsens, verbunden durch «quando». Jedes Verb sagt mit seinem «-o» "ich".
   pt: Nach «quando» steht für Künftiges der Konjunktiv Futur. «Terminar» ist diese Form, auch wenn sie wie der Infinitiv aussieht.
   ja: Die Endung «-たら» heißt "wenn" oder "sobald" und schließt ihren Teilsatz, der vorn steht. In anderen Sätzen kann sie "falls" bedeuten.
 know-someone-here:
@@ -426,8 +426,8 @@ know-someone-here:
   en: «Who» eröffnet ohne Komma einen Relativsatz zu «someone». Als Subjekt von «works» darf es nicht fehlen.
   tr: Die Endung «-an» ersetzt das Relativpronomen. «Burada çalışan» steht wie ein Adjektiv vor der Person, so wie in "ein hier arbeitender Mensch".
   es: Das Relativpronomen ist «que», für Menschen wie für Dinge, "quien" wäre hier falsch. «A» kennzeichnet eine Person als Objekt.
-  de: «Der» sieht aus wie ein Artikel und zeigt Geschlecht und Fall. Es schickt «arbeitet» ans Ende, anders als im Englischen und in den romanischen Sprachen.
+  de: «Der» sieht aus wie ein Artikel und zeigt Geschlecht und Fall. Das Verb «arbeitet» rückt ans Ende, anders als im Englischen und in den romanischen Sprachen.
   fr: Das Relativpronomen ist «qui», weil die Person Subjekt von «travaille» ist. Für ein Objekt stünde "que".
   it: «Che» leitet den Relativsatz ein, für Menschen wie für Dinge. Das fragende "wer" ist "chi", und «qui» heißt "hier".
-  pt: «Que» steht für "der", "die" und "das" und fehlt nie. "Quem" gehört in Fragen oder hinter eine Präposition.
+  pt: «Que» steht für "der", "die" und "das" und darf hier nicht fehlen. "Quem" steht dagegen etwa in Fragen oder hinter einer Präposition.
   ja: Ein Relativpronomen gibt es nicht. «ここで働く», "arbeitet hier", steht einfach vor «人», Person.
