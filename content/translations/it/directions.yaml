@@ -2,34 +2,34 @@ find-restroom:
   from: 75a1eb
   labels: io | cercare | il | bagno
   keywords: toilette, gabinetto, WC, servizi, dov'è, servizi igienici
-  glosses: pt:I-am = sto | pt:am = stare | fr/les = i
+  glosses: pt:I-am = sto | pt:am = stare | fr/les = le | de/die = la
   en: «For» trasforma il guardare in cercare. Gli americani qui evitano la parola "toilet", che i britannici usano liberamente.
-  tr: L'articolo non c'è, ma la desinenza dell'oggetto «-i» indica un bagno preciso. Senza, ne va bene uno qualsiasi.
+  tr: L'articolo non c'è, ma la desinenza dell'oggetto «-i» indica un bagno preciso. Senza quella desinenza, ne cercheresti uno qualsiasi.
   es: «Busco» significa "cerco". Come da noi è «el baño» anche senza vasca, e in Spagna si dice pure "los aseos".
   de: Nominare la «Toilette» è del tutto educato. Se chiedi il "Badezimmer" sembra che tu voglia fare il bagno.
   fr: In Francia «les toilettes» è plurale anche quando ce n'è una sola.
-  it: «Cerco» non vuole preposizione, a differenza dell'inglese. E chiediamo il «bagno» anche senza vasca, cosa che in tedesco e francese suonerebbe strana.
+  it: «Cerco» non vuole preposizione, a differenza dell'inglese. E chiediamo il «bagno» anche senza vasca, dove tedesco e francese qui dicono "toilette".
   pt: «Procurando» significa "cercando", non "procurando". In Portogallo chiedi la "casa de banho".
   ja: «トイレ» è un "toilet" accorciato. Una parola più delicata è "otearai", il posto dove ci si lava le mani.
 turn-left:
   from: d135b5
   labels: girare | sinistra | a | il | angolo
   keywords: svoltare, incrocio, strada, taxi, voltare
-  glosses: the = la | you = Lei | to-the = alla | in-the = nella | bend = pieghi
+  glosses: 'you = Lei | to-the = alla  | bend = pieghi | es/la = la | de/der = la | pt/na = nella : in + la'
   en: «Left» segue il verbo senza preposizione. Prima viene la direzione, in fondo il punto di riferimento.
   tr: Si gira dall'angolo, «-den», a sinistra, «-a». Il verbo aspetta in fondo.
   es: «Esquina» è l'angolo esterno, come quello di una strada. L'angolo interno di una stanza è un "rincón".
   de: Il verbo "abbiegen", svoltare, si spezza e tiene tra le sue metà sia il luogo sia la direzione.
   fr: «À gauche» non ha articolo, come "a sinistra". «Coin» è l'angolo, e si pronuncia circa "cuèn".
-  it: '"A sinistra" sta senza articolo, che spagnolo e portoghese invece mettono. E il nostro «angolo» vale per strade, stanze e geometria.'
-  pt: Due parolette nascondono ciascuna un articolo. «À» è "a" più "a", e «na» è "em" più "a".
-  ja: Con un verbo di moto «を» segna il luogo che attraversi, non un oggetto.
+  it: '"A sinistra" sta senza articolo, che spagnolo e portoghese qui mettono. E il nostro «angolo» vale per strade, stanze e geometria.'
+  pt: Due parolette nascondono ciascuna un articolo. «À» è la preposizione "a" più l'articolo "a", e «na» è "em" più "a".
+  ja: Con questo verbo di moto «を» segna il luogo che attraversi, non un oggetto.
 far-from-here:
   from: 478511
   labels: essere | esso | lontano | da | qui
   keywords: distanza, vicino, distante, quanto dista, a piedi
   glosses: lies = resta
-  en: «Far» sta bene soprattutto in domande e negazioni. Un sì è spesso "it's a long way".
+  en: «Far» sta bene soprattutto in domande e negazioni. In una risposta affermativa si dice spesso "it's a long way".
   tr: «-dan» è "da", aggiunto a «bura-», questo posto. Si chiede anche "buraya uzak mı?", è lontano rispetto a qui?
   es: «Queda», alla lettera "resta", è un modo comune di dire dove si trova un posto. Va bene anche "está".
   de: «Weit» ricorda l'inglese "wide", largo, ma qui misura la distanza. Una strada larga è "breit".
@@ -46,7 +46,7 @@ am-lost:
   tr: 'Come noi, il turco riferisce l''evento: "mi sono perso". Lo stesso verbo si usa quando spariscono le chiavi.'
   es: Una donna dice "perdida". Altrettanto comune è "me perdí", mi sono perso.
   de: '«Ver-» indica un''azione andata storta: camminando sei finito fuori strada. In auto è "verfahren".'
-  fr: Con «suis» ti sei perso, mentre "j'ai perdu" significa che hai perso una partita. Una donna scrive "perdue".
+  fr: Con «suis» ti sei perso, mentre "j'ai perdu" è "ho perso", per esempio una partita. Una donna scrive "perdue".
   it: 'Noi raccontiamo l''evento, con un riflessivo al passato. Inglese, spagnolo, francese e portoghese qui descrivono lo stato: "sono perso".'
   pt: Nel parlato «estou» si riduce spesso a "tô". Una donna dice "perdida".
   ja: «道に» chiarisce che hai perso la strada. Da solo, il verbo può voler dire che non sapevi deciderti.
@@ -60,19 +60,19 @@ go-straight:
   es: 'Ascolta l''ultima vocale: «derecho» è dritto, ma "a la derecha" è a destra. In Spagna si dice "todo recto".'
   de: «Gehen» presuppone che l'altro sia a piedi. A chi guida di' "fahren Sie geradeaus".
   fr: La t di «droit» è muta. Se la senti, come in "à droite", ti stanno mandando a destra.
-  it: Noi rafforziamo con «sempre», il francese con "tutto". E il nostro "dritto" non si confonde con "destra", come invece capita in spagnolo e francese.
-  pt: Si prosegue "in fronte". I brasiliani dicono anche "vai reto", vai dritto.
-  ja: Anche le indicazioni finiscono con «ください», benché a guadagnarci sia chi ascolta. Un imperativo nudo suonerebbe rude.
+  it: Noi rafforziamo con «sempre», il francese con "tutto". E da noi "dritto" e "destra" sono ben diversi, mentre in spagnolo e francese le due parole si somigliano.
+  pt: Alla lettera "prosegua in fronte", cioè in avanti. I brasiliani dicono anche "vai reto", vai dritto.
+  ja: Anche le indicazioni possono finire con «ください», benché a guadagnarci sia chi ascolta. Un imperativo nudo suonerebbe rude.
 show-on-map:
   from: 3317f1
   labels: mostrare | mi | su | la | mappa
   keywords: cartina, piantina, indicare, dove, percorso, far vedere
-  glosses: me = a-me | you = Lei | teach = spiegare
+  glosses: 'me = a-me | you = Lei | teach = spiegare | es/el = il | fr/le = il | pt/no = nel : in + il'
   en: La cosa da mostrare resta sottintesa, senza il nostro "lo". «Me» è la persona che la vedrà.
   tr: La sola desinenza «-da» vale "su", "in" e "a". «Bana» è la forma irregolare di "ben", io, per dire "a me".
-  es: «-me» si attacca anche all'imperativo di cortesia. «Mapa» è maschile nonostante la a finale.
-  de: Come noi, il tedesco vuole un oggetto, e aggiunge «es». Una «Karte» può essere anche un biglietto o un menù.
-  fr: Dopo un imperativo "me" diventa «moi». La pianta di una città è un «plan», quella di una regione una "carte".
+  es: «-me» si attacca anche all'imperativo affermativo di cortesia. «Mapa» è maschile nonostante la a finale.
+  de: Come noi, qui il tedesco esprime l'oggetto, con «es». Una «Karte» può essere anche un biglietto o un menù.
+  fr: Dopo un imperativo affermativo "me" diventa «moi». La pianta di una città è un «plan», quella di una regione una "carte".
   it: Mettiamo due pronomi davanti all'imperativo, e "mi" diventa «me» prima di «lo». Inglese, spagnolo e francese qui tacciono l'oggetto.
   pt: I brasiliani cominciano tranquillamente una frase con «me». In Portogallo si dice "mostre-me".
   ja: Dare indicazioni è "insegnare", e «で» fa della mappa lo strumento. "Misete" chiederebbe solo di vedere qualcosa.
@@ -80,13 +80,13 @@ how-to-beach:
   from: 91e6fb
   labels: come | io | arrivare | a | la | spiaggia
   keywords: mare, strada, percorso, raggiungere, lido, costa
-  glosses: do = aus. | come = vengo | pt:arrive = arrivo
+  glosses: 'do = aus. | come = vengo | pt:arrive = arrivo | de/zum = al : a + il'
   en: «Get to» significa "raggiungere". Chiede il percorso, a piedi o su ruote.
   tr: La meta va in testa, e «nasıl» resta accanto al verbo. «Plaj-» viene dal francese "plage".
   es: Come noi, lo spagnolo chiede come si arriva. Altrettanto comune è l'impersonale "¿cómo se llega?".
-  de: Il tedesco chiede come "vieni" in un posto, anche se lì non c'è nessuno dei due.
+  de: Il tedesco chiede come "vieni" in un posto, anche se né tu né chi ascolta siete lì.
   fr: «Comment» con il solo infinito è una domanda completa, quindi non occorre nominare nessuno.
-  it: «Alla» fonde preposizione e articolo anche al femminile. Spagnolo e francese lo fanno solo al maschile, se il nome è singolare.
+  it: «Alla» fonde preposizione e articolo anche al femminile. Davanti a un femminile singolare spagnolo e francese li tengono separati.
   pt: L'accento su «à» mostra che preposizione e articolo si sono fusi. Parlando, i brasiliani dicono spesso "na praia".
   ja: 'Chiedi: "va bene se vado come?". La particella «へ», verso, si scrive "he" ma si legge "e".'
 can-walk:
@@ -96,11 +96,11 @@ can-walk:
   glosses: get = arrivare
   en: Si dice "by bus" e "by car" ma «on foot», al singolare e senza articolo. Più breve è "can I walk there?".
   tr: '«-yerek» è il nostro gerundio: si va camminando. La desinenza per "io" finisce sulla particella interrogativa.'
-  es: I veicoli vogliono "en", ma a piedi è «a pie», al singolare. Molti latinoamericani dicono "ir caminando".
+  es: I veicoli di solito vogliono "en", ma a piedi è «a pie», al singolare. Molti latinoamericani dicono "ir caminando".
   de: «Gehen» fa già pensare al camminare, e «zu Fuß» sottolinea che non intendi autobus né taxi.
-  fr: «Aller» ha bisogno di una meta, quindi la sostituisce il piccolo «y», il nostro "ci".
-  it: Noi andiamo su tutti e due i «piedi». Inglese, spagnolo, tedesco, francese e portoghese ne nominano uno solo.
-  pt: I veicoli vogliono "de", i piedi «a». I brasiliani chiedono spesso "dá para ir a pé?", si può andare a piedi?
+  fr: Qui «aller» vuole una meta, e a indicarla è il piccolo «y», il nostro "ci".
+  it: Noi diciamo «piedi», al plurale. Inglese, spagnolo, tedesco, francese e portoghese qui usano il singolare.
+  pt: I veicoli di solito vogliono "de", i piedi «a». I brasiliani chiedono spesso "dá para ir a pé?", si può andare a piedi?
   ja: 'Una sola vocale aggiunge "potere": "ikimasu" diventa "ikemasu". «歩いて», camminando, dice come vai.'
 atm-nearby:
   from: 71a135
@@ -112,7 +112,7 @@ atm-nearby:
   es: «Hay» è "c'è" in una parola. «Cajero» sta per "cajero automático" e può essere anche un cassiere in carne e ossa.
   de: Per "c'è?" il tedesco chiede "dà esso?". Qui vicino è «in der Nähe», "nella vicinanza".
   fr: «Il y a», "esso ci ha", è il nostro "c'è". «Distributeur» sta per "distributeur de billets", di banconote.
-  it: «Bancomat» è un marchio che per noi indica sia lo sportello sia la carta. In inglese, spagnolo e francese non ti capirebbero.
+  it: «Bancomat» è un marchio che per noi indica sia lo sportello sia la carta. Inglese, spagnolo e francese usano altre parole.
   pt: Per "c'è" i brasiliani dicono «tem», "ha". In Portogallo chiedi un "multibanco".
   ja: «あります» è "esiste" per le cose, mentre persone e animali vogliono "imasu". «ATM» resta in lettere latine.
 second-street:
@@ -121,7 +121,7 @@ second-street:
   keywords: via, traversa, svoltare, girare, isolato
   glosses: you = Lei
   en: Come da noi, con «take» una strada si prende. «Second» non somiglia affatto a "two", come "secondo" a "due".
-  tr: Nella strada si "entra". «İkinci» è «iki-», due, più il suffisso che rende ordinale ogni numero.
+  tr: Qui nella strada si "entra". «İkinci» è «iki-», due, più il suffisso che rende ordinale ogni numero.
   es: «Tome» va bene ovunque. In Spagna si dice anche "coja", da un verbo che in buona parte dell'America Latina è volgare.
   de: «Zweite» è "zwei", due, più «-te». La ß di «Straße» è una s sorda dopo vocale lunga.
   fr: «Deuxième» è "deux" più «-ième». Come i nostri ordinali, precede il nome.
@@ -136,24 +136,24 @@ on-your-right:
   en: Qui «right» è un nome e sta per il tuo lato destro. La stessa parola significa anche "giusto".
   tr: Una parola è tutta la frase, fatta di «sağ-» (destra), «-ınız-» (Sua) e «-da» (a).
   es: «Su» è il "Suo" di cortesia, ma può riferirsi anche a lui o a lei. Sentirai anche "a mano derecha".
-  de: «Rechts» da solo significa "a destra". Il lato non è tuo, ma si misura a partire da te, «von Ihnen».
+  de: '«Rechts» da solo significa "a destra". Al posto del possessivo c''è «von Ihnen»: "a destra di Lei".'
   fr: «Sur votre droite» si addice a qualcosa che incontrerai lungo la strada. Pronuncia la t di «droite».
-  it: Il nostro possessivo si porta dietro l'articolo, così "a destra" diventa «alla Sua destra». In spagnolo e francese l'articolo non c'è.
+  it: Qui il possessivo si porta dietro l'articolo, così "a destra" diventa «alla Sua destra». In spagnolo e francese qui l'articolo non c'è.
   pt: «Sua» è femminile come «direita», chiunque ascolti. Il maschile "direito" è il diritto.
   ja: «右手» è alla lettera la mano destra. Nelle indicazioni è il lato destro di chi ascolta.
 cross-bridge:
   from: 006812
   labels: attraversare | il | ponte
   keywords: fiume, passare, dall'altra parte, oltre, superare
-  glosses: you = Lei
+  glosses: you = Lei | de/die = la | pt/a = la
   en: «Cross» non ha bisogno di preposizione, perché contiene già l'idea di "attraverso".
-  tr: "La desinenza dell'oggetto copia l'ultima vocale di «köprü-», e una y separa le due: «-yü»."
+  tr: "La desinenza dell'oggetto qui copia l'ultima vocale di «köprü-», e una y separa le due: «-yü»."
   es: La z di "cruzar" si scrive c davanti a e. Come nome, «cruce» è un incrocio.
-  de: «Über die» indica il movimento da un lato all'altro. "Über der Brücke" sarebbe un punto al di sopra del ponte.
+  de: Qui «über die» indica il movimento da un lato all'altro. "Über der Brücke" sarebbe un punto al di sopra del ponte.
   fr: Come da noi, è il verbo a dire "attraverso", e la desinenza «-ez» lo rende cortese. La t di «pont» è muta.
-  it: Il nostro verbo contiene la direzione, mentre il tedesco dice "vada sopra". E «ponte» è maschile, ma in portoghese è femminile.
+  it: Il nostro verbo contiene la direzione, mentre il tedesco qui dice "vada sopra". E «ponte» è maschile, ma in portoghese è femminile.
   pt: In portoghese il ponte è femminile, «a ponte», mentre è maschile in italiano, spagnolo e francese.
-  ja: «橋» e la parola per le bacchette sono entrambe "hashi". Nel parlato le distingue solo l'altezza del tono.
+  ja: «橋» e la parola per le bacchette sono entrambe "hashi". Nella pronuncia le distingue l'altezza del tono.
 behind-church:
   from: bfb912
   labels: esso | essere | dietro | la | chiesa
@@ -162,9 +162,9 @@ behind-church:
   en: «Behind» è una parola sola, senza "of", a differenza del suo contrario "in front of".
   tr: 'La posizione è un nome posseduto dal punto di riferimento: il posto è "al retro della chiesa".'
   es: «Detrás» vuole «de» davanti al punto di riferimento. Molti latinoamericani dicono "atrás de".
-  de: «Kirche» è femminile, ma "die" diventa «der» quando dici dove si trova qualcosa.
+  de: «Kirche» è femminile, ma "die" diventa «der» dopo «hinter», quando dici dove si trova qualcosa.
   fr: «Derrière» regge il nome direttamente, senza "de". Come nome è il didietro.
-  it: Noi possiamo dire «dietro la chiesa» o "dietro alla chiesa". Spagnolo e portoghese esigono la preposizione, il francese la esclude.
+  it: Noi possiamo dire «dietro la chiesa» o "dietro alla chiesa". Qui spagnolo e portoghese aggiungono "de", il francese no.
   pt: «Atrás» vuole "de", che si fonde con l'articolo in «da». Dopo un periodo di tempo, «atrás» significa "fa".
   ja: «裏» è il lato nascosto di qualcosa, come il retro di un edificio o di un foglio.
 follow-me:
@@ -172,11 +172,11 @@ follow-me:
   labels: seguire | mi | prego
   keywords: da questa parte, venga, seguimi, accompagnare, fare strada
   glosses: you = Lei | tr/lütfen = per-favore | tr/edin = faccia | ja/ください = per-favore
-  en: Dopo il verbo "I" diventa «me». Il personale spesso dice invece "right this way", da questa parte.
+  en: Come oggetto, "I" diventa «me». Il personale spesso dice invece "right this way", da questa parte.
   tr: Il nome «takip» e il verbo «edin», faccia, formano un verbo solo. Si usa anche per seguire qualcuno online.
-  es: Con «-me» la parola si allunga, quindi prende l'accento scritto per tenere la voce sulla prima sillaba.
-  de: In tedesco si segue "a" qualcuno, quindi «mir» e mai "mich".
-  fr: 'Il pronome segue l''imperativo, legato da un trattino. In un''affermazione viene prima: "vous me suivez".'
+  es: Con «-me» la parola si allunga, quindi prende l'accento scritto per mostrare che è tonica ancora la prima sillaba.
+  de: In tedesco si segue "a" qualcuno, quindi «mir» e non "mich".
+  fr: 'Il pronome segue l''imperativo affermativo, legato da un trattino. In un''affermazione viene prima: "vous me suivez".'
   it: Noi distinguiamo «prego», che invita, da "per favore", che chiede. Inglese, spagnolo e tedesco qui usano la stessa formula per entrambi.
   pt: Il personale ti chiede di accompagnarlo, più garbato di "me siga", mi segua.
   ja: Chiedi all'altro di starti attaccato e venire. «-きて», venire, indica già chi parla.
@@ -189,7 +189,7 @@ not-from-here:
   es: L'origine fa parte di ciò che sei, quindi vuole «soy». "No estoy aquí" significherebbe "non sono qui".
   de: Con «hier» l'origine vuole «von». Con una città o un paese vuole "aus", come in "aus Berlin".
   fr: Nel parlato veloce «ne» sparisce, e "je suis pas" diventa "chuis pas".
-  it: Noi distinguiamo l'origine, con «di», dalla provenienza, con "da". Spagnolo, francese e portoghese hanno solo "de".
+  it: Noi distinguiamo l'origine, con «di», dalla provenienza, con "da". Spagnolo, francese e portoghese usano "de" per entrambe.
   pt: «Sou» è il "sono" dei fatti stabili, come l'origine. La d di «daqui» è tutto ciò che resta di "de".
   ja: Dici che non sei una persona di questa zona. «者» è una parola modesta per "persona", adatta a parlare di sé.
 which-exit:
@@ -198,25 +198,25 @@ which-exit:
   keywords: stazione, metro, metropolitana, uscire, da che parte
   glosses: fr:must = devo | what = che
   en: «Which» sceglie in un insieme noto, e si porta «exit» in testa alla domanda.
-  tr: "In turco un'uscita non si prende: si usa. Con «hangi» nella frase la particella interrogativa non serve."
+  tr: 'Qui un''uscita non si "prende": si "usa". Con «hangi» nella frase la particella interrogativa non serve.'
   es: 'Subito prima di un nome "quale" è di solito «qué». Attento: "salida" è l''uscita, non una salita.'
   de: Un «Ausgang» è un'uscita per chi va a piedi. In autostrada è una "Ausfahrt".
   fr: «Quelle» significa "quale", al femminile come «sortie», nome ricavato da "sortir", uscire.
-  it: In una domanda «devo» chiede solo un consiglio, dove l'inglese ha un verbo apposta. E «uscita» vale a piedi e in auto, che il tedesco distingue.
+  it: In questa domanda «devo» chiede un consiglio, dove l'inglese usa "should". E «uscita» vale a piedi e in auto, che il tedesco distingue.
   pt: L'accento divide «saída» in tre sillabe, "sa-í-da". «Qual» è uguale per i due generi, come "quale".
   ja: Qui non c'è un verbo "dovere". «-ばいい» significa "va bene se", e «出口» è una "bocca per uscire".
 wrong-way:
   from: 861f3f
   labels: noi | prendere | la | sbagliata | strada
   keywords: persi, errore, direzione, percorso, sbagliare
-  glosses: en:took = abbiamo-preso | one = si | bad = cattiva | the = la | ja:mistook = abbiamo-sbagliato
+  glosses: en:took = abbiamo-preso | one = si | bad = cattiva | the = la | ja:mistook = abbiamo-sbagliato | de/den = il | pt/o = il
   en: L'inglese dice «the wrong road», la strada sbagliata, anche se di sbagliate ce n'erano tante.
   tr: Siete "entrati" nella strada sbagliata. Dopo il passato, "noi" è la sola lettera «-k».
   es: Come da noi lo sbaglio sta nel verbo, ma è riflessivo e vuole «de». Vale anche per un autobus o un numero sbagliato.
   de: «Falschen» vale sia "sbagliato" sia "falso". Chi guida dice anche "wir sind falsch gefahren", siamo andati male.
   fr: La strada sbagliata è quella "cattiva", per quanto ben asfaltata. Quella giusta è "la bonne route".
-  it: Ci basta il verbo "sbagliare", con il nome senza articolo. Inglese, tedesco e francese dicono "prendere" e aggiungono un aggettivo.
-  pt: «Errado» segue il nome. «Pegou» è singolare perché «a gente», il "noi" informale, conta come uno.
+  it: Ci basta il verbo "sbagliare", con il nome senza articolo. Inglese, tedesco e francese qui dicono "prendere" e aggiungono un aggettivo.
+  pt: «Errado» segue il nome. «Pegou» è singolare perché «a gente», il "noi" informale, vuole il verbo alla terza persona singolare.
   ja: Avete sbagliato la strada. Come da noi l'errore sta nel verbo, quindi non serve un aggettivo.
 where-are-we:
   from: ff9dd4
@@ -228,46 +228,46 @@ where-are-we:
   es: «Dónde» ha l'accento nelle domande, anche indirette come "no sé dónde". In Messico «ahora» diventa spesso "ahorita".
   de: «Wo» ricorda l'inglese "who" ma significa "dove". "Chi" è "wer".
   fr: Il francese colloquiale lascia «où» dopo il verbo. «Là», alla lettera "là", spesso significa "adesso".
-  it: Abbiamo due parole intercambiabili, «adesso» e "ora". E il "noi" sta tutto nel verbo, mentre inglese e tedesco lo dicono.
+  it: Qui vanno bene due parole, «adesso» e "ora". E il "noi" sta tutto nel verbo, mentre inglese e tedesco lo dicono.
   pt: Il soggetto resta prima del verbo anche dopo «onde». Tra amici «está» si dice "tá".
   ja: «んだろう» è un chiedersi ad alta voce. Senza, la domanda sarebbe probabilmente intesa come "dove sei adesso?".
 across-from-bank:
   from: 05d23a
   labels: esso | essere | di fronte | a | la | banca
   keywords: davanti, dirimpetto, dall'altra parte, lato opposto, posizione
-  glosses: en/from = da | de/von = da
+  glosses: 'en/from = da | de/von = da | es/del = del : di + il | pt/ao = al : a + il'
   en: «Across» è "dall'altra parte", e la strada in mezzo non si nomina. I britannici dicono "opposite the bank".
   tr: La banca possiede un lato opposto, e il posto è lì. Non perdere l'ultima a di «banka-», perché "bank" è una panchina.
   es: '«Enfrente» è di fronte, di solito oltre la strada. «Del» è "de" più "el": la banca è maschile.'
   de: «Gegenüber» unisce "contro" e "sopra". Nel parlato si aggiunge spesso «von», che lo scritto curato omette.
   fr: «En face de» è faccia a faccia. Proprio davanti, sullo stesso lato, è "devant".
-  it: Noi stiamo di «fronte» "a" un posto, come il portoghese. Spagnolo e francese usano "di", l'inglese "da".
+  it: Noi diciamo di «fronte» "a" un posto, come il portoghese. Spagnolo e francese qui usano "di", l'inglese "da".
   pt: «Em frente» può essere di fronte o proprio davanti. Aggiungi "do outro lado da rua" per chiarire che è oltre la strada.
   ja: «向かい» è un nome, il posto che sta di fronte. «の» lo lega al punto di riferimento, che viene prima.
 write-address:
   from: 112cc6
   labels: potere | Lei | scrivere | il | indirizzo | mi
   keywords: annotare, via, foglio, penna, taxi, recapito
-  glosses: en/me = me | pt/mim = me
+  glosses: en/me = me | pt/mim = me | es/la = la | de/die = la | fr/l' = la
   en: «For me», per me, ne fa un favore. La w di «write» è muta, e altrettanto comune è "write down".
   tr: Togliendo «-abil-» si ha "yazar mısınız", scriverebbe, che è altrettanto cortese.
   es: «Dirección» è l'indirizzo, oltre che la direzione. Per farti spiegare la strada chiedi "indicaciones".
-  de: In tedesco un appunto si scrive "su". Dopo «können», «auf-» resta unito al suo verbo.
+  de: '"Annotare" è alla lettera "scrivere su". Dopo «können», «auf-» resta unito al suo verbo.'
   fr: «Adresse» è femminile e ha una sola d. Per un appunto è comune anche "noter".
-  it: Mettiamo "mi" prima di entrambi i verbi, lontano da «scrivere»; inglese e portoghese dicono "per me" in fondo. «Indirizzo» vale anche per l'email.
+  it: Mettiamo "mi" prima di entrambi i verbi, lontano da «scrivere»; inglese e portoghese qui dicono "per me" in fondo. «Indirizzo» vale anche per l'email.
   pt: «Anotar» è appuntare, mentre "escrever" è scrivere in generale. In Portogallo l'indirizzo di casa è la "morada".
-  ja: «住所» è alla lettera "luogo in cui si abita". Vale solo per gli indirizzi postali; quello email è "adoresu".
+  ja: «住所» è alla lettera "luogo in cui si abita". Si usa per gli indirizzi postali; quello email è "adoresu".
 go-down-stairs:
   from: 51da1d
   labels: andare | giù | le | scale
   keywords: scendere, di sotto, gradini, scalinata, piano inferiore
-  glosses: you = Lei | de/die = la | de/Treppe = scala | fr/l' = la | fr/escalier = scala | pt/a = la | pt/escada = scala
+  glosses: you = Lei | de/die = la | de/Treppe = scala | fr/l' = il | fr/escalier = scala | pt/a = la | pt/escada = scala
   en: L'inglese tiene il movimento in «go» e la direzione in una paroletta a parte, «down».
   tr: Si scende "dalle" scale. La desinenza «-den» indica anche il percorso per cui si passa.
   es: La direzione è dentro «baje», parente di "bajo", basso. La scala mobile è la "escalera mecánica".
   de: «Treppe» è singolare, un'intera scala. «Hin-» indica che ci si allontana da chi parla; nel parlato si dice spesso "runter".
   fr: «Descendez» è il normale "scenda", senza il tono formale di "discendere". Un solo «escalier» è tutta la scala.
-  it: «Scenda» contiene già la direzione, come nelle altre lingue romanze. Inglese e tedesco dicono "andare" più "giù".
+  it: «Scenda» contiene già la direzione, come il verbo spagnolo, francese e portoghese. Inglese e tedesco qui dicono "andare" più "giù".
   pt: Il verbo è "descer". In «desça» la c prende la cediglia per conservare il suono s davanti ad a.
   ja: Il verbo si scrive con «下», il kanji di "giù", che vedi anche su ascensori e scale mobili.
 see-tower:
@@ -280,7 +280,7 @@ see-tower:
   es: La desinenza «-es» dice "tu". Per una torre molto lontana, "aquella" può sostituire «esa».
   de: A indicare sono l'articolo e «da», lì, insieme. Il "jenen" dei manuali non si dice quasi mai.
   fr: «Cette» può essere questa o quella, quindi «là-bas» aggiunge la distanza. Al femminile «tour» è una torre, al maschile un giro.
-  it: «Vedi» con il tono che sale è già una domanda. E ci basta "quella", dove tedesco e francese aggiungono un "lì".
+  it: «Vedi» con il tono che sale è già una domanda. E ci basta "quella", dove tedesco e francese qui aggiungono un "lì".
   pt: Per ciò che è in vista ora i brasiliani chiedono "stai vedendo". Nel parlato si riduce a "tá vendo".
   ja: Il soggetto è la torre, e chiedi se è visibile. «あの» è per le cose lontane da entrambi.
 road-leads:
@@ -288,23 +288,24 @@ road-leads:
   labels: dove | verso | questa | strada | portare
   keywords: via, sentiero, percorso, destinazione, condurre, dove va
   en: Come "dove", «where» vale per lo stato e per il moto, quindi un "to" finale è facoltativo.
-  tr: In turco una strada "sbuca" da qualche parte. «Nereye» è "verso dove", contrapposto a "nerede", in che luogo.
+  tr: Qui la strada "sbuca" da qualche parte. «Nereye» è "verso dove", contrapposto a "nerede", in che luogo.
   es: Come "porta", «lleva» significa anche "trasporta". «Adónde» ha "a" incorporato, e si può scrivere anche in due parole.
-  de: Una meta richiede «-hin» sull'interrogativo. Il semplice "wo" chiede solo dove si trova qualcosa.
+  de: Per chiedere la meta si aggiunge «-hin». Il semplice "wo" chiede dove si trova qualcosa.
   fr: Come "dove", «où» chiede sia un luogo sia una meta. Senza accento significherebbe "oppure".
-  it: Con «porta» ci basta "dove", uguale per lo stato e per il moto. Spagnolo, tedesco, turco e portoghese qui aggiungono "verso".
-  pt: «Para», verso, deve precedere «onde». Una «estrada» collega le città, una "rua" sta dentro una città.
+  it: Con «porta» ci basta "dove", uguale per lo stato e per il moto. Spagnolo, tedesco, turco, portoghese e giapponese qui aggiungono "verso".
+  pt: «Para», verso, precede «onde». Una «estrada» collega le città, una "rua" sta dentro una città.
   ja: Chiedi dove sbuca la strada. «道» è una via qualsiasi, dal sentiero all'autostrada.
 shortest-way:
   from: f7ed68
   labels: quale | strada | essere | la | breve | più
   keywords: scorciatoia, corta, veloce, percorso, diretta
+  glosses: es/el = il | de/der = il | fr/le = il | pt/o = il
   en: Il suffisso «-est» significa "il più". «The shortest» può stare da solo, con «way» sottinteso.
   tr: «En» davanti a un aggettivo significa "il più". L'interrogativo va in fondo, nella forma "quale di essi".
   es: Come da noi, è l'articolo «el» a trasformare il comparativo «más corto» in un superlativo.
   de: L'aggettivo "kurz", corto, prende i due puntini oltre al suffisso «-este».
   fr: L'articolo compare due volte. È il secondo «le» a trasformare «plus court» in un superlativo.
-  it: Ci basta un solo articolo, «la», per fare di «più» un superlativo. Il francese lo ripete, inglese e tedesco usano un suffisso.
+  it: Ci basta un solo articolo, «la», per fare di «più» un superlativo. Il francese lo ripete, inglese e tedesco qui usano un suffisso.
   pt: Come "più", «mais» serve per comparativo e superlativo. «Curto» è corto, mentre una persona bassa è "baixo".
   ja: Un percorso breve è "vicino". «一番», "numero uno", fa di ogni aggettivo un superlativo.
 must-turn-back:
@@ -317,20 +318,20 @@ must-turn-back:
   es: «Que» trasforma l'avere in dovere. «Regresar» piace all'America Latina, mentre la Spagna tende a dire "volver".
   de: «Um-» indica il voltarsi e viene per primo. Da solo, "kehren" di solito significa spazzare.
   fr: In francese si fa un mezzo giro, che ti lascia rivolto da dove sei venuto. È anche il nome dell'inversione a U.
-  it: '«Tornare» inganna chi parla inglese o francese: "turn" e "tourner" significano girare. E noi aggiungiamo "indietro", che allo spagnolo non serve.'
+  it: '«Tornare» inganna chi parla inglese o francese: "turn" e "tourner" significano anzitutto girare. E noi aggiungiamo "indietro", che lo spagnolo qui non usa.'
   pt: «Voltar» significa "tornare", non "voltare", e basta da solo. «Tem que» è il "deve" di tutti i giorni.
   ja: La frase si ferma a "se non torniamo indietro". Il resto, "non va bene", lo completa chi ascolta.
 meet-at-entrance:
   from: e0db99
   labels: noi | incontrarsi | a | il | ingresso
   keywords: entrata, ritrovo, appuntamento, porta, troviamoci, punto d'incontro
-  glosses: one = si | in-the = nella | de/Treffen = incontriamo | pt/encontrar = incontrare
+  glosses: "one = si | de/Treffen = incontriamo | pt/encontrar = incontrare | es/la = la | fr/l' = la | pt/na = nella : in + la"
   en: La «'s» di «let's» sta per "us", noi. «Meet» non ha bisogno del nostro "ci".
   tr: «Bul-» è "trovare" e «-uş-» aggiunge "a vicenda", come in "troviamoci". La desinenza «-alım» esprime una proposta.
   es: Una semplice affermazione, "ci vediamo", fissa il programma. «Entrada» è anche il biglietto d'ingresso.
   de: Il verbo messo prima di «wir» esprime una proposta. «Am» è la contrazione di "an dem".
   fr: Gli amici che si danno appuntamento "si ritrovano". "Se rencontrer" è più per un incontro casuale o per la prima volta.
-  it: In «vediamo-» più «-ci», la posizione del pronome distingue la proposta dall'affermazione "ci vediamo". L'inglese ha bisogno di "let's".
+  it: In «vediamo-» più «-ci», la posizione del pronome distingue la proposta dall'affermazione "ci vediamo". L'inglese qui usa "let's".
   pt: Con «vamos», andiamo, i brasiliani fanno una proposta. Senza «nos», «encontrar» significherebbe trovare qualcosa.
   ja: La o lunga in fondo a «会おう» esprime una proposta. «で» indica il luogo in cui avviene qualcosa.
 cannot-park:
@@ -339,11 +340,11 @@ cannot-park:
   keywords: divieto di sosta, auto, vietato, posteggiare, parcheggio, sostare
   glosses: yourself = vi
   en: Qui «can't» significa che è vietato, non che non sei capace.
-  tr: Nella forma negativa "potere" si riduce alla sola vocale «-e-». Si parcheggia "verso" un punto, da cui «buraya».
+  tr: Nella forma negativa "potere" si riduce alla sola vocale «-e-». Qui si parcheggia "verso" un punto, da cui «buraya».
   es: «Estacionar» è il verbo dell'America Latina; la Spagna dice "aparcar". Sui cartelli c'è spesso una E barrata.
   de: «Dürfen» riguarda il permesso. Attento a "Sie müssen nicht", che significa solo che non sei obbligato.
-  fr: In francese chi guida "si" parcheggia, da cui il secondo «vous». «Garer» è parente di "garage".
-  it: Il nostro "può" vale per capacità e permesso, che il tedesco distingue. Basta un "si", in "non si può", e la regola vale per tutti.
+  fr: Qui il verbo è riflessivo, "parcheggiarsi", da cui il secondo «vous». «Garer» è parente di "garage".
+  it: Il nostro "può" vale per capacità e permesso; il tedesco qui usa il verbo del permesso. Basta un "si", in "non si può", e la regola vale per tutti.
   pt: «Não pode» da solo è il "non si può" di tutti i giorni. Sui cartelli si legge "proibido estacionar".
   ja: «は» isola questo punto e lascia intendere che altrove si può. «駐車» suona proprio come la parola per "iniezione".
 two-kilometers:
@@ -353,18 +354,18 @@ two-kilometers:
   en: «Away» dopo una misura ne fa una distanza, come il nostro "a" messo prima. Per un americano è circa un miglio e un quarto.
   tr: «Uzakta» è "a distanza", e la misura davanti dice quanta. L'unità resta al singolare.
   es: Come da noi, è la piccola «a» davanti al numero a indicare la distanza, e non si può omettere.
-  de: «Kilometer» non cambia al plurale. «Entfernt», distante, viene da "fern", lontano, e segue la misura.
+  de: Qui «Kilometer» è uguale al singolare. «Entfernt», distante, viene da "fern", lontano, e segue la misura.
   fr: 'Come da noi, un posto è "a" una certa distanza. Lo stesso vale per il tempo: "c''est à dix minutes".'
-  it: Ci basta "a" prima della misura, dove inglese e tedesco aggiungono una parola dopo. E scriviamo «chilometri» con ch, dove molti hanno la k.
+  it: Ci basta "a" prima della misura, dove inglese e tedesco aggiungono una parola dopo. E scriviamo «chilometri» con ch, dove inglese, spagnolo, tedesco, francese e turco hanno la k.
   pt: Questa «a» indica la distanza e non è l'articolo. In Portogallo si scrive "quilómetros", con un altro accento.
-  ja: «-キロ» accorcia sia i chilometri sia i chilogrammi. «先» lo colloca più avanti di tanto.
+  ja: «-キロ» accorcia sia i chilometri sia i chilogrammi. «先» significa "più avanti".
 ask-someone:
   from: e64aec
   labels: noi | chiedere | a | qualcuno
   keywords: domandare, informazioni, aiuto, passante, indicazioni
   en: La persona segue «ask» direttamente, senza "a". "Ask for someone" vorrebbe dire che chiedi di vederla.
   tr: Come da noi, si chiede "a" qualcuno, quindi «biri-» prende «-ne». La parola per "qualcuno" viene da "bir", uno.
-  es: «-le» anticipa la persona prima che «a alguien» la nomini. Per chiedere una cosa c'è un altro verbo, "pedir".
+  es: «-le» anticipa la persona prima che «a alguien» la nomini. Per chiedere di avere qualcosa c'è un altro verbo, "pedir".
   de: «Lass uns» si rivolge a un amico, "lasst uns" a più d'uno. La «-en» di «jemanden» segna un oggetto diretto.
   fr: «Demandons» è il nostro "domandiamo". La forma del "noi" senza pronome esprime una proposta.
   it: «Chiediamo» vale per sapere e per avere, mentre spagnolo e portoghese hanno due verbi. La persona vuole «a», che inglese e tedesco non usano.
@@ -374,13 +375,13 @@ until-light:
   from: ae350e
   labels: continuare | fino a | il | semaforo
   keywords: proseguire, avanti, incrocio, dritto, continuare
-  glosses: you = Lei
-  en: Nelle indicazioni americane «the light», la luce, è sempre il semaforo. I britannici dicono "the lights".
+  glosses: 'you = Lei | de/zur = alla : a + la'
+  en: Nelle indicazioni americane «the light», la luce, è di solito il semaforo. I britannici dicono "the lights".
   tr: «Kadar» segue il punto di riferimento, che deve prendere «-a». Il semaforo è semplicemente "le luci".
   es: «Hasta» indica un termine nello spazio e nel tempo, senza "a". «Siga» significa sia "continui" sia "segua".
-  de: «Weiter» aggiunge "continuare a" a molti verbi. Come "fino", «bis» vuole un'altra preposizione davanti all'articolo, qui dentro «zur».
+  de: «Weiter» aggiunge "continuare a" a molti verbi. Come "fino", qui «bis» vuole un'altra preposizione davanti all'articolo, con cui si fonde in «zur».
   fr: Il semaforo è un «feu», un fuoco. Spesso lo si chiama "le feu rouge", di qualunque colore sia.
-  it: «Fino» ha bisogno di "a", che si fonde in «al»; a spagnolo e portoghese basta una parola. Il nostro «semaforo» altrove è una luce o un fuoco.
+  it: «Fino» ha bisogno di "a", che si fonde in «al»; a spagnolo e portoghese basta una parola. Per «semaforo» l'inglese qui dice "luce", il francese "fuoco".
   pt: «Semáforo» si capisce ovunque, ma a Rio si dice "sinal" e a San Paolo "farol".
   ja: «まで» segue il punto in cui ti fermi. Quando questo «信号» è verde, il giapponese lo dice "ao", blu.
 take-you-there:
@@ -388,11 +389,11 @@ take-you-there:
   labels: io | portare | Lei | lì
   keywords: accompagnare, fare strada, passaggio, guidare, ci penso io
   glosses: bring = porto
-  en: «I'll» fa un'offerta decisa sul momento. «Take» porta via da qui, mentre "bring" porterebbe verso qui.
-  tr: La desinenza «-eyim», "lascia che io", ne fa un'offerta. «Götür-» porta via, il suo compagno "getir" porta qui.
+  en: «I'll» fa un'offerta decisa sul momento. Qui «take» è accompagnare altrove; "bring" è di solito portare verso chi parla o ascolta.
+  tr: La desinenza «-eyim», "lascia che io", ne fa un'offerta. «Götür-» è portare altrove, "getir" è portare qui.
   es: «Yo» si dice perché ti stai offrendo. «Lo» è il pronome di cortesia per un uomo; per una donna è "la".
   de: Come "portare", «bringe» vale anche per accompagnare altrove. Il piccolo «hin» basta a dire "in quel posto".
-  fr: «Vous» e «y» si mettono in fila prima del verbo. «Emmène» è per le persone, le cose vogliono "emporter".
+  fr: «Vous» e «y» si mettono in fila prima del verbo. «Emmène» si usa per le persone; per le cose di norma c'è "emporter".
   it: Con «io» in fondo diciamo "ci penso io", e il luogo resta sottinteso. «La» vale anche per un uomo, mentre lo spagnolo distingue.
   pt: «Você» fa da oggetto senza cambiare forma. Il presente «levo», porto, basta per un'offerta.
   ja: «ご-» e «-します» attorno a "guida" formano un verbo umile. Quella forma mostra che lo faccio io per Lei.
@@ -400,37 +401,38 @@ where-bus-stop:
   from: 6fa705
   labels: dove | essere | la | autobus | fermata
   keywords: bus, pullman, mezzi pubblici, capolinea, corriera
-  glosses: en/is = è | es/está = è | de/ist = è | fr/est = è | ja/です = è
+  glosses: en/is = è | es/está = è | de/ist = è | fr/est = è | ja/です = è | fr/l' = il | pt/o = il
   en: «Bus» va subito prima di «stop» per dirne il tipo. Una grande, con molte linee, è una "bus station".
   tr: La desinenza «-ı» lega la fermata a «otobüs», e ammorbidisce in ğ la k di "durak".
   es: Prima la fermata, poi «de» ne dice il tipo, senza articolo. L'autobus è il "camión" in Messico e il "colectivo" in Argentina.
   de: Una parola contiene «Bus-», «-halte-» (fermare) e «-stelle» (posto). L'ultima parte rende femminile il tutto.
   fr: «Arrêt» viene da "arrêter", fermare. L'autobus ferma a un «arrêt», la metro a una "station".
-  it: Dopo «fermata» mettiamo un secondo articolo, dentro «dell'». Spagnolo, francese e portoghese dicono "fermata di autobus".
+  it: Dopo «fermata» mettiamo un secondo articolo, dentro «dell'». Spagnolo, francese e portoghese qui dicono "fermata di autobus".
   pt: In buona parte del Brasile la fermata è un «ponto», un punto. In Portogallo chiedi la "paragem de autocarro".
   ja: «バス停» unisce l'inglese "bus" al primo segno di "teiryūjo", luogo di fermata.
 turn-when-see:
   from: 13c229
   labels: girare | quando | tu | vedere | la | banca
   keywords: svoltare, angolo, punto di riferimento, guidare, percorso
-  glosses: you-see = tu-veda | bend = piega
-  en: Il vedere è ancora da venire, ma «when» vuole il presente «see», mai "will see".
+  glosses: you-see = tu-veda | bend = piega | es/el = il | pt/o = il
+  en: Il vedere è ancora da venire, ma qui «when» vuole il presente «see», non "will see".
   tr: '"Quando" è il suffisso «-ünce», che non indica la persona. La sua frase viene prima, l''imperativo in fondo.'
   es: La banca non l'hai ancora vista, quindi «cuando» vuole il congiuntivo «veas» invece di "ves".
   de: «Wenn» manda «siehst» in fondo alla sua frase. «Ab» chiude l'imperativo prima che quella frase cominci.
   fr: Il vedere è ancora da venire, quindi «quand» vuole il futuro «verras», vedrai. Nel parlato sentirai anche "quand tu vois".
-  it: Dopo «quando» ci basta il presente «vedi». Spagnolo e portoghese vogliono un congiuntivo, il francese un futuro.
-  pt: «Quando» vuole il congiuntivo futuro. Qui «vir» è una forma di "ver", vedere, anche se è identico al verbo "venire".
+  it: Dopo «quando» ci basta il presente «vedi». Spagnolo e portoghese qui usano un congiuntivo, il francese un futuro.
+  pt: Per un fatto futuro «quando» vuole il congiuntivo futuro. Qui «vir» è una forma di "ver", vedere, anche se è identico al verbo "venire".
   ja: «-たら», "una volta che", chiude la prima frase, poi segue l'ordine. Il soggetto è la banca, ciò che appare alla vista.
 road-goes-north:
   from: 92e55a
   labels: prendere | la | strada | che | andare | nord
   keywords: percorso, autostrada, settentrione, direzione, guidare
+  glosses: es/el = il | de/den = il
   en: «That» è il soggetto di «goes», quindi non si può omettere. «North» non ha bisogno di "to".
   tr: Il suffisso «-en» fa le veci di "che". Tutta la descrizione precede il nome, come se dicessimo "la a nord andante strada".
-  es: Come il nostro "che", «que» lega una descrizione a cose e persone. Non cambia mai forma e non si omette.
+  es: Come il nostro "che", «que» lega una descrizione a cose e persone. Non cambia forma, e qui non si può omettere.
   de: «Der» sembra l'articolo ma qui significa "che". È maschile come «Weg», e manda «führt» in fondo.
   fr: «Qui» è il nostro "che" quando fa da soggetto al verbo seguente, anche per le cose. Un oggetto vorrebbe "que".
-  it: Il nostro «che» non cambia mai. Il tedesco lo accorda con il nome, il francese distingue soggetto e oggetto.
+  it: Il nostro «che» è invariabile. Il tedesco accorda il pronome relativo con il nome, il francese distingue soggetto e oggetto.
   pt: «Que» lega la descrizione alla strada e non si può omettere. «Pro» è la forma parlata di "para o".
   ja: Non c'è una parola per "che". La frase «北へ向かう», "va verso nord", sta semplicemente davanti al nome che descrive.

@@ -5,11 +5,11 @@ miss-you:
   glosses: 'your = tua | fr/Tu = tu | it/manchi = manchi : mancare + tu | es/extraño = sento-mancanza | tr/özledim = sentito-mancanza-ho'
   en: Al contrario di "mi manchi", il soggetto è chi sente la mancanza, e la persona assente è l'oggetto.
   tr: 'Il turco usa il passato per un sentimento ormai nato. La «-m» finale è "io": il soggetto è chi sente la mancanza.'
-  es: Il soggetto sono io, e l'oggetto «te» precede il verbo. In Spagna sentirai "te echo de menos".
+  es: Il soggetto è "io", e l'oggetto «te» precede il verbo. In Spagna sentirai "te echo de menos".
   de: Il soggetto è chi sente la mancanza. Altrettanto comune è "du fehlst mir", costruito come il nostro "mi manchi".
   fr: Come da noi, il soggetto è la persona assente. "Je te manque" significa "ti manco".
   it: In «manchi» il soggetto è la persona assente, come in francese. In inglese, spagnolo e turco è invece chi ne sente la mancanza.
-  pt: Si sente la mancanza di qualcuno. L'idea è divisa tra «sinto» e «falta», con "tua" in mezzo.
+  pt: 'Alla lettera: "sento la tua mancanza". L''idea è divisa tra «sinto» e «falta», con "tua" in mezzo.'
   ja: Il giapponese dice "voglio vedere" e lascia entrambe le persone al contesto.
 love-you:
   from: 38884b
@@ -20,7 +20,7 @@ love-you:
   es: «Te amo» è per l'amore profondo. "Te quiero" è più leggero e va bene anche tra amici, e in Spagna le coppie dicono per lo più così.
   de: Per lo più si riserva al partner. A parenti e amici si dice "ich hab dich lieb", come "ti voglio bene".
   fr: 'L''oggetto «t''» precede il verbo. Aggiungere "bien" lo indebolisce: diventa "mi sei simpatico".'
-  it: Noi riserviamo «ti amo» alla coppia, e per gli altri abbiamo "ti voglio bene". L'inglese usa la stessa frase per tutti.
+  it: Noi di solito riserviamo «ti amo» alla coppia, e per gli altri abbiamo "ti voglio bene". L'inglese usa la stessa frase per tutti.
   pt: 'I brasiliani usano «te» anche con chi chiamano "você". In Portogallo va dopo il verbo: "amo-te".'
   ja: 'Nessuno dei due è nominato. È una parola solenne e rara: le coppie usano più spesso "daisuki", mi piaci tanto.'
 very-happy:
@@ -39,10 +39,10 @@ dont-worry:
   from: a0ad0b
   labels: non | preoccuparsi
   keywords: tranquillo, calma, nessun problema, rassicurare, ansia, preoccuparti
-  glosses: tr:do-not = fare-non | yourself = ti | make = fa' | no = nessun | tr/Merak = ansia | es/preocupes = preoccupi | fr/inquiète = preoccupa | pt/preocupe = preoccupi
+  glosses: tr:do-not = fare-non | yourself = ti | make = fa' | tr/Merak = ansia | es/preocupes = preoccupi | fr/inquiète = preoccupa | pt/preocupe = preoccupi | de/keine = nessuna
   en: L'imperativo negativo si apre con «don't», seguito dalla forma base. Il verbo non è riflessivo.
   tr: «Merak» significa sia "preoccupazione" sia "curiosità". «Et-», fare, lo rende un verbo, e «-me» lo vieta.
-  es: L'imperativo negativo vuole il congiuntivo, «preocupes», non l'infinito. Senza «te» significa preoccupare qualcun altro.
+  es: L'imperativo negativo vuole il congiuntivo, «preocupes», non l'infinito. Senza «te» il verbo significa preoccupare qualcun altro.
   de: I pensieri uno se li "fa" da sé. Spesso si abbrevia in "keine Sorge".
   fr: Tra amici spesso cadono sia «ne» sia «pas». Ciò che resta, "t'inquiète", significa comunque "non preoccuparti".
   it: Per vietare qualcosa a un amico usiamo «non» e l'infinito. Spagnolo e portoghese usano invece il congiuntivo.
@@ -65,13 +65,13 @@ afraid-of-dogs:
   labels: io | essere | impaurito | di | cani
   keywords: cane, timore, fobia, spavento, animali, temere
   glosses: the = i | of-the = dei | tr:fear = temere
-  en: 'In inglese non si ha paura: si è impauriti. Il plurale senza articolo indica i cani in generale; "the dogs" sarebbero cani precisi.'
+  en: 'In inglese di solito non si "ha paura": si è impauriti. Il plurale senza articolo indica i cani in generale; "the dogs" sarebbero cani precisi.'
   tr: Si teme "da" qualcosa, quindi i cani prendono «-den». Il suffisso «-ar-» nel verbo indica un tratto stabile.
   es: Si ha paura "ai" cani, e «les» li anticipa. È comune anche "me dan miedo los perros", mi fanno paura i cani.
   de: Si ha paura "davanti a" qualcosa. «Angst» è la parola comune per la paura, senza nulla di filosofico.
   fr: Come da noi, la paura si ha. «Des» fonde "de" e "les", proprio come "dei".
-  it: Diciamo «dei» cani, con l'articolo, anche se li intendiamo tutti. Inglese, tedesco e portoghese qui non lo usano.
-  pt: I brasiliani indicano tutta la specie con il singolare senza articolo. In Portogallo «cachorro» è un cucciolo, e i cani sono "cães".
+  it: Diciamo «dei» cani, con l'articolo, anche per i cani in generale. Inglese, tedesco e portoghese qui non lo usano.
+  pt: I brasiliani possono indicare tutta la specie con il singolare senza articolo. In Portogallo «cachorro» è un cucciolo, e i cani sono "cães".
   ja: Il soggetto sono i cani, che fanno paura. «怖い» significa sia "spaventoso" sia "spaventato".
 proud-of-you:
   from: 355ba4
@@ -82,7 +82,7 @@ proud-of-you:
   es: 'Dopo «de», "tú" diventa «ti», senza accento: qui il nostro "te" è "ti". Una donna dice "orgullosa".'
   de: In tedesco si è fieri "su" qualcuno, e qui «auf» regge l'accusativo «dich».
   fr: La r di «fier» si pronuncia, quindi il femminile "fière" suona uguale. Dopo «de», "tu" diventa «toi».
-  it: «Fiero» fa sentire che parla un uomo, mentre in francese maschile e femminile suonano uguali. Il suo parente inglese "fierce" significa feroce.
+  it: «Fiero» fa sentire che parla un uomo, mentre il francese "fier" suona come il femminile "fière". Il suo parente inglese "fierce" significa feroce.
   pt: Una donna dice "orgulhosa". Chiunque può dire "tenho orgulho de você", "ho orgoglio di te".
   ja: Pensi alla persona come al tuo orgoglio. Suona solenne; la lode di tutti i giorni è "yoku ganbatta ne", ti sei dato da fare.
 angry-with-me:
@@ -94,7 +94,7 @@ angry-with-me:
   tr: La rabbia è rivolta "a" qualcuno, quindi "ben" diventa «bana». «Kızgın» si dice anche del metallo rovente.
   es: '"Con me" è sempre una parola sola, «conmigo». A un uomo chiedi con "enojado". La Spagna preferisce "enfadada".'
   de: Nel tedesco di tutti i giorni chi è seccato è «sauer», acido. "Wütend" sarebbe furioso.
-  fr: La rabbia va «contre», contro. Con "avec" farebbe pensare che avete rotto. Per un uomo si scrive "fâché".
+  fr: La rabbia va «contre», contro. Con "avec" potrebbe far pensare che avete rotto i rapporti. Per un uomo si scrive "fâché".
   it: «Arrabbiata» rivela che parli a una donna, cosa che inglese, tedesco e turco non fanno. All'estero la parola è nota per il sugo.
   pt: In Brasile «brava» di solito significa "arrabbiata", non "brava". Un uomo è "bravo". In Portogallo si dice "zangada".
   ja: Arrabbiarsi è un verbo, e «-てる» dice che la rabbia non è passata. La domanda la fa il tono che sale.
@@ -104,7 +104,7 @@ too-tired:
   keywords: stanca, esausto, sonno, restare a casa, stanchezza
   en: «Too» con «to» è il nostro "troppo… per". Le due parole, se accentate, suonano uguali.
   tr: Il turco dice "stanco al punto da non poter uscire". Il "non potere" è «-ama-», dentro la prima parola.
-  es: Prima di «para» il semplice «muy» si intende come "troppo", al posto del più lungo "demasiado". Una donna dice "cansada".
+  es: Prima di «para» il semplice «muy» può valere "troppo", al posto del più lungo "demasiado". Una donna dice "cansada".
   de: Dopo «zum» il verbo diventa un nome, perciò «Ausgehen» ha la maiuscola. Significa uscire per divertirsi.
   fr: Come da noi, «trop» fa coppia con «pour» per dire ciò che non puoi fare. Una donna scrive "fatiguée".
   it: Per «uscire» ci basta un verbo, mentre all'inglese servono due parole. «Troppo» precede l'aggettivo; in portoghese lo segue.
@@ -117,12 +117,12 @@ feel-lonely:
   glosses: alone = sola | at-the = alle | de/fühle = sento | fr/sens = sento
   en: L'inglese distingue «lonely», il sentimento, da "alone", il fatto. E «feel» non è riflessivo.
   tr: «Yalnız» è "solo" in tutti i sensi, anche "soltanto". Si sente «kendimi», sé stessi, che nel parlato può cadere.
-  es: Come da noi, «sola» indica un fatto, e «me siento» ne fa un sentimento. Un uomo dice "solo".
+  es: Come da noi, «sola» può indicare un fatto, e «me siento» ne fa un sentimento. Un uomo dice "solo".
   de: Con «manchmal» al primo posto il verbo deve seguire subito, quindi «ich» gli passa dietro.
   fr: Per uno stato d'animo serve «me»; senza, «sens» spesso riguarda gli odori. Un uomo scrive "seul".
-  it: Basta «mi» perché «sento» passi dall'udito allo stato d'animo. In inglese sono due verbi diversi, senza riflessivo.
+  it: Con «mi», «sento» indica uno stato d'animo. L'inglese qui dice "feel", senza riflessivo.
   pt: «Sozinha» è "só", sola, con un suffisso diminutivo, come "soletta". Un uomo dice "sozinho".
-  ja: 'Soli non ci si sente: lo si "diventa". Il segno «々» ripete il carattere precedente: "volta-volta".'
+  ja: 'Qui non si dice "sentirsi" soli, ma "diventare" soli. Il segno «々» ripete il carattere precedente: "volta-volta".'
 make-me-laugh:
   from: 6a6207
   labels: tu | fare | mi | ridere
@@ -141,19 +141,19 @@ trust-you:
   labels: io | fidarsi | te
   keywords: fiducia, credere, contare su, affidabile, fidarsi
   glosses: make = faccio | fr/confiance = fiducia
-  en: «Trust» regge la persona direttamente, senza riflessivo né "di". Indica uno stato, quindi si evita "I am trusting".
+  en: «Trust» regge la persona direttamente, senza riflessivo né "di". Indica uno stato, quindi di solito si evita "I am trusting".
   tr: La fiducia va "a" una persona, quindi "sen" diventa «sana». «Güven-» è anche il nome "fiducia".
   es: Si confida "in" qualcuno, ed «en» non si può omettere. «Confío» ha l'accento sulla í.
-  de: Il verbo "vertrauen" regge il dativo, quindi la persona è «dir», mai "dich".
+  de: Qui il verbo "vertrauen" regge il dativo, quindi la persona è «dir», non "dich".
   fr: In francese si "fa fiducia" a qualcuno. Il verbo "confier" è affidare una cosa o confidare un segreto.
-  it: Il nostro verbo vuole sia «mi» sia «di». L'inglese non usa né l'uno né l'altro, e dice "io fido te".
+  it: Il nostro verbo vuole sia «mi» sia «di». L'inglese "trust" qui non ha né riflessivo né preposizione.
   pt: Il verbo vuole «em», in. In Portogallo un amico dice "confio em ti".
   ja: Un solo verbo vale "credere" e "fidarsi". Il «よ» finale rivolge la rassicurazione a chi ascolta.
 little-nervous:
   from: 174b7f
   labels: io | essere | un po' | nervoso
   keywords: agitato, teso, ansia, emozionato, nervosa, stress
-  en: «A little» funziona come un solo avverbio, "un po'". E l'aggettivo indica agitazione, non irritazione.
+  en: «A little» funziona come un solo avverbio, "un po'". E «nervous» indica agitazione, non irritazione.
   tr: «Gergin-» è "teso", come una corda. Per un'agitazione piacevole i turchi dicono "heyecanlıyım", sono emozionato.
   es: Con "soy" al posto di «estoy» saresti un tipo nervoso di carattere. Una donna dice "nerviosa".
   de: «Etwas» di solito significa "qualcosa", ma davanti a un aggettivo può voler dire "un po'".
@@ -171,7 +171,7 @@ hate-waiting:
   es: Come da noi, ciò che odi fare va all'infinito. «Esperar» significa sia "aspettare" sia "sperare".
   de: «Es» tiene il posto dell'oggetto finché «zu warten» non arriva a dire che cosa odi.
   fr: «Déteste» è l'"odio" di tutti i giorni. «Attendre» è il normale "aspettare", senza il tono formale del nostro "attendere".
-  it: Dopo «odio» l'infinito segue senza nulla in mezzo. Il tedesco aggiunge due parolette, e il giapponese deve farne un nome.
+  it: Dopo «odio» l'infinito segue senza nulla in mezzo. Il tedesco qui aggiunge due parolette, e il giapponese deve farne un nome.
   pt: 'Il verbo è "odiar", ma acquista una e quando l''accento cade sulla radice: «odeio».'
   ja: «の» trasforma "aspettare" in un nome. «大嫌い» è un aggettivo, quindi l'attesa è il soggetto e non l'oggetto.
 fell-in-love:
@@ -181,7 +181,7 @@ fell-in-love:
   glosses: it:am = essere | became = divenni
   en: L'amore è un luogo in cui si cade. «With», con, non implica che lei ricambi.
   tr: Si diventa innamorati "a" qualcuno. «Ona» non ha genere, quindi potrebbe anche essere "lui".
-  es: Come da noi, fa tutto un verbo riflessivo costruito su "amor". Vuole «de», mai "con".
+  es: Come da noi, fa tutto un verbo riflessivo costruito su "amor". Vuole «de», non "con".
   de: Ci si innamora "dentro" una persona. Il prefisso «ver-» e «mich» trasformano "lieben", amare, in innamorarsi.
   fr: In francese si "cade innamorati", con l'aggettivo «amoureux». Una donna dice "tombée amoureuse".
   it: Basta «mi» per passare dall'essere innamorati all'innamorarsi. Inglese e francese ricorrono invece al verbo "cadere".
@@ -197,7 +197,7 @@ not-your-fault:
   es: «Culpa» è la colpa, mentre "falta" è una mancanza o un fallo. In Spagna si tende a dire "no es culpa tuya", come da noi.
   de: «Schuld» è colpa e debito in una parola sola. Il plurale, "Schulden", indica i debiti.
   fr: Nel parlato si riduce a "c'est pas ta faute". Molti dicono anche "de ta faute".
-  it: In questa espressione «tua» segue il nome e l'articolo cade. Inglese, tedesco e francese mettono il possessivo prima.
+  it: In questa espressione «tua» segue il nome e l'articolo cade. Inglese, tedesco e francese qui mettono il possessivo prima.
   pt: «Sua» qui significa "tua", perché va con "você". È comune anche "a culpa não é sua".
   ja: «せい» è la causa di qualcosa di brutto. Per la causa di qualcosa di bello c'è "okage", il nostro "grazie a".
 cannot-believe:
@@ -206,7 +206,7 @@ cannot-believe:
   keywords: incredibile, assurdo, sorpresa, ma dai, stupore
   glosses: manage = riesco
   en: «Can't» è la forma breve di "cannot". L'esclamazione va bene per le notizie belle e per quelle brutte.
-  tr: '"Potere" sta tutto nella vocale «-a-». Senza, "inanmıyorum" è "non credo".'
+  tr: '"Potere" sta tutto nella vocale «-a-». Senza quella vocale, "inanmıyorum" è "non credo".'
   es: 'Al posto del nostro "ci" c''è «lo». Può precedere entrambi i verbi o attaccarsi al secondo: "no puedo creerlo".'
   de: «Kann» manda «glauben» in fondo, e tutto il resto sta tra i due verbi.
   fr: Il francese dice "non riesco a crederci". «Y» è il nostro "ci", e precede «croire».
@@ -217,7 +217,7 @@ need-hug:
   from: 60aed5
   labels: io | aver bisogno | un | abbraccio
   keywords: coccole, abbracciami, conforto, abbracciare, consolare
-  glosses: want = voglio | fr/besoin = bisogno
+  glosses: want = voglio | fr/besoin = bisogno | de/eine = una
   en: «Hug» è sia nome sia verbo, e «a» mostra che qui è il nome. Per "ho bisogno di" basta un verbo.
   tr: Il turco dice "il mio bisogno di abbracciare esiste". La ç di "ihtiyaç" si ammorbidisce in c davanti alla desinenza.
   es: «Abrazo» contiene "brazo", braccio. Come da noi, con «un abrazo» gli amici chiudono un messaggio.
@@ -231,12 +231,12 @@ all-will-be-fine:
   labels: tutto | essere | bene
   keywords: a posto, tranquillo, rassicurare, coraggio, si sistema
   glosses: good = bene
-  en: 'Il futuro richiede un ausiliare, «will». Le cose non "andranno" bene: "saranno" «fine», cioè a posto.'
+  en: 'Qui il futuro si forma con un ausiliare, «will». Le cose non "andranno" bene: "saranno" «fine», cioè a posto.'
   tr: Il futuro è il suffisso «-acak» su «ol-», essere o diventare. «Her şey» si scrive sempre in due parole.
   es: «Va a» con l'infinito forma il futuro. La Spagna preferisce "todo irá bien", come noi.
   de: «Wird» significa "diventa". Guarda già avanti, quindi il futuro non serve.
   fr: Anche in francese le cose "vanno" bene. «Ira» è il futuro di "aller", pur non somigliandogli affatto.
-  it: Mettiamo prima il verbo e poi il soggetto «tutto», come il portoghese. Inglese, tedesco e francese cominciano dal soggetto.
+  it: Qui mettiamo prima il verbo e poi il soggetto «tutto», come il portoghese. Inglese, tedesco e francese cominciano dal soggetto.
   pt: «Ficar» è finire in un certo stato, e «vai» lo mette al futuro. Il soggetto «tudo» segue entrambi.
   ja: Il giapponese non ha il futuro, quindi la previsione la fa il semplice «いく», andare. «よ» aggiunge sicurezza.
 thinking-of-you:
@@ -249,48 +249,48 @@ thinking-of-you:
   es: Si pensa "in" una persona. "Pensar de" è avere un'opinione su qualcuno.
   de: I pensieri sono rivolti «an», a, qualcuno. Il presente vale anche per "sto pensando".
   fr: Con questo verbo la persona resta dopo, in «à toi». Non può passare davanti come nel nostro "ti penso".
-  it: Noi possiamo pensare qualcuno direttamente, con «ti». Inglese, spagnolo, tedesco e francese hanno bisogno di una preposizione.
+  it: Noi possiamo pensare qualcuno direttamente, con «ti». Inglese, spagnolo, tedesco e francese qui usano una preposizione.
   pt: 'Si pensa "in" qualcuno. In Portogallo la forma progressiva è diversa: "estou a pensar em ti".'
   ja: Si pensano "le cose di" una persona. «のこと» segue spesso chi è oggetto di pensieri o sentimenti.
 movie-made-cry:
   from: 31e04e
   labels: il | film | fare | mi | piangere
   keywords: lacrime, commovente, commosso, cinema, triste
-  glosses: en:made = fece | es:made = fece | pt:made = fece | crying = piangere | that = quel
+  glosses: en:made = fece | es:made = fece | pt:made = fece | crying = piangere | that = quel | es/La = la
   en: Solo «made» va al passato, e «cry» resta alla forma base. I britannici di solito dicono "film".
   tr: Una sola lettera, «-t-», trasforma «ağla-», piangere, in "far piangere". Il «-tı» che segue è il passato.
   es: «Hizo» è il passato irregolare di "hacer". Tra amici «película», il film, si accorcia spesso in "peli".
   de: Il film "mi ha portato al piangere". «Weinen» è il verbo usato come nome, perciò ha la maiuscola.
   fr: Davanti a un infinito «fait» non si accorda mai, quindi una donna lo scrive allo stesso modo.
   it: Mettiamo tre verbi in fila, «ha fatto» più l'infinito, con «mi» davanti a tutti. Al turco per i tre verbi basta una parola.
-  pt: «Fez» è "fece", a una vocale da "fiz", feci. In Portogallo si dice "fez-me chorar".
-  ja: Il giapponese evita che una cosa agisca su una persona, quindi dice "sono stato fatto piangere da quel film".
+  pt: «Fez» è "fece", e solo una vocale lo distingue da "fiz", feci. In Portogallo si dice "fez-me chorar".
+  ja: Il giapponese tende a non usare come soggetto una cosa che agisce su una persona, quindi qui dice "sono stato fatto piangere da quel film".
 kids-bored:
   from: ab8875
   labels: i | bambini | essere | annoiati
   keywords: noia, annoiarsi, figli, stufi, niente da fare
-  glosses: are = sono | to-the = ai
+  glosses: are = sono | to-the = ai | pt/As = le
   en: «Bored» è come si sentono, annoiati. "Boring" direbbe che i bambini sono noiosi.
   tr: «Sıkıldı» è alla lettera "fu strizzato". Il verbo può restare al singolare, perché «-lar» indica già il plurale.
   es: Il senso lo decide il verbo. Con «están» sono annoiati, ma con "son" sono noiosi.
-  de: '"Ai bambini" è noioso, quindi «ist» è singolare. "Die Kinder sind langweilig" dice che i noiosi sono loro.'
+  de: 'Alla lettera "ai bambini è noioso": i bambini non sono il soggetto, quindi «ist» è singolare. "Die Kinder sind langweilig" dice che i noiosi sono loro.'
   fr: Come da noi, i bambini "si annoiano". La desinenza del plurale «-ent» è muta.
   it: Con «annoiano» usiamo un verbo riflessivo, dove inglese e spagnolo hanno un aggettivo. L'inglese "annoy" significa invece infastidire.
   pt: «Crianças» è femminile anche se sono tutti maschi, quindi lo sono pure «as» ed «entediadas».
-  ja: «-たち» indica un gruppo di persone. «退屈» è la noia, e «-してる» dice che ora ci sono dentro.
+  ja: «-たち» indica un gruppo di persone. «退屈» è la noia, e «-してる» dice che la provano in questo momento.
 changed-mind:
   from: 7f76b1
   labels: io | cambiare | mia | idea
   keywords: ripensarci, decisione, ripensamento, opinione, parere
   glosses: my = mia | en:changed = ho-cambiato | ja:changed = cambiò
-  en: «Mind», mente, qui è la decisione o l'opinione. L'espressione vuole «my» e mai "the".
+  en: «Mind», mente, qui è la decisione o l'opinione. L'espressione vuole il possessivo, qui «my», e non "the".
   tr: Il nome "fikir", idea, perde la seconda vocale davanti a «-im-», mia. La «-m» in fondo alla frase è "io".
   es: «De» con un nome senza articolo indica che si passa da uno a un altro. Allo stesso modo si cambiano treni e lavori.
-  de: «Meinung» è l'opinione, e a «meine» somiglia soltanto. Se cambi programma è comune "ich habe es mir anders überlegt".
+  de: «Meinung» è l'opinione, e non deriva dal possessivo «meine». Se cambi programma è comune "ich habe es mir anders überlegt".
   fr: Il francese cambia "di parere", senza possessivo. «Avis» è il parere, come in "a mio avviso"; un consiglio è "conseil".
   it: Noi cambiamo idea senza articolo, possessivo né preposizione. Inglese e tedesco aggiungono "mia", spagnolo e francese "di".
   pt: Si cambia "di idea", come "mudar de casa" è cambiare casa. «De» non lascia posto al possessivo.
-  ja: 'Non sei tu a cambiare idea: è lei che cambia da sola. Il soggetto è «気», mente o umore.'
+  ja: "Qui non sei tu a cambiare idea: è l'idea che cambia da sé. Il soggetto è «気», mente o umore."
 dont-want-talk:
   from: 419a4a
   labels: io | non | volere | parlare
@@ -311,7 +311,7 @@ you-scared-me:
   en: Qui «scared» è un'azione passata, uno spavento improvviso. In "I'm scared" la stessa parola indica uno stato.
   tr: «Korkut-» è «kork-», temere, con un suffisso che significa "fare". L'ultima lettera, «-n», dice chi è stato.
   es: La desinenza «-aste», come il nostro "-asti", contiene "tu" e il passato. In Spagna si dice spesso "me has asustado".
-  de: «Erschreckt» è ciò che hai fatto a qualcun altro. Chi sobbalza è "erschrocken".
+  de: Qui «erschreckt» è ciò che hai fatto a qualcun altro. Chi sobbalza è "erschrocken".
   fr: Nel francese di tutti i giorni si "fa paura" a qualcuno. Il verbo "effrayer" è più libresco.
   it: Per uno spavento di un attimo fa usiamo il passato prossimo, con «hai». Inglese e portoghese qui hanno un passato semplice.
   pt: Il verbo viene da "susto", spavento. I brasiliani esclamano anche solo "que susto!".
@@ -328,7 +328,7 @@ can-you-forgive:
   fr: Solo il tono che sale segna la domanda. «Pardonner» è il perdono vero, molto più forte di un "pardon" detto al volo.
   it: Il nostro infinito perde l'ultima vocale per prendere «-mi». Francese e portoghese mettono il pronome prima, staccato.
   pt: In Brasile «me» resta libero tra i due verbi. «Perdoar» è per le ferite vere, "desculpar" per le piccole mancanze.
-  ja: 'Chiedi: "mi fai il favore di perdonare?". «くれる» punta sempre verso chi parla.'
+  ja: 'Chiedi: "mi fai il favore di perdonare?". Qui «くれる» indica che il favore va a chi parla.'
 bad-mood:
   from: cbc225
   labels: lui | essere | di | cattivo | umore
@@ -338,20 +338,20 @@ bad-mood:
   es: «Humor» qui è l'umore, non l'umorismo. "Malo" si accorcia in «mal» davanti a un nome maschile.
   de: In tedesco il cattivo umore si "ha", e senza articolo.
   fr: «Humeur» è l'umore, "humour" l'umorismo. È femminile, quindi lo è anche «mauvaise», pure se si parla di un uomo.
-  it: La nostra frase non dice se è un lui o una lei, perché «cattivo» si accorda con «umore». Inglese, tedesco e francese devono dirlo.
+  it: La nostra frase non dice se è un lui o una lei, perché «cattivo» si accorda con «umore». Inglese, tedesco e francese qui lo dicono con il pronome.
   pt: «Mau» è "cattivo" e "mal" è "male". In Brasile suonano uguali, e perfino i madrelingua li confondono scrivendo.
   ja: 'Alla lettera: "quanto a lui, l''umore è cattivo". «は» indica la persona e «が» l''aspetto di lui che si descrive.'
 so-lucky:
   from: fabe0b
   labels: tu | essere | così | fortunato
   keywords: fortuna, fortunato, beata te, beato te, invidia
-  glosses: what = che | so-much = tanta | a = una | good = buona
-  en: Come noi, l'inglese fa della fortuna una qualità della persona. Un «so» accentato è più caloroso di "very".
+  glosses: what = che | so-much = tanta | good = buona | de/ein = un
+  en: Come noi, l'inglese fa della fortuna una qualità della persona. Un «so» detto con enfasi è più caloroso di "very".
   tr: «Şans-», fortuna, viene dal francese "chance". «-lı-» aggiunge "con" e «-sın» aggiunge "sei".
   es: Lo spagnolo esclama "che fortuna hai". Spesso si dice soltanto «qué suerte».
   de: «Glück» è sia fortuna sia felicità. Chi ce l'ha è fortunato, ma "du bist glücklich" significa "sei felice".
   fr: «Chance» significa fortuna, e se ne ha una certa quantità. "Chanceux", fortunato, si sente di più in Québec.
-  it: Noi usiamo l'aggettivo «fortunata», rafforzato da «proprio». Spagnolo, tedesco, francese e portoghese dicono che la fortuna la "hai".
+  it: Noi usiamo l'aggettivo «fortunata», rafforzato da «proprio». Spagnolo, tedesco, francese e portoghese qui dicono che la fortuna la "hai".
   pt: La fortuna è una cosa che si ha, quindi l'enfasi sta in «tanta», accordato con il femminile «sorte».
   ja: Il soggetto è la fortuna, che è buona. Un amico invidioso può anche solo sospirare "ii nā".
 regret-nothing:
@@ -362,7 +362,7 @@ regret-nothing:
   en: L'inglese standard nega una volta sola, quindi con «don't» va «anything». "I regret nothing" è più teatrale.
   tr: «Pişman» è un aggettivo, quindi si nega con «değil-» e non con un suffisso verbale. Si è pentiti "da" qualcosa.
   es: Come da noi, «no» e «nada» non si annullano. Quando «nada» segue il verbo servono entrambi.
-  de: «Nichts» nega da solo, senza un altro "non". Senza la s finale sarebbe il semplice "non".
+  de: «Nichts» nega da solo, senza un altro "non". Senza la s finale diventa "nicht", il semplice "non".
   fr: «Rien» prende il posto di "pas", quindi qui non si usano insieme. La frase l'ha resa celebre Édith Piaf.
   it: Noi neghiamo due volte, con «non» e «niente», dove a inglese e tedesco basta una negazione. E «mi pento» è riflessivo, come in spagnolo.
   pt: «Não» attira «me» davanti al verbo, anche in Portogallo. La seconda negazione, «nada», lo rafforza soltanto.
@@ -377,22 +377,22 @@ music-calms:
   es: Come da noi, la musica in generale vuole l'articolo «la». «Calma» è uguale al nostro verbo.
   de: «Beruhigt» viene da "ruhig", calmo. Il prefisso «be-» ne fa un'azione rivolta a qualcuno.
   fr: «Apaise» viene da "paix", pace. Come da noi, «la» serve anche quando si intende tutta la musica.
-  it: «La musica» può essere la musica in generale o quella che suona ora. Inglese e tedesco, per la prima, tolgono l'articolo.
+  it: «La musica» può essere la musica in generale o quella che suona ora. Per la musica in generale, inglese e tedesco qui tolgono l'articolo.
   pt: I brasiliani possono omettere l'articolo con un soggetto generico. «Música» è anche la parola comune per "canzone".
-  ja: La musica non agisce su di te. Si dice "quando ascolto musica mi calmo", con «と» per una conseguenza che si verifica sempre.
+  ja: Qui il soggetto non è la musica. Si dice "quando ascolto musica mi calmo", con «と» per una conseguenza abituale.
 nobody-understands:
   from: 658452
   labels: nessuno | non | capire | mi
   keywords: incompreso, incompresa, comprendere, frustrato, solo
   glosses: tr:anyone = alcuno | ja:anyone = alcuno
   en: «Nobody» nega da solo, quindi non c'è "doesn't". Conta come singolare, da cui la «-s».
-  tr: «Kimse» in sé è "qualcuno". Diventa "nessuno" solo con la negazione «-mı-» nel verbo.
+  tr: «Kimse» in sé è "qualcuno". Qui vale "nessuno" grazie alla negazione «-mı-» nel verbo.
   es: 'Come da noi, prima del verbo «nadie» non vuole "no". In fondo sì: "no me entiende nadie".'
   de: «Niemand» è il negativo di "jemand", qualcuno. Parlando è altrettanto comune "keiner".
   fr: «Personne» con «ne» significa "nessuno" e non vuole "pas". Con l'articolo, "une personne" è una persona.
   it: In testa alla frase «nessuno» nega da solo. Francese, turco e giapponese vogliono comunque una negazione sul verbo.
   pt: «Ninguém» è il negativo di "alguém", qualcuno. Quando sta all'inizio, il verbo non prende "não".
-  ja: «誰も» ha bisogno della negazione «-ない» per significare "nessuno". «くれ-» aggiunge l'amarezza di una gentilezza che nessuno ti fa.
+  ja: «誰も» significa "nessuno" insieme a una negazione, qui «-ない». «くれ-» aggiunge l'amarezza di una gentilezza che nessuno ti fa.
 hope-she-comes:
   from: 314899
   labels: io | sperare | che | lei | venire
@@ -403,22 +403,22 @@ hope-she-comes:
   es: 'Come da noi, la speranza vuole il congiuntivo: "viene" diventa «venga». Aggiungi "ella" se non è chiaro di chi parli.'
   de: Nel parlato "dass", che, spesso cade, ma la virgola resta. «Kommt» mostra che «sie» è "lei" e non "loro".
   fr: A differenza del nostro "spero", «espère» qui non vuole il congiuntivo. «Viendra» è un semplice futuro.
-  it: «Spero che» richiede il congiuntivo «venga», che non dice di chi si parla. Francese, inglese e tedesco usano l'indicativo e il pronome.
+  it: «Spero che» richiede il congiuntivo «venga», che non dice di chi si parla. Francese, inglese e tedesco qui usano l'indicativo e il pronome.
   pt: «Espero» significa anche "aspetto". «Venha» è un congiuntivo, come il nostro "venga".
-  ja: Non c'è un verbo "sperare". Dici "se lei viene, è bene", e «な» ne fa un desiderio detto quasi tra sé.
+  ja: In questa frase non c'è un verbo "sperare". Dici "se lei viene, è bene", e «な» ne fa un desiderio detto quasi tra sé.
 so-sorry:
   from: e6fd85
   labels: io | essere | tanto | dispiaciuto
   keywords: scusa, scusami, scuse, perdono, spiacente
   glosses: does = fa | ja/ごめん = scusa | fr/désolée = dispiaciuta
-  en: Come "mi dispiace", serve sia a scusarsi sia a mostrare vicinanza per una brutta notizia. Ma il soggetto sei tu.
+  en: Come "mi dispiace", serve sia a scusarsi sia a mostrare vicinanza per una brutta notizia. Ma il soggetto è "io".
   tr: «Üzgünüm» è alla lettera "sono triste". Per chiedere scusa apertamente di' "özür dilerim".
   es: Lo spagnolo dice "lo sento molto". «Lo» sta per ciò che è successo, e nella formula non si toglie.
-  de: Ciò che è successo ti "fa pena", quindi «es» è il soggetto e tu sei «mir», a me, come in "mi dispiace".
+  de: Il soggetto è «es», ciò che è successo, e chi parla è «mir», a me, come in "mi dispiace".
   fr: «Désolée» è il normale "mi dispiace", molto più lieve del nostro "desolata". Un uomo scrive "désolé", che suona uguale.
-  it: Il soggetto di «dispiace» è ciò che è successo, come in tedesco. In inglese, francese e spagnolo il soggetto sei tu.
+  it: Il soggetto di «dispiace» è ciò che è successo, come in tedesco. In inglese, francese e spagnolo qui il soggetto è "io".
   pt: «Sinto muito», "sento molto", è per un dispiacere vero o per le condoglianze. Per una piccolezza basta "desculpa".
-  ja: «ごめん» serve solo a scusarsi, mai a mostrare vicinanza. «ね» lo addolcisce. A uno sconosciuto di' "sumimasen".
+  ja: «ごめん» serve a scusarsi, non a mostrare vicinanza per una brutta notizia. «ね» lo addolcisce. A uno sconosciuto di' "sumimasen".
 crying-because-happy:
   from: a1dbf5
   labels: io (piango) | piangere | perché | io (felice) | essere | felice
@@ -427,8 +427,8 @@ crying-because-happy:
   en: «Because» introduce il motivo, che mantiene l'ordine di una normale affermazione. Il motivo potrebbe anche venire per primo.
   tr: 'Il motivo viene prima, e «için» lo chiude. Alla lettera: "per il mio essere felice, sto piangendo".'
   es: «Porque», il perché della risposta, è una parola sola senza accento. Quello della domanda è in due, "por qué".
-  de: «Weil» manda il verbo «bin» in fondo alla sua frase, e qui è sempre preceduto da una virgola.
-  fr: «Parce que» si scrive in due parole ma funziona come una, e dopo l'ordine non cambia. Un uomo dice "heureux".
+  de: «Weil» manda il verbo «bin» in fondo alla sua frase, e qui è preceduto da una virgola.
+  fr: «Parce que» si scrive in due parole ma funziona come una, e l'ordine delle parole che seguono non cambia. Un uomo dice "heureux".
   it: Lo stesso «perché» che qui spiega serve anche a domandare, a differenza di inglese, tedesco e francese. Ogni verbo dice "io" da sé.
   pt: «Porque» è una parola sola quando dà un motivo. In Brasile quello della domanda è in due, "por que".
   ja: Il motivo viene prima, chiuso da «から», perché. Il «の» finale presenta la frase come una spiegazione.

@@ -1291,7 +1291,6 @@ part-taken: parte-preso
 pass: passare
 pass-me: passami
 passed: passato
-passed-away: mancò
 passes: passa
 passing: decesso
 passport-my-OBJ: passaporto-mio-OBJ
@@ -1615,7 +1614,6 @@ take: prendere
 take-can: prendere-potere
 take-can-not-ing-I: prendere-posso-non
 take-ed-I: preso-ho
-take-for-yourself: portati
 take-ing-I: prendendo-sto
 take-let-me: portare-lasciami
 take-me: mi-porti

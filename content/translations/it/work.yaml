@@ -23,17 +23,17 @@ work-from-home:
   fr: «Chez» significa "a casa di", quindi vuole una persona dopo di sé. Il lavoro a distanza è "le télétravail".
   it: «Da casa» non ha bisogno di articolo né di possessivo. Il nostro "smart working" sembra inglese, ma in inglese si dice "remote work".
   pt: «Casa» da sola è casa propria, mentre "da casa" significherebbe "della casa". I brasiliani dicono anche "faço home office".
-  ja: Si lavora a casa, non da casa, perché «で» indica dove avviene l'azione. «しています» esprime un'abitudine in corso.
+  ja: 'Qui si lavora "a casa", non "da casa": «で» indica dove avviene l''azione. «しています» esprime un''abitudine in corso.'
 have-question:
   from: c2ff5d
   labels: io | avere | una | domanda
   keywords: chiedere, dubbio, quesito, chiarimento, informazione
-  en: Una domanda la "hai", con «have», finché non la "chiedi", con "ask". In inglese non la si "fa" mai.
+  en: Una domanda la "hai", con «have», finché non la "chiedi", con "ask". Per "fare una domanda" non si usa "make".
   tr: Il turco non ha un verbo comune per "avere". Dice che "la mia domanda" esiste, con «-m» per "mia".
   es: La domanda è una «pregunta». "Cuestión" è invece una questione, un problema.
   de: Parola per parola come in italiano, più il pronome. Per essere meno diretto, cambia «habe» in "hätte", avrei.
-  fr: «Question» è una semplice domanda, e qu si legge k. Fare una domanda è "poser une question".
-  it: 'La nostra «domanda» inganna gli stranieri: l''inglese "demand" è una pretesa. E «ho» non ha bisogno del pronome.'
+  fr: Qui «question» è una semplice domanda, e qu si legge k. Fare una domanda è "poser une question".
+  it: 'La nostra «domanda» può ingannare un anglofono: l''inglese "demand" è una pretesa. E «ho» non ha bisogno del pronome.'
   pt: «Pergunta» è una domanda qualsiasi. Se qualcosa non è chiaro, i brasiliani dicono spesso di avere "uma dúvida", un dubbio.
   ja: Il soggetto è la domanda, che semplicemente esiste. «質問» non dice se ne hai una o più d'una.
 what-job:
@@ -46,29 +46,29 @@ what-job:
   es: Si lavora "in" qualcosa, ed «en» deve precedere «qué». È comune anche "¿a qué se dedica?".
   de: «Beruflich» è un avverbio ricavato da "Beruf", professione. Senza, chiederesti che cosa sta facendo adesso.
   fr: «Comme», come, restringe la domanda al tipo di lavoro. Si chiede anche che cosa si fa "dans la vie", nella vita.
-  it: «Che lavoro» tiene insieme interrogativo e nome, che inglese e francese separano. E per cortesia basta la terza persona «fa».
+  it: «Che lavoro» tiene insieme interrogativo e nome, che inglese e francese qui separano. E per cortesia basta la terza persona «fa».
   pt: I brasiliani chiedono "con" che cosa lavori. In fine di frase «quê» è tonico e prende l'accento.
   ja: Il giapponese chiede qual è il lavoro. Il prefisso di rispetto «お-» mostra che è quello di chi ascolta.
 am-teacher:
   from: c2d4dc
   labels: io | essere | insegnante
   keywords: professoressa, professore, maestra, docente, scuola, mestiere
-  en: Davanti a una professione l'inglese vuole sempre «a». «Teacher» è uguale per donne e uomini.
-  tr: La desinenza «-im» trasforma il nome in una frase. Se ci metti l'accento, la parola significa invece "il mio insegnante".
-  es: La professione non vuole articolo, e un uomo dice "profesor". Alle elementari di solito si è "maestra", come da noi.
-  de: Il suffisso «-in» indica una donna, quindi un uomo dice "Lehrer". Davanti alla professione non va l'articolo.
+  en: Davanti a una professione al singolare l'inglese di norma vuole l'articolo, qui «a». «Teacher» è uguale per donne e uomini.
+  tr: La desinenza «-im» trasforma il nome in una frase. Se l'accento tonico cade su questa desinenza, la parola significa invece "il mio insegnante".
+  es: Qui la professione non vuole articolo, e un uomo dice "profesor". Alle elementari di solito si è "maestra", come da noi.
+  de: Il suffisso «-in» indica una donna, quindi un uomo dice "Lehrer". Davanti alla professione qui non va l'articolo.
   fr: Il mestiere segue «suis» senza articolo, come un aggettivo. Un uomo dice "enseignant", con la t muta.
-  it: «Insegnante» non rivela se parla una donna o un uomo, a differenza di spagnolo, tedesco e francese. E non serve l'articolo, come invece in inglese.
+  it: «Insegnante» non rivela se parla una donna o un uomo, a differenza di spagnolo, tedesco e francese. E non serve l'articolo, che l'inglese invece richiede.
   pt: Una «professora» può insegnare a ogni livello, dall'asilo all'università. Un uomo dice "professor".
   ja: «教師» è il nome neutro del mestiere. "Sensei" è un titolo di rispetto, da riservare agli altri.
 send-file:
   from: ecffd6
   labels: mandare | mi | il | file
   keywords: inviare, documento, allegato, email, inoltrare
-  glosses: me = a-me
+  glosses: me = a-me | de/die = la
   en: 'Subito dopo il verbo «me» non vuole "to". Se lo sposti in fondo sì: "send the file to me".'
   tr: La desinenza dell'oggetto «-yı» indica un file preciso, quindi non serve "il". La radice nuda «gönder» è l'imperativo.
-  es: Come da noi, «-me» si attacca all'imperativo. L'accento scritto mostra che la voce resta sulla prima sillaba.
+  es: Come da noi, «-me» si attacca all'imperativo. Il segno sulla á mostra che l'accento tonico resta sulla prima sillaba.
   de: Il destinatario è «mir», a me, non "mich". Una «Datei» è sempre digitale; il fascicolo di carta è una "Akte".
   fr: Dopo un imperativo "me" diventa «moi» e si lega al verbo con un trattino.
   it: Noi abbiamo preso «file» dall'inglese, mentre spagnolo, francese, tedesco e portoghese usano una parola loro. «-mi» si salda all'imperativo.
@@ -84,7 +84,7 @@ got-email:
   es: «Correo» sta per "correo electrónico". Per un fatto recente la Spagna preferisce "¿ha recibido?".
   de: Le due metà del verbo incorniciano la domanda. «Bekommen» significa "ricevere", anche se ricorda l'inglese "become".
   fr: Solo l'ausiliare «avez» si scambia di posto con «vous». In Québec l'email è un "courriel".
-  it: «La mia» ha articolo e possessivo insieme, mentre alle altre lingue qui basta il possessivo. Per noi «email» è femminile, in francese è maschile.
+  it: «La mia» ha articolo e possessivo insieme, mentre a inglese, spagnolo, tedesco, francese e portoghese qui basta il possessivo. «Email» è femminile, ma in francese è maschile.
   pt: Il solo «recebeu» vale sia "ricevette" sia "ha ricevuto". Per dire di sì di solito basta "recebi", l'ho ricevuta.
   ja: Chiedi se l'email è arrivata, senza nominare nessuno dei due. «メール» è la posta elettronica, non quella di carta.
 meeting-started:
@@ -92,12 +92,12 @@ meeting-started:
   labels: la | riunione | iniziare
   keywords: cominciata, cominciare, meeting, ritardo, incontro, in corso
   glosses: tr:started = iniziò | es:started = iniziò | pt:started = iniziò | ja:started = iniziò
-  en: '«Has started» lega il passato al presente: la riunione è in corso. L''ausiliare è sempre "avere".'
+  en: '«Has started» lega il passato al presente: la riunione è in corso. In questo tempo l''ausiliare è "avere".'
   tr: «-dı» vale sia "iniziò" sia "è iniziata". «Toplantı» viene da "toplanmak", riunirsi.
   es: «Ya» con il passato semplice fa le veci di "è iniziata". In notizie come questa il soggetto segue spesso il verbo.
   de: La «Besprechung» è un discutere, da "sprechen", parlare. In molti uffici si dice semplicemente "das Meeting".
   fr: «Réunion» è qualsiasi riunione di lavoro, mentre un "meeting" di solito è un comizio. L'ausiliare qui è "avere".
-  it: Qui il nostro ausiliare è «è», e «iniziata» si accorda con «riunione». Inglese, tedesco e francese usano "avere".
+  it: Qui il nostro ausiliare è «è», e «iniziata» si accorda con «riunione». Inglese, tedesco e francese qui usano "avere".
   pt: Qui ci vuole il passato semplice. "Tem começado" sembra un passato prossimo, ma descrive qualcosa che continua a ripetersi.
   ja: «始まりました» si dice di qualcosa che comincia. Se a cominciarla fossi tu, il verbo sarebbe "hajimemashita".
 cannot-hear:
@@ -109,7 +109,7 @@ cannot-hear:
   es: Come da noi, "potere" non serve. "Escuchar" si impara come "ascoltare", ma al telefono significa spesso "sentire", come "oír".
   de: «Kann» occupa il secondo posto e manda «hören» in fondo, con «nicht» subito prima.
   fr: Come noi, il francese dice solo "non ti sento". «Ne» e «pas» racchiudono l'oggetto «t'» insieme al verbo.
-  it: Il nostro «sento» vale per suoni, odori e sentimenti, che l'inglese divide tra tre verbi. E non richiede "potere".
+  it: Il nostro «sento» vale per suoni, odori e sentimenti, che l'inglese affida a verbi diversi. E non richiede "potere".
   pt: «Consigo» è il nostro "riesco". "Não posso" farebbe pensare che non è il momento giusto.
   ja: Il soggetto è la voce. «聞こえない» dice che non è udibile, quindi "potere" è già nel significato del verbo.
 busy-today:
@@ -128,13 +128,13 @@ take-break:
   from: 6997b0
   labels: noi | fare | una | pausa
   keywords: riposo, intervallo, caffè, staccare, sosta
-  glosses: 'one = si | en/take = prendere | es/Tomemos = prendiamo : prendere + noi-esort.'
-  en: 'La «-''s» di «let''s» sta per "us", noi, non per "is". Una pausa non si fa: si prende, con «take».'
-  tr: 'In turco una pausa non si fa: si "dà". La desinenza «-elim» serve a proporre.'
+  glosses: 'one = si | en/take = prendere | es/Tomemos = prendiamo : prendere + noi-esort. | es/un = un'
+  en: 'La «-''s» di «let''s» sta per "us", noi, non per "is". Qui la pausa non si "fa": si "prende", con «take».'
+  tr: 'Qui la pausa non si "fa": si "dà". La desinenza «-elim» serve a proporre.'
   es: 'La proposta sta in una vocale: "tomamos" è "noi prendiamo", «tomemos» è "prendiamo!".'
   de: Anche qui la pausa si fa, ma il verbo va in fondo. «Lass» si rivolge a un amico; a più amici dici "lasst".
   fr: «On» è il "noi" del parlato, e la domanda fa da proposta. "Faisons une pause" è un po' più formale.
-  it: "«Facciamo» è sia un'affermazione sia una proposta: lo decide il tono. Noi la pausa la facciamo, inglesi e spagnoli la prendono."
+  it: '«Facciamo» è sia un''affermazione sia una proposta: lo decide il tono. Noi la pausa la facciamo, inglese e spagnolo qui la "prendono".'
   pt: «Vamos», alla lettera "andiamo", davanti a un infinito esprime una proposta. Non occorre andare da nessuna parte.
   ja: Anche qui la pausa si "fa". La forma «しよう» invita l'altro a unirsi, quindi non serve una parola per "noi".
 finish-by-friday:
@@ -143,22 +143,23 @@ finish-by-friday:
   keywords: scadenza, consegna, completare, terminare, pronto
   en: «By» fissa una scadenza, come "entro". "Until" descriverebbe qualcosa che dura fino a venerdì.
   tr: «Kadar» segue il nome, che prende «-ya». La forma del verbo in «-ir-» è quella abituale per le promesse.
-  es: Una scadenza vuole «para», per. Il giorno, a differenza che da noi, ha bisogno dell'articolo.
+  es: Qui la scadenza si indica con «para», per. Il giorno, a differenza che da noi, ha bisogno dell'articolo.
   de: «Mache» e «fertig» insieme significano "finire". Basta il presente, perché «bis Freitag» indica già il futuro.
   fr: «D'ici», "da qui", misura il tempo tra adesso e la scadenza. L'oggetto «le» precede il verbo.
-  it: Per le scadenze abbiamo una parola apposta, «entro», mentre tedesco, turco e portoghese usano "fino a". La «-ò» accentata dà persona e futuro.
+  it: Per le scadenze abbiamo una parola apposta, «entro», mentre tedesco, turco e portoghese qui usano "fino a". La «-ò» accentata dà persona e futuro.
   pt: I giorni si contano dalla domenica, quindi venerdì è «sexta», "sesta", da "sexta-feira". Per promettere basta il presente.
   ja: «まで» da solo è "fino a". Con l'aggiunta di «に» diventa "entro".
 printer-broken:
   from: ba2e6d
   labels: la | stampante | non | funzionare
   keywords: rotta, guasta, stampare, inceppata, fuori servizio, ufficio
+  glosses: de/Der = il
   en: «Work» si dice sia delle persone sia delle macchine. La s della terza persona passa su «doesn't» e lascia nudo il verbo.
   tr: «Yazıcı» viene da «yaz-», scrivere. Lo stesso verbo vale per chi lavora e per le macchine che funzionano.
-  es: Come da noi, per le macchine si usa «funciona». "Trabaja" si dice di una persona che lavora.
+  es: Come da noi, per le macchine si usa «funciona». "Trabaja" si dice soprattutto di una persona che lavora.
   de: «Nicht» viene dopo il verbo. Nel parlato sentirai spesso "geht nicht", non va.
   fr: In francese una macchina che funziona "cammina". "Ne fonctionne pas" è un po' più formale.
-  it: Per le macchine diciamo «funziona» e per le persone "lavora". Inglese e turco usano un solo verbo.
+  it: Per le macchine diciamo «funziona» e per le persone "lavora". Inglese e turco usano lo stesso verbo per entrambe.
   pt: «A» qui è l'articolo "la". Per un guasto appena comparso i brasiliani dicono spesso "não está funcionando".
   ja: Una macchina che non funziona "non si muove". Il verbo di chi lavora, "hataraku", non si usa per le stampanti.
 agree-with-you:
@@ -171,16 +172,16 @@ agree-with-you:
   es: Come da noi servono tre parole, ma il verbo è "estar". Da solo, «de acuerdo» significa "va bene".
   de: Il verbo "zustimmen" si spezza attorno alla persona. «Ihnen» è il dativo del "Sie" di cortesia e non vuole "con".
   fr: La costruzione è uguale alla nostra. «D'accord» non cambia con il genere, e da solo significa "va bene".
-  it: Usiamo «Lei», un femminile, anche per gli uomini. E per dirci d'accordo servono "essere" e un nome, dove a inglese e portoghese basta un verbo.
+  it: Usiamo «Lei», un femminile, anche per gli uomini. E qui usiamo "essere" e un nome, dove a inglese e portoghese basta un verbo.
   pt: 'Basta un verbo, che qui è del tutto colloquiale. Per il contrario si cambia prefisso: "discordo".'
   ja: «私も», anch'io, ti mette dalla parte dell'altro senza nominarlo. «賛成» è un nome che indica l'essere a favore.
 seeking-job:
   from: 5fb76b
   labels: io | cercare | un | lavoro
   keywords: impiego, occupazione, disoccupato, assunzione, posto, cercare
-  glosses: pt:I-am = sto | es:I-am = sto | am = stare
-  en: «For» trasforma il guardare in cercare. «Job» si può contare, mentre "work" non vorrebbe «a».
-  tr: Senza desinenze, «iş» indica un lavoro qualsiasi. Lo stesso verbo significa anche telefonare a qualcuno.
+  glosses: pt:I-am = sto | es:I-am = sto | am = stare | de/eine = una
+  en: «For» trasforma il guardare in cercare. «Job» si può contare, mentre "work", in questo senso, non vorrebbe «a».
+  tr: Senza desinenze, «iş» indica un lavoro qualsiasi. Il verbo significa anche telefonare a qualcuno.
   es: «Buscando» regge l'oggetto senza preposizione, come "cercando". E come da noi «trabajo» qui non ha l'articolo.
   de: «Stelle» è un posto, e quindi anche un posto di lavoro. "Ein Job" è più colloquiale, e spesso è un lavoretto.
   fr: «Cherche» regge l'oggetto direttamente, e qui basta il presente. Nel parlato il lavoro è "un boulot".
@@ -192,12 +193,12 @@ forgot-password:
   labels: io | dimenticare | mia | password
   keywords: accesso, login, account, PIN, scordato, reimpostare
   glosses: my = mia | fr/passe = passaggio
-  en: L'inglese ti nomina due volte, con «I» e con «my». «Forgot» è il passato irregolare di "forget".
+  en: L'inglese nomina due volte chi parla, con «I» e con «my». «Forgot» è il passato irregolare di "forget".
   tr: Ogni parola ha la sua «-m». Sul nome significa "mia", sul verbo significa "io".
   es: La «-é» accentata indica insieme "io" e il passato. Con "se me olvidó" scarichi la colpa, come se fosse sfuggita da sé.
-  de: Il tedesco parlato forma il passato con «habe» e il participio, che aspetta in fondo.
+  de: Il tedesco parlato forma di solito il passato con «habe» e il participio, che aspetta in fondo.
   fr: 'Il francese traduce "password": «mot de passe» ha le stesse parti, in ordine inverso e unite da «de».'
-  it: Quando il proprietario è ovvio ci basta «la», dove le altre lingue europee dicono "mia". E «password» l'abbiamo presa dall'inglese così com'è.
+  it: Quando il proprietario è ovvio ci basta «la», dove inglese, spagnolo, tedesco, francese e portoghese qui dicono "mia". «Password» è presa dall'inglese così com'è.
   pt: In Brasile «senha» è anche il PIN della carta e il numerino della fila. In Portogallo si dice "palavra-passe".
   ja: La desinenza colloquiale «-ちゃった» aggiunge un "accidenti". Il semplice "wasureta" riferirebbe solo il fatto.
 sign-here:
@@ -207,10 +208,10 @@ sign-here:
   glosses: you = Lei
   en: La g di «sign» è muta. La firma è la "signature", dove la g si sente.
   tr: '«Burayı» è "questo posto" come complemento oggetto: firmi il punto. Il verbo viene da «imza-», firma.'
-  es: L'imperativo di cortesia finisce in «-e». "Firma", come da noi, è l'imperativo del tu e anche il nome.
+  es: L'imperativo di cortesia di questo verbo finisce in «-e». "Firma", come da noi, è l'imperativo del tu e anche il nome.
   de: Firmare è "scrivere sotto". L'imperativo di cortesia conserva «Sie», e «bitte» si infila in mezzo.
   fr: La desinenza «-ez», del voi, rende cortese l'ordine. Il gruppo gn di «signez» si legge come in "segno".
-  it: «Firmi» sembra un "tu" ma è l'imperativo del Lei, e questo confonde gli stranieri. L'inglese ha una forma sola per tutti.
+  it: «Firmi» sembra un "tu" ma è l'imperativo del Lei. L'inglese ha una forma sola per tutti.
   pt: «Assine» significa "firmi", non "assegni". Su un sito web vuol dire anche "si abboni".
   ja: L'inglese "sign" diventa un verbo con «して», fare. Per alcune pratiche in Giappone serve invece un timbro personale.
 who-in-charge:
@@ -233,9 +234,9 @@ need-more-time:
   en: In questo senso «time» non ha plurale. "More times" significherebbe "più volte".
   tr: Il turco dice che "il nostro bisogno" esiste. La cosa che serve prende la desinenza «-a», che significa proprio "a".
   es: La desinenza «-amos» sostituisce "noi", che qui è il soggetto. «Tiempo», come da noi, è anche il meteo.
-  de: Il soggetto siamo noi, e il tempo è l'oggetto. «Mehr» non prende mai desinenze, qualunque nome segua.
+  de: Il soggetto è «wir», noi, e il tempo è l'oggetto. «Mehr» non prende mai desinenze, qualunque nome segua.
   fr: Il francese ha "bisogno di più di tempo". Qui pronuncia la s di «plus», o potrebbe sembrare "non più".
-  it: Con «serve» il soggetto è il tempo, e noi siamo solo «ci». Nelle altre lingue europee qui il soggetto è "noi".
+  it: Con «serve» il soggetto è il tempo, e «ci» è un complemento. In inglese, spagnolo, tedesco, francese e portoghese qui il soggetto è "noi".
   pt: «Precisamos» significa "abbiamo bisogno", non "precisiamo". Davanti a un nome vuole «de».
   ja: «必要» non è un verbo. La frase dice che è necessario più tempo, senza dire a chi.
 my-colleague:
@@ -243,11 +244,11 @@ my-colleague:
   labels: questa | essere | mia | collega
   keywords: presentare, presentazione, ufficio, collaboratrice, ti presento
   glosses: my = mia | friend-my = amica-mia
-  en: Le presentazioni cominciano con «this is», non con "she is". «Colleague» non rivela il genere.
+  en: Per presentare qualcuno di solito si dice «this is», non "she is". «Colleague» non rivela il genere.
   tr: Un collega è un "amico di lavoro", uomo o donna. "Mio" è detto due volte, da «benim» e da «-ım».
   es: Nelle presentazioni si usa spesso «ella», lei. «Colega» finisce in a anche per un uomo, e in Spagna può voler dire solo "amico".
   de: Il neutro «das» presenta chiunque. «Meine Kollegin» è una donna, un uomo è "mein Kollege".
-  fr: «Voici», ecco, presenta qualcuno senza bisogno di soggetto. Solo «ma» rivela che la collega è una donna.
+  fr: «Voici», ecco, presenta qualcuno senza bisogno di soggetto. Qui solo «ma» rivela che la collega è una donna.
   it: «Questa», «la» e «mia» segnano tre volte il femminile, anche se «collega» non cambia. Inglese e turco qui non lo segnano affatto.
   pt: «Minha» si accorda con la collega, e in Brasile non richiede l'articolo. «Colega» può essere anche una compagna di classe.
   ja: «こちら», "questa direzione", è il modo cortese di indicare una persona. "Kore" si usa per le cose.
@@ -261,7 +262,7 @@ off-monday:
   es: Come da noi l'abitudine sta nell'articolo, ma al plurale. «Lunes» è invariabile, quindi solo «los» dice che è ogni settimana.
   de: La «-s» trasforma il giorno in un avverbio, "di lunedì". Il verbo deve stare al secondo posto, quindi «ich» gli passa dietro.
   fr: Come da noi, «le lundi» è ogni lunedì. Senza «le» intenderesti solo questo lunedì.
-  it: Ci basta l'articolo «il» per fare di «lunedì» un'abitudine, come in francese. Inglese, spagnolo e portoghese usano il plurale.
+  it: Ci basta l'articolo «il» per fare di «lunedì» un'abitudine, come in francese. Inglese, spagnolo e portoghese qui usano il plurale.
   pt: Il lunedì è il "secondo" giorno, per esteso "segunda-feira". «Às» fonde preposizione e articolo, come "alle".
   ja: "Il giapponese dice: quanto al lunedì, lavoro non ce n'è. Il contesto chiarisce se è un lunedì o tutti."
 good-idea:
@@ -269,10 +270,10 @@ good-idea:
   labels: quello | essere | una | buona | idea
   keywords: proposta, suggerimento, ottima, d'accordo, piano
   en: «That» rimanda a ciò che l'altro ha appena detto. «Good idea» da solo è già una risposta completa.
-  tr: «Bir», un, sta tra l'aggettivo e il nome. Messo all'inizio significherebbe "una sola buona idea".
+  tr: «Bir», un, sta tra l'aggettivo e il nome. Messo prima dell'aggettivo farebbe pensare a "una sola buona idea".
   es: Come da noi, di solito l'aggettivo segue il nome ma «buena» lo precede. «Es» non ha bisogno di soggetto.
   de: «Eine» e «gute» finiscono in «-e» per accordarsi con il femminile «Idee», che ha l'accento sull'ultima sillaba.
-  fr: «Bonne» è uno dei pochi aggettivi brevi che precedono il nome. È il femminile di "bon".
+  fr: «Bonne» è tra gli aggettivi brevi e comuni che di solito precedono il nome. È il femminile di "bon".
   it: A noi «è» basta da solo, come a spagnolo e portoghese. Inglese, tedesco e francese devono aggiungere un soggetto.
   pt: «Boa» è il femminile di "bom". Tra amici basta «boa» per accogliere una buona proposta.
   ja: «それ» è qualcosa dalla parte di chi ascolta, qui la sua proposta. Il «ね» finale mostra che la pensi allo stesso modo.
@@ -280,13 +281,13 @@ my-mistake:
   from: 234e18
   labels: io | fare | un | errore
   keywords: sbaglio, sbagliato, colpa, scusa, sbagliare
-  glosses: en:made = ho-fatto
-  en: Dei due verbi per "fare", un errore vuole sempre «made», mai "done".
+  glosses: en:made = ho-fatto | fr/une = una
+  en: Dei due verbi per "fare", con «mistake» si usa "make", qui al passato «made», e non "do".
   tr: «Yap-» è il nostro "fare". La desinenza del passato è «-tı-» anziché "-dı-" perché segue una p.
-  es: 'Un errore non si fa: si commette. Altrettanto comune è "me equivoqué", mi sono sbagliato.'
+  es: 'Di solito un errore non si "fa": si "commette". Altrettanto comune è "me equivoqué", mi sono sbagliato.'
   de: «Habe» e «gemacht» racchiudono l'oggetto. «Fehler» è qualsiasi errore, anche piccolo.
   fr: «Erreur» è femminile, e piuttosto neutro. "Une faute" fa pensare a una colpa o a una regola violata, come in ortografia.
-  it: Un errore noi lo abbiamo «fatto», mentre spagnolo e portoghese preferiscono "commettere". E a loro per il passato basta una parola.
+  it: Per un errore noi diciamo «fatto», mentre spagnolo e portoghese preferiscono "commettere". E qui a loro per il passato basta una parola.
   pt: «Cometi» va con gli errori come con i reati. Parlando in fretta basta "eu errei", ho sbagliato.
   ja: «ミス» viene dall'inglese "miss". «しまいました» aggiunge che ormai è fatta e te ne dispiace.
 share-screen:
@@ -294,24 +295,25 @@ share-screen:
   labels: potere | tu | condividere | tuo | schermo
   keywords: videochiamata, presentazione, slide, mostrare, riunione online
   glosses: Q-you = Q-tu | can-you = puoi | screen-your-OBJ = schermo-tuo-OBJ
-  en: «Can you» qui è una richiesta, non una domanda sulle capacità. «Your» non si può omettere.
+  en: «Can you» qui è una richiesta, non una domanda sulle capacità. Dove a noi basta l'articolo, l'inglese dice «your».
   tr: «Ekran-» viene dal francese "écran". Prende «-ın-» per "tuo", poi «-ı» per segnare l'oggetto.
   es: «Tu» senza accento significa "tuo". Il "tu" della domanda è solo la «-es» di «puedes».
   de: «Teilen» significa sia "condividere" sia "dividere". «Bildschirm» unisce "immagine" e "schermo".
   fr: Tra colleghi l'ordine resta quello dell'affermazione, e la domanda la fa il tono che sale.
-  it: Lo schermo è ovviamente tuo, quindi ci basta «lo». Quasi tutte le altre lingue qui dicono di chi è.
+  it: Lo schermo è ovviamente tuo, quindi ci basta «lo». Le altre lingue, tranne il giapponese, qui dicono di chi è.
   pt: «Tela» è lo schermo, oltre che la tela del pittore. In Portogallo si dice "partilhar o ecrã".
   ja: «共有» è il nome "condivisione", e «できる» aggiunge "poter fare". Il tono che sale sostituisce la particella interrogativa.
 leave-message:
   from: 78db6b
   labels: potere | io | lasciare | un | messaggio
   keywords: telefono, segreteria, chiamata, riferire, lasciar detto
+  glosses: de/eine = una
   en: Chi chiama chiede di lasciare un messaggio, con «leave»; chi risponde si offre di "prenderlo", con "take".
   tr: '"Io" viene per ultimo, attaccato alla particella interrogativa in «miyim». «Mesaj» da solo non ha bisogno di "un".'
-  es: «Dejar» è lasciare qualcosa, mentre andarsene è "salir". Un messaggio da riferire è anche un "recado".
+  es: «Dejar» è lasciare qualcosa, mentre lasciare un luogo è "salir". Un messaggio da riferire è anche un "recado".
   de: «Hinterlassen» è "dietro" più "lasciare". Il plurale di «Nachricht» indica anche il notiziario.
   fr: Il normale "je peux", invertito, diventa «puis-je». Suona cortese ed è adatto a una telefonata di lavoro.
-  it: «Posso» contiene già "io" e chiede da solo il permesso. Inglese, tedesco e francese devono dire il pronome e spostarlo dopo il verbo.
+  it: «Posso» contiene già "io" e chiede da solo il permesso. Inglese, tedesco e francese qui dicono il pronome e lo mettono dopo il verbo.
   pt: Un «recado» è un messaggio da riferire. Quello scritto sul telefono è una "mensagem".
   ja: 'Domandi se puoi richiedere un «伝言», parole da riferire. Non si "lascia" nulla: è un favore di chi ascolta.'
 she-quit:
@@ -324,7 +326,7 @@ she-quit:
   es: «Renunció» può essere lui o lei, quindi nel dubbio aggiungi "ella". La Spagna preferisce "dejó el trabajo".
   de: Il singolare «hat» mostra che «sie» è "lei" e non "loro". Lo stesso verbo lo usa il datore di lavoro che licenzia.
   fr: Dopo il nome, «dernier» significa "scorso". "Le dernier mois" sarebbe l'ultimo mese.
-  it: Senza alcun pronome soggetto, la «-a» di «licenziata» dice che è una donna. In spagnolo e in turco qui non si capisce.
+  it: Senza alcun pronome soggetto, la «-a» di «licenziata» dice che è una donna. Le frasi spagnola e turca non lo dicono.
   pt: Senza «se» avrebbe licenziato qualcun altro, come da noi. I brasiliani dicono anche "pediu demissão", ha chiesto il licenziamento.
   ja: «先月» è una parola sola, "mese precedente". «彼女» può significare anche "fidanzata", perciò spesso si usa il nome.
 earns-more:
@@ -333,7 +335,7 @@ earns-more:
   keywords: stipendio, paga, salario, soldi, reddito
   en: Il "di" dei paragoni è «than». «Than me» è normale nel parlato; lo scritto formale preferisce "than I do".
   tr: Il "di" del paragone è la desinenza «-den», da. «O» può essere lui, lei o esso.
-  es: Dopo «que» lo spagnolo usa «yo», io, mai "mí". «Gana» significa anche "vince".
+  es: In questo paragone, dopo «que» lo spagnolo usa «yo», io, e non "mí". «Gana» significa anche "vince".
   de: «Verdient» significa anche "merita". Dopo «als» viene «ich», non "mich", perché si confrontano due soggetti.
   fr: Il pronome "je" non può stare senza verbo, quindi dopo «que» viene la forma tonica «moi».
   it: Nel paragone usiamo «di» con «me», dove spagnolo e portoghese dicono "che io". «Lui» è espresso perché si contrappone a «me».
@@ -349,18 +351,18 @@ what-you-think:
   es: «Opina» è un verbo di tutti i giorni, a differenza del nostro "opinare". «Usted» lo segue ed esclude "lui" o "lei".
   de: «Meinen» è avere un'opinione, e «dazu» rimanda all'argomento. "Was meinen Sie damit?" chiede invece che cosa si intende.
   fr: Il piccolo «en» è il nostro "ne" e rimanda all'argomento. È necessario, a meno che l'argomento non sia nominato.
-  it: «Ne» racchiude "di questo" in una sillaba, come il francese "en". Inglese, spagnolo e portoghese non hanno nulla di simile.
+  it: «Ne» racchiude "di questo" in una sillaba, come il francese "en". Inglese, spagnolo e portoghese qui non mettono nulla al suo posto.
   pt: Per i pareri si usa «acha», che significa anche "trova". "Pensar" riguarda più l'atto di pensare.
-  ja: Il giapponese chiede «どう», "come", pensi. Con la parola per "che cosa" non si chiede un parere.
+  ja: Il giapponese chiede «どう», "come", pensi. È la forma normale per chiedere un parere, dove noi diciamo "che cosa".
 client-waiting:
   from: 9a08ca
   labels: il | cliente | aspettare
   keywords: attesa, attendere, appuntamento, ospite, reception
   glosses: es:is = sta | pt:is = sta
   en: Un «client» paga un servizio professionale. Chi compra in un negozio è un "customer".
-  tr: «-iyor» mostra che l'attesa è in corso. Alla terza persona il verbo non prende desinenze personali.
+  tr: «-iyor» mostra che l'attesa è in corso. Alla terza persona singolare questa forma non prende desinenze personali.
   es: «Esperando» significa sia "aspettando" sia "sperando". Il gerundio in «-ando» funziona come il nostro.
-  de: Il tedesco non ha una forma come "sta aspettando", quindi basta «wartet». Una donna è "die Kundin".
+  de: Il tedesco standard non ha una forma come "sta aspettando", quindi basta «wartet». Una donna è "die Kundin".
   fr: «Attend» è un semplice presente, che vale anche "sta aspettando". La d finale è muta, come la t di «client».
   it: Per un'azione in corso usiamo «sta» con «aspettando», dove l'inglese usa "essere". A tedesco e francese basta il presente.
   pt: Negli uffici si usa anche il più formale "aguardando". In Portogallo si dice "está à espera".
@@ -370,7 +372,7 @@ postpone-meeting:
   labels: noi | rimandare | la | riunione
   keywords: rinviare, spostare, posticipare, slittare, meeting
   en: «Postpone» sposta sempre a più tardi. Nel gergo d'ufficio una riunione si può anche "push back", spingere indietro.
-  tr: «Ertele-» è parente di "ertesi", il giorno o la settimana seguente. La desinenza «-yelim» propone di farlo insieme.
+  tr: «Ertele-» è parente di "ertesi", seguente, detto di un giorno o di una settimana. La desinenza «-yelim» propone di farlo insieme.
   es: '"Posponer" si coniuga come "poner", porre, quindi nella proposta compare una g irregolare. "Aplazar" ha lo stesso senso.'
   de: Il verbo messo prima di «wir» esprime una proposta. «Verschieben» è anche spostare un mobile facendolo scorrere.
   fr: «Reportons» significa "rimandiamo", non "riportiamo". Togliendo "nous", l'affermazione diventa una proposta.
@@ -381,13 +383,13 @@ like-my-job:
   from: a7843b
   labels: io | apprezzare | mio | lavoro
   keywords: piacere, amare, mestiere, carriera, soddisfatto
-  en: A differenza di "piacere", il soggetto è chi prova il gusto. «Like» indica uno stato, quindi prende di rado "-ing".
+  en: A differenza di "piacere", il soggetto è la persona a cui la cosa piace. «Like» indica uno stato, quindi prende di rado "-ing".
   tr: «Sev-» vale sia "gradire" sia "amare". Il turco mette senza problemi un sentimento nella forma progressiva «-iyor-».
-  es: Come con "piacere", il soggetto è il lavoro. «Gusta» si accorda con «trabajo», non con te.
-  de: '«Mag» si usa per cose e persone, e il soggetto sei tu. Se ti piace fare qualcosa usa "gern": "ich arbeite gern".'
+  es: Come con "piacere", il soggetto è il lavoro. «Gusta» si accorda con «trabajo», non con chi parla.
+  de: '«Mag» si usa per cose e persone, e il soggetto è «ich», io. Se ti piace fare qualcosa usa "gern": "ich arbeite gern".'
   fr: Con una cosa, «aime» equivale a "mi piace". Con una persona significa "amo".
-  it: Il soggetto di «piace» è il lavoro, che va in fondo. Lo spagnolo fa lo stesso, ma in inglese, tedesco, francese e portoghese il soggetto sei tu.
-  pt: Il soggetto sei tu, a differenza che con "piacere". Il verbo vuole "de", che si fonde con l'articolo in «do».
+  it: Il soggetto di «piace» è il lavoro, che va in fondo. Lo spagnolo fa lo stesso, ma in inglese, tedesco, francese e portoghese qui il soggetto è "io".
+  pt: Il soggetto è «eu», io, a differenza che con "piacere". Il verbo vuole "de", che si fonde con l'articolo in «do».
   ja: «好き» è un aggettivo, quindi la cosa che piace prende «が». «自分の» significa "proprio".
 explain-why:
   from: 3d49b9
@@ -397,9 +399,9 @@ explain-why:
   tr: «Neden-» è sia "perché" sia "motivo", quindi può prendere le desinenze dei nomi. Il verbo viene da «açık-», aperto o chiaro.
   es: «Por qué», in due parole e con l'accento, è il perché della domanda. Quello della risposta si scrive unito e senza accento.
   de: «Warum» conta come una frase a sé, quindi può seguire il verbo finale. «Erklären» viene da "klar", chiaro.
-  fr: '«Pourquoi» è «pour-», per, più «-quoi», che cosa. Serve solo a domandare: si risponde con "parce que".'
+  fr: «Pourquoi» è «pour-», per, più «-quoi», che cosa. Per rispondere si usa invece "parce que".
   it: Il nostro «perché» domanda e risponde. Inglese, tedesco e francese hanno due parole diverse.
-  pt: «Por quê» prende l'accento solo in fine di frase. In Portogallo si scrive in una parola, "porquê".
+  pt: Qui «por quê» prende l'accento perché chiude la frase. In Portogallo si scrive in una parola, "porquê".
   ja: Il giapponese chiede «理由», il motivo. «もらえますか» domanda se puoi ricevere la spiegazione come un favore.
 call-when-finish:
   from: 388cec
@@ -410,7 +412,7 @@ call-when-finish:
   es: Se «cuando» guarda al futuro vuole il congiuntivo, «termine». "Cuando termino" descriverebbe un'abitudine.
   de: «Wenn» manda il verbo «bin» in fondo alla sua frase. Significa sia "quando" sia "se", mentre "wann" serve a domandare.
   fr: Il francese tiene il futuro dopo «quand». «J'aurai fini», avrò finito, mostra che prima si finisce.
-  it: Nel parlato lasciamo al presente entrambe le frasi unite da «quando», e ogni verbo dice "io" con la sua «-o». Il francese qui usa due futuri.
+  it: Nel parlato possiamo lasciare al presente entrambe le frasi unite da «quando», e ogni verbo dice "io" con la sua «-o». Il francese qui usa due futuri.
   pt: Dopo «quando» un fatto futuro vuole il congiuntivo futuro, che noi non abbiamo. «Terminar» è quella forma, anche se sembra un infinito.
   ja: Il suffisso «-たら» significa "quando" o "una volta che" e chiude la sua frase, che viene prima. Altrove può significare "se".
 know-someone-here:
@@ -424,5 +426,5 @@ know-someone-here:
   de: «Der» sembra l'articolo ma qui significa "che". Segue una virgola e manda «arbeitet» in fondo alla sua frase.
   fr: «Qui» significa "che", e si usa perché quella persona è il soggetto di «travaille». Per un oggetto sarebbe "que".
   it: Il nostro «che» vale per soggetto e oggetto, che il francese distingue. E «qui» si scrive proprio come il pronome relativo francese.
-  pt: «Que» funziona come il nostro "che" e non si omette mai. "Quem" si usa nelle domande o dopo una preposizione.
+  pt: «Que» funziona come il nostro "che" e qui non si può omettere. "Quem" si usa soprattutto nelle domande o dopo una preposizione.
   ja: Nessun "che" lega le due frasi. «ここで働く», "lavora qui", sta semplicemente davanti a «人», persona.
