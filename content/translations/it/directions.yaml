@@ -15,7 +15,7 @@ turn-left:
   from: d135b5
   labels: girare | sinistra | a | il | angolo
   keywords: svoltare, incrocio, strada, taxi, voltare
-  glosses: 'you = Lei | to-the = alla  | bend = pieghi | es/la = la | de/der = la | pt/na = nella : in + la'
+  glosses: 'you = Lei | to-the = alla | bend = pieghi | es/la = la | de/der = la | pt/na = nella : in + la'
   en: «Left» segue il verbo senza preposizione. Prima viene la direzione, in fondo il punto di riferimento.
   tr: Si gira dall'angolo, «-den», a sinistra, «-a». Il verbo aspetta in fondo.
   es: «Esquina» è l'angolo esterno, come quello di una strada. L'angolo interno di una stanza è un "rincón".
