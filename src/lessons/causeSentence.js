@@ -1,9 +1,17 @@
-import {headWord, meaningIn, nameOf, rowIn, runOf, wordText} from './naming.js';
+import {
+  headWord,
+  meaningIn,
+  nameOf,
+  rowIn,
+  runOf,
+  wordsAtHead,
+  wordText,
+} from './naming.js';
 
-const headsOf = (row, conceptIds, t) =>
-  t.quoted(
-    runOf(row, token => conceptIds.some(id => headWord(row, id) === token)),
-  );
+const quotedWords = (row, conceptIds, t) => {
+  const words = conceptIds.flatMap(id => wordsAtHead(row, id));
+  return t.quoted(runOf(row, token => words.includes(token)));
+};
 
 /** With no rule to name, it quotes both rows, since a label may fit only one. */
 const plainCrossingValues = (scene, {conceptId, spots}, t) => {
@@ -18,11 +26,11 @@ const plainCrossingValues = (scene, {conceptId, spots}, t) => {
   );
   return {
     in: t.inLanguages([early.lang]),
-    word: headsOf(early, [conceptId], t),
-    words: headsOf(early, others, t),
+    word: quotedWords(early, [conceptId], t),
+    words: quotedWords(early, others, t),
     inOther: t.inLanguages([late.lang]),
-    otherWord: headsOf(late, [conceptId], t),
-    otherWords: headsOf(late, others, t),
+    otherWord: quotedWords(late, [conceptId], t),
+    otherWords: quotedWords(late, others, t),
   };
 };
 
@@ -32,7 +40,7 @@ const crossingValues = (scene, cause, t) => {
     return {subject: t.quoted(nameOf(scene, scene.phrase.subjectId))};
   }
   return pattern
-    ? {word: headsOf(rowIn(scene, lang), [conceptId], t)}
+    ? {word: quotedWords(rowIn(scene, lang), [conceptId], t)}
     : plainCrossingValues(scene, cause, t);
 };
 

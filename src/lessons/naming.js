@@ -35,7 +35,7 @@ export const meaningIn = (token, conceptId) =>
 export const shownGloss = token => (token.glossWidth ? token.gloss : undefined);
 
 /** Some of a row's words as they stand in it: "mot de passe", "habe … verloren". */
-export const runOf = ({lang, tokens}, isWanted) => {
+export const runOf = ({lang, tokens}, isWanted, textOf = wordText) => {
   const own = tokens.filter(isWanted);
   const jointBefore = (token, previous) => {
     if (tokens.indexOf(token) > tokens.indexOf(previous) + 1) {
@@ -46,13 +46,31 @@ export const runOf = ({lang, tokens}, isWanted) => {
   return own
     .map(
       (token, at) =>
-        (at ? jointBefore(token, own[at - 1]) : '') + wordText(token),
+        (at ? jointBefore(token, own[at - 1]) : '') + textOf(token),
     )
     .join('');
 };
 
+/** A concept's words, less a negative ending that would reverse what they say. */
 export const wordsOf = (row, conceptId) =>
-  runOf(row, token => token.conceptIds.includes(conceptId));
+  runOf(
+    row,
+    token => token.conceptIds.includes(conceptId),
+    token =>
+      token.merge === 'negative-ending' && token.hostId === conceptId
+        ? `${token.pieces[0].text}-`
+        : wordText(token),
+  );
+
+/** A concept's head, with those of its words that stand right beside it. */
+export const wordsAtHead = (row, conceptId) => {
+  const head = headIndex(row, conceptId);
+  const isJoined = at =>
+    row.tokens
+      .slice(Math.min(at, head), Math.max(at, head) + 1)
+      .every(token => token.conceptIds.includes(conceptId));
+  return row.tokens.filter((_, at) => isJoined(at));
+};
 
 /** The words in the rows above and below that a word's threads lead to. */
 export const linkedWords = (rows, rowIndex, {conceptIds}) =>

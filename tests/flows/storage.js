@@ -254,7 +254,7 @@ export default flow => {
   flow('data stored in format 1 opens whole', async app => {
     await app.launch({}, {disk: {...FORMAT_1}, now: '2027-01-06T12:00:00Z'});
     await app.lists('chip-', ['de', 'ja', 'en', 'tr']);
-    await app.reads('token-tr-1', 'eat-not-ing-I');
+    await app.reads('token-tr-1', 'esse-nicht-ich');
     await app.reads('streak', '2');
     app.expect(await app.colour('stage', 'backgroundColor')).toBe('#12303F');
     await app.tap(

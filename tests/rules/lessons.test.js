@@ -89,6 +89,12 @@ describe('a tapped word', () => {
     });
   });
 
+  test('of a negated verb does not quote the negative as the verb', () => {
+    expect(tap('dont-worry', ['en', 'tr'], 'tr', 'Merak').remarks[0]).toContain(
+      '“merak et-”',
+    );
+  });
+
   test('in a turned-round sentence says that first', () => {
     const {lessons} = tap('like-shoes', ['de', 'es', 'en'], 'es', 'gustan');
     expect(lessons[0].text).toContain('turned round');

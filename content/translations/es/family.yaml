@@ -247,7 +247,7 @@ they-divorced:
   from: 303d93
   labels: ellos | divorciarse | el | pasado | año
   keywords: divorcio, separados, separarse, terminaron, matrimonio, ex
-  glosses: got = quedaron | en:divorced = divorciados | pt:divorced = divorciaron | became = fueron | parted = separados
+  glosses: got = quedaron | en:divorced = divorciados | pt:divorced = divorciaron | became = fueron | parted = divorciados
   en: «Last year» va sin artículo ni preposición. "In the last year" serían los últimos doce meses.
   tr: El verbo viene de «boş-», vacío o libre. «-lar», el plural de los sustantivos, significa aquí "ellos".
   es: Divorciarse lleva «se», como en portugués; aquí en francés y en italiano, no. «Año» lleva el artículo que el inglés y el alemán omiten.

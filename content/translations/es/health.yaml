@@ -80,7 +80,7 @@ caught-cold:
   from: 9fe906
   labels: yo | pescar | un | resfriado
   keywords: gripe, gripa, catarro, resfrío, estornudos, mocos
-  glosses: en:caught = atrapé | tr/Soğuk = frío | ja/引いた = jalé
+  glosses: 'en:caught = atrapé | tr/Soğuk = frío | ja/引いた = jalé | pt/Peguei = agarré : agarrar + yo'
   en: Con «a», «cold» es el resfriado. Sin artículo, "I got cold" solo significa "me dio frío".
   tr: Se "toma frío", con el mismo «soğuk» que describe el clima. Si te gotea la nariz, se dice "nezle oldum".
   es: «Me resfrié» lo dice con un verbo reflexivo, como el alemán. El inglés y el francés dicen "atrapar" un resfriado, y el italiano, "tomarlo".

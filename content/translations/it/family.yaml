@@ -245,7 +245,7 @@ they-divorced:
   from: 303d93
   labels: loro | divorziare | il | scorso | anno
   keywords: separati, lasciati, divorzio, matrimonio, ex
-  glosses: got = divennero | en:divorced = divorziati | pt:divorced = divorziarono | became = divennero | parted = separati
+  glosses: got = divennero | en:divorced = divorziati | pt:divorced = divorziarono | became = divennero | parted = divorziati
   en: «Last year» non vuole né articolo né preposizione. "In the last year" indicherebbe gli ultimi dodici mesi.
   tr: Il verbo viene da «boş-», vuoto o libero. «-lar», il plurale dei nomi, qui significa "loro".
   es: In spagnolo qui il verbo è riflessivo, con «se». L'anno scorso è "l'anno passato", articolo compreso.

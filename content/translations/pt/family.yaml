@@ -247,7 +247,7 @@ they-divorced:
   from: 303d93
   labels: eles | divorciar-se | o | passado | ano
   keywords: divórcio, separaram, separação, casamento, ex, terminaram
-  glosses: got = ficaram | en:divorced = divorciados | became = foram | parted = separados | fr:have = têm
+  glosses: got = ficaram | en:divorced = divorciados | became = foram | parted = divorciados | fr:have = têm
   en: «Last year» não leva artigo nem preposição. "In the last year" seriam os últimos doze meses.
   tr: O verbo vem de «boş-», vazio ou livre. «-lar», a terminação de plural dos substantivos, aqui significa "eles".
   es: O casal se divorcia com «se», como em português. "O ano passado" leva artigo, mas não preposição.

@@ -37,7 +37,9 @@ const closing = (row, node, top = node) => {
 
 // Japanese grammar does not count these as verbs.
 const isCopula = node =>
-  /^(です|でした|だ|だった|でしょう)$/.test(node.word.text);
+  /^(です|でした|だ|だった|でしょう)$|(じゃ|では)(ない|ありません)/.test(
+    node.word.text,
+  );
 
 const closingVerbs = row =>
   hosts(row, row.isVerbFinal ? row.withRole('v', 'aux') : []).flatMap(node => {
@@ -143,6 +145,7 @@ export const VERB_ORDER = {
   'helper-after': row =>
     row
       .withRole('aux')
+      .filter(node => node.name !== 'be')
       .filter(
         node =>
           row.isVerbFinal &&
