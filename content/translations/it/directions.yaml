@@ -9,7 +9,7 @@ find-restroom:
   de: Nominare la «Toilette» è del tutto educato. Se chiedi il "Badezimmer" sembra che tu voglia fare il bagno.
   fr: In Francia «les toilettes» è plurale anche quando ce n'è una sola.
   it: «Cerco» non vuole preposizione, a differenza dell'inglese. E chiediamo il «bagno» anche senza vasca, dove tedesco e francese qui dicono "toilette".
-  pt: «Procurando» significa "cercando", non "procurando". In Portogallo chiedi la "casa de banho".
+  pt: Qui «procurando» significa "cercando", non "procurando". In Portogallo chiedi la "casa de banho".
   ja: «トイレ» è un "toilet" accorciato. Una parola più delicata è "otearai", il posto dove ci si lava le mani.
 turn-left:
   from: d135b5
@@ -45,7 +45,7 @@ am-lost:
   en: «Lost» è lo stato in cui ti trovi, senza riflessivo. Togli «'m», e "I lost" significa che sei stato sconfitto.
   tr: 'Come noi, il turco riferisce l''evento: "mi sono perso". Lo stesso verbo si usa quando spariscono le chiavi.'
   es: Una donna dice "perdida". Altrettanto comune è "me perdí", mi sono perso.
-  de: '«Ver-» indica un''azione andata storta: camminando sei finito fuori strada. In auto è "verfahren".'
+  de: 'Qui «ver-» indica un''azione andata storta: camminando, ti sei perso. In auto è "verfahren".'
   fr: Con «suis» ti sei perso, mentre "j'ai perdu" è "ho perso", per esempio una partita. Una donna scrive "perdue".
   it: 'Noi raccontiamo l''evento, con un riflessivo al passato. Inglese, spagnolo, francese e portoghese qui descrivono lo stato: "sono perso".'
   pt: Nel parlato «estou» si riduce spesso a "tô". Una donna dice "perdida".
@@ -71,7 +71,7 @@ show-on-map:
   en: La cosa da mostrare resta sottintesa, senza il nostro "lo". «Me» è la persona che la vedrà.
   tr: La sola desinenza «-da» vale "su", "in" e "a". «Bana» è la forma irregolare di "ben", io, per dire "a me".
   es: «-me» si attacca anche all'imperativo affermativo di cortesia. «Mapa» è maschile nonostante la a finale.
-  de: Come noi, qui il tedesco esprime l'oggetto, con «es». Una «Karte» può essere anche un biglietto o un menù.
+  de: Come noi, qui il tedesco esprime l'oggetto, con «es». «Karte» qui è la mappa, altrove anche un biglietto o un menù.
   fr: Dopo un imperativo affermativo "me" diventa «moi». La pianta di una città è un «plan», quella di una regione una "carte".
   it: Mettiamo due pronomi davanti all'imperativo, e "mi" diventa «me» prima di «lo». Inglese, spagnolo e francese qui tacciono l'oggetto.
   pt: I brasiliani cominciano tranquillamente una frase con «me». In Portogallo si dice "mostre-me".
@@ -101,7 +101,7 @@ can-walk:
   fr: Qui «aller» vuole una meta, e a indicarla è il piccolo «y», il nostro "ci".
   it: Noi diciamo «piedi», al plurale. Inglese, spagnolo, tedesco, francese e portoghese qui usano il singolare.
   pt: I veicoli di solito vogliono "de", i piedi «a». I brasiliani chiedono spesso "dá para ir a pé?", si può andare a piedi?
-  ja: 'Una sola vocale aggiunge "potere": "ikimasu" diventa "ikemasu". «歩いて», camminando, dice come vai.'
+  ja: 'In questo verbo una sola vocale aggiunge "potere": "ikimasu" diventa "ikemasu". «歩いて», camminando, dice come vai.'
 atm-nearby:
   from: 71a135
   labels: essere | ci | un | bancomat | vicino
@@ -126,7 +126,7 @@ second-street:
   de: «Zweite» è "zwei", due, più «-te». La ß di «Straße» è una s sorda dopo vocale lunga.
   fr: «Deuxième» è "deux" più «-ième». Come i nostri ordinali, precede il nome.
   it: La nostra «seconda» non deriva da "due", mentre turco, tedesco e francese aggiungono un suffisso al numero. «Strada» vale in città e fuori.
-  pt: Con «pegue», anche "afferri", i brasiliani prendono una strada o un autobus. Da sola, «segunda» significa anche lunedì.
+  pt: Con «pegue», anche "afferri", i brasiliani prendono una strada o un autobus. «Segunda» qui è "seconda"; da sola significa anche lunedì.
   ja: Le strade si contano con «-本-», il classificatore delle cose lunghe e sottili. «-目» trasforma "due" in "seconda".
 on-your-right:
   from: fc3d31
@@ -139,7 +139,7 @@ on-your-right:
   de: '«Rechts» da solo significa "a destra". Al posto del possessivo c''è «von Ihnen»: "a destra di Lei".'
   fr: «Sur votre droite» si addice a qualcosa che incontrerai lungo la strada. Pronuncia la t di «droite».
   it: Qui il possessivo si porta dietro l'articolo, così "a destra" diventa «alla Sua destra». In spagnolo e francese qui l'articolo non c'è.
-  pt: «Sua» è femminile come «direita», chiunque ascolti. Il maschile "direito" è il diritto.
+  pt: «Sua» è femminile come «direita», la destra, chiunque ascolti. Il maschile "direito" è il diritto.
   ja: «右手» è alla lettera la mano destra. Nelle indicazioni è il lato destro di chi ascolta.
 cross-bridge:
   from: 006812
@@ -148,7 +148,7 @@ cross-bridge:
   glosses: you = Lei | de/die = la | pt/a = la
   en: «Cross» non ha bisogno di preposizione, perché contiene già l'idea di "attraverso".
   tr: "La desinenza dell'oggetto qui copia l'ultima vocale di «köprü-», e una y separa le due: «-yü»."
-  es: La z di "cruzar" si scrive c davanti a e. Come nome, «cruce» è un incrocio.
+  es: La z di "cruzar", attraversare, si scrive c davanti a e. Come nome, «cruce» è un incrocio.
   de: Qui «über die» indica il movimento da un lato all'altro. "Über der Brücke" sarebbe un punto al di sopra del ponte.
   fr: Come da noi, è il verbo a dire "attraverso", e la desinenza «-ez» lo rende cortese. La t di «pont» è muta.
   it: Il nostro verbo contiene la direzione, mentre il tedesco qui dice "vada sopra". E «ponte» è maschile, ma in portoghese è femminile.
@@ -163,8 +163,8 @@ behind-church:
   tr: 'La posizione è un nome posseduto dal punto di riferimento: il posto è "al retro della chiesa".'
   es: «Detrás» vuole «de» davanti al punto di riferimento. Molti latinoamericani dicono "atrás de".
   de: «Kirche» è femminile, ma "die" diventa «der» dopo «hinter», quando dici dove si trova qualcosa.
-  fr: «Derrière» regge il nome direttamente, senza "de". Come nome è il didietro.
-  it: Noi possiamo dire «dietro la chiesa» o "dietro alla chiesa". Qui spagnolo e portoghese aggiungono "de", il francese no.
+  fr: «Derrière», dietro, regge il nome direttamente, senza "de". Come nome è il didietro.
+  it: Noi possiamo dire «dietro la chiesa» o "dietro alla chiesa". Qui lo spagnolo e il portoghese aggiungono "de", il francese no.
   pt: «Atrás» vuole "de", che si fonde con l'articolo in «da». Dopo un periodo di tempo, «atrás» significa "fa".
   ja: «裏» è il lato nascosto di qualcosa, come il retro di un edificio o di un foglio.
 follow-me:
@@ -173,9 +173,9 @@ follow-me:
   keywords: da questa parte, venga, seguimi, accompagnare, fare strada
   glosses: you = Lei | tr/lütfen = per-favore | tr/edin = faccia | ja/ください = per-favore
   en: Come oggetto, "I" diventa «me». Il personale spesso dice invece "right this way", da questa parte.
-  tr: Il nome «takip» e il verbo «edin», faccia, formano un verbo solo. Si usa anche per seguire qualcuno online.
+  tr: Il nome «takip» e il verbo «edin», faccia, formano un verbo solo, "seguire". Si usa anche per seguire qualcuno online.
   es: Con «-me» la parola si allunga, quindi prende l'accento scritto per mostrare che è tonica ancora la prima sillaba.
-  de: In tedesco si segue "a" qualcuno, quindi «mir» e non "mich".
+  de: Con «folgen» si segue "a" qualcuno, quindi «mir» e non "mich".
   fr: 'Il pronome segue l''imperativo affermativo, legato da un trattino. In un''affermazione viene prima: "vous me suivez".'
   it: Noi distinguiamo «prego», che invita, da "per favore", che chiede. Inglese, spagnolo e tedesco qui usano la stessa formula per entrambi.
   pt: Il personale ti chiede di accompagnarlo, più garbato di "me siga", mi segua.
@@ -211,7 +211,7 @@ wrong-way:
   keywords: persi, errore, direzione, percorso, sbagliare
   glosses: en:took = abbiamo-preso | one = si | bad = cattiva | the = la | ja:mistook = abbiamo-sbagliato | de/den = il | pt/o = il
   en: L'inglese dice «the wrong road», la strada sbagliata, anche se di sbagliate ce n'erano tante.
-  tr: Siete "entrati" nella strada sbagliata. Dopo il passato, "noi" è la sola lettera «-k».
+  tr: Siete "entrati" nella strada sbagliata. In questo passato "noi" è la sola lettera «-k».
   es: Come da noi lo sbaglio sta nel verbo, ma è riflessivo e vuole «de». Vale anche per un autobus o un numero sbagliato.
   de: «Falschen» vale sia "sbagliato" sia "falso". Chi guida dice anche "wir sind falsch gefahren", siamo andati male.
   fr: La strada sbagliata è quella "cattiva", per quanto ben asfaltata. Quella giusta è "la bonne route".
@@ -239,7 +239,7 @@ across-from-bank:
   en: «Across» è "dall'altra parte", e la strada in mezzo non si nomina. I britannici dicono "opposite the bank".
   tr: La banca possiede un lato opposto, e il posto è lì. Non perdere l'ultima a di «banka-», perché "bank" è una panchina.
   es: '«Enfrente» è di fronte, di solito oltre la strada. «Del» è "de" più "el": la banca è maschile.'
-  de: «Gegenüber» unisce "contro" e "sopra". Nel parlato si aggiunge spesso «von», che lo scritto curato omette.
+  de: «Gegenüber», di fronte, unisce "contro" e "sopra". Nel parlato si aggiunge spesso «von», che lo scritto curato omette.
   fr: «En face de» è faccia a faccia. Proprio davanti, sullo stesso lato, è "devant".
   it: Noi diciamo di «fronte» "a" un posto, come il portoghese. Spagnolo e francese qui usano "di", l'inglese "da".
   pt: «Em frente» può essere di fronte o proprio davanti. Aggiungi "do outro lado da rua" per chiarire che è oltre la strada.
@@ -316,10 +316,10 @@ must-turn-back:
   en: «Turn back», alla lettera "girare indietro", è tornare per dove sei venuto. In questo senso «have to» si pronuncia "hafta".
   tr: Il turco dice "il nostro tornare indietro è necessario", quindi "noi" compare nel possessivo «-miz».
   es: «Que» trasforma l'avere in dovere. «Regresar» piace all'America Latina, mentre la Spagna tende a dire "volver".
-  de: «Um-» indica il voltarsi e viene per primo. Da solo, "kehren" di solito significa spazzare.
+  de: «Umkehren» è "tornare indietro", e qui «um-» indica il voltarsi. Da solo, "kehren" di solito significa spazzare.
   fr: In francese si fa un mezzo giro, che ti lascia rivolto da dove sei venuto. È anche il nome dell'inversione a U.
   it: '«Tornare» inganna chi parla inglese o francese: "turn" e "tourner" significano anzitutto girare. E noi aggiungiamo "indietro", che lo spagnolo qui non usa.'
-  pt: «Voltar» significa "tornare", non "voltare", e basta da solo. «Tem que» è il "deve" di tutti i giorni.
+  pt: Qui «voltar» significa "tornare", e basta da solo. «Tem que» è il "deve" di tutti i giorni.
   ja: La frase si ferma a "se non torniamo indietro". Il resto, "non va bene", lo completa chi ascolta.
 meet-at-entrance:
   from: e0db99
@@ -328,8 +328,8 @@ meet-at-entrance:
   glosses: "one = si | de/Treffen = incontriamo | pt/encontrar = incontrare | es/la = la | fr/l' = la | pt/na = nella : in + la"
   en: La «'s» di «let's» sta per "us", noi. «Meet» non ha bisogno del nostro "ci".
   tr: «Bul-» è "trovare" e «-uş-» aggiunge "a vicenda", come in "troviamoci". La desinenza «-alım» esprime una proposta.
-  es: Una semplice affermazione, "ci vediamo", fissa il programma. «Entrada» è anche il biglietto d'ingresso.
-  de: Il verbo messo prima di «wir» esprime una proposta. «Am» è la contrazione di "an dem".
+  es: Una semplice affermazione, "ci vediamo", fissa il programma. «Entrada» è l'ingresso, e anche il biglietto per entrare.
+  de: Qui il verbo messo prima di «wir» esprime una proposta. «Am» è la contrazione di "an dem".
   fr: Gli amici che si danno appuntamento "si ritrovano". "Se rencontrer" è più per un incontro casuale o per la prima volta.
   it: In «vediamo-» più «-ci», la posizione del pronome distingue la proposta dall'affermazione "ci vediamo". L'inglese qui usa "let's".
   pt: Con «vamos», andiamo, i brasiliani fanno una proposta. Senza «nos», «encontrar» significherebbe trovare qualcosa.
@@ -340,7 +340,7 @@ cannot-park:
   keywords: divieto di sosta, auto, vietato, posteggiare, parcheggio, sostare
   glosses: yourself = vi
   en: Qui «can't» significa che è vietato, non che non sei capace.
-  tr: Nella forma negativa "potere" si riduce alla sola vocale «-e-». Qui si parcheggia "verso" un punto, da cui «buraya».
+  tr: In questa forma negativa "potere" si riduce alla sola vocale «-e-». Qui si parcheggia "verso" un punto, da cui «buraya».
   es: «Estacionar» è il verbo dell'America Latina; la Spagna dice "aparcar". Sui cartelli c'è spesso una E barrata.
   de: «Dürfen» riguarda il permesso. Attento a "Sie müssen nicht", che significa solo che non sei obbligato.
   fr: Qui il verbo è riflessivo, "parcheggiarsi", da cui il secondo «vous». «Garer» è parente di "garage".

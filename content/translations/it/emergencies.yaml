@@ -19,7 +19,7 @@ call-ambulance:
   en: L'articolo è «an» perché segue una vocale. Gli americani spesso dicono solo "call 911".
   tr: «Çağırın» è chiamare qualcuno perché venga, non telefonare per parlare. Il nome nudo che lo precede non ha bisogno di "un".
   es: Questa «a» indica chi viene chiamato, e in italiano non c'è. A più persone di' "llamen".
-  de: 'Il «Krankenwagen» è la vettura dei malati. Attento: "Ambulanz" di solito è un ambulatorio.'
+  de: 'Il «Krankenwagen» è l''ambulanza, alla lettera "vettura dei malati". Attento: "Ambulanz" di solito è un ambulatorio.'
   fr: «Appelez» va bene per uno sconosciuto o per una folla. In Francia spesso si nomina il servizio, "le SAMU".
   it: L'apostrofo di «un'» rivela il femminile. E dobbiamo scegliere tra "chiami" e "chiamate", mentre inglese e francese usano una sola forma per il Lei e per il voi.
   pt: «Chame» chiede che qualcuno venga. Per comporre un numero c'è un altro verbo, "ligar".
@@ -32,7 +32,7 @@ wallet-stolen:
   en: Il passivo non nomina il ladro. Una cosa è «stolen», rubata, mentre una persona è "robbed", derubata.
   tr: «Çal-» è "rubare", e «-ın-» lo rende passivo senza ausiliare.
   es: Come in "hanno rubato", il soggetto è un "loro" generico, anche se il ladro era uno. In Messico e in Spagna il portafoglio è la "cartera".
-  de: Il passivo si forma con «wurde», "divenne". Al nord il portafoglio è di solito il "Portemonnaie".
+  de: Qui il passivo si forma con «wurde», "divenne". Al nord il portafoglio è di solito il "Portemonnaie".
   fr: «On» è il ladro ignoto. Chi parla compare due volte, come vittima in «m'» e come proprietario in «mon».
   it: Con «hanno» incolpiamo un "loro" senza nome, dove inglese e tedesco qui usano il passivo. «Mi» indica la vittima, e "mio" non serve.
   pt: Come da noi, un verbo plurale senza soggetto può significare "qualcuno l'ha fatto". Aggiungere "eles" indicherebbe persone note.
@@ -47,7 +47,7 @@ cannot-breathe:
   es: «No» precede entrambi i verbi. Se hai solo il fiato corto di' "me falta el aire", mi manca l'aria.
   de: I tedeschi dicono che non ricevono aria. Si capisce anche il letterale "ich kann nicht atmen".
   fr: «Arrive» con «à» è il nostro "riesco a". Mostra che ci provi senza riuscirci.
-  it: Con «riesco» diciamo che ci proviamo invano, come francese e portoghese. Inglese e spagnolo qui usano il semplice "potere".
+  it: Con «riesco» diciamo che ci proviamo invano, come in francese e in portoghese. Inglese e spagnolo qui usano il semplice "potere".
   pt: «Consigo» è il nostro "riesco", mentre "posso" tende a indicare ciò che ti è permesso.
   ja: Il soggetto è il respiro, che non è fattibile. Se respirare è solo difficile di' "iki ga kurushii desu".
 was-accident:
@@ -81,7 +81,7 @@ take-to-hospital:
   keywords: pronto soccorso, medico, taxi, clinica, emergenza, portatemi
   glosses: you = Lei | bring = porti
   en: Gli americani dicono «the hospital» anche quando va bene un ospedale qualsiasi. Per un paziente i britannici omettono l'articolo.
-  tr: «Hastane-» è la casa dello "hasta", il malato. «Götürün» porta qualcuno via da qui, "getirin" lo porta qui.
+  tr: «Hastane-», ospedale, è la casa dello "hasta", il malato. «Götürün» porta qualcuno via da qui, "getirin" lo porta qui.
   es: Come da noi, «al» è "a" fuso con l'articolo. La h di «hospital» è muta, e l'accento cade in fondo.
   de: «Ins» sta per "in das" e ti porta dentro, come paziente. "Zum" sarebbe un passaggio fino all'edificio.
   fr: «Emmenez» si usa per le persone, "emportez" di norma per le cose. L'accento di «hôpital» segna una s perduta, che noi abbiamo ancora.
@@ -96,7 +96,7 @@ anyone-hurt:
   tr: «Yaralı» è «yara-» (ferita) più «-lı» (con). Da solo indica una persona ferita.
   es: Come da noi, «herido» resta maschile dopo «alguien», chiunque sia la persona.
   de: «Jemand» è "qualcuno", anche nelle domande. Per domandare, il verbo va in testa.
-  fr: «Blessé» significa "ferito", e non c'entra con l'inglese "blessed", benedetto.
+  fr: «Blessé» significa "ferito", anche se ricorda l'inglese "blessed", benedetto.
   it: Solo la voce distingue la nostra domanda da un'affermazione. Qui inglese e tedesco spostano il verbo, il francese aggiunge una formula.
   pt: «Ferido» fa pensare a una ferita vera. Dopo una piccola caduta i brasiliani chiedono "alguém se machucou?".
   ja: Chiedi se esiste una "persona della ferita". «います» è il verbo di esistenza per gli esseri viventi.
@@ -132,10 +132,10 @@ leave-me-alone:
   keywords: vattene, basta, molestie, lasciami stare, smettila, importunare
   glosses: at-ease = comodo
   en: Qui «alone», solo, significa "in pace". Puoi dirlo anche in mezzo alla folla.
-  tr: «Rahat» è "comodo". Con "yalnız", solo, chiederesti un po' di tempo per te.
+  tr: «Rahat», alla lettera "comodo", qui è "in pace". Con "yalnız", solo, chiederesti un po' di tempo per te.
   es: Come da noi, chiedi di essere lasciato in pace. "Déjame solo" o "sola" chiede solo un po' di tempo per sé.
   de: Detto a uno sconosciuto, "lassen Sie mich in Ruhe", con il Lei, segnala anche ai presenti che non lo conosci.
-  fr: «Tranquille» è uguale per un uomo e per una donna. A differenza che in "fille", la doppia l si legge l.
+  fr: «Tranquille» è uguale per un uomo e per una donna. La sua doppia l si legge l, diversamente da quella di "fille".
   it: In «lasciami» saldiamo «-mi» all'imperativo. Per "in pace" l'inglese dice "alone", alla lettera "solo".
   pt: Cominciare con «me» è tipico del brasiliano parlato. In Portogallo si dice "deixa-me em paz".
   ja: È "hōtte oite", gettalo da parte e lascialo, contratto. Per fermare chi ti molesta grida "yamete".
@@ -147,7 +147,7 @@ police-on-way:
   en: «Police» non ha la desinenza del plurale ma si usa come plurale, quindi vuole «are» e «their».
   tr: «Yol-» è "strada" e «-da» è "su". «Polis» può essere tutto il corpo o un singolo agente.
   es: Come da noi, «la policía» è il corpo e vuole il verbo al singolare. "El policía" è un poliziotto.
-  de: Qui «die» è femminile singolare, non plurale, quindi il verbo è «ist». «Unterwegs» viene da "Weg", via.
+  de: Qui «die» è femminile singolare, non plurale, quindi il verbo è «ist». «Unterwegs», in arrivo, viene da "Weg", via.
   fr: «En route» è "per strada". Nelle campagne francesi ad arrivare sono "les gendarmes", simili ai carabinieri.
   it: Con «in arrivo» guardiamo alla meta, mentre le altre lingue, tranne il giapponese, qui nominano la strada.
   pt: La prima «a» è l'articolo, la seconda una preposizione. "No caminho" significherebbe lungo la strada, o d'intralcio.
@@ -160,10 +160,10 @@ he-fainted:
   en: «Suddenly» può stare in testa, in fondo o prima del verbo. Parlando si dice spesso "passed out".
   tr: Senza desinenza personale il verbo riguarda lui o lei. Con una cosa come complemento, come in "buna bayıldı", significa che gli è piaciuta da matti.
   es: In spagnolo svenire è riflessivo, da cui «se». La frase va bene anche per una donna, perché il verbo non mostra il genere.
-  de: «Ohnmächtig» significa anche "impotente". Svenuti lo si "diventa".
-  fr: Il verbo è riflessivo, quindi il passato vuole «est». È parente del nostro "svanire".
+  de: «Ohnmächtig» qui è "svenuto", altrove anche "impotente". Svenuti lo si "diventa".
+  fr: Il verbo per "svenire" è riflessivo, quindi il passato vuole «est». È parente del nostro "svanire".
   it: La «-o» di «svenuto» dice che era un uomo, senza bisogno di pronome. In spagnolo e francese il verbo è riflessivo.
-  pt: Come da noi, il verbo non è riflessivo. Nel brasiliano parlato «de repente» può significare anche "forse".
+  pt: Come da noi, il verbo non è riflessivo. «De repente» qui è "all'improvviso"; nel brasiliano parlato può significare anche "forse".
   ja: Svenire è perdere il «気», lo spirito o la coscienza. Rinvenire è "ki ga tsuku".
 bleeding-a-lot:
   from: 769477
@@ -189,7 +189,7 @@ dont-move:
   de: Le istruzioni urgenti usano spesso il solo infinito, come in «nicht bewegen». La seconda metà è un vero imperativo di cortesia.
   fr: «Restez» è proprio "restate". «Calme» è singolare perché il voi di cortesia si rivolge a una sola persona.
   it: «Stia» è un congiuntivo che fa da imperativo di cortesia. E il nostro "muoversi" è riflessivo, a differenza del verbo inglese e di quello francese.
-  pt: «Mexa» è anche mescolare una pentola, quindi serve «se». A una donna di' "fique calma".
+  pt: «Se mexa» è "si muova"; senza «se» il verbo può significare "mescolare". A una donna di' "fique calma".
   ja: Essere calmi è un verbo, fatto di "cadere" e "arrivare". Un solo «ください» in fondo vale per entrambe le richieste.
 what-happened:
   from: 8647aa
@@ -249,7 +249,7 @@ being-followed:
   keywords: pedinare, inseguire, stalker, paura, molestie, pericolo
   glosses: es:is = sta
   en: «Is following» dice che succede adesso. "Follows me" sarebbe un'abitudine, o riguarderebbe i social.
-  tr: Il nome «takip» ha bisogno di «ediyor» per fare da verbo. «Adam» è semplicemente "uomo", non un nome proprio.
+  tr: Il nome «takip» ha bisogno di «ediyor» per fare da verbo. Qui «adam» è semplicemente "uomo", non un nome proprio.
   es: Come da noi, «me» può precedere entrambi i verbi o attaccarsi all'ultimo, in "siguiéndome", ma mai stare in mezzo.
   de: Il prefisso «ver-» fa del seguire una minaccia. Il semplice "folgt mir" può essere innocuo.
   fr: «Suit» viene da "suivre", seguire. Suona proprio come il "suis" di "je suis", io sono.
@@ -260,13 +260,13 @@ stuck-in-elevator:
   from: f9435c
   labels: io | essere | bloccato | in | il | ascensore
   keywords: intrappolato, chiuso dentro, fermo, guasto, bloccata
-  en: «Stuck» viene dal verbo "stick", come se fossi incollato lì. In Gran Bretagna sei bloccato nel "lift".
+  en: «Stuck», bloccato, viene dal verbo "stick", come se fossi incollato lì. In Gran Bretagna sei bloccato nel "lift".
   tr: Il turco dice solo "sono rimasto in ascensore", e tutti capiscono che non è stata una scelta.
   es: Una donna dice "atrapada". In Messico l'ascensore è "el elevador".
   de: Il verbo "feststecken" si spezza, e il luogo va tra le due metà. «Im» sta per "in dem", come "nel".
-  fr: «Coincé» si dice anche di porte e cerniere incastrate. Una donna scrive "coincée", che suona uguale.
+  fr: «Coincé», bloccato, si dice anche di porte e cerniere incastrate. Una donna scrive "coincée", che suona uguale.
   it: «Nell'» fonde "in" e l'articolo, che inglese, spagnolo e francese tengono separati. E il participio rivela che parla un uomo.
-  pt: «Preso» significa anche "in arresto", quindi il luogo conta. Una donna dice "presa".
+  pt: «Preso» qui è "bloccato", ma può significare anche "in arresto", quindi il luogo conta. Una donna dice "presa".
   ja: Un solo lungo verbo unisce "chiudere" e "mettere dentro". La desinenza passiva «-られました» fa le veci di "sono stato".
 contact-embassy:
   from: 540488
@@ -302,7 +302,7 @@ battery-dead:
   tr: A finire è la tua «şarj-», la carica, parola presa dal francese. La batteria in sé è "batarya" o "pil".
   es: La batteria "mi si è finita", quindi non è colpa di nessuno. Come da noi, «batería» è anche lo strumento.
   de: La batteria ricaricabile del telefono è un «Akku». La "Batterie" è la pila usa e getta, o quella dell'auto.
-  fr: «À plat» si dice anche di una gomma o di una persona a terra. Del telefono si dice spesso "je n'ai plus de batterie".
+  fr: «À plat» qui è "scarica"; si dice anche di una gomma o di una persona a terra. Del telefono si dice spesso "je n'ai plus de batterie".
   it: Una s trasforma "carica" nel suo contrario, «scarica». Qui l'inglese dice "morta", il tedesco "vuota" e il portoghese "finita".
   pt: La batteria "è finita". «Bateria» è quella ricaricabile, mentre la pila usa e getta è la "pilha".
   ja: È la carica a "interrompersi". Lo stesso verbo vale per le scorte che finiscono o un visto che scade.
@@ -316,9 +316,9 @@ cannot-swim:
   es: Come da noi, un'abilità appresa vuole «sabe», sa. Per una bambina di' "la niña".
   de: «Kind» è neutro, maschio o femmina che sia. Per "saper nuotare" il tedesco usa «kann», può, non "weiß", sa.
   fr: Come "sa", «sait» dice che il bambino non ha mai imparato. "Ne peut pas" vorrebbe dire che qualcosa glielo impedisce.
-  it: Per un'abilità usiamo «sa», come spagnolo, francese e portoghese. Inglese e tedesco qui usano "potere".
+  it: Per un'abilità usiamo «sa», come in spagnolo, in francese e in portoghese. Inglese e tedesco qui usano "potere".
   pt: «Criança» è sempre femminile, anche per un maschio. Come da noi, nuotare è una cosa che si sa.
-  ja: '"Potere" sta in una sola vocale. "Oyogimasen" è "non nuota", «泳げません» è "non sa nuotare".'
+  ja: In questo verbo "potere" sta in una sola vocale. "Oyogimasen" è "non nuota", «泳げません» è "non sa nuotare".
 block-card:
   from: deb953
   labels: io | dovere | bloccare | mia | carta
@@ -378,18 +378,18 @@ stay-with-me:
   glosses: by = presso | be = sta'
   en: Detto a chi è ferito gravemente, significa anche "resta cosciente".
   tr: Chiedi a qualcuno di restare al tuo fianco. "Mio" sta in mezzo a «yanımda», tra "fianco" e "a".
-  es: 'Non si dice "con mí": le due parole si fondono nella forma speciale «conmigo», come l''antico "meco".'
+  es: 'Per "con me" non si dice "con mí": le due parole si fondono nella forma speciale «conmigo», come l''antico "meco".'
   de: «Bei» è per stare vicino a qualcuno. "Mit" è per fare qualcosa insieme.
   fr: «Reste» è proprio "resta". Dopo «avec» si usa «moi», non "me".
   it: Dopo una preposizione usiamo il tonico «me», staccato. Spagnolo e portoghese fondono "con" e "me" in una parola.
   pt: «Comigo» è "con me" in una parola. A una festa brasiliana "ficar com" qualcuno può anche voler dire baciarlo.
-  ja: Chiedi a qualcuno di starti accanto. Questo «そば» non c'entra con gli spaghetti di grano saraceno.
+  ja: Chiedi a qualcuno di starti accanto. Qui «そば» significa "accanto", anche se si scrive come gli spaghetti di grano saraceno.
 report-theft:
   from: 375049
   labels: io | volere | denunciare | un | furto
   keywords: denuncia, commissariato, questura, rubato, rapina, carabinieri
   en: Il nome è «theft» e il ladro è il "thief", ma il verbo comune, "steal", ha un'altra radice, come "rubare" rispetto a "furto".
-  tr: «Hırsız-» è il ladro, e «-lık» indica l'azione. «Bildirmek» viene da «bil-», sapere.
+  tr: «Hırsız-» è il ladro, e «-lık» indica l'azione. «Bildirmek», qui "denunciare", viene da «bil-», sapere.
   es: Come da noi, «denunciar» è la parola neutra per rivolgersi alla polizia. Il foglio che ti danno è la "denuncia".
   de: «Anzeigen» è sporgere denuncia alla polizia. «Diebstahl» comincia con «Dieb-», ladro.
   fr: «Vol» è sia il furto sia il volo. Sporgere denuncia è "porter plainte".
@@ -429,7 +429,7 @@ think-needs-help:
   glosses: fr/besoin = bisogno
   en: «That» lega soltanto le due frasi, e nel parlato spesso cade. Dopo non c'è congiuntivo, e l'ordine non cambia.
   tr: «Sanırım» apre una frase normale, senza "che". Il resto dice che esiste il suo bisogno di aiuto, di lui o di lei.
-  es: A differenza che da noi, dopo «creo» e «que» va l'indicativo. «Necesita» va bene anche per una donna.
+  es: Diversamente dall'italiano, qui dopo «creo» e «que» va l'indicativo. «Necesita» va bene anche per una donna.
   de: '«Dass» manda «braucht» in fondo. Il parlato spesso lo omette e tiene l''ordine solito: "ich glaube, er braucht Hilfe".'
   fr: '"Que" non si può omettere, e davanti a vocale si riduce a «qu''». Segue l''indicativo, non il nostro congiuntivo.'
   it: Dopo «credo che» usiamo il congiuntivo «abbia», dove spagnolo, francese e portoghese qui tengono l'indicativo. E non diciamo se è un lui o una lei.

@@ -44,7 +44,7 @@ pull-door:
   glosses: you = Lei | en/Pull = tiri | tr/çekin = tiri | es/Jale = tiri | de/Ziehen = tiri | fr/Tirez = tirate | pt/Puxe = tiri
   en: Il contrario di «pull» è "push", spingere, che suona come il portoghese "puxe", cioè "tiri".
   tr: La desinenza dell'oggetto «-yı» indica una porta precisa. Sui cartelli si usa il più formale "çekiniz".
-  es: «Jale» si legge sulle porte in Messico e in Perù. In Spagna si dice "tirar", che significa anche "buttare".
+  es: «Jale», tiri, si legge sulle porte in Messico e in Perù. In Spagna si dice "tirar", che significa anche "buttare".
   de: Qui si tira "alla" porta, con «an». Sul cartello c'è solo «ziehen», e dall'altro lato "drücken", spingere.
   fr: '«Tirez» è un amico vero: significa proprio "tiri". Lo stesso verbo vuol dire anche "sparare".'
   it: «Tiri» è l'imperativo del Lei, mentre sui cartelli usiamo l'infinito. L'inglese usa "pull" in entrambi i casi.
@@ -56,7 +56,7 @@ live-in-condo:
   keywords: appartamento, casa, palazzo, alloggio, vivere
   glosses: live-ing-I = abitando-sto | en/condo = appartamento | de/einer = una
   en: «Condo» accorcia "condominium", ma indica il singolo appartamento di proprietà, non l'edificio. I britannici dicono "flat".
-  tr: Il verbo per abitare significa anche "sedere". «Daire-» è un appartamento qualsiasi, proprio o in affitto, e anche un cerchio.
+  tr: Il verbo qui è "abitare", altrove anche "sedersi". «Daire-» è un appartamento qualsiasi, proprio o in affitto, e anche un cerchio.
   es: «Departamento» ricorda "dipartimento" e l'inglese "department", ma in buona parte dell'America Latina è un appartamento. In Spagna si dice "piso".
   de: Un solo composto unisce «Eigentum-» (proprietà) e «-wohnung» (appartamento), con una s di raccordo.
   fr: In Francia si dice «appartement» sia in proprietà sia in affitto, aggiungendo "en copropriété" se serve. In Québec si dice "condo".
@@ -111,10 +111,10 @@ got-letter:
   tr: Il solo verbo «al-» vale "prendere", "comprare" e "ricevere". Qui, con una lettera, si intende "ricevere".
   es: «Carta» è una lettera, un menù o una carta da gioco, ma non il materiale, che è "papel". La carta di credito è una "tarjeta".
   de: «Bekommen» ricorda l'inglese "become", diventare, ma significa ricevere. «Brief» sembra l'inglese "brief", breve, ma è una lettera.
-  fr: La cediglia sotto la c di «reçu» la fa suonare s. Come nome, la stessa parola è la ricevuta.
+  fr: La cediglia sotto la c di «reçu», ricevuto, la fa suonare s. Come nome, la stessa parola è la ricevuta.
   it: La nostra «lettera» è sia quella postale sia quella dell'alfabeto. Spagnolo e portoghese chiamano la prima "carta".
   pt: «Carta» è una lettera o una carta da gioco, non la carta su cui scrivi. Una lettera dell'alfabeto è una "letra".
-  ja: «手紙» si scrive "mano" più "carta". In cinese la stessa coppia indica la carta igienica.
+  ja: «手紙», lettera, si scrive "mano" più "carta". In cinese la stessa coppia indica la carta igienica.
 relatives-coming:
   from: 4dcc19
   labels: miei | parenti | venire
@@ -162,10 +162,10 @@ forgot-swimsuit:
   tr: «Mayo-» ricorda l'inglese "mayo", maionese, ma è il costume da bagno, dal francese "maillot". La salsa è "mayonez".
   es: «Traje de baño» si capisce ovunque, e in Spagna si dice "bañador". In spagnolo "mayo" è il mese di maggio.
   de: Il «Badeanzug» è il costume intero. Quello da uomo è la "Badehose", dove "Hose" significa pantaloni.
-  fr: «Maillot» è anche la maglia sportiva. Lontano dalla piscina aggiungi "de bain" per chiarezza.
-  it: «Costume» inganna chi parla inglese, per cui "costume" è anzitutto un travestimento. E ci basta l'articolo, dove inglese e francese qui dicono "mio".
+  fr: «Maillot» qui è il costume da bagno, ma è anche la maglia sportiva. Lontano dalla piscina aggiungi "de bain" per chiarezza.
+  it: «Costume» inganna chi parla inglese, lingua in cui "costume" è anzitutto un travestimento. E ci basta l'articolo, dove inglese e francese qui dicono "mio".
   pt: Il «maiô» è il costume intero, con l'accento in fondo. Con l'accento all'inizio ottieni "maio", maggio.
-  ja: «水着» è "acqua" più "indossare", per chiunque. Come da noi, «忘れた» vale sia non ricordare sia lasciare a casa.
+  ja: «水着», "acqua" più "indossare", è il costume da uomo o da donna. Come da noi, «忘れた» vale sia non ricordare sia lasciare a casa.
 no-change:
   from: ef78e6
   labels: io | non | avere | spiccioli
@@ -183,8 +183,8 @@ folder-on-table:
   labels: la | cartella | essere | su | il | tavolo
   keywords: cartellina, fascicolo, raccoglitore, scrivania, documenti
   glosses: 'es/la = la | fr/Le = il | fr/la = la | pt/na = sulla : su + la'
-  en: «Folder» viene da "fold", piegare. Il "carpet" sta sul pavimento, a differenza della "carpeta" spagnola.
-  tr: 'Qui "su" è un nome: la cartella è "alla parte superiore" del tavolo. «Dosya» viene dal francese "dossier".'
+  en: «Folder», cartella, viene da "fold", piegare. Il "carpet" sta sul pavimento, a differenza della "carpeta" spagnola.
+  tr: 'Qui "su" è un nome: la cartella è "alla parte superiore" del tavolo. «Dosya», cartella, viene dal francese "dossier".'
   es: «Carpeta» ricorda l'inglese "carpet", tappeto, ma è una cartella. Il tappeto è l'"alfombra".
   de: «Mappe» ricorda "mappa" e l'inglese "map", ma è una cartella; la mappa è la "Karte". Le cose piatte su un tavolo "giacciono".
   fr: Un «dossier» è un fascicolo qualsiasi, non per forza segreto. La cartellina vuota è una "chemise", camicia.
@@ -197,12 +197,12 @@ cell-phone-ringing:
   keywords: telefonino, telefono, chiamata, smartphone, suonare, rispondere
   glosses: es:is = sta | pt:is = sta | cell = cella
   en: «Cell» indica le celle della rete, come il nostro "cellulare". I britannici dicono "mobile", e "handy" significa "comodo", non "cellulare".
-  tr: «Çalıyor» significa anche "sta suonando" musica e "sta rubando". Il nome completo è "cep telefonu", telefono da tasca.
-  es: In Spagna il «celular» è il "móvil". Metti la tilde su «sonando» e ottieni "soñando", sognando.
+  tr: «Çalıyor» qui è "sta squillando", altrove anche "sta suonando" musica e "sta rubando". Il nome completo è "cep telefonu", telefono da tasca.
+  es: In Spagna il «celular» è il "móvil". Metti la tilde sulla prima n di «sonando», squillando, e ottieni "soñando", sognando.
   de: «Handy» sembra l'inglese "handy", comodo, ma è il cellulare. Per "comodo, pratico" di' "praktisch".
-  fr: Qui «portable» è un nome. Può essere anche un computer portatile, ma lo squillo toglie il dubbio.
+  fr: Qui «portable» è un nome, il cellulare. Può essere anche un computer portatile, ma lo squillo toglie il dubbio.
   it: Con «ti» diciamo di chi è il telefono, dove le altre lingue, tranne il giapponese, qui usano un possessivo. E il soggetto va in fondo.
-  pt: «Tocando» è anche "toccando" e "suonando" musica. In Portogallo il cellulare è il "telemóvel".
+  pt: «Tocando» qui è "squillando", altrove anche "toccando" e "suonando" musica. In Portogallo il cellulare è il "telemóvel".
   ja: «携帯», "portatile", accorcia "keitai denwa". La parte caduta è proprio quella che significa "telefono".
 grew-up-farm:
   from: 398081
@@ -210,10 +210,10 @@ grew-up-farm:
   keywords: infanzia, campagna, cascina, podere, azienda agricola, cresciuta
   glosses: it:am = essere | de/einem = un
   en: Per dire dove hai passato l'infanzia si aggiunge «up», su, a «grew». La fattoria è vista come un terreno, quindi ci si vive «on», sopra.
-  tr: «Çiftlik-» viene da "çift", paio, come i buoi dell'aratro. Dopo la k la desinenza "-de" si indurisce in «-te».
-  es: Come da noi, un solo verbo vale per piante e bambini. «Granja» è parente del nostro "grano".
-  de: «Hof», per "Bauernhof", è anche un cortile o la corte di un re. Come il nostro "crescere", questo verbo forma il passato con «bin», sono.
-  fr: «Grandi» viene da "grand" e qui vuole l'ausiliare avere. «Ferme» è la fattoria, oltre che l'aggettivo "fermo"; una ditta è una "firme".
+  tr: «Çiftlik-», fattoria, viene da "çift", paio, come i buoi dell'aratro. Dopo la k la desinenza "-de" si indurisce in «-te».
+  es: Come da noi, un solo verbo vale per piante e bambini. «Granja», fattoria, è parente del nostro "grano".
+  de: «Hof» qui sta per "Bauernhof", fattoria; è anche un cortile o la corte di un re. Come il nostro "crescere", questo verbo forma il passato con «bin», sono.
+  fr: «Grandi», cresciuto, viene da "grand" e qui vuole l'ausiliare avere. «Ferme» è la fattoria, oltre che l'aggettivo "fermo"; una ditta è una "firme".
   it: '«Fattoria» inganna chi parla inglese: "factory" è la fabbrica. E il nostro participio rivela che parla un uomo.'
   pt: In Brasile la «fazenda» è una grande tenuta, e anche l'erario, ma non una faccenda. In Portogallo la fattoria è la "quinta".
   ja: «で» indica dove avviene qualcosa, come il crescere. Il semplice trovarsi in un posto vuole "ni".
@@ -228,7 +228,7 @@ intend-to-return:
   de: Avere in programma è alla lettera "avere davanti". Lo «-zu-», il nostro "di", si infila dentro il verbo "wiederkommen".
   fr: «Compte» davanti a un infinito è il nostro "conto di". "Prétendre" significa di solito sostenere, affermare.
   it: Usiamo "avere" più un nome, dove inglese e spagnolo qui hanno un solo verbo. «Tornare» ricorda l'inglese "turn", girare, ma qui non ne ha il senso.
-  pt: '«Pretendo» significa "ho intenzione di": non è il nostro "pretendo" né l''inglese "pretend", fingere. Pretendere è "exigir".'
+  pt: 'Qui «pretendo» significa "ho intenzione di": non è il nostro "pretendo" né l''inglese "pretend", fingere. Pretendere è "exigir".'
   ja: L'intenzione è il nome «つもり», messo dopo il progetto. «-くる» aggiunge che il ritorno è verso qui.
 cheated-on-test:
   from: d0f3a9
@@ -238,8 +238,8 @@ cheated-on-test:
   en: Per "copiare a un esame" gli americani usano «on», i britannici spesso "in". Con una persona, "cheat on" significa tradirla.
   tr: Copiare a scuola è "tirare una copia", anche se usi i bigliettini. Il verbo andrebbe bene pure per una lei.
   es: Come da noi, a scuola basta «copió». In un gioco sarebbe "hizo trampa", ha barato.
-  de: «Geschummelt» è lieve, per compiti e giochi da tavolo. Per una truffa o un tradimento serve "betrogen".
-  fr: «Triché» vale per esami e giochi. Attento a "passer un examen", che di norma significa sostenerlo, non superarlo.
+  de: «Geschummelt», barato, è una parola lieve, per compiti e giochi da tavolo. Per una truffa o un tradimento serve "betrogen".
+  fr: «Triché», barato, vale per esami e giochi. Attento a "passer un examen", che di norma significa sostenerlo, non superarlo.
   it: Noi distinguiamo «copiato», a scuola, da "barato", al gioco. Inglese, tedesco e francese qui usano un verbo che vale per entrambi.
   pt: In Brasile lo studente che copia "incolla", e il bigliettino è la "cola". In Portogallo si dice "copiou".
   ja: «カンニング-» viene dall'inglese "cunning", astuzia, ma significa copiare a un esame. "Furbo" si dice "zurui".
@@ -251,7 +251,7 @@ building-old:
   tr: «Apartman-» ricorda "appartamento" e l'inglese "apartment", ma è l'intero palazzo. Il singolo appartamento è un "daire".
   es: «Edificio» è la parola comune, mentre "palacio" è un edificio monumentale. «Viejo» fa pensare all'usura, "antiguo" può essere un elogio.
   de: «Haus» non è per forza una casa singola. In città si usa anche per il proprio condominio.
-  fr: Un «immeuble» è alla lettera un "immobile". Il suo contrario, "meuble", è proprio un mobile.
+  fr: Un «immeuble» è un palazzo, alla lettera un "immobile". Il suo contrario, "meuble", è proprio un mobile.
   it: Per noi «palazzo» è anche un normale condominio. I suoi parenti "palace", "palais" e "palacio" indicano edifici signorili o monumentali, non un condominio.
   pt: «Antigo» può essere semplicemente vecchio, non antico. Davanti al nome significa "ex, di prima".
   ja: «うちの», "di casa", è il "nostro" di tutti i giorni. «古い» è per le cose, e detto dell'età di una persona sarebbe scortese.
@@ -263,7 +263,7 @@ waiting-for-bus:
   en: Qui ciò che si aspetta è introdotto da «for». "Attend" sembra il nostro "attendere", ma significa essere presenti.
   tr: La «-ü» finale di «otobüsü» indica un autobus preciso. Senza quella desinenza ne aspetti uno qualsiasi.
   es: «Esperando» è sia "aspettando" sia "sperando". "Atender" di solito non è attendere, ma per esempio servire un cliente.
-  de: Non dimenticare «auf». Senza, «warte» significa che dell'autobus fai la manutenzione.
+  de: Non dimenticare «auf». Senza, in questa frase «warte» non direbbe che aspetti, ma che dell'autobus fai la manutenzione.
   fr: «Attends» è proprio il nostro "attendo", ma inganna chi pensa all'inglese "attend", partecipare. Quello è "assister à".
   it: «Aspettando» regge l'oggetto senza preposizione, a differenza di inglese e tedesco. E lo distinguiamo da "sperando", che in spagnolo è lo stesso verbo.
   pt: «Ônibus» conserva quasi tutta la vecchia parola "omnibus". In Portogallo si dice "autocarro".
@@ -286,7 +286,7 @@ spring-soon:
   labels: la | primavera | arrivare | presto
   keywords: stagione, tra poco, a breve, bella stagione, marzo
   glosses: de/der = il | fr/Le = il
-  en: Le stagioni possono fare a meno di "the". «Spring» è anche una molla, un balzo e una sorgente.
+  en: Le stagioni possono fare a meno di "the". «Spring», la primavera, è anche una molla, un balzo e una sorgente.
   tr: «Yakında» significa sia "presto" sia "vicino". L'autunno è "sonbahar", l'ultima «bahar» dell'anno.
   es: Qui «pronto» significa "presto", non "pronto", che si dice "listo".
   de: «Bald» si scrive come l'inglese "bald", calvo, ma significa "presto". Un uomo senza capelli è "kahl".
@@ -305,7 +305,7 @@ butter-in-fridge:
   de: «Butter» si scrive come in inglese, ed è femminile. «Im» racchiude "in" e "dem" in due lettere, come "nel".
   fr: Come da noi, in casa di solito si dice «frigo». "Réfrigérateur" è da catalogo.
   it: '«Burro» fa ridere chi parla spagnolo o portoghese: per loro è un asino. Con quel senso la parola spagnola è passata anche in inglese.'
-  pt: «Geladeira» viene da "gelar", raffreddare. Il Portogallo dice "frigorífico", che in Brasile è uno stabilimento di carni.
+  pt: «Geladeira», frigo, viene da "gelar", raffreddare. Il Portogallo dice "frigorífico", che in Brasile è uno stabilimento di carni.
   ja: «ある» colloca le cose, mentre persone e animali vogliono "iru". Raddoppia la t di «バター» e ottieni un battitore di baseball.
 brought-snack:
   from: ba0b2d
@@ -316,7 +316,7 @@ brought-snack:
   tr: '«-lık» indica a che cosa serve un oggetto: «atıştırmalık» è roba da sgranocchiare. Il nome nudo non precisa la quantità.'
   es: In Messico un «bocadillo» è uno stuzzichino, in Spagna un panino. «Traje» è anche un nome, "abito".
   de: «Mit-» aggiunge "con me", e il «-ge-» del participio gli si infila dietro.
-  fr: Un «en-cas» è il cibo tenuto "in caso" venga fame. In Francia "un snack" è spesso una tavola calda.
+  fr: Un «en-cas» è uno spuntino, il cibo tenuto "in caso" venga fame. In Francia "un snack" è spesso una tavola calda.
   it: Il nostro articolo diventa «uno» davanti a s più consonante. L'articolo indeterminativo spagnolo, francese e portoghese non ha questa variante.
   pt: «Lanche» viene dall'inglese "lunch", pranzo, ma è uno spuntino. Il pranzo è l'"almoço".
   ja: Portare è "tenere e venire". Di' pure «おやつ», perché uno "sunakku" può essere un piccolo bar con intrattenitrici.
@@ -366,7 +366,7 @@ glass-empty:
   en: «Glass» indica sia il vetro sia il bicchiere. Un "vase" è un vaso, per esempio da fiori.
   tr: La k di "bardak" si ammorbidisce in ğ davanti a «-ım». Il vetro è "cam".
   es: «Vaso» sembra il nostro "vaso" e l'inglese "vase", ma è un bicchiere. I fiori vanno nel "florero".
-  de: «Glas» è anche il barattolo. «Leer» si scrive come lo spagnolo "leer", leggere, ma significa "vuoto".
+  de: «Glas» qui è il bicchiere, ma è anche il barattolo. «Leer» si scrive come lo spagnolo "leer", leggere, ma significa "vuoto".
   fr: «Verre» è vetro e bicchiere, e suona proprio come "vert", verde. "Glace" è invece un gelato o uno specchio.
   it: Noi distinguiamo il «bicchiere» dal vetro, mentre inglese, tedesco e francese usano la stessa parola per entrambi. In spagnolo il bicchiere si chiama "vaso".
   pt: Il «copo» è un bicchiere comune, non una coppa. In Brasile il "vaso" è quello dei fiori, o perfino il water.
@@ -377,12 +377,12 @@ skirt-short:
   keywords: vestiti, taglia, lunghezza, minigonna, misura, abbigliamento
   glosses: short-exceeds = corta-eccede
   en: Davanti a un aggettivo «too» significa "troppo". In fondo alla frase significa "anche".
-  tr: «Çok» vale sia "molto" sia "troppo". «Etek» è anche la falda di una montagna.
+  tr: «Çok», molto, qui vale "troppo". «Etek», la gonna, è anche la falda di una montagna.
   es: «Corta» si accorda con la gonna, ma «demasiado» non cambia. In Argentina la gonna è la "pollera".
   de: «Rock» sembra l'inglese "rock", roccia, ma qui è la gonna. La roccia è "Fels" o "Stein".
   fr: '«Courte» è proprio "corta". Attento invece a "robe": non è la roba, ma un vestito da donna.'
-  it: La nostra «gonna» è cugina dell'inglese "gown", abito lungo. Non c'entra con "gonna", che nell'inglese parlato forma il futuro.
-  pt: «Demais», troppo, segue l'aggettivo. «Saia» è anche l'imperativo "esca".
+  it: La nostra «gonna» è cugina dell'inglese "gown", abito lungo. Si scrive come il "gonna" che nell'inglese parlato forma il futuro.
+  pt: «Demais», troppo, segue l'aggettivo. «Saia» qui è la gonna, ma è anche l'imperativo "esca".
   ja: '"Troppo" è il verbo «-すぎる», oltrepassare, unito al tema di "corto".'
 attended-class:
   from: 5ee631
@@ -396,7 +396,7 @@ attended-class:
   fr: «Assisté» ricorda l'inglese "assisted", aiutato, ma con "à", qui dentro «au», è essere presenti. Senza "à" è aiutare, come da noi.
   it: «Assistito» inganna chi parla inglese, dove "assist" è di norma aiutare. E il loro "attend" non è il nostro "attendere", ma assistere.
   pt: «Assisti» ricorda l'inglese "assist", aiutare, ma qui è "ho assistito", e con la TV "ho guardato". «À» è "alla" in una sola lettera.
-  ja: «出席» si scrive "uscire" più "posto". Il prestito "kurasu" indica per lo più il gruppo degli studenti.
+  ja: «出席», presenza, si scrive "uscire" più "posto". Il prestito "kurasu" indica per lo più il gruppo degli studenti.
 cries-because-sensitive:
   from: cfa080
   labels: lei (piange) | piangere | perché | lei (è) | essere | sensibile
@@ -415,13 +415,13 @@ if-boss-comes:
   labels: dire | mi | se | il | capo | venire
   keywords: principale, direttore, titolare, avvertire, fammi sapere, chef
   glosses: fr:notify = avvisa | pt:notify = avvisa | pt:arrives = arriverà | de:to-me = mi
-  en: Dopo «if» il presente «comes» vale da futuro. In inglese uno "chef" dirige una cucina, mentre in tedesco e in francese è un «boss» qualsiasi.
+  en: Qui, dopo «if», il presente «comes» vale da futuro. In inglese uno "chef" dirige una cucina, mentre in tedesco e in francese è un «boss» qualsiasi.
   tr: «Patron» ricorda "patrono" e l'inglese "patron", mecenate o cliente, ma è il capo. Il suffisso «-se» significa "se", e la sua frase viene prima.
   es: «Si» senza accento è il nostro "se", mentre "sí" è "sì". Come da noi, il soggetto «el jefe» può seguire il verbo.
   de: «Chef» in italiano e in inglese è un cuoco, ma in tedesco è il capo. Il cuoco è il "Koch". «Wenn» vale sia "se" sia "quando".
   fr: «Chef» in italiano e in inglese è un cuoco, ma in francese è un capo qualsiasi. Dopo questo «si» il verbo resta al presente.
   it: Il nostro «se» in spagnolo e in francese si dice "si". Con un verbo di arrivo mettiamo di solito «il capo» in fondo.
-  pt: Dopo «se» un fatto futuro vuole il congiuntivo futuro. «Chegar» è quella forma, anche se sembra un infinito.
+  pt: Dopo questo «se» un fatto futuro vuole il congiuntivo futuro. «Chegar» è quella forma, anche se sembra un infinito.
   ja: La condizione viene prima e finisce in «-たら», che vale sia "se" sia "quando". «教えて» è "dire" oltre che "insegnare".
 think-he-is-injured:
   from: ac8d85
@@ -429,7 +429,7 @@ think-he-is-injured:
   keywords: ferita, infortunato, incidente, farsi male, penso, lesione
   en: «That» lega le due frasi, e nel parlato spesso cade. «Injured» significa "ferito", non "ingiuriato".
   tr: 'Il pensiero viene prima, e «-duğ-» ne fa un nome: "il suo essere ferito". Nella fretta si dice "sanırım yaralı".'
-  es: A differenza che da noi, «creo que» vuole l'indicativo «está». Con "no creo que" si usa invece il congiuntivo.
+  es: Diversamente dal nostro "credo che", «creo que» vuole l'indicativo «está». Con "no creo que" si usa invece il congiuntivo.
   de: '«Dass» manda «ist» in fondo. Se lo ometti torna l''ordine solito: "ich glaube, er ist verletzt".'
   fr: «Blessé» ricorda l'inglese "blessed", benedetto, ma significa "ferito". Dopo «qu'» qui c'è l'indicativo, non il nostro congiuntivo.
   it: Dopo «credo che» usiamo il congiuntivo «sia». Spagnolo, francese e portoghese qui tengono l'indicativo.

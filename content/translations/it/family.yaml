@@ -42,8 +42,8 @@ not-married:
   keywords: single, nubile, celibe, stato civile, sposato, marito
   glosses: married-be-not = sposata-sono-non | es/casada = sposata | fr/mariée = sposata | pt/casada = sposata
   en: «Not» segue "am" direttamente. Nella negazione "be" non ha bisogno dell'ausiliare "do".
-  tr: «Evli» è alla lettera "con casa", come "accasato". Gli aggettivi si negano con «değil-», che prende la desinenza per "io".
-  es: «Casada» risale a "casa", come "accasata". Un uomo dice "casado", e al posto di «estoy» si sente anche "soy".
+  tr: «Evli», sposato, è alla lettera "con casa", come "accasato". Gli aggettivi si negano con «değil-», che prende la desinenza per "io".
+  es: «Casada», sposata, risale a "casa", come "accasata". Un uomo dice "casado", e al posto di «estoy» si sente anche "soy".
   de: «Verheiratet» è lo stato, mentre "geheiratet" indica l'atto di sposarsi. Su un modulo, celibe o nubile è "ledig".
   fr: Un uomo scrive "marié", con lo stesso suono. Come nome, "la mariée" è la sposa.
   it: «Sposata» rivela che parla una donna, cosa che inglese, tedesco e turco non fanno. In spagnolo, portoghese e turco la parola deriva da "casa".
@@ -148,7 +148,7 @@ marry-in-june:
   es: «Nos casamos» è anche il passato, quindi solo il contesto dice se questo giugno deve venire o è trascorso.
   de: «Heiraten» non ha bisogno del riflessivo. Qui il mese ha l'articolo, nascosto in «im».
   fr: «On» è il "noi" del parlato e vuole il verbo al singolare. Senza «se», stareste dando in sposo qualcun altro.
-  it: Il nostro verbo è riflessivo, a differenza di quello inglese e tedesco. E con i mesi diciamo «a», dove inglese, spagnolo, tedesco, francese e portoghese qui dicono "in".
+  it: Il nostro verbo è riflessivo, a differenza di quello inglese e tedesco. E con i mesi diciamo spesso «a», dove inglese, spagnolo, tedesco, francese e portoghese qui dicono "in".
   pt: «Vamos» più l'infinito è il futuro di tutti i giorni. Parlando, i brasiliani spesso omettono «nos».
   ja: I mesi sono numerati, quindi giugno è «六月», mese sei. «んだ» dà il tono di chi confida una notizia personale.
 grandma-taught:
@@ -170,11 +170,11 @@ father-retired:
   keywords: papà, pensionato, pensionamento, lavoro, ritirarsi
   glosses: the = la
   en: «Is retired», "è ritirato", descrive la sua vita di oggi. Senza «is», la frase riferisce il giorno in cui ha smesso.
-  tr: «Emekli» viene da «emek-», fatica. Indica chi il suo lavoro l'ha fatto.
-  es: «Jubilado» è parente di "giubileo". Qui significa "pensionato", non "esultante".
+  tr: «Emekli», pensionato, viene da «emek-», fatica. Indica chi il suo lavoro l'ha fatto.
+  es: «Jubilado» ricorda "giubilo", ma significa "pensionato".
   de: Come da noi, è "in pensione". «Rente» è parente del nostro "rendita".
   fr: «Retraite» è il pensionamento, l'assegno che lo accompagna, e anche una ritirata.
-  it: Usiamo una preposizione e un nome, come tedesco e francese. Inglese, spagnolo e portoghese qui usano un participio.
+  it: Usiamo una preposizione e un nome, come in tedesco e in francese. Inglese, spagnolo e portoghese qui usano un participio.
   pt: «É» tratta «aposentado» come un mestiere. In Portogallo un pensionato è "reformado".
   ja: Con gli estranei tuo padre è il semplice «父». A casa lo chiameresti "otōsan".
 how-met:
@@ -196,13 +196,13 @@ baby-sleeping:
   keywords: dorme, nanna, pisolino, neonato, silenzio, bebè
   glosses: es:is = sta | pt:is = sta
   en: Per questo momento l'inglese ha bisogno di «is» e «-ing». "The baby sleeps" descriverebbe un'abitudine.
-  tr: Qui il soggetto senza articolo si intende come "il" bambino. «Bebek» è anche la bambola.
+  tr: Qui il soggetto senza articolo si intende come "il" bambino. «Bebek», il neonato, è anche la bambola.
   es: La o di "dormir" diventa u in «durmiendo». Una neonata è "la bebé".
   de: «Baby» è neutro, maschio o femmina che sia. Il verbo "schlafen" prende i due puntini in «schläft».
   fr: «Bébé» è maschile anche per una bambina. Il solo «dort» vale "dorme" e "sta dormendo".
   it: Per l'azione in corso usiamo «sta», dove l'inglese ha "è". E «bambino» va dalla culla ai dieci anni, mentre le altre lingue qui usano una parola per il neonato.
   pt: Nel parlato «está» si riduce a "tá". I brasiliani chiamano il neonato anche "neném".
-  ja: «赤ちゃん» è "rosso" più l'affettuoso «-ちゃん», dal colore della pelle di un neonato.
+  ja: «赤ちゃん», neonato, è "rosso" più l'affettuoso «-ちゃん», dal colore della pelle di un neonato.
 family-big:
   from: 5e226f
   labels: nostra | famiglia | essere | grande
@@ -247,7 +247,7 @@ they-divorced:
   keywords: separati, lasciati, divorzio, matrimonio, ex
   glosses: got = divennero | en:divorced = divorziati | pt:divorced = divorziarono | became = divennero | parted = divorziati
   en: «Last year» non vuole né articolo né preposizione. "In the last year" indicherebbe gli ultimi dodici mesi.
-  tr: Il verbo viene da «boş-», vuoto o libero. «-lar», il plurale dei nomi, qui significa "loro".
+  tr: Il verbo, "divorziare", viene da «boş-», vuoto o libero. «-lar», il plurale dei nomi, qui significa "loro".
   es: In spagnolo qui il verbo è riflessivo, con «se». L'anno scorso è "l'anno passato", articolo compreso.
   de: A sciogliere il matrimonio è un tribunale, quindi i due "furono separati". È comune anche "sich scheiden lassen", farsi separare.
   fr: Come da noi, sposarsi è riflessivo e divorziare no. Dopo il nome, «dernier» è "scorso" anziché "ultimo".
@@ -274,11 +274,11 @@ have-boyfriend:
   glosses: do = aus.
   en: Un «boyfriend» è un partner sentimentale, a qualsiasi età. Un amico maschio è solo un "friend".
   tr: Un "amico maschio" si intende come fidanzato. "Sevgilin var mı?" chiede lo stesso senza nominare il genere.
-  es: In questa domanda di solito non c'è articolo. «Novio» è anche lo sposo a un matrimonio.
+  es: In questa domanda di solito non c'è articolo. «Novio», il fidanzato, è anche lo sposo a un matrimonio.
   de: «Freund» è sia l'amico sia il fidanzato. In questa domanda di solito si intende il secondo.
   fr: «Copain» è un amico, ma in questa domanda di solito si intende il ragazzo. Tra amici per domandare basta il tono che sale.
   it: Con "avere", «ragazzo» qui significa fidanzato. Tedesco, francese e turco partono invece da "amico".
-  pt: «Namorado» ha dentro "amor", come "innamorato". C'è anche un verbo, quindi puoi chiedere solo "você namora?".
+  pt: «Namorado», fidanzato, ha dentro "amor", come "innamorato". C'è anche un verbo, quindi puoi chiedere solo "você namora?".
   ja: Bastano due parole e il tono che sale. «彼氏» viene da «彼», lui, che da solo può indicare il fidanzato.
 visit-aunt:
   from: 06894f
@@ -363,7 +363,7 @@ cousin-abroad:
   labels: mio | cugino | studiare | all'estero
   keywords: università, Erasmus, scambio, studente, cugina, paese straniero
   en: «Cousin» non rivela il genere. «Abroad» dice da solo "all'estero", senza preposizione.
-  tr: «Okuyor» significa anche "sta leggendo". All'estero è «yurt dışında», fuori dalla patria.
+  tr: «Okuyor» qui è "studia", altrove anche "sta leggendo". All'estero è «yurt dışında», fuori dalla patria.
   es: All'estero è "nello straniero", ed «extranjero» è anche la persona. Il cugino è il "primo", la cugina la "prima".
   de: «Studiert» dice che è all'università. «Cousin» si pronuncia alla francese, e una donna è una "Cousine".
   fr: «Étranger» è l'estraneo, lo straniero e l'estero. La cugina è la "cousine".

@@ -43,7 +43,7 @@ dont-worry:
   en: L'imperativo negativo si apre con «don't», seguito dalla forma base. Il verbo non è riflessivo.
   tr: «Merak» significa sia "preoccupazione" sia "curiosità". «Et-», fare, lo rende un verbo, e «-me» lo vieta.
   es: L'imperativo negativo vuole il congiuntivo, «preocupes», non l'infinito. Senza «te» il verbo significa preoccupare qualcun altro.
-  de: I pensieri uno se li "fa" da sé. Spesso si abbrevia in "keine Sorge".
+  de: Le preoccupazioni, «Sorgen», uno se le "fa" da sé. Spesso si abbrevia in "keine Sorge".
   fr: Tra amici spesso cadono sia «ne» sia «pas». Ciò che resta, "t'inquiète", significa comunque "non preoccuparti".
   it: Per vietare qualcosa a un amico usiamo «non» e l'infinito. Spagnolo e portoghese usano invece il congiuntivo.
   pt: «Se» è il riflessivo che va con "você". In Portogallo un amico dice "não te preocupes".
@@ -78,7 +78,7 @@ proud-of-you:
   labels: io | essere | fiero | di | te
   keywords: orgoglioso, orgogliosa, orgoglio, bravo, complimenti
   en: L'aggettivo «proud» vuole «of», ma il nome corrispondente vuole "in", come in "take pride in".
-  tr: Si prova orgoglio "con" qualcuno, da cui «-le». Il verbo «duy-», come "sentire", significa anche udire.
+  tr: Si prova orgoglio "con" qualcuno, da cui «-le». Il verbo «duy-» qui è "provare"; come "sentire", significa anche udire.
   es: 'Dopo «de», "tú" diventa «ti», senza accento: qui il nostro "te" è "ti". Una donna dice "orgullosa".'
   de: In tedesco si è fieri "su" qualcuno, e qui «auf» regge l'accusativo «dich».
   fr: La r di «fier» si pronuncia, quindi il femminile "fière" suona uguale. Dopo «de», "tu" diventa «toi».
@@ -91,7 +91,7 @@ angry-with-me:
   keywords: arrabbiato, offeso, ce l'hai con me, litigio, rabbia
   glosses: Q-you = Q-tu | es/enojada = arrabbiata | fr/fâchée = arrabbiata | pt/brava = arrabbiata
   en: Come il nostro "con", «with» indica il bersaglio della rabbia. Gli americani dicono spesso "mad at me".
-  tr: La rabbia è rivolta "a" qualcuno, quindi "ben" diventa «bana». «Kızgın» si dice anche del metallo rovente.
+  tr: La rabbia è rivolta "a" qualcuno, quindi "ben" diventa «bana». «Kızgın», arrabbiato, si dice anche del metallo rovente.
   es: '"Con me" è sempre una parola sola, «conmigo». A un uomo chiedi con "enojado". La Spagna preferisce "enfadada".'
   de: Nel tedesco di tutti i giorni chi è seccato è «sauer», acido. "Wütend" sarebbe furioso.
   fr: La rabbia va «contre», contro. Con "avec" potrebbe far pensare che avete rotto i rapporti. Per un uomo si scrive "fâché".
@@ -128,7 +128,7 @@ make-me-laugh:
   labels: tu | fare | mi | ridere
   keywords: divertente, simpatico, battuta, buffo, risata
   glosses: bring = porti
-  en: Dopo «make» il secondo verbo non vuole "to", a differenza di "you want me to laugh". Il pronome sta tra i due verbi.
+  en: Qui, dopo «make», il secondo verbo non vuole "to", a differenza di "you want me to laugh". Il pronome sta tra i due verbi.
   tr: Qui "fare" è un suffisso. Aggiungendo «-dür-» a «gül-», ridere, si ottiene "far ridere".
   es: Come da noi, «me» è chi ride ma precede entrambi i verbi. «Reír» ha due sillabe.
   de: Il tedesco ti "porta al ridere". «Lachen» è il verbo usato come nome, perciò ha la maiuscola.
@@ -154,7 +154,7 @@ little-nervous:
   labels: io | essere | un po' | nervoso
   keywords: agitato, teso, ansia, emozionato, nervosa, stress
   en: «A little» funziona come un solo avverbio, "un po'". E «nervous» indica agitazione, non irritazione.
-  tr: «Gergin-» è "teso", come una corda. Per un'agitazione piacevole i turchi dicono "heyecanlıyım", sono emozionato.
+  tr: «Gergin-» è "nervoso", alla lettera "teso", come una corda. Per un'agitazione piacevole i turchi dicono "heyecanlıyım", sono emozionato.
   es: Con "soy" al posto di «estoy» saresti un tipo nervoso di carattere. Una donna dice "nerviosa".
   de: «Etwas» di solito significa "qualcosa", ma davanti a un aggettivo può voler dire "un po'".
   fr: 'Non tralasciare «un»: come da noi, «peu» da solo significa "non molto". Una donna dice "nerveuse".'
@@ -185,7 +185,7 @@ fell-in-love:
   de: Ci si innamora "dentro" una persona. Il prefisso «ver-» e «mich» trasformano "lieben", amare, in innamorarsi.
   fr: In francese si "cade innamorati", con l'aggettivo «amoureux». Una donna dice "tombée amoureuse".
   it: Basta «mi» per passare dall'essere innamorati all'innamorarsi. Inglese e francese ricorrono invece al verbo "cadere".
-  pt: Il verbo viene da "paixão", passione, e la persona di cui ti innamori segue «por».
+  pt: Il verbo per "innamorarsi" viene da "paixão", passione, e la persona di cui ti innamori segue «por».
   ja: Di solito si dice "ha cominciato a piacermi". "Koi ni ochita", alla lettera "caddi nell'amore", è da canzoni e romanzi.
 not-your-fault:
   from: dffd0c
@@ -193,7 +193,7 @@ not-your-fault:
   keywords: responsabilità, senso di colpa, errore, rassicurare, incolpare
   glosses: your = tua
   en: «Not» segue direttamente il verbo essere, senza "do". L'altro modo di abbreviare è "it isn't".
-  tr: Qui "tua" è segnato due volte, da «senin» e dalla desinenza «-un». «Suç-» significa anche reato.
+  tr: Qui "tua" è segnato due volte, da «senin» e dalla desinenza «-un». «Suç-» qui è la colpa, altrove anche il reato.
   es: «Culpa» è la colpa, mentre "falta" è una mancanza o un fallo. In Spagna si tende a dire "no es culpa tuya", come da noi.
   de: «Schuld» è colpa e debito in una parola sola. Il plurale, "Schulden", indica i debiti.
   fr: Nel parlato si riduce a "c'est pas ta faute". Molti dicono anche "de ta faute".
@@ -218,10 +218,10 @@ need-hug:
   labels: io | aver bisogno | un | abbraccio
   keywords: coccole, abbracciami, conforto, abbracciare, consolare
   glosses: want = voglio | fr/besoin = bisogno | de/eine = una
-  en: «Hug» è sia nome sia verbo, e «a» mostra che qui è il nome. Per "ho bisogno di" basta un verbo.
+  en: «Hug» è sia "abbraccio" sia "abbracciare", e «a» mostra che qui è il nome. Per "ho bisogno di" basta un verbo.
   tr: Il turco dice "il mio bisogno di abbracciare esiste". La ç di "ihtiyaç" si ammorbidisce in c davanti alla desinenza.
   es: «Abrazo» contiene "brazo", braccio. Come da noi, con «un abrazo» gli amici chiudono un messaggio.
-  de: «Umarmung» è fatto di "intorno" e "braccio". I nomi in «-ung» sono femminili, da cui «eine».
+  de: «Umarmung», abbraccio, è fatto di "intorno" e "braccio". I nomi con il suffisso «-ung» sono femminili, da cui «eine».
   fr: Come da noi, si "ha bisogno di" qualcosa. Un «câlin» è una coccola intima, non un modo di salutare.
   it: «Bisogno» è un nome, quindi vuole «ho» prima e «di» dopo. A inglese, spagnolo e tedesco basta un verbo.
   pt: Ciò che ti serve è introdotto da «de». Qui «preciso» è "ho bisogno", anche se come aggettivo è uguale al nostro.
@@ -233,7 +233,7 @@ all-will-be-fine:
   glosses: good = bene
   en: 'Qui il futuro si forma con un ausiliare, «will». Le cose non "andranno" bene: "saranno" «fine», cioè a posto.'
   tr: Il futuro è il suffisso «-acak» su «ol-», essere o diventare. «Her şey» si scrive sempre in due parole.
-  es: «Va a» con l'infinito forma il futuro. La Spagna preferisce "todo irá bien", come noi.
+  es: Qui «va a» con l'infinito esprime il futuro. La Spagna preferisce "todo irá bien", come noi.
   de: «Wird» significa "diventa". Guarda già avanti, quindi il futuro non serve.
   fr: Anche in francese le cose "vanno" bene. «Ira» è il futuro di "aller", pur non somigliandogli affatto.
   it: Qui mettiamo prima il verbo e poi il soggetto «tutto», come il portoghese. Inglese, tedesco e francese cominciano dal soggetto.
@@ -271,7 +271,7 @@ kids-bored:
   keywords: noia, annoiarsi, figli, stufi, niente da fare
   glosses: are = sono | to-the = ai | pt/As = le
   en: «Bored» è come si sentono, annoiati. "Boring" direbbe che i bambini sono noiosi.
-  tr: «Sıkıldı» è alla lettera "fu strizzato". Il verbo può restare al singolare, perché «-lar» indica già il plurale.
+  tr: «Sıkıldı» è "si è annoiato", alla lettera "fu strizzato". Il verbo può restare al singolare, perché «-lar» indica già il plurale.
   es: Il senso lo decide il verbo. Con «están» sono annoiati, ma con "son" sono noiosi.
   de: 'Alla lettera "ai bambini è noioso": i bambini non sono il soggetto, quindi «ist» è singolare. "Die Kinder sind langweilig" dice che i noiosi sono loro.'
   fr: Come da noi, i bambini "si annoiano". La desinenza del plurale «-ent» è muta.
@@ -285,7 +285,7 @@ changed-mind:
   glosses: my = mia | en:changed = ho-cambiato | ja:changed = cambiò
   en: «Mind», mente, qui è la decisione o l'opinione. L'espressione vuole il possessivo, qui «my», e non "the".
   tr: Il nome "fikir", idea, perde la seconda vocale davanti a «-im-», mia. La «-m» in fondo alla frase è "io".
-  es: «De» con un nome senza articolo indica che si passa da uno a un altro. Allo stesso modo si cambiano treni e lavori.
+  es: Con questo verbo, «de» e un nome senza articolo indicano che si passa da un'opinione a un'altra. Allo stesso modo si cambiano treni e lavori.
   de: «Meinung» è l'opinione, e non deriva dal possessivo «meine». Se cambi programma è comune "ich habe es mir anders überlegt".
   fr: Il francese cambia "di parere", senza possessivo. «Avis» è il parere, come in "a mio avviso"; un consiglio è "conseil".
   it: Noi cambiamo idea senza articolo, possessivo né preposizione. Inglese e tedesco aggiungono "mia", spagnolo e francese "di".
@@ -314,7 +314,7 @@ you-scared-me:
   de: Qui «erschreckt» è ciò che hai fatto a qualcun altro. Chi sobbalza è "erschrocken".
   fr: Nel francese di tutti i giorni si "fa paura" a qualcuno. Il verbo "effrayer" è più libresco.
   it: Per uno spavento di un attimo fa usiamo il passato prossimo, con «hai». Inglese e portoghese qui hanno un passato semplice.
-  pt: Il verbo viene da "susto", spavento. I brasiliani esclamano anche solo "que susto!".
+  pt: Il verbo, "spaventare", è parente di "susto", spavento. I brasiliani esclamano anche solo "que susto!".
   ja: Il giapponese riferisce la tua reazione, "mi sono spaventato", e non nomina il colpevole.
 can-you-forgive:
   from: 71a5c5
@@ -324,7 +324,7 @@ can-you-forgive:
   en: «Can» chiede se l'altro se la sente. «Forgive» pesa molto più di "excuse", come "perdonare" rispetto a "scusare".
   tr: «Affed-» unisce "af", perdono, a "et", fare. La t si ammorbidisce in d davanti a «-ebil-», potere.
   es: Come da noi, «-me» si attacca all'infinito. Per una piccola mancanza basta il breve "¿me perdonas?".
-  de: In tedesco si perdona "a" una persona, quindi «mir» e non "mich". L'oggetto diretto sarebbe il torto.
+  de: Con «verzeihen» si perdona "a" una persona, quindi «mir» e non "mich". L'oggetto diretto sarebbe il torto.
   fr: Solo il tono che sale segna la domanda. «Pardonner» è il perdono vero, molto più forte di un "pardon" detto al volo.
   it: Il nostro infinito perde l'ultima vocale per prendere «-mi». Francese e portoghese mettono il pronome prima, staccato.
   pt: In Brasile «me» resta libero tra i due verbi. «Perdoar» è per le ferite vere, "desculpar" per le piccole mancanze.
@@ -360,7 +360,7 @@ regret-nothing:
   keywords: rimpianti, rimorso, rimpiangere, nulla, pentito
   glosses: anything = alcunché
   en: L'inglese standard nega una volta sola, quindi con «don't» va «anything». "I regret nothing" è più teatrale.
-  tr: «Pişman» è un aggettivo, quindi si nega con «değil-» e non con un suffisso verbale. Si è pentiti "da" qualcosa.
+  tr: «Pişman», pentito, è un aggettivo, quindi si nega con «değil-» e non con un suffisso verbale. Si è pentiti "da" qualcosa.
   es: Come da noi, «no» e «nada» non si annullano. Quando «nada» segue il verbo servono entrambi.
   de: «Nichts» nega da solo, senza un altro "non". Senza la s finale diventa "nicht", il semplice "non".
   fr: «Rien» prende il posto di "pas", quindi qui non si usano insieme. La frase l'ha resa celebre Édith Piaf.
@@ -375,10 +375,10 @@ music-calms:
   en: «Calms» e «down» formano un solo verbo, e un pronome come «me» deve stare in mezzo. La musica in generale non ha articolo.
   tr: 'Il verbo è costruito a gradini: «sakin-» (calmo), «-leş-» (diventare) e «-tir-» (fare).'
   es: Come da noi, la musica in generale vuole l'articolo «la». «Calma» è uguale al nostro verbo.
-  de: «Beruhigt» viene da "ruhig", calmo. Il prefisso «be-» ne fa un'azione rivolta a qualcuno.
-  fr: «Apaise» viene da "paix", pace. Come da noi, «la» serve anche quando si intende tutta la musica.
+  de: «Beruhigt», calma, viene da "ruhig", calmo. Il prefisso «be-» ne fa un'azione rivolta a qualcuno.
+  fr: «Apaise», calma, viene da "paix", pace. Come da noi, «la» serve anche quando si intende tutta la musica.
   it: «La musica» può essere la musica in generale o quella che suona ora. Per la musica in generale, inglese e tedesco qui tolgono l'articolo.
-  pt: I brasiliani possono omettere l'articolo con un soggetto generico. «Música» è anche la parola comune per "canzone".
+  pt: I brasiliani possono omettere l'articolo con un soggetto generico. «Música» qui è la musica, ma è anche la parola comune per "canzone".
   ja: Qui il soggetto non è la musica. Si dice "quando ascolto musica mi calmo", con «と» per una conseguenza abituale.
 nobody-understands:
   from: 658452
@@ -404,7 +404,7 @@ hope-she-comes:
   de: Nel parlato "dass", che, spesso cade, ma la virgola resta. «Kommt» mostra che «sie» è "lei" e non "loro".
   fr: A differenza del nostro "spero", «espère» qui non vuole il congiuntivo. «Viendra» è un semplice futuro.
   it: «Spero che» richiede il congiuntivo «venga», che non dice di chi si parla. Francese, inglese e tedesco qui usano l'indicativo e il pronome.
-  pt: «Espero» significa anche "aspetto". «Venha» è un congiuntivo, come il nostro "venga".
+  pt: «Espero» qui è "spero", altrove anche "aspetto". «Venha» è un congiuntivo, come il nostro "venga".
   ja: In questa frase non c'è un verbo "sperare". Dici "se lei viene, è bene", e «な» ne fa un desiderio detto quasi tra sé.
 so-sorry:
   from: e6fd85

@@ -105,13 +105,13 @@ is-spicy:
   labels: essere | questo | piatto | piccante
   keywords: peperoncino, pepe, speziato, pizzica, cibo
   en: Per fare la domanda «is» va in testa. Andrebbe bene anche "hot", che però può riferirsi alla temperatura.
-  tr: «Acı» significa anche "amaro" e "dolore". La paroletta «mı» trasforma l'affermazione in domanda.
+  tr: Qui «acı» è "piccante"; altrove significa anche "amaro" e "dolore". La paroletta «mı» trasforma l'affermazione in domanda.
   es: «Picante» si dice del peperoncino, "caliente" della temperatura. Puoi anche chiedere solo "¿pica?", pizzica?
-  de: «Scharf» è piccante per un cibo e affilato per un coltello. «Gericht» significa anche tribunale.
+  de: «Scharf» è piccante per un cibo e affilato per un coltello. «Gericht» qui è il piatto, altrove anche il tribunale.
   fr: Il francese curato nomina il piatto e poi lo riprende con «il» dopo il verbo. Per il solo peperoncino di' "piquant".
   it: 'A fare la domanda è solo la voce: inglese e tedesco spostano il verbo. E «piccante» non si confonde con "caldo", mentre l''inglese "hot" ha entrambi i sensi.'
   pt: «Apimentado» viene da "pimenta", che indica sia il pepe sia il peperoncino. In Portogallo si preferisce "picante".
-  ja: «辛い» da solo significa già "è piccante". La stessa grafia si può leggere "tsurai", duro da sopportare.
+  ja: «辛い» da solo significa già "è piccante". La stessa grafia si può leggere "tsurai", e allora significa "duro da sopportare".
 water-no-ice:
   from: cef67a
   labels: acqua | senza | ghiaccio | per favore
@@ -147,7 +147,7 @@ not-ordered:
   tr: «Sipariş» è un nome. Lo segue il verbo "fare", che prende i suffissi per "non", per il passato e per "io".
   es: Ordinare da mangiare si dice "pedir", chiedere. La «-í» accentata indica insieme "io" e il passato.
   de: «Das» va in testa per mettere in risalto il piatto non richiesto. Il verbo deve restare secondo, quindi «ich» gli passa dietro.
-  fr: La negazione racchiude l'ausiliare «ai», non il participio. In «commandé» non c'è nulla di autoritario.
+  fr: La negazione racchiude l'ausiliare «ai», non il participio. Qui «commandé» significa "ordinato", non "comandato".
   it: Qui il passato è di due parole, «ho ordinato», e «non» le precede entrambe. Spagnolo e portoghese usano un passato di una parola sola.
   pt: I brasiliani dicono «isso», a rigore "codesto", anche per il piatto che hanno davanti.
   ja: '«-いません» descrive come stanno le cose: non risulta ordinato. «は» distingue questo piatto dagli altri.'
@@ -157,7 +157,7 @@ like-cheese:
   keywords: piacere, latticini, gusti, preferito, adorare
   glosses: en:do = aus. | Q-you = Q-tu
   en: Con «like» il soggetto è la persona. Senza articolo «cheese» è il formaggio in generale; "the cheese" sarebbe quello nel piatto.
-  tr: «Sever» è al tempo dei gusti stabili e delle abitudini. Lo stesso verbo significa "amare".
+  tr: «Sever» è al tempo dei gusti stabili e delle abitudini. Qui dice che una cosa piace, ma lo stesso verbo significa anche "amare".
   es: Come con "piacere", il soggetto è il formaggio, quindi «gusta» si accorda con «queso».
   de: «Magst» viene dall'irregolare "mögen" e ha per soggetto la persona. Puoi chiedere anche "isst du gern Käse?", mangi volentieri formaggio?
   fr: Il soggetto è «tu», e il formaggio in generale vuole «le», come da noi. Detto di una persona, «aimes» significherebbe "ami".
@@ -173,7 +173,7 @@ pass-salt:
   tr: Il verbo significa "allungare". La desinenza «-sana» fa dell'ordine un invito confidenziale, e a chi vada il sale è ovvio.
   es: «-me» si attacca all'imperativo, come da noi, e il segno sulla á mostra che l'accento tonico resta sulla prima sillaba.
   de: «Mal», alla lettera "una volta", smussa l'ordine, come il nostro "un po'" in "dammi un po' il sale".
-  fr: Dopo un imperativo "me" diventa «moi» e si lega al verbo con un trattino.
+  fr: Dopo un imperativo affermativo "me" diventa «moi» e si lega al verbo con un trattino.
   it: 'Con il tu, «-mi» si salda all''imperativo, mentre inglese e tedesco lo tengono staccato. Con il Lei passa davanti: "mi passi il sale".'
   pt: Nel brasiliano parlato la frase può tranquillamente cominciare con «me». In Portogallo si dice "passa-me o sal".
   ja: "Chiedi all'altro di prendere il sale: che te lo passi è sottinteso. Nel parlato informale la particella dell'oggetto cade."
@@ -188,7 +188,7 @@ contains-egg:
   de: «Da» e «drin» significano "lì dentro", e nel parlato si dividono attorno all'uovo. Sulle etichette trovi il formale "enthält".
   fr: «Est-ce que» annuncia una domanda senza cambiare l'ordine. In «œufs» la f è muta, mentre al singolare si pronuncia.
   it: '«Uova» è femminile, ma il singolare "uovo" è maschile: una stranezza ereditata dal neutro latino. Spagnolo e portoghese qui usano il singolare.'
-  pt: 'Una ricetta "porta" i suoi ingredienti: «leva» non significa "toglie". Sulle confezioni c''è scritto "contém".'
+  pt: 'Una ricetta "porta" i suoi ingredienti: qui «leva» significa "contiene", non "toglie". Sulle confezioni c''è scritto "contém".'
   ja: La frase parla dell'uovo, non del piatto. «入っています» dice che è entrato ed è ancora lì.
 prefer-tea:
   from: 5df1ee
@@ -209,7 +209,7 @@ not-decided:
   en: «Yet» va in fondo, mentre il nostro "ancora" sta in mezzo, e lascia intendere che la decisione arriverà.
   tr: In turco una decisione si "dà". La sola lettera «-k», in fondo, significa "noi".
   es: «Todavía» significa "ancora", non "tuttavia". Seguito da «no» diventa "non ancora".
-  de: «Noch nicht» è "non ancora", a parole invertite. Davanti al menù si parla di scegliere, e «gewählt» vuol dire anche "votato".
+  de: «Noch nicht» è "non ancora", a parole invertite. Davanti al menù si parla di scegliere, e «gewählt» è "scelto" (altrove anche "votato").
   fr: «Pas encore» sta tra l'ausiliare e il participio. La domanda tipica del cameriere è "vous avez choisi".
   it: «Ancora» si infila tra l'ausiliare e «deciso». Qui lo spagnolo lo mette in testa alla frase, l'inglese in fondo.
   pt: Il passato semplice fa le veci di "abbiamo deciso". Alla prima persona plurale questo verbo è uguale al passato e al presente.
@@ -262,9 +262,9 @@ want-taste:
   tr: Assaggiare qualcosa è "guardare il suo gusto". La cosa in sé compare solo nella desinenza per "suo".
   es: «-lo» si aggancia all'infinito, come da noi. Diventa "-la" per un femminile, come "la sopa".
   de: Per il cibo che stai porgendo non serve un pronome. «Mal» fa pensare a un assaggio veloce.
-  fr: «Goûter» si usa senza oggetto quando il cibo è in vista. Come nome è la merenda dei bambini.
+  fr: «Goûter», assaggiare, può stare senza oggetto quando il cibo è in vista. Come nome è la merenda dei bambini.
   it: Usiamo un verbo apposta per cibi e bevande, mentre spagnolo e portoghese qui dicono "provare". E «-lo» si salda all'infinito.
-  pt: I brasiliani omettono il "lo" quando è ovvio. «Provar» significa anche provarsi un vestito e dimostrare.
+  pt: I brasiliani spesso omettono il "lo" quando è ovvio. «Provar» qui è "assaggiare", altrove anche provarsi un vestito o dimostrare.
   ja: Per offrire si chiede solo "assaggi?", senza indagare i desideri altrui. «味見» si scrive "sapore" più "guardare".
 ate-too-much:
   from: 461ece
@@ -274,10 +274,10 @@ ate-too-much:
   en: '«Ate» è il passato irregolare di "eat". In questo senso «too» non può seguirlo da solo: serve anche «much».'
   tr: L'idea dell'eccesso sta in «fazla». «Çok» da solo può voler dire sia "molto" sia "troppo".
   es: «Demasiado» è il nostro "troppo". L'America Latina usa il passato semplice anche appena finito il pasto; la Spagna direbbe "he comido demasiado".
-  de: Il tedesco parlato forma di solito il passato con «habe» e il participio, e la quantità va in mezzo.
+  de: Questo verbo forma il passato del parlato con «habe» e il participio, e la quantità va in mezzo.
   fr: 'Gli avverbi brevi di quantità come «trop» di solito precedono il participio: "ho troppo mangiato".'
   it: A noi basta «troppo», dopo il verbo intero. Inglese e tedesco usano due parole, e il francese lo mette prima del participio.
-  pt: «Demais» segue la parola a cui si riferisce. Può essere anche un elogio, come in "bom demais", troppo buono.
+  pt: «Demais», troppo, qui segue la parola a cui si riferisce. Può essere anche un elogio, come in "bom demais", troppo buono.
   ja: «-すぎた» viene da un verbo che significa "oltrepassare". Attaccalo al tema di un verbo per dire che hai esagerato.
 cook-tonight:
   from: cb2ccb
@@ -290,14 +290,14 @@ cook-tonight:
   de: Il tedesco dice "oggi sera". Con "heute Nacht" cucineresti mentre tutti dormono.
   fr: Il francese non può accentare "je" con la voce, quindi per offrirsi usa la formula «c'est moi qui», sono io che.
   it: Ci basta spostare «io» dopo il verbo per dire "ci penso io"; al francese serve un giro di frase. «Sta-» è un "questa" accorciato.
-  pt: Stasera è "oggi alla notte". «Noite» comincia al tramonto, perché non c'è una parola comune per la sera.
+  pt: Stasera è "oggi alla notte". «Noite» comincia al tramonto e vale sia "sera" sia "notte".
   ja: «私が» indica che a farlo sarà proprio chi parla. «作る» è semplicemente "fare", e la cena è sottintesa.
 never-drink:
   from: f2249e
   labels: io | mai | bere | alcol
   keywords: astemio, astemia, birra, vino, analcolico, liquori
   en: «Never» precede il verbo e nega da solo, senza "do" né "not". Anche il semplice "I don't drink" fa pensare all'alcol.
-  tr: Qui «hiç» significa "mai" insieme alla negazione «-me-». «İçki» ha la stessa radice del verbo.
+  tr: Qui «hiç» significa "mai" insieme alla negazione «-me-». «İçki», bevanda alcolica, ha la stessa radice del verbo.
   es: «Tomo», anche "prendo", è il normale "bevo" in America Latina; la Spagna dice "bebo". Con «nunca» in testa non serve "no".
   de: «Nie» nega da solo e segue il verbo, che in questa frase deve restare al secondo posto.
   fr: «Jamais» prende il posto di "pas" e fa coppia con «ne». La doppia o di «alcool» si pronuncia come una sola o breve.
@@ -314,7 +314,7 @@ more-bread:
   de: Per chiederne dell'altro si usa «noch», proprio come "ancora". In origine «bisschen» era un piccolo morso.
   fr: «Encore» chiede dell'altro e viene per primo, come "ancora". In «pain» la vocale è nasale e la n non si sente.
   it: Tra «po'» e il pane ci serve «di», come in francese e in spagnolo. Inglese, tedesco e turco ne fanno a meno.
-  pt: «Mais» significa "più", non "mai", e apre la richiesta, come in "mais um", un altro. Pronuncia «pão» col naso.
+  pt: «Mais», "più", qui vale "ancora" e apre la richiesta, come in "mais um", un altro. Pronuncia «pão» col naso.
   ja: «もう» davanti a una quantità significa "ancora", altrove spesso "già". «パン» è un prestito dal portoghese.
 how-to-eat:
   from: 55ae7e
@@ -373,7 +373,7 @@ smells-good:
   glosses: what = che | pt/cheiro = odore | ja/匂い = odore
   en: 'Dove noi usiamo un nome, l''inglese usa un verbo. In questo senso «smells» vuole un aggettivo: «good», non "well".'
   tr: Non tralasciare «güzel», perché «kokuyor» da solo di solito significa che qualcosa puzza.
-  es: «Rico» è "ricco" per le persone e "buono" per il cibo. «Huele» viene da "oler" e acquista una h muta.
+  es: «Rico» è "ricco" per le persone e "buono" per il cibo. «Huele», odora, viene da "oler" e acquista una h muta.
   de: «Riecht» è neutro e ha bisogno di «gut». Il verbo "duften" significa già da solo "profumare".
   fr: «Sent» viene da "sentir", che oltre a "sentire" significa "avere un odore". Qui vuole «bon», mai "bien".
   it: Noi esclamiamo con un nome, «profumo», che vale per un sugo come per una persona. Inglese, spagnolo, tedesco e francese qui usano un verbo.
@@ -385,7 +385,7 @@ already-eaten:
   keywords: pranzo, cena, pasto, fame, pranzato, cenato
   glosses: have = hai | it:have = avere | ate = mangiato
   en: «Already» lascia intendere che ti aspetti un sì. Con "yet" la domanda è neutra.
-  tr: Fare un pasto è "mangiare cibo". Al passato il "tu" resta sul verbo, e «mi» segue senza desinenza.
+  tr: Fare un pasto è "mangiare cibo". In questo passato il "tu" resta sul verbo, e «mi» segue senza desinenza.
   es: Qui l'America Latina usa il passato semplice, la Spagna dice "¿ya has comido?". In Messico e in Spagna spesso si intende il pranzo.
   de: «Schon» è il nostro "già", anche nelle domande. Con i due puntini, "schön" significa bello.
   fr: «Déjà» sta tra ausiliare e participio, come "già". Se aggiungi un piatto, può voler dire "hai mai mangiato" quel piatto.
@@ -425,7 +425,7 @@ good-but-salty:
   glosses: es/Está = è | es/está = è | de/ist = è | fr/est = è | pt/Está = è | pt/está = è
   en: «But» apre la seconda frase, dopo una virgola. Il secondo «it's» si può togliere senza cambiare il senso.
   tr: «Ama» unisce due frasi, e in nessuna serve una parola per "è". «Tuzlu» è «tuz-», sale, più «-lu», con.
-  es: «Pero» aggiunge un difetto, mentre "sino" correggerebbe una negazione. In entrambe le frasi c'è «está», per il sapore di questa porzione.
+  es: «Pero» è "ma" e qui aggiunge un difetto, mentre "sino" correggerebbe una negazione. In entrambe le frasi c'è «está», per il sapore di questa porzione.
   de: Dopo «aber» non occorre ripetere «es ist». L'altro "ma", "sondern", serve a correggere una negazione, come "bensì".
   fr: Un solo «c'est» vale per entrambi i lati di «mais». «Salé» ha due sillabe, a differenza di "sale", sporco.
   it: Il nostro «ma» sia obietta sia corregge, mentre spagnolo e tedesco hanno due parole. E a «è» non serve un soggetto come l'inglese "it".

@@ -19,10 +19,10 @@ thanks:
   tr: Un nome con la desinenza del plurale «-ler», proprio come il nostro "grazie".
   es: Come ringraziamento è al plurale, come da noi, e uguale per chiunque parli.
   de: Sta per "ich danke", ringrazio. In risposta a un'offerta può voler dire "no, grazie".
-  fr: È parente del nostro "mercé". In risposta a un'offerta può voler dire "no, grazie".
+  fr: È il normale "grazie", parente del nostro "mercé". In risposta a un'offerta può voler dire "no, grazie".
   it: È un plurale, come in inglese, spagnolo e turco. A differenza del portoghese, non cambia con chi parla.
-  pt: 'Significa "obbligato" e descrive chi parla: un uomo dice «obrigado», una donna "obrigada".'
-  ja: Viene da un'antica parola per "raro". Con sconosciuti e superiori aggiungi "gozaimasu".
+  pt: 'È il normale "grazie", alla lettera "obbligato", e descrive chi parla: un uomo dice «obrigado», una donna "obrigada".'
+  ja: Questo "grazie" viene da un'antica parola per "raro". Con sconosciuti e superiori aggiungi "gozaimasu".
 glad-to-meet:
   from: 6c2455
   labels: piacere | conoscere | Lei
@@ -48,7 +48,7 @@ good-morning:
   fr: La Francia non ha un saluto apposta per la mattina, quindi «bonjour» dura fino a sera. Qui la s di «tous» si pronuncia.
   it: Con «buongiorno» auguriamo il giorno intero, in una parola, come i francesi. Inglese e tedesco nominano la mattina.
   pt: «Bom dia» dice "giorno" ma si usa solo fin verso mezzogiorno. Dopo è "boa tarde".
-  ja: «おはよう» viene dalla parola per "presto" e non augura nulla. Con parenti e amici togli «ございます».
+  ja: «おはよう», il buongiorno del mattino, viene dalla parola per "presto" e non augura nulla. Con parenti e amici togli «ございます».
 good-evening:
   from: 76b88d
   labels: buona | sera
@@ -82,7 +82,7 @@ goodbye:
   glosses: stay = resti
   en: «Goodbye» è un "God be with you", Dio sia con te, consumato dall'uso. Nel parlato si riduce ancora a "bye".
   tr: 'Lo dice chi se ne va: "resti piacevolmente". Chi rimane risponde "güle güle".'
-  es: Viene da "a Dios", come "addio", ma è un saluto normale. Per un congedo più leggero si dice "hasta luego" o "chao".
+  es: Viene da "a Dios", come "addio", ma è anche un normale "arrivederci". Per un congedo più leggero si dice "hasta luego" o "chao".
   de: Come "arrivederci", guarda al momento di rivedersi. Al telefono diventa "auf Wiederhören", a risentirci.
   fr: «Revoir» è "rivedere", come nel nostro saluto. "Adieu" di solito è l'addio per sempre.
   it: 'In una parola mettiamo quattro pezzi: «a-», «-ri-», «-veder-» e «-ci». Anche francese e tedesco parlano di rivedersi, ma in due parole.'
@@ -109,7 +109,7 @@ youre-welcome:
   en: Alla lettera è "sei il benvenuto", ma risponde a un grazie. La versione informale è "no problem".
   tr: Alla lettera "faccio preghiera", molto vicino al nostro "prego". Tra amici si dice "bir şey değil", non è niente.
   es: È il nostro "di niente". In Colombia e in Costa Rica sentirai spesso "con gusto", con piacere.
-  de: Il favore "è successo volentieri". A un grazie si risponde anche con il semplice "bitte", che vale pure "per favore".
+  de: 'È il nostro "prego": alla lettera, il favore "è successo volentieri". A un grazie si risponde anche con il semplice "bitte", che vale pure "per favore".'
   fr: Questa formula, "ve ne prego", è la risposta cortese a un grazie. "De rien" è più familiare.
   it: Con «prego» rispondiamo a un grazie, cediamo il passo e accogliamo un cliente. L'inglese "you're welcome" non copre tutti questi usi.
   pt: Il favore viene liquidato come un niente. I brasiliani dicono anche "imagina", come il nostro "figurati".
@@ -121,7 +121,7 @@ excuse-me:
   glosses: you = Lei | en/Excuse = scusi | es/Disculpe = scusi | de/Entschuldigen = scusi | fr/Excusez = scusate | ja/すみません = scusi
   en: Di solito si dice prima di disturbare qualcuno; dopo è più comune "sorry". Il verbo finisce con una s sonora, a differenza del nome.
   tr: 'Nella forma è un''affermazione: "Lei perdona". Per chiamare un cameriere si dice "bakar mısınız?", guarderebbe?'
-  es: Contiene "culpa", colpa, e chiede che venga tolta. Per farti largo di' invece "con permiso".
+  es: «Disculpe», scusi, contiene "culpa", colpa, e chiede che venga tolta. Per farti largo di' invece "con permiso".
   de: L'imperativo di cortesia conserva «Sie». Se aggiungi "mich", chiedi il permesso di allontanarti.
   fr: La desinenza «-ez» lo rende cortese; a un amico si dice "excuse-moi". Prima di chiedere qualcosa aggiungi "bonjour".
   it: Con il Lei mettiamo «mi» prima del verbo, con il tu dopo. In questa formula inglese e francese lo mettono dopo in entrambi i casi.
@@ -151,7 +151,7 @@ sorry-late:
   de: Chi arriva dopo l'ora stabilita è «zu spät», "troppo tardi", anche per due minuti.
   fr: Come da noi, una persona è «en retard», mentre "tard" è l'ora tarda. Un uomo scrive "désolé", che suona uguale.
   it: Noi siamo "in ritardo", con un nome, come i francesi; l'inglese usa un aggettivo. E «scusi» cambia con chi ascolta, a differenza di "sorry".
-  pt: «Atrasada» è parente di "atrás", indietro. Un uomo dice "atrasado".
+  pt: «Atrasada», in ritardo, è parente di "atrás", indietro. Un uomo dice "atrasado".
   ja: Prima viene il motivo, legato da «-て», e in fondo le scuse. Nello stesso posto può andare qualsiasi altra mancanza.
 welcome-home:
   from: 705781
@@ -302,11 +302,11 @@ get-well:
   glosses: get = diventa
   en: Qui «get» significa "diventare", e «well» è un aggettivo che vale "in salute".
   tr: «-leş» trasforma "bene" in "guarire". La formula per chiunque sia malato è "geçmiş olsun", che sia passato.
-  es: 'Il verbo viene da "mejor", meglio. Lo sentirai anche come augurio: "que te mejores".'
+  es: 'Il verbo, qui "guarisci", viene da "mejor", meglio. Lo sentirai anche come augurio: "que te mejores".'
   de: Il tedesco aggiunge «wieder», di nuovo, perché prima eri sano. L'augurio breve abituale è "gute Besserung".
   fr: Come da noi basta un verbo, ma il francese dice "in fretta" anziché "presto". Sui biglietti si scrive "bon rétablissement".
   it: Con «guarisci» ci basta un verbo, dove inglese e tedesco qui dicono "diventa sano". E «presto» vale anche "di buon'ora".
-  pt: Il verbo viene da "melhor", meglio. Altrettanto comune è il solo nome "melhoras", miglioramenti.
+  pt: Il verbo, qui "guarisci", viene da "melhor", meglio. Altrettanto comune è il solo nome "melhoras", miglioramenti.
   ja: L'ordine è "presto, bene, diventa". A chi conosci meno di' "odaiji ni", si riguardi.
 new-year:
   from: d77c15
@@ -318,7 +318,7 @@ new-year:
   es: 'Come da noi, un aggettivo precede il nome e l''altro lo segue. Non dimenticare la tilde su «año»: senza, la parola significa "ano".'
   de: Si dice da mezzanotte in poi. Nei giorni precedenti i tedeschi si augurano "guten Rutsch", buona scivolata.
   fr: Il francese augura solo un buon anno, e continua a farlo per tutto gennaio. Spesso segue "et bonne santé", e buona salute.
-  it: Mettiamo un aggettivo prima di «anno» e uno dopo, come spagnolo e portoghese. Inglese e tedesco li mettono entrambi prima.
+  it: Mettiamo un aggettivo prima di «anno» e uno dopo, come in spagnolo e in portoghese. Inglese e tedesco li mettono entrambi prima.
   pt: Nel nome della festa «Novo» segue il sostantivo. In Portogallo sentirai spesso "bom ano".
   ja: È una congratulazione, quindi aspetta il primo gennaio. Prima di' "yoi otoshi o", buon anno.
 good-luck:
@@ -329,7 +329,7 @@ good-luck:
   en: Gli americani augurano fortuna «on» un esame, i britannici spesso "in" o "with". Dirlo apertamente non porta male.
   tr: Si augura fortuna in abbondanza, e «şans» è il francese "chance". Gli insegnanti dicono piuttosto "başarılar", successi.
   es: «En» vale sia "in" sia "su". Tra amici «buena» spesso cade, e si augura solo «suerte».
-  de: Qui il tedesco augura "molta" fortuna, non "buona". «Glück» significa anche felicità.
+  de: Qui il tedesco augura "molta" fortuna, non "buona". Altrove «Glück» significa anche felicità.
   fr: Qui «chance» significa fortuna. Quando conta più l'impegno, i francesi dicono "bon courage".
   it: Per scaramanzia noi evitiamo di nominare la fortuna e tiriamo in ballo il lupo. Le altre lingue, tranne il giapponese, qui augurano apertamente fortuna.
   pt: «Na» fonde "em" e "a". In Brasile un esame scolastico è una «prova», mentre "exame" è spesso quello medico.
@@ -364,7 +364,7 @@ write-to-me:
   labels: scrivere | mi | quando | tu | arrivare
   keywords: messaggio, fammi sapere, avvisami, arrivo, sms
   glosses: me = a-me
-  en: Dopo «when» il presente vale da futuro. I britannici dicono "write to me", e per un messaggio sul telefono si dice "text me".
+  en: Qui, dopo «when», il presente vale da futuro. I britannici dicono "write to me", e per un messaggio sul telefono si dice "text me".
   tr: Il suffisso «-ınca» significa "quando" e non indica né persona né tempo. L'imperativo va in fondo.
   es: L'arrivo non è ancora avvenuto, quindi «cuando» vuole il congiuntivo «llegues».
   de: «Wenn» manda il verbo in fondo, dove «an-» resta attaccato. La virgola è obbligatoria.
@@ -393,7 +393,7 @@ congrats-wedding:
   en: Come augurio «congratulations» è sempre plurale, e davanti a un evento vuole «on». Tra amici si accorcia in "congrats".
   tr: È il matrimonio stesso l'oggetto delle congratulazioni. Gli invitati aggiungono spesso "mutluluklar", il plurale di "felicità".
   es: Si augura felicità al plurale. Buona parte del Sudamerica dice "felicitaciones", la Spagna "enhorabuena".
-  de: «Hochzeit» è fatto di "alto" e "tempo". Su un biglietto metti "herzlichen", di cuore, davanti a «Glückwunsch».
+  de: «Hochzeit», le nozze, è fatto di "alto" e "tempo". Su un biglietto metti "herzlichen", di cuore, davanti a «Glückwunsch».
   fr: «Mariage», come "matrimonio", è sia la cerimonia sia la vita coniugale. «Votre» va bene per una persona o per la coppia.
   it: I nostri «auguri» guardano al futuro, mentre inglese e francese si congratulano. E «Suo» si rivolge a una persona sola, mentre "your" e "votre" valgono anche per la coppia.
   pt: «Parabéns» è nato da "para bem", per il bene. «Pelo» è "por" fuso con l'articolo "o".

@@ -31,7 +31,7 @@ not-feel-well:
   glosses: pt:I-am = sto | pt:am = stare | pt:feeling = sentendo | good-not = buona-non | de/fühle = sento | fr/sens = sento
   en: Qui «well» è un aggettivo che significa "in salute". «Feel» non vuole il riflessivo.
   tr: Si sente «kendimi», sé stessi, in un certo modo. Il "non" è il piccolo «-mi-» in mezzo al verbo.
-  es: «Me siento» può significare "mi sento" o "mi siedo". Accanto a «bien» riguarda come stai.
+  es: «Me siento» può significare "mi sento" o "mi siedo". Qui, accanto a «bien», è "mi sento".
   de: Come da noi serve il riflessivo, «mich», ma «nicht» viene dopo. Altrettanto comune è "mir geht es nicht gut".
   fr: «Ne» e «pas» racchiudono pronome e verbo. Senza «me» il verbo spesso riguarda gli odori.
   it: Basta «mi» a distinguere la salute dall'udito di "non sento bene". L'inglese distingue "feel" da "hear", e qui non ha riflessivo.
@@ -82,9 +82,9 @@ caught-cold:
   keywords: raffreddato, influenza, naso che cola, starnuti, malato
   glosses: en:caught = ho-preso | pulled = ho-tirato | tr/Soğuk = freddo
   en: Con «a», «cold» è il raffreddore. "I got cold" vorrebbe dire solo che ti è venuto freddo.
-  tr: Si "prende freddo", con lo stesso «soğuk» che descrive il tempo. Per il naso che cola si dice "nezle oldum".
+  tr: Per dire che si è preso il raffreddore si dice "prendere freddo", con lo stesso «soğuk» che descrive il tempo. Per il naso che cola si dice "nezle oldum".
   es: Basta un verbo riflessivo, "resfriarse", come "raffreddarsi". Il malanno è "un resfriado".
-  de: 'Qui non c''è il verbo "prendere". «Erkältet» viene da "kalt", freddo: ti sei raffreddato.'
+  de: 'Qui non c''è il verbo "prendere". «Erkältet» risale a "kalt", freddo: ti sei raffreddato.'
   fr: Il verbo è quello di chi acchiappa una palla. «Rhume» è il raffreddore, non un reumatismo.
   it: Noi prendiamo «il raffreddore», mentre inglese, francese e portoghese dicono "un raffreddore". Spagnolo e tedesco qui usano un verbo riflessivo.
   pt: Con «peguei» i brasiliani prendono anche l'autobus. In Portogallo il raffreddore è "uma constipação".
@@ -106,13 +106,13 @@ am-pregnant:
   from: 874828
   labels: io | essere | incinta
   keywords: gravidanza, dolce attesa, bambino, maternità, gestante
-  en: «Pregnant» è la parola neutra da usare col medico, e qui non significa "pregnante". "I'm expecting" è un modo più delicato di dirlo.
+  en: «Pregnant» qui è "incinta", non "pregnante", ed è la parola neutra da usare col medico. "I'm expecting" è un modo più delicato di dirlo.
   tr: La desinenza «-yim» trasforma l'aggettivo in una frase intera. La y tiene separate due vocali.
   es: «Embarazada» significa incinta, non imbarazzata. È uno stato passeggero, quindi vuole «estoy».
   de: «Schwanger» non ha desinenza femminile, perché un aggettivo che da solo completa «bin» non si accorda.
   fr: «Enceinte» è anche un nome che significa "recinto" o "cassa acustica". Qui significa "incinta".
   it: Con «incinta» ci basta "essere", mentre spagnolo e portoghese vogliono "estar". Il giapponese usa un verbo.
-  pt: «Grávida» in portoghese è la parola normale per una donna. Sui cartelli dei posti riservati leggerai "gestante".
+  pt: «Grávida» è la parola normale per "incinta". Sui cartelli dei posti riservati leggerai "gestante".
   ja: Il giapponese usa un verbo, "restare incinta", e «-います» dice che il risultato dura ancora.
 take-medication:
   from: 61b07f
@@ -134,8 +134,8 @@ twice-a-day:
   glosses: time = volta | you = Lei | es/Tómelo = lo-prenda | en/Take = prenda | tr/alın = prenda | de/Nehmen = prenda | fr/Prenez = prendete | pt/Tome = prenda
   en: «Twice» è "due volte" in una parola, e qui «a» equivale al nostro "al".
   tr: Il turco comincia dal periodo, «günde», "in un giorno", poi conta e chiude con il verbo.
-  es: A differenza che da noi, «-lo» si attacca anche all'imperativo affermativo di cortesia, che così ha bisogno dell'accento scritto.
-  de: Aggiungi «-mal» a qualsiasi numero per contare le volte. Sull'etichetta leggerai "zweimal täglich".
+  es: Diversamente dall'italiano, «-lo» si attacca anche all'imperativo affermativo di cortesia. Così "tome" prende l'accento scritto.
+  de: Aggiungi «-mal» al numero per contare le volte. Sull'etichetta leggerai "zweimal täglich".
   fr: In un imperativo affermativo «le» segue il verbo con un trattino. «Fois» finisce in s anche al singolare.
   it: 'Con il Lei mettiamo «lo» prima del verbo, con il tu dopo: "prendilo". Nell''imperativo affermativo spagnolo e francese lo mettono dopo in entrambi i casi.'
   pt: Il numero due ha un femminile, «duas», accordato con «vezes». La medicina resta sottintesa.
@@ -159,13 +159,13 @@ cannot-sleep:
   keywords: insonnia, sveglio, sonno, addormentarsi, fuso orario
   glosses: the = la | at-the = alla
   en: L'inglese dice «at night» senza articolo, anche se dice "in the morning". "Can" vale sia "potere" sia "riuscire".
-  tr: Davanti alla negazione «-mı-», "potere" è solo «-ya-». La desinenza di «geceleri» significa notte dopo notte.
+  tr: Qui, davanti alla negazione «-mı-», "potere" è solo «-ya-». La desinenza di «geceleri» significa notte dopo notte.
   es: «De noche» è proprio il nostro "di notte". Va bene anche "por la noche".
   de: Una «-s» finale trasforma "Nacht" in "di notte". «Kann» manda l'altro verbo in fondo.
   fr: «La nuit» significa "di notte", senza preposizione. Per "non riesco" si dice anche "je n'arrive pas à dormir".
   it: Con «non riesco» diciamo che ci proviamo invano, come il portoghese. Inglese e tedesco qui usano lo stesso verbo di "non posso".
   pt: «Consigo» è il nostro "riesco". L'accento su «à» mostra che preposizione e articolo si sono fusi, come in "alla".
-  ja: Una sola sillaba, «-れ-», aggiunge "potere". "Nemurimasen" vorrebbe dire soltanto che non dormi.
+  ja: In questo verbo una sola sillaba, «-れ-», aggiunge "potere". "Nemurimasen" vorrebbe dire soltanto che non dormi.
 feel-better:
   from: a855d8
   labels: io | sentirsi | meglio | oggi
@@ -202,7 +202,7 @@ breathe-deeply:
   es: Qui l'aggettivo «hondo» fa da avverbio, senza cambiare. In America Latina è comune anche "respire profundo".
   de: Il verbo "einatmen" si spezza e lascia «ein» in fondo. Con "aus" al suo posto significa espirare.
   fr: Il suffisso «-ment» forma l'avverbio, come il nostro "-mente". Un medico può dire anche "respirez à fond".
-  it: La «-i» basta a fare l'imperativo di cortesia, mentre il tedesco deve aggiungere il pronome. Spagnolo e portoghese qui usano una "-e".
+  it: In questo verbo la «-i» basta a fare l'imperativo di cortesia, mentre il tedesco deve aggiungere il pronome. Spagnolo e portoghese qui usano una "-e".
   pt: «Fundo» non ha bisogno del suffisso degli avverbi. La stessa frase si dice per calmare qualcuno.
   ja: '«深呼吸» è un solo nome di tre caratteri: "profondo", "espirare" e "inspirare". «して», fare, ne fa un verbo.'
 is-serious:
@@ -229,7 +229,7 @@ without-prescription:
   de: «Kein» sta per "non un". Come la nostra ricetta, il «Rezept» può essere del medico o di cucina.
   fr: Dopo questa negazione "une" lascia il posto a «d'». Il foglio del medico è una «ordonnance», un ordine.
   it: Diciamo «la ricetta» con l'articolo determinativo, dove spagnolo e portoghese qui non ne usano. Inglese e francese hanno un'altra parola per quella di cucina.
-  pt: «Receita» è anche la ricetta di cucina, e significa pure "entrate". Nel dubbio di' "receita médica".
+  pt: «Receita» qui è la ricetta del medico, ma è anche quella di cucina, e significa pure "entrate". Nel dubbio di' "receita médica".
   ja: Avere qualcosa con sé è "tenerlo". Nelle frasi negative «は» sostituisce spesso la particella dell'oggetto.
 quit-smoking:
   from: 83297b
@@ -251,7 +251,7 @@ should-rest:
   glosses: yourself = ti | de/ausruhen = riposare | fr/reposer = riposare
   en: «Should» dà un consiglio, come "dovresti", e il verbo segue senza "to". "Rest" è riposare, non restare.
   tr: Una parola sola somma «dinlen-» (riposare), «-meli-» (dovere) e «-sin» (tu).
-  es: «Descansar» è "cansar", stancare, con il prefisso di senso contrario «des-». «Deberías» è il nostro "dovresti".
+  es: «Descansar», riposare, è "cansar", stancare, con il prefisso di senso contrario «des-». «Deberías» è il nostro "dovresti".
   de: Il verbo è riflessivo, come "riposarsi". «Solltest» è un consiglio, mentre "sollst" riferisce un ordine.
   fr: «Te reposer» è "riposarti", con il pronome prima dell'infinito anziché attaccato in fondo.
   it: Il condizionale trasforma un obbligo in un consiglio. E agganciamo «-ti» all'infinito, dove inglese e spagnolo qui non hanno riflessivo.
@@ -262,11 +262,11 @@ threw-up:
   labels: io | vomitare | questa | mattina
   keywords: vomito, nausea, rimettere, stomaco, intossicazione
   glosses: ja:vomited = ho-vomitato
-  en: «Threw up», "gettai su", è un'idea sola in due parole. "Vomited" è più clinico.
+  en: «Threw up», alla lettera "gettai su", significa "ho vomitato". "Vomited" è più clinico.
   tr: Attento alle vocali di «kustum». Con i puntini, "küstüm" significa "mi sono offeso".
   es: «Mañana» come avverbio è "domani", ma dopo «esta» è "mattina". Per un fatto di oggi la Spagna direbbe "he vomitado".
   de: Stamattina è "oggi presto", oppure "heute Morgen". Fuori dallo studio medico si dice "ich habe mich übergeben".
-  fr: «Vomi» è la parola comune, a casa come dal medico. Il passato si forma con «ai», ho.
+  fr: «Vomi», vomitato, è la parola comune, a casa come dal medico. Questo verbo forma il passato con «ai», ho.
   it: «Sta-» è un "questa" accorciato e saldato al nome. Inglese, spagnolo e francese tengono le due parole separate.
   pt: I brasiliani dicono «hoje de manhã», "oggi di mattina". "Esta manhã" da loro suona più formale.
   ja: «今朝» si scrive "ora" più "mattina", ma ha la lettura speciale "kesa". Non richiede particelle.
@@ -277,7 +277,7 @@ feel-dizzy:
   glosses: does = fa | fr/des = dei
   en: «Dizzy» vale sia per la stanza che gira sia per il sentirsi mancare. Nel secondo caso puoi dire "lightheaded".
   tr: Come noi, il turco dice che la testa gira. Il soggetto è la testa, quindi non serve un verbo come "sentirsi".
-  es: «Mareado» risale a "mar", mare, e vale anche per il mal di mare o d'auto. Una donna dice "mareada".
+  es: «Mareado» qui è chi ha un capogiro. Risale a "mar", mare, e vale anche per il mal di mare o d'auto. Una donna dice "mareada".
   de: Questa frase non ha soggetto. Il capogiro semplicemente è «mir», a me.
   fr: Il plurale «des vertiges» indica i capogiri. "J'ai le vertige" si dice su un balcone alto.
   it: Per noi il soggetto è «la testa», e «mi» dice a chi gira. Inglese, spagnolo e portoghese qui descrivono la persona con un aggettivo.
@@ -341,9 +341,9 @@ hurts-walking:
   glosses: does = fa | walking = camminare
   en: Qui «when» significa "ogni volta che". Il soggetto «it» ti evita di nominare il punto dolente.
   tr: Il suffisso «-yünce» significa "quando". Non prende desinenze personali, quindi chi cammina è sottinteso.
-  es: '«Al» davanti a un infinito vale "nel camminare". Chi parla compare solo in «me»: è a lui che fa male.'
+  es: '«Al caminar» è "quando cammino", alla lettera "al camminare". Chi parla compare solo in «me»: è a lui che fa male.'
   de: Qui «wenn» significa "ogni volta che". «Laufe» può voler dire "corro", ma nel parlato è spesso "cammino".
-  fr: «Marche» è il normale camminare, non marciare. «Ça fait mal» è il nostro "fa male", con un soggetto in più.
+  fr: Qui «marche» è il normale camminare, non marciare. «Ça fait mal» è il nostro "fa male", con un soggetto in più.
   it: Né "fa" né «cammino» hanno un pronome, perché basta la forma del verbo. Inglese, tedesco e francese mettono un soggetto a entrambi i verbi.
   pt: Qui «ando» significa "cammino". Seguito da "de ônibus" o "de bicicleta" vuol dire "vado in".
   ja: «と» segue il verbo e dice che una cosa porta regolarmente all'altra. La causa deve venire per prima.
@@ -354,7 +354,7 @@ eyes-itch:
   glosses: my = miei | that = che | are = stanno | en/itch = prudono | es/pican = prudono | de/jucken = prudono | fr/démangent = prudono
   en: Gli occhi sono il soggetto di «itch», con il possessivo al posto del nostro "mi". "My eyes are itchy" dice lo stesso con un aggettivo.
   tr: Il verbo resta al singolare, come di solito accade quando un soggetto plurale non è umano.
-  es: «Pican» è plurale perché il soggetto sono gli occhi, in fondo. Lo stesso verbo descrive il cibo piccante.
+  es: «Pican», prudono, è plurale perché il soggetto sono gli occhi, in fondo. Lo stesso verbo descrive il cibo piccante.
   de: 'Puoi anche cominciare dal pronome, come in italiano: "mir jucken die Augen". La j di «jucken» si legge come la i di "ieri".'
   fr: 'Il francese parlato riferisce il sintomo così: "ho gli occhi che prudono". «Yeux» è il plurale irregolare di "œil".'
   it: Usiamo "mi" e l'articolo «gli», con il soggetto in fondo, come lo spagnolo. Inglese e tedesco qui cominciano da "i miei occhi".
@@ -366,8 +366,8 @@ insurance-covers:
   keywords: polizza, copertura, rimborso, spese, sanitaria
   glosses: my = mia
   en: Qui «cover» significa "pagare", come "coprire". «Does» prende la desinenza della terza persona, e il verbo principale resta nudo.
-  tr: L'assicurazione "va incontro" a una spesa, con il verbo di chi accoglie un ospite. "Sigorta" è anche il fusibile.
-  es: L'oggetto «lo» va in testa e il soggetto in fondo. Come aggettivo, «seguro» significa "sicuro".
+  tr: L'assicurazione "va incontro" a una spesa, con il verbo di chi accoglie un ospite. "Sigorta", assicurazione, è anche il fusibile.
+  es: L'oggetto «lo» va in testa e il soggetto in fondo. «Seguro» qui è l'assicurazione; come aggettivo significa "sicuro".
   de: Il tedesco chiede semplicemente se l'assicurazione paga. Il breve oggetto «das» si infila prima del soggetto.
   fr: «Assurance» è femminile, ma davanti a vocale "ma" diventa «mon».
   it: A «mia» serve l'articolo, che le altre lingue qui non usano. E «lo» precede il verbo, mentre in inglese lo segue.
@@ -385,7 +385,7 @@ broke-arm:
   fr: A differenza di "rotta", «cassé» non va al femminile, perché la cosa rotta è il braccio, nominato dopo. In «bras» la s è muta.
   it: 'Solo la «-a» di «rotta» dice che è una donna: qui accordiamo con il soggetto. Il francese qui non accorda, ma dice "elle".'
   pt: Con il semplice «o», senza riflessivo, si intende che il braccio è suo. In Portogallo si dice "partiu o braço".
-  ja: «骨折» si scrive "osso" più "rompere". «彼女» può significare anche "fidanzata", perciò spesso si usa il nome.
+  ja: «骨折», frattura, si scrive "osso" più "rompere". «彼女», lei, può significare anche "fidanzata", perciò spesso si usa il nome.
 drink-water:
   from: ca7ac5
   labels: bere | molta | acqua
@@ -407,8 +407,8 @@ nearest-hospital:
   en: Un aggettivo breve di solito fa il superlativo con «-est». Quelli lunghi richiedono una parola a sé, come in "most modern".
   tr: «En» davanti a un aggettivo significa "il più". L'interrogativo va in fondo, proprio dove starebbe la risposta.
   es: Come da noi, «más» serve per comparativo e superlativo. È l'articolo «el» davanti al nome a dare "il più".
-  de: «Nächste» è "nah", vicino, al superlativo, e significa anche "prossimo". Il «Krankenhaus» è la casa dei malati.
-  fr: A differenza che da noi l'articolo compare due volte. Il secondo, «le», fa di «plus» un superlativo.
+  de: «Nächste» è "nah", vicino, al superlativo, e significa anche "prossimo". «Krankenhaus», l'ospedale, è alla lettera "casa dei malati".
+  fr: Diversamente dall'italiano, qui l'articolo compare due volte. Il secondo, «le», fa di «plus» un superlativo.
   it: A fare di «più» un superlativo basta l'articolo davanti a «ospedale». Il francese lo ripete, inglese e tedesco qui usano un suffisso.
   pt: «Fica» è il verbo abituale per dire dove sorge un edificio. Qui «próximo» significa "vicino"; prima di un nome, di solito "prossimo".
   ja: «一番», "numero uno", è il modo di dire "il più". Non confondere «病院», "byōin", con "biyōin", il parrucchiere.
@@ -436,5 +436,5 @@ come-back-if-hurts:
   de: «Wenn» manda il suo verbo in fondo, quindi «wehtut» resta in un pezzo solo. Da sola la frase sarebbe "es tut weh".
   fr: In questa condizione «si» vuole il presente, non il futuro. «Re-» aggiunge "di nuovo" a «-venez», venga.
   it: Ci basta «torni», dove inglese e tedesco usano "venire" più un avverbio. La frase con «se» può stare dopo; turco e giapponese qui la mettono prima.
-  pt: Dopo «se», ciò che può ancora accadere vuole il congiuntivo futuro. Qui è identico all'infinito, «doer».
+  pt: Dopo questo «se», ciò che può ancora accadere vuole il congiuntivo futuro. Qui è identico all'infinito, «doer».
   ja: Il suffisso «-たら» significa "se" e chiude la condizione, che precede la richiesta.

@@ -4,7 +4,7 @@ going-home:
   keywords: rientrare, tornare, rincasare, andarsene, me ne vado
   glosses: going = andando | go-back = rientro | the = la | return = tornare
   en: Dopo «going», «home» da solo non vuole "to", anche se si va "to school" e "to work".
-  tr: La desinenza «-e» fa le veci di "a". Davanti a vocale la radice "git-" si ammorbidisce in «gid-».
+  tr: La desinenza «-e» fa le veci di "a". In questo verbo, davanti a vocale, la radice "git-" si ammorbidisce in «gid-».
   es: Con «me» il semplice andare diventa "me ne vado". Come da noi, senza articolo «casa» è la propria.
   de: «Nach Hause» è verso casa. Una volta arrivato sei "zu Hause".
   fr: «Rentre» è il verbo per tornare dove abiti, come "rientro", quindi spesso basta «je rentre».
@@ -20,9 +20,9 @@ turn-off-light:
   tr: Le luci si "chiudono", come le porte. La desinenza dell'oggetto in «ışığı» indica una luce precisa.
   es: «Apagar» significa spegnere, non appagare. Vale per una candela, un fuoco e tutto ciò che è elettrico.
   de: «Kannst» manda l'altro verbo in fondo, dove «aus-» (spento) e «-machen» (fare) si scrivono uniti.
-  fr: Tra amici una domanda tiene l'ordine dell'affermazione. «Éteindre» è parente del nostro "estinguere".
+  fr: Tra amici una domanda tiene l'ordine dell'affermazione. «Éteindre», spegnere, è parente del nostro "estinguere".
   it: Con «spegnere» ci basta un verbo, per luci e fiamme. Inglese e tedesco qui uniscono un verbo generico a una particella.
-  pt: «Apagar» è per luci e fiamme, e significa anche "cancellare". Per la TV o il telefono di' "desligar".
+  pt: «Apagar» è "spegnere" per luci e fiamme, e significa anche "cancellare". Per la TV o il telefono di' "desligar".
   ja: La luce di una stanza è semplicemente «電気», elettricità. «もらえる» chiede se puoi ricevere il favore.
 take-off-shoes:
   from: 20da5f
@@ -61,7 +61,7 @@ dinner-ready:
   de: La chiamata a tavola è uguale a ogni ora. Per nominare la cena di' "Abendessen".
   fr: In Francia «dîner» è la cena, ma in Québec e in Belgio spesso è il pranzo.
   it: «Pronta» si accorda con «cena», che qui ha l'articolo, a differenza dell'inglese. Per uno spagnolo "pronto" significa "presto".
-  pt: «Jantar» è anche il verbo "cenare". L'articolo «o» ne fa un nome.
+  pt: «Jantar» è sia "cena" sia il verbo "cenare". L'articolo «o» ne fa un nome.
   ja: «ご飯» è il riso cotto, e quindi qualsiasi pasto. Il passato «できた» dice che si è appena finito di cucinare.
 wash-dishes:
   from: 29db73
@@ -82,7 +82,7 @@ lock-door:
   keywords: serratura, chiavi, mandata, sicurezza, chiudere
   glosses: did = aus. | by = a | pt:locked = hai-serrato
   en: «Did» porta sia la domanda sia il passato, quindi «lock», chiudere a chiave, resta alla forma base.
-  tr: Il nome «kilit-» (serratura) diventa verbo con «-le-». Al passato «mi» segue la desinenza della persona.
+  tr: Il nome «kilit-» (serratura) diventa verbo con «-le-». In questo passato «mi» segue la desinenza della persona.
   es: Come da noi si chiude con la chiave. Senza «con llave» chiedi solo se la porta è chiusa.
   de: Il semplice "geschlossen" è "chiuso". Con il prefisso «ab-» significa "chiuso a chiave".
   fr: Il modo comune di dirlo è "fermer à clé", come da noi, con la porta in mezzo. "Fermer" è chiudere, non fermare.
@@ -121,9 +121,9 @@ moved-last-week:
   keywords: trasloco, trasferiti, casa nuova, cambiare casa, indirizzo
   glosses: en:moved = abbiamo-traslocato | pt:moved = trasferimmo | are = siamo | one = si | es:past = passata | pt:past = passata | in-the = nella
   en: Qui «moved» da solo si intende come cambiare casa. "The last week", con l'articolo, sarebbe l'ultima settimana.
-  tr: 'Il verbo viene da «taşı-», trasportare: ci si trasporta in una casa nuova. «-k» è "noi".'
+  tr: 'Il verbo, "traslocare", viene da «taşı-», trasportare: ci si trasporta in una casa nuova. «-k» è "noi".'
   es: «Nos mudamos» è uguale al presente e al passato. Qui a decidere è «la semana pasada».
-  de: Traslocare forma il passato con «sind», siamo. Con "haben uns" lo stesso verbo significa che ci siamo cambiati d'abito.
+  de: Nel senso di traslocare, questo verbo forma il passato con «sind», siamo. Con "haben uns" lo stesso verbo significa che ci siamo cambiati d'abito.
   fr: «On» è il normale "noi" del parlato. Messo prima di «semaine», «dernière» significherebbe l'ultima settimana.
   it: Con «traslocato» abbiamo un verbo apposta, dove l'inglese usa "muoversi". E distinguiamo "scorsa" da "ultima", mentre inglese e francese qui hanno una parola per entrambe.
   pt: «Nós» con l'accento è "noi", «nos» senza è "ci". Da solo, «mudamos» significa anche "abbiamo cambiato".
@@ -162,7 +162,7 @@ power-out:
   en: «Power», potenza, è la parola comune per l'elettricità. "Va fuori", come si dice di un fuoco o di una candela che si spegne.
   tr: In un blackout l'elettricità è spesso al plurale. «-il-» rende passivo il verbo, quindi del taglio non si incolpa nessuno.
   es: Come da noi, se n'è andata la luce. «Luz» indica tutta l'elettricità di casa, anche in bolletta.
-  de: «Strom» è anche un grande fiume. «Ausgefallen» si dice pure di treni e lezioni soppressi.
+  de: «Strom» qui è la corrente, altrove anche un grande fiume. «Ausgefallen», qui "saltata", si dice pure di treni e lezioni soppressi.
   fr: 'Il francese descrive il risultato: la corrente è tagliata. Un blackout è "une coupure de courant".'
   it: Per una notizia improvvisa spesso mettiamo prima il verbo e in fondo il soggetto. «Andata» si accorda con «corrente» prima ancora che sia nominata.
   pt: In Brasile la luce "finisce", come il caffè o i soldi. Sentirai anche "faltou luz", è mancata la luce.
@@ -176,7 +176,7 @@ faucet-leaks:
   tr: «Damla-» è "gocciolare", e «-t-» aggiunge "far". L'acqua gocciola, e il rubinetto la fa gocciolare.
   es: In buona parte dell'America Latina il rubinetto è la «llave», la chiave. La Spagna dice "grifo", l'Argentina "canilla".
   de: Il rubinetto è alla lettera un "gallo dell'acqua". Il presente «tropft» vale anche "sta gocciolando".
-  fr: «Goutte» è anche il nome "goccia". Per una perdita qualsiasi di' "le robinet fuit".
+  fr: «Goutte» qui è "gocciola", ma è anche il nome "goccia". Per una perdita qualsiasi di' "le robinet fuit".
   it: Con «gocciola» ci basta il presente, dove inglese, spagnolo e portoghese qui usano il progressivo. Nella frase giapponese a gocciolare è l'acqua.
   pt: La goccia è il "pingo", da cui «pingando». In Portogallo si dice "está a pingar".
   ja: A gocciolare è l'acqua, non il rubinetto. «蛇口» si scrive con i segni di "serpente" e "bocca".
@@ -187,7 +187,7 @@ tidy-room:
   glosses: your = tua | gather = raccogli
   en: Con «up», pulire è più mettere a posto che usare acqua e sapone.
   tr: Riordinare una stanza è "raccoglierla". La sola lettera «-n-» significa "tua".
-  es: «Tu» senza accento è "tua". «Cuarto» significa anche "quarto", e la Spagna preferisce "habitación".
+  es: «Tu» senza accento è "tua". «Cuarto» qui è la camera, altrove anche "quarto"; la Spagna preferisce "habitación".
   de: Non perdere «auf» in fondo. Senza, stai ordinando di sgomberare la stanza.
   fr: '"Ranger" è mettere in ordine, in un solo verbo. «Ta» è femminile come «chambre», e non vuole l''articolo.'
   it: Usiamo tre parole dove spagnolo e francese hanno un verbo, e qui a «tua» serve l'articolo. Per un inglese «camera» è una macchina fotografica.
@@ -213,10 +213,10 @@ water-plants:
   glosses: ja/水 = acqua
   en: Il nome «water», acqua, diventa verbo senza cambiare affatto. Lo rivela la sua posizione dopo «will».
   tr: Le piante di casa si chiamano spesso "fiori" anche se non fioriscono mai. Il verbo viene da «su-», acqua.
-  es: «Regar» è parente del nostro "irrigare". «Va a» è il futuro di tutti i giorni.
-  de: In tedesco le piante si "versano", e il presente fa da futuro. «Wer» significa "chi".
-  fr: «Arroser» è spruzzare d'acqua. Può anche voler dire festeggiare una bella notizia bevendo, come "bagnare".
-  it: La desinenza «-erà» fa il futuro senza ausiliare, che inglese, spagnolo, francese e portoghese qui usano. «Chi» suona come il francese "qui".
+  es: «Regar», annaffiare, è parente del nostro "irrigare". «Va a» è il futuro di tutti i giorni.
+  de: «Gießt», alla lettera "versa", qui è "annaffia", e il presente fa da futuro. «Wer» significa "chi".
+  fr: «Arroser» qui è annaffiare. Può anche voler dire festeggiare una bella notizia bevendo, come "bagnare".
+  it: In questo verbo la desinenza «-erà» fa il futuro senza ausiliare, che inglese, spagnolo, francese e portoghese qui usano. «Chi» suona come il francese "qui".
   pt: «Vai» più l'infinito è il futuro del parlato. Il futuro semplice "regará" appartiene allo scritto.
   ja: Si dà acqua alle piante. Come soggetto, l'interrogativo «誰» vuole «が», mai "wa".
 watching-tv:
@@ -264,7 +264,7 @@ use-kitchen:
   keywords: cucinare, permesso, fornelli, ostello, ospite
   en: «May» chiede il permesso in modo un po' più formale di "can". Come verbo, «use» finisce con una s sonora.
   tr: La k di "mutfak" si ammorbidisce in ğ davanti alla desinenza dell'oggetto. "Io" sta sulla particella «miyim».
-  es: Come "posso", «puedo» vale per permesso e capacità. In molti paesi «cocina» è anche il fornello.
+  es: Come "posso", «puedo» vale per permesso e capacità. In molti paesi «cocina», oltre che la stanza, è il fornello.
   de: Qui «darf» chiede il permesso. Non confondere «Küche» con "Kuchen", la torta.
   fr: Davanti a un «je» invertito, "peux" diventa «puis». Come "cucina", «cuisine» è sia la stanza sia l'arte.
   it: A fare la domanda è solo la voce, mentre inglese, tedesco e francese qui invertono verbo e soggetto. E la nostra «cucina» è stanza e arte, che l'inglese distingue.
@@ -281,7 +281,7 @@ turn-down-music:
   de: Il tedesco "fa la musica più piano", senza idea di alto o basso. Il contrario è "lauter".
   fr: Con «baisse» si abbassano anche prezzi e tapparelle. Pronuncia la doppia s sorda, mai sonora.
   it: Il nostro verbo ha dentro "basso", come in spagnolo, francese e portoghese. Inglese e tedesco qui usano due parole, turco e giapponese abbassano il "suono".
-  pt: «Música» è anche una singola canzone. I brasiliani dicono spesso "abaixa o som", abbassa il suono.
+  pt: «Música», la musica, è anche una singola canzone. I brasiliani dicono spesso "abaixa o som", abbassa il suono.
   ja: Ciò che abbassi è il suono. Il segno «音» si legge "on" nella parola per musica e "oto" da solo.
 nobody-home:
   from: 174fd3
@@ -329,7 +329,7 @@ feed-cat:
   en: Gli americani usano tranquillamente «already» con il passato semplice. I britannici preferiscono "I've already fed".
   tr: «Mama» è la pappa di animali e neonati. «Bile» di solito significa "perfino", ma qui, dopo il verbo al passato, è "già".
   es: Come da noi, si "dà da mangiare". «Le» anticipa il gatto prima che sia nominato.
-  de: Il verbo viene da "Futter", il cibo per animali. Un gatto è «die Katze», a meno che tu non sappia che è maschio.
+  de: Il verbo, "dar da mangiare", viene da "Futter", il cibo per animali. Un gatto è «die Katze», a meno che tu non sappia che è maschio.
   fr: «Déjà» si infila tra le due parti del passato. «Nourri» è il nostro "nutrito", ma qui è del tutto colloquiale.
   it: Noi "diamo da mangiare a", come lo spagnolo. Inglese, tedesco e francese qui usano un solo verbo, con il gatto come oggetto diretto.
   pt: Si dà cibo al gatto. Nel parlato «para o» si fonde in "pro".
@@ -341,7 +341,7 @@ go-to-bed:
   glosses: the = la | in-the = nella | en/time = tempo | de/Zeit = tempo
   en: Come "letto", «bed» non ha articolo quando ci vai a dormire. "Go to the bed" significa solo avvicinarsi al letto.
   tr: 'Due nomi fanno tutta la frase: "ora del coricarsi". La «-i» finale li lega.'
-  es: Come da noi, il momento giusto è la «hora», non il "tiempo". «Acostarse» è coricarsi, non accostarsi; addormentarsi è "dormirse".
+  es: Come da noi, il momento giusto è la «hora», non il "tiempo". Qui «acostarse» è coricarsi; addormentarsi è "dormirse".
   de: I tedeschi "vanno a dormire", e «zu» si infila subito prima dell'ultimo verbo.
   fr: «Se coucher» è coricarsi. Il sole fa lo stesso quando tramonta.
   it: Noi diciamo «ora», dove inglese e tedesco qui dicono "tempo". E usiamo "andare" con «a letto», mentre spagnolo e francese usano un verbo riflessivo.
@@ -355,7 +355,7 @@ live-upstairs:
   en: «Upstairs», "su per le scale", indica il piano di sopra dal modo in cui ci si arriva. Qui non vuole preposizione né articolo.
   tr: Abitare a un indirizzo è "sedere" lì. La desinenza «-lar», il plurale dei nomi, qui significa "loro".
   es: «Piso» è il piano di un edificio, e in Spagna anche l'appartamento. In breve si dice "viven arriba".
-  de: Si abita "in" uno «Stock», che significa anche bastone. Questo «sie» è "loro", anche se suona come il Lei di cortesia.
+  de: Si abita "in" uno «Stock», qui un piano, altrove anche un bastone. Questo «sie» è "loro", anche se suona come il Lei di cortesia.
   fr: Una sola vocale distingue «au-dessus», sopra, da "au-dessous", sotto.
   it: Qui usiamo quattro parole, con «piano», dove all'inglese ne basta una. Il "loro" invece sta tutto nel verbo.
   pt: «Andar» è sia il piano di un edificio sia il verbo "camminare". «No» significa "nel", non è una negazione.
@@ -381,7 +381,7 @@ painted-walls:
   en: Dopo il nome, «white» è il risultato, senza "di". In "the white walls" sarebbe il colore che avevano prima.
   tr: Le pareti si dipingono "a" bianco. La desinenza «-a» è la stessa che indica una meta.
   es: Come da noi, dopo «de» il colore è un nome, quindi «blanco» non si accorda con «paredes».
-  de: Le pareti vogliono il verbo "streichen", i quadri "malen". Per caso «weiß» significa anche "so".
+  de: Le pareti vogliono il verbo "streichen", i quadri "malen". «Weiß» qui è "bianco"; per caso si scrive come la forma per "so".
   fr: Il nuovo colore è introdotto da «en». «Peint» suona proprio come "pain", pane.
   it: Dopo «pareti» introduciamo il colore con "di", mentre inglese e tedesco qui non usano preposizioni. E abbiamo perfino un verbo apposta, "imbiancare".
   pt: Come da noi si dipinge "di" un colore. Una casa ha le «paredes», mentre attorno a un cortile c'è un "muro".
@@ -395,7 +395,7 @@ seen-glasses:
   tr: Il singolare "gözlük" è una cosa per il «göz-», l'occhio. L'armonia vocalica qui dà una ü a tutte le desinenze.
   es: Buona parte dell'America Latina qui usa il passato semplice. In Spagna si dice "¿has visto mis gafas?".
   de: «Brille» è singolare, un solo oggetto. Il plurale "Brillen" indicherebbe più paia.
-  fr: Le «lunettes» sono alla lettera piccole lune. Nel parlato veloce «tu as» diventa "t'as".
+  fr: Le «lunettes», gli occhiali, sono alla lettera piccole lune. Nel parlato veloce «tu as» diventa "t'as".
   it: I nostri «occhiali» sono plurali, mentre in tedesco e turco un paio è singolare. E «miei» vuole l'articolo, che le altre lingue qui non usano.
   pt: Il passato semplice «viu» vale "hai visto". «Óculos» è plurale, anche se molti brasiliani dicono "meu óculos".
   ja: Il giapponese chiede "non li hai visti?". La negazione è più garbata e non si aspetta una risposta precisa.

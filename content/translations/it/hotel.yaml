@@ -5,7 +5,7 @@ have-reservation:
   en: «Reservation» vale per una camera, un tavolo o un volo. In Gran Bretagna sentirai anche "a booking".
   tr: Avere si dice "la mia prenotazione esiste". Il possessore compare solo nella desinenza «-um».
   es: «Reservación» è comune in Messico e America Centrale. La Spagna e buona parte del Sudamerica dicono "reserva".
-  de: I nomi in «-ung» sono femminili, da cui «eine». Altrettanto comune è "ich habe reserviert", ho prenotato.
+  de: I nomi con il suffisso «-ung» sono femminili, da cui «eine». Altrettanto comune è "ich habe reserviert", ho prenotato.
   fr: «-tion» si pronuncia "siòn", con vocale nasale. Aggiungi "au nom de" per dire a che nome.
   it: La nostra «prenotazione» è un annotare in anticipo. Le altre lingue, tranne il giapponese, qui partono da "riservare".
   pt: Il nome è semplicemente «reserva». In gran parte del Brasile la prima r suona come una h aspirata.
@@ -20,7 +20,7 @@ room-available:
   es: «Libre» significa non occupata, come da noi. In Messico la camera è spesso un "cuarto".
   de: Qui «frei» sta dopo il nome e non prende desinenza. Le pensioni espongono il cartello «Zimmer frei».
   fr: Una «chambre» è una stanza per dormire. Un albergo che non ne ha più espone il cartello "complet".
-  it: La nostra «camera» inganna chi parla inglese, per cui "camera" è una macchina fotografica. E qui "libera" non può voler dire gratis, a differenza di "free".
+  it: La nostra «camera» inganna chi parla inglese, lingua in cui "camera" è una macchina fotografica. E qui "libera" non può voler dire gratis, a differenza di "free".
   pt: Qui «vago» significa "libero", anche se può voler dire pure "vago". «Quarto» è la camera, oltre che il numero ordinale.
   ja: «空いている», "è libera", è un verbo messo davanti al nome che descrive. Chiedi se una camera così esiste.
 cannot-find-key:
@@ -42,9 +42,9 @@ breakfast-included:
   keywords: compresa, prima colazione, mattina, prezzo, tariffa
   glosses: of-the = della | attached-is = annessa-è | fr/Le = il | fr/compris = compreso | pt/O = il | pt/incluído = incluso | es/el = il | de/das = il
   en: In inglese i nomi dei pasti di solito non hanno l'articolo. La domanda si fa mettendo «is» in testa.
-  tr: «Kahvaltı» viene da "kahve altı", "sotto il caffè", ciò che si mangia prima di berlo. «Mi» fa la domanda.
-  es: In una domanda il soggetto può aspettare in fondo. «Desayuno» interrompe un "ayuno", un digiuno.
-  de: «Frühstück» è alla lettera un "pezzo mattutino". Nei listini al posto di «inbegriffen» c'è spesso "inklusive".
+  tr: «Kahvaltı», colazione, viene da "kahve altı", "sotto il caffè", ciò che si mangia prima di berlo. «Mi» fa la domanda.
+  es: In una domanda il soggetto può aspettare in fondo. Il «desayuno», la colazione, interrompe un "ayuno", un digiuno.
+  de: «Frühstück», colazione, è alla lettera un "pezzo mattutino". Nei listini al posto di «inbegriffen» c'è spesso "inklusive".
   fr: «Compris», come "compreso", vale "incluso" e "capito". La colazione è un "piccolo pranzo", ma in Québec è solo «déjeuner».
   it: Le parole sono quelle di un'affermazione, e domanda solo la voce. «Inclusa» si accorda con «colazione», mentre in inglese e tedesco qui non c'è accordo.
   pt: In Brasile la colazione è il "caffè del mattino", qualunque cosa tu beva. In Portogallo si dice "pequeno-almoço".
@@ -86,7 +86,7 @@ leave-luggage:
   de: «Gepäck» è singolare, per quante borse tu abbia. «Lassen», che come "lasciare" vale anche permettere, va in fondo.
   fr: Come "bagagli", «bagages» è di solito plurale. Qui però il francese dice di chi sono.
   it: I bagagli sono chiaramente tuoi, quindi ci basta «i», dove le altre lingue, tranne il giapponese, qui usano un possessivo. E il breve «qui» si infila subito dopo il verbo.
-  pt: «Malas» sono le valigie, e non c'entrano con il male. «Minhas» è femminile plurale, in accordo.
+  pt: «Malas» sono le valigie. «Minhas» è femminile plurale, in accordo.
   ja: «預け-» è lasciare qualcosa in custodia, ed è anche ciò che fai con i soldi in banca. «-られます» aggiunge "potere".
 no-hot-water:
   from: 40849e
@@ -125,7 +125,7 @@ wake-at-seven:
   de: Con gli orari «um» indica l'ora esatta, anche se altrove significa "intorno". La sveglia è il "Wecker".
   fr: «Merci de» fa una richiesta ringraziando in anticipo. In un orario «heures» non si può omettere.
   it: Con il Lei mettiamo «mi» prima dell'imperativo, mentre lo spagnolo lo attacca in fondo. E tacciamo "ore", che il francese qui dice.
-  pt: L'accento su «às» mostra la fusione con l'articolo, come in "alle". «Acorde» significa "svegli", e non c'entra con l'accordo.
+  pt: L'accento su «às» mostra la fusione con l'articolo, come in "alle". Qui «acorde» è l'imperativo di cortesia "svegli".
   ja: Sette è spesso "nana", ma davanti a «時» di norma è "shichi". La sveglia telefonica è il "mōningu kōru".
 room-noisy:
   from: 6cb860
@@ -146,7 +146,7 @@ leaving-tomorrow:
   keywords: partenza, check-out, andare via, lasciare la camera, ultima notte
   glosses: are = essere | go = andare
   en: La forma in «-ing» del presente vale anche per un programma già fissato. "Will" non serve.
-  tr: «Ayrıl-» è separarsi da un luogo o da una persona. Detto da una coppia, potrebbe anche annunciare una rottura.
+  tr: «Ayrıl-», qui "partire", è separarsi da un luogo o da una persona. Detto da una coppia, potrebbe anche annunciare una rottura.
   es: «Vamos» da solo è "andiamo". Con «nos» diventa "ce ne andiamo".
   de: Il verbo "abreisen" si spezza, e «ab» chiude la frase. Con "an" al suo posto sareste in arrivo.
   fr: «Partons» può stare da solo, mentre con "quitter" di norma si dice che cosa si lascia. Come da noi, per un programma basta il presente.
@@ -162,8 +162,8 @@ one-more-night:
   es: Restare è riflessivo, come "fermarmi", da cui «-me». «Más» segue il nome, senza il nostro "in".
   de: «Noch», ancora, davanti a un numero significa "in più". «Bleiben» aspetta in fondo.
   fr: «Rester» è proprio "restare". Il nostro "in più" è «de plus», messo dopo il nome.
-  it: Mettiamo «in più» dopo il nome, mentre inglese, tedesco e portoghese qui mettono prima l'equivalente. «Restare» inganna gli inglesi, per cui "rest" è riposare.
-  pt: '«Mais» precede il numero: "più una notte". «Ficar» significa anche "diventare" e "trovarsi".'
+  it: Mettiamo «in più» dopo il nome, mentre inglese, tedesco e portoghese qui mettono prima l'equivalente. «Restare» inganna gli inglesi, per i quali "rest" è riposare.
+  pt: '«Mais» precede il numero: "più una notte". «Ficar» qui è "restare", altrove anche "diventare" e "trovarsi".'
   ja: «一泊» indica già il soggiorno di una notte, quindi chiedi solo se puoi "farne" un altro.
 which-floor:
   from: c23202
@@ -200,7 +200,7 @@ sheets-dirty:
   tr: Qui il nome seguito dall'aggettivo fa una frase completa. Scambiali e hai solo "lenzuola sporche".
   es: «Están» descrive lo stato in cui si trovano. Accenta la prima sillaba di «sábanas», altrimenti dici "savane".
   de: «Bettwäsche» è un singolare per tutta la biancheria da letto, quindi il verbo è «ist». Un lenzuolo è un "Laken".
-  fr: «Sales» significa "sporchi", e non c'entra con il sale. In «draps» la p e la s sono mute.
+  fr: Qui «sales» significa "sporchi". In «draps» la p e la s sono mute.
   it: '"Lenzuolo" è maschile, ma «le lenzuola» è un femminile plurale in a. In spagnolo, francese e portoghese questo nome non cambia genere al plurale.'
   pt: Il singolare è "lençol". Come molti nomi in l, al plurale cambia quella lettera in «-is».
   ja: «汚れています» dice che si sono sporcate e lo sono ancora. «シーツ» viene dal plurale inglese, ma vale anche per un solo lenzuolo.
@@ -301,7 +301,7 @@ use-elevator:
   en: Il verbo «use» finisce con una s sonora, a differenza del nome. In Gran Bretagna l'«elevator» è il "lift".
   tr: «Asansör-» è il francese "ascenseur" in grafia turca. La desinenza dell'oggetto «-ü» ne indica uno preciso.
   es: «Use» è l'imperativo di cortesia, come "usi". In Messico si dice "elevador".
-  de: Come da noi l'ascensore si prende, e «den» lo segna come oggetto. «Aufzug» è un "tira-su", detto anche "Fahrstuhl".
+  de: Come da noi l'ascensore si prende, e «den» lo segna come oggetto. «Aufzug» è alla lettera un "tira-su", detto anche "Fahrstuhl".
   fr: Come da noi, l'ascensore si prende. «Ascenseur» deve il nome alla salita, ma si chiama così anche quando scende.
   it: Con «prenda» trattiamo l'ascensore come un mezzo, mentre inglese e spagnolo qui lo "usano". Davanti a vocale l'articolo si riduce a «l'».
   pt: «Use» è l'imperativo di "usar", e in Brasile suona "uzi", con s sonora. Il tasto del pianterreno è spesso T, "térreo".
@@ -312,13 +312,13 @@ slept-well:
   keywords: riposato, notte, sonno, comodo, dormire, riposare
   glosses: en:slept = abbiamo-dormito | pt:slept = abbiamo-dormito
   en: «Slept» è il passato irregolare di "sleep". Come da noi, il verbo vuole l'avverbio «well», bene, e non "good".
-  tr: «İyi» è sia "buono" sia "bene". Al passato, "noi" è solo la «-k» finale.
+  tr: «İyi» è sia "buono" sia "bene". In questo passato "noi" è solo la «-k» finale.
   es: «Dormimos» è sia "dormiamo" sia "abbiamo dormito". A colazione tutti lo intenderanno al passato.
   de: «Gut» vale sia "buono" sia "bene". Precede «geschlafen», che deve chiudere la frase.
   fr: '«Très bien» va dentro il verbo, tra ausiliare e participio: "abbiamo molto bene dormito".'
   it: Con «-issimo» mettiamo "molto" dentro l'avverbio. Tutte le altre lingue qui usano due parole.
   pt: «Dormimos» può essere presente o passato. Nel brasiliano informale si dice "a gente dormiu", con il verbo al singolare.
-  ja: «眠れました» è "siamo riusciti a dormire", il modo abituale di riferire una buona notte. «よく» può significare anche "spesso".
+  ja: «眠れました» è "siamo riusciti a dormire", il modo abituale di riferire una buona notte. «よく» qui è "bene", altrove anche "spesso".
 clean-later:
   from: ae5f4d
   labels: potere | Lei | pulire | tardi | più
@@ -326,7 +326,7 @@ clean-later:
   en: «Later» è "late" con «-er» per "più", proprio come "più tardi". La camera è sottintesa.
   tr: «Temiz-» è l'aggettivo "pulito", e «-le-» ne fa un verbo. «Daha sonra» è alla lettera "più dopo".
   es: «Más tarde» è il nostro "più tardi". Con l'articolo, "la tarde" è il pomeriggio.
-  de: «Später» aggiunge «-er», più, a "spät", tardi. «Putzen» è anche il verbo per lavarsi i denti.
+  de: «Später» aggiunge «-er», più, a "spät", tardi. «Putzen», pulire, è anche il verbo per lavarsi i denti.
   fr: La s di «plus» e la d di «tard» sono mute. Rifare tutta la camera si dice anche "faire le ménage".
   it: Mettiamo «più» davanti a «tardi», dove inglese e tedesco qui usano un suffisso. E «può» contiene già il Lei.
   pt: «Mais tarde» è un qualsiasi momento successivo, anche se «tarde» significa pure pomeriggio. Va bene anche "depois".
@@ -364,11 +364,11 @@ turn-on-heat:
   glosses: do = aus. | make = faccio | how-doing = come | ja/暖房 = calorifero | es/la = la | de/die = la
   en: Accendere è «turn on», "girare su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
   tr: In turco riscaldamento, luci e TV si "aprono". «Nasıl» va subito prima del verbo.
-  es: «Prendo» in America Latina significa "accendo", non "prendo". In Spagna si dice "enciendo" o "pongo".
+  es: Qui «prendo» significa "accendo", come si usa in America Latina. In Spagna si dice "enciendo" o "pongo".
   de: Accendere è "fare su", e «an» va in fondo. Chiudi invece con "aus" per chiedere come si spegne.
   fr: «Comment» con un infinito chiede come si fa, senza soggetto. Come "accendere", «allumer» vale anche per una candela.
   it: Con «accendo» ci basta un verbo, lo stesso del fuoco; inglese e tedesco qui usano due parole. «Riscaldamento» ha dentro "caldo".
-  pt: «Ligo» significa anche "collego" e "telefono". In Brasile il riscaldamento centralizzato è raro, quindi chiedi della stufa.
+  pt: «Ligo» qui è "accendo", altrove anche "collego" e "telefono". In Brasile il riscaldamento centralizzato è raro, quindi chiedi della stufa.
   ja: «どうやって», "facendo come", chiede un metodo. Cerca «暖房» sul telecomando del condizionatore.
 must-cancel:
   from: 1c093f
@@ -378,7 +378,7 @@ must-cancel:
   en: «Have to» è il "dovere" di tutti i giorni. Qui fa capire che a decidere sono state le circostanze.
   tr: Il turco dice che "il mio annullare è necessario". La persona è la «-m» di «etmem», e «lazım» non cambia con la persona.
   es: «Tengo que» è "devo". Attento a «cancelar», che in buona parte dell'America Latina può significare anche pagare un conto.
-  de: «Stornieren», parente del nostro "stornare", è per prenotazioni e ordini. Per un appuntamento o una festa il verbo è "absagen".
+  de: «Stornieren», parente del nostro "stornare", è "disdire" per prenotazioni e ordini. Per un appuntamento o una festa il verbo è "absagen".
   fr: «Annuler» è il verbo di tutti i giorni sia per "annullare" sia per "disdire".
   it: Con «disdire» ritiriamo la parola data. Inglese, spagnolo, portoghese e giapponese qui usano un parente di "cancellare".
   pt: «Preciso», ho bisogno, in Brasile è un normale "devo". "Devo cancelar" potrebbe voler dire che probabilmente lo farai.
@@ -389,9 +389,9 @@ bed-comfortable:
   keywords: comodo, confortevole, morbido, materasso, dormire
   glosses: good = buona | sleep-feel = dormita | es/comodísima = comodissimo
   en: Un «so» detto con enfasi è un "molto" detto con sentimento. Tra amici «comfortable» si riduce a "comfy".
-  tr: «Yatak» viene da «yat-», sdraiarsi. «Rahat» descrive sia una cosa comoda sia una persona rilassata.
+  tr: «Yatak», letto, viene da «yat-», sdraiarsi. «Rahat» descrive sia una cosa comoda sia una persona rilassata.
   es: «-ísima» è il nostro "-issima", con una sola s. L'accento, anche scritto, si sposta dalla prima sillaba di "cómoda" al suffisso.
-  de: «So» significa "così" e comincia con una s sonora. Detto di una persona, «bequem» significa un po' pigra.
+  de: «So» significa "così" e comincia con una s sonora. «Bequem» qui è "comodo"; detto di una persona significa un po' pigra.
   fr: «Confortable» descrive le cose. Una persona che sta comoda è "à l'aise", a suo agio.
   it: Con «-issimo» mettiamo l'entusiasmo dentro l'aggettivo, come lo spagnolo. Le altre lingue qui aggiungono una parola.
   pt: Per "questa" le grammatiche danno "esta", ma i brasiliani dicono per lo più «essa», anche del letto su cui sono sdraiati.
@@ -402,7 +402,7 @@ checkout-time:
   keywords: lasciare la camera, partenza, orario, liberare, entro quando
   glosses: en/is = è | es/es = è | de/ist = è | fr/est = è | pt/é = è | ja/です = è | fr/le = il
   en: Il nome «checkout» è una parola sola e qui non ha articolo. Il verbo è in due parole, "check out".
-  tr: «Çıkış» è anche la scritta delle uscite, e il check-in è "giriş", entrata. "A" è la desinenza «-ta».
+  tr: «Çıkış», qui il check-out, è anche la scritta delle uscite, e il check-in è "giriş", entrata. "A" è la desinenza «-ta».
   es: L'ora di un evento vuole «es», non "está". Molti alberghi usano il prestito «check-out», altri dicono "la salida".
   de: Per "a che ora" il tedesco dice «um wie viel Uhr», "a quante ore". Va bene anche la sola parola "wann", quando.
   fr: Il check-out è semplicemente il «départ», la partenza. Il personale può rispondere con "libérer la chambre", liberare la camera.
@@ -419,7 +419,7 @@ air-conditioning-broken:
   es: Il nome è uguale al nostro, ma maschile. Parlando spesso si dice solo «el aire».
   de: «Klimaanlage» unisce «Klima-», clima, e «-anlage», impianto. «Nicht» segue il verbo.
   fr: «Marche» è anche "cammina", ma detto di un apparecchio significa "funziona". Nel parlato «climatisation» si riduce a "la clim".
-  it: Noi nominiamo l'«aria», con l'aggettivo «condizionata» dopo, come spagnolo e portoghese. Tedesco, francese e turco qui partono da "clima".
+  it: Noi nominiamo l'«aria», con l'aggettivo «condizionata» dopo, come in spagnolo e in portoghese. Tedesco, francese e turco qui partono da "clima".
   pt: Con il trattino, «ar-condicionado» indica l'apparecchio. I brasiliani spesso lo accorciano in "o ar", l'aria.
   ja: «エアコン» accorcia "air conditioner". «効きません» significa che non fa effetto, e si dice anche delle medicine.
 key-that-works:

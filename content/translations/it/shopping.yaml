@@ -22,7 +22,7 @@ pay-by-card:
   fr: Per fare la domanda basta il tono che sale. Sui cartelli la carta bancaria è spesso solo "CB".
   it: Noi paghiamo con "la" «carta», mentre le altre lingue qui non usano l'articolo. E la stessa parola indica il materiale.
   pt: «Cartão» qui non ha articolo. In Brasile aspettati la domanda "crédito ou débito?".
-  ja: '«で» segue il mezzo di pagamento. "Potere" è una sola vocale cambiata: da "haraimasu" a "haraemasu".'
+  ja: '«で» segue il mezzo di pagamento. In questo verbo "potere" è una sola vocale cambiata: da "haraimasu" a "haraemasu".'
 like-shoes:
   from: 24b3c4
   labels: io | apprezzare | queste | scarpe
@@ -46,7 +46,7 @@ just-looking:
   es: «Solo» prima del verbo significa "soltanto", ma "estoy solo" è "sono da solo". I messicani dicono spesso "viendo" per «mirando».
   de: Qui «nur» segue il verbo, che tiene il secondo posto. Al nord sentirai "ich gucke nur".
   fr: «Juste», qui "solo", segue il verbo. Entrando in negozio di' "bonjour", anche se vuoi solo guardare.
-  it: «Guardando» inganna spagnoli e portoghesi, per cui "guardar" è custodire. E mettiamo "solo" tra i due verbi, mentre spagnolo e portoghese qui lo mettono prima.
+  it: «Guardando» inganna spagnoli e portoghesi, per i quali "guardar" è custodire. E mettiamo "solo" tra i due verbi, mentre spagnolo e portoghese qui lo mettono prima.
   pt: «Olhando» è parente di "olho", occhio. Una donna dice «obrigada», un uomo "obrigado".
   ja: «だけ», solo, segue ciò che limita. Al posto del grazie di solito basta un lieve inchino.
 try-on:
@@ -80,10 +80,10 @@ bigger-size:
   keywords: misura, larga, troppo piccolo, vestiti, numero, stretto
   glosses: do = aus. | you-have = ha | de/eine = una | pt/um = un
   en: Gli aggettivi brevi di solito dicono "più" con il suffisso «-er», e "big" raddoppia la g.
-  tr: Chiedi se ne esiste la taglia più grande. «Beden-» significa anche "corpo", e il numero di scarpe è "numara".
+  tr: Chiedi se ne esiste la taglia più grande. «Beden-», taglia, significa anche "corpo"; il numero di scarpe è "numara".
   es: «Talla» è la taglia degli abiti. Le scarpe hanno un "número", le altre cose un "tamaño".
   de: Il tedesco chiede il capo "un numero più grande". "Groß" prende i due puntini insieme a «-er».
-  fr: «Taille» è anche la vita, e il numero di scarpe è la "pointure". La taglia successiva è "la taille au-dessus".
+  fr: «Taille» qui è la taglia, altrove anche il girovita; il numero di scarpe è la "pointure". La taglia successiva è "la taille au-dessus".
   it: Con «ha» ci basta una sillaba per verbo e cortesia. "Più grande" segue il nome, mentre inglese, turco e giapponese lo mettono prima.
   pt: «Maior», come "maggiore", è il comparativo irregolare di "grande". "Mais grande" qui è considerato un errore.
   ja: Gli aggettivi non hanno comparativo, quindi "più" lo aggiunge «もっと». Chiedi se la taglia esiste, non chi ce l'ha.
@@ -92,7 +92,7 @@ take-this-one:
   labels: io | prendere | questo
   keywords: comprare, scegliere, acquistare, decidere, lo compro
   en: «'ll» segnala una decisione presa sul momento. «One» sta al posto del nome dell'oggetto.
-  tr: «Al-», come "prendere", significa anche "comprare". Come oggetto, "bu" diventa «bunu».
+  tr: «Al-» è "prendere" e, come da noi, significa anche "comprare". Come oggetto, "bu" diventa «bunu».
   es: «Me llevo» è "mi porto via". Per un oggetto femminile di' "esta".
   de: Per "questo" il tedesco parlato dice "quello qui". Come da noi, per annunciare una scelta basta il presente.
   fr: «Celui-ci» è "questo qui", "celui-là" è "quello lì". Per un oggetto femminile di' "celle-ci".
@@ -169,7 +169,7 @@ sell-stamps:
   keywords: francobollo, cartolina, posta, tabaccaio, lettera, spedire
   glosses: do = aus. | Q-you = Q-voi
   en: «You» indica il negozio nel suo insieme, come il nostro "voi". Il presente semplice chiede che cosa vende di norma.
-  tr: La merce in generale resta al singolare e senza desinenze. «Pul» è anche una squama o un lustrino.
+  tr: La merce in generale resta al singolare e senza desinenze. «Pul», francobollo, è anche una squama o un lustrino.
   es: Il plurale «-en» si rivolge al negozio e al personale. I francobolli sono "sellos" in Spagna e spesso "timbres" in Messico.
   de: Il prefisso «ver-» trasforma "kaufen", comprare, in "vendere". «Brief-» è la lettera.
   fr: Qui il plurale ha bisogno di «des», che noi possiamo omettere. Anche in Francia i francobolli si trovano dal tabaccaio, il "tabac".
@@ -211,7 +211,7 @@ suits-you:
   es: Il colore ti "resta bene". Detto di un capo, «queda bien» può riferirsi anche alla taglia.
   de: Ciò che dona "ti sta", senza bisogno di "bene". Nel parlato l'articolo «die» fa anche le veci di "quel".
   fr: 'Il colore "ti va bene". «Cette» significa sia "questa" sia "quella": in francese il colore è femminile.'
-  it: Con «ti sta bene» usiamo un verbo comune più un avverbio, come spagnolo e francese. Inglese, turco e giapponese qui usano un solo verbo, come "donare".
+  it: Con «ti sta bene» usiamo un verbo comune più un avverbio, come in spagnolo e in francese. Inglese, turco e giapponese qui usano un solo verbo, come "donare".
   pt: Il colore "si abbina con" te, come un capo con un altro. «Cor» è femminile, da cui «essa».
   ja: «その» indica qualcosa vicino a chi ascolta, quindi il "ti" è chiaro. Nel parlato una pausa sostituisce la particella.
 cash-only:
@@ -222,8 +222,8 @@ cash-only:
   en: «Only» precede il verbo, anche se limita «cash». I cartelli abbreviano in "cash only".
   tr: Qui "accettare" è il nome «kabul» con un verbo di appoggio. La desinenza «-uz» è "noi".
   es: Come nome, «efectivo» significa contanti, non "effettivo". Pagare in contanti è "pagar en efectivo".
-  de: «Bargeld» è alla lettera "denaro nudo", e non c'entra con i bar. Sui cartelli si legge "nur Barzahlung".
-  fr: '«N''» con «que» significa "solo", come "non accettiamo che": i contanti non sono rifiutati. «Espèces» significa anche "specie".'
+  de: «Bargeld» sono i contanti, alla lettera "denaro nudo". Sui cartelli si legge "nur Barzahlung".
+  fr: '«N''» con «que» significa "solo", come "non accettiamo che": i contanti non sono rifiutati. «Espèces», i contanti, altrove significa "specie".'
   it: Mettiamo «solo» subito prima di ciò che limita, «contanti». Inglese, spagnolo e portoghese qui lo mettono prima del verbo.
   pt: «Dinheiro» è semplicemente "denaro", ma alla cassa indica banconote e monete.
   ja: 'Il negozio constata un fatto: "il pagamento è solo in contanti". «のみ» è il gemello formale del quotidiano "dake".'
@@ -286,9 +286,9 @@ sold-out:
   tr: 'Il turco riferisce un evento: "è finito tutto". «Tükendi» è anche l''etichetta degli articoli esauriti online.'
   es: «Agotado» si dice della merce finita. Detto di una persona significa "sfinito".
   de: È "venduto fino in fondo", come l'inglese "sold out", ma «aus-», fuori, viene per primo.
-  fr: «Épuisé» viene da "puits", pozzo, come se fosse prosciugato. Uno spettacolo esaurito è "complet".
+  fr: «Épuisé», esaurito, viene da "puits", pozzo, come se fosse prosciugato. Uno spettacolo esaurito è "complet".
   it: Qui mettiamo il verbo prima del soggetto, come il portoghese. E «tutto esaurito» vale anche per teatri e alberghi, dove il francese cambia parola.
-  pt: '«Esgotado» viene da "gota", goccia: la merce è finita fino all''ultima. Come da noi, «tudo» segue volentieri il verbo.'
+  pt: '«Esgotado», esaurito, viene da "gota", goccia: la merce è finita fino all''ultima. Come da noi, «tudo» segue volentieri il verbo.'
   ja: «売り切れ» è un nome fatto di "vendere" ed "esaurirsi". Si illumina sui distributori quando una bibita è finita.
 who-is-next:
   from: 8e6da0
@@ -349,7 +349,7 @@ spent-all:
   glosses: my = miei | en:spent = ho-speso
   en: «All» precede «my», e i soldi sono al singolare. Con lo stesso verbo l'inglese "spende" anche il tempo.
   tr: La stessa lettera ha due funzioni. In «paramı» la m è "mio", in «harcadım» è "io".
-  es: '"Gastar" è spendere, non guastare; il tempo invece si passa, con "pasar". In molta America Latina i soldi sono "plata", argento.'
+  es: Qui "gastar" è spendere; il tempo invece si passa, con "pasar". In molta America Latina i soldi sono "plata", argento.
   de: Spendere è "dare fuori". Il «-ge-» del participio si infila tra «aus-» e il verbo.
   fr: «Argent» è sia il denaro sia l'argento. «Dépensé» non si usa per il tempo, che si passa, con "passer".
   it: «Soldi» è plurale, e così «tutti», «i» e «miei». Inglese, spagnolo, tedesco, francese e portoghese qui hanno il singolare.

@@ -55,7 +55,7 @@ dont-understand:
   keywords: non ho capito, comprendere, confuso, chiaro, lingua
   en: «Understand» indica uno stato, quindi resta al presente semplice anche se intendi proprio questo momento.
   tr: Il "non" è «-mı-», in mezzo alla parola. Se ti è sfuggita una frase usa il passato, "anlamadım".
-  es: Il verbo è "entender". La e centrale diventa «-ie-» ogni volta che porta l'accento.
+  es: Il verbo è "entender". In questo verbo la e centrale diventa «-ie-» ogni volta che porta l'accento.
   de: Qui «nicht» segue il verbo. Per riferirti a una cosa precisa di' "das verstehe ich nicht".
   fr: La negazione ha due metà, «ne» e «pas», ai due lati del verbo. In «comprends» le lettere finali ds sono mute.
   it: Ci bastano due parole, mentre al francese ne servono quattro. L'aggiunta «-isc-», assente nell'infinito, fa penare chi studia l'italiano.
@@ -68,7 +68,7 @@ speak-slower:
   glosses: you = Lei
   en: Gli avverbi in «-ly» di solito fanno il comparativo con «more», più. Nel parlato sentirai anche "speak slower".
   tr: «Yavaş» è sia "lento" sia "lentamente". L'imperativo va in fondo, e «-un» lo rende cortese.
-  es: L'imperativo di cortesia cambia la a di "habla" nella e di «hable». In parte dell'America Latina «despacio» significa anche "sottovoce", come "piano".
+  es: Per questo verbo l'imperativo di cortesia è «hable», quello del tu "habla". «Despacio» è "lentamente", e in parte dell'America Latina anche "sottovoce", come "piano".
   de: Il tedesco fa il comparativo con «-er», per quanto lunga sia la parola. L'imperativo di cortesia conserva «Sie».
   fr: «-ment» fa di "lente" un avverbio, come il nostro "-mente". Altrettanto comune è "moins vite", meno in fretta.
   it: «Parli» sembra un "tu" ma è l'imperativo del Lei. Il paragone lo fa una parola a sé, mentre il tedesco usa un suffisso.
@@ -92,9 +92,9 @@ can-repeat:
   keywords: di nuovo, ancora una volta, come ha detto, scusi, non ho sentito
   glosses: it = lo
   en: «That» rimanda a ciò che è appena stato detto. Noi qui omettiamo l'oggetto, l'inglese di solito lo esprime.
-  tr: «Tekrar» diventa un verbo con l'aiuto di "etmek", fare. È questo a prendere «-ebil-», potere.
+  tr: «Tekrar» diventa il verbo "ripetere" con l'aiuto di "etmek", fare. È questo a prendere «-ebil-», potere.
   es: 'L''oggetto «-lo» si attacca all''infinito. Come da noi può anche andare in testa: "¿lo puede repetir?".'
-  de: «Können» manda in fondo il verbo principale. «Wiederholen» è fatto di «wieder-» (di nuovo) e «-holen» (andare a prendere).
+  de: «Können» manda in fondo il verbo principale. «Wiederholen», ripetere, è fatto di «wieder-» (di nuovo) e «-holen» (andare a prendere).
   fr: «Répéter» non ha bisogno di oggetto quando è chiaro che cosa ti è sfuggito. Basta anche un semplice "pardon ?".
   it: "Ci bastano due parole: «può» contiene il Lei e l'oggetto è sottinteso. Inglese e tedesco qui ne usano quattro."
   pt: Come noi, i brasiliani omettono l'oggetto ovvio. Spesso cade anche «você», e resta «pode repetir».
@@ -105,7 +105,7 @@ learning-spanish:
   keywords: studiare, lingua, principiante, lezioni, corso, castigliano
   glosses: am = stare | en:am = essere | es:I-am = sto | pt:I-am = sto
   en: «I'm learning» vale per un progetto di questi mesi, anche se ora non stai studiando. Il nome della lingua qui non ha l'articolo.
-  tr: 'Il suffisso «-ca» ricava dal nome di un popolo quello della lingua: da "İspanyol", spagnolo, viene «İspanyolca».'
+  tr: 'Il suffisso «-ca» qui ricava dal nome del popolo quello della lingua: da "İspanyol", spagnolo, viene «İspanyolca».'
   es: «-iendo» è il nostro "-endo". In vari paesi la lingua si chiama anche "castellano".
   de: Il presente vale anche per "sto imparando". "Ich studiere Spanisch" ne farebbe la tua materia all'università.
   fr: Come da noi, la lingua che impari vuole l'articolo, qui «l'». Per "sto imparando" basta il presente.
@@ -131,7 +131,7 @@ born-in-canada:
   keywords: luogo di nascita, nato, canadese, nazionalità, origine
   glosses: was = fui | born = nata | be-born-ed-I = nata-sono | it:am = essere
   en: «Was born» è un passivo del verbo "bear", partorire. L'inglese non ha un semplice verbo attivo come "nascere".
-  tr: L'apostrofo separa il nome proprio dalla desinenza, qui «-da», in. Lo stesso verbo si usa per il sole che sorge.
+  tr: L'apostrofo separa il nome proprio dalla desinenza, qui «-da», in. Il verbo per "nascere" si usa anche per il sole che sorge.
   es: Il verbo è "nacer", al passato semplice. «Canadá» ha l'accento sull'ultima sillaba.
   de: Come da noi si "è" nati, ma «bin» e «geboren» racchiudono il luogo. È comune anche "wurde geboren", la forma abituale con una data.
   fr: «Canada», maschile con iniziale consonantica, vuole «au», mentre i paesi femminili vogliono "en". Un uomo scrive "né".
@@ -155,7 +155,7 @@ like-reading:
   from: ccb5ba
   labels: io | apprezzare | leggere
   keywords: libri, lettura, hobby, passatempo, tempo libero, piacere
-  en: «-ing» fa del verbo il nome di un'attività. Il soggetto è chi legge, a differenza che con "piacere".
+  en: «-ing» fa del verbo il nome di un'attività. Il soggetto è chi legge, mentre con "piacere" è il leggere.
   tr: «-ma-» fa di "leggere" un nome e «-yı» ne fa l'oggetto. Un solo verbo vale "gradire" e "amare".
   es: Come con "piacere", il soggetto è il leggere. Per questo il verbo è «gusta» e non "gusto".
   de: Qui non serve un verbo per "piacere". Aggiungi «gern», volentieri, a ciò che ami fare.
@@ -169,11 +169,11 @@ play-guitar:
   keywords: musica, strumento, suonare, musicista, gruppo, hobby
   en: '«The» non indica una chitarra precisa: dopo «play» gli strumenti possono averlo, gli sport no. Il verbo è lo stesso di "giocare".'
   tr: Il verbo "çalmak" significa suonare, squillare e anche rubare. Per i giochi si usa "oynamak".
-  es: «Toco» significa anche "tocco". Per giochi e sport c'è "jugar", come il nostro "giocare".
+  es: «Toco» qui è "suono", altrove anche "tocco". Per giochi e sport c'è "jugar", come il nostro "giocare".
   de: Qui lo strumento non vuole l'articolo. «Spiele» vale per suonare, giocare e recitare.
   fr: 'Lo stesso verbo vale suonare e giocare: con uno strumento vuole «de», con un gioco o uno sport "à".'
   it: Per gli strumenti abbiamo «suono», distinto da "gioco". Inglese, tedesco e francese usano lo stesso verbo per suonare e giocare.
-  pt: In Brasile «violão» è la chitarra acustica e "guitarra" quella elettrica. «Toco» significa anche "tocco".
+  pt: In Brasile «violão» è la chitarra acustica e "guitarra" quella elettrica. «Toco» qui è "suono", altrove anche "tocco".
   ja: Il verbo dipende dallo strumento. «弾く» è per corde e tastiere, mentre i flauti si soffiano e i tamburi si battono.
 weekend-how:
   from: 927833
@@ -199,7 +199,7 @@ have-cat:
   de: La parola generica «Katze» è femminile. Il maschio è un "Kater", che indica anche i postumi di una sbornia.
   fr: La t di «chat» è muta. Se aggiungi "dans la gorge", in gola, vuol dire che sei rauco.
   it: Con «ho» il gatto lo possediamo, senza bisogno di pronome. Il turco dice che "il mio gatto esiste", il giapponese che lo si "tiene".
-  pt: «Um» è sia "un" sia "uno". Nel gergo brasiliano un «gato» è anche un bell'uomo.
+  pt: «Um» è sia "un" sia "uno". Nel gergo brasiliano un «gato», oltre che un gatto, è un bell'uomo.
   ja: Per un animale domestico c'è un verbo apposta, "kau", tenere un animale. «猫» non dice se il gatto è uno o più d'uno.
 your-number:
   from: 8d587a
@@ -210,10 +210,10 @@ your-number:
   tr: «Numaranı» accumula «-n-» (tuo) e la desinenza dell'oggetto «-ı». La radice nuda «ver» è l'imperativo informale.
   es: «-me» si attacca all'imperativo, senza raddoppiare la m. «Tu» senza accento è "tuo", mentre "tú" è il pronome.
   de: Il verbo "geben" cambia vocale nell'imperativo «gib». Una «Nummer» identifica, una "Zahl" conta.
-  fr: Dopo un imperativo "me" diventa «moi», legato da un trattino. Una quantità sarebbe un "nombre", non un «numéro».
+  fr: Dopo un imperativo affermativo "me" diventa «moi», legato da un trattino. Una quantità sarebbe un "nombre", non un «numéro».
   it: L'imperativo breve raddoppia la m di «-mi», cosa che lo spagnolo non fa. E in «il tuo» aggiungiamo un articolo che le altre lingue qui non usano.
   pt: Chiedi che ti passino il numero. Il brasiliano parlato comincia con «me», mentre in Portogallo si dice "dá-me".
-  ja: 'Qui il numero non si "dà": si comunica. «教えて» viene dal verbo che significa anche "insegnare".'
+  ja: 'Qui il numero non si "dà": si comunica. «教えて» qui è "dimmi", dal verbo che significa anche "insegnare".'
 know-each-other:
   from: 0a5d15
   labels: voi | conoscere | a vicenda
@@ -286,7 +286,7 @@ who-won:
   glosses: de:won = vinto | fr:won = vinto | es/el = il | de/das = il | fr/le = il | pt/o = il
   en: Quando l'interrogativo è il soggetto non serve "did". «Won» suona proprio come "one", uno.
   tr: «Kim» sta subito prima del verbo, nel posto dell'enfasi. La desinenza dell'oggetto in «maçı» indica una partita precisa.
-  es: Un incontro sportivo è un «partido», maschile; una "partida" è a carte o a scacchi. «Ganó» significa anche "guadagnò".
+  es: Un incontro sportivo è un «partido», maschile; una "partida" è a carte o a scacchi. «Ganó» qui è "ha vinto", altrove anche "ha guadagnato".
   de: «Wer» significa "chi", anche se ricorda l'inglese "where". «Hat» e «gewonnen» incorniciano l'oggetto.
   fr: Il passato «a gagné» si forma con "avere", come "ha vinto". Un singolo incontro sportivo è un «match», non un "jeu".
   it: Usiamo due parole, "ha" e «vinto», dove a inglese e spagnolo qui ne basta una. E alla nostra «partita» qui corrisponde il maschile spagnolo "partido".
@@ -298,7 +298,7 @@ what-studying:
   keywords: università, facoltà, laurea, studente, materia, corso
   en: «You» spezza il verbo in due. Rivolta a uno studente, la domanda riguarda la facoltà, non i compiti di stasera.
   tr: All'università una materia si "legge", quindi la stessa domanda può significare anche "che cosa stai leggendo?".
-  es: Il presente chiede il campo di studi. A inizio di parola lo spagnolo mette una e davanti a st, da cui «estudias».
+  es: Il presente chiede il campo di studi. Dove il nostro "studi" comincia con st, «estudias» ha davanti una e.
   de: Nel senso di fare studi, «studierst» si dice dell'università. Per la scuola e per preparare un esame si usa "lernen".
   fr: «Est-ce que», alla lettera "è che", segna la domanda e lascia a «tu étudies» il suo ordine normale.
   it: Il nostro «studi» vale per scuola e università, mentre il tedesco ha due verbi. E contiene già il "tu".
@@ -310,8 +310,8 @@ used-to-soccer:
   keywords: pallone, sport, una volta, squadra, calcetto, da giovane
   glosses: de:played = giocato
   en: Qui «used to» indica un'abitudine finita, come il nostro imperfetto. In questo senso si usa solo al passato e non significa "usare".
-  tr: «-rdı-» unisce il segno dell'abitudine al passato. «Eskiden» è alla lettera "dal vecchio".
-  es: «-aba» è il nostro imperfetto, e «antes» mostra che è finita. In Spagna e in Argentina si dice "jugaba al fútbol".
+  tr: «-rdı-» unisce il segno dell'abitudine al passato. «Eskiden», un tempo, è alla lettera "dal vecchio".
+  es: «-aba» è l'imperfetto dei verbi in "-ar", e «antes» mostra che l'abitudine è finita. In Spagna e in Argentina si dice "jugaba al fútbol".
   de: Il tedesco non ha una forma verbale per le abitudini passate, quindi qui le indica «früher». Con questa parola in testa, «ich» passa dietro «habe».
   fr: «Jouais» è l'imperfetto, come "giocavo". «Foot» è la forma breve e quotidiana di "football".
   it: Diciamo «calcio» dove spagnolo, francese, portoghese e turco adattano "football". L'abitudine sta in «-av-», mentre l'inglese qui ricorre a "used to".
@@ -340,7 +340,7 @@ only-joking:
   de: Scherzare è alla lettera "fare divertimento". Come battuta veloce, «Spaß» da solo significa "scherzo!".
   fr: Il francese aggiunge in coda «c'est tout», tutto qui. La desinenza «-ais» è quella dell'imperfetto.
   it: Infiliamo "solo" tra l'ausiliare e «scherzando», come l'inglese. All'estero «scherzando» è noto ai musicisti, dagli spartiti.
-  pt: «Brincando» è anche il giocare dei bambini. Nel parlato «estava» si riduce a "tava".
+  pt: «Brincando» qui è "scherzando", ma si dice anche dei bambini che giocano. Nel parlato «estava» si riduce a "tava".
   ja: Chi parla sparisce, e dici che è un semplice scherzo. «よ» insiste con chi ci aveva creduto.
 how-pronounce:
   from: 328315
@@ -354,7 +354,7 @@ how-pronounce:
   fr: 'Come da noi, «se prononce» sostituisce un passivo. Ma serve un soggetto: «ça» è la parola che stai indicando.'
   it: «Si» non precisa chi pronuncia, e non ci serve altro soggetto. Inglese e turco qui usano un passivo.
   pt: L'interrogativo attira «se» davanti al verbo. In «pronuncia» l'accento cade sulla i; "pronúncia" è invece il nome.
-  ja: «発音» si scrive "emettere suono", e «します» ne fa un verbo. Di un kanji si chiede come si legge, con "yomimasu".
+  ja: «発音», pronuncia, si scrive "emettere suono", e «します» ne fa un verbo. Di un kanji si chiede come si legge, con "yomimasu".
 come-often:
   from: 3386eb
   labels: tu | venire | qui | spesso
@@ -389,7 +389,7 @@ dont-know-either:
   en: In una frase negativa "too", anche, lascia il posto a «either», che sta in fondo.
   tr: «Ben» si dice perché «de», anche, deve seguire la parola a cui si riferisce. Questo «de» si scrive staccato.
   es: «Tampoco» è il nostro "neanche". Quando precede il verbo non si aggiunge "no".
-  de: Per "neanche" il tedesco dice semplicemente «auch nicht», "anche non". «Weiß» si scrive come la parola per "bianco".
+  de: Per "neanche" il tedesco dice semplicemente «auch nicht», "anche non". «Weiß», so, si scrive come la parola per "bianco".
   fr: Dopo una negazione "aussi" (anche) è sostituito da «non plus». La risposta breve è "moi non plus", neanch'io.
   it: Spostiamo «io» in fondo per enfasi, e neghiamo due volte, con «non» e "neanche". Aggiungiamo pure un "lo" che le altre lingue qui non hanno.
   pt: «Também não» è alla lettera "anche non". Togli il verbo e hai "neanch'io".

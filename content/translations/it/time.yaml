@@ -30,7 +30,7 @@ back-in-five:
   keywords: torno subito, ritorno, fra, un attimo, aspetta, arrivo
   glosses: back = indietro | return = tornare | come-back = torno
   en: «Be back», "essere indietro", indica il risultato più che il tragitto. «In» è il nostro "tra".
-  tr: La desinenza «-ya», di solito "a", fissa il termine entro cui sarai tornato. «-er-» dà il tono di una promessa.
+  tr: La desinenza «-ya», di solito "a", fissa il termine entro cui sarai tornato. Qui «-er-» dà il tono di una promessa.
   es: Per il futuro vicino basta il presente. «Vuelvo» viene da "volver", la cui o diventa ue quando è accentata.
   de: Il tedesco dice "sono di ritorno" e lascia il futuro all'indicazione di tempo. «Zurück» chiude la frase.
   fr: «Dans» è il nostro "tra". "En cinq minutes" direbbe quanto ci vuole, come "in cinque minuti".
@@ -61,7 +61,7 @@ how-long-takes:
   de: Qui il tedesco non usa "nehmen", prendere. «Dauert» vale sia "ci vuole" sia "dura".
   fr: «Combien» vuole «de» davanti a un nome. «Prend» è il normale "prende", usato per il tempo.
   it: Con «ci vuole» il soggetto è il tempo, tanto che diciamo "ci vogliono due ore". Inglese e francese qui usano invece "prendere".
-  pt: «Leva» è anche il verbo per portare qualcosa da qualche parte. Va bene pure "demora", che può far pensare a un'attesa.
+  pt: «Leva» qui è "ci vuole", altrove "porta". Va bene pure "demora", che può far pensare a un'attesa.
   ja: «かかります» si usa sia per il tempo sia per i soldi, quindi in un altro contesto chiede quanto costa.
 free-saturday:
   from: d1db6f
@@ -97,7 +97,7 @@ wait-moment:
   en: Davanti a una durata «wait» può fare a meno di "for". "One moment, please" è una versione più morbida.
   tr: Il turco chiede un minuto, e «bir dakika» da solo significa "un attimo". «-yin» rende cortese l'ordine.
   es: Il verbo "esperar" significa sia "aspettare" sia "sperare". Un amichevole "momentito" fa sembrare più breve l'attesa.
-  de: «Bitte» sta comodamente in mezzo. Una durata va all'accusativo, da cui «einen».
+  de: «Bitte» sta comodamente in mezzo. Qui la durata va all'accusativo, da cui «einen».
   fr: «Attendez» è il nostro "attenda". «Un instant» promette un'attesa più breve di "un moment".
   it: Noi chiediamo «un attimo», dove inglese, spagnolo, tedesco e portoghese qui dicono "momento". «Aspetti» è l'imperativo del Lei, mentre l'inglese ha una forma sola.
   pt: «Aguarde» è l'"attenda" di sportelli e centralini. Gli amici dicono "espera aí", spesso ridotto a "peraí".
@@ -114,7 +114,7 @@ get-up-early:
   fr: Come da noi ci si alza, con «me lève». Qui «toujours» segue il verbo e non può stare subito dopo «je».
   it: «Mi alzo» è riflessivo, a differenza di inglese e tedesco. E «presto» vale sia "di buon'ora" sia "tra poco", che l'inglese distingue con "early" e "soon".
   pt: 'Il brasiliano parlato spesso toglie il riflessivo a «levanto». Il Portogallo lo tiene: "levanto-me sempre cedo".'
-  ja: «起きる» vale sia svegliarsi sia alzarsi. «早く» è l'avverbio ricavato da "hayai", che significa anche "precoce".
+  ja: «起きる» vale sia svegliarsi sia alzarsi. «早く» significa "presto", ed è l'avverbio ricavato dall'aggettivo "hayai".
 hurry-late:
   from: e9a077
   labels: sbrigarsi | esso | essere | tardi
@@ -153,7 +153,7 @@ arrived-hour-ago:
   fr: «Il y a», c'è, significa "fa" davanti a una durata. Un uomo scrive "arrivé".
   it: Mettiamo «fa» dopo la durata, come l'inglese. Spagnolo, francese, portoghese e tedesco mettono prima il loro equivalente.
   pt: Qui, con il verbo al passato, «há» significa "fa". Nel parlato sentirai anche "faz uma hora" e "uma hora atrás".
-  ja: «一時間» è la durata di un'ora, mentre "ichiji" è l'una. «前» significa anche "davanti".
+  ja: «一時間» è la durata di un'ora, mentre "ichiji" è l'una. «前» qui è "fa", altrove anche "davanti".
 nine-to-five:
   from: 05e360
   labels: io | lavorare | da | nove | a | cinque
@@ -214,7 +214,7 @@ not-ready:
   es: Con «estoy», «listo» significa "pronto", ma con "soy" significa "sveglio, furbo". Una donna dice "lista".
   de: «Noch nicht» è "ancora non". «Fertig» significa sia "pronto" sia "finito".
   fr: «Pas encore» è "non ancora" e può essere una risposta intera. Una donna dice "prête", facendo sentire la t.
-  it: «Pronto» inganna chi parla spagnolo, per cui di solito significa "presto". Mettiamo "ancora" dopo il verbo, mentre spagnolo e portoghese qui lo mettono in testa.
+  it: «Pronto» inganna chi parla spagnolo, lingua in cui di solito significa "presto". Mettiamo "ancora" dopo il verbo, mentre spagnolo e portoghese qui lo mettono in testa.
   pt: «Ainda não», "ancora non", apre la frase. Una donna dice "pronta".
   ja: È la preparazione a non essere completa. «まだ» con «-てない» è il normale "non ancora" informale.
 since-when:
@@ -235,7 +235,7 @@ come-before-noon:
   keywords: mattina, dodici, in mattinata, presto, appuntamento
   glosses: you = Lei | es/antes = prima | pt/antes = prima | tr/önce = prima | en/Come = venga | tr/gelin = venga | es/Venga = venga | de/Kommen = venga | fr/Venez = venite | pt/Venha = venga
   en: «Noon» sono le dodici esatte, senza articolo. "By noon" è "entro mezzogiorno".
-  tr: «Önce» segue il nome, che prende «-den», da. «Gelin» è l'imperativo di cortesia, e anche la parola per "sposa".
+  tr: «Önce», prima, segue il nome, che prende «-den», da. «Gelin» è l'imperativo di cortesia "venga", e anche la parola per "sposa".
   es: «Antes» vuole "de", che si fonde con l'articolo in «del». «Venga» è uguale al nostro imperativo di cortesia.
   de: Il tedesco nomina l'ora, perché "Mittag" può coprire tutta la fascia del pranzo.
   fr: «Midi» funziona come un orario e non ha articolo. Qui «avant» è "prima", non "avanti"; per il luogo c'è "devant".
@@ -273,7 +273,7 @@ two-days-left:
   labels: solo | due | giorni | restare
   keywords: restano, conto alla rovescia, scadenza, mancare, tra poco
   glosses: are = sono | left = rimasti | but = che | are-lacking = mancano | remain = restano
-  en: «Left» viene dal verbo "leave", lasciare, e significa "rimasto". Non c'entra con la sinistra.
+  en: 'Qui «left» significa "rimasti", non "sinistra": viene dal verbo "leave", lasciare.'
   tr: Ciò che manca "è rimasto", al passato. Dopo un numero «gün» non prende il plurale.
   es: «Quedan», restano, è plurale perché il soggetto sono i giorni, anche se vengono dopo.
   de: «Es» occupa solo il primo posto, e «bleiben» si accorda con «Tage». «Nur noch» dice che prima erano di più.
@@ -326,9 +326,9 @@ next-week-better:
   keywords: rimandare, spostare, appuntamento, preferire, ventura
   glosses: that = che | good = bene | coming = ventura
   en: «Next week» si conta da adesso e non ha articolo. "The next week" è la settimana successiva a un altro momento.
-  tr: «Gelecek» è alla lettera "che verrà". "Meglio" è un regolare "più bene", e «olur» lo attenua in una proposta.
+  tr: «Gelecek», prossima, è alla lettera "che verrà". "Meglio" è un regolare "più bene", e «olur» lo attenua in una proposta.
   es: Come da noi, qui «próxima» vuole l'articolo. Altrettanto comune è "la semana que viene", la settimana che viene.
-  de: In tedesco una data "si adatta". «Nächste» significa anche "la più vicina", essendo il superlativo di "nah".
+  de: In tedesco una data "si adatta". «Nächste» qui è "prossima"; significa anche "la più vicina", essendo il superlativo di "nah".
   fr: «Prochaine» segue «semaine». «Mieux» è il nostro "meglio", mentre "meilleur" è "migliore".
   it: Mettiamo per primo il giudizio, «è meglio», e in fondo, in risalto, la proposta. Le altre lingue qui cominciano dalla settimana.
   pt: La prossima settimana è la "settimana che viene". Il brasiliano parlato spesso omette l'articolo davanti.
@@ -352,13 +352,13 @@ set-alarm:
   keywords: puntare, impostare, svegliarsi, mattina, allarme
   glosses: did = aus. | fr:put = messo | pt:put = hai-messo | de/gestellt = messo | de/den = lo | pt/o = lo | ja/かけた = messo | fr/le = il
   en: Il passato sta in «did». «Set» non lo mostrerebbe comunque, perché anche al passato è «set».
-  tr: Il verbo "kurmak" è anche caricare un orologio. Al passato il "tu" resta sul verbo, e «mu» sta da solo.
+  tr: Il verbo "kurmak" qui è mettere la sveglia, altrove anche caricare un orologio. In questo passato il "tu" resta sul verbo, e «mu» sta da solo.
   es: Come da noi, la sveglia si "mette". «Pusiste» è il passato irregolare di "poner".
-  de: Il «Wecker» è uno "svegliatore", anche sul telefono. In tedesco "Alarm" avverte di un pericolo, come "allarme".
+  de: Il «Wecker», alla lettera "svegliatore", è la sveglia, anche sul telefono. In tedesco "Alarm" avverte di un pericolo, come "allarme".
   fr: «Réveil» è sia il risveglio sia l'orologio che lo provoca. «Mis» viene da "mettre", mettere.
-  it: Noi distinguiamo la «sveglia» dall'allarme, come tedesco e francese. Inglese, spagnolo e turco qui dicono "allarme".
-  pt: «Despertador» viene da "despertar", svegliare. Sul telefono si chiama anche "alarme".
-  ja: «目覚まし» è uno "sveglia-occhi", da "mezamashi-dokei". Nel parlato informale la particella dell'oggetto che lo segue cade.
+  it: Noi distinguiamo la «sveglia» dall'allarme, come in tedesco e in francese. Inglese, spagnolo e turco qui dicono "allarme".
+  pt: «Despertador», sveglia, viene da "despertar", svegliare. Sul telefono si chiama anche "alarme".
+  ja: «目覚まし» è la sveglia, alla lettera "sveglia-occhi", da "mezamashi-dokei". Nel parlato informale la particella dell'oggetto che lo segue cade.
 first-time:
   from: 3a051b
   labels: esso | essere | la | mia | prima | volta
@@ -370,7 +370,7 @@ first-time:
   de: La volta è «Mal», non "Zeit". La stessa parola è dentro "einmal", una volta.
   fr: Il francese di solito dice "la" prima volta, senza possessivo. «Fois» ha la s anche al singolare.
   it: Per le occasioni abbiamo «volta», mentre l'inglese qui usa la parola per "tempo". E sommiamo articolo e possessivo, come il portoghese.
-  pt: «Vez» è anche il turno. Togli «primeira» e stai dicendo "tocca a me".
+  pt: «Vez» qui è "volta", altrove anche "turno". Togli «primeira» e stai dicendo "tocca a me".
   ja: «初めて» da solo significa "per la prima volta", senza una parola per "volta". È parente del saluto "hajimemashite".
 almost-midnight:
   from: 52d0fe
@@ -379,7 +379,7 @@ almost-midnight:
   en: «Midnight» sono le dodici esatte. "The middle of the night" è più vago, come "nel cuore della notte".
   tr: Mezzanotte è "la metà della notte". «Neredeyse» viene da "nerede", dove, ma significa "quasi".
   es: Come da noi, «medianoche» vuole il singolare «es», a differenza di "son las doce". «Ya» aggiunge che il tempo è volato.
-  de: Il tedesco «fast» significa "quasi", e non c'entra con l'inglese "fast", veloce.
+  de: Il tedesco «fast» significa "quasi", anche se si scrive come l'inglese "fast", veloce.
   fr: Per dire che ora è si usa di norma «il est». «Minuit» sostituisce sia il numero sia la parola "heures".
   it: Con «mezzanotte» passiamo al singolare, e non ci serve un soggetto. Inglese, tedesco e francese ne mettono uno prima del verbo e di «quasi».
   pt: «Meia» è femminile come «noite», mentre mezzogiorno è il maschile "meio-dia".
@@ -414,7 +414,7 @@ wait-until-back:
   labels: aspettare | finché | io | tornare
   keywords: aspettami, ritorno, resta qui, fino a quando, attendere
   glosses: back = indietro | that = che
-  en: Dopo «until» il verbo resta al presente, senza il nostro "non". Nel parlato «until» si accorcia spesso in "till".
+  en: Qui, dopo «until», il verbo resta al presente, senza il nostro "non". Nel parlato «until» si accorcia spesso in "till".
   tr: La frase con "finché" viene prima e finisce in «-ene kadar». Quella forma non ha desinenza personale, quindi «ben» dice chi torna.
   es: «Hasta» vuole «que» davanti a una frase. Il ritorno è futuro, quindi «vuelva» è congiuntivo. Aggiungi "yo" se non è chiaro chi torna.
   de: «Bis» manda il verbo in fondo alla sua frase, dove «zurück-» e «-komme» restano uniti. La virgola è obbligatoria.
@@ -427,7 +427,7 @@ come-if-time:
   labels: io (vengo) | venire | se | io (ho) | avere | tempo
   keywords: forse, invito, dipende, se riesco, se posso
   glosses: will-come = verrò | pt:go = vado
-  en: Solo la principale vuole "will". Dopo «if» il presente «have» vale da futuro.
+  en: Qui solo la principale vuole "will", e dopo «if» il presente «have» vale da futuro.
   tr: '"Se" è il suffisso «-sa», e la sua frase viene prima. Alla lettera "se il mio tempo ci sarà, verrò".'
   es: Qui «si» vuole il presente, non il futuro. In spagnolo muoversi verso chi ascolta è "andare", non "venire", da cui «iré».
   de: «Wenn» manda «habe» in fondo alla sua frase. Può significare anche "quando", mentre "falls" è solo "se".

@@ -19,7 +19,7 @@ lost-passport:
   en: Qui l'inglese dice di chi è, anche quando è ovvio. «Lost» è il passato irregolare di "lose".
   tr: 'Chi parla compare due volte, sempre come suffisso: «-um-» sul nome è "mio", «-m» sul verbo è "io".'
   es: La «-í» accentata indica insieme "io" e il passato. Con "se me perdió el pasaporte" sembra meno colpa tua.
-  de: Il passato del parlato è in due parti, come il nostro, ma «habe» sta al secondo posto e «verloren» aspetta in fondo.
+  de: Qui il passato è in due parti, come il nostro, ma «habe» sta al secondo posto e «verloren» aspetta in fondo.
   fr: «Ai perdu» corrisponde a "ho perso". Il francese però esplicita «mon», mio, dove a noi basta l'articolo.
   it: Quando il proprietario è ovvio ci basta l'articolo «il». Inglese, francese e tedesco qui dicono "mio".
   pt: 'Il passato semplice «perdi» vale anche per un fatto appena accaduto. In Portogallo si aggiunge l''articolo: "o meu passaporte".'
@@ -42,7 +42,7 @@ train-leaves:
   labels: quando | il | treno | partire
   keywords: partenza, orario, a che ora, partire, stazione
   en: «Does» serve solo a costruire la domanda. Per gli orari si usa il presente, anche se si parla di domani.
-  tr: Treni, autobus e aerei quando partono "si alzano". È lo stesso verbo di chi si alza dal letto.
+  tr: '«Kalkıyor» qui è "parte": treni, autobus e aerei "si alzano". È lo stesso verbo di chi si alza dal letto.'
   es: «Sale» significa "esce" o "parte", non "sale". Sul tabellone delle partenze leggi "salidas", dallo stesso verbo.
   de: Il verbo "abfahren" si spezza attorno al treno, e «ab» chiude la domanda.
   fr: Dopo «quand» verbo e soggetto si scambiano di posto. Parlando si sente anche "le train part quand ?".
@@ -134,7 +134,7 @@ stay-two-weeks:
   tr: Il futuro è il suffisso «-acağ-». «Hafta» non va al plurale, perché lo indica già il numero.
   es: Restare in un posto è riflessivo, come "fermarsi". Senza «me» il verbo può voler dire avanzare o darsi appuntamento.
   de: Per un programma stabilito basta il presente, come nel nostro "resto due settimane".
-  fr: Il futuro si forma con "andare" più l'infinito «rester». Come noi, i francesi chiamano spesso due settimane "quinze jours".
+  fr: Qui il futuro si forma con "andare" più l'infinito «rester». Come noi, i francesi chiamano spesso due settimane "quinze jours".
   it: La «-ò» accentata sul tema «rester-» dà persona e futuro in una parola sola. Francese e portoghese qui ricorrono ad "andare".
   pt: 'Il numero due cambia con il genere: è «duas» con il femminile «semanas», ma si dice "dois dias".'
   ja: Il giapponese non ha il futuro, quindi «-します» vale anche per i programmi. Qui la durata non richiede particelle.
@@ -197,7 +197,7 @@ flight-canceled:
   en: 'Il passivo con «was» non dice chi è stato. Nella grafia britannica la l raddoppia: "cancelled".'
   tr: Il nome «iptal» ha bisogno di un verbo di appoggio, e il suffisso «-il-» dentro quel verbo lo rende passivo.
   es: Nel parlato si usa spesso un "loro" generico, come in "hanno cancellato". "El vuelo fue cancelado" suona come un annuncio.
-  de: Il passivo si forma con «wurde», "divenne". «Gestrichen» significa depennato, come da una lista.
+  de: Qui il passivo si forma con «wurde», "divenne". «Gestrichen» è "cancellato", come una voce depennata da una lista.
   fr: 'Come da noi servono tre parole, ma l''ausiliare è avere: "ha stato". Sul tabellone compare solo l''ultima, «annulé».'
   it: Per dire «è stato» usiamo "essere" come ausiliare di sé stesso. Il francese ricorre ad "avere", mentre inglese e portoghese qui usano un passato semplice, come "fu".
   pt: Qui «foi» è "fu", ma la stessa identica forma significa anche "andò".
@@ -221,7 +221,7 @@ travel-alone:
   keywords: da solo, in solitaria, single, viaggiare, senza compagnia
   glosses: pt:I-am = sto | pt:am = stare | en:am = essere | es/sola = sola | fr/seule = sola | pt/sozinha = sola
   en: La forma in «-ing» riguarda questo viaggio. "I travel alone" descriverebbe un'abitudine.
-  tr: In turco si "fa viaggio". «Yalnız» può indicare anche la solitudine, o significare "soltanto".
+  tr: In turco si "fa viaggio". «Yalnız» qui è "da solo"; può anche indicare chi si sente solo, o significare "soltanto".
   es: «Sola» rivela che parla una donna, e non vuole il nostro "da". Un uomo dice "solo".
   de: «Reise» vale sia per questo viaggio sia per un'abitudine. «Allein» non cambia mai con il genere.
   fr: Una donna scrive «seule» e un uomo "seul". La pronuncia è la stessa.
@@ -239,7 +239,7 @@ take-our-photo:
   de: Anche in tedesco una foto si "fa", e «machen» va in fondo. Chi è ritratto si indica con «von uns», "di noi".
   fr: Sono le persone a essere "prese", «en photo». Perciò «nous» è l'oggetto di «prendre».
   it: Noi una foto la "facciamo", mentre inglese e francese usano "prendere". E «-ci» si aggancia all'infinito.
-  pt: Dopo il nome, «nossa» significa "di noi". «Tirar» è anche il verbo per togliersi il cappotto.
+  pt: Dopo il nome, «nossa» significa "di noi". «Tirar», qui "scattare", è anche il verbo per togliersi il cappotto.
   ja: A dire "a noi" basta il gesto di porgere la fotocamera. Il verbo suona come il normale "prendere", ma per le foto ha un kanji suo.
 window-seat:
   from: e17c82
@@ -247,7 +247,7 @@ window-seat:
   keywords: corridoio, aereo, check-in, prenotazione, sedile, oblò
   glosses: of-the = della | take = prendo | fr/la = la
   en: «Window» descrive «seat» semplicemente standogli davanti. L'alternativa è l'"aisle seat", il posto sul corridoio.
-  tr: Chiedi il "lato finestrino", e il posto è sottinteso. «Cam» significa anche vetro, e la c si legge come la g di "giallo".
+  tr: Chiedi il "lato finestrino", e il posto è sottinteso. «Cam» è il finestrino e anche il vetro, e la c si legge come la g di "giallo".
   es: Come da noi, un veicolo ha una piccola finestra, la «ventanilla». Quella di casa è la "ventana".
   de: Nel tedesco di tutti i giorni la preferenza si esprime aggiungendo «lieber», piuttosto, al verbo.
   fr: «Côté fenêtre» è "lato finestra". In aereo si sente spesso "côté hublot", lato oblò.
@@ -262,7 +262,7 @@ get-off-next:
   en: Da autobus, treni e aerei si scende con «get off», ma da un'auto con "get out of".
   tr: La radice nuda «in», scendi, è l'imperativo per un amico. La desinenza per "a" qui è «-ta», perché segue una k.
   es: Scendere è "bajar", salire è "subir". Con l'aggiunta di «-te», "baja" prende l'accento scritto.
-  de: Il verbo "aussteigen" si spezza, e «aus» aspetta in fondo. «Haltestelle» è alla lettera "luogo di sosta".
+  de: Il verbo "aussteigen", scendere, si spezza, e «aus» aspetta in fondo. «Haltestelle» è alla lettera "luogo di sosta".
   fr: «Au» fonde "à" e "le" in una parola. «Prochain arrêt» è ciò che annuncia l'altoparlante.
   it: Ci basta un verbo, dove inglese e tedesco aggiungono una particella. E «alla» fonde preposizione e articolo.
   pt: In Brasile la fermata dell'autobus è un «ponto», un punto. In Portogallo è una "paragem".
@@ -313,7 +313,7 @@ exchange-money:
   en: Per domandare, «can» passa davanti a «I». «Money» è singolare, non si conta e qui non ha l'articolo.
   tr: 'La radice «boz-» significa "rompere": i soldi li fai rompere. «-dur-» indica che lo fa qualcun altro per te.'
   es: «Cambiar» vale anche per la valuta, come da noi. Ti indicheranno una "casa de cambio".
-  de: I soldi precedono il loro verbo. «Geld wechseln» significa anche cambiare una banconota in tagli piccoli.
+  de: I soldi precedono il loro verbo. «Geld wechseln» è cambiare valuta, e anche cambiare una banconota in tagli piccoli.
   fr: «Puis» sostituisce "peux" quando è seguito da «je». «De l'argent» è "del denaro", e anche "dell'argento".
   it: Per noi «i soldi» sono plurali. Inglese, spagnolo, tedesco, francese e portoghese qui usano un singolare, come "denaro".
   pt: I brasiliani tengono «eu» prima del verbo anche nelle domande. L'ufficio di cambio è indicato con "câmbio".
@@ -341,7 +341,7 @@ packed-bags:
   de: «Koffer» è uguale al singolare e al plurale. Qui solo «deine», al posto di "deinen", mostra che sono più d'una.
   fr: 'Anche in francese le valigie si fanno, con "faire". Ma si dice di chi sono: «tes» è "le tue".'
   it: Ci basta «le», perché è ovvio di chi sono le valigie. Inglese, tedesco, francese e turco dicono che sono tue.
-  pt: «Arrumou» è anche il verbo per riordinare una stanza. "Fazer as malas", fare le valigie, va altrettanto bene.
+  pt: «Arrumou» qui è "hai preparato", ma lo stesso verbo serve per riordinare una stanza. "Fazer as malas", fare le valigie, va altrettanto bene.
   ja: Le tue cose le "metti insieme". Tra amici la domanda si fa con il passato semplice e il tono che sale.
 just-landed:
   from: b66022
@@ -349,7 +349,7 @@ just-landed:
   keywords: arrivati, aereo, aeroporto, volo, atterraggio
   glosses: de:are = siamo | it:are = essere | one = si | the = la | landed = atterrati | ja:arrived = arrivati | finished = finì
   en: Con «just» gli americani usano spesso il passato semplice. I britannici preferiscono "we've just landed".
-  tr: «Az önce» è "poco prima". Lo stesso verbo vale per l'aereo che atterra e per il passeggero che scende.
+  tr: «Az önce», alla lettera "poco prima", qui è "appena". Lo stesso verbo vale per l'aereo che atterra e per il passeggero che scende.
   es: 'Il nostro "appena" è un verbo al presente: "finiamo di atterrare". «Aterrizar» viene da "tierra", terra.'
   de: Qui, con il passato, «gerade» significa "appena". Con il presente significa "in questo momento".
   fr: In francese si "viene da" ciò che si è appena fatto. «Vient» è al presente, anche se l'atterraggio è concluso.

@@ -22,7 +22,7 @@ weather-tomorrow:
   de: Il tedesco chiede come "diventa" il tempo. «Wird» indica il futuro senza un secondo verbo.
   fr: Come noi, il francese chiede che tempo farà. La t tra «fera» e «il» serve solo al suono.
   it: Il nostro «tempo» è sia il meteo sia la durata, che inglese e tedesco distinguono. E noi diciamo «farà», dove quelle due lingue qui dicono "è" o "diventa".
-  pt: Il parlato forma il futuro con «vai» più l'infinito. Il futuro semplice "estará" è soprattutto dello scritto.
+  pt: Il parlato forma spesso il futuro con «vai» più l'infinito. Il futuro semplice "estará" è soprattutto dello scritto.
   ja: «の» lega i primi due nomi in "il tempo di domani". Non c'è un tempo futuro, quindi «です» resta com'è.
 am-cold:
   from: b897ab
@@ -54,7 +54,7 @@ take-umbrella:
   keywords: pioggia, portare, piove, parapioggia, prendi
   glosses: 'es/Llévate = portati : portare + ti | it/Portati = portati : portare + ti | pt/Leva = porta'
   en: Per il nostro "portati" l'inglese dice "prendi" e aggiunge «with you», con te.
-  tr: Lo prendi «yanına», "al tuo fianco". «Şemsiye» viene dalla parola araba per "sole".
+  tr: Lo prendi «yanına», "al tuo fianco". «Şemsiye», ombrello, viene dalla parola araba per "sole".
   es: '«Llévate» è il nostro "portati": "llevar" significa portare, e «-te» aggiunge l''idea di "con te". «Paraguas», "para acque", finisce in s anche al singolare.'
   de: «Mit» è la parte staccata di "mitnehmen", prendere con sé, e qui non è seguito da un pronome.
   fr: Dopo una preposizione "tu" diventa «toi». Il «parapluie» ripara dalla "pluie", la pioggia.
@@ -71,7 +71,7 @@ will-snow:
   es: «Va a» più l'infinito è il futuro di tutti i giorni. Un meteorologo potrebbe usare il semplice "nevará".
   de: Stanotte è "oggi notte". Come da noi, «heute Nacht» può essere anche la notte scorsa, e decide il verbo.
   fr: «Cette nuit» sono le ore in cui si dorme. Per "stasera" di' "ce soir".
-  it: Il nostro futuro sta nella desinenza «-erà», e non serve un soggetto. Inglese, spagnolo, tedesco, francese e portoghese qui usano un ausiliare.
+  it: Qui il nostro futuro sta nella desinenza «-erà», e non serve un soggetto. Inglese, spagnolo, tedesco, francese e portoghese qui usano un ausiliare.
   pt: Stanotte è "oggi alla notte". «Vai» forma il futuro senza "a" dopo di sé.
   ja: «降ります» vale per il presente e per il futuro. Un meteorologo direbbe con cautela "furu deshō", probabilmente cadrà.
 sun-shining:
@@ -82,7 +82,7 @@ sun-shining:
   en: «Is shining» riguarda questo momento. "The sun shines" enuncerebbe un fatto generale.
   tr: 'Il tema "parla-" cambia l''ultima vocale davanti a «-yor». Del sole che spunta tra le nuvole si dice che "apre": "güneş açtı".'
   es: Come da noi, descrivendo una scena il verbo può stare in testa. Per "c'è il sole" si dice "hace sol".
-  de: In tedesco il sole è femminile e la luna maschile. «Scheint» significa anche "sembra".
+  de: In tedesco il sole è femminile e la luna maschile. «Scheint» qui è "splende", altrove anche "sembra".
   fr: La ll di «brille» e la fine di «soleil» suonano come la i di "ieri". Per una giornata di sole basta anche "il fait beau".
   it: Spesso mettiamo il soggetto dopo il verbo quando la novità è tutto l'evento. Inglese, tedesco e francese qui cominciano dal sole.
   pt: «-ndo» è il nostro gerundio. In Brasile la l di «sol» suona come una u.
@@ -123,7 +123,7 @@ storm-coming:
   es: Come da noi, una novità tende a seguire il verbo. «Tormenta» è un temporale o una tempesta, non per forza di neve.
   de: «Un-» trasforma il "tempo" in maltempo, e "aufziehen", qui spezzato, è avvicinarsi. In tedesco "Sturm" riguarda soprattutto il vento.
   fr: Un «orage» ha tuoni e fulmini, come il temporale. Una tempesta di vento è una "tempête".
-  it: Mettiamo il «temporale» in fondo perché è la novità, come spagnolo e portoghese. Inglese, tedesco e francese qui lo mettono all'inizio.
+  it: Mettiamo il «temporale» in fondo perché è la novità, come in spagnolo e in portoghese. Inglese, tedesco e francese qui lo mettono all'inizio.
   pt: «Vem aí», alla lettera "viene lì", annuncia che qualcosa è in arrivo.
   ja: Il carattere «嵐» è "montagna" scritto sopra "vento". «が» presenta il temporale come una novità.
 rain-stopped:
@@ -169,12 +169,12 @@ love-fall:
   labels: io | adorare | il | autunno
   keywords: stagione, preferita, foglie, ottobre, amare, piacere
   glosses: fall = caduta | fr:adore = adoro | en/the = la
-  en: «Fall» è il nome abituale in America, dalla caduta delle foglie. I britannici dicono "autumn".
-  tr: «Bayıl-» significa anche "svenire", e ciò che adori prende la desinenza per "a". «Sonbahar-» è alla lettera l'"ultima primavera".
+  en: «Fall» è il nome abituale dell'autunno in America, dalla caduta delle foglie. I britannici dicono "autumn".
+  tr: «Bayıl-» qui è "adorare", altrove "svenire", e ciò che adori prende la desinenza per "a". «Sonbahar-», l'autunno, è alla lettera l'"ultima primavera".
   es: Il soggetto è la stagione, che ti incanta. «Encanta» è già forte, quindi non vuole "mucho".
-  de: «Herbst» è parente dell'inglese "harvest", raccolto. È maschile, quindi come oggetto vuole «den».
+  de: «Herbst», autunno, è parente dell'inglese "harvest", raccolto. È maschile, quindi come oggetto vuole «den».
   fr: Per le cose "j'aime" di solito è solo "mi piace", quindi l'entusiasmo richiede «adore». La m di «automne» è muta.
-  it: Con «adoro» il soggetto è la persona, a differenza che con "piacere". Lo spagnolo qui costruisce la frase come con "piacere".
+  it: Con «adoro» il soggetto è la persona, mentre lo spagnolo qui costruisce la frase come facciamo noi con "piacere".
   pt: «Adoro» regge l'oggetto direttamente, a differenza del più tiepido "gosto de". In Brasile questa stagione va da marzo a giugno.
   ja: «大好き» è un aggettivo che si scrive "grande" più "piacere". Come con "piacere", ciò che ami non è l'oggetto, e prende «が».
 sky-cloudy:
@@ -183,8 +183,8 @@ sky-cloudy:
   keywords: coperto, grigio, nuvole, nubi, plumbeo
   en: «Cloudy» ammette qualche squarcio di azzurro. Quando non ne resta nessuno, il cielo è "overcast", coperto.
   tr: «Gökyüzü» è "il volto del cielo". Cambia «-lu», con, in "-suz" ed è senza nuvole.
-  es: Le nuvole vanno e vengono, quindi il verbo è «está». «Cielo» è anche un vezzeggiativo, come "tesoro".
-  de: «Bewölkt» viene da "Wolke", nuvola. Come "cielo", «Himmel» è anche il paradiso.
+  es: Le nuvole vanno e vengono, quindi il verbo è «está». «Cielo», oltre che il cielo, è un vezzeggiativo, come "tesoro".
+  de: «Bewölkt», nuvoloso, viene da "Wolke", nuvola. Come "cielo", «Himmel» è anche il paradiso.
   fr: «Nuageux» è "nuage", nuvola, con il suffisso «-eux», il nostro "-oso". Un cielo tutto grigio è "couvert", coperto.
   it: Con «-oso» facciamo un aggettivo da "nuvola", mentre il giapponese qui usa un verbo. E al «cielo» basta "essere", dove spagnolo e portoghese vogliono "estar".
   pt: «Nublado» ha una b, come "nube", anche se la nuvola è "nuvem". Quando il cielo si scurisce i brasiliani dicono "o tempo fechou", il tempo si è chiuso.
@@ -200,7 +200,7 @@ got-soaked:
   de: «Klatsch-», il suono di uno schiaffo bagnato, rafforza «-nass». Come da noi, "diventare" forma il passato con «bin».
   fr: 'Il francese tende a riferire il risultato: "sono fradicio". «Trempé» si dice anche del pane inzuppato, e una donna scrive "trempée".'
   it: A noi basta il riflessivo per dire il cambiamento. Inglese, tedesco, turco e giapponese qui usano "diventare".
-  pt: «Ensopado» viene da "sopa", come "inzuppato" da "zuppa", ed è anche uno stufato. Una donna dice "toda ensopada".
+  pt: «Ensopado», fradicio, viene da "sopa", come "inzuppato" da "zuppa", ed è anche uno stufato. Una donna dice "toda ensopada".
   ja: «びしょ-» viene da "bishobisho", parola che imita l'essere gocciolanti. «になった» segna il cambiamento di stato.
 if-rains:
   from: 8ed533
@@ -234,9 +234,9 @@ hear-thunder:
   keywords: temporale, fulmine, lampo, boato, rumore, tuonare
   glosses: did = aus. | pt:heard = hai-udito
   en: Il passato sta in «did», quindi «hear» resta alla forma base. «Thunder» non si conta, e un singolo tuono è "a clap of thunder".
-  tr: Il tuono è il "rumore del cielo". Al passato la desinenza del "tu" resta sul verbo, e «mu» segue da solo.
+  tr: Il tuono è il "rumore del cielo". In questo passato la desinenza del "tu" resta sul verbo, e «mu» segue da solo.
   es: Un «trueno» è un singolo tuono. Il verbo è il nostro "udire", qui del tutto comune; in quasi tutta la Spagna si chiede "¿has oído?".
-  de: Le due parti del verbo incorniciano la domanda. «Donner» compare anche in "Donnerstag", giovedì.
+  de: Le due parti del verbo incorniciano la domanda. «Donner», tuono, compare anche in "Donnerstag", giovedì.
   fr: Tra amici si domanda con l'ordine dell'affermazione e il tono che sale. Nel parlato veloce «tu as» diventa "t'as".
   it: Il nostro «sentito» vale per udito, tatto e olfatto. Inglese, spagnolo, tedesco e francese qui usano un verbo proprio dell'udito.
   pt: «Você» vale "tu" ma vuole il verbo alla terza persona. «Trovão» finisce con una nasale accentata.
@@ -261,7 +261,7 @@ sit-in-shade:
   glosses: seat = sedere | de/den = il
   en: '«''s» sta per "us", noi. «Shade» è il riparo dal sole, mentre "shadow" è la sagoma proiettata: per noi sono entrambe ombra.'
   tr: 'Qui bastano le desinenze: «-de» è "in", e «-alım» esprime una proposta.'
-  es: La forma "sentemos" perde l'ultima s quando si attacca «-nos», ci. Da «sombra» viene "sombrero".
+  es: La forma "sentemos" perde l'ultima s quando si attacca «-nos», ci. Da «sombra», ombra, viene "sombrero".
   de: Sedersi è un movimento, quindi «in» vuole l'accusativo «den». Una volta seduti si è "im Schatten".
   fr: Come da noi, «à l'ombre» è al riparo dal sole. "Dans l'ombre" è nell'ombra, nascosti.
   it: «-iamo-» esprime una proposta e «-ci» il riflessivo, in una parola. «All'» fonde preposizione e articolo, che spagnolo e francese qui tengono separati.
@@ -285,21 +285,21 @@ fog-thick:
   keywords: foschia, visibilità, densa, nebbioso, nebbione
   glosses: de/Der = il | fr/Le = il
   en: La nebbia è «thick», spessa, come una zuppa o un muro. Quando è leggera si chiama "mist".
-  tr: «Yoğun» descrive anche il traffico intenso e una giornata piena. La ğ si sente appena.
+  tr: «Yoğun», qui "fitta", descrive anche il traffico intenso e una giornata piena. La ğ si sente appena.
   es: «Espesa» è densa come una salsa. Un libro o un muro spesso è "grueso".
   de: 'La nebbia è «dicht», fitta, come il traffico o un bosco. Attento: in tedesco "Mist" non è la foschia inglese, ma il letame.'
-  fr: «Brouillard» è parente di "brouiller", confondere, e del nostro "imbrogliare". La foschia è la "brume".
+  fr: «Brouillard», nebbia, è parente di "brouiller", confondere, e del nostro "imbrogliare". La foschia è la "brume".
   it: «Fitta» si accorda con «nebbia», mentre «molto» qui non cambia. Per noi la nebbia è fitta, in inglese e francese qui è "spessa".
   pt: I brasiliani dicono spesso che la nebbia è "forte", come la pioggia. In Portogallo la parola comune è "nevoeiro".
-  ja: «濃い» significa "è concentrato", e descrive anche un caffè forte e un colore intenso.
+  ja: «濃い» qui significa "è fitta", e descrive anche un caffè forte e un colore intenso.
 sun-sets:
   from: fc2bd6
   labels: quando | il | sole | tramontare
   keywords: tramonto, crepuscolo, imbrunire, quando, sera, calare
   glosses: what = che | de/die = la
   en: «Set», porre, di solito vuole un oggetto, ma detto del sole significa tramontare. "Sun" e "set" formano il nome "sunset", tramonto.
-  tr: «Kaçta», "a quanto", chiede un orario. Dal verbo "affondare" viene anche "batı", l'ovest.
-  es: Il sole "si mette". Per un orario «a qué hora» è più comune di "cuándo".
+  tr: «Kaçta», "a quanto", chiede un orario. Dal verbo per "tramontare", alla lettera "affondare", viene anche "batı", l'ovest.
+  es: «Se pone» è "tramonta", alla lettera "si mette". Per un orario «a qué hora» è più comune di "cuándo".
   de: Il sole "va sotto", come una nave che affonda. Cambia l'ultima parola in "auf" per chiedere dell'alba.
   fr: Il sole va a letto, con lo stesso verbo di una persona. «Il» riprende il soggetto per formare la domanda.
   it: «Tramonta» è alla lettera "va oltre i monti". In spagnolo il sole "si mette", in francese "si corica", in turco "affonda".
@@ -336,9 +336,9 @@ cannot-stand-heat:
   keywords: afa, insopportabile, soffrire il caldo, odio, calura, reggere
   glosses: stand = reggere | de/die = la | fr/la = la
   en: Qui, con un oggetto, «stand» significa "sopportare", non "stare in piedi".
-  tr: «Dayan-» significa anche "appoggiarsi", e ciò che sopporti prende la desinenza per "a". Dentro il verbo, «-amı-» è "non potere".
+  tr: «Dayan-» qui è "sopportare", altrove anche "appoggiarsi", e ciò che sopporti prende la desinenza per "a". Dentro il verbo, «-amı-» è "non potere".
   es: «Soporto» è il nostro "sopporto", e come da noi non serve "potere". Sostenere qualcuno è "apoyar".
-  de: Sopportare è "tenere fuori", senza bisogno di "potere". «Nicht» arriva tardi, subito prima di «aus».
+  de: Sopportare è alla lettera "tenere fuori", senza bisogno di "potere". «Nicht» arriva tardi, subito prima di «aus».
   fr: Qui «supporte» significa "sopporto", non "supporto". La frase vale sia se odi il caldo sia se ti fa star male.
   it: Ci basta «il» per fare dell'aggettivo un nome; inglese, spagnolo, tedesco, francese e portoghese qui hanno un nome distinto dall'aggettivo. E a «sopporto» non serve il "potere" dell'inglese.
   pt: «Aguento» significa già riuscire a reggere. La u si pronuncia, come in "guerra".

@@ -44,7 +44,7 @@ what-job:
   en: Il primo «do» serve solo a costruire la domanda. Il secondo è il verbo vero, "fare".
   tr: Come noi, il turco chiede "che lavoro" fai. Con l'interrogativo «ne» non si aggiunge la particella interrogativa.
   es: Si lavora "in" qualcosa, ed «en» deve precedere «qué». È comune anche "¿a qué se dedica?".
-  de: «Beruflich» è un avverbio ricavato da "Beruf", professione. Senza, chiederesti che cosa sta facendo adesso.
+  de: «Beruflich», di mestiere, qui è un avverbio ricavato da "Beruf", professione. Senza, chiederesti che cosa sta facendo adesso.
   fr: «Comme», come, restringe la domanda al tipo di lavoro. Si chiede anche che cosa si fa "dans la vie", nella vita.
   it: «Che lavoro» tiene insieme interrogativo e nome, che inglese e francese qui separano. E per cortesia basta la terza persona «fa».
   pt: I brasiliani chiedono "con" che cosa lavori. In fine di frase «quê» è tonico e prende l'accento.
@@ -54,12 +54,12 @@ am-teacher:
   labels: io | essere | insegnante
   keywords: professoressa, professore, maestra, docente, scuola, mestiere
   en: Davanti a una professione al singolare l'inglese di norma vuole l'articolo, qui «a». «Teacher» è uguale per donne e uomini.
-  tr: La desinenza «-im» trasforma il nome in una frase. Se l'accento tonico cade su questa desinenza, la parola significa invece "il mio insegnante".
+  tr: La desinenza «-im» trasforma il nome in una frase, "sono insegnante". Se l'accento tonico cade su questa desinenza, la parola significa invece "il mio insegnante".
   es: Qui la professione non vuole articolo, e un uomo dice "profesor". Alle elementari di solito si è "maestra", come da noi.
   de: Il suffisso «-in» indica una donna, quindi un uomo dice "Lehrer". Davanti alla professione qui non va l'articolo.
   fr: Il mestiere segue «suis» senza articolo, come un aggettivo. Un uomo dice "enseignant", con la t muta.
   it: «Insegnante» non rivela se parla una donna o un uomo, a differenza di spagnolo, tedesco e francese. E non serve l'articolo, che l'inglese invece richiede.
-  pt: Una «professora» può insegnare a ogni livello, dall'asilo all'università. Un uomo dice "professor".
+  pt: Una «professora» è un'insegnante, e può insegnare a ogni livello, dall'asilo all'università. Un uomo dice "professor".
   ja: «教師» è il nome neutro del mestiere. "Sensei" è un titolo di rispetto, da riservare agli altri.
 send-file:
   from: ecffd6
@@ -70,7 +70,7 @@ send-file:
   tr: La desinenza dell'oggetto «-yı» indica un file preciso, quindi non serve "il". La radice nuda «gönder» è l'imperativo.
   es: Come da noi, «-me» si attacca all'imperativo. Il segno sulla á mostra che l'accento tonico resta sulla prima sillaba.
   de: Il destinatario è «mir», a me, non "mich". Una «Datei» è sempre digitale; il fascicolo di carta è una "Akte".
-  fr: Dopo un imperativo "me" diventa «moi» e si lega al verbo con un trattino.
+  fr: Dopo un imperativo affermativo "me" diventa «moi» e si lega al verbo con un trattino.
   it: Noi abbiamo preso «file» dall'inglese, mentre spagnolo, francese, tedesco e portoghese usano una parola loro. «-mi» si salda all'imperativo.
   pt: Nel brasiliano parlato la frase può tranquillamente cominciare con «me». In Portogallo si dice "manda-me o ficheiro".
   ja: Chiudere con la forma in «-て» fa una richiesta amichevole. Se non nomini altri, il file va a te.
@@ -80,7 +80,7 @@ got-email:
   keywords: mail, posta elettronica, messaggio, ricevere, arrivata
   glosses: did = aus. | my = mia | es/Recibió = ha-ricevuto | pt/recebeu = ha-ricevuto
   en: Il passato sta in «did», quindi «get» resta alla forma base. "Receive" è più formale.
-  tr: Al passato la desinenza della persona resta sul verbo, e la particella interrogativa «mı» segue da sola.
+  tr: In questo passato la desinenza della persona resta sul verbo, e la particella interrogativa «mı» segue da sola.
   es: «Correo» sta per "correo electrónico". Per un fatto recente la Spagna preferisce "¿ha recibido?".
   de: Le due metà del verbo incorniciano la domanda. «Bekommen» significa "ricevere", anche se ricorda l'inglese "become".
   fr: Solo l'ausiliare «avez» si scambia di posto con «vous». In Québec l'email è un "courriel".
@@ -116,8 +116,8 @@ busy-today:
   from: 4d6c65
   labels: io | essere | molto | impegnato | oggi
   keywords: occupato, indaffarato, impegni, da fare, agenda, impegnata
-  en: La u di «busy» si legge come la i di "big". La parola descrive anche una strada affollata o una giornata piena.
-  tr: «Yoğun-» significa "denso", e si dice del traffico intenso e di chi ha la giornata piena.
+  en: La u di «busy» si legge come la i di "big". Qui significa "impegnato", ma descrive anche una strada affollata o una giornata piena.
+  tr: «Yoğun-» qui è "impegnato". Alla lettera significa "denso", e si dice anche del traffico intenso.
   es: Essere occupati è uno stato passeggero, quindi vuole «estoy», non "soy". Una donna dice "ocupada".
   de: «Heute» va in mezzo, prima dell'aggettivo. Altrettanto comune è "ich habe viel zu tun", ho molto da fare.
   fr: «Aujourd'hui» è una parola sola, nonostante l'apostrofo. Una donna scrive "occupée", che si pronuncia uguale.
@@ -132,7 +132,7 @@ take-break:
   en: 'La «-''s» di «let''s» sta per "us", noi, non per "is". Qui la pausa non si "fa": si "prende", con «take».'
   tr: 'Qui la pausa non si "fa": si "dà". La desinenza «-elim» serve a proporre.'
   es: 'La proposta sta in una vocale: "tomamos" è "noi prendiamo", «tomemos» è "prendiamo!".'
-  de: Anche qui la pausa si fa, ma il verbo va in fondo. «Lass» si rivolge a un amico; a più amici dici "lasst".
+  de: Anche qui la pausa si fa, ma il verbo va in fondo. «Lass uns» introduce una proposta a un amico; a più amici dici "lasst uns".
   fr: «On» è il "noi" del parlato, e la domanda fa da proposta. "Faisons une pause" è un po' più formale.
   it: '«Facciamo» è sia un''affermazione sia una proposta: lo decide il tono. Noi la pausa la facciamo, inglese e spagnolo qui la "prendono".'
   pt: «Vamos», alla lettera "andiamo", davanti a un infinito esprime una proposta. Non occorre andare da nessuna parte.
@@ -142,8 +142,8 @@ finish-by-friday:
   labels: io | finire | lo | entro | venerdì
   keywords: scadenza, consegna, completare, terminare, pronto
   en: «By» fissa una scadenza, come "entro". "Until" descriverebbe qualcosa che dura fino a venerdì.
-  tr: «Kadar» segue il nome, che prende «-ya». La forma del verbo in «-ir-» è quella abituale per le promesse.
-  es: Qui la scadenza si indica con «para», per. Il giorno, a differenza che da noi, ha bisogno dell'articolo.
+  tr: «Kadar», qui "entro", segue il nome, che prende «-ya». La forma del verbo in «-ir-» è quella abituale per le promesse.
+  es: Qui la scadenza si indica con «para», per. Il giorno qui ha l'articolo, che noi omettiamo.
   de: «Mache» e «fertig» insieme significano "finire". Basta il presente, perché «bis Freitag» indica già il futuro.
   fr: «D'ici», "da qui", misura il tempo tra adesso e la scadenza. L'oggetto «le» precede il verbo.
   it: Per le scadenze abbiamo una parola apposta, «entro», mentre tedesco, turco e portoghese qui usano "fino a". La «-ò» accentata dà persona e futuro.
@@ -154,10 +154,10 @@ printer-broken:
   labels: la | stampante | non | funzionare
   keywords: rotta, guasta, stampare, inceppata, fuori servizio, ufficio
   glosses: de/Der = il
-  en: «Work» si dice sia delle persone sia delle macchine. La s della terza persona passa su «doesn't» e lascia nudo il verbo.
-  tr: «Yazıcı» viene da «yaz-», scrivere. Lo stesso verbo vale per chi lavora e per le macchine che funzionano.
+  en: «Work» è "lavorare" per le persone e "funzionare" per le macchine. La s della terza persona passa su «doesn't» e lascia nudo il verbo.
+  tr: «Yazıcı», la stampante, viene da «yaz-», scrivere. Il verbo «çalış-» vale per chi lavora e per le macchine che funzionano.
   es: Come da noi, per le macchine si usa «funciona». "Trabaja" si dice soprattutto di una persona che lavora.
-  de: «Nicht» viene dopo il verbo. Nel parlato sentirai spesso "geht nicht", non va.
+  de: Qui «nicht» viene dopo il verbo. Nel parlato sentirai spesso "geht nicht", non va.
   fr: In francese una macchina che funziona "cammina". "Ne fonctionne pas" è un po' più formale.
   it: Per le macchine diciamo «funziona» e per le persone "lavora". Inglese e turco usano lo stesso verbo per entrambe.
   pt: «A» qui è l'articolo "la". Per un guasto appena comparso i brasiliani dicono spesso "não está funcionando".
@@ -181,12 +181,12 @@ seeking-job:
   keywords: impiego, occupazione, disoccupato, assunzione, posto, cercare
   glosses: pt:I-am = sto | es:I-am = sto | am = stare | de/eine = una
   en: «For» trasforma il guardare in cercare. «Job» si può contare, mentre "work", in questo senso, non vorrebbe «a».
-  tr: Senza desinenze, «iş» indica un lavoro qualsiasi. Il verbo significa anche telefonare a qualcuno.
+  tr: Senza desinenze, «iş» indica un lavoro qualsiasi. Il verbo qui è "cercare", altrove anche "telefonare".
   es: «Buscando» regge l'oggetto senza preposizione, come "cercando". E come da noi «trabajo» qui non ha l'articolo.
   de: «Stelle» è un posto, e quindi anche un posto di lavoro. "Ein Job" è più colloquiale, e spesso è un lavoretto.
   fr: «Cherche» regge l'oggetto direttamente, e qui basta il presente. Nel parlato il lavoro è "un boulot".
   it: «Sto» con la forma in «-ando» mostra che la ricerca è in corso. Tedesco e francese qui usano il semplice presente.
-  pt: «Procurando» significa "cercando", non "procurando". In Portogallo si dice "estou à procura de emprego".
+  pt: Qui «procurando» significa "cercando", non "procurando". In Portogallo si dice "estou à procura de emprego".
   ja: «仕事» è sia il lavoro in generale sia un impiego. «を» lo segna come complemento oggetto.
 forgot-password:
   from: e4de9f
@@ -196,10 +196,10 @@ forgot-password:
   en: L'inglese nomina due volte chi parla, con «I» e con «my». «Forgot» è il passato irregolare di "forget".
   tr: Ogni parola ha la sua «-m». Sul nome significa "mia", sul verbo significa "io".
   es: La «-é» accentata indica insieme "io" e il passato. Con "se me olvidó" scarichi la colpa, come se fosse sfuggita da sé.
-  de: Il tedesco parlato forma di solito il passato con «habe» e il participio, che aspetta in fondo.
+  de: Nel parlato questo verbo forma il passato con «habe» e il participio, che aspetta in fondo.
   fr: 'Il francese traduce "password": «mot de passe» ha le stesse parti, in ordine inverso e unite da «de».'
   it: Quando il proprietario è ovvio ci basta «la», dove inglese, spagnolo, tedesco, francese e portoghese qui dicono "mia". «Password» è presa dall'inglese così com'è.
-  pt: In Brasile «senha» è anche il PIN della carta e il numerino della fila. In Portogallo si dice "palavra-passe".
+  pt: In Brasile «senha» è la password, ma anche il PIN della carta e il numerino della fila. In Portogallo si dice "palavra-passe".
   ja: La desinenza colloquiale «-ちゃった» aggiunge un "accidenti". Il semplice "wasureta" riferirebbe solo il fatto.
 sign-here:
   from: d70492
@@ -212,7 +212,7 @@ sign-here:
   de: Firmare è "scrivere sotto". L'imperativo di cortesia conserva «Sie», e «bitte» si infila in mezzo.
   fr: La desinenza «-ez», del voi, rende cortese l'ordine. Il gruppo gn di «signez» si legge come in "segno".
   it: «Firmi» sembra un "tu" ma è l'imperativo del Lei. L'inglese ha una forma sola per tutti.
-  pt: «Assine» significa "firmi", non "assegni". Su un sito web vuol dire anche "si abboni".
+  pt: Qui «assine» significa "firmi", non "assegni". Su un sito web vuol dire anche "si abboni".
   ja: L'inglese "sign" diventa un verbo con «して», fare. Per alcune pratiche in Giappone serve invece un timbro personale.
 who-in-charge:
   from: 45c862
@@ -223,8 +223,8 @@ who-in-charge:
   es: «El encargado» è l'incaricato di un luogo o di un compito. Se sai che è una donna, di' "la encargada".
   de: «Wer» significa "chi", anche se ricorda l'inglese "where". «Zuständig» descrive chi ha il compito di occuparsi della faccenda.
   fr: Come da noi, con «le» l'aggettivo diventa un nome per chi dirige. Il nostro "-abile" qui è «-able».
-  it: Con l'articolo facciamo dell'aggettivo «responsabile» un nome, come francese e portoghese. «Chi» si legge proprio come il francese "qui".
-  pt: 'Per una donna cambia solo l''articolo: "a responsável". La parola indica anche chi ha la tutela di un minore.'
+  it: Con l'articolo facciamo dell'aggettivo «responsabile» un nome, come in francese e in portoghese. «Chi» si legge proprio come il francese "qui".
+  pt: 'Per una donna cambia solo l''articolo: "a responsável". Oltre a chi dirige, la parola indica chi ha la tutela di un minore.'
   ja: «どなた» è la forma cortese di "dare", chi. «責任者» unisce "responsabilità" e "persona".
 need-more-time:
   from: 06ca01
@@ -237,7 +237,7 @@ need-more-time:
   de: Il soggetto è «wir», noi, e il tempo è l'oggetto. «Mehr» non prende mai desinenze, qualunque nome segua.
   fr: Il francese ha "bisogno di più di tempo". Qui pronuncia la s di «plus», o potrebbe sembrare "non più".
   it: Con «serve» il soggetto è il tempo, e «ci» è un complemento. In inglese, spagnolo, tedesco, francese e portoghese qui il soggetto è "noi".
-  pt: «Precisamos» significa "abbiamo bisogno", non "precisiamo". Davanti a un nome vuole «de».
+  pt: Qui «precisamos» significa "abbiamo bisogno", non "precisiamo". Davanti a un nome vuole «de».
   ja: «必要» non è un verbo. La frase dice che è necessario più tempo, senza dire a chi.
 my-colleague:
   from: 20138d
@@ -260,7 +260,7 @@ off-monday:
   en: Il plurale «Mondays» vuol dire ogni settimana. Gli americani spesso omettono «on».
   tr: Il lunedì è il giorno dopo «pazar-», la domenica. La desinenza «-leri» lo rende "ogni lunedì".
   es: Come da noi l'abitudine sta nell'articolo, ma al plurale. «Lunes» è invariabile, quindi solo «los» dice che è ogni settimana.
-  de: La «-s» trasforma il giorno in un avverbio, "di lunedì". Il verbo deve stare al secondo posto, quindi «ich» gli passa dietro.
+  de: La «-s» trasforma il giorno in un avverbio, "di lunedì". Qui il verbo deve stare al secondo posto, quindi «ich» gli passa dietro.
   fr: Come da noi, «le lundi» è ogni lunedì. Senza «le» intenderesti solo questo lunedì.
   it: Ci basta l'articolo «il» per fare di «lunedì» un'abitudine, come in francese. Inglese, spagnolo e portoghese qui usano il plurale.
   pt: Il lunedì è il "secondo" giorno, per esteso "segunda-feira". «Às» fonde preposizione e articolo, come "alle".
@@ -296,7 +296,7 @@ share-screen:
   keywords: videochiamata, presentazione, slide, mostrare, riunione online
   glosses: Q-you = Q-tu | can-you = puoi | screen-your-OBJ = schermo-tuo-OBJ
   en: «Can you» qui è una richiesta, non una domanda sulle capacità. Dove a noi basta l'articolo, l'inglese dice «your».
-  tr: «Ekran-» viene dal francese "écran". Prende «-ın-» per "tuo", poi «-ı» per segnare l'oggetto.
+  tr: «Ekran-», schermo, viene dal francese "écran". Prende «-ın-» per "tuo", poi «-ı» per segnare l'oggetto.
   es: «Tu» senza accento significa "tuo". Il "tu" della domanda è solo la «-es» di «puedes».
   de: «Teilen» significa sia "condividere" sia "dividere". «Bildschirm» unisce "immagine" e "schermo".
   fr: Tra colleghi l'ordine resta quello dell'affermazione, e la domanda la fa il tono che sale.
@@ -310,8 +310,8 @@ leave-message:
   glosses: de/eine = una
   en: Chi chiama chiede di lasciare un messaggio, con «leave»; chi risponde si offre di "prenderlo", con "take".
   tr: '"Io" viene per ultimo, attaccato alla particella interrogativa in «miyim». «Mesaj» da solo non ha bisogno di "un".'
-  es: «Dejar» è lasciare qualcosa, mentre lasciare un luogo è "salir". Un messaggio da riferire è anche un "recado".
-  de: «Hinterlassen» è "dietro" più "lasciare". Il plurale di «Nachricht» indica anche il notiziario.
+  es: «Dejar» è lasciare qualcosa, mentre per andarsene da un luogo si usa spesso "salir". Un messaggio da riferire è anche un "recado".
+  de: «Hinterlassen», lasciare, è fatto di "hinter" (dietro) e "lassen". Il plurale di «Nachricht», messaggio, indica anche il notiziario.
   fr: Il normale "je peux", invertito, diventa «puis-je». Suona cortese ed è adatto a una telefonata di lavoro.
   it: «Posso» contiene già "io" e chiede da solo il permesso. Inglese, tedesco e francese qui dicono il pronome e lo mettono dopo il verbo.
   pt: Un «recado» è un messaggio da riferire. Quello scritto sul telefono è una "mensagem".
@@ -323,23 +323,23 @@ she-quit:
   glosses: it:is = essere | fr/démissionné = dato-dimissioni | en/quit = si-licenziò | ja/辞めた = si-licenziò
   en: «Quit» è uguale al presente e al passato. «Last month» non vuole né articolo né preposizione.
   tr: Qui nulla dice se si è dimessa una donna o un uomo. «Ay» è sia "mese" sia "luna".
-  es: «Renunció» può essere lui o lei, quindi nel dubbio aggiungi "ella". La Spagna preferisce "dejó el trabajo".
-  de: Il singolare «hat» mostra che «sie» è "lei" e non "loro". Lo stesso verbo lo usa il datore di lavoro che licenzia.
+  es: «Renunció», si è dimessa, vale anche per un lui, quindi nel dubbio aggiungi "ella". La Spagna preferisce "dejó el trabajo".
+  de: Il singolare «hat» mostra che «sie» è "lei" e non "loro". «Gekündigt» qui è "si è licenziata", ma lo stesso verbo lo usa il datore di lavoro che licenzia.
   fr: Dopo il nome, «dernier» significa "scorso". "Le dernier mois" sarebbe l'ultimo mese.
   it: Senza alcun pronome soggetto, la «-a» di «licenziata» dice che è una donna. Le frasi spagnola e turca non lo dicono.
   pt: Senza «se» avrebbe licenziato qualcun altro, come da noi. I brasiliani dicono anche "pediu demissão", ha chiesto il licenziamento.
-  ja: «先月» è una parola sola, "mese precedente". «彼女» può significare anche "fidanzata", perciò spesso si usa il nome.
+  ja: «先月» è una parola sola, "mese precedente". «彼女», lei, può significare anche "fidanzata", perciò spesso si usa il nome.
 earns-more:
   from: 6c0180
   labels: lui | guadagnare | più | di | me
   keywords: stipendio, paga, salario, soldi, reddito
   en: Il "di" dei paragoni è «than». «Than me» è normale nel parlato; lo scritto formale preferisce "than I do".
   tr: Il "di" del paragone è la desinenza «-den», da. «O» può essere lui, lei o esso.
-  es: In questo paragone, dopo «que» lo spagnolo usa «yo», io, e non "mí". «Gana» significa anche "vince".
-  de: «Verdient» significa anche "merita". Dopo «als» viene «ich», non "mich", perché si confrontano due soggetti.
+  es: In questo paragone, dopo «que» lo spagnolo usa «yo», io, e non "mí". «Gana» qui è "guadagna", altrove anche "vince".
+  de: «Verdient» qui è "guadagna", altrove anche "merita". Dopo «als» viene «ich», non "mich", perché si confrontano due soggetti.
   fr: Il pronome "je" non può stare senza verbo, quindi dopo «que» viene la forma tonica «moi».
   it: Nel paragone usiamo «di» con «me», dove spagnolo e portoghese dicono "che io". «Lui» è espresso perché si contrappone a «me».
-  pt: «Do que» è il "di" dei paragoni, e nel parlato spesso resta solo «que». «Ganha» vale anche per vincere e per ricevere un regalo.
+  pt: «Do que» è il "di" dei paragoni, e nel parlato spesso resta solo «que». «Ganha» qui è "guadagna", altrove anche "vince" o "riceve" un regalo.
   ja: «より» segue la persona con cui lo si confronta. Fa il paragone da solo, senza una parola per "più".
 what-you-think:
   from: 6fdad8
@@ -349,10 +349,10 @@ what-you-think:
   en: Un parere si chiede con «what», e non serve nulla per il nostro "ne". "How do you think?" chiederebbe come funziona la tua mente.
   tr: Il verbo finisce già in «-sunuz», che indica la persona. Aggiungere «siz» passa la parola all'altro, come in "e Lei?".
   es: «Opina» è un verbo di tutti i giorni, a differenza del nostro "opinare". «Usted» lo segue ed esclude "lui" o "lei".
-  de: «Meinen» è avere un'opinione, e «dazu» rimanda all'argomento. "Was meinen Sie damit?" chiede invece che cosa si intende.
+  de: Qui «meinen» è avere un'opinione, e «dazu» rimanda all'argomento. "Was meinen Sie damit?" chiede invece che cosa si intende.
   fr: Il piccolo «en» è il nostro "ne" e rimanda all'argomento. È necessario, a meno che l'argomento non sia nominato.
   it: «Ne» racchiude "di questo" in una sillaba, come il francese "en". Inglese, spagnolo e portoghese qui non mettono nulla al suo posto.
-  pt: Per i pareri si usa «acha», che significa anche "trova". "Pensar" riguarda più l'atto di pensare.
+  pt: Per i pareri si usa «acha», "pensa", che altrove significa "trova". "Pensar" riguarda più l'atto di pensare.
   ja: Il giapponese chiede «どう», "come", pensi. È la forma normale per chiedere un parere, dove noi diciamo "che cosa".
 client-waiting:
   from: 9a08ca
@@ -361,7 +361,7 @@ client-waiting:
   glosses: es:is = sta | pt:is = sta
   en: Un «client» paga un servizio professionale. Chi compra in un negozio è un "customer".
   tr: «-iyor» mostra che l'attesa è in corso. Alla terza persona singolare questa forma non prende desinenze personali.
-  es: «Esperando» significa sia "aspettando" sia "sperando". Il gerundio in «-ando» funziona come il nostro.
+  es: «Esperando» qui è "aspettando", altrove anche "sperando". Il gerundio in «-ando» funziona come il nostro.
   de: Il tedesco standard non ha una forma come "sta aspettando", quindi basta «wartet». Una donna è "die Kundin".
   fr: «Attend» è un semplice presente, che vale anche "sta aspettando". La d finale è muta, come la t di «client».
   it: Per un'azione in corso usiamo «sta» con «aspettando», dove l'inglese usa "essere". A tedesco e francese basta il presente.
@@ -374,11 +374,11 @@ postpone-meeting:
   en: «Postpone» sposta sempre a più tardi. Nel gergo d'ufficio una riunione si può anche "push back", spingere indietro.
   tr: «Ertele-» è parente di "ertesi", seguente, detto di un giorno o di una settimana. La desinenza «-yelim» propone di farlo insieme.
   es: '"Posponer" si coniuga come "poner", porre, quindi nella proposta compare una g irregolare. "Aplazar" ha lo stesso senso.'
-  de: Il verbo messo prima di «wir» esprime una proposta. «Verschieben» è anche spostare un mobile facendolo scorrere.
-  fr: «Reportons» significa "rimandiamo", non "riportiamo". Togliendo "nous", l'affermazione diventa una proposta.
+  de: Qui il verbo messo prima di «wir» esprime una proposta. «Verschieben», rimandare, è anche spostare un mobile facendolo scorrere.
+  fr: Qui «reportons» significa "rimandiamo", non "riportiamo". Togliendo "nous", l'affermazione diventa una proposta.
   it: Con «ri-» e "mandare" spediamo la riunione a un altro giorno. La forma è uguale per affermare e per proporre, a differenza dello spagnolo.
-  pt: Dentro «adiar» c'è "dia", giorno. «Vamos» può essere una proposta o un futuro, secondo il tono.
-  ja: «延期» si scrive "prolungare" e "periodo". «-ましょう» è il modo cortese di proporre qualcosa.
+  pt: Dentro «adiar», rimandare, c'è "dia", giorno. «Vamos» può essere una proposta o un futuro, secondo il tono.
+  ja: «延期», rinvio, si scrive "prolungare" e "periodo". «-ましょう» è il modo cortese di proporre qualcosa.
 like-my-job:
   from: a7843b
   labels: io | apprezzare | mio | lavoro
@@ -386,17 +386,17 @@ like-my-job:
   en: A differenza di "piacere", il soggetto è la persona a cui la cosa piace. «Like» indica uno stato, quindi prende di rado "-ing".
   tr: «Sev-» vale sia "gradire" sia "amare". Il turco mette senza problemi un sentimento nella forma progressiva «-iyor-».
   es: Come con "piacere", il soggetto è il lavoro. «Gusta» si accorda con «trabajo», non con chi parla.
-  de: '«Mag» si usa per cose e persone, e il soggetto è «ich», io. Se ti piace fare qualcosa usa "gern": "ich arbeite gern".'
+  de: '«Mag» dice che una cosa o una persona piace, ma il soggetto è «ich», io. Se ti piace fare qualcosa usa "gern": "ich arbeite gern".'
   fr: Con una cosa, «aime» equivale a "mi piace". Con una persona significa "amo".
   it: Il soggetto di «piace» è il lavoro, che va in fondo. Lo spagnolo fa lo stesso, ma in inglese, tedesco, francese e portoghese qui il soggetto è "io".
-  pt: Il soggetto è «eu», io, a differenza che con "piacere". Il verbo vuole "de", che si fonde con l'articolo in «do».
+  pt: Il soggetto è «eu», io, mentre con "piacere" sarebbe il lavoro. Il verbo vuole "de", che si fonde con l'articolo in «do».
   ja: «好き» è un aggettivo, quindi la cosa che piace prende «が». «自分の» significa "proprio".
 explain-why:
   from: 3d49b9
   labels: potere | Lei | spiegare | perché
   keywords: motivo, ragione, chiarire, spiegazione, come mai
   en: «Why» sta per un'intera frase. Per "spiegarmi" di' "explain to me", mai "explain me".
-  tr: «Neden-» è sia "perché" sia "motivo", quindi può prendere le desinenze dei nomi. Il verbo viene da «açık-», aperto o chiaro.
+  tr: «Neden-» è sia "perché" sia "motivo", quindi può prendere le desinenze dei nomi. Il verbo, "spiegare", viene da «açık-», aperto o chiaro.
   es: «Por qué», in due parole e con l'accento, è il perché della domanda. Quello della risposta si scrive unito e senza accento.
   de: «Warum» conta come una frase a sé, quindi può seguire il verbo finale. «Erklären» viene da "klar", chiaro.
   fr: «Pourquoi» è «pour-», per, più «-quoi», che cosa. Per rispondere si usa invece "parce que".
@@ -407,9 +407,9 @@ call-when-finish:
   from: 388cec
   labels: io (chiamo) | chiamare | quando | io (finisco) | finire
   keywords: telefonare, richiamare, dopo, più tardi, appena finito
-  en: Entrambe le azioni sono future, ma solo la principale vuole "will". Dopo «when» il presente «finish» vale da futuro.
+  en: Entrambe le azioni sono future, ma solo la principale vuole "will". Qui, dopo «when», il presente «finish» vale da futuro.
   tr: Il suffisso «-ince» significa "quando", e la sua frase viene prima. Non indica né persona né tempo, che si capiscono da «ararım».
-  es: Se «cuando» guarda al futuro vuole il congiuntivo, «termine». "Cuando termino" descriverebbe un'abitudine.
+  es: Qui «cuando» guarda al futuro e vuole il congiuntivo, «termine». "Cuando termino" descriverebbe un'abitudine.
   de: «Wenn» manda il verbo «bin» in fondo alla sua frase. Significa sia "quando" sia "se", mentre "wann" serve a domandare.
   fr: Il francese tiene il futuro dopo «quand». «J'aurai fini», avrò finito, mostra che prima si finisce.
   it: Nel parlato possiamo lasciare al presente entrambe le frasi unite da «quando», e ogni verbo dice "io" con la sua «-o». Il francese qui usa due futuri.
@@ -422,7 +422,7 @@ know-someone-here:
   glosses: works = lavora | ja:person = uno
   en: «Who» apre una frase che descrive «someone». È il soggetto di «works», quindi non si può omettere.
   tr: Il suffisso «-an» fa le veci di "che". Tutta la descrizione, «burada çalışan», precede la persona, come un aggettivo.
-  es: Il legame è «que» per persone e cose, come il nostro "che". «A» segnala che l'oggetto è una persona.
+  es: Il legame è «que» per persone e cose, come il nostro "che". Qui «a» segnala che l'oggetto è una persona.
   de: «Der» sembra l'articolo ma qui significa "che". Segue una virgola e manda «arbeitet» in fondo alla sua frase.
   fr: «Qui» significa "che", e si usa perché quella persona è il soggetto di «travaille». Per un oggetto sarebbe "que".
   it: Il nostro «che» vale per soggetto e oggetto, che il francese distingue. E «qui» si scrive proprio come il pronome relativo francese.
