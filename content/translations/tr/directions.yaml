@@ -19,10 +19,10 @@ turn-left:
   tr: Buradaki Avrupa dilleri "köşede" der; bu Türkçe cümlede köşe «-den», yön «-a» alır. Fiil de sona kadar bekler.
   es: «Esquina», sokak köşesi gibi dış köşedir. Odanın iç köşesine "rincón" denir.
   de: '"Abbiegen" (sapmak) fiili ikiye ayrılır; yer de yön de iki parçanın arasında kalır.'
-  fr: «À gauche» artikel almaz. «Coin» köşe demektir; İngilizcedeki gibi madeni para anlamına gelmez.
+  fr: «À gauche» artikel almaz. «Coin» köşe demektir; İngilizce "coin" ise madeni paradır.
   it: «Giri» kibar emirdir; arkadaşa "gira" denir. «Angolo» hem köşe hem açıdır.
   pt: 'İki küçük kelimede birer artikel gizlidir: «à», "a" ile "a"; «na» ise "em" ile "a" kaynaşmasıdır.'
-  ja: Hareket fiiliyle «を» nesneyi değil, "köşeden" sözündeki gibi geçilen yeri gösterir.
+  ja: Bu hareket fiiliyle «を» nesneyi değil, "köşeden" sözündeki gibi geçilen yeri gösterir.
 far-from-here:
   from: 478511
   labels: olmak | o | uzak | -den | bura
@@ -66,11 +66,11 @@ show-on-map:
   labels: göstermek | bana | -de | artikel | harita
   keywords: konum, işaret etmek, nerede, güzergâh, kroki
   glosses: me = bana | you = siz | en/Show = gösterin | de/Zeigen = gösterin | fr/Montrez = gösterin | it/mostri = gösterin | pt/mostre = gösterin | ja/教えて = öğretin
-  en: Gösterilecek şey, Türkçedeki gibi söylenmez. «Me», onu görecek olan kişidir.
+  en: Gösterilecek şeyden söz edilmez; Türkçe cümlede de böyledir. «Me», onu görecek olan kişidir.
   tr: İngilizcedeki "on" edatının işini «-da» görür. «Bana» ve harita, İngilizcedekinin tersine fiilden önce gelir.
   es: «-me» emrin sonuna bitişir. «Mapa», a ile bitse de erildir.
   de: 'Almanca burada gösterilecek şeyi de söyler: «es» (onu). «Karte» kart, bilet ya da menü de olabilir.'
-  fr: Emirden sonra "me", «moi» olur. Şehir haritasına «plan», bölge haritasına "carte" denir.
+  fr: Olumlu emirden sonra "me", «moi» olur. Şehir haritasına «plan», bölge haritasına "carte" denir.
   it: Zamirler kibar emirden önce gelir; "mi", «lo» önünde «me» olur.
   pt: Brezilyalılar cümleye rahatça «me» ile başlar. Portekiz'de "mostre-me" denir.
   ja: Yol tarif etmek, "öğretmek" anlamına da gelen fiille söylenir; «で» haritayı araç yapar. "Misete" ise bir şeyi görmek istediğinizi söylerdi.
@@ -85,7 +85,7 @@ how-to-beach:
   de: Almanca, ikinizin de bulunmadığı bir yere bile nasıl "geleceğinizi" sorar.
   fr: «Comment» ile yalın mastar tam bir sorudur; kimseyi anmak gerekmez.
   it: «Alla», "a" ile "la" kaynaşmasıdır. "Nasıl gidilir?" demek için "come si arriva" kullanın.
-  pt: «À» üzerindeki işaret, edatla artikelin kaynaştığını gösterir. Brezilyalılar konuşurken çoğu kez "na praia" der.
+  pt: «À» üzerindeki aksan işareti, edatla artikelin kaynaştığını gösterir. Brezilyalılar konuşurken çoğu kez "na praia" der.
   ja: '"Nasıl gitsem iyi olur?" diye sorarsınız. Yön eki «へ», "he" yazılır ama tıpkı Türkçedeki gibi "e" okunur.'
 can-walk:
   from: a42789
@@ -172,9 +172,9 @@ follow-me:
   glosses: you = siz | en/Follow = izleyin | de/Folgen = izleyin | fr/Suivez = izleyin | it/segua = izleyin | pt/acompanhe = eşlik-edin | ja/ついてきて = takılıp-gelin
   en: Fiilden sonra "I", «me» olur. Görevliler bunun yerine çoğu kez "right this way" (bu taraftan) der.
   tr: Buradaki Avrupa dillerindeki tek fiil, Türkçede «takip» ile «edin» ikilisidir. Nesne de fiilden önce gelir.
-  es: «-me» eklenince kelime uzar; vurgu ilk hecede kalsın diye yazıda işaret konur.
+  es: «-me» eklenince kelime uzar; vurgu ilk hecede kalsın diye yazıda vurgu işareti konur.
   de: 'Takip edilen kişi yönelme durumundadır: "mich" (beni) değil, «mir» (bana) denir.'
-  fr: 'Zamir emirden sonra gelir ve kısa çizgiyle bağlanır. Düz cümlede ise önce gelir: "vous me suivez".'
+  fr: 'Zamir olumlu emirden sonra gelir ve kısa çizgiyle bağlanır. Düz cümlede ise önce gelir: "vous me suivez".'
   it: «Prego», "buyurun" gibi davet eder ya da sunar. "Per favore" ise bir şey isterken kullanılır.
   pt: Görevliler kendilerine eşlik etmenizi ister; bu, "me siga" (beni izleyin) sözünden daha naziktir.
   ja: Dinleyenden peşinize takılıp gelmesini istersiniz. «-きて» (gel) zaten konuşanı gösterir.
@@ -202,7 +202,7 @@ which-exit:
   de: «Ausgang» yayalar için çıkıştır. Otoyol çıkışına "Ausfahrt" denir.
   fr: «Quelle», dişil «sortie» kelimesine uyar. Bu isim de "çıkış" gibi, "sortir" (çıkmak) fiilinden türer.
   it: «Devo», "zorundayım" demektir; ama bu soruda öğüt ister. «Uscita» havalimanındaki kapı da olabilir.
-  pt: 'İşaret, «saída» kelimesini üç heceye böler: "sa-í-da". «Qual» iki cinsiyette de aynıdır.'
+  pt: 'Aksan işareti, «saída» kelimesini üç heceye böler: "sa-í-da". «Qual» iki cinsiyette de aynıdır.'
   ja: Burada "-meli" karşılığı bir fiil kullanılmaz; «-ばいい», "-sa iyi olur" demektir. «出口» ise "çıkış ağzı"dır.
 wrong-way:
   from: 861f3f
@@ -290,7 +290,7 @@ road-leads:
   tr: Yol İngilizce ve Almancada "götürür", Portekizcede "gider"; Türkçede ise Japoncadaki gibi "çıkar". «Nereye» yönü ekle gösterir.
   es: «Lleva», "taşır" anlamına da gelir. «Adónde», "nereye" gibi yönü içinde taşır; ayrı da yazılabilir.
   de: 'Varış yeri sorulurken soru kelimesi «-hin» alır: nereye. Yalın "wo" ise "nerede" demektir.'
-  fr: «Où» hem "nerede" hem "nereye" diye sorar. İşareti olmasa "ya da" demek olurdu.
+  fr: «Où» hem "nerede" hem "nereye" diye sorar. Aksan işareti olmasa "ya da" demek olurdu.
   it: «Porta» burada "kapı" değil, "götürür" anlamında bir fiildir. Bütün yollar "portano a Roma".
   pt: «Para», «onde» önünde durmalıdır; sona bırakılamaz. «Estrada» şehirler arasında, "rua" şehir içindedir.
   ja: Türkçedeki gibi yolun nereye "çıktığını" sorarsınız. «道», patikadan otoyola her türlü yoldur.
@@ -328,7 +328,7 @@ meet-at-entrance:
   en: «Let's» içindeki «'s», "us" kısaltmasıdır. «Meet» ayrıca "birbirimizi" demeyi gerektirmez.
   tr: İspanyolca, Almanca ve Fransızcanın ayrı kelimeyle söylediği "birbirini", «bul-» köküne gelen «-uş-» ekidir. Öneriyi de «-alım» yapar.
   es: 'Düz bir cümle planı kesinleştirir: girişte görüşürüz. «Entrada» giriş bileti de demektir.'
-  de: Fiili «wir» önüne almak "-alım" anlamını verir. «Am», "an dem" sözünün kısasıdır.
+  de: Fiili «wir» önüne almak burada "-alım" anlamını verir. «Am», "an dem" sözünün kısasıdır.
   fr: Sözleşen arkadaşlar, "buluşmak" fiilindeki gibi birbirini "bulur". "Se rencontrer" daha çok tanışmak ya da rastlaşmaktır.
   it: «Vediamo-» "görelim" demektir; «-ci» onu "görüşelim" yapar. Düz cümlede "ci vediamo" denir.
   pt: Brezilyalılar "-alım" için «vamos» (gidiyoruz) der. «Nos» olmasa «encontrar» bir şeyi bulmak olurdu.
@@ -353,10 +353,10 @@ two-kilometers:
   en: Ölçüden sonra gelen «away», "uzakta" gibi onu mesafeye çevirir. Amerikalılar bunu yaklaşık bir mil ve çeyrek diye düşünür.
   tr: Özne de fiil de gerekmez; ölçü «uzakta» kelimesinin önüne gelir. İngilizce ve İspanyolcanın tersine birim tekil kalır.
   es: Sayıdan önceki küçük «a», "uzakta" işini görür ve atılamaz.
-  de: «Kilometer», Türkçedeki gibi çoğul eki almaz. «Entfernt», "fern" (uzak) kelimesinden türer ve ölçüyü izler.
+  de: «Kilometer» burada, Türkçedeki gibi eksiz kalır. «Entfernt», "fern" (uzak) kelimesinden türer ve ölçüyü izler.
   fr: 'Uzaklık «à» (-de) ile söylenir; kelimesi kelimesine "iki kilometrede". Süre de böyle söylenir: "c''est à dix minutes" (on dakikalık yolda).'
   it: «Chilometri» kelimesinde k sesi ch ile yazılır; ama kısaltması yine "km"dir.
-  pt: Bu «a» artikel değildir; mesafeyi gösterir. Portekiz'de başka bir işaretle "quilómetros" yazılır.
+  pt: Bu «a» artikel değildir; mesafeyi gösterir. Portekiz'de başka bir aksan işaretiyle "quilómetros" yazılır.
   ja: «-キロ» hem kilometrenin hem kilogramın kısasıdır. «先», o kadar ileride olduğunu söyler.
 ask-someone:
   from: e64aec
@@ -421,7 +421,7 @@ turn-when-see:
   de: «Wenn», «siehst» fiilini yan cümlenin sonuna yollar. «Ab», yan cümle başlamadan emri kapatır.
   fr: Görme ileride olacağı için «quand», gelecek zamandaki «verras» biçimini alır. Konuşmada "quand tu vois" da duyulur.
   it: «Quando» ardından gelecek için şimdiki zamandaki «vedi» yeter; eki de "sen" der.
-  pt: «Quando», dilek kipinin gelecek zamanını ister. «Vir», "gelmek" fiiliyle aynı görünse de burada "ver" (görmek) fiilindendir.
+  pt: Gelecekten söz edilirken «quando», dilek kipinin gelecek zamanını ister. «Vir», "gelmek" fiiliyle aynı görünse de burada "ver" (görmek) fiilindendir.
   ja: '«-たら», "-ünce" gibi ilk cümleciği bitirir; ardından emir gelir. Özne bankadır: banka görününce.'
 road-goes-north:
   from: 92e55a

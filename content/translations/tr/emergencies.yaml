@@ -6,8 +6,8 @@ help-me:
   en: Yalın fiil emirdir. Gerçek bir tehlikede kısaca «help» (imdat) diye bağırın.
   tr: 'Buradaki Avrupa dillerindeki tek fiil, Türkçede isimle yardımcı fiilden oluşur. Almancadaki gibi yardım birine yönelir: «bana».'
   es: «-me» emre bitişir. Çevredekilere "imdat" demek için "¡auxilio!" ya da "¡socorro!" diye bağırın.
-  de: «Helfen», Türkçedeki gibi "mich" değil, «mir» (bana) alır. "İmdat" karşılığı "Hilfe"dir.
-  fr: Emirden sonra "me", «moi» olur ve kısa çizgiyi izler. Tehlikede "au secours" (imdat) diye bağırın.
+  de: «Helfen», "mich" (beni) yerine, Türkçedeki gibi «mir» (bana) alır. "İmdat" karşılığı "Hilfe"dir.
+  fr: Olumlu emirden sonra "me", «moi» olur ve kısa çizgiyi izler. Tehlikede "au secours" (imdat) diye bağırın.
   it: Kibar emirde «mi» başa gelir; arkadaşa "aiutami" dersiniz. "İmdat" karşılığı "aiuto"dur.
   pt: Brezilyalılar «me» zamirini emirden önce söyler; Portekiz'de "ajude-me" denir. Tehlikede "socorro" diye bağırın.
   ja: «助けて» kurtarılmayı ister ve "imdat" gibi tek başına bağırılabilir. Bir işe yardım için "tetsudatte" denir.
@@ -32,7 +32,7 @@ wallet-stolen:
   en: Edilgen yapı hırsızı anmaz. Eşya «stolen» (çalınmış), insan ise "robbed" (soyulmuş) olur.
   tr: Bazı diller "çaldılar" der, bazıları yardımcı fiil kullanır. Türkçede «çal-» köküne «-ın-» eklemek yeter.
   es: Hırsız tek kişi olsa da "çaldılar" denir. Meksika ve İspanya'da cüzdan "cartera"dır.
-  de: Edilgen, «wurde» (oldu) ile kurulur. Kuzeyde cüzdana genellikle "Portemonnaie" denir.
+  de: Edilgen burada «wurde» (oldu) ile kurulur. Kuzeyde cüzdana genellikle "Portemonnaie" denir.
   fr: "«On», bilinmeyen hırsızdır. Siz iki kez geçersiniz: «m'» içinde mağdur, «mon» içinde sahip olarak."
   it: «Hanno», adsız bir "onlar"ı suçlar. Mağduru «mi» söylediği için cüzdan iyelik istemez.
   pt: Öznesiz çoğul fiil, "çaldılar" gibi "birileri yaptı" demektir. "Eles" eklemek belli kişileri gösterirdi.
@@ -111,7 +111,7 @@ daughter-missing:
   es: İspanyolca da olayı geçmiş zamanla bildirir. Yalnızca mağazada gözden kaçtıysa "se perdió" deyin.
   de: «Ist verschwunden» hem "kayboldu" hem "ortada yok" demektir. Polis onu "vermisst" (kayıp) diye kaydederdi.
   fr: «Fille», "kız" gibi hem kız çocuğu hem evlattır. «Ma» ile ancak sizin çocuğunuz olabilir.
-  it: Tek bir yakın akraba, «mia» önünde artikel almaz. Oğlunuz için "mio figlio è scomparso" deyin.
+  it: «Figlia» gibi tekil bir akrabalık adıyla «mia» genellikle artikel almaz. Oğlunuz için "mio figlio è scomparso" deyin.
   pt: «Sumiu», Brezilya'da gündelik kelimedir. Polis tutanağında ya da Portekiz'de "desapareceu" denirdi.
   ja: Kelimesi kelimesine "kızım yok oldu" denir. Yalın «娘» kendi kızınızdır; başkasınınki "musumesan" olur.
 borrow-phone:
@@ -132,7 +132,7 @@ leave-me-alone:
   labels: bırakmak | beni | rahat
   keywords: git başımdan, taciz, rahatsız etme, uzak dur, yeter
   glosses: en/Leave = bırak | de/Lass = bırak | fr/Laisse = bırak | pt/deixa = bırak
-  en: «Alone» burada "yalnız" değil, "rahat" demektir. Bunu kalabalığın ortasında da söyleyebilirsiniz.
+  en: «Alone» aslında "yalnız" demektir; bu kalıpta "rahat" anlamına gelir. Bunu kalabalığın ortasında da söyleyebilirsiniz.
   tr: İngilizce "yalnız", birkaç dil "huzur içinde" der; Türkçe «rahat» ister. "Yalnız bırak", tek başına kalma isteği olurdu.
   es: '"Huzur içinde" bırakılmak istersiniz. "Déjame solo" ya da "sola" ise "beni yalnız bırak" demektir.'
   de: Bir yabancıya "lassen Sie mich in Ruhe" demek, çevredekilere onu tanımadığınızı da gösterir.

@@ -8,7 +8,7 @@ embarrassed:
   de: Durum "size utanç verici" gelir. «Peinlich», İngilizce "painful" (acı veren) sanılabilir ama utançla ilgilidir.
   fr: «Gênée» gündelik kelimedir. Erkekler "gêné" yazar; okunuş aynıdır.
   it: «Imbarazzata», İspanyolca "embarazada" (hamile) kelimesinin tersine gerçekten "utanmış" demektir. Erkekler "imbarazzato" der.
-  pt: Cinsiyetiniz ne olursa olsun «com vergonha» (utançla) olursunuz. Brezilya'da "embaraçado" çoğu kez "dolaşmış" demektir.
+  pt: Cinsiyetiniz ne olursa olsun «com vergonha» (utançla) olursunuz. Brezilya'da "embaraçado" çoğu kez "birbirine dolanmış" demektir.
   ja: Tek sıfat hem "utandım" hem "utanç verici" demektir. Konuşan söylenmeden anlaşılır.
 this-is-poison:
   from: 3a1d6c
@@ -204,7 +204,7 @@ grew-up-farm:
   en: Bitkiler için "grow" yeter; çocuklar için «up» eklenir. Çiftlik arazi sayıldığından onun «on» (üzerinde) yaşanır.
   tr: '"Çiftlik", sabana koşulan bir çift öküzden ad alır. Buradaki Avrupa dillerindeki edatın yerinde, k''den sonra sertleşen «-te» vardır.'
   es: Türkçedeki gibi bitki de çocuk da aynı fiille büyür. «Granja», "grano" (tahıl) kelimesiyle akrabadır.
-  de: '"Bauernhof" kelimesinin kısası olan «Hof», avlu ya da saray da demektir. Durum değişikliği, geçmiş zamanı «bin» ile kurar.'
+  de: '"Bauernhof" kelimesinin kısası olan «Hof», avlu ya da saray da demektir. Bu fiil durum değişikliği bildirdiği için geçmiş zamanı «bin» ile kurar.'
   fr: «Grandi», "büyümek" gibi "grand" (büyük) sıfatıyla akrabadır. «Ferme» "sıkı" da demektir; firma ise "firme" olur.
   it: «Fattoria», İngilizce "factory" (fabrika) sanılır ama çiftliktir. Fabrikaya "fabbrica" denir. Kadınlar "cresciuta" der.
   pt: Brezilya'da «fazenda» büyük çiftliktir; maliye anlamına da gelir. Portekiz'de çiftliğe "quinta" denir.
@@ -252,7 +252,7 @@ waiting-for-bus:
   from: fac651
   labels: ben | beklemek | artikel | otobüs
   keywords: durak, ulaşım, dolmuş, gelmedi, bekleyiş
-  en: «Waiting» nesnesini «for» olmadan alamaz. "Attend" ise, Fransızca "attendre" (beklemek) fiilinin tersine, katılmaktır.
+  en: Beklenen taşıt, «waiting» fiiline «for» ile bağlanır. "Attend" ise, Fransızca "attendre" (beklemek) fiilinin tersine, katılmaktır.
   tr: Artikelin işini «otobüsü» kelimesinin sonundaki «-ü» görür. O olmasa herhangi bir otobüs beklenirdi.
   es: «Esperando» hem beklemek hem ummaktır. İspanyolca "atender" ise müşteriyle ilgilenmektir.
   de: «Auf» kelimesini atmayın. O olmazsa «warte», otobüse bakım yaptığınızı söyler.
@@ -389,21 +389,21 @@ cries-because-sensitive:
   keywords: duygusal, duyarlı, gözyaşı, alıngan, sulu göz
   glosses: her = onun
   en: «Because» ardındaki cümlecik kendi öznesini ister. «Sensitive» hassas, "sensible" ise aklı başında demektir.
-  tr: İngilizce cümlenin tersine, neden başa gelir ve «için» ile biter. «Olduğu» onu isimleştirir; kişinin cinsiyeti de söylenmez.
+  tr: İngilizce cümlenin tersine, sebep bildiren yan cümle başa gelir ve «için» ile biter. «Olduğu» onu isimleştirir; kişinin cinsiyeti de söylenmez.
   es: «Sensible», İngilizce "sensible" (aklı başında) sanılır ama "hassas" demektir. «Porque» (çünkü), "por qué" sorusunun tersine bitişiktir.
   de: «Sensibel», İngilizce "sensible" (aklı başında) sanılır ama "hassas" demektir. «Weil», «ist» fiilini yan cümlenin sonuna yollar.
   fr: «Sensible», İngilizce "sensible" (aklı başında) sanılır ama "hassas" demektir. "Parce que" (çünkü), «elle» önünde son e'sini atar.
   it: «Sensibile», İngilizce "sensible" (aklı başında) sanılır ama "hassas" demektir. «Perché» hem "çünkü" hem "neden"dir.
   pt: «Sensível», İngilizce "sensible" (aklı başında) sanılır ama "hassas" demektir. «Porque» ardından «ela» zamirini yinelemek gerekmez.
-  ja: Türkçedeki gibi neden sonuçtan önce gelir ve «から» (için) ile kapanır. «彼女は» iki cümleciğin de konusudur.
+  ja: Sebep bildiren yan cümle, Türkçedeki gibi sonuçtan önce gelir ve «から» (için) ile kapanır. «彼女は» iki cümleciğin de konusudur.
 if-boss-comes:
   from: 2b7111
   labels: söylemek | bana | -se | artikel | patron | gelmek
   keywords: müdür, şef, amir, haber ver, uyarmak
   glosses: comes = gelir | en/Tell = söyle | de/Sag = söyle | ja/教えて = söyle | fr/Préviens = bildir | pt/avisa = bildir | ja/来たら = gelirse
-  en: «If» ardından geniş zamandaki «comes» geleceği anlatır. Patrona «boss» denir; Almanca ve Fransızcada "patron" demek olan "chef", İngilizcede aşçıbaşıdır.
+  en: «If» ardından geniş zamandaki «comes» burada geleceği anlatır. Patrona «boss» denir; Almanca ve Fransızcada "patron" demek olan "chef", İngilizcede aşçıbaşıdır.
   tr: İngilizce bilenler «patron» kelimesini "patron" (hami, müdavim) sanabilir. "Eğer" bağlacının yerinde «-se» vardır ve koşul başa gelir.
-  es: İşaretsiz «si» "eğer", "sí" ise "evet" demektir. Bu cümlecikte özne «el jefe» fiilden sonra gelebilir.
+  es: Vurgu işareti olmayan «si» "eğer", "sí" ise "evet" demektir. Bu cümlecikte özne «el jefe» fiilden sonra gelebilir.
   de: «Chef», İngilizce "chef" (aşçıbaşı) sanılır ama patrondur. Aşçıya "Koch" denir. «Wenn» hem "-se" hem "-ince" demektir.
   fr: «Chef», İngilizce "chef" (aşçıbaşı) sanılır; oysa bizdeki "şef" gibi her türlü amirdir. Bu «si» ardından fiil şimdiki zamanda kalır.
   it: «Se» "eğer" demektir; İtalyanca "si" ise "kendini"dir. Gelmek fiiliyle özne «il capo» genellikle sona gelir.

@@ -20,7 +20,7 @@ my-wife:
   es: İspanya'da çoğu kez "mi mujer" (kadınım) denir. «Esposa» kelimesinin çoğulu "kelepçe" de demektir.
   de: «Frau» kadındır; «meine» onu eşiniz yapar. Cinsiyetsiz «das» ile herkes tanıştırılabilir.
   fr: '"Buraya bak" sözünden gelen «voici», "işte" demektir. «Femme» hem kadın hem eştir.'
-  it: «Mia» genellikle önüne "la" ister; ama tek bir yakın akraba söz konusuysa artikel düşer.
+  it: «Mia» genellikle önüne "la" ister; ama «moglie» gibi tekil bir akrabalık adından önce artikel çoğunlukla düşer.
   pt: «Esta», «a» ve «minha» birbirine uyarak dişildir. "Minha mulher" (karım) da aynı ölçüde yaygındır.
   ja: «妻» kendi eşinizdir; bu yüzden "benim" gerekmez. Başkasının eşine "okusan" denir.
 two-sisters:
@@ -32,7 +32,7 @@ two-sisters:
   tr: Buradaki Avrupa dillerindeki tek kelime Türkçede ikidir ve «iki» ardından tekil kalır. "Sahibim" yerine de "var" denir.
   es: «-as», ikisinin de kadın olduğunu söyler. "Dos hermanos" iki erkek ya da bir kız bir erkek olabilir.
   de: «Schwestern» çoğulu «-n» ile yapar. Kız erkek karışık "kardeşler" için gündelik kelime "Geschwister"dir.
-  fr: «Sœurs» kelimesinde o ile e tek işaretle yazılır. Çoğul s okunmaz; sayıyı kulağa yalnızca «deux» söyler.
+  fr: «Sœurs» kelimesinde o ile e bitişik yazılır. Çoğul s okunmaz; sayıyı kulağa yalnızca «deux» söyler.
   it: Tekil "sorella", çoğulu ek alarak değil, son ünlüsünü «-e» yaparak kurar.
   pt: 'İki sayısının cinsiyeti vardır: kız kardeşler «duas», erkek kardeşler "dois" alır.'
   ja: 'Japonca da Türkçe gibi yaşa göre ayırır: «姉» abla, "imōto" küçük kız kardeştir. «二人» yalnızca insanları sayar.'
@@ -59,7 +59,7 @@ live-with-parents:
   de: '«Bei», evin onların olduğunu söyler: yanlarında. "Mit", evi eşit olarak paylaştığınızı düşündürürdü.'
   fr: «Chez», "evinde" anlamını küçük bir kelimeye sığdırır.
   it: Konuşurken «genitori» çoğu kez atılır; çünkü «i miei» zaten "bizimkiler" demektir.
-  pt: «Pais», "pai" (baba) kelimesinin çoğuludur. İşaretli "país" ise ülkedir.
+  pt: «Pais», "pai" (baba) kelimesinin çoğuludur. Vurgu işaretiyle yazılan "país" ise ülkedir.
   ja: «と», "ile" gibi isimden sonra gelir. «両親», "her iki" ve "ebeveyn" ile yazılır.
 daughter-five:
   from: ea77df
@@ -68,7 +68,7 @@ daughter-five:
   glosses: has = sahip | es/años = yıl | fr/ans = yıl | it/anni = yıl | pt/anos = yıl
   en: Yaşı söylemek için sayı yeter. "Years" eklerseniz "old" da eklemelisiniz.
   tr: İspanyolca, Fransızca, İtalyanca ve Portekizcede yıllara "sahip olunur". Türkçe «yaşında» der; "yaş", takvim yılından ayrı bir kelimedir.
-  es: Yaş, sahip olunan bir şeydir. «Años» kelimesindeki işareti atlamayın; onsuz ayıp bir kelime olur.
+  es: Yaş, sahip olunan bir şeydir. «Años» kelimesinde n üzerindeki dalgalı çizgiyi atlamayın; onsuz ayıp bir kelime olur.
   de: Yaş "olmak" fiiliyle söylenir; kelimesi kelimesine "kızım beştir". "Jahre alt" (yaşında) söylenmeyebilir.
   fr: Kızın beş yılı "vardır"; «ans» atılamaz. «Fille», "kız" gibi, iyelikle "evlat" anlamını kazanır.
   it: İtalyancada yıllara «ha» ile sahip olunur. «Anni» kelimesindeki çift n'yi uzatın; tek n ile ayıp bir kelime olur.
@@ -92,14 +92,14 @@ brother-taller:
   labels: benim | kardeş (erkek) | olmak | daha uzun | -den | ben
   keywords: ağabey, boy, karşılaştırma, kardeş, kısa, uzun boylu
   glosses: me = ben | of = -den | ja/兄 = ağabey
-  en: Kısa sıfatlar «-er» ile karşılaştırılır. «Than me» gündelik, "than I" resmîdir.
+  en: Kısa sıfatların çoğu «-er» ile karşılaştırılır. «Than me» gündelik, "than I" resmîdir.
   tr: Karşılaştırmaya «-den» yeter; "daha" bile gerekmez. İngilizce "brother" kelimesinin tersine «abim», kardeşin büyük olduğunu da söyler.
   es: «Más», "daha" demektir. Burada «que» ardından "mí" değil, yalın «yo» gelir.
   de: '"Groß" hem "büyük" hem "uzun boylu" demektir. «Größer» biçiminde «-er» alırken o''su ö olur.'
   fr: «Grand» fiilden sonra boyu anlatır. İsimden önce, "mon grand frère" sözündeki gibi, "abim" demek olur.
-  it: Zamirden önce "-den", «di» olur. "Più grande" genellikle yaşça büyük olduğunu söylerdi.
+  it: Karşılaştırmada zamirden önce "-den", «di» olur. "Più grande" genellikle yaşça büyük olduğunu söylerdi.
   pt: «Alto» uzun, yüksek ve yüksek sesli demektir. "-den" için «que» ya da daha uzun "do que" kullanılır.
-  ja: Türkçedeki gibi sıfat karşılaştırma eki almaz; «より» (-den) karşılaştırmaya yeter. «兄» ağabey, "otōto" küçük erkek kardeştir.
+  ja: Sıfat karşılaştırma eki almaz; «より», Türkçedeki "-den" gibi karşılaştırmaya yeter. «兄» ağabey, "otōto" küçük erkek kardeştir.
 only-child:
   from: dc57ce
   labels: ben | olmak | tek | çocuk
@@ -245,7 +245,7 @@ they-divorced:
   tr: Fiil "boş" kökünden türer ve birkaç dilin istediği zamire gerek duymaz. İsimlerin çoğul eki «-lar», burada "onlar" demektir.
   es: Çift «se» ile "kendini boşar". "Geçen yıl" artikel alır ve sıfat sona gelir.
   de: Boşayan mahkemedir; bu yüzden çift "ayrılmıştır", edilgendir. "Sich scheiden lassen" (kendini ayırttırmak) da yaygındır.
-  fr: Fransızcada evlenmek dönüşlüdür ama boşanmak değildir. «Dernier», isimden sonra "son" değil "geçen" demektir.
+  fr: '"Se marier" (evlenmek) dönüşlüdür ama "divorcer" (boşanmak) değildir. «Dernier», isimden sonra "son" değil "geçen" demektir.'
   it: «Hanno» ile «anno» tamamen aynı okunur. Yardımcı fiili "yıl"dan yalnızca okunmayan h ayırır.
   pt: «Eles», bir kadınla bir erkeği birlikte kapsar. Brezilyalılar çoğu kez kısaca "se separaram" (ayrıldılar) der.
   ja: Çift için "onlar" değil, «二人» (ikisi) denir. «離婚», "ayrılmak" ve "evlilik" ile yazılır.
@@ -256,7 +256,7 @@ pick-up-kids:
   glosses: off = ön-ek | up = yukarı | ja/迎え = karşılama
   en: 'Kimse yukarı kaldırılmaz. «Up», «the kids» ardına da geçebilir; zamirle geçmek zorundadır: "pick them up".'
   tr: Gönüllü olduğunuzu ses tonu değil, fiilin önündeki «ben» gösterir. «Alırım» geniş zamandadır ama bir tekliftir.
-  es: Teklifi şimdiki zaman yapar; «yo» ile gönüllü olursunuz. İnsanlar nesne olunca «a» alır.
+  es: Teklifi şimdiki zaman yapar; «yo» ile gönüllü olursunuz. Nesne belli kişiler olduğu için önüne «a» gelir.
   de: '"Abholen" (gidip almak) fiili ikiye ayrılır; «ab» cümlenin sonuna kadar bekler.'
   fr: Tek başına «chercher» aramaktır. "Gitmek" fiilinden sonra gidip almak olur; kaybolan kimse yoktur.
   it: Türkçedeki gibi "almaya gidilir". «Io» fiilden sonra gelince "bana bırak" anlamı doğar.
@@ -309,7 +309,7 @@ listen-to-mom:
   tr: İngilizce ve Almanca edat ister; Türkçede anne düz nesnedir. "Senin" de tek bir «-n-» harfidir.
   es: «Hazle caso», söz dinlemek anlamındadır. «-le», «tu mamá» sözünü önceden gösterir; anne iki kez geçer.
   de: «Hör auf», ardından bir kişi gelirse "sözünü dinle" demektir. Tek başına ise "kes şunu" olur.
-  fr: «Écoute», Türkçedeki gibi edat istemez. Emirde "tu écoutes" biçiminin s'si düşer.
+  fr: «Écoute», Türkçedeki "dinle" gibi nesnesini edatsız alır. Emirde "tu écoutes" biçiminin s'si düşer.
   it: Aile içinde o, «la mamma» olur; kimin annesi olduğunu söylemek gerekmez.
   pt: Konuşmada "tu" emri «escuta» ile "você" iyeliği «sua» karışır. Kitaptaki biçim "escute"dir.
   ja: Türkçedeki gibi annenin "sözü" dinlenir. «言うことを聞いて», çocuğa "söz dinle" demenin kalıbıdır.
@@ -355,7 +355,7 @@ cousin-abroad:
   from: 4abb0c
   labels: benim | kuzen | okumak (öğrenim) | yurt dışında
   keywords: yurtdışı, üniversite, öğrenci, değişim programı, gurbet
-  en: «Cousin», "kuzen" gibi cinsiyet göstermez. «Abroad» hem "yurt dışında" hem "yurt dışına"dır; edat istemez.
+  en: «Cousin», "kuzen" gibi, kadın için de erkek için de kullanılır. «Abroad» hem "yurt dışında" hem "yurt dışına"dır; edat istemez.
   tr: İngilizce ve Almanca burada öğrenim için ayrı bir fiil kullanır; Türkçede «okuyor» yeter. «Yurt dışında», Almancadaki karşılığına çok benzer.
   es: Yurt dışı "yabancıda"dır; «extranjero» yabancı kişi de demektir. Kız kuzen "prima"dır.
   de: «Studiert», üniversitede olduğunu söyler. «Cousin» Fransızca gibi okunur; kadın için "Cousine" denir.
@@ -371,7 +371,7 @@ never-argue:
   en: «Never» fiilden önce gelir ve olumsuzluk için tek başına yeter; "don't" kullanılmaz.
   tr: Birkaç dilde tek olumsuz kelime yeter; «hiç» ise burada olumsuz fiil ister. «-mez-», alışkanlıkların olumsuzudur.
   es: «Discuten», "tartışmak" gibi çoğu kez kavgayı anlatır. «Nunca» başta olunca "no" gerekmez.
-  de: Fiil ikinci sırada olmalıdır; «nie» onu izler. Birçok kişi "sich" (birbiriyle) de ekler.
+  de: Düz cümlede çekimli fiil ikinci sırada durur; «nie» onu izler. Birçok kişi "sich" (birbiriyle) de ekler.
   fr: «Jamais», «ne» ile eşleşerek "pas" kelimesinin yerini alır. «Disputent» kelimesindeki «-ent» okunmaz.
   it: «Non» ile «mai», "hiç ... -mez" gibi birlikte tek olumsuzluk kurar. «Litigano» sıradan kavgadır.
   pt: «Brigam», atışmadan yumruklaşmaya her şeyi kapsar. İki kadın için "elas" deyin.
@@ -409,7 +409,7 @@ moved-when-little:
   glosses: en:moved = taşındı | ja:moved = taşındı | one = insan | are = -iz
   en: «When» cümleciği sonda da başta da olabilir; kendi sırası değişmez. Tek başına «moved», taşınmak demektir.
   tr: Buradaki Avrupa dillerindeki bağlaçla fiilin işini birlikte «-ken» görür. «Ben», küçük olanın yalnızca siz olduğunu gösterir.
-  es: «Cuando» bağlaç olunca işaret almaz. «Era», "o idi" de olabileceği için «yo» söylenir. Erkekler "niño" der.
+  es: «Cuando» bağlaç olunca vurgu işareti almaz. «Era», "o idi" de olabileceği için «yo» söylenir. Erkekler "niño" der.
   de: Geçmişteki tek bir dönem ya da olay için "wenn" değil, «als» kullanılır. «War» fiilini yan cümlenin sonuna yollar.
   fr: «Quand», tek bir olayı («a déménagé») başka bir geçmiş zamandaki sürekli duruma («étais») bağlar. Erkekler "petit" der.
   it: «Quando» ardından "biz"den "ben"e geçişi yalnızca «ero» biçimi gösterir. Erkekler "piccolo" der.

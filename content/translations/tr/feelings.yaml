@@ -55,7 +55,7 @@ why-sad:
   glosses: are = -sin
   en: «Why» kelimesinden sonra «are» fiili öznenin önüne geçer.
   tr: «Neden», "ne" ile "-den" ekinden oluşur. İngilizce ve Almancadaki özne ile fiilin yerini «-sün» eki tutar.
-  es: '"Neden", iki kelimeyle ve vurgu işaretiyle yazılır: «por qué». Bitişik ve işaretsiz "porque", "çünkü" demektir.'
+  es: '"Neden", iki kelimeyle ve vurgu işaretiyle yazılır: «por qué». Bitişik ve vurgu işaretsiz yazılan "porque", "çünkü" demektir.'
   de: Fiil ikinci sırada, «warum» kelimesinin hemen ardındadır. "Wieso" da aynı ölçüde yaygın bir "neden"dir.
   fr: 'Arkadaşlar «pourquoi» ardından düz cümle sırasını korur. Özenli dilde sıra ters çevrilir: "es-tu".'
   it: «Perché» hem "neden" hem "çünkü" demektir; yanıt da aynı kelimeyle başlayabilir.
@@ -170,7 +170,7 @@ hate-waiting:
   en: «-ing» eki, "-me" gibi, fiilin nesne olmasını sağlar. "I hate to wait" de hemen hemen aynı anlamdadır.
   tr: 'İngilizcede nefret edilen şey düz nesnedir. Türkçede ayrılma eki alır; bu ek mastara bile gelir: «beklemekten».'
   es: Nefret edilen iş mastarla söylenir; "esperando" denmez. «Esperar», "ummak" anlamına da gelir.
-  de: «Zu warten» gelip neden nefret ettiğinizi söyleyene kadar nesnenin yerini «es» tutar.
+  de: Nefret edilen iş sonda, «zu warten» ile söylenir; o gelene kadar nesnenin yerini «es» tutar.
   fr: «Déteste», nefret etmenin gündelik karşılığıdır. «Attendre» (beklemek) ardından edatsız ve eksiz gelir.
   it: Mastar, araya bir şey girmeden gelir. «Odio» isim olarak da "nefret" demektir.
   pt: 'Fiil "odiar"dır; ama vurgu gövdeye düşünce bir e kazanır: «odeio».'
@@ -200,7 +200,7 @@ not-your-fault:
   fr: Konuşurken bu, "c'est pas ta faute" diye kısalır. Birçok kişi "de ta faute" da der.
   it: Bu kalıpta «tua» (senin) isimden sonra gelir ve her zamanki artikel düşer.
   pt: Kiminle konuşursanız konuşun, «sua» dişil «culpa» kelimesine uyar. "A culpa não é sua" da yaygındır.
-  ja: «せい», "yüzünden" gibi kötü bir şeyin nedenidir. İyi bir şey için "okage" (sayesinde) kullanılır.
+  ja: «せい», Türkçedeki "yüzünden" gibi, kötü bir sonucun sebebini gösterir. İyi bir şey için "okage" (sayesinde) kullanılır.
 cannot-believe:
   from: 739215
   labels: ben | -ebilmek | -me (olumsuzluk) | inanmak | ona
@@ -222,7 +222,7 @@ need-hug:
   en: «Hug» hem isim hem fiildir; burada isim olduğunu «a» gösterir.
   tr: Buradaki Avrupa dilleri "bir sarılma" ister; Türkçe fiilden yaptığı ismi «sarılmaya» diye çeker ve ihtiyacın var olduğunu söyler.
   es: «Abrazo» içinde "brazo" (kol) vardır. Arkadaşlar mesajlarını da «un abrazo» diye bitirir.
-  de: «Umarmung», "çevre" ve "kol" parçalarından oluşur. «-ung» ile biten isimler dişildir; bu yüzden «eine» denir.
+  de: «Umarmung», "çevre" ve "kol" parçalarından oluşur. «-ung» ekiyle türeyen isimler dişildir; bu yüzden «eine» denir.
   fr: Türkçedeki gibi "ihtiyacım var" denir. «Câlin» selamlaşma değil, içten bir kucaklaşmadır.
   it: «Bisogno», "ihtiyaç" gibi bir isimdir; bu yüzden önüne «ho», ardına «di» ister.
   pt: İhtiyaç duyulan şey «de» ile bağlanır. «Preciso» sıfat olarak "kesin" anlamına da gelir.
@@ -339,7 +339,7 @@ bad-mood:
   es: «Humor» burada mizah değil, ruh hâlidir. "Malo" (kötü), eril isimden önce kısalıp «mal» olur.
   de: Almancada kötü bir ruh hâline "sahip olunur"; «Laune» burada artikel almaz.
   fr: «Humeur» ruh hâli, "humour" mizahtır. Kelime dişil olduğu için, bir erkekten söz edilse de «mauvaise» dişildir.
-  it: Kelimesi kelimesine "kötü ruh hâlindendir" denir. «Cattivo», «umore» kelimesine uyar; bu yüzden Türkçedeki gibi kişinin cinsiyeti anlaşılmaz.
+  it: Kelimesi kelimesine "kötü ruh hâlindendir" denir. «Cattivo», «umore» kelimesine uyar; bu yüzden kişinin cinsiyeti, Türkçedeki gibi belirsiz kalır.
   pt: «Mau» sıfat, "mal" zarftır. Brezilya'da aynı okundukları için ana dili Portekizce olanlar bile yanlış yazar.
   ja: '"Onun keyfi kötü" demeye benzer. «は» kişiyi, «が» ise onun anlatılan yanını gösterir.'
 so-lucky:
@@ -362,7 +362,7 @@ regret-nothing:
   glosses: of = -den | not = değil
   en: Standart İngilizcede burada tek olumsuz kelime yeter; bu yüzden «don't» yanına «anything» gelir. "I regret nothing" daha çarpıcıdır.
   tr: Buradaki Avrupa dilleri fiil kullanır; «pişman» ise sıfattır ve «değilim» ile olumsuz olur. "Hiçbir şey" de ayrıca olumsuz yüklem ister.
-  es: Türkçedeki gibi «no» ile «nada» birbirini götürmez. «Nada» fiilden sonra geliyorsa ikisi de gereklidir.
+  es: «No» ile «nada» birbirini götürmez; Türkçede de böyledir. «Nada» fiilden sonra geliyorsa ikisi de gereklidir.
   de: «Nichts», olumsuzluğu da "hiçbir şey"i de taşır; fiil olumlu kalır. Sondaki s olmasa "değil" anlamına gelirdi.
   fr: «Rien», "pas" kelimesinin yerini alır; burada ikisi birlikte kullanılmaz. Bu sözü Édith Piaf ünlü etmiştir.
   it: «Mi pento» yaptığınız, "rimpiango" ise yitirdiğiniz ya da kaçırdığınız şey içindir. «Niente» yine de «non» ister.
@@ -399,7 +399,7 @@ hope-she-comes:
   keywords: inşallah, umut, dilerim, keşke gelse, ümit
   en: «Hope» ardından geniş zaman, Türkçedeki gibi geleceği gösterebilir. Bağlaç "that" (ki) genellikle atılır.
   tr: «Umarım» bağlaç istemeden cümleyi açar. «Gelir» ise, İngilizce ve Almancadaki zamirin tersine, beklenenin kadın mı erkek mi olduğunu söylemez.
-  es: Umut dilek kipi ister; bu yüzden "viene", «venga» olur. Kimin kastedildiği belli değilse "ella" ekleyin.
+  es: «Espero que» burada dilek kipi ister; bu yüzden "viene", «venga» olur. Kimin kastedildiği belli değilse "ella" ekleyin.
   de: Konuşurken "dass" (ki) çoğu kez atılır ama virgül kalır. «Kommt», «sie» zamirinin "onlar" değil "o" olduğunu gösterir.
   fr: Dilek bildiren birçok fiilin tersine «espère» burada dilek kipi almaz. «Viendra» düz gelecek zamandır.
   it: «Spero che», dilek kipindeki «venga» biçimini ister. Bu biçim ben, sen ve o için aynıdır; kuşku varsa "lei" ekleyin.
@@ -423,11 +423,11 @@ crying-because-happy:
   labels: ben (ağlayan) | ağlamak | çünkü | ben (mutlu) | olmak | mutlu
   keywords: sevinç gözyaşı, mutluluktan, duygulandım, gözlerim doldu, sebep
   glosses: crying = ağlamakta
-  en: «Because», "çünkü" gibi nedeni açar; ardından düz cümle sırası gelir. Neden başa da alınabilir.
-  tr: İngilizce ve Almancada neden burada sona gelir ve bir bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
-  es: '«Porque» (çünkü) bitişik ve işaretsiz yazılır. "Neden" sorusu ise iki kelimedir: "por qué".'
+  en: «Because», "çünkü" gibi, sebep bildiren yan cümleyi açar; ardından düz cümle sırası gelir. Bu yan cümle başa da alınabilir.
+  tr: İngilizce ve Almancada sebep bildiren yan cümle burada sona gelir ve bir bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
+  es: '«Porque» (çünkü) bitişik ve vurgu işaretsiz yazılır. "Neden" sorusu ise iki kelimedir: "por qué".'
   de: «Weil», «bin» fiilini yan cümlenin sonuna yollar; yan cümle virgülle ayrılır.
   fr: «Parce que» iki kelime yazılır ama tek kelime gibi çalışır; ardından sıra değişmez. Erkekler "heureux" der.
   it: «Perché» burada "çünkü" demektir; aynı kelime "neden" diye de sorar. Her fiil "ben"i kendi başına gösterir.
-  pt: '«Porque» neden bildirirken bitişik yazılır. Brezilya''da "neden" sorusu iki kelimedir: "por que".'
-  ja: Türkçedeki gibi neden başa gelir ve «から» (için) ile kapanır. Sondaki «の», cümleyi bir açıklama olarak sunar.
+  pt: '«Porque», "çünkü" anlamındayken bitişik yazılır. Brezilya''da "neden" sorusu iki kelimedir: "por que".'
+  ja: Sebep bildiren yan cümle, Türkçedeki gibi başa gelir ve «から» (için) ile kapanır. Sondaki «の», cümleyi bir açıklama olarak sunar.

@@ -16,12 +16,12 @@ no-meat:
   labels: ben | -me (olumsuzluk) | yemek | et
   keywords: vejetaryen, vegan, etsiz, diyet, domuz, dana
   glosses: ja/食べません = yemez
-  en: 'İngilizcede olumsuzluk fiile eklenmez; "not" kelimesini yardımcı fiil "do" taşır: «don''t». Bu yardımcının kendi anlamı yoktur.'
+  en: 'Burada olumsuzluk asıl fiile eklenmez; "not" kelimesini yardımcı fiil "do" taşır: «don''t». Bu yardımcının kendi anlamı yoktur.'
   tr: 'Türkçe burada dört parçayı tek kelimeye dizer: kök «ye-», olumsuzluk «-mi-», zaman «-yor-» ve kişi «-um».'
   es: «No» fiilin hemen önünde durur; «-o» eki de "ben" anlamını verir.
   de: Almanca burada fiili değil, «kein» ile ismi olumsuz yapar. Fiil olumlu biçimde kalır.
   fr: «Ne» ile «pas» fiili iki yandan sarar; konuşurken «ne» çoğu kez düşer. Olumsuz cümlede "de la" kısalıp «de» olur.
-  it: «Non» fiilden önce gelir. Fiilin eki kişiyi gösterdiği için, Türkçedeki gibi zamire gerek yoktur.
+  it: «Non» fiilden önce gelir. Fiilin eki kişiyi gösterdiği için, zamire gerek yoktur; Türkçede de böyledir.
   pt: «Não» fiilden önce gelir. Brezilya'da «carne» çoğu kez kırmızı et demektir; tavuk da yemiyorsanız ayrıca belirtin.
   ja: «-ません» kibar olumsuzluk ekidir ve Türkçedeki gibi fiilin sonuna gelir. «は», eti yediğiniz öteki şeylerden ayırır.
 bring-check:
@@ -46,7 +46,7 @@ hungry:
   tr: Türkçe burada tek fiille yetinir. «Acıktım» geçmiş zamandadır ama şu anki durumu anlatır.
   es: 'Açlık, sahip olunan bir şeydir: açlığım var. Susuzluk, üşüme ve korku da böyle söylenir.'
   de: Almancada genellikle "açlığım var" denir. "Ich bin hungrig" (açım) da doğrudur ama daha az kullanılır.
-  fr: Fransızcada açlığa sahip olunur ve artikel kullanılmaz. "Je", ünlüden önce kısalıp «j'» olur.
+  fr: Fransızcada açlığa sahip olunur; bu kalıpta artikel kullanılmaz. "Je", ünlüden önce kısalıp «j'» olur.
   it: «Ho» tek başına "sahibim, bende var" demektir. Baştaki h okunmaz.
   pt: Brezilya'da genellikle, kelimesi kelimesine "açlık ileyim" denir. Portekiz'de bunun yanında "tenho fome" (açlığım var) da kullanılır.
   ja: '"Karnım acıktı" sözündeki gibi özne karındır; Japoncada karın boşalır. Kimin karnı olduğu söylenmez.'
@@ -72,7 +72,7 @@ see-menu:
   es: İspanya'da "la carta" isteyin; orada «el menú» genellikle günün tabldotudur.
   de: Yemek listesine «Speisekarte» denir. Almanca "Menü" ise birkaç kaptan oluşan fiks menüdür.
   fr: «Je» önünde "peux", «puis» olur. "Le menu" isterseniz fiks menü gelebilir; yemek listesi «la carte» diye istenir.
-  it: «Posso» hem gücü yetmeyi hem izni anlatır. «Menù» kelimesindeki işaret, vurgunun sonda olduğunu gösterir.
+  it: «Posso» hem gücü yetmeyi hem izni anlatır. «Menù» kelimesindeki aksan işareti, vurgunun sonda olduğunu gösterir.
   pt: «Cardápio» Brezilya'da kullanılır. Portekiz'de "a ementa" isteyin.
   ja: Menünün size gösterilmesini istersiniz. «もらえます», göstermeyi size yapılan bir iyilik olarak sunar.
 what-recommend:
@@ -144,9 +144,9 @@ not-ordered:
   en: Geçmiş zamanı «didn't» taşır; bu yüzden «order» yalın biçiminde kalır.
   tr: 'Türkçe burada isimden fiil kurar: «sipariş» değişmez; olumsuzluk, zaman ve kişi ekleri «etmedim» üzerinde toplanır.'
   es: Yemek ısmarlamak "pedir" (istemek) fiiliyle söylenir. Vurgulu «-í» hem "ben"i hem geçmiş zamanı bildirir.
-  de: «Das», istemediğiniz yemeği öne çıkarmak için başa gelir. Fiil ikinci sırada kalmalıdır; bu yüzden «ich» onun arkasına geçer.
+  de: «Das», istemediğiniz yemeği öne çıkarmak için başa gelir. Çekimli fiil ikinci sırada kalmalıdır; bu yüzden «ich» onun arkasına geçer.
   fr: Olumsuzluk asıl fiili değil, yardımcı fiil «ai» kelimesini sarar. «Commandé» burada komut vermek değil, ısmarlamaktır.
-  it: 'Geçmiş zaman iki kelimeyle kurulur: «ho ordinato». «Non» ikisinin de önünde durur.'
+  it: 'Bu geçmiş zaman iki kelimeyle kurulur: «ho ordinato». «Non» ikisinin de önünde durur.'
   pt: «Isso» aslında "şu" demektir ama Brezilyalılar önlerindeki tabak için de bunu kullanır.
   ja: '«-いません» şimdiki durumu anlatır: ısmarlamış değilim. «は» bu yemeği ötekilerden ayırır.'
 like-cheese:
@@ -169,9 +169,9 @@ pass-salt:
   glosses: me = bana | take = al | en/Pass = uzat | fr/Passe = uzat | pt/passa = uzat | de/Gib = ver
   en: «Me», verilen şeyden önce gelirse edat almadan "bana" demektir. Sonra gelseydi "to me" denirdi.
   tr: «-sana» eki emri samimi bir ricaya çevirir. İngilizce ve Almancanın söylediği "bana" ise belli olduğu için düşer.
-  es: «-me» (bana) emrin sonuna bitişir; yazıdaki işaret vurguyu ilk hecede tutar.
+  es: «-me» (bana) emrin sonuna bitişir; aksan işareti vurgunun ilk hecede kaldığını gösterir.
   de: «Mal» aslında "bir kez" demektir. "Tuzu bir versene" sözündeki "bir" gibi emri yumuşatır.
-  fr: Emirden sonra "me", «moi» olur ve fiile kısa çizgiyle bağlanır.
+  fr: Olumlu emirden sonra "me", «moi» olur ve fiile kısa çizgiyle bağlanır.
   it: «-mi» (bana) samimi emre bitişik yazılır. Tanımadığınız birine "mi passi il sale" dersiniz.
   pt: Brezilya'da konuşma dilinde cümle rahatça «me» ile başlar. Portekiz'de "passa-me o sal" denir.
   ja: Karşınızdakinden tuzu almasını istersiniz; size uzatacağı kendiliğinden anlaşılır. Samimi konuşmada nesne eki düşer.
@@ -273,7 +273,7 @@ ate-too-much:
   en: «Ate», "eat" fiilinin düzensiz geçmiş biçimidir. «Too» (fazla) bu anlamda fiilden sonra tek başına duramaz, «much» ister.
   tr: Aşırılığı «fazla» belirtir. «Çok» tek başına hem "bol" hem "aşırı" demek olabilir; İngilizce ikincisi için "too much" der.
   es: «Demasiado» tek kelimeyle "çok fazla" demektir. İspanya'da yemeğin hemen ardından "he comido demasiado" denir.
-  de: Konuşma dilinde geçmiş zaman «habe» ve ortaçla kurulur; miktar ikisinin arasına girer.
+  de: Konuşma dilinde bu fiilin geçmiş zamanı «habe» ve ortaçla kurulur; miktar ikisinin arasına girer.
   fr: «Trop» gibi kısa miktar kelimeleri yardımcı fiilden sonra, ortaçtan önce gelir.
   it: «Troppo» hem sıfatlarla hem fiillerle "fazla" anlamını verir. Burada fiilin iki parçasından da sonra gelir.
   pt: '«Demais» nitelediği kelimeden sonra gelir. Övgü de olabilir: "bom demais", çok iyi demektir.'
@@ -338,7 +338,7 @@ pizza-to-go:
   es: Yemek "taşımak için" alınır. Oturup yiyecekseniz "para comer aquí" deyin.
   de: «Mitnehmen» isim olarak kullanılan bir fiildir; bu yüzden büyük harfle başlar. Çoğul «Pizzen» de "Pizzas" da olabilir.
   fr: Tezgâhta «à emporter» (götürmek için) ile "sur place" (yerinde) arasında seçim yaparsınız.
-  it: 'Çoğulda son ünlü değişir: «pizze». "Da portare via" (alıp götürmek için) sözünü de duyarsınız.'
+  it: 'Bu ismin çoğulunda son ünlü değişir: «pizze». "Da portare via" (alıp götürmek için) sözünü de duyarsınız.'
   pt: Brezilya'da paket "yolculuk için" istenir; Portekiz'de "para levar" denir. «Duas», "dois" sayısının dişil biçimidir.
   ja: «二枚» pizzadan bilete kadar yassı şeyleri sayar. «持ち帰り», "taşımak" ile "eve dönmek" fiillerini birleştirir.
 share-dessert:
@@ -352,7 +352,7 @@ share-dessert:
   de: «Lass uns», "-elim" ekinin işini görür; asıl fiil sona gider. «Nachtisch», "nach" (sonra) ile "Tisch" (masa, sofra) kelimelerinden oluşur.
   fr: '"Biz" çekimi zamirsiz kullanılınca "-elim" anlamını verir. «-ons» önündeki e, g harfinin j okunmasını sağlar.'
   it: «Dividiamo» hem "bölüşüyoruz" hem "bölüşelim" demektir. Hangisi olduğunu ses tonu ve durum gösterir.
-  pt: Fiilden önceki «vamos», "-elim" anlamını verir. İspanyolcada "sobremesa" tatlı değil, yemek sonrası sohbettir.
+  pt: Mastardan önceki «vamos» burada "-elim" anlamını verir. İspanyolcada "sobremesa" tatlı değil, yemek sonrası sohbettir.
   ja: «-よう» eki "-elim" demektir. «デザート» da «シェア» da İngilizceden alınmıştır.
 rice-cold:
   from: e5e29c
@@ -363,7 +363,7 @@ rice-cold:
   es: «Está» pilavın o anki durumunu anlatır. "Es frío", soğuk yenen bir yemeği düşündürürdü.
   de: '"Benim" için «mein», "-dir" için «ist» gerekir; isim iyelik eki almaz. «Reis» hem pirinç hem pilav demektir.'
   fr: «Mon», konuşan kim olursa olsun eril «riz» kelimesine uyar. «Riz» ve «froid» kelimelerinin son harfi okunmaz.
-  it: 'İtalyanca, iyelik kelimesinin önüne bir de artikel koyar: «il mio».'
+  it: 'İtalyanca, iyelik kelimesinin önüne çoğu kez bir de artikel koyar: «il mio».'
   pt: Soğumuş yemek «frio», bilerek soğutulmuş yemek "gelado" olur. Portekiz'de cümle "o meu" ile başlar.
   ja: «冷めています», sıcak bir şeyin soğuduğunu anlatan fiildir. «ご飯» hem pişmiş pirinç hem genel olarak öğün demektir.
 smells-good:
@@ -371,7 +371,7 @@ smells-good:
   labels: o | kokmak | güzel
   keywords: koku, mis gibi, aroma, nefis, övgü
   glosses: pt/cheiro = koku | ja/匂い = koku
-  en: Duyu fiilleri sıfat alır; bu yüzden zarf "well" değil, «good» denir.
+  en: «Smells» bu anlamda sıfat alır; bu yüzden zarf "well" değil, «good» denir.
   tr: Türkçe özne söylemeden iki kelimeyle yetinir. «Güzel» önemlidir, çünkü tek başına «kokuyor» genellikle kötü kokuyu anlatır.
   es: «Rico» insan için "zengin", yemek için "lezzetli" demektir. «Huele», "oler" fiilinden gelir ve okunmayan bir h alır.
   de: «Riecht» kokunun iyi mi kötü mü olduğunu söylemez, «gut» ister. "Duften" ise tek başına güzel kokmak demektir.
@@ -396,12 +396,12 @@ which-wine:
   labels: hangi | şarap | olmak | tatlı | daha
   keywords: sek, karşılaştırmak, seçmek, şişe, içki
   glosses: en/sweeter = daha-tatlı | de/süßer = daha-tatlı
-  en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır. «Which» az sayıda seçenek olduğunu sezdirir.
+  en: Kısa sıfatların çoğu "daha" anlamını «-er» ekiyle alır. «Which» az sayıda seçenek olduğunu sezdirir.
   tr: İngilizce ve Almancanın ekle yaptığını Türkçe burada ayrı bir kelimeyle, «daha» ile yapar. «Hangi» varken soru eki gerekmez.
   es: İsimden önce "hangi" için genellikle «qué» denir; Latin Amerika'nın birçok yerinde "cuál vino" da kullanılır.
-  de: Sıfat ne kadar uzun olursa olsun "daha" anlamını «-er» verir. Şarap listesinde "lieblich" oldukça tatlı demektir.
+  de: Uzun sıfatlarda bile "daha" anlamını «-er» verir. Şarap listesinde "lieblich" oldukça tatlı demektir.
   fr: Fransızca iki şey arasında bile "en tatlısını" sorar. «Doux» şarapta "tatlı", başka yerde "yumuşak" demektir.
-  it: Türkçedeki gibi sıfat karşılaştırma eki almaz; karşılaştırmayı «più» (daha) yapar. Şarapta «dolce» kelimesinin karşıtı "secco"dur.
+  it: Sıfat burada ek almaz; karşılaştırmayı, Türkçedeki "daha" gibi, «più» yapar. Şarapta «dolce» kelimesinin karşıtı "secco"dur.
   pt: Karşılaştırma «mais» (daha) ile kurulur. Brezilya'da tatlı sofra şarabının etiketinde "suave" yazar.
   ja: Sıfatların üstünlük biçimi yoktur. «どちら» iki seçenek sunar; böylece «甘い», "daha tatlı" anlamını kazanır.
 glass-red-wine:

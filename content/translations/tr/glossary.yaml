@@ -570,7 +570,6 @@ from-yourself: üstünüzden
 front: ön
 frozen: donmuş
 frozen-are: donmuş
-fun: eğlence
 further: ileri
 future: gelecek
 gas: benzin
@@ -1036,8 +1035,6 @@ preparation: hazırlık
 price: fiyat
 pride: gurur
 professionally: meslekçe
-pronounced: söylenmiş
-pronounces: söyler
 pronunciation-do: telaffuz-eder
 protector: koruyucu
 pull: çekmek
@@ -1464,7 +1461,6 @@ which: hangi
 which-of-two: hangisi
 which-side: hangi-taraf
 which-way: ne-taraf
-who: kim
 who-is: kim-dir
 whole: bütün
 whose: kimin

@@ -17,7 +17,7 @@ thanks:
   keywords: sağ ol, teşekkür ederim, eyvallah, mersi, minnet
   en: «Thanks» da "teşekkürler" gibi çoğul bir isimdir. "Thank you" sözünden biraz daha samimidir.
   tr: 'İngilizce, İspanyolca ve İtalyancada olduğu gibi Türkçede de teşekkür çoğuldur: «-ler».'
-  es: Her zaman çoğuldur ve kim söylerse söylesin değişmez.
+  es: Teşekkür anlamında hep çoğuldur ve kim söylerse söylesin değişmez.
   de: '"Ich danke" (teşekkür ederim) sözünün kısasıdır. Bir ikrama yanıt olarak "hayır, sağ ol" demek olabilir.'
   fr: Bizdeki "mersi" buradan gelir. Bir ikrama yanıt olarak "hayır, sağ ol" demek olabilir.
   it: '"Grazia" (lütuf) kelimesinin çoğuludur. Sondaki e''yi de okuyun.'
@@ -35,7 +35,7 @@ glad-to-meet:
   fr: «Vous» mastardan önce gelir. Kadınlar "ravie" yazar; tek kelimelik biçim "enchanté"dir.
   it: «-la» kadına da erkeğe de söylenen kibar "sizi"dir. El sıkışırken çoğu kez kısaca «piacere» denir.
   pt: «Prazer» (zevk) çoğu kez tek başına söylenir. Daha resmîsi "prazer em conhecê-lo"dur.
-  ja: Türkçedeki gibi önce neden, sonra duygu gelir. İlk tanışma genellikle "hajimemashite" ile başlar.
+  ja: Türkçedeki gibi önce sevincin sebebi, sonra duygunun kendisi söylenir. İlk tanışma genellikle "hajimemashite" ile başlar.
 good-morning:
   from: 1d9f47
   labels: iyi | sabah | herkes
@@ -65,7 +65,7 @@ good-night:
   labels: iyi geceler | uyumak | iyi
   keywords: yatmak, tatlı rüyalar, Allah rahatlık versin, uyku, dinlenmek
   glosses: that = ki | en/sleep = uyu | de/schlaf = uyu | fr/dors = uyu | it/dormi = uyu | pt/durma = uyu | ja/寝て = uyu
-  en: İsim «good», fiil ise «well» alır; Türkçede ikisi de "iyi"dir. «Good night» karşılama selamı değil, vedadır.
+  en: Burada isim «good», fiil ise «well» alır; Türkçede ikisi de "iyi"dir. «Good night» karşılama selamı değil, vedadır.
   tr: 'Buradaki öteki diller "iyi uyu" diye fiil kullanır. Türkçe iki dileği de aynı kalıpla kurar: «iyi» ve çoğul bir isim.'
   es: «Que» ile dilek kipi, "dilerim" denmeden bir dilek kurar. "Que descanses" (iyi dinlen) de aynı ölçüde yaygındır.
   de: '"İyi" gibi, tek kelime hem sıfat hem zarftır. İsimden önce ek alır («gute»), zarf olarak burada eksizdir.'
@@ -134,7 +134,7 @@ fine-and-you:
   es: «Bien» deyin; çünkü "estoy bueno" yakışıklı olduğunuz anlamına gelebilir. Arjantin'de "¿y vos?" diye sorulur.
   de: Kelimesi kelimesine "bana iyi gidiyor" denir; bu yüzden soru da "du" değil, «dir» (sana) ile döner. "Ich bin gut" bir işte iyi olduğunuzu söylerdi.
   fr: Kelimesi kelimesine "iyi gidiyorum" denir. "Tu" fiilsiz duramaz; bu yüzden soruda «toi» kullanılır.
-  it: Hâlinizi "stare" fiilinden gelen «sto» ile anlatırsınız. İşaretsiz «e», "-dir" değil "ve" demektir.
+  it: Hâlinizi "stare" fiilinden gelen «sto» ile anlatırsınız. Vurgu işareti olmayan «e», "-dir" değil "ve" demektir.
   pt: Konuşurken «estou» kısalıp "tô" olur. "Tudo bem?" diye sorulursa kısaca "tudo" diyebilirsiniz.
   ja: «そっち» (senin taraf), kaba kaçabilecek bir "sen"den kurtarır. Sözü «は» ile açık bırakmak, "ya sen?" gibi soruyu geri verir.
 sorry-late:
@@ -144,12 +144,12 @@ sorry-late:
   glosses: too = fazla | fr/Désolée = üzgün
   en: Bu, "I'm sorry that I'm late" cümlesinin ilk "I'm" ve "that" kelimeleri atılmış biçimidir.
   tr: Türkçe, kusura bakılmamasını isteyerek özür diler. İngilizce ve Almancanın "olmak" fiiliyle anlattığı gecikme de geçmiş zamanlı tek bir fiildir.
-  es: İspanyolcada geç "varılır". Neden özür dilediğinizi «por» ile söylersiniz.
+  es: İspanyolcada geç "varılır". Özrün sebebini «por» ile söylersiniz.
   de: Sözleşilen saatten sonra gelen kişi «zu spät», yani "fazla geç" olur.
   fr: Geciken kişi «en retard» olur; bizdeki "rötar" buradan gelir. "Tard" geç saat içindir. Erkekler "désolé" yazar; okunuş aynıdır.
   it: Siz de rötarlı tren gibi "gecikmede" olursunuz. Bir gruptan özür dilerken «scusi» yerine "scusate" deyin.
   pt: «Atrasada», "atrás" (geride) kelimesiyle akrabadır. Erkekler "atrasado" der.
-  ja: Önce «-て» ile bağlanan neden, sonra özür gelir. Aynı yere başka herhangi bir kusur da konabilir.
+  ja: Önce «-て» ile bağlanan sebep, sonra özür gelir. Aynı yere başka herhangi bir kusur da konabilir.
 welcome-home:
   from: 705781
   labels: hoş geldiniz | -e | bizim | ev
@@ -161,7 +161,7 @@ welcome-home:
   de: Almanca "evimize" değil, "evimizde" der. «Bei uns zu Hause», "bizde, evde" demektir.
   fr: «Chez» tek başına "evinde" demektir. Misafir kim olursa olsun «bienvenue» sondaki e'yi korur.
   it: «A casa nostra» sözünde iyelik sona gelir ve artikel almaz. Kadın "benvenuta" diye karşılanır.
-  pt: «À» üzerindeki işaret, edatla artikelin kaynaştığını gösterir. Kadına "bem-vinda" denir.
+  pt: «À» üzerindeki aksan işareti, edatla artikelin kaynaştığını gösterir. Kadına "bem-vinda" denir.
   ja: «我が», kalıp sözlerde yaşayan eski bir "bizim"dir. «へ», "-e" anlamında ek olunca "he" değil, "e" okunur.
 nice-day:
   from: 0fc942
@@ -170,7 +170,7 @@ nice-day:
   glosses: that = ki | you-have = sahip-olasınız | still = daha | en/Have = geçirin | pt/Tenha = sahip-olun
   en: Biçimce emirdir ama ayrılırken söylenen bir dilektir. Olağan yanıt "you too" (size de) olur.
   tr: Buradaki öteki diller tek bir gün diler; Türkçe çoğul kullanır. Aynı söz Türkçede karşılama selamı da olur.
-  es: «Que» ile dilek kipindeki «tenga» bir dilek kurar. "Bueno", eril isimden önce o'sunu yitirir.
+  es: «Que» ile dilek kipindeki «tenga» bir dilek kurar. "Bueno", tekil eril isimden önce o'sunu yitirir.
   de: «Noch», günün geri kalanını gösterir. Ekler, günün söylenmeyen bir "dilerim" fiilinin nesnesi olduğunu belli eder.
   fr: «Journée», geçirdiğiniz süre olarak gündür. Bu yüzden bu söz vedadır; "bonjour" ise karşılama selamıdır.
   it: «Giornata», önünüzdeki günün tamamıdır. Ayrılırken bunu, gelirken "buongiorno" deyin.
@@ -205,9 +205,9 @@ thanks-for-help:
   labels: teşekkür | için | sizin | yardım
   keywords: sağ olun, minnettarım, zahmet oldu, destek, iyilik
   glosses: you = size | your = sizin
-  en: «Thank you», öznesi "I" düşmüş, tek parça bir sözdür. Nedeni «for» (için) bildirir.
+  en: «Thank you», öznesi "I" düşmüş, tek parça bir sözdür. Teşekkürün sebebini «for» (için) bildirir.
   tr: «İçin» isimden sonra gelir; böylece cümle, İngilizcedekinin tersine, yardımla başlayıp teşekkürle biter.
-  es: Teşekkürün nedeni "para" ile değil, neden bildiren «por» ile söylenir. «Su» kibar "sizin"dir.
+  es: Teşekkürün sebebi "para" ile değil, «por» ile söylenir. «Su» kibar "sizin"dir.
   de: «Ihre» kelimesinin büyük harfi önemlidir. Küçük harfle, onun ya da onların yardımına teşekkür etmiş olurdunuz.
   fr: «Merci» isimden önce «pour» ya da biraz daha resmî olan "de" alır. Fiilden önce "de" kullanın.
   it: «Suo» aslında "onun" demektir; kibar "sizin" için ödünç alınmıştır. Büyük harf, isteğe bağlı bir saygı işaretidir.
@@ -223,7 +223,7 @@ greet-mother:
   es: «-le», anneyi daha adı geçmeden haber verir. Latin Amerika'da yetişkinler de «mamá» der; İspanya'da burada "madre" yeğlenir.
   de: '"Selam söylemek" tek fiildir; anne onun düz nesnesi olur. Çoğu kez "von mir" (benden) eklenir.'
   fr: '«Bonjour» burada bir isimdir: dinleyenin sizin adınıza ileteceği selam.'
-  it: «-mi» burada "beni" değil, "benim için" demektir. Tek bir aile üyesinden önce «tua» artikel almaz.
+  it: «-mi» burada "beni" değil, "benim için" demektir. «Madre» gibi tekil bir akrabalık adından önce «tua» genellikle artikel almaz.
   pt: Brezilyalılar "bir merhaba", çoğu kez de "um beijo" (bir öpücük) gönderir. «Pra», "para" kelimesinin konuşmadaki biçimidir.
   ja: Saygılı «お母さん», dinleyenin annesi diye anlaşılır. Sözü «よろしく» ile de bitirebilirsiniz.
 must-go:
@@ -262,7 +262,7 @@ may-come-in:
   es: Kapıda "entrar" (girmek) yerine «pasar» (geçmek) yeğlenir. Yanıt "pase" ya da "adelante" olur.
   de: «Herein-», içerideki kişinin gözüyle "içeri" demektir. Tek başına söylenince kapıyı çalana "girin" der.
   fr: Yükselen ses bunu soru yapar ve yeterince kibardır. "Puis-je entrer" daha resmîdir.
-  it: «Entrare», "girmek" gibi ayrıca "içeri" istemez. İtalyanlar bir eve girerken, davetli olsalar da "permesso?" der.
+  it: «Entrare», "girmek" gibi, "içeri" anlamını da taşır. İtalyanlar bir eve girerken, davetli olsalar da "permesso?" der.
   pt: Yanıtta "evet" yerine fiil yinelenir; "pode" (girebilirsiniz) dendiğini duyarsınız.
   ja: İzin, "girsem de olur mu?" diye istenir. İçeri adım atarken "shitsurei shimasu" deyin.
 have-seat:
@@ -310,7 +310,7 @@ new-year:
   keywords: yılbaşı, mutlu yıllar, iyi seneler, ocak, kutlama
   en: Bayramın adı büyük harflerle yazılır. Günün adı "New Year's" olur ama kutlamada s yoktur.
   tr: 'Buradaki Avrupa dilleri dileği fiilsiz kurar. Türkçe tam bir cümle kurar ve yılı size mal eder: «yılınız».'
-  es: İsmin iki yanında birer sıfat durur. «Año» kelimesindeki işareti atlamayın; işaretsiz biçimi "anüs" demektir.
+  es: İsmin iki yanında birer sıfat durur. «Año» kelimesinde n üzerindeki dalgalı çizgiyi atlamayın; çizgisiz biçimi "anüs" demektir.
   de: Bunu gece yarısından sonra söyleyin. Önceki günlerde Almanlar birbirine "guten Rutsch" (iyi kayışlar) diler.
   fr: Fransızca kısaca "iyi seneler" der ve bunu ocak boyunca sürdürür. Ardından çoğu kez "et bonne santé" (ve sağlık) gelir.
   it: «Anno» kelimesindeki çift n'yi uzatın. Gece yarısı en çok, daha kısa olan "buon anno" duyulur.
@@ -358,7 +358,7 @@ write-to-me:
   labels: yazmak | bana | -ince | sen | varmak
   keywords: mesaj at, haber ver, ulaşınca, gidince, haberleşmek
   glosses: me = bana | en/Write = yaz | de/Schreib = yaz | fr/Écris = yaz | pt/escreve = yaz
-  en: «When» ardından geniş zaman geleceği anlatır. İngilizler "write to me" der; telefon mesajı için "text me" kullanılır.
+  en: «When» ardından geniş zaman burada geleceği anlatır. İngilizler "write to me" der; telefon mesajı için "text me" kullanılır.
   tr: Buradaki Avrupa dillerindeki bağlacın işini, kişi de zaman da göstermeyen «-ınca» görür. Emir başta değil, sondadır.
   es: Varış henüz gerçekleşmediği için «cuando», dilek kipindeki «llegues» biçimini alır.
   de: «Wenn» fiili sona yollar; orada «an-» fiile bitişik kalır. Virgül zorunludur.
@@ -377,7 +377,7 @@ to-your-health:
   de: Birinin esenliği "üzerine" içilir. Sağlığın olağan adı "Gesundheit" ise hapşırana söylenir.
   fr: «Santé» ya da "à la vôtre" (sizinkine) diye kısalır. Kadeh tokuştururken karşınızdakinin gözüne bakın.
   it: İyelik kelimesinin istediği artikel «alla» içindedir. Arkadaş arasında "cin cin" denir.
-  pt: «Saúde» kelimesindeki işaret ünlüleri ayırır; üç hece okunur. Gündelik dilde "şerefe" demek için bu kelime yeter.
+  pt: «Saúde» kelimesindeki aksan işareti ünlüleri ayırır; üç hece okunur. Gündelik dilde "şerefe" demek için bu kelime yeter.
   ja: Kadeh kaldırma sözü «乾杯» ile biter; "kadehi kurut" diye yazılır. Saygı ön eki «ご-», sağlığın başkasının olduğunu gösterir.
 congrats-wedding:
   from: 455698
@@ -422,11 +422,11 @@ glad-you-came:
   labels: ben | olmak | sevinçli | ki | sen | gelmek
   keywords: iyi ki geldin, hoş geldin, mutlu oldum, misafir, ziyaret
   glosses: are = -sin | es/venido = gelmiş | de/gekommen = gelmiş | fr/venu = gelmiş | it/venuto = gelmiş | pt/vindo = gelmiş | de/bin = -im | fr/suis = -im
-  en: '«That» (ki), duyguyu nedenine bağlar. Konuşurken çoğu kez atılır: "I''m glad you came".'
+  en: '«That» (ki), duyguyu sebebine bağlar. Konuşurken çoğu kez atılır: "I''m glad you came".'
   tr: Buradaki Avrupa dillerinde sona gelen yan cümle, Türkçede baştaki tek kelimedir. Bağlacın işini, fiili isimleştiren «-diğ-» görür.
   es: Beni sevindiren, gelişindir. Duygu bildiren fiilden sonra «que» atılamaz ve dilek kipindeki «hayas» gelir.
   de: «Dass», yardımcı fiil «bist» kelimesini en sona yollar. Ev sahibi çoğu kez "schön, dass" (iyi ki) diye başlar.
   fr: Duygudan sonra «que», dilek kipindeki «sois» biçimini ister. Kadınlar "contente" der; kadın misafir için "venue" yazılır.
   it: «Che», dilek kipindeki «sia» biçimini getirir; bu "ben" ve "o" için de aynı olduğundan «tu» söylenir. Dişiller "contenta" ve "venuta"dır.
   pt: Duygudan sonra «que», dilek kipindeki «tenha» biçimini ister. Rahat konuşmada "que bom que você veio" (iyi ki geldin) denir.
-  ja: Neden başa gelir ve duyguya son «-て» ile bağlanır. «-くれ-», gelişin bana yapılmış bir iyilik olduğunu gösterir.
+  ja: Sevincin sebebi başa gelir ve duyguya son «-て» ile bağlanır. «-くれ-», gelişin bana yapılmış bir iyilik olduğunu gösterir.

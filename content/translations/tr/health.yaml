@@ -72,7 +72,7 @@ son-fever:
   es: '«Fiebre», «tiene» ardından artikel almaz. Kızınız için yalnızca «hijo» değişir: "hija".'
   de: 'Özne oğuldur ve ateşe "sahiptir": «hat». «Fieber», İngilizcenin tersine artikel almaz.'
   fr: «De la», ateş miktarla ölçülürmüş gibi "biraz" demektir. «Fils» kelimesinde l okunmaz, s okunur.
-  it: Ateş artikel alır. «Mio» da genellikle artikelle kullanılır ama tek bir aile üyesinden önce artikel düşer.
+  it: Ateş burada artikel alır. «Mio» da genellikle artikelle kullanılır ama «figlio» gibi tekil bir akrabalık adından önce artikel çoğunlukla düşer.
   pt: 'Geçici bir şikâyet, "birlikte olduğunuz" bir şeydir: «está com». Portekiz''de "o meu filho tem febre" de denir.'
   ja: Yalın «息子» kendi oğlunuz diye anlaşılır. Başkasının oğluna "musuko-san" denir.
 caught-cold:
@@ -83,7 +83,7 @@ caught-cold:
   en: «A» ile «cold» hastalığın adıdır. "I got cold" ise "üşüdüm" demek olurdu.
   tr: Türkçede soğuk "alınır" ve havayı anlatan «soğuk» kelimesi aynen kullanılır. Fransızca ve İtalyancada hastalığın ayrı bir adı vardır.
   es: Dönüşlü "resfriarse" fiili, "üşütmek" gibi tek başına yeter. Hastalığın adı "un resfriado"dur.
-  de: 'Hiçbir şey kapılmaz. «Erkältet», "kalt" (soğuk) kelimesinden türer: kendinizi üşütmüşsünüzdür.'
+  de: 'Burada "kapmak" fiili kullanılmaz. «Erkältet», "kalt" (soğuk) kelimesinden türer: kendinizi üşütmüşsünüzdür.'
   fr: Fiil, top yakalamak için kullanılanla aynıdır. «Rhume» hastalığın adıdır; soğuk hava için kullanılmaz.
   it: İtalyanlar da soğuk algınlığını "alır", genellikle «il» artikeliyle. «Raffreddore» içinde "freddo" (soğuk) gizlidir.
   pt: Brezilyalılar otobüse bindiklerini de «peguei» ile söyler. Portekiz'de soğuk algınlığına "uma constipação" denir.
@@ -137,7 +137,7 @@ twice-a-day:
   de: '"Kez" demek için herhangi bir sayıya «-mal» ekleyin. Kutunun üstünde "zweimal täglich" (günde iki kez) yazar.'
   fr: Olumlu emirde «le» fiilden sonra gelir ve kısa çizgiyle bağlanır. «Fois» tekilde de s ile biter.
   it: 'Kibar emirde «lo» fiilin önüne gelir. Arkadaşa söylerken sona bitişir: "prendilo".'
-  pt: İki sayısı, «vezes» kelimesine uyarak dişil «duas» olur. İlaç, Türkçedeki gibi söylenmez.
+  pt: İki sayısı, «vezes» kelimesine uyarak dişil «duas» olur. İlaçtan söz edilmez; Türkçe cümlede de böyledir.
   ja: 'Sıra Türkçedeki gibidir: bir günde, iki kez. «-回», "kez" anlamındaki sayma sözüdür.'
 something-for-cough:
   from: bd1ff1
@@ -163,8 +163,8 @@ cannot-sleep:
   de: Sondaki «-s», "Nacht" (gece) kelimesini "geceleri" yapar. «Kann» öteki fiili sona yollar.
   fr: «La nuit» edatsız olarak "geceleri" demektir. Uğraşıp da uyuyamayanlar "je n'arrive pas à dormir" da der.
   it: «Non riesco», deneyip başaramadığınızı anlatır. "Non posso" bir engel ya da yasak olduğunu düşündürürdü.
-  pt: «Consigo», başarmak anlamındaki "-ebilmek"tir. «À» üzerindeki işaret, edatla artikelin kaynaştığını gösterir.
-  ja: 'Yeterliği, Türkçedeki gibi tek hece verir: «-れ-». "Nemurimasen" ise "uyumuyorum" demek olurdu.'
+  pt: «Consigo», başarmak anlamındaki "-ebilmek"tir. «À» üzerindeki aksan işareti, edatla artikelin kaynaştığını gösterir.
+  ja: 'Yeterliği burada, Türkçedeki gibi tek hece verir: «-れ-». "Nemurimasen" ise "uyumuyorum" demek olurdu.'
 feel-better:
   from: a855d8
   labels: ben | hissetmek | daha iyi | bugün
@@ -201,7 +201,7 @@ breathe-deeply:
   es: «Hondo» sıfatı, "derin" gibi değişmeden zarf olur. Latin Amerika'da "respire profundo" da yaygındır.
   de: '"Einatmen" fiili ikiye ayrılır; «ein» sonda kalır. Yerine "aus" koyarsanız nefes vermiş olursunuz.'
   fr: «-ment» eki sıfattan zarf yapar. Doktor "respirez à fond" da diyebilir.
-  it: Kibar emir «-i» ile biter. Arkadaşa ya da çocuğa "respira" dersiniz.
+  it: '"Respirare" gibi "-are" ile biten düzenli fiillerin kibar emri «-i» ile biter. Arkadaşa ya da çocuğa "respira" dersiniz.'
   pt: «Fundo» zarf eki istemez. Aynı söz, birini sakinleştirmek için de söylenir.
   ja: '«深呼吸», üç karakterden oluşan tek bir isimdir: derin, nefes ver, nefes al. «して» (etmek) onu fiil yapar.'
 is-serious:
@@ -225,7 +225,7 @@ without-prescription:
   tr: Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçede isimdeki «-m» eki ile "var" kelimesinin olumsuzu «yok» yeter.
   es: «Receta» hem reçete hem yemek tarifidir. «No tengo» ardından artikel istemez.
   de: «Kein», "değil" ile "bir" kelimelerinin yerini tutar. «Rezept» hem reçete hem yemek tarifidir.
-  fr: Olumsuz cümlede "une" yerini «d'» kelimesine bırakır. Doktorun verdiği kâğıt «ordonnance», yani buyruktur.
+  fr: Bu olumsuz cümlede "une" yerini «d'» kelimesine bırakır. Doktorun verdiği kâğıt «ordonnance», yani buyruktur.
   it: 'İtalyanca «la ricetta» der: bu ilacın gerektirdiği reçete. Aynı kelime "yemek tarifi" de demektir.'
   pt: «Receita», "yemek tarifi" ve "gelir" anlamlarına da gelir. Kuşku varsa "receita médica" deyin.
   ja: Bir şeyin yanınızda olması, onu "tutuyor" olmanızdır. Olumsuz cümlede nesne ekinin yerini çoğu kez «は» alır.
@@ -241,7 +241,7 @@ quit-smoking:
   fr: «De», "bırakmak" fiilini sonraki fiile bağlar. Fransızca "quitter" ise yerleri ve insanları terk etmektir.
   it: «Smesso», bir işi bırakmayı anlatan "smettere" fiilinin düzensiz ortacıdır. Sonraki fiile «di» ile bağlanır.
   pt: Edat önemlidir. «De» yerine "para" derseniz sigara içmek için durmuş olursunuz.
-  ja: Türkçedeki gibi eylem değil, şeyin kendisi bırakılır. Portekizceden alınan «タバコ», sigaranın olağan adıdır.
+  ja: Bırakılan, içme eylemi değil, Türkçedeki gibi sigaranın kendisidir. Portekizceden alınan «タバコ», sigaranın olağan adıdır.
 should-rest:
   from: 949e22
   labels: sen | -meli | dinlenmek
@@ -264,7 +264,7 @@ threw-up:
   tr: Bazı diller yardımcı fiil, İngilizce ise iki parçalı bir fiil kullanır. Türkçede eylem, zaman ve kişi «kustum» kelimesine sığar.
   es: «Mañana» tek başına "yarın", «esta» ardından "sabah" demektir. İspanya'da aynı gün için "he vomitado" denir.
   de: '"Bu sabah" yerine "bugün erken" ya da "heute Morgen" denir. Muayenehane dışında "ich habe mich übergeben" kullanılır.'
-  fr: «Vomi» evde de doktorda da kullanılan olağan kelimedir. Geçmiş zaman yardımcı fiil «ai» ile kurulur.
+  fr: «Vomi» evde de doktorda da kullanılan olağan kelimedir. Geçmiş zaman burada yardımcı fiil «ai» ile kurulur.
   it: «Sta-», "bu" kelimesinin kısalıp isme kaynaşmış biçimidir. "Stasera" (bu akşam) kelimesinde de vardır.
   pt: Brezilyalılar «hoje de manhã» (bugün sabahleyin) der. "Esta manhã" orada daha resmî duyulur.
   ja: '«今朝», "şimdi" ve "sabah" ile yazılır ama özel bir okunuşu vardır: "kesa". Ek istemez.'
@@ -328,7 +328,7 @@ wash-hands:
   tr: '"El" üç ek alır: çoğul «-ler-», iyelik «-in-» ve belirtme «-i». Buradaki Avrupa dillerinin çoğu "senin" demez.'
   es: Ellerin kimin olduğunu fiildeki «-te» söyler. «Manos», o harfine rağmen dişildir; bu yüzden «las» alır.
   de: Ellerin sahibini «dir» gösterir. "Wasch dich" deseniz "yıkan" demiş olurdunuz.
-  fr: '"Te" zamiri emirden sonra «toi» olur ve "senin" demeyi gereksiz kılar.'
+  fr: '"Te" zamiri olumlu emirden sonra «toi» olur ve "senin" demeyi gereksiz kılar.'
   it: «Lavati» kelimesinde ilk heceyi vurgulayın. Vurgu ikinci hecedeyse "yıkanmış" demektir.
   pt: Ne "senin" ne "kendine" gerekir. «Lava» konuşma dilindeki emirdir; levhalarda "lave" yazar.
   ja: İsimler çoğul eki istemediği için «手» tek el de olabilir, iki el de. «-て» ile bitirmek samimi bir ricadır.
@@ -344,7 +344,7 @@ hurts-walking:
   fr: «Marche», bizdeki "marş" kelimesinin kaynağıdır ama sıradan yürümektir. «Ça fait mal», "acıyor" demektir.
   it: İki fiil de öznesini çekimiyle gösterir; zamir yoktur. Tek m ile "camino" şöminedir.
   pt: «Ando» tek başına "yürürüm" demektir. Ardına "de ônibus" ya da "de bicicleta" gelirse o taşıtla gitmeyi anlatır.
-  ja: «と», "-ince" gibi fiili izler ve bir şeyin hep ötekini doğurduğunu söyler. Neden başta olmak zorundadır.
+  ja: «と», "-ince" gibi fiili izler ve bir şeyin hep ötekini doğurduğunu söyler. Sebep bildiren bu yan cümle başta durur.
 eyes-itch:
   from: d48870
   labels: benim | artikel | gözler | kaşınmak
@@ -401,7 +401,7 @@ nearest-hospital:
   labels: nerede | olmak | artikel | yakın | en | hastane
   keywords: acil servis, klinik, doktor, sağlık merkezi, poliklinik
   glosses: en/nearest = en-yakın | de/nächste = en-yakın | en/is = -dir | es/está = -dir | de/ist = -dir | fr/est = -dir | it/è = -dir | ja/です = -dir
-  en: 'Kısa sıfatlar "en" anlamını «-est» ekiyle alır. Uzun sıfatlar genellikle ayrı bir kelime ister: "most modern".'
+  en: 'Kısa sıfatların çoğu "en" anlamını «-est» ekiyle alır. Uzun sıfatlar genellikle ayrı bir kelime ister: "most modern".'
   tr: Birkaç dilde "daha" ile "en" aynı kelimedir; Türkçede «en» ayrıdır. Soru kelimesi de başta değil, yanıtın yerinde durur.
   es: «Más» hem "daha" hem "en" demektir. Onu "en" yapan, isimden önceki «el» artikelidir.
   de: «Nächste», "nah" (yakın) sıfatının "en" biçimidir; "sonraki" de demektir. «Krankenhaus», tıpkı "hastane" gibi, hasta evidir.
@@ -427,9 +427,9 @@ come-back-if-hurts:
   labels: tekrar gelmek | -se | o | ağrımak
   keywords: kontrol, yeniden gelmek, ağrı, doktor, geçmezse
   glosses: you = siz | to-you = size | es/Vuelva = tekrar-gelin | fr/Revenez = tekrar-gelin | it/Torni = tekrar-gelin | pt/Volte = tekrar-gelin | en/Come = gelin | de/Kommen = gelin | ja/来て = gelin | ja/痛かったら = ağrılıysa | pt/doer = ağrırsa
-  en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. Cümlenin iki yarısı yer değiştirebilir.
+  en: Bu tür bir koşulda «if» ardından fiil, gelecek için bile geniş zamanda kalır. Cümlenin iki yarısı yer değiştirebilir.
   tr: Buradaki Avrupa dillerindeki "eğer" bağlacının yerinde «-sa» eki vardır. Koşul başta, emir sondadır.
-  es: İşaretsiz «si» "eğer", işaretli "sí" "evet" demektir. Ardından, gelecek için bile şimdiki zaman gelir.
+  es: Vurgu işareti olmayan «si» "eğer", "sí" ise "evet" demektir. Bu tür bir koşulda «si» ardından, gelecek için bile şimdiki zaman gelir.
   de: «Wenn» fiilini sona yollar; bu yüzden «wehtut» tek parça kalır. Cümlecik tek başına "es tut weh" olur.
   fr: Koşul bildiren «si» ardından gelecek zaman değil, şimdiki zaman gelir. «Re-», «-venez» (gelin) fiiline "tekrar" anlamı katar.
   it: «Se», tıpkı bizdeki "-se" gibi koşul bildirir; o yarı başa da gelebilir. «Torni» kibar emirdir.

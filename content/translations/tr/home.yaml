@@ -3,7 +3,7 @@ going-home:
   labels: ben | gitmek | -e | ev
   keywords: eve dönüyorum, çıkıyorum, dönmek, ayrılmak, yoldayım
   glosses: going = gitmekte | return = dönmek
-  en: Hareket fiilinden sonra «home» edat almaz; oysa okula ve işe "to school", "to work" diye gidilir.
+  en: «Home», "eve" anlamındayken edat almaz; oysa okula ve işe "to school", "to work" diye gidilir.
   tr: İspanyolca ve Almancadaki edatın işini «-e» görür. "Git-" kökü de ünlüden önce yumuşayıp «gid-» olur.
   es: «Me», yalın gitmeyi "çıkıp gitmek" yapar. Artikelsiz «casa» kendi evinizdir.
   de: «Nach Hause», "eve" demektir. Vardıktan sonra "zu Hause" (evde) olursunuz.
@@ -125,7 +125,7 @@ moved-last-week:
   de: Taşınmak geçmişi «sind» ile kurar. Aynı fiil "haben uns" ile "üstümüzü değiştirdik" demektir.
   fr: «On», konuşmadaki olağan "biz"dir. «Dernière», «semaine» önüne gelse "son hafta" demek olurdu.
   it: «Traslocato», koli ve mobilyayla taşınmaktır. Başka bir şehre yerleşmek için "ci siamo trasferiti" deyin.
-  pt: İşaretli «nós» "biz", işaretsiz «nos» "kendimizi" demektir. Tek başına «mudamos», "değiştik" de olabilir.
+  pt: Aksan işaretli «nós» "biz", aksansız «nos» "kendimizi" demektir. Tek başına «mudamos», "değiştik" de olabilir.
   ja: «先週», "önceki" ile "hafta"yı birleştirir ve ek almaz. Fiil yalnızca yeni bir adrese taşınmak içindir.
 rent-high:
   from: 19ccdd
@@ -183,7 +183,7 @@ tidy-room:
   glosses: es/Ordena = topla | fr/Range = topla | pt/Arruma = topla | ja/片付けなさい = topla | it/Metti = koy
   en: «Up» eklenince temizlik, su ve sabundan çok eşyaları yerine koymak olur.
   tr: Oda İspanyolcada "düzenlenir", İngilizcede "temizlenir"; Türkçede toplanır. "Senin" tek bir «-n-» harfidir.
-  es: İşaretsiz «tu», "senin" demektir. «Cuarto» "dördüncü" de demektir; İspanya'da "habitación" yeğlenir.
+  es: Vurgu işareti olmayan «tu», "senin" demektir. «Cuarto» "dördüncü" de demektir; İspanya'da "habitación" yeğlenir.
   de: Sondaki «auf» kelimesini unutmayın. O olmazsa odayı boşaltmasını söylemiş olursunuz.
   fr: Azarladığınız kız da olsa oğlan da olsa «ta» dişildir, çünkü «chambre» dişildir.
   it: «Camera» yatak odasıdır; fotoğraf çekmez. İyelik kelimesi «tua» önüne artikel ister.
@@ -237,7 +237,7 @@ house-garden:
   tr: Buradaki Avrupa dillerinde özne evdir ve bahçeye "sahiptir". Türkçede özne bahçedir; ev ona tamlamayla bağlanır.
   es: '«Tiene» ardından olağan bir özellik artikel istemez. Nitelerseniz "un" geri gelir: "un jardín grande".'
   de: «Garten» erildir; nesne olunca «einen» alır. Çiçek tarhlarını da çimenliği de kapsar.
-  fr: İşaretsiz «a», "sahiptir" fiilidir. İşaretli "à" ise "-e" ya da "-de" demektir.
+  fr: Aksan işareti olmayan «a», "sahiptir" fiilidir. Aksanlı "à" ise "-e" ya da "-de" demektir.
   it: '«Giardino» çimenli ve çiçeklidir. Sebze bahçesinin, "bostan" gibi ayrı bir adı vardır: "orto".'
   pt: Baştaki «a» artikeldir; «um» ise "bir" demektir. Arka bahçe "quintal"dir.
   ja: Burada "sahip olmak" fiili kullanılmaz; "evde bahçe var" denir. «には» ekleri rastlantıyla «庭» gibi okunur.
@@ -286,7 +286,7 @@ nobody-home:
   glosses: has = sahip | ja/いない = yok | de/Es = dolgu-özne | fr/Il = dolgu
   en: «Nobody» zaten olumsuzdur; standart İngilizce "not" eklemez. Amerikalılar «home» önündeki "at" edatını genellikle atar.
   tr: İngilizce ve Almancada tek olumsuz kelime yeter. «Kimse» ise burada olumsuz anlamını «yok» ile kazanır.
-  es: '"Kimse yok" sözündeki gibi iki olumsuz birbirini götürmez. «Nadie» fiilden sonraysa önüne «no» gelmelidir.'
+  es: İki olumsuz birbirini götürmez; cümle "kimse yok" demektir. «Nadie» fiilden sonraysa önüne «no» gelmelidir.
   de: «Es», fiil ikinci sırada olabilsin diye ilk sırayı doldurur. Gerçek özne «niemand» olur.
   fr: «Personne», «n'» ile "hiç kimse" demektir ve "pas" yerine geçer. Artikelle "une personne" bir kişidir.
   it: Türkçedeki gibi hem «non» hem «nessuno» gerekir. «In casa», evin içini vurgular.
@@ -317,7 +317,7 @@ whose-socks:
   fr: Sahip «à» (-e) ile söylenir; kelimesi kelimesine "bu çoraplar kime?". Yanıt "à moi" (benim) olur.
   it: İtalyancada bu "kimin" için tek bir kelime yoktur. Özne çoraplar olduğu için fiil çoğuldur.
   pt: «De quem», "kimin" demektir; ardından fiil gelir. Brezilyalılar ellerindeki şeyler için bile «essas» der.
-  ja: «靴下», "ayakkabı" ve "alt" karakterleriyle yazılır. Samimi soru, Türkçedeki gibi fiil istemez.
+  ja: «靴下», "ayakkabı" ve "alt" karakterleriyle yazılır. Samimi soru, Türkçedeki gibi fiilsiz kurulur.
 feed-cat:
   from: 379dc8
   labels: ben | çoktan | beslemek | -e | artikel | kedi
@@ -428,7 +428,7 @@ eat-if-hungry:
   glosses: have = sahip | you-have = sahipsin | en/Eat = ye | es/Come = ye | de/Iss = ye | fr/Mange = ye | it/Mangia = ye | pt/Come = ye | ja/食べて = ye | en/you're = -sin | ja/空いてたら = boşsa
   en: «If» bölümü başta da sonda da olabilir. Başa gelirse ardına virgül konur.
   tr: 'İngilizcedeki "if you are hungry" sözü tek kelimeye sığar: "aç", koşul «-sa-» ve kişi «-n». Koşul başta, emir sondadır.'
-  es: İşaretsiz «si», "eğer" demektir; ardından düz şimdiki zaman gelir. Açlık, sahip olunan bir şeydir.
+  es: Vurgu işareti olmayan «si», "eğer" demektir; ardından burada düz şimdiki zaman gelir. Açlık, sahip olunan bir şeydir.
   de: «Wenn» fiilini sona yollar. Cümlecik tek başına "du hast Hunger" olurdu.
   fr: «Si», cümleciğin sırasını değiştirmez. Açlığa sahip olunur; «faim» artikel almaz.
   it: '«Se» "eğer", "sì" ise "evet" demektir. Koşul başa da gelebilir: "se hai fame, mangia".'

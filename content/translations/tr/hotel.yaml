@@ -6,7 +6,7 @@ have-reservation:
   en: «Reservation» oda, masa ya da uçuş için kullanılır. İngiltere'de "a booking" dendiğini de duyarsınız.
   tr: Buradaki Avrupa dilleri "bir rezervasyona sahibim" der. Türkçede rezervasyon "vardır"; sahibi yalnızca «-um» ekinde görünür.
   es: «Reservación» Meksika ve Orta Amerika'da yaygındır. İspanya'da ve Güney Amerika'nın çoğunda "reserva" denir.
-  de: «-ung» ile biten isimler dişildir; bu yüzden «eine» denir. "Ich habe reserviert" (yer ayırttım) da aynı ölçüde yaygındır.
+  de: «-ung» ekiyle türeyen isimler dişildir; bu yüzden «eine» denir. "Ich habe reserviert" (yer ayırttım) da aynı ölçüde yaygındır.
   fr: «-tion», bizdeki "-syon" gibi okunur. Kimin adına olduğunu söylemek için "au nom de" ekleyin.
   it: «Prenotazione», önceden not etme demektir. Yer ayırtmak "prenotare" fiiliyle söylenir.
   pt: Rezervasyona kısaca «reserva» denir. Brezilya'nın çoğunda baştaki r, h gibi okunur.
@@ -122,7 +122,7 @@ wake-at-seven:
   de: Saatler «um» alır; başka yerde "çevresinde" demektir ama burada tam saati bildirir. Çalar saate "Wecker" denir.
   fr: «Merci de», peşin teşekkürle rica eder. Saat söylerken «heures» atılamaz.
   it: '«Mi» kibar emirden önce gelir. Arkadaşa söylerken sona bitişirdi: "svegliami".'
-  pt: «Às» üzerindeki işaret, edatla artikelin kaynaştığını gösterir. «Acorde», İspanyolcadaki gibi anlaşmak değil, uyandırmaktır.
+  pt: «Às» üzerindeki aksan işareti, edatla artikelin kaynaştığını gösterir. «Acorde» burada "uyandırın" demektir; İspanyolca "acordar" ise anlaşmaktır.
   ja: Yedi çoğu kez "nana" okunur; ama «時» önünde genellikle "shichi" olur. Uyandırma servisine "mōningu kōru" denir.
 room-noisy:
   from: 6cb860
@@ -209,7 +209,7 @@ change-rooms:
   es: Artikelsiz «cambiar de», birini bırakıp ötekine geçmektir. "Cambiar la habitación" odada değişiklik yapmak olabilir.
   de: «Wechseln», para bozdurmaktaki gibi birini ötekiyle değiştirmektir. Değişiklik yapmak ise "ändern" olur.
   fr: «Changer de» yalın, tekil isim alır. Tren ve fikir değiştirmek de aynı kalıpla söylenir.
-  it: '"Oda değiştirmek" sözündeki gibi, «cambiare» ile «camera» arasına bir şey girmez. Yalın isim, başka bir oda istediğinizi gösterir.'
+  it: «Cambiare» ile «camera», "oda değiştirmek" sözündeki gibi doğrudan yan yana gelir. Yalın isim, başka bir oda istediğinizi gösterir.
   pt: «Queria», "istiyordum" gibi biçimce geçmiş, anlamca kibar bir istektir. «Trocar de» üst değiştirmek için de kullanılır.
   ja: «-たい» eki "istemek" demektir. Sözü «が» (ama) ile açık bırakmak, sonraki adımı kibarca görevliye bırakır.
 window-stuck:
@@ -257,7 +257,7 @@ here-is-id:
   keywords: nüfus cüzdanı, kimlik kartı, pasaport, belge, buyurun, giriş
   glosses: en/Here = burada | es/Aquí = burada | de/Hier = burada | pt/Aqui = burada
   en: «Here is» bir şey uzatırken söylenir; özne fiilden sonra gelir. «ID» iki harf olarak, "ay-di" diye okunur.
-  tr: «İşte», Fransızca ve İtalyancadaki karşılığı gibi fiil istemez. Buradaki öteki dillerin ayrı yazdığı "benim" de «-im» ekidir.
+  tr: «İşte», Fransızca ve İtalyancadaki karşılığı gibi, fiilsiz bir cümle kurar. Buradaki öteki dillerin ayrı yazdığı "benim" de «-im» ekidir.
   es: «Identificación» her yerde anlaşılır. Ulusal kimlik kartının "cédula" ve "DNI" gibi yerel adları vardır.
   de: «Ausweis» her türlü kimlik kartıdır. Ulusal kimlik "Personalausweis", pasaport "Reisepass" olur.
   fr: «Voici» (işte), "vois ci" (buraya bak) sözünden doğmuştur. «Pièce» burada resmî belge, başka yerde madeni para ya da odadır.
@@ -284,7 +284,7 @@ do-not-disturb:
   glosses: make = etmek | one = insan | en/disturb = rahatsız-edin | pt/perturbe = rahatsız-edin | ja/起こさないで = uyandırmayın
   en: Levhalarda «do not» açık yazılır ve nesne atılır. Sözlü olarak "please don't disturb me" dersiniz.
   tr: Buradaki Avrupa dillerindeki tek fiil, Türkçede "rahat", «-sız» ve bir yardımcı fiille kurulur. Olumsuzluk da onun içindeki «-me-» ekidir.
-  es: Levhalarda emir çoğu kez mastarla verilir. «Molestar» burada rahatsız etmektir; İngilizce "molest" gibi taciz anlamı taşımaz.
+  es: Levhalarda emir çoğu kez mastarla verilir. «Molestar» burada rahatsız etmektir; İngilizce "molest" ise taciz etmektir.
   de: Duyurularda çoğu kez mastar kullanılır ve sona konur; böylece "sen" ile "siz" arasında seçim yapmak gerekmez.
   fr: «Prière de», duyuruların "rica olunur" sözüdür. Mastardan önce «ne» ile «pas» yan yana durur.
   it: «Si prega di», levhaların "rica olunur" sözüdür. "Prego" ile aynı fiildendir.
@@ -308,7 +308,7 @@ slept-well:
   labels: biz | uyumak | çok | iyi
   keywords: dinlendik, deliksiz, mışıl mışıl, uyku, rahat, sabah
   glosses: en:slept = uyudu | pt:slept = uyuduk
-  en: «Slept», "sleep" fiilinin düzensiz geçmiş biçimidir. Fiil, "good" sıfatını değil, «well» zarfını alır.
+  en: «Slept», "sleep" fiilinin düzensiz geçmiş biçimidir. Bu fiil, "good" sıfatını değil, «well» zarfını alır.
   tr: İngilizce "good" sıfatı ile "well" zarfını ayırır; «iyi» ikisine de yeter. "Biz" anlamını sondaki «-k» eki taşır.
   es: «Dormimos» hem "uyuruz" hem "uyuduk" demektir. Kahvaltıda herkes bunu geçmiş diye anlar.
   de: «Gut», "iyi" gibi hem sıfat hem zarftır. Cümleyi kapatması gereken «geschlafen» kelimesinden önce gelir.

@@ -20,7 +20,7 @@ pay-by-card:
   es: Banka kartı «tarjeta» olur ve burada artikel almaz. "Carta" mektup, menü ya da oyun kâğıdıdır.
   de: «Zahlen» sona kadar bekler. İki noktalı "zählen" ise saymak demektir.
   fr: Soru için sesi yükseltmek yeter. Levhalarda banka kartı çoğu kez kısaca "CB" diye geçer.
-  it: İtalyanca artikel kullanır. «Carta» kâğıt da demektir; banka kartına çoğu kez "bancomat" denir.
+  it: İtalyanca burada artikel kullanır. «Carta» kâğıt da demektir; banka kartına çoğu kez "bancomat" denir.
   pt: «Cartão» burada artikel almaz. Brezilya'da size "crédito ou débito?" (kredi kartı mı, banka kartı mı?) diye sorarlar.
   ja: '«で», "-la" gibi ödeme aracını izler. Yeterlik tek bir ünlü değişimidir: "haraimasu", "haraemasu" olur.'
 like-shoes:
@@ -69,7 +69,7 @@ too-expensive:
   glosses: me = ben
   en: «Too», sınırınızı aşan demektir. "Very expensive" (çok pahalı) olan bir şeyi yine de alabilirsiniz.
   tr: «İçin», İngilizcedeki "for" edatının tersine zamirden sonra gelir. «Çok», İngilizcedeki "very" (çok) ile "too" (fazla) kelimelerinin ikisini de karşılar.
-  es: İşaretli «mí» (ben), işaretsiz "mi" (benim) kelimesinden ayrılır. «Caro» kelimesinin r'sini titretirseniz "araba" demiş olursunuz.
+  es: Vurgu işareti «mí» (ben) ile "mi" (benim) kelimelerini ayırır. «Caro» kelimesinin r'sini titretirseniz "araba" demiş olursunuz.
   de: «Mir», "bana pahalı" sözündeki gibi tek başına yeter. «Zu» ile birlikte kimin sınırının aşıldığını söyler.
   fr: «Cher» hem "pahalı" hem de mektubun başındaki "sevgili"dir. «C'est» ardından her eşya için eril kalır.
   it: Vurgu işareti «è» (-dir) ile "e" (ve) kelimelerini ayırır. Dişil bir eşya için "cara" deyin.
@@ -80,7 +80,7 @@ bigger-size:
   labels: siz | sahip olmak | bir | büyük | daha | beden
   keywords: bir beden büyük, numara, dar geldi, küçük geldi, kıyafet
   glosses: you-have = sahipsiniz | it/Ha = sahipsiniz
-  en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır; "big" bu ekten önce g'sini ikizleştirir.
+  en: Kısa sıfatların çoğu "daha" anlamını «-er» ekiyle alır; "big" bu ekten önce g'sini ikizleştirir.
   tr: 'Buradaki Avrupa dilleri satıcıya "sizde var mı" diye sorar. Bu Türkçe cümlede beden, giysiye aittir: «bedeni» bu yüzden iyelik eki taşır.'
   es: «Talla» giysi bedenidir. Ayakkabının "número"su, öteki şeylerin "tamaño"su olur.
   de: Almanca aynı ürünün "bir numara büyüğünü" ister. "Groß", «-er» alırken o'su ö olur.
@@ -106,7 +106,7 @@ no-bag:
   labels: ben | -me (olumsuzluk) | ihtiyaç duymak | poşet
   keywords: torba, naylon, çanta, kasa, poşet istemiyorum
   glosses: have = sahip | fr/besoin = ihtiyaç
-  en: Sayılabilen isim, olumsuz cümlede bile «a» alır. «Bag» kâğıt, naylon ya da deri olabilir.
+  en: Sayılabilen tekil isim burada, cümle olumsuz olsa da «a» alır. «Bag» kâğıt, naylon ya da deri olabilir.
   tr: Buradaki Avrupa dillerinde "ben" vardır; Türkçe cümlede hiç kişi yoktur. «Poşete» içindeki "poşet", Fransızca "pochette" kelimesinden gelir.
   es: Herhangi bir poşet kastedildiği için artikel gerekmez. İspanya'da eril "bolso" el çantasıdır.
   de: «Keine», olumsuzlukla "bir"i tek kelimede toplar. «Tüte» kâğıt ya da naylondur; sağlam çantaya "Tasche" denir.
@@ -175,7 +175,7 @@ sell-stamps:
   tr: 'Buradaki Avrupa dilleri çoğul kullanır; Türkçede genel olarak mal, tekil ve eksiz kalır: «pul».'
   es: Çoğul «-en» ile dükkânın bütün çalışanlarına seslenirsiniz. Pula İspanya'da "sellos", Meksika'da çoğu kez "timbres" denir.
   de: «Ver-» ön eki, "kaufen" (satın almak) fiilini "satmak" yapar. «Brief-» mektup demektir.
-  fr: Çoğul isim burada «des» ister; Türkçedeki gibi yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
+  fr: Çoğul isim burada «des» ister; Türkçenin tersine, yalın kalamaz. Fransa'da pul genellikle "tabac" denen tütüncüde satılır.
   it: 'İtalyanlar, içeride tek satıcı olsa bile dükkâna çoğu kez çoğulla seslenir: «-ete».'
   pt: Çoğul «vocês» ile soruyu dükkânın bütününe sorarsınız. Tekil "você" ise karşınızdaki satıcıya seslenir.
   ja: «-ています», "satıyor musunuz" gibi düzenli satışı sorar. Yalın "urimasu ka", "satar mısınız" demek olurdu.
@@ -261,7 +261,7 @@ give-discount:
   labels: -ebilmek | siz | vermek | bana | bir | indirim
   keywords: pazarlık, ucuz, iskonto, son fiyat, ikram, fiyat kırmak
   glosses: me = bana | would = geniş-zaman | do = yapmak
-  en: 'İndirim yapılmaz, "verilir". «Give» art arda iki nesne alır: edatsız olarak önce kişi, sonra şey.'
+  en: 'İndirim için "yapmak" yerine "vermek" denir. «Give» art arda iki nesne alır: edatsız olarak önce kişi, sonra şey.'
   tr: İngilizce ve Almancada indirim "verilir"; Türkçede "yapılır". «İndirim» isteyenin kim olduğu bellidir; "bana" demek gerekmez.
   es: Türkçedeki gibi indirim "yapılır". Pazarda "una rebaja" da isteyebilirsiniz.
   de: Alıcı «mir», verilen şeyden önce gelir. «Rabatt», ödemeden önce fiyattan düşülen indirimdir.
@@ -313,10 +313,10 @@ lend-euros:
   glosses: me = bana | en/Lend = borç-ver | de/Leih = borç-ver | fr/Prête = borç-ver | pt/empresta = borç-ver | ja/貸して = borç-ver
   en: Borç vermek «lend», borç almak "borrow" olur. Birçok kişi cümleyi çevirip "can I borrow ten euros?" diye sorar.
   tr: İngilizce ve Almancada para da kitap da aynı fiille ödünç verilir. Türkçe, para için "borç", kendisi geri gelecek şey için çoğunlukla "ödünç" der.
-  es: «-me» bir hece ekler; vurgu yerinde kalsın diye «préstame» işaret alır.
+  es: «-me» bir hece ekler; vurgu yerinde kalsın diye «préstame» vurgu işareti alır.
   de: «Euro», Türkçedeki gibi sayıdan sonra tekil kalır. "Leihen" hem borç vermek hem almaktır; hangisi olduğunu zamir gösterir.
   fr: «Dix» kelimesindeki x, «euros» önünde z okunur ve iki kelimeyi ular.
-  it: «Euro» çoğulda değişmez. Arkadaşa verilen emir sonuna «-mi» alır.
+  it: «Euro» çoğulda değişmez. «-mi» (bana), arkadaşa verilen bu emrin sonuna bitişir.
   pt: Brezilya'da konuşurken cümle «me» ile açılır; resmî dil bilgisi bunu hoş görmez. Portekiz'de "empresta-me" denir.
   ja: «-て» biçimi tek başına dostça bir ricadır. Miktar ek almadan hemen onun önüne gelir.
 going-to-market:
@@ -330,7 +330,7 @@ going-to-market:
   de: «Zum», "zu dem" sözünün kaynaşmışıdır. «Gehe» yürümeyi düşündürür; arabayla ya da bisikletle "fahre" dersiniz.
   fr: '"À" edatıyla "le" artikeli kaynaşıp «au» olur; tek bir o diye okunur.'
   it: «Al», "a" ile "il" kaynaşmasıdır. «Vado», "andare" fiilinin düzensiz "ben" biçimidir.
-  pt: «À» üzerindeki işaret, edatla artikelin birleştiğini gösterir. «Feira» semt pazarıdır; "mercado" çoğu kez markettir.
+  pt: «À» üzerindeki aksan işareti, edatla artikelin birleştiğini gösterir. «Feira» semt pazarıdır; "mercado" çoğu kez markettir.
   ja: Bir işe çıkarken "gidip geliyorum" dersiniz. «くる» döneceğinize söz verir.
 pants-tight:
   from: 8b2a93
@@ -342,7 +342,7 @@ pants-tight:
   de: 'Tek pantolon, Türkçedeki gibi tekildir: «Hose». İngilizcede hortum demek olan "hose" ile karıştırmayın; hortum "Schlauch"tur.'
   fr: Tek pantolon tekildir; "des pantalons" birkaç tane olurdu. «Serré», az ve sert kahve için de söylenir.
   it: Tek pantolon çoğuldur; «questi» ile «stretti» de ona uyarak çoğul «-i» ekini alır.
-  pt: '«Esta» (bu) ile «está» (-dir) kelimelerini bir işaret ayırır. «Calça» Brezilya''da tekil, Portekiz''de çoğuldur: "calças".'
+  pt: '«Esta» (bu) ile «está» (-dir) kelimelerini yazıda vurgu işareti ayırır. «Calça» Brezilya''da tekil, Portekiz''de çoğuldur: "calças".'
   ja: «きつい» tek başına "dardır" demektir; ağır iş için de söylenir. Mağazalar «ズボン» yerine çoğu kez "pantsu" der.
 spent-all:
   from: 57514a
@@ -352,9 +352,9 @@ spent-all:
   en: «All», «my» kelimesinden önce gelir. İngilizcede zaman geçirmek de para harcamakla aynı fiildir.
   tr: 'Aynı harf iki iş görür: m, «paramı» içinde "benim", «harcadım» içinde "ben" demektir. İngilizce ikisini de ayrı yazar.'
   es: Para "gastar" ile harcanır; zaman "pasar" ile geçirilir. Latin Amerika'nın çoğunda paraya "plata" (gümüş) denir.
-  de: Harcamak, "dışarı vermek"tir. Geçmişin «-ge-» eki, «aus-» ile fiilin arasına girer.
+  de: Harcamak, "dışarı vermek"tir. Ortacın «-ge-» eki, «aus-» ile fiilin arasına girer.
   fr: «Argent» hem para hem gümüştür. «Dépensé» zaman geçirmek için kullanılmaz; o, "passer" olur.
-  it: İtalyancada para çoğuldur; bu yüzden «tutti», «i» ve «miei» de çoğuldur.
+  it: «Soldi» (para) çoğuldur; bu yüzden «tutti», «i» ve «miei» de çoğuldur.
   pt: «Todo» isimle kullanılır ve genellikle «o» artikelini getirir. İsim yoksa "gastei tudo" (hepsini harcadım) denir.
   ja: Para harcamak, "kullanmak" fiiliyle söylenir. «-ちゃった» eki, paranın gittiğini ve biraz pişman olduğunuzu ekler.
 think-about-it:
@@ -425,9 +425,9 @@ buy-if-fits:
   labels: ben | satın almak | onu | -se | o | uymak
   keywords: beden, denemek, kıyafet, uyarsa, satın almak
   glosses: future = geniş-zaman
-  en: İki cümlecik de geleceği anlatır; ama yalnızca temel cümle «'ll» alır. «If» ardından fiil geniş zamanda kalır.
+  en: İki cümlecik de geleceği anlatır; ama yalnızca temel cümle «'ll» alır. «If» ardından fiil burada geniş zamanda kalır.
   tr: Koşul başa gelir; "eğer" bağlacının yerinde «-sa» vardır. İngilizce ve Almancadaki "uymak" fiilinin işini de «olur-» görür.
-  es: İşaretsiz «si» "eğer", "sí" ise "evet" demektir. İki cümlecikten biri başa gelebilir; ikisinde de şimdiki zaman yeter.
+  es: Vurgu işareti olmayan «si» "eğer", "sí" ise "evet" demektir. İki cümlecikten biri başa gelebilir; ikisinde de şimdiki zaman yeter.
   de: «Wenn» hem "-sa" hem "-ınca" demektir ve fiilini yan cümlenin sonuna yollar. Önündeki virgül zorunludur.
   fr: '«Si» ile kurulan bu koşul gelecek zaman değil, şimdiki zaman alır. Uyan giysi "size gider": «ça me va».'
   it: «Se» "eğer" demektir; "sì" (evet) ile karıştırmayın. İki cümlecikten biri başa gelebilir; ikisinde de şimdiki zaman yeter.

@@ -18,7 +18,7 @@ speak-english:
   en: «Do» burada bir anlam taşımaz. Soru eki gibi, cümleyi soruya çevirmek için başta durur.
   tr: 'İngilizce ve Almanca konuşup konuşmadığınızı, Türkçe ise bilip bilmediğinizi sorar. Kibar "siz", soru ekiyle birleşir: «musunuz».'
   es: «-a» eki kibar "siz"i gösterir; "usted" söylenmeyebilir. Dil adları küçük harfle yazılır.
-  de: Soru sormak için fiili başa almak yeter. Soru eki de yardımcı fiil de gerekmez.
+  de: Evet-hayır sorusu için fiili başa almak yeter. Soru eki de yardımcı fiil de gerekmez.
   fr: Fiil ile özne yer değiştirir ve kısa çizgiyle bağlanır. Rahat konuşmada "vous parlez anglais ?" duyarsınız.
   it: «Parla» tanımadığınız kişiler içindir; arkadaşa "parli" denir. Soru olduğunu yalnızca ses tonu gösterir.
   pt: Kelimeler düz cümle sırasında kalır. «Você» karşınızdaki kişidir ama fiil "o" için olduğu gibi çekilir.
@@ -74,7 +74,7 @@ speak-slower:
   fr: «-ment», "lente" (yavaş) sıfatını zarf yapar. "Moins vite" (daha az hızlı) da aynı ölçüde yaygındır.
   it: «Parli» kibar emirdir; arkadaşa "parla" denir. "Più piano" da denir; bu, "daha alçak sesle" anlamına da gelebilir.
   pt: Gündelik "yavaş", «devagar» kelimesidir; "lentamente" kitabi kaçar. Arkadaşlar «fale» yerine "fala" der.
-  ja: «ください», "lütfen" gibi her yere konamaz. Fiilin «-て» biçimini izler ve o eylemi "bana verin" demektir.
+  ja: Türkçedeki "lütfen"in tersine, «ください» her yere konamaz. Burada fiilin «-て» biçimini izler ve o eylemi "bana verin" demektir.
 what-word-means:
   from: c61253
   labels: ne | bu | kelime | anlamına gelmek
@@ -147,7 +147,7 @@ where-you-live:
   tr: 'İngilizce ve İspanyolca "yaşamak" der. Türkçe ise sandalyede oturmakla aynı fiili kullanır: «oturuyorsun».'
   es: «Dónde» soru sorduğu için vurgu işareti alır. Arjantin'de fiil "vivís" olur.
   de: «Wohnst», "oturmak" gibi adresle ilgilidir. "Leben" ise hayatta olmayı da içeren geniş anlamda yaşamaktır.
-  fr: Samimi Fransızcada «où» sonda, yanıtın geleceği yerde kalır. İşaretsiz "ou", "ya da" demektir.
+  fr: Samimi Fransızcada «où» sonda, yanıtın geleceği yerde kalır. Aksan işareti olmayan "ou", "ya da" demektir.
   it: «Abiti» kelimesinde vurgu ilk hecededir. "Habitat" kelimesiyle aynı köktendir.
   pt: «Mora», "morar" (bir yerde oturmak) fiilindendir. "Morre" (ölür) ile karıştırmayın.
   ja: «住んでる», "sunde iru" sözünün konuşmadaki kısa biçimidir. Sondaki «の» dostça bir soru yapar.
@@ -209,12 +209,12 @@ your-number:
   glosses: me = bana | pass = uzat | en/Give = ver | de/Gib = ver | fr/Donne = ver
   en: Fiilin hemen ardındaki «me», edat almadan "bana" demektir. Tek başına «number», telefon numarası diye anlaşılır.
   tr: Buradaki Avrupa dillerinde ayrı yazılan "senin", «numaranı» içindeki «-n-» ekidir; ardından «-ı» gelir. Emir «ver» sondadır.
-  es: «-me» emre bitişik yazılır. İşaretsiz «tu» "senin", işaretli "tú" ise "sen" demektir.
+  es: «-me» emre bitişik yazılır. Vurgu işareti olmayan «tu» "senin", "tú" ise "sen" demektir.
   de: '"Geben" fiilinin ünlüsü emirde değişir: «gib». «Nummer» ile "Zahl" arasındaki fark, numara ile sayı arasındaki gibidir.'
-  fr: Emirden sonra "me", «moi» olur ve kısa çizgiyle bağlanır. Miktar bildiren sayıya «numéro» değil, "nombre" denir.
+  fr: Olumlu emirden sonra "me", «moi» olur ve kısa çizgiyle bağlanır. Miktar bildiren sayıya «numéro» değil, "nombre" denir.
   it: 'Kısa emir "da''", «-mi» zamirinin m''sini ikizleştirir. İyelik kelimesi artikelle gelir: «il tuo».'
   pt: Numarayı size "geçirmesini" istersiniz. Brezilya'da söze «me» ile başlanır; Portekiz'de "dá-me" denir.
-  ja: Bilgi verilmez, söylenir. «教えて», "öğretmek" anlamına da gelen fiildendir.
+  ja: Numara için "vermek" yerine "söylemek" denir. «教えて», "öğretmek" anlamına da gelen fiildendir.
 know-each-other:
   from: 0a5d15
   labels: siz | tanımak | birbirini
@@ -270,7 +270,7 @@ come-with-us:
   labels: gelmek | ile | biz
   keywords: katılmak, davet, birlikte, beraber, sen de gel
   glosses: us = biz | en/Come = gel | es/Ven = gel | de/Komm = gel | fr/Viens = gel | it/Vieni = gel | pt/Vem = gel | ja/おいで = gel
-  en: Edattan sonra "we", «us» olur. Dinleyen size katılacağı için, Türkçedeki gibi "go" değil «come» denir.
+  en: Edattan sonra "we", «us» olur. Dinleyen size katılacağı için, "go" (git) yerine, Türkçedeki gibi «come» (gel) denir.
   tr: Buradaki Avrupa dillerindeki edatın yerinde «-le» eki vardır; zamir ondan önce "bizim" olur. Fiil de başta değil, sondadır.
   es: «Nosotros» edattan sonra da değişmez. Yalnızca kadınlardan oluşan bir grup "nosotras" der.
   de: «Mit», «uns» olmadan da kullanılabilir. Tek başına «komm mit», "sen de gel" demektir.
@@ -287,7 +287,7 @@ who-won:
   tr: Buradaki Avrupa dillerinde soru kelimesi baştadır; Türkçede «kim», vurgu yeri olan fiilin önünde durur. «Maçı» kelimesinin eki artikelin işini görür.
   es: Spor maçı «partido», iskambil ya da satranç oyunu "partida"dır. «Ganó», "kazandı" gibi para için de kullanılır.
   de: «Wer», "kim" demektir. «Hat» ile «gewonnen» nesnenin çevresinde bir çerçeve kurar.
-  fr: 'Konuşma dilinde geçmiş zaman yardımcı fiille kurulur: «a gagné». Tek bir karşılaşmaya "jeu" değil, «match» denir.'
+  fr: 'Bu geçmiş zaman yardımcı fiille kurulur: «a gagné». Tek bir karşılaşmaya "jeu" değil, «match» denir.'
   it: «Vinto», "vincere" fiilinin düzensiz ortacıdır. «Partita» kelimesinin sonuna dikkat edin; "partito" siyasi partidir.
   pt: «Ganhou» burada "kazandı" demektir. Aynı fiil para kazanmak ve hediye almak için de kullanılır.
   ja: İki takım varsa "kim" değil, «どっち» (hangisi) diye sorulur. Samimi konuşmada konu söylenir ve kısa bir durak verilir.
@@ -326,7 +326,7 @@ you-are-right:
   tr: Almanca "hakkın var", Fransızca "aklın var" der. Türkçede "hak", «-lı-» ve «-sın» tek kelimede birleşir; fiil gerekmez.
   es: Haklı olmak, "akla sahip olmak" diye söylenir. "Yerden göğe haklısın" demek için "tienes toda la razón" deyin.
   de: Almancada "hakkın var" denir. "Richtig" doğru yanıt içindir; "haklısın" anlamında "du bist richtig" denmez.
-  fr: 'Akla sahip olunur ve artikel kullanılmaz. Haksız olmak da böyle kurulur: "tu as tort".'
+  fr: 'Haklı olmak "akla sahip olmak" diye söylenir; bu kalıpta artikel kullanılmaz. Haksız olmak da böyle kurulur: "tu as tort".'
   it: Haklı kişi «ragione» (akıl) sahibidir. Doğru yanıt için ise "giusta" denir.
   pt: «Tem razão», "aklın var" demektir. Brezilyalılar "você está certo" da der; kadına "certa" denir.
   ja: Japonca kişiyi değil, sözü onaylar. «その通り», "aynen öyle" demektir.
@@ -334,11 +334,11 @@ only-joking:
   from: 64df50
   labels: ben | sadece | şaka yapmak
   keywords: şakaydı, takılmak, dalga geçmek, ciddi değilim, espri
-  glosses: ja/冗談 = şaka
+  glosses: ja/冗談 = şaka | de/Spaß = şaka
   en: «Only», fiilin iki parçası arasına girer. Amerikalılar çoğu kez kısaca "just kidding" der.
   tr: İngilizcede tek fiil varken Türkçede şaka "yapılır". İngilizcenin yardımcı fiille kurduğu zamanı «-ıyordu-» ekleri verir.
   es: «Bromeando», "broma" (şaka) kelimesinden gelir. Anlatılan fıkraya ise "chiste" denir.
-  de: Türkçedeki gibi şaka "yapılır"; sözde alay yoktur. Kısaca «Spaß» demek de "şaka" anlamına gelir.
+  de: Türkçedeki gibi şaka "yapılır"; «Spaß» başka yerde "eğlence" de demektir. Kısaca «Spaß» demek de yeter.
   fr: Fransızca sona «c'est tout» (hepsi bu) ekler. «-ais» eki "-yordum" anlamını verir.
   it: «Scherzando», müzikte "şakacı bir havayla" demek olan terimle aynı kelimedir. Kısaca "scherzavo" da denebilir.
   pt: «Brincando», çocukların oyun oynaması için de kullanılır. Konuşurken «estava» kısalıp "tava" olur.
@@ -347,8 +347,8 @@ how-pronounce:
   from: 328315
   labels: nasıl | o | telaffuz etmek
   keywords: telaffuz, okunuş, söyleniş, aksan, ses
-  glosses: one = insan
-  en: 'Edilgen yapı, Türkçedeki gibi kimin söylediğini belirtmez. Fiilin isim biçimi bir o eksik yazılır: "pronunciation".'
+  glosses: one = insan | it/pronuncia = telaffuz-eder | es/pronuncia = telaffuz-eder | pt/pronuncia = telaffuz-eder | fr/prononce = telaffuz-eder | en/pronounced = telaffuz-edilmiş
+  en: 'Edilgen yapı burada, Türkçedeki gibi, söyleyeni belirsiz bırakır. Fiilin isim biçimi bir o eksik yazılır: "pronunciation".'
   tr: İngilizce nasıl telaffuz edildiğini, Türkçe nasıl okunduğunu sorar. İngilizcenin yardımcı fiille kurduğu edilgenlik «-n-» ekindedir.
   es: Kelime "kendini telaffuz eder". «Se», edilgen ek gibi, yapanı anmadan konuşmanın olağan yoludur.
   de: Telaffuz etmek "dışarı konuşmak"tır; «aus» ayrılıp sona gider. «Man» genel olarak insanlar demektir.

@@ -20,7 +20,7 @@ no-time:
   tr: Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçede olumsuzluğun tamamını «yok» taşır; siz yalnızca «-im» ekindesiniz.
   es: «Tiempo» süre olarak zamandır; hava durumu da demektir. Saatin gösterdiği zaman "hora"dır.
   de: Artikelsiz isim genellikle "kein" ile olumsuz yapılır; burada dişil «keine». Meşgul olduğunuzu söylemenin olağan yolu da budur.
-  fr: 'Fransızca artikel kullanır: bu iş için gereken zaman. Hızlı konuşmada "j''ai pas le temps" olur.'
+  fr: 'Fransızca burada artikel kullanır: bu iş için gereken zaman. Hızlı konuşmada "j''ai pas le temps" olur.'
   it: «Tempo» burada hız değil, sıradan zamandır. «Non ho» ardından artikel istemez.
   pt: Brezilyalılar yoğun bir dönem için "estou sem tempo" (vakitsizim) da der.
   ja: Türkçedeki gibi özne vakittir ve "yoktur". «ない», "aru" (var) fiilinin düzensiz olumsuzudur.
@@ -138,7 +138,7 @@ starts-at-eight:
   de: «Um» saatlerle "-de", başka yerde "çevresinde" demektir. «Uhr», "saat" gibi aletin de adıdır.
   fr: Burada sayının ardından «heures» gelmelidir. Akşam gösterisinin afişinde "20 h" yazardı.
   it: «Alle», "a" ile "le" kaynaşmasıdır; "ore" (saatler) söylenmeden anlaşıldığı için çoğuldur.
-  pt: Brezilya'da pop konseri «show», klasik konser "concerto" olur. «Às» üzerindeki işaret, edatla artikelin kaynaştığını gösterir.
+  pt: Brezilya'da pop konseri «show», klasik konser "concerto" olur. «Às» üzerindeki aksan işareti, edatla artikelin kaynaştığını gösterir.
   ja: «に», "-de" gibi saati izler. «始まります» "başlar", "hajimemasu" ise "başlatır" demektir.
 arrived-hour-ago:
   from: 16e4a5
@@ -353,7 +353,7 @@ set-alarm:
   glosses: es:put = koymak | pt:put = koydu | de/gestellt = kurmuş | ja/かけた = kurdu
   en: Geçmişi «did» taşır. «Set» zaten gösteremezdi; çünkü geçmiş biçimi de «set» olur.
   tr: İspanyolca, Fransızca ve İtalyancada alarm "konur"; Türkçede zemberekli saat gibi kurulur. "Sen" fiilde kalır; «mu» eksiz gelir.
-  es: Alarm kurulmaz, "konur". «Pusiste», "poner" fiilinin düzensiz geçmiş biçimidir.
+  es: Alarm için "kurmak" yerine "koymak" denir. «Pusiste», "poner" fiilinin düzensiz geçmiş biçimidir.
   de: «Wecker», telefonda bile "uyandırıcı"dır. Almanca "Alarm" ise daha çok tehlikeyi haber verir.
   fr: «Réveil» hem uyanış hem de onu sağlayan saattir. «Mis», "mettre" (koymak) fiilindendir.
   it: «Sveglia», "svegliare" (uyandırmak) fiilinden gelen çalar saattir. "Allarme" hırsız ya da yangın içindir.
@@ -368,7 +368,7 @@ first-time:
   tr: 'Sahip iki kez söylenir: «benim» ve «-im». İngilizcenin tersine "sefer", "zaman"dan ayrı bir kelimedir.'
   es: '"Kez", «vez» olur, "tiempo" değil. Dişildir; bu yüzden «primera» denir.'
   de: '"Kez", "Zeit" değil «Mal» olur. Aynı kelime "einmal" (bir kez) içinde de vardır.'
-  fr: Fransızca genellikle "benim" yerine artikel kullanır. «Fois», "kez" demektir ve tekilde de s ile biter.
+  fr: Fransızca bu kalıpta genellikle "benim" yerine artikel kullanır. «Fois», "kez" demektir ve tekilde de s ile biter.
   it: 'Aslında "dönüş" demek olan «volta», kezleri sayar. Masallar da onunla açılır: "c''era una volta" (bir varmış bir yokmuş).'
   pt: «Vez», sıra da demektir. «Primeira» kelimesini atarsanız "sıra bende" demiş olursunuz.
   ja: «初めて» tek başına "ilk kez" demektir. Tanışma selamı "hajimemashite" ile akrabadır.
@@ -421,18 +421,18 @@ wait-until-back:
   de: «Bis» fiilini yan cümlenin sonuna yollar; orada «zurück-» ile «-komme» bitişik kalır. Virgül zorunludur.
   fr: «Attends» ardından yalın «que», "-e kadar" işini görür ve dilek kipi ister. Tam biçimi "jusqu'à ce que" daha ağırdır.
   it: Bu «non» hiçbir şeyi olumsuz yapmaz. «Finché», "-dikçe" de olabilir; «non» onu açıkça "-ene kadar" yapar.
-  pt: «Até», kendi öznesi «eu» olan «voltar» mastarını alır. Türkçedeki gibi bağlaç gerekmez.
+  pt: «Até», kendi öznesi «eu» olan «voltar» mastarını alır. Ayrıca bir bağlaç gerekmez; Türkçede de böyledir.
   ja: «まで», "kadar" gibi fiili izler; bütün yan cümle ricadan önce gelir. «待ってて», "bekleyedur" demektir.
 come-if-time:
   from: ade5cf
   labels: ben (gelen) | gelmek | -se | ben (vakti olan) | sahip olmak | vakit
   keywords: belki, davet, zamanım olursa, fırsat bulursam, duruma bağlı
   glosses: I-have = sahibim | future = geniş-zaman | there-is = var
-  en: Yalnızca temel cümle "will" alır. «If» ardından geniş zamandaki «have» geleceği anlatır.
+  en: Yalnızca temel cümle "will" alır. «If» ardından geniş zamandaki «have» burada geleceği anlatır.
   tr: '"Eğer" bağlacının yerinde «-sa» vardır ve koşul başa gelir. İngilizce "sahipsem" der; Türkçede özne vakittir.'
   es: «Si» burada gelecek zaman değil, şimdiki zaman alır. İspanyolcada dinleyenin yanına "gidilir"; «iré» bundandır.
   de: «Wenn», «habe» fiilini yan cümlenin sonuna yollar. "-ince" anlamına da gelebilir; "falls" ise yalnızca "eğer"dir.
   fr: '«Viendrai» gelecek zamandır; ama «si» ile kurulan koşul şimdiki zamanda kalır: "j''aurai" değil, «j''ai».'
-  it: 'Konuşurken «se» kelimesinin iki yanında da şimdiki zaman kullanılır. İkisi de gelecek zaman olabilir: "verrò se avrò tempo".'
+  it: 'Konuşurken «se» kelimesinin iki yanında da çoğu kez şimdiki zaman kullanılır. İkisi de gelecek zaman olabilir: "verrò se avrò tempo".'
   pt: '«Se», olabilecek şeyler için dilek kipinin gelecek zamanını alır: «tiver». Dinleyenin yanına "gidilir"; «vou» bundandır.'
   ja: '«-たら», "-sa" demektir ve koşul başa gelir. Türkçenin tersine dinleyenin yanına "gidilir": «行く».'

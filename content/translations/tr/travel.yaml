@@ -3,7 +3,7 @@ where-station:
   labels: nerede | olmak | artikel | istasyon
   keywords: gar, tren, demiryolu, yol tarifi, bulmak
   en: Soru kelimesi başa gelir ve fiil öznenin önüne geçer; sıra Türkçenin tersidir.
-  tr: Türkçede ne artikel ne de "olmak" fiili gerekir. «Nerede» başa geçmez, yanıtın geleceği yerde durur.
+  tr: Türkçede burada ne artikel ne de "olmak" fiili gerekir. «Nerede» başa geçmez, yanıtın geleceği yerde durur.
   es: Bir binanın ya da kişinin yerini bildirirken "es" değil, «está» kullanılır. Yazıda soru, ters bir soru işaretiyle açılır.
   de: Soru kelimesi başta, özne sondadır. «Bahnhof» tek başına tren istasyonu demektir; eril olduğu için «der» alır.
   fr: «Gare» tren istasyonudur; bizdeki "gar" buradan gelir. Fransızca "station" ise metro durağıdır.
@@ -18,7 +18,7 @@ lost-passport:
   en: Kimin olduğu belli olsa bile İngilizcede «my» (benim) söylenir. «Lost», "lose" fiilinin düzensiz geçmiş biçimidir.
   tr: 'Konuşan iki kez, ikisinde de ek olarak görünür: isimdeki «-um-» "benim", fiildeki «-m» "ben" yerine geçer.'
   es: Vurgulu «-í» hem "ben"i hem geçmişi bildirir. "Se me perdió el pasaporte" (pasaportum kayboldu) derseniz suç pek sizde kalmaz.
-  de: 'Konuşma dilinde geçmiş zaman iki parçalıdır: «habe» ikinci sırada durur, «verloren» en sonda bekler.'
+  de: 'Konuşma dilinde geçmiş zaman çoğu kez iki parçalıdır: «habe» ikinci sırada durur, «verloren» en sonda bekler.'
   fr: «Ai perdu» iki kelimeyle "kaybettim" demektir. «Mon», sahibi kim olursa olsun, pasaport eril olduğu için erildir.
   it: Sahibi belliyse İtalyanca çoğu kez "benim" demez; «il» artikeli yeter.
   pt: 'Tek kelimelik geçmiş zaman «perdi», yeni olmuş şeyler için de kullanılır. Portekiz''de artikel eklenir: "o meu passaporte".'
@@ -42,7 +42,7 @@ train-leaves:
   keywords: kalkış, hareket saati, sefer, tarife, saat kaçta
   en: «Does» burada soruyu kurmaya yarar. Tarifeden söz ederken, yarın için bile geniş zaman kullanılır.
   tr: Türkçede taşıtlar da insanlar gibi "kalkar"; İspanyolca ve Portekizcede "çıkar". «Ne zaman» başa geçmez, fiilin önünde durur.
-  es: Soru kelimesinden sonra önce fiil, sonra özne gelir. Kalkış panosundaki "salidas" da aynı fiildendir.
+  es: Soru kelimesinden sonra burada önce fiil, sonra özne gelir. Kalkış panosundaki "salidas" da aynı fiildendir.
   de: '"Abfahren" fiili ikiye ayrılıp treni arasına alır; «ab» soruyu kapatır.'
   fr: «Quand» kelimesinden sonra fiil ile özne yer değiştirir. Konuşmada "le train part quand ?" da duyulur.
   it: Fiil «quando» kelimesinin hemen ardından gelir, tren de sona kalır. Kalkış tabelasında "partenze" yazar.
@@ -106,9 +106,9 @@ suitcase-not-arrived:
   en: Geçmiş zaman «didn't» üzerine geçer; bu yüzden «arrive» yalın kalır.
   tr: 'Buradaki Avrupa dillerinde ayrı bir kelime olan olumsuzluk, Türkçede fiilin içindedir: «-me-», kök ile «-di» arasında durur.'
   es: 'Latin Amerika basit geçmişi yeğler: «llegó». İspanya''da "no ha llegado" denir; Arjantin''de valizin adı "valija"dır.'
-  de: 'Yer değiştirme bildiren fiiller geçmiş zamanı "haben" ile değil, "sein" (olmak) ile kurar: «ist».'
+  de: 'Bunun gibi, yer değiştirme bildiren nesnesiz fiiller birleşik geçmişi "haben" ile değil, "sein" (olmak) ile kurar: «ist».'
   fr: Olumsuzluk yardımcı fiil «est» kelimesini sarar. «Valise» dişil olduğu için «arrivée» fazladan bir e alır.
-  it: İyelik kelimesinin önüne artikel de gelir. «La», «mia» ve «arrivata», valize uyarak dişil a ile biter.
+  it: Burada iyelik kelimesinin önüne artikel de gelir. «La», «mia» ve «arrivata», valize uyarak dişil a ile biter.
   pt: Konuşan erkek de olsa kadın da olsa «minha» dişildir, çünkü «mala» dişildir.
   ja: Valiz hâlâ çıkabileceği için "ulaşmış durumda değil" denir. Bu fiil, gönderilen şeyler için kullanılır.
 here-on-vacation:
@@ -134,7 +134,7 @@ stay-two-weeks:
   fr: «Vais» (gidiyorum) ile «rester» (kalmak) birlikte gelecek zamanı kurar. Fransızlar da iki haftaya çoğu kez "quinze jours" (on beş gün) der.
   it: Gelecek zaman gövdesi «rester-» ile vurgulu «-ò» eki, tek kelimede "kalacağım" der.
   pt: 'İki sayısının cinsiyeti vardır: dişil «semanas» ile «duas», ama "dois dias" (iki gün).'
-  ja: Japoncada ayrı bir gelecek zaman çekimi yoktur; «-します» planları da anlatır. Süre, Türkçedeki gibi ek almaz.
+  ja: Japoncada ayrı bir gelecek zaman çekimi yoktur; «-します» planları da anlatır. Süre burada, Türkçedeki gibi eksiz söylenir.
 need-visa:
   from: b4341d
   labels: ben | ihtiyaç duymak | bir | vize
@@ -194,9 +194,9 @@ flight-canceled:
   en: '«Was» ile kurulan edilgen, işi kimin yaptığını söylemez. İngiliz yazımında l çifttir: "cancelled".'
   tr: «İptal» bir isimdir ve burada yardımcı fiil alır. İngilizce ve Almancanın ayrı kelimeyle kurduğu edilgenlik «-il-» ekindedir.
   es: Konuşmada edilgen yerine «cancelaron» (iptal ettiler) yeğlenir. "El vuelo fue cancelado" anons gibi duyulur.
-  de: Edilgen, «wurde» (oldu) ile kurulur. «Gestrichen», listeden silinir gibi "üstü çizilmiş" demektir.
+  de: Edilgen burada «wurde» (oldu) ile kurulur. «Gestrichen», listeden silinir gibi "üstü çizilmiş" demektir.
   fr: 'Bu geçmiş zamanlı edilgen üç kelime tutar. Kalkış panosunda yalnızca sonuncusu yazar: «annulé».'
-  it: 'Edilgenin geçmişi "olmak" fiilinin iki biçimiyle kurulur: «è stato». «Cancellato» aynı zamanda "silinmiş" demektir.'
+  it: 'Edilgenin geçmişi burada "olmak" fiilinin iki biçimiyle kurulur: «è stato». «Cancellato» aynı zamanda "silinmiş" demektir.'
   pt: «Foi» burada "idi" demektir; aynı biçim "gitti" anlamına da gelir.
   ja: Uçuş, Türkçede de dendiği gibi "iptal oldu"; suçlanan kimse yoktur. «欠航» yalnızca uçak ve gemiler için kullanılır.
 nothing-to-declare:
@@ -206,10 +206,10 @@ nothing-to-declare:
   glosses: I-have = sahibim | do = etmek | that = ki | it/ho = sahibim | not = değil
   en: Olumsuzluğun tamamını «nothing» taşır; Türkçenin tersine, fiil olumlu kalır.
   tr: 'Buradaki Avrupa dilleri "sahip olmak" fiilini kullanır. Türkçe ise iyelik ekiyle «yok» kelimesini birleştirir: «şeyim yok».'
-  es: Fiilden sonra «nada» varsa önünde «no» gerekir. "Hiçbir şeyim yok" sözündeki gibi, iki olumsuz birbirini götürmez.
+  es: Fiilden sonra «nada» varsa önünde «no» gerekir. İki olumsuz birbirini götürmez; "hiçbir şeyim yok" sözünde de böyledir.
   de: «Verzollen», "Zoll" (gümrük) kelimesinden türer ve sınırdan geçen mallar için kullanılır.
   fr: «Rien», «n'» ile eşleşerek "pas" kelimesinin yerini alır. Burada "pas" ayrıca söylenmez.
-  it: 'Fiilden önceki «da», Türkçedeki "-ecek" gibi yapılacak işi gösterir: "niente da fare", yapacak bir şey yok.'
+  it: 'Mastardan önceki «da» burada, Türkçedeki "-ecek" gibi yapılacak işi gösterir: "niente da fare", yapacak bir şey yok.'
   pt: «Não» ile «nada» birlikte çalışır. Gümrükteki yeşil hattın tabelasında «nada a declarar» yazar.
   ja: 'Kuruluş Türkçedekine benzer: fiil «もの» (şey) kelimesinin önüne gelir, sonra da böyle bir şeyin olmadığı söylenir.'
 travel-alone:
@@ -230,7 +230,7 @@ take-our-photo:
   labels: -ebilmek | siz | çekmek | bizim | fotoğraf
   keywords: resim, foto, kamera, hatıra, bizi çeker misiniz
   glosses: would = geniş-zaman | de:us = biz | it:us = bize | de:of = -den
-  en: '«Our picture», "fotoğrafımız" gibi, burada bize ait olanı değil bizi gösteren fotoğrafı anlatır. Fotoğraf çekilmez, "alınır": «take».'
+  en: «Our picture», "fotoğrafımız" gibi, burada bize ait olanı değil bizi gösteren fotoğrafı anlatır. "Çekmek" yerine «take» (almak) denir.
   tr: İngilizce fotoğrafı "alır", Almanca ve İtalyanca "yapar"; Türkçe «çek-» der. Fotoğraftakiler yalnızca «-ımız-» ekinde görünür.
   es: «Nos» (bize) iki fiilin de önüne geçer. İspanya'da genellikle "hacer" ya da "sacar" fiili kullanılır.
   de: Almancada fotoğraf «von uns» (bizden) "yapılır"; «machen» sona kadar bekler.
@@ -270,7 +270,7 @@ been-to-japan:
   keywords: ziyaret, yurt dışı, gezi, deneyim, ülke, bulundun mu
   glosses: time = kez | some = bir | already = daha-önce | are = -sin
   en: «Been to», gidip döndüğünüzü anlatır. "Gone to" hâlâ orada olduğunuzu düşündürürdü.
-  tr: «Hiç» yeter; deneyimi sormak için İngilizcedeki gibi ayrı bir zaman gerekmez. Edatın yerini de ada kesmeyle bağlanan ek tutar.
+  tr: «Hiç» yeter; İngilizcenin tersine, deneyimi sormak için ayrı bir zaman kullanılmaz. Edatın yerini de ada kesmeyle bağlanan ek tutar.
   es: «Alguna vez» (herhangi bir kez), "hiç" kelimesinin işini görür. "Has estado en" (bulundun mu) ile de sorabilirsiniz.
   de: Almanca, daha önce bir kez orada olup olmadığınızı sorar. «Schon mal», "jemals" kelimesinden daha gündeliktir.
   fr: «Japon» gibi ünsüzle başlayan eril ülke adları «au», dişil olanlar "en" alır. Bir kadına yazarken "allée" kullanılır.
@@ -282,7 +282,7 @@ subway-faster:
   labels: artikel | metro | olmak | hızlı | daha
   keywords: yeraltı treni, raylı sistem, çabuk, ulaşım, trafik
   glosses: side = taraf | en/faster = daha-hızlı | de/schneller = daha-hızlı
-  en: Kısa sıfatlar "daha" anlamını «-er» ekiyle alır. İngiltere'de «subway» genellikle yaya alt geçididir.
+  en: Kısa sıfatların çoğu "daha" anlamını «-er» ekiyle alır. İngiltere'de «subway» genellikle yaya alt geçididir.
   tr: Türkçe sıfatları «daha» ile karşılaştırır; İngilizce ve Almanca burada ek kullanır. «Hızlı» ise "hız" ile «-lı» ekinden oluşur.
   es: Karşılaştırmayı, "daha" gibi «más» yapar; «rápido» karşılaştırma eki almaz. Buenos Aires'te metroya "el subte" denir.
   de: U harfi "Untergrund" (yeraltı) demektir. Sıfat ne kadar uzun olursa olsun karşılaştırma «-er» ile yapılır.

@@ -22,8 +22,8 @@ weather-tomorrow:
   de: Almanca havanın nasıl "olduğunu, ne hâle geldiğini" sorar. «Wird», ikinci bir fiil olmadan geleceği gösterir.
   fr: Fransızca ne hava "yapacağını" sorar. «Fera» ile «il» arasındaki t yalnızca ses içindir.
   it: «Tempo» hem hava hem zaman demektir. «Farà» (yapacak) ile burada hava anlaşılır.
-  pt: Konuşurken gelecek zaman «vai» (gidiyor) ile kurulur. Tek kelimelik "estará" daha çok yazıda kalır.
-  ja: «の», ilk iki ismi "yarının havası" diye bağlar. Gelecek zaman olmadığı için «です» değişmez.
+  pt: Konuşurken bu gelecek zaman «vai» (gidiyor) ile kurulur. Tek kelimelik "estará" daha çok yazıda kalır.
+  ja: «の», ilk iki ismi "yarının havası" diye bağlar. Ayrı bir gelecek zaman çekimi olmadığı için «です» değişmez.
 am-cold:
   from: b897ab
   labels: ben | olmak | çok | üşümüş
@@ -134,7 +134,7 @@ rain-stopped:
   en: «Has stopped» olayı şimdiye bağlar; yani artık yağmıyordur.
   tr: Buradaki Avrupa dilleri genel "durmak" ya da "bırakmak" fiilini kullanır. «Dindi» ise, Japoncadaki gibi, yağmura ve rüzgâra yakışan özel bir fiildir.
   es: 'İspanyolca genellikle isim yerine fiil kullanır: yağmayı bıraktı. İspanya''da "ha dejado de llover" yeğlenir.'
-  de: Geçmiş eki «-ge-», «aufgehört» kelimesinin ortasına, «auf-» ön ekiyle gövdenin arasına düşer.
+  de: Ortaç eki «-ge-», «aufgehört» kelimesinin ortasına, «auf-» ön ekiyle gövdenin arasına düşer.
   fr: Yağmur "kendini" durdurmuştur. «Pluie» dişil olduğu için «arrêtée» okunmayan bir e daha alır.
   it: 'Yağmur burada fiildir: «piovere». Cümlenin öznesi yoktur; pencere başında kısaca «ha smesso» demek yeter.'
   pt: Türkçedeki gibi basit geçmiş «parou» yeter. "Tem parado", son zamanlarda tekrar tekrar durduğunu anlatırdı.
@@ -144,7 +144,7 @@ colder-than-yesterday:
   labels: dolgu özne | olmak | soğuk | daha | -den | dün
   keywords: serin, soğudu, sıcaklık, ayaz, karşılaştırma
   glosses: of = -den | en/It's = -dir | de/Es = dolgu-özne | fr/Il = dolgu-özne | en/colder = daha-soğuk | de/kälter = daha-soğuk
-  en: Uzun sıfatlar "more" alır; kısa sıfatlarda "daha" anlamını «-er» verir.
+  en: Uzun sıfatlar genellikle "more" alır; kısa sıfatların çoğunda "daha" anlamını «-er» verir.
   tr: Buradaki Avrupa dillerindeki karşılaştırma kelimesinin işini «-den» görür. Ölçüt, o dillerdekinin tersine sıfattan önce gelir.
   es: 'Türkçedeki gibi "daha" ayrı bir kelimedir: «más». Başka yerde "ki" demek olan «que» burada "-den"dir.'
   de: '"Kalt" sıfatı «-er» alırken a''sı ä olur. Fark «als» ile, eşitlik "wie" ile söylenir.'
@@ -208,9 +208,9 @@ if-rains:
   labels: -se | dolgu özne | yağmur yağmak | ben | -me (olumsuzluk) | gitmek
   keywords: iptal, plan, evde kalmak, kötü hava, yağmurlu
   glosses: there = oraya | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu-özne | ja/雨 = yağmur | es/voy = gidiyorum | ja/行かない = gitmez
-  en: «If» ardından fiil, gelecek için bile geniş zamanda kalır. «Won't», "will not" sözünün düzensiz kısasıdır.
+  en: Bu tür bir koşulda «if» ardından fiil, gelecek için bile geniş zamanda kalır. «Won't», "will not" sözünün düzensiz kısasıdır.
   tr: Buradaki Avrupa dillerinde koşul ilk kelimede belli olur. Türkçede «-sa» ekiyle, ancak yan cümlenin sonunda anlaşılır.
-  es: Plan için iki fiil de şimdiki zamanda kalabilir. İşaretsiz «si» "eğer", işaretlisi "evet" demektir.
+  es: Plan için iki fiil de şimdiki zamanda kalabilir. Vurgu işareti olmayan «si» "eğer", "sí" ise "evet" demektir.
   de: İlk sırayı bütün «wenn» cümleciği doldurur; ardından «gehe» gelir ve iki fiil virgülde buluşur.
   fr: '"Si" ünlüsünü yalnızca «il» ve "ils" önünde yitirir. «Irai», "aller" fiilinin bambaşka bir gövdeyle kurulan gelecek zamanıdır.'
   it: İtalyanca nereye gitmediğinizi söylemeyi sever; bu yüzden «ci» (oraya) ekler. Şimdiki zaman geleceği de anlatır.
@@ -426,10 +426,10 @@ stayed-because-snowed:
   keywords: mahsur kaldık, tipi, yollar kapandı, kar yüzünden, sebep
   glosses: en:stayed = kaldı | pt:stayed = kaldık | ja:stayed = kaldı | fr:snowed = kar-yağmış | it:snowed = kar-yağmış | one = insan | are = -iz | fell = yağdı | en/it = dolgu-özne | de/es = dolgu-özne | fr/il = dolgu | ja/雪 = kar
   en: '«Because», kendi öznesi olan tam bir cümlecik açar. Ardından cümle değil de isim gelecekse "because of" gerekir: "because of the snow" (kar yüzünden).'
-  tr: İngilizce ve Almancada neden burada sona gelir ve bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
+  tr: İngilizce ve Almancada sebep bildiren yan cümle burada sona gelir ve bağlaçla açılır. Türkçede başa gelir, isimleşir ve «için» ile kapanır.
   es: «Porque» ardından «nevó» tek başına bir cümleciktir. Şimdiki zamanda da aynı olan «quedamos» fiilinin geçmiş olduğunu da o gösterir.
   de: «Weil» fiilini yan cümlenin sonuna yollar. Konuşmada "weil es geschneit hat" da duyulur.
   fr: '"Parce que", «il» önünde son ünlüsünü yitirir. «On» gündelik "biz"dir ve tekil «est» alır.'
-  it: «Perché» nedeni verir; aynı kelime "neden" diye de sorar. Yalnızca kadınlardan oluşan bir grup "rimaste" der.
+  it: «Perché» burada "çünkü" demektir; aynı kelime "neden" diye de sorar. Yalnızca kadınlardan oluşan bir grup "rimaste" der.
   pt: «Porque» ardından «nevou» tek başına bir cümleciktir. Brezilya'da «ficamos» hem "kalıyoruz" hem "kaldık" demektir.
-  ja: Türkçedeki gibi neden başa gelir ve «ので» (için) ile biter. Bu, "kara" sözünden daha yumuşak ve kibardır.
+  ja: Sebep bildiren yan cümle, Türkçedeki gibi başa gelir ve «ので» (için) ile biter. Bu, "kara" sözünden daha yumuşak ve kibardır.

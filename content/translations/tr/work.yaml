@@ -57,7 +57,7 @@ am-teacher:
   en: İngilizcede burada meslek adından önce «a» (bir) gerekir. «Teacher», Türkçedeki gibi kadın için de erkek için de aynıdır.
   tr: Özne ile fiilin işini tek başına «-im» görür. Vurgu bu eke kayarsa kelime "benim öğretmenim" anlamına gelir.
   es: Meslek adı burada artikel almaz; erkekler "profesor" der. İlkokul öğretmenine genellikle "maestra" denir.
-  de: «-in» eki kadını gösterir; erkekler "Lehrer" der. Türkçedeki gibi, meslekten önce "bir" denmez.
+  de: «-in» eki kadını gösterir; erkekler "Lehrer" der. Meslek adı burada, Türkçedeki gibi "bir" olmadan söylenir.
   fr: Meslek, «suis» fiilini bir sıfat gibi artikelsiz izler. Erkekler "enseignant" der; sondaki t okunmaz.
   it: «Insegnante» kadın için de erkek için de aynıdır. "Faccio l'insegnante" (öğretmenlik yapıyorum) da yaygındır.
   pt: «Professora» anaokulundan üniversiteye her düzeyde ders verebilir; yalnızca profesör demek değildir. Erkekler "professor" der.
@@ -69,9 +69,9 @@ send-file:
   glosses: me = bana | en/Send = gönder | de/Schick = gönder | fr/Envoie = gönder | pt/manda = gönder | ja/送って = gönder
   en: 'Fiilin hemen ardındaki «me», edat almadan "bana" demektir. Sona geçerse edat ister: "send the file to me".'
   tr: 'Belli bir dosyadan söz edildiğini artikel değil, «-yı» eki gösterir. Buradaki Avrupa dillerinde başta duran emir Türkçede sondadır: «gönder».'
-  es: «-me» (bana) emrin sonuna bitişir. Yazıdaki işaret vurguyu ilk hecede tutar.
+  es: «-me» (bana) emrin sonuna bitişir. Aksan işareti vurgunun ilk hecede kaldığını gösterir.
   de: Alıcı "mich" (beni) değil, «mir» (bana) olur. «Datei» dijital dosyadır; kâğıt dosyaya "Akte" denir.
-  fr: Emirden sonra "me", «moi» olur ve fiile kısa çizgiyle bağlanır.
+  fr: Olumlu emirden sonra "me", «moi» olur ve fiile kısa çizgiyle bağlanır.
   it: «File» İngilizceden alınmıştır ve "fayl" okunur. «-mi» (bana) emre bitişik yazılır.
   pt: Brezilya'da konuşma dilinde cümle rahatça «me» ile başlar. Portekiz'de "manda-me o ficheiro" denir.
   ja: Cümleyi «-て» biçimiyle bitirmek dostça bir ricadır. Başkasını anmadıkça dosyanın size gönderileceği anlaşılır.
@@ -85,7 +85,7 @@ got-email:
   es: «Correo», "correo electrónico" sözünün kısasıdır. Yeni olmuş bir şey için İspanya'da "¿ha recibido?" yeğlenir.
   de: 'Fiilin iki parçası soruyu çerçeveler: «haben» başta, «bekommen» (almak) sonda.'
   fr: «Vous» ile yalnızca yardımcı fiil «avez» yer değiştirir. Quebec'te e-postaya "courriel" denir.
-  it: '«Email» İtalyancada dişildir; "benim" de artikelle kullanılır: «la mia».'
+  it: '«Email» İtalyancada dişildir; "benim" de burada artikelle kullanılır: «la mia».'
   pt: «Recebeu», "aldınız" gibi tek kelimedir. Evet demek için genellikle "recebi" (aldım) denir.
   ja: İki kişiyi de anmadan e-postanın ulaşıp ulaşmadığını sorarsınız. «メール» kâğıt mektup değil, elektronik postadır.
 meeting-started:
@@ -98,7 +98,7 @@ meeting-started:
   es: «Ya», basit geçmişe "başladı bile" anlamını katar. Böyle haberlerde özne çoğu kez fiilden sonra gelir.
   de: «Besprechung», "sprechen" (konuşmak) fiilinden gelir ve görüşme demektir. Birçok ofiste kısaca "das Meeting" denir.
   fr: «Réunion» her türlü iş toplantısıdır. Fransızca "meeting" ise bizdeki gibi genellikle siyasi mitingdir.
-  it: Başlayan şey, yardımcı fiil olarak «è» alır. «Iniziata» da dişil «riunione» kelimesine uyar.
+  it: Bu fiil burada nesnesiz olduğu için «è» yardımcı fiilini alır. «Iniziata» da dişil «riunione» kelimesine uyar.
   pt: 'Burada doğrusu basit geçmiştir: «começou». Yardımcı fiilli "tem começado", yinelenip duran bir şeyi anlatırdı.'
   ja: «始まりました» "başladı" demektir. Toplantıyı siz başlatsaydınız fiil "hajimemashita" olurdu.
 cannot-hear:
@@ -132,13 +132,13 @@ take-break:
   labels: biz | vermek (mola) | bir | mola
   keywords: ara vermek, dinlenmek, teneffüs, kahve molası, soluklanmak
   glosses: 'us = biz | let = hadi | one = insan | en/take = almak | es/Tomemos = alalım : almak + -elim'
-  en: '«Let''s» içindeki «-''s», "is" değil "us" (bizi) kısaltmasıdır. İngilizcede mola verilmez, "alınır": «take».'
+  en: «Let's» içindeki «-'s», "is" değil "us" (bizi) kısaltmasıdır. İngilizce mola için "vermek" yerine «take» (almak) der.
   tr: Mola İngilizcede "alınır", Almancada "yapılır"; Türkçede verilir. Öneriyi de «-elim» eki yapar.
-  es: 'Öneriyi tek bir ünlü yapar: "tomamos" alıyoruz, «tomemos» alalım demektir. Mola verilmez, alınır.'
+  es: 'Öneriyi tek bir ünlü yapar: "tomamos" alıyoruz, «tomemos» alalım demektir. Mola için burada "vermek" yerine "almak" denir.'
   de: Mola "yapılır" ve fiil sona gelir. «Lass» tek bir arkadaşa söylenir; birkaç kişiye "lasst" dersiniz.
   fr: «On», konuşma dilinde "biz"dir; öneri de soruyla yapılır. "Faisons une pause" biraz daha resmîdir.
   it: «Facciamo» hem "yapıyoruz" hem "yapalım" demektir. İkisini yalnızca durum ve ses tonu ayırır.
-  pt: «Vamos» aslında "gidiyoruz" demektir ama fiilden önce "-elim" anlamını verir. Kimsenin bir yere gitmesi gerekmez.
+  pt: «Vamos» aslında "gidiyoruz" demektir ama burada, mastardan önce "-elim" anlamını verir. Kimsenin bir yere gitmesi gerekmez.
   ja: Mola "yapılır". «しよう», "yapalım" gibi dinleyeni de işe katar; "biz" demeye gerek kalmaz.
 finish-by-friday:
   from: ae4e7f
@@ -198,7 +198,7 @@ forgot-password:
   en: 'İngilizce sizi iki ayrı kelimeyle anar: «I» ve «my». «Forgot», "forget" fiilinin düzensiz geçmiş biçimidir.'
   tr: 'İki kelimede de bir «-m» vardır: isimde "benim", fiilde "ben" yerine geçer. İngilizce bunlar için iki ayrı kelime ister.'
   es: Vurgulu «-é» hem "ben"i hem geçmişi bildirir. "Se me olvidó" (aklımdan çıktı) diyerek suçu üstünüzden atabilirsiniz.
-  de: Konuşma dilinde geçmiş zaman «habe» ve ortaçla kurulur; ortaç sona kadar bekler.
+  de: Konuşma dilinde bu fiilin geçmiş zamanı «habe» ve ortaçla kurulur; ortaç sona kadar bekler.
   fr: «Mot de passe», "geçiş kelimesi" demektir. Türkçenin tersine asıl isim başta durur; ötekine «de» ile bağlanır.
   it: Sahibi belliyse «la» yeter, "benim" demek gerekmez. İngilizceden alınan «password» dişildir.
   pt: Brezilya'da «senha» kart şifresi ve sıra numarası anlamlarına da gelir. Portekiz'de "palavra-passe" denir.
@@ -210,7 +210,7 @@ sign-here:
   glosses: you = siz | at = -e | en/Sign = imzalayın | es/Firme = imzalayın | de/Unterschreiben = imzalayın | fr/Signez = imzalayın | it/Firmi = imzalayın | pt/Assine = imzalayın | ja/サインして = imzalayın | ja/ここ = bura
   en: «Sign» kelimesinde g okunmaz. Attığınız imzanın adı "signature"dır; orada g duyulur.
   tr: 'Buradaki Avrupa dilleri "burada" der; Türkçe o yeri nesne yapar: «burayı». «İmzalayın» fiili de "imza" isminden türer.'
-  es: Kibar emir «-e» ile biter. "Firma" samimi emirdir; isim olarak da şirket anlamının yanında "imza" demektir.
+  es: Bu fiilin kibar emri «-e» ile biter. "Firma" samimi emirdir; isim olarak da şirket anlamının yanında "imza" demektir.
   de: «Unterschreiben», "altına yazmak" demektir. Kibar emirde «Sie» söylenir; «bitte» araya girer.
   fr: «-ez» eki, "-in" gibi emri kibarlaştırır. «Signez» kelimesindeki gn, "banyo" kelimesindeki ny gibi okunur.
   it: «Firmi», "imzalıyorsun" ile aynı görünür ama emir olarak kibar biçimdir. Arkadaşa "firma" deyin.
@@ -262,7 +262,7 @@ off-monday:
   en: Çoğul «Mondays», "pazartesileri" gibi her haftayı anlatır. Amerikalılar «on» edatını çoğu kez atar.
   tr: Gün adı edat ya da artikel istemez; "her hafta" anlamını «-leri» verir. İngilizce ve Japoncada "Ay günü" olan pazartesi, Türkçede "pazar ertesi"dir.
   es: Gün adı burada edat değil, artikel alır. «Lunes» çoğulda değişmez; her hafta olduğunu yalnızca «los» gösterir.
-  de: «-s» eki, "-leri" gibi gün adını zarf yapar. Fiil ikinci sırada olmalıdır; bu yüzden «ich» onun arkasına geçer.
+  de: «-s» eki, "-leri" gibi gün adını zarf yapar. Düz cümlede çekimli fiil ikinci sırada durur; bu yüzden «ich» onun arkasına geçer.
   fr: «Le lundi» tekil olsa da "her pazartesi" demektir. «Le» olmasa yalnızca bu pazartesi anlaşılırdı.
   it: «Il» artikeli bunu haftalık bir alışkanlık yapar. «Lunedì», Ay'ın ("luna") günüdür.
   pt: Pazartesi "ikinci" gündür; tam adı "segunda-feira"dır. «Às», bir edatla çoğul artikelin kaynaşmasıdır.
@@ -286,7 +286,7 @@ my-mistake:
   glosses: en:made = yaptı
   en: İngilizcede "yapmak", yerine göre "make" ya da "do" olur. Hata için "make" kullanılır; «made» onun geçmiş biçimidir.
   tr: İngilizcenin "make" ve "do" diye ayırdığını tek başına «yap-» karşılar. Geçmiş zaman eki, p'den sonra geldiği için «-tı-» olur.
-  es: 'Hata yapılmaz, suç gibi "işlenir": «cometí». "Me equivoqué" (yanıldım) da aynı ölçüde yaygındır.'
+  es: 'Hata için "yapmak" yerine, suç için de kullanılan "işlemek" fiili seçilir: «cometí». "Me equivoqué" (yanıldım) da aynı ölçüde yaygındır.'
   de: «Habe» ile «gemacht» nesneyi arasına alır. «Fehler», ne kadar küçük olursa olsun her türlü hatadır.
   fr: «Erreur» dişildir ve oldukça yansızdır. "Une faute" ise kabahati ya da yazım yanlışı gibi bir kural ihlalini düşündürür.
   it: «Fatto», "fare" fiilinin düzensiz ortacıdır. Daha kısa olan "ho sbagliato" aynı şeyi tek fiille söyler.
@@ -317,7 +317,7 @@ leave-message:
   fr: Her zamanki "je peux", ters çevrilince «puis-je» olur. Nazik duyulur ve iş görüşmelerine uyar.
   it: «Posso» hem gücü yetmeyi hem izni anlatır. «Lasciare» kelimesindeki sci, ş okunur.
   pt: «Recado», birinin ileteceği mesajdır. Telefondaki yazılı mesaja "mensagem" denir.
-  ja: «伝言», yani iletilecek bir söz rica edip edemeyeceğinizi sorarsınız. Bir şey "bırakılmaz"; bu, dinleyenin yapacağı bir iyiliktir.
+  ja: «伝言», yani iletilecek bir söz rica edip edemeyeceğinizi sorarsınız. "Bırakmak" fiili kullanılmaz; mesajı iletmek, dinleyenin yapacağı bir iyiliktir.
 she-quit:
   from: a2700b
   labels: o (kadın) | istifa etmek | artikel | geçen | ay
@@ -341,7 +341,7 @@ earns-more:
   es: Burada «que» ardından "mí" değil, yalın «yo» gelir. «Gana», "kazanmak" gibi hem para hem maç için kullanılır.
   de: «Verdient», "hak ediyor" anlamına da gelir. İki özne karşılaştırıldığı için «als» ardından "mich" değil, «ich» gelir.
   fr: '"Je" zamiri fiilsiz duramaz; bu yüzden «que» ardından vurgulu biçim «moi» gelir.'
-  it: Zamirden önce "-den" anlamını, genellikle "-in" demek olan «di» verir. «Lui», «me» ile karşıtlık kurduğu için söylenir.
+  it: Karşılaştırmada zamirden önce "-den" anlamını, genellikle "-in" demek olan «di» verir. «Lui», «me» ile karşıtlık kurduğu için söylenir.
   pt: «Do que», "-den" demektir; konuşurken çoğu kez «que» diye kısalır. «Ganha» yarış kazanmak ve hediye almak için de kullanılır.
   ja: «より», "-den" gibi karşılaştırılan kişiden sonra gelir. Karşılaştırmayı tek başına yapar; "daha fazla" demeye gerek kalmaz.
 what-you-think:
@@ -361,10 +361,10 @@ client-waiting:
   labels: artikel | müşteri | beklemek
   keywords: ziyaretçi, randevu, danışma, müvekkil, acele
   en: «Client» profesyonel bir hizmet için para öder. Mağazadan alışveriş yapan müşteriye "customer" denir.
-  tr: Birkaç dilin iki kelimeyle anlattığı süren eylemi «-iyor» eki verir. Üçüncü tekil kişide fiil, kişi eki almaz.
+  tr: Birkaç dilin iki kelimeyle anlattığı süren eylemi «-iyor» eki verir. Bu çekimde üçüncü tekil kişinin eki yoktur.
   es: «Esperando» hem beklemek hem ummaktır. «Está» ile «-ando», Türkçedeki "-yor" ekinin işini görür.
   de: Almancada ayrı bir "-yor" biçimi yoktur; «wartet» hem "bekler" hem "bekliyor" demektir. Kadın müşteri "die Kundin" olur.
-  fr: «Attend» hem "bekler" hem "bekliyor" demektir. Sondaki d, «client» kelimesindeki t gibi okunmaz.
+  fr: «Attend» hem "bekler" hem "bekliyor" demektir. Sondaki d okunmaz; «client» kelimesindeki t de öyle.
   it: Süren eylem "è" ile değil, «sta» ile kurulur. «Aspettando», "beklemek" gibi nesneli de nesnesiz de kullanılır.
   pt: Ofislerde daha resmî olan "aguardando" da kullanılır. Portekiz'de "está à espera" denir.
   ja: Müşteriden, kendisi duymasa bile saygı diliyle söz edilir. «お待ちです», "bekliyorlar" demek gibi, saygılı biçimdir.
@@ -376,7 +376,7 @@ postpone-meeting:
   en: «Postpone», daha ileri bir zamana almaktır. Ofis dilinde "push back" (geriye itmek) de denir.
   tr: «Ertele-», "ertesi" kelimesiyle akrabadır. Bazı dillerin ayrı kelimeyle yaptığı "birlikte yapalım" önerisi «-yelim» ekindedir.
   es: '"Posponer", "poner" (koymak) gibi çekilir; bu yüzden «pospongamos» biçiminde düzensiz bir g belirir. "Aplazar" da aynı anlamdadır.'
-  de: Fiili «wir» önüne almak "-elim" anlamını verir. «Verschieben», "kaydırmak" gibi mobilya için de kullanılır.
+  de: Fiili «wir» önüne almak burada "-elim" anlamını verir. «Verschieben», "kaydırmak" gibi mobilya için de kullanılır.
   fr: «Reportons» burada rapor vermek değil, ertelemektir. "Nous" atılınca "erteliyoruz", "erteleyelim" olur.
   it: Fiil, «ri-» (yeniden) ile "mandare" (göndermek) parçalarından oluşur. Toplantıyı başka bir güne gönderirsiniz.
   pt: «Adiar» içinde "dia" (gün) vardır. «Vamos», ses tonuna göre "-elim" de "-eceğiz" de olabilir.
@@ -401,12 +401,12 @@ explain-why:
   glosses: would = geniş-zaman | reason = neden
   en: «Why» koca bir yan cümlenin yerini tutar. "Bana" diye eklemek için "explain me" değil, "explain to me" deyin.
   tr: '"Neden" hem soru kelimesi hem isimdir; burada isim olarak ek alır: «nedenini». «Açıklayabilir» fiili de "açık" sıfatından türer.'
-  es: Ayrı ve vurgu işaretiyle yazılan «por qué», "neden" demektir. Bitişik ve işaretsiz yazılırsa "çünkü" olur.
+  es: Ayrı ve vurgu işaretiyle yazılan «por qué», "neden" demektir. Bitişik ve vurgu işaretsiz yazılırsa "çünkü" olur.
   de: «Warum» ayrı bir yan cümle sayılır; bu yüzden sondaki fiili izleyebilir. «Erklären», "açıklamak" gibi "klar" (açık) sıfatından türer.
   fr: «Pourquoi», «pour-» (için) ile «-quoi» (ne) kelimelerinin birleşimidir; tıpkı "niçin" gibi.
   it: «Perché» hem "neden" hem "çünkü" demektir; yanıt da aynı kelimeyle başlayabilir.
   pt: '«Por quê» burada cümle sonunda olduğu için şapka alır. Portekiz''de bitişik yazılır: "porquê".'
-  ja: Türkçedeki gibi «理由», yani neden istenir. «もらえますか», açıklamayı bir iyilik olarak alıp alamayacağınızı sorar.
+  ja: 'Türkçe cümledeki gibi burada da bir isim kullanılır: «理由» (sebep). «もらえますか», açıklamayı bir iyilik olarak alıp alamayacağınızı sorar.'
 call-when-finish:
   from: 388cec
   labels: ben (arayan) | aramak | -ince | ben (bitiren) | bitirmek
@@ -416,8 +416,8 @@ call-when-finish:
   tr: Buradaki Avrupa dillerindeki bağlacın yerinde «-ince» eki vardır ve yan cümle başa gelir. Kişi ile zaman yalnızca «ararım» kelimesinden anlaşılır.
   es: '«Cuando» geleceği gösteriyorsa fiil dilek kipine girer: «termine». "Cuando termino" bir alışkanlığı anlatırdı.'
   de: «Wenn», «bin» fiilini yan cümlenin sonuna yollar. Hem "-ince" hem "eğer" demektir; "wann" ise "ne zaman" diye sorar.
-  fr: «Quand» ardından da gelecek zaman kullanılır. «J'aurai fini» (bitirmiş olacağım), önce işin biteceğini gösterir.
-  it: Gündelik dilde «quando» ile bağlanan iki cümlecik de şimdiki zamanda kalır. Her fiil kendi «-o» ekiyle "ben" der.
+  fr: Gelecekten söz edilirken «quand» ardından da gelecek zaman kullanılır. «J'aurai fini» (bitirmiş olacağım), önce işin biteceğini gösterir.
+  it: Gündelik dilde, gelecekten söz edilse de «quando» ile bağlanan iki cümlecik şimdiki zamanda kalabilir. Her fiil kendi «-o» ekiyle "ben" der.
   pt: «Quando» ardından gelecekteki olay, dilek kipinin gelecek zamanıyla söylenir. «Terminar» mastar gibi görünse de bu biçimdir.
   ja: «-たら», tıpkı "-ince" gibi başta duran yan cümleyi kapatır. Başka cümlelerde "-se" anlamına da gelebilir.
 know-someone-here:
