@@ -586,6 +586,7 @@ want-autograph:
   es: Quier·o[want+I=I-want] su[he=his] autógrafo[autograph].
   es.note: «Su» could also be "her", "their" or a polite "your". A signature on a form is a "firma", not a "signo".
   de: Ich[I] will[want] ein[=an] Autogramm[autograph] von[=from] ihm[he=him].
+  de.except: owner-after
   de.note: «Will» looks like English "will" but means "want". An autograph is usually «von» someone.
   fr: Je[I] veux[want] son[he=his] autographe[autograph].
   fr.note: «Son» agrees with the autograph and not with its owner, so it could just as well mean "her".
@@ -717,7 +718,6 @@ cries-because-sensitive:
   en: She[she] cries[cry=cries] because[because] she·'s[she2+be=she-is] sensitive[sensitive].
   en.note: The clause after «because» needs its own subject. A «sensitive» person feels things deeply, and a "sensible" one has good judgment.
   tr: Hassas[sensitive] olduğ·u[be:being+she2:her=being-her] için[because=for] ağlıyor[cry=is-crying]. // she:context
-  tr.roles: she2:poss>be
   tr.note: The reason comes first and ends with «için», "for". «Olduğu» makes it a noun, so she cries "for her being sensitive".
   es: Llor·a[cry+she=she-cries] porque[because] es[be+she2=she-is] sensible[sensitive].
   es.note: «Sensible» looks like English "sensible" but means "sensitive". «Porque», "because", is one word, unlike the question "por qué".
@@ -762,7 +762,6 @@ think-he-is-injured:
   en: I[I] think[think] that[that] he·'s[he+be=he-is] injured[injured].
   en.note: «That» links the two clauses, and speech often drops it. «Injured» is about the body, while French "injurié" means "insulted".
   tr: Yaralı[injured] ol·duğ·u·nu[be:be+that+he:his+0:OBJ=be-that-his-OBJ] düşün·üyor·um[think+0:ongoing+I=think-ing-I].
-  tr.roles: he:poss>be
   tr.note: The thought comes first, and «-duğ-» turns it into a noun, "his being injured". In a hurry, people say "sanırım yaralı".
   es: Cre·o[think+I=I-think] que[that] est·á[be+he=he-is] herido[injured].
   es.note: Spanish keeps «que», "that", even in quick speech. «Creo que» takes the ordinary «está», but "no creo que" takes the subjunctive.
@@ -775,5 +774,5 @@ think-he-is-injured:
   pt: Ach·o[think+I=I-think] que[that] ele[he] está[be=is] machucado[injured].
   pt.note: «Acho que» is the everyday "I think that", and its «que» cannot be dropped. For a serious wound, say "ferido".
   ja: けが[injured*=injury|kega]を[=OBJ|o]している[injured=is-doing|shite iru]と[that|to]思います[think|omoimasu]。 // I:context he:context be:recast
-  ja.roles: injured:v>think that:link>injured he:s>injured
+  ja.roles: injured:v>be that:link>injured he:s>injured
   ja.note: The thought comes first, and «と» closes it like a spoken quotation mark. «思います», "I think", ends the sentence.

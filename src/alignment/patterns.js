@@ -20,6 +20,7 @@ export const ORDER_PATTERNS = [
   'verb-last',
   'verb-after',
   'predicate-last',
+  'copula-last',
   'subject-after',
   'clause-verb-last',
   'second-verb-last',

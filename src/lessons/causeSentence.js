@@ -48,13 +48,16 @@ const mergeValues = (scene, {lang, conceptId, spots: [spot]}, t) => {
   const row = rowIn(scene, lang);
   const token = row.tokens[spot.tokenIndex];
   const meanings = ids => t.list(ids.map(id => t.quoted(meaningIn(token, id))));
+  // Turkish «-um» is literally "my", but on a verb it says "I".
+  const jobOf = id =>
+    token.standsInFor?.includes(id) ? nameOf(scene, id) : meaningIn(token, id);
   const isTurned = row.subjectId !== scene.phrase.subjectId;
   const guests = token.conceptIds.filter(id => id !== conceptId);
   return {
     word: t.quoted(wordText(token)),
     meaning: meanings([conceptId]),
     meanings: meanings(token.conceptIds),
-    guests: meanings(guests),
+    guests: t.list(guests.map(id => t.quoted(jobOf(id)))),
     // A turned-round row's subject is labelled as the object of the others.
     person:
       isTurned && guests[0] === row.subjectId

@@ -55,7 +55,10 @@ flow('with the network really off, Pro asks to connect', async app => {
   await app.launch();
   await app.tap('add-layer', 'open-pro');
   await app.shows('buy-lifetime');
-  await app.page.waitForLoadState('networkidle');
+  // The app's own files still arrive, as they would from its service worker.
+  await app.page.route(/\.js$/, route =>
+    route.fulfill({path: `dist${new URL(route.request().url()).pathname}`}),
+  );
   await app.page.context().setOffline(true);
   await app.tap('buy-lifetime');
   await app.says('Connect to buy or restore.');

@@ -4,6 +4,7 @@ import THEMES from '../../src/data/themes.json';
 import {LIFETIME} from '../support/storedData';
 import {withChecks} from '../support/withChecks';
 import {createBrowserDriver} from './browserDriver';
+import {cutOffUntilRetry} from './cutOff';
 import {serve, test} from './serveBuild';
 
 const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
@@ -13,13 +14,11 @@ test('a theme that cannot load says so, and a retry brings it', async ({
   appUrl,
 }) => {
   const app = appAt(page, appUrl);
-  await page.route(/\/travel-.*\.js/, route => route.abort());
+  const retryUntil = await cutOffUntilRetry(app, url =>
+    url.includes('/travel-'),
+  );
   await app.launch({settings: {lastPhraseId: 'where-station'}});
-  await page.waitForLoadState('networkidle');
-  await app.says('could not be loaded');
-  await page.unrouteAll();
-  await app.tap('retry-load');
-  await app.reads('token-en-3', 'station');
+  await retryUntil('token-en-3');
 });
 
 test('a screen that cannot load says so, and a retry brings it', async ({
@@ -27,19 +26,12 @@ test('a screen that cannot load says so, and a retry brings it', async ({
   appUrl,
 }) => {
   const app = appAt(page, appUrl);
-  let isCutOff = true;
-  await page.route(/\/index-.*\.js/, async route => {
-    const response = await route.fetch();
-    const isNote = (await response.text()).includes('note-spots');
-    await (isNote && isCutOff ? route.abort() : route.fulfill({response}));
-  });
+  const retryUntil = await cutOffUntilRetry(app, (_url, code) =>
+    code.includes('note-spots'),
+  );
   await app.launch();
   await app.tap('open-note');
-  await app.says('could not be loaded');
-  isCutOff = false;
-  await app.tap('retry-load');
-  await app.shows('note-spots');
-  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await retryUntil('note-spots');
 });
 
 test('the launch reads one theme in one language, and not the large font', async ({

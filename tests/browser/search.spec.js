@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import THEMES from '../../src/data/themes.json';
 import {withChecks} from '../support/withChecks';
 import {createBrowserDriver} from './browserDriver';
+import {cutOffUntilRetry} from './cutOff';
 import {test} from './serveBuild';
 
 const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
@@ -33,12 +34,10 @@ test('search loads only with the Library, says if it cannot, and retries', async
 }) => {
   const app = appAt(page, appUrl);
   let requests = 0;
-  let isCutOff = true;
-  await page.route(/\.js$/, async route => {
-    const response = await route.fetch();
-    const isSearch = /japaneseWords|fuzzyGet/.test(await response.text());
+  const retryUntil = await cutOffUntilRetry(app, (_url, code) => {
+    const isSearch = /japaneseWords|fuzzyGet/.test(code);
     requests += Number(isSearch);
-    await (isSearch && isCutOff ? route.abort() : route.fulfill({response}));
+    return isSearch;
   });
   await app.launch();
   await app.shows('token-en-0');
@@ -47,9 +46,5 @@ test('search loads only with the Library, says if it cannot, and retries', async
 
   await app.tap('tab-library');
   await app.type('search-field', 'the bill');
-  await app.says('could not be loaded');
-  isCutOff = false;
-  await app.tap('retry-load');
-  await app.shows('phrase-bring-check');
-  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await retryUntil('phrase-bring-check');
 });

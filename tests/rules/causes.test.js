@@ -83,7 +83,7 @@ describe('over all phrases and all 56 pairs', () => {
     'es fr it pt': 'pronoun-before-verb adjective-after',
     'es it pt': 'subject-after not-before',
     de: 'second-verb-last clause-verb-last verb-second',
-    ja: 'amount-after request-last',
+    ja: 'amount-after request-last copula-last',
     tr: 'question-particle',
     en: 'stranded',
   };
@@ -126,7 +126,7 @@ test.each([
   ['no-meat', ['en', 'es'], 'crossing', ['es not-before']],
   ['lost-passport', ['en', 'de'], 'crossing', ['de second-verb-last']],
   ['lost-passport', ['en', 'it'], 'merge', ['it helper-person']],
-  ['my-wife', ['en', 'ja'], 'crossing', ['ja predicate-last']],
+  ['my-wife', ['en', 'ja'], 'crossing', ['ja copula-last']],
   ['miss-you', ['en', 'fr'], 'crossing', ['fr turned-round']],
   ['where-station', ['en', 'tr'], 'gap', ['tr no-be', 'tr no-article']],
   [

@@ -80,7 +80,7 @@ look-like-father:
   from: 474124
   labels: du | ähneln | zu | dein | Vater
   keywords: Papa, ähneln, Ähnlichkeit, gleichen, aussehen wie, Ebenbild
-  glosses: 'look = aussehen | like = wie | yourself = dich | pt/parece = scheinst | de/deinem = deinem : dein + Dativ'
+  glosses: look = aussehen | like = wie | yourself = dich | pt/parece = scheinst | de/deinem = deinem
   en: «Look like» meint nur das Aussehen. "You take after your father" schließt den Charakter ein.
   tr: Wie bei "ähneln" steht der Dativ. In «babana» bedeuten die letzten zwei Buchstaben "dein" und den Fall.
   es: «Pareces» allein heißt "du scheinst". Das reflexive «te» und «a» machen daraus "du ähnelst".

@@ -1835,7 +1835,6 @@ which-places: welche-Orte
 which-side: welche-Seite
 which-way: welche-Richtung
 white-to: Weiß-zu
-who: wer
 who-is: wer-ist
 who-of: wer-von
 whose: wessen

@@ -296,7 +296,6 @@ where-put:
   from: 75c0a3
   labels: wohin | sollen | ich | stellen | das
   keywords: hinlegen, wohin, Platz, abstellen, aufräumen, hingehören
-  glosses: to-there = hin
   en: «Should» bittet hier wie "soll" um eine Anweisung. «Put» deckt stellen, legen und setzen ab und braucht einen Ort dazu.
   tr: Die Endung «-ayım» bietet etwas an, wie "soll ich". Hinstellen ist eine Bewegung, darum fragst du "wohin".
   es: Das einfache Präsens bittet um eine Anweisung. «Esto» ist das "das" für etwas, das du nicht benannt hast.

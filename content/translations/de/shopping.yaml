@@ -65,7 +65,7 @@ too-expensive:
   from: 869041
   labels: es | sein | zu | teuer | für | mich
   keywords: Preis, kostspielig, leisten, handeln, feilschen, Budget
-  glosses: 'de/mir = mir : Dativ + ich'
+  glosses: de/mir = mir
   en: «Too» heißt wie unser "zu", dass deine Grenze überschritten ist. Etwas, das "very expensive" ist, kaufst du vielleicht trotzdem.
   tr: «İçin», "für", folgt seinem Pronomen. «Çok» heißt "sehr" und "zu".
   es: «Mí», mich, trägt einen Akzent, anders als "mi", mein. Mit gerolltem rr wäre «caro» ein Auto.

@@ -39,7 +39,6 @@ I-bought: compré
 I-buy: compro
 I-call: llamo
 I-can: puedo
-I-caught: agarré
 I-changed: cambié
 I-come: vengo
 I-come-back: vuelvo

@@ -313,7 +313,7 @@ whose-socks:
   from: 8c6e4e
   labels: quién | de | calcetines | ser | estos
   keywords: medias, dueño, ropa, pertenecer, tuyos, calcetas
-  glosses: are = son | who = quién | tr:this = estos | ja:this = esto
+  glosses: are = son | tr:this = estos | ja:this = esto
   en: «Whose» es "de quién" en una palabra, y arrastra a su sustantivo al principio. Suena igual que "who's", quién es.
   tr: «Bu» queda en singular ante un plural. La terminación «-in» convierte "quién" en "de quién".
   es: El español pregunta con dos palabras, y «de» va primero. El inglés y el alemán tienen una sola; el turco y el japonés ponen el "de" detrás.

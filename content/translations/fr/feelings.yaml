@@ -395,7 +395,7 @@ hope-she-comes:
   from: 314899
   labels: je | espérer | que | elle | venir
   keywords: souhaiter, pourvu que, espoir, venir, arriver, attendre
-  glosses: es:she-comes = elle-vienne | it:comes = vienne | pt:comes = vienne
+  glosses: it:comes = vienne | pt:comes = vienne
   en: Après «hope», le présent peut viser l'avenir. "That", notre "que", est d'ordinaire omis.
   tr: «Umarım» ouvre la phrase un peu comme "pourvu que". «Gelir» n'a pas de terminaison de personne, et vaut pour lui, elle ou une chose.
   es: 'Contrairement au français, l''espoir veut le subjonctif : "viene" devient «venga». Ajoutez "ella" si l''on ne sait pas de qui il s''agit.'

@@ -45,7 +45,6 @@ I-carry: j'emporte
 I-caught: j'ai-attrapé
 I-changed: j'ai-changé
 I-come: je-viens
-I-come-back: je-revienne
 I-committed: j'ai-commis
 I-cry: je-pleure
 I-do: fais-je
@@ -1916,7 +1915,6 @@ which-places: quels-lieux
 which-side: quel-côté
 which-way: quel-côté
 white-to: blanc-à
-who: qui
 who-is: qui-est
 who-of: qui-de
 whose: de-qui

@@ -201,7 +201,7 @@ breathe-deeply:
   es: L'adjectif «hondo» sert ici d'adverbe, tel quel. "Respire profundo" est courant aussi en Amérique latine.
   de: Le verbe "einatmen" se coupe en deux, laissant «ein» à la fin. Remplacez-le par "aus", et vous expirez.
   fr: «-ment» fait l'adverbe, comme en italien et comme l'anglais "-ly". L'espagnol, le portugais et l'allemand gardent ici l'adjectif nu.
-  it: L'impératif de politesse finit par «-i». À un ami ou à un enfant, on dirait "respira".
+  it: Pour ce verbe, l'impératif de politesse finit par «-i». À un ami ou à un enfant, on dirait "respira".
   pt: «Fundo» se passe de terminaison d'adverbe, un peu comme "à fond". On dit la même phrase pour calmer quelqu'un.
   ja: '«深呼吸» est un nom de trois caractères : "profond", "expirer" et "inspirer". «して», "faire", le change en verbe.'
 is-serious:

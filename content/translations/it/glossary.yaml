@@ -44,7 +44,6 @@ I-carry: porto
 I-caught: ho-preso
 I-changed: ho-cambiato
 I-chilled: raffreddai
-I-come-back: io-torni
 I-committed: ho-commesso
 I-cry: piango
 I-do: faccio
@@ -1472,7 +1471,6 @@ share-let's: dividiamo
 sharing: condivisione
 she: lei
 she-broke: ruppe
-she-comes: venga
 she-cries: piange
 she-is: lei-è
 she-quit: rinunciò
@@ -1907,7 +1905,6 @@ which-places: quali-luoghi
 which-side: quale-parte
 which-way: da-che-parte
 white-to: bianco-a
-who: chi
 who-is: chi-è
 who-of: chi-di
 whole: intero

@@ -238,7 +238,7 @@ dogs-allowed:
   from: 6fc523
   labels: である | 犬 | 許された
   keywords: ペット, ペット可, ぺっとか, 同伴, どうはん, いぬ, 動物, どうぶつ
-  glosses: stay = 泊まる | fr/ils = それら
+  glosses: fr/ils = それら
   en: 受け身にして、誰の決めた規則かは言いません。冠詞のない «dogs» は犬全般です。
   tr: 単数形の «köpek» で犬全般を指します。«kabul ediliyor» は "kabul etmek"（受け入れる）の受け身です。
   es: «Se» を使うと、「である」なしで受け身になります。«perros» が主語なので、動詞は複数形です。

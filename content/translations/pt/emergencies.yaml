@@ -197,7 +197,7 @@ what-happened:
   from: 8647aa
   labels: o que | acontecer | com | você
   keywords: houve, problema, machucou, tudo bem, ocorreu
-  glosses: 'de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | fr/il = suj.-vazio | en/to = a | es/le = lhe : a + você | de/Ihnen = lhe : a + você | it/Le = lhe : a + você | fr/vous = lhe : a + você | tr/Size = você-a : você + a'
+  glosses: 'de:happened = acontecido | fr:happened = chegado | it:happened = acontecido | es:happened = passou | did = fez | fr/il = suj.-vazio | en/to = a | es/le = lhe | de/Ihnen = lhe | it/Le = lhe | fr/vous = lhe | tr/Size = você-a : você + a'
   en: «What» é o sujeito, por isso esta pergunta dispensa "did".
   tr: «Ne» fica logo antes do verbo. Na fala, «ne oldu» se emenda em "n'oldu".
   es: As coisas "passam" a você. «Le» é o "lhe" cortês, e também poderia ser "a ele" ou "a ela".

@@ -80,7 +80,7 @@ look-like-father:
   from: 474124
   labels: você | parecer-se | com | seu | pai
   keywords: parecido, a cara do pai, puxou, semelhante, igual
-  glosses: 'look = parece | like = como | tr/Babana = pai-seu-a : pai + seu + a | es/a = a | fr/à = a | it/a = a | ja/に = a | de/deinem = ao-seu : seu + a | fr/ressembles = assemelha-se'
+  glosses: 'look = parece | like = como | tr/Babana = pai-seu-a : pai + seu + a | es/a = a | fr/à = a | it/a = a | ja/に = a | de/deinem = ao-seu | fr/ressembles = assemelha-se'
   en: «Look like» fala só da aparência. "You take after your father", você puxou ao seu pai, inclui o caráter.
   tr: Em turco se parece "a" alguém. Em «babana», as duas últimas letras significam "seu" e "a".
   es: «Pareces» sozinho é "você parece". O reflexivo «te» e o «a», onde dizemos "com", dão a ideia de semelhança.

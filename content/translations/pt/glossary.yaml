@@ -45,7 +45,6 @@ I-carry: levo
 I-changed: mudei
 I-chilled: resfriei
 I-come: venho
-I-come-back: volte
 I-committed: cometi
 I-cry: choro
 I-do: faço
@@ -1450,7 +1449,6 @@ share-let's: dividir-vamos
 sharing: partilha
 she: ela
 she-broke: quebrou
-she-comes: venha
 she-cries: chora
 she-is: ela-é
 she-loses: perde

@@ -88,10 +88,9 @@ export const VERB_ORDER = {
       ({node}) => !isCopula(node) && !endsSentence(row, node),
     ),
 
-  'predicate-last': row => [
-    ...closingPredicates(row),
-    ...closingVerbs(row).filter(({node}) => isCopula(node)),
-  ],
+  'predicate-last': closingPredicates,
+
+  'copula-last': row => closingVerbs(row).filter(({node}) => isCopula(node)),
 
   'second-verb-last': row =>
     row
