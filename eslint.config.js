@@ -50,7 +50,16 @@ const MISSING_ON_PHONES = [
 ].map(member => ({...member, message: 'Hermes lacks this.'}));
 
 module.exports = [
-  {ignores: ['dist/', 'dist-phones/', 'android/', 'ios/', '.expo/']},
+  {
+    ignores: [
+      'dist/',
+      'dist-phones/',
+      'android/',
+      'ios/',
+      '.expo/',
+      'test-results/',
+    ],
+  },
   ...reactNative,
   {
     rules: {
