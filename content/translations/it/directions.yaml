@@ -17,7 +17,7 @@ turn-left:
   keywords: svoltare, incrocio, strada, taxi, voltare
   glosses: 'you = Lei | to-the = alla | bend = pieghi | es/la = la | de/der = la | pt/na = nella : in + la'
   en: «Left» segue il verbo senza preposizione. Prima viene la direzione, in fondo il punto di riferimento.
-  tr: Si gira dall'angolo, «-den», a sinistra, «-a». Il verbo aspetta in fondo.
+  tr: Si gira dall'angolo, «-den», a sinistra, «-a». Il verbo va in fondo.
   es: «Esquina» è l'angolo esterno, come quello di una strada. L'angolo interno di una stanza è un "rincón".
   de: Il verbo "abbiegen", svoltare, si spezza e tiene tra le sue metà sia il luogo sia la direzione.
   fr: «À gauche» non ha articolo, come "a sinistra". «Coin» è l'angolo, e si pronuncia circa "cuèn".
@@ -32,7 +32,7 @@ far-from-here:
   en: «Far» sta bene soprattutto in domande e negazioni. In una risposta affermativa si dice spesso "it's a long way".
   tr: «-dan» è "da", aggiunto a «bura-», questo posto. Si chiede anche "buraya uzak mı?", è lontano rispetto a qui?
   es: «Queda», alla lettera "resta", è un modo comune di dire dove si trova un posto. Va bene anche "está".
-  de: «Weit» ricorda l'inglese "wide", largo, ma qui misura la distanza. Una strada larga è "breit".
+  de: Qui «weit» significa "lontano". Una strada larga è "breit".
   fr: Sia "ce" sia "de" perdono la e davanti a vocale, così cinque parole si pronunciano come tre.
   it: Per la distanza abbiamo «da», distinto da "di". Spagnolo, francese e portoghese usano "de" per entrambi.
   pt: «Daqui» è "de" e "aqui" fusi in una parola. «Longe» significa lontano, mentre lungo è "longo".
@@ -61,7 +61,7 @@ go-straight:
   de: «Gehen» presuppone che l'altro sia a piedi. A chi guida di' "fahren Sie geradeaus".
   fr: La t di «droit» è muta. Se la senti, come in "à droite", ti stanno mandando a destra.
   it: Noi rafforziamo con «sempre», il francese con "tutto". E da noi "dritto" e "destra" sono ben diversi, mentre in spagnolo e francese le due parole si somigliano.
-  pt: Alla lettera "prosegua in fronte", cioè in avanti. I brasiliani dicono anche "vai reto", vai dritto.
+  pt: «Em frente» qui significa "dritto, in avanti", non "di fronte". I brasiliani dicono anche "vai reto", vai dritto.
   ja: Anche le indicazioni possono finire con «ください», benché a guadagnarci sia chi ascolta. Un imperativo nudo suonerebbe rude.
 show-on-map:
   from: 3317f1
@@ -75,7 +75,7 @@ show-on-map:
   fr: Dopo un imperativo affermativo "me" diventa «moi». La pianta di una città è un «plan», quella di una regione una "carte".
   it: Mettiamo due pronomi davanti all'imperativo, e "mi" diventa «me» prima di «lo». Inglese, spagnolo e francese qui tacciono l'oggetto.
   pt: I brasiliani cominciano tranquillamente una frase con «me». In Portogallo si dice "mostre-me".
-  ja: Dare indicazioni è "insegnare", e «で» fa della mappa lo strumento. "Misete" chiederebbe solo di vedere qualcosa.
+  ja: Dare indicazioni è alla lettera "insegnare", e «で» fa della mappa lo strumento. "Misete" chiederebbe solo di vedere qualcosa.
 how-to-beach:
   from: 91e6fb
   labels: come | io | arrivare | a | la | spiaggia
@@ -110,8 +110,8 @@ atm-nearby:
   en: Come il nostro "ci", «there» non indica un luogo. «ATM» sta per "automated teller machine", cassiere automatico.
   tr: «Var mı» chiede se qualcosa esiste. La risposta è «var», c'è, oppure "yok", non c'è.
   es: «Hay» è "c'è" in una parola. «Cajero» sta per "cajero automático" e può essere anche un cassiere in carne e ossa.
-  de: Per "c'è?" il tedesco chiede "dà esso?". Qui vicino è «in der Nähe», "nella vicinanza".
-  fr: «Il y a», "esso ci ha", è il nostro "c'è". «Distributeur» sta per "distributeur de billets", di banconote.
+  de: Per "c'è?" il tedesco chiede alla lettera "dà esso?". «In der Nähe» è il nostro "nelle vicinanze".
+  fr: «Il y a», alla lettera "esso ci ha", è il nostro "c'è". «Distributeur» sta per "distributeur de billets", di banconote.
   it: «Bancomat» è un marchio che per noi indica sia lo sportello sia la carta. Inglese, spagnolo e francese usano altre parole.
   pt: Per "c'è" i brasiliani dicono «tem», "ha". In Portogallo chiedi un "multibanco".
   ja: «あります» è "esiste" per le cose, mentre persone e animali vogliono "imasu". «ATM» resta in lettere latine.
@@ -204,7 +204,7 @@ which-exit:
   fr: «Quelle» significa "quale", al femminile come «sortie», nome ricavato da "sortir", uscire.
   it: In questa domanda «devo» chiede un consiglio, dove l'inglese usa "should". E «uscita» vale a piedi e in auto, che il tedesco distingue.
   pt: L'accento divide «saída» in tre sillabe, "sa-í-da". «Qual» è uguale per i due generi, come "quale".
-  ja: Qui non c'è un verbo "dovere". «-ばいい» significa "va bene se", e «出口» è una "bocca per uscire".
+  ja: Qui non c'è un verbo "dovere". «-ばいい» significa "va bene se", e «出口» è l'uscita, alla lettera "bocca per uscire".
 wrong-way:
   from: 861f3f
   labels: noi | prendere | la | sbagliata | strada
@@ -213,8 +213,8 @@ wrong-way:
   en: L'inglese dice «the wrong road», la strada sbagliata, anche se di sbagliate ce n'erano tante.
   tr: Siete "entrati" nella strada sbagliata. In questo passato "noi" è la sola lettera «-k».
   es: Come da noi lo sbaglio sta nel verbo, ma è riflessivo e vuole «de». Vale anche per un autobus o un numero sbagliato.
-  de: «Falschen» vale sia "sbagliato" sia "falso". Chi guida dice anche "wir sind falsch gefahren", siamo andati male.
-  fr: La strada sbagliata è quella "cattiva", per quanto ben asfaltata. Quella giusta è "la bonne route".
+  de: «Falschen» vale sia "sbagliato" sia "falso". Chi guida dice anche "wir sind falsch gefahren", abbiamo sbagliato strada.
+  fr: Qui «mauvaise», di solito "cattiva", significa "sbagliata". La strada giusta è "la bonne route".
   it: Ci basta il verbo "sbagliare", con il nome senza articolo. Inglese, tedesco e francese qui dicono "prendere" e aggiungono un aggettivo.
   pt: «Errado» segue il nome. «Pegou» è singolare perché «a gente», il "noi" informale, vuole il verbo alla terza persona singolare.
   ja: Avete sbagliato la strada. Come da noi l'errore sta nel verbo, quindi non serve un aggettivo.
@@ -226,7 +226,7 @@ where-are-we:
   en: Nella domanda «are» passa davanti a «we». «Now» fa capire che vi stavate spostando.
   tr: La desinenza «-yiz», noi, si attacca direttamente alla parola per "dove", senza verbo in mezzo.
   es: «Dónde» ha l'accento nelle domande, anche indirette come "no sé dónde". In Messico «ahora» diventa spesso "ahorita".
-  de: «Wo» ricorda l'inglese "who" ma significa "dove". "Chi" è "wer".
+  de: «Wo» significa "dove", e il verbo «sind» lo segue subito, prima di «wir».
   fr: Il francese colloquiale lascia «où» dopo il verbo. «Là», alla lettera "là", spesso significa "adesso".
   it: Qui vanno bene due parole, «adesso» e "ora". E il "noi" sta tutto nel verbo, mentre inglese e tedesco lo dicono.
   pt: Il soggetto resta prima del verbo anche dopo «onde». Tra amici «está» si dice "tá".
@@ -237,10 +237,10 @@ across-from-bank:
   keywords: davanti, dirimpetto, dall'altra parte, lato opposto, posizione
   glosses: 'en/from = da | de/von = da | es/del = del : di + il | pt/ao = al : a + il'
   en: «Across» è "dall'altra parte", e la strada in mezzo non si nomina. I britannici dicono "opposite the bank".
-  tr: La banca possiede un lato opposto, e il posto è lì. Non perdere l'ultima a di «banka-», perché "bank" è una panchina.
+  tr: 'Alla lettera: "al lato opposto della banca". Non perdere l''ultima a di «banka-», perché "bank" è una panchina.'
   es: '«Enfrente» è di fronte, di solito oltre la strada. «Del» è "de" più "el": la banca è maschile.'
   de: «Gegenüber», di fronte, unisce "contro" e "sopra". Nel parlato si aggiunge spesso «von», che lo scritto curato omette.
-  fr: «En face de» è faccia a faccia. Proprio davanti, sullo stesso lato, è "devant".
+  fr: «En face de» è "di fronte a", sul lato opposto. Proprio davanti, sullo stesso lato, è "devant".
   it: Noi diciamo di «fronte» "a" un posto, come il portoghese. Spagnolo e francese qui usano "di", l'inglese "da".
   pt: «Em frente» può essere di fronte o proprio davanti. Aggiungi "do outro lado da rua" per chiarire che è oltre la strada.
   ja: «向かい» è un nome, il posto che sta di fronte. «の» lo lega al punto di riferimento, che viene prima.
@@ -249,10 +249,10 @@ write-address:
   labels: potere | Lei | scrivere | il | indirizzo | mi
   keywords: annotare, via, foglio, penna, taxi, recapito
   glosses: en/me = me | pt/mim = me | es/la = la | de/die = la | fr/l' = la
-  en: «For me», per me, ne fa un favore. La w di «write» è muta, e altrettanto comune è "write down".
+  en: «For me», per me, presenta la richiesta come un favore. La w di «write» è muta, e altrettanto comune è "write down".
   tr: Togliendo «-abil-» si ha "yazar mısınız", scriverebbe, che è altrettanto cortese.
   es: «Dirección» è l'indirizzo, oltre che la direzione. Per farti spiegare la strada chiedi "indicaciones".
-  de: '"Annotare" è alla lettera "scrivere su". Dopo «können», «auf-» resta unito al suo verbo.'
+  de: '"Annotare" è alla lettera "scrivere" più "su". Dopo «können», «auf-» resta unito al suo verbo.'
   fr: «Adresse» è femminile e ha una sola d. Per un appunto è comune anche "noter".
   it: Mettiamo "mi" prima di entrambi i verbi, lontano da «scrivere»; inglese e portoghese qui dicono "per me" in fondo. «Indirizzo» vale anche per l'email.
   pt: «Anotar» è appuntare, mentre "escrever" è scrivere in generale. In Portogallo l'indirizzo di casa è la "morada".
@@ -307,7 +307,7 @@ shortest-way:
   fr: L'articolo compare due volte. È il secondo «le» a trasformare «plus court» in un superlativo.
   it: Ci basta un solo articolo, «la», per fare di «più» un superlativo. Il francese lo ripete, inglese e tedesco qui usano un suffisso.
   pt: Come "più", «mais» serve per comparativo e superlativo. «Curto» è corto, mentre una persona bassa è "baixo".
-  ja: Un percorso breve è "vicino". «一番», "numero uno", fa di ogni aggettivo un superlativo.
+  ja: Per un percorso breve si usa l'aggettivo "vicino". «一番», "numero uno", fa di ogni aggettivo un superlativo.
 must-turn-back:
   from: b39302
   labels: noi | dovere | girare | indietro
@@ -317,7 +317,7 @@ must-turn-back:
   tr: Il turco dice "il nostro tornare indietro è necessario", quindi "noi" compare nel possessivo «-miz».
   es: «Que» trasforma l'avere in dovere. «Regresar» piace all'America Latina, mentre la Spagna tende a dire "volver".
   de: «Umkehren» è "tornare indietro", e qui «um-» indica il voltarsi. Da solo, "kehren" di solito significa spazzare.
-  fr: In francese si fa un mezzo giro, che ti lascia rivolto da dove sei venuto. È anche il nome dell'inversione a U.
+  fr: «Faire demi-tour», alla lettera "fare mezzo giro", è fare dietrofront. È anche il nome dell'inversione a U.
   it: '«Tornare» inganna chi parla inglese o francese: "turn" e "tourner" significano anzitutto girare. E noi aggiungiamo "indietro", che lo spagnolo qui non usa.'
   pt: Qui «voltar» significa "tornare", e basta da solo. «Tem que» è il "deve" di tutti i giorni.
   ja: La frase si ferma a "se non torniamo indietro". Il resto, "non va bene", lo completa chi ascolta.
@@ -380,7 +380,7 @@ until-light:
   tr: «Kadar» segue il punto di riferimento, che deve prendere «-a». Il semaforo è semplicemente "le luci".
   es: «Hasta» indica un termine nello spazio e nel tempo, senza "a". «Siga» significa sia "continui" sia "segua".
   de: «Weiter» aggiunge "continuare a" a molti verbi. Come "fino", qui «bis» vuole un'altra preposizione davanti all'articolo, con cui si fonde in «zur».
-  fr: Il semaforo è un «feu», un fuoco. Spesso lo si chiama "le feu rouge", di qualunque colore sia.
+  fr: Il semaforo è un «feu», alla lettera "fuoco". Spesso lo si chiama "le feu rouge", di qualunque colore sia.
   it: «Fino» ha bisogno di "a", che si fonde in «al»; a spagnolo e portoghese basta una parola. Per «semaforo» l'inglese qui dice "luce", il francese "fuoco".
   pt: «Semáforo» si capisce ovunque, ma a Rio si dice "sinal" e a San Paolo "farol".
   ja: «まで» segue il punto in cui ti fermi. Quando questo «信号» è verde, il giapponese lo dice "ao", blu.
@@ -390,7 +390,7 @@ take-you-there:
   keywords: accompagnare, fare strada, passaggio, guidare, ci penso io
   glosses: bring = porto
   en: «I'll» fa un'offerta decisa sul momento. Qui «take» è accompagnare altrove; "bring" è di solito portare verso chi parla o ascolta.
-  tr: La desinenza «-eyim», "lascia che io", ne fa un'offerta. «Götür-» è portare altrove, "getir" è portare qui.
+  tr: La desinenza «-eyim», "lascia che io", serve a offrire un aiuto. «Götür-» è portare altrove, "getir" è portare qui.
   es: «Yo» si dice perché ti stai offrendo. «Lo» è il pronome di cortesia per un uomo; per una donna è "la".
   de: Come "portare", «bringe» vale anche per accompagnare altrove. Il piccolo «hin» basta a dire "in quel posto".
   fr: «Vous» e «y» si mettono in fila prima del verbo. «Emmène» si usa per le persone; per le cose di norma c'è "emporter".

@@ -4,7 +4,7 @@ help-me:
   keywords: aiuto, SOS, emergenza, soccorso, pericolo, aiutatemi
   glosses: you = Lei | tr/yardım = aiuto | tr/edin = faccia | en/help = aiuti | de/helfen = aiuti | fr/Aidez = aiutate | pt/ajude = aiuti
   en: L'imperativo è la semplice forma base. In un vero pericolo grida solo «help».
-  tr: Si "fa aiuto a" qualcuno, quindi "mi" è «bana». Il grido in un vero pericolo è "imdat".
+  tr: Aiutare è alla lettera "fare aiuto a" qualcuno, quindi "mi" è «bana». Il grido in un vero pericolo è "imdat".
   es: «-me» si attacca all'imperativo. Per chiamare chiunque possa sentirti grida "¡auxilio!" o "¡socorro!".
   de: «Helfen» vuole «mir», a me, non "mich". Il grido in una parola è "Hilfe".
   fr: Dopo un imperativo affermativo "me" diventa «moi», con un trattino. In pericolo grida "au secours".
@@ -43,7 +43,7 @@ cannot-breathe:
   keywords: soffoco, asma, manca l'aria, fiato, affanno, respiro
   glosses: get = ricevo | no = nessuna | fr:manage = riesco
   en: «Can't» vale anche "non riesco", e riguarda questo preciso momento. Il verbo «breathe» ha una vocale lunga, a differenza del nome "breath".
-  tr: Respirare è "prendere respiro". La sola vocale «-a-» prima di «-mı-» trasforma "non prendo" in "non riesco a prendere".
+  tr: Respirare è alla lettera "prendere respiro". La sola vocale «-a-» prima di «-mı-» trasforma "non prendo" in "non riesco a prendere".
   es: «No» precede entrambi i verbi. Se hai solo il fiato corto di' "me falta el aire", mi manca l'aria.
   de: I tedeschi dicono che non ricevono aria. Si capisce anche il letterale "ich kann nicht atmen".
   fr: «Arrive» con «à» è il nostro "riesco a". Mostra che ci provi senza riuscirci.
@@ -57,7 +57,7 @@ was-accident:
   en: Qui «there's» sta per "there has". Il tempo composto lo presenta come una notizia fresca. L'inglese "incident" è più in generale un episodio.
   tr: Per un evento si usa «oldu», "è successo" o "è diventato". "Kaza var" segnalerebbe un incidente che è lì adesso.
   es: «Hubo» è il passato di "hay", c'è, usato per gli eventi. Per una notizia fresca la Spagna dice "ha habido".
-  de: Per "c'è stato" il tedesco dice "esso diede". L'incidente è l'oggetto, ed è per questo che vuole «einen».
+  de: Per "c'è stato" il tedesco dice alla lettera "esso diede". L'incidente è l'oggetto, ed è per questo che vuole «einen».
   fr: «Il y a» è costruito su "avere", quindi il suo passato è alla lettera "esso ci ha avuto".
   it: Per «incidente» inglese, spagnolo, francese e portoghese usano un parente di "accidente". In quelle lingue il parente di "incidente" indica di solito un episodio o un inconveniente.
   pt: «Houve» suona proprio come "ouve", sente. Nel parlato informale i brasiliani dicono "teve um acidente".
@@ -73,7 +73,7 @@ house-on-fire:
   de: Basta il presente «brennt», brucia. L'allarme abituale è "Feuer" o "es brennt".
   fr: 'La casa è "in" fuoco. Il grido d''allarme ha un''altra preposizione: "au feu", come il nostro "al fuoco".'
   it: Da noi una casa "va" «a fuoco». Inglese, spagnolo e francese qui usano "essere", e a tedesco e turco basta "brucia".
-  pt: In Brasile una casa "sta prendendo fuoco" per tutto il tempo in cui brucia. In Portogallo si dice "está a arder".
+  pt: In Brasile «está pegando fogo», alla lettera "sta prendendo fuoco", vale per tutto il tempo in cui la casa brucia. In Portogallo si dice "está a arder".
   ja: «火事» è un incendio che fa danni, non un falò. Il grido d'allarme è "kaji da".
 take-to-hospital:
   from: 6056fb
@@ -87,7 +87,7 @@ take-to-hospital:
   fr: «Emmenez» si usa per le persone, "emportez" di norma per le cose. L'accento di «hôpital» segna una s perduta, che noi abbiamo ancora.
   it: Il nostro «porti» vale in ogni direzione, per persone e cose; inglese, turco e francese hanno più verbi. «All'» fonde preposizione e articolo.
   pt: Il brasiliano parlato può cominciare con «me», ma in Portogallo si dice "leve-me". Il pronto soccorso è il "pronto-socorro".
-  ja: Portare una persona è "condurre e andare". Non confondere «病院» con "biyōin", il salone di bellezza.
+  ja: Portare una persona è alla lettera "condurre e andare". Non confondere «病院» con "biyōin", il salone di bellezza.
 anyone-hurt:
   from: 05a6cf
   labels: essere | qualcuno | ferito
@@ -96,10 +96,10 @@ anyone-hurt:
   tr: «Yaralı» è «yara-» (ferita) più «-lı» (con). Da solo indica una persona ferita.
   es: Come da noi, «herido» resta maschile dopo «alguien», chiunque sia la persona.
   de: «Jemand» è "qualcuno", anche nelle domande. Per domandare, il verbo va in testa.
-  fr: «Blessé» significa "ferito", anche se ricorda l'inglese "blessed", benedetto.
+  fr: «Blessé» significa "ferito". «Est-ce que» segna la domanda senza cambiare l'ordine delle parole.
   it: Solo la voce distingue la nostra domanda da un'affermazione. Qui inglese e tedesco spostano il verbo, il francese aggiunge una formula.
   pt: «Ferido» fa pensare a una ferita vera. Dopo una piccola caduta i brasiliani chiedono "alguém se machucou?".
-  ja: Chiedi se esiste una "persona della ferita". «います» è il verbo di esistenza per gli esseri viventi.
+  ja: Chiedi se esiste un ferito, alla lettera una "persona della ferita". «います» è il verbo di esistenza per gli esseri viventi.
 daughter-missing:
   from: 35cc5e
   labels: mia | figlia | scomparire
@@ -112,7 +112,7 @@ daughter-missing:
   fr: «Fille» è sia "ragazza" sia "figlia". Qui, con «ma», è la figlia. L'ausiliare qui è "avere".
   it: Con "figlia" al singolare «mia» perde l'articolo. E il participio si accorda con la figlia, cosa che in francese e tedesco qui non accade.
   pt: «Sumiu» è la parola quotidiana del Brasile. Una denuncia, o chiunque in Portogallo, direbbe "desapareceu".
-  ja: È "diventata assente". Qui il semplice «娘» è la figlia di chi parla, mentre quella di un altro è "musumesan".
+  ja: 'Alla lettera: "è diventata una che non c''è", cioè è sparita. Qui il semplice «娘» è la figlia di chi parla, mentre quella di un altro è "musumesan".'
 borrow-phone:
   from: ff1e31
   labels: potere | io | usare | Suo | telefono
@@ -138,7 +138,7 @@ leave-me-alone:
   fr: «Tranquille» è uguale per un uomo e per una donna. La sua doppia l si legge l, diversamente da quella di "fille".
   it: In «lasciami» saldiamo «-mi» all'imperativo. Per "in pace" l'inglese dice "alone", alla lettera "solo".
   pt: Cominciare con «me» è tipico del brasiliano parlato. In Portogallo si dice "deixa-me em paz".
-  ja: È "hōtte oite", gettalo da parte e lascialo, contratto. Per fermare chi ti molesta grida "yamete".
+  ja: Significa "lasciami stare", ed è la forma contratta di "hōtte oite". Per fermare chi ti molesta grida "yamete".
 police-on-way:
   from: dcb5ab
   labels: la | polizia | essere | in arrivo
@@ -148,7 +148,7 @@ police-on-way:
   tr: «Yol-» è "strada" e «-da» è "su". «Polis» può essere tutto il corpo o un singolo agente.
   es: Come da noi, «la policía» è il corpo e vuole il verbo al singolare. "El policía" è un poliziotto.
   de: Qui «die» è femminile singolare, non plurale, quindi il verbo è «ist». «Unterwegs», in arrivo, viene da "Weg", via.
-  fr: «En route» è "per strada". Nelle campagne francesi ad arrivare sono "les gendarmes", simili ai carabinieri.
+  fr: «En route» significa che è partita e sta arrivando. Nelle campagne francesi ad arrivare sono "les gendarmes", simili ai carabinieri.
   it: Con «in arrivo» guardiamo alla meta, mentre le altre lingue, tranne il giapponese, qui nominano la strada.
   pt: La prima «a» è l'articolo, la seconda una preposizione. "No caminho" significherebbe lungo la strada, o d'intralcio.
   ja: Il verbo significa essere rivolti o diretti verso un luogo. Che siano diretti qui non c'è bisogno di dirlo.
@@ -173,7 +173,7 @@ bleeding-a-lot:
   en: Il verbo "bleed" viene dal nome "blood", sangue, con una vocale cambiata, come "feed" viene da "food".
   tr: Come da noi una persona perde sangue, mentre "kanıyor", sanguina, si dice per lo più della ferita. Qui nulla indica il genere.
   es: «Sangrando» viene da "sangre", sangue. La frase è uguale per un uomo e per una donna.
-  de: Si sanguina «stark», forte, come piove forte. La desinenza «-et» mostra che «sie» è "lei" e non "loro".
+  de: Si sanguina «stark», forte, come noi diciamo "piove forte". La desinenza «-et» mostra che «sie» è "lei" e non "loro".
   fr: «Beaucoup» segue il verbo. Dallo stesso verbo viene "saignant", la bistecca al sangue.
   it: Noi parliamo di perdere sangue, come il turco, quindi «molto» va con il nome. Inglese, spagnolo, tedesco, francese e portoghese qui usano il verbo "sanguinare".
   pt: Come "molto", «muito» va sia dopo un verbo sia prima di un aggettivo. In Portogallo si dice "está a sangrar".
@@ -202,8 +202,8 @@ what-happened:
   de: «Ihnen» contiene "a" nella desinenza del caso. Come da noi, questo verbo forma il passato con «ist», non con "hat".
   fr: '"Arriver" qui significa succedere. «Il» è un soggetto fittizio e non significa "lui".'
   it: «Successo» inganna chi parla inglese, che pensa a "success". «Le» racchiude "a Lei" e precede il verbo, mentre l'inglese mette "to you" in fondo.
-  pt: In Brasile le cose succedono "con" te. «O que» sono due parole che funzionano come una.
-  ja: Alla lettera "come ha fatto?". Medici, poliziotti e passanti cominciano spesso con questa domanda.
+  pt: In Brasile la persona a cui succede qualcosa è introdotta da «com», con. «O que» sono due parole che funzionano come una.
+  ja: Significa "che cosa è successo?", anche se è fatta di "come" e "fare". Medici, poliziotti e passanti cominciano spesso con questa domanda.
 car-broke-down:
   from: d18a55
   labels: mia | macchina | guastarsi
@@ -213,7 +213,7 @@ car-broke-down:
   tr: Come "si è guastato", «bozuldu» si dice di macchine e di cibi. La sola lettera «-m» è "mia".
   es: «Se me» lo presenta come un guaio capitato a te, come "mi si", ma in ordine inverso. In Spagna si dice "se me ha averiado el coche".
   de: L'auto "ha un guasto", al presente. Anche una gomma a terra conta come «Panne».
-  fr: Una macchina "cade" in panne, come una persona cade malata. «Tombée» è femminile come «voiture».
+  fr: Guastarsi è "tomber en panne", alla lettera "cadere in panne". «Tombée» è femminile come «voiture».
   it: Con «mi» diciamo a chi è capitato il guaio, dove inglese, tedesco, francese, portoghese e turco qui dicono "mia". E per noi l'auto è la «macchina» per eccellenza.
   pt: In Brasile un'auto si rompe con lo stesso verbo di un bicchiere, senza riflessivo. In Portogallo si dice "avariou".
   ja: «故障» è un nome che indica un guasto meccanico, e «しました», ha fatto, lo trasforma in verbo.
@@ -226,7 +226,7 @@ smell-gas:
   tr: Ciò di cui senti l'odore va subito prima del verbo, senza desinenze né preposizioni.
   es: Le cose odorano "a" qualcosa. «Huele» è una forma di "oler" che acquista una h muta.
   de: Il "di" di odori e sapori è «nach», che altrove significa "dopo" o "verso".
-  fr: Non serve una preposizione, solo l'articolo. Con una persona come soggetto, «sent» significa anche "sente".
+  fr: Non serve una preposizione, solo l'articolo. Con una persona come soggetto, «sent» significa anche "sente" un odore.
   it: Noi usiamo un nome e diciamo che c'è odore. Il giapponese qui usa un aggettivo, le altre sei lingue un verbo.
   pt: Questa «a» è una preposizione, non l'articolo. I brasiliani dicono anche "que cheiro de gás", che odore di gas.
   ja: «臭い», puzzolente, si unisce a un nome e forma un nuovo aggettivo. Quella sola parola è tutta la frase.
@@ -237,7 +237,7 @@ leave-building:
   glosses: you = Lei | en/Leave = lasci | de/Verlassen = lasci | es/Salga = esca | pt/Saia = esca | tr/çıkın = esca
   en: Come "lasciare", «leave» regge il luogo direttamente, senza "from". In fondo a un ordine, «now» aggiunge urgenza.
   tr: «-dan» indica il luogo da cui si esce. Dallo stesso verbo viene "çıkış", la scritta delle uscite.
-  es: «Salga» significa "esca", non "salga", e vuole "de" prima del luogo. Sopra l'uscita cerca la parola "salida".
+  es: «Salga» significa "esca", non "vada su", e vuole "de" prima del luogo. Sopra l'uscita cerca la parola "salida".
   de: «Verlassen» regge un oggetto diretto. «Sofort» non ammette ritardi ed è più forte di "jetzt", adesso.
   fr: «Du» è "de" fuso con "le". Dal verbo viene "sortie", la scritta delle uscite.
   it: «Esca» è l'imperativo di cortesia di un verbo irregolare, e vuole "da". Inglese e tedesco qui dicono "lasciare", senza preposizione.
@@ -260,7 +260,8 @@ stuck-in-elevator:
   from: f9435c
   labels: io | essere | bloccato | in | il | ascensore
   keywords: intrappolato, chiuso dentro, fermo, guasto, bloccata
-  en: «Stuck», bloccato, viene dal verbo "stick", come se fossi incollato lì. In Gran Bretagna sei bloccato nel "lift".
+  glosses: 'ja/閉じ込められました = rinchiuso-fui : rinchiudere + passivo-passato'
+  en: «Stuck», bloccato, viene dal verbo "stick", come se fossi incollato lì. In Gran Bretagna l'ascensore è il "lift".
   tr: Il turco dice solo "sono rimasto in ascensore", e tutti capiscono che non è stata una scelta.
   es: Una donna dice "atrapada". In Messico l'ascensore è "el elevador".
   de: Il verbo "feststecken" si spezza, e il luogo va tra le due metà. «Im» sta per "in dem", come "nel".
@@ -275,7 +276,7 @@ contact-embassy:
   glosses: my = mia | you = Lei | enter = entri | pass = passi | communicate-yourself = si-comunichi | pt/contato = contatto
   en: 'Come "contattare", il verbo «contact» non vuole preposizione, anche se il nome sì: "get in contact with".'
   tr: La prima parola somma «büyük-» (grande), «-elçi-» (inviato), «-liğ-» (ufficio), «-im-» (mio) e «-le» (con).
-  es: In America Latina "ci si comunica con" un ufficio. La Spagna preferisce "póngase en contacto".
+  es: In America Latina "comunicarse con" significa mettersi in contatto con qualcuno. La Spagna preferisce "póngase en contacto".
   de: «Botschaft» è sia un'ambasciata sia un messaggio, proprio come un tempo la nostra "ambasciata".
   fr: «Ambassade» è femminile, ma davanti a vocale "ma" diventa «mon».
   it: «Contatti» regge l'oggetto direttamente, mentre spagnolo, portoghese e turco qui usano "con". E qui il nostro possessivo ha l'articolo.
@@ -288,7 +289,7 @@ want-lawyer:
   en: Il secco «want» qui è giusto, perché rivendichi un diritto. Gli americani dicono anche "attorney".
   tr: Un nome nudo prima del verbo indica un avvocato qualsiasi. "Avukatımı" chiederebbe il tuo.
   es: Non aggiungere "a" prima di «un». "Quiero a un abogado" può voler dire che ne ami uno.
-  de: «Will» significa "voglio" e non è un futuro. È più fermo del solito, cortese "möchte".
+  de: «Will» significa "voglio". È più deciso del solito, cortese "möchte".
   fr: «Avocat» è sia l'avvocato sia l'avocado. «Veux» esige, dove "voudrais" chiederebbe.
   it: Noi distinguiamo l'«avvocato» dall'avocado, che in francese sono la stessa parola. E la persona sta nel verbo, senza pronome.
   pt: I brasiliani inseriscono una breve vocale dopo la prima d di «advogado», che così ha cinque sillabe.
@@ -300,7 +301,7 @@ battery-dead:
   glosses: my = mia | dead = morta | on-me = a-me | the = la | empty = vuota
   en: Una batteria «dead», morta, può aver solo bisogno di ricarica. In Gran Bretagna è spesso "flat".
   tr: A finire è la tua «şarj-», la carica, parola presa dal francese. La batteria in sé è "batarya" o "pil".
-  es: La batteria "mi si è finita", quindi non è colpa di nessuno. Come da noi, «batería» è anche lo strumento.
+  es: Alla lettera "mi si è finita la batteria", quindi non è colpa di nessuno. Come da noi, «batería» è anche lo strumento.
   de: La batteria ricaricabile del telefono è un «Akku». La "Batterie" è la pila usa e getta, o quella dell'auto.
   fr: «À plat» qui è "scarica"; si dice anche di una gomma o di una persona a terra. Del telefono si dice spesso "je n'ai plus de batterie".
   it: Una s trasforma "carica" nel suo contrario, «scarica». Qui l'inglese dice "morta", il tedesco "vuota" e il portoghese "finita".

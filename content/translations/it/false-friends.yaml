@@ -6,7 +6,7 @@ embarrassed:
   en: «Embarrassed» è proprio "imbarazzato". Somiglia però allo spagnolo "embarazada", che significa "incinta".
   tr: Un solo verbo al passato dice che il sentimento ti ha preso. È uguale per uomini e donne.
   es: La situazione ti dà «vergüenza», vergogna. Una donna può dire anche "estoy avergonzada", ma non "embarazada", che significa "incinta".
-  de: È la situazione a essere imbarazzante per te. «Peinlich» ricorda l'inglese "painful", doloroso, ma riguarda la vergogna.
+  de: È la situazione a essere imbarazzante per te. «Peinlich» riguarda la vergogna, anche se chi parla inglese può scambiarlo per "painful", doloroso.
   fr: «Gênée» è la parola di tutti i giorni. Un uomo scrive "gêné", che suona uguale.
   it: '«Imbarazzata» fa sorridere chi parla spagnolo: per loro "embarazada" è una donna incinta. L''inglese "embarrassed" ha invece il nostro senso.'
   pt: Si sta «com vergonha», "con vergogna", uomini e donne. In Brasile "embaraçado" spesso significa "aggrovigliato".
@@ -32,7 +32,7 @@ water-is-hot:
   en: Il contrario di «hot» è "cold", freddo, che somiglia pericolosamente al nostro "caldo".
   tr: Qui è l'ordine delle parole a fare la frase. Scambia le parole, "sıcak su", e hai "acqua calda".
   es: «Agua» è femminile ma vuole «el», perché comincia con una a accentata. In spagnolo "caldo" è il brodo.
-  de: '«Heiß» è per l''acqua che scotta; quella del rubinetto è di solito "warmes Wasser". Attenzione: "kalt" significa freddo.'
+  de: '«Heiß» è per l''acqua che scotta; l''acqua calda che esce dal rubinetto si chiama di solito "warmes Wasser". Attenzione: "kalt" significa freddo.'
   fr: «Chaude» copre dal tiepido al bollente, come "calda". Sui rubinetti C e F hanno lo stesso senso che da noi.
   it: '«Calda» inganna chi parla inglese o tedesco: ricorda "cold" e "kalt", che significano "freddo".'
   pt: «Está» dice com'è l'acqua adesso. "É quente" descriverebbe un'acqua calda di natura, come quella termale.
@@ -46,7 +46,7 @@ pull-door:
   tr: La desinenza dell'oggetto «-yı» indica una porta precisa. Sui cartelli si usa il più formale "çekiniz".
   es: «Jale», tiri, si legge sulle porte in Messico e in Perù. In Spagna si dice "tirar", che significa anche "buttare".
   de: Qui si tira "alla" porta, con «an». Sul cartello c'è solo «ziehen», e dall'altro lato "drücken", spingere.
-  fr: '«Tirez» è un amico vero: significa proprio "tiri". Lo stesso verbo vuol dire anche "sparare".'
+  fr: '«Tirez» non è un falso amico: significa proprio "tiri". Lo stesso verbo vuol dire anche "sparare".'
   it: «Tiri» è l'imperativo del Lei, mentre sui cartelli usiamo l'infinito. L'inglese usa "pull" in entrambi i casi.
   pt: «Puxe» suona come l'inglese "push", spingere, ma significa "tiri". Su una porta da spingere c'è scritto "empurre".
   ja: «ドア», dall'inglese, è una porta a battente. Sulla maniglia vedrai spesso solo il carattere «引».
@@ -83,7 +83,7 @@ bookstore-closed:
   glosses: closed-is = chiusa-è | tr/kapalı = chiuso
   en: Il «bookstore» vende libri. "Library" sembra la nostra libreria, ma è la biblioteca.
   tr: Il suffisso «-çı» indica un mestiere, quindi «kitapçı» è sia il libraio sia il suo negozio.
-  es: «Librería» è un amico vero per noi, ma inganna chi pensa all'inglese "library", biblioteca. I libri si prestano nella "biblioteca".
+  es: «Librería» è proprio la nostra libreria, ma inganna chi pensa all'inglese "library", biblioteca. I libri si prestano nella "biblioteca".
   de: Qui «-handlung» è un negozio, anche se da solo di solito significa "azione" o "trama". La biblioteca è la "Bücherei".
   fr: «Librairie» è proprio la libreria, ma si scambia facilmente con l'inglese "library", che in francese è "bibliothèque".
   it: '«Libreria» inganna chi parla inglese: la loro "library" è la nostra biblioteca. Spagnolo, francese e portoghese usano la parola simile nel nostro senso.'
@@ -95,7 +95,7 @@ party-success:
   keywords: riuscita, trionfo, party, andata bene, esito, festeggiare
   glosses: was = fu | went = passò
   en: «Success» è proprio il nostro successo. Il simile spagnolo "suceso" è invece di solito un avvenimento.
-  tr: In turco un evento "passa" bene o male. «-lı» trasforma il nome «başarı-», successo, in "riuscito".
+  tr: Per dire com'è andato un evento il turco usa il verbo "passare". «-lı» trasforma il nome «başarı-», successo, in "riuscito".
   es: «Éxito» ricorda il nostro "esito" e l'inglese "exit", uscita, ma significa successo. L'uscita è la "salida".
   de: «Party» è un prestito che indica una festa. Un partito politico è una "Partei".
   fr: La festa è una «fête». "Un parti" è politico, e "une partie" è una parte o una partita.
@@ -110,7 +110,7 @@ got-letter:
   en: Qui «got» significa "ho ricevuto", ma vale "sono diventato" davanti a un aggettivo, come in "I got tired".
   tr: Il solo verbo «al-» vale "prendere", "comprare" e "ricevere". Qui, con una lettera, si intende "ricevere".
   es: «Carta» è una lettera, un menù o una carta da gioco, ma non il materiale, che è "papel". La carta di credito è una "tarjeta".
-  de: «Bekommen» ricorda l'inglese "become", diventare, ma significa ricevere. «Brief» sembra l'inglese "brief", breve, ma è una lettera.
+  de: «Bekommen» significa ricevere e «Brief» è una lettera. Ingannano chi parla inglese, che pensa a "become", diventare, e a "brief", breve.
   fr: La cediglia sotto la c di «reçu», ricevuto, la fa suonare s. Come nome, la stessa parola è la ricevuta.
   it: La nostra «lettera» è sia quella postale sia quella dell'alfabeto. Spagnolo e portoghese chiamano la prima "carta".
   pt: «Carta» è una lettera o una carta da gioco, non la carta su cui scrivi. Una lettera dell'alfabeto è una "letra".
@@ -147,21 +147,21 @@ any-outlet:
   keywords: spina, corrente, caricare, elettricità, caricabatterie, elettrica
   glosses: an = una | a = una | es/un = un
   en: Come il nostro "ci", «there» non indica un luogo, quindi può stare con «here». In Gran Bretagna l'«outlet» è la "socket".
-  tr: «Priz» ricorda l'inglese "prize", premio, ma è la presa, dal francese "prise". La spina è la "fiş".
+  tr: «Priz» è la presa, dal francese "prise", ma chi parla inglese può scambiarla per "prize", premio. La spina è la "fiş".
   es: «Enchufe» può essere la presa o la spina. In Spagna è anche la raccomandazione che ti procura un lavoro.
-  de: Per "c'è" il tedesco dice "esso dà". La «-dose» di «Steckdose» è una scatola, non una dose.
+  de: Per "c'è" il tedesco dice alla lettera "esso dà". La «-dose» di «Steckdose» è una scatola, non una dose.
   fr: È "il y a", c'è, volto in domanda, con una t a separare le vocali. «Prise» viene da "prendere", come "presa".
   it: Distinguiamo la «presa» dalla spina, mentre allo spagnolo può bastare una parola. Anche il nome francese e quello portoghese vengono da "prendere".
   pt: Per "c'è" i brasiliani usano «tem», "ha", senza soggetto. In Portogallo si preferisce "há".
-  ja: «コンセント» suona come l'inglese "consent", consenso, ma è la presa di corrente. Il consenso è "dōi".
+  ja: «コンセント» ricorda "consenso" e l'inglese "consent", ma è la presa di corrente. Il consenso è "dōi".
 forgot-swimsuit:
   from: 5ec4de
   labels: io | dimenticare | mio | costume
   keywords: costume da bagno, bikini, mare, spiaggia, piscina, scordato
   en: Qui l'inglese dice «my» anche se il proprietario è ovvio. Lo «swimsuit» da uomo si chiama anche "trunks".
-  tr: «Mayo-» ricorda l'inglese "mayo", maionese, ma è il costume da bagno, dal francese "maillot". La salsa è "mayonez".
+  tr: «Mayo-» ricorda "maionese", in inglese "mayo", ma è il costume da bagno, dal francese "maillot". La salsa è "mayonez".
   es: «Traje de baño» si capisce ovunque, e in Spagna si dice "bañador". In spagnolo "mayo" è il mese di maggio.
-  de: Il «Badeanzug» è il costume intero. Quello da uomo è la "Badehose", dove "Hose" significa pantaloni.
+  de: Il «Badeanzug» è il costume intero. Il costume da uomo è la "Badehose", dove "Hose" significa pantaloni.
   fr: «Maillot» qui è il costume da bagno, ma è anche la maglia sportiva. Lontano dalla piscina aggiungi "de bain" per chiarezza.
   it: «Costume» inganna chi parla inglese, lingua in cui "costume" è anzitutto un travestimento. E ci basta l'articolo, dove inglese e francese qui dicono "mio".
   pt: Il «maiô» è il costume intero, con l'accento in fondo. Con l'accento all'inizio ottieni "maio", maggio.
@@ -171,7 +171,7 @@ no-change:
   labels: io | non | avere | spiccioli
   keywords: monete, moneta, contanti, resto, soldi, cambiare
   en: Nel senso di spiccioli «change» non ha plurale. Qui, dopo la negazione, «any» sostituisce "some".
-  tr: Gli spiccioli sono "soldi rotti". Invece di usare un verbo "avere", il turco dice che i tuoi non esistono.
+  tr: Gli spiccioli sono alla lettera "soldi rotti". Invece di usare un verbo "avere", il turco dice che i tuoi non esistono.
   es: «Cambio» indica gli spiccioli, oltre che il cambio di valuta. "Moneda" è una moneta o una valuta, e i soldi sono "dinero".
   de: «Kleingeld» sono le monete che hai in tasca. Il resto che ti dà il cassiere è il "Wechselgeld".
   fr: «Monnaie» ricorda l'inglese "money", soldi, ma qui indica gli spiccioli, come "moneta". Il denaro in generale è "argent".
@@ -185,11 +185,11 @@ folder-on-table:
   glosses: 'es/la = la | fr/Le = il | fr/la = la | pt/na = sulla : su + la'
   en: «Folder», cartella, viene da "fold", piegare. Il "carpet" sta sul pavimento, a differenza della "carpeta" spagnola.
   tr: 'Qui "su" è un nome: la cartella è "alla parte superiore" del tavolo. «Dosya», cartella, viene dal francese "dossier".'
-  es: «Carpeta» ricorda l'inglese "carpet", tappeto, ma è una cartella. Il tappeto è l'"alfombra".
+  es: «Carpeta» è una cartella, ma chi parla inglese può scambiarla per "carpet", tappeto. Il tappeto è l'"alfombra".
   de: «Mappe» ricorda "mappa" e l'inglese "map", ma è una cartella; la mappa è la "Karte". Le cose piatte su un tavolo "giacciono".
   fr: Un «dossier» è un fascicolo qualsiasi, non per forza segreto. La cartellina vuota è una "chemise", camicia.
   it: «Sul» fonde preposizione e articolo, che francese e spagnolo qui tengono separati. Una sola vocale distingue «cartella» da "cartello".
-  pt: «Pasta» sembra la pasta italiana, ma qui è una cartella o una valigetta. Quella da mangiare è "massa" o "macarrão".
+  pt: «Pasta» sembra la pasta italiana, ma qui è una cartella o una valigetta. La pasta da mangiare è "massa" o "macarrão".
   ja: «ファイル», dall'inglese "file", è la cartella stessa. "Su" è il nome «上», parte superiore, che segue il tavolo.
 cell-phone-ringing:
   from: 92463f
@@ -199,7 +199,7 @@ cell-phone-ringing:
   en: «Cell» indica le celle della rete, come il nostro "cellulare". I britannici dicono "mobile", e "handy" significa "comodo", non "cellulare".
   tr: «Çalıyor» qui è "sta squillando", altrove anche "sta suonando" musica e "sta rubando". Il nome completo è "cep telefonu", telefono da tasca.
   es: In Spagna il «celular» è il "móvil". Metti la tilde sulla prima n di «sonando», squillando, e ottieni "soñando", sognando.
-  de: «Handy» sembra l'inglese "handy", comodo, ma è il cellulare. Per "comodo, pratico" di' "praktisch".
+  de: «Handy» è il cellulare. Sembra una parola inglese, ma in inglese "handy" significa "comodo, pratico", che in tedesco si dice "praktisch".
   fr: Qui «portable» è un nome, il cellulare. Può essere anche un computer portatile, ma lo squillo toglie il dubbio.
   it: Con «ti» diciamo di chi è il telefono, dove le altre lingue, tranne il giapponese, qui usano un possessivo. E il soggetto va in fondo.
   pt: «Tocando» qui è "squillando", altrove anche "toccando" e "suonando" musica. In Portogallo il cellulare è il "telemóvel".
@@ -213,7 +213,7 @@ grew-up-farm:
   tr: «Çiftlik-», fattoria, viene da "çift", paio, come i buoi dell'aratro. Dopo la k la desinenza "-de" si indurisce in «-te».
   es: Come da noi, un solo verbo vale per piante e bambini. «Granja», fattoria, è parente del nostro "grano".
   de: «Hof» qui sta per "Bauernhof", fattoria; è anche un cortile o la corte di un re. Come il nostro "crescere", questo verbo forma il passato con «bin», sono.
-  fr: «Grandi», cresciuto, viene da "grand" e qui vuole l'ausiliare avere. «Ferme» è la fattoria, oltre che l'aggettivo "fermo"; una ditta è una "firme".
+  fr: «Grandi», cresciuto, viene da "grand" e qui vuole l'ausiliare avere. Qui «ferme» è la fattoria; come aggettivo significa "saldo, sodo". Una ditta è una "firme".
   it: '«Fattoria» inganna chi parla inglese: "factory" è la fabbrica. E il nostro participio rivela che parla un uomo.'
   pt: In Brasile la «fazenda» è una grande tenuta, e anche l'erario, ma non una faccenda. In Portogallo la fattoria è la "quinta".
   ja: «で» indica dove avviene qualcosa, come il crescere. Il semplice trovarsi in un posto vuole "ni".
@@ -222,10 +222,10 @@ intend-to-return:
   labels: io | avere intenzione | tornare
   keywords: ritornare, intendo, progetto, di nuovo, pretendere
   glosses: back = indietro | fr/compte = conto | pt/pretendo = intendo | en/intend = intendo
-  en: «Intend» esprime un vero proposito. "Pretend" somiglia al portoghese "pretendo", ma significa "fingere".
+  en: «Intend» esprime un vero proposito. "Pretend" somiglia al nostro "pretendere", ma significa "fingere".
   tr: Un progetto è qualcosa a cui stai pensando. Il ritorno diventa un nome con «-me-» e un oggetto con «-yi».
   es: Subito prima di un infinito, «pienso» significa "ho intenzione di". Con "en" in mezzo il proposito è meno deciso.
-  de: Avere in programma è alla lettera "avere davanti". Lo «-zu-», il nostro "di", si infila dentro il verbo "wiederkommen".
+  de: '"Vorhaben", avere in programma, è composto di "vor" (davanti) e "haben" (avere). Lo «-zu-», il nostro "di", si infila dentro il verbo "wiederkommen".'
   fr: «Compte» davanti a un infinito è il nostro "conto di". "Prétendre" significa di solito sostenere, affermare.
   it: Usiamo "avere" più un nome, dove inglese e spagnolo qui hanno un solo verbo. «Tornare» ricorda l'inglese "turn", girare, ma qui non ne ha il senso.
   pt: 'Qui «pretendo» significa "ho intenzione di": non è il nostro "pretendo" né l''inglese "pretend", fingere. Pretendere è "exigir".'
@@ -236,12 +236,12 @@ cheated-on-test:
   keywords: compito in classe, verifica, barare, scuola, bigliettini, studente
   glosses: 'en:cheated = barò | pt:cheated = incollò | it:has = avere | es/Copió = copiò : copiare + lui | pt/na = nella : in + la'
   en: Per "copiare a un esame" gli americani usano «on», i britannici spesso "in". Con una persona, "cheat on" significa tradirla.
-  tr: Copiare a scuola è "tirare una copia", anche se usi i bigliettini. Il verbo andrebbe bene pure per una lei.
+  tr: «Kopya çekti» significa che ha copiato a un esame, anche usando i bigliettini. Il verbo andrebbe bene pure per una lei.
   es: Come da noi, a scuola basta «copió». In un gioco sarebbe "hizo trampa", ha barato.
   de: «Geschummelt», barato, è una parola lieve, per compiti e giochi da tavolo. Per una truffa o un tradimento serve "betrogen".
   fr: «Triché», barato, vale per esami e giochi. Attento a "passer un examen", che di norma significa sostenerlo, non superarlo.
   it: Noi distinguiamo «copiato», a scuola, da "barato", al gioco. Inglese, tedesco e francese qui usano un verbo che vale per entrambi.
-  pt: In Brasile lo studente che copia "incolla", e il bigliettino è la "cola". In Portogallo si dice "copiou".
+  pt: In Brasile copiare a scuola è alla lettera "incollare", e il bigliettino è la "cola". In Portogallo si dice "copiou".
   ja: «カンニング-» viene dall'inglese "cunning", astuzia, ma significa copiare a un esame. "Furbo" si dice "zurui".
 building-old:
   from: 3fa7ad
@@ -275,11 +275,11 @@ clothes-dry:
   glosses: are = sono | de/Die = la | de/trocken = asciutto | es/La = la | es/ropa = vestiario | es/seca = asciutto | pt/As = le
   en: Il nome «clothes» è sempre plurale. "Cloth" non è il suo singolare, ma la stoffa.
   tr: Il turco riferisce che il bucato si è asciugato. «Kuru-» è sia l'aggettivo "asciutto" sia la radice di quel verbo.
-  es: «Ropa» ricorda l'inglese "rope", corda, e la nostra "roba", ma qui indica i vestiti, al singolare. La corda è la "cuerda".
+  es: «Ropa» ricorda la nostra "roba", ma qui indica i vestiti, al singolare. Chi parla inglese può scambiarla per "rope", corda, che in spagnolo è "cuerda".
   de: I panni stesi sono «Wäsche», un nome singolare da "waschen", lavare.
   fr: «Vêtements» sono i vestiti di ogni giorno. «Secs» vale sia "secchi" sia "asciutti", e la s del plurale è muta.
   it: Noi distinguiamo "asciutto" da "secco". Spagnolo, francese, portoghese e inglese usano di solito la stessa parola per entrambi.
-  pt: «Roupas» ricorda l'inglese "ropes", corde, ma sono i vestiti. Le corde sono "cordas". Il singolare "roupa" può indicare tutto il bucato.
+  pt: «Roupas» sono i vestiti, e il singolare "roupa" può indicare tutto il bucato. Chi parla inglese può scambiarle per "ropes", corde, che in portoghese sono "cordas".
   ja: 'Qui "asciutto" è un verbo: i vestiti si sono asciugati e tali restano. Per la gola secca si usa un verbo dallo stesso suono.'
 spring-soon:
   from: 1e97b2
@@ -287,12 +287,12 @@ spring-soon:
   keywords: stagione, tra poco, a breve, bella stagione, marzo
   glosses: de/der = il | fr/Le = il
   en: Le stagioni possono fare a meno di "the". «Spring», la primavera, è anche una molla, un balzo e una sorgente.
-  tr: «Yakında» significa sia "presto" sia "vicino". L'autunno è "sonbahar", l'ultima «bahar» dell'anno.
-  es: Qui «pronto» significa "presto", non "pronto", che si dice "listo".
-  de: «Bald» si scrive come l'inglese "bald", calvo, ma significa "presto". Un uomo senza capelli è "kahl".
+  tr: «Yakında» significa sia "tra poco" sia "vicino". L'autunno è "sonbahar", l'ultima «bahar» dell'anno.
+  es: Qui «pronto» significa "tra poco". Il nostro "pronto" si dice "listo".
+  de: «Bald» significa "presto", nel senso di "tra poco". Inganna chi parla inglese, lingua in cui "bald" vuol dire "calvo", in tedesco "kahl".
   fr: «Bientôt» è una parola sola. Scritto staccato, "bien tôt" significa "molto di buon'ora".
   it: Il nostro «presto» vale sia "tra poco" sia "di buon'ora", che l'inglese distingue. Per i musicisti stranieri significa "veloce".
-  pt: «Logo» sembra il "logo" di italiano e inglese, ma qui non è un marchio. In Brasile significa "presto", in Portogallo spesso "più tardi".
+  pt: «Logo» sembra il "logo" di italiano e inglese, ma qui non è un marchio. In Brasile significa "tra poco", in Portogallo spesso "più tardi".
   ja: Il giapponese non ha il futuro. È «もうすぐ» a collocare il semplice verbo «来る» poco più avanti di adesso.
 butter-in-fridge:
   from: 4714a4
@@ -300,7 +300,7 @@ butter-in-fridge:
   keywords: frigorifero, cucina, colazione, latticini, asino
   glosses: 'es/La = la | de/Die = la | pt/A = la | pt/na = nella : in + la'
   en: «Fridge» accorcia "refrigerator", e acquista una d che la parola lunga non ha.
-  tr: Il frigo è un "armadio del ghiaccio", da «buz-», ghiaccio. La desinenza «-nda» dice "in", e il verbo non serve.
+  tr: Il frigo è alla lettera un "armadio del ghiaccio", da «buz-», ghiaccio. La desinenza «-nda» dice "in", e il verbo non serve.
   es: '«Refri» è il "refrigerador" in Messico; la Spagna dice "nevera". Non chiedere "burro": in spagnolo è l''asino.'
   de: «Butter» si scrive come in inglese, ed è femminile. «Im» racchiude "in" e "dem" in due lettere, come "nel".
   fr: Come da noi, in casa di solito si dice «frigo». "Réfrigérateur" è da catalogo.
@@ -319,7 +319,7 @@ brought-snack:
   fr: Un «en-cas» è uno spuntino, il cibo tenuto "in caso" venga fame. In Francia "un snack" è spesso una tavola calda.
   it: Il nostro articolo diventa «uno» davanti a s più consonante. L'articolo indeterminativo spagnolo, francese e portoghese non ha questa variante.
   pt: «Lanche» viene dall'inglese "lunch", pranzo, ma è uno spuntino. Il pranzo è l'"almoço".
-  ja: Portare è "tenere e venire". Di' pure «おやつ», perché uno "sunakku" può essere un piccolo bar con intrattenitrici.
+  ja: Portare è alla lettera "tenere e venire". Di' pure «おやつ», perché uno "sunakku" può essere un piccolo bar con intrattenitrici.
 want-autograph:
   from: 3e7bcf
   labels: io | volere | suo | autografo
@@ -328,7 +328,7 @@ want-autograph:
   en: Un divo dà un «autograph», un contratto richiede una "signature". «His» dice che il divo è un uomo, cosa che "suo" non fa.
   tr: «İmza-» è qualsiasi firma, celebre o no. Come il nostro "suo", «onun» vale per lui e per lei.
   es: «Su» può essere anche "loro" o il "Suo" di cortesia. La firma su un modulo è la "firma", come da noi.
-  de: «Will» sembra il "will" del futuro inglese, ma significa "voglio". Un autografo di solito è «von», di, qualcuno.
+  de: «Will» significa "voglio", ma chi parla inglese può scambiarlo per il "will" del futuro. Un autografo di solito è «von», di, qualcuno.
   fr: Come "suo", «son» si accorda con l'autografo e non con chi lo firma, che potrebbe essere anche una donna.
   it: Il nostro "suo" si accorda con «autografo» e non dice se è di un uomo o di una donna. Inglese, tedesco e portoghese qui lo precisano.
   pt: In Brasile "seu" si intende spesso come "tuo", quindi per "suo" si usa «dele», "di lui", dopo il nome.
@@ -379,7 +379,7 @@ skirt-short:
   en: Davanti a un aggettivo «too» significa "troppo". In fondo alla frase significa "anche".
   tr: «Çok», molto, qui vale "troppo". «Etek», la gonna, è anche la falda di una montagna.
   es: «Corta» si accorda con la gonna, ma «demasiado» non cambia. In Argentina la gonna è la "pollera".
-  de: «Rock» sembra l'inglese "rock", roccia, ma qui è la gonna. La roccia è "Fels" o "Stein".
+  de: 'Qui «Rock» è la gonna: non è la musica, né l''inglese "rock", roccia. La roccia è "Fels" o "Stein".'
   fr: '«Courte» è proprio "corta". Attento invece a "robe": non è la roba, ma un vestito da donna.'
   it: La nostra «gonna» è cugina dell'inglese "gown", abito lungo. Si scrive come il "gonna" che nell'inglese parlato forma il futuro.
   pt: «Demais», troppo, segue l'aggettivo. «Saia» qui è la gonna, ma è anche l'imperativo "esca".
@@ -431,7 +431,7 @@ think-he-is-injured:
   tr: 'Il pensiero viene prima, e «-duğ-» ne fa un nome: "il suo essere ferito". Nella fretta si dice "sanırım yaralı".'
   es: Diversamente dal nostro "credo che", «creo que» vuole l'indicativo «está». Con "no creo que" si usa invece il congiuntivo.
   de: '«Dass» manda «ist» in fondo. Se lo ometti torna l''ordine solito: "ich glaube, er ist verletzt".'
-  fr: «Blessé» ricorda l'inglese "blessed", benedetto, ma significa "ferito". Dopo «qu'» qui c'è l'indicativo, non il nostro congiuntivo.
+  fr: «Blessé» significa "ferito", ma chi parla inglese può scambiarlo per "blessed", benedetto. Dopo «qu'» qui c'è l'indicativo, non il nostro congiuntivo.
   it: Dopo «credo che» usiamo il congiuntivo «sia». Spagnolo, francese e portoghese qui tengono l'indicativo.
   pt: «Acho que» è il "credo che" di tutti i giorni, con l'indicativo, e «que» non si omette. Per una ferita seria di' "ferido".
   ja: Il pensiero viene prima, e «と» lo chiude come fossero virgolette dette a voce. «思います», penso, termina la frase.

@@ -22,7 +22,7 @@ my-wife:
   de: «Frau» è "donna", ma con «meine» significa "moglie". Il neutro «das» presenta chiunque.
   fr: «Voici», ecco, viene da "vedi qui". «Femme» significa sia "donna" sia "moglie".
   it: Con "moglie" al singolare «mia» perde l'articolo, che il portoghese può tenere. E abbiamo una parola apposta, dove tedesco e francese qui dicono "donna".
-  pt: «Esta», «a» e «minha» sono tutti al femminile, con l'articolo che noi togliamo. Altrettanto comune è "minha mulher", la mia donna.
+  pt: «Esta», «a» e «minha» sono tutti al femminile, con l'articolo che noi togliamo. Altrettanto comune è "minha mulher", che qui significa "mia moglie".
   ja: «妻» è la parola per la propria moglie, quindi "mia" non serve. Quella di un altro è "okusan".
 two-sisters:
   from: 9bd22c
@@ -70,7 +70,7 @@ daughter-five:
   en: 'In inglese l''età non si ha: si è, e basta il numero. La forma completa è "five years old", non "five years".'
   tr: Lei è "all'età cinque". «Yaş-» conta gli anni di vita, mentre quelli del calendario sono "yıl".
   es: Come da noi, l'età si ha. Non dimenticare la tilde su «años», perché senza la parola è volgare.
-  de: In tedesco si "è" la propria età, e "Jahre alt", anni vecchia, si può omettere.
+  de: In tedesco si "è" la propria età, e "Jahre alt", alla lettera "anni vecchia", si può omettere.
   fr: Come da noi ha cinque anni, e «ans» non si può omettere. «Fille» è sia "ragazza" sia, come qui, "figlia".
   it: Con «ha» gli «anni» si possiedono, come in spagnolo, francese e portoghese. Inglese e tedesco dicono che la bambina "è cinque".
   pt: Gli anni si hanno, con «tem», e al compleanno si fanno, con "fazer anos".
@@ -93,7 +93,7 @@ brother-taller:
   labels: mio | fratello | essere | più alto | di | me
   keywords: altezza, statura, confronto, basso, fratelli
   en: Gli aggettivi brevi di solito fanno il comparativo con «-er». «Than me» è l'inglese di tutti i giorni, "than I" è formale.
-  tr: È "alto da me", e «-den» fa da solo il paragone. «Abim» è un fratello maggiore, "kardeşim" uno minore.
+  tr: Alla lettera è "alto da me", e «-den» fa da solo il paragone. «Abim» è un fratello maggiore, "kardeşim" uno minore.
   es: «Más» è il nostro "più". In questo paragone dopo «que» viene il pronome soggetto «yo», non "mí".
   de: L'aggettivo "groß" è sia "grande" sia "alto". In «größer» prende i due puntini insieme a «-er».
   fr: Qui «grand» riguarda la statura. In "mon grand frère" significa invece "maggiore".
@@ -131,9 +131,9 @@ husband-cooks:
   labels: mio | marito | cucinare | bene
   keywords: cuoco, cucinare, fornelli, bravo, coniuge, compagno
   en: 'Come da noi, per descrivere un verbo "good" diventa «well». L''inglese qui ama anche un nome: "he''s a good cook".'
-  tr: Cucinare è "fare cibo". La desinenza «-ar» indica un'abitudine o un'abilità, non ciò che sta facendo ora.
+  tr: Cucinare è alla lettera "fare cibo". La desinenza «-ar» indica un'abitudine o un'abilità, non ciò che sta facendo ora.
   es: Come "cucina", «cocina» è sia il verbo sia la stanza. In Spagna "marido" è più comune di «esposo».
-  de: Tuo marito è semplicemente "il mio uomo". «Gut» vale sia "buono" sia "bene".
+  de: «Mein Mann», alla lettera "il mio uomo", è il normale "mio marito". «Gut» vale sia "buono" sia "bene".
   fr: Qui «cuisine» è un verbo, anche se è pure la stanza. "Cuire", cuocere, è ciò che fa il cibo in pentola.
   it: Noi distinguiamo «bene» da "buono", mentre tedesco e turco usano la stessa parola. E in "mio marito" il possessivo non ha l'articolo.
   pt: Come da noi, il verbo «cozinha» si scrive come la stanza. Il gruppo nh suona come il nostro gn.
@@ -169,7 +169,7 @@ father-retired:
   labels: mio | padre | essere | in pensione
   keywords: papà, pensionato, pensionamento, lavoro, ritirarsi
   glosses: the = la
-  en: «Is retired», "è ritirato", descrive la sua vita di oggi. Senza «is», la frase riferisce il giorno in cui ha smesso.
+  en: «Is retired», "è in pensione", descrive la sua vita di oggi. Senza «is», la frase riferisce il giorno in cui ha smesso.
   tr: «Emekli», pensionato, viene da «emek-», fatica. Indica chi il suo lavoro l'ha fatto.
   es: «Jubilado» ricorda "giubilo", ma significa "pensionato".
   de: Come da noi, è "in pensione". «Rente» è parente del nostro "rendita".
@@ -209,7 +209,7 @@ family-big:
   keywords: grande, parenti, tanti, fratelli, allargata
   glosses: our = nostra
   en: «Big», grande, conta i membri, non la loro stazza. In Gran Bretagna «family» può avere anche il verbo al plurale.
-  tr: Una famiglia con molti membri è «kalabalık», affollata, come una strada piena di gente.
+  tr: Una famiglia con molti membri è «kalabalık», alla lettera "affollata", come una strada piena di gente.
   es: Qui «grande» riguarda le dimensioni. Davanti al nome si tronca in "gran" e tende a significare "importante".
   de: «Unsere» prende la desinenza femminile per «Familie», ma «groß» non ne prende, perché è il predicato.
   fr: «Grande» può comprendere tutti i cugini. Una "famille nombreuse" è quella con tre o più figli.
@@ -227,7 +227,7 @@ who-is-oldest:
   fr: Il francese ha un nome per il primogenito, «aîné». Ne ha uno anche per il più piccolo, "benjamin".
   it: Tra fratelli diciamo «grande», dove inglese, tedesco e portoghese qui dicono "vecchio". A fare di «più» un superlativo basta l'articolo.
   pt: «Mais velho», più vecchio, va bene anche per un bambino. In Brasile il più piccolo ha un nome apposta, "caçula".
-  ja: I fratelli sono ordinati dall'alto in basso, quindi il maggiore è "il numero uno in alto".
+  ja: I fratelli sono ordinati dall'alto in basso, quindi il maggiore è alla lettera "il numero uno in alto".
 grandfather-died:
   from: 1bf639
   labels: mio | nonno | venire a mancare
@@ -238,7 +238,7 @@ grandfather-died:
   es: '«Falleció» non significa "fallì": significa "morì", si usa per le persone, ed è più rispettoso di "murió", che vale anche per una pianta.'
   de: «Verstorben» è un "gestorben", morto, più solenne. Come da noi, forma il passato con «ist».
   fr: «Est décédé» è un passato formato con "essere". È più discreto di "est mort", e meno burocratico del nostro "deceduto".
-  it: Con «è mancato» attenuiamo la notizia usando il verbo dell'assenza. L'inglese ricorre invece all'immagine di chi "passa via".
+  it: Con «è mancato» attenuiamo la notizia usando il verbo dell'assenza. L'inglese ricorre invece all'immagine del passare oltre, con "passed away".
   pt: «Faleceu» è più delicato di "morreu", è morto. Di solito si risponde "meus sentimentos", le mie condoglianze.
   ja: Il verbo suona come "sparire" ed evita il crudo "shinu", morire. «祖父» è come ci si riferisce al proprio nonno.
 they-divorced:
@@ -249,7 +249,7 @@ they-divorced:
   en: «Last year» non vuole né articolo né preposizione. "In the last year" indicherebbe gli ultimi dodici mesi.
   tr: Il verbo, "divorziare", viene da «boş-», vuoto o libero. «-lar», il plurale dei nomi, qui significa "loro".
   es: In spagnolo qui il verbo è riflessivo, con «se». L'anno scorso è "l'anno passato", articolo compreso.
-  de: A sciogliere il matrimonio è un tribunale, quindi i due "furono separati". È comune anche "sich scheiden lassen", farsi separare.
+  de: A sciogliere il matrimonio è un tribunale, quindi per "hanno divorziato" qui si usa un passivo. È comune anche "sich scheiden lassen", divorziare.
   fr: Come da noi, sposarsi è riflessivo e divorziare no. Dopo il nome, «dernier» è "scorso" anziché "ultimo".
   it: «Hanno» e «anno» suonano identici, e li distingue solo la h. Il nostro verbo non è riflessivo, a differenza di spagnolo e portoghese.
   pt: «Eles» vale per un uomo e una donna insieme. I brasiliani spesso dicono solo "se separaram", si sono separati.
@@ -262,18 +262,18 @@ pick-up-kids:
   en: 'Qui "pick up" è andare a prendere, non sollevare. «Up» può anche seguire «the kids», e deve seguire un pronome: "pick them up".'
   tr: «Ben» subito prima del verbo dice che sarai tu a farlo. Il tempo di «alırım» è quello delle offerte.
   es: L'offerta la fa il presente, e «yo» dice che ti proponi tu. Un oggetto che indica persone precise vuole «a».
-  de: Il verbo "abholen" si spezza, e «ab» aspetta fino alla fine della frase.
+  de: Il verbo "abholen" si spezza, e «ab» va alla fine della frase.
   fr: «Chercher» da solo è "cercare". Dopo "andare" significa, come qui, andare a prendere.
   it: Usiamo due verbi, "andare" e "prendere", dove a spagnolo e portoghese qui ne basta uno. Con «io» dopo il verbo diciamo "ci penso io".
   pt: «Crianças» è sempre femminile, anche se sono tutti maschi. Qui «busco» è "vado a prendere", non "cerco".
-  ja: Vai loro incontro. Qui «私が» non si può omettere, perché il punto è chi ci andrà.
+  ja: Andare a prendere qualcuno è alla lettera "andare ad accoglierlo". Qui «私が» non si può omettere, perché il punto è chi ci andrà.
 have-boyfriend:
   from: 507fe6
   labels: tu | avere | un | ragazzo
   keywords: fidanzato, single, relazione, moroso, fidanzata, compagno
   glosses: do = aus.
   en: Un «boyfriend» è un partner sentimentale, a qualsiasi età. Un amico maschio è solo un "friend".
-  tr: Un "amico maschio" si intende come fidanzato. "Sevgilin var mı?" chiede lo stesso senza nominare il genere.
+  tr: «Erkek arkadaşın», alla lettera "il tuo amico maschio", si intende come "il tuo ragazzo". "Sevgilin var mı?" chiede lo stesso senza nominare il genere.
   es: In questa domanda di solito non c'è articolo. «Novio», il fidanzato, è anche lo sposo a un matrimonio.
   de: «Freund» è sia l'amico sia il fidanzato. In questa domanda di solito si intende il secondo.
   fr: «Copain» è un amico, ma in questa domanda di solito si intende il ragazzo. Tra amici per domandare basta il tono che sale.
@@ -326,11 +326,11 @@ get-along:
   glosses: get = andare | along = avanti | one = si | the = la
   en: Né «get» né «along» da soli lasciano intuire il senso. I britannici dicono "get on".
   tr: «Anla-» è "capire" e «-ş-» lo rende reciproco, quindi andare d'accordo è capirsi.
-  es: Alla lettera "ci portiamo bene". Cambia «bien» in "mal" se non andate d'accordo.
+  es: Significa "andiamo d'accordo", anche se il verbo "llevar" da solo è "portare". Cambia «bien» in "mal" se non andate d'accordo.
   de: Alla lettera "ci capiamo bene", ma qui riguarda la simpatia, non la lingua.
   fr: È come il nostro "intendersi". Senza «s'» il verbo di solito significa "udire".
   it: La nostra espressione dice già che va bene, senza avverbio. Le altre lingue qui aggiungono "bene" o "buono".
-  pt: «A gente», "la gente", è il "noi" di tutti i giorni, con il verbo al singolare. Andare d'accordo è "darsi bene".
+  pt: «A gente», "la gente", è il "noi" di tutti i giorni, con il verbo al singolare. Andare d'accordo è alla lettera "darsi bene".
   ja: «仲» è come stanno le cose tra due persone, e qui è buono. Gli amici stretti sono "nakayoshi".
 uncles-car:
   from: e84596
@@ -338,7 +338,7 @@ uncles-car:
   keywords: macchina, di chi, proprietario, automobile, parente
   glosses: es/el = il | de/das = il | pt/o = il
   en: Il primo «-'s» sta per "is". Il secondo indica il proprietario, che viene prima, e non lascia posto a "the".
-  tr: Possessore e cosa posseduta sono segnati entrambi, da «-ın» e «-sı». «Amca-» è il fratello di tuo padre; quello di tua madre è il "dayı".
+  tr: Possessore e cosa posseduta sono segnati entrambi, da «-ın» e «-sı». «Amca-» è il fratello di tuo padre; il fratello di tua madre è il "dayı".
   es: Come da noi, prima la cosa e poi il proprietario, dopo «de». In Spagna un «carro» è un carro, e l'auto è il "coche".
   de: Il parlato preferisce «von» al genitivo "meines Onkels". Il primo «das» è "quella", il secondo è l'articolo.
   fr: Come da noi, il proprietario segue «de». In francese un "car" è un pullman.
@@ -356,15 +356,15 @@ became-grandmother:
   de: «Oma» si usa anche con gli estranei, e un uomo diventa "Opa". «Bin» e «geworden» racchiudono il nuovo ruolo.
   fr: «Devenue» prende la e del femminile, ma «grand» in «grand-mère» no. Un uomo è "devenu grand-père".
   it: Con «sono» il participio si accorda con chi parla. L'inglese qui aggiunge l'articolo, e il turco precisa se la nonna è paterna o materna.
-  pt: «Virei», ho girato, è il "sono diventata" quotidiano del Brasile. Un uomo dice "avô".
+  pt: «Virei», alla lettera "ho girato", è il "sono diventata" quotidiano del Brasile. Un uomo dice "avô".
   ja: «に» indica che cosa diventi. Molti direbbero "mago ga umaremashita", è nato un nipotino.
 cousin-abroad:
   from: 4abb0c
   labels: mio | cugino | studiare | all'estero
   keywords: università, Erasmus, scambio, studente, cugina, paese straniero
   en: «Cousin» non rivela il genere. «Abroad» dice da solo "all'estero", senza preposizione.
-  tr: «Okuyor» qui è "studia", altrove anche "sta leggendo". All'estero è «yurt dışında», fuori dalla patria.
-  es: All'estero è "nello straniero", ed «extranjero» è anche la persona. Il cugino è il "primo", la cugina la "prima".
+  tr: «Okuyor» qui è "studia", altrove anche "sta leggendo". All'estero è «yurt dışında», alla lettera "fuori dalla patria".
+  es: All'estero è alla lettera "nello straniero", ed «extranjero» è anche la persona. Il cugino è il "primo", la cugina la "prima".
   de: «Studiert» dice che è all'università. «Cousin» si pronuncia alla francese, e una donna è una "Cousine".
   fr: «Étranger» è l'estraneo, lo straniero e l'estero. La cugina è la "cousine".
   it: Con «all'estero» abbiamo una parola distinta da "straniero", mentre spagnolo e francese usano la stessa per entrambi. E "cugino" dice il genere, a differenza dell'inglese.
@@ -390,7 +390,7 @@ marry-me:
   en: Qui «will» conserva il suo antico senso di "volere". Come da noi, si sposa qualcuno direttamente, senza "with".
   tr: Ci si sposa "con" qualcuno. «-ir» seguito da «misin» fa una richiesta, quindi non serve un verbo "volere".
   es: Ci si sposa con qualcuno, al riflessivo. "Con" e "mí" si fondono sempre in «conmigo».
-  de: «Willst» chiede che cosa vuoi, non è un futuro. La risposta all'altare è "ja, ich will".
+  de: «Willst» è il nostro "vuoi". La risposta all'altare è "ja, ich will".
   fr: «Épouser» regge l'oggetto diretto, a differenza del quotidiano "se marier avec". L'inversione «veux-tu» si addice al momento solenne.
   it: «Mi» appartiene a «sposare» ma può scavalcare entrambi i verbi. In francese qui resta accanto all'infinito.
   pt: «Comigo» è "con me" in una parola. La grammatica formale aggiunge "se" a «casar», ma pochi lo fanno in una proposta.

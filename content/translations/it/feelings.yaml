@@ -9,7 +9,7 @@ miss-you:
   de: Il soggetto è chi sente la mancanza. Altrettanto comune è "du fehlst mir", costruito come il nostro "mi manchi".
   fr: Come da noi, il soggetto è la persona assente. "Je te manque" significa "ti manco".
   it: In «manchi» il soggetto è la persona assente, come in francese. In inglese, spagnolo e turco è invece chi ne sente la mancanza.
-  pt: 'Alla lettera: "sento la tua mancanza". L''idea è divisa tra «sinto» e «falta», con "tua" in mezzo.'
+  pt: 'Alla lettera: "sento la tua mancanza". L''idea è divisa tra «sinto» e «falta», con «sua», qui "tua", in mezzo.'
   ja: Il giapponese dice "voglio vedere" e lascia entrambe le persone al contesto.
 love-you:
   from: 38884b
@@ -68,7 +68,7 @@ afraid-of-dogs:
   en: 'In inglese di solito non si "ha paura": si è impauriti. Il plurale senza articolo indica i cani in generale; "the dogs" sarebbero cani precisi.'
   tr: Si teme "da" qualcosa, quindi i cani prendono «-den». Il suffisso «-ar-» nel verbo indica un tratto stabile.
   es: Si ha paura "ai" cani, e «les» li anticipa. È comune anche "me dan miedo los perros", mi fanno paura i cani.
-  de: Si ha paura "davanti a" qualcosa. «Angst» è la parola comune per la paura, senza nulla di filosofico.
+  de: Il "di" della paura è «vor», alla lettera "davanti a". «Angst» è la parola comune per la paura, senza nulla di filosofico.
   fr: Come da noi, la paura si ha. «Des» fonde "de" e "les", proprio come "dei".
   it: Diciamo «dei» cani, con l'articolo, anche per i cani in generale. Inglese, tedesco e portoghese qui non lo usano.
   pt: I brasiliani possono indicare tutta la specie con il singolare senza articolo. In Portogallo «cachorro» è un cucciolo, e i cani sono "cães".
@@ -78,7 +78,7 @@ proud-of-you:
   labels: io | essere | fiero | di | te
   keywords: orgoglioso, orgogliosa, orgoglio, bravo, complimenti
   en: L'aggettivo «proud» vuole «of», ma il nome corrispondente vuole "in", come in "take pride in".
-  tr: Si prova orgoglio "con" qualcuno, da cui «-le». Il verbo «duy-» qui è "provare"; come "sentire", significa anche udire.
+  tr: La persona di cui sei fiero prende «-le», alla lettera "con". Il verbo «duy-» qui è "provare"; come "sentire", significa anche udire.
   es: 'Dopo «de», "tú" diventa «ti», senza accento: qui il nostro "te" è "ti". Una donna dice "orgullosa".'
   de: In tedesco si è fieri "su" qualcuno, e qui «auf» regge l'accusativo «dich».
   fr: La r di «fier» si pronuncia, quindi il femminile "fière" suona uguale. Dopo «de», "tu" diventa «toi».
@@ -93,7 +93,7 @@ angry-with-me:
   en: Come il nostro "con", «with» indica il bersaglio della rabbia. Gli americani dicono spesso "mad at me".
   tr: La rabbia è rivolta "a" qualcuno, quindi "ben" diventa «bana». «Kızgın», arrabbiato, si dice anche del metallo rovente.
   es: '"Con me" è sempre una parola sola, «conmigo». A un uomo chiedi con "enojado". La Spagna preferisce "enfadada".'
-  de: Nel tedesco di tutti i giorni chi è seccato è «sauer», acido. "Wütend" sarebbe furioso.
+  de: Nel tedesco di tutti i giorni chi è seccato è «sauer», alla lettera "acido". "Wütend" sarebbe furioso.
   fr: La rabbia va «contre», contro. Con "avec" potrebbe far pensare che avete rotto i rapporti. Per un uomo si scrive "fâché".
   it: «Arrabbiata» rivela che parli a una donna, cosa che inglese, tedesco e turco non fanno. All'estero la parola è nota per il sugo.
   pt: In Brasile «brava» di solito significa "arrabbiata", non "brava". Un uomo è "bravo". In Portogallo si dice "zangada".
@@ -118,7 +118,7 @@ feel-lonely:
   en: L'inglese distingue «lonely», il sentimento, da "alone", il fatto. E «feel» non è riflessivo.
   tr: «Yalnız» è "solo" in tutti i sensi, anche "soltanto". Si sente «kendimi», sé stessi, che nel parlato può cadere.
   es: Come da noi, «sola» può indicare un fatto, e «me siento» ne fa un sentimento. Un uomo dice "solo".
-  de: Con «manchmal» al primo posto il verbo deve seguire subito, quindi «ich» gli passa dietro.
+  de: Con «manchmal» al primo posto il verbo deve seguire subito, quindi «ich» passa dopo il verbo.
   fr: Per uno stato d'animo serve «me»; senza, «sens» spesso riguarda gli odori. Un uomo scrive "seul".
   it: Con «mi», «sento» indica uno stato d'animo. L'inglese qui dice "feel", senza riflessivo.
   pt: «Sozinha» è "só", sola, con un suffisso diminutivo, come "soletta". Un uomo dice "sozinho".
@@ -131,7 +131,7 @@ make-me-laugh:
   en: Qui, dopo «make», il secondo verbo non vuole "to", a differenza di "you want me to laugh". Il pronome sta tra i due verbi.
   tr: Qui "fare" è un suffisso. Aggiungendo «-dür-» a «gül-», ridere, si ottiene "far ridere".
   es: Come da noi, «me» è chi ride ma precede entrambi i verbi. «Reír» ha due sillabe.
-  de: Il tedesco ti "porta al ridere". «Lachen» è il verbo usato come nome, perciò ha la maiuscola.
+  de: Far ridere è alla lettera "portare al ridere". «Lachen» è il verbo usato come nome, perciò ha la maiuscola.
   fr: Come da noi, «fais» e «rire» funzionano come un solo verbo, quindi «me» non può stare in mezzo.
   it: «Fai» e l'infinito formano un blocco, con il pronome davanti. L'inglese lo mette in mezzo, e al turco basta un suffisso.
   pt: In Brasile «me» precede «faz». In Portogallo un amico dice "fazes-me rir".
@@ -143,7 +143,7 @@ trust-you:
   glosses: make = faccio | fr/confiance = fiducia
   en: «Trust» regge la persona direttamente, senza riflessivo né "di". Indica uno stato, quindi di solito si evita "I am trusting".
   tr: La fiducia va "a" una persona, quindi "sen" diventa «sana». «Güven-» è anche il nome "fiducia".
-  es: Si confida "in" qualcuno, ed «en» non si può omettere. «Confío» ha l'accento sulla í.
+  es: Fidarsi di qualcuno è "confiar en", come "confidare in", ed «en» non si può omettere. «Confío» ha l'accento sulla í.
   de: Qui il verbo "vertrauen" regge il dativo, quindi la persona è «dir», non "dich".
   fr: In francese si "fa fiducia" a qualcuno. Il verbo "confier" è affidare una cosa o confidare un segreto.
   it: Il nostro verbo vuole sia «mi» sia «di». L'inglese "trust" qui non ha né riflessivo né preposizione.
@@ -179,10 +179,10 @@ fell-in-love:
   labels: io | cadere | innamorato | di | lei
   keywords: amore, cotta, colpo di fulmine, innamorarsi, ragazza
   glosses: it:am = essere | became = divenni
-  en: L'amore è un luogo in cui si cade. «With», con, non implica che lei ricambi.
+  en: Innamorarsi è alla lettera "cadere in amore". «With», con, non implica che lei ricambi.
   tr: Si diventa innamorati "a" qualcuno. «Ona» non ha genere, quindi potrebbe anche essere "lui".
   es: Come da noi, fa tutto un verbo riflessivo costruito su "amor". Vuole «de», non "con".
-  de: Ci si innamora "dentro" una persona. Il prefisso «ver-» e «mich» trasformano "lieben", amare, in innamorarsi.
+  de: Al posto del nostro "di" qui c'è «in». Il prefisso «ver-» e «mich» trasformano "lieben", amare, in innamorarsi.
   fr: In francese si "cade innamorati", con l'aggettivo «amoureux». Una donna dice "tombée amoureuse".
   it: Basta «mi» per passare dall'essere innamorati all'innamorarsi. Inglese e francese ricorrono invece al verbo "cadere".
   pt: Il verbo per "innamorarsi" viene da "paixão", passione, e la persona di cui ti innamori segue «por».
@@ -219,7 +219,7 @@ need-hug:
   keywords: coccole, abbracciami, conforto, abbracciare, consolare
   glosses: want = voglio | fr/besoin = bisogno | de/eine = una
   en: «Hug» è sia "abbraccio" sia "abbracciare", e «a» mostra che qui è il nome. Per "ho bisogno di" basta un verbo.
-  tr: Il turco dice "il mio bisogno di abbracciare esiste". La ç di "ihtiyaç" si ammorbidisce in c davanti alla desinenza.
+  tr: 'Alla lettera: "il mio bisogno di abbracciare esiste". La ç di "ihtiyaç" si ammorbidisce in c davanti alla desinenza.'
   es: «Abrazo» contiene "brazo", braccio. Come da noi, con «un abrazo» gli amici chiudono un messaggio.
   de: «Umarmung», abbraccio, è fatto di "intorno" e "braccio". I nomi con il suffisso «-ung» sono femminili, da cui «eine».
   fr: Come da noi, si "ha bisogno di" qualcosa. Un «câlin» è una coccola intima, non un modo di salutare.
@@ -231,7 +231,7 @@ all-will-be-fine:
   labels: tutto | essere | bene
   keywords: a posto, tranquillo, rassicurare, coraggio, si sistema
   glosses: good = bene
-  en: 'Qui il futuro si forma con un ausiliare, «will». Le cose non "andranno" bene: "saranno" «fine», cioè a posto.'
+  en: Qui il futuro si forma con un ausiliare, «will». Dove noi diciamo "andrà bene", l'inglese qui dice "sarà a posto", con «fine».
   tr: Il futuro è il suffisso «-acak» su «ol-», essere o diventare. «Her şey» si scrive sempre in due parole.
   es: Qui «va a» con l'infinito esprime il futuro. La Spagna preferisce "todo irá bien", come noi.
   de: «Wird» significa "diventa". Guarda già avanti, quindi il futuro non serve.
@@ -251,7 +251,7 @@ thinking-of-you:
   fr: Con questo verbo la persona resta dopo, in «à toi». Non può passare davanti come nel nostro "ti penso".
   it: Noi possiamo pensare qualcuno direttamente, con «ti». Inglese, spagnolo, tedesco e francese qui usano una preposizione.
   pt: 'Si pensa "in" qualcuno. In Portogallo la forma progressiva è diversa: "estou a pensar em ti".'
-  ja: Si pensano "le cose di" una persona. «のこと» segue spesso chi è oggetto di pensieri o sentimenti.
+  ja: Pensare a una persona è alla lettera pensare "le cose di" quella persona. «のこと» segue spesso chi è oggetto di pensieri o sentimenti.
 movie-made-cry:
   from: 31e04e
   labels: il | film | fare | mi | piangere
@@ -298,7 +298,7 @@ dont-want-talk:
   en: La negazione va su «want», non su «talk». Aggiungendo "about it" rifiuteresti un solo argomento.
   tr: 'L''ordine è quasi il nostro a rovescio: "parlare, volere, non, io".'
   es: 'Tutto come in italiano: «-ar» è il nostro "-are". La h di «hablar» è muta.'
-  de: '«Will» significa "voglio": non è il futuro inglese. L''infinito lo segue senza "zu".'
+  de: «Will» significa "voglio". L'infinito lo segue senza "zu".
   fr: «Ne» e «pas» racchiudono solo «veux», e l'infinito resta fuori. "Je n'ai pas envie de parler" è più morbido, come "non mi va".
   it: «Non voglio» fa a meno di pronome e ausiliare, che l'inglese richiede. Il giapponese mette tutta la frase in una parola.
   pt: «Conversar» è il verbo di tutti i giorni per parlarsi, per nulla formale. "Falar" è parlare in generale.
@@ -334,7 +334,7 @@ bad-mood:
   labels: lui | essere | di | cattivo | umore
   keywords: malumore, nervoso, irritabile, luna storta, scontroso
   en: In un umore si sta dentro, con «in», come in un luogo, e serve l'articolo «a».
-  tr: Il suo morale è "guasto", la stessa parola usata per le macchine. La desinenza «-i» vale per lui e per lei.
+  tr: Alla lettera il suo morale è "guasto", come si dice di un apparecchio. La desinenza «-i» vale per lui e per lei.
   es: «Humor» qui è l'umore, non l'umorismo. "Malo" si accorcia in «mal» davanti a un nome maschile.
   de: In tedesco il cattivo umore si "ha", e senza articolo.
   fr: «Humeur» è l'umore, "humour" l'umorismo. È femminile, quindi lo è anche «mauvaise», pure se si parla di un uomo.
@@ -405,7 +405,7 @@ hope-she-comes:
   fr: A differenza del nostro "spero", «espère» qui non vuole il congiuntivo. «Viendra» è un semplice futuro.
   it: «Spero che» richiede il congiuntivo «venga», che non dice di chi si parla. Francese, inglese e tedesco qui usano l'indicativo e il pronome.
   pt: «Espero» qui è "spero", altrove anche "aspetto". «Venha» è un congiuntivo, come il nostro "venga".
-  ja: In questa frase non c'è un verbo "sperare". Dici "se lei viene, è bene", e «な» ne fa un desiderio detto quasi tra sé.
+  ja: In questa frase non c'è un verbo "sperare". Dici alla lettera "se lei viene, è bene", e «な» ne fa un desiderio detto quasi tra sé.
 so-sorry:
   from: e6fd85
   labels: io | essere | tanto | dispiaciuto
@@ -413,11 +413,11 @@ so-sorry:
   glosses: does = fa | ja/ごめん = scusa | fr/désolée = dispiaciuta
   en: Come "mi dispiace", serve sia a scusarsi sia a mostrare vicinanza per una brutta notizia. Ma il soggetto è "io".
   tr: «Üzgünüm» è alla lettera "sono triste". Per chiedere scusa apertamente di' "özür dilerim".
-  es: Lo spagnolo dice "lo sento molto". «Lo» sta per ciò che è successo, e nella formula non si toglie.
+  es: È il nostro "mi dispiace tanto", alla lettera "lo sento molto". «Lo» sta per ciò che è successo, e nella formula non si toglie.
   de: Il soggetto è «es», ciò che è successo, e chi parla è «mir», a me, come in "mi dispiace".
   fr: «Désolée» è il normale "mi dispiace", molto più lieve del nostro "desolata". Un uomo scrive "désolé", che suona uguale.
   it: Il soggetto di «dispiace» è ciò che è successo, come in tedesco. In inglese, francese e spagnolo qui il soggetto è "io".
-  pt: «Sinto muito», "sento molto", è per un dispiacere vero o per le condoglianze. Per una piccolezza basta "desculpa".
+  pt: «Sinto muito», alla lettera "sento molto", è il "mi dispiace" delle cose serie e delle condoglianze. Per una piccolezza basta "desculpa".
   ja: «ごめん» serve a scusarsi, non a mostrare vicinanza per una brutta notizia. «ね» lo addolcisce. A uno sconosciuto di' "sumimasen".
 crying-because-happy:
   from: a1dbf5

@@ -20,7 +20,7 @@ no-meat:
   de: 'Qui il tedesco nega il nome con «kein» anziché il verbo: alla lettera, "mangio nessuna carne".'
   fr: «Ne» e «pas» racchiudono il verbo, e nel parlato «ne» cade spesso. Dopo una negazione "de la" si riduce a «de».
   it: Basta «non» davanti al verbo, e la desinenza rende inutile il pronome. Inglese, tedesco e francese devono invece dire "io".
-  pt: «Não» precede il verbo. In Brasile «carne» indica spesso la carne rossa, quindi nomina anche il pollo.
+  pt: «Não» precede il verbo. In Brasile «carne» indica spesso la carne rossa, quindi, se non mangi nemmeno il pollo, precisalo.
   ja: La desinenza «-ません» è un "non" cortese. «は» contrappone la carne alle cose che invece mangi.
 bring-check:
   from: e54da5
@@ -31,7 +31,7 @@ bring-check:
   tr: Il suffisso «-ebil-» significa "potere". In "hesap" la p diventa b davanti alla desinenza che segna un oggetto determinato.
   es: «Me» precede entrambi i verbi, e «puede» è la forma per "usted", il nostro Lei. In breve si dice "la cuenta, por favor".
   de: «Können» apre la domanda e manda «bringen» in fondo alla frase. In breve si dice "Zahlen, bitte".
-  fr: Al ristorante si chiede «l'addition», cioè la somma. Il conto dell'albergo è "la note".
+  fr: Al ristorante si chiede «l'addition», alla lettera "l'addizione". Il conto dell'albergo è "la note".
   it: «Può» è una terza persona usata per cortesia, come in spagnolo. Il francese e il turco ricorrono invece al "voi".
   pt: 'L''ordine è quello di un''affermazione: la domanda la fa la voce. «A» è l''articolo "la", non una preposizione.'
   ja: Domandi se puoi richiedere il conto. Di portarlo non si parla, e spesso si paga alla cassa vicino all'uscita.
@@ -42,11 +42,11 @@ hungry:
   glosses: have = ho | es:have = avere | it:have = avere
   en: 'In inglese di solito non si "ha fame": si è affamati, quindi servono il verbo essere e un aggettivo.'
   tr: Un solo verbo significa "diventare affamato". Il passato indica che è già successo.
-  es: La fame si ha, come da noi, ma il verbo è "tener". Lo stesso vale per sete, freddo e paura.
+  es: La fame si ha, come da noi, ma il verbo è "tener". Si usa "tener" anche per sete, freddo e paura.
   de: Anche in tedesco di solito la fame si ha. "Ich bin hungrig", sono affamato, è corretto ma meno comune.
   fr: Come in italiano si ha fame, senza articolo. Davanti a vocale "je" si riduce a «j'».
   it: «Ho» fa della fame una cosa che si possiede. In inglese si è affamati, e in giapponese è la pancia a svuotarsi.
-  pt: In Brasile di solito si sta "con fame". Si dice anche in Portogallo, accanto a "tenho fome", ho fame.
+  pt: In Brasile di solito si dice, alla lettera, "sto con fame". La forma si usa anche in Portogallo, accanto a "tenho fome", ho fame.
   ja: Il soggetto è la pancia, che si è svuotata. Di chi sia non c'è bisogno di dirlo.
 table-for-two:
   from: 62b0bc
@@ -58,7 +58,7 @@ table-for-two:
   es: Al nostro "per" corrispondono sia "por" sia «para». Per dire a chi è destinato qualcosa si usa «para».
   de: «Einen» è la forma del complemento oggetto, perché è sottinteso un verbo come "vorremmo".
   fr: «Table» è femminile, quindi vuole «une». All'ingresso puoi dire anche "nous sommes deux", siamo in due.
-  it: Noi distinguiamo il «tavolo» che si prenota dalla "tavola" apparecchiata. A inglese, spagnolo e francese basta una parola sola.
+  it: Noi distinguiamo il «tavolo» che si prenota dalla "tavola" apparecchiata. Inglese, spagnolo e francese usano la stessa parola per entrambi.
   pt: Il numero due cambia con il genere. Qui è «dois», ma diventa "duas" se aggiungi il femminile "pessoas", persone.
   ja: Dici soltanto in quanti siete. «二人» è una parola apposita per "due persone" e si legge "futari".
 see-menu:
@@ -95,7 +95,7 @@ peanut-allergy:
   en: Dopo «allergic», ciò che dà allergia è introdotto da «to». Il cibo è al plurale e senza articolo, perché si parla delle arachidi in generale.
   tr: Dici che la tua allergia esiste. Non tralasciare «yer», suolo, perché "fıstık" da solo può voler dire anche pistacchio.
   es: Un uomo dice "alérgico". «Maní» in Messico è "cacahuate" e in Spagna "cacahuete".
-  de: In tedesco si è allergici «gegen», contro, qualcosa. Le arachidi sono "noci di terra" perché maturano sottoterra.
+  de: In tedesco si è allergici «gegen», contro, qualcosa. Le arachidi sono alla lettera "noci di terra", perché maturano sottoterra.
   fr: «Aux» fonde "à" e "les", come il nostro "alle". Sulle etichette cerca anche la parola "arachide".
   it: «Alle» fonde preposizione e articolo, che in inglese qui non c'è. E «allergica» rivela che parla una donna, cosa che inglese e turco non fanno.
   pt: «Amendoim» resta al singolare, e non va confuso con "amêndoa", mandorla. Un uomo dice "alérgico".
@@ -146,7 +146,7 @@ not-ordered:
   en: Il passato sta in «didn't», quindi «order» torna alla forma base.
   tr: «Sipariş» è un nome. Lo segue il verbo "fare", che prende i suffissi per "non", per il passato e per "io".
   es: Ordinare da mangiare si dice "pedir", chiedere. La «-í» accentata indica insieme "io" e il passato.
-  de: «Das» va in testa per mettere in risalto il piatto non richiesto. Il verbo deve restare secondo, quindi «ich» gli passa dietro.
+  de: «Das» va in testa per mettere in risalto il piatto non richiesto. Il verbo deve restare secondo, quindi «ich» passa dopo il verbo.
   fr: La negazione racchiude l'ausiliare «ai», non il participio. Qui «commandé» significa "ordinato", non "comandato".
   it: Qui il passato è di due parole, «ho ordinato», e «non» le precede entrambe. Spagnolo e portoghese usano un passato di una parola sola.
   pt: I brasiliani dicono «isso», a rigore "codesto", anche per il piatto che hanno davanti.
@@ -170,7 +170,7 @@ pass-salt:
   keywords: dammi, porgere, tavola, condimento, pepe, saliera
   glosses: me = a-me | give = da' | es/la = la
   en: Quando precede la cosa, «me» non vuole "to". Se venisse dopo, diresti "to me".
-  tr: Il verbo significa "allungare". La desinenza «-sana» fa dell'ordine un invito confidenziale, e a chi vada il sale è ovvio.
+  tr: Il verbo significa "porgere", alla lettera "allungare". La desinenza «-sana» fa dell'ordine un invito confidenziale, e a chi vada il sale è ovvio.
   es: «-me» si attacca all'imperativo, come da noi, e il segno sulla á mostra che l'accento tonico resta sulla prima sillaba.
   de: «Mal», alla lettera "una volta", smussa l'ordine, come il nostro "un po'" in "dammi un po' il sale".
   fr: Dopo un imperativo affermativo "me" diventa «moi» e si lega al verbo con un trattino.
@@ -184,11 +184,11 @@ contains-egg:
   glosses: takes = porta
   en: Come ingrediente, «egg» può stare senza articolo e al singolare.
   tr: Chiedi se al suo interno esiste uovo. La risposta sarà «var», c'è, oppure "yok", non c'è.
-  es: Un piatto "porta" i suoi ingredienti. «Lleva» è il verbo abituale per ciò che entra in una ricetta.
+  es: Alla lettera un piatto "porta" i suoi ingredienti. «Lleva» è il verbo abituale per ciò che entra in una ricetta.
   de: «Da» e «drin» significano "lì dentro", e nel parlato si dividono attorno all'uovo. Sulle etichette trovi il formale "enthält".
   fr: «Est-ce que» annuncia una domanda senza cambiare l'ordine. In «œufs» la f è muta, mentre al singolare si pronuncia.
   it: '«Uova» è femminile, ma il singolare "uovo" è maschile: una stranezza ereditata dal neutro latino. Spagnolo e portoghese qui usano il singolare.'
-  pt: 'Una ricetta "porta" i suoi ingredienti: qui «leva» significa "contiene", non "toglie". Sulle confezioni c''è scritto "contém".'
+  pt: 'Alla lettera una ricetta "porta" i suoi ingredienti: qui «leva» significa "contiene", non "toglie". Sulle confezioni c''è scritto "contém".'
   ja: La frase parla dell'uovo, non del piatto. «入っています» dice che è entrato ed è ancora lì.
 prefer-tea:
   from: 5df1ee
@@ -223,7 +223,7 @@ same-for-me:
   tr: «Ben de» è "anch'io". La desinenza «-dan», da, chiede qualcosa dello stesso tipo, non proprio quel piatto.
   es: Con «para mí» si ordina senza verbo. L'articolo neutro «lo» fa di «mismo» "la stessa cosa".
   de: «Das Gleiche» è un altro dello stesso tipo. A rigore, "dasselbe" sarebbe proprio la porzione del tuo amico.
-  fr: 'Si ordina con un futuro fatto di "andare" più infinito: "vado a prendere". «La même chose» va bene per piatti di entrambi i generi.'
+  fr: 'Si ordina con un futuro fatto di "andare" più infinito: il senso è "prenderò", senza alcun movimento. «La même chose» va bene per piatti di entrambi i generi.'
   it: Per ordinare ci basta il presente «prendo». Inglese, francese e portoghese qui usano un futuro.
   pt: I brasiliani ordinano con «vou querer», alla lettera "vado a volere", cioè "vorrò".
   ja: «にします» annuncia la tua scelta. Qui «私» si dice perché «も», anche, ha bisogno di una parola da seguire.
@@ -259,7 +259,7 @@ want-taste:
   keywords: provare, assaggio, morso, boccone, offrire
   glosses: en:do = aus. | Q-you = Q-tu
   en: «Want» richiede «to» davanti a un altro verbo. Nel parlato veloce i due si fondono in "wanna".
-  tr: Assaggiare qualcosa è "guardare il suo gusto". La cosa in sé compare solo nella desinenza per "suo".
+  tr: Assaggiare qualcosa è alla lettera "guardare il suo gusto". La cosa in sé compare solo nella desinenza per "suo".
   es: «-lo» si aggancia all'infinito, come da noi. Diventa "-la" per un femminile, come "la sopa".
   de: Per il cibo che stai porgendo non serve un pronome. «Mal» fa pensare a un assaggio veloce.
   fr: «Goûter», assaggiare, può stare senza oggetto quando il cibo è in vista. Come nome è la merenda dei bambini.
@@ -284,13 +284,13 @@ cook-tonight:
   labels: io | cucinare | questa | sera
   keywords: cena, cucinare, preparare, fornelli, pasto
   glosses: at-the = alla | who = che
-  en: «I'll» ne fa un'offerta, mentre "I'm cooking" sarebbe un programma. «Tonight» vale sia "stasera" sia "stanotte".
+  en: Con «I'll» ti offri di farlo, mentre "I'm cooking" sarebbe un programma. «Tonight» vale sia "stasera" sia "stanotte".
   tr: Cucinare è "fare il pasto". «Ben» sta subito prima del verbo, nel posto dell'enfasi, per dire chi lo farà.
   es: 'Come da noi, «yo» in fondo mette in risalto chi cucina: io, non un altro. Per stasera basta il presente.'
   de: Il tedesco dice "oggi sera". Con "heute Nacht" cucineresti mentre tutti dormono.
   fr: Il francese non può accentare "je" con la voce, quindi per offrirsi usa la formula «c'est moi qui», sono io che.
   it: Ci basta spostare «io» dopo il verbo per dire "ci penso io"; al francese serve un giro di frase. «Sta-» è un "questa" accorciato.
-  pt: Stasera è "oggi alla notte". «Noite» comincia al tramonto e vale sia "sera" sia "notte".
+  pt: '"Stasera" è alla lettera "oggi alla notte". «Noite» comincia al tramonto e vale sia "sera" sia "notte".'
   ja: «私が» indica che a farlo sarà proprio chi parla. «作る» è semplicemente "fare", e la cena è sottintesa.
 never-drink:
   from: f2249e
@@ -308,7 +308,7 @@ more-bread:
   from: a896d7
   labels: un po' | ancora | pane | per favore
   keywords: altro, cestino, panini, bis, ristorante
-  en: «Bread» non si può contare, quindi vuole «a little», senza "di". Per i panini diresti "a few more".
+  en: «Bread» non è numerabile, quindi vuole «a little», senza "di". Per i panini diresti "a few more".
   tr: «Biraz» è «bir-» (un) più «-az» (poco), scritti uniti. Prima del pane non serve "di".
   es: «Un poco» vuole «de» davanti a un nome, e «más» si infila tra i due.
   de: Per chiederne dell'altro si usa «noch», proprio come "ancora". In origine «bisschen» era un piccolo morso.
@@ -335,7 +335,7 @@ pizza-to-go:
   keywords: portare via, take away, pizzeria, ordinare, pizza
   en: «To go» è americano, e il suo contrario è "for here". I britannici dicono "to take away".
   tr: L'asporto è un «paket», e «olsun» dice come lo vuoi. Dopo un numero «pizza» resta al singolare.
-  es: Il cibo è "per portare". Se vuoi mangiare sul posto, di' "para comer aquí".
+  es: '"Da asporto" è «para llevar», alla lettera "per portare". Se vuoi mangiare sul posto, di'' "para comer aquí".'
   de: «Mitnehmen» è un verbo usato come nome, perciò ha la maiuscola. Il plurale può essere «Pizzen» o "Pizzas".
   fr: Al banco si sceglie tra «à emporter» e "sur place", sul posto.
   it: "Qui facciamo il plurale cambiando l'ultima vocale: «pizze». Inglese, spagnolo, francese e portoghese aggiungono una s."
@@ -373,8 +373,8 @@ smells-good:
   glosses: what = che | pt/cheiro = odore | ja/匂い = odore
   en: 'Dove noi usiamo un nome, l''inglese usa un verbo. In questo senso «smells» vuole un aggettivo: «good», non "well".'
   tr: Non tralasciare «güzel», perché «kokuyor» da solo di solito significa che qualcosa puzza.
-  es: «Rico» è "ricco" per le persone e "buono" per il cibo. «Huele», odora, viene da "oler" e acquista una h muta.
-  de: «Riecht» è neutro e ha bisogno di «gut». Il verbo "duften" significa già da solo "profumare".
+  es: Qui «rico» significa "buono", come si dice del cibo; altrove anche "ricco". «Huele», odora, viene da "oler" e acquista una h muta.
+  de: «Riecht» non dice se l'odore è buono, quindi qui serve «gut». Il verbo "duften" significa già da solo "profumare".
   fr: «Sent» viene da "sentir", che oltre a "sentire" significa "avere un odore". Qui vuole «bon», mai "bien".
   it: Noi esclamiamo con un nome, «profumo», che vale per un sugo come per una persona. Inglese, spagnolo, tedesco e francese qui usano un verbo.
   pt: Come da noi, «que» e un nome fanno un'esclamazione senza verbo né articolo. L'aggettivo va in fondo.

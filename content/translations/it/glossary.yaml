@@ -1482,8 +1482,6 @@ shoes-your-OBJ: scarpe-Sue-OBJ
 show: mostrare
 show-me: mi-mostri
 shut: chiuso
-shut-in: rinchiudere
-shut-in-was: rinchiuso-fui
 sibling: fratello
 sibling-my: fratello-mio
 sick-people-car: malati-vettura

@@ -6,8 +6,8 @@ how-are-you:
   en: È più un saluto che una domanda. La risposta attesa è un breve "fine, thanks".
   tr: La desinenza di cortesia «-sınız» si attacca direttamente a "come". A un amico di' "nasılsın".
   es: 'Il punto interrogativo rovesciato apre solo la parte che domanda. Per un amico aggiungi una s: "¿cómo estás?".'
-  de: Il tedesco chiede "come Le va". Spesso è una domanda vera, e può ricevere una risposta vera.
-  fr: Il francese chiede come "andate". «Bonjour» è d'obbligo prima di ogni altra cosa, anche in un negozio.
+  de: Per "come sta?" il tedesco dice alla lettera "come va a Lei?". Spesso è una domanda vera, e può ricevere una risposta vera.
+  fr: Per "come sta?" il francese dice alla lettera "come andate?". «Bonjour» è d'obbligo prima di ogni altra cosa, anche in un negozio.
   it: Per la salute usiamo "stare", dove l'inglese qui ha "essere" e il francese "andare". «Salve» è una via di mezzo tra "ciao" e "buongiorno".
   pt: In questa domanda il soggetto resta prima del verbo. Tra amici i brasiliani dicono "oi, tudo bem?".
   ja: 'È una domanda da sì o no: "sta bene?". Si fa a chi non vedi da un po'', non tutti i giorni.'
@@ -74,14 +74,14 @@ good-night:
   fr: «Bonne nuit» si dice di solito a chi va a letto. A differenza di "bonjour", si scrive in due parole.
   it: Noi scriviamo «buonanotte» in una parola e la diciamo per congedarci. La formula spagnola e quella portoghese servono anche quando si arriva.
   pt: «Boa noite» può essere anche "buonasera", quindi «durma bem» chiarisce che è ora di dormire. Nel parlato informale è "dorme bem".
-  ja: «おやすみ» invita a riposare e non nomina la notte. «ゆっくり», "lentamente", qui significa a lungo e indisturbati.
+  ja: «おやすみ» invita a riposare e non nomina la notte. «ゆっくり», alla lettera "lentamente", qui significa a lungo e indisturbati.
 goodbye:
   from: d84412
   labels: arrivederci
   keywords: ciao, addio, congedo, a presto, saluto, arrivederla
   glosses: stay = resti
   en: «Goodbye» è un "God be with you", Dio sia con te, consumato dall'uso. Nel parlato si riduce ancora a "bye".
-  tr: 'Lo dice chi se ne va: "resti piacevolmente". Chi rimane risponde "güle güle".'
+  tr: Lo dice chi se ne va, e alla lettera è "resti piacevolmente". Chi rimane risponde "güle güle".
   es: Viene da "a Dios", come "addio", ma è anche un normale "arrivederci". Per un congedo più leggero si dice "hasta luego" o "chao".
   de: Come "arrivederci", guarda al momento di rivedersi. Al telefono diventa "auf Wiederhören", a risentirci.
   fr: «Revoir» è "rivedere", come nel nostro saluto. "Adieu" di solito è l'addio per sempre.
@@ -135,8 +135,8 @@ fine-and-you:
   en: «And you» rimanda indietro tutta la domanda. Molti americani dicono "I'm good" invece di «fine».
   tr: «Ya» rigira una domanda all'altro. La normale "e", che è "ve", qui non funzionerebbe.
   es: Usa «bien», perché "estoy bueno" può voler dire che sei attraente. In Argentina si ricambia con "¿y vos?".
-  de: Va bene "a me", quindi la domanda di ritorno è «dir», a te, non "du". "Ich bin gut" direbbe che sei bravo.
-  fr: In francese si "va" bene. Il pronome soggetto "tu" non sta senza verbo, quindi la domanda usa «toi».
+  de: '"Sto bene" è alla lettera "a me va bene", quindi la domanda di ritorno è «dir», a te, non "du". "Ich bin gut" direbbe che sei bravo.'
+  fr: '"Sto bene" è alla lettera "vado bene". Il pronome soggetto "tu" non sta senza verbo, quindi la domanda usa «toi».'
   it: Per dire come ci sentiamo usiamo «sto», dove l'inglese ha "sono" e il francese "vado". Dopo «e» il pronome diventa necessario.
   pt: Nel parlato «estou» si riduce a "tô". Se ti chiedono "tudo bem?" puoi rispondere solo "tudo".
   ja: «そっち», "la tua parte", evita un "tu" troppo diretto. Lasciare in sospeso «は» rimanda indietro la domanda.
@@ -146,9 +146,9 @@ sorry-late:
   keywords: scusa, scuse, tardi, ritardare, mi dispiace, fare tardi
   glosses: too = troppo | es/tarde = tardi | de/spät = tardi | fr/Désolée = dispiaciuta
   en: È "I'm sorry that I'm late", mi dispiace di essere in ritardo, senza il primo "I'm" e senza "that".
-  tr: La scusa significa "non guardi il difetto". Essere in ritardo è un solo verbo, qui al passato.
+  tr: La formula di scusa è alla lettera "non guardi il difetto". Essere in ritardo è un solo verbo, qui al passato.
   es: Qui lo spagnolo non dice "essere in ritardo", ma "arrivare tardi". «Por» introduce ciò di cui ti scusi.
-  de: Chi arriva dopo l'ora stabilita è «zu spät», "troppo tardi", anche per due minuti.
+  de: Chi arriva dopo l'ora stabilita è «zu spät», alla lettera "troppo tardi", anche per due minuti.
   fr: Come da noi, una persona è «en retard», mentre "tard" è l'ora tarda. Un uomo scrive "désolé", che suona uguale.
   it: Noi siamo "in ritardo", con un nome, come i francesi; l'inglese usa un aggettivo. E «scusi» cambia con chi ascolta, a differenza di "sorry".
   pt: «Atrasada», in ritardo, è parente di "atrás", indietro. Un uomo dice "atrasado".
@@ -236,9 +236,9 @@ must-go:
   keywords: andarsene, scappare, fretta, adesso, partire, saluto
   glosses: that = che
   en: «Have to», "avere da", è il "dovere" di tutti i giorni. Si pronuncia più o meno "hafta".
-  tr: Il turco dice "il mio andare è necessario". Qui «-me-» forma un nome, anche se è identico alla negazione.
+  tr: 'Alla lettera: "il mio andare è necessario". Qui «-me-» forma un nome, anche se è identico alla negazione.'
   es: «Tengo que» è "devo". Il «-me» di «irme» trasforma "andare" in "andarsene".
-  de: «Gehen» aspetta in fondo. Tra amici si dice spesso "ich muss los", senza alcun verbo di moto.
+  de: «Gehen» va in fondo. Tra amici si dice spesso "ich muss los", senza alcun verbo di moto.
   fr: In questo senso «aller» vuole una meta, quindi si aggiunge «y», ci, anche se non intendi un posto preciso.
   it: Ci basta "devo", dove inglese, spagnolo e portoghese qui usano "avere" più una paroletta. E «ora» è sia avverbio sia nome.
   pt: «Tenho que» è il normale "devo" brasiliano. Il Portogallo e lo scritto formale preferiscono "tenho de".
@@ -248,7 +248,7 @@ take-care:
   labels: avere cura | di | te stesso
   keywords: stammi bene, riguardati, mi raccomando, saluto, prendersi cura
   glosses: take = prendi | you = te | look = guarda | pt/Se = ti | pt/cuida = cura
-  en: 'Qui la cura non si "ha": si "prende". «Take care» da solo è un saluto leggero; con «of yourself» mostra vera premura.'
+  en: Come in "prenditi cura", il verbo è "prendere". «Take care» da solo è un saluto leggero; con «of yourself» mostra vera premura.
   tr: Alla lettera "guarda bene a te stesso". Il verbo «bak» significa sia "guardare" sia "badare a".
   es: Il verbo regge l'oggetto direttamente, come in "riguardati". "Cuidado", dalla stessa radice, significa "attenzione".
   de: Il primo «auf» è una preposizione che va con «dich». Il secondo è la parte staccata di "aufpassen".
@@ -316,7 +316,7 @@ new-year:
   en: La festa vuole le maiuscole. Il giorno è "New Year's", ma l'augurio non ha la s.
   tr: 'È una frase intera: "che il Suo anno nuovo sia felice". La forma breve è "mutlu yıllar", anni felici.'
   es: 'Come da noi, un aggettivo precede il nome e l''altro lo segue. Non dimenticare la tilde su «año»: senza, la parola significa "ano".'
-  de: Si dice da mezzanotte in poi. Nei giorni precedenti i tedeschi si augurano "guten Rutsch", buona scivolata.
+  de: Si dice da mezzanotte in poi. Nei giorni precedenti i tedeschi si augurano "guten Rutsch", alla lettera "buona scivolata".
   fr: Il francese augura solo un buon anno, e continua a farlo per tutto gennaio. Spesso segue "et bonne santé", e buona salute.
   it: Mettiamo un aggettivo prima di «anno» e uno dopo, come in spagnolo e in portoghese. Inglese e tedesco li mettono entrambi prima.
   pt: Nel nome della festa «Novo» segue il sostantivo. In Portogallo sentirai spesso "bom ano".

@@ -82,13 +82,13 @@ caught-cold:
   keywords: raffreddato, influenza, naso che cola, starnuti, malato
   glosses: en:caught = ho-preso | pulled = ho-tirato | tr/Soğuk = freddo
   en: Con «a», «cold» è il raffreddore. "I got cold" vorrebbe dire solo che ti è venuto freddo.
-  tr: Per dire che si è preso il raffreddore si dice "prendere freddo", con lo stesso «soğuk» che descrive il tempo. Per il naso che cola si dice "nezle oldum".
+  tr: Per dire che si è preso il raffreddore si dice alla lettera "prendere freddo", con lo stesso «soğuk» che descrive il tempo. Per il naso che cola si dice "nezle oldum".
   es: Basta un verbo riflessivo, "resfriarse", come "raffreddarsi". Il malanno è "un resfriado".
   de: 'Qui non c''è il verbo "prendere". «Erkältet» risale a "kalt", freddo: ti sei raffreddato.'
   fr: Il verbo è quello di chi acchiappa una palla. «Rhume» è il raffreddore, non un reumatismo.
   it: Noi prendiamo «il raffreddore», mentre inglese, francese e portoghese dicono "un raffreddore". Spagnolo e tedesco qui usano un verbo riflessivo.
   pt: Con «peguei» i brasiliani prendono anche l'autobus. In Portogallo il raffreddore è "uma constipação".
-  ja: In giapponese il raffreddore si "tira". «風邪» suona esattamente come la parola per "vento".
+  ja: Prendere il raffreddore è alla lettera "tirarlo". «風邪» suona esattamente come la parola per "vento".
 make-appointment:
   from: c8e60f
   labels: io | volere | fissare | un | appuntamento
@@ -126,7 +126,7 @@ take-medication:
   fr: Un nome francese sta di rado da solo, quindi qui «des» è obbligatorio, mentre il nostro "dei" si può omettere.
   it: «Qualche» vuole il singolare anche quando pensiamo a più farmaci. Tedesco e francese qui usano il plurale.
   pt: «Remédio» è la parola comune per qualsiasi medicina, comprese quelle con ricetta.
-  ja: In giapponese le medicine si bevono, anche le pastiglie. «-でいます» chiede di un'abitudine in corso.
+  ja: Per "prendere" una medicina, anche in pastiglie, si usa il verbo "bere". «-でいます» chiede di un'abitudine in corso.
 twice-a-day:
   from: 9bc1c4
   labels: prendere | lo | due | volte | al | giorno
@@ -152,7 +152,7 @@ something-for-cough:
   fr: La x di «toux» è muta, quindi suona proprio come "tout", tutto.
   it: Chiediamo qualcosa "per" la «tosse», con l'articolo. Il tedesco dice "contro" e qui non usa l'articolo.
   pt: I brasiliani spesso nominano il disturbo senza articolo. Nel parlato «para» diventa "pra", e «algo» è spesso "alguma coisa".
-  ja: Chiedi "qualcosa, medicina della tosse", e «何か» lascia la scelta al farmacista. Il prodotto si chiama "sekidome", fermatosse.
+  ja: Chiedi alla lettera "qualcosa, medicina della tosse", e «何か» lascia la scelta al farmacista. Il prodotto si chiama "sekidome", fermatosse.
 cannot-sleep:
   from: 5ffe08
   labels: io | potere | non | dormire | di | notte
@@ -174,7 +174,7 @@ feel-better:
   en: «Better» è il comparativo irregolare di "well", come "meglio". Può indicare un miglioramento o la piena guarigione.
   tr: Qui non c'è una parola apposta per "meglio". «Daha», più, va semplicemente davanti a «iyi».
   es: «Mejor» è sia "meglio" sia "migliore". Contiene già l'idea di "più", quindi nella lingua standard non vuole "más".
-  de: Il tedesco dice che "ti va meglio". Con «heute» in testa il verbo resta comunque al secondo posto.
+  de: Per "sto meglio" il tedesco dice alla lettera "a me va meglio". Con «heute» in testa il verbo resta comunque al secondo posto.
   fr: «Mieux» è il nostro "meglio". "Meilleur", migliore, qui non va bene.
   it: Per la salute usiamo "stare", senza riflessivo. E distinguiamo "meglio" da "migliore", che in inglese e spagnolo sono una parola sola.
   pt: In Brasile «me» sta tra l'ausiliare e il gerundio. Nel parlato «estou» si riduce spesso a "tô".
@@ -185,20 +185,20 @@ twisted-ankle:
   keywords: storta, distorsione, slogatura, piede, gonfia, infortunio
   glosses: my = mia | en:twisted = ho-storto | ja:twisted = ho-storto | it:am = essere | es/el = il | de/den = il | pt/o = il
   en: Qui, per la propria caviglia, l'inglese usa il possessivo «my». "The ankle" sembrerebbe la caviglia di un altro.
-  tr: La caviglia è il "polso del piede". La k di "bilek" si ammorbidisce in ğ davanti alla desinenza per "mio".
+  tr: La caviglia è, alla lettera, il "polso del piede". La k di "bilek" si ammorbidisce in ğ davanti alla desinenza per "mio".
   es: Come da noi, «me» dice di chi è la caviglia, che quindi prende il semplice «el».
-  de: «Mir» indica il proprietario, e il participio aspetta in fondo. Per la storta in sé di' "ich bin umgeknickt".
+  de: «Mir» indica il proprietario, e il participio va in fondo. Per la storta in sé di' "ich bin umgeknickt".
   fr: Come da noi, il riflessivo forma il passato con «suis». Ma «tordu» non cambia per una donna, perché l'oggetto lo segue.
   it: «Mi» corrisponde al possessivo inglese "my" e impone l'ausiliare «sono». Anche il tedesco usa il pronome, ma con "avere".
   pt: 'Basta l''articolo «o», senza riflessivo: si intende che la caviglia è tua. Molti dicono solo "torci o pé", il piede.'
-  ja: La caviglia è il "collo del piede". Allo stesso modo il polso è "tekubi", il collo della mano.
+  ja: «足首» è la caviglia, e si scrive con i caratteri di "piede" e "collo". Allo stesso modo il polso, "tekubi", unisce "mano" e "collo".
 breathe-deeply:
   from: 0074eb
   labels: respirare | profondamente
   keywords: respiro, inspirare, polmoni, visita, a fondo
   glosses: you = Lei | en/Breathe = respiri | tr/alın = prenda | es/Respire = respiri | de/Atmen = respiri | fr/Respirez = respirate | pt/Respire = respiri
   en: Il verbo «breathe» ha una vocale lunga e una e finale. Il nome "breath", respiro, non ha né l'una né l'altra.
-  tr: Respirare è "prendere respiro", con «derin» davanti. La desinenza «-ın» rende cortese l'ordine.
+  tr: Respirare è alla lettera "prendere respiro", con «derin» davanti. La desinenza «-ın» rende cortese l'ordine.
   es: Qui l'aggettivo «hondo» fa da avverbio, senza cambiare. In America Latina è comune anche "respire profundo".
   de: Il verbo "einatmen" si spezza e lascia «ein» in fondo. Con "aus" al suo posto significa espirare.
   fr: Il suffisso «-ment» forma l'avverbio, come il nostro "-mente". Un medico può dire anche "respirez à fond".
@@ -217,7 +217,7 @@ is-serious:
   fr: La domanda la fa il tono che sale. La risposta che speri è "ce n'est pas grave", che significa anche "non fa niente".
   it: A «è grave» non serve un soggetto, come in spagnolo e portoghese. Inglese, tedesco e francese qui ne mettono uno.
   pt: «Grave» è la scelta sicura, perché "é sério?" di solito significa "dici sul serio?".
-  ja: Una malattia grave è "pesante". Un caso lieve è "keishō", leggero.
+  ja: Una malattia grave è alla lettera "pesante". Un caso lieve è "keishō", leggero.
 without-prescription:
   from: 9b11dd
   labels: io | non | avere | ricetta
@@ -237,7 +237,7 @@ quit-smoking:
   keywords: sigarette, fumo, tabacco, fumatore, smettere
   glosses: en/quit = ho-smesso | ja/やめた = ho-smesso
   en: «Quit» è uguale al passato e al presente. L'abitudine che lasci prende «-ing», senza "di".
-  tr: Si lascia la sigaretta, quindi il verbo "fumare" non serve. Quando serve, in turco le sigarette si "bevono".
+  tr: Si lascia la sigaretta, quindi il verbo "fumare" non serve. Quando serve, in turco per "fumare" si usa il verbo "bere".
   es: «Dejé» da solo significa di solito "lasciai". Con «de» e un verbo significa "ho smesso".
   de: «Aufgehört» contiene il verbo "hören", sentire, ma con «auf-» significa "smesso".
   fr: «De» lega "smettere" al verbo seguente, come il nostro "di". "Quitter" si usa per lasciare luoghi e persone.
@@ -256,7 +256,7 @@ should-rest:
   fr: «Te reposer» è "riposarti", con il pronome prima dell'infinito anziché attaccato in fondo.
   it: Il condizionale trasforma un obbligo in un consiglio. E agganciamo «-ti» all'infinito, dove inglese e spagnolo qui non hanno riflessivo.
   pt: «Deveria» è il condizionale di "dovere". Parlando è spesso sostituito dall'imperfetto "devia".
-  ja: 'Il consiglio è un confronto: "il lato in cui hai riposato è buono". Il verbo è al passato, anche se il riposo deve ancora venire.'
+  ja: Il consiglio è un confronto, alla lettera "il lato in cui hai riposato è buono". Il verbo è al passato, anche se il riposo deve ancora venire.
 threw-up:
   from: f46fb4
   labels: io | vomitare | questa | mattina
@@ -265,7 +265,7 @@ threw-up:
   en: «Threw up», alla lettera "gettai su", significa "ho vomitato". "Vomited" è più clinico.
   tr: Attento alle vocali di «kustum». Con i puntini, "küstüm" significa "mi sono offeso".
   es: «Mañana» come avverbio è "domani", ma dopo «esta» è "mattina". Per un fatto di oggi la Spagna direbbe "he vomitado".
-  de: Stamattina è "oggi presto", oppure "heute Morgen". Fuori dallo studio medico si dice "ich habe mich übergeben".
+  de: '"Stamattina" è «heute früh», alla lettera "oggi presto", oppure "heute Morgen". Fuori dallo studio medico si dice "ich habe mich übergeben".'
   fr: «Vomi», vomitato, è la parola comune, a casa come dal medico. Questo verbo forma il passato con «ai», ho.
   it: «Sta-» è un "questa" accorciato e saldato al nome. Inglese, spagnolo e francese tengono le due parole separate.
   pt: I brasiliani dicono «hoje de manhã», "oggi di mattina". "Esta manhã" da loro suona più formale.
@@ -291,7 +291,7 @@ open-mouth:
   en: L'inglese dice di chi è la bocca, anche quando è ovvio. Un dentista dice solo "open wide".
   tr: La parola "ağız" perde la seconda vocale quando si aggiunge «-ınız-», il "Suo" di cortesia.
   es: Come da noi basta «la», perché è ovvio di chi è la bocca. A un bambino si dice "abre la boca".
-  de: Nel tedesco di tutti i giorni le cose si "fanno aperte", e «auf» va in fondo. Con "zu" al suo posto significa "chiudere".
+  de: Nel tedesco di tutti i giorni "aprire" è alla lettera "fare aperto", e «auf» va in fondo. Con "zu" al suo posto significa "chiudere".
   fr: Quando muovi una parte del tuo corpo il francese di solito usa l'articolo, qui «la», proprio come noi.
   it: «Apra» è l'imperativo di cortesia. Non diciamo di chi è la «bocca», a differenza di inglese e turco.
   pt: Parlando, l'articolo «a» si fonde con la fine di «abra». In tono informale i brasiliani dicono "abre a boca".
@@ -314,7 +314,7 @@ am-diabetic:
   labels: io | essere | diabetico
   keywords: diabete, insulina, glicemia, diabetica, malattia
   en: Qui «diabetic» è un aggettivo, quindi non ha articolo. Molti preferiscono "I have diabetes".
-  tr: L'espressione comune è "malato di zucchero". I medici usano anche la parola "diyabet".
+  tr: L'espressione comune è alla lettera "malato di zucchero". I medici usano anche la parola "diyabet".
   es: Questa condizione duratura vuole «soy» anziché "estoy". Una donna dice "diabética".
   de: Il tedesco usa un nome senza articolo, come per le professioni. Una donna dice "Diabetikerin".
   fr: «Diabétique» finisce già in e, quindi è uguale per un uomo e per una donna.
@@ -366,7 +366,7 @@ insurance-covers:
   keywords: polizza, copertura, rimborso, spese, sanitaria
   glosses: my = mia
   en: Qui «cover» significa "pagare", come "coprire". «Does» prende la desinenza della terza persona, e il verbo principale resta nudo.
-  tr: L'assicurazione "va incontro" a una spesa, con il verbo di chi accoglie un ospite. "Sigorta", assicurazione, è anche il fusibile.
+  tr: Per "coprire" una spesa si usa il verbo di chi accoglie un ospite. "Sigorta", assicurazione, è anche il fusibile.
   es: L'oggetto «lo» va in testa e il soggetto in fondo. «Seguro» qui è l'assicurazione; come aggettivo significa "sicuro".
   de: Il tedesco chiede semplicemente se l'assicurazione paga. Il breve oggetto «das» si infila prima del soggetto.
   fr: «Assurance» è femminile, ma davanti a vocale "ma" diventa «mon».

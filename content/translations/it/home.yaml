@@ -17,7 +17,7 @@ turn-off-light:
   keywords: lampada, buio, interruttore, spegni, dormire
   glosses: Q-you = Q-tu | can-you = puoi | de/das = il
   en: Le due parti di «turn off», spegnere, si possono separare, quindi va bene anche "turn the light off".
-  tr: Le luci si "chiudono", come le porte. La desinenza dell'oggetto in «ışığı» indica una luce precisa.
+  tr: Per spegnere la luce si usa il verbo "chiudere", come per le porte. La desinenza dell'oggetto in «ışığı» indica una luce precisa.
   es: «Apagar» significa spegnere, non appagare. Vale per una candela, un fuoco e tutto ciò che è elettrico.
   de: «Kannst» manda l'altro verbo in fondo, dove «aus-» (spento) e «-machen» (fare) si scrivono uniti.
   fr: Tra amici una domanda tiene l'ordine dell'affermazione. «Éteindre», spegnere, è parente del nostro "estinguere".
@@ -60,7 +60,7 @@ dinner-ready:
   es: Con «está», «lista» significa "pronta". Con "es" significherebbe "sveglia, furba".
   de: La chiamata a tavola è uguale a ogni ora. Per nominare la cena di' "Abendessen".
   fr: In Francia «dîner» è la cena, ma in Québec e in Belgio spesso è il pranzo.
-  it: «Pronta» si accorda con «cena», che qui ha l'articolo, a differenza dell'inglese. Per uno spagnolo "pronto" significa "presto".
+  it: «Pronta» si accorda con «cena», che qui ha l'articolo, a differenza dell'inglese. Per uno spagnolo "pronto" significa "tra poco".
   pt: «Jantar» è sia "cena" sia il verbo "cenare". L'articolo «o» ne fa un nome.
   ja: «ご飯» è il riso cotto, e quindi qualsiasi pasto. Il passato «できた» dice che si è appena finito di cucinare.
 wash-dishes:
@@ -72,7 +72,7 @@ wash-dishes:
   tr: «Bulaşık-» è una parola apposta per i piatti sporchi. «Ben» sta subito prima del verbo per sottolineare chi lo farà.
   es: Dire «yo» è il modo di offrirsi. Come da noi, un'offerta così vuole il presente.
   de: Vestiti e mani vogliono "waschen", i piatti di solito "spülen". «Geschirr» è un singolare per tutta la pila.
-  fr: In francese i piatti si "fanno", e il singolare «vaisselle» li comprende tutti. «Vais» forma un futuro vicino.
+  fr: Lavare i piatti è «faire la vaisselle», con "fare", e il singolare «vaisselle» li comprende tutti. «Vais» forma un futuro vicino.
   it: Ci basta mettere «io» dopo il verbo per dire "ci penso io". Inglese e francese qui tengono il pronome prima del verbo.
   pt: Il singolare «louça» è tutto ciò che sta nel lavello. In Portogallo è spesso "loiça".
   ja: «私が» si dice perché il punto è chi lo farà. I piatti vengono per primi, come tema.
@@ -95,7 +95,7 @@ take-shower:
   keywords: lavarsi, bagno, rinfrescarsi, farsi la doccia, darsi una lavata
   glosses: de:must = devo | fr:must = devo | pt/um = un
   en: Qui «need» vuole «to» davanti a un altro verbo. La doccia gli americani la prendono, con «take»; i britannici spesso la "hanno".
-  tr: Il turco dice "il mio prendere doccia è necessario", con "mio" nella «-m» di «almam». «Duş» viene dal francese "douche".
+  tr: 'Alla lettera: "il mio prendere doccia è necessario", con "mio" nella «-m» di «almam». «Duş» viene dal francese "douche".'
   es: Fare la doccia qui è alla lettera "darsi una doccia". In buona parte dell'America Latina "necesito bañarme" ha lo stesso senso, senza vasca.
   de: Un solo verbo, «duschen», dice "fare la doccia". Segue «muss» direttamente, senza "zu".
   fr: In francese la doccia si "prende". «Dois» è il nostro "devo", e nulla lo lega al verbo seguente.
@@ -110,7 +110,7 @@ take-out-trash:
   en: Come "spazzatura", «trash» non ha plurale, per quanti siano i sacchi. In Gran Bretagna è "rubbish".
   tr: «Çık-» è "uscire", e «-ar» lo trasforma in "far uscire". Il tema nudo è l'imperativo informale.
   es: La direzione è dentro «saca», tira fuori. Con lo stesso verbo si prelevano i soldi in banca.
-  de: «Raus» aspetta in fondo. Come "porta", «bring» vale sia per portare via sia per portare qui.
+  de: «Raus» va in fondo. Come "porta", «bring» vale sia per portare via sia per portare qui.
   fr: Il francese porta fuori la pattumiera. Deve il nome a Eugène Poubelle, il prefetto che la impose a Parigi.
   it: A «porta» aggiungiamo "fuori", come in inglese e tedesco; a spagnolo e francese basta un verbo. La «spazzatura» è ciò che si spazza.
   pt: «Leva», porta, è l'imperativo che quasi tutti i brasiliani usano in casa. Nello scritto sarebbe "leve".
@@ -136,7 +136,7 @@ rent-high:
   en: Come da noi, una somma come l'affitto è «high», alta, o "low". L'appartamento in sé è "expensive" o "cheap".
   tr: «Çok» è sia "molto" sia "troppo", quindi la frase suona facilmente come una lamentela.
   es: «Alquiler» si capisce ovunque, ma in Messico si dice "la renta", in Cile e Colombia "el arriendo".
-  de: La parola è «Miete». "Rente", che ricorda l'inglese "rent", è la pensione.
+  de: L'affitto è la «Miete». Non confonderla con "Rente", che è la pensione di chi ha smesso di lavorare.
   fr: Prezzi e affitti di solito sono «élevé», elevati. Per muri e montagne è più comune "haut".
   it: Davanti a vocale riduciamo l'articolo a «l'», cosa che spagnolo e portoghese non fanno. E «alto» vale per prezzi e persone, mentre l'inglese distingue "high" e "tall".
   pt: «Aluguel» è la parola brasiliana. In Portogallo l'affitto di casa è "a renda".
@@ -149,7 +149,7 @@ someone-knocking:
   en: Come da noi, la porta è sottintesa. La prima k di «knocking» è muta.
   tr: «Çalıyor» vale per bussare e per suonare il campanello. Significa anche suonare uno strumento, e perfino rubare.
   es: «Tocando» di solito significa "toccando", ma con la porta vuol dire "bussando". In Spagna si dice "llaman a la puerta".
-  de: «Da», lì, indica il rumore e spinge il soggetto dietro il verbo. Ancora più breve è "es klopft", bussano.
+  de: «Da», lì, indica il rumore e spinge il soggetto dopo il verbo. Ancora più breve è "es klopft", bussano.
   fr: «Frappe» è il normale verbo per colpire. Con «à la porte» significa bussare.
   it: «Bussando» implica già la porta, che spagnolo, francese e portoghese qui nominano. «Sta» e «-ando» dicono che succede ora.
   pt: I brasiliani annunciano qualcuno di nuovo con «tem», "ha", cioè "c'è". In Portogallo si dice "está alguém a bater à porta".
@@ -159,13 +159,13 @@ power-out:
   labels: la | corrente | andare via
   keywords: blackout, luce, elettricità, saltata, contatore, interruzione
   glosses: de/Der = il | fr/Le = il
-  en: «Power», potenza, è la parola comune per l'elettricità. "Va fuori", come si dice di un fuoco o di una candela che si spegne.
+  en: «Power», alla lettera "potenza", è la parola comune per l'elettricità. «Went out» qui significa "è saltata", e si dice anche di un fuoco o di una candela che si spegne.
   tr: In un blackout l'elettricità è spesso al plurale. «-il-» rende passivo il verbo, quindi del taglio non si incolpa nessuno.
   es: Come da noi, se n'è andata la luce. «Luz» indica tutta l'elettricità di casa, anche in bolletta.
   de: «Strom» qui è la corrente, altrove anche un grande fiume. «Ausgefallen», qui "saltata", si dice pure di treni e lezioni soppressi.
-  fr: 'Il francese descrive il risultato: la corrente è tagliata. Un blackout è "une coupure de courant".'
+  fr: 'Il francese descrive il risultato: la corrente è interrotta, alla lettera "tagliata". Un blackout è "une coupure de courant".'
   it: Per una notizia improvvisa spesso mettiamo prima il verbo e in fondo il soggetto. «Andata» si accorda con «corrente» prima ancora che sia nominata.
-  pt: In Brasile la luce "finisce", come il caffè o i soldi. Sentirai anche "faltou luz", è mancata la luce.
+  pt: In Brasile, quando salta la corrente, si dice che la luce "finisce", come il caffè o i soldi. Sentirai anche "faltou luz", è mancata la luce.
   ja: «停電» unisce i segni di "fermare" ed "elettricità", e «した» ne fa un verbo.
 faucet-leaks:
   from: 1c58cd
@@ -186,7 +186,7 @@ tidy-room:
   keywords: riordinare, disordine, stanza, sistemare, pulire, cameretta
   glosses: your = tua | gather = raccogli
   en: Con «up», pulire è più mettere a posto che usare acqua e sapone.
-  tr: Riordinare una stanza è "raccoglierla". La sola lettera «-n-» significa "tua".
+  tr: Riordinare una stanza è alla lettera "raccoglierla". La sola lettera «-n-» significa "tua".
   es: «Tu» senza accento è "tua". «Cuarto» qui è la camera, altrove anche "quarto"; la Spagna preferisce "habitación".
   de: Non perdere «auf» in fondo. Senza, stai ordinando di sgomberare la stanza.
   fr: '"Ranger" è mettere in ordine, in un solo verbo. «Ta» è femminile come «chambre», e non vuole l''articolo.'
@@ -199,7 +199,7 @@ under-sofa:
   keywords: sofà, TV, televisione, perso, poltrona, dov'è
   glosses: de/Die = la | fr/La = la
   en: «Remote» sta per "remote control", comando a distanza. L'aggettivo è diventato il nome.
-  tr: Il turco dice "al disotto del divano". «Alt-» è un nome, e segue la cosa a cui appartiene.
+  tr: 'Alla lettera: "al disotto del divano". «Alt-» è un nome, e segue la cosa a cui appartiene.'
   es: «Debajo» vuole "de", che si fonde con "el" in «del». In Spagna il telecomando è "el mando".
   de: Il tedesco ama precisare se una cosa giace o sta in piedi. «Unterm» è la forma parlata di "unter dem".
   fr: «Canapé» è la parola comune per il divano. La tartina ha preso il nome da lì.
@@ -278,7 +278,7 @@ turn-down-music:
   en: Si dice «turn», girare, anche senza manopola. Con un'offerta, "turn down" significa rifiutarla.
   tr: Si riduce il suono della musica. Con «kıs» si abbassa anche la fiamma del fornello.
   es: «Baja» è "abbassa", e al computer "scarica". In Messico sentirai "bájale a la música".
-  de: Il tedesco "fa la musica più piano", senza idea di alto o basso. Il contrario è "lauter".
+  de: Abbassare la musica è alla lettera "farla più silenziosa", senza idea di alto o basso. Il contrario è "lauter".
   fr: Con «baisse» si abbassano anche prezzi e tapparelle. Pronuncia la doppia s sorda, mai sonora.
   it: Il nostro verbo ha dentro "basso", come in spagnolo, francese e portoghese. Inglese e tedesco qui usano due parole, turco e giapponese abbassano il "suono".
   pt: «Música», la musica, è anche una singola canzone. I brasiliani dicono spesso "abaixa o som", abbassa il suono.
@@ -343,17 +343,17 @@ go-to-bed:
   tr: 'Due nomi fanno tutta la frase: "ora del coricarsi". La «-i» finale li lega.'
   es: Come da noi, il momento giusto è la «hora», non il "tiempo". Qui «acostarse» è coricarsi; addormentarsi è "dormirse".
   de: I tedeschi "vanno a dormire", e «zu» si infila subito prima dell'ultimo verbo.
-  fr: «Se coucher» è coricarsi. Il sole fa lo stesso quando tramonta.
+  fr: «Se coucher» è coricarsi. Detto del sole, lo stesso verbo significa "tramontare".
   it: Noi diciamo «ora», dove inglese e tedesco qui dicono "tempo". E usiamo "andare" con «a letto», mentre spagnolo e francese usano un verbo riflessivo.
-  pt: Quando è il momento di qualcosa, "si sta nell'ora". Nel parlato «está» si riduce a "tá".
+  pt: Quando è il momento di qualcosa, si dice alla lettera che "sta nell'ora". Nel parlato «está» si riduce a "tá".
   ja: Un verbo descrive un nome semplicemente standogli davanti. «寝る» vale sia coricarsi sia dormire.
 live-upstairs:
   from: e31669
   labels: loro | abitare | a | il | superiore | piano
   keywords: vicini, superiore, appartamento, su, vivere
   glosses: are-living = abitando-stanno
-  en: «Upstairs», "su per le scale", indica il piano di sopra dal modo in cui ci si arriva. Qui non vuole preposizione né articolo.
-  tr: Abitare a un indirizzo è "sedere" lì. La desinenza «-lar», il plurale dei nomi, qui significa "loro".
+  en: «Upstairs», alla lettera "su per le scale", indica il piano di sopra dal modo in cui ci si arriva. Qui non vuole preposizione né articolo.
+  tr: Abitare a un indirizzo è alla lettera "stare seduti" lì. La desinenza «-lar», il plurale dei nomi, qui significa "loro".
   es: «Piso» è il piano di un edificio, e in Spagna anche l'appartamento. In breve si dice "viven arriba".
   de: Si abita "in" uno «Stock», qui un piano, altrove anche un bastone. Questo «sie» è "loro", anche se suona come il Lei di cortesia.
   fr: Una sola vocale distingue «au-dessus», sopra, da "au-dessous", sotto.
@@ -366,12 +366,12 @@ oven-on:
   keywords: fornello, dimenticato, cucina, spegnere, gas
   glosses: en:left = ho-lasciato | on = acceso | tr/açık = aperto
   en: Qui «on» non è una preposizione. Funziona come l'aggettivo "acceso" e descrive lo stato del forno.
-  tr: Un apparecchio acceso è «açık», aperto. Come "forno", "fırın" è anche la panetteria.
+  tr: Un apparecchio acceso è «açık», alla lettera "aperto". Come "forno", "fırın" è anche la panetteria.
   es: Come da noi, anche un forno elettrico è "acceso" come un fuoco. Molti latinoamericani dicono invece "prendido".
   de: «An-» (acceso) e «-gelassen» (lasciato) formano una parola sola in fondo. Con un motore, la stessa parola significa "avviato".
   fr: «Four» è il forno. Come "acceso", «allumé» si dice di tutto, dalla candela al computer.
   it: «Acceso» si accorda con il forno. Inglese e tedesco qui usano invece una particella invariabile.
-  pt: Un apparecchio acceso è "collegato". Con lo stesso verbo, "ligar", si telefona.
+  pt: Un apparecchio acceso è «ligado», alla lettera "collegato". Con lo stesso verbo, "ligar", si telefona.
   ja: «-っぱなし» significa che una cosa è stata fatta e lasciata così, qui per sbadataggine. «だった» mostra che te ne sei appena ricordato.
 painted-walls:
   from: 1f7324

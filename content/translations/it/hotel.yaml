@@ -31,7 +31,7 @@ cannot-find-key:
   en: Per una ricerca che non riesce l'inglese usa «can't». Qui il letterale "I don't find" suonerebbe straniero.
   tr: Due parole contengono tutto. Dopo «bul-», trovare, vengono «-amı-» per "non potere", «-yor-» per adesso e «-um» per "io".
   es: Come noi, lo spagnolo dice solo "non trovo". La o di "encontrar" diventa «-ue-» quando è accentata.
-  de: «Nicht» aspetta fin dopo l'oggetto, così la frase sembra una buona notizia fino all'ultima parola.
+  de: «Nicht» viene solo dopo l'oggetto, così la frase sembra una buona notizia fino all'ultima parola.
   fr: Come da noi, "potere" non serve. «Ma» è femminile come «clé», e non vuole l'articolo.
   it: A noi basta «non trovo», come a spagnoli e francesi. Inglese, turco e portoghese qui aggiungono "potere" o "riuscire".
   pt: «Não consigo» è il nostro "non riesco". «Achar» è il "trovare" quotidiano del Brasile, accanto a "encontrar".
@@ -43,12 +43,12 @@ breakfast-included:
   glosses: of-the = della | attached-is = annessa-è | fr/Le = il | fr/compris = compreso | pt/O = il | pt/incluído = incluso | es/el = il | de/das = il
   en: In inglese i nomi dei pasti di solito non hanno l'articolo. La domanda si fa mettendo «is» in testa.
   tr: «Kahvaltı», colazione, viene da "kahve altı", "sotto il caffè", ciò che si mangia prima di berlo. «Mi» fa la domanda.
-  es: In una domanda il soggetto può aspettare in fondo. Il «desayuno», la colazione, interrompe un "ayuno", un digiuno.
+  es: In una domanda il soggetto può andare in fondo. Il «desayuno», la colazione, interrompe un "ayuno", un digiuno.
   de: «Frühstück», colazione, è alla lettera un "pezzo mattutino". Nei listini al posto di «inbegriffen» c'è spesso "inklusive".
-  fr: «Compris», come "compreso", vale "incluso" e "capito". La colazione è un "piccolo pranzo", ma in Québec è solo «déjeuner».
+  fr: «Compris», come "compreso", vale "incluso" e "capito". La colazione è alla lettera un "piccolo pranzo", ma in Québec è solo «déjeuner».
   it: Le parole sono quelle di un'affermazione, e domanda solo la voce. «Inclusa» si accorda con «colazione», mentre in inglese e tedesco qui non c'è accordo.
-  pt: In Brasile la colazione è il "caffè del mattino", qualunque cosa tu beva. In Portogallo si dice "pequeno-almoço".
-  ja: La colazione è "attaccata" alla camera. «朝食» è la parola degli alberghi; a casa è "asagohan".
+  pt: In Brasile la colazione è alla lettera il "caffè del mattino", qualunque cosa tu beva. In Portogallo si dice "pequeno-almoço".
+  ja: La colazione inclusa è alla lettera "attaccata". «朝食» è la parola degli alberghi; a casa è "asagohan".
 wifi-password:
   from: bc9039
   labels: quale | essere | la | wifi | password
@@ -96,7 +96,7 @@ no-hot-water:
   en: «There» non indica un luogo e occupa solo il posto del soggetto. «No» nega il nome, quindi al verbo non serve "not".
   tr: «Yok» è "non c'è" in una parola sola. Il suo contrario è "var".
   es: '«Hay» non cambia al plurale: vale "c''è" e "ci sono". Sul rubinetto la C sta per «caliente».'
-  de: «Es gibt», "esso dà", significa "c'è". L'acqua calda del rubinetto è "warm"; "kalt" è quella fredda.
+  de: «Es gibt», alla lettera "esso dà", significa "c'è". L'acqua calda del rubinetto è "warm"; "kalt" significa "freddo".
   fr: Nella formula "il y a" la negazione racchiude «y a». Il parlato veloce riduce l'inizio a «y a pas».
   it: «C'è» usa "essere", come l'inglese, mentre francese e portoghese qui usano "avere". «Calda» inganna inglesi e tedeschi, che pensano a "cold" e "kalt".
   pt: Per "c'è" i brasiliani usano «tem», "ha", senza soggetto. Il Portogallo e lo scritto formale usano "há".
@@ -160,7 +160,7 @@ one-more-night:
   en: «More» sta tra il numero e il nome. «Stay» non ha bisogno di "for" davanti a una durata.
   tr: «Daha» segue ciò di cui vuoi di più. «-abil-» chiede sia il permesso sia se è possibile.
   es: Restare è riflessivo, come "fermarmi", da cui «-me». «Más» segue il nome, senza il nostro "in".
-  de: «Noch», ancora, davanti a un numero significa "in più". «Bleiben» aspetta in fondo.
+  de: «Noch», ancora, davanti a un numero significa "in più". «Bleiben» va in fondo.
   fr: «Rester» è proprio "restare". Il nostro "in più" è «de plus», messo dopo il nome.
   it: Mettiamo «in più» dopo il nome, mentre inglese, tedesco e portoghese qui mettono prima l'equivalente. «Restare» inganna gli inglesi, per i quali "rest" è riposare.
   pt: '«Mais» precede il numero: "più una notte". «Ficar» qui è "restare", altrove anche "diventare" e "trovarsi".'
@@ -173,7 +173,7 @@ which-floor:
   en: «On» resta in fondo, lontano da «floor». Negli Stati Uniti il primo piano è quello a livello della strada.
   tr: La desinenza «-ta» significa "a" o "su". È la forma che prende "-da" dopo una consonante sorda come t.
   es: «En» deve aprire la domanda. La piscina è l'"alberca" in Messico e la "pileta" in Argentina.
-  de: In tedesco si sta "in" un piano. Come da noi si conta a partire da sopra il pianterreno, l'"Erdgeschoss".
+  de: In tedesco si sta "in" un piano. Come da noi il primo piano è quello sopra il pianterreno, l'"Erdgeschoss".
   fr: Un «étage» è un livello sopra il pianterreno, che ha un nome suo, "rez-de-chaussée".
   it: La preposizione apre la domanda, mentre l'inglese qui la lascia in fondo. In inglese, poi, «piano» è il pianoforte.
   pt: «Andar» è sia il piano sia il verbo "camminare". Una posizione fissa vuole «fica».
@@ -189,7 +189,7 @@ separate-beds:
   de: La preferenza sta nell'avverbio «lieber», piuttosto. Il verbo "bevorzugen" esiste, ma è più formale.
   fr: Qui il nome plurale ha bisogno di «des» davanti. I siti di prenotazione li chiamano "lits jumeaux", letti gemelli.
   it: Segniamo il plurale con «-i» sia su «letti» sia su «separati». L'inglese lo segna solo sul nome, il turco qui per niente.
-  pt: «Preferimos» è uguale al presente e al passato. I letti singoli sono "camas de solteiro", letti da scapolo.
+  pt: «Preferimos» è uguale al presente e al passato. I letti singoli sono "camas de solteiro", alla lettera "letti da scapolo".
   ja: Esprimi una scelta dicendo che è buona, «がいい». Il segno «々» ripete il carattere precedente.
 sheets-dirty:
   from: 1a7dad
@@ -224,7 +224,7 @@ window-stuck:
   en: 'Qui «won''t» non riguarda il futuro. Parla della finestra come se si rifiutasse: "non vuole aprirsi".'
   tr: '«Aç-» è aprire qualcosa. Il passivo «-ıl-» fa della finestra il soggetto: qui "non si apre".'
   es: Con «se» la finestra "non si apre", proprio come da noi. Chi ci stia provando non importa.
-  de: La finestra "non va aperta", cioè non si apre. "Aufgehen" è ciò che fa la finestra, "aufmachen" ciò che fai tu.
+  de: '«Geht» e «auf» insieme significano "si apre": qui la finestra non si apre. "Aufgehen" è ciò che fa la finestra, "aufmachen" ciò che fai tu.'
   fr: Come da noi, una cosa "si" apre. Il riflessivo «s'» resta con il suo verbo, tra «ne» e «pas».
   it: Con «si», «apre» dice ciò che accade alla finestra. Inglese e portoghese qui non usano il pronome.
   pt: Il riflessivo non serve. I brasiliani dicono anche "não quer abrir", come se la finestra non volesse.
@@ -301,7 +301,7 @@ use-elevator:
   en: Il verbo «use» finisce con una s sonora, a differenza del nome. In Gran Bretagna l'«elevator» è il "lift".
   tr: «Asansör-» è il francese "ascenseur" in grafia turca. La desinenza dell'oggetto «-ü» ne indica uno preciso.
   es: «Use» è l'imperativo di cortesia, come "usi". In Messico si dice "elevador".
-  de: Come da noi l'ascensore si prende, e «den» lo segna come oggetto. «Aufzug» è alla lettera un "tira-su", detto anche "Fahrstuhl".
+  de: Come da noi l'ascensore si prende, e «den» lo segna come oggetto. «Aufzug» viene da "tirare" e "su"; si dice anche "Fahrstuhl".
   fr: Come da noi, l'ascensore si prende. «Ascenseur» deve il nome alla salita, ma si chiama così anche quando scende.
   it: Con «prenda» trattiamo l'ascensore come un mezzo, mentre inglese e spagnolo qui lo "usano". Davanti a vocale l'articolo si riduce a «l'».
   pt: «Use» è l'imperativo di "usar", e in Brasile suona "uzi", con s sonora. Il tasto del pianterreno è spesso T, "térreo".
@@ -336,7 +336,7 @@ fill-form:
   labels: per favore | compilare | questo | modulo
   keywords: riempire, scheda, registrazione, dati, check-in, formulario
   glosses: you = Lei
-  en: Per un modulo gli americani dicono «fill out», i britannici spesso "fill in". Qui "fuori" e "dentro" significano lo stesso.
+  en: Per un modulo gli americani dicono «fill out», i britannici spesso "fill in". Entrambi significano "compilare".
   tr: «Doldurun» è lo stesso verbo di chi riempie un bicchiere. Dopo «bu» l'oggetto deve prendere la sua desinenza, qui «-u».
   es: «Llene» è semplicemente "riempia". In Spagna si dice "rellene".
   de: «Füllen» e «aus» fanno insieme "compilare", e qui «aus» va proprio in fondo.
@@ -362,10 +362,10 @@ turn-on-heat:
   labels: come | io | accendere | il | riscaldamento
   keywords: termosifone, calorifero, termostato, freddo, stufa, accendere
   glosses: do = aus. | make = faccio | how-doing = come | ja/暖房 = calorifero | es/la = la | de/die = la
-  en: Accendere è «turn on», "girare su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
-  tr: In turco riscaldamento, luci e TV si "aprono". «Nasıl» va subito prima del verbo.
+  en: Accendere è «turn on», alla lettera "girare" più "su", anche se non c'è nulla da girare. Gli americani dicono «the heat», i britannici "the heating".
+  tr: Per accendere riscaldamento, luci e TV il turco usa il verbo "aprire". «Nasıl» va subito prima del verbo.
   es: Qui «prendo» significa "accendo", come si usa in America Latina. In Spagna si dice "enciendo" o "pongo".
-  de: Accendere è "fare su", e «an» va in fondo. Chiudi invece con "aus" per chiedere come si spegne.
+  de: Accendere è "anmachen", cioè "fare" più la particella «an», che qui va in fondo. Chiudi invece con "aus" per chiedere come si spegne.
   fr: «Comment» con un infinito chiede come si fa, senza soggetto. Come "accendere", «allumer» vale anche per una candela.
   it: Con «accendo» ci basta un verbo, lo stesso del fuoco; inglese e tedesco qui usano due parole. «Riscaldamento» ha dentro "caldo".
   pt: «Ligo» qui è "accendo", altrove anche "collego" e "telefono". In Brasile il riscaldamento centralizzato è raro, quindi chiedi della stufa.
@@ -404,7 +404,7 @@ checkout-time:
   en: Il nome «checkout» è una parola sola e qui non ha articolo. Il verbo è in due parole, "check out".
   tr: «Çıkış», qui il check-out, è anche la scritta delle uscite, e il check-in è "giriş", entrata. "A" è la desinenza «-ta».
   es: L'ora di un evento vuole «es», non "está". Molti alberghi usano il prestito «check-out», altri dicono "la salida".
-  de: Per "a che ora" il tedesco dice «um wie viel Uhr», "a quante ore". Va bene anche la sola parola "wann", quando.
+  de: Per "a che ora" il tedesco dice «um wie viel Uhr», alla lettera "a quanto orologio". Va bene anche la sola parola "wann", quando.
   fr: Il check-out è semplicemente il «départ», la partenza. Il personale può rispondere con "libérer la chambre", liberare la camera.
   it: Alla nostra domanda serve «a», che inglese e portoghese qui omettono. E «check-out» è maschile, come molti nostri prestiti inglesi.
   pt: «Horas» è plurale, ma «é» è singolare perché il soggetto è «o check-out». Nel parlato curato si comincia con "a que horas".
@@ -430,7 +430,7 @@ key-that-works:
   en: «That works» segue il nome che descrive, senza congiuntivo. Qui «that» non si può omettere, perché è il soggetto di «works».
   tr: 'Il suffisso «-an» fa le veci di "che", e la descrizione precede il nome: "una funzionante chiave".'
   es: Come da noi, dopo «que» viene il congiuntivo «funcione», perché intendi una chiave qualsiasi e non una che conosci.
-  de: Qui «der» significa "che", è maschile come «Schlüssel» e vuole una virgola prima. Una chiave che funziona "si adatta", «passt».
+  de: Qui «der» significa "che", è maschile come «Schlüssel» e vuole una virgola prima. «Passt», alla lettera "si adatta", dice che è la chiave giusta.
   fr: '"Che" è «qui» quando è il soggetto del verbo seguente, anche per una cosa. Come oggetto sarebbe "que".'
   it: Dopo «che» usiamo il congiuntivo «funzioni», perché la chiave è solo desiderata. Inglese e tedesco tengono l'indicativo.
   pt: «Que» aggiunge la descrizione dopo il nome. La chiave non c'è ancora, quindi "funciona" diventa il congiuntivo «funcione».

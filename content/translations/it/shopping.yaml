@@ -4,7 +4,7 @@ how-much:
   keywords: prezzo, quanto viene, caro, comprare, pagare, costare
   glosses: en/How = come | en/much = molto | de/Wie = come | de/viel = molto | es/Cuánto = quanto | fr/Combien = quanto | pt/Quanto = quanto | ja/いくら = quanto
   en: «Does» costruisce solo la domanda, e toglie la desinenza a «cost». Altrettanto comune è "how much is this?".
-  tr: 'Il verbo non serve: solo "questo, che quantità?". Sentirai anche "kaç para", quanti soldi.'
+  tr: 'Il verbo non serve: alla lettera è "questo, che quantità?". Sentirai anche "kaç para", quanti soldi.'
   es: «Cuánto» è il nostro "quanto". «Esto» è neutro, quindi puoi indicare la cosa senza saperne il genere.
   de: «Das» vale per qualsiasi cosa tu indichi. I tedeschi chiedono anche "was kostet das?", che cosa costa?
   fr: 'Il francese parlato tiene «ça» prima del verbo. «Combien» può anche andare in fondo: "ça coûte combien".'
@@ -18,7 +18,7 @@ pay-by-card:
   en: Dopo «by» il mezzo non ha articolo. "With" invece lo vuole, come in "with a card".
   tr: Il nostro ordine è quasi rovesciato. "Con" e "potere" sono suffissi, e "io" viene per ultimo, sulla particella «miyim».
   es: La carta bancaria è la «tarjeta», qui senza articolo. "Carta" è una lettera, un menù o una carta da gioco.
-  de: «Zahlen» aspetta in fondo. Con i due puntini, "zählen" significa "contare".
+  de: «Zahlen» va in fondo. Con i due puntini, "zählen" significa "contare".
   fr: Per fare la domanda basta il tono che sale. Sui cartelli la carta bancaria è spesso solo "CB".
   it: Noi paghiamo con "la" «carta», mentre le altre lingue qui non usano l'articolo. E la stessa parola indica il materiale.
   pt: «Cartão» qui non ha articolo. In Brasile aspettati la domanda "crédito ou débito?".
@@ -35,7 +35,7 @@ like-shoes:
   fr: Il soggetto è "io", e «bien» attenua «aime» in un semplice "mi piacciono". Se le adori, di' "j'adore".
   it: «Piacciono» si accorda con le scarpe, come in spagnolo e in tedesco. In inglese, francese e portoghese qui il soggetto è la persona.
   pt: Per una prima impressione si usa spesso il passato. Il verbo richiede "de", che si fonde con "esses" in «desses».
-  ja: 'Le scarpe "ti sono entrate nell''animo": si dice così quando qualcosa ti conquista. «靴» non ha plurale.'
+  ja: 'Alla lettera le scarpe "ti sono entrate nell''animo": si dice così quando qualcosa ti conquista. «靴» non ha plurale.'
 just-looking:
   from: f81e48
   labels: io | solo | guardare | grazie
@@ -208,9 +208,9 @@ suits-you:
   glosses: pt/você = te | de/Die = la
   en: «Suits» si dice di ciò che ti dona, "fits" di ciò che è della tua taglia, mentre il nostro "sta bene" vale per entrambi. I britannici scrivono "colour".
   tr: Come da noi, le cose donano "a" una persona, da cui «sana». Dalla stessa radice viene "yakışıklı", bello.
-  es: Il colore ti "resta bene". Detto di un capo, «queda bien» può riferirsi anche alla taglia.
-  de: Ciò che dona "ti sta", senza bisogno di "bene". Nel parlato l'articolo «die» fa anche le veci di "quel".
-  fr: 'Il colore "ti va bene". «Cette» significa sia "questa" sia "quella": in francese il colore è femminile.'
+  es: «Te queda bien» è "ti sta bene", alla lettera "ti resta bene". Detto di un capo, «queda bien» può riferirsi anche alla taglia.
+  de: «Steht dir» significa "ti dona", anche senza una parola per "bene". Nel parlato l'articolo «die» fa anche le veci di "quel".
+  fr: 'Qui «te va bien» significa "ti dona". «Cette» significa sia "questa" sia "quella": in francese il colore è femminile.'
   it: Con «ti sta bene» usiamo un verbo comune più un avverbio, come in spagnolo e in francese. Inglese, turco e giapponese qui usano un solo verbo, come "donare".
   pt: Il colore "si abbina con" te, come un capo con un altro. «Cor» è femminile, da cui «essa».
   ja: «その» indica qualcosa vicino a chi ascolta, quindi il "ti" è chiaro. Nel parlato una pausa sostituisce la particella.
@@ -261,10 +261,10 @@ give-discount:
   tr: Come da noi, lo sconto si fa. «İndirim» è alla lettera un abbassamento, ed è anche la scritta dei saldi.
   es: Come da noi, il venditore ti "fa" uno sconto. Al mercato puoi chiedere anche "una rebaja".
   de: 'Qui lo sconto, «Rabatt», non si "fa": si "dà". Il destinatario «mir» precede la cosa data.'
-  fr: '"Fare un prezzo" a qualcuno è abbassarlo. La parola formale per sconto è "réduction".'
+  fr: «Faire un prix» a qualcuno significa fargli uno sconto. La parola formale per sconto è "réduction".
   it: Noi uno sconto lo "facciamo", come spagnoli e turchi. Inglese, tedesco e portoghese qui usano "dare".
   pt: I brasiliani addolciscono spesso «desconto» in "descontinho". Di solito lo si ottiene pagando "à vista", tutto subito.
-  ja: «値引き» è "tirare il prezzo". In Giappone si contratta di rado, tranne nei mercatini e nei negozi di elettronica.
+  ja: «値引き» è lo sconto, e si scrive "prezzo" più "sottrarre". In Giappone si contratta di rado, tranne nei mercatini e nei negozi di elettronica.
 real-leather:
   from: f07444
   labels: essere | questo | vera | pelle
@@ -285,7 +285,7 @@ sold-out:
   en: Qui «out» aggiunge "finché non ne resta più", come in "run out", finire.
   tr: 'Il turco riferisce un evento: "è finito tutto". «Tükendi» è anche l''etichetta degli articoli esauriti online.'
   es: «Agotado» si dice della merce finita. Detto di una persona significa "sfinito".
-  de: È "venduto fino in fondo", come l'inglese "sold out", ma «aus-», fuori, viene per primo.
+  de: '«Ausverkauft» significa "esaurito": «aus-» aggiunge a "venduto" l''idea di "fino all''ultimo pezzo".'
   fr: «Épuisé», esaurito, viene da "puits", pozzo, come se fosse prosciugato. Uno spettacolo esaurito è "complet".
   it: Qui mettiamo il verbo prima del soggetto, come il portoghese. E «tutto esaurito» vale anche per teatri e alberghi, dove il francese cambia parola.
   pt: '«Esgotado», esaurito, viene da "gota", goccia: la merce è finita fino all''ultima. Come da noi, «tudo» segue volentieri il verbo.'
@@ -309,7 +309,7 @@ lend-euros:
   keywords: prestito, soldi, contanti, debito, prestare
   glosses: me = a-me
   en: Chi dà usa "lend", chi riceve "borrow". Molti rovescerebbero la frase e chiederebbero "can I borrow ten euros?".
-  tr: Prestare soldi è "dare debito". Una cosa che torna indietro tale e quale, come un libro, si presta con "ödünç".
+  tr: Prestare soldi è alla lettera "dare debito". Una cosa che torna indietro tale e quale, come un libro, si presta con "ödünç".
   es: Attaccare «-me» aggiunge una sillaba, quindi «préstame» prende l'accento scritto per mostrare che è tonica ancora la prima sillaba.
   de: 'Come da noi, «Euro» resta invariato dopo un numero. "Leihen" è sia prestare sia farsi prestare: lo chiarisce il pronome.'
   fr: Davanti a «euros» la x di «dix» suona come una s sonora e lega le due parole.
@@ -328,7 +328,7 @@ going-to-market:
   fr: La preposizione "à" e l'articolo "le" si fondono in «au», che si pronuncia o.
   it: «Al» fonde preposizione e articolo, che l'inglese tiene separati. E «vado» vale a piedi e in auto, mentre il tedesco distingue.
   pt: L'accento su «à» mostra due parole in una, come "alla". La «feira» è il mercato di strada; "mercado" è spesso un negozio di alimentari.
-  ja: Uscendo per una commissione si dice "vado e vengo". «くる» promette che tornerai.
+  ja: Uscendo per una commissione si dice "vado e torno". «くる» promette che tornerai.
 pants-tight:
   from: 8b2a93
   labels: questi | pantaloni | essere | stretti
@@ -349,12 +349,12 @@ spent-all:
   glosses: my = miei | en:spent = ho-speso
   en: «All» precede «my», e i soldi sono al singolare. Con lo stesso verbo l'inglese "spende" anche il tempo.
   tr: La stessa lettera ha due funzioni. In «paramı» la m è "mio", in «harcadım» è "io".
-  es: Qui "gastar" è spendere; il tempo invece si passa, con "pasar". In molta America Latina i soldi sono "plata", argento.
-  de: Spendere è "dare fuori". Il «-ge-» del participio si infila tra «aus-» e il verbo.
+  es: Qui "gastar" è spendere; il tempo invece si passa, con "pasar". In molta America Latina i soldi sono "plata", alla lettera "argento".
+  de: Spendere è "ausgeben", composto di "aus" (fuori) e "geben" (dare). Il «-ge-» del participio si infila tra «aus-» e il verbo.
   fr: «Argent» è sia il denaro sia l'argento. «Dépensé» non si usa per il tempo, che si passa, con "passer".
   it: «Soldi» è plurale, e così «tutti», «i» e «miei». Inglese, spagnolo, tedesco, francese e portoghese qui hanno il singolare.
   pt: «Todo» accompagna un nome e di solito porta con sé l'articolo «o», come da noi. Senza nome è "gastei tudo".
-  ja: I soldi semplicemente si "usano". La desinenza «-ちゃった» aggiunge che sono andati e che un po' te ne penti.
+  ja: Spendere i soldi è alla lettera "usarli". La desinenza «-ちゃった» aggiunge che sono andati e che un po' te ne penti.
 think-about-it:
   from: 75a612
   labels: io | pensare | a | ciò
@@ -363,7 +363,7 @@ think-about-it:
   en: «Think about» è riflettere su qualcosa. Come da noi, in un negozio è spesso un modo cortese di uscire senza comprare.
   tr: La desinenza «-eyim» significa "lascia che io". «Biraz» attenua, e a che cosa penserai resta sottinteso.
   es: Per valutare una decisione "la si pensa", senza preposizione. "Pensar en" è più spesso avere in mente qualcosa.
-  de: «Darüber», "là sopra", fa le veci del nostro "ci". «Nach» trasforma il pensare in riflettere.
+  de: «Darüber», alla lettera "là sopra", fa le veci del nostro "ci". «Nach» trasforma il pensare in riflettere.
   fr: La sola lettera «y» è il nostro "ci". Valutare una scelta è «réfléchir» più che "penser".
   it: «Ci» racchiude "a questo", e «-ò» dà persona e futuro. Ci bastano due parole, dove l'inglese ne usa quattro.
   pt: '«Nisso» fonde "em" e "isso": si pensa "in ciò". In un negozio spesso basta «vou pensar».'
@@ -374,7 +374,7 @@ handmade:
   keywords: artigianale, artigianato, souvenir, tessuto a mano, annodato
   glosses: by = a
   en: «Handmade» racchiude "fatto a mano" in una parola, con lo strumento davanti e senza preposizione.
-  tr: «El yapımı» sono due nomi, "mano fattura", legati dalla «-ı» finale. Un «halı» ha il vello, quello piatto è un "kilim".
+  tr: «El yapımı» sono due nomi, "mano fattura", legati dalla «-ı» finale. Un «halı» ha il vello, il tappeto a tessitura piatta è un "kilim".
   es: «Hecha» è femminile come «alfombra», parola di origine araba. «Está» lo presenta come risultato del lavoro.
   de: Il composto mette la mano prima di "fatto", senza preposizione. Un mercante può dire "handgeknüpft", annodato a mano.
   fr: «Fait main», "fatto mano", è la forma breve di "fait à la main" usata da venditori ed etichette.

@@ -3,7 +3,7 @@ your-name:
   labels: che cosa | essere | Suo | nome
   keywords: chiamarsi, presentarsi, presentazione, conoscersi, come ti chiami
   glosses: your = Suo | you = Lei | fr:yourself = vi
-  en: L'inglese usa un sostantivo, "che cos'è il tuo nome?", e l'interrogativo va in testa.
+  en: L'inglese usa un sostantivo, alla lettera "che cos'è il tuo nome?", e l'interrogativo va in testa.
   tr: La desinenza «-ınız» è il "Suo" di cortesia. Non serve una parola per "è".
   es: Come da noi, si chiede come ci si chiama. A un bambino o a un coetaneo di' "¿cómo te llamas?".
   de: «Heißen» significa "chiamarsi" senza essere riflessivo. Il «Sie» di cortesia ha sempre la maiuscola.
@@ -73,7 +73,7 @@ speak-slower:
   fr: «-ment» fa di "lente" un avverbio, come il nostro "-mente". Altrettanto comune è "moins vite", meno in fretta.
   it: «Parli» sembra un "tu" ma è l'imperativo del Lei. Il paragone lo fa una parola a sé, mentre il tedesco usa un suffisso.
   pt: «Devagar» è il "piano" di tutti i giorni, mentre "lentamente" suona libresco. Tra amici si dice "fala" invece di «fale».
-  ja: «ください» non è un "per favore" libero di spostarsi. Segue la forma in «-て» del verbo e significa "mi dia" quell'azione.
+  ja: «ください» non è un "per favore" libero di spostarsi. Segue la forma in «-て» del verbo e alla lettera chiede di "dare" quell'azione.
 what-word-means:
   from: c61253
   labels: che cosa | questa | parola | significare
@@ -117,10 +117,10 @@ how-old:
   labels: quanto | vecchio | essere | tu
   keywords: età, compleanno, giovane, anno di nascita, quanti anni ha
   glosses: what = quale
-  en: 'In inglese gli anni non si hanno: si chiede "quanto vecchio sei". Qui «old» indica solo l''età, quindi si chiede così anche a un bambino.'
+  en: 'In inglese gli anni non si hanno: si chiede alla lettera "quanto vecchio sei". Qui «old» indica solo l''età, quindi si chiede così anche a un bambino.'
   tr: Si è "a" un'età. Per rispondere metti un numero al posto di «kaç» e cambia «-sın» in "-yım".
   es: 'Come da noi, gli anni si hanno. La risposta completa usa lo stesso verbo: "tengo veinte años".'
-  de: In tedesco l'età è qualcosa che si è, come in inglese. La risposta è "ich bin zwanzig", "sono venti".
+  de: In tedesco l'età è qualcosa che si è, come in inglese. La risposta è "ich bin zwanzig", alla lettera "io sono venti".
   fr: 'L''età si ha, e il francese colloquiale mette «quel âge» in fondo. Nella risposta ci vuole "ans": "j''ai vingt ans".'
   it: Per noi gli «anni» si hanno, come in spagnolo e portoghese. Inglese e tedesco chiedono invece quanto sei vecchio.
   pt: L'età vuole «tem», avere. Puoi chiedere anche "qual é a sua idade?", qual è la tua età?
@@ -287,7 +287,7 @@ who-won:
   en: Quando l'interrogativo è il soggetto non serve "did". «Won» suona proprio come "one", uno.
   tr: «Kim» sta subito prima del verbo, nel posto dell'enfasi. La desinenza dell'oggetto in «maçı» indica una partita precisa.
   es: Un incontro sportivo è un «partido», maschile; una "partida" è a carte o a scacchi. «Ganó» qui è "ha vinto", altrove anche "ha guadagnato".
-  de: «Wer» significa "chi", anche se ricorda l'inglese "where". «Hat» e «gewonnen» incorniciano l'oggetto.
+  de: «Wer» significa "chi". «Hat» e «gewonnen» incorniciano l'oggetto.
   fr: Il passato «a gagné» si forma con "avere", come "ha vinto". Un singolo incontro sportivo è un «match», non un "jeu".
   it: Usiamo due parole, "ha" e «vinto», dove a inglese e spagnolo qui ne basta una. E alla nostra «partita» qui corrisponde il maschile spagnolo "partido".
   pt: Qui «ganhou» è "ha vinto". Lo stesso verbo significa guadagnare e ricevere un regalo.
@@ -297,7 +297,7 @@ what-studying:
   labels: che cosa | tu | studiare
   keywords: università, facoltà, laurea, studente, materia, corso
   en: «You» spezza il verbo in due. Rivolta a uno studente, la domanda riguarda la facoltà, non i compiti di stasera.
-  tr: All'università una materia si "legge", quindi la stessa domanda può significare anche "che cosa stai leggendo?".
+  tr: Studiare una materia all'università è alla lettera "leggerla", quindi la stessa domanda può significare anche "che cosa stai leggendo?".
   es: Il presente chiede il campo di studi. Dove il nostro "studi" comincia con st, «estudias» ha davanti una e.
   de: Nel senso di fare studi, «studierst» si dice dell'università. Per la scuola e per preparare un esame si usa "lernen".
   fr: «Est-ce que», alla lettera "è che", segna la domanda e lascia a «tu étudies» il suo ordine normale.
@@ -312,7 +312,7 @@ used-to-soccer:
   en: Qui «used to» indica un'abitudine finita, come il nostro imperfetto. In questo senso si usa solo al passato e non significa "usare".
   tr: «-rdı-» unisce il segno dell'abitudine al passato. «Eskiden», un tempo, è alla lettera "dal vecchio".
   es: «-aba» è l'imperfetto dei verbi in "-ar", e «antes» mostra che l'abitudine è finita. In Spagna e in Argentina si dice "jugaba al fútbol".
-  de: Il tedesco non ha una forma verbale per le abitudini passate, quindi qui le indica «früher». Con questa parola in testa, «ich» passa dietro «habe».
+  de: Il tedesco non ha una forma verbale per le abitudini passate, quindi qui le indica «früher». Con questa parola in testa, «ich» passa dopo «habe».
   fr: «Jouais» è l'imperfetto, come "giocavo". «Foot» è la forma breve e quotidiana di "football".
   it: Diciamo «calcio» dove spagnolo, francese, portoghese e turco adattano "football". L'abitudine sta in «-av-», mentre l'inglese qui ricorre a "used to".
   pt: «Jogava» è l'imperfetto; per una sola partita sarebbe "joguei". I brasiliani dicono anche "jogar bola", giocare a pallone.
@@ -335,7 +335,7 @@ only-joking:
   keywords: scherzo, battuta, per ridere, prendere in giro, scherzavo
   glosses: was = stavo | en:was = ero | tr/şaka = scherzo | ja/冗談 = scherzo
   en: «Only» si infila tra le due parole del verbo. Gli americani spesso riducono tutto a "just kidding".
-  tr: Si "fa scherzo". «-ıyordu-» somma il segno dell'azione in corso e il passato, come "stavo facendo".
+  tr: Scherzare è alla lettera "fare scherzo". «-ıyordu-» somma il segno dell'azione in corso e il passato, come "stavo facendo".
   es: «Bromeando» viene da "broma", scherzo. Una barzelletta è un "chiste".
   de: Scherzare è alla lettera "fare divertimento". Come battuta veloce, «Spaß» da solo significa "scherzo!".
   fr: Il francese aggiunge in coda «c'est tout», tutto qui. La desinenza «-ais» è quella dell'imperfetto.
@@ -350,7 +350,7 @@ how-pronounce:
   en: 'Dove noi usiamo "si", l''inglese ha un passivo. Il nome corrispondente perde una o: "pronunciation".'
   tr: Di una parola scritta si chiede come "viene letta", con «-n-» a segnare il passivo. Il verbo formale è "telaffuz etmek".
   es: '«Se» funziona come il nostro "si": è il modo abituale di dire che cosa si fa senza nominare chi lo fa.'
-  de: Pronunciare è "parlare fuori", e «aus» si stacca e va in fondo. «Man» è il nostro "si".
+  de: Pronunciare è alla lettera "parlare fuori", e «aus» si stacca e va in fondo. «Man» è il nostro "si".
   fr: 'Come da noi, «se prononce» sostituisce un passivo. Ma serve un soggetto: «ça» è la parola che stai indicando.'
   it: «Si» non precisa chi pronuncia, e non ci serve altro soggetto. Inglese e turco qui usano un passivo.
   pt: L'interrogativo attira «se» davanti al verbo. In «pronuncia» l'accento cade sulla i; "pronúncia" è invece il nome.
@@ -376,7 +376,7 @@ beer-on-me:
   en: 'Qui la birra non si "offre": si "compra". «''ll» esprime una proposta sul momento, e «you» dopo «buy» significa "per te".'
   tr: Il verbo "ısmarlamak" è ordinare qualcosa e pagarlo a qualcuno. La desinenza «-yayım» propone, come "lascia che io".
   es: '"Invitare" qualcuno è pagare per lui. In Spagna si aggiunge una preposizione: "te invito a una cerveza".'
-  de: Offrire è "dare fuori". Il verbo "ausgeben" si spezza, e «aus» aspetta in fondo.
+  de: Offrire è "ausgeben", composto di "aus" (fuori) e "geben" (dare). Il verbo si spezza, e «aus» va in fondo.
   fr: Come da noi, «offre» chiarisce chi paga. Tra amici si dice anche "je te paie une bière".
   it: Noi una birra la "offriamo", come i francesi. Qui l'inglese dice "comprare", lo spagnolo "invitare" e il portoghese "pagare".
   pt: Una birra si "paga" a qualcuno, al presente. I brasiliani usano «te» anche con chi chiamano "você".
@@ -414,7 +414,7 @@ dont-speak-german:
   en: '"Not" non può negare «speak» da solo, quindi si appoggia all''ausiliare "do", e i due si contraggono in «don''t».'
   tr: Dici che la lingua non la sai. "Konuşmuyorum", non parlo, potrebbe sembrare una scelta.
   es: «No» va subito prima del verbo, come "non". La h di «hablo» è muta, e «alemán» è il tedesco.
-  de: 'Qui il tedesco mette la negazione sul nome: parli "nessun tedesco". «Kein» prende il posto di "nicht".'
+  de: 'Qui il tedesco mette la negazione sul nome: alla lettera "parlo nessun tedesco". «Kein» prende il posto di "nicht".'
   fr: «Ne» e «pas» racchiudono il verbo. Dopo «parle» il nome della lingua non ha bisogno di articolo.
   it: '«Tedesco» non somiglia a "Germania": è un lontano parente di "Deutsch". Spagnolo, francese, portoghese e turco partono invece dagli Alemanni.'
   pt: «Não» è sia "no" sia "non", e precede il verbo. Fa rima con «alemão», perché entrambi finiscono con la nasale «-ão».

@@ -6,7 +6,7 @@ what-time:
   en: «It» non indica nulla. L'inglese usa «time» sia per l'ora dell'orologio sia per il tempo in generale.
   tr: Alla lettera "ora quanto". Inverti le parole, "kaç saat", e chiedi quante ore.
   es: Quella dell'orologio è la «hora», non il "tiempo". La domanda è al singolare, ma quasi tutte le risposte cominciano con "son las".
-  de: Il tedesco chiede quanto è tardi, anche di prima mattina. Va bene pure "wie viel Uhr ist es?".
+  de: Per sapere l'ora il tedesco chiede alla lettera "quanto è tardi?", anche di prima mattina. Va bene pure "wie viel Uhr ist es?".
   fr: Per l'orologio si usa «heure», al singolare. Con "quel temps" chiederesti che tempo fa.
   it: Qui chiediamo al plurale, come il portoghese. Spagnolo e francese usano il singolare.
   pt: Come da noi il soggetto sono le ore, quindi il verbo è il plurale «são». All'una la risposta diventa "é uma hora".
@@ -29,7 +29,7 @@ back-in-five:
   labels: io | tornare | tra | cinque | minuti
   keywords: torno subito, ritorno, fra, un attimo, aspetta, arrivo
   glosses: back = indietro | return = tornare | come-back = torno
-  en: «Be back», "essere indietro", indica il risultato più che il tragitto. «In» è il nostro "tra".
+  en: «Be back» è "essere di ritorno", e indica il risultato più che il tragitto. «In» è il nostro "tra".
   tr: La desinenza «-ya», di solito "a", fissa il termine entro cui sarai tornato. Qui «-er-» dà il tono di una promessa.
   es: Per il futuro vicino basta il presente. «Vuelvo» viene da "volver", la cui o diventa ue quando è accentata.
   de: Il tedesco dice "sono di ritorno" e lascia il futuro all'indicazione di tempo. «Zurück» chiude la frase.
@@ -42,7 +42,7 @@ half-past-three:
   labels: esso | essere | mezza | dopo | tre | ora
   keywords: tre e trenta, 15:30, orologio, orario, pomeriggio, mezzo
   glosses: are = sono | the = le
-  en: 'La mezza precede l''ora: "mezza dopo le tre". Qui non si aggiunge "o''clock", e gli americani dicono più spesso "three thirty".'
+  en: La mezza precede l'ora, alla lettera "mezza dopo le tre". Qui non si aggiunge "o'clock", e gli americani dicono più spesso "three thirty".
   tr: «Buçuk» è il "mezzo" che segue un numero. Un mezzo da solo è "yarım".
   es: Come da noi, «son» e «las» sono plurali perché "horas" è sottinteso. La mezza si aggiunge con «y».
   de: "Per la mezza il tedesco conta verso l'ora successiva. «Halb vier» è a metà strada per le quattro: le tre e mezza."
@@ -69,7 +69,7 @@ free-saturday:
   keywords: disponibile, weekend, impegni, invito, libero, programmi
   glosses: Q-you = Q-tu | en/on = su
   en: I giorni vogliono «on», anche se gli americani spesso lo omettono. Qui «free» significa senza impegni.
-  tr: Gli amici ti chiedono se sei «boş», vuoto. Il giorno non vuole desinenze, e il suo nome significa "il giorno dopo venerdì".
+  tr: Qui «boş», alla lettera "vuoto", significa "libero". Il giorno non vuole desinenze, e il suo nome significa "il giorno dopo venerdì".
   es: Il giorno vuole l'articolo «el» anche per un sabato solo. "Los sábados" vorrebbe dire ogni sabato.
   de: Il tedesco chiede se hai tempo. "Hast du frei?" chiederebbe se è il tuo giorno di riposo.
   fr: Come da noi, «samedi» da solo è il prossimo. Con l'articolo, "le samedi", indica i sabati in generale.
@@ -121,12 +121,12 @@ hurry-late:
   keywords: muoviti, veloce, fretta, dai, ritardo, spicciati
   glosses: yourself = ti | hurry = sbriga | do = fa'
   en: «Up» aggiunge urgenza, non una direzione. «It's late» riguarda l'ora, mentre "we're late" è "siamo in ritardo".
-  tr: Si "fa fretta", perché "è diventato tardi". «Et» è l'imperativo di "etmek", fare.
+  tr: «Acele et» significa "sbrigati", e «geç oldu» "si è fatto tardi". «Et» è l'imperativo di "etmek", fare, e «acele» è la fretta.
   es: «Apúrate» è latinoamericano; in Spagna si dice "date prisa". Come nome, «tarde» è il pomeriggio.
   de: Come da noi il verbo è riflessivo, quindi «dich» non si può omettere. A più amici si dice "beeilt euch".
   fr: Il verbo è riflessivo, quindi vuole «toi». Come da noi, «tard» è per l'ora, mentre una persona è "en retard".
   it: In «sbrigati» il riflessivo «-ti» si salda all'imperativo. E "è tardi" non ha soggetto, mentre inglese, tedesco e francese ne mettono uno fittizio.
-  pt: «Anda logo», "cammina subito", mette fretta a qualcuno qualunque cosa stia facendo. In Portogallo si dice "despacha-te".
+  pt: «Anda logo», alla lettera "cammina subito", mette fretta a qualcuno qualunque cosa stia facendo. In Portogallo si dice "despacha-te".
   ja: «遅い» significa sia "tardi" sia "lento". «時間» lo riferisce all'orologio, perché "mō osoi" da solo è di solito "è troppo tardi".
 starts-at-eight:
   from: b8984b
@@ -184,10 +184,10 @@ watch-slow:
   labels: mio | orologio | essere | indietro
   keywords: ritardo, ritarda, ora sbagliata, lento, regolare
   glosses: late = in-ritardo | en/slow = lento
-  en: Un orologio «slow», lento, segna un'ora precedente a quella giusta, anche se ticchetta alla velocità normale.
+  en: 'Un orologio «slow», alla lettera "lento", è indietro: segna un''ora precedente a quella giusta, anche se ticchetta alla velocità normale.'
   tr: L'orologio "resta indietro". «Saat-» è una parola sola per l'orologio e per l'ora.
   es: Come da noi l'orologio è «atrasado», indietro, e non "lento". Uno che è avanti è "adelantado".
-  de: Un orologio indietro "va dopo", dal verbo separabile "nachgehen". Uno avanti "geht vor", va prima.
+  de: Un orologio che è indietro alla lettera "va dopo", dal verbo separabile "nachgehen". Se è avanti si dice "geht vor".
   fr: Basta un verbo, «retarde», a dire che è indietro. Se è avanti di' "ma montre avance".
   it: Per noi è «indietro», per l'inglese è "lento". E «orologio» vale al polso e al muro, mentre inglese e francese hanno due parole.
   pt: L'orologio è «atrasado», la stessa parola di una persona o di un autobus in ritardo.
@@ -197,11 +197,11 @@ every-ten-minutes:
   labels: esso | passare | ogni | dieci | minuti
   keywords: autobus, ogni quanto, frequenza, orario, corse
   glosses: all = tutti | fr/les = le
-  en: Un autobus in servizio "corre", «runs». Come "ogni", «every» di norma vuole il singolare, ma con un numero accetta «minutes».
-  tr: La frequenza è "uno in dieci minuti", con «-da bir». In turco «on» è il numero dieci.
+  en: Qui «runs», alla lettera "corre", significa che l'autobus passa. Come "ogni", «every» di norma vuole il singolare, ma con un numero accetta «minutes».
+  tr: La frequenza è alla lettera "uno in dieci minuti", con «-da bir». In turco «on» è il numero dieci.
   es: Come da noi, l'autobus "passa". «Cada», come "ogni", non cambia mai per genere o numero.
   de: L'autobus è «er», lui, perché "Bus" è maschile. Per questo intervallo si usa «alle», alla lettera "tutti".
-  fr: Il francese dice "tutti i dieci minuti". «Toutes» è femminile perché lo è «minutes».
+  fr: Per "ogni dieci minuti" il francese dice alla lettera "tutti i dieci minuti". «Toutes» è femminile perché lo è «minutes».
   it: Ci basta «ogni», dove francese e tedesco qui dicono "tutti". E l'autobus resta sottinteso, senza pronome.
   pt: Qui l'intervallo vuole «a» davanti a «cada». I brasiliani dicono anche "de dez em dez minutos", di dieci in dieci minuti.
   ja: «おきに» segue l'intervallo. Letto "jūbun" anziché "juppun", «十分» significa "abbastanza".
@@ -214,7 +214,7 @@ not-ready:
   es: Con «estoy», «listo» significa "pronto", ma con "soy" significa "sveglio, furbo". Una donna dice "lista".
   de: «Noch nicht» è "ancora non". «Fertig» significa sia "pronto" sia "finito".
   fr: «Pas encore» è "non ancora" e può essere una risposta intera. Una donna dice "prête", facendo sentire la t.
-  it: «Pronto» inganna chi parla spagnolo, lingua in cui di solito significa "presto". Mettiamo "ancora" dopo il verbo, mentre spagnolo e portoghese qui lo mettono in testa.
+  it: «Pronto» inganna chi parla spagnolo, lingua in cui di solito significa "tra poco". Mettiamo "ancora" dopo il verbo, mentre spagnolo e portoghese qui lo mettono in testa.
   pt: «Ainda não», "ancora non", apre la frase. Una donna dice "pronta".
   ja: È la preparazione a non essere completa. «まだ» con «-てない» è il normale "non ancora" informale.
 since-when:
@@ -250,7 +250,7 @@ talk-after-dinner:
   en: La «'s» di «let's» sta per "us", noi, non per "is". I nomi dei pasti di norma non hanno articolo.
   tr: «-alım» esprime una proposta. «Yemek-» è un pasto qualsiasi, e si aggiunge "akşam", sera, solo se non è chiaro quale.
   es: Una vocale trasforma "hablamos", noi parliamo, nella proposta «hablemos». «Después» vuole «de» davanti a un nome.
-  de: «Lass uns» introduce la proposta, e il verbo aspetta in fondo. «Essen» è un pasto qualsiasi; la cena è "Abendessen".
+  de: «Lass uns» introduce la proposta, e il verbo va in fondo. «Essen» è un pasto qualsiasi; la cena è "Abendessen".
   fr: Tra amici si propone con «on» e il presente. In Québec e in Belgio «dîner» è il pranzo.
   it: «Parliamo» è sia affermazione sia proposta. «Dopo cena» sta senza articolo, che spagnolo, francese, portoghese e tedesco qui mettono.
   pt: A esprimere la proposta è «vamos», alla lettera "andiamo". «Jantar» è sia "cena" sia "cenare".
@@ -274,7 +274,7 @@ two-days-left:
   keywords: restano, conto alla rovescia, scadenza, mancare, tra poco
   glosses: are = sono | left = rimasti | but = che | are-lacking = mancano | remain = restano
   en: 'Qui «left» significa "rimasti", non "sinistra": viene dal verbo "leave", lasciare.'
-  tr: Ciò che manca "è rimasto", al passato. Dopo un numero «gün» non prende il plurale.
+  tr: Per i giorni che mancano il turco dice che "sono rimasti", al passato. Dopo un numero «gün» non prende il plurale.
   es: «Quedan», restano, è plurale perché il soggetto sono i giorni, anche se vengono dopo.
   de: «Es» occupa solo il primo posto, e «bleiben» si accorda con «Tage». «Nur noch» dice che prima erano di più.
   fr: «Ne» e «que» insieme significano "solo", come in "non resta che". «Reste» rimane singolare dopo il soggetto fittizio «il».
@@ -303,7 +303,7 @@ train-on-time:
   tr: «Zamanında» è "al suo tempo", fatto di «zaman-» (tempo), «-ın-» (suo) e «-da» (a).
   es: «A tiempo» vale sia "in orario" sia "in tempo". La «-ó» accentata segna il passato; "llego" sarebbe "arrivo".
   de: «Pünktlich», come "puntuale", viene da "Punkt", punto. Sta tra le due metà di "ankommen", arrivare.
-  fr: In orario è «à l'heure», "all'ora". "À temps" significa invece "in tempo".
+  fr: In orario è «à l'heure», con la parola per "ora". "À temps" significa invece "in tempo".
   it: Noi nominiamo l'«orario», come il portoghese, mentre inglese e spagnolo qui dicono "tempo". E l'ausiliare è "essere", come in francese.
   pt: «No horário» è "nell'orario". In Portogallo il treno è il "comboio" e arriva "a horas".
   ja: «-通り» dopo un nome significa "proprio come stabilito", qui dall'orario. «電車» è alla lettera "veicolo elettrico".
@@ -328,7 +328,7 @@ next-week-better:
   en: «Next week» si conta da adesso e non ha articolo. "The next week" è la settimana successiva a un altro momento.
   tr: «Gelecek», prossima, è alla lettera "che verrà". "Meglio" è un regolare "più bene", e «olur» lo attenua in una proposta.
   es: Come da noi, qui «próxima» vuole l'articolo. Altrettanto comune è "la semana que viene", la settimana che viene.
-  de: In tedesco una data "si adatta". «Nächste» qui è "prossima"; significa anche "la più vicina", essendo il superlativo di "nah".
+  de: «Passt», alla lettera "si adatta", dice che una data va bene. «Nächste» qui è "prossima"; significa anche "la più vicina", essendo il superlativo di "nah".
   fr: «Prochaine» segue «semaine». «Mieux» è il nostro "meglio", mentre "meilleur" è "migliore".
   it: Mettiamo per primo il giudizio, «è meglio», e in fondo, in risalto, la proposta. Le altre lingue qui cominciano dalla settimana.
   pt: La prossima settimana è la "settimana che viene". Il brasiliano parlato spesso omette l'articolo davanti.
@@ -379,11 +379,11 @@ almost-midnight:
   en: «Midnight» sono le dodici esatte. "The middle of the night" è più vago, come "nel cuore della notte".
   tr: Mezzanotte è "la metà della notte". «Neredeyse» viene da "nerede", dove, ma significa "quasi".
   es: Come da noi, «medianoche» vuole il singolare «es», a differenza di "son las doce". «Ya» aggiunge che il tempo è volato.
-  de: Il tedesco «fast» significa "quasi", anche se si scrive come l'inglese "fast", veloce.
+  de: «Fast» significa "quasi". «Mitternacht» unisce "metà" e "notte", come la nostra mezzanotte.
   fr: Per dire che ora è si usa di norma «il est». «Minuit» sostituisce sia il numero sia la parola "heures".
   it: Con «mezzanotte» passiamo al singolare, e non ci serve un soggetto. Inglese, tedesco e francese ne mettono uno prima del verbo e di «quasi».
   pt: «Meia» è femminile come «noite», mentre mezzogiorno è il maschile "meio-dia".
-  ja: Il giapponese dice che presto sono le dodici di notte. "Mayonaka" è il cuore della notte più che un orario.
+  ja: Il giapponese dice che tra poco sono le dodici di notte. "Mayonaka" è il cuore della notte più che un orario.
 until-when:
   from: 8988e2
   labels: fino a | quando | Lei | restare
@@ -391,7 +391,7 @@ until-when:
   glosses: are = essere
   en: L'inglese chiede la durata del soggiorno, anche quando si aspetta una data. "Until when" si capisce, ma suona rigido.
   tr: «Kadar» significa "fino" quando la parola prima ha la desinenza per "a", qui «-a». «Ne zaman-» è "che tempo", cioè quando.
-  es: Restare in un posto è il riflessivo "quedarse", come "fermarsi". Senza «se», «queda» significa "avanza" o "si trova".
+  es: Restare in un posto è il riflessivo "quedarse", come "fermarsi". Senza «se», «queda» significa "rimane d'avanzo" o "si trova".
   de: «Bis wann» conta come un blocco, quindi il verbo è comunque al secondo posto. Per i programmi basta il presente.
   fr: «Restez» è proprio "restate". «Jusqu'à» è "jusque" unito ad "à", come il nostro "fino a".
   it: Da noi un ospite «si ferma», dove inglese, tedesco e francese qui dicono "restare". E per «fino a» usiamo due parole, mentre a spagnolo e tedesco ne basta una.

@@ -19,7 +19,7 @@ lost-passport:
   en: Qui l'inglese dice di chi è, anche quando è ovvio. «Lost» è il passato irregolare di "lose".
   tr: 'Chi parla compare due volte, sempre come suffisso: «-um-» sul nome è "mio", «-m» sul verbo è "io".'
   es: La «-í» accentata indica insieme "io" e il passato. Con "se me perdió el pasaporte" sembra meno colpa tua.
-  de: Qui il passato è in due parti, come il nostro, ma «habe» sta al secondo posto e «verloren» aspetta in fondo.
+  de: Qui il passato è in due parti, come il nostro, ma «habe» sta al secondo posto e «verloren» va in fondo.
   fr: «Ai perdu» corrisponde a "ho perso". Il francese però esplicita «mon», mio, dove a noi basta l'articolo.
   it: Quando il proprietario è ovvio ci basta l'articolo «il». Inglese, francese e tedesco qui dicono "mio".
   pt: 'Il passato semplice «perdi» vale anche per un fatto appena accaduto. In Portogallo si aggiunge l''articolo: "o meu passaporte".'
@@ -42,8 +42,8 @@ train-leaves:
   labels: quando | il | treno | partire
   keywords: partenza, orario, a che ora, partire, stazione
   en: «Does» serve solo a costruire la domanda. Per gli orari si usa il presente, anche se si parla di domani.
-  tr: '«Kalkıyor» qui è "parte": treni, autobus e aerei "si alzano". È lo stesso verbo di chi si alza dal letto.'
-  es: «Sale» significa "esce" o "parte", non "sale". Sul tabellone delle partenze leggi "salidas", dallo stesso verbo.
+  tr: '«Kalkıyor» qui è "parte": alla lettera treni, autobus e aerei "si alzano". È lo stesso verbo di chi si alza dal letto.'
+  es: «Sale» significa "esce" o "parte", non "va su". Sul tabellone delle partenze leggi "salidas", dallo stesso verbo.
   de: Il verbo "abfahren" si spezza attorno al treno, e «ab» chiude la domanda.
   fr: Dopo «quand» verbo e soggetto si scambiano di posto. Parlando si sente anche "le train part quand ?".
   it: Il verbo segue subito «quando» e il treno va in fondo. Turco e giapponese cominciano invece dal treno.
@@ -67,7 +67,7 @@ missed-flight:
   keywords: aereo, aeroporto, ritardo, coincidenza, perdere
   glosses: en:missed = abbiamo-mancato | de:missed = mancato | fr:missed = mancato | de:have = abbiamo | fr:have = abbiamo | pt:lost = abbiamo-perso | let-escape-ed-we = far-scappare-noi | ja/乗り遅れました = salire-tardare
   en: Un aereo non si perde con "lose". L'inglese usa «missed», lo stesso verbo di quando senti la mancanza di qualcuno.
-  tr: L'aereo "lo hai fatto scappare". La k finale di "uçak" si ammorbidisce in ğ davanti al suffisso «-ımız-», nostro.
+  tr: Perdere l'aereo è alla lettera "farlo scappare". La k finale di "uçak" si ammorbidisce in ğ davanti al suffisso «-ımız-», nostro.
   es: Come da noi, un volo si perde proprio come le chiavi. E non serve aggiungere che era il vostro.
   de: «Verpasst» si usa per voli, treni e occasioni. Per le chiavi serve "verlieren", e per una persona che manca "vermissen".
   fr: Un volo non è "perdu" ma «raté», come un esame fallito. «Vol» significa sia "volo" sia "furto".
@@ -132,7 +132,7 @@ stay-two-weeks:
   glosses: fr:go = vado
   en: Per un programma già fatto si usa spesso «-ing», mentre "I'll stay" suona deciso sul momento. "For" davanti a «two weeks» è facoltativo.
   tr: Il futuro è il suffisso «-acağ-». «Hafta» non va al plurale, perché lo indica già il numero.
-  es: Restare in un posto è riflessivo, come "fermarsi". Senza «me» il verbo può voler dire avanzare o darsi appuntamento.
+  es: Restare in un posto è riflessivo, come "fermarsi". Senza «me» il verbo può voler dire "rimanere d'avanzo" o "darsi appuntamento".
   de: Per un programma stabilito basta il presente, come nel nostro "resto due settimane".
   fr: Qui il futuro si forma con "andare" più l'infinito «rester». Come noi, i francesi chiamano spesso due settimane "quinze jours".
   it: La «-ò» accentata sul tema «rester-» dà persona e futuro in una parola sola. Francese e portoghese qui ricorrono ad "andare".
@@ -227,7 +227,7 @@ travel-alone:
   fr: Una donna scrive «seule» e un uomo "seul". La pronuncia è la stessa.
   it: «Da sola» rivela che parla una donna, cosa che inglese, tedesco e turco non fanno. Spagnolo e francese qui non mettono la preposizione.
   pt: «Sozinha» è "só", sola, con un suffisso diminutivo, come "soletta". Un uomo dice "sozinho".
-  ja: '"Da solo" è "come una persona". Cambia il numero, "futari de", e viaggiate in due.'
+  ja: '"Da solo" è alla lettera "in una persona", come noi diciamo "in due". Cambia il numero, "futari de", e viaggiate in due.'
 take-our-photo:
   from: c3e15a
   labels: potere | Lei | scattare | nostra | foto
@@ -237,7 +237,7 @@ take-our-photo:
   tr: Il verbo per scattare una foto, «çek-», significa anche "tirare". Le persone ritratte compaiono nel suffisso «-ımız-», nostro.
   es: «Nos» scavalca entrambi i verbi. In Spagna di solito si usa "hacer" o "sacar".
   de: Anche in tedesco una foto si "fa", e «machen» va in fondo. Chi è ritratto si indica con «von uns», "di noi".
-  fr: Sono le persone a essere "prese", «en photo». Perciò «nous» è l'oggetto di «prendre».
+  fr: Fotografare qualcuno è alla lettera "prenderlo in foto". Perciò «nous» è l'oggetto di «prendre».
   it: Noi una foto la "facciamo", mentre inglese e francese usano "prendere". E «-ci» si aggancia all'infinito.
   pt: Dopo il nome, «nossa» significa "di noi". «Tirar», qui "scattare", è anche il verbo per togliersi il cappotto.
   ja: A dire "a noi" basta il gesto di porgere la fotocamera. Il verbo suona come il normale "prendere", ma per le foto ha un kanji suo.
@@ -262,7 +262,7 @@ get-off-next:
   en: Da autobus, treni e aerei si scende con «get off», ma da un'auto con "get out of".
   tr: La radice nuda «in», scendi, è l'imperativo per un amico. La desinenza per "a" qui è «-ta», perché segue una k.
   es: Scendere è "bajar", salire è "subir". Con l'aggiunta di «-te», "baja" prende l'accento scritto.
-  de: Il verbo "aussteigen", scendere, si spezza, e «aus» aspetta in fondo. «Haltestelle» è alla lettera "luogo di sosta".
+  de: Il verbo "aussteigen", scendere, si spezza, e «aus» va in fondo. «Haltestelle» è alla lettera "luogo di sosta".
   fr: «Au» fonde "à" e "le" in una parola. «Prochain arrêt» è ciò che annuncia l'altoparlante.
   it: Ci basta un verbo, dove inglese e tedesco aggiungono una particella. E «alla» fonde preposizione e articolo.
   pt: In Brasile la fermata dell'autobus è un «ponto», un punto. In Portogallo è una "paragem".
@@ -275,9 +275,9 @@ been-to-japan:
   en: «Been to» significa che sei andato e tornato. "Gone to" farebbe pensare che sei ancora lì.
   tr: L'apostrofo separa un nome proprio dalla sua desinenza. «Hiç» funziona come "mai", sia nelle domande sia con la negazione.
   es: «Alguna vez», "qualche volta", fa le veci del nostro "mai". Puoi chiedere anche con "has estado en", sei stato in.
-  de: Il tedesco chiede se eri "già una volta" lì. «Schon mal» è più colloquiale di "jemals", mai.
+  de: Per "sei mai stato" il tedesco dice alla lettera "eri già una volta". «Schon mal» è più colloquiale di "jemals", mai.
   fr: «Japon», maschile e con iniziale consonantica, vuole «au»; i paesi femminili vogliono "en". A una donna si scrive "allée".
-  it: Il nostro «mai» qui significa "qualche volta", ma da solo è una negazione. L'inglese ha due parole, "ever" e "never".
+  it: Il nostro «mai» qui significa "almeno una volta", ma da solo è una negazione. L'inglese ha due parole, "ever" e "never".
   pt: «Já» con il passato semplice chiede di tutta la tua vita finora. Per dire di sì basta rispondere «já».
   ja: Un verbo al passato più «ことある» chiede se quell'esperienza esiste nella tua vita.
 subway-faster:
@@ -310,8 +310,8 @@ exchange-money:
   from: d32ff8
   labels: dove | potere | io | cambiare | soldi
   keywords: valuta, cambio, contanti, banca, cambiavalute, denaro
-  en: Per domandare, «can» passa davanti a «I». «Money» è singolare, non si conta e qui non ha l'articolo.
-  tr: 'La radice «boz-» significa "rompere": i soldi li fai rompere. «-dur-» indica che lo fa qualcun altro per te.'
+  en: Per domandare, «can» passa davanti a «I». «Money» è singolare, non è numerabile e qui non ha l'articolo.
+  tr: Cambiare i soldi è alla lettera "farli rompere", dalla radice «boz-». «-dur-» indica che lo fa qualcun altro per te.
   es: «Cambiar» vale anche per la valuta, come da noi. Ti indicheranno una "casa de cambio".
   de: I soldi precedono il loro verbo. «Geld wechseln» è cambiare valuta, e anche cambiare una banconota in tagli piccoli.
   fr: «Puis» sostituisce "peux" quando è seguito da «je». «De l'argent» è "del denaro", e anche "dell'argento".
@@ -336,13 +336,13 @@ packed-bags:
   keywords: valigia, bagagli, preparare, pronto, partenza
   glosses: did = aus. | your = tue | the = le | de:have = hai | fr:have = hai | pt/arrumou = hai-sistemato
   en: «Bags» indica le valigie e ogni altro bagaglio. «Did» fa la domanda e insieme segna il passato.
-  tr: 'In turco la valigia si "raccoglie". Il nome accumula tre suffissi: «-lar-» (plurale), «-ın-» (tuo) e quello dell''oggetto.'
+  tr: 'Fare la valigia è alla lettera "raccoglierla". Il nome accumula tre suffissi: «-lar-» (plurale), «-ın-» (tuo) e quello dell''oggetto.'
   es: Come da noi, le valigie si fanno. E poi si disfano, con "deshacer".
   de: «Koffer» è uguale al singolare e al plurale. Qui solo «deine», al posto di "deinen", mostra che sono più d'una.
   fr: 'Anche in francese le valigie si fanno, con "faire". Ma si dice di chi sono: «tes» è "le tue".'
   it: Ci basta «le», perché è ovvio di chi sono le valigie. Inglese, tedesco, francese e turco dicono che sono tue.
   pt: «Arrumou» qui è "hai preparato", ma lo stesso verbo serve per riordinare una stanza. "Fazer as malas", fare le valigie, va altrettanto bene.
-  ja: Le tue cose le "metti insieme". Tra amici la domanda si fa con il passato semplice e il tono che sale.
+  ja: Fare i bagagli è alla lettera "metterli insieme". Tra amici la domanda si fa con il passato semplice e il tono che sale.
 just-landed:
   from: b66022
   labels: noi | appena | atterrare
@@ -350,9 +350,9 @@ just-landed:
   glosses: de:are = siamo | it:are = essere | one = si | the = la | landed = atterrati | ja:arrived = arrivati | finished = finì
   en: Con «just» gli americani usano spesso il passato semplice. I britannici preferiscono "we've just landed".
   tr: «Az önce», alla lettera "poco prima", qui è "appena". Lo stesso verbo vale per l'aereo che atterra e per il passeggero che scende.
-  es: 'Il nostro "appena" è un verbo al presente: "finiamo di atterrare". «Aterrizar» viene da "tierra", terra.'
+  es: 'Il nostro "appena" è un verbo al presente: alla lettera "finiamo di atterrare", ma l''atterraggio è già avvenuto. «Aterrizar» viene da "tierra", terra.'
   de: Qui, con il passato, «gerade» significa "appena". Con il presente significa "in questo momento".
-  fr: In francese si "viene da" ciò che si è appena fatto. «Vient» è al presente, anche se l'atterraggio è concluso.
+  fr: '"Venir de" con l''infinito, alla lettera "venire da", indica ciò che si è appena fatto. «Vient» è al presente, anche se l''atterraggio è concluso.'
   it: Ci basta l'avverbio «appena», tra ausiliare e participio. Spagnolo, francese e portoghese usano invece un verbo apposito.
   pt: «A gente», "la gente", è il "noi" informale e vuole il verbo al singolare. In Portogallo per gli aerei si usa "aterrar".
   ja: «ところ», "luogo", dopo un verbo al passato indica l'istante subito successivo. I passeggeri dicono "arrivare" più che "atterrare".
@@ -393,7 +393,7 @@ out-of-gas:
   fr: Con «n'», «plus» significa "non più" e la s è muta. «Essence» è la parola comune per la benzina.
   it: Ci bastano "essere" e «senza», come in portoghese. Tedesco e francese dicono di non averne più, turco e giapponese che è finita.
   pt: Come "estar com" significa avere, così «estamos sem» significa che al momento non ne avete.
-  ja: Una scorta che finisce "si spezza", come un filo. Con lo stesso verbo si scaricano le batterie.
+  ja: Una scorta che finisce alla lettera "si spezza", come un filo. Lo stesso verbo si usa per una batteria che si scarica.
 ticket-valid:
   from: 688a69
   labels: essere | mio | biglietto | ancora | valido

@@ -31,10 +31,10 @@ am-cold:
   en: 'In inglese non si "ha freddo": si è «cold», come il tempo o una bibita. "I have a cold" significa che hai il raffreddore.'
   tr: Aver freddo ha un verbo suo, «üşü-». L'aggettivo "soğuk" ti descriverebbe come una persona fredda.
   es: Come da noi, «frío» qui è un nome, una cosa che si ha. Per questo vuole «mucho» e non "muy".
-  de: È freddo "a me". "Ich bin kalt" direbbe che sei freddo di cuore o al tatto. E "kalt" non è "caldo".
+  de: '"Ho freddo" è alla lettera "a me è freddo". "Ich bin kalt" direbbe che sei freddo di cuore o al tatto. E "kalt" non è "caldo".'
   fr: Il freddo si ha, ma lo si rafforza con «très», come un aggettivo. "Je suis froid" descrive un carattere.
   it: Diciamo «ho» freddo per una persona e "fa freddo" per il tempo. L'inglese usa "essere" per entrambi.
-  pt: Si sta "con molto freddo". Senza «com» diresti che sei freddo al tatto.
+  pt: 'Alla lettera: "sto con molto freddo". Senza «com» diresti che sei freddo al tatto.'
   ja: «寒い» dice sia "ho freddo" sia "fa freddo". Una cosa fredda al tatto è "tsumetai".
 hot-today:
   from: a7c4f2
@@ -43,7 +43,7 @@ hot-today:
   en: Non avendo altro a cui riferirsi, «it» si intende come il tempo. "Warm" è un caldo piacevole, «hot» può essere troppo.
   tr: Il turco nomina un vero soggetto, «hava», il tempo. «Sıcak» va dal tiepido al torrido, come "caldo".
   es: 'Alla lettera "fa calore": «calor» è un nome. L''aggettivo "caliente" è per cose come la minestra.'
-  de: Con «heute» in testa, «es» passa dietro il verbo. La ß di «heiß» è una s sorda.
+  de: Con «heute» in testa, «es» passa dopo il verbo. La ß di «heiß» è una s sorda.
   fr: Come da noi la temperatura vuole "fare", «il fait». "C'est chaud" è per ciò che tocchi o assaggi.
   it: «Caldo» inganna inglesi e tedeschi, che pensano a "cold" e "kalt". E usiamo «fa» senza soggetto, dove inglese e tedesco dicono "esso è".
   pt: «Quente» vale per le giornate e per il caffè. Altrettanto comune è "está calor", con il nome.
@@ -55,12 +55,12 @@ take-umbrella:
   glosses: 'es/Llévate = portati : portare + ti | it/Portati = portati : portare + ti | pt/Leva = porta'
   en: Per il nostro "portati" l'inglese dice "prendi" e aggiunge «with you», con te.
   tr: Lo prendi «yanına», "al tuo fianco". «Şemsiye», ombrello, viene dalla parola araba per "sole".
-  es: '«Llévate» è il nostro "portati": "llevar" significa portare, e «-te» aggiunge l''idea di "con te". «Paraguas», "para acque", finisce in s anche al singolare.'
+  es: '«Llévate» è il nostro "portati": "llevar" significa portare, e «-te» aggiunge l''idea di "con te". «Paraguas», alla lettera "para-acque", finisce in s anche al singolare.'
   de: «Mit» è la parte staccata di "mitnehmen", prendere con sé, e qui non è seguito da un pronome.
   fr: Dopo una preposizione "tu" diventa «toi». Il «parapluie» ripara dalla "pluie", la pioggia.
   it: Ci basta «-ti» per dire "con te". E l'«ombrello» deve il nome all'ombra, mentre francese, spagnolo e portoghese nominano la pioggia o l'acqua.
-  pt: «Leva» significa già "porta con te", non "togli". L'ombrello è un "guarda-pioggia".
-  ja: Portare con sé è "tenere e andare". Portare qui è "tenere e venire", "motte kite".
+  pt: «Leva» significa già "porta con te", non "togli". L'ombrello è alla lettera un "ripara-pioggia".
+  ja: Portare con sé è alla lettera "tenere e andare". Portare qui è "tenere e venire", "motte kite".
 will-snow:
   from: b5c6ad
   labels: esso | nevicare | questa | notte
@@ -69,10 +69,10 @@ will-snow:
   en: Qui «snow» è un verbo, e «will» ne fa una previsione. «Tonight» vale sia "stasera" sia "stanotte".
   tr: Neve, pioggia e grandine condividono il verbo «yağ-», quindi è il nome a dire che cosa cade. «-acak» segna il futuro.
   es: «Va a» più l'infinito è il futuro di tutti i giorni. Un meteorologo potrebbe usare il semplice "nevará".
-  de: Stanotte è "oggi notte". Come da noi, «heute Nacht» può essere anche la notte scorsa, e decide il verbo.
+  de: '"Stanotte" è alla lettera "oggi notte". Come da noi, «heute Nacht» può essere anche la notte scorsa, e decide il verbo.'
   fr: «Cette nuit» sono le ore in cui si dorme. Per "stasera" di' "ce soir".
   it: Qui il nostro futuro sta nella desinenza «-erà», e non serve un soggetto. Inglese, spagnolo, tedesco, francese e portoghese qui usano un ausiliare.
-  pt: Stanotte è "oggi alla notte". «Vai» forma il futuro senza "a" dopo di sé.
+  pt: '"Stanotte" è alla lettera "oggi alla notte". «Vai» forma il futuro senza "a" dopo di sé.'
   ja: «降ります» vale per il presente e per il futuro. Un meteorologo direbbe con cautela "furu deshō", probabilmente cadrà.
 sun-shining:
   from: 4fcef7
@@ -159,7 +159,7 @@ put-on-coat:
   en: '«On», addosso, può anche andare in fondo: "put your coat on". Con il pronome "it" deve andare in fondo: "put it on".'
   tr: Dopo una vocale "tuo" è la sola lettera «-n-». «Giy» significa sia "mettere" sia "indossare".
   es: «Pon-» è l'imperativo breve e irregolare di "poner", mettere. Con «-te», come da noi, al cappotto basta «el».
-  de: I vestiti si "tirano addosso", e lo dice solo l'ultima parola. Con "aus" al posto di «an» il cappotto si toglie.
+  de: '"Anziehen", indossare, unisce "ziehen" (tirare) e «an», che qui va in fondo. Con "aus" al posto di «an» il cappotto si toglie.'
   fr: «Mets» è semplicemente "metti". Al posto del nostro "-ti" c'è il possessivo.
   it: Con «-ti» il cappotto lo metti a te stesso, quindi non serve dire che è tuo. Inglese, tedesco e francese qui usano il possessivo.
   pt: «Põe» viene dall'irregolare "pôr", mettere. Un «casaco» può andare dal cardigan al cappotto.
@@ -182,7 +182,7 @@ sky-cloudy:
   labels: il | cielo | essere | nuvoloso
   keywords: coperto, grigio, nuvole, nubi, plumbeo
   en: «Cloudy» ammette qualche squarcio di azzurro. Quando non ne resta nessuno, il cielo è "overcast", coperto.
-  tr: «Gökyüzü» è "il volto del cielo". Cambia «-lu», con, in "-suz" ed è senza nuvole.
+  tr: «Gökyüzü» è il cielo, alla lettera "il volto del cielo". Cambia «-lu», con, in "-suz" ed è senza nuvole.
   es: Le nuvole vanno e vengono, quindi il verbo è «está». «Cielo», oltre che il cielo, è un vezzeggiativo, come "tesoro".
   de: «Bewölkt», nuvoloso, viene da "Wolke", nuvola. Come "cielo", «Himmel» è anche il paradiso.
   fr: «Nuageux» è "nuage", nuvola, con il suffisso «-eux», il nostro "-oso". Un cielo tutto grigio è "couvert", coperto.
@@ -197,7 +197,7 @@ got-soaked:
   en: Qui «got» significa "sono diventato". Non si riceve nulla.
   tr: «Sırılsıklam» significa già bagnato fradicio. Si può essere anche "sırılsıklam âşık", innamorati cotti.
   es: «Quedé» dice lo stato in cui sei rimasto. Una donna dice "toda empapada", cambiando entrambe le parole.
-  de: «Klatsch-», il suono di uno schiaffo bagnato, rafforza «-nass». Come da noi, "diventare" forma il passato con «bin».
+  de: «Klatsch-», che imita il nostro "ciac", rafforza «-nass». Come da noi, "diventare" forma il passato con «bin».
   fr: 'Il francese tende a riferire il risultato: "sono fradicio". «Trempé» si dice anche del pane inzuppato, e una donna scrive "trempée".'
   it: A noi basta il riflessivo per dire il cambiamento. Inglese, tedesco, turco e giapponese qui usano "diventare".
   pt: «Ensopado», fradicio, viene da "sopa", come "inzuppato" da "zuppa", ed è anche uno stufato. Una donna dice "toda ensopada".
@@ -233,8 +233,8 @@ hear-thunder:
   labels: tu | sentire | il | tuono
   keywords: temporale, fulmine, lampo, boato, rumore, tuonare
   glosses: did = aus. | pt:heard = hai-udito
-  en: Il passato sta in «did», quindi «hear» resta alla forma base. «Thunder» non si conta, e un singolo tuono è "a clap of thunder".
-  tr: Il tuono è il "rumore del cielo". In questo passato la desinenza del "tu" resta sul verbo, e «mu» segue da solo.
+  en: Il passato sta in «did», quindi «hear» resta alla forma base. «Thunder» non è numerabile, e un singolo tuono è "a clap of thunder".
+  tr: Il tuono è alla lettera il "rumore del cielo". In questo passato la desinenza del "tu" resta sul verbo, e «mu» segue da solo.
   es: Un «trueno» è un singolo tuono. Il verbo è il nostro "udire", qui del tutto comune; in quasi tutta la Spagna si chiede "¿has oído?".
   de: Le due parti del verbo incorniciano la domanda. «Donner», tuono, compare anche in "Donnerstag", giovedì.
   fr: Tra amici si domanda con l'ordine dell'affermazione e il tono che sale. Nel parlato veloce «tu as» diventa "t'as".
@@ -247,7 +247,7 @@ look-rainbow:
   keywords: cielo, colori, dopo la pioggia, iride, guardare
   glosses: ja/だ = è
   en: «Look» non vuole "at" quando richiama solo l'attenzione. «-bow» è l'arco, quello che scocca le frecce.
-  tr: L'arcobaleno è la fascia del cielo. La doppia k è il punto in cui si incontrano «gök-» e «-kuşağı».
+  tr: L'arcobaleno è alla lettera la "fascia del cielo". La doppia k è il punto in cui si incontrano «gök-» e «-kuşağı».
   es: «Arcoíris» è l'arco di Iride, la dea greca dell'arcobaleno. Si può scrivere anche "arco iris".
   de: «Mal» rende l'ordine leggero e amichevole, come "guarda un po'". Al sud sentirai più facilmente "schau mal".
   fr: Il nome è "arco in cielo", senza cenno alla pioggia. Il plurale, "arcs-en-ciel", suona uguale.
@@ -272,7 +272,7 @@ never-seen-snow:
   labels: io | mai | vedere | la | neve
   keywords: prima volta, inverno, nevicare, esperienza, vedere
   en: «Never» sta tra l'ausiliare e «seen», e non ha bisogno di "not". La neve in generale non ha articolo.
-  tr: Come "mai", qui «hiç» si accompagna alla negazione «-me-». In una domanda significa "qualche volta".
+  tr: Come "mai", qui «hiç» si accompagna alla negazione «-me-». In una domanda significa "almeno una volta".
   es: 'Prima del verbo «nunca» nega da solo. Dopo serve anche "no", come da noi: "no he visto nunca".'
   de: «Noch nie» è "ancora mai", e lascia spazio a una prima volta.
   fr: «Jamais» prende il posto di "pas". Con «n'» circonda solo l'ausiliare, come "non ho mai", e «vu» viene dopo.
@@ -284,12 +284,12 @@ fog-thick:
   labels: la | nebbia | essere | molto | fitta
   keywords: foschia, visibilità, densa, nebbioso, nebbione
   glosses: de/Der = il | fr/Le = il
-  en: La nebbia è «thick», spessa, come una zuppa o un muro. Quando è leggera si chiama "mist".
+  en: «Thick», detto della nebbia, significa "fitta"; di una zuppa "densa", di un muro "spesso". La nebbia leggera si chiama "mist".
   tr: «Yoğun», qui "fitta", descrive anche il traffico intenso e una giornata piena. La ğ si sente appena.
-  es: «Espesa» è densa come una salsa. Un libro o un muro spesso è "grueso".
-  de: 'La nebbia è «dicht», fitta, come il traffico o un bosco. Attento: in tedesco "Mist" non è la foschia inglese, ma il letame.'
+  es: «Espesa» qui è "fitta", e si dice anche di una salsa densa. Per lo spessore di un libro o di un muro si usa "grueso".
+  de: La nebbia è «dicht», fitta. Lo stesso aggettivo descrive il traffico intenso e un bosco folto.
   fr: «Brouillard», nebbia, è parente di "brouiller", confondere, e del nostro "imbrogliare". La foschia è la "brume".
-  it: «Fitta» si accorda con «nebbia», mentre «molto» qui non cambia. Per noi la nebbia è fitta, in inglese e francese qui è "spessa".
+  it: «Fitta» si accorda con «nebbia», mentre «molto» qui non cambia. Inglese e francese qui usano l'aggettivo che indica anche lo spessore di un muro.
   pt: I brasiliani dicono spesso che la nebbia è "forte", come la pioggia. In Portogallo la parola comune è "nevoeiro".
   ja: «濃い» qui significa "è fitta", e descrive anche un caffè forte e un colore intenso.
 sun-sets:
@@ -300,17 +300,17 @@ sun-sets:
   en: «Set», porre, di solito vuole un oggetto, ma detto del sole significa tramontare. "Sun" e "set" formano il nome "sunset", tramonto.
   tr: «Kaçta», "a quanto", chiede un orario. Dal verbo per "tramontare", alla lettera "affondare", viene anche "batı", l'ovest.
   es: «Se pone» è "tramonta", alla lettera "si mette". Per un orario «a qué hora» è più comune di "cuándo".
-  de: Il sole "va sotto", come una nave che affonda. Cambia l'ultima parola in "auf" per chiedere dell'alba.
-  fr: Il sole va a letto, con lo stesso verbo di una persona. «Il» riprende il soggetto per formare la domanda.
+  de: Tramontare è alla lettera "andare sotto", come una nave che affonda. Cambia l'ultima parola in "auf" per chiedere dell'alba.
+  fr: Per "tramontare" si usa "se coucher", che detto di una persona significa "andare a letto". «Il» riprende il soggetto per formare la domanda.
   it: «Tramonta» è alla lettera "va oltre i monti". In spagnolo il sole "si mette", in francese "si corica", in turco "affonda".
   pt: Il portoghese chiede "che ore", al plurale. Nel parlato curato si comincia con "a que horas".
-  ja: Il sole affonda. «何時» resta in mezzo, esattamente dove andrà l'ora nella risposta.
+  ja: Tramontare è alla lettera "affondare". «何時» resta in mezzo, esattamente dove andrà l'ora nella risposta.
 summers-humid:
   from: f66f74
   labels: le | estati | qui | essere | umide
   keywords: afa, afoso, umidità, clima, estate
   glosses: are = sono | es/los = i | de/Die = i | fr/les = i | pt/Os = i
-  en: Il plurale senza articolo fa un'affermazione generale. «Humid» è per l'aria calda; quella fredda e umida è "damp".
+  en: Il plurale senza articolo fa un'affermazione generale. «Humid» si dice dell'aria calda e umida; per l'umido freddo si usa "damp".
   tr: Una stagione "passa" in un certo modo. La desinenza di «geçer» indica ciò che accade di norma.
   es: «Son» dice come sono di norma le estati. Per una sola giornata afosa useresti "está".
   de: «Schwül» è afoso, caldo e umido insieme. Non togliere i due puntini, perché "schwul" significa "gay".
@@ -338,7 +338,7 @@ cannot-stand-heat:
   en: Qui, con un oggetto, «stand» significa "sopportare", non "stare in piedi".
   tr: «Dayan-» qui è "sopportare", altrove anche "appoggiarsi", e ciò che sopporti prende la desinenza per "a". Dentro il verbo, «-amı-» è "non potere".
   es: «Soporto» è il nostro "sopporto", e come da noi non serve "potere". Sostenere qualcuno è "apoyar".
-  de: Sopportare è alla lettera "tenere fuori", senza bisogno di "potere". «Nicht» arriva tardi, subito prima di «aus».
+  de: '"Aushalten", sopportare, unisce "halten" (tenere) e la particella «aus», e qui non serve "potere". «Nicht» arriva tardi, subito prima di «aus».'
   fr: Qui «supporte» significa "sopporto", non "supporto". La frase vale sia se odi il caldo sia se ti fa star male.
   it: Ci basta «il» per fare dell'aggettivo un nome; inglese, spagnolo, tedesco, francese e portoghese qui hanno un nome distinto dall'aggettivo. E a «sopporto» non serve il "potere" dell'inglese.
   pt: «Aguento» significa già riuscire a reggere. La u si pronuncia, come in "guerra".
@@ -368,7 +368,7 @@ wear-sunscreen:
   fr: Come da noi il sole è un aggettivo, «solaire», dopo il nome. L'imperativo del tu «oublie» non ha la s finale.
   it: Per vietare qualcosa a un amico usiamo «non» con l'infinito. Francese e tedesco qui tengono l'imperativo, lo spagnolo passa al congiuntivo.
   pt: «Não esquece» è come i brasiliani lo dicono a un amico. Nello scritto è "não esqueça".
-  ja: La crema solare è un "ferma-scottature". La desinenza «-ないで» chiede di non fare qualcosa.
+  ja: La crema solare è alla lettera un "ferma-scottature". La desinenza «-ないで» chiede di non fare qualcosa.
 see-stars:
   from: a329a3
   labels: uno (chiunque) | potere | vedere | le | stelle
@@ -390,7 +390,7 @@ depends-on-weather:
   en: «Depends» fa coppia con «on», su, non con "from" o "of". "It depends" è anche una risposta completa.
   tr: Il programma è "legato al" tempo. «Bağlı» è un aggettivo, quindi la frase non ha verbo.
   es: Le cose dipendono "di" qualcosa, e "de" più "el" devono fondersi in «del». In Spagna si dice "depende del tiempo".
-  de: '"Pende giù dal" tempo: è la stessa immagine del latino da cui viene "dipendere". «Vom» sta per "von dem".'
+  de: 'Alla lettera "pende giù dal tempo": è la stessa immagine del latino da cui viene "dipendere". «Vom» sta per "von dem".'
   fr: «Météo» sono le previsioni e, nel parlato, il tempo stesso. Va bene anche "du temps", che però può indicare la durata.
   it: Per noi si dipende "da", fuso in «dal»; l'inglese dice "su". E solo il contesto chiarisce che «tempo» qui è il meteo.
   pt: «Do» è "de" e "o" in una parola. In gran parte del Brasile l'ultima sillaba di «depende» suona "gi".

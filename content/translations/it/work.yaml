@@ -82,11 +82,11 @@ got-email:
   en: Il passato sta in «did», quindi «get» resta alla forma base. "Receive" è più formale.
   tr: In questo passato la desinenza della persona resta sul verbo, e la particella interrogativa «mı» segue da sola.
   es: «Correo» sta per "correo electrónico". Per un fatto recente la Spagna preferisce "¿ha recibido?".
-  de: Le due metà del verbo incorniciano la domanda. «Bekommen» significa "ricevere", anche se ricorda l'inglese "become".
+  de: Le due metà del verbo incorniciano la domanda. «Bekommen» significa "ricevere".
   fr: Solo l'ausiliare «avez» si scambia di posto con «vous». In Québec l'email è un "courriel".
   it: «La mia» ha articolo e possessivo insieme, mentre a inglese, spagnolo, tedesco, francese e portoghese qui basta il possessivo. «Email» è femminile, ma in francese è maschile.
   pt: Il solo «recebeu» vale sia "ricevette" sia "ha ricevuto". Per dire di sì di solito basta "recebi", l'ho ricevuta.
-  ja: Chiedi se l'email è arrivata, senza nominare nessuno dei due. «メール» è la posta elettronica, non quella di carta.
+  ja: Chiedi se l'email è arrivata, senza nominare mittente né destinatario. «メール» è la posta elettronica, non la posta cartacea.
 meeting-started:
   from: a31c62
   labels: la | riunione | iniziare
@@ -158,17 +158,17 @@ printer-broken:
   tr: «Yazıcı», la stampante, viene da «yaz-», scrivere. Il verbo «çalış-» vale per chi lavora e per le macchine che funzionano.
   es: Come da noi, per le macchine si usa «funciona». "Trabaja" si dice soprattutto di una persona che lavora.
   de: Qui «nicht» viene dopo il verbo. Nel parlato sentirai spesso "geht nicht", non va.
-  fr: In francese una macchina che funziona "cammina". "Ne fonctionne pas" è un po' più formale.
+  fr: Qui «marche» significa "funziona", alla lettera "cammina". "Ne fonctionne pas" è un po' più formale.
   it: Per le macchine diciamo «funziona» e per le persone "lavora". Inglese e turco usano lo stesso verbo per entrambe.
   pt: «A» qui è l'articolo "la". Per un guasto appena comparso i brasiliani dicono spesso "não está funcionando".
-  ja: Una macchina che non funziona "non si muove". Il verbo di chi lavora, "hataraku", non si usa per le stampanti.
+  ja: Di un apparecchio che non funziona si dice alla lettera che "non si muove". Il verbo di chi lavora, "hataraku", non si usa per le stampanti.
 agree-with-you:
   from: bcb804
   labels: io | concordare | con | Lei
   keywords: concordo, ha ragione, opinione, esatto, condivido
   glosses: to-you = a-Lei
   en: «Agree» è un verbo a sé, come "concordare", quindi non va preceduto da "am".
-  tr: Essere d'accordo è unirsi a qualcuno. La desinenza «-e», "a", fa le veci di "con".
+  tr: Essere d'accordo è alla lettera "unirsi" a qualcuno. La desinenza «-e», "a", fa le veci di "con".
   es: Come da noi servono tre parole, ma il verbo è "estar". Da solo, «de acuerdo» significa "va bene".
   de: Il verbo "zustimmen" si spezza attorno alla persona. «Ihnen» è il dativo del "Sie" di cortesia e non vuole "con".
   fr: La costruzione è uguale alla nostra. «D'accord» non cambia con il genere, e da solo significa "va bene".
@@ -195,8 +195,8 @@ forgot-password:
   glosses: my = mia | fr/passe = passaggio
   en: L'inglese nomina due volte chi parla, con «I» e con «my». «Forgot» è il passato irregolare di "forget".
   tr: Ogni parola ha la sua «-m». Sul nome significa "mia", sul verbo significa "io".
-  es: La «-é» accentata indica insieme "io" e il passato. Con "se me olvidó" scarichi la colpa, come se fosse sfuggita da sé.
-  de: Nel parlato questo verbo forma il passato con «habe» e il participio, che aspetta in fondo.
+  es: La «-é» accentata indica insieme "io" e il passato. Con "se me olvidó" sembra meno colpa tua, come con "mi è sfuggita di mente".
+  de: Nel parlato questo verbo forma il passato con «habe» e il participio, che va in fondo.
   fr: 'Il francese traduce "password": «mot de passe» ha le stesse parti, in ordine inverso e unite da «de».'
   it: Quando il proprietario è ovvio ci basta «la», dove inglese, spagnolo, tedesco, francese e portoghese qui dicono "mia". «Password» è presa dall'inglese così com'è.
   pt: In Brasile «senha» è la password, ma anche il PIN della carta e il numerino della fila. In Portogallo si dice "palavra-passe".
@@ -209,7 +209,7 @@ sign-here:
   en: La g di «sign» è muta. La firma è la "signature", dove la g si sente.
   tr: '«Burayı» è "questo posto" come complemento oggetto: firmi il punto. Il verbo viene da «imza-», firma.'
   es: L'imperativo di cortesia di questo verbo finisce in «-e». "Firma", come da noi, è l'imperativo del tu e anche il nome.
-  de: Firmare è "scrivere sotto". L'imperativo di cortesia conserva «Sie», e «bitte» si infila in mezzo.
+  de: Firmare è alla lettera "scrivere sotto", come "sottoscrivere". L'imperativo di cortesia conserva «Sie», e «bitte» si infila in mezzo.
   fr: La desinenza «-ez», del voi, rende cortese l'ordine. Il gruppo gn di «signez» si legge come in "segno".
   it: «Firmi» sembra un "tu" ma è l'imperativo del Lei. L'inglese ha una forma sola per tutti.
   pt: Qui «assine» significa "firmi", non "assegni". Su un sito web vuol dire anche "si abboni".
@@ -221,7 +221,7 @@ who-in-charge:
   en: «In charge» è un'espressione fissa per dire "responsabile". «Who» significa "chi".
   tr: «Yetki-» è l'autorità e «-li» significa "con". L'interrogativo «kim» va in fondo.
   es: «El encargado» è l'incaricato di un luogo o di un compito. Se sai che è una donna, di' "la encargada".
-  de: «Wer» significa "chi", anche se ricorda l'inglese "where". «Zuständig» descrive chi ha il compito di occuparsi della faccenda.
+  de: «Wer» significa "chi". «Zuständig» descrive chi ha il compito di occuparsi della faccenda.
   fr: Come da noi, con «le» l'aggettivo diventa un nome per chi dirige. Il nostro "-abile" qui è «-able».
   it: Con l'articolo facciamo dell'aggettivo «responsabile» un nome, come in francese e in portoghese. «Chi» si legge proprio come il francese "qui".
   pt: 'Per una donna cambia solo l''articolo: "a responsável". Oltre a chi dirige, la parola indica chi ha la tutela di un minore.'
@@ -245,7 +245,7 @@ my-colleague:
   keywords: presentare, presentazione, ufficio, collaboratrice, ti presento
   glosses: my = mia | friend-my = amica-mia
   en: Per presentare qualcuno di solito si dice «this is», non "she is". «Colleague» non rivela il genere.
-  tr: Un collega è un "amico di lavoro", uomo o donna. "Mio" è detto due volte, da «benim» e da «-ım».
+  tr: Un collega è alla lettera un "amico di lavoro", uomo o donna. "Mio" è detto due volte, da «benim» e da «-ım».
   es: Nelle presentazioni si usa spesso «ella», lei. «Colega» finisce in a anche per un uomo, e in Spagna può voler dire solo "amico".
   de: Il neutro «das» presenta chiunque. «Meine Kollegin» è una donna, un uomo è "mein Kollege".
   fr: «Voici», ecco, presenta qualcuno senza bisogno di soggetto. Qui solo «ma» rivela che la collega è una donna.
@@ -260,10 +260,10 @@ off-monday:
   en: Il plurale «Mondays» vuol dire ogni settimana. Gli americani spesso omettono «on».
   tr: Il lunedì è il giorno dopo «pazar-», la domenica. La desinenza «-leri» lo rende "ogni lunedì".
   es: Come da noi l'abitudine sta nell'articolo, ma al plurale. «Lunes» è invariabile, quindi solo «los» dice che è ogni settimana.
-  de: La «-s» trasforma il giorno in un avverbio, "di lunedì". Qui il verbo deve stare al secondo posto, quindi «ich» gli passa dietro.
+  de: La «-s» trasforma il giorno in un avverbio, "di lunedì". Qui il verbo deve stare al secondo posto, quindi «ich» passa dopo il verbo.
   fr: Come da noi, «le lundi» è ogni lunedì. Senza «le» intenderesti solo questo lunedì.
   it: Ci basta l'articolo «il» per fare di «lunedì» un'abitudine, come in francese. Inglese, spagnolo e portoghese qui usano il plurale.
-  pt: Il lunedì è il "secondo" giorno, per esteso "segunda-feira". «Às» fonde preposizione e articolo, come "alle".
+  pt: Il lunedì è alla lettera il "secondo" giorno, per esteso "segunda-feira". «Às» fonde preposizione e articolo, come "alle".
   ja: "Il giapponese dice: quanto al lunedì, lavoro non ce n'è. Il contesto chiarisce se è un lunedì o tutti."
 good-idea:
   from: 6af604
@@ -327,7 +327,7 @@ she-quit:
   de: Il singolare «hat» mostra che «sie» è "lei" e non "loro". «Gekündigt» qui è "si è licenziata", ma lo stesso verbo lo usa il datore di lavoro che licenzia.
   fr: Dopo il nome, «dernier» significa "scorso". "Le dernier mois" sarebbe l'ultimo mese.
   it: Senza alcun pronome soggetto, la «-a» di «licenziata» dice che è una donna. Le frasi spagnola e turca non lo dicono.
-  pt: Senza «se» avrebbe licenziato qualcun altro, come da noi. I brasiliani dicono anche "pediu demissão", ha chiesto il licenziamento.
+  pt: Senza «se» avrebbe licenziato qualcun altro, come da noi. I brasiliani dicono anche "pediu demissão", ha dato le dimissioni.
   ja: «先月» è una parola sola, "mese precedente". «彼女», lei, può significare anche "fidanzata", perciò spesso si usa il nome.
 earns-more:
   from: 6c0180
@@ -371,7 +371,7 @@ postpone-meeting:
   from: 2c809a
   labels: noi | rimandare | la | riunione
   keywords: rinviare, spostare, posticipare, slittare, meeting
-  en: «Postpone» sposta sempre a più tardi. Nel gergo d'ufficio una riunione si può anche "push back", spingere indietro.
+  en: «Postpone» sposta sempre a più tardi. Nel gergo d'ufficio una riunione si può anche "push back", cioè far slittare.
   tr: «Ertele-» è parente di "ertesi", seguente, detto di un giorno o di una settimana. La desinenza «-yelim» propone di farlo insieme.
   es: '"Posponer" si coniuga come "poner", porre, quindi nella proposta compare una g irregolare. "Aplazar" ha lo stesso senso.'
   de: Qui il verbo messo prima di «wir» esprime una proposta. «Verschieben», rimandare, è anche spostare un mobile facendolo scorrere.
