@@ -1,3 +1,5 @@
+import {findCauses} from '../../src/alignment/index.js';
+import {LANGUAGE_CODES} from '../../src/config/languages.js';
 import {GLOSS_LABELS} from '../../src/config/glossLabels.js';
 import {withQuotes} from './checkExplanation.mjs';
 import {namesConcept} from './meanings.mjs';
@@ -46,13 +48,7 @@ const bundleRow = ({words, rendering, glosses, patterns}, concepts) => ({
   subjectId: patterns.subjectId,
 });
 
-/** A checked phrase as the app reads it, in English. */
-export const bundlePhrase = ({
-  rows,
-  concepts,
-  keywords: _keywords,
-  ...phrase
-}) => ({
+const toBundled = ({rows, concepts, keywords: _keywords, ...phrase}) => ({
   ...phrase,
   concepts: concepts.map(({id, label, order}) => ({id, label, order})),
   subjectId: concepts.find(({role, owner}) => role === 's' && !owner)?.id,
@@ -62,3 +58,22 @@ export const bundlePhrase = ({
     explanations: {en: withQuotes(explanation, 'en')},
   })),
 });
+
+/** A checked phrase as the app reads it, in English. */
+export const bundlePhrase = source => {
+  const phrase = toBundled(source);
+  // Only claims that explain some crossing are ever said, and so checked.
+  for (const [lang, {order = []}] of Object.entries(phrase.renderings)) {
+    const causes = LANGUAGE_CODES.filter(other => other !== lang)
+      .flatMap(other => findCauses(phrase, [lang, other]))
+      .filter(cause => cause.lang === lang && cause.pattern !== 'turned-round');
+    for (const claim of order) {
+      claim.isEverBlamed =
+        causes.some(
+          ({pattern, conceptId}) =>
+            pattern === claim.pattern && conceptId === claim.conceptId,
+        ) || undefined;
+    }
+  }
+  return phrase;
+};

@@ -8,9 +8,15 @@ import {
   wordText,
 } from './naming.js';
 
-const quotedWords = (row, conceptIds, t) => {
+/** The words of some concepts, less any that they share with those they cross. */
+const quotedWords = (row, conceptIds, t, crossedIds = []) => {
+  const heads = conceptIds.map(id => headWord(row, id));
   const words = conceptIds.flatMap(id => wordsAtHead(row, id));
-  return t.quoted(runOf(row, token => words.includes(token)));
+  const isOwn = token =>
+    heads.includes(token) ||
+    (words.includes(token) &&
+      !token.conceptIds.some(id => crossedIds.includes(id)));
+  return t.quoted(runOf(row, isOwn));
 };
 
 /** With no rule to name, it quotes both rows, since a label may fit only one. */
@@ -26,11 +32,11 @@ const plainCrossingValues = (scene, {conceptId, spots}, t) => {
   );
   return {
     in: t.inLanguages([early.lang]),
-    word: quotedWords(early, [conceptId], t),
-    words: quotedWords(early, others, t),
+    word: quotedWords(early, [conceptId], t, others),
+    words: quotedWords(early, others, t, [conceptId]),
     inOther: t.inLanguages([late.lang]),
-    otherWord: quotedWords(late, [conceptId], t),
-    otherWords: quotedWords(late, others, t),
+    otherWord: quotedWords(late, [conceptId], t, others),
+    otherWords: quotedWords(late, others, t, [conceptId]),
   };
 };
 

@@ -22,6 +22,27 @@ export const turnedRows = ({phrase, rows}) =>
         }))
     : [];
 
+/**
+ * Rows that follow a named rule without crossing anything here. A sentence that
+ * left them out would suggest that they do otherwise.
+ */
+const rowsAlike = ({rows}, causes) =>
+  rows.flatMap(({lang, order = []}) =>
+    order
+      .filter(
+        claim =>
+          claim.isEverBlamed &&
+          causes.some(cause => cause.pattern === claim.pattern),
+      )
+      .map(({pattern, conceptId}) => ({
+        kind: 'crossing',
+        pattern,
+        lang,
+        conceptId,
+        spots: [],
+      })),
+  );
+
 /** The thread that a lesson is about: for a merge, the one that was taken in. */
 const colourIdOf = ({kind, conceptId, spots}) =>
   kind === 'merge'
@@ -34,6 +55,9 @@ const groupCauses = (scene, causes, t) => {
   for (const cause of causes) {
     const wording = causeSentence(scene, cause, '', t);
     groups.set(wording, [...(groups.get(wording) ?? []), cause]);
+  }
+  for (const alike of rowsAlike(scene, causes)) {
+    groups.get(causeSentence(scene, alike, '', t))?.push(alike);
   }
   return [...groups].map(([key, group]) => {
     const langs = scene.langs.filter(lang =>

@@ -1,7 +1,7 @@
 import {LIFETIME} from '../support/storedData';
 
 const NO_MEAT = {settings: {lastPhraseId: 'no-meat', layers: ['tr', 'ja']}};
-const VERB_LAST = 'In Turkish, the verb comes last.';
+const VERB_LAST = 'In Turkish and Japanese, the verb comes last.';
 const NO_SUBJECT =
   'In Japanese, the subject “I” is obvious, so it is left out.';
 

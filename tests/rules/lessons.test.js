@@ -130,7 +130,35 @@ describe('the lessons of a scene', () => {
     const rules = lessons.filter(lesson => lesson.kind === 'crossing');
     expect(spots.crossings.length).toBeGreaterThan(18);
     expect(rules.length).toBeLessThanOrEqual(5);
-    expect(rules[0].text).toBe('In Turkish, the verb comes last.');
+    expect(rules[0].text).toBe('In Turkish and Japanese, the verb comes last.');
+  });
+
+  test('name every row that follows a rule, also one that crosses nothing here', () => {
+    expect(textsOf(sceneOf('no-meat', ['en', 'tr', 'ja']))[0]).toBe(
+      'In Turkish and Japanese, the verb comes last.',
+    );
+  });
+
+  test('never put a word before a group that holds it', () => {
+    const plain = [
+      ['every-ten-minutes', 'tr'],
+      ['feel-better', 'pt'],
+    ].flatMap(([id, lang]) =>
+      EIGHT.filter(other => other !== lang)
+        .flatMap(other => textsOf(sceneOf(id, [lang, other])))
+        .filter(text => text.includes(' comes before “')),
+    );
+    const overlaps = text => {
+      const [first, second, third, fourth] = text
+        .match(/(?<=“)[^”]+/g)
+        .map(run => run.split(' '));
+      return (
+        first.some(word => second.includes(word)) ||
+        third.some(word => fourth.includes(word))
+      );
+    };
+    expect(plain.length).toBeGreaterThan(0);
+    expect(plain.filter(overlaps)).toEqual([]);
   });
 
   test('say once what several languages do alike', () => {

@@ -195,7 +195,7 @@ what-happened:
   from: 8647aa
   labels: was | passieren | zu | Ihnen
   keywords: geschehen, was ist los, verletzt, Problem, zugestoßen, alles in Ordnung
-  glosses: en:happened = passierte | tr:happened = passierte | es:happened = passierte | pt:happened = passierte | to-you = Ihnen | the = das | de/Ihnen = Ihnen
+  glosses: 'en:happened = passierte | tr:happened = passierte | es:happened = passierte | pt:happened = passierte | to-you = Ihnen | the = das | de/Ihnen = Ihnen | tr/Size = Ihnen : Sie + zu'
   en: «What» ist das Subjekt, darum braucht diese Frage kein "did".
   tr: «Ne» bleibt direkt vor dem Verb. Gesprochen verschmilzt «ne oldu» zu "n'oldu".
   es: Dinge "passieren" einem wie bei uns. «Le» ist das höfliche "Ihnen" und kann auch "ihm" oder "ihr" heißen.

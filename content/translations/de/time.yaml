@@ -54,6 +54,7 @@ how-long-takes:
   from: 2be19d
   labels: wie | lange | es | dauern
   keywords: Dauer, Zeit, Fahrzeit, Wartezeit, Minuten, brauchen
+  glosses: ja/かかります = dauert
   en: «Long» misst hier die Zeit, wie "lange". Eine Sache "nimmt" mit «take» die Minuten, die sie braucht.
   tr: «Ne kadar» allein fragt "wie viel", etwa nach dem Preis. Erst das Verb «sürer», dauert, zeigt, dass du Zeit meinst.
   es: Das Spanische fragt "wie viel Zeit". «Tarda» ist ein eigenes Verb fürs Zeitbrauchen, verwandt mit "tarde", spät.

@@ -33,7 +33,7 @@ cannot-find-key:
   tr: Dos palabras lo dicen todo. Tras «bul-», encontrar, vienen «-amı-» para "no poder", «-yor-» para "ahora" y «-um» para "yo".
   es: Al español le basta "no encuentro", sin el "poder" del inglés y el turco. El «-ue-» de este verbo aparece cuando esa sílaba es tónica.
   de: «Nicht» espera hasta después del objeto, así que la frase parece una buena noticia hasta su última palabra.
-  fr: No hace falta "poder", como en español. «Ma» es femenino por «clé», sea de quien sea la llave.
+  fr: No hace falta "poder", como en español. «Ma» es femenino por «clé», hable un hombre o una mujer.
   it: Basta «Non trovo», no encuentro. Para recalcar que lo intentaste, di "non riesco a trovare".
   pt: «Não consigo» es intentarlo sin éxito. «Achar», como "hallar", es cotidiano en Brasil, junto con "encontrar".
   ja: La llave es el sujeto, y no aparece. A quien la busca ni se lo menciona.

@@ -285,7 +285,7 @@ changed-mind:
   from: 7f76b1
   labels: eu | mudar | minha | opinião
   keywords: opinião, desisti, reconsiderar, decisão, voltar atrás
-  glosses: en:changed = mudei | ja:changed = mudou | my = minha | de:have = tenho | fr:have = tenho
+  glosses: en:changed = mudei | ja:changed = mudou | my = minha | de:have = tenho | fr:have = tenho | ja/気 = ânimo
   en: «Mind», mente, aqui é decisão ou opinião. A expressão leva um possessivo, aqui «my», e não "the".
   tr: '"Fikir", ideia, perde a segunda vogal antes de «-im-», "minha". O «-m» bem no fim é "eu".'
   es: «De» com substantivo sem artigo indica a troca de um por outro, como em português. A mesma construção serve para trocar de trem ou de emprego.

@@ -416,7 +416,7 @@ no-thank-you:
   glosses: thank = agradeço | tr/teşekkür = agradecimento
   en: O agradecimento é pela oferta que você recusa. "No, thanks" é mais informal.
   tr: «Hayır» pode soar ríspido, por isso muita gente recusa só com «teşekkür ederim» e a mão no peito.
-  es: «No» responde e nega o verbo, como o nosso "não". Diante de uma oferta, «gracias» sozinho costuma ser entendido como recusa.
+  es: «No» responde e nega o verbo, como o nosso "não". Diante de uma oferta, «gracias» sozinho pode ser aceitação ou recusa, conforme o tom.
   de: «Nein» é a resposta "não". Dentro da frase, nega-se com "nicht" ou "kein".
   fr: «Merci» sozinho, com um leve balançar de cabeça, também recusa. Para aceitar, não deixe de dizer "oui".
   it: «Grazie» acompanha o sim e o não, por isso a primeira palavra decide. Antes de verbo, "não" é "non".

@@ -380,7 +380,7 @@ postpone-meeting:
   keywords: remarcar, reagendar, postergar, mais tarde, transferir
   glosses: de/Verschieben = adiemos
   en: «Postpone» é sempre passar para mais tarde. No escritório também se diz "push back", empurrar para trás.
-  tr: «Ertele-» é parente de "ertesi", o dia ou a semana seguinte. A terminação «-yelim» propõe fazer isso juntos.
+  tr: «Ertele-» é parente de "ertesi", seguinte. A terminação «-yelim» propõe fazer isso juntos.
   es: '"Posponer" se conjuga como "poner", pôr, por isso a sugestão traz um g irregular. "Aplazar" significa o mesmo.'
   de: Aqui, pôr o verbo antes de «wir» dá o sentido de "vamos". «Verschieben» é também arrastar um móvel.
   fr: «Reportons» aqui é "adiemos", e não "relatemos". Sem o sujeito "nous", a forma vale por "vamos adiar".

@@ -418,7 +418,7 @@ wait-until-back:
   en: Dönüş ileride olsa da «until» ardından fiil geniş zamanda kalır. Konuşurken «until» çoğu kez "till" diye kısalır.
   tr: Yan cümle, İngilizce cümledekinin tersine başa gelir ve «-ene kadar» ile biter. Bu biçim kişi göstermediği için «ben» söylenir.
   es: «Hasta» cümlecikten önce «que» ister. Dönüş henüz olmadığı için «vuelva» dilek kipindedir. Kimin döneceği belli değilse "yo" ekleyin.
-  de: «Bis» fiilini yan cümlenin sonuna yollar; orada «zurück-» ile «-komme» bitişik kalır. Virgül zorunludur.
+  de: «Bis» bağlacı, fiili yan cümlenin sonuna yollar; orada «zurück-» ile «-komme» bitişik kalır. Virgül zorunludur.
   fr: «Attends» ardından yalın «que», "-e kadar" işini görür ve dilek kipi ister. Tam biçimi "jusqu'à ce que" daha ağırdır.
   it: Bu «non» hiçbir şeyi olumsuz yapmaz. «Finché», "-dikçe" de olabilir; «non» onu açıkça "-ene kadar" yapar.
   pt: «Até», kendi öznesi «eu» olan «voltar» mastarını alır. Ayrıca bir bağlaç gerekmez; Türkçede de böyledir.

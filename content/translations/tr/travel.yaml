@@ -157,7 +157,7 @@ bus-downtown:
   tr: 'Güzergâh hep aynı olduğu için geniş zaman kullanılır: «gider». İspanyolca ve Almancadaki edatın işini «merkeze» kelimesindeki «-e» görür.'
   es: «Autobús» her yerde anlaşılır; ama Meksika'da "camión", Arjantin'de "colectivo", Küba'da "guagua" da denir.
   de: Otobüs gibi taşıtlar için «fährt» kullanılır; yürüyerek gitmek ise "gehen" ile söylenir. «Ins», "in das" sözünün kısasıdır.
-  fr: «Au», "à" ile "le" yerine geçer. Gündelik dilde, tanımadığınız birine bile, soru yalnızca ses yükselterek sorulur.
+  fr: «Au», "à" ile "le" yerine geçer. Gündelik dilde, tanımadığınız birine bile, soru yalnızca cümle sonunda ses tonu yükseltilerek sorulur.
   it: «In centro» artikel almaz; hem "merkeze" hem "merkezde" demektir.
   pt: «Ônibus» tekilde de çoğulda da aynıdır. Portekiz'de otobüse "autocarro" denir.
   ja: «中心街» "merkez sokaklar" demektir; «に» (-e) Türkçedeki gibi ardından gelir. Yerliler çoğu kez bunun yerine ana istasyonun adını söyler.
