@@ -50,13 +50,17 @@ const crossingValues = (scene, cause, t) => {
     : plainCrossingValues(scene, cause, t);
 };
 
-const mergeValues = (scene, {lang, conceptId, spots: [spot]}, t) => {
+// Turkish «-um» is "my" on a noun, but on a clause's verb it says "I".
+const NAMED_BY_JOB = ['person-ending', 'link-ending', 'degree-ending'];
+
+const mergeValues = (scene, {pattern, lang, conceptId, spots: [spot]}, t) => {
   const row = rowIn(scene, lang);
   const token = row.tokens[spot.tokenIndex];
   const meanings = ids => t.list(ids.map(id => t.quoted(meaningIn(token, id))));
-  // Turkish «-um» is literally "my", but on a verb it says "I".
   const jobOf = id =>
-    token.standsInFor?.includes(id) ? nameOf(scene, id) : meaningIn(token, id);
+    NAMED_BY_JOB.includes(pattern) && token.standsInFor?.includes(id)
+      ? nameOf(scene, id)
+      : meaningIn(token, id);
   const isTurned = row.subjectId !== scene.phrase.subjectId;
   const guests = token.conceptIds.filter(id => id !== conceptId);
   return {

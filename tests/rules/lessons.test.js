@@ -161,6 +161,12 @@ describe('the lessons of a scene', () => {
     expect(plain.filter(overlaps)).toEqual([]);
   });
 
+  test('call a possessive ending by its own meaning', () => {
+    expect(textsOf(sceneOf('have-reservation', ['en', 'tr']))).toContain(
+      'In Turkish, an ending says “my” here.',
+    );
+  });
+
   test('say once what several languages do alike', () => {
     expect(textsOf(sceneOf('no-meat', ['en', 'es', 'it']))).toContain(
       "In Spanish and Italian, the verb's form is enough, with no separate word for “I”.",

@@ -106,7 +106,7 @@ am-pregnant:
   glosses: 'ja/妊娠しています = 妊娠しています : 妊娠する + ている'
   en: 医者には «pregnant» とはっきり言います。人に知らせるなら "I'm expecting" が柔らかい言い方です。
   tr: 語尾の «-yim» で形容詞が文になります。y は母音が続くのを避けるための音です。
-  es: «embarazada» は英語の "embarrassed"（恥ずかしい）とは無関係です。一時的な状態なので «estoy» を使います。
+  es: «embarazada» は英語の "embarrassed"（恥ずかしい）と似ていますが、意味は違います。一時的な状態なので «estoy» を使います。
   de: «bin» の後に置く形容詞は性で変化しないので、«schwanger» に女性の語尾は付きません。
   fr: «enceinte» には名詞で「囲い」「スピーカー」の意味もあります。この文では「妊娠している」です。
   it: «incinta» は1語で書きます。"Sono in dolce attesa"（甘い待ち時間の中にいる）は優しい言い方です。

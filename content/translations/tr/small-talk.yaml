@@ -104,6 +104,7 @@ learning-spanish:
   from: ca4a93
   labels: ben | öğrenmek | İspanyolca
   keywords: dil kursu, ders, çalışmak, yeni başladım, pratik
+  glosses: 'it/Sto = -im : olmak + ben'
   en: «I'm learning», "öğreniyorum" gibi, tam şu anda ders çalışmasanız da bu aylardaki uğraşınızı anlatır.
   tr: 'İngilizcede "Spanish" hem "İspanyol" sıfatı hem de dilin adıdır. Türkçe ise «-ca» ekiyle ayrı bir kelime yapar: «İspanyolca».'
   es: «Estoy» ile «-iendo», "-yorum" ekinin işini görür. Birkaç ülkede bu dile "castellano" da denir.

@@ -27,7 +27,7 @@ want-ticket:
   from: a7e390
   labels: ben | istemek | satın almak | bir | bilet
   keywords: gişe, ücret, tren, rezervasyon, satın almak
-  glosses: like = istemek | to = -mek | ja/買いたい = satın-almak-ister
+  glosses: like = istemek | to = -mek | ja/買いたい = satın-almak-ister | pt/queria = istiyordum
   en: «To» burada iki fiili bağlar. «Ticket» tren, uçak ve gösteri bileti olduğu gibi park cezası da olabilir.
   tr: 'Sıra İngilizcedekinin tersidir: bilet başta, istemek sonda. «Almak», İngilizcenin ayrı bir fiille söylediği satın almayı da karşılar.'
   es: «Boleto» Meksika'da yaygındır. Yolculuk biletine Güney Amerika'nın çoğunda "pasaje", İspanya'da "billete" denir.
