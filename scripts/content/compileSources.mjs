@@ -66,7 +66,7 @@ const compileThemes = (root, problems) => {
 };
 
 /** Every phrase's translation into one interface language, by phrase id. */
-export const compileLanguage = (root, code, themes, problems) => {
+const compileLanguage = (root, code, themes, problems) => {
   const folder = `content/translations/${code}`;
   const glossaryFile = `${folder}/glossary.yaml`;
   const language = {

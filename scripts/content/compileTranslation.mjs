@@ -12,7 +12,7 @@ const FIELDS = ['from', 'labels', 'keywords', 'glosses', ...LANGUAGE_CODES];
 const GRAMMAR = new RegExp(`(?<=^|-)(${GLOSS_LABELS.join('|')})(?=-|$)`, 'g');
 
 /** A fingerprint of all that a phrase's translations were written from. */
-export const stampOf = ({concepts, rows}) =>
+const stampOf = ({concepts, rows}) =>
   createHash('sha256')
     .update(
       JSON.stringify([

@@ -1,10 +1,7 @@
+import {sameWords} from '../../src/utils/sameWords.js';
 import {checkFit} from './checkFit.mjs';
 import {checkGlyphs, smallWidth} from './fonts.mjs';
 import {glossOf, partMeanings} from './meanings.mjs';
-
-const repeats = (gloss, text) =>
-  gloss.replaceAll('-', ' ').toLowerCase() ===
-  text.replaceAll('-', ' ').toLowerCase();
 
 /**
  * Each word's gloss and its parts' meanings in one interface language, which
@@ -26,7 +23,7 @@ export const glossRow = (
         : undefined,
     } = ownWording(word);
     checkGlyphs([gloss, ...(meanings ?? [])].join(''));
-    const glossWidth = repeats(gloss, word.text)
+    const glossWidth = sameWords(gloss, word.text)
       ? undefined
       : smallWidth(gloss);
     return {gloss, glossWidth, meanings};

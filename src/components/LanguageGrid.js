@@ -8,7 +8,6 @@ const WIDEST_SCALE_FOR_TWO = 1.2;
 const LanguageGrid = ({
   langs = LANGUAGE_CODES,
   chosen,
-  locked,
   testIDPrefix,
   onPick,
 }) => {
@@ -23,7 +22,6 @@ const LanguageGrid = ({
           label={nativeName(lang)}
           lang={lang}
           chosen={chosen && lang === chosen}
-          icon={locked && 'lock'}
           style={column}
           onPress={() => onPick(lang)}
         />

@@ -1,11 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {leafCorners, RADIUS} from '../config/look';
 import AppText from './AppText';
-import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** One choice of several. With `chosen` set either way, it is a radio button. */
-const OptionTile = ({label, lang, chosen, icon, style, ...props}) => {
+const OptionTile = ({label, lang, chosen, style, ...props}) => {
   const tone = chosen ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -15,7 +14,6 @@ const OptionTile = ({label, lang, chosen, icon, style, ...props}) => {
       fill={chosen ? 'chosen' : 'tile'}
       style={[styles.tile, style]}
       {...props}>
-      {icon && <Icon name={icon} size={16} tone={tone} />}
       <AppText
         bold={chosen}
         centred
@@ -31,7 +29,6 @@ const OptionTile = ({label, lang, chosen, icon, style, ...props}) => {
 const styles = StyleSheet.create({
   tile: {
     minHeight: 48,
-    gap: 6,
     paddingHorizontal: 12,
     ...leafCorners(RADIUS.tile),
   },

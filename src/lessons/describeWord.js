@@ -1,4 +1,5 @@
 import {quotesWord} from '../utils/quotesWord.js';
+import {sameWords} from '../utils/sameWords.js';
 import {
   meaningIn,
   nameOf,
@@ -7,10 +8,6 @@ import {
   shownGloss,
   wordsOf,
 } from './naming.js';
-
-const sameWords = (first, second) =>
-  first.replaceAll('-', ' ').toLowerCase() ===
-  second.replaceAll('-', ' ').toLowerCase();
 
 /** How a word relates to a concept that it does not simply mean. */
 const linkSentence = (scene, row, token, conceptId, t) => {

@@ -73,7 +73,7 @@ export const createBrowserDriver = (page, appUrl) => {
     openSecondTab: async () => {
       const second = await page.context().newPage();
       await second.goto(appUrl);
-      return withChecks(createBrowserDriver(second, appUrl), expect);
+      return appAt(second, appUrl);
     },
     relaunch: () => page.reload(),
     eventually: check =>
@@ -155,3 +155,7 @@ export const createBrowserDriver = (page, appUrl) => {
     sharedFiles: () => page.evaluate(() => window.sharedFiles),
   };
 };
+
+/** The app in a page, with the checks that flows use. */
+export const appAt = (page, appUrl) =>
+  withChecks(createBrowserDriver(page, appUrl), expect);

@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
-import {withChecks} from '../support/withChecks';
-import {createBrowserDriver} from './browserDriver';
+import {appAt} from './browserDriver';
 import {test} from './serveBuild';
 
 /**
@@ -23,6 +22,6 @@ export const browserFlow = (name, run) =>
         return route.abort();
       },
     );
-    await run(withChecks(createBrowserDriver(page, appUrl), expect));
+    await run(appAt(page, appUrl));
     expect(troubles).toEqual([]);
   });

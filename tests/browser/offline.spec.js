@@ -2,12 +2,9 @@ import {appendFileSync, cpSync, readFileSync, writeFileSync} from 'node:fs';
 import {expect} from '@playwright/test';
 import THEMES from '../../src/data/themes.json';
 import {LIFETIME} from '../support/storedData';
-import {withChecks} from '../support/withChecks';
-import {createBrowserDriver} from './browserDriver';
+import {appAt} from './browserDriver';
 import {cutOffUntilRetry} from './cutOff';
 import {serve, test} from './serveBuild';
-
-const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
 
 test('a theme that cannot load says so, and a retry brings it', async ({
   page,

@@ -1,11 +1,8 @@
 import {expect} from '@playwright/test';
 import THEMES from '../../src/data/themes.json';
-import {withChecks} from '../support/withChecks';
-import {createBrowserDriver} from './browserDriver';
+import {appAt} from './browserDriver';
 import {cutOffUntilRetry} from './cutOff';
 import {test} from './serveBuild';
-
-const appAt = (page, url) => withChecks(createBrowserDriver(page, url), expect);
 
 test('the last result can be scrolled to, and a new query starts at the top', async ({
   page,
